@@ -1,0 +1,3 @@
+export function writeDocument({ filePath, ...document }) {
+  return JSON.stringify(document, null, 2)
+}

@@ -1,0 +1,7 @@
+export const contentOf = ({ title, tags, servings, ingredients, steps }) => ({
+  title,
+  tags,
+  servings,
+  ingredients,
+  steps,
+})

@@ -1,0 +1,3 @@
+export { fold } from './fold.js'
+export { countOf } from './countOf.js'
+export { formatDate, formatDateTime } from './dates.js'

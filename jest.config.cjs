@@ -1,0 +1,48 @@
+const untranspiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'mobx',
+  'convert',
+  'linebreak',
+  'node-diff3',
+  'unicode-trie',
+]
+
+const shared = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${untranspiled.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+  moduleNameMapper: {
+    '^convert$': '<rootDir>/node_modules/convert/dist/index.js',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+}
+
+const plainTests = ['<rootDir>/app/domain/**/*.test.js', '<rootDir>/**/*.node.test.js']
+
+const phone = platform => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
+  testMatch: ['<rootDir>/{app,test}/**/*.test.js', ...plainTests.map(pattern => `!${pattern}`)],
+})
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    { ...shared, displayName: 'node', transform: { '\\.m?js$': 'babel-jest' }, testMatch: plainTests },
+    phone('ios'),
+    phone('android'),
+  ],
+}
