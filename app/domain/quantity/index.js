@@ -1,1 +1,7 @@
-export {}
+export { convertQuantity } from './convertQuantity.js'
+export { formatAmount, formatQuantity } from './formatQuantity.js'
+export { groupIngredients } from './groupIngredients.js'
+export { inUnits } from './inUnits.js'
+export { parseQuantity } from './parseQuantity.js'
+export { scaleAmount } from './scaleAmount.js'
+export { unitInfo } from './units.js'

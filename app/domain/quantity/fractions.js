@@ -1,0 +1,27 @@
+const FRACTIONS = [
+  [1, 2, '½'],
+  [1, 3, '⅓'],
+  [2, 3, '⅔'],
+  [1, 4, '¼'],
+  [3, 4, '¾'],
+  [1, 6, '⅙'],
+  [5, 6, '⅚'],
+  [1, 8, '⅛'],
+  [3, 8, '⅜'],
+  [5, 8, '⅝'],
+  [7, 8, '⅞'],
+  [1, 16, ' 1/16'],
+]
+
+// Wide enough for 0.333 and 0.666, as other apps write thirds.
+const NEAR = 0.0007
+
+/** The kitchen fraction that a number stands for, as `{ value, text }`, or null. */
+export function fractionNear(number) {
+  const whole = Math.floor(number)
+  for (const [numerator, denominator, glyph] of FRACTIONS) {
+    if (Math.abs(number - whole - numerator / denominator) > NEAR) continue
+    return { value: (whole * denominator + numerator) / denominator, text: `${whole || ''}${glyph}`.trim() }
+  }
+  return null
+}
