@@ -1,0 +1,67 @@
+import { findEdits } from './findEdits.js'
+
+const HAS_WORD = /[\p{L}\p{N}]/u
+// One mark of punctuation, one character of an unspaced script, or a word of up to three letters.
+const STRAY = /^\s*(?:[^\s\d]|[^\s\d\u0e00-\u0eff\u2e80-\uffff]{2,3})?\s*$/
+
+// A rewrite keeps under this share of the shorter text. One in many scraps needs to keep more to be worth reading.
+const REWRITE_SHARE = 0.3
+const SCRAPS = 4
+const SCRAPPY_REWRITE_SHARE = 0.5
+
+const isWording = edit => !edit.equivalent && HAS_WORD.test(edit.removed + edit.added)
+
+// Two insertions stay apart: joining them would strike out a word that nobody touched.
+const readAsOne = (first, second) =>
+  second.kept.length < 8 &&
+  (first.removed || second.removed) &&
+  (first.added || second.added) &&
+  STRAY.test(second.kept) &&
+  isWording(first) &&
+  isWording(second)
+
+function joinPhrases(edits) {
+  const joined = []
+  for (const edit of edits) {
+    const last = joined[joined.length - 1]
+    if (last && readAsOne(last, edit)) {
+      last.removed += edit.kept + edit.removed
+      last.added += edit.kept + edit.added
+    } else joined.push(edit)
+  }
+  return joined
+}
+
+function isRewrite(edits, left, right) {
+  let keptLength = 0
+  for (const edit of edits) keptLength += edit.kept.length + (edit.equivalent ? edit.added.length : 0)
+  const share = keptLength / Math.min(left.length, right.length)
+  return share < REWRITE_SHARE || (share < SCRAPPY_REWRITE_SHARE && edits.filter(isWording).length >= SCRAPS)
+}
+
+/**
+ * Runs of `{ status, text }` that spell `left` without the added ones and `right` without the removed ones.
+ * A near-total rewrite is the whole old text, then the whole new one. A word that differs only in Unicode normal form
+ * has to be spelled twice, so both its runs are flagged `equivalent`; `readableWords` folds them away.
+ */
+export function diffText(left, right) {
+  let edits = joinPhrases(findEdits(left, right))
+  if (isRewrite(edits, left, right)) edits = [{ kept: '', removed: left, added: right }]
+  const words = []
+  for (const { kept, removed, added, equivalent } of edits) {
+    if (kept) words.push({ status: 'same', text: kept })
+    if (equivalent) {
+      words.push({ status: 'removed', text: removed, equivalent }, { status: 'added', text: added, equivalent })
+      continue
+    }
+    if (removed) words.push({ status: 'removed', text: removed })
+    if (added) words.push({ status: 'added', text: added })
+  }
+  return words
+}
+
+/** The runs as a reader should see them, with no mark on a difference that can't be seen. */
+export const readableWords = words =>
+  words
+    .filter(word => !word.equivalent || word.status === 'added')
+    .map(word => (word.equivalent ? { status: 'same', text: word.text } : word))
