@@ -11,6 +11,7 @@ const untranspiled = [
   'convert',
   'linebreak',
   'node-diff3',
+  'tinyqueue',
   'unicode-trie',
 ]
 

@@ -1,0 +1,39 @@
+import { LIMITS } from '../document/limits.js'
+
+const SUFFIX = ' (copy)'
+const LINKS = ['parentRevisionId', 'mergedRevisionId', 'restoredFromId']
+
+const asCopy = title =>
+  [...title]
+    .slice(0, LIMITS.title - SUFFIX.length)
+    .join('')
+    .trimEnd() + SUFFIX
+
+/** A recipe of its own with the same history. Rows keep their ids, which only ever match within one recipe. */
+export function copyDocument({ filePath, quietSessionIds, ...original }, { now, newId }, { withSessions }) {
+  const recipeId = newId()
+  const ids = new Map(original.revisions.map(({ id }) => [id, newId()]))
+  const copyRevision = revision => ({
+    ...revision,
+    ...Object.fromEntries(LINKS.filter(link => ids.has(revision[link])).map(link => [link, ids.get(revision[link])])),
+    ...(revision.id === original.currentRevisionId && { title: asCopy(revision.title) }),
+    id: ids.get(revision.id),
+    recipeId,
+  })
+  const copySession = session => ({
+    ...session,
+    id: newId(),
+    recipeId,
+    revisionId: ids.get(session.revisionId),
+    notificationId: null,
+  })
+  return {
+    ...original,
+    id: recipeId,
+    title: asCopy(original.title),
+    updatedAt: now.toISOString(),
+    currentRevisionId: ids.get(original.currentRevisionId),
+    revisions: original.revisions.map(copyRevision),
+    sessions: withSessions ? original.sessions.map(copySession) : [],
+  }
+}

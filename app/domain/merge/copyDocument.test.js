@@ -1,0 +1,37 @@
+import { bread, cooked, revise, setIngredient, stamp } from '../../../test/builders/index.js'
+import { copyDocument, LIMITS, readDocument, writeDocument } from '../index.js'
+
+const idsOf = ({ id, revisions, sessions }) => [id, ...[...revisions, ...sessions].map(item => item.id)]
+
+test('a copy has new ids, the same shape of history and its own title', () => {
+  const start = cooked(bread(), { rating: 4, notificationId: 'reminder' })
+  const branch = revise(start, setIngredient('salt', { quantity: 8 }))
+  const original = revise(branch, () => ({}), {
+    from: start.currentRevisionId,
+    mergedRevisionId: branch.currentRevisionId,
+  })
+
+  const copy = copyDocument({ ...original, filePath: 'a.json', shelf: 2 }, stamp(), { withSessions: true })
+
+  const [first, second, third] = copy.revisions
+  expect(idsOf(original).filter(id => JSON.stringify(copy).includes(id))).toEqual([])
+  expect(third).toMatchObject({ id: copy.currentRevisionId, parentRevisionId: first.id, mergedRevisionId: second.id })
+  expect([copy, ...copy.revisions].map(({ title }) => title)).toEqual([
+    'Bread (copy)',
+    'Bread',
+    'Bread',
+    'Bread (copy)',
+  ])
+  expect(copy.sessions).toMatchObject([{ revisionId: first.id, recipeId: copy.id, rating: 4, notificationId: null }])
+  expect(copy.shelf).toBe(2)
+  expect(copy).not.toHaveProperty('filePath')
+})
+
+test('a duplicate leaves the sessions behind', () => {
+  expect(copyDocument(cooked(bread()), stamp(), { withSessions: false }).sessions).toEqual([])
+})
+
+test('the longest title still reads back', () => {
+  const copy = copyDocument(bread({ title: '🍞'.repeat(LIMITS.title) }), stamp(), { withSessions: true })
+  expect(readDocument(writeDocument(copy)).title).toBe(`${'🍞'.repeat(LIMITS.title - 7)} (copy)`)
+})
