@@ -1,3 +1,7 @@
+export { amountChange } from './amountChange.js'
 export { compareRevisions, isChange, sameContent } from './compareRevisions.js'
 export { diffText, readableWords } from './diffText.js'
+export { digestOf, fitDigest } from './digest.js'
+export { baseTotal, defaultBaseIds, percentOfBase } from './proportions.js'
+export { changeKey, takeBack } from './takeBack.js'
 export { tokenize } from './tokenize.js'

@@ -1,0 +1,52 @@
+import { convertQuantity, formatAmount, formatQuantity } from '../quantity/index.js'
+
+// Converting between units leaves noise in a float's last digits.
+const NOISE = 1e-9
+
+const endsOf = amount => [amount.quantity, amount.quantityMax ?? amount.quantity]
+
+/** Both ends of two amounts in the right one's unit, as `[from, to]` pairs; null where they can't be set side by side. */
+export function pairedEnds(left, right) {
+  if (left.quantity == null || right.quantity == null) return null
+  const from = endsOf(left).map(end => convertQuantity(end, left.unit, right.unit))
+  return from[0] === null ? null : endsOf(right).map((to, index) => [from[index], to])
+}
+
+export function formatFactor(factor, decimalMark) {
+  // A factor is a bare number, so it reads as "1½" or "1.1", whichever is exact.
+  return `×${formatQuantity({ quantity: factor, unit: '' }, { decimalMark })}`
+}
+
+function formatRise(from, to, decimalMark) {
+  if (Math.abs(to - from) <= NOISE * from) return '0%'
+  const percent = Math.abs(to / from - 1) * 100
+  // Neither a small change nor one that leaves a little may round to nothing or to everything.
+  const isNearAll = to > 0 && to < from && percent >= 99.5
+  const size = percent < 1 ? Number(percent.toPrecision(1)) : isNearAll ? 99 : Math.round(percent)
+  return `${to > from ? '+' : '−'}${String(size).replace('.', decimalMark)}%`
+}
+
+function differenceOf(left, right, decimalMark) {
+  const ends = pairedEnds(left, right)
+  if (!ends || ends.some(([from, to]) => from === 0 && to !== 0)) return ''
+  const [low, high] = ends.map(([from, to]) => formatRise(from, to, decimalMark))
+  if (low !== high) return `${low} to ${high}`
+  return low === '0%' ? 'same amount' : low
+}
+
+export const hasAmountChange = row => row.fields.includes('quantity') || row.fields.includes('unit')
+
+/**
+ * How an ingredient's amount changed: `from` "500", `to` "520 g", `text` "500→520 g" and `difference` "+4%".
+ * The difference is "same amount" when only the unit it is written in changed, and "" where there is none to give.
+ */
+export function amountChange({ left, right, fields }, { decimalMark = '.' } = {}) {
+  const rough = { decimalMark }
+  const lookAlike = fields.includes('quantity') && formatQuantity(left, rough) === formatQuantity(right, rough)
+  const options = { decimalMark, exact: lookAlike }
+  const sharesUnit = !fields.includes('unit') && left.quantity != null && right.quantity != null
+  const from = (sharesUnit ? formatQuantity : formatAmount)(left, options)
+  const to = formatAmount(right, options)
+  const text = `${from || 'no amount'}→${to || 'no amount'}`
+  return { from, to, text, sharesUnit, exact: lookAlike, difference: differenceOf(left, right, decimalMark) }
+}

@@ -1,0 +1,16 @@
+import { formatQuantity } from '../quantity/index.js'
+
+export const formatServings = (servings, decimalMark) =>
+  servings === null ? 'not set' : formatQuantity({ quantity: servings, unit: '' }, { decimalMark, exact: true })
+
+/** Returns a function that names one of these ingredients, adding its group where two share a name. */
+export function ingredientNamer(ingredients) {
+  const counts = new Map()
+  const keyOf = ({ name }) => name.toLowerCase()
+  for (const ingredient of ingredients) counts.set(keyOf(ingredient), (counts.get(keyOf(ingredient)) ?? 0) + 1)
+  return (ingredient, name = ingredient.name) =>
+    ingredient.group && counts.get(keyOf(ingredient)) > 1 ? `${name} (${ingredient.group})` : name
+}
+
+/** The newer of a row's two sides. */
+export const latestOf = row => row.right ?? row.left
