@@ -1,1 +1,14 @@
-export {}
+export { areNotesEdited, draftNotes, noteCook } from './notes.js'
+export { planReminders } from './planReminders.js'
+export { reminderTime } from './reminderTime.js'
+export {
+  abandonCook,
+  cookedAt,
+  finishCook,
+  finishedSessionsOf,
+  openSessionOf,
+  recordTicks,
+  sessionOf,
+  startCook,
+} from './sessions.js'
+export { readSettings } from './settings.js'

@@ -1,0 +1,32 @@
+import { deepEqual } from 'fast-equals'
+
+import { joinNotes, withoutNotes } from '../merge/joinNotes.js'
+import { replaceSession, sessionOf } from './sessions.js'
+
+const basisOf = ({ notes, rating, notedAt, supersedes }) => ({
+  notes,
+  rating,
+  notedAt: notedAt ?? null,
+  supersedes: supersedes ?? [],
+})
+
+/** What the notes form edits. Its `basis` is the session's notes as the cook first saw them. */
+export const draftNotes = session => ({ notes: session.notes, rating: session.rating, basis: basisOf(session) })
+
+export const areNotesEdited = ({ notes, rating, basis }) => notes !== basis.notes || rating !== basis.rating
+
+function versionOf({ notes, rating, basis }, now) {
+  const supersedes = [...basis.supersedes, basis.notedAt].filter(Boolean)
+  // A version is known by its time, which must be new even if the clock was set back.
+  const time = supersedes.reduce((latest, earlier) => Math.max(latest, Date.parse(earlier) + 1), now.getTime())
+  return { notes, rating, notedAt: new Date(time).toISOString(), ...(supersedes.length > 0 && { supersedes }) }
+}
+
+/** Saves drafted notes and marks the cook "noted". Notes that a merge brought in since the draft began are kept too. */
+export function noteCook(document, sessionId, draft, { now }) {
+  const session = sessionOf(document, sessionId)
+  if (session.state === 'noted' && !areNotesEdited(draft)) return document
+  const version = versionOf(draft, now)
+  const notes = deepEqual(basisOf(session), draft.basis) ? version : joinNotes(session, version)
+  return replaceSession(document, { ...withoutNotes(session), ...notes, state: 'noted', notificationId: null })
+}

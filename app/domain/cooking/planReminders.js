@@ -1,0 +1,22 @@
+// iOS drops pending notifications beyond this many.
+const MOST_PENDING = 64
+
+/**
+ * The notifications that this device should hold, given the library's summaries: those `upcoming`, soonest first,
+ * and those `passed`, which are in the tray or about to be. A session without a `notificationId` has none, since it
+ * was finished on another device or without leave to notify.
+ */
+export function planReminders(summaries, now) {
+  const reminders = summaries.flatMap(({ id: recipeId, title, awaitingNotes }) =>
+    awaitingNotes
+      .filter(({ notificationId, reminderAt }) => notificationId && reminderAt)
+      .map(({ sessionId, reminderAt }) => ({ recipeId, sessionId, title, when: new Date(reminderAt) })),
+  )
+  return {
+    upcoming: reminders
+      .filter(({ when }) => when > now)
+      .sort((a, b) => a.when - b.when)
+      .slice(0, MOST_PENDING),
+    passed: reminders.filter(({ when }) => when <= now),
+  }
+}
