@@ -1,3 +1,4 @@
+export * from './combine/index.js'
 export * from './compare/index.js'
 export * from './cooking/index.js'
 export * from './document/index.js'

@@ -3,3 +3,4 @@ export { ancestryOf, headsOf, nearestCommonAncestors, parentIdsOf } from './ance
 export { contentOf } from './content.js'
 export { cooksOf, isFinished } from './cooks.js'
 export { currentRevision, revisionLabel, revisionOf } from './lookup.js'
+export { combinedSummary, keepBranch, restoreRevision } from './reuse.js'

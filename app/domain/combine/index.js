@@ -1,0 +1,2 @@
+export { openBranchesOf } from './branches.js'
+export { combineRevisions } from './combineRevisions.js'

@@ -1,0 +1,30 @@
+import { formatDate } from '../text/dates.js'
+import { addRevision } from './addRevision.js'
+import { revisionOf } from './lookup.js'
+
+const QUOTED = 80
+
+// A summary travels with the file and a number doesn't, so summaries name revisions in other ways.
+function mention({ changeSummary, parentRevisionId, createdAt }) {
+  const letters = [...changeSummary.trim()]
+  if (!parentRevisionId) return 'the first revision'
+  if (!letters.length) return `the revision of ${formatDate(createdAt)}`
+  return `“${letters.slice(0, QUOTED).join('')}${letters.length > QUOTED ? '…' : ''}”`
+}
+
+/** Brings an older revision's content back, row ids included, as a child of the current one. */
+export function restoreRevision(document, revisionId, stamp) {
+  const old = revisionOf(document, revisionId)
+  const changeSummary = `Restored ${mention(old)}`
+  const origin = { parentRevisionId: document.currentRevisionId, restoredFromId: old.id, changeSummary }
+  return addRevision(document, old, origin, stamp)
+}
+
+/** Closes two branches with a revision that takes one of them whole. */
+export function keepBranch(document, keptId, otherId, stamp) {
+  const [kept, other] = [keptId, otherId].map(id => revisionOf(document, id))
+  const changeSummary = `Kept ${mention(kept)} over ${mention(other)}`
+  return addRevision(document, kept, { parentRevisionId: keptId, mergedRevisionId: otherId, changeSummary }, stamp)
+}
+
+export const combinedSummary = (left, right) => `Combined ${mention(left)} with ${mention(right)}`

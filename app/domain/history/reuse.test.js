@@ -1,0 +1,35 @@
+import { bread, cooked, revise, setIngredient, stamp } from '../../../test/builders/index.js'
+import { contentOf, currentRevision, headsOf, keepBranch, LIMITS, restoreRevision, revisionOf } from '../index.js'
+
+const salt = quantity => setIngredient('salt', { quantity })
+
+test('restoring r1 at r3 makes r4 equal to r1, and changes nothing that was saved', () => {
+  const before = revise(revise(cooked(bread(), { rating: 5 }), salt(6)), salt(8))
+  const [first, , third] = before.revisions
+
+  const after = restoreRevision(before, first.id, stamp())
+
+  expect(after.revisions.map(({ ingredients }) => ingredients[2].quantity)).toEqual([10, 6, 8, 10])
+  expect(after.revisions.slice(0, 3)).toEqual(before.revisions)
+  expect(currentRevision(after)).toMatchObject({
+    ...contentOf(first),
+    number: 4,
+    parentRevisionId: third.id,
+    restoredFromId: first.id,
+    changeSummary: 'Restored the first revision',
+  })
+  expect(revisionOf(after, after.sessions[0].revisionId)).toBe(first)
+})
+
+test('keeping one branch closes both, with a summary that fits', () => {
+  const start = bread()
+  const changeSummary = '🧂'.repeat(LIMITS.changeSummary)
+  const mine = revise(start, salt(8), { changeSummary })
+  const both = revise(mine, salt(6), { from: start.currentRevisionId, changeSummary })
+
+  const kept = keepBranch(both, mine.currentRevisionId, both.currentRevisionId, stamp())
+
+  expect(headsOf(kept.revisions)).toEqual([currentRevision(kept)])
+  expect(contentOf(currentRevision(kept))).toEqual(contentOf(currentRevision(mine)))
+  expect([...currentRevision(kept).changeSummary].length).toBeLessThanOrEqual(LIMITS.changeSummary)
+})
