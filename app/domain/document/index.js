@@ -1,3 +1,6 @@
+export { fitsImportLimit } from './importLimit.js'
 export { LIMITS } from './limits.js'
-export { readDocument } from './readDocument.js'
-export { writeDocument } from './writeDocument.js'
+export { readDocument, readDocumentFile, readStoredDocument } from './readDocument.js'
+export { Refusal } from './Refusal.js'
+export { safeFileName } from './safeFileName.js'
+export { writeDocument, writeStoredDocument } from './writeDocument.js'

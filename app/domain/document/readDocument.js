@@ -1,17 +1,68 @@
-import * as v from 'valibot'
+import { checkLinks, checkRows } from './checkLinks.js'
+import { fitsImportLimit, tooLarge } from './importLimit.js'
+import { FORMAT_VERSION, LIMITS } from './limits.js'
+import { parseShape } from './parseShape.js'
+import { Refusal } from './Refusal.js'
+import { withoutDeviceFields } from './withoutDeviceFields.js'
 
-import { documentSchema } from './schema.js'
+const NOT_UTF8 = "It isn't UTF-8 text."
 
-export const REFUSAL = "This file isn't a recipe document this app can read."
+function parseJson(text) {
+  try {
+    // Trimming takes a byte-order mark too.
+    return JSON.parse(text.trimStart())
+  } catch {
+    if (!text.trim()) throw new Refusal('It is empty.')
+    if (text.includes('\0')) throw new Refusal(NOT_UTF8)
+    throw new Refusal(/^\s*\{/.test(text) ? "It is cut short, or its JSON isn't valid." : "It isn't JSON.")
+  }
+}
 
-export function readDocument(text) {
-  const result = v.safeParse(documentSchema, JSON.parse(text), { abortEarly: true })
-  if (!result.success) throw new Error(`${REFUSAL}\n${v.getDotPath(result.issues[0])} ${result.issues[0].message}.`)
-  const document = result.output
+function parseFields(text) {
+  const fields = parseJson(text)
+  if (typeof fields !== 'object' || !fields || Array.isArray(fields)) throw new Refusal('It is JSON, but not a recipe.')
+  if (typeof fields.formatVersion === 'number' && fields.formatVersion > FORMAT_VERSION) {
+    const reason = `It is in format version ${fields.formatVersion}, which needs a newer version of the app.`
+    throw new Refusal(reason, { isNewerFormat: true })
+  }
+  return fields
+}
+
+function toDocument(fields) {
+  const document = parseShape(fields)
+  document.revisions.sort((a, b) => a.number - b.number)
   for (const revision of document.revisions) {
-    revision.title ??= document.title
+    revision.recipeId = document.id
+    if (!revision.title?.trim()) revision.title = document.title
     revision.tags ??= document.tags
   }
-  document.revisions.sort((a, b) => a.number - b.number)
+  for (const session of document.sessions) session.recipeId = document.id
+  checkLinks(document)
+  checkRows(document)
   return document
+}
+
+/** Reads a file that this device wrote: of any size, and with its device-only fields. */
+export const readStoredDocument = text => toDocument(parseFields(text))
+
+/** Reads a file from elsewhere, or throws a Refusal. */
+export function readDocument(text) {
+  if (!fitsImportLimit(text)) throw tooLarge()
+  return toDocument(withoutDeviceFields(parseFields(text)))
+}
+
+function decode(bytes) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
+  } catch {
+    throw new Refusal(NOT_UTF8)
+  }
+}
+
+/** `readDocument` for a `{ size, arrayBuffer() }`, which stays unread if its size, when known, is over the limit. */
+export async function readDocumentFile(file) {
+  if (file.size > LIMITS.importBytes) throw tooLarge()
+  const bytes = new Uint8Array(await file.arrayBuffer())
+  if (bytes.length > LIMITS.importBytes) throw tooLarge()
+  return readDocument(decode(bytes))
 }

@@ -1,1 +1,1 @@
-export {}
+export { summarizeDocument } from './summarizeDocument.js'
