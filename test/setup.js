@@ -24,3 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
 
 require('./native/notifications').installNotifications()
+
+jest.mock('../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./native/fileSystem'))
+
+jest.mock('expo-sharing', () => require('./native/sharing'))
+
+jest.mock('expo-document-picker', () => require('./native/documentPicker'))

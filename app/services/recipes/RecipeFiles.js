@@ -1,0 +1,102 @@
+import { readStoredDocument, Refusal, writeStoredDocument } from '../../domain'
+
+const ID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/
+
+const namesOf = id => ({ main: `${id}.json`, fresh: `${id}.new`, aside: `${id}.old` })
+const withPath = document => ({ ...document, filePath: `recipes/${namesOf(document.id).main}` })
+
+/**
+ * Reads and replaces recipe files on storage where no write is atomic.
+ *
+ * A save writes `.new`, reads it back, sets `.json` aside as `.old`, moves `.new` in and drops `.old`. Wherever that
+ * stops, `.json` or else `.old` is whole. `.new` is never opened, so a save that failed doesn't turn up later.
+ */
+export class RecipeFiles {
+  // The last recipe used, so that saving a long history doesn't parse and check all of it again.
+  recent = null
+
+  constructor(folder) {
+    this.folder = folder
+  }
+
+  async ids() {
+    const ids = (await this.folder.names()).map(name => name.replace(/\.(json|old)$/, ''))
+    return [...new Set(ids)].filter(id => ID.test(id))
+  }
+
+  /** `{ document, name }` with the file it came from, `{ refusal }` for a damaged recipe, or `{}` for none. */
+  async read(id) {
+    // The id may come from a link, and is about to become part of a path.
+    if (!ID.test(id)) return {}
+    const { main, aside } = namesOf(id)
+    const found = await this.readFile(main, id)
+    if (found.document || found.refusal?.isNewerFormat) return found
+    const previous = await this.readFile(aside, id)
+    return previous.document || !found.refusal ? previous : found
+  }
+
+  /** `found` is what `read` gave for this recipe. Returns the document as it will load. */
+  async write(document, found) {
+    const text = writeStoredDocument(document, found.document)
+    if (!ID.test(document.id)) throw new Error("The recipe's id isn't a lower-case UUID.")
+    const { main, fresh, aside } = namesOf(document.id)
+    await this.settle(document.id, found)
+    try {
+      await this.folder.write(fresh, text)
+      if ((await this.folder.read(fresh)) !== text) throw new Error('The storage may be full.')
+    } catch (error) {
+      await this.tidy(fresh)
+      throw error
+    }
+    if (found.document) await this.folder.move(main, aside)
+    await this.folder.move(fresh, main)
+    await this.tidy(aside)
+    this.recent = { text, document: withPath(document) }
+    return this.recent.document
+  }
+
+  async remove(id) {
+    if (!ID.test(id)) return null
+    const { main, fresh } = namesOf(id)
+    await this.settle(id, await this.read(id))
+    await this.folder.remove(fresh)
+    // Last, so that no leftover can bring the recipe back.
+    await this.folder.remove(main)
+    this.recent = null
+    return null
+  }
+
+  async readFile(name, id) {
+    const text = await this.folder.read(name)
+    if (text === null) return {}
+    try {
+      if (text !== this.recent?.text) this.recent = { text, document: withPath(readStoredDocument(text)) }
+    } catch (refusal) {
+      return { refusal }
+    }
+    const { document } = this.recent
+    return document.id === id ? { document, name } : { refusal: new Refusal('It holds another recipe.') }
+  }
+
+  /** Finishes what an interrupted save left, so that `.json` is the recipe or is absent, and `.old` is absent. */
+  async settle(id, { name, refusal }) {
+    const { main, aside } = namesOf(id)
+    if (refusal?.isNewerFormat) throw new Error('A newer version of the app saved this recipe. Update to change it.')
+    if (name === main) return this.folder.remove(aside)
+    await this.keepAsDamaged(main)
+    await (name === aside ? this.folder.move(aside, main) : this.keepAsDamaged(aside))
+  }
+
+  // A file that can't be read may still be mended by hand, so it is renamed and never overwritten.
+  async keepAsDamaged(name) {
+    if (!(await this.folder.exists(name))) return
+    let copy = 1
+    while (await this.folder.exists(`${name}.damaged-${copy}`)) copy++
+    await this.folder.move(name, `${name}.damaged-${copy}`)
+  }
+
+  // A leftover is harmless, and the recipe's next save or delete removes it.
+  tidy(name) {
+    return this.folder.remove(name).catch(() => {})
+  }
+}

@@ -1,0 +1,73 @@
+import { readDocumentFile } from '../../domain'
+import { LibraryIndex } from './LibraryIndex'
+import { RecipeFiles } from './RecipeFiles'
+
+/**
+ * One JSON file a recipe, in a folder that each platform provides:
+ *
+ * - `read(name)` → text or null, `write(name, text)`, `move(from, to)`, `remove(name)`, `exists(name)`, `names()`.
+ *   Any of them may fail or be cut short, and `move` needs a free target.
+ * - `fingerprint()` → a string that changes whenever the folder does.
+ * - `readIndex()` and `writeIndex(text)`, for one text kept outside the folder.
+ * - `exclusively(work)` runs `work` while nobody else, in any tab, uses the folder.
+ * - `openExternal(uri)` → `{ size, arrayBuffer() }` for a file that the cook chose.
+ * - Where several tabs share the folder, `announce(id)` and `onAnnounced(listener)`.
+ */
+export class RecipeStore {
+  constructor(folder) {
+    this.folder = folder
+    this.files = new RecipeFiles(folder)
+    this.index = new LibraryIndex(folder, this.files)
+  }
+
+  /** `{ recipes, unreadableCount }`, where `recipes` are summaries. */
+  list() {
+    return this.folder.exclusively(() => this.index.list())
+  }
+
+  /** The document, or null if it is gone or its file is damaged. Rejects if the storage itself fails. */
+  load(id) {
+    return this.folder.exclusively(async () => {
+      const { document, refusal } = await this.files.read(id)
+      if (refusal) await this.index.noteUnreadable(id)
+      return document ?? null
+    })
+  }
+
+  save(document) {
+    return this.folder.exclusively(async () => this.write(document, await this.files.read(document.id)))
+  }
+
+  /** Saves what `change` makes of the stored document. Nothing is written if it returns its argument. */
+  update(id, change) {
+    return this.folder.exclusively(async () => {
+      const found = await this.files.read(id)
+      if (!found.document) throw found.refusal ?? new Error('This recipe is no longer in the library.')
+      const changed = change(found.document)
+      return changed === found.document ? changed : this.write(changed, found)
+    })
+  }
+
+  remove(id) {
+    return this.folder.exclusively(async () => {
+      await this.index.across(id, () => this.files.remove(id))
+      this.folder.announce?.(id)
+    })
+  }
+
+  /** The document in a file from elsewhere, checked but not saved. */
+  async importFile(uri) {
+    return readDocumentFile(this.folder.openExternal(uri))
+  }
+
+  /** Calls `listener(id)` when another tab has changed that recipe. Returns the way to stop. */
+  onChange(listener) {
+    return this.folder.onAnnounced?.(listener) ?? (() => {})
+  }
+
+  async write(document, found) {
+    const saved = await this.index.across(document.id, () => this.files.write(document, found))
+    this.folder.announce?.(document.id)
+    return saved
+  }
+}

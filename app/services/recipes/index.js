@@ -1,0 +1,4 @@
+import { openFolder } from './folder'
+import { RecipeStore } from './RecipeStore'
+
+export const createRecipeStore = () => new RecipeStore(openFolder())

@@ -1,0 +1,34 @@
+import { Mutex } from 'async-mutex'
+
+/** A folder for RecipeStore that lives in memory. `external` maps a URI to the Blob that can be imported from it. */
+export function memoryFolder(external = new Map()) {
+  const files = new Map()
+  const mutex = new Mutex()
+  let changes = 0
+  let index = null
+
+  return {
+    read: async name => files.get(name) ?? null,
+    exists: async name => files.has(name),
+    async write(name, text) {
+      files.set(name, text)
+      changes++
+    },
+    async move(from, to) {
+      if (!files.has(from) || files.has(to)) throw new Error(`Can't move ${from} to ${to}.`)
+      files.set(to, files.get(from)).delete(from)
+      changes++
+    },
+    async remove(name) {
+      if (files.delete(name)) changes++
+    },
+    names: async () => [...files.keys()],
+    fingerprint: async () => String(changes),
+    readIndex: async () => index,
+    async writeIndex(text) {
+      index = text
+    },
+    exclusively: work => mutex.runExclusive(work),
+    openExternal: uri => external.get(uri),
+  }
+}

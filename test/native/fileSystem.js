@@ -1,0 +1,126 @@
+/**
+ * The native half of expo-file-system, over real temporary files. The library's own JavaScript runs on top of it.
+ * It follows the Swift and Kotlin source, and refuses what either refuses. Its controls are in device.js.
+ */
+import fs from 'node:fs'
+import path from 'node:path'
+import { fileURLToPath, pathToFileURL } from 'node:url'
+
+import { device } from './device'
+
+const onAndroid = () => process.env.EXPO_OS === 'android'
+
+function pathOf(uri) {
+  if (uri.startsWith('content:') && onAndroid()) return device.provided.get(uri) ?? device.path('other-app', 'gone')
+  // As java.net.URI does.
+  if (onAndroid() && /[ "<>[\\\]^`{|}]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`)
+  const resolved = fileURLToPath(uri)
+  if (!resolved.startsWith(device.path())) throw new Error(`Missing permission for uri ${uri}`)
+  return resolved
+}
+
+const statOf = uri => fs.statSync(pathOf(uri), { throwIfNoEntry: false })
+const firstHalf = bytes => bytes.subarray(0, bytes.length >> 1)
+
+/** Announces an operation and gives its path. Only a write or a move can be done by half; others just fail. */
+function begin(kind, uri, doHalf) {
+  const target = pathOf(uri)
+  if (device.onOperation?.(kind, target) !== 'half') return target
+  doHalf?.(target)
+  throw new Error('Input/output error')
+}
+
+class FileSystemPath {
+  constructor(uri) {
+    this.uri = uri
+  }
+
+  validatePath() {
+    if (!onAndroid() && !this.uri.startsWith('file:')) throw new Error('wrong type: not a file URL')
+  }
+
+  delete() {
+    if (!statOf(this.uri)) throw new Error('Unable to delete file or directory: path does not exist')
+    fs.rmSync(begin('delete', this.uri), { recursive: true })
+  }
+}
+
+class FileSystemFile extends FileSystemPath {
+  get exists() {
+    return statOf(this.uri)?.isFile() ?? false
+  }
+
+  get size() {
+    return statOf(this.uri)?.size ?? null
+  }
+
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(begin('read', this.uri)))
+  }
+
+  async text() {
+    const bytes = fs.readFileSync(begin('read', this.uri))
+    const text = bytes.toString()
+    // Android keeps a byte-order mark and replaces bad bytes; iOS drops the one and throws on the other.
+    if (onAndroid()) return text
+    if (!bytes.equals(Buffer.from(text))) throw new Error("The file couldn't be opened: its text encoding is unknown")
+    return text.replace(/^\ufeff/, '')
+  }
+
+  write(content) {
+    const bytes = Buffer.from(content)
+    const writeHalf = target => fs.writeFileSync(target, firstHalf(bytes))
+    fs.writeFileSync(begin('write', this.uri, writeHalf), bytes)
+  }
+
+  async copy(destination) {
+    fs.copyFileSync(begin('copy', this.uri), pathOf(destination.uri), fs.constants.COPYFILE_EXCL)
+  }
+
+  async move(destination) {
+    if (destination.exists) throw new Error('Destination already exists')
+    const target = pathOf(destination.uri)
+    // Android copies the bytes when it can't rename.
+    const copyHalf = source => fs.writeFileSync(target, firstHalf(fs.readFileSync(source)))
+    fs.renameSync(begin('move', this.uri, copyHalf), target)
+    this.uri = destination.uri
+  }
+}
+
+class FileSystemDirectory extends FileSystemPath {
+  get exists() {
+    return statOf(this.uri)?.isDirectory() ?? false
+  }
+
+  create({ idempotent = false, intermediates = false } = {}) {
+    if (this.exists && !idempotent) throw new Error('Unable to create file or directory: it already exists')
+    if (!this.exists) fs.mkdirSync(begin('create', this.uri), { recursive: intermediates })
+  }
+
+  listAsRecords() {
+    const directory = begin('list', this.uri)
+    return fs.readdirSync(directory, { withFileTypes: true }).map(entry => ({
+      isDirectory: entry.isDirectory(),
+      uri: pathToFileURL(path.join(directory, entry.name)).href,
+    }))
+  }
+
+  info() {
+    if (!this.exists) return { exists: false, uri: this.uri }
+    const directory = begin('info', this.uri)
+    const files = fs.readdirSync(directory)
+    const size = files.reduce((sum, name) => sum + fs.statSync(path.join(directory, name)).size, 0)
+    return { exists: true, uri: this.uri, files, size, modificationTime: Math.floor(statOf(this.uri).mtimeMs) }
+  }
+}
+
+export default {
+  FileSystemFile,
+  FileSystemDirectory,
+  get documentDirectory() {
+    return `${pathToFileURL(device.path('documents'))}/`
+  },
+  get cacheDirectory() {
+    return `${pathToFileURL(device.path('cache'))}/`
+  },
+}
