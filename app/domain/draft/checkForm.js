@@ -1,0 +1,52 @@
+import * as v from 'valibot'
+
+import { sameContent } from '../compare/index.js'
+import { contentSchema } from '../document/schema.js'
+import { NO_CONTENT } from './form.js'
+import { keptRows, readForm } from './readForm.js'
+
+const LISTS = ['ingredients', 'steps']
+const SUBJECTS = { tags: 'list of tags', ingredients: 'list of ingredients', steps: 'list of steps', group: 'heading' }
+const FIELD_ORDER = ['title', 'servings', 'tags', 'quantity', 'unit', 'name', 'note']
+
+function headingsById(rows) {
+  let heading
+  return new Map(rows.map(row => [row.id, (heading = row.kind === 'heading' ? row.id : heading)]))
+}
+
+function schemaProblems(form, content) {
+  const headings = headingsById(keptRows(form.ingredients))
+  return (v.safeParse(contentSchema, content).issues ?? []).map(({ path, message }) => {
+    const [part, index, field = part] = path.map(step => step.key)
+    const rowId = LISTS.includes(part) ? (content[part][index]?.id ?? part) : form.details.id
+    return {
+      rowId: field === 'group' ? headings.get(rowId) : rowId,
+      field,
+      message: `The ${SUBJECTS[field] ?? field} ${message}.`,
+    }
+  })
+}
+
+/**
+ * The form's content, and whatever keeps it from being saved, from the top of the form down. A problem is
+ * `{ rowId, field, message }`; one about a whole list has the list's name for its row and field.
+ */
+export function checkForm(form, decimalMark) {
+  const { content, problems } = readForm(form, decimalMark)
+  problems.push(...schemaProblems(form, content))
+  if (!content.ingredients.length && !content.steps.length) {
+    problems.push({ rowId: 'ingredients', field: 'ingredients', message: 'Add at least one ingredient or step.' })
+  }
+  const ids = [form.details.id, ...LISTS.flatMap(list => [list, ...form[list].map(row => row.id)])]
+  const places = new Map(ids.map((id, place) => [id, place]))
+  problems.sort(
+    (a, b) => places.get(a.rowId) - places.get(b.rowId) || FIELD_ORDER.indexOf(a.field) - FIELD_ORDER.indexOf(b.field),
+  )
+  return { content, problems }
+}
+
+/** Whether the form holds anything that its parent revision doesn't. */
+export function hasEdits(form, parent = NO_CONTENT, decimalMark) {
+  const { content, problems } = readForm(form, decimalMark)
+  return problems.length > 0 || !sameContent(parent, content)
+}
