@@ -1,25 +1,33 @@
 export const isFinished = session => session.state === 'awaiting_notes' || session.state === 'noted'
 
-const tallies = new WeakMap()
-const NEVER_COOKED = { sessions: [], ratings: [], average: null }
+/** Finished sessions as `{ sessions, ratings, average }`. */
+export function tallyOf(sessions) {
+  const ratings = sessions.map(({ rating }) => rating).filter(Boolean)
+  return { sessions, ratings, average: ratings.length ? ratings.reduce((a, b) => a + b) / ratings.length : null }
+}
 
-function tally(sessions) {
+const tallies = new WeakMap()
+const NEVER_COOKED = tallyOf([])
+
+function tallyByRevision(sessions) {
   const byRevision = new Map()
   for (const session of sessions.filter(isFinished)) {
-    if (!byRevision.has(session.revisionId))
-      byRevision.set(session.revisionId, { sessions: [], ratings: [], average: null })
-    const cooks = byRevision.get(session.revisionId)
-    cooks.sessions.push(session)
-    if (session.rating) cooks.ratings.push(session.rating)
+    if (!byRevision.has(session.revisionId)) byRevision.set(session.revisionId, [])
+    byRevision.get(session.revisionId).push(session)
   }
-  for (const cooks of byRevision.values()) {
-    if (cooks.ratings.length) cooks.average = cooks.ratings.reduce((sum, rating) => sum + rating) / cooks.ratings.length
-  }
-  return byRevision
+  return new Map([...byRevision].map(([revisionId, cooks]) => [revisionId, tallyOf(cooks)]))
 }
 
-/** The finished cooks made from a revision, as `{ sessions, ratings, average }`. */
+/** The tally of the finished cooks made from a revision. */
 export function cooksOf({ sessions }, revisionId) {
-  if (!tallies.has(sessions)) tallies.set(sessions, tally(sessions))
+  if (!tallies.has(sessions)) tallies.set(sessions, tallyByRevision(sessions))
   return tallies.get(sessions).get(revisionId) ?? NEVER_COOKED
 }
+
+/** Of items in any order, the one whose tally has the highest average, then the most ratings, then the last. */
+export function bestRated(items, tallyFor) {
+  const rated = items.map(item => ({ item, ...tallyFor(item) })).filter(({ average }) => average)
+  return rated.sort((a, b) => a.average - b.average || a.ratings.length - b.ratings.length).at(-1)?.item
+}
+
+export const bestRevisionOf = document => bestRated(document.revisions, ({ id }) => cooksOf(document, id))

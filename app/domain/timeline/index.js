@@ -1,0 +1,5 @@
+export { chartAmounts, measuresOf } from './amounts.js'
+export { layOutTimeline } from './lanes.js'
+export { compareRow } from './oneRow.js'
+export { searchTimeline } from './search.js'
+export { storyOf } from './story.js'

@@ -1,0 +1,51 @@
+import { cooksOf } from '../history/cooks.js'
+import { revisionLabel, revisionOf } from '../history/lookup.js'
+import { fold } from '../text/fold.js'
+import { sameRow } from './oneRow.js'
+
+function changedIngredients(parent, revision) {
+  const before = new Map(parent?.ingredients.map(row => [row.id, row]))
+  const changed = []
+  for (const row of revision.ingredients) {
+    const old = before.get(row.id)
+    before.delete(row.id)
+    if (!old) changed.push(row)
+    else if (!sameRow('ingredients', old, row)) changed.push(old, row)
+  }
+  return [...changed, ...before.values()]
+}
+
+// Revisions and sessions never change in place, so each is read once however often the cook searches.
+const folded = new WeakMap()
+
+function wordsOf(item, read) {
+  if (!folded.has(item)) folded.set(item, fold(read().join('\n')))
+  return folded.get(item)
+}
+
+function textsOf(document, revision) {
+  const own = wordsOf(revision, () => [
+    revision.changeSummary,
+    revision.authorLabel,
+    ...changedIngredients(revisionOf(document, revision.parentRevisionId), revision).flatMap(row => [
+      row.name,
+      row.note,
+    ]),
+  ])
+  return [own, ...cooksOf(document, revision.id).sessions.map(session => wordsOf(session, () => [session.notes]))]
+}
+
+/**
+ * The timeline entries that have every word of `query` in their summary, author, changed ingredients or cooks' notes.
+ * A label such as "r12" finds that revision.
+ */
+export function searchTimeline(document, entries, { query, cookedOnly }) {
+  const words = fold(query).split(/\s+/).filter(Boolean)
+  const has = (revision, word) =>
+    word === revisionLabel(revision) || textsOf(document, revision).some(text => text.includes(word))
+  if (!words.length && !cookedOnly) return entries
+  return entries.filter(
+    ({ revision }) =>
+      (!cookedOnly || cooksOf(document, revision.id).sessions.length > 0) && words.every(word => has(revision, word)),
+  )
+}
