@@ -17,8 +17,10 @@ export const areNotesEdited = ({ notes, rating, basis }) => notes !== basis.note
 
 function versionOf({ notes, rating, basis }, now) {
   const supersedes = [...basis.supersedes, basis.notedAt].filter(Boolean)
-  // A version is known by its time, which must be new even if the clock was set back.
-  const time = supersedes.reduce((latest, earlier) => Math.max(latest, Date.parse(earlier) + 1), now.getTime())
+  // A version is known by its time, so it can't reuse one. Counting on from the latest instead would give two devices
+  // with slow clocks the same time for different notes.
+  let time = now.getTime()
+  while (supersedes.includes(new Date(time).toISOString())) time++
   return { notes, rating, notedAt: new Date(time).toISOString(), ...(supersedes.length > 0 && { supersedes }) }
 }
 

@@ -104,6 +104,13 @@ const revisionWith = rows =>
     absentWhenEmpty('mergedRevisionId', 'restoredFromId', 'authorLabel'),
   )
 
+const noteFields = {
+  notes: v.nullish(string, ''),
+  rating: v.nullish(whole(5), null),
+  notedAt: v.nullish(date),
+  supersedes: v.nullish(list(date)),
+}
+
 const session = v.pipe(
   record(3, {
     id,
@@ -117,12 +124,10 @@ const session = v.pipe(
     state: v.picklist(['cooking', 'awaiting_notes', 'noted', 'abandoned'], 'is not a known state'),
     reminderAt: v.nullish(date, null),
     notificationId: v.nullish(string, null),
-    notes: v.nullish(string, ''),
-    rating: v.nullish(whole(5), null),
-    notedAt: v.nullish(date),
-    supersedes: v.nullish(list(date)),
+    ...noteFields,
+    noteVersions: v.nullish(list(record(5, noteFields))),
   }),
-  absentWhenEmpty('authorLabel', 'notedAt', 'supersedes'),
+  absentWhenEmpty('authorLabel', 'notedAt', 'supersedes', 'noteVersions'),
 )
 
 /** The whole document, given the schemas that its rows are to meet. */

@@ -30,6 +30,3 @@ export function parentsFirst(revisions, compare) {
   }
   return sorted
 }
-
-/** A document's revisions in number order, even if a file from elsewhere numbers a child before its parent. */
-export const oldestFirst = revisions => parentsFirst(revisions, (a, b) => a.number - b.number)

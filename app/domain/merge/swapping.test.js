@@ -46,9 +46,9 @@ const EDITS = [
 ]
 
 const small = fc.nat(40)
-const edits = fc.array(fc.tuple(fc.constantFrom(...EDITS), small, small), { minLength: 1, maxLength: 5 })
+const edits = fc.array(fc.tuple(fc.nat(EDITS.length - 1), small, small), { minLength: 1, maxLength: 5 })
 const edited = (revision, list) =>
-  list.reduce((content, [edit, a, b]) => ({ ...content, ...edit(content, a, b) }), contentOf(revision))
+  list.reduce((content, [edit, a, b]) => ({ ...content, ...EDITS[edit](content, a, b) }), contentOf(revision))
 
 // The clock is drawn afresh for each action, from few enough hours that it often ties or runs backwards.
 const stampAt = (hour, milliseconds = 0) => ({ now: new Date(Date.UTC(2026, 0, 1, hour, 0, 0, milliseconds)), newId })

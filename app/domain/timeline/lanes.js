@@ -1,5 +1,4 @@
 import { revisionOf } from '../history/lookup.js'
-import { oldestFirst } from '../history/order.js'
 
 // More wouldn't fit beside the entries, so further branches share the last lane.
 const MOST_LANES = 6
@@ -41,6 +40,6 @@ export function layOutTimeline(document) {
     return { revision, lane: drawn(lane), down, passing, on: [...on] }
   }
 
-  const entries = oldestFirst(document.revisions).reverse().map(place)
+  const entries = [...document.revisions].reverse().map(place)
   return { entries, laneCount: entries.reduce((most, { lane, on }) => Math.max(most, lane, ...on), 0) + 1 }
 }

@@ -1,7 +1,6 @@
 import { ancestryOf, parentIdsOf } from '../history/ancestry.js'
 import { cooksOf, tallyOf } from '../history/cooks.js'
 import { revisionOf } from '../history/lookup.js'
-import { oldestFirst } from '../history/order.js'
 import { sameRow } from './oneRow.js'
 
 /**
@@ -14,10 +13,12 @@ export function storyOf(document, revisionId, rowId) {
   const list = ['ingredients', 'steps'].find(name => shown?.[name].some(({ id }) => id === rowId))
   if (!list) return null
   const ancestry = ancestryOf(document, revisionId)
-  const line = oldestFirst(document.revisions.filter(({ id }) => ancestry.has(id))).map(revision => ({
-    revision,
-    row: revision[list].find(({ id }) => id === rowId),
-  }))
+  const line = document.revisions
+    .filter(({ id }) => ancestry.has(id))
+    .map(revision => ({
+      revision,
+      row: revision[list].find(({ id }) => id === rowId),
+    }))
 
   const chapters = []
   const chapterAt = new Map()
