@@ -1,0 +1,54 @@
+import { compareRevisions } from '../../compare/index.js'
+import { cooksOf, revisionLabel, revisionOf } from '../../history/index.js'
+import { formatDate } from '../../text/index.js'
+import { isRightToLeft } from '../type/direction.js'
+import { measureParagraph } from '../type/measureParagraph.js'
+import { describeMasthead } from './describeMasthead.js'
+import { describeIngredients, describeRemoved, describeSteps } from './describeRows.js'
+import { voicesOf } from './voices.js'
+
+function changesSinceParent(document, revision) {
+  const parent = revisionOf(document, revision.parentRevisionId)
+  if (!parent) return null
+  const comparison = compareRevisions(parent, revision)
+  const byId = rows => new Map(rows.map(row => [row.id, row]))
+  return { parent, comparison, ingredients: byId(comparison.ingredients), steps: byId(comparison.steps) }
+}
+
+const describeCooks = (document, { revision, options, voices }) =>
+  cooksOf(document, revision.id)
+    .sessions.filter(session => session.rating || session.notes.trim())
+    .map(({ id, rating, notes, authorLabel, startedAt, finishedAt }) => {
+      const byline = [formatDate(finishedAt ?? startedAt, options.locale), authorLabel].filter(Boolean).join(', ')
+      return {
+        id,
+        rating,
+        byline: measureParagraph([voices.strong(byline)]),
+        notes: measureParagraph([voices.plain(notes)]),
+      }
+    })
+
+function readsRightToLeft({ title, ingredients, steps }) {
+  const texts = [title, ...ingredients.map(row => row.name), ...steps.map(row => row.text)]
+  return texts.filter(isRightToLeft).length > texts.length / 2
+}
+
+/** Everything that the pages will say, measured but not yet sized, wrapped or placed. */
+export function describeRecipe(document, revision, { show, typeface }, options) {
+  const voices = voicesOf(typeface)
+  const changes = show.changes ? changesSinceParent(document, revision) : null
+  const source = { revision, show, options, voices, changes }
+  return {
+    voices,
+    rtl: readsRightToLeft(revision),
+    title: revision.title,
+    label: revisionLabel(revision),
+    parentNumber: changes?.parent.number,
+    hasMarks: changes?.comparison.changeCount > 0,
+    masthead: describeMasthead(source),
+    groups: describeIngredients(source),
+    steps: describeSteps(source),
+    removed: describeRemoved(source),
+    cooks: show.cookNotes ? describeCooks(document, source) : [],
+  }
+}

@@ -1,0 +1,95 @@
+import { isChange, readableWords } from '../../compare/index.js'
+import { formatAmount, groupIngredients, inUnits, scaleAmount } from '../../quantity/index.js'
+import { measureParagraph } from '../type/measureParagraph.js'
+
+const QUOTED_PIECES = 3
+const QUOTED_LENGTH = 40
+
+const amountText = (ingredient, { scale, unitDisplay, decimalMark }, exact = false) =>
+  formatAmount(inUnits(scaleAmount(ingredient, scale), unitDisplay), { decimalMark, exact })
+
+/** With a word diff, the text's new words come underlined. */
+function runsOf(text, words, voice) {
+  if (!words) return [voice(text)]
+  return readableWords(words)
+    .filter(word => word.status !== 'removed')
+    .map(word => ({ ...voice(word.text), underline: word.status === 'added' }))
+}
+
+function shortened(text) {
+  const characters = Array.from(text.trim().replace(/\s+/g, ' '))
+  return characters.length > QUOTED_LENGTH ? `${characters.slice(0, QUOTED_LENGTH).join('')}…` : characters.join('')
+}
+
+/** What a changed row no longer says: enough to recognise it, since the page is there to cook from. */
+function lostWords(...diffs) {
+  const lost = diffs
+    .flatMap(words => readableWords(words ?? []))
+    .filter(word => word.status === 'removed' && /[\p{L}\p{N}]/u.test(word.text))
+    .map(word => `“${shortened(word.text)}”`)
+  return lost.length > QUOTED_PIECES ? [...lost.slice(0, QUOTED_PIECES), '…'] : lost
+}
+
+function marksOf(change, was, voices) {
+  if (!change || !isChange(change)) return { isMarked: false, remark: null }
+  const phrases = [change.status === 'added' && 'new', change.moved && 'moved', was.length && `was ${was.join(', ')}`]
+  return { isMarked: true, remark: measureParagraph([voices.aside(phrases.filter(Boolean).join('; '))]) }
+}
+
+function formerAmount({ left, right }, options) {
+  const former = amountText(left, options)
+  if (former !== amountText(right, options)) return former || 'unmeasured'
+  // Rounding or conversion hides the difference, so give the old amount to the digit.
+  return amountText(left, { ...options, unitDisplay: 'asWritten' }, true)
+}
+
+function describeIngredient(ingredient, { show, options, voices, changes }) {
+  const change = changes?.ingredients.get(ingredient.id)
+  const fields = change?.status === 'changed' ? change.fields : []
+  const hasNewAmount = fields.includes('quantity') || fields.includes('unit')
+  const amount = { ...voices.strong(amountText(ingredient, options)), underline: hasNewAmount }
+  const hasNote = show.notes && ingredient.note.trim()
+  const name = [
+    ...runsOf(ingredient.name, change?.nameWords, voices.plain),
+    ...(hasNote ? [voices.aside(', '), ...runsOf(ingredient.note, change?.noteWords, voices.aside)] : []),
+  ]
+  const was = [
+    hasNewAmount && formerAmount(change, options),
+    ...lostWords(change?.nameWords, show.notes ? change?.noteWords : null),
+    fields.includes('group') && (change.left.group ? `under “${change.left.group}”` : 'under no heading'),
+  ]
+  return {
+    id: ingredient.id,
+    amount: measureParagraph([amount]),
+    name: measureParagraph(name),
+    runIn: () => measureParagraph([amount, voices.plain(' '), ...name]),
+    ...marksOf(change, was.filter(Boolean), voices),
+  }
+}
+
+export const describeIngredients = source =>
+  groupIngredients(source.revision.ingredients).map(({ group, ingredients }) => ({
+    heading: /[^\s\p{C}]/u.test(group) ? measureParagraph([source.voices.subheading(group)]) : null,
+    rows: ingredients.map(ingredient => describeIngredient(ingredient, source)),
+  }))
+
+export const describeSteps = ({ revision, show, voices, changes }) =>
+  revision.steps.map((step, index) => {
+    const change = changes?.steps.get(step.id)
+    return {
+      id: step.id,
+      number: show.stepNumbers ? measureParagraph([voices.heading(String(index + 1))]) : null,
+      text: measureParagraph(runsOf(step.text, change?.words, voices.plain)),
+      ...marksOf(change, lostWords(change?.words), voices),
+    }
+  })
+
+/** The rows of the parent revision that this one dropped. */
+export function describeRemoved({ options, voices, changes }) {
+  if (!changes) return []
+  const removed = rows => rows.filter(row => row.status === 'removed').map(row => row.left)
+  return [
+    ...removed(changes.comparison.ingredients).map(row => `${amountText(row, options)} ${row.name}`),
+    ...removed(changes.comparison.steps).map(row => row.text),
+  ].map(text => measureParagraph([voices.quiet(text)]))
+}

@@ -1,0 +1,45 @@
+import { POINTS_PER_MM } from '../presets/papers.js'
+import { bar, baselineOf, block, textLines } from './lines.js'
+
+/** Handwriting is the same size whatever the type's. */
+export const WRITING_LINE = 8 * POINTS_PER_MM
+
+export const removedBlocks = (removed, width, style) =>
+  removed.map(text => () => block('removed', textLines(text, style, { width }), { gap: style.stepSpace / 2 }))
+
+function stars(rating, x, baseline, size) {
+  const side = size * 0.85
+  return [1, 2, 3, 4, 5].map(place => ({
+    kind: 'star',
+    x: x + (place - 1) * size,
+    y: baseline - side * 0.88,
+    width: side,
+    height: side,
+    isFilled: place <= rating,
+  }))
+}
+
+function bylineLines({ byline, rating }, width, style) {
+  const { size } = style
+  const lines = textLines(byline, style, { width })
+  if (!rating) return lines
+  const [{ x, width: inkWidth, y }] = lines.at(-1).marks
+  const after = x + inkWidth + size * 0.7
+  if (after + size * 5 <= width) {
+    lines.at(-1).marks.push(...stars(rating, after, y, size))
+    return lines
+  }
+  const height = size * style.spacing
+  return [...lines, { height, marks: stars(rating, 0, baselineOf(height, size), size) }]
+}
+
+export const cookBlocks = (cooks, width, style) =>
+  cooks.map(cook => () => {
+    const lines = [...bylineLines(cook, width, style), ...textLines(cook.notes, style, { width })]
+    return block('cook', lines, { id: cook.id, gap: style.stepSpace })
+  })
+
+export function writingBlock(count, width) {
+  const line = { height: WRITING_LINE, marks: [bar(0, WRITING_LINE - 0.5, width, 0.5, 'line')] }
+  return block('writing', Array(count).fill(line))
+}

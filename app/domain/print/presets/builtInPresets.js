@@ -1,0 +1,45 @@
+import { layoutOf } from './layoutSchema.js'
+
+const builtIn = (id, name, layout) => ({ id, name, isBuiltIn: true, ...layoutOf(layout) })
+
+/** The presets that every device has, the default first. `paper` is the device's everyday paper. */
+export const builtInPresets = paper => [
+  builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000001', 'Everyday', {
+    paper,
+    marginMm: 18,
+    fontPt: 12,
+    ingredientColumns: 1,
+    ingredientPlacement: 'side',
+  }),
+  builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000002', 'Large kitchen type', {
+    paper,
+    marginMm: 14,
+    fontPt: 16,
+    ingredientColumns: 2,
+    ingredientPlacement: 'top',
+    typeface: 'sans',
+    lineSpacing: 1.3,
+    show: { tags: false, revisionLabel: false, checkboxes: true },
+  }),
+  builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000003', 'Card', {
+    paper: 'Card4x6',
+    landscape: true,
+    marginMm: 7,
+    fontPt: 10,
+    ingredientColumns: 1,
+    ingredientPlacement: 'side',
+    lineSpacing: 1.2,
+    fitToOnePage: true,
+    show: { tags: false, revisionLabel: false, headerFooter: false },
+  }),
+  builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000004', 'Test sheet', {
+    paper,
+    marginMm: 15,
+    fontPt: 10,
+    ingredientColumns: 1,
+    ingredientPlacement: 'side',
+    typeface: 'sans',
+    sideWidthPercent: 40,
+    show: { tags: false, cookNotes: true, checkboxes: true, changes: true, writingLines: true },
+  }),
+]

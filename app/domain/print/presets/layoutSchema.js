@@ -1,0 +1,71 @@
+import * as v from 'valibot'
+
+import { PAPERS, POINTS_PER_MM } from './papers.js'
+
+export const PRINT_RANGES = {
+  marginMm: { min: 5, max: 40, step: 1 },
+  fontPt: { min: 8, max: 20, step: 1 },
+  ingredientColumns: { min: 1, max: 3, step: 1 },
+  lineSpacing: { min: 1.15, max: 2, step: 0.05 },
+  sideWidthPercent: { min: 25, max: 60, step: 5 },
+}
+
+export const PRESET_NAME_LIMIT = 40
+
+/** Small papers keep half of their shorter side for the text. */
+export const widestMarginMm = paper =>
+  Math.min(PRINT_RANGES.marginMm.max, Math.floor(PAPERS[paper].width / POINTS_PER_MM / 4))
+
+// Each message finishes a sentence that starts with the setting's name.
+function inRange(name) {
+  const { min, max, step } = PRINT_RANGES[name]
+  const message = `is not a ${step === 1 ? 'whole ' : ''}number from ${min} to ${max}`
+  const isOnStep = value => step !== 1 || Number.isInteger(value)
+  return v.pipe(v.number(message), v.minValue(min, message), v.maxValue(max, message), v.check(isOnStep, message))
+}
+const oneOf = values => v.picklist(values, `is not one of ${values.join(', ')}`)
+const flag = fallback => v.nullish(v.boolean('is not true or false'), fallback)
+
+const layoutEntries = {
+  paper: oneOf(Object.keys(PAPERS)),
+  landscape: flag(false),
+  marginMm: inRange('marginMm'),
+  fontPt: inRange('fontPt'),
+  ingredientColumns: inRange('ingredientColumns'),
+  ingredientPlacement: oneOf(['side', 'top']),
+  typeface: v.nullish(oneOf(['serif', 'sans']), 'serif'),
+  lineSpacing: v.nullish(inRange('lineSpacing'), 1.35),
+  sideWidthPercent: v.nullish(inRange('sideWidthPercent'), 35),
+  fitToOnePage: flag(false),
+  show: v.nullish(
+    v.object(
+      {
+        stepNumbers: flag(true),
+        tags: flag(true),
+        notes: flag(true),
+        revisionLabel: flag(true),
+        headerFooter: flag(true),
+        cookNotes: flag(false),
+        checkboxes: flag(false),
+        changes: flag(false),
+        writingLines: flag(false),
+      },
+      'is not a set of switches',
+    ),
+    {},
+  ),
+}
+
+const layoutSchema = v.object(layoutEntries, 'is missing')
+
+/** The settings of a preset, without its id and name, and with what it leaves out filled in. Throws on a bad value. */
+export function layoutOf(preset) {
+  const { success, output, issues } = v.safeParse(layoutSchema, preset)
+  if (!success) throw new Error(`The print setting ${v.getDotPath(issues[0]) ?? 'list'} ${issues[0].message}.`)
+  return { ...output, marginMm: Math.min(output.marginMm, widestMarginMm(output.paper)) }
+}
+
+const presetSchema = v.looseObject({ id: v.string(), name: v.pipe(v.string(), v.regex(/\S/)), ...layoutEntries })
+
+/** A stored preset made complete, or null when it is damaged. */
+export const readPreset = stored => (v.is(presetSchema, stored) ? { ...stored, ...layoutOf(stored) } : null)

@@ -1,0 +1,5 @@
+const LETTER = /\p{L}/u
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u
+
+/** By the first letter, as the Unicode bidirectional algorithm decides it. */
+export const isRightToLeft = text => RIGHT_TO_LEFT.test(LETTER.exec(text)?.[0] ?? '')
