@@ -1,0 +1,54 @@
+import { createElement, use, useId } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { colors, radius, size, space, type } from '../../style/tokens'
+import { InputContext } from './InputContext'
+import Text from './Text'
+
+/** A text input with its label above and its error below. `ref` and other props reach the input. */
+export default function Field({ label, hideLabel, hint, error, style, inputStyle, ...props }) {
+  const messageId = useId()
+  const message = error || hint
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text variant='label' tone='muted' aria-hidden>
+          {label}
+        </Text>
+      )}
+      {createElement(use(InputContext), {
+        'aria-label': label,
+        'aria-invalid': Boolean(error),
+        'aria-describedby': message ? messageId : undefined,
+        placeholderTextColor: colors.muted,
+        selectionColor: colors.brand,
+        style: [styles.input, props.multiline && styles.multiline, error && styles.invalid, inputStyle],
+        ...props,
+      })}
+      {message ? (
+        <Text id={messageId} role={error ? 'alert' : undefined} variant='small' tone={error ? 'error' : 'muted'}>
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: size.target,
+    minWidth: size.target,
+    paddingHorizontal: space.gap,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.button,
+    backgroundColor: colors.field,
+    color: colors.ink,
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+  },
+  multiline: { paddingTop: space.gap, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.error, borderWidth: 2 },
+})

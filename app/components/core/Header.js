@@ -1,0 +1,36 @@
+import { useNavigation, useRoute } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { colors, space } from '../../style/tokens'
+import IconButton from './IconButton'
+import Text from './Text'
+
+export default function Header({ title, subtitle, leading, actions }) {
+  const navigation = useNavigation()
+  const atHome = useRoute().name === 'Library'
+  const insets = useSafeAreaInsets()
+  return (
+    <View role='banner' style={[styles.header, { paddingTop: insets.top + space.xs }]}>
+      {leading ??
+        (!atHome && <IconButton icon='arrow-left' tone='ink' label='Back' onPress={() => navigation.goBack()} />)}
+      <View style={[styles.titles, atHome && styles.first]}>
+        <Text variant='title' role='heading' aria-level={1} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant='caption' tone='muted' numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, backgroundColor: colors.surface },
+  titles: { flex: 1, minHeight: 48, justifyContent: 'center', paddingHorizontal: space.xs },
+  first: { paddingLeft: space.md },
+})

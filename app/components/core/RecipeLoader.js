@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { useEffect } from 'react'
+
+import { useStore } from '../../context/StoreContext'
+import Loading from './Loading'
+import Screen from './Screen'
+
+/** Calls `children` with the document once it is open, and again when it changes. A lost recipe leads to the Library. */
+export default observer(function RecipeLoader({ recipeId, children }) {
+  const { documents } = useStore()
+  const document = documents.get(recipeId)
+  const needed = useIsFocused() && !document
+
+  useEffect(() => {
+    if (needed) documents.openOrLeave(recipeId)
+  }, [documents, recipeId, needed])
+
+  if (document) return children(document)
+  return (
+    <Screen title='Recipe'>
+      <Loading label='Opening the recipe' />
+    </Screen>
+  )
+})

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { layout } from '../../style/layout'
+import { colors, space } from '../../style/tokens'
+import Header from './Header'
+
+/**
+ * Owns the header (`title`, `subtitle`, `leading`, `actions`), the safe area and the keyboard.
+ * With `scroll` the children are padded and scroll; without, they fill the screen and bring their own list.
+ * `footer` holds the main buttons, and `wide` lifts the limit on width.
+ */
+export default function Screen({ scroll, wide, footer, children, ...header }) {
+  const { bottom, left, right } = useSafeAreaInsets()
+  return (
+    <View style={[styles.screen, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+      <Header {...header} />
+      <View role='main' style={[layout.fill, !wide && !scroll && layout.column]}>
+        {scroll ? (
+          <KeyboardAwareScrollView
+            bottomOffset={space.xl}
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={[styles.padded, !wide && layout.column]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer && (
+        <View style={styles.footer}>
+          <View style={[layout.column, layout.wrap]}>{footer}</View>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  padded: { flexGrow: 1, gap: space.gap, padding: space.lg },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.gap, borderTopWidth: 1, borderColor: colors.rule },
+})

@@ -1,0 +1,25 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native'
+import { use } from 'react'
+import { Portal } from 'react-native-paper'
+
+import SheetCard from './SheetCard'
+
+/**
+ * A bottom card with a `title`. `onClose` must hide it, since a swipe has already taken it off the screen.
+ * Keep typed text in a store or in a component inside the sheet: props cross the portal a render late.
+ */
+export default function Sheet({ visible, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null
+}
+
+function OpenSheet(props) {
+  const navigation = use(NavigationContext)
+  if (!useIsFocused()) return null
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <SheetCard {...props} />
+      </NavigationContext>
+    </Portal>
+  )
+}

@@ -1,0 +1,11 @@
+import { Text as NativeText, StyleSheet } from 'react-native'
+
+import { colors, type } from '../../style/tokens'
+
+/** `variant` names an entry of the type scale, and `tone` a colour. */
+export default function Text({ variant = 'body', tone = 'ink', style, ...props }) {
+  return <NativeText style={[variants[variant], tones[tone], style]} {...props} />
+}
+
+const variants = StyleSheet.create(type)
+const tones = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])))

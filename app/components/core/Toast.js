@@ -1,0 +1,77 @@
+import { observer } from 'mobx-react-lite'
+import { useEffect } from 'react'
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useStore } from '../../context/StoreContext'
+import { colors, radius, shadow, size, space } from '../../style/tokens'
+import Icon from './Icon'
+import IconButton from './IconButton'
+import Text from './Text'
+import Touchable from './Touchable'
+
+const ABOVE_FOOTER = 80
+
+/** Shows the message of `ui.toast` or `ui.fail`. A failure stays until it is dismissed or replaced. */
+export default observer(function Toast() {
+  const { ui } = useStore()
+  const { message } = ui
+  const insets = useSafeAreaInsets()
+
+  useEffect(() => {
+    if (!message) return
+    // VoiceOver has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.text)
+    if (message.failed) return
+    const timer = setTimeout(ui.dismissMessage, message.action ? 8000 : 4000)
+    return () => clearTimeout(timer)
+  }, [ui, message])
+
+  const act = () => {
+    ui.dismissMessage()
+    message.action.onPress()
+  }
+  // Over a sheet it moves to the top, clear of the sheet's buttons.
+  const place = ui.hasSheet ? { top: insets.top + space.sm } : { bottom: insets.bottom + ABOVE_FOOTER }
+  return (
+    <KeyboardStickyView enabled={!ui.hasSheet} aria-live='polite' style={[styles.region, place]}>
+      {message && (
+        <View style={[styles.toast, message.failed && styles.failed]}>
+          {message.failed && <Icon name='alert-circle-outline' tone='onAccent' />}
+          <Text role={message.failed ? 'alert' : 'status'} tone='onAccent' style={styles.text}>
+            {message.text}
+          </Text>
+          {message.action && (
+            <Touchable label={message.action.label} onPress={act}>
+              <Text variant='strong' tone='accentTint'>
+                {message.action.label}
+              </Text>
+            </Touchable>
+          )}
+          {message.failed && (
+            <IconButton icon='close' tone='onAccent' label='Dismiss message' onPress={ui.dismissMessage} />
+          )}
+        </View>
+      )}
+    </KeyboardStickyView>
+  )
+})
+
+const styles = StyleSheet.create({
+  region: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.ink,
+    boxShadow: shadow,
+    pointerEvents: 'box-none',
+  },
+  failed: { paddingRight: space.xs, backgroundColor: colors.error },
+  text: { flexShrink: 1, paddingVertical: space.md, pointerEvents: 'none' },
+})

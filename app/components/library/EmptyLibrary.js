@@ -1,0 +1,17 @@
+import { useStore } from '../../context/StoreContext'
+import Button from '../core/Button'
+import EmptyState from '../core/EmptyState'
+
+export default function EmptyLibrary() {
+  const { drafts, exchange } = useStore()
+  return (
+    <EmptyState
+      icon='book-open-page-variant-outline'
+      title='No recipes yet'
+      message='Write one down, cook it, change it. Every try is kept, so you can see what made it better.'
+    >
+      <Button title='New Recipe' icon='plus' variant='primary' onPress={() => drafts.open({})} />
+      <Button title='Import File' icon='tray-arrow-down' onPress={() => exchange.pickAndImport()} />
+    </EmptyState>
+  )
+}

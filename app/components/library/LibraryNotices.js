@@ -1,0 +1,36 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { countOf } from '../../domain'
+import { space } from '../../style/tokens'
+import Button from '../core/Button'
+import Notice from '../core/Notice'
+
+export default observer(function LibraryNotices() {
+  const { library } = useStore()
+  return (
+    <>
+      {library.failure && (
+        <Notice
+          icon='alert-circle-outline'
+          title='Your recipes couldn’t be listed'
+          message={library.failure.message}
+          style={styles.notice}
+        >
+          <Button title='Try again' onPress={library.load} />
+        </Notice>
+      )}
+      {library.unreadableCount > 0 && (
+        <Notice
+          icon='file-alert-outline'
+          title={`${countOf(library.unreadableCount, 'recipe file')} couldn’t be read`}
+          message='A file that is damaged, or from a newer version of the app, is left untouched.'
+          style={styles.notice}
+        />
+      )}
+    </>
+  )
+})
+
+const styles = StyleSheet.create({ notice: { marginBottom: space.gap } })

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { space } from '../../style/tokens'
+import EmptyState from '../core/EmptyState'
+import SearchBox from '../core/SearchBox'
+import Segmented from '../core/Segmented'
+import LibraryNotices from './LibraryNotices'
+import RecipeCard from './RecipeCard'
+
+const ORDERS = [
+  { value: 'updated', label: 'Updated' },
+  { value: 'title', label: 'Title' },
+  { value: 'cooked', label: 'Last cooked' },
+]
+const KEEP_NO_POSITION = { disabled: true }
+
+const renderCard = ({ item }) => <RecipeCard summary={item} />
+const idOf = summary => summary.id
+const NoMatch = () => <EmptyState icon='magnify' title='No match' message='Try another word from a title or a tag.' />
+
+/** The search box, the sort order and the cards. */
+export default observer(function RecipeShelf() {
+  const { library } = useStore()
+  const list = useRef(null)
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [library.query, library.order])
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchBox label='Search titles and tags' initialText={library.query} onSearch={library.search} />
+        <Segmented label='Sort by' options={ORDERS} value={library.order} onChange={library.sortBy} />
+      </View>
+      <FlashList
+        ref={list}
+        data={library.visible}
+        renderItem={renderCard}
+        keyExtractor={idOf}
+        ListHeaderComponent={<LibraryNotices />}
+        ListHeaderComponentStyle={styles.notices}
+        ListEmptyComponent={NoMatch}
+        maintainVisibleContentPosition={KEEP_NO_POSITION}
+        keyboardShouldPersistTaps='handled'
+        keyboardDismissMode='on-drag'
+        contentContainerStyle={styles.clearOfButton}
+      />
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  controls: { gap: space.gap, padding: space.lg, paddingBottom: space.gap },
+  notices: { paddingHorizontal: space.lg },
+  clearOfButton: { paddingBottom: 88 },
+})

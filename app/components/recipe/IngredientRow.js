@@ -1,0 +1,36 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { formatAmount, inUnits } from '../../domain'
+import { colors, radius, space } from '../../style/tokens'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+
+/** An ingredient in the units chosen in Settings. `mark` replaces its dot; other props reach the Touchable. */
+export default observer(function IngredientRow({ ingredient, mark, ...props }) {
+  const { settings, services } = useStore()
+  const amount = formatAmount(inUnits(ingredient, settings?.unitDisplay ?? 'asWritten'), services.device)
+  return (
+    <Touchable style={styles.row} {...props}>
+      {mark ?? <View style={styles.dot} />}
+      <View style={styles.words}>
+        <Text>
+          {amount !== '' && <Text variant='strong' tone='muted'>{`${amount} `}</Text>}
+          {ingredient.name}
+        </Text>
+        {ingredient.note !== '' && (
+          <Text variant='small' tone='muted'>
+            {ingredient.note}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingVertical: space.gap },
+  dot: { width: 10, height: 10, marginTop: 7, borderRadius: radius.round, backgroundColor: colors.brand },
+  words: { flex: 1 },
+})

@@ -1,0 +1,75 @@
+import { useMemo } from 'react'
+import { FlatList, StyleSheet, View } from 'react-native'
+
+import { groupIngredients } from '../../domain'
+import { colors, radius, space } from '../../style/tokens'
+import Text from '../core/Text'
+
+function entriesOf({ ingredients, steps }) {
+  const panel = groupIngredients(ingredients).flatMap(run => [
+    ...(run.group ? [{ kind: 'group', key: `group ${run.ingredients[0].id}`, text: run.group }] : []),
+    ...run.ingredients.map(row => ({ kind: 'ingredient', key: `ingredient ${row.id}`, row })),
+  ])
+  const method = steps.map((row, index) => ({ kind: 'step', key: `step ${row.id}`, row, number: index + 1 }))
+  return [
+    ...(panel.length
+      ? [{ kind: 'panelTop', key: 'top', text: 'Ingredients' }, ...panel, { kind: 'panelFoot', key: 'foot' }]
+      : []),
+    ...(method.length ? [{ kind: 'method', key: 'method', text: 'Steps' }, ...method] : []),
+  ]
+}
+
+/** A revision's ingredients on their cream panel, then its steps, as one virtualised list. */
+export default function RecipeRows({ revision, header, renderIngredient, renderStep }) {
+  const entries = useMemo(() => entriesOf(revision), [revision])
+
+  const renderEntry = ({ item: { kind, row, number, text } }) => (
+    <View style={styles[kind]}>
+      {kind === 'ingredient' && renderIngredient(row)}
+      {kind === 'step' && renderStep(row, number)}
+      {text && (
+        <Text
+          role='heading'
+          aria-level={kind === 'group' ? 3 : 2}
+          variant={kind === 'group' ? 'label' : 'title'}
+          tone={kind === 'group' ? 'accent' : 'ink'}
+        >
+          {text}
+        </Text>
+      )}
+    </View>
+  )
+  return (
+    <FlatList
+      data={entries}
+      renderItem={renderEntry}
+      ListHeaderComponent={header}
+      initialNumToRender={24}
+      contentContainerStyle={styles.list}
+    />
+  )
+}
+
+// Rows overlap by a pixel, so that rounding leaves no seam in the panel.
+const panel = { marginTop: -1, paddingHorizontal: space.lg, backgroundColor: colors.surface }
+
+const styles = StyleSheet.create({
+  list: { padding: space.lg },
+  panelTop: {
+    ...panel,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  group: { ...panel, paddingTop: space.gap },
+  ingredient: panel,
+  panelFoot: {
+    ...panel,
+    height: space.md,
+    marginBottom: space.xl,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  method: { paddingBottom: space.xs },
+})

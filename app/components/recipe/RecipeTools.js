@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { colors, space } from '../../style/tokens'
+import Icon from '../core/Icon'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+
+export default function RecipeTools({ document, revision }) {
+  const { navigator, exchange } = useStore()
+  const recipeId = document.id
+  const tools = [
+    {
+      label: 'Compare',
+      icon: 'file-compare',
+      onPress: () => navigator.navigate('Compare', { recipeId, rightId: revision.id }),
+    },
+    { label: 'Notes', icon: 'note-text-outline', onPress: () => navigator.navigate('Notes', { recipeId }) },
+    { label: 'Share', icon: 'share-variant-outline', onPress: () => exchange.share(recipeId) },
+    {
+      label: 'Print/PDF',
+      icon: 'printer-outline',
+      onPress: () => navigator.navigate('Print', { recipeId, revisionId: revision.id }),
+    },
+  ]
+  return (
+    <View style={styles.tools}>
+      {tools.map(({ label, icon, onPress }) => (
+        <Touchable key={label} label={label} onPress={onPress} style={styles.tool}>
+          <Icon name={icon} size={24} tone='accent' />
+          <Text variant='small'>{label}</Text>
+        </Touchable>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderColor: colors.rule },
+  tool: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs, paddingVertical: space.gap },
+})

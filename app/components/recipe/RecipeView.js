@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { formatDate } from '../../domain'
+import { space } from '../../style/tokens'
+import Button from '../core/Button'
+import Screen from '../core/Screen'
+import RecipeMenu from '../library/RecipeMenu'
+import IngredientRow from './IngredientRow'
+import RecipeHeading from './RecipeHeading'
+import RecipeRows from './RecipeRows'
+import RecipeTools from './RecipeTools'
+import StepRow from './StepRow'
+
+/** One revision of a recipe, with all that can be done from it. */
+export default function RecipeView({ document, revision, onPick }) {
+  const { cooking, drafts, navigator } = useStore()
+  const recipeId = document.id
+  const isCurrent = revision.id === document.currentRevisionId
+  const openStory = row => navigator.navigate('Story', { recipeId, revisionId: revision.id, rowId: row.id })
+
+  const header = (
+    <View style={styles.header}>
+      <RecipeHeading document={document} revision={revision} />
+      <RecipeTools document={document} revision={revision} />
+    </View>
+  )
+  const footer = (
+    <>
+      {isCurrent && (
+        <Button
+          title='Edit'
+          icon='pencil-outline'
+          onPress={() => drafts.open({ recipeId, parentRevisionId: revision.id })}
+          style={styles.main}
+        />
+      )}
+      <Button
+        title='Cook'
+        icon='pot-steam-outline'
+        variant='primary'
+        onPress={() => cooking.begin(recipeId, revision.id)}
+        style={styles.main}
+      />
+    </>
+  )
+  return (
+    <Screen
+      title={`Revision ${revision.number}`}
+      subtitle={[isCurrent && 'Current', formatDate(revision.createdAt), revision.authorLabel]
+        .filter(Boolean)
+        .join(' · ')}
+      actions={<RecipeMenu recipe={document} />}
+      footer={footer}
+    >
+      <RecipeRows
+        revision={revision}
+        header={header}
+        renderIngredient={row => <IngredientRow ingredient={row} onPress={() => openStory(row)} />}
+        renderStep={(row, number) => <StepRow step={row} number={number} onPress={() => openStory(row)} />}
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, marginBottom: space.sm },
+  main: { flexGrow: 1, flexBasis: 120 },
+})

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native'
+
+import { colors, radius, space } from '../../style/tokens'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+
+/** A numbered step. `mark` replaces its circle; other props reach the Touchable. */
+export default function StepRow({ step, number, mark, ...props }) {
+  return (
+    <Touchable label={`Step ${number}: ${step.text}`} style={styles.row} {...props}>
+      {mark ?? (
+        <View style={styles.circle}>
+          <Text variant='label' tone='onAccent'>
+            {number}
+          </Text>
+        </View>
+      )}
+      <Text style={styles.text}>{step.text}</Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingVertical: space.gap },
+  circle: {
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+  text: { flex: 1, paddingTop: 2 },
+})

@@ -1,0 +1,2 @@
+export { searchRecipes } from './searchRecipes.js'
+export { sortRecipes } from './sortRecipes.js'

@@ -1,0 +1,24 @@
+import { searchRecipes, sortRecipes } from '../index.js'
+
+const summaries = [
+  { title: 'Loaf 10', tags: ['Baking'], updatedAt: '2025-01-03', lastCookedAt: null },
+  { title: 'Éclairs', tags: ['pâtisserie', 'baking'], updatedAt: '2025-01-01', lastCookedAt: '2025-02-01' },
+  { title: 'loaf 9', tags: [], updatedAt: '2025-01-02', lastCookedAt: '2025-03-01' },
+  { title: '红烧肉', tags: [], updatedAt: '2025-01-04', lastCookedAt: null },
+]
+const titles = found => found.map(({ title }) => title)
+
+test.each([
+  ['ECLAIR', ['Éclairs']],
+  ['patiss', ['Éclairs']],
+  ['baking  loaf ', ['Loaf 10']],
+  ['烧', ['红烧肉']],
+  ['.*', []],
+  [' ', titles(summaries)],
+])('searching for "%s"', (query, expected) => expect(titles(searchRecipes(summaries, query))).toEqual(expected))
+
+test.each([
+  ['updated', ['红烧肉', 'Loaf 10', 'loaf 9', 'Éclairs']],
+  ['title', ['Éclairs', 'loaf 9', 'Loaf 10', '红烧肉']],
+  ['cooked', ['loaf 9', 'Éclairs', '红烧肉', 'Loaf 10']],
+])('sorting by %s', (order, expected) => expect(titles(sortRecipes(summaries, order))).toEqual(expected))

@@ -1,0 +1,14 @@
+let collator
+
+// ISO dates in UTC sort as text.
+const newestFirst = (a, b) => (a === b ? 0 : a < b ? 1 : -1)
+const byUpdate = (a, b) => newestFirst(a.updatedAt, b.updatedAt)
+
+const ORDERS = {
+  updated: byUpdate,
+  cooked: (a, b) => newestFirst(a.lastCookedAt ?? '', b.lastCookedAt ?? '') || byUpdate(a, b),
+  title: (a, b) => (collator ??= new Intl.Collator(undefined, { numeric: true })).compare(a.title, b.title),
+}
+
+/** `order` is updated, title or cooked. Recipes never cooked come last. */
+export const sortRecipes = (summaries, order) => [...summaries].sort(ORDERS[order])

@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useReducedMotion } from 'react-native-reanimated'
+
+import CrashGuard from '../components/core/CrashGuard'
+import Overlays from '../components/core/Overlays'
+import { useStore } from '../context/StoreContext'
+import { navigationTheme } from '../style/themes'
+import { linking } from './linking'
+import { screens } from './screens'
+
+const Stack = createNativeStackNavigator()
+
+const tabTitle = {
+  formatter: (_, route) => (route && route.name !== 'Library' ? `${route.name} · Proofbook` : 'Proofbook'),
+}
+
+const guardScreen = ({ children, navigation }) => (
+  <CrashGuard onReset={() => navigation.popTo('Library')}>{children}</CrashGuard>
+)
+
+export default function Navigation() {
+  const { navigator } = useStore()
+  const stillness = useReducedMotion() && { animation: 'none' }
+  const { ref, onReady } = navigator
+  return (
+    <NavigationContainer ref={ref} onReady={onReady} theme={navigationTheme} linking={linking} documentTitle={tabTitle}>
+      <Overlays>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+          {Object.entries(screens).map(([name, { load, options, getId }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={() => load().default}
+              getId={getId}
+              options={{ ...options, ...stillness }}
+            />
+          ))}
+        </Stack.Navigator>
+      </Overlays>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,1 @@
+export const addressing = { prefixes: ['proofbook://'] }

@@ -1,0 +1,35 @@
+import { observer } from 'mobx-react-lite'
+
+import IconButton from '../components/core/IconButton'
+import Screen from '../components/core/Screen'
+import EmptyLibrary from '../components/library/EmptyLibrary'
+import LibraryNotices from '../components/library/LibraryNotices'
+import NewRecipeButton from '../components/library/NewRecipeButton'
+import RecipeShelf from '../components/library/RecipeShelf'
+import { useStore } from '../context/StoreContext'
+
+export default observer(function LibraryScreen({ navigation }) {
+  const { library, exchange } = useStore()
+  const empty = library.summaries.length === 0
+  const actions = (
+    <>
+      {!empty && <IconButton icon='tray-arrow-down' label='Import File' onPress={() => exchange.pickAndImport()} />}
+      <IconButton icon='cog-outline' label='Settings' onPress={() => navigation.navigate('Settings')} />
+    </>
+  )
+  return (
+    <Screen title='Library' actions={actions} scroll={empty}>
+      {empty ? (
+        <>
+          <LibraryNotices />
+          {!library.failure && <EmptyLibrary />}
+        </>
+      ) : (
+        <>
+          <RecipeShelf />
+          <NewRecipeButton />
+        </>
+      )}
+    </Screen>
+  )
+})

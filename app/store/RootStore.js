@@ -1,0 +1,34 @@
+import { DocumentStore } from './DocumentStore'
+import { LibraryStore } from './LibraryStore'
+import { UiStore } from './UiStore'
+
+export class RootStore {
+  constructor(services) {
+    this.services = services
+    this.navigator = services.navigator
+    this.ui = new UiStore()
+    this.documents = new DocumentStore(this)
+    this.library = new LibraryStore(this)
+  }
+
+  /** Runs before the first screen. The Library loads first, since other stores start from its summaries. */
+  async start() {
+    await this.library.load()
+    for (const outcome of await Promise.allSettled(this.tellStores('start'))) {
+      if (outcome.reason) this.ui.fail('Some saved data couldn’t be read.', outcome.reason)
+    }
+  }
+
+  async forgetRecipe(document) {
+    await Promise.allSettled(this.tellStores('forgetRecipe', document))
+  }
+
+  /** The time, id maker and author for something new. */
+  stamp() {
+    return { now: this.services.now(), newId: this.services.newId }
+  }
+
+  tellStores(method, ...details) {
+    return Object.values(this).map(async store => store[method]?.(...details))
+  }
+}

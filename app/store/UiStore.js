@@ -1,0 +1,66 @@
+import { makeAutoObservable, observableRef } from 'mobx'
+
+/** Toasts, questions and the stack of open sheets. */
+export class UiStore {
+  message = null
+  questions = []
+  sheetIds = []
+  asked = 0
+
+  constructor() {
+    makeAutoObservable(
+      this,
+      { message: observableRef, questions: observableRef, sheetIds: observableRef },
+      { autoBind: true },
+    )
+  }
+
+  toast(text, { action } = {}) {
+    this.message = { text, action }
+  }
+
+  /** `whatFailed` is a sentence; the error's own message follows it as the cause. */
+  fail(whatFailed, error) {
+    this.message = { text: [whatFailed, error?.message].filter(Boolean).join('\n'), failed: true }
+  }
+
+  dismissMessage() {
+    this.message = null
+  }
+
+  /** Resolves to the chosen value, or to null when cancelled. With no choices it only informs. */
+  ask({ title, message, choices = [], cancelLabel = choices.length ? 'Cancel' : 'OK' }) {
+    // A double tap asks twice.
+    if (this.questions.some(open => open.title === title && open.message === message)) return Promise.resolve(null)
+    return new Promise(resolve => {
+      this.questions = [...this.questions, { key: this.asked++, title, message, choices, cancelLabel, resolve }]
+    })
+  }
+
+  get question() {
+    return this.questions[0]
+  }
+
+  answer(question, value) {
+    this.questions = this.questions.filter(open => open !== question)
+    question.resolve(value)
+  }
+
+  /** Returns the function that takes the sheet off the stack again. */
+  stackSheet(id) {
+    this.sheetIds = [...this.sheetIds, id]
+    return () => this.unstackSheet(id)
+  }
+
+  unstackSheet(id) {
+    this.sheetIds = this.sheetIds.filter(open => open !== id)
+  }
+
+  get hasSheet() {
+    return this.sheetIds.length > 0
+  }
+
+  isSheetCovered(id) {
+    return this.sheetIds.includes(id) && this.sheetIds.at(-1) !== id
+  }
+}

@@ -1,0 +1,86 @@
+import { bread, cooked, revise, setIngredient } from '../test/builders/index.js'
+import { expectAccessible } from './support/accessibility.js'
+import { button, libraryCard, openApp } from './support/app.js'
+import { expect, test } from './support/test.js'
+
+const shelf = () => [
+  cooked(bread({ title: 'Crème brûlée', tags: ['dessert'] }), { rating: 4 }),
+  revise(bread({ title: 'Rye loaf' }), setIngredient('flour', { quantity: 520 }), { changeSummary: 'more flour' }),
+  bread({ title: 'Apple cake', tags: ['dessert'] }),
+]
+
+/** Top to bottom on the screen: the list recycles its cards, so their order in the page says nothing. */
+const titles = page =>
+  page
+    .getByRole('button', { name: / revisions? · / })
+    .evaluateAll(cards =>
+      cards
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map(card => card.firstChild.textContent),
+    )
+
+test('Acceptance check 1: a fresh install shows the empty Library', async ({ page }) => {
+  await openApp(page)
+  await expect(page.getByRole('heading', { name: 'No recipes yet' })).toBeVisible()
+  await expect(button(page, 'New Recipe')).toBeVisible()
+  await expect(button(page, 'Import File')).toBeVisible()
+  await expectAccessible(page)
+})
+
+test('the Library sorts three ways and searches titles and tags', async ({ page }) => {
+  await openApp(page, { recipes: shelf() })
+  await expect.poll(() => titles(page)).toEqual(['Apple cake', 'Rye loaf', 'Crème brûlée'])
+  await expectAccessible(page)
+  await page.getByRole('radio', { name: 'Title' }).press('Space')
+  await expect.poll(() => titles(page)).toEqual(['Apple cake', 'Crème brûlée', 'Rye loaf'])
+  await page.getByRole('radio', { name: 'Last cooked' }).click()
+  await expect.poll(() => titles(page)).toEqual(['Crème brûlée', 'Apple cake', 'Rye loaf'])
+
+  await page.getByRole('searchbox').fill('CREME')
+  await expect.poll(() => titles(page)).toEqual(['Crème brûlée'])
+  await page.getByRole('searchbox').fill('dessert')
+  await expect.poll(() => titles(page)).toEqual(['Crème brûlée', 'Apple cake'])
+  await page.getByRole('searchbox').fill('soup')
+  await expect(page.getByText('No match')).toBeVisible()
+})
+
+test('a swipe asks before it deletes, and the recipe stays deleted', async ({ page }) => {
+  await openApp(page, { recipes: shelf() })
+  const swipe = async () => {
+    const { x, y, width } = await libraryCard(page, 'Rye loaf').boundingBox()
+    await page.mouse.move(x + width - 10, y + 30)
+    await page.mouse.down()
+    await page.mouse.move(x + 40, y + 30, { steps: 12 })
+    await page.mouse.up()
+  }
+  await swipe()
+  await button(page, 'Cancel').click()
+  await expect.poll(async () => (await libraryCard(page, 'Rye loaf').boundingBox()).x).toBe(16)
+  await swipe()
+  await button(page, 'Delete recipe').click()
+  await expect.poll(() => titles(page)).toEqual(['Apple cake', 'Crème brûlée'])
+  await page.reload()
+  await expect.poll(() => titles(page)).toEqual(['Apple cake', 'Crème brûlée'])
+})
+
+test('the menu duplicates, and works by keyboard', async ({ page }) => {
+  await openApp(page, { recipes: shelf() })
+  await button(page, 'More for Rye loaf').press('Enter')
+  await expect(page.getByRole('dialog', { name: 'Rye loaf' })).toBeFocused()
+  await expectAccessible(page)
+  await page.keyboard.press('Escape')
+  await expect(button(page, 'More for Rye loaf')).toBeFocused()
+  for (const key of ['Enter', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key, { delay: 50 })
+  await expect(libraryCard(page, 'Rye loaf (copy)')).toContainText('2 revisions')
+})
+
+test('a recipe opens from its card and again after a reload', async ({ page }) => {
+  await openApp(page, { recipes: shelf() })
+  await libraryCard(page, 'Rye loaf').click()
+  await expect(button(page, '520 g flour')).toBeVisible()
+  await expectAccessible(page)
+  await page.reload()
+  await expect(page.getByRole('heading', { name: 'Revision 2' })).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(libraryCard(page, 'Apple cake')).toBeVisible()
+})

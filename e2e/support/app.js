@@ -1,0 +1,43 @@
+/** Puts files into the browser's recipe folder, as `[name, text]`, behind the app's back. */
+export const putFiles = (page, files) =>
+  page.evaluate(
+    entries =>
+      new Promise((resolve, reject) => {
+        const opening = indexedDB.open('proofbook-recipes')
+        opening.onupgradeneeded = () => opening.result.createObjectStore('files')
+        opening.onsuccess = () => {
+          const transaction = opening.result.transaction('files', 'readwrite')
+          for (const [name, text] of entries) transaction.objectStore('files').put(text, name)
+          Object.assign(transaction, { oncomplete: () => resolve(), onerror: reject })
+        }
+      }),
+    files,
+  )
+
+/** Opens the app with `recipes` already stored, at a `route` such as `/recipe/<id>`. */
+export async function openApp(page, { recipes = [], route } = {}) {
+  if (recipes.length) {
+    await page.goto(`${process.env.APP_URL}metadata.json`)
+    await putFiles(
+      page,
+      recipes.map(document => [`${document.id}.json`, JSON.stringify(document)]),
+    )
+  }
+  await page.goto(process.env.APP_URL + (route ? `?${route}` : ''))
+  await page.getByRole('heading', { level: 1 }).waitFor()
+}
+
+/** The button of exactly this name that a cook could press now: not one under a sheet or on a screen further back. */
+export const button = (page, name) => page.getByRole('button', { name, exact: true })
+
+export const libraryCard = (page, title) =>
+  page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) })
+
+/** Imports from the Library. `file` is a path, or `{ name, text }`. */
+export async function importFile(page, file) {
+  const choosing = page.waitForEvent('filechooser')
+  await button(page, 'Import File').click()
+  const picked =
+    file.text === undefined ? file : { name: file.name, mimeType: 'application/json', buffer: Buffer.from(file.text) }
+  await (await choosing).setFiles(picked)
+}

@@ -1,0 +1,20 @@
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { join } from 'node:path'
+import sirv from 'sirv'
+
+import { ROOT } from './run.js'
+
+const FOLDER = '/any/folder'
+
+/** Serves the exported web build as plain files from a subfolder, the hardest case for its links. */
+export async function serveWeb() {
+  const files = sirv(join(ROOT, 'dist'), { dev: true, etag: true })
+  const server = createServer((request, response) => {
+    request.url = request.url.startsWith(FOLDER) ? request.url.slice(FOLDER.length) : '/outside-the-folder'
+    files(request, response)
+  })
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const stop = () => server.close().closeAllConnections()
+  return { url: `http://127.0.0.1:${server.address().port}${FOLDER}/`, stop }
+}
