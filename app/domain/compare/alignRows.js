@@ -15,7 +15,7 @@ const loneRow = (status, left, right, leftIndex, rightIndex) => ({
 
 function pairedRow(left, right, leftIndex, rightIndex, moved, kind) {
   const row = { id: right.id, status: 'same', moved, left, right, leftIndex, rightIndex, fields: NO_FIELDS }
-  if (left === right || kind.isIdentical(left, right)) return row
+  if (kind.isIdentical(left, right)) return row
   row.fields = kind.changedFields(left, right)
   if (row.fields.length) {
     row.status = 'changed'

@@ -64,6 +64,12 @@ function compareTags(left = [], right = []) {
 /** Whether a row, or the title, servings or tags of a comparison, is marked in any way. */
 export const isChange = row => row.status !== 'same' || row.moved === true
 
+function countChanges(rows) {
+  let count = 0
+  for (let index = 0; index < rows.length; index++) if (rows[index].status !== 'same' || rows[index].moved) count++
+  return count
+}
+
 /**
  * Compares any two contents. `ingredients` and `steps` are rows of
  * `{ id, status, moved, left, right, leftIndex, rightIndex, fields }`, null on the side that lacks the row. A changed
@@ -76,10 +82,7 @@ export function compareRevisions(left, right) {
   const tags = compareTags(left.tags, right.tags)
   const ingredients = alignRows(left.ingredients, right.ingredients, INGREDIENT)
   const steps = alignRows(left.steps, right.steps, STEP)
-  const changeCount =
-    [title, servings, tags].filter(isChange).length +
-    ingredients.filter(isChange).length +
-    steps.filter(isChange).length
+  const changeCount = countChanges([title, servings, tags]) + countChanges(ingredients) + countChanges(steps)
   return { title, servings, tags, ingredients, steps, changeCount }
 }
 

@@ -11,6 +11,9 @@ const SCRAPPY_REWRITE_SHARE = 0.5
 
 const isWording = edit => !edit.equivalent && HAS_WORD.test(edit.removed + edit.added)
 
+const isRewrite = (edits, share) =>
+  share < REWRITE_SHARE || (share < SCRAPPY_REWRITE_SHARE && edits.filter(isWording).length >= SCRAPS)
+
 // Two insertions stay apart: joining them would strike out a word that nobody touched.
 const readAsOne = (first, second) =>
   second.kept.length < 8 &&
@@ -21,22 +24,18 @@ const readAsOne = (first, second) =>
   isWording(second)
 
 function joinPhrases(edits) {
-  const joined = []
-  for (const edit of edits) {
+  // The last edit is only the text after the last change.
+  if (edits.length < 3) return edits
+  const joined = [edits[0]]
+  for (let index = 1; index < edits.length; index++) {
     const last = joined[joined.length - 1]
-    if (last && readAsOne(last, edit)) {
+    const edit = edits[index]
+    if (readAsOne(last, edit)) {
       last.removed += edit.kept + edit.removed
       last.added += edit.kept + edit.added
     } else joined.push(edit)
   }
   return joined
-}
-
-function isRewrite(edits, left, right) {
-  let keptLength = 0
-  for (const edit of edits) keptLength += edit.kept.length + (edit.equivalent ? edit.added.length : 0)
-  const share = keptLength / Math.min(left.length, right.length)
-  return share < REWRITE_SHARE || (share < SCRAPPY_REWRITE_SHARE && edits.filter(isWording).length >= SCRAPS)
 }
 
 /**
@@ -45,19 +44,26 @@ function isRewrite(edits, left, right) {
  * has to be spelled twice, so both its runs are flagged `equivalent`; `readableWords` folds them away.
  */
 export function diffText(left, right) {
-  let edits = joinPhrases(findEdits(left, right))
-  if (isRewrite(edits, left, right)) edits = [{ kept: '', removed: left, added: right }]
+  const edits = joinPhrases(findEdits(left, right))
   const words = []
-  for (const { kept, removed, added, equivalent } of edits) {
+  let keptLength = 0
+  for (let index = 0; index < edits.length; index++) {
+    const { kept, removed, added, equivalent } = edits[index]
+    keptLength += kept.length
     if (kept) words.push({ status: 'same', text: kept })
     if (equivalent) {
+      keptLength += added.length
       words.push({ status: 'removed', text: removed, equivalent }, { status: 'added', text: added, equivalent })
       continue
     }
     if (removed) words.push({ status: 'removed', text: removed })
     if (added) words.push({ status: 'added', text: added })
   }
-  return words
+  if (!isRewrite(edits, keptLength / (left.length < right.length ? left.length : right.length))) return words
+  return [
+    { status: 'removed', text: left },
+    { status: 'added', text: right },
+  ]
 }
 
 /** The runs as a reader should see them, with no mark on a difference that can't be seen. */

@@ -1,76 +1,83 @@
 import { matchTokens } from './matchTokens.js'
-import { isCleanBreak, splitAtTokens } from './tokenize.js'
+import { sharedEnd, sharedPassage, sharedStart } from './sharedText.js'
+import { splitAtTokens } from './tokenize.js'
 
-/** How much of each end the texts share, in whole tokens. Most edits are small, so this spares most of the text. */
-function sharedEnds(left, right) {
-  const most = Math.min(left.length, right.length)
-  let start = 0
-  while (start < most && left[start] === right[start]) start++
-  let end = 0
-  while (end < most - start && left[left.length - 1 - end] === right[right.length - 1 - end]) end++
-  while (start && !(isCleanBreak(left, start) && isCleanBreak(right, start))) start--
-  while (end && !(isCleanBreak(left, left.length - end) && isCleanBreak(right, right.length - end))) end--
-  return { start, end }
+const blankEdit = kept => ({ kept, removed: '', added: '', equivalent: false })
+
+/** Gives the last edit its change, and starts the next. */
+function addChange(edits, removed, added, keptAfter) {
+  const edit = edits[edits.length - 1]
+  edit.removed = removed
+  edit.added = added
+  edits.push(blankEdit(keptAfter))
+  return edit
 }
 
-function keysOf(pieces, normalize) {
-  const keys = []
-  for (let at = 1; at < pieces.length; at += 2) keys.push(normalize ? pieces[at].normalize() : pieces[at])
-  return keys
+/** Adds two stretches that share no token. They start and end with white space, which they may share. */
+function addUnmatched(edits, left, leftAt, leftEnd, right, rightAt, rightEnd) {
+  const endsAlike = left[leftEnd - 1] === right[rightEnd - 1]
+  if (left[leftAt] === right[rightAt] && (left[leftAt] || !endsAlike)) {
+    edits[edits.length - 1].kept += left[leftAt++]
+    rightAt++
+  }
+  let keptAfter = ''
+  if (endsAlike && leftAt < leftEnd && rightAt < rightEnd) {
+    keptAfter = left[--leftEnd]
+    rightEnd--
+  }
+  const removed = left.slice(leftAt, leftEnd).join('')
+  const added = right.slice(rightAt, rightEnd).join('')
+  if (removed || added) addChange(edits, removed, added, keptAfter)
+}
+
+const normalized = pieces => pieces.map(piece => piece.normalize())
+
+function addByTokens(edits, leftText, rightText) {
+  const left = splitAtTokens(leftText)
+  const right = splitAtTokens(rightText)
+  const isNormal = leftText === leftText.normalize() && rightText === rightText.normalize()
+  const matches = isNormal ? matchTokens(left, right) : matchTokens(normalized(left), normalized(right))
+  let leftAt = 0
+  let rightAt = 0
+  for (let index = 0; index < matches.length; index += 2) {
+    const leftPlace = matches[index]
+    const rightPlace = matches[index + 1]
+    let space = left[leftAt]
+    if (leftPlace !== leftAt + 1 || rightPlace !== rightAt + 1 || space !== right[rightAt]) {
+      addUnmatched(edits, left, leftAt, leftPlace, right, rightAt, rightPlace)
+      space = ''
+    }
+    const isSpelledAlike = isNormal || left[leftPlace] === right[rightPlace]
+    edits[edits.length - 1].kept += isSpelledAlike ? space + left[leftPlace] : space
+    if (!isSpelledAlike) addChange(edits, left[leftPlace], right[rightPlace], '').equivalent = true
+    leftAt = leftPlace + 1
+    rightAt = rightPlace + 1
+  }
+  addUnmatched(edits, left, leftAt, left.length, right, rightAt, right.length)
+}
+
+// Most edits are small, so most of a text is passed over without being split into tokens.
+function addTexts(edits, leftText, rightText) {
+  const start = sharedStart(leftText, rightText)
+  const end = sharedEnd(leftText, rightText, start)
+  const left = leftText.slice(start, leftText.length - end)
+  const right = rightText.slice(start, rightText.length - end)
+  edits[edits.length - 1].kept += leftText.slice(0, start)
+  const cut = sharedPassage(left, right)
+  if (cut) {
+    addTexts(edits, left.slice(0, cut[0]), right.slice(0, cut[1]))
+    addTexts(edits, left.slice(cut[0]), right.slice(cut[1]))
+  } else if (left && right) addByTokens(edits, left, right)
+  else if (left || right) addChange(edits, left, right, '')
+  edits[edits.length - 1].kept += leftText.slice(leftText.length - end)
 }
 
 /**
  * The differences between two texts, as `{ kept, removed, added }`: shared text, then a change. The last has no change.
  * White space takes no part in the matching, so neighbouring changed words come out as one phrase.
  */
-export function findEdits(leftText, rightText) {
-  const { start, end } = sharedEnds(leftText, rightText)
-  const leftMiddle = leftText.slice(start, leftText.length - end)
-  const rightMiddle = rightText.slice(start, rightText.length - end)
-  const left = splitAtTokens(leftMiddle)
-  const right = splitAtTokens(rightMiddle)
-  const normalize = leftMiddle !== leftMiddle.normalize() || rightMiddle !== rightMiddle.normalize()
-
-  const edits = []
-  let kept = leftText.slice(0, start)
-  let leftAt = 0
-  let rightAt = 0
-
-  // Takes the unmatched pieces up to these places. They start and end with white space, which may be shared.
-  function passTo(leftEnd, rightEnd) {
-    let after = ''
-    if (left[leftAt] === right[rightAt] && (left[leftAt] || left[leftEnd - 1] !== right[rightEnd - 1])) {
-      kept += left[leftAt++]
-      rightAt++
-    }
-    if (leftAt < leftEnd && rightAt < rightEnd && left[leftEnd - 1] === right[rightEnd - 1]) {
-      after = left[--leftEnd]
-      rightEnd--
-    }
-    const removed = left.slice(leftAt, leftEnd).join('')
-    const added = right.slice(rightAt, rightEnd).join('')
-    if (removed || added) {
-      edits.push({ kept, removed, added })
-      kept = after
-    }
-  }
-
-  for (const run of matchTokens(keysOf(left, normalize), keysOf(right, normalize))) {
-    for (let step = 0; step < run.count; step++) {
-      const leftToken = 2 * (run.leftAt + step) + 1
-      const rightToken = 2 * (run.rightAt + step) + 1
-      if (step && left[leftAt] === right[rightAt]) kept += left[leftAt]
-      else passTo(leftToken, rightToken)
-      if (left[leftToken] === right[rightToken]) kept += left[leftToken]
-      else {
-        edits.push({ kept, removed: left[leftToken], added: right[rightToken], equivalent: true })
-        kept = ''
-      }
-      leftAt = leftToken + 1
-      rightAt = rightToken + 1
-    }
-  }
-  passTo(left.length, right.length)
-  edits.push({ kept: kept + leftText.slice(leftText.length - end), removed: '', added: '' })
+export function findEdits(left, right) {
+  const edits = [blankEdit('')]
+  addTexts(edits, left, right)
   return edits
 }
