@@ -11,6 +11,8 @@ const FOLDER = '/any/folder'
 export async function serveWeb() {
   const files = sirv(join(ROOT, 'dist'), { dev: true, etag: true })
   const server = createServer((request, response) => {
+    // Browsers ask for this by themselves.
+    if (request.url === '/favicon.ico') return response.writeHead(204).end()
     request.url = request.url.startsWith(FOLDER) ? request.url.slice(FOLDER.length) : '/outside-the-folder'
     files(request, response)
   })
