@@ -37,7 +37,7 @@ export class LibraryIndex {
     return { recipes: index.recipes, unreadableCount: index.unreadableIds.length }
   }
 
-  /** Runs `work`, which leaves recipe `id` as the document it returns (null for none), and follows that change. */
+  /** Runs `work`, which leaves recipe `id` as the document it returns (none if it is gone), and follows that change. */
   async across(id, work) {
     const index = await this.without(id)
     const document = await work()

@@ -9,7 +9,7 @@ const withPath = document => ({ ...document, filePath: `recipes/${namesOf(docume
  * Reads and replaces recipe files on storage where no write is atomic.
  *
  * A save writes `.new`, reads it back, sets `.json` aside as `.old`, moves `.new` in and drops `.old`. Wherever that
- * stops, `.json` or else `.old` is whole. `.new` is never opened, so a save that failed doesn't turn up later.
+ * stops, the first sound file of `.json`, `.old` and `.new` is the recipe as it was or as it was saved.
  */
 export class RecipeFiles {
   // The last recipe used, so that saving a long history doesn't parse and check all of it again.
@@ -20,19 +20,23 @@ export class RecipeFiles {
   }
 
   async ids() {
-    const ids = (await this.folder.names()).map(name => name.replace(/\.(json|old)$/, ''))
+    const ids = (await this.folder.names()).map(name => name.replace(/\.(json|old|new)$/, ''))
     return [...new Set(ids)].filter(id => ID.test(id))
   }
 
-  /** `{ document, name }` with the file it came from, `{ refusal }` for a damaged recipe, or `{}` for none. */
+  /** `{ document, name }` with the file it came from, `{ refusal }` for a damaged recipe, or neither for none. */
   async read(id) {
     // The id may come from a link, and is about to become part of a path.
     if (!ID.test(id)) return {}
-    const { main, aside } = namesOf(id)
-    const found = await this.readFile(main, id)
-    if (found.document || found.refusal?.isNewerFormat) return found
-    const previous = await this.readFile(aside, id)
-    return previous.document || !found.refusal ? previous : found
+    const { main, aside, fresh } = namesOf(id)
+    let refusal
+    for (const name of [main, aside, fresh]) {
+      const found = await this.readFile(name, id)
+      if (found.document || found.refusal?.isNewerFormat) return found
+      // Half a `.new` is a save that never happened, not a damaged recipe.
+      if (name !== fresh) refusal ??= found.refusal
+    }
+    return { refusal }
   }
 
   /** `found` is what `read` gave for this recipe. Returns the document as it will load. */
@@ -56,14 +60,13 @@ export class RecipeFiles {
   }
 
   async remove(id) {
-    if (!ID.test(id)) return null
+    if (!ID.test(id)) return
     const { main, fresh } = namesOf(id)
     await this.settle(id, await this.read(id))
     await this.folder.remove(fresh)
     // Last, so that no leftover can bring the recipe back.
     await this.folder.remove(main)
     this.recent = null
-    return null
   }
 
   async readFile(name, id) {
@@ -84,7 +87,8 @@ export class RecipeFiles {
     if (refusal?.isNewerFormat) throw new Error('A newer version of the app saved this recipe. Update to change it.')
     if (name === main) return this.folder.remove(aside)
     await this.keepAsDamaged(main)
-    await (name === aside ? this.folder.move(aside, main) : this.keepAsDamaged(aside))
+    if (name !== aside) await this.keepAsDamaged(aside)
+    if (name) await this.folder.move(name, main)
   }
 
   // A file that can't be read may still be mended by hand, so it is renamed and never overwritten.

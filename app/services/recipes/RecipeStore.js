@@ -10,7 +10,7 @@ import { RecipeFiles } from './RecipeFiles'
  * - `fingerprint()` → a string that changes whenever the folder does.
  * - `readIndex()` and `writeIndex(text)`, for one text kept outside the folder.
  * - `exclusively(work)` runs `work` while nobody else, in any tab, uses the folder.
- * - `openExternal(uri)` → `{ size, arrayBuffer() }` for a file that the cook chose.
+ * - `withExternal(uri, work)` gives `work` a `{ size, arrayBuffer() }` for a file that the cook chose.
  * - Where several tabs share the folder, `announce(id)` and `onAnnounced(listener)`.
  */
 export class RecipeStore {
@@ -44,6 +44,7 @@ export class RecipeStore {
       const found = await this.files.read(id)
       if (!found.document) throw found.refusal ?? new Error('This recipe is no longer in the library.')
       const changed = change(found.document)
+      if (changed.id !== id) throw new Error("A change can't give a recipe another id.")
       return changed === found.document ? changed : this.write(changed, found)
     })
   }
@@ -56,8 +57,8 @@ export class RecipeStore {
   }
 
   /** The document in a file from elsewhere, checked but not saved. */
-  async importFile(uri) {
-    return readDocumentFile(this.folder.openExternal(uri))
+  importFile(uri) {
+    return this.folder.withExternal(uri, readDocumentFile)
   }
 
   /** Calls `listener(id)` when another tab has changed that recipe. Returns the way to stop. */

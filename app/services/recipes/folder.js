@@ -1,6 +1,21 @@
 import { Mutex } from 'async-mutex'
 import { Directory, File, Paths } from 'expo-file-system'
 
+async function textOf(file) {
+  if (!file.exists) return null
+  // iOS throws on a file cut inside a character, which has to read as damage and not as failing storage.
+  return file.text().catch(async () => new TextDecoder().decode(await file.bytes()))
+}
+
+// iOS hands over "Open with" as a copy in the app's own Inbox, and leaves it there for good.
+function dropInboxCopy(file) {
+  try {
+    if (file.uri.includes('/Inbox/')) new File(Paths.document, 'Inbox', file.name).delete()
+  } catch {
+    // It was another app's Inbox, or the copy stays; the import is unaffected.
+  }
+}
+
 /** The phone's folder for RecipeStore. Its path is worked out at each launch, since iOS moves it between updates. */
 export function openFolder() {
   const directory = new Directory(Paths.document, 'recipes')
@@ -8,7 +23,6 @@ export function openFolder() {
   const mutex = new Mutex()
   // `move` repoints a File at its target, so none is kept.
   const fileNamed = name => new File(directory, name)
-  const textOf = async file => (file.exists ? file.text() : null)
 
   return {
     read: name => textOf(fileNamed(name)),
@@ -32,6 +46,13 @@ export function openFolder() {
     readIndex: () => textOf(index),
     writeIndex: async text => index.write(text),
     exclusively: work => mutex.runExclusive(work),
-    openExternal: uri => new File(uri),
+    async withExternal(uri, work) {
+      const file = new File(uri)
+      try {
+        return await work(file)
+      } finally {
+        dropInboxCopy(file)
+      }
+    },
   }
 }

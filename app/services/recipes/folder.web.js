@@ -50,7 +50,7 @@ export function openFolder() {
     readIndex: () => read(INDEX),
     writeIndex: text => set(INDEX, text, store),
     exclusively: work => navigator.locks.request(NAME, work),
-    openExternal: takePickedFile,
+    withExternal: async (uri, work) => work(takePickedFile(uri)),
     announce: id => channel.postMessage(id),
     onAnnounced(listener) {
       const hear = ({ data }) => listener(data)

@@ -29,6 +29,6 @@ export function memoryFolder(external = new Map()) {
       index = text
     },
     exclusively: work => mutex.runExclusive(work),
-    openExternal: uri => external.get(uri),
+    withExternal: async (uri, work) => work(external.get(uri)),
   }
 }

@@ -1,0 +1,45 @@
+import fs from 'node:fs'
+import { fileURLToPath } from 'node:url'
+
+import { Platform } from 'react-native'
+
+import { bread } from '../../../test/builders'
+import { device } from '../../../test/native/device'
+import { LIMITS, writeDocument } from '../../domain'
+import { createRecipeStore } from '.'
+
+test('a file over 5 MB is refused without being read', async () => {
+  const uri = device.receive(Buffer.alloc(LIMITS.importBytes + 1))
+  device.onOperation = jest.fn()
+  await expect(createRecipeStore().importFile(uri)).rejects.toThrow('larger than 5 MB')
+  expect(device.onOperation).not.toHaveBeenCalledWith('read', expect.anything())
+})
+
+test('"Open with" reads a file of any name, and leaves no copy of it in the app', async () => {
+  const document = bread()
+  const uri = device.receive(writeDocument(document), "Nan's pain d'épices #2 (100%).json")
+  expect(await createRecipeStore().importFile(uri)).toEqual(document)
+  const [folder, left] = Platform.OS === 'ios' ? [['documents', 'Inbox'], 0] : [['other-app'], 1]
+  expect(fs.readdirSync(device.path(...folder))).toHaveLength(left)
+})
+
+test("a file in another app's Inbox is left alone", async () => {
+  const uri = device.put(['mail', 'Inbox', 'Bread.json'], writeDocument(bread()))
+  await createRecipeStore().importFile(uri)
+  expect(fs.existsSync(fileURLToPath(uri))).toBe(true)
+})
+
+test('a stored file cut inside a character can be replaced by importing a copy', async () => {
+  const document = bread()
+  device.put(['documents', 'recipes', `${document.id}.json`], Buffer.from('{"title":"食').subarray(0, -1))
+  const store = createRecipeStore()
+  expect(await store.load(document.id)).toBeNull()
+  await store.save(document)
+  expect(await createRecipeStore().load(document.id)).toMatchObject(document)
+})
+
+test('failing storage is an error, so that nobody takes the recipe for gone', async () => {
+  const document = await createRecipeStore().save(bread())
+  device.onOperation = () => 'half'
+  await expect(createRecipeStore().load(document.id)).rejects.toThrow('Input/output error')
+})
