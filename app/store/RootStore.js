@@ -1,4 +1,5 @@
 import { DocumentStore } from './DocumentStore'
+import { ExchangeStore } from './ExchangeStore'
 import { LibraryStore } from './LibraryStore'
 import { UiStore } from './UiStore'
 
@@ -9,6 +10,7 @@ export class RootStore {
     this.ui = new UiStore()
     this.documents = new DocumentStore(this)
     this.library = new LibraryStore(this)
+    this.exchange = new ExchangeStore(this)
   }
 
   /** Runs before the first screen. The Library loads first, since other stores start from its summaries. */

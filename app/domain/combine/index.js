@@ -1,2 +1,3 @@
 export { openBranchesOf } from './branches.js'
 export { combineRevisions } from './combineRevisions.js'
+export { describeCollision } from './describeCollision.js'

@@ -12,5 +12,5 @@ export function describeMerge(local, { document, newRevisions, newCooks, updated
   if (parts.length) return parts.join(', ')
   return document.currentRevisionId === local.currentRevisionId
     ? 'only small details'
-    : `only that ${revisionLabel(currentRevision(document))} becomes current`
+    : `a change of current revision (${revisionLabel(currentRevision(document))})`
 }

@@ -1,0 +1,132 @@
+import { Mutex } from 'async-mutex'
+import { makeAutoObservable, runInAction } from 'mobx'
+
+import {
+  acceptMerge,
+  copyDocument,
+  describeMerge,
+  fitsImportLimit,
+  mergeDocuments,
+  Refusal,
+  safeFileName,
+  writeDocument,
+} from '../domain'
+
+const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
+const COPY = { value: 'copy', label: 'Import as copy' }
+
+/** Recipe files coming in and going out. */
+export class ExchangeStore {
+  isReading = false
+  // Two files for one recipe must not both find it missing.
+  imports = new Mutex()
+  shares = new Mutex()
+
+  constructor(root) {
+    this.root = root
+    makeAutoObservable(this, { root: false, imports: false, shares: false }, { autoBind: true })
+  }
+
+  async pickAndImport() {
+    try {
+      const uri = await this.root.services.picker.pick()
+      if (uri) await this.importUri(uri)
+    } catch (error) {
+      this.root.ui.fail('A file couldn’t be picked.', error)
+    }
+  }
+
+  async importUri(uri) {
+    try {
+      await this.imports.runExclusive(async () => this.takeIn(await this.read(uri)))
+    } catch (error) {
+      if (error instanceof Refusal) await this.root.ui.ask({ title: 'Nothing was imported', message: error.message })
+      else this.root.ui.fail('The file couldn’t be imported.', error)
+    }
+  }
+
+  async read(uri) {
+    this.isReading = true
+    try {
+      return await this.root.services.recipes.importFile(uri)
+    } finally {
+      runInAction(() => (this.isReading = false))
+    }
+  }
+
+  async takeIn(incoming) {
+    const local = await this.root.documents.open(incoming.id)
+    const question = local ? questionAbout(local, incoming) : await this.addOrExplain(incoming)
+    const choice = question && (await this.root.ui.ask(question))
+    if (choice === MERGE.value) await this.merge(incoming)
+    if (choice === COPY.value) await this.add(copyDocument(incoming, this.root.stamp(), { withSessions: true }))
+  }
+
+  // The store refuses to replace a file that it can't read, which a copy doesn't need to.
+  addOrExplain(incoming) {
+    return this.add(incoming).catch(error => ({
+      title: 'This recipe couldn’t be added',
+      message: error.message,
+      choices: [COPY],
+    }))
+  }
+
+  async add(document) {
+    await this.root.documents.add(document)
+    this.show(document, `Imported “${document.title}”.`)
+  }
+
+  async merge(incoming) {
+    let brought
+    // The recipe may have changed while the question was open, so the merge is made again under its lock.
+    await this.root.documents.update(incoming.id, stored => {
+      const result = mergeDocuments(stored, incoming)
+      brought = describeMerge(stored, result)
+      return acceptMerge(result)
+    })
+    this.show(incoming, brought ? `Merged: ${brought}.` : 'There was nothing new to merge.')
+  }
+
+  show({ id }, message) {
+    this.root.navigator.navigate('Recipe', { recipeId: id })
+    this.root.ui.toast(message)
+  }
+
+  async share(recipeId) {
+    if (this.shares.isLocked()) return
+    try {
+      await this.shares.runExclusive(() => this.send(recipeId))
+    } catch (error) {
+      this.root.ui.fail('The recipe couldn’t be shared.', error)
+    }
+  }
+
+  async send(recipeId) {
+    const { cooking, documents, services, ui } = this.root
+    const document = await documents.open(recipeId)
+    const text = writeDocument(cooking.withOpenTicks(document))
+    if (!fitsImportLimit(text) && !(await ui.ask(TOO_LARGE))) return
+    const file = { name: safeFileName(document.title, 'json'), text, mimeType: 'application/json' }
+    if (!(await services.sharing.shareFile(file))) ui.fail('Sharing isn’t available on this device.')
+  }
+}
+
+const TOO_LARGE = {
+  title: 'This file can’t be imported',
+  message:
+    'With all its history the recipe is over 5 MB, the most that the app imports. You can still send or keep it.',
+  choices: [{ value: true, label: 'Share anyway' }],
+}
+
+function questionAbout(local, incoming) {
+  const title = 'You already have this recipe'
+  try {
+    const brings = describeMerge(local, mergeDocuments(local, incoming))
+    const message = brings
+      ? `The file brings ${brings} to “${local.title}”.`
+      : `The file has nothing new for “${local.title}”.`
+    return { title, message, choices: brings ? [MERGE, COPY] : [COPY] }
+  } catch (refusal) {
+    return { title, message: refusal.message, choices: [COPY] }
+  }
+}
