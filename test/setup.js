@@ -27,6 +27,8 @@ require('./native/notifications').installNotifications()
 
 jest.mock('../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./native/fileSystem'))
 
+jest.mock('expo-linking', () => require('./native/linking'))
+
 jest.mock('expo-sharing', () => require('./native/sharing'))
 
 jest.mock('expo-document-picker', () => require('./native/documentPicker'))

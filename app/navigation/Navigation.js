@@ -1,11 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useEffect } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import CrashGuard from '../components/core/CrashGuard'
 import Overlays from '../components/core/Overlays'
 import { useStore } from '../context/StoreContext'
 import { navigationTheme } from '../style/themes'
+import { followOutsideLinks } from './followOutsideLinks'
 import { linking } from './linking'
 import { screens } from './screens'
 
@@ -20,9 +22,10 @@ const guardScreen = ({ children, navigation }) => (
 )
 
 export default function Navigation() {
-  const { navigator } = useStore()
+  const root = useStore()
   const stillness = useReducedMotion() && { animation: 'none' }
-  const { ref, onReady } = navigator
+  const { ref, onReady } = root.navigator
+  useEffect(() => followOutsideLinks(root), [root])
   return (
     <NavigationContainer ref={ref} onReady={onReady} theme={navigationTheme} linking={linking} documentTitle={tabTitle}>
       <Overlays>

@@ -7,6 +7,10 @@ export const linking = {
     screens: {
       Library: '',
       Recipe: 'recipe/:recipeId',
+      Cook: 'recipe/:recipeId/cook',
+      Notes: 'recipe/:recipeId/notes/:sessionId?',
+      Settings: 'settings',
+      About: 'about',
     },
   },
 }

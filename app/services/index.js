@@ -1,10 +1,14 @@
 import { randomUUID } from 'expo-crypto'
 
 import { readDevice } from './device'
+import { haptics } from './haptics'
+import { keepAwake } from './keepAwake'
 import { createKeyValue } from './keyValue'
 import { createNavigator } from './navigator'
+import { onFileOpened } from './openedFiles'
 import { createPicker } from './picker'
 import { createRecipeStore } from './recipes'
+import { reminders } from './reminders'
 import { createSharing } from './sharing'
 
 /** Everything outside the app that the stores may touch. */
@@ -14,6 +18,10 @@ export function createServices() {
     keyValue: createKeyValue(),
     sharing: createSharing(),
     picker: createPicker(),
+    onFileOpened,
+    reminders,
+    haptics,
+    keepAwake,
     navigator: createNavigator(),
     device: readDevice(),
     now: () => new Date(),

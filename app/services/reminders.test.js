@@ -11,8 +11,6 @@ async function scheduled(id = 'session') {
   return reminders.schedule(id, 'Bread', inAnHour(), LINK)
 }
 
-beforeEach(() => notifications.reset())
-
 test('schedules the reminder for its time, under the id of its session', async () => {
   const when = inAnHour()
   expect(await reminders.askPermission()).toBe(true)

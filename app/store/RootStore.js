@@ -1,6 +1,10 @@
+import { CookStore } from './CookStore'
 import { DocumentStore } from './DocumentStore'
 import { ExchangeStore } from './ExchangeStore'
 import { LibraryStore } from './LibraryStore'
+import { NotesStore } from './NotesStore'
+import { ReminderStore } from './ReminderStore'
+import { SettingsStore } from './SettingsStore'
 import { UiStore } from './UiStore'
 
 export class RootStore {
@@ -11,6 +15,10 @@ export class RootStore {
     this.documents = new DocumentStore(this)
     this.library = new LibraryStore(this)
     this.exchange = new ExchangeStore(this)
+    this.settings = new SettingsStore(this)
+    this.cooking = new CookStore(this)
+    this.notes = new NotesStore(this)
+    this.reminders = new ReminderStore(this)
   }
 
   /** Runs before the first screen. The Library loads first, since other stores start from its summaries. */
@@ -27,7 +35,7 @@ export class RootStore {
 
   /** The time, id maker and author for something new. */
   stamp() {
-    return { now: this.services.now(), newId: this.services.newId }
+    return { now: this.services.now(), newId: this.services.newId, authorLabel: this.settings.authorLabel }
   }
 
   tellStores(method, ...details) {

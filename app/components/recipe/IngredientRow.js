@@ -10,7 +10,7 @@ import Touchable from '../core/Touchable'
 /** An ingredient in the units chosen in Settings. `mark` replaces its dot; other props reach the Touchable. */
 export default observer(function IngredientRow({ ingredient, mark, ...props }) {
   const { settings, services } = useStore()
-  const amount = formatAmount(inUnits(ingredient, settings?.unitDisplay ?? 'asWritten'), services.device)
+  const amount = formatAmount(inUnits(ingredient, settings.unitDisplay), services.device)
   return (
     <Touchable style={styles.row} {...props}>
       {mark ?? <View style={styles.dot} />}

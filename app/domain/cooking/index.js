@@ -1,4 +1,4 @@
-export { areNotesEdited, draftNotes, noteCook } from './notes.js'
+export { areNotesEdited, draftNotes, isNotesDraft, noteCook } from './notes.js'
 export { planReminders } from './planReminders.js'
 export { reminderTime } from './reminderTime.js'
 export {

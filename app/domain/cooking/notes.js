@@ -1,7 +1,17 @@
 import { deepEqual } from 'fast-equals'
+import * as v from 'valibot'
 
 import { joinNotes, withoutNotes } from '../merge/joinNotes.js'
 import { replaceSession, sessionOf } from './sessions.js'
+
+const written = { notes: v.string(), rating: v.nullable(v.picklist([1, 2, 3, 4, 5])) }
+const date = v.pipe(v.string(), v.isoTimestamp())
+const draftSchema = v.object({
+  ...written,
+  basis: v.object({ ...written, notedAt: v.nullable(date), supersedes: v.array(date) }),
+})
+
+export const isNotesDraft = stored => v.is(draftSchema, stored)
 
 const basisOf = ({ notes, rating, notedAt, supersedes }) => ({
   notes,
@@ -27,7 +37,8 @@ function versionOf({ notes, rating, basis }, now) {
 /** Saves drafted notes and marks the cook "noted". Notes that a merge brought in since the draft began are kept too. */
 export function noteCook(document, sessionId, draft, { now }) {
   const session = sessionOf(document, sessionId)
-  if (session.state === 'noted' && !areNotesEdited(draft)) return document
+  const addsNothing = !areNotesEdited(draft) || !areNotesEdited({ ...draft, basis: session })
+  if (session.state === 'noted' && addsNothing) return document
   const version = versionOf(draft, now)
   const notes = deepEqual(basisOf(session), draft.basis) ? version : joinNotes(session, version)
   return replaceSession(document, { ...withoutNotes(session), ...notes, state: 'noted', notificationId: null })

@@ -26,6 +26,13 @@ test('saving nothing still settles a waiting cook, and changes no noted one', ()
   expect(note(noted, {})).toBe(noted)
 })
 
+test('saving one draft twice, as a double tap does, saves it once', () => {
+  const document = awaiting()
+  const typed = draft(document, { notes: 'Dense.' })
+  const saved = save(document, typed)
+  expect(save(saved, typed)).toBe(saved)
+})
+
 test('an edit wins over the notes it was made from, even if the clock went back', () => {
   const first = note(awaiting(), { notes: 'Dense.', rating: 2 })
   const edited = note(first, { notes: 'Fine once cool.', rating: 4 }, { now: new Date(0) })

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native'
+
+import { colors, radius, space } from '../../style/tokens'
+import Icon from '../core/Icon'
+import Text from '../core/Text'
+
+const DIAMETER = 34
+
+/** A round checkbox, large enough for a floury thumb. A step's shows its `number` until it is ticked. */
+export default function TickMark({ ticked, number }) {
+  return (
+    <View style={[styles.mark, ticked && styles.ticked]}>
+      {ticked && <Icon name='check' tone='onAccent' />}
+      {!ticked && number && (
+        <Text variant='strong' tone='accent'>
+          {number}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    minWidth: DIAMETER,
+    minHeight: DIAMETER,
+    // Centres it on the row's first line.
+    marginTop: -5,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: radius.round,
+    backgroundColor: colors.field,
+  },
+  ticked: { backgroundColor: colors.accent },
+})

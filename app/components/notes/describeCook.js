@@ -1,0 +1,9 @@
+import { cookedAt, formatDateTime, revisionLabel, revisionOf } from '../../domain'
+
+/** The phrases that tell one cook from another: when, from which revision and, if known, by whom. */
+export const describeCook = (document, session, locale) =>
+  [
+    formatDateTime(cookedAt(session), locale),
+    revisionLabel(revisionOf(document, session.revisionId)),
+    session.authorLabel,
+  ].filter(Boolean)

@@ -1,0 +1,79 @@
+import { observer } from 'mobx-react-lite'
+import { View } from 'react-native'
+
+import ReminderChoice from '../components/cook/ReminderChoice'
+import Field from '../components/core/Field'
+import Screen from '../components/core/Screen'
+import Segmented from '../components/core/Segmented'
+import SettingsLink from '../components/settings/SettingsLink'
+import SettingsSection from '../components/settings/SettingsSection'
+import { useStore } from '../context/StoreContext'
+
+const UNIT_DISPLAYS = [
+  { value: 'asWritten', label: 'As written' },
+  { value: 'metric', label: 'Metric' },
+  { value: 'us', label: 'US' },
+]
+const LONGEST_NAME = 60
+
+export default observer(function SettingsScreen() {
+  const { settings } = useStore()
+  const { values } = settings
+  return (
+    <Screen title='Settings' scroll>
+      <SettingsSection
+        icon='bell-outline'
+        title='Default reminder'
+        text='How long after cooking you are asked for notes. You can change it each time you finish.'
+      >
+        <ReminderChoice
+          label='Default reminder'
+          value={values.defaultReminder}
+          onChange={defaultReminder => settings.set({ defaultReminder })}
+        />
+      </SettingsSection>
+      <SettingsSection
+        icon='scale'
+        title='Units'
+        text='How amounts show in a recipe, while cooking and in print. What you wrote is never changed.'
+      >
+        <Segmented
+          label='Units'
+          options={UNIT_DISPLAYS}
+          value={values.unitDisplay}
+          onChange={unitDisplay => settings.set({ unitDisplay })}
+        />
+      </SettingsSection>
+      <SettingsSection
+        icon='account-outline'
+        title='Author name'
+        text='Optional. It goes on your new revisions and cooks, and travels in the files you share.'
+      >
+        <Field
+          label='Author name'
+          hideLabel
+          autoCapitalize='words'
+          autoCorrect={false}
+          returnKeyType='done'
+          maxLength={LONGEST_NAME}
+          value={values.authorLabel}
+          onChangeText={authorLabel => settings.set({ authorLabel })}
+        />
+      </SettingsSection>
+      <View>
+        <SettingsLink
+          icon='printer-outline'
+          title='Print presets'
+          description='Rename, duplicate or delete saved layouts'
+          route='Presets'
+        />
+        <SettingsLink
+          icon='information-outline'
+          title='About'
+          description='Privacy, and where your recipes live'
+          route='About'
+        />
+      </View>
+    </Screen>
+  )
+})

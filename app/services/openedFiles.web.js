@@ -1,0 +1,2 @@
+/** No other app hands a file to a page. */
+export const onFileOpened = () => () => {}
