@@ -1,3 +1,4 @@
 export { fold } from './fold.js'
 export { countOf } from './countOf.js'
 export { formatDate, formatDateTime } from './dates.js'
+export { isolate, isRightToLeft } from './direction.js'

@@ -1,7 +1,7 @@
 import { compareRevisions } from '../../compare/index.js'
 import { cooksOf, revisionLabel, revisionOf } from '../../history/index.js'
 import { formatDate } from '../../text/index.js'
-import { isRightToLeft } from '../type/direction.js'
+import { isRightToLeft } from '../../text/direction.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { describeMasthead } from './describeMasthead.js'
 import { describeIngredients, describeRemoved, describeSteps } from './describeRows.js'

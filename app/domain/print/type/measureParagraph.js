@@ -1,4 +1,4 @@
-import { isRightToLeft } from './direction.js'
+import { isRightToLeft } from '../../text/direction.js'
 import { glyphsOf } from './glyphsOf.js'
 
 const PLAIN = /^(?:[!-~]| (?! ))*$/
