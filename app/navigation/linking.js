@@ -11,6 +11,7 @@ export const linking = {
       Notes: 'recipe/:recipeId/notes/:sessionId?',
       Settings: 'settings',
       About: 'about',
+      Editor: 'edit/:recipeId?',
     },
   },
 }

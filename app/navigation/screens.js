@@ -1,7 +1,12 @@
 /** Each route's screen and options. A screen's code loads when it is first shown. */
 export const screens = {
   Library: { load: () => require('../screens/LibraryScreen') },
-  Recipe: { load: () => require('../screens/RecipeScreen') },
+  Recipe: { load: () => require('../screens/RecipeScreen'), getId: ({ params }) => params.recipeId },
+  Editor: {
+    load: () => require('../screens/EditorScreen'),
+    getId: ({ params }) => params?.recipeId ?? 'new',
+    options: { animation: 'slide_from_bottom' },
+  },
   Cook: { load: () => require('../screens/CookScreen') },
   Notes: { load: () => require('../screens/NotesScreen') },
   Settings: { load: () => require('../screens/SettingsScreen') },

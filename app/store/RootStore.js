@@ -1,6 +1,7 @@
 import { CookStore } from './CookStore'
 import { DocumentStore } from './DocumentStore'
 import { ExchangeStore } from './ExchangeStore'
+import { DraftStore } from './DraftStore'
 import { LibraryStore } from './LibraryStore'
 import { NotesStore } from './NotesStore'
 import { ReminderStore } from './ReminderStore'
@@ -14,6 +15,7 @@ export class RootStore {
     this.ui = new UiStore()
     this.documents = new DocumentStore(this)
     this.library = new LibraryStore(this)
+    this.drafts = new DraftStore(this)
     this.exchange = new ExchangeStore(this)
     this.settings = new SettingsStore(this)
     this.cooking = new CookStore(this)

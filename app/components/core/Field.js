@@ -5,8 +5,11 @@ import { colors, radius, size, space, type } from '../../style/tokens'
 import { InputContext } from './InputContext'
 import Text from './Text'
 
-/** A text input with its label above and its error below. `ref` and other props reach the input. */
-export default function Field({ label, hideLabel, hint, error, style, inputStyle, ...props }) {
+/**
+ * A text input with its label above and its error below. `ref` and other props reach the input.
+ * A field too narrow for its error gives the `errorId` of the text that shows it.
+ */
+export default function Field({ label, hideLabel, hint, error, errorId, style, inputStyle, ...props }) {
   const messageId = useId()
   const message = error || hint
   return (
@@ -19,13 +22,13 @@ export default function Field({ label, hideLabel, hint, error, style, inputStyle
       {createElement(use(InputContext), {
         'aria-label': label,
         'aria-invalid': Boolean(error),
-        'aria-describedby': message ? messageId : undefined,
+        'aria-describedby': message ? (errorId ?? messageId) : undefined,
         placeholderTextColor: colors.muted,
         selectionColor: colors.brand,
         style: [styles.input, props.multiline && styles.multiline, error && styles.invalid, inputStyle],
         ...props,
       })}
-      {message ? (
+      {message && !errorId ? (
         <Text id={messageId} role={error ? 'alert' : undefined} variant='small' tone={error ? 'error' : 'muted'}>
           {message}
         </Text>

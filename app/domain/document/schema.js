@@ -85,6 +85,8 @@ const rowsOf = (ingredient, step) => ({
 /** What a cook writes: the part of a revision that the Editor edits and Compare compares. */
 export const contentSchema = record(3, { title, tags, ...rowsOf(ingredientSchema, stepSchema) })
 
+export const summarySchema = text(LIMITS.changeSummary)
+
 const revisionWith = rows =>
   v.pipe(
     record(3, {
@@ -96,7 +98,7 @@ const revisionWith = rows =>
       restoredFromId: v.nullish(id),
       authorLabel: v.nullish(string),
       createdAt: date,
-      changeSummary: v.nullish(text(LIMITS.changeSummary), ''),
+      changeSummary: v.nullish(summarySchema, ''),
       title: v.nullish(text(LIMITS.title)),
       tags: v.nullish(tags),
       ...rows,

@@ -1,0 +1,44 @@
+import { observer } from 'mobx-react-lite'
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { revisionLabel } from '../../domain'
+import { layout } from '../../style/layout'
+import { size, space } from '../../style/tokens'
+import Button from '../core/Button'
+import Screen from '../core/Screen'
+import CookNotes from './CookNotes'
+import LeaveGuard from './LeaveGuard'
+import RowList from './RowList'
+import SaveSheet from './SaveSheet'
+
+export default observer(function DraftEditor({ draft }) {
+  const { drafts } = useStore()
+  const { parent, session, form } = draft
+  const notesBeside = useWindowDimensions().width >= size.tablet && Boolean(session)
+
+  const submit = async () => {
+    await drafts.submit(draft)
+    if (draft.reviewed) Keyboard.dismiss()
+  }
+  return (
+    <Screen
+      title={parent ? 'Edit recipe' : 'New recipe'}
+      subtitle={parent && `From ${revisionLabel(parent)}`}
+      actions={<Button title='Save' variant='primary' onPress={submit} style={styles.save} />}
+      wide={notesBeside}
+    >
+      <View style={[layout.fill, notesBeside && styles.sideBySide]}>
+        {session && <CookNotes document={draft.document} session={session} beside={notesBeside} />}
+        <RowList form={form} onDiscard={() => drafts.discard(draft)} />
+      </View>
+      <SaveSheet draft={draft} />
+      <LeaveGuard draft={draft} />
+    </Screen>
+  )
+})
+
+const styles = StyleSheet.create({
+  save: { marginRight: space.sm },
+  sideBySide: { flexDirection: 'row', justifyContent: 'center' },
+})

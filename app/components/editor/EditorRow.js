@@ -1,0 +1,66 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { layout } from '../../style/layout'
+import { colors, fonts, radius, space } from '../../style/tokens'
+import Text from '../core/Text'
+import DeletedRow from './DeletedRow'
+import DragHandle from './DragHandle'
+import IngredientFields from './IngredientFields'
+import RowActions from './RowActions'
+import RowField from './RowField'
+
+const HeadingField = ({ row, name }) => (
+  <RowField row={row} field='group' label={name} hideLabel placeholder='No heading' inputStyle={styles.heading} />
+)
+
+const StepField = ({ row, name, number }) => (
+  <View style={styles.step}>
+    <View aria-hidden style={styles.number}>
+      <Text variant='label' tone='onAccent'>
+        {number}
+      </Text>
+    </View>
+    <RowField row={row} field='text' label={name} hideLabel multiline style={layout.fill} />
+  </View>
+)
+
+const KINDS = {
+  heading: ['Heading', HeadingField],
+  ingredient: ['Ingredient', IngredientFields],
+  step: ['Step', StepField],
+}
+
+export default observer(function EditorRow({ row }) {
+  if (row.deleted) return <DeletedRow row={row} />
+  const [noun, Fields] = KINDS[row.kind]
+  const name = `${noun} ${row.number}`
+  return (
+    <View style={[styles.row, row.isActive && styles.active]}>
+      <View style={styles.main}>
+        <View style={styles.fields}>
+          <Fields row={row} name={name} number={row.number} />
+        </View>
+        <DragHandle row={row} name={name.toLowerCase()} />
+      </View>
+      {row.isActive && <RowActions row={row} name={name.toLowerCase()} />}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { marginLeft: space.xs, paddingLeft: space.sm, paddingVertical: space.xs, borderRadius: radius.card },
+  active: { backgroundColor: colors.surface },
+  main: { flexDirection: 'row', alignItems: 'flex-start' },
+  fields: { flex: 1, gap: space.xs },
+  heading: { fontFamily: fonts.bold, borderColor: colors.rule, backgroundColor: colors.surface },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  number: {
+    alignItems: 'center',
+    minWidth: 28,
+    marginTop: space.sm,
+    padding: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+})

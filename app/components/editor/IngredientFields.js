@@ -1,0 +1,41 @@
+import { observer } from 'mobx-react-lite'
+import { useId } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { space } from '../../style/tokens'
+import { amountKeypad } from './amountKeypad'
+import IngredientColumns from './IngredientColumns'
+import Problems from './Problems'
+import RowField from './RowField'
+
+/** The note stays out of the way until the row is in use or has one. */
+export default observer(function IngredientFields({ row }) {
+  const problemsId = useId()
+  const field = (name, props) => (
+    <RowField
+      row={row}
+      field={name}
+      label={`Ingredient ${row.number} ${name}`}
+      hideLabel
+      errorId={problemsId}
+      autoCapitalize='none'
+      inputStyle={styles.input}
+      {...props}
+    />
+  )
+  return (
+    <>
+      <IngredientColumns
+        quantity={field('quantity', amountKeypad)}
+        unit={field('unit', { autoCorrect: false })}
+        name={field('name', { multiline: true })}
+      />
+      {(row.isActive || row.text('note') !== '') && field('note', { multiline: true, placeholder: 'Note' })}
+      <Problems id={problemsId} messages={Object.values(row.problems)} />
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: space.sm },
+})

@@ -1,0 +1,78 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { layout } from '../../style/layout'
+import { colors, size, space } from '../../style/tokens'
+import Button from '../core/Button'
+import Text from '../core/Text'
+import DetailsFields from './DetailsFields'
+import IngredientColumns from './IngredientColumns'
+import Problems from './Problems'
+
+const ListTitle = observer(function ListTitle({ form, list, title }) {
+  return (
+    <View style={styles.title}>
+      <Text variant='heading' role='heading' aria-level={2}>
+        {title}
+      </Text>
+      <Problems messages={[form.listProblems[list]]} />
+    </View>
+  )
+})
+
+const AddButton = ({ form, kind }) => (
+  <Button title={`Add ${kind}`} icon='plus' variant='quiet' onPress={() => form.add(kind)} />
+)
+
+const columnLabel = text => (
+  <Text variant='caption' tone='muted'>
+    {text}
+  </Text>
+)
+
+export const AboveIngredients = ({ form }) => (
+  <>
+    <View style={styles.details}>
+      <DetailsFields form={form} />
+    </View>
+    <ListTitle form={form} list='ingredients' title='Ingredients' />
+    <View aria-hidden style={styles.labels}>
+      <IngredientColumns quantity={columnLabel('Quantity')} unit={columnLabel('Unit')} name={columnLabel('Name')} />
+    </View>
+  </>
+)
+
+export const BetweenLists = ({ form }) => (
+  <>
+    <View style={[layout.wrap, styles.buttons]}>
+      <AddButton form={form} kind='ingredient' />
+      <AddButton form={form} kind='heading' />
+    </View>
+    <ListTitle form={form} list='steps' title='Steps' />
+  </>
+)
+
+export const BelowSteps = ({ form, onDiscard }) => (
+  <>
+    <View style={[layout.wrap, styles.buttons]}>
+      <AddButton form={form} kind='step' />
+    </View>
+    <View style={styles.end}>
+      <Button title='Discard draft' icon='trash-can-outline' onPress={onDiscard} />
+    </View>
+  </>
+)
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: space.md, paddingTop: space.lg },
+  title: { paddingHorizontal: space.md, paddingTop: space.lg, paddingBottom: space.xs },
+  labels: { paddingLeft: space.md, paddingRight: size.target },
+  buttons: { columnGap: 0, paddingHorizontal: space.xs },
+  end: {
+    alignItems: 'flex-start',
+    margin: space.md,
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+})

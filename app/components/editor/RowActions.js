@@ -1,0 +1,32 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import IconButton from '../core/IconButton'
+
+export default observer(function RowActions({ row, name }) {
+  const { form } = row
+  const kindBelow = row.kind === 'step' ? 'step' : 'ingredient'
+  return (
+    <View style={styles.actions}>
+      <IconButton icon='arrow-up' label={`Move ${name} up`} disabled={row.isFirst} onPress={() => form.move(row, -1)} />
+      <IconButton
+        icon='arrow-down'
+        label={`Move ${name} down`}
+        disabled={row.isLast}
+        onPress={() => form.move(row, 1)}
+      />
+      <IconButton icon='plus' label={`Insert below ${name}`} onPress={() => form.add(kindBelow, row)} />
+      <IconButton
+        icon='trash-can-outline'
+        label={`Delete ${name}`}
+        onPress={() => form.delete(row)}
+        style={styles.delete}
+      />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  delete: { marginLeft: 'auto' },
+})

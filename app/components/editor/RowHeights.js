@@ -1,0 +1,27 @@
+const GUESSES = { step: 110, between: 110 }
+const USUAL = 52
+
+/** Where each item of the list lies, from measured heights and guesses, so that it can jump to one not yet drawn. */
+export class RowHeights {
+  measured = new Map()
+  items = null
+  offsets = []
+
+  measure(id, height) {
+    // A screen that is covered measures nothing on web.
+    if (!height || this.measured.get(id) === height) return
+    this.measured.set(id, height)
+    this.items = null
+  }
+
+  layoutOf = (items, index) => {
+    if (this.items !== items) {
+      this.items = items
+      this.offsets = [this.measured.get('header') ?? 0]
+      for (const { id, kind } of items) {
+        this.offsets.push(this.offsets.at(-1) + (this.measured.get(id) ?? GUESSES[kind] ?? USUAL))
+      }
+    }
+    return { index, offset: this.offsets[index], length: this.offsets[index + 1] - this.offsets[index] }
+  }
+}

@@ -1,0 +1,72 @@
+import { observer } from 'mobx-react-lite'
+import { useEffect, useMemo, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import ReorderableList from 'react-native-reorderable-list'
+
+import { size, space } from '../../style/tokens'
+import EditorRow from './EditorRow'
+import { AboveIngredients, BelowSteps, BetweenLists } from './ListParts'
+import { RowHeights } from './RowHeights'
+import { DragContext, useHoldToDrag } from './useHoldToDrag'
+import { useRemeasure } from './useRemeasure'
+
+const BETWEEN = { id: 'steps', kind: 'between' }
+
+// The offset leaves room for the note and the buttons under the field in use. The default mode would wrap the scroll
+// view, and the drag gesture would attach to the wrapper.
+const aboveKeyboard = props => (
+  <KeyboardAwareScrollView mode='layout' bottomOffset={2 * size.target + space.lg} {...props} />
+)
+
+/** The whole form as one virtualised list, in which a row can be dragged within its own section. */
+export default observer(function RowList({ form, onDiscard }) {
+  const { ingredients, steps, target } = form
+  const items = useMemo(() => [...ingredients, BETWEEN, ...steps], [ingredients, steps])
+  const list = useRef(null)
+  const [heights] = useState(() => new RowHeights())
+  const { gesture, isHeld } = useHoldToDrag()
+  const { nudge, remeasure } = useRemeasure()
+  const dragging = useMemo(() => ({ isHeld, remeasure }), [isHeld, remeasure])
+
+  useEffect(() => {
+    if (!target) return
+    const index = items.findIndex(({ id }) => id === target.id)
+    if (index < 0) list.current.scrollToOffset({ offset: 0, animated: false })
+    else list.current.scrollToIndex({ index, viewOffset: size.target, animated: false })
+    form.reachedTarget()
+  }, [form, items, target])
+
+  const measured = (id, children) => (
+    <View onLayout={event => heights.measure(id, event.nativeEvent.layout.height)}>{children}</View>
+  )
+  const renderItem = ({ item }) =>
+    measured(item.id, item === BETWEEN ? <BetweenLists form={form} /> : <EditorRow row={item} />)
+  const drop = ({ from, to }) => form.place(items[from], from < ingredients.length ? to : to - ingredients.length - 1)
+
+  return (
+    <DragContext value={dragging}>
+      <ReorderableList
+        ref={list}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={item => `${item.kind} ${item.id}`}
+        getItemLayout={heights.layoutOf}
+        initialNumToRender={12}
+        windowSize={5}
+        onReorder={drop}
+        panGesture={gesture}
+        renderScrollComponent={aboveKeyboard}
+        keyboardShouldPersistTaps='handled'
+        ListHeaderComponent={measured('header', <AboveIngredients form={form} />)}
+        ListFooterComponent={<BelowSteps form={form} onDiscard={onDiscard} />}
+        contentContainerStyle={nudge}
+        style={styles.list}
+      />
+    </DragContext>
+  )
+})
+
+const styles = StyleSheet.create({
+  list: { flex: 1, maxWidth: size.readingWidth },
+})

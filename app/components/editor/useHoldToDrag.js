@@ -1,0 +1,30 @@
+import { createContext, useState } from 'react'
+import { Gesture } from 'react-native-gesture-handler'
+import { useSharedValue } from 'react-native-reanimated'
+
+import { size } from '../../style/tokens'
+
+export const HOLD_MS = 180
+
+export const DragContext = createContext(null)
+
+/**
+ * The list's drag gesture. It starts only from a hold on the column of handles, which leaves scrolling, selecting text
+ * and the swipe back alone. `isHeld` says whether the finger is still down.
+ */
+export function useHoldToDrag() {
+  const isHeld = useSharedValue(false)
+  const [gesture] = useState(() => {
+    const setHeld = held => () => {
+      'worklet'
+      isHeld.set(held)
+    }
+    return Gesture.Pan()
+      .hitSlop({ right: 0, width: size.target })
+      .activateAfterLongPress(HOLD_MS + 40)
+      .onTouchesDown(setHeld(true))
+      .onTouchesUp(setHeld(false))
+      .onTouchesCancelled(setHeld(false))
+  })
+  return { gesture, isHeld }
+}

@@ -1,0 +1,148 @@
+import { makeAutoObservable, observableRef } from 'mobx'
+
+import { blankRow, checkForm, isBlankRow, tagsOf } from '../domain'
+import { DraftRow } from './DraftRow'
+
+// The order in which Return visits a row's fields.
+const FIELDS = {
+  details: ['title', 'servings', 'newTags'],
+  heading: ['group'],
+  ingredient: ['quantity', 'unit', 'name', 'note'],
+  step: ['text'],
+}
+
+/** The rows that the Editor shows, and where the cook is among them. */
+export class DraftForm {
+  activeRow = null
+  /** `{ id }` of a row or a list, until the screen has scrolled to it. */
+  target = null
+  listProblems = {}
+
+  constructor({ details, ingredients, steps }, { decimalMark, newId, onChange }) {
+    Object.assign(this, { decimalMark, newId, onChange })
+    this.details = new DraftRow(this, details)
+    this.ingredients = ingredients.map(row => new DraftRow(this, row))
+    this.steps = steps.map(row => new DraftRow(this, row))
+    const lists = { ingredients: observableRef, steps: observableRef }
+    makeAutoObservable(this, { ...lists, target: observableRef, listProblems: observableRef }, { autoBind: true })
+  }
+
+  get numbers() {
+    const counts = { heading: 0, ingredient: 0, step: 0 }
+    const rows = [...this.ingredients, ...this.steps].filter(row => !row.deleted)
+    return new Map(rows.map(row => [row, ++counts[row.kind]]))
+  }
+
+  get tags() {
+    return this.details.typed.tags ?? this.details.saved.tags
+  }
+
+  toPlain() {
+    const plain = row => row.toPlain()
+    return { details: plain(this.details), ingredients: this.ingredients.map(plain), steps: this.steps.map(plain) }
+  }
+
+  changed() {
+    if (Object.keys(this.listProblems).length) this.listProblems = {}
+    this.onChange()
+  }
+
+  type(row, field, text) {
+    row.type({ [field]: text })
+    if (row.problems[field]) row.showProblems({ ...row.problems, [field]: undefined })
+  }
+
+  setTags(tags, newTags = this.details.text('newTags')) {
+    this.details.type({ tags, newTags })
+    this.details.showProblems({ ...this.details.problems, tags: undefined })
+  }
+
+  addTypedTags() {
+    if (this.details.text('newTags')) this.setTags(tagsOf(this.details), '')
+  }
+
+  activate(row) {
+    this.activeRow = row
+  }
+
+  focus(row, field = FIELDS[row.kind][0]) {
+    this.activeRow = row
+    row.want(field)
+  }
+
+  /** Return goes to the next field, the next row, and then a new one. A blank last ingredient leads to the steps. */
+  advance(row, field) {
+    if (field === 'newTags' && row.text(field).trim()) return this.addTypedTags()
+    const nextField = FIELDS[row.kind][FIELDS[row.kind].indexOf(field) + 1]
+    if (nextField) return this.focus(row, nextField)
+
+    const rows = this[row.list]
+    const next = rows.slice(rows.indexOf(row) + 1).find(({ deleted }) => !deleted)
+    if (next) this.focus(next)
+    else if (row.kind === 'step') this.add('step')
+    else if (row.kind !== 'ingredient' || !isBlankRow(row)) this.add('ingredient')
+    else this.startSteps()
+  }
+
+  startSteps() {
+    const first = this.steps.find(({ deleted }) => !deleted)
+    if (first) this.focus(first)
+    else this.add('step')
+  }
+
+  /** Adds a row below `above`, or else at the end of its list but before a blank ingredient waiting there. */
+  add(kind, above) {
+    const row = new DraftRow(this, blankRow(kind, this.newId()))
+    const rows = this[row.list]
+    const last = rows.at(-1)
+    const waiting = !above && last && last.kind !== 'heading' && !last.deleted && isBlankRow(last)
+    if (waiting && last.kind === kind) return this.focus(last)
+    this.place(row, above ? rows.indexOf(above) + 1 : rows.length - (waiting ? 1 : 0))
+    this.focus(row)
+  }
+
+  /** Puts a row at an index of its own list, or as near to it as the list goes. */
+  place(row, index) {
+    const rows = this[row.list].filter(other => other !== row)
+    rows.splice(Math.max(0, index), 0, row)
+    this[row.list] = rows
+    this.changed()
+  }
+
+  move(row, by) {
+    this.place(row, this[row.list].indexOf(row) + by)
+  }
+
+  /** A row with anything in it stays in its place, struck out, until the draft is saved. */
+  delete(row) {
+    row.setDeleted(true)
+    if (isBlankRow(row) && !row.saved.id) this[row.list] = this[row.list].filter(other => other !== row)
+    else row.want('undo')
+  }
+
+  undoDelete(row) {
+    row.setDeleted(false)
+    this.focus(row, 'handle')
+  }
+
+  /** The content, if it can be saved. Otherwise null, with each problem shown and the first in focus. */
+  check() {
+    const { content, problems } = checkForm(this.toPlain(), this.decimalMark)
+    const byRowId = {}
+    for (const { rowId, field, message } of problems) byRowId[rowId] = { [field]: message, ...byRowId[rowId] }
+    const rows = [this.details, ...this.ingredients, ...this.steps]
+    for (const row of rows) row.showProblems(byRowId[row.id] ?? {})
+    this.listProblems = { ...byRowId.ingredients, ...byRowId.steps }
+    if (!problems.length) return content
+
+    const [{ rowId, field }] = problems
+    const row = rows.find(({ id }) => id === rowId)
+    this.target = { id: rowId }
+    if (row) this.focus(row, field === 'tags' ? 'newTags' : field)
+    return null
+  }
+
+  reachedTarget() {
+    this.target = null
+  }
+}

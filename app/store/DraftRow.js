@@ -1,0 +1,67 @@
+import { makeAutoObservable, observableRef } from 'mobx'
+
+import { textOf } from '../domain'
+
+/** One row of a DraftForm. Each is observed by itself, so that a keystroke redraws no other. */
+export class DraftRow {
+  problems = {}
+  wantedField = null
+
+  constructor(form, { id, kind, saved, typed, deleted }) {
+    Object.assign(this, { form, id, kind, saved, typed, deleted })
+    makeAutoObservable(
+      this,
+      { form: false, id: false, kind: false, saved: false, typed: observableRef, problems: observableRef },
+      { autoBind: true },
+    )
+  }
+
+  get list() {
+    return this.kind === 'step' ? 'steps' : 'ingredients'
+  }
+
+  get isActive() {
+    return this.form.activeRow === this
+  }
+
+  /** Its place among the rows of its kind, from 1. */
+  get number() {
+    return this.form.numbers.get(this)
+  }
+
+  get isFirst() {
+    return this.form[this.list][0] === this
+  }
+
+  get isLast() {
+    return this.form[this.list].at(-1) === this
+  }
+
+  text(field) {
+    return textOf(this, field, this.form.decimalMark)
+  }
+
+  type(fields) {
+    this.typed = { ...this.typed, ...fields }
+    this.form.changed()
+  }
+
+  /** Asks the screen to put the focus in a field. */
+  want(field) {
+    this.wantedField = field
+  }
+
+  showProblems(problems) {
+    this.problems = problems
+  }
+
+  setDeleted(deleted) {
+    this.deleted = deleted
+    this.form.changed()
+  }
+
+  toPlain() {
+    const { id, kind, saved, typed, deleted } = this
+    return { id, kind, saved, typed, deleted }
+  }
+}
