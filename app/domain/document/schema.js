@@ -8,8 +8,10 @@ export const MISSING = 'is missing'
 // Each message finishes a sentence that starts with the field's name.
 // `v.metadata` restates a hand-written check for the generated JSON Schema.
 const string = v.string('is not text')
+// A character is one or two UTF-16 units, so only texts between those bounds need counting.
+const fits = (value, max) => value.length <= max || (value.length <= max * 2 && [...value].length <= max)
 const fitting = max => [
-  v.check(value => value.length <= max || [...value].length <= max, `is longer than ${max} characters`),
+  v.check(value => fits(value, max), `is longer than ${max} characters`),
   v.metadata({ maxLength: max }),
 ]
 const text = max => v.pipe(string, ...fitting(max))
