@@ -1,0 +1,12 @@
+import { toJsonSchema } from '@valibot/to-json-schema'
+
+import { documentSchemaWith, ingredientSchema, stepSchema } from '../../app/domain/document/schema.js'
+
+export const recipeJsonSchema = () => ({
+  title: 'Proofbook recipe',
+  description: 'The shape of a recipe file. file-format.md adds the rules that JSON Schema cannot state.',
+  ...toJsonSchema(documentSchemaWith(ingredientSchema, stepSchema), {
+    typeMode: 'input',
+    ignoreActions: ['check', 'to_lower_case'],
+  }),
+})
