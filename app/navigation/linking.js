@@ -7,6 +7,8 @@ export const linking = {
     screens: {
       Library: '',
       Recipe: 'recipe/:recipeId',
+      Timeline: 'recipe/:recipeId/timeline',
+      Combine: 'recipe/:recipeId/combine/:leftId/:rightId',
       Cook: 'recipe/:recipeId/cook',
       Notes: 'recipe/:recipeId/notes/:sessionId?',
       Settings: 'settings',

@@ -7,6 +7,8 @@ export const screens = {
     getId: ({ params }) => params?.recipeId ?? 'new',
     options: { animation: 'slide_from_bottom' },
   },
+  Timeline: { load: () => require('../screens/TimelineScreen') },
+  Combine: { load: () => require('../screens/CombineScreen') },
   Cook: { load: () => require('../screens/CookScreen') },
   Notes: { load: () => require('../screens/NotesScreen') },
   Settings: { load: () => require('../screens/SettingsScreen') },

@@ -1,7 +1,8 @@
 import { CookStore } from './CookStore'
 import { DocumentStore } from './DocumentStore'
-import { ExchangeStore } from './ExchangeStore'
 import { DraftStore } from './DraftStore'
+import { ExchangeStore } from './ExchangeStore'
+import { HistoryStore } from './HistoryStore'
 import { LibraryStore } from './LibraryStore'
 import { NotesStore } from './NotesStore'
 import { ReminderStore } from './ReminderStore'
@@ -17,6 +18,7 @@ export class RootStore {
     this.library = new LibraryStore(this)
     this.drafts = new DraftStore(this)
     this.exchange = new ExchangeStore(this)
+    this.history = new HistoryStore(this)
     this.settings = new SettingsStore(this)
     this.cooking = new CookStore(this)
     this.notes = new NotesStore(this)

@@ -1,10 +1,16 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatDate } from '../../domain'
+import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
+import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
+import BranchBanner from '../history/BranchBanner'
+import OlderRevisionNotice from '../history/OlderRevisionNotice'
+import RevisionStrip from '../history/RevisionStrip'
 import RecipeMenu from '../library/RecipeMenu'
 import IngredientRow from './IngredientRow'
 import RecipeHeading from './RecipeHeading'
@@ -15,15 +21,30 @@ import StepRow from './StepRow'
 /** One revision of a recipe, with all that can be done from it. */
 export default function RecipeView({ document, revision, onPick }) {
   const { cooking, drafts, navigator } = useStore()
+  const [isStripOpen, setStripOpen] = useState(false)
   const recipeId = document.id
   const isCurrent = revision.id === document.currentRevisionId
   const openStory = row => navigator.navigate('Story', { recipeId, revisionId: revision.id, rowId: row.id })
 
   const header = (
     <View style={styles.header}>
+      <OlderRevisionNotice document={document} revision={revision} onPick={onPick} />
+      <BranchBanner document={document} revision={revision} />
       <RecipeHeading document={document} revision={revision} />
       <RecipeTools document={document} revision={revision} />
     </View>
+  )
+  const actions = (
+    <>
+      <IconButton
+        icon='history'
+        label='History'
+        active={isStripOpen}
+        aria-expanded={isStripOpen}
+        onPress={() => setStripOpen(!isStripOpen)}
+      />
+      <RecipeMenu recipe={document} />
+    </>
   )
   const footer = (
     <>
@@ -50,15 +71,19 @@ export default function RecipeView({ document, revision, onPick }) {
       subtitle={[isCurrent && 'Current', formatDate(revision.createdAt), revision.authorLabel]
         .filter(Boolean)
         .join(' · ')}
-      actions={<RecipeMenu recipe={document} />}
+      actions={actions}
+      wide
       footer={footer}
     >
-      <RecipeRows
-        revision={revision}
-        header={header}
-        renderIngredient={row => <IngredientRow ingredient={row} onPress={() => openStory(row)} />}
-        renderStep={(row, number) => <StepRow step={row} number={number} onPress={() => openStory(row)} />}
-      />
+      {isStripOpen && <RevisionStrip document={document} revision={revision} onPick={onPick} />}
+      <View style={[layout.fill, layout.column]}>
+        <RecipeRows
+          revision={revision}
+          header={header}
+          renderIngredient={row => <IngredientRow ingredient={row} onPress={() => openStory(row)} />}
+          renderStep={(row, number) => <StepRow step={row} number={number} onPress={() => openStory(row)} />}
+        />
+      </View>
     </Screen>
   )
 }

@@ -1,0 +1,104 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg'
+
+import { revisionLabel } from '../../domain'
+import { colors, radius, type } from '../../style/tokens'
+import { plotAmounts } from './plotAmounts'
+
+// A star about 11 wide, from its top point. The fonts have none.
+const STAR = 'l1.7 3.5 3.8 .5 -2.8 2.7 .7 3.8 -3.4 -1.8 -3.4 1.8 .7 -3.8 -2.8 -2.7 3.8 -.5z'
+
+const Label = ({ tone = 'muted', anchor = 'middle', ...props }) => (
+  <SvgText
+    fontFamily={type.caption.fontFamily}
+    fontSize={type.caption.fontSize}
+    fill={colors[tone]}
+    textAnchor={anchor}
+    {...props}
+  />
+)
+
+// One path draws every mark of a kind, so that a thousand revisions cost no more views than five.
+const Marks = ({ of, shape, tone, ...props }) => (
+  <Path d={of.map(shape).join('')} fill='none' stroke={colors[tone]} {...props} />
+)
+
+function Plot({ chart, best, spell, width }) {
+  const { height, ratings, left, step, ticks, columns, hasRoomForAmounts, line } = plotAmounts(chart, width, spell)
+  const measured = columns.filter(({ amount }) => amount)
+  const rated = columns.filter(({ barTop }) => barTop)
+  const bestColumn = columns.find(({ revision }) => revision === best)
+  const band = Math.max(step, 8)
+  const rules = [...ticks.map(({ y }) => y), ratings.top, ratings.bottom]
+  return (
+    <Svg width={width} height={height}>
+      {bestColumn && (
+        <Rect x={bestColumn.x - band / 2} width={band} height={ratings.bottom} rx={radius.button} fill={colors.page} />
+      )}
+      <Marks of={rules} shape={y => `M${left} ${y}H${width}`} tone='rule' />
+      {ticks.map(({ y, label }) => (
+        <Label key={y} x={left - 6} y={y + 4} anchor='end'>
+          {label}
+        </Label>
+      ))}
+      <Label x={left - 19} y={ratings.top + 4} anchor='end'>
+        5
+      </Label>
+      <Path d={`M${left - 11} ${ratings.top - 6}${STAR}`} fill={colors.muted} />
+      <Path d={line} fill='none' stroke={colors.ink} strokeWidth={step < 4 ? 1.5 : 2} strokeLinejoin='round' />
+      <Marks
+        of={measured}
+        shape={({ x, y, yHigh }) => `M${x} ${y + 0.01}V${yHigh}`}
+        tone='ink'
+        strokeWidth={Math.min(step * 0.6, 9)}
+        strokeLinecap='round'
+      />
+      <Marks
+        of={rated}
+        shape={({ x, barTop }) => `M${x} ${ratings.bottom}V${barTop}`}
+        tone='accent'
+        strokeWidth={Math.min(Math.max(step * 0.6, 1), 18)}
+      />
+      {hasRoomForAmounts &&
+        measured.map(({ x, yHigh, amount }) => (
+          <Label key={x} x={x} y={yHigh - 11} tone='ink'>
+            {spell(amount)}
+          </Label>
+        ))}
+      {step >= 20 &&
+        rated.map(({ x, barTop, cooks }) => (
+          <Label key={x} x={x} y={barTop - 5} tone='accent'>
+            {String(Number(cooks.average.toFixed(1)))}
+          </Label>
+        ))}
+      {!rated.length && (
+        <Label x={(left + width) / 2} y={(ratings.top + ratings.bottom) / 2 + 4}>
+          No ratings yet
+        </Label>
+      )}
+      {columns
+        .filter(({ isNamed }) => isNamed)
+        .map(({ x, revision }) => (
+          <Label key={x} x={Math.min(x, width - 16)} y={height - 5}>
+            {revisionLabel(revision)}
+          </Label>
+        ))}
+    </Svg>
+  )
+}
+
+/** An amount over the revisions, with each revision's rating under it. The `best` rated revision is lit. */
+export default function AmountChart({ label, ...plot }) {
+  const [width, setWidth] = useState(240)
+  return (
+    <View
+      accessible
+      role='img'
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setWidth(known => nativeEvent.layout.width || known)}
+    >
+      <Plot width={width} {...plot} />
+    </View>
+  )
+}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { formatMeasured, spanRevisions } from '../../domain'
+import { layout } from '../../style/layout'
+import { colors, space } from '../../style/tokens'
+import Text from '../core/Text'
+import Rating from './Rating'
+
+/** One line of the chart's text equivalent: an amount, the revisions that had it, and how they were rated. */
+export default function AmountLevel({ level: { amount, revisions, cooks } }) {
+  const { device } = useStore().services
+  return (
+    <View accessible style={[layout.wrap, styles.level]}>
+      <Text variant='strong' style={styles.amount}>
+        {formatMeasured(amount, device)}
+      </Text>
+      <Text variant='small' tone='muted' style={styles.revisions}>
+        {spanRevisions(revisions)}
+      </Text>
+      <Rating cooks={cooks} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  level: { rowGap: 0, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
+  amount: { minWidth: 60 },
+  revisions: { flex: 1, minWidth: 56 },
+})

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { countOf, describeChanges, revisionLabel } from '../../domain'
+import { layout } from '../../style/layout'
+import { space } from '../../style/tokens'
+import Card from '../core/Card'
+import Text from '../core/Text'
+import RevisionHeading from './RevisionHeading'
+
+function originOf(ancestors) {
+  const labels = ancestors.map(revisionLabel).join(' and ')
+  if (ancestors.length > 1)
+    return `Both branches already combined ${labels}, so only what they did differently is left.`
+  return labels ? `Both branches grew from ${labels}.` : 'These branches share no revision.'
+}
+
+/** The top of Combine: what each of the two `sides` changed, and what is left to do. */
+export default function CombineSides({ sides, ancestors, collisionCount }) {
+  const { device } = useStore().services
+  return (
+    <View style={layout.stack}>
+      <Text tone='muted'>{originOf(ancestors)}</Text>
+      <View style={[layout.wrap, styles.sides]}>
+        {sides.map(revision => {
+          const digest = ancestors.length === 1 ? describeChanges(ancestors[0], revision, device) : ''
+          return (
+            <Card key={revision.id} style={styles.side}>
+              <RevisionHeading revision={revision} />
+              {!['', digest].includes(revision.changeSummary) && <Text variant='strong'>{revision.changeSummary}</Text>}
+              {digest !== '' && <Text variant='small'>{digest}</Text>}
+            </Card>
+          )
+        })}
+      </View>
+      <View style={styles.outcome}>
+        <Text variant='heading' role='heading' aria-level={2}>
+          {collisionCount ? `${countOf(collisionCount, 'collision')} to settle` : 'Nothing collides'}
+        </Text>
+        <Text variant='small' tone='muted'>
+          Every {collisionCount ? 'other ' : ''}change is taken from both. You can adjust the result before you save it.
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  sides: { alignItems: 'stretch' },
+  side: { flexGrow: 1, flexShrink: 1, flexBasis: 260, gap: 2, padding: space.md },
+  outcome: { marginTop: space.xs },
+})

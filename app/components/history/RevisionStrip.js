@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list'
+import { useMemo } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { cooksOf, countOf, formatDate, revisionLabel } from '../../domain'
+import { layout } from '../../style/layout'
+import { colors, radius, space } from '../../style/tokens'
+import Button from '../core/Button'
+import Stars, { ratingLabel } from '../core/Stars'
+import Tag from '../core/Tag'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+
+const CARD_WIDTH = 140
+
+function StripCard({ document, revision, isShown, onPick }) {
+  const { locale } = useStore().services.device
+  const width = CARD_WIDTH * useWindowDimensions().fontScale
+  const { average } = cooksOf(document, revision.id)
+  const isCurrent = revision.id === document.currentRevisionId
+  const date = formatDate(revision.createdAt, locale)
+  const label = [
+    revisionLabel(revision),
+    isCurrent && 'current',
+    revision.changeSummary,
+    date,
+    average && ratingLabel(average),
+  ]
+  return (
+    <Touchable
+      role='radio'
+      aria-checked={isShown}
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => onPick(revision.id)}
+      style={[styles.card, isShown && styles.shown, { width }]}
+    >
+      <View style={layout.row}>
+        <Text variant='heading'>{revisionLabel(revision)}</Text>
+        {isCurrent && <Tag title='Current' highlighted />}
+      </View>
+      <Text variant='small' numberOfLines={2} style={styles.summary}>
+        {revision.changeSummary || (revision.parentRevisionId ? '' : 'First revision')}
+      </Text>
+      {average !== null && <Stars rating={average} />}
+      <Text variant='caption' tone='muted'>
+        {date}
+      </Text>
+    </Touchable>
+  )
+}
+
+/** The revisions, newest first, under the Recipe's header. `revision` is the one shown. */
+export default function RevisionStrip({ document, revision, onPick }) {
+  const { navigator } = useStore()
+  const newestFirst = useMemo(() => [...document.revisions].reverse(), [document.revisions])
+  const place = newestFirst.indexOf(revision)
+  return (
+    <View style={styles.strip}>
+      <View role='radiogroup' aria-label='Revisions'>
+        <FlashList
+          horizontal
+          data={newestFirst}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <StripCard document={document} revision={item} isShown={item === revision} onPick={onPick} />
+          )}
+          initialScrollIndex={place > 1 ? place - 1 : undefined}
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.cards}
+        />
+      </View>
+      <View style={[layout.wrap, styles.foot]}>
+        <Text variant='small' tone='muted'>
+          {countOf(newestFirst.length, 'revision')}
+        </Text>
+        <Button
+          title='Full timeline'
+          icon='timeline-text-outline'
+          variant='quiet'
+          onPress={() => navigator.navigate('Timeline', { recipeId: document.id })}
+        />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: { backgroundColor: colors.surface },
+  cards: { paddingHorizontal: space.md },
+  card: {
+    flexGrow: 1,
+    gap: 2,
+    margin: space.xs,
+    padding: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.page,
+  },
+  shown: { borderColor: colors.accent },
+  summary: { flexGrow: 1 },
+  foot: { justifyContent: 'space-between', paddingLeft: space.lg, paddingRight: space.sm },
+})

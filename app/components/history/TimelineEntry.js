@@ -1,0 +1,100 @@
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { cooksOf, describeChanges, revisionLabel, revisionOf } from '../../domain'
+import { layout } from '../../style/layout'
+import { colors, space } from '../../style/tokens'
+import Button from '../core/Button'
+import Card from '../core/Card'
+import IconButton from '../core/IconButton'
+import Tag from '../core/Tag'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import BranchLines from './BranchLines'
+import CookNotes from './CookNotes'
+import RevisionHeading from './RevisionHeading'
+
+function Origin({ document, revision }) {
+  const { number, parentRevisionId, mergedRevisionId, restoredFromId } = revision
+  const labelOf = id => revisionLabel(revisionOf(document, id))
+  if (!parentRevisionId) return null
+  if (mergedRevisionId)
+    return <Tag icon='source-merge' title={`Joins ${labelOf(parentRevisionId)} and ${labelOf(mergedRevisionId)}`} />
+  if (restoredFromId) return <Tag icon='restore' title={`Restores ${labelOf(restoredFromId)}`} />
+  if (revisionOf(document, parentRevisionId).number === number - 1) return null
+  return <Tag icon='source-branch' title={`From ${labelOf(parentRevisionId)}`} />
+}
+
+/** One revision in the timeline. Its digest is worked out here, so only for the entries in sight. */
+export default memo(function TimelineEntry({ document, entry, laneCount, isBest, isOpenBranch, isPicked, onPick }) {
+  const { history, services } = useStore()
+  const { revision } = entry
+  const label = revisionLabel(revision)
+  const isCurrent = revision.id === document.currentRevisionId
+  const digest = describeChanges(revisionOf(document, revision.parentRevisionId), revision, services.device)
+  const summary = revision.changeSummary || (revision.parentRevisionId ? '' : 'First revision')
+  return (
+    <View role='group' aria-label={label} style={styles.entry}>
+      {laneCount > 0 && <BranchLines entry={entry} laneCount={laneCount} isCurrent={isCurrent} />}
+      <Card style={[styles.card, isPicked && styles.picked]}>
+        <Touchable
+          accessibilityHint='Opens this revision'
+          onPress={() => history.show(document, revision)}
+          style={styles.words}
+        >
+          <RevisionHeading revision={revision} style={styles.heading}>
+            {isCurrent && <Tag title='Current' highlighted />}
+            {isBest && <Tag title='Best rated' icon='trophy-outline' highlighted />}
+            <Origin document={document} revision={revision} />
+          </RevisionHeading>
+          {summary !== '' && summary !== digest && <Text variant='strong'>{summary}</Text>}
+          <Text variant='small'>{digest}</Text>
+        </Touchable>
+        {onPick && (
+          <IconButton
+            role='checkbox'
+            aria-checked={isPicked}
+            label={`Pick ${label} to compare`}
+            icon={isPicked ? 'check-circle' : 'circle-outline'}
+            tone={isPicked ? 'accent' : 'outline'}
+            onPress={() => onPick(revision.id)}
+            style={styles.pick}
+          />
+        )}
+        <CookNotes sessions={cooksOf(document, revision.id).sessions} />
+        {isOpenBranch && (
+          <View style={[layout.wrap, styles.branch]}>
+            <Text variant='small' tone='muted'>
+              Open branch
+            </Text>
+            <Button
+              title='Combine'
+              label={`Combine ${label} with the current revision`}
+              icon='source-merge'
+              variant='quiet'
+              onPress={() => history.beginCombine(document, revision)}
+            />
+          </View>
+        )}
+      </Card>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: space.xs },
+  card: {
+    flex: 1,
+    gap: space.sm,
+    marginVertical: space.gap / 2,
+    padding: space.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  picked: { borderColor: colors.accent },
+  words: { gap: 2 },
+  heading: { marginRight: space.xl + space.sm },
+  pick: { position: 'absolute', top: 2, right: 0 },
+  branch: { justifyContent: 'space-between', marginBottom: -space.md, borderTopWidth: 1, borderColor: colors.rule },
+})

@@ -1,0 +1,7 @@
+import { formatDate, revisionLabel } from '../../domain'
+
+/** "3 Mar 2025 · Home", for a revision or a cook. */
+export const byline = (when, authorLabel, locale) => [formatDate(when, locale), authorLabel].filter(Boolean).join(' · ')
+
+/** "r4 by Home", or "r4". */
+export const credit = revision => [revisionLabel(revision), revision.authorLabel].filter(Boolean).join(' by ')

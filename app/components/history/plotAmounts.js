@@ -1,0 +1,52 @@
+const AMOUNTS = { top: 26, bottom: 126 }
+const RATINGS = { top: 166, bottom: 216 }
+const HEIGHT = 238
+const WIDEST_COLUMN = 88
+const LABEL_WIDTH = 36
+const LETTER_WIDTH = 6.5
+
+const highOf = amount => amount.quantityMax ?? amount.quantity
+
+/** The amount stays level until a revision changes it, and the line breaks where there is none. */
+const stepsThrough = columns =>
+  columns
+    .map(({ x, y }, at) => {
+      const before = columns[at - 1]
+      if (y === null) return ''
+      return before?.y == null ? `M${x} ${y}` : `H${(before.x + x) / 2}V${y}H${x}`
+    })
+    .join('')
+
+/** Where everything goes in a chart of this `width`. `spell` turns an amount into its label. */
+export function plotAmounts({ points, levels }, width, spell) {
+  const low = Math.min(...levels.map(({ amount }) => amount.quantity))
+  const high = Math.max(...levels.map(({ amount }) => highOf(amount)))
+  const yOf = value =>
+    AMOUNTS.bottom - (AMOUNTS.bottom - AMOUNTS.top) * (high === low ? 0.5 : (value - low) / (high - low))
+  const { unit } = levels[0].amount
+  const ticks = [...new Set([high, low])].map(quantity => ({ y: yOf(quantity), label: spell({ quantity, unit }) }))
+  const widthOf = labels => Math.max(...labels.map(label => label.length)) * LETTER_WIDTH + 8
+  const left = Math.min(Math.max(widthOf(ticks.map(({ label }) => label)), 30), width / 3)
+  const step = Math.min((width - left - 8) / points.length, WIDEST_COLUMN)
+  const labelEvery = Math.ceil(LABEL_WIDTH / step)
+
+  const columns = points.map((point, at) => ({
+    ...point,
+    x: left + step * (at + 0.5),
+    y: point.amount && yOf(point.amount.quantity),
+    yHigh: point.amount && yOf(highOf(point.amount)),
+    barTop: point.cooks.average && RATINGS.bottom - ((RATINGS.bottom - RATINGS.top) * point.cooks.average) / 5,
+    isNamed: (points.length - 1 - at) % labelEvery === 0,
+  }))
+  const hasRoomForAmounts = step >= widthOf(levels.map(({ amount }) => spell(amount)))
+  return {
+    height: HEIGHT,
+    ratings: RATINGS,
+    left,
+    step,
+    ticks,
+    columns,
+    hasRoomForAmounts,
+    line: stepsThrough(columns),
+  }
+}

@@ -1,0 +1,96 @@
+import { combinedSummary, currentRevision, keepBranch, openBranchesOf, restoreRevision, revisionLabel } from '../domain'
+import { StoredMap } from './StoredMap'
+
+/** What a cook does with saved revisions: open, compare, restore, and settle branches. */
+export class HistoryStore {
+  constructor(root) {
+    this.root = root
+    this.dismissed = new StoredMap(root.services.keyValue, 'dismissedBranch/', value => value === true)
+  }
+
+  start() {
+    return this.dismissed.load()
+  }
+
+  forgetRecipe({ id }) {
+    return this.dismissed.clear(`${id}/`)
+  }
+
+  /** The open branches that the banner still reports. */
+  branchesToReport(document) {
+    return openBranchesOf(document).filter(({ id }) => !this.dismissed.get(`${document.id}/${id}`))
+  }
+
+  async dismissBranches(document) {
+    try {
+      await Promise.all(
+        this.branchesToReport(document).map(({ id }) => this.dismissed.set(`${document.id}/${id}`, true)),
+      )
+      this.root.ui.toast('The branches stay in the timeline, where you can combine them later.')
+    } catch (error) {
+      this.root.ui.fail('The banner may come back.', error)
+    }
+  }
+
+  show(document, revision) {
+    const revisionId = revision.id === document.currentRevisionId ? undefined : revision.id
+    this.root.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
+  }
+
+  /** The older of the two goes on the left. */
+  compare(document, pair) {
+    const [left, right] = [...pair].sort((a, b) => a.number - b.number)
+    this.root.navigator.navigate('Compare', { recipeId: document.id, leftId: left.id, rightId: right.id })
+  }
+
+  beginCombine(document, branch) {
+    this.root.navigator.navigate('Combine', {
+      recipeId: document.id,
+      leftId: document.currentRevisionId,
+      rightId: branch.id,
+    })
+  }
+
+  reviewCombined(document, [left, right], content) {
+    const changeSummary = combinedSummary(left, right)
+    return this.root.drafts.open({
+      recipeId: document.id,
+      parentRevisionId: left.id,
+      mergedRevisionId: right.id,
+      content,
+      changeSummary,
+    })
+  }
+
+  async restore(document, revision) {
+    const label = revisionLabel(revision)
+    const confirmed = await this.root.ui.ask({
+      title: `Restore ${label}?`,
+      message: `A new revision will have the recipe as it was in ${label}. Every other revision stays in the history.`,
+      choices: [{ value: true, label: `Restore ${label}`, variant: 'primary' }],
+    })
+    if (confirmed)
+      await this.save(document, `Restored ${label}`, stored => restoreRevision(stored, revision.id, this.root.stamp()))
+  }
+
+  async keep(document, kept, other) {
+    const [keptLabel, otherLabel] = [kept, other].map(revisionLabel)
+    const confirmed = await this.root.ui.ask({
+      title: `Keep ${keptLabel}?`,
+      message: `A new revision will take ${keptLabel} whole and leave out the changes in ${otherLabel}. Both stay in the history.`,
+      choices: [{ value: true, label: `Keep ${keptLabel}`, variant: 'primary' }],
+    })
+    if (confirmed)
+      await this.save(document, `Kept ${keptLabel}`, stored => keepBranch(stored, kept.id, other.id, this.root.stamp()))
+  }
+
+  async save({ id }, done, change) {
+    try {
+      const saved = await this.root.documents.update(id, change)
+      this.show(saved, currentRevision(saved))
+      this.root.ui.toast(`${done} as ${revisionLabel(currentRevision(saved))}.`)
+    } catch (error) {
+      this.root.ui.fail('The revision couldn’t be saved.', error)
+    }
+  }
+}
