@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 
@@ -14,6 +14,8 @@ const renderSign = () => (
 /** A swipe to the left asks to delete, and the card slides back while the question is open. */
 export default function SwipeToDelete({ onDelete, children }) {
   const swipeable = useRef(null)
+  // A mouse that ends its swipe over the card would also click it.
+  const [swiping, setSwiping] = useState(false)
   const askAndClose = () => {
     swipeable.current?.close()
     onDelete()
@@ -23,15 +25,18 @@ export default function SwipeToDelete({ onDelete, children }) {
       ref={swipeable}
       renderRightActions={renderSign}
       rightThreshold={72}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableWillClose={() => setSwiping(false)}
       onSwipeableOpen={askAndClose}
       containerStyle={styles.track}
     >
-      {children}
+      <View style={swiping && styles.untouchable}>{children}</View>
     </ReanimatedSwipeable>
   )
 }
 
 const styles = StyleSheet.create({
   track: { borderRadius: radius.card, backgroundColor: colors.removedTint },
+  untouchable: { pointerEvents: 'none' },
   sign: { width: 96, alignItems: 'center', justifyContent: 'center' },
 })
