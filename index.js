@@ -2,7 +2,10 @@ import { registerRootComponent } from 'expo'
 
 import App from './App'
 import { createServices } from './app/services'
+import { keepAppOffline } from './app/services/keepAppOffline'
 import { RootStore } from './app/store/RootStore'
+
+keepAppOffline()
 
 const root = new RootStore(createServices())
 

@@ -1,10 +1,12 @@
-// Draws the app's icons and splash image: a loaf scored with the plus and minus of a comparison.
+// Draws the app's icons and splash image: a scored loaf, rising try after try.
 import { colors } from '../app/style/tokens.js'
 import { launchChromium } from './support/chromium.js'
 
-const loaf = (crust, cut) => `
-  <path fill="${crust}" d="M-300 95C-300-85-165-205 0-205S300-85 300 95c0 70-45 105-115 105h-370c-70 0-115-35-115-105Z"/>
-  <path stroke="${cut}" stroke-width="38" stroke-linecap="round" transform="rotate(-10)" d="M-180 5h140M-110-65v140M50 20h130"/>`
+const loaf = (crust, cut) => `<g fill="none" stroke-linecap="round" transform="translate(0 55)">
+  <path stroke="${crust}" stroke-width="24" opacity=".45" d="M-215-222Q0-380 215-222"/>
+  <path stroke="${crust}" stroke-width="24" opacity=".75" d="M-255-115C-130-285 130-285 255-115"/>
+  <path fill="${crust}" d="M-300 105C-300-55-165-170 0-170S300-55 300 105c0 62-45 95-115 95h-370c-70 0-115-33-115-95Z"/>
+  <path stroke="${cut}" stroke-width="32" d="M-170 65q10-70 60-115M-35 70q12-95 75-160M100 70q8-60 50-105"/></g>`
 
 const onBrand = loaf(colors.page, colors.brand)
 const PICTURES = [

@@ -23,36 +23,38 @@ export default memo(function RecipeCard({ summary }) {
   return (
     <View key={recipeId} style={styles.slot}>
       <SwipeToDelete onDelete={() => library.remove(summary)}>
-        <View style={styles.card}>
-          <View style={styles.top}>
-            <Touchable
-              label={`${title}, ${revised}, ${cooked}`}
-              onPress={() => navigator.navigate('Recipe', { recipeId })}
-              style={styles.words}
-            >
-              <Text variant='heading' numberOfLines={3} style={styles.title}>
-                {title}
-              </Text>
-              <Text variant='small' tone='muted'>
-                {revised}
-              </Text>
-              <Text variant='small' tone='muted'>
-                {cooked}
-              </Text>
-            </Touchable>
-            <RecipeMenu recipe={summary} style={styles.menu} />
+        {swiping => (
+          <View style={styles.card}>
+            <View style={styles.top}>
+              <Touchable
+                label={`${title}, ${revised}, ${cooked}`}
+                onPress={() => swiping || navigator.navigate('Recipe', { recipeId })}
+                style={styles.words}
+              >
+                <Text variant='heading' numberOfLines={3} style={styles.title}>
+                  {title}
+                </Text>
+                <Text variant='small' tone='muted'>
+                  {revised}
+                </Text>
+                <Text variant='small' tone='muted'>
+                  {cooked}
+                </Text>
+              </Touchable>
+              <RecipeMenu recipe={summary} style={styles.menu} />
+            </View>
+            {waiting > 0 && (
+              <Button
+                variant='quiet'
+                icon='note-edit-outline'
+                title={waiting === 1 ? 'Add notes' : `Add notes for ${waiting} cooks`}
+                label={`Add notes on ${title}, ${countOf(waiting, 'cook')} waiting`}
+                onPress={openNotes}
+                style={styles.badge}
+              />
+            )}
           </View>
-          {waiting > 0 && (
-            <Button
-              variant='quiet'
-              icon='note-edit-outline'
-              title={waiting === 1 ? 'Add notes' : `Add notes for ${waiting} cooks`}
-              label={`Add notes on ${title}, ${countOf(waiting, 'cook')} waiting`}
-              onPress={openNotes}
-              style={styles.badge}
-            />
-          )}
-        </View>
+        )}
       </SwipeToDelete>
     </View>
   )

@@ -11,10 +11,12 @@ const renderSign = () => (
   </View>
 )
 
-/** A swipe to the left asks to delete, and the card slides back while the question is open. */
+/**
+ * A swipe to the left asks to delete, and the card slides back while the question is open.
+ * `children` is told when a swipe is under way, since a mouse ends its swipe with a click.
+ */
 export default function SwipeToDelete({ onDelete, children }) {
   const swipeable = useRef(null)
-  // A mouse that ends its swipe over the card would also click it.
   const [swiping, setSwiping] = useState(false)
   const askAndClose = () => {
     swipeable.current?.close()
@@ -26,17 +28,16 @@ export default function SwipeToDelete({ onDelete, children }) {
       renderRightActions={renderSign}
       rightThreshold={72}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillClose={() => setSwiping(false)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={askAndClose}
       containerStyle={styles.track}
     >
-      <View style={swiping && styles.untouchable}>{children}</View>
+      {children(swiping)}
     </ReanimatedSwipeable>
   )
 }
 
 const styles = StyleSheet.create({
   track: { borderRadius: radius.card, backgroundColor: colors.removedTint },
-  untouchable: { pointerEvents: 'none' },
   sign: { width: 96, alignItems: 'center', justifyContent: 'center' },
 })

@@ -1,0 +1,2 @@
+/** An installed app already holds all its files. */
+export function keepAppOffline() {}

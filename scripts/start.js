@@ -1,0 +1,3 @@
+import { runOrExit } from './support/run.js'
+
+runOrExit(['expo start', ...process.argv.slice(2)].join(' '))
