@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import { copyDocument, searchRecipes, sortRecipes, summarizeDocument } from '../domain'
+import { copyDocument, createSample, searchRecipes, sortRecipes, summarizeDocument } from '../domain'
 
 /** The list of recipes, as summaries: showing it opens no recipe file. */
 export class LibraryStore {
@@ -46,6 +46,15 @@ export class LibraryStore {
 
   hide(recipeId) {
     this.summaries = this.summaries.filter(({ id }) => id !== recipeId)
+  }
+
+  async addSample() {
+    const { ui, documents, navigator } = this.root
+    try {
+      navigator.navigate('Recipe', { recipeId: (await documents.add(createSample(this.root.stamp()))).id })
+    } catch (error) {
+      ui.fail('The sample couldn’t be added.', error)
+    }
   }
 
   async duplicate({ id }) {

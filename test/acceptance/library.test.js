@@ -44,3 +44,11 @@ test('a link to a recipe that is gone lands in the Library with a message', asyn
   expect(await screen.findByText('That recipe is no longer here.')).toBeOnTheScreen()
   expect(screen.getByText('No recipes yet')).toBeOnTheScreen()
 })
+
+test('the sample recipe opens with its history', async () => {
+  await renderApp()
+  await press('Try a sample recipe')
+  expect(await screen.findByRole('heading', { name: 'Revision 6' })).toBeOnTheScreen()
+  await press('Back')
+  expect(await screen.findByLabelText(/^Weekend loaf, 6 revisions .*Last cooked/)).toBeOnTheScreen()
+})

@@ -1,9 +1,16 @@
+import { useState } from 'react'
+
 import { useStore } from '../../context/StoreContext'
 import Button from '../core/Button'
 import EmptyState from '../core/EmptyState'
 
 export default function EmptyLibrary() {
-  const { drafts, exchange } = useStore()
+  const { drafts, exchange, library } = useStore()
+  const [adding, setAdding] = useState(false)
+  const addSample = () => {
+    setAdding(true)
+    library.addSample().then(() => setAdding(false))
+  }
   return (
     <EmptyState
       icon='book-open-page-variant-outline'
@@ -12,6 +19,7 @@ export default function EmptyLibrary() {
     >
       <Button title='New Recipe' icon='plus' variant='primary' onPress={() => drafts.open({})} />
       <Button title='Import File' icon='tray-arrow-down' onPress={() => exchange.pickAndImport()} />
+      <Button title='Try a sample recipe' variant='quiet' busy={adding} onPress={addSample} />
     </EmptyState>
   )
 }
