@@ -19,9 +19,8 @@ export default memo(function RecipeCard({ summary }) {
   const openNotes = () =>
     navigator.navigate('Notes', { recipeId, ...(waiting === 1 && { sessionId: awaitingNotes[0].sessionId }) })
 
-  // The list recycles cards: the key keeps one card's swipe and menu from passing to the next.
   return (
-    <View key={recipeId} style={styles.slot}>
+    <View style={styles.slot}>
       <SwipeToDelete onDelete={() => library.remove(summary)}>
         {swiping => (
           <View style={styles.card}>

@@ -12,8 +12,8 @@ const renderSign = () => (
 )
 
 /**
- * A swipe to the left asks to delete, and the card slides back while the question is open.
- * `children` is told when a swipe is under way, since a mouse ends its swipe with a click.
+ * A swipe to the left asks to delete, and the card slides back while the question is open, so a recycled card is never
+ * left ajar. `children` is told when a swipe is under way, since a mouse ends its swipe with a click.
  */
 export default function SwipeToDelete({ onDelete, children }) {
   const swipeable = useRef(null)
