@@ -7,6 +7,7 @@ export const linking = {
     screens: {
       Library: '',
       Recipe: 'recipe/:recipeId',
+      Compare: 'recipe/:recipeId/compare',
       Timeline: 'recipe/:recipeId/timeline',
       Combine: 'recipe/:recipeId/combine/:leftId/:rightId',
       Cook: 'recipe/:recipeId/cook',

@@ -2,6 +2,7 @@
 export const screens = {
   Library: { load: () => require('../screens/LibraryScreen') },
   Recipe: { load: () => require('../screens/RecipeScreen'), getId: ({ params }) => params.recipeId },
+  Compare: { load: () => require('../screens/CompareScreen') },
   Editor: {
     load: () => require('../screens/EditorScreen'),
     getId: ({ params }) => params?.recipeId ?? 'new',

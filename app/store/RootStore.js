@@ -1,3 +1,4 @@
+import { CompareStore } from './CompareStore'
 import { CookStore } from './CookStore'
 import { DocumentStore } from './DocumentStore'
 import { DraftStore } from './DraftStore'
@@ -16,6 +17,7 @@ export class RootStore {
     this.ui = new UiStore()
     this.documents = new DocumentStore(this)
     this.library = new LibraryStore(this)
+    this.compare = new CompareStore()
     this.drafts = new DraftStore(this)
     this.exchange = new ExchangeStore(this)
     this.history = new HistoryStore(this)

@@ -1,4 +1,5 @@
-import { convertQuantity, formatAmount, formatQuantity } from '../quantity/index.js'
+import { convertQuantity } from '../quantity/index.js'
+import { amountText, fromTo, PERCENT, quantityText } from './labels.js'
 
 // Converting between units leaves noise in a float's last digits.
 const NOISE = 1e-9
@@ -12,11 +13,6 @@ export function pairedEnds(left, right) {
   return from[0] === null ? null : endsOf(right).map((to, index) => [from[index], to])
 }
 
-export function formatFactor(factor, decimalMark) {
-  // A factor is a bare number, so it reads as "1½" or "1.1", whichever is exact.
-  return `×${formatQuantity({ quantity: factor, unit: '' }, { decimalMark })}`
-}
-
 function formatRise(from, to, decimalMark) {
   if (Math.abs(to - from) <= NOISE * from) return '0%'
   const percent = Math.abs(to / from - 1) * 100
@@ -28,7 +24,8 @@ function formatRise(from, to, decimalMark) {
 
 function differenceOf(left, right, decimalMark) {
   const ends = pairedEnds(left, right)
-  if (!ends || ends.some(([from, to]) => from === 0 && to !== 0)) return ''
+  // "72→75%" beside "+4%" would be two meanings of one sign.
+  if (!ends || right.unit === PERCENT || ends.some(([from, to]) => from === 0 && to !== 0)) return ''
   const [low, high] = ends.map(([from, to]) => formatRise(from, to, decimalMark))
   if (low !== high) return `${low} to ${high}`
   return low === '0%' ? 'same amount' : low
@@ -39,14 +36,13 @@ export const hasAmountChange = row => row.fields.includes('quantity') || row.fie
 /**
  * How an ingredient's amount changed: `from` "500", `to` "520 g", `text` "500→520 g" and `difference` "+4%".
  * The difference is "same amount" when only the unit it is written in changed, and "" where there is none to give.
+ * `format` holds the options under which the two quantities don't look alike.
  */
 export function amountChange({ left, right, fields }, { decimalMark = '.' } = {}) {
-  const rough = { decimalMark }
-  const lookAlike = fields.includes('quantity') && formatQuantity(left, rough) === formatQuantity(right, rough)
-  const options = { decimalMark, exact: lookAlike }
+  const exact = fields.includes('quantity') && quantityText(left) === quantityText(right)
+  const format = { decimalMark, exact }
   const sharesUnit = !fields.includes('unit') && left.quantity != null && right.quantity != null
-  const from = (sharesUnit ? formatQuantity : formatAmount)(left, options)
-  const to = formatAmount(right, options)
-  const text = `${from || 'no amount'}→${to || 'no amount'}`
-  return { from, to, text, sharesUnit, exact: lookAlike, difference: differenceOf(left, right, decimalMark) }
+  const from = (sharesUnit ? quantityText : amountText)(left, format) || 'no amount'
+  const to = amountText(right, format) || 'no amount'
+  return { from, to, text: fromTo(from, to), difference: differenceOf(left, right, decimalMark), sharesUnit, format }
 }

@@ -1,4 +1,5 @@
 import { pairedEnds } from './amountChange.js'
+import { quantityText } from './labels.js'
 
 // Other apps write a third as 0.333, so an amount may be this far from what it stands for.
 const ROUNDING = 0.0007
@@ -20,3 +21,5 @@ export function commonFactor({ ingredients }) {
 }
 
 export const isScaledBy = (factor, from, to) => Math.abs(from * factor - to) <= ROUNDING * (1 + factor)
+
+export const factorText = (factor, decimalMark) => `×${quantityText({ quantity: factor, unit: '' }, { decimalMark })}`

@@ -1,23 +1,11 @@
-import { countOf } from '../text/index.js'
-import { amountChange, formatFactor, hasAmountChange } from './amountChange.js'
-import { commonFactor, isScaledBy } from './commonFactor.js'
+import { countOf, isolate } from '../text/index.js'
+import { amountChange, hasAmountChange } from './amountChange.js'
+import { commonFactor, factorText, isScaledBy } from './commonFactor.js'
 import { readableWords } from './diffText.js'
-import { formatServings, ingredientNamer, latestOf } from './labels.js'
-import { tokenize } from './tokenize.js'
+import { clip } from './excerpt.js'
+import { fromTo, ingredientNamer, latestOf, formatServings } from './labels.js'
 
-const LONGEST_NAME = 36
-const LONGEST_QUOTED_EDIT = 32
-
-function clip(text) {
-  const line = text.replace(/\s+/g, ' ')
-  if (line.length <= LONGEST_NAME) return line
-  let kept = ''
-  for (const token of tokenize(line)) {
-    if (kept.length + token.length >= LONGEST_NAME) break
-    kept += token
-  }
-  return `${kept.trimEnd() || [...line].slice(0, LONGEST_NAME - 1).join('')}…`
-}
+const LONGEST_QUOTED_EDIT = 36
 
 function headPhrases({ title, servings, tags }, factor, decimalMark) {
   const phrases = []
@@ -32,38 +20,55 @@ function headPhrases({ title, servings, tags }, factor, decimalMark) {
   return phrases
 }
 
-function ingredientPhrases(rows, factor, decimalMark) {
-  const changed = rows.filter(row => row.status !== 'same')
-  const nameOf = ingredientNamer(changed.some(row => latestOf(row).group) ? rows.map(latestOf) : [])
+function changePhrases(row, name, factor, decimalMark) {
+  const { left, right, fields } = row
   const phrases = []
-  for (const row of changed) {
-    const { left, right, fields } = row
-    const shortName = clip(latestOf(row).name)
-    const name = nameOf(latestOf(row), shortName)
-    if (row.status !== 'changed') phrases.push(`${name} ${row.status}`)
-    if (fields.includes('name')) {
-      phrases.push(clip(left.name) === shortName ? `${name} reworded` : `${clip(left.name)}→${name}`)
-    }
-    if (hasAmountChange(row) && !(factor && right.quantity)) {
-      phrases.push(`${name} ${amountChange(row, { decimalMark }).text}`)
-    }
-    if (fields.includes('note'))
-      phrases.push(`${name} note ${left.note ? (right.note ? 'changed' : 'removed') : 'added'}`)
-    if (fields.includes('group')) {
-      phrases.push(`${shortName} ${right.group ? `now under ${right.group}` : `out of ${left.group}`}`)
-    }
+  if (fields.includes('name')) {
+    const isShort = left.name.length + right.name.length <= LONGEST_QUOTED_EDIT
+    phrases.push(isShort ? fromTo(left.name, right.name) : `${name} reworded`)
   }
-  if (rows.some(row => row.moved && !row.fields.includes('group'))) phrases.push('ingredients reordered')
+  if (hasAmountChange(row) && !(factor && right.quantity)) {
+    const { text, to } = amountChange(row, { decimalMark })
+    phrases.push(`${name} ${left.quantity === null && !left.unit ? `now ${isolate(to)}` : text}`)
+  }
+  if (fields.includes('note')) phrases.push(`${name} note ${!left.note ? 'added' : right.note ? 'changed' : 'removed'}`)
   return phrases
 }
 
+// Renaming a heading changes every row under it, which is still one thing done.
+function groupPhrases(rows) {
+  const regrouped = new Map()
+  for (const { right } of rows.filter(row => row.fields.includes('group'))) {
+    if (!regrouped.has(right.group)) regrouped.set(right.group, [])
+    regrouped.get(right.group).push(right.name)
+  }
+  return [...regrouped].map(([group, names]) => {
+    const subject = names.length === 1 ? isolate(clip(names[0])) : countOf(names.length, 'ingredient')
+    return `${subject} ${group ? `now under ${isolate(group)}` : 'ungrouped'}`
+  })
+}
+
+function ingredientPhrases(rows, factor, decimalMark) {
+  const changed = rows.filter(row => row.status !== 'same')
+  const nameOf = ingredientNamer(changed.some(row => latestOf(row).group) ? rows.map(latestOf) : [])
+  const phrases = changed.flatMap(row => {
+    const name = isolate(nameOf(latestOf(row), clip(latestOf(row).name)))
+    return row.status === 'changed' ? changePhrases(row, name, factor, decimalMark) : `${name} ${row.status}`
+  })
+  const isReordered = rows.some(row => row.moved && !row.fields.includes('group'))
+  return [...phrases, ...groupPhrases(changed), ...(isReordered ? ['ingredients reordered'] : [])]
+}
+
 /** "40→45" where one short phrase replaced another, which says more than "reworded". */
-function quotedEdit({ words }) {
-  const [removed, added, ...more] = readableWords(words).filter(word => word.status !== 'same')
-  if (more.length || removed?.status !== 'removed' || words[words.indexOf(removed) + 1] !== added) return null
-  const sides = [removed.text.trim(), added?.text.trim()]
-  const edit = sides.join('→')
-  return sides.every(Boolean) && edit.length <= LONGEST_QUOTED_EDIT && !edit.includes('\n') ? edit : null
+function quotedEdit(row) {
+  const words = readableWords(row.words)
+  const [removed, added, ...more] = words.filter(word => word.status !== 'same')
+  const isSwap =
+    removed?.status === 'removed' && added?.status === 'added' && words[words.indexOf(removed) + 1] === added
+  if (!isSwap || more.length) return null
+  const [from, to] = [removed.text.trim(), added.text.trim()]
+  const isQuotable = from && to && from.length + to.length < LONGEST_QUOTED_EDIT && !(from + to).includes('\n')
+  return isQuotable ? fromTo(from, to) : null
 }
 
 function stepPhrases(rows) {
@@ -87,7 +92,7 @@ function stepPhrases(rows) {
 export function digestOf(comparison, { decimalMark = '.' } = {}) {
   const factor = commonFactor(comparison)
   return [
-    ...(factor ? [formatFactor(factor, decimalMark)] : []),
+    ...(factor ? [factorText(factor, decimalMark)] : []),
     ...ingredientPhrases(comparison.ingredients, factor, decimalMark),
     ...stepPhrases(comparison.steps),
     ...headPhrases(comparison, factor, decimalMark),

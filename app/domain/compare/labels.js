@@ -1,4 +1,16 @@
-import { formatQuantity } from '../quantity/index.js'
+import { formatAmount, formatQuantity } from '../quantity/index.js'
+import { isolate } from '../text/index.js'
+
+export const PERCENT = '%'
+
+export const fromTo = (from, to) => `${isolate(from)}→${isolate(to)}`
+
+// Percentages read in decimals, as grams do.
+export const quantityText = (amount, options) =>
+  formatQuantity(amount.unit === PERCENT ? { ...amount, unit: 'g' } : amount, options)
+
+export const amountText = (amount, options) =>
+  amount.unit === PERCENT ? `${quantityText(amount, options)}%` : formatAmount(amount, options)
 
 export const formatServings = (servings, decimalMark) =>
   servings === null ? 'not set' : formatQuantity({ quantity: servings, unit: '' }, { decimalMark, exact: true })
@@ -12,5 +24,5 @@ export function ingredientNamer(ingredients) {
     ingredient.group && counts.get(keyOf(ingredient)) > 1 ? `${name} (${ingredient.group})` : name
 }
 
-/** The newer of a row's two sides. */
+/** The right side of a row, or the left where it has none. */
 export const latestOf = row => row.right ?? row.left

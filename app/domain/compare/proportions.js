@@ -1,5 +1,6 @@
 import { convertQuantity, unitInfo } from '../quantity/index.js'
 import { fold } from '../text/index.js'
+import { PERCENT } from './labels.js'
 
 const FLOUR = /flour|semolina|mehl|farin[ae]|harina|farinha|мука|面粉|麵粉|筋粉|麦粉|力粉/
 const REFERENCE_UNITS = { mass: 'g', volume: 'ml' }
@@ -61,7 +62,7 @@ export function percentOfBase(ingredient, total) {
   if (!total || convertQuantity(ingredient.quantity, ingredient.unit, total.unit) === null) return null
   return withAmount(
     ingredient,
-    '%',
+    PERCENT,
     value => (100 * convertQuantity(value, ingredient.unit, total.unit)) / total.quantity,
   )
 }

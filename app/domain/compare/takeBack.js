@@ -1,5 +1,4 @@
-/** Names one change among all of a comparison's. `section` is 'title', 'servings', 'tags', 'ingredients' or 'steps'. */
-export const changeKey = (section, rowId) => (rowId ? `${section}:${rowId}` : section)
+import { changeKey } from './sections.js'
 
 // Fields that the app doesn't know stay, whichever side has them.
 const restored = ({ left, right }) => {

@@ -24,6 +24,22 @@ const UNITS = [
   ['gallon', 'volume', 'us', 'gal'],
 ]
 
+// As a screen reader should say them.
+const NAMES = {
+  mg: 'milligram',
+  g: 'gram',
+  kg: 'kilogram',
+  oz: 'ounce',
+  lb: 'pound',
+  ml: 'millilitre',
+  cl: 'centilitre',
+  dl: 'decilitre',
+  l: 'litre',
+  tsp: 'teaspoon',
+  tbsp: 'tablespoon',
+  'fl oz': 'fluid ounce',
+}
+
 // Unit words that take an English plural. Abbreviations and other languages' words stay as written.
 const COUNTABLE = `gram kilogram ounce pound liter litre milliliter millilitre teaspoon tablespoon cup pint quart gallon
   bag bottle bunch can clove cube dash drop handful head jar packet piece pinch sheet slice sprig stalk stick tin`
@@ -37,7 +53,8 @@ const keyOf = unitText => bare(unitText).toLowerCase()
 
 const BY_SPELLING = new Map(
   UNITS.flatMap(([id, kind, system, spellings]) => {
-    const info = { id, kind, system, name: id, pluralName: FORMS.get(id)?.[1] ?? id }
+    const name = NAMES[id] ?? id
+    const info = { id, kind, system, name, pluralName: plural(name) }
     return [id, ...spellings.split(', ')].map(keyOf).flatMap(key => [key, `${key}s`].map(form => [form, info]))
   }),
 )

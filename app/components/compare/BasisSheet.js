@@ -1,0 +1,61 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { baseChoicesOf } from '../../domain'
+import { layout } from '../../style/layout'
+import Button from '../core/Button'
+import Chip from '../core/Chip'
+import Notice from '../core/Notice'
+import Segmented from '../core/Segmented'
+import Sheet from '../core/Sheet'
+import Text from '../core/Text'
+
+const BASES = [
+  { value: 'written', label: 'As written', hint: 'Each amount as it stands in the recipe.' },
+  { value: 'serving', label: 'Per serving', hint: 'Each amount divided by its revision’s servings.' },
+  {
+    value: 'base',
+    label: 'Percentages',
+    hint: 'Each amount against the ingredients chosen here, as bakers weigh against the flour. A bigger batch then hides nothing.',
+  },
+]
+
+const basisOf = store => BASES.find(({ value }) => value === store.chosenBasis.kind)
+
+export const BasisButton = observer(function BasisButton({ store, onPress }) {
+  const { label } = basisOf(store)
+  return (
+    <Button
+      title={label}
+      label={`Amounts: ${label}`}
+      icon='scale-balance'
+      variant='quiet'
+      aria-haspopup='dialog'
+      onPress={onPress}
+    />
+  )
+})
+
+/** Chooses what amounts are measured against. */
+export default observer(function BasisSheet({ store, onClose }) {
+  const { kind, baseIds } = store.chosenBasis
+  return (
+    <Sheet visible title='Compare amounts' onClose={onClose}>
+      <Segmented label='Amounts' options={BASES} value={kind} onChange={store.setBasisKind} />
+      <Text variant='small' tone='muted'>
+        {basisOf(store).hint}
+      </Text>
+      {kind === 'base' && (
+        <View role='group' aria-label='Base ingredients' style={styles.choices}>
+          {baseChoicesOf(store.written).map(({ id, name }) => (
+            <Chip key={id} title={name} selected={baseIds.includes(id)} onPress={() => store.toggleBase(id)} />
+          ))}
+        </View>
+      )}
+      {store.problem && <Notice message={store.problem} />}
+      <Button title='Done' variant='primary' onPress={onClose} />
+    </Sheet>
+  )
+})
+
+const styles = StyleSheet.create({ choices: { ...layout.wrap, rowGap: 0 } })

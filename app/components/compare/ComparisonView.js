@@ -1,0 +1,101 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { useCallback, useMemo, useRef, useState } from 'react'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { ComparisonStore } from '../../store/ComparisonStore'
+import { size, space } from '../../style/tokens'
+import IconButton from '../core/IconButton'
+import MenuButton from '../core/MenuButton'
+import Screen from '../core/Screen'
+import BasisSheet from './BasisSheet'
+import ChangeStepper from './ChangeStepper'
+import ComparisonHeader from './ComparisonHeader'
+import OutlineItem from './OutlineItem'
+import TakeBackBar from './TakeBackBar'
+
+// The list would otherwise hold on to a row that the next pair shows somewhere else.
+const FREE_POSITION = { disabled: true }
+
+const keyOf = item => item.key
+const typeOf = item => item.section + item.type
+
+/** Two revisions of a document, compared. `onChoose` is given `{ leftId, rightId }`. */
+export default observer(function ComparisonView({ document, left, right, onChoose }) {
+  const root = useStore()
+  const store = useMemo(() => new ComparisonStore(root, document, { left, right }), [root, document, left, right])
+  const isTablet = useWindowDimensions().width >= size.tablet
+  const sideBySide = root.compare.sideBySide ?? isTablet
+  const [choosingBasis, setChoosingBasis] = useState(false)
+  const list = useRef(null)
+
+  // Once the Editor has opened, the picking is done.
+  useFocusEffect(useCallback(() => store.stopPicking, [store]))
+
+  const renderItem = useCallback(
+    ({ item }) => (
+      <OutlineItem store={store} entry={item} sideBySide={sideBySide} onChooseBasis={() => setChoosingBasis(true)} />
+    ),
+    [store, sideBySide],
+  )
+
+  function showChange(direction) {
+    const index = store.step(direction, list.current.computeVisibleIndices())
+    // Near enough the top to read a long step, with the row before it as context.
+    list.current.scrollToIndex({ index, viewOffset: -2 * size.target })
+  }
+
+  function startPicking() {
+    store.startPicking()
+    list.current.scrollToOffset({ offset: 0, animated: false })
+  }
+
+  const hasNoChanges = store.written.changeCount === 0
+  const actions = (
+    <>
+      <IconButton
+        icon='view-split-vertical'
+        role='switch'
+        label='Side by side'
+        aria-checked={sideBySide}
+        active={sideBySide}
+        onPress={() => root.compare.setSideBySide(!sideBySide)}
+      />
+      <MenuButton
+        label='More for this comparison'
+        title='This comparison'
+        items={[
+          { label: 'Take back changes', icon: 'undo-variant', disabled: hasNoChanges, onPress: startPicking },
+          { label: 'Share as text', icon: 'share-variant-outline', onPress: store.share },
+        ]}
+      />
+    </>
+  )
+  const frame = store.isPicking
+    ? {
+        title: 'Take back',
+        leading: <IconButton icon='close' tone='ink' label='Stop picking' onPress={store.stopPicking} />,
+        footer: <TakeBackBar store={store} />,
+      }
+    : { title: 'Compare', actions, footer: <ChangeStepper store={store} onStep={showChange} /> }
+
+  return (
+    <Screen subtitle={document.title} wide={sideBySide} {...frame}>
+      <FlashList
+        ref={list}
+        data={store.items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        ListHeaderComponent={<ComparisonHeader store={store} onChoose={onChoose} />}
+        maintainVisibleContentPosition={FREE_POSITION}
+        contentContainerStyle={styles.list}
+      />
+      {choosingBasis && <BasisSheet store={store} onClose={() => setChoosingBasis(false)} />}
+    </Screen>
+  )
+})
+
+const styles = StyleSheet.create({ list: { padding: space.md } })

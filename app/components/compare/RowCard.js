@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native'
+
+import { layout } from '../../style/layout'
+import { colors, radius, space } from '../../style/tokens'
+import Icon from '../core/Icon'
+import Text from '../core/Text'
+import AmountDiff from './AmountDiff'
+import { MARKS } from './marks'
+import WordDiff from './WordDiff'
+
+// Tags are runs too, but each stands apart.
+const spaced = (words, side) =>
+  words
+    .filter(({ status }) => !side || status !== (side === 'left' ? 'added' : 'removed'))
+    .flatMap((word, at) => (at ? [{ status: 'same', text: ' · ' }, word] : word))
+
+/** One row as `describeRow` gives it, or with `side` that side's half. `credit` says which branch made the change. */
+export default function RowCard({ line, side, credit, numberOfLines }) {
+  const { mark, numbers, amount, words, noteWords, remarks, isList } = line
+  const { icon, tone, gutter, ground } = MARKS[mark]
+  const number = numbers && (numbers[side] ?? numbers.right ?? numbers.left)
+  const captions = side === 'left' ? [] : remarks
+  return (
+    <View style={[styles.card, { backgroundColor: ground }, ground === colors.field && styles.outlined]}>
+      <View style={[styles.gutter, { backgroundColor: gutter }]}>
+        {number && (
+          <Text variant='label' tone={tone} style={styles.number}>
+            {number}
+          </Text>
+        )}
+        {icon && <Icon name={icon} size={16} tone={tone} style={number ? null : styles.sign} />}
+      </View>
+      <View style={styles.body}>
+        {credit && (
+          <Text variant='label' tone={tone}>
+            {credit}
+          </Text>
+        )}
+        <View style={styles.words}>
+          {amount && <AmountDiff amount={amount} side={side} tone={tone} />}
+          <View style={styles.text}>
+            <WordDiff
+              words={isList ? spaced(words, side) : words}
+              side={side}
+              tone={tone}
+              numberOfLines={numberOfLines}
+            />
+          </View>
+          {amount?.difference && side !== 'left' ? (
+            <Text variant='label' tone='muted' style={styles.difference}>
+              {amount.difference}
+            </Text>
+          ) : null}
+        </View>
+        {noteWords.length > 0 && (
+          <WordDiff
+            words={noteWords}
+            side={side}
+            variant='small'
+            tone={tone === 'ink' ? 'muted' : tone}
+            numberOfLines={numberOfLines}
+          />
+        )}
+        {captions.map(caption => (
+          <Text key={caption} variant='caption' tone={tone === 'ink' ? 'muted' : tone}>
+            {caption}
+          </Text>
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', borderRadius: radius.button, overflow: 'hidden' },
+  outlined: { borderWidth: 1, borderColor: colors.rule },
+  gutter: { minWidth: 28, alignItems: 'center', paddingVertical: space.sm, paddingHorizontal: 2 },
+  number: { lineHeight: 23 },
+  sign: { marginTop: 3 },
+  body: { ...layout.fill, gap: 2, padding: space.sm },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  text: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  difference: { flexShrink: 1 },
+})

@@ -1,0 +1,79 @@
+import { isolate } from '../text/index.js'
+import { amountChange, hasAmountChange } from './amountChange.js'
+import { readableWords } from './diffText.js'
+import { amountText, latestOf, PERCENT, formatServings } from './labels.js'
+
+const plain = text => (text ? [{ status: 'same', text }] : [])
+const wordsOr = (words, text) => (words ? readableWords(words) : plain(text))
+
+function moveRemarks({ moved, leftIndex, rightIndex }, place) {
+  if (!moved) return []
+  // Rows added or removed above it can leave a moved row with its old number.
+  return [leftIndex === rightIndex ? 'Changed places with its neighbours' : `Moved from ${place} ${leftIndex + 1}`]
+}
+
+function groupRemarks({ fields, left }) {
+  if (!fields.includes('group')) return []
+  return [left.group ? `Was under ${isolate(left.group)}` : 'Was under no heading']
+}
+
+function describeAmount(row, options) {
+  if (!hasAmountChange(row)) {
+    const text = amountText(latestOf(row), { decimalMark: options.decimalMark })
+    return text ? { left: text, right: text } : null
+  }
+  const { from, to, difference, format } = amountChange(row, options)
+  const ofBase = row.right.unit === PERCENT && options.baseName && `of the ${isolate(options.baseName)}`
+  return { from, to, left: amountText(row.left, format) || from, right: to, difference: ofBase || difference }
+}
+
+function writtenRemarks({ written }, options) {
+  if (!written || latestOf(written).quantity === null) return []
+  const { text } = hasAmountChange(written) ? amountChange(written, options) : {}
+  return [`As written: ${text ?? isolate(amountText(latestOf(written), { decimalMark: options.decimalMark }))}`]
+}
+
+const DESCRIBERS = {
+  title: row => ({ words: wordsOr(row.words, row.right) }),
+  servings(row, { decimalMark }) {
+    const [left, right] = [row.left, row.right].map(servings => formatServings(servings, decimalMark))
+    const only = row.status === 'removed' ? left : right
+    return {
+      amount: row.status === 'changed' ? { from: left, to: right, left, right } : { left: only, right: only },
+      words: plain('servings'),
+    }
+  },
+  tags: ({ right, added, removed }) => ({
+    isList: true,
+    words: [
+      ...removed.map(text => ({ status: 'removed', text })),
+      ...right.map(text => ({ status: added.includes(text) ? 'added' : 'same', text })),
+    ],
+  }),
+  ingredients: (row, options) => ({
+    amount: describeAmount(row, options),
+    words: wordsOr(row.nameWords, latestOf(row).name),
+    noteWords: wordsOr(row.noteWords, latestOf(row).note),
+    remarks: [...groupRemarks(row), ...moveRemarks(row, 'position'), ...writtenRemarks(row, options)],
+  }),
+  steps: row => ({
+    numbers: { left: row.left && row.leftIndex + 1, right: row.right && row.rightIndex + 1 },
+    words: wordsOr(row.words, latestOf(row).text),
+    remarks: moveRemarks(row, 'step'),
+  }),
+}
+
+/**
+ * What a row of any section shows: `{ mark, numbers, amount, words, noteWords, remarks }`. `mark` is its status, or
+ * 'moved'. An amount has its `left` and `right` text, and `from`, `to` and `difference` if it changed.
+ * `options` are `{ decimalMark, baseName }`.
+ */
+export function describeRow(section, row, options) {
+  const mark = row.status === 'same' && row.moved ? 'moved' : row.status
+  return { mark, numbers: null, amount: null, noteWords: [], remarks: [], ...DESCRIBERS[section](row, options) }
+}
+
+/** The runs that belong to one side's text. */
+export const wordsOn = (side, words) => words.filter(({ status }) => status !== (side === 'left' ? 'added' : 'removed'))
+
+export const spell = words => words.map(word => word.text).join('')

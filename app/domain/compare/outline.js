@@ -1,0 +1,60 @@
+import { countOf } from '../text/index.js'
+import { isChange } from './compareRevisions.js'
+import { latestOf } from './labels.js'
+import { entriesOf, SECTION_NAMES, SECTIONS } from './sections.js'
+
+const ROW_NAMES = { ingredients: 'ingredient', steps: 'step' }
+
+/** Each change alone, and each stretch of unchanged rows together. */
+function runsOf(entries) {
+  const runs = []
+  for (const entry of entries) {
+    const last = runs.at(-1)
+    if (last && !isChange(last[0].row) && !isChange(entry.row)) last.push(entry)
+    else runs.push([entry])
+  }
+  return runs
+}
+
+function outlineList(entries, section, isOpen) {
+  const items = []
+  let group = ''
+  for (const run of runsOf(entries)) {
+    const key = `fold:${run[0].key}`
+    // A lone ingredient takes no more room than its fold would.
+    if (!isChange(run[0].row) && !isOpen(key) && (run.length > 1 || section === 'steps')) {
+      items.push({ type: 'fold', key, text: countOf(run.length, `unchanged ${ROW_NAMES[section]}`) })
+      continue
+    }
+    for (const entry of run) {
+      const ownGroup = section === 'ingredients' ? (latestOf(entry.row).group ?? '') : ''
+      if (ownGroup !== group) items.push({ type: 'group', key: `group:${entry.key}`, text: ownGroup || 'Other' })
+      group = ownGroup
+      items.push({ type: 'row', ...entry })
+    }
+  }
+  return items
+}
+
+const isBlank = ({ left, right }) => [left, right].every(value => value === null || value.length === 0)
+
+/**
+ * A comparison as one flat list of `section` and `group` headings, `row` entries and, with `changesOnly`, a `fold` for
+ * each run of unchanged rows whose key isn't in `unfolded`.
+ */
+export function outlineOf(comparison, { changesOnly, unfolded = new Set() }) {
+  return SECTIONS.flatMap(section => {
+    const entries = entriesOf(comparison, section)
+    const items = ROW_NAMES[section]
+      ? outlineList(entries, section, key => !changesOnly || unfolded.has(key))
+      : entries
+          .filter(({ row }) => (changesOnly ? isChange(row) : !isBlank(row)))
+          .map(entry => ({ type: 'row', ...entry }))
+    const heading = { type: 'section', key: `section:${section}`, section, text: SECTION_NAMES[section] }
+    return items.length ? [heading, ...items] : []
+  })
+}
+
+/** Every changed row of a comparison, in order, as `{ key, section, row }`. */
+export const changesOf = comparison =>
+  SECTIONS.flatMap(section => entriesOf(comparison, section).filter(({ row }) => isChange(row)))

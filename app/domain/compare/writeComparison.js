@@ -1,0 +1,72 @@
+import { revisionLabel } from '../history/index.js'
+import { countOf, formatDate, isolate } from '../text/index.js'
+import { describeRow, spell, wordsOn } from './describeRow.js'
+import { fromTo, latestOf } from './labels.js'
+import { changesOf } from './outline.js'
+import { SECTION_NAMES } from './sections.js'
+
+const SIGNS = { added: '+', removed: '−', changed: '~', moved: '↕' }
+const VERBS = { added: 'Added', removed: 'Removed', changed: 'Changed', moved: 'Moved' }
+
+/** "Added in r4 by Cook A". */
+export const creditOf = (mark, revision) =>
+  `${VERBS[mark]} in ${revisionLabel(revision)}${revision.authorLabel ? ` by ${isolate(revision.authorLabel)}` : ''}`
+
+const hasEdits = words => words.some(word => word.status !== 'same')
+const textOn = (side, words) => spell(wordsOn(side, words))
+
+// Marks inside a sentence are hard to read without colour, so an edited text is given whole, twice.
+function rowLines({ numbers, amount, words, noteWords, isList }) {
+  if (isList) return words.filter(({ status }) => status !== 'same').map(({ status, text }) => `${text} ${status}`)
+  if (numbers) {
+    const step = `Step ${numbers.right ?? numbers.left}`
+    if (!hasEdits(words)) return [`${step}: ${spell(words)}`]
+    return [step, `Was: ${textOn('left', words)}`, `Now: ${textOn('right', words)}`]
+  }
+  const name = hasEdits(words) ? fromTo(textOn('left', words), textOn('right', words)) : isolate(spell(words))
+  const size = amount && (amount.from ? fromTo(amount.from, amount.to) : isolate(amount.right))
+  const [was, now] = ['left', 'right'].map(side => textOn(side, noteWords))
+  return [
+    [size, name, amount?.difference && `(${amount.difference})`].filter(Boolean).join(' '),
+    hasEdits(noteWords) && was && `Note was: ${was}`,
+    now && `Note${hasEdits(noteWords) ? ' now' : ''}: ${now}`,
+  ]
+}
+
+function writeRow(section, row, revision, options) {
+  const line = describeRow(section, row, options)
+  const lines = [...rowLines(line), ...line.remarks, revision && creditOf(line.mark, revision)].filter(Boolean)
+  return `${SIGNS[line.mark]} ${lines.join('\n').replaceAll('\n', '\n  ')}`
+}
+
+function writeRevision(revision, locale) {
+  const origin = [revisionLabel(revision), formatDate(revision.createdAt, locale), revision.authorLabel]
+  return [origin.filter(Boolean).join(', '), revision.changeSummary].filter(Boolean).join(': ')
+}
+
+/**
+ * The changes of a comparison as plain text, for a message. `editsOf` is what `attributeChanges` returns, `notes` are
+ * sentences to stand under the heading, and `options` are `{ locale, decimalMark, baseName }`.
+ */
+export function writeComparison({ pair, comparison, editsOf, notes }, options) {
+  const { left, right } = pair
+  const changes = changesOf(comparison)
+  const span = fromTo(revisionLabel(left), revisionLabel(right))
+  const lines = [
+    `${isolate(right.title)}: ${span}, ${countOf(changes.length, 'change')}`,
+    ...[left, right].map(revision => writeRevision(revision, options.locale)),
+    ...notes,
+  ]
+  let heading = ''
+  for (const change of changes) {
+    const { section, row } = change
+    const ownHeading = [SECTION_NAMES[section], section === 'ingredients' && latestOf(row).group]
+      .filter(Boolean)
+      .join(': ')
+    if (ownHeading !== heading) lines.push('', (heading = ownHeading))
+    const edits = editsOf(change)
+    for (const edit of edits.length ? edits : [{ row }])
+      lines.push(writeRow(section, edit.row, pair[edit.side], options))
+  }
+  return lines.join('\n')
+}

@@ -1,0 +1,35 @@
+import { makeAutoObservable, observableShallow } from 'mobx'
+
+const AS_WRITTEN = { kind: 'written', baseIds: null }
+
+/** How the cook likes to read comparisons. It lasts from one pair to the next, until the app closes. */
+export class CompareStore {
+  changesOnly = true
+  // Null until the cook chooses: the width of the screen decides.
+  sideBySide = null
+  bases = new Map()
+
+  constructor() {
+    makeAutoObservable(this, { bases: observableShallow }, { autoBind: true })
+  }
+
+  setChangesOnly(changesOnly) {
+    this.changesOnly = changesOnly
+  }
+
+  setSideBySide(sideBySide) {
+    this.sideBySide = sideBySide
+  }
+
+  basisOf(recipeId) {
+    return this.bases.get(recipeId) ?? AS_WRITTEN
+  }
+
+  setBasis(recipeId, fields) {
+    this.bases.set(recipeId, { ...this.basisOf(recipeId), ...fields })
+  }
+
+  forgetRecipe(document) {
+    this.bases.delete(document.id)
+  }
+}

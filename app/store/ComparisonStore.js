@@ -1,0 +1,180 @@
+import { makeAutoObservable, observableRef } from 'mobx'
+
+import {
+  attributeChanges,
+  baseNameOf,
+  basisProblem,
+  changesOf,
+  compareBy,
+  compareRevisions,
+  defaultBaseIds,
+  explainBasis,
+  explainFork,
+  explainScale,
+  forkOf,
+  outlineOf,
+  revisionLabel,
+  revisionsBetween,
+  safeFileName,
+  takeBack,
+  writeComparison,
+} from '../domain'
+
+const NO_EDITS = () => []
+
+function toggled(set, key) {
+  const next = new Set(set)
+  if (!next.delete(key)) next.add(key)
+  return next
+}
+
+/** One pair of revisions on the Compare screen: what is unfolded, the change in view, and those picked to take back. */
+export class ComparisonStore {
+  unfolded = new Set()
+  showsBetween = false
+  currentKey = null
+  // Null unless the cook is picking changes to take back.
+  picked = null
+
+  constructor(root, document, pair) {
+    this.root = root
+    this.document = document
+    this.pair = pair
+    this.written = compareRevisions(pair.left, pair.right)
+    this.ancestor = forkOf(document, pair)
+    this.between = revisionsBetween(document, pair)
+    const fixed = { root: false, document: false, pair: false, written: false, ancestor: false, between: false }
+    makeAutoObservable(this, { ...fixed, unfolded: observableRef, picked: observableRef }, { autoBind: true })
+  }
+
+  get isPicking() {
+    return this.picked !== null
+  }
+
+  get chosenBasis() {
+    const { kind, baseIds } = this.root.compare.basisOf(this.document.id)
+    return { kind, baseIds: baseIds ?? defaultBaseIds(this.pair.left, this.pair.right) }
+  }
+
+  get problem() {
+    return basisProblem(this.chosenBasis, this.pair)
+  }
+
+  // What is taken back is the written amount, so that is what picking shows.
+  get basis() {
+    return this.isPicking || this.problem ? { kind: 'written' } : this.chosenBasis
+  }
+
+  get comparison() {
+    return compareBy(this.basis, this.written, this.pair.left, this.pair.right)
+  }
+
+  get changes() {
+    return changesOf(this.comparison)
+  }
+
+  // While picking, each row shows what would be undone in the right-hand revision, whichever side made the change.
+  get editsOf() {
+    return this.ancestor && !this.isPicking ? attributeChanges(this.ancestor, this.pair, this.basis) : NO_EDITS
+  }
+
+  get wording() {
+    const baseName = this.basis.kind === 'base' ? baseNameOf(this.written, this.basis.baseIds) : null
+    return { ...this.root.services.device, baseName }
+  }
+
+  get notes() {
+    if (this.isPicking) return []
+    return [
+      this.ancestor && explainFork(this.ancestor, this.pair),
+      explainScale(this.written, this.wording.decimalMark),
+      this.problem ?? explainBasis(this.basis, this.written),
+    ].filter(Boolean)
+  }
+
+  get items() {
+    const between = this.showsBetween ? this.between : []
+    return [
+      ...between.map(revision => ({ type: 'revision', key: revision.id, revision })),
+      ...outlineOf(this.comparison, { changesOnly: this.root.compare.changesOnly, unfolded: this.unfolded }),
+    ]
+  }
+
+  /** The current change's number, from 1; 0 before any has been stepped to. */
+  get position() {
+    return this.changes.findIndex(({ key }) => key === this.currentKey) + 1
+  }
+
+  setBasisKind(kind) {
+    this.root.compare.setBasis(this.document.id, { kind })
+  }
+
+  toggleBase(id) {
+    this.root.compare.setBasis(this.document.id, { baseIds: [...toggled(this.chosenBasis.baseIds, id)] })
+  }
+
+  toggleBetween() {
+    this.showsBetween = !this.showsBetween
+  }
+
+  unfold(key) {
+    this.unfolded = toggled(this.unfolded, key)
+  }
+
+  setChangesOnly(changesOnly) {
+    this.unfolded = new Set()
+    this.root.compare.setChangesOnly(changesOnly)
+  }
+
+  /**
+   * Makes the next (1) or previous (-1) change current, going round at the ends, and returns its place in `items`.
+   * Given the places in sight, it starts from those if the cook has scrolled away from the current change.
+   */
+  step(direction, inSight) {
+    const keys = new Set(this.changes.map(({ key }) => key))
+    const places = this.items.flatMap(({ key }, place) => (keys.has(key) ? place : []))
+    let from = this.items.findIndex(({ key }) => key === this.currentKey)
+    if (from < 0 || (inSight && (from < inSight.startIndex || from > inSight.endIndex))) {
+      from = (inSight?.startIndex ?? 0) - (direction > 0 ? 1 : 0)
+    }
+    const place =
+      direction > 0 ? (places.find(at => at > from) ?? places[0]) : (places.findLast(at => at < from) ?? places.at(-1))
+    this.currentKey = this.items[place].key
+    return place
+  }
+
+  startPicking() {
+    this.picked = new Set()
+  }
+
+  stopPicking() {
+    this.picked = null
+  }
+
+  togglePicked(key) {
+    this.picked = toggled(this.picked, key)
+  }
+
+  get hasPickedAll() {
+    return this.picked?.size === this.changes.length
+  }
+
+  toggleAllPicked() {
+    this.picked = new Set(this.hasPickedAll ? [] : this.changes.map(({ key }) => key))
+  }
+
+  takeBackPicked() {
+    const content = takeBack(this.written, this.picked)
+    return this.root.drafts.open({ recipeId: this.document.id, parentRevisionId: this.pair.right.id, content })
+  }
+
+  async share() {
+    const { left, right } = this.pair
+    const name = safeFileName(right.title, 'txt', `${revisionLabel(left)}-${revisionLabel(right)}`)
+    try {
+      await this.root.services.sharing.shareText(writeComparison(this, this.wording), name)
+    } catch (error) {
+      this.root.ui.fail('The comparison couldn’t be shared.', error)
+    }
+  }
+}
