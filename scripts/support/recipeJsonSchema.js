@@ -1,11 +1,11 @@
 import { toJsonSchema } from '@valibot/to-json-schema'
 
-import { documentSchemaWith, ingredientSchema, stepSchema } from '../../app/domain/document/schema.js'
+import { documentSchema } from '../../app/domain/document/schema.js'
 
 export const recipeJsonSchema = () => ({
   title: 'Proofbook recipe',
   description: 'The shape of a recipe file. file-format.md adds the rules that JSON Schema cannot state.',
-  ...toJsonSchema(documentSchemaWith(ingredientSchema, stepSchema), {
+  ...toJsonSchema(documentSchema, {
     typeMode: 'input',
     ignoreActions: ['check', 'to_lower_case'],
   }),

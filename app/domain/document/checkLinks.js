@@ -3,7 +3,7 @@ import { revisionOf } from '../history/lookup.js'
 import { Refusal } from './Refusal.js'
 
 function refuseRepeats(values, describe) {
-  if (new Set(values).size === values.length) return
+  if (values.length < 2 || new Set(values).size === values.length) return
   const firstAt = new Map()
   values.forEach((value, index) => {
     if (firstAt.has(value)) throw new Refusal(describe(firstAt.get(value), index))

@@ -1,4 +1,4 @@
-import { MISSING } from './schema.js'
+import { MISSING } from './values.js'
 
 const ENTRIES = { revisions: 'revision', sessions: 'cook', ingredients: 'ingredient', steps: 'step', tags: 'tag' }
 

@@ -102,7 +102,7 @@ test('the worst files of 5 MB are read or refused within a 256 MB heap and a min
     'open brackets': "It isn't JSON.",
     'deep nesting': 'The field "extra" nests over 32 deep.',
     'empty revisions': 'Revision 1 has no id.',
-    'empty rows': 'In revision 1, the list of steps has more than 500 entries.',
+    'empty rows': 'Revision 1, step 1 has no id.',
     'a long title': 'The title is longer than 300 characters.',
     'unknown objects': 'read',
     'unknown fields': 'read',

@@ -159,7 +159,10 @@ describe('refuses', () => {
       'In revision 1, ingredient 1, the upper end of the range needs a lower quantity.',
       (_, { r1 }) => Object.assign(r1.ingredients[0], { quantity: null, quantityMax: 3 }),
     ],
-    ['In revision 1, the list of steps has more than 500 entries.', (_, { r1 }) => (r1.steps = many(501, step))],
+    [
+      'In revision 1, the list of steps has more than 500 entries.',
+      (_, { r1 }) => (r1.steps = many(501, () => step('Stir.'))),
+    ],
     ['In revision 0, the number is below 1.', (_, { r1 }) => (r1.number = 0)],
     ['In cook 1, the rating is above 5.', (_, { cook }) => (cook.rating = 6)],
     ['In cook 1, the rating is not a whole number.', (_, { cook }) => (cook.rating = 4.5)],

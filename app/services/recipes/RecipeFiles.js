@@ -1,6 +1,4 @@
-import { readStoredDocument, Refusal, writeStoredDocument } from '../../domain'
-
-const ID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/
+import { isId, readStoredDocument, Refusal, writeStoredDocument } from '../../domain'
 
 const namesOf = id => ({ main: `${id}.json`, fresh: `${id}.new`, aside: `${id}.old` })
 const withPath = document => ({ ...document, filePath: `recipes/${namesOf(document.id).main}` })
@@ -21,13 +19,13 @@ export class RecipeFiles {
 
   async ids() {
     const ids = (await this.folder.names()).map(name => name.replace(/\.(json|old|new)$/, ''))
-    return [...new Set(ids)].filter(id => ID.test(id))
+    return [...new Set(ids)].filter(isId)
   }
 
   /** `{ document, name }` with the file it came from, `{ refusal }` for a damaged recipe, or neither for none. */
   async read(id) {
     // The id may come from a link, and is about to become part of a path.
-    if (!ID.test(id)) return {}
+    if (!isId(id)) return {}
     const { main, aside, fresh } = namesOf(id)
     let refusal
     for (const name of [main, aside, fresh]) {
@@ -42,7 +40,7 @@ export class RecipeFiles {
   /** `found` is what `read` gave for this recipe. Returns the document as it will load. */
   async write(document, found) {
     const text = writeStoredDocument(document, found.document)
-    if (!ID.test(document.id)) throw new Error("The recipe's id isn't a lower-case UUID.")
+    if (!isId(document.id)) throw new Error("The recipe's id isn't a lower-case UUID.")
     const { main, fresh, aside } = namesOf(document.id)
     await this.settle(document.id, found)
     try {
@@ -60,7 +58,7 @@ export class RecipeFiles {
   }
 
   async remove(id) {
-    if (!ID.test(id)) return
+    if (!isId(id)) return
     const { main, fresh } = namesOf(id)
     await this.settle(id, await this.read(id))
     await this.folder.remove(fresh)
