@@ -17,7 +17,10 @@ const TICKED_IDS = { ingredients: 'checkedIngredientIds', steps: 'checkedStepIds
 
 const tickKey = (session, section, rowId) => `${session.recipeId}/${session.id}/${section}/${rowId}`
 
-/** Cook Mode. Ticks are stored apart from the recipe, and join it only at Finish or Share. */
+/**
+ * Cook Mode. Ticks are stored apart from the recipe, and join it only at Finish or Share. They are read again on
+ * resuming and finishing, since another tab may have added some.
+ */
 export class CookStore {
   beginning = false
   // The cook being finished or abandoned, which the screen goes on showing until it has left.
@@ -84,7 +87,6 @@ export class CookStore {
     const { documents } = this.root
     const document = await documents.open(recipeId)
     const choice = openSessionOf(document) ? await this.askToResume(document, revisionId) : 'start'
-    // Another tab may have ticked since this one started.
     if (choice === 'resume') await this.ticks.load()
     if (choice === 'start') {
       await documents.update(recipeId, stored => startCook(stored, revisionId, this.root.stamp()))
@@ -125,6 +127,7 @@ export class CookStore {
     const { documents, reminders, services, ui } = this.root
     return this.close(document, 'The cook couldn’t be saved.', async ({ id }) => {
       const notify = delay !== 'none' && (await reminders.askPermission())
+      await this.ticks.load()
       const stamp = this.root.stamp()
       const reminderAt = reminderTime(delay, stamp.now)
       await documents.update(document.id, stored =>

@@ -41,3 +41,16 @@ export async function importFile(page, file) {
     file.text === undefined ? file : { name: file.name, mimeType: 'application/json', buffer: Buffer.from(file.text) }
   await (await choosing).setFiles(picked)
 }
+
+/** The recipe's file as the browser has stored it. */
+export const storedRecipe = (page, recipeId) =>
+  page.evaluate(
+    name =>
+      new Promise(resolve => {
+        indexedDB.open('proofbook-recipes').onsuccess = ({ target }) => {
+          const reading = target.result.transaction('files').objectStore('files').get(name)
+          reading.onsuccess = () => resolve(JSON.parse(reading.result))
+        }
+      }),
+    `${recipeId}.json`,
+  )

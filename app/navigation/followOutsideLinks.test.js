@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native'
+
+import { bread } from '../../test/builders'
+import { device } from '../../test/native/device'
+import { linking } from '../../test/native/linking'
+import { notifications } from '../../test/native/notifications'
+import { renderApp } from '../../test/renderApp'
+import { finishCooking, startCooking } from '../../test/steps/cooking'
+import { writeDocument } from '../domain'
+
+test('a file that launches the app is imported, once', async () => {
+  linking.open(device.receive(writeDocument(bread())))
+  await renderApp()
+  expect(await screen.findByText('Imported “Bread”.')).toBeOnTheScreen()
+
+  const relaunched = await renderApp()
+  await act(() => relaunched.exchange.imports.waitForUnlock())
+  expect(relaunched.ui.message).toBeNull()
+  expect(relaunched.ui.question).toBeUndefined()
+})
+
+test('a file opened while the app runs goes into the import flow, and other addresses don’t', async () => {
+  const recipe = bread()
+  await renderApp({ recipes: [recipe] })
+  await act(async () => linking.open('proofbook://settings'))
+  await act(async () => linking.open(device.receive(writeDocument(recipe))))
+  expect(await screen.findByText('You already have this recipe')).toBeOnTheScreen()
+})
+
+test('a reminder for a recipe deleted since lands in the Library with a message', async () => {
+  const { root, recipe } = await startCooking()
+  await finishCooking(root)
+  screen.unmount()
+  await root.services.recipes.remove(recipe.id)
+  const [id] = notifications.pending.keys()
+  notifications.deliver(id)
+  notifications.tap(id)
+
+  await renderApp()
+  expect(await screen.findByText('That recipe is no longer here.')).toBeOnTheScreen()
+  expect(await screen.findByText('No recipes yet')).toBeOnTheScreen()
+})
