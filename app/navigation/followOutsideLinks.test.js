@@ -5,8 +5,15 @@ import { device } from '../../test/native/device'
 import { linking } from '../../test/native/linking'
 import { notifications } from '../../test/native/notifications'
 import { renderApp } from '../../test/renderApp'
+import { press, type } from '../../test/steps/controls'
 import { finishCooking, startCooking } from '../../test/steps/cooking'
 import { writeDocument } from '../domain'
+
+function tapReminder() {
+  const [id] = notifications.pending.keys()
+  notifications.deliver(id)
+  notifications.tap(id)
+}
 
 test('a file that launches the app is imported, once', async () => {
   linking.open(device.receive(writeDocument(bread())))
@@ -27,14 +34,25 @@ test('a file opened while the app runs goes into the import flow, and other addr
   expect(await screen.findByText('You already have this recipe')).toBeOnTheScreen()
 })
 
+test('a reminder opens over an Editor, whose draft is still there afterwards', async () => {
+  const { root } = await startCooking()
+  await finishCooking(root)
+  await press('Edit')
+  await type('Title', 'Rye')
+  await act(async () => tapReminder())
+  await press('2 stars', 'radio')
+  await press('Save notes')
+  await screen.findByRole('button', { name: /2 of 5 stars/ })
+  await press('Back')
+  expect(await screen.findByDisplayValue('Rye')).toBeOnTheScreen()
+})
+
 test('a reminder for a recipe deleted since lands in the Library with a message', async () => {
   const { root, recipe } = await startCooking()
   await finishCooking(root)
   screen.unmount()
   await root.services.recipes.remove(recipe.id)
-  const [id] = notifications.pending.keys()
-  notifications.deliver(id)
-  notifications.tap(id)
+  tapReminder()
 
   await renderApp()
   expect(await screen.findByText('That recipe is no longer here.')).toBeOnTheScreen()

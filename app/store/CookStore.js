@@ -4,16 +4,16 @@ import {
   abandonCook,
   finishCook,
   formatDateTime,
+  hasTick,
   openSessionOf,
   recordTicks,
   reminderTime,
   revisionLabel,
   revisionOf,
   startCook,
+  ticksOf,
 } from '../domain'
 import { StoredMap } from './StoredMap'
-
-const TICKED_IDS = { ingredients: 'checkedIngredientIds', steps: 'checkedStepIds' }
 
 const tickKey = (session, section, rowId) => `${session.recipeId}/${session.id}/${section}/${rowId}`
 
@@ -51,12 +51,11 @@ export class CookStore {
 
   /** `section` is "ingredients" or "steps". A cook that came in a file starts from the ticks in it. */
   isTicked(session, section, rowId) {
-    return this.ticks.get(tickKey(session, section, rowId)) ?? session[TICKED_IDS[section]].includes(rowId)
+    return this.ticks.get(tickKey(session, section, rowId)) ?? hasTick(session, section, rowId)
   }
 
   ticksOf(revision, session) {
-    const tickedIn = section => revision[section].map(({ id }) => id).filter(id => this.isTicked(session, section, id))
-    return { checkedIngredientIds: tickedIn('ingredients'), checkedStepIds: tickedIn('steps') }
+    return ticksOf(revision, (section, rowId) => this.isTicked(session, section, rowId))
   }
 
   withOpenTicks(document) {

@@ -53,6 +53,15 @@ export class NotesStore {
     return this.drafts.clear(draftKey(session))
   }
 
+  async askToDiscard(session) {
+    const confirmed = await this.root.ui.ask({
+      title: 'Discard these changes?',
+      message: 'The notes and rating go back to what was last saved.',
+      choices: [{ value: true, label: 'Discard', variant: 'danger' }],
+    })
+    if (confirmed) await this.discard(session)
+  }
+
   /** Resolves to whether the notes were saved. */
   async save(session) {
     const { documents, ui } = this.root

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import Bar from 'react-native-progress/Bar'
 import { useReducedMotion } from 'react-native-reanimated'
 
@@ -27,6 +27,7 @@ export default observer(function CookProgress({ revision, session }) {
       <Bar
         progress={total && done / total}
         animated={!useReducedMotion()}
+        useNativeDriver={Platform.OS !== 'web'}
         width={null}
         height={8}
         borderWidth={0}
@@ -42,6 +43,6 @@ export default observer(function CookProgress({ revision, session }) {
 })
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  progress: { paddingHorizontal: space.lg, paddingVertical: space.gap, borderBottomWidth: 1, borderColor: colors.rule },
   words: { minWidth: 96, textAlign: 'right' },
 })

@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.field,
   },
-  ticked: { backgroundColor: colors.accent },
+  // What is done recedes, so that the eye finds what is left.
+  ticked: { borderColor: colors.muted, backgroundColor: colors.muted },
 })

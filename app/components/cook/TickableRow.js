@@ -1,6 +1,8 @@
 import { observer } from 'mobx-react-lite'
+import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { colors } from '../../style/tokens'
 import IngredientRow from '../recipe/IngredientRow'
 import StepRow from '../recipe/StepRow'
 import TickMark from './TickMark'
@@ -14,6 +16,7 @@ export default observer(function TickableRow({ session, row, number }) {
     role: 'checkbox',
     'aria-checked': ticked,
     mark: <TickMark ticked={ticked} number={number} />,
+    textStyle: ticked && styles.done,
     onPress: () => cooking.toggle(session, section, row.id),
   }
   return number ? (
@@ -22,3 +25,5 @@ export default observer(function TickableRow({ session, row, number }) {
     <IngredientRow ingredient={row} {...checkbox} />
   )
 })
+
+const styles = StyleSheet.create({ done: { color: colors.muted } })

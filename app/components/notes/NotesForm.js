@@ -1,8 +1,10 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { LIMITS } from '../../domain'
+import { layout } from '../../style/layout'
+import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
 import Field from '../core/Field'
 import Text from '../core/Text'
@@ -15,9 +17,14 @@ export default observer(function NotesForm({ document, session, onSaved }) {
   const save = async () => (await notes.save(session)) && onSaved()
   return (
     <>
-      <Text variant='small' tone='muted'>
-        {describeCook(document, session, services.device.locale).join(' · ')}
-      </Text>
+      <View style={[layout.row, styles.about]}>
+        <Text variant='small' tone='muted' style={layout.fill}>
+          {describeCook(document, session, services.device.locale).join(' · ')}
+        </Text>
+        {notes.hasDraft(session) && (
+          <Button title='Discard' label='Discard changes' variant='quiet' onPress={() => notes.askToDiscard(session)} />
+        )}
+      </View>
       <RatingInput value={draft.rating} onChange={rating => notes.edit(session, { rating })} />
       <Field
         label='Notes'
@@ -35,5 +42,9 @@ export default observer(function NotesForm({ document, session, onSaved }) {
   )
 })
 
-// The text scrolls inside the field, so that the line being typed stays above the keyboard.
-const styles = StyleSheet.create({ notes: { height: 136 } })
+const styles = StyleSheet.create({
+  // Has room for its button, so that the sheet doesn't jump at the first keystroke.
+  about: { minHeight: size.target, marginVertical: -space.gap },
+  // The text scrolls inside the field, so that the line being typed stays above the keyboard.
+  notes: { height: 136 },
+})

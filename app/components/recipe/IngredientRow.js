@@ -8,14 +8,14 @@ import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
 /** An ingredient in the units chosen in Settings. `mark` replaces its dot; other props reach the Touchable. */
-export default observer(function IngredientRow({ ingredient, mark, ...props }) {
+export default observer(function IngredientRow({ ingredient, mark, textStyle, ...props }) {
   const { settings, services } = useStore()
   const amount = formatAmount(inUnits(ingredient, settings.unitDisplay), services.device)
   return (
     <Touchable style={styles.row} {...props}>
       {mark ?? <View style={styles.dot} />}
       <View style={styles.words}>
-        <Text>
+        <Text style={textStyle}>
           {amount !== '' && <Text variant='strong' tone='muted'>{`${amount} `}</Text>}
           {ingredient.name}
         </Text>

@@ -5,7 +5,7 @@ import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
 /** A numbered step. `mark` replaces its circle; other props reach the Touchable. */
-export default function StepRow({ step, number, mark, ...props }) {
+export default function StepRow({ step, number, mark, textStyle, ...props }) {
   return (
     <Touchable label={`Step ${number}: ${step.text}`} style={styles.row} {...props}>
       {mark ?? (
@@ -15,7 +15,7 @@ export default function StepRow({ step, number, mark, ...props }) {
           </Text>
         </View>
       )}
-      <Text style={styles.text}>{step.text}</Text>
+      <Text style={[styles.text, textStyle]}>{step.text}</Text>
     </Touchable>
   )
 }

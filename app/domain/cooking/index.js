@@ -12,3 +12,4 @@ export {
   startCook,
 } from './sessions.js'
 export { readSettings } from './settings.js'
+export { hasTick, ticksOf } from './ticks.js'
