@@ -7,7 +7,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 
-jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }))
+jest.mock('react-native-webview', () => require('./native/webView'))
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }))
 
@@ -28,6 +28,8 @@ require('./native/notifications').installNotifications()
 jest.mock('../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./native/fileSystem'))
 
 jest.mock('expo-linking', () => require('./native/linking'))
+
+jest.mock('../node_modules/expo-print/build/ExponentPrint', () => require('./native/print'))
 
 jest.mock('expo-sharing', () => require('./native/sharing'))
 

@@ -10,6 +10,8 @@ export const linking = {
       Compare: 'recipe/:recipeId/compare',
       Timeline: 'recipe/:recipeId/timeline',
       Combine: 'recipe/:recipeId/combine/:leftId/:rightId',
+      Print: 'recipe/:recipeId/print/:revisionId?',
+      Presets: 'presets',
       Cook: 'recipe/:recipeId/cook',
       Notes: 'recipe/:recipeId/notes/:sessionId?',
       Settings: 'settings',

@@ -10,6 +10,8 @@ export const screens = {
   },
   Timeline: { load: () => require('../screens/TimelineScreen') },
   Combine: { load: () => require('../screens/CombineScreen') },
+  Print: { load: () => require('../screens/PrintScreen') },
+  Presets: { load: () => require('../screens/PresetsScreen') },
   Cook: { load: () => require('../screens/CookScreen') },
   Notes: { load: () => require('../screens/NotesScreen') },
   Settings: { load: () => require('../screens/SettingsScreen') },

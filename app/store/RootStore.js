@@ -6,6 +6,8 @@ import { ExchangeStore } from './ExchangeStore'
 import { HistoryStore } from './HistoryStore'
 import { LibraryStore } from './LibraryStore'
 import { NotesStore } from './NotesStore'
+import { PresetStore } from './PresetStore'
+import { PrintStore } from './PrintStore'
 import { ReminderStore } from './ReminderStore'
 import { SettingsStore } from './SettingsStore'
 import { UiStore } from './UiStore'
@@ -25,6 +27,8 @@ export class RootStore {
     this.cooking = new CookStore(this)
     this.notes = new NotesStore(this)
     this.reminders = new ReminderStore(this)
+    this.presets = new PresetStore(this)
+    this.printing = new PrintStore(this)
   }
 
   /** Runs before the first screen. The Library loads first, since other stores start from its summaries. */

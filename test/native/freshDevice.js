@@ -3,11 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { device } from './device'
 import { linking } from './linking'
 import { notifications } from './notifications'
+import { printer } from './print'
 
 beforeEach(() => {
   device.reset()
   linking.reset()
   notifications.reset()
+  printer.reset()
   return AsyncStorage.clear()
 })
 

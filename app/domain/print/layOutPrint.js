@@ -47,7 +47,8 @@ export function layOutPrint(document, revisionId, preset, options = {}) {
   }
   const { width, height } = pageSizeOf(layout)
   return {
-    name: `${content.title} ${content.label}`,
+    title: content.title,
+    label: content.label,
     pages: result.pages,
     pageCount: result.pages.length,
     widthPt: width,

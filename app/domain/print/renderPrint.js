@@ -16,7 +16,7 @@ export function renderPrint(document, revisionId, preset, options) {
 <html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src data:">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(print.name)}</title>
+<title>${escapeHtml(`${print.title} ${print.label}`)}</title>
 <style>@page{size:${print.widthPt}pt ${print.heightPt}pt;margin:0}
 ${Object.values(styles).join('\n')}</style>
 </head><body>${pagesHtml.join('')}</body></html>`

@@ -10,8 +10,6 @@ export const PRINT_RANGES = {
   sideWidthPercent: { min: 25, max: 60, step: 5 },
 }
 
-export const PRESET_NAME_LIMIT = 40
-
 /** Small papers keep half of their shorter side for the text. */
 export const widestMarginMm = paper =>
   Math.min(PRINT_RANGES.marginMm.max, Math.floor(PAPERS[paper].width / POINTS_PER_MM / 4))

@@ -1,0 +1,62 @@
+import { colors, shadow } from '../../style/tokens'
+
+// The drawings stop 4 pt short of the paper's foot; each sheet's own shape makes that up.
+const CSS = `
+html { background: ${colors.rule}; overflow-anchor: none; -webkit-text-size-adjust: none }
+main {
+  --sheet: calc(min(100vw - 40px, (100vh - 36px) * var(--shape)) * var(--zoom));
+  display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 12px;
+  box-sizing: border-box; width: max-content; min-width: 100%; min-height: 100vh; padding: 12px;
+}
+section { width: var(--sheet); height: calc(var(--sheet) / var(--shape)); background: white; box-shadow: ${shadow} }`
+
+// A string, because Hermes keeps no source for its functions. Messages come from `usePreviewFeed`.
+const SCRIPT = `
+const desk = document.querySelector('main')
+const wanted = { pages: [] }
+let shown = []
+
+function swapPages(pages) {
+  while (desk.children.length > pages.length) desk.lastChild.remove()
+  pages.forEach((html, index) => {
+    const sheet = desk.children[index] || desk.appendChild(document.createElement('section'))
+    sheet.setAttribute('aria-label', 'Page ' + (index + 1) + ' of ' + pages.length)
+    if (shown[index] !== html) sheet.innerHTML = html
+  })
+  shown = pages
+}
+
+// Keeps the top of the view on the same part of the same page.
+function resize({ shape, zoom }) {
+  const before = desk.getBoundingClientRect()
+  desk.style.setProperty('--shape', shape)
+  desk.style.setProperty('--zoom', zoom)
+  const after = desk.getBoundingClientRect()
+  const middle = innerWidth / 2
+  scrollTo(((middle - before.left) * after.width) / before.width - middle, (-before.top * after.height) / before.height)
+}
+
+// iOS sends to the window and Android to the document; capturing hears both.
+addEventListener('message', async ({ data, source }) => {
+  if (source && source !== parent) return
+  const { styles, ...update } = JSON.parse(data)
+  Object.assign(wanted, update)
+  for (const css of styles) document.head.appendChild(document.createElement('style')).textContent = css
+  // The old pages stay up until any new font is ready, so nothing flashes.
+  await Promise.allSettled(Array.from(document.fonts, font => font.load()))
+  if (desk.dataset.size !== wanted.shape + ' ' + wanted.zoom) resize(wanted)
+  desk.dataset.size = wanted.shape + ' ' + wanted.zoom
+  swapPages(wanted.pages)
+}, true)`
+
+const POLICY =
+  "default-src 'none'; base-uri 'none'; form-action 'none'; style-src 'unsafe-inline'; font-src data:; script-src 'nonce-desk'"
+
+/** An empty desk that is loaded once and then handed the printed pages. It may load nothing and run nothing else. */
+export const previewPage = `<!DOCTYPE html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=6">
+<meta name="format-detection" content="telephone=no">
+<title>Page preview</title><style>${CSS}</style>
+</head><body><main></main><script nonce="desk">${SCRIPT}</script></body></html>`

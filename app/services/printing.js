@@ -1,0 +1,37 @@
+import { printAsync, printToFileAsync } from 'expo-print'
+
+// iOS, when the dialog is closed without printing.
+const CANCELLED = 'ERR_PRINT_INCOMPLETE'
+// Android, when the device has no print service to open. No call tells this beforehand.
+const NO_PRINT_SERVICE = 'ERR_UNEXPECTED_PRINT'
+
+// The size is already turned for landscape, which Android wouldn't do. Without `textZoom` it scales by the system's font size.
+async function makePdf({ html, widthPt, heightPt }) {
+  const file = await printToFileAsync({ html, width: widthPt, height: heightPt, textZoom: 100 })
+  // iOS resolves with an exception in place of the file when it has no data.
+  if (!file?.uri) throw new Error('The device made no file.')
+  return file.uri
+}
+
+/**
+ * Both calls take what `renderPrint` returns, and resolve to false where the device can't do it. Cancelling counts as
+ * done. The PDFs stay in the cache until the next launch, since a print service or a share target reads them late.
+ */
+export const createPrinting = sharing => ({
+  mayPrint: true,
+
+  // Given HTML, Android would lay it out again for whatever paper its dialog starts on.
+  async print(pages) {
+    const uri = await makePdf(pages)
+    try {
+      await printAsync({ uri, orientation: pages.widthPt > pages.heightPt ? 'landscape' : 'portrait' })
+    } catch (error) {
+      if (error.code === NO_PRINT_SERVICE) return false
+      if (error.code !== CANCELLED) throw error
+    }
+    return true
+  },
+
+  savePdf: async (pages, name) =>
+    sharing.shareExistingFile({ uri: await makePdf(pages), name, mimeType: 'application/pdf' }),
+})

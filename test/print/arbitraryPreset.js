@@ -1,0 +1,22 @@
+import fc from 'fast-check'
+
+import { PAPERS } from '../../app/domain/index.js'
+
+const SWITCHES = 'stepNumbers tags notes revisionLabel headerFooter cookNotes checkboxes changes writingLines'.split(
+  ' ',
+)
+
+/** Any settings that the app can hold. */
+export const arbitraryPreset = fc.record({
+  paper: fc.constantFrom(...Object.keys(PAPERS)),
+  landscape: fc.boolean(),
+  marginMm: fc.integer({ min: 5, max: 40 }),
+  fontPt: fc.integer({ min: 8, max: 20 }),
+  ingredientColumns: fc.integer({ min: 1, max: 3 }),
+  ingredientPlacement: fc.constantFrom('side', 'top'),
+  typeface: fc.constantFrom('serif', 'sans'),
+  lineSpacing: fc.constantFrom(1.15, 1.35, 1.6, 2),
+  sideWidthPercent: fc.integer({ min: 25, max: 60 }),
+  fitToOnePage: fc.nat(4).map(chance => chance === 0),
+  show: fc.record(Object.fromEntries(SWITCHES.map(name => [name, fc.boolean()]))),
+})
