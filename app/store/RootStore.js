@@ -33,6 +33,7 @@ export class RootStore {
 
   /** Runs before the first screen. The Library loads first, since other stores start from its summaries. */
   async start() {
+    this.services.sharing.clearTemporaryFiles()
     await this.library.load()
     for (const outcome of await Promise.allSettled(this.tellStores('start'))) {
       if (outcome.reason) this.ui.fail('Some saved data couldn’t be read.', outcome.reason)
