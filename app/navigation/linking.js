@@ -9,6 +9,7 @@ export const linking = {
       Recipe: 'recipe/:recipeId',
       Compare: 'recipe/:recipeId/compare',
       Timeline: 'recipe/:recipeId/timeline',
+      Story: 'recipe/:recipeId/story/:revisionId/:rowId',
       Combine: 'recipe/:recipeId/combine/:leftId/:rightId',
       Print: 'recipe/:recipeId/print/:revisionId?',
       Presets: 'presets',

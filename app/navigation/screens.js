@@ -9,6 +9,7 @@ export const screens = {
     options: { animation: 'slide_from_bottom' },
   },
   Timeline: { load: () => require('../screens/TimelineScreen') },
+  Story: { load: () => require('../screens/StoryScreen') },
   Combine: { load: () => require('../screens/CombineScreen') },
   Print: { load: () => require('../screens/PrintScreen') },
   Presets: { load: () => require('../screens/PresetsScreen') },

@@ -6,11 +6,11 @@ import Button from '../components/core/Button'
 import EmptyState from '../components/core/EmptyState'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
+import Text from '../components/core/Text'
 import CollisionCard from '../components/history/CollisionCard'
 import CombineSides from '../components/history/CombineSides'
 import { useStore } from '../context/StoreContext'
 import { ancestryOf, combineRevisions, countOf, revisionOf } from '../domain'
-import { layout } from '../style/layout'
 import { space } from '../style/tokens'
 
 function Combine({ document, leftId, rightId }) {
@@ -27,13 +27,20 @@ function Combine({ document, leftId, rightId }) {
       title='Combine'
       subtitle={document.title}
       footer={
-        <Button
-          title={content ? 'Review and save' : `${countOf(undecided, 'choice')} to make`}
-          variant='primary'
-          disabled={!content}
-          onPress={() => history.reviewCombined(document, sides, content)}
-          style={layout.fill}
-        />
+        <>
+          {!content && (
+            <Text role='status' style={styles.status}>
+              {countOf(undecided, 'choice')} to make
+            </Text>
+          )}
+          <Button
+            title='Review and save'
+            variant='primary'
+            disabled={!content}
+            onPress={() => history.reviewCombined(document, sides, content)}
+            style={styles.review}
+          />
+        </>
       }
     >
       <FlashList
@@ -78,4 +85,8 @@ export default function CombineScreen({ route: { params } }) {
   )
 }
 
-const styles = StyleSheet.create({ list: { padding: space.lg } })
+const styles = StyleSheet.create({
+  list: { padding: space.lg },
+  status: { flexGrow: 2 },
+  review: { flexGrow: 1 },
+})

@@ -59,6 +59,8 @@ function Timeline({ document }) {
         />
       )}
       <FlashList
+        // Other results start from the top.
+        key={`${cookedOnly} ${query}`}
         data={found}
         keyExtractor={({ revision }) => revision.id}
         renderItem={renderEntry}
@@ -66,6 +68,13 @@ function Timeline({ document }) {
         keyboardDismissMode='on-drag'
         keyboardShouldPersistTaps='handled'
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          found.length > 1 && (
+            <Text variant='caption' tone='muted' style={styles.tip}>
+              Tick two revisions to compare them
+            </Text>
+          )
+        }
         ListEmptyComponent={
           <EmptyState
             icon='magnify'
@@ -95,5 +104,6 @@ export default function TimelineScreen({ route }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  tip: { textAlign: 'right', paddingRight: space.xs },
   hint: { padding: space.lg, textAlign: 'center' },
 })

@@ -29,7 +29,7 @@ function Plot({ chart, best, spell, width }) {
   const measured = columns.filter(({ amount }) => amount)
   const rated = columns.filter(({ barTop }) => barTop)
   const bestColumn = columns.find(({ revision }) => revision === best)
-  const band = Math.max(step, 8)
+  const band = Math.min(Math.max(step, 8), 64)
   const rules = [...ticks.map(({ y }) => y), ratings.top, ratings.bottom]
   return (
     <Svg width={width} height={height}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { formatMeasured, spanRevisions } from '../../domain'
+import { amountText, spanRevisions } from '../../domain'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Text from '../core/Text'
@@ -13,7 +13,7 @@ export default function AmountLevel({ level: { amount, revisions, cooks } }) {
   return (
     <View accessible style={[layout.wrap, styles.level]}>
       <Text variant='strong' style={styles.amount}>
-        {formatMeasured(amount, device)}
+        {amountText(amount, device)}
       </Text>
       <Text variant='small' tone='muted' style={styles.revisions}>
         {spanRevisions(revisions)}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { bestRated, countOf, formatMeasured, revisionLabel } from '../../domain'
+import { bestRated, countOf, amountText, revisionLabel } from '../../domain'
 import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
 import Segmented from '../core/Segmented'
@@ -15,9 +15,10 @@ const MEASURE_NAMES = { amount: 'Amount', serving: 'Per serving', percent: 'Perc
 export default function AmountPanel({ name, chart, measures, measure, onMeasure }) {
   const { device } = useStore().services
   const { points, levels, baseNames } = chart
-  const spell = amount => formatMeasured(amount, device)
+  const spell = amount => amountText(amount, device)
   const per = { amount: '', serving: ' a serving', percent: ` of the ${baseNames?.join(' and ')}` }[measure]
   const best = bestRated(levels, ({ cooks }) => cooks)
+  const hasRivals = levels.filter(({ cooks }) => cooks.average).length > 1
   const span = [...new Set([points[0], points.at(-1)])].map(({ revision }) => revisionLabel(revision)).join(' to ')
   const gaps = points.filter(({ amount }) => !amount).length
   return (
@@ -33,8 +34,8 @@ export default function AmountPanel({ name, chart, measures, measure, onMeasure 
       )}
       <Text variant='strong'>
         {best
-          ? `${spell(best.amount)}${per} rated best: ${ratingLabel(best.cooks.average)}`
-          : `Rate a cook to see which amount${per} works best`}
+          ? `${spell(best.amount)}${per} ${hasRivals ? 'rated best:' : 'got'} ${ratingLabel(best.cooks.average)}`
+          : `No amount${per} is rated yet`}
       </Text>
       {levels.length > 0 && (
         <AmountChart

@@ -24,10 +24,11 @@ export default observer(function BranchBanner({ document, revision }) {
       <Button title='Combine' variant='primary' onPress={() => history.beginCombine(document, branch)} />
       <Button
         title='Compare'
+        variant='quiet'
         label={`Compare with ${revisionLabel(other)}`}
         onPress={() => history.compare(document, [current, branch])}
       />
-      <Button title='Keep this one' onPress={() => history.keep(document, revision, other)} />
+      <Button title='Keep this one' variant='quiet' onPress={() => history.keep(document, revision, other)} />
     </Notice>
   )
 })

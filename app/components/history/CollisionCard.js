@@ -18,7 +18,8 @@ const SIDES = [
 /** One collision, with both options in full. The words in which they differ are marked. */
 export default function CollisionCard({ collision, sides, choice, onChoose }) {
   const { subject, was, ...texts } = describeCollision(collision, sides, useStore().services.device)
-  const words = diffText(texts.left, texts.right)
+  // Two orders have the same words, so marks would only confuse.
+  const words = collision.field === 'order' ? null : diffText(texts.left, texts.right)
   return (
     <Card role='radiogroup' aria-label={subject} style={styles.card}>
       <View>
@@ -47,7 +48,8 @@ export default function CollisionCard({ collision, sides, choice, onChoose }) {
               {credit(sides[at])}
             </Text>
             <Text>
-              {words.map(({ status, text }, place) => {
+              {!words && texts[side]}
+              {words?.map(({ status, text }, place) => {
                 if (status !== own) return status === 'same' ? text : null
                 return (
                   <Text key={place} variant='strong' style={styles.differs}>

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list'
-import { useMemo } from 'react'
+import { useEffect, useMemo, useRef } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf, countOf, formatDate, revisionLabel } from '../../domain'
+import { cooksOf, countOf, describeChanges, formatDate, revisionLabel, revisionOf } from '../../domain'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -15,11 +15,12 @@ import Touchable from '../core/Touchable'
 const CARD_WIDTH = 140
 
 function StripCard({ document, revision, isShown, onPick }) {
-  const { locale } = useStore().services.device
+  const { device } = useStore().services
   const width = CARD_WIDTH * useWindowDimensions().fontScale
   const { average } = cooksOf(document, revision.id)
+  const parent = revisionOf(document, revision.parentRevisionId)
   const isCurrent = revision.id === document.currentRevisionId
-  const date = formatDate(revision.createdAt, locale)
+  const date = formatDate(revision.createdAt, device.locale)
   const label = [
     revisionLabel(revision),
     isCurrent && 'current',
@@ -40,7 +41,7 @@ function StripCard({ document, revision, isShown, onPick }) {
         {isCurrent && <Tag title='Current' highlighted />}
       </View>
       <Text variant='small' numberOfLines={2} style={styles.summary}>
-        {revision.changeSummary || (revision.parentRevisionId ? '' : 'First revision')}
+        {revision.changeSummary || (parent ? describeChanges(parent, revision, device) : 'First revision')}
       </Text>
       {average !== null && <Stars rating={average} />}
       <Text variant='caption' tone='muted'>
@@ -55,10 +56,18 @@ export default function RevisionStrip({ document, revision, onPick }) {
   const { navigator } = useStore()
   const newestFirst = useMemo(() => [...document.revisions].reverse(), [document.revisions])
   const place = newestFirst.indexOf(revision)
+  const list = useRef()
+  // Back to current, Restore and the timeline all change the revision from outside the strip.
+  useEffect(() => {
+    const { startIndex, endIndex } = list.current.computeVisibleIndices()
+    const isOutOfSight = startIndex >= 0 && (place < startIndex || place > endIndex)
+    if (isOutOfSight || place === 0) list.current.scrollToIndex({ index: place, viewPosition: 0.5 })
+  }, [place])
   return (
     <View style={styles.strip}>
       <View role='radiogroup' aria-label='Revisions'>
         <FlashList
+          ref={list}
           horizontal
           data={newestFirst}
           keyExtractor={({ id }) => id}

@@ -1,7 +1,8 @@
-const AMOUNTS = { top: 26, bottom: 126 }
-const RATINGS = { top: 166, bottom: 216 }
-const HEIGHT = 238
-const WIDEST_COLUMN = 88
+const TOP = 26
+const AMOUNTS_HEIGHT = 100
+const GAP = 40
+const RATINGS_HEIGHT = 50
+const FOOT = 22
 const LABEL_WIDTH = 36
 const LETTER_WIDTH = 6.5
 
@@ -21,13 +22,14 @@ const stepsThrough = columns =>
 export function plotAmounts({ points, levels }, width, spell) {
   const low = Math.min(...levels.map(({ amount }) => amount.quantity))
   const high = Math.max(...levels.map(({ amount }) => highOf(amount)))
-  const yOf = value =>
-    AMOUNTS.bottom - (AMOUNTS.bottom - AMOUNTS.top) * (high === low ? 0.5 : (value - low) / (high - low))
+  const rise = high === low ? 0 : AMOUNTS_HEIGHT
+  const yOf = value => TOP + (rise && (rise * (high - value)) / (high - low))
+  const ratings = { top: TOP + rise + GAP, bottom: TOP + rise + GAP + RATINGS_HEIGHT }
   const { unit } = levels[0].amount
   const ticks = [...new Set([high, low])].map(quantity => ({ y: yOf(quantity), label: spell({ quantity, unit }) }))
   const widthOf = labels => Math.max(...labels.map(label => label.length)) * LETTER_WIDTH + 8
   const left = Math.min(Math.max(widthOf(ticks.map(({ label }) => label)), 30), width / 3)
-  const step = Math.min((width - left - 8) / points.length, WIDEST_COLUMN)
+  const step = (width - left - 8) / points.length
   const labelEvery = Math.ceil(LABEL_WIDTH / step)
 
   const columns = points.map((point, at) => ({
@@ -35,13 +37,13 @@ export function plotAmounts({ points, levels }, width, spell) {
     x: left + step * (at + 0.5),
     y: point.amount && yOf(point.amount.quantity),
     yHigh: point.amount && yOf(highOf(point.amount)),
-    barTop: point.cooks.average && RATINGS.bottom - ((RATINGS.bottom - RATINGS.top) * point.cooks.average) / 5,
+    barTop: point.cooks.average && ratings.bottom - (RATINGS_HEIGHT * point.cooks.average) / 5,
     isNamed: (points.length - 1 - at) % labelEvery === 0,
   }))
   const hasRoomForAmounts = step >= widthOf(levels.map(({ amount }) => spell(amount)))
   return {
-    height: HEIGHT,
-    ratings: RATINGS,
+    height: ratings.bottom + FOOT,
+    ratings,
     left,
     step,
     ticks,

@@ -48,14 +48,12 @@ export default function RecipeView({ document, revision, onPick }) {
   )
   const footer = (
     <>
-      {isCurrent && (
-        <Button
-          title='Edit'
-          icon='pencil-outline'
-          onPress={() => drafts.open({ recipeId, parentRevisionId: revision.id })}
-          style={styles.main}
-        />
-      )}
+      <Button
+        title={isCurrent ? 'Edit' : 'Edit from this revision'}
+        icon='pencil-outline'
+        onPress={() => drafts.open({ recipeId, parentRevisionId: revision.id })}
+        style={isCurrent ? styles.main : styles.longer}
+      />
       <Button
         title='Cook'
         icon='pot-steam-outline'
@@ -91,4 +89,5 @@ export default function RecipeView({ document, revision, onPick }) {
 const styles = StyleSheet.create({
   header: { gap: space.md, marginBottom: space.sm },
   main: { flexGrow: 1, flexBasis: 120 },
+  longer: { flexGrow: 3, flexShrink: 1, flexBasis: 150 },
 })

@@ -1,5 +1,13 @@
 import { bread, ingredient, revise, setIngredient, stamp, step } from '../../../test/builders/index.js'
-import { addRevision, combineRevisions, currentRevision, LIMITS, mergeDocuments, openBranchesOf } from '../index.js'
+import {
+  addRevision,
+  combineRevisions,
+  currentRevision,
+  describeCollision,
+  LIMITS,
+  mergeDocuments,
+  openBranchesOf,
+} from '../index.js'
 
 const all =
   (...changes) =>
@@ -164,6 +172,35 @@ describe('when both cooks combine the same branches and swap again', () => {
     const { swapped } = bothCombine(salt(8), salt(6), ['left', 'left'])
     expect(openBranchesOf(swapped)).toEqual([])
     expect(openBranchesOf(revise(swapped, salt(7)))).toEqual([])
+  })
+})
+
+describe('a collision in words', () => {
+  const inWords = ({ document, collisions }) =>
+    collisions.map(collision =>
+      Object.values(describeCollision(collision, document.revisions.slice(1), { decimalMark: ',' })),
+    )
+
+  test('has its subject, what it was and both options', () => {
+    const mine = all(without('water'), setIngredient('salt', { quantity: null, unit: '' }), () => ({ servings: null }))
+    const theirs = all(setIngredient('water', { note: 'warm' }), salt(7.5), () => ({ servings: 4 }))
+    expect(inWords(fork(mine, theirs))).toEqual([
+      ['Servings', '8', 'not set', '4'],
+      ['salt: amount', '10 g', 'No amount', '7,5 g'],
+      ['water', '350 g water', 'Removed', '350 g water, warm'],
+    ])
+  })
+
+  test('never shows two different amounts alike', () => {
+    const [[, , left, right]] = inWords(fork(salt(1 / 3), salt(0.3334)))
+    expect(left).not.toBe(right)
+  })
+
+  test('lists only the rows that two orders have differently', () => {
+    const start = bread({ steps: [...'abcde'].map(step) })
+    expect(inWords(fork(inOrder(0, 2, 1, 3, 4), inOrder(0, 1, 3, 2, 4), start))).toEqual([
+      ['Order of the steps', null, '• c\n• b\n• d', '• b\n• d\n• c'],
+    ])
   })
 })
 

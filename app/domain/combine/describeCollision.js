@@ -1,17 +1,14 @@
+import { clip } from '../compare/excerpt.js'
 import { formatServings, ingredientNamer } from '../compare/labels.js'
 import { formatAmount } from '../quantity/index.js'
 
-function wordsFor({ field, list, tag }, options) {
+function wordsFor({ field, tag }, options) {
   const line = row =>
     row.text ?? [`${formatAmount(row, options)} ${row.name}`.trim(), row.note].filter(Boolean).join(', ')
   return {
     title: title => title,
     servings: servings => formatServings(servings, options.decimalMark),
     tag: kept => `${kept ? 'Tagged' : 'Not tagged'} “${tag}”`,
-    order: rows =>
-      list === 'steps'
-        ? rows.map(({ text }, at) => `${at + 1}. ${text}`).join('\n')
-        : rows.map(({ name }) => name).join(', '),
     row: row => (row ? `${line(row)}${row.group ? ` (${row.group})` : ''}` : 'Removed'),
     amount: amount => formatAmount(amount, options) || 'No amount',
     name: ({ name }) => name,
@@ -22,7 +19,6 @@ function wordsFor({ field, list, tag }, options) {
 }
 
 function subjectOf({ field, list, row }, sides) {
-  if (field === 'order') return `Order of the ${list}`
   if (!row) return { title: 'Title', servings: 'Servings', tag: 'Tag' }[field]
   const rows = sides.map(side => side[list]).find(rows => rows.some(({ id }) => id === row.id))
   if (list === 'steps') return `Step ${rows.findIndex(({ id }) => id === row.id) + 1}`
@@ -30,12 +26,26 @@ function subjectOf({ field, list, row }, sides) {
   return field === 'row' ? name : `${name}: ${field === 'group' ? 'heading' : field}`
 }
 
+const LONGEST_LINE = 60
+
+/** Only the stretch of the list that the two orders have differently, a line a row. */
+function describeOrders({ list, left, right }) {
+  const differs = (row, at) => row !== right[at]
+  const [from, to] = [left.findIndex(differs), left.findLastIndex(differs) + 1]
+  const spell = rows =>
+    rows
+      .slice(from, to)
+      .map(row => `• ${clip(row.text ?? row.name, LONGEST_LINE)}`)
+      .join('\n')
+  return { subject: `Order of the ${list}`, was: null, left: spell(left), right: spell(right) }
+}
+
 /** A collision between the two revisions in `sides`, in words: its `subject`, what it `was` if known, and both options. */
 export function describeCollision(collision, sides, { decimalMark }) {
-  const lookAlike = ({ left, right }, spell) => spell(left) === spell(right)
-  const exact = lookAlike(collision, wordsFor(collision, { decimalMark }))
-  const spell = wordsFor(collision, { decimalMark, exact })
+  if (collision.field === 'order') return describeOrders(collision)
   const { base, left, right } = collision
+  const rough = wordsFor(collision, { decimalMark })
+  const spell = rough(left) === rough(right) ? wordsFor(collision, { decimalMark, exact: true }) : rough
   return {
     subject: subjectOf(collision, sides),
     was: base === undefined ? null : spell(base),

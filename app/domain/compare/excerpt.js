@@ -15,11 +15,11 @@ const LONGEST_NAME = 36
 const CONTEXT = 24
 
 /** A text on one line, cut between words to the length of a name. */
-export function clip(text) {
+export function clip(text, longest = LONGEST_NAME) {
   const line = text.replace(/\s+/g, ' ')
-  if (line.length <= LONGEST_NAME) return line
-  const start = [...line].slice(0, LONGEST_NAME)
-  return `${clipTokens(start.join(''), LONGEST_NAME - 1).trimEnd() || start.slice(0, -1).join('')}…`
+  if (line.length <= longest) return line
+  const start = [...line].slice(0, longest)
+  return `${clipTokens(start.join(''), longest - 1).trimEnd() || start.slice(0, -1).join('')}…`
 }
 
 /** The runs with long unchanged stretches cut down to the few words beside each change. */

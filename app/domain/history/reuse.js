@@ -1,3 +1,4 @@
+import { clip } from '../compare/excerpt.js'
 import { formatDate } from '../text/dates.js'
 import { addRevision } from './addRevision.js'
 import { revisionOf } from './lookup.js'
@@ -6,10 +7,8 @@ const QUOTED = 80
 
 // A summary travels with the file and a number doesn't, so summaries name revisions in other ways.
 function mention({ changeSummary, parentRevisionId, createdAt }) {
-  const letters = [...changeSummary.trim()]
   if (!parentRevisionId) return 'the first revision'
-  if (!letters.length) return `the revision of ${formatDate(createdAt)}`
-  return `“${letters.slice(0, QUOTED).join('')}${letters.length > QUOTED ? '…' : ''}”`
+  return changeSummary.trim() ? `“${clip(changeSummary, QUOTED)}”` : `the revision of ${formatDate(createdAt)}`
 }
 
 /** Brings an older revision's content back, row ids included, as a child of the current one. */

@@ -1,6 +1,6 @@
 import { baseTotal, defaultBaseIds, percentOfBase, perServing } from '../compare/proportions.js'
 import { cooksOf, tallyOf } from '../history/cooks.js'
-import { convertQuantity, formatAmount } from '../quantity/index.js'
+import { convertQuantity } from '../quantity/index.js'
 
 function inUnit({ quantity, quantityMax, unit: from }, unit) {
   const [low, high] = [quantity, quantityMax].map(end => convertQuantity(end, from, unit))
@@ -65,11 +65,4 @@ export function chartAmounts(document, story, measure) {
     cooks: tallyOf(tries.flatMap(({ cooks }) => cooks.sessions)),
   }))
   return { points, baseNames, levels: levels.sort((a, b) => b.amount.quantity - a.amount.quantity) }
-}
-
-/** An amount from the chart: "8 g", or "1.6%". */
-export function formatMeasured(amount, { decimalMark }) {
-  if (amount.unit !== '%') return formatAmount(amount, { decimalMark })
-  const ends = [amount.quantity, amount.quantityMax].filter(end => end != null)
-  return `${ends.map(end => String(Number(end.toPrecision(3))).replace('.', decimalMark)).join('–')}%`
 }

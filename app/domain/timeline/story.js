@@ -6,7 +6,7 @@ import { sameRow } from './oneRow.js'
 /**
  * What became of one ingredient or step on the way to a revision; null if that revision has no such row.
  * `line` is every revision on the way, oldest first, as `{ revision, row }`. `chapters` are those that changed the row,
- * newest first, each with the row `before` and the `cooks` of all the revisions that kept it that way.
+ * newest first, each with the row `before`, its `place` in the list, and the `cooks` of all the revisions that kept it that way.
  */
 export function storyOf(document, revisionId, rowId) {
   const shown = revisionOf(document, revisionId)
@@ -30,7 +30,9 @@ export function storyOf(document, revisionId, rowId) {
     const overrules = inherited.length > 1 && inherited.includes(latest) && !kept.includes(latest)
     let chapter = kept.includes(latest) ? latest : kept[0]
     if (overrules || (!kept.length && (row || inherited.length))) {
-      chapter = { revision, row, before: (overrules ? latest : inherited[0])?.row, sessions: [] }
+      const previous = overrules ? latest : inherited[0]
+      const place = row ? revision[list].indexOf(row) : previous.place
+      chapter = { revision, row, place, before: previous?.row, sessions: [] }
       chapters.push(chapter)
     }
     chapterAt.set(revision.id, chapter)

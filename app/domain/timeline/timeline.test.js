@@ -2,7 +2,7 @@ import { bread, cooked, ingredient, revise, setIngredient } from '../../../test/
 import {
   bestRevisionOf,
   chartAmounts,
-  compareRow,
+  compareChapter,
   formatAmount,
   layOutTimeline,
   measuresOf,
@@ -100,7 +100,7 @@ describe('a story', () => {
     const [add, remove] = [[yeast], []].map(ingredients => [() => ({ ingredients })])
     const document = historyOf([salt(8)], add, remove, [() => ({})], add)
     const { chapters } = storyOf(document, document.currentRevisionId, yeast.id)
-    const statuses = chapters.map(({ before, row }) => compareRow('ingredients', before, row).ingredients[0].status)
+    const statuses = chapters.map(chapter => compareChapter('ingredients', chapter).status)
     expect(statuses).toEqual(['added', 'removed', 'added'])
     expect(storyOf(document, idOf(document, 1), yeast.id)).toBeNull()
   })

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { compareChapter, describeRow, revisionLabel, speakRow } from '../../domain'
+import { space } from '../../style/tokens'
+import RowCard from '../compare/RowCard'
+import Card from '../core/Card'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import CookNotes from './CookNotes'
+import RevisionHeading from './RevisionHeading'
+
+/** One revision's change to the row, and the cooks made while it stayed that way. */
+export default function StoryChapter({ document, list, chapter }) {
+  const { history, services } = useStore()
+  const { revision, cooks } = chapter
+  const change = compareChapter(list, chapter)
+  const speech = [revisionLabel(revision), revision.changeSummary, speakRow(list, change, services.device)]
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={speech.filter(Boolean).join(', ')}
+        accessibilityHint='Opens this revision'
+        onPress={() => history.show(document, revision)}
+        style={styles.words}
+      >
+        <RevisionHeading revision={revision} />
+        {revision.changeSummary !== '' && <Text variant='small'>{revision.changeSummary}</Text>}
+        <RowCard line={describeRow(list, change, services.device)} />
+      </Touchable>
+      <CookNotes sessions={cooks.sessions} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, marginBottom: space.gap, padding: space.md },
+  words: { gap: space.xs },
+})

@@ -1,0 +1,116 @@
+import { readFile } from 'node:fs/promises'
+
+import { contentOf, currentRevision, headsOf, readDocument, writeDocument } from '../app/domain/index.js'
+import { salt } from '../test/builders/histories.js'
+import { bread, cooked, revise } from '../test/builders/index.js'
+import { expectAccessible } from './support/accessibility.js'
+import { button, importFile, libraryCard, openApp } from './support/app.js'
+import { changeQuantity, field, saveRevision } from './support/editor.js'
+import { expect, test } from './support/test.js'
+
+const fileOf = document => ({ name: 'recipe.json', text: writeDocument(document) })
+const revisionHeading = (page, number) => page.getByRole('heading', { name: `Revision ${number}` })
+
+async function share(page) {
+  const downloading = page.waitForEvent('download')
+  await button(page, 'Share').click()
+  const download = await downloading
+  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') }
+}
+
+/** From the Recipe screen. */
+async function merge(page, file) {
+  await button(page, 'Back').click()
+  await importFile(page, file)
+  await button(page, 'Merge revisions').click()
+  await button(page, 'Share').waitFor()
+}
+
+test('Acceptance check 9: a shared file brings a deleted recipe back with its revisions and cooks', async ({
+  page,
+}) => {
+  const rated = cooked({ ...bread(), source: { book: 'Loaves' } }, { rating: 4, notes: 'Good crust.', oven: 'gas' })
+  const document = revise(rated, salt(8))
+  await openApp(page, { recipes: [document], route: `/recipe/${document.id}` })
+  const file = await share(page)
+  expect(file.name).toBe('Bread.json')
+  await button(page, 'More for Bread').click()
+  await button(page, 'Delete').click()
+  await button(page, 'Delete recipe').click()
+  await expect(page.getByText('No recipes yet')).toBeVisible()
+
+  await importFile(page, file)
+  await expect(revisionHeading(page, 2)).toBeVisible()
+  await page.reload()
+  expect(JSON.parse((await share(page)).text)).toEqual(document)
+  await button(page, 'Notes').click()
+  await expect(page.getByText('Good crust.')).toBeVisible()
+})
+
+test('Acceptance check 10: Merge adds the file’s extra revision and makes it current', async ({ page }) => {
+  const local = revise(bread(), salt(8))
+  await openApp(page, { recipes: [local] })
+  await importFile(page, fileOf(cooked(revise(local, salt(7)), { rating: 5 })))
+  await expect(page.getByText('The file brings 1 new revision, 1 cook to “Bread”.')).toBeVisible()
+  await expectAccessible(page)
+  await button(page, 'Merge revisions').click()
+  await expect(button(page, '7 g salt')).toBeVisible()
+  await page.reload()
+  await button(page, 'History').click()
+  await expect(page.getByRole('radio', { name: /^r3, current/ })).toBeChecked()
+})
+
+test('a refused file gets the cause and changes nothing', async ({ page }) => {
+  const local = bread()
+  await openApp(page, { recipes: [local] })
+  await importFile(page, { name: 'bad.json', text: writeDocument(revise(local, salt(8))).slice(0, -40) })
+  await expect(page.getByRole('dialog')).toContainText(
+    /This file isn't a recipe document this app can read\.\s+It is cut/,
+  )
+  await button(page, 'OK').click()
+  await page.reload()
+  await expect(libraryCard(page, 'Bread')).toContainText('1 revision')
+})
+
+test('two cooks share, both edit, swap, combine and swap again', async ({ page: home, otherCook: friend }) => {
+  const document = bread()
+  await openApp(home, { recipes: [document], route: `/recipe/${document.id}` })
+  await openApp(friend)
+  await importFile(friend, await share(home))
+
+  for (const [page, amounts, step] of [
+    [home, { flour: '520', salt: '8' }, 'Bake at 240 °C for 40 minutes.'],
+    [friend, { water: '375', salt: '6' }, 'Bake at 230 °C for 45 minutes.'],
+  ]) {
+    await button(page, 'Edit').click()
+    for (const [name, quantity] of Object.entries(amounts)) await changeQuantity(page, name, quantity)
+    await field(page, 'Step 2').fill(step)
+    await saveRevision(page)
+  }
+  const [fromHome, fromFriend] = [await share(home), await share(friend)]
+  await merge(home, fromFriend)
+  await merge(friend, fromHome)
+  for (const page of [home, friend]) {
+    await expect(page.getByText('This recipe has 2 branches')).toBeVisible()
+    await expect(button(page, '375 g water')).toBeVisible()
+  }
+
+  await button(home, 'Combine').click()
+  await expect(button(home, 'Review and save')).toBeDisabled()
+  await home.getByRole('radio', { name: 'r2: 8 g' }).click()
+  await button(home, 'Review and save').click()
+  await saveRevision(home)
+  await merge(friend, await share(home))
+
+  const ends = []
+  for (const page of [home, friend]) {
+    await expect(revisionHeading(page, 4)).toBeVisible()
+    await expect(page.getByText('This recipe has 2 branches')).toBeHidden()
+    const end = readDocument((await share(page)).text)
+    expect(headsOf(end.revisions)).toEqual([currentRevision(end)])
+    ends.push({ id: end.currentRevisionId, ...contentOf(currentRevision(end)) })
+  }
+  expect(ends[1]).toEqual(ends[0])
+  expect(ends[0].ingredients.map(({ quantity }) => quantity)).toEqual([520, 375, 8])
+  expect(ends[0].steps[1].text).toBe('Bake at 240 °C for 45 minutes.')
+})
