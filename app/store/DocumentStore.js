@@ -31,6 +31,8 @@ export class DocumentStore {
     try {
       if (await this.open(id)) return
       ui.toast('That recipe is no longer here.')
+      // Its file may have turned out to be damaged, which the Library then says.
+      await this.root.library.load()
     } catch (error) {
       ui.fail('That recipe couldn’t be opened.', error)
     }

@@ -7,8 +7,7 @@ import { bread, cooked, newId, revise, setIngredient } from '../../../test/build
 import { device } from '../../../test/native/device'
 import { LIMITS, summarizeDocument, writeDocument } from '../../domain'
 import { holdPickedFile } from '../pickedFiles'
-import { openFolder as openPhoneFolder } from './folder'
-import { openFolder as openBrowserFolder } from './folder.web'
+import { openFolder as openPhoneFolder , openFolder as openBrowserFolder } from './folder'
 import { memoryFolder } from './memoryFolder'
 import { RecipeStore } from './RecipeStore'
 

@@ -1,0 +1,116 @@
+import { LIMITS, writeDocument } from '../app/domain/index.js'
+import { bread, newId } from '../test/builders/index.js'
+import { expectAccessible } from './support/accessibility.js'
+import { button, importFile, libraryCard, openApp, putFiles } from './support/app.js'
+import { changeQuantity, field, saveRevision, writeRecipe } from './support/editor.js'
+import { expect, test } from './support/test.js'
+
+const REFUSAL = "This file isn't a recipe document this app can read."
+
+test('two tabs that save at the same instant keep both revisions, and each shows the other’s', async ({ page }) => {
+  const recipe = bread()
+  const route = `/recipe/${recipe.id}`
+  await openApp(page, { recipes: [recipe], route })
+  const [second, onlooker] = [await page.context().newPage(), await page.context().newPage()]
+  await openApp(second, { route })
+  await openApp(onlooker)
+  const edits = [
+    [page, 'flour', '520'],
+    [second, 'salt', '8'],
+  ]
+  for (const [tab] of edits) await button(tab, 'Edit').click()
+  for (const [tab, name, quantity] of edits) {
+    await changeQuantity(tab, name, quantity)
+    await button(tab, 'Save').click()
+  }
+
+  // Holding the folder's lock lines both saves up, to be let go together.
+  await onlooker.evaluate(() => {
+    navigator.locks.request('proofbook-recipes', () => new Promise(resolve => (window.letGo = resolve)))
+  })
+  for (const [tab] of edits) await button(tab, 'Save revision').click()
+  await expect.poll(() => onlooker.evaluate(async () => (await navigator.locks.query()).pending.length)).toBe(2)
+  await onlooker.evaluate(() => window.letGo())
+
+  await expect(libraryCard(onlooker, 'Bread')).toContainText('3 revisions')
+  for (const [tab] of edits) await expect(tab.getByRole('heading', { name: 'Revision 3' })).toBeVisible()
+  await openApp(page, { route: `${route}/timeline` })
+  await expect(page.getByText('flour 500→520 g').first()).toBeVisible()
+  await expect(page.getByText('salt 10→8 g').first()).toBeVisible()
+})
+
+test('a recipe deleted in one tab leaves the other’s Library', async ({ page }) => {
+  await openApp(page, { recipes: [bread()] })
+  const second = await page.context().newPage()
+  await openApp(second)
+  await button(page, 'More for Bread').click()
+  await page.getByRole('dialog').getByText('Delete').click()
+  await button(page, 'Delete recipe').click()
+  await expect(second.getByRole('heading', { name: 'No recipes yet' })).toBeVisible()
+})
+
+test('the first save asks the browser to keep the storage', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToPersist = true)
+  })
+  await openApp(page)
+  expect(await page.evaluate(() => window.askedToPersist)).toBeUndefined()
+  await writeRecipe(page, { title: 'Toast', steps: ['Toast the bread.'] })
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true)
+})
+
+test('a full browser keeps the recipe and the draft, and says so', async ({ page }) => {
+  const recipe = bread()
+  await openApp(page, { recipes: [recipe], route: `/recipe/${recipe.id}` })
+  await button(page, 'Edit').click()
+  await changeQuantity(page, 'flour', '520')
+  await page.evaluate(() => {
+    window.put = IDBObjectStore.prototype.put
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (key.endsWith('.new')) throw new DOMException('The quota has been exceeded.', 'QuotaExceededError')
+      return window.put.call(this, value, key)
+    }
+  })
+  await button(page, 'Save').click()
+  await button(page, 'Save revision').click()
+  await expect(page.getByText('The quota has been exceeded.')).toBeVisible()
+
+  await page.reload()
+  await expect(field(page, 'Ingredient 1 quantity')).toHaveValue('520')
+  await saveRevision(page)
+  await expect(page.getByRole('heading', { name: 'Revision 2' })).toBeVisible()
+})
+
+test('damaged files are skipped and counted, whether found at launch or on opening', async ({ page }) => {
+  const rye = bread({ title: 'Rye' })
+  await openApp(page, { recipes: [bread(), rye] })
+  await putFiles(page, [[`${newId()}.json`, '{"formatVersion":2}']])
+  await page.reload()
+  await expect(page.getByText('1 recipe file couldn’t be read')).toBeVisible()
+  await expectAccessible(page)
+
+  await putFiles(page, [[`${rye.id}.json`, '{"formatVersion":1,"ti']])
+  await libraryCard(page, 'Rye').click()
+  await expect(page.getByText('2 recipe files couldn’t be read')).toBeVisible()
+  await expect(libraryCard(page, 'Rye')).toBeHidden()
+  await expect(libraryCard(page, 'Bread')).toBeVisible()
+})
+
+test('a refused file names its cause and changes nothing', async ({ page }) => {
+  const text = writeDocument(bread({ title: 'Crème' }))
+  await openApp(page)
+  for (const [content, cause] of [
+    [Buffer.from(text, 'latin1'), "It isn't UTF-8 text."],
+    [text.padEnd(LIMITS.importBytes + 1), 'It is larger than 5 MB.'],
+    [text.replace('"water"', '""'), 'Revision 1, ingredient 2 has no name.'],
+  ]) {
+    await importFile(page, { name: 'Crème.json', text: content })
+    await expect(page.getByRole('dialog')).toContainText(`${REFUSAL}\n${cause}`)
+    await button(page, 'OK').click()
+  }
+  await page.reload()
+  await expect(page.getByRole('heading', { name: 'No recipes yet' })).toBeVisible()
+
+  await importFile(page, { name: 'attachment', text: `\ufeff${text.replaceAll('\n', '\r\n')}` })
+  await expect(page.getByText('Imported “Crème”.')).toBeVisible()
+})
