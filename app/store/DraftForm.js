@@ -111,6 +111,8 @@ export class DraftForm {
 
   move(row, by) {
     this.place(row, this[row.list].indexOf(row) + by)
+    // A browser drops the focus from an element that moves or is disabled.
+    row.want(row.isLast || (by < 0 && !row.isFirst) ? 'up' : 'down')
   }
 
   /** A row with anything in it stays in its place, struck out, until the draft is saved. */

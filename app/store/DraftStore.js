@@ -4,17 +4,17 @@ import {
   createDocument,
   currentRevision,
   formOf,
+  isStoredDraft,
   parentOfDraft,
-  readStoredDraft,
   revisionLabel,
   revisionOf,
   saveDraft,
   unpackForm,
 } from '../domain'
 import { Draft } from './Draft'
+import { StoredMap } from './StoredMap'
 
-const PREFIX = 'draft:'
-const keyOf = recipeId => PREFIX + (recipeId ?? 'new')
+const keyOf = recipeId => recipeId ?? 'new'
 
 const DISCARD = { value: 'discard', label: 'Discard', variant: 'danger' }
 
@@ -22,19 +22,15 @@ const DISCARD = { value: 'discard', label: 'Discard', variant: 'danger' }
 export class DraftStore {
   /** The drafts that an Editor is showing. */
   opened = new Map()
-  /** `{ recipeId, title }` of each draft that is backed up. */
-  stored = new Map()
 
   constructor(root) {
     this.root = root
-    makeAutoObservable(this, { root: false, opened: observableShallow, stored: observableShallow }, { autoBind: true })
+    this.backups = new StoredMap(root.services.keyValue, 'drafts/', isStoredDraft)
+    makeAutoObservable(this, { root: false, backups: false, opened: observableShallow }, { autoBind: true })
   }
 
-  async start() {
-    for (const [, value] of await this.root.services.keyValue.entries(PREFIX)) {
-      const stored = readStoredDraft(value)
-      if (stored) this.list(stored)
-    }
+  start() {
+    return this.backups.load()
   }
 
   get(recipeId) {
@@ -43,7 +39,7 @@ export class DraftStore {
 
   /** The drafts that were left unsaved and are not open. */
   get offers() {
-    return [...this.stored.values()].filter(({ recipeId }) => !this.get(recipeId))
+    return [...this.backups.entries.values()].filter(({ recipeId }) => !this.get(recipeId))
   }
 
   /**
@@ -52,7 +48,7 @@ export class DraftStore {
    */
   async open(request = {}) {
     const { recipeId, sessionId } = request
-    if (this.stored.has(keyOf(recipeId)) || this.get(recipeId)?.holdsWork()) {
+    if (this.backups.get(keyOf(recipeId)) || this.get(recipeId)?.holdsWork()) {
       const choice = await this.root.ui.ask({
         title: 'You have an unsaved draft',
         message: recipeId ? 'This recipe has changes that were never saved.' : 'A new recipe was never saved.',
@@ -134,25 +130,25 @@ export class DraftStore {
   async backUp(draft) {
     draft.backUpSoon.cancel()
     if (draft.isClosed) return true
-    return this.attempt('Your draft couldn’t be backed up. Save it before you close the app.', async () => {
-      if (!draft.holdsWork()) return this.unlist(draft.recipeId)
-      const stored = draft.toStored()
-      await this.root.services.keyValue.set(keyOf(draft.recipeId), stored)
-      this.list(stored)
-    })
+    const key = keyOf(draft.recipeId)
+    return this.attempt('Your draft couldn’t be backed up. Save it before you close the app.', () =>
+      draft.holdsWork() ? this.backups.set(key, draft.toStored()) : this.backups.clear(key),
+    )
   }
 
   async create({ recipeId, parentRevisionId, content, ...origin }) {
     const document = await this.documentOf(recipeId)
     const parent = document && (revisionOf(document, parentRevisionId) ?? currentRevision(document))
     const form = formOf(content ?? parent, this.root.services.newId)
-    return new Draft(this.root, document, form, { ...origin, parentRevisionId: parent?.id })
+    const draft = new Draft(this.root, document, form, { ...origin, parentRevisionId: parent?.id })
+    if (!parent) draft.form.focus(draft.form.details)
+    return draft
   }
 
   /** The open draft, or the one backed up, or else a fresh one. */
   async recover({ recipeId, parentRevisionId, sessionId }) {
     if (this.get(recipeId)) return this.get(recipeId)
-    const stored = readStoredDraft(await this.root.services.keyValue.get(keyOf(recipeId)))
+    const stored = this.backups.get(keyOf(recipeId))
     if (!stored) return this.create({ recipeId, parentRevisionId, sessionId })
     const document = await this.documentOf(recipeId)
     return new Draft(this.root, document, unpackForm(stored.form, document && parentOfDraft(document, stored)), stored)
@@ -200,21 +196,12 @@ export class DraftStore {
 
   async drop(recipeId) {
     this.get(recipeId)?.close()
-    await this.attempt('The draft’s backup couldn’t be removed.', () => this.unlist(recipeId))
+    await this.backups.clear(keyOf(recipeId))
   }
 
   confirmDiscard() {
     const message = 'Its unsaved changes will be lost.'
     return this.root.ui.ask({ title: 'Discard this draft?', message, choices: [DISCARD] })
-  }
-
-  list({ recipeId, title }) {
-    this.stored.set(keyOf(recipeId), { recipeId, title })
-  }
-
-  async unlist(recipeId) {
-    await this.root.services.keyValue.remove(keyOf(recipeId))
-    runInAction(() => this.stored.delete(keyOf(recipeId)))
   }
 
   /** Resolves to whether `work` succeeded, having said so if it didn't. */

@@ -27,12 +27,15 @@ test('Acceptance check 2: a new recipe is listed with 1 revision', async () => {
   ])
 })
 
-test('Acceptance check 3: an edit is saved as r2, and r1 stays', async () => {
+test('Acceptance check 3: after an edit, the picker shows r2 as current, and r1', async () => {
   const document = bread()
   const root = await renderApp({ recipes: [document], route: ['Recipe', { recipeId: document.id }] })
   await press('Edit')
   await changeQuantity('flour', '520')
   await saveRevision('more flour')
+  await press('History')
+  expect(await screen.findByRole('radio', { name: /^r2, current, more flour/ })).toBeChecked()
+  expect(screen.getByRole('radio', { name: /^r1, / })).not.toBeChecked()
 
   const { revisions, currentRevisionId } = await root.services.recipes.load(document.id)
   const [r1] = document.revisions

@@ -44,7 +44,7 @@ export default observer(function DetailsFields({ form }) {
 const styles = StyleSheet.create({
   title: { ...type.heading, paddingTop: space.sm },
   pair: { flexDirection: 'row', gap: space.sm },
-  servings: { flexGrow: 1, flexBasis: 0, minWidth: 'auto' },
-  tags: { flex: 2.4 },
+  servings: { flex: 1 },
+  tags: { flex: 2 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginVertical: -space.xs },
 })

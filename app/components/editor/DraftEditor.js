@@ -7,7 +7,7 @@ import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
 import Screen from '../core/Screen'
-import CookNotes from './CookNotes'
+import NotesAlongside from './NotesAlongside'
 import LeaveGuard from './LeaveGuard'
 import RowList from './RowList'
 import SaveSheet from './SaveSheet'
@@ -29,7 +29,7 @@ export default observer(function DraftEditor({ draft }) {
       wide={notesBeside}
     >
       <View style={[layout.fill, notesBeside && styles.sideBySide]}>
-        {session && <CookNotes document={draft.document} session={session} beside={notesBeside} />}
+        {session && <NotesAlongside document={draft.document} session={session} beside={notesBeside} />}
         <RowList form={form} onDiscard={() => drafts.discard(draft)} />
       </View>
       <SaveSheet draft={draft} />

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { use } from 'react'
+import { Platform, StyleSheet } from 'react-native'
 import { useReorderableDrag } from 'react-native-reorderable-list'
 
 import IconButton from '../core/IconButton'
@@ -21,6 +22,11 @@ export default observer(function DragHandle({ row, name }) {
       // A drag that began after the finger had lifted would never end, and the list would stay locked.
       onLongPress={() => isHeld.get() && drag()}
       delayLongPress={HOLD_MS}
+      style={styles.handle}
     />
   )
+})
+
+const styles = StyleSheet.create({
+  handle: Platform.select({ web: { touchAction: 'none', cursor: 'grab' }, default: {} }),
 })

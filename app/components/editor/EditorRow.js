@@ -49,7 +49,7 @@ export default observer(function EditorRow({ row }) {
 })
 
 const styles = StyleSheet.create({
-  row: { marginLeft: space.xs, paddingLeft: space.sm, paddingVertical: space.xs, borderRadius: radius.card },
+  row: { marginHorizontal: space.xs, paddingLeft: space.sm, paddingVertical: space.xs, borderRadius: radius.card },
   active: { backgroundColor: colors.surface },
   main: { flexDirection: 'row', alignItems: 'flex-start' },
   fields: { flex: 1, gap: space.xs },

@@ -2,17 +2,26 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { space } from '../../style/tokens'
 
-const AMOUNT_WIDTH = 58
+const LETTER = 9.5
+const PADDING = 18
+const [FEWEST_LETTERS, MOST_LETTERS] = [4, 12]
 
-/** Lines up quantities, units and names. With large text the name drops to a line of its own. */
-export default function IngredientColumns({ quantity, unit, name, ...props }) {
-  const width = AMOUNT_WIDTH * useWindowDimensions().fontScale
-  const amount = [styles.amount, { flexBasis: width, maxWidth: 2 * width }]
+/**
+ * Lines up quantities, units and names. `texts` widens a column for a long quantity or unit, and the name drops to a
+ * line of its own when it has no room, as with large text.
+ */
+export default function IngredientColumns({ quantity, unit, name, texts = {} }) {
+  const { fontScale } = useWindowDimensions()
+  const widthOf = letters => PADDING + Math.min(letters, MOST_LETTERS) * LETTER * fontScale
+  const amount = (text = '') => [
+    styles.amount,
+    { flexBasis: widthOf(FEWEST_LETTERS), minWidth: widthOf(text.length), maxWidth: widthOf(MOST_LETTERS) },
+  ]
   return (
-    <View style={styles.columns} {...props}>
-      <View style={amount}>{quantity}</View>
-      <View style={amount}>{unit}</View>
-      <View style={[styles.name, { flexBasis: 2 * width }]}>{name}</View>
+    <View style={styles.columns}>
+      <View style={amount(texts.quantity)}>{quantity}</View>
+      <View style={amount(texts.unit)}>{unit}</View>
+      <View style={[styles.name, { flexBasis: widthOf(8) }]}>{name}</View>
     </View>
   )
 }
@@ -20,5 +29,5 @@ export default function IngredientColumns({ quantity, unit, name, ...props }) {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   amount: { flexGrow: 1 },
-  name: { flexGrow: 5 },
+  name: { flexGrow: 12 },
 })

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useId } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { space } from '../../style/tokens'
+import { colors, space } from '../../style/tokens'
 import { amountKeypad } from './amountKeypad'
 import IngredientColumns from './IngredientColumns'
 import Problems from './Problems'
@@ -29,8 +29,14 @@ export default observer(function IngredientFields({ row }) {
         quantity={field('quantity', amountKeypad)}
         unit={field('unit', { autoCorrect: false })}
         name={field('name', { multiline: true })}
+        texts={{ quantity: row.text('quantity'), unit: row.text('unit') }}
       />
-      {(row.isActive || row.text('note') !== '') && field('note', { multiline: true, placeholder: 'Note' })}
+      {(row.isActive || row.text('note') !== '') &&
+        field('note', {
+          multiline: true,
+          placeholder: 'Note',
+          inputStyle: [styles.input, !row.isActive && !row.problems.note && styles.resting],
+        })}
       <Problems id={problemsId} messages={Object.values(row.problems)} />
     </>
   )
@@ -38,4 +44,5 @@ export default observer(function IngredientFields({ row }) {
 
 const styles = StyleSheet.create({
   input: { paddingHorizontal: space.sm },
+  resting: { marginTop: -space.xs, borderColor: 'transparent', backgroundColor: 'transparent', color: colors.muted },
 })

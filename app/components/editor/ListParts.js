@@ -66,7 +66,7 @@ export const BelowSteps = ({ form, onDiscard }) => (
 const styles = StyleSheet.create({
   details: { paddingHorizontal: space.md, paddingTop: space.lg },
   title: { paddingHorizontal: space.md, paddingTop: space.lg, paddingBottom: space.xs },
-  labels: { paddingLeft: space.md, paddingRight: size.target },
+  labels: { paddingLeft: space.md, paddingRight: size.target + space.xs },
   buttons: { columnGap: 0, paddingHorizontal: space.xs },
   end: {
     alignItems: 'flex-start',

@@ -2,14 +2,22 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import IconButton from '../core/IconButton'
+import { useWantedFocus } from './useWantedFocus'
 
 export default observer(function RowActions({ row, name }) {
   const { form } = row
   const kindBelow = row.kind === 'step' ? 'step' : 'ingredient'
   return (
     <View style={styles.actions}>
-      <IconButton icon='arrow-up' label={`Move ${name} up`} disabled={row.isFirst} onPress={() => form.move(row, -1)} />
       <IconButton
+        ref={useWantedFocus(row, 'up')}
+        icon='arrow-up'
+        label={`Move ${name} up`}
+        disabled={row.isFirst}
+        onPress={() => form.move(row, -1)}
+      />
+      <IconButton
+        ref={useWantedFocus(row, 'down')}
         icon='arrow-down'
         label={`Move ${name} down`}
         disabled={row.isLast}

@@ -1,33 +1,23 @@
 import { observer } from 'mobx-react-lite'
-import { Platform, StyleSheet } from 'react-native'
 
-import Field from '../core/Field'
+import SubmittingField from './SubmittingField'
 import { useWantedFocus } from './useWantedFocus'
 
-/** A field of a draft's row. */
-export default observer(function RowField({ row, field, inputStyle, ...props }) {
+/** One field of a draft's row. */
+export default observer(function RowField({ row, field, ...props }) {
   const { form } = row
   return (
-    <Field
+    <SubmittingField
       ref={useWantedFocus(row, field)}
       value={row.text(field)}
       error={row.problems[field]}
       onChangeText={text => form.type(row, field, text)}
       onFocus={() => form.activate(row)}
       onSubmitEditing={() => form.advance(row, field)}
-      submitBehavior='submit'
-      // react-native-web knows no `submitBehavior`, and submits a multiline field only if it may blur it.
-      blurOnSubmit={Platform.OS === 'web' ? Boolean(props.multiline) : undefined}
       enterKeyHint='next'
-      autoComplete='off'
-      scrollEnabled={props.multiline ? false : undefined}
-      inputStyle={[props.multiline && styles.growing, inputStyle]}
+      // On iOS a multiline input that can scroll takes drags meant for the list.
+      scrollEnabled={!props.multiline}
       {...props}
     />
   )
-})
-
-const styles = StyleSheet.create({
-  // A phone's multiline input grows with its text unasked.
-  growing: Platform.select({ web: { fieldSizing: 'content' }, default: {} }),
 })

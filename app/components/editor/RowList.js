@@ -13,10 +13,10 @@ import { useRemeasure } from './useRemeasure'
 
 const BETWEEN = { id: 'steps', kind: 'between' }
 
-// The offset leaves room for the note and the buttons under the field in use. The default mode would wrap the scroll
+// The offset leaves room for the note or the buttons under the field in use. The default mode would wrap the scroll
 // view, and the drag gesture would attach to the wrapper.
 const aboveKeyboard = props => (
-  <KeyboardAwareScrollView mode='layout' bottomOffset={2 * size.target + space.lg} {...props} />
+  <KeyboardAwareScrollView mode='layout' bottomOffset={size.target + space.lg} {...props} />
 )
 
 /** The whole form as one virtualised list, in which a row can be dragged within its own section. */

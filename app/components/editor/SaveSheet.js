@@ -2,11 +2,12 @@ import { observer } from 'mobx-react-lite'
 
 import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain'
+import ChangeList from '../compare/ChangeList'
 import Button from '../core/Button'
-import Field from '../core/Field'
 import Notice from '../core/Notice'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
+import SubmittingField from './SubmittingField'
 
 const Review = observer(function Review({ draft }) {
   const { drafts } = useStore()
@@ -24,11 +25,12 @@ const Review = observer(function Review({ draft }) {
         />
       )}
       {draft.comparison.changeCount > 0 ? (
-        <Text>{draft.digest}</Text>
+        <ChangeList comparison={draft.comparison} />
       ) : (
         <Text tone='muted'>Nothing differs from {parent}.</Text>
       )}
-      <Field
+      <SubmittingField
+        multiline
         label='Change summary'
         value={draft.summary}
         onChangeText={draft.typeSummary}

@@ -2,11 +2,22 @@ import { createContext, useState } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 
-import { size } from '../../style/tokens'
+import { size, space } from '../../style/tokens'
 
 export const HOLD_MS = 180
 
 export const DragContext = createContext(null)
+
+// The list draws a move but doesn't report it when a row is let go exactly where it would settle.
+function neverOnThePixel(pan) {
+  const listen = pan.onUpdate.bind(pan)
+  pan.onUpdate = listener =>
+    listen(event => {
+      'worklet'
+      listener({ ...event, translationY: event.translationY + 0.001 })
+    })
+  return pan
+}
 
 /**
  * The list's drag gesture. It starts only from a hold on the column of handles, which leaves scrolling, selecting text
@@ -19,8 +30,8 @@ export function useHoldToDrag() {
       'worklet'
       isHeld.set(held)
     }
-    return Gesture.Pan()
-      .hitSlop({ right: 0, width: size.target })
+    return neverOnThePixel(Gesture.Pan())
+      .hitSlop({ right: 0, width: size.target + space.xl })
       .activateAfterLongPress(HOLD_MS + 40)
       .onTouchesDown(setHeld(true))
       .onTouchesUp(setHeld(false))

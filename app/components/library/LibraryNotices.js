@@ -6,11 +6,13 @@ import { countOf } from '../../domain'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
+import DraftOffers from '../editor/DraftOffers'
 
 export default observer(function LibraryNotices() {
   const { library } = useStore()
   return (
     <>
+      <DraftOffers style={styles.notice} />
       {library.failure && (
         <Notice
           icon='alert-circle-outline'

@@ -8,6 +8,7 @@ import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
+import DraftOffers from '../editor/DraftOffers'
 import BranchBanner from '../history/BranchBanner'
 import OlderRevisionNotice from '../history/OlderRevisionNotice'
 import RevisionStrip from '../history/RevisionStrip'
@@ -28,6 +29,7 @@ export default function RecipeView({ document, revision, onPick }) {
 
   const header = (
     <View style={styles.header}>
+      <DraftOffers recipeId={recipeId} />
       <OlderRevisionNotice document={document} revision={revision} onPick={onPick} />
       <BranchBanner document={document} revision={revision} />
       <RecipeHeading document={document} revision={revision} />

@@ -9,11 +9,11 @@ import {
   formOf,
   hasEdits,
   headsOf,
+  isStoredDraft,
   LIMITS,
   packForm,
   planSave,
   readDocument,
-  readStoredDraft,
   saveDraft,
   textOf,
   unpackForm,
@@ -185,10 +185,11 @@ describe('a stored draft', () => {
     form.ingredients[1].deleted = true
     const stored = JSON.stringify({ title: 'Bread', form: packForm(form, parent) })
     expect(stored).not.toContain('flour')
-    expect(unpackForm(readStoredDraft(JSON.parse(stored)).form, parent)).toEqual(form)
+    expect(isStoredDraft(JSON.parse(stored))).toBe(true)
+    expect(unpackForm(JSON.parse(stored).form, parent)).toEqual(form)
   })
 
-  test.each([null, 'text', [], { title: 'Bread', form: { details: {} } }])('is null when damaged: %j', value => {
-    expect(readStoredDraft(value)).toBeNull()
+  test.each([null, 'text', [], { title: 'Bread', form: { details: {} } }])('is passed over when damaged: %j', value => {
+    expect(isStoredDraft(value)).toBe(false)
   })
 })

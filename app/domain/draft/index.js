@@ -1,4 +1,4 @@
 export { checkForm, hasEdits } from './checkForm.js'
 export { blankRow, formOf, isBlankRow, tagsOf, textOf } from './form.js'
 export { parentOfDraft, planSave, saveDraft } from './saveDraft.js'
-export { packForm, readStoredDraft, unpackForm } from './storedDraft.js'
+export { isStoredDraft, packForm, unpackForm } from './storedDraft.js'

@@ -20,11 +20,7 @@ const storedDraft = v.object({
   form: v.object({ details: row, ingredients: v.array(row), steps: v.array(row) }),
 })
 
-/** The stored draft, or null if the value isn't one. */
-export function readStoredDraft(value) {
-  const { success, output } = v.safeParse(storedDraft, value)
-  return success ? output : null
-}
+export const isStoredDraft = value => v.is(storedDraft, value)
 
 function mapRows(form, parent = NO_CONTENT, change) {
   const inList = list => {
