@@ -7,7 +7,7 @@ import { device } from '../../test/native/device'
 import { notifications } from '../../test/native/notifications'
 import { renderApp } from '../../test/renderApp'
 import { press } from '../../test/steps/controls'
-import { finishCooking, startCooking, storedSessions } from '../../test/steps/cooking'
+import { finishCooking, remindersSettled, startCooking, storedSessions } from '../../test/steps/cooking'
 
 const ticked = () => screen.queryAllByRole('checkbox', { checked: true })
 const storedTicks = async root => root.services.keyValue.entries('tick/')
@@ -38,6 +38,17 @@ test('starting over cooks the revision shown, with no ticks and one open cook', 
   await press('Start over with r1')
   expect(await screen.findByRole('checkbox', { name: '500 g flour' })).not.toBeChecked()
   expect((await storedSessions(root, recipe)).map(({ state }) => state)).toEqual(['abandoned', 'cooking'])
+})
+
+test('a double tap on Cook or Finish makes one cook and one reminder', async () => {
+  const recipe = bread()
+  const root = await renderApp({ recipes: [recipe], route: ['Recipe', { recipeId: recipe.id }] })
+  const twice = action => act(() => Promise.all([action(), action()]))
+  await twice(() => root.cooking.begin(recipe.id, recipe.currentRevisionId))
+  await twice(() => root.cooking.finish(root.documents.get(recipe.id), '3h'))
+  await remindersSettled(root)
+  expect(await storedSessions(root, recipe)).toMatchObject([{ state: 'awaiting_notes' }])
+  expect(notifications.pending.size).toBe(1)
 })
 
 test('abandoning asks first, then throws the ticks away', async () => {

@@ -52,7 +52,7 @@ test('typed notes outlast leaving, a killed app and a failed save', async () => 
 test('discarding asks first, then brings back what was saved', async () => {
   await openForm(cooked(bread(), { notes: 'Dense.', rating: 2 }))
   await typeNotes('Oops')
-  await press('Clear rating')
+  await press('5 stars', 'radio')
   await press('Discard changes')
   await press('Discard')
   expect(await screen.findByDisplayValue('Dense.')).toBeOnTheScreen()

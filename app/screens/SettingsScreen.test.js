@@ -79,6 +79,12 @@ test('a setting that can’t be stored says so', async () => {
   expect(await screen.findByText(/^The setting couldn’t be saved/)).toBeOnTheScreen()
 })
 
+test('print presets are managed from here', async () => {
+  const { navigator } = await renderApp({ route })
+  await press('Print presets')
+  expect(navigator.ref.getCurrentRoute().name).toBe('Presets')
+})
+
 test('About says that no data is collected, and where this platform keeps recipes', async () => {
   await renderApp({ route })
   await press('About')

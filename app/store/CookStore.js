@@ -22,18 +22,14 @@ const tickKey = (session, section, rowId) => `${session.recipeId}/${session.id}/
  * resuming and finishing, since another tab may have added some.
  */
 export class CookStore {
-  beginning = false
+  isStarting = false
   // The cook being finished or abandoned, which the screen goes on showing until it has left.
   closing = null
 
   constructor(root) {
     this.root = root
     this.ticks = new StoredMap(root.services.keyValue, 'tick/', value => typeof value === 'boolean')
-    makeAutoObservable(
-      this,
-      { root: false, ticks: false, beginning: false, closing: observableRef },
-      { autoBind: true },
-    )
+    makeAutoObservable(this, { root: false, ticks: false, closing: observableRef }, { autoBind: true })
   }
 
   start() {
@@ -72,26 +68,26 @@ export class CookStore {
   }
 
   async begin(recipeId, revisionId) {
-    if (this.beginning) return
-    this.beginning = true
+    const { documents, navigator, ui } = this.root
     try {
-      if (await this.resumeOrStart(recipeId, revisionId)) this.root.navigator.navigate('Cook', { recipeId })
+      const document = await documents.open(recipeId)
+      const choice = openSessionOf(document) ? await this.askToResume(document, revisionId) : 'start'
+      if (!choice || this.isStarting) return
+      await (choice === 'resume' ? this.ticks.load() : this.startAfresh(document, revisionId))
+      navigator.navigate('Cook', { recipeId })
     } catch (error) {
-      this.root.ui.fail('Cooking couldn’t be started.', error)
+      ui.fail('Cooking couldn’t be started.', error)
     }
-    this.beginning = false
   }
 
-  async resumeOrStart(recipeId, revisionId) {
-    const { documents } = this.root
-    const document = await documents.open(recipeId)
-    const choice = openSessionOf(document) ? await this.askToResume(document, revisionId) : 'start'
-    if (choice === 'resume') await this.ticks.load()
-    if (choice === 'start') {
-      await documents.update(recipeId, stored => startCook(stored, revisionId, this.root.stamp()))
+  async startAfresh(document, revisionId) {
+    this.isStarting = true
+    try {
+      await this.root.documents.update(document.id, stored => startCook(stored, revisionId, this.root.stamp()))
       this.forgetRecipe(document)
+    } finally {
+      runInAction(() => (this.isStarting = false))
     }
-    return choice
   }
 
   askToResume(document, revisionId) {

@@ -1,20 +1,14 @@
 import { ScrollView, StyleSheet } from 'react-native'
 
-import { useStore } from '../../context/StoreContext'
-import Button from '../core/Button'
 import EmptyState from '../core/EmptyState'
+import CookButton from './CookButton'
 
 /** An empty state, with its `title` and `message`, whose way out is to cook the current revision. */
 export default function NoCooks({ document, ...words }) {
-  const { cooking } = useStore()
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <EmptyState icon='pot-steam-outline' {...words}>
-        <Button
-          title='Cook it now'
-          variant='primary'
-          onPress={() => cooking.begin(document.id, document.currentRevisionId)}
-        />
+        <CookButton title='Cook it now' recipeId={document.id} revisionId={document.currentRevisionId} />
       </EmptyState>
     </ScrollView>
   )

@@ -5,6 +5,7 @@ import { useStore } from '../../context/StoreContext'
 import { formatDate } from '../../domain'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
+import CookButton from '../cook/CookButton'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
@@ -21,7 +22,7 @@ import StepRow from './StepRow'
 
 /** One revision of a recipe, with all that can be done from it. */
 export default function RecipeView({ document, revision, onPick }) {
-  const { cooking, drafts, navigator } = useStore()
+  const { drafts, navigator } = useStore()
   const [isStripOpen, setStripOpen] = useState(false)
   const recipeId = document.id
   const isCurrent = revision.id === document.currentRevisionId
@@ -56,13 +57,7 @@ export default function RecipeView({ document, revision, onPick }) {
         onPress={() => drafts.open({ recipeId, parentRevisionId: revision.id })}
         style={isCurrent ? styles.main : styles.longer}
       />
-      <Button
-        title='Cook'
-        icon='pot-steam-outline'
-        variant='primary'
-        onPress={() => cooking.begin(recipeId, revision.id)}
-        style={styles.main}
-      />
+      <CookButton recipeId={recipeId} revisionId={revision.id} style={styles.main} />
     </>
   )
   return (

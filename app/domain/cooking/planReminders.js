@@ -1,5 +1,7 @@
 // iOS drops pending notifications beyond this many.
 const MOST_PENDING = 64
+// It also refuses a time that has passed by the moment it is asked, so one this near is left alone.
+const NOTICE_MS = 10000
 
 /**
  * The notifications that this device should hold, given the library's summaries: those `upcoming`, soonest first,
@@ -12,11 +14,12 @@ export function planReminders(summaries, now) {
       .filter(({ notificationId, reminderAt }) => notificationId && reminderAt)
       .map(({ sessionId, reminderAt }) => ({ recipeId, sessionId, title, when: new Date(reminderAt) })),
   )
+  const isUpcoming = ({ when }) => when - now > NOTICE_MS
   return {
     upcoming: reminders
-      .filter(({ when }) => when > now)
+      .filter(isUpcoming)
       .sort((a, b) => a.when - b.when)
       .slice(0, MOST_PENDING),
-    passed: reminders.filter(({ when }) => when <= now),
+    passed: reminders.filter(reminder => !isUpcoming(reminder)),
   }
 }
