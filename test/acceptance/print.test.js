@@ -31,7 +31,7 @@ async function savePdf() {
 }
 
 const previewedPages = () => webView.messages.findLast(message => message.pages).pages
-const leftEdgeOf = (html, word) => Number(html.match(`<text x="([\\d.]+)"[^>]*>(<tspan[^>]*>)?${word}`)[1])
+const leftEdgeOf = (html, word) => Number(html.match(`<text x="([\\d.]+)"[^>]*>(<tspan[^>]*>)?${word}`)[1]) / 20
 
 async function saveSansPreset(name) {
   await press('Text', 'tab')
@@ -172,7 +172,10 @@ describe('the preview', () => {
     expect(webView.loads).toBe(loads)
     expect(webView.messages).toHaveLength(2)
     expect(webView.messages[0].styles.join()).toContain('@font-face')
-    expect(webView.messages[1]).toMatchObject({ styles: [], pages: [expect.stringContaining('font-size="13"')] })
+    expect(webView.messages[1]).toMatchObject({
+      styles: [],
+      pages: [expect.stringContaining(`font-size="${13 * 20}"`)],
+    })
   })
 
   test('comes back whole after the system ends its process', async () => {

@@ -15,10 +15,13 @@ import PresetThumbnail from './PresetThumbnail'
 
 const summaryOf = ({ paper, landscape, fontPt, typeface, ingredientColumns, ingredientPlacement }) =>
   [
-    PAPERS[paper].name + (landscape ? ', landscape' : ''),
+    PAPERS[paper].name,
+    ...(landscape ? ['landscape'] : []),
     `${fontPt} pt ${typeface}`,
     `${countOf(ingredientColumns, 'column')} ${ingredientPlacement === 'side' ? 'at the side' : 'on top'}`,
-  ].join(' · ')
+  ]
+    .map(phrase => phrase.replaceAll(' ', '\u00a0'))
+    .join(' · ')
 
 export default observer(function PresetCard({ preset }) {
   const { presets, printing } = useStore()

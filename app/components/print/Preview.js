@@ -8,8 +8,8 @@ import IconButton from '../core/IconButton'
 import Text from '../core/Text'
 import PreviewFrame from './PreviewFrame'
 
-// From a whole page in view.
-const ZOOMS = [1, 1.6, 2.4, 3.6, 5.4]
+// The first shows a whole page, and the second about fills the width.
+const ZOOMS = [0, 1, 1.5, 2.25, 3.4]
 
 /** The pages, how many there are, where the settings had to give way, and the controls for looking closer. */
 export default function Preview({ print, caption, isFullScreen, onFullScreen, style }) {

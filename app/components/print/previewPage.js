@@ -4,7 +4,9 @@ import { colors, shadow } from '../../style/tokens'
 const CSS = `
 html { background: ${colors.rule}; overflow-anchor: none; -webkit-text-size-adjust: none }
 main {
-  --sheet: calc(min(100vw - 40px, (100vh - 36px) * var(--shape)) * var(--zoom));
+  --across: calc(100vw - 40px);
+  --whole: min(var(--across), (100vh - 36px) * var(--shape));
+  --sheet: max(var(--whole), max(var(--across), var(--whole) * 1.3) * var(--zoom));
   display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 12px;
   box-sizing: border-box; width: max-content; min-width: 100%; min-height: 100vh; padding: 12px;
 }
@@ -26,14 +28,13 @@ function swapPages(pages) {
   shown = pages
 }
 
-// Keeps the top of the view on the same part of the same page.
+// Keeps the top left of the view on the same part of the same page.
 function resize({ shape, zoom }) {
   const before = desk.getBoundingClientRect()
   desk.style.setProperty('--shape', shape)
   desk.style.setProperty('--zoom', zoom)
   const after = desk.getBoundingClientRect()
-  const middle = innerWidth / 2
-  scrollTo(((middle - before.left) * after.width) / before.width - middle, (-before.top * after.height) / before.height)
+  scrollTo((-before.left * after.width) / before.width, (-before.top * after.height) / before.height)
 }
 
 // iOS sends to the window and Android to the document; capturing hears both.

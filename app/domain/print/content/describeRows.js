@@ -1,12 +1,20 @@
 import { isChange, readableWords } from '../../compare/index.js'
-import { formatAmount, groupIngredients, inUnits, scaleAmount } from '../../quantity/index.js'
+import { formatAmount, groupIngredients, inUnits, scaleAmount, unitInfo } from '../../quantity/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
 const QUOTED_PIECES = 3
 const QUOTED_LENGTH = 40
 
+// Nobody weighs 421.875 g.
+function scaled(ingredient, scale) {
+  const amount = scaleAmount(ingredient, scale)
+  if (scale === 1 || unitInfo(amount.unit)?.system !== 'metric') return amount
+  const toTenths = value => (value >= 10 ? Math.round(value * 10) / 10 : value)
+  return { ...amount, quantity: toTenths(amount.quantity), quantityMax: toTenths(amount.quantityMax) }
+}
+
 const amountText = (ingredient, { scale, unitDisplay, decimalMark }, exact = false) =>
-  formatAmount(inUnits(scaleAmount(ingredient, scale), unitDisplay), { decimalMark, exact })
+  formatAmount(inUnits(scaled(ingredient, scale), unitDisplay), { decimalMark, exact })
 
 /** With a word diff, the text's new words come underlined. */
 function runsOf(text, words, voice) {

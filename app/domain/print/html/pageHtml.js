@@ -5,10 +5,13 @@ const FOOT_SLACK = 4
 
 const STAR = 'M.5.03.62.37.98.38.69.6.8.94.5.74.2.94.31.6.02.38.38.37Z'
 
-const round = value => Math.round(value * 100) / 100
+// Drawn in twentieths of a point. Some engines round each letter's width to a whole unit, which in points would
+// stretch a line of small type by a tenth.
+const units = points => Math.round(points * 20)
+
 const classOf = ({ face, ink, underline }) => `${face} ${ink}${underline ? ' new' : ''}`
 const boundsOf = ({ x, y, width, height }) =>
-  `x="${round(x)}" y="${round(y)}" width="${round(width)}" height="${round(height)}"`
+  `x="${units(x)}" y="${units(y)}" width="${units(width)}" height="${units(height)}"`
 
 const spanHtml = ({ text, style }) => `<tspan class="${classOf(style)}">${escapeHtml(text)}</tspan>`
 
@@ -17,20 +20,20 @@ function textHtml({ x, y, width, size, anchor, runs, rtl }) {
   const [first] = runs
   const classes = [runs.length === 1 && classOf(first.style), rtl && 'rtl', isRight !== rtl && 'end'].filter(Boolean)
   const innerHtml = runs.length === 1 ? escapeHtml(first.text) : runs.map(spanHtml).join('')
-  const place = `x="${round(isRight ? x + width : x)}" y="${round(y)}" font-size="${round(size)}"`
+  const place = `x="${units(isRight ? x + width : x)}" y="${units(y)}" font-size="${units(size)}"`
   return `<text ${place} class="${classes.join(' ')}">${innerHtml}</text>`
 }
 
 const MARKS = {
   text: textHtml,
   bar: mark => `<rect ${boundsOf(mark)} class="${mark.ink}"/>`,
-  box: mark => `<rect ${boundsOf(mark)} rx="${round(mark.width / 6)}" class="box"/>`,
+  box: mark => `<rect ${boundsOf(mark)} rx="${units(mark.width / 6)}" class="box"/>`,
   star: ({ x, y, width, isFilled }) =>
-    `<path d="${STAR}" transform="translate(${round(x)} ${round(y)}) scale(${round(width)})" class="star${isFilled ? ' accent' : ''}"/>`,
+    `<path d="${STAR}" transform="translate(${units(x)} ${units(y)}) scale(${units(width)})" class="star${isFilled ? ' accent' : ''}"/>`,
 }
 
 /** One page as a drawing that scales to the paper's width, so no engine has anything left to lay out. */
 export function pageHtml(blocks, { widthPt, heightPt }) {
   const marksHtml = blocks.map(block => block.marks.map(mark => MARKS[mark.kind](mark)).join('')).join('\n')
-  return `<svg class="page" viewBox="0 0 ${widthPt} ${heightPt - FOOT_SLACK}">${marksHtml}</svg>`
+  return `<svg class="page" viewBox="0 0 ${units(widthPt)} ${units(heightPt - FOOT_SLACK)}">${marksHtml}</svg>`
 }

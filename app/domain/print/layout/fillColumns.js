@@ -3,6 +3,8 @@ import { heightOf } from './lines.js'
 // `rows` is `{ count, at(index), splits(index) }`, and a cursor is the `{ index, line }` that comes next.
 
 const EPSILON = 1e-6
+// How much taller the columns may grow to keep a group of ingredients in one of them.
+const UNEVENNESS_FOR_A_GROUP = 1.4
 
 /** What must share a column with a block: for a heading, the row under it, or that row's first line if it splits. */
 function companyOf(rows, index) {
@@ -59,6 +61,14 @@ function fillEach(rows, from, count, height, mustAdvance) {
 
 const holdsAll = (rows, from, count, height) => fillEach(rows, from, count, height).next.index === rows.count
 
+/** The column up to the last group heading in it, or null if that would leave it empty. */
+function withoutLastGroup({ pieces }, from) {
+  const count = pieces.findLastIndex(piece => piece.block.keepsWithNext)
+  if (count < 1) return null
+  const { y, lines } = pieces[count - 1]
+  return { pieces: pieces.slice(0, count), height: y + heightOf(lines), next: { index: from.index + count, line: 0 } }
+}
+
 /** Makes the first column as short as the others allow, then does the same with the rest. */
 function balance(rows, from, count, height) {
   if (from.index === rows.count) return []
@@ -69,6 +79,12 @@ function balance(rows, from, count, height) {
     else tooShort = middle
   }
   const first = fillColumn(rows, from, enough)
+  const tolerated = Math.min(height, enough * UNEVENNESS_FOR_A_GROUP)
+  const cutsGroup = first.next.index < rows.count && rows.at(first.next.index).group
+  const shorter = cutsGroup && withoutLastGroup(first, from)
+  if (shorter && holdsAll(rows, shorter.next, count - 1, tolerated)) {
+    return [shorter, ...balance(rows, shorter.next, count - 1, tolerated)]
+  }
   return [first, ...balance(rows, first.next, count - 1, enough)]
 }
 

@@ -12,7 +12,7 @@ const FEWEST_WRITING_LINES = 2
 function styleOf({ voices, rtl, hasMarks }, { paper, typeface, lineSpacing, show }, size) {
   // A card has no room for a full sheet's white space, and Garamond looks smaller than Atkinson at the same size.
   const air = size * lineSpacing * (paper === 'Card4x6' ? 0.55 : 1)
-  const smallSize = Math.max(SMALLEST_TYPE, size * 0.87)
+  const smallSize = Math.max(SMALLEST_TYPE, size * 0.85)
   return {
     voices,
     rtl,

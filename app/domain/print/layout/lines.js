@@ -28,6 +28,8 @@ export const labelMarks = (paragraph, place) =>
 export const bar = (x, y, width, height, ink) => ({ kind: 'bar', x, y, width, height, ink })
 
 export function textLines(paragraph, style, { x = 0, width, size = style.size, spacing = style.spacing }) {
+  // Sizes go by half points, which the page's drawing can state exactly.
+  size = Math.floor(size * 2) / 2
   const height = size * (paragraph.hasFallback ? Math.max(spacing, FALLBACK_SPACING) : spacing)
   // A right-to-left page is laid out from the left and mirrored when done.
   const start = paragraph.rtl && !style.rtl ? { x: x + width, anchor: 'right' } : { x }
