@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { ActivityIndicator } from 'react-native'
 
 import IconButton from '../components/core/IconButton'
 import Screen from '../components/core/Screen'
@@ -7,12 +8,14 @@ import LibraryNotices from '../components/library/LibraryNotices'
 import NewRecipeButton from '../components/library/NewRecipeButton'
 import RecipeShelf from '../components/library/RecipeShelf'
 import { useStore } from '../context/StoreContext'
+import { colors } from '../style/tokens'
 
 export default observer(function LibraryScreen({ navigation }) {
   const { library, exchange } = useStore()
   const empty = library.summaries.length === 0
   const actions = (
     <>
+      {exchange.isReading && <ActivityIndicator aria-label='Reading the file' color={colors.accent} />}
       {!empty && <IconButton icon='tray-arrow-down' label='Import File' onPress={() => exchange.pickAndImport()} />}
       <IconButton icon='cog-outline' label='Settings' onPress={() => navigation.navigate('Settings')} />
     </>

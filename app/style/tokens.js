@@ -49,7 +49,7 @@ export const fonts = {
 
 export const type = {
   display: { fontFamily: fonts.serif, fontSize: 32, lineHeight: 37 },
-  title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 30 },
+  title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 33 },
   heading: { fontFamily: fonts.serif, fontSize: 21, lineHeight: 26 },
   body: { fontFamily: fonts.sans, fontSize: 16, lineHeight: 23 },
   strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 23 },

@@ -20,8 +20,7 @@ async function pickRevision(label) {
 
 test('restoring r1 adds a revision equal to it, and its cook still belongs to r1', async () => {
   const document = fiveTries()
-  const load = await open(document)
-  await pickRevision('r1')
+  const load = await open(document, 'Recipe', { revisionId: document.sessions[0].revisionId })
   await press('Restore')
   await press('Restore r1')
   expect(await screen.findByText('Restored r1 as r6.')).toBeOnTheScreen()
@@ -32,12 +31,12 @@ test('restoring r1 adds a revision equal to it, and its cook still belongs to r1
 
 test('a restore that can’t be written says so', async () => {
   await open(fiveTries())
-  await pickRevision('r2')
+  await pickRevision('r4')
   await press('Restore')
   device.failWrites()
-  await press('Restore r2')
+  await press('Restore r4')
   expect(await screen.findByText(/^The revision couldn’t be saved/)).toBeOnTheScreen()
-  expect(screen.getByText('r2 is read-only')).toBeOnTheScreen()
+  expect(screen.getByText('r4 is read-only')).toBeOnTheScreen()
 })
 
 test('editing an older revision starts a branch, and Keep this one closes it', async () => {

@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg'
+import Svg, { Path, Text as SvgText } from 'react-native-svg'
 
 import { revisionLabel } from '../../domain'
-import { colors, radius, type } from '../../style/tokens'
+import { colors, type } from '../../style/tokens'
 import { plotAmounts } from './plotAmounts'
 
 // A star about 11 wide, from its top point. The fonts have none.
@@ -25,17 +25,26 @@ const Marks = ({ of, shape, tone, ...props }) => (
 )
 
 function Plot({ chart, best, spell, width }) {
-  const { height, ratings, left, step, ticks, columns, hasRoomForAmounts, line } = plotAmounts(chart, width, spell)
+  const { height, ratings, left, step, ticks, columns, hasRoomForAmounts, line } = plotAmounts(
+    chart,
+    best,
+    width,
+    spell,
+  )
   const measured = columns.filter(({ amount }) => amount)
   const rated = columns.filter(({ barTop }) => barTop)
-  const bestColumn = columns.find(({ revision }) => revision === best)
-  const band = Math.min(Math.max(step, 8), 64)
+  const lit = new Set(best?.revisions)
   const rules = [...ticks.map(({ y }) => y), ratings.top, ratings.bottom]
   return (
     <Svg width={width} height={height}>
-      {bestColumn && (
-        <Rect x={bestColumn.x - band / 2} width={band} height={ratings.bottom} rx={radius.button} fill={colors.page} />
-      )}
+      <Path
+        d={columns
+          .flatMap(({ x, revision }) =>
+            lit.has(revision) ? `M${x - step / 2} 0h${step}V${ratings.bottom}h${-step}z` : [],
+          )
+          .join('')}
+        fill={colors.page}
+      />
       <Marks of={rules} shape={y => `M${left} ${y}H${width}`} tone='rule' />
       {ticks.map(({ y, label }) => (
         <Label key={y} x={left - 6} y={y + 4} anchor='end'>
@@ -88,7 +97,7 @@ function Plot({ chart, best, spell, width }) {
   )
 }
 
-/** An amount over the revisions, with each revision's rating under it. The `best` rated revision is lit. */
+/** An amount over the revisions, with each revision's rating under it. Those with the `best` amount are lit. */
 export default function AmountChart({ label, ...plot }) {
   const [width, setWidth] = useState(240)
   return (

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { amountText, spanRevisions } from '../../domain'
+import { amountText, countOf, spanRevisions } from '../../domain'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
+import Stars from '../core/Stars'
 import Text from '../core/Text'
-import Rating from './Rating'
 
 /** One line of the chart's text equivalent: an amount, the revisions that had it, and how they were rated. */
 export default function AmountLevel({ level: { amount, revisions, cooks } }) {
@@ -18,7 +18,10 @@ export default function AmountLevel({ level: { amount, revisions, cooks } }) {
       <Text variant='small' tone='muted' style={styles.revisions}>
         {spanRevisions(revisions)}
       </Text>
-      <Rating cooks={cooks} />
+      {cooks.average !== null && <Stars rating={cooks.average} />}
+      <Text variant='caption' tone='muted' style={styles.count}>
+        {cooks.sessions.length ? countOf(cooks.sessions.length, 'cook') : 'Not cooked'}
+      </Text>
     </View>
   )
 }
@@ -26,5 +29,6 @@ export default function AmountLevel({ level: { amount, revisions, cooks } }) {
 const styles = StyleSheet.create({
   level: { rowGap: 0, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
   amount: { minWidth: 60 },
+  count: { minWidth: 52, textAlign: 'right' },
   revisions: { flex: 1, minWidth: 56 },
 })

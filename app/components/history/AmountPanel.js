@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { bestRated, countOf, amountText, revisionLabel } from '../../domain'
+import { amountText, countOf, revisionLabel } from '../../domain'
 import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
 import Segmented from '../core/Segmented'
@@ -17,8 +17,7 @@ export default function AmountPanel({ name, chart, measures, measure, onMeasure 
   const { points, levels, baseNames } = chart
   const spell = amount => amountText(amount, device)
   const per = { amount: '', serving: ' a serving', percent: ` of the ${baseNames?.join(' and ')}` }[measure]
-  const best = bestRated(levels, ({ cooks }) => cooks)
-  const hasRivals = levels.filter(({ cooks }) => cooks.average).length > 1
+  const [best, runnerUp] = levels.filter(({ cooks }) => cooks.average)
   const span = [...new Set([points[0], points.at(-1)])].map(({ revision }) => revisionLabel(revision)).join(' to ')
   const gaps = points.filter(({ amount }) => !amount).length
   return (
@@ -34,14 +33,14 @@ export default function AmountPanel({ name, chart, measures, measure, onMeasure 
       )}
       <Text variant='strong'>
         {best
-          ? `${spell(best.amount)}${per} ${hasRivals ? 'rated best:' : 'got'} ${ratingLabel(best.cooks.average)}`
+          ? `${spell(best.amount)}${per} ${runnerUp ? 'rated best:' : 'got'} ${ratingLabel(best.cooks.average)}`
           : `No amount${per} is rated yet`}
       </Text>
       {levels.length > 0 && (
         <AmountChart
           label={`Chart of ${name} and ratings, ${span}. The amounts are listed below.`}
           chart={chart}
-          best={bestRated(points, ({ cooks }) => cooks)?.revision}
+          best={runnerUp && best}
           spell={spell}
         />
       )}

@@ -2,7 +2,7 @@ import { useRecyclingState } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cookedAt, countOf } from '../../domain'
+import { cookedAt, countOf, revisionLabel, revisionOf } from '../../domain'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -13,8 +13,8 @@ import { byline } from './byline'
 const MOST_COOKS = 2
 const isLong = ({ notes }) => notes.length > 200 || notes.split('\n').length > 4
 
-/** The ratings and notes of some cooks, latest first. Many or long ones are folded. */
-export default function CookNotes({ sessions }) {
+/** Cooks' ratings and notes, latest first, folded if many or long. Given the `document`, each names its revision. */
+export default function CookNotes({ sessions, document }) {
   const { locale } = useStore().services.device
   const [isOpen, setOpen] = useRecyclingState(false, [sessions[0]?.id])
   if (!sessions.length) return null
@@ -28,7 +28,8 @@ export default function CookNotes({ sessions }) {
           <View style={layout.wrap}>
             {session.rating !== null && <Stars rating={session.rating} />}
             <Text variant='caption' tone='muted'>
-              Cooked {byline(cookedAt(session), session.authorLabel, locale)}
+              Cooked {document && `${revisionLabel(revisionOf(document, session.revisionId))}, `}
+              {byline(cookedAt(session), session.authorLabel, locale)}
             </Text>
           </View>
           {session.notes !== '' && (

@@ -19,7 +19,7 @@ export default function PickedPair({ document, picked, onClear }) {
         />
       ) : (
         <Text role='status' style={layout.fill}>
-          Pick another to compare with {first}.
+          Compare {first} with…
         </Text>
       )}
       <Button title='Clear' variant='quiet' onPress={onClear} />

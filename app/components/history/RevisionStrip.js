@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useEffect, useMemo, useRef } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 
 import { useStore } from '../../context/StoreContext'
 import { cooksOf, countOf, describeChanges, formatDate, revisionLabel, revisionOf } from '../../domain'
@@ -57,12 +58,13 @@ export default function RevisionStrip({ document, revision, onPick }) {
   const newestFirst = useMemo(() => [...document.revisions].reverse(), [document.revisions])
   const place = newestFirst.indexOf(revision)
   const list = useRef()
+  const centred = useRef(place)
+  const animated = !useReducedMotion()
   // Back to current, Restore and the timeline all change the revision from outside the strip.
   useEffect(() => {
-    const { startIndex, endIndex } = list.current.computeVisibleIndices()
-    const isOutOfSight = startIndex >= 0 && (place < startIndex || place > endIndex)
-    if (isOutOfSight || place === 0) list.current.scrollToIndex({ index: place, viewPosition: 0.5 })
-  }, [place])
+    if (place !== centred.current) list.current.scrollToIndex({ index: place, viewPosition: 0.5, animated })
+    centred.current = place
+  }, [place, animated])
   return (
     <View style={styles.strip}>
       <View role='radiogroup' aria-label='Revisions'>

@@ -12,11 +12,10 @@ import StoryChapter from './StoryChapter'
 
 const MOST_LEVELS = 5
 
-const byRating = (a, b) => (b.cooks.average ?? 0) - (a.cooks.average ?? 0)
 const heading = title => ({ kind: 'heading', key: title, title })
 
 function levelItems(levels, showAll) {
-  const items = [...levels].sort(byRating).map((level, at) => ({ kind: 'level', key: `level ${at}`, level }))
+  const items = levels.map((level, at) => ({ kind: 'level', key: `level ${at}`, level }))
   const isFolded = !showAll && items.length > MOST_LEVELS + 1
   return [
     heading('Amounts tried'),

@@ -28,7 +28,7 @@ export default function StoryChapter({ document, list, chapter }) {
         {revision.changeSummary !== '' && <Text variant='small'>{revision.changeSummary}</Text>}
         <RowCard line={describeRow(list, change, services.device)} />
       </Touchable>
-      <CookNotes sessions={cooks.sessions} />
+      <CookNotes sessions={cooks.sessions} document={document} />
     </Card>
   )
 }

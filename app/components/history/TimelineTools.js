@@ -23,7 +23,8 @@ export default function TimelineTools({ document, best, cookedOnly, onCookedOnly
         />
         {best && best !== current && (
           <Chip
-            title={`Compare with best (${revisionLabel(best)})`}
+            title='Compare with best'
+            label={`Compare with best (${revisionLabel(best)})`}
             icon='trophy-outline'
             onPress={() => history.compare(document, [best, current])}
           />

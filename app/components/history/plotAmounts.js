@@ -1,9 +1,11 @@
+import { revisionLabel } from '../../domain'
+
 const TOP = 26
 const AMOUNTS_HEIGHT = 100
 const GAP = 40
 const RATINGS_HEIGHT = 50
 const FOOT = 22
-const LABEL_WIDTH = 36
+const LINE_HEIGHT = 13
 const LETTER_WIDTH = 6.5
 
 const highOf = amount => amount.quantityMax ?? amount.quantity
@@ -19,18 +21,23 @@ const stepsThrough = columns =>
     .join('')
 
 /** Where everything goes in a chart of this `width`. `spell` turns an amount into its label. */
-export function plotAmounts({ points, levels }, width, spell) {
+export function plotAmounts({ points, levels }, best, width, spell) {
   const low = Math.min(...levels.map(({ amount }) => amount.quantity))
   const high = Math.max(...levels.map(({ amount }) => highOf(amount)))
   const rise = high === low ? 0 : AMOUNTS_HEIGHT
   const yOf = value => TOP + (rise && (rise * (high - value)) / (high - low))
   const ratings = { top: TOP + rise + GAP, bottom: TOP + rise + GAP + RATINGS_HEIGHT }
   const { unit } = levels[0].amount
-  const ticks = [...new Set([high, low])].map(quantity => ({ y: yOf(quantity), label: spell({ quantity, unit }) }))
+  const isClear = value => [high, low].every(end => Math.abs(yOf(value) - yOf(end)) >= LINE_HEIGHT)
+  const middle = best && isClear(best.amount.quantity) ? [best.amount.quantity] : []
+  const ticks = [...new Set([high, ...middle, low])].map(quantity => ({
+    y: yOf(quantity),
+    label: spell({ quantity, unit }),
+  }))
   const widthOf = labels => Math.max(...labels.map(label => label.length)) * LETTER_WIDTH + 8
   const left = Math.min(Math.max(widthOf(ticks.map(({ label }) => label)), 30), width / 3)
   const step = (width - left - 8) / points.length
-  const labelEvery = Math.ceil(LABEL_WIDTH / step)
+  const labelEvery = Math.ceil((widthOf([revisionLabel(points.at(-1).revision)]) + 14) / step)
 
   const columns = points.map((point, at) => ({
     ...point,

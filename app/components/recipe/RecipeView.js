@@ -53,7 +53,7 @@ export default function RecipeView({ document, revision, onPick }) {
     <>
       <Button
         title={isCurrent ? 'Edit' : 'Edit from this revision'}
-        icon='pencil-outline'
+        icon={isCurrent ? 'pencil-outline' : undefined}
         onPress={() => drafts.open({ recipeId, parentRevisionId: revision.id })}
         style={isCurrent ? styles.main : styles.longer}
       />

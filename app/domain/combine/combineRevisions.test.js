@@ -87,12 +87,14 @@ test('a row changed on one side and removed on the other waits for a choice, and
 })
 
 describe('inside one step', () => {
-  test.each([
-    ['Bake at 230 °C for 40 minutes.', 'Bake at 240 °C for 40 minutes.', 'Bake at 230 °C for 45 minutes. Cool.'],
-    ['小火煮十分钟后加盐。', '大火煮十分钟后加盐。', '小火煮十分钟后加糖。'],
-  ])('separate edits of “%s” are both taken', (base, mine, theirs) => {
-    const { content } = forkStep(base, mine, theirs)
-    expect(['Bake at 240 °C for 45 minutes. Cool.', '大火煮十分钟后加糖。']).toContain(texts(content)[0])
+  test('separate edits are both taken', () => {
+    const english = forkStep(
+      'Bake at 230 °C for 40 minutes.',
+      'Bake at 240 °C for 40 minutes.',
+      'Bake at 230 °C for 45 minutes. Cool.',
+    )
+    expect(texts(english.content)).toEqual(['Bake at 240 °C for 45 minutes. Cool.'])
+    expect(texts(forkStep('小火煮后加盐。', '大火煮后加盐。', '小火煮后加糖。').content)).toEqual(['大火煮后加糖。'])
   })
 
   test('a collision in one sentence leaves the edits of the others in both options', () => {
@@ -103,6 +105,11 @@ describe('inside one step', () => {
     )
     expect(texts(taking('left'))).toEqual(['Shape it well. Bake for 45 minutes. Wait. Cool on a wire rack.'])
     expect(texts(taking('right'))).toEqual(['Shape it well. Bake for 35 minutes. Wait. Cool on a wire rack.'])
+  })
+
+  test('one side’s number is never put with the other’s unit', () => {
+    expect(forkStep('Bake at 230 °C.', 'Bake at 240 °C.', 'Bake at 230 °F.').collisions).toHaveLength(1)
+    expect(forkStep('Rest for 2 hours.', 'Rest for 3 hours.', 'Rest for 2 days.').collisions).toHaveLength(1)
   })
 
   test('a rewrite against a small edit offers each as it was written', () => {

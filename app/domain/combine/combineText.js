@@ -14,7 +14,8 @@ function regroup(pieces, startsAnew) {
 }
 
 // A space goes with the word after it. Standing alone it would match any other space, and splice unrelated phrases.
-const wordsOf = text => regroup(tokenize(text), last => /\S/.test(last))
+// So does a degree sign, or it would stand between a temperature and its scale as an untouched word.
+const wordsOf = text => regroup(tokenize(text), last => /[^\s°]$/.test(last))
 const sentencesOf = text => regroup(wordsOf(text), (last, word) => SENTENCE_END.test(last) || word.includes('\n'))
 
 const settled = pieces => ({ left: pieces.join(''), right: pieces.join('') })

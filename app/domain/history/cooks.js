@@ -24,10 +24,11 @@ export function cooksOf({ sessions }, revisionId) {
   return tallies.get(sessions).get(revisionId) ?? NEVER_COOKED
 }
 
-/** Of items in any order, the one whose tally has the highest average, then the most ratings, then the last. */
-export function bestRated(items, tallyFor) {
-  const rated = items.map(item => ({ item, ...tallyFor(item) })).filter(({ average }) => average)
-  return rated.sort((a, b) => a.average - b.average || a.ratings.length - b.ratings.length).at(-1)?.item
-}
+/** For tallies: the highest average first, then the most ratings. */
+export const bestFirst = (a, b) => (b.average ?? 0) - (a.average ?? 0) || b.ratings.length - a.ratings.length
 
-export const bestRevisionOf = document => bestRated(document.revisions, ({ id }) => cooksOf(document, id))
+/** The best rated, and of equals the newest; none until a cook is rated. */
+export const bestRevisionOf = document =>
+  document.revisions
+    .filter(({ id }) => cooksOf(document, id).average)
+    .sort((a, b) => bestFirst(cooksOf(document, a.id), cooksOf(document, b.id)) || b.number - a.number)[0]

@@ -1,6 +1,6 @@
 export { addRevision, createDocument } from './addRevision.js'
 export { ancestryOf, headsOf, nearestCommonAncestors, parentIdsOf } from './ancestry.js'
 export { contentOf } from './content.js'
-export { bestRated, bestRevisionOf, cooksOf, isFinished } from './cooks.js'
+export { bestRevisionOf, cooksOf, isFinished } from './cooks.js'
 export { currentRevision, revisionLabel, revisionOf } from './lookup.js'
 export { combinedSummary, keepBranch, restoreRevision } from './reuse.js'

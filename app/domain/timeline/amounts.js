@@ -1,5 +1,5 @@
 import { baseTotal, defaultBaseIds, percentOfBase, perServing } from '../compare/proportions.js'
-import { cooksOf, tallyOf } from '../history/cooks.js'
+import { bestFirst, cooksOf, tallyOf } from '../history/cooks.js'
 import { convertQuantity } from '../quantity/index.js'
 
 function inUnit({ quantity, quantityMax, unit: from }, unit) {
@@ -44,7 +44,7 @@ const levelOf = ({ quantity, quantityMax }, measure) =>
 
 /**
  * An ingredient's amount in each revision since it first appeared. `points` are `{ revision, amount, cooks }`, with no
- * amount where the row is missing, blank or doesn't convert. `levels` gather the points by amount, largest first.
+ * amount where the row is missing, blank or doesn't convert. `levels` gather the points by amount, best rated first.
  */
 export function chartAmounts(document, story, measure) {
   const { read, baseNames } = MEASURES[measure](story)
@@ -64,5 +64,6 @@ export function chartAmounts(document, story, measure) {
     revisions: tries.map(({ revision }) => revision),
     cooks: tallyOf(tries.flatMap(({ cooks }) => cooks.sessions)),
   }))
-  return { points, baseNames, levels: levels.sort((a, b) => b.amount.quantity - a.amount.quantity) }
+  levels.sort((a, b) => bestFirst(a.cooks, b.cooks) || b.amount.quantity - a.amount.quantity)
+  return { points, levels, baseNames }
 }

@@ -127,8 +127,8 @@ describe('a story', () => {
       const document = cooked(revise(revise(first, salt(6)), salt(0.008, 'kg')), { rating: 4 })
       const { levels } = chartAmounts(document, saltStory(document), 'amount')
       expect(levels.map(({ revisions, cooks }) => [revisions.map(({ number }) => number), cooks.average])).toEqual([
-        [[1], null],
         [[2, 4], 4.5],
+        [[1], null],
         [[3], null],
       ])
     })

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list'
+import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { openBranchesOf } from '../../domain'
+import { space } from '../../style/tokens'
+import EmptyState from '../core/EmptyState'
+import Text from '../core/Text'
+import TimelineEntry from './TimelineEntry'
+
+const PICK_HINT = 'Tick two revisions to compare them'
+const FIRST_HINT =
+  'Each time you edit and save, the new revision joins this timeline with what changed and how it was rated.'
+
+/** With a `laneCount` of 0 no lines are drawn. */
+export default function TimelineList({ document, entries, laneCount, best, pickedIds, onPick }) {
+  const branches = useMemo(() => openBranchesOf(document), [document])
+  const isOnly = document.revisions.length === 1
+  const renderEntry = ({ item }) => (
+    <TimelineEntry
+      document={document}
+      entry={item}
+      laneCount={laneCount}
+      isBest={item.revision === best}
+      isOpenBranch={branches.includes(item.revision)}
+      isPicked={pickedIds.includes(item.revision.id)}
+      onPick={isOnly ? undefined : onPick}
+    />
+  )
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ revision }) => revision.id}
+      renderItem={renderEntry}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode='on-drag'
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        entries.length > 1 && (
+          <Text variant='caption' tone='muted' style={styles.pickHint}>
+            {PICK_HINT}
+          </Text>
+        )
+      }
+      ListFooterComponent={
+        isOnly && (
+          <Text tone='muted' style={styles.firstHint}>
+            {FIRST_HINT}
+          </Text>
+        )
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon='magnify'
+          title='No revision matches'
+          message='Search for an ingredient or a word from a summary or note, or turn off Cooked.'
+        />
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  pickHint: { textAlign: 'right', paddingRight: space.xs },
+  firstHint: { padding: space.lg, textAlign: 'center' },
+})
