@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process'
-import fs from 'node:fs'
 import path from 'node:path'
 
 import { generateRecipe, seeded } from '../../../test/builders/generate.js'
 import { revise } from '../../../test/builders/index.js'
+import { recipeFolder } from '../../../test/builders/recipeFolder.js'
 import {
   compareRevisions,
   currentRevision,
@@ -111,11 +111,8 @@ test('the worst files of 5 MB are read or refused within a 256 MB heap and a min
   })
 })
 
-const { RECIPES_DIR } = process.env
-const realFiles = RECIPES_DIR ? fs.readdirSync(RECIPES_DIR).filter(name => name.endsWith('.json')) : []
-for (const name of realFiles) {
+for (const { name, text } of recipeFolder()) {
   test(`${name} reads, and exports with every field`, () => {
-    const text = fs.readFileSync(path.join(RECIPES_DIR, name), 'utf8')
     const document = readDocument(text)
     expectUsable(document)
     expect(document.revisions).toMatchObject(JSON.parse(text).revisions.map(({ createdAt, ...revision }) => revision))
