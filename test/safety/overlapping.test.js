@@ -1,16 +1,9 @@
 import { when } from 'mobx'
 
-import { createServices } from '../../app/services'
-import { RootStore } from '../../app/store/RootStore'
 import { openSessionOf, writeDocument } from '../../app/domain'
 import { bread, cooked, revise, setIngredient } from '../builders'
 import { device } from '../native/device'
-
-async function launch() {
-  const root = new RootStore(createServices())
-  await root.start()
-  return root
-}
+import { launch } from './launch'
 
 const shared = cooked(bread(), { state: 'awaiting_notes' })
 const recipeId = shared.id

@@ -20,7 +20,7 @@ test('the Library lists what it can read, and says what it cannot', async () => 
 test.each(['{"cut', '7', '[]', '{}', '{"form":null,"id":3}'])(
   'stored values damaged to %s stop nothing',
   async text => {
-    const keys = ['settings', 'draft:new', 'preset:a', 'notes/a/b', 'tick/a/b/steps/c']
+    const keys = ['settings', 'drafts/new', 'preset:a', 'notes/a/b', 'tick/a/b/steps/c']
     await AsyncStorage.multiSet(keys.map(key => [`proofbook:${key}`, text]))
     const root = await renderApp({ recipes: [bread()] })
     expect(await screen.findByText('Bread')).toBeOnTheScreen()

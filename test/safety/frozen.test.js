@@ -1,0 +1,70 @@
+// test/frozen holds what each release left on a phone. Cooks still have such data, so never edit it to pass a test:
+// make the app read it, and add a folder when a release stores something in a new way.
+import fs from 'node:fs'
+import path from 'node:path'
+
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { openBranchesOf, readDocument, writeDocument } from '../../app/domain'
+import { device } from '../native/device'
+import { launch } from './launch'
+
+const frozen = (...parts) => path.join(__dirname, '../frozen/1.0', ...parts)
+const textOf = (...parts) => fs.readFileSync(frozen(...parts), 'utf8')
+const RECIPE_ID = '00000000-0000-4000-8000-000000000010'
+
+let root, document
+
+beforeEach(async () => {
+  fs.cpSync(frozen('documents'), device.path('documents'), { recursive: true })
+  const values = Object.entries(JSON.parse(textOf('key-value.json')))
+  await AsyncStorage.multiSet(values.map(([key, value]) => [key, JSON.stringify(value)]))
+  root = await launch()
+  document = await root.documents.open(RECIPE_ID)
+})
+
+test('the recipe is listed, and opens with every field', () => {
+  expect(root.library.summaries).toMatchObject([
+    { title: 'Pain d’épices', revisionCount: 7, awaitingNotes: [{ reminderAt: '2025-03-02T08:00:00.000Z' }] },
+  ])
+  expect(document).toMatchObject(JSON.parse(textOf('documents', 'recipes', `${RECIPE_ID}.json`)))
+  expect(root.ui.message).toBeNull()
+})
+
+test('its export still imports, and is what Share gives today, open ticks included', () => {
+  const exported = JSON.parse(textOf('export.json'))
+  expect(readDocument(textOf('export.json'))).toMatchObject(exported)
+  expect(JSON.parse(writeDocument(root.cooking.withOpenTicks(document)))).toMatchObject(exported)
+  expect(exported.sessions.at(-1)).toMatchObject({ state: 'cooking', checkedStepIds: { length: 1 } })
+})
+
+test('the settings and the preset come back', () => {
+  expect(root.settings).toMatchObject({ defaultReminder: 'morning', unitDisplay: 'metric', authorLabel: 'Home' })
+  expect(root.presets.own).toMatchObject([
+    { id: root.settings.lastPresetId, name: 'Binder', paper: 'Letter', fontPt: 14, show: { tags: false } },
+  ])
+})
+
+test('the drafts are offered, and one saves as it was typed', async () => {
+  expect(root.drafts.offers.map(offer => offer.title).sort()).toEqual(['Pain d’épices', 'Scones'])
+  await root.drafts.resume(RECIPE_ID)
+  const draft = root.drafts.get(RECIPE_ID)
+  await root.drafts.submit(draft)
+  await root.drafts.save(draft)
+  expect(root.documents.get(RECIPE_ID).revisions.at(-1)).toMatchObject({
+    number: 8,
+    changeSummary: 'a longer rest',
+    ingredients: [
+      { name: 'flour', quantity: 510, group: 'Dough' },
+      { name: 'honey', quantity: 1 / 3 },
+      { name: 'spice', quantity: 2, quantityMax: 3 },
+    ],
+    steps: [{}, {}, { text: 'Rest overnight.' }],
+  })
+})
+
+test('unsaved notes and a dismissed branch are remembered', () => {
+  expect(root.notes.draftOf(document.sessions[2])).toMatchObject({ notes: 'Half written', rating: 5 })
+  expect(openBranchesOf(document)).toHaveLength(1)
+  expect(root.history.branchesToReport(document)).toEqual([])
+})
