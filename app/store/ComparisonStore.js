@@ -21,6 +21,8 @@ import {
 } from '../domain'
 
 const NO_EDITS = () => []
+// With changes only, a long step keeps about this many characters on each side of an edit.
+const CONTEXT = 80
 
 function toggled(set, key) {
   const next = new Set(set)
@@ -83,6 +85,10 @@ export class ComparisonStore {
     return { ...this.root.services.device, baseName }
   }
 
+  get display() {
+    return this.root.compare.changesOnly ? { ...this.wording, context: CONTEXT } : this.wording
+  }
+
   get notes() {
     if (this.isPicking) return []
     return [
@@ -93,7 +99,7 @@ export class ComparisonStore {
   }
 
   get items() {
-    const between = this.showsBetween ? this.between : []
+    const between = this.showsBetween && !this.isPicking ? this.between : []
     return [
       ...between.map(revision => ({ type: 'revision', key: revision.id, revision })),
       ...outlineOf(this.comparison, { changesOnly: this.root.compare.changesOnly, unfolded: this.unfolded }),

@@ -40,3 +40,9 @@ export function generateRecipe({ revisions = 5, ingredients = 8, steps = 8, seed
   }
   return document
 }
+
+/** Two revisions, the second with two words changed in every one of its steps. */
+export const generateRewording = steps =>
+  revise(generateRecipe({ revisions: 1, steps }), parent => ({
+    steps: parent.steps.map(row => ({ ...row, text: row.text.replace(/^\w+(.*?)\w+\.$/, 'Now$1briskly.') })),
+  }))

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { changesOf, describeRow, excerptOf, speakRow } from '../../domain'
+import { changesOf, describeRow, speakRow } from '../../domain'
 import { space } from '../../style/tokens'
 import Text from '../core/Text'
 import RowCard from './RowCard'
 
 const MOST_ROWS = 5
+const CONTEXT = 24
 
 /** The first few changes of a `comparison`, with long texts cut down to their edits. It doesn't scroll. */
 export default function ChangeList({ comparison }) {
@@ -14,17 +15,11 @@ export default function ChangeList({ comparison }) {
   const changes = changesOf(comparison)
   return (
     <View style={styles.list}>
-      {changes.slice(0, MOST_ROWS).map(({ key, section, row }) => {
-        const line = describeRow(section, row, device)
-        return (
-          <View key={key} accessible role='group' aria-label={speakRow(section, row, device)}>
-            <RowCard
-              line={{ ...line, words: excerptOf(line.words), noteWords: excerptOf(line.noteWords) }}
-              numberOfLines={3}
-            />
-          </View>
-        )
-      })}
+      {changes.slice(0, MOST_ROWS).map(({ key, section, row }) => (
+        <View key={key} accessible role='group' aria-label={speakRow(section, row, device)}>
+          <RowCard line={describeRow(section, row, { ...device, context: CONTEXT })} numberOfLines={3} />
+        </View>
+      ))}
       {changes.length > MOST_ROWS && <Text variant='small' tone='muted'>{`+${changes.length - MOST_ROWS} more`}</Text>}
     </View>
   )

@@ -1,15 +1,11 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { countOf, neighbouringPairs, revisionLabel } from '../../domain'
-import { layout } from '../../style/layout'
-import { colors, radius, size, space } from '../../style/tokens'
+import { countOf, revisionLabel } from '../../domain'
+import { space } from '../../style/tokens'
 import Button from '../core/Button'
-import IconButton from '../core/IconButton'
 import Notice from '../core/Notice'
-import Text from '../core/Text'
-import PairPickers from './PairPickers'
-import RevisionFacts from './RevisionFacts'
+import PairPanel from './PairPanel'
 
 function sameness({ written, pair: { left, right } }) {
   if (left === right) return `Both sides are ${revisionLabel(left)}. Choose another revision to compare it with.`
@@ -19,7 +15,6 @@ function sameness({ written, pair: { left, right } }) {
 /** Which two revisions these are, and what holds for the comparison as a whole. */
 export default observer(function ComparisonHeader({ store, onChoose }) {
   const { document, pair, between, changes, notes } = store
-  const { earlier, later } = neighbouringPairs(document, pair)
   const [left, right] = [pair.left, pair.right].map(revisionLabel)
   if (store.isPicking) {
     return (
@@ -32,32 +27,7 @@ export default observer(function ComparisonHeader({ store, onChoose }) {
   }
   return (
     <View style={styles.header}>
-      <View style={styles.panel}>
-        <PairPickers document={document} pair={pair} onChoose={onChoose} />
-        <View style={styles.facts}>
-          <RevisionFacts document={document} revision={pair.left} />
-          <RevisionFacts document={document} revision={pair.right} />
-        </View>
-        <View style={styles.stepper}>
-          <IconButton
-            icon='chevron-left'
-            tone='ink'
-            label='Earlier pair'
-            disabled={!earlier}
-            onPress={() => onChoose(earlier)}
-          />
-          <Text variant='strong' role='status' style={styles.count}>
-            {changes.length ? countOf(changes.length, 'change') : 'No changes'}
-          </Text>
-          <IconButton
-            icon='chevron-right'
-            tone='ink'
-            label='Later pair'
-            disabled={!later}
-            onPress={() => onChoose(later)}
-          />
-        </View>
-      </View>
+      <PairPanel document={document} pair={pair} changeCount={changes.length} onChoose={onChoose} />
       {sameness(store) && <Notice icon='equal' message={sameness(store)} />}
       {notes.length > 0 && <Notice message={notes.join('\n')} />}
       {between.length > 0 && (
@@ -73,16 +43,4 @@ export default observer(function ComparisonHeader({ store, onChoose }) {
   )
 })
 
-const styles = StyleSheet.create({
-  header: { gap: space.sm },
-  panel: {
-    gap: space.sm,
-    padding: space.md,
-    paddingBottom: 0,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-  },
-  facts: { flexDirection: 'row', gap: size.target / 2 },
-  stepper: { ...layout.row, marginHorizontal: -space.md, borderTopWidth: 1, borderColor: colors.rule },
-  count: { flex: 1, textAlign: 'center' },
-})
+const styles = StyleSheet.create({ header: { gap: space.sm } })

@@ -13,9 +13,9 @@ import RowCard from './RowCard'
 const SIDES = ['left', 'right']
 
 /** The cards of a row on which two branches differ: what each side did, and beside it the other side as it stands. */
-function branchCards({ section, row }, edits, { pair, wording }, sideBySide) {
+function branchCards({ section, row }, edits, { pair, wording, display }, sideBySide) {
   const cards = edits.map(edit => {
-    const line = describeRow(section, edit.row, wording)
+    const line = describeRow(section, edit.row, display)
     const credit = creditOf(line.mark, pair[edit.side])
     return { column: edit.side, line, credit, speech: `${credit}: ${speakRow(section, edit.row, wording)}` }
   })
@@ -33,8 +33,8 @@ const asItStands = (row, side) => ({
   rightIndex: row[`${side}Index`],
 })
 
-function pairCards({ section, row }, { wording }, sideBySide) {
-  const line = describeRow(section, row, wording)
+function pairCards({ section, row }, { wording, display }, sideBySide) {
+  const line = describeRow(section, row, display)
   const speech = speakRow(section, row, wording)
   if (!sideBySide) return [{ column: 'right', line, speech }]
   return SIDES.filter(side => row[side] !== null).map((side, at) => ({

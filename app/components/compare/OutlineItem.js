@@ -12,6 +12,14 @@ import ComparisonRow from './ComparisonRow'
 import RevisionFacts from './RevisionFacts'
 
 const SectionHeading = observer(function SectionHeading({ store, entry, onChooseBasis }) {
+  // The title, servings and tags are one row each, and a full heading would outweigh it.
+  if (!entry.isList) {
+    return (
+      <Text variant='label' tone='muted' role='heading' aria-level={2} style={styles.field}>
+        {entry.text}
+      </Text>
+    )
+  }
   return (
     <View style={styles.section}>
       <Text variant='heading' role='heading' aria-level={2} style={styles.title}>
@@ -44,7 +52,7 @@ const BetweenRevision = ({ store, entry: { revision } }) => (
     <Text variant='label' tone='accent' style={styles.label}>
       {revisionLabel(revision)}
     </Text>
-    <RevisionFacts document={store.document} revision={revision} />
+    <RevisionFacts key={revision.id} document={store.document} revision={revision} />
   </View>
 )
 
@@ -65,6 +73,7 @@ export default function OutlineItem(props) {
 const styles = StyleSheet.create({
   section: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0, paddingTop: space.xs },
   title: { paddingVertical: space.sm },
+  field: { paddingTop: space.sm },
   group: { paddingVertical: space.xs },
   rule: { flex: 1, height: 1, backgroundColor: colors.rule },
   foldText: { flexShrink: 1 },

@@ -9,33 +9,25 @@ import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
 // Longer summaries are cut to two lines until pressed, so that the changes stay in sight.
-const SHORT_SUMMARY = 40
-
-function Summary({ text }) {
-  const [isWhole, setWhole] = useState(false)
-  if (text.length <= SHORT_SUMMARY) {
-    return (
-      <Text variant={text ? 'label' : 'small'} tone={text ? 'ink' : 'muted'}>
-        {text || 'No summary'}
-      </Text>
-    )
-  }
-  return (
-    <Touchable label={text} aria-expanded={isWhole} onPress={() => setWhole(!isWhole)} style={styles.summary}>
-      <Text variant='label' numberOfLines={isWhole ? undefined : 2}>
-        {text}
-      </Text>
-    </Touchable>
-  )
-}
+const SHORT_SUMMARY = 32
 
 /** A revision's summary, date, author and ratings. */
 export default function RevisionFacts({ document, revision }) {
   const { locale } = useStore().services.device
   const { ratings, average } = cooksOf(document, revision.id)
+  const [isWhole, setWhole] = useState(false)
+  const summary = revision.changeSummary
+  const isLong = summary.length > SHORT_SUMMARY
+  const Frame = isLong ? Touchable : View
   return (
-    <View style={layout.fill}>
-      <Summary key={revision.id} text={revision.changeSummary} />
+    <Frame {...(isLong && { 'aria-expanded': isWhole, onPress: () => setWhole(!isWhole) })} style={styles.facts}>
+      <Text
+        variant={summary ? 'label' : 'small'}
+        tone={summary ? 'ink' : 'muted'}
+        numberOfLines={isLong && !isWhole ? 2 : undefined}
+      >
+        {summary || 'No summary'}
+      </Text>
       <Text variant='caption' tone='muted'>
         {formatDate(revision.createdAt, locale)}
         {revision.authorLabel ? ` · ${isolate(revision.authorLabel)}` : ''}
@@ -48,11 +40,11 @@ export default function RevisionFacts({ document, revision }) {
           </Text>
         </View>
       )}
-    </View>
+    </Frame>
   )
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'flex-start' },
+  facts: { flexShrink: 1 },
   ratings: { ...layout.wrap, rowGap: 0, columnGap: 4 },
 })

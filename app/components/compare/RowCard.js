@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { wordsOn } from '../../domain'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -9,10 +10,7 @@ import { MARKS } from './marks'
 import WordDiff from './WordDiff'
 
 // Tags are runs too, but each stands apart.
-const spaced = (words, side) =>
-  words
-    .filter(({ status }) => !side || status !== (side === 'left' ? 'added' : 'removed'))
-    .flatMap((word, at) => (at ? [{ status: 'same', text: ' · ' }, word] : word))
+const spaced = words => words.flatMap((word, at) => (at ? [{ status: 'same', text: ' · ' }, word] : word))
 
 /** One row as `describeRow` gives it, or with `side` that side's half. `credit` says which branch made the change. */
 export default function RowCard({ line, side, credit, numberOfLines }) {
@@ -24,7 +22,7 @@ export default function RowCard({ line, side, credit, numberOfLines }) {
     <View style={[styles.card, { backgroundColor: ground }, ground === colors.field && styles.outlined]}>
       <View style={[styles.gutter, { backgroundColor: gutter }]}>
         {number && (
-          <Text variant='label' tone={tone} style={styles.number}>
+          <Text variant='label' tone={tone} style={[styles.number, mark === 'removed' && styles.former]}>
             {number}
           </Text>
         )}
@@ -40,7 +38,7 @@ export default function RowCard({ line, side, credit, numberOfLines }) {
           {amount && <AmountDiff amount={amount} side={side} tone={tone} />}
           <View style={styles.text}>
             <WordDiff
-              words={isList ? spaced(words, side) : words}
+              words={isList ? spaced(wordsOn(side, words)) : words}
               side={side}
               tone={tone}
               numberOfLines={numberOfLines}
@@ -76,6 +74,7 @@ const styles = StyleSheet.create({
   outlined: { borderWidth: 1, borderColor: colors.rule },
   gutter: { minWidth: 28, alignItems: 'center', paddingVertical: space.sm, paddingHorizontal: 2 },
   number: { lineHeight: 23 },
+  former: { textDecorationLine: 'line-through' },
   sign: { marginTop: 3 },
   body: { ...layout.fill, gap: 2, padding: space.sm },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },

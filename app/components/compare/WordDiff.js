@@ -6,28 +6,32 @@ import Text from '../core/Text'
 
 // An old text and its replacement that are longer than this together go on separate lines.
 const LONGEST_INLINE_REWRITE = 40
-const PUNCTUATION = /^\s*\p{P}\s*$/u
+const PUNCTUATION = /^\p{P}$/u
 const THIN_SPACE = '\u2009'
+const BARE = /^( *)([^]*[^ ])( *)$/
 
-/** White space has no ink, and a full stop hardly any, so a change of nothing else is given a shape. */
-function visible({ status, text }) {
-  if (!text.trim()) return text.replace(/[^\n]/g, '␣').replaceAll('\n', status === 'added' ? '↵\n' : '↵')
-  const padded = PUNCTUATION.test(text) ? `${THIN_SPACE}${text}${THIN_SPACE}` : text
-  return padded.replaceAll('\n', '↵\n')
+/** A changed run as `[before, marked, after]`. White space has no ink, and a full stop hardly any, so they get a shape. */
+function partsOf({ status, text }) {
+  if (!text.trim()) return ['', text.replace(/[^\n]/g, '␣').replaceAll('\n', status === 'added' ? '↵\n' : '↵'), '']
+  const [, before, bare, after] = BARE.exec(text)
+  return [before, PUNCTUATION.test(bare) ? THIN_SPACE + bare + THIN_SPACE : bare.replaceAll('\n', '↵\n'), after]
 }
 
-function Runs({ words, variant, tone, style, ...props }) {
-  const direction = isRightToLeft(spell(words)) ? styles.rightToLeft : null
+function Runs({ words, isBlock, variant, style, ...props }) {
+  const direction = isRightToLeft(spell(words)) && styles.rightToLeft
   return (
-    <Text variant={variant} tone={tone} style={[direction, style]} {...props}>
+    <Text variant={variant} style={[direction, style]} {...props}>
       {words.flatMap((word, at) => {
         if (word.status === 'same') return word.text
+        const [before, marked, after] = partsOf(word)
+        // A line would hide the signs for white space, and make a whole new text hard to read.
+        const isLined = word.text.trim() !== '' && !(isBlock && word.status === 'added')
         const run = (
-          <Text key={at} variant={variant} style={styles[word.status]}>
-            {visible(word)}
+          <Text key={at} variant={variant} style={[styles[word.status], !isLined && styles.unlined]}>
+            {marked}
           </Text>
         )
-        return words[at + 1]?.status === 'added' ? [run, THIN_SPACE] : run
+        return [before, run, after || (words[at + 1]?.status === 'added' ? THIN_SPACE : '')]
       })}
     </Text>
   )
@@ -38,13 +42,13 @@ function Runs({ words, variant, tone, style, ...props }) {
  * side's text. Other props reach the Text.
  */
 export default function WordDiff({ words, side, ...props }) {
-  const shown = readableWords(side ? wordsOn(side, words) : words)
+  const shown = wordsOn(side, readableWords(words))
   const isRewrite = shown.length === 2 && shown.every(({ status }) => status !== 'same')
   if (!isRewrite || spell(shown).length <= LONGEST_INLINE_REWRITE) return <Runs words={shown} {...props} />
   return (
     <View style={styles.rewrite}>
       {shown.map(word => (
-        <Runs key={word.status} words={[word]} {...props} />
+        <Runs key={word.status} words={[word]} isBlock {...props} />
       ))}
     </View>
   )
@@ -53,6 +57,7 @@ export default function WordDiff({ words, side, ...props }) {
 const styles = StyleSheet.create({
   added: { color: colors.added, backgroundColor: colors.addedTint, textDecorationLine: 'underline' },
   removed: { color: colors.removed, backgroundColor: colors.removedTint, textDecorationLine: 'line-through' },
+  unlined: { textDecorationLine: 'none' },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
   rewrite: { flexShrink: 1, gap: space.sm },
 })

@@ -63,8 +63,13 @@ export function alignRows(left, right, kind) {
       continue
     }
     const moved = origin !== stayed[nextStayed]
-    rows.push(pairedRow(left[origin], right[index], origin, index, moved, kind))
-    if (moved) continue
+    const row = pairedRow(left[origin], right[index], origin, index, moved, kind)
+    rows.push(row)
+    if (moved) {
+      row.movedUp = origin > stayed[nextStayed]
+      row.movedPast = left[row.movedUp ? stayed.findLast(at => at < origin) : stayed.find(at => at > origin)]
+      continue
+    }
     nextStayed++
     addRemovedFrom(origin + 1)
   }

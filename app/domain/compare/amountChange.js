@@ -42,7 +42,9 @@ export function amountChange({ left, right, fields }, { decimalMark = '.' } = {}
   const exact = fields.includes('quantity') && quantityText(left) === quantityText(right)
   const format = { decimalMark, exact }
   const sharesUnit = !fields.includes('unit') && left.quantity != null && right.quantity != null
-  const from = (sharesUnit ? quantityText : amountText)(left, format) || 'no amount'
+  // "1→50 g" would read as 1 g.
+  const lacksUnit = !sharesUnit && left.quantity != null && !left.unit && right.unit && right.quantity != null
+  const from = ((sharesUnit ? quantityText : amountText)(left, format) || 'no amount') + (lacksUnit ? ' (no unit)' : '')
   const to = amountText(right, format) || 'no amount'
   return { from, to, text: fromTo(from, to), difference: differenceOf(left, right, decimalMark), sharesUnit, format }
 }

@@ -41,7 +41,14 @@ export function attributeChanges(ancestor, pair, basis) {
       left: row[to],
       right: row[to],
     }
-    const move = { ...own, moved: true, leftIndex: row[`${from}Index`], rightIndex: row[`${to}Index`] }
+    const places = { leftIndex: row[`${from}Index`], rightIndex: row[`${to}Index`] }
+    const move = {
+      ...own,
+      ...places,
+      moved: true,
+      movedUp: row.movedUp === (side === 'right'),
+      movedPast: row.movedPast,
+    }
     const others = edits.filter(edit => edit.side !== side)
     return side === 'left' ? [{ side, row: move }, ...others] : [...others, { side, row: move }]
   }

@@ -3,12 +3,18 @@ import { quantityText } from './labels.js'
 
 // Other apps write a third as 0.333, so an amount may be this far from what it stands for.
 const ROUNDING = 0.0007
+const ROUNDING_SHARE = 0.005
 
 /** The one factor by which every amount on both sides grew or shrank, or null. One amount alone is no batch. */
 export function commonFactor({ ingredients }) {
   const ends = []
   for (const { left, right, status } of ingredients) {
-    if (!left || !right || !(left.quantity || right.quantity)) continue
+    if (!left || !right) continue
+    if (!left.quantity && !right.quantity) {
+      // An amount written into the name ("about 500 g potatoes") can't be checked.
+      if (/\d/.test(right.name)) return null
+      continue
+    }
     const paired = status === 'changed' && pairedEnds(left, right)
     if (!paired) return null
     ends.push(...paired)
@@ -20,6 +26,7 @@ export function commonFactor({ ingredients }) {
   return isScaled && ends.every(pair => isScaledBy(factor, ...pair)) ? factor : null
 }
 
-export const isScaledBy = (factor, from, to) => Math.abs(from * factor - to) <= ROUNDING * (1 + factor)
+export const isScaledBy = (factor, from, to) =>
+  Math.abs(from * factor - to) <= Math.min(ROUNDING * (1 + factor), ROUNDING_SHARE * to)
 
 export const factorText = (factor, decimalMark) => `×${quantityText({ quantity: factor, unit: '' }, { decimalMark })}`

@@ -74,7 +74,8 @@ function countChanges(rows) {
  * Compares any two contents. `ingredients` and `steps` are rows of
  * `{ id, status, moved, left, right, leftIndex, rightIndex, fields }`, null on the side that lacks the row. A changed
  * step has `words`; a changed ingredient has `nameWords` and `noteWords` where those fields changed. The field
- * `quantity` covers both ends of a range. `title`, `servings` and `tags` are each `{ status, left, right }`.
+ * `quantity` covers both ends of a range. A moved row has `movedUp`, and `movedPast`, the row it used to stand
+ * beside. `title`, `servings` and `tags` are each `{ status, left, right }`.
  */
 export function compareRevisions(left, right) {
   const title = compareTitles(left.title, right.title)

@@ -1,15 +1,18 @@
 import { isolate } from '../text/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
 import { readableWords } from './diffText.js'
+import { clip, excerptOf } from './excerpt.js'
 import { amountText, latestOf, PERCENT, formatServings } from './labels.js'
 
 const plain = text => (text ? [{ status: 'same', text }] : [])
-const wordsOr = (words, text) => (words ? readableWords(words) : plain(text))
+const wordsOr = (words, text, context = Infinity) => (words ? excerptOf(readableWords(words), context) : plain(text))
 
-function moveRemarks({ moved, leftIndex, rightIndex }, place) {
+function moveRemarks({ moved, movedUp, movedPast, leftIndex, rightIndex }) {
   if (!moved) return []
-  // Rows added or removed above it can leave a moved row with its old number.
-  return [leftIndex === rightIndex ? 'Changed places with its neighbours' : `Moved from ${place} ${leftIndex + 1}`]
+  // Ingredients show no numbers, and rows added or removed above a step can leave it with its old one.
+  if (movedPast.text && leftIndex !== rightIndex) return [`Moved from step ${leftIndex + 1}`]
+  const neighbour = isolate(clip(movedPast.text ?? movedPast.name))
+  return [`Moved ${movedUp ? 'up from below' : 'down from above'} “${neighbour}”`]
 }
 
 function groupRemarks({ fields, left }) {
@@ -40,7 +43,7 @@ const DESCRIBERS = {
     const only = row.status === 'removed' ? left : right
     return {
       amount: row.status === 'changed' ? { from: left, to: right, left, right } : { left: only, right: only },
-      words: plain('servings'),
+      words: plain((row.right ?? row.left) === 1 ? 'serving' : 'servings'),
     }
   },
   tags: ({ right, added, removed }) => ({
@@ -53,27 +56,29 @@ const DESCRIBERS = {
   ingredients: (row, options) => ({
     amount: describeAmount(row, options),
     words: wordsOr(row.nameWords, latestOf(row).name),
-    noteWords: wordsOr(row.noteWords, latestOf(row).note),
-    remarks: [...groupRemarks(row), ...moveRemarks(row, 'position'), ...writtenRemarks(row, options)],
+    noteWords: wordsOr(row.noteWords, latestOf(row).note, options.context),
+    remarks: [...groupRemarks(row), ...moveRemarks(row), ...writtenRemarks(row, options)],
   }),
-  steps: row => ({
+  steps: (row, { context }) => ({
     numbers: { left: row.left && row.leftIndex + 1, right: row.right && row.rightIndex + 1 },
-    words: wordsOr(row.words, latestOf(row).text),
-    remarks: moveRemarks(row, 'step'),
+    words: wordsOr(row.words, latestOf(row).text, context),
+    remarks: moveRemarks(row),
   }),
 }
 
 /**
  * What a row of any section shows: `{ mark, numbers, amount, words, noteWords, remarks }`. `mark` is its status, or
  * 'moved'. An amount has its `left` and `right` text, and `from`, `to` and `difference` if it changed.
- * `options` are `{ decimalMark, baseName }`.
+ * `options` are `{ decimalMark, baseName, context }`; given a `context`, long unchanged stretches of text are cut.
  */
 export function describeRow(section, row, options) {
   const mark = row.status === 'same' && row.moved ? 'moved' : row.status
   return { mark, numbers: null, amount: null, noteWords: [], remarks: [], ...DESCRIBERS[section](row, options) }
 }
 
-/** The runs that belong to one side's text. */
-export const wordsOn = (side, words) => words.filter(({ status }) => status !== (side === 'left' ? 'added' : 'removed'))
+const FOREIGN = { left: 'added', right: 'removed' }
+
+/** The runs that belong to one side's text; all of them without a side. */
+export const wordsOn = (side, words) => words.filter(({ status }) => status !== FOREIGN[side])
 
 export const spell = words => words.map(word => word.text).join('')

@@ -3,6 +3,8 @@ import { findEdits } from './findEdits.js'
 const HAS_WORD = /[\p{L}\p{N}]/u
 // One mark of punctuation, one character of an unspaced script, or a word of up to three letters.
 const STRAY = /^\s*(?:[^\s\d]|[^\s\d\u0e00-\u0eff\u2e80-\uffff]{2,3})?\s*$/
+const STOP_THEN_MORE = /^(?:[.,;!?]\s|[。，；！？、][\u3041-\u3096\u4e00-\u9fff])/
+const STOP_AT_END = /^.(?:\s|$)|^[。，；！？、][\u3041-\u3096\u4e00-\u9fff]/
 
 // A rewrite keeps under this share of the shorter text. One in many scraps needs to keep more to be worth reading.
 const REWRITE_SHARE = 0.3
@@ -14,14 +16,26 @@ const isWording = edit => !edit.equivalent && HAS_WORD.test(edit.removed + edit.
 const isRewrite = (edits, share) =>
   share < REWRITE_SHARE || (share < SCRAPPY_REWRITE_SHARE && edits.filter(isWording).length >= SCRAPS)
 
-// Two insertions stay apart: joining them would strike out a word that nobody touched.
+const isSwap = edit => edit.removed !== '' && edit.added !== ''
+
+// Joining would strike out a word that nobody touched, so it is done only beside a replacement.
 const readAsOne = (first, second) =>
   second.kept.length < 8 &&
-  (first.removed || second.removed) &&
-  (first.added || second.added) &&
+  (HAS_WORD.test(second.kept) ? isSwap(first) || isSwap(second) : isSwap(first) && isSwap(second)) &&
   STRAY.test(second.kept) &&
   isWording(first) &&
   isWording(second)
+
+/** "Mix[. Rest]." and "Mix.[ Rest.]" are the same edit, but only the second marks a sentence. */
+function keepStopWithItsClause(edit, next) {
+  const text = edit.removed || edit.added
+  if (text[0] !== next.kept[0] || isSwap(edit) || !STOP_THEN_MORE.test(text) || !STOP_AT_END.test(next.kept)) return
+  // With nothing kept after the stop, the next change would run into this one.
+  if (next.kept.length === 1 && (next.removed || next.added)) return
+  edit.kept += text[0]
+  edit[edit.removed ? 'removed' : 'added'] = text.slice(1) + text[0]
+  next.kept = next.kept.slice(1)
+}
 
 function joinPhrases(edits) {
   // The last edit is only the text after the last change.
@@ -44,7 +58,9 @@ function joinPhrases(edits) {
  * has to be spelled twice, so both its runs are flagged `equivalent`; `readableWords` folds them away.
  */
 export function diffText(left, right) {
-  const edits = joinPhrases(findEdits(left, right))
+  const found = findEdits(left, right)
+  for (let index = 1; index < found.length; index++) keepStopWithItsClause(found[index - 1], found[index])
+  const edits = joinPhrases(found)
   const words = []
   let keptLength = 0
   for (let index = 0; index < edits.length; index++) {

@@ -3,6 +3,7 @@ import { isolate } from '../text/index.js'
 import { commonFactor, factorText } from './commonFactor.js'
 import { measuredBy } from './compareBy.js'
 import { ingredientNamer, latestOf } from './labels.js'
+import { isFlour } from './proportions.js'
 
 const LONGEST_BASE_NAME = 20
 
@@ -15,9 +16,9 @@ export function baseChoicesOf({ ingredients }) {
 
 /** What to call the base in "75% of the flour". */
 export function baseNameOf({ ingredients }, baseIds) {
-  const names = new Set(ingredients.filter(row => baseIds.includes(row.id)).map(row => latestOf(row).name))
-  const [name] = names
-  return names.size === 1 && name.length <= LONGEST_BASE_NAME ? name : 'base'
+  const rows = ingredients.filter(row => baseIds.includes(row.id)).map(latestOf)
+  if (rows.length === 1 && rows[0].name.length <= LONGEST_BASE_NAME) return rows[0].name
+  return rows.every(isFlour) ? 'flour' : 'base'
 }
 
 /** Why a pair can't be compared in this basis, or null if it can. */
@@ -41,7 +42,7 @@ export function explainBasis(basis, written) {
 
 export function explainScale(written, decimalMark) {
   const factor = commonFactor(written)
-  return factor && `${factorText(factor, decimalMark)}: every amount is scaled alike, so the proportions are the same.`
+  return factor && `${factorText(factor, decimalMark)}: the whole batch is scaled, in the same proportions.`
 }
 
 export const explainFork = (ancestor, { left, right }) =>

@@ -50,7 +50,13 @@ export function outlineOf(comparison, { changesOnly, unfolded = new Set() }) {
       : entries
           .filter(({ row }) => (changesOnly ? isChange(row) : !isBlank(row)))
           .map(entry => ({ type: 'row', ...entry }))
-    const heading = { type: 'section', key: `section:${section}`, section, text: SECTION_NAMES[section] }
+    const heading = {
+      type: 'section',
+      key: `section:${section}`,
+      section,
+      text: SECTION_NAMES[section],
+      isList: section in ROW_NAMES,
+    }
     return items.length ? [heading, ...items] : []
   })
 }

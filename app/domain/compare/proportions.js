@@ -3,6 +3,8 @@ import { fold } from '../text/index.js'
 import { PERCENT } from './labels.js'
 
 const FLOUR = /flour|semolina|mehl|farin[ae]|harina|farinha|мука|面粉|麵粉|筋粉|麦粉|力粉/
+export const isFlour = ({ name }) => FLOUR.test(fold(name))
+
 const REFERENCE_UNITS = { mass: 'g', volume: 'ml' }
 
 const middleOf = ({ quantity, quantityMax }) => (quantity + (quantityMax ?? quantity)) / 2
@@ -17,7 +19,7 @@ function baseOf({ ingredients }) {
     const measured = ingredients.filter(row => sizeOf(row, kind))
     if (!measured.length) continue
     const most = largest(measured, kind)
-    const flours = measured.filter(row => FLOUR.test(fold(row.name)))
+    const flours = measured.filter(isFlour)
     // A spoon of flour doesn't make a stew a bake.
     const isBake = flours.reduce((sum, row) => sum + sizeOf(row, kind), 0) >= sizeOf(most, kind) / 4
     return isBake ? flours : [most]
@@ -31,7 +33,7 @@ function baseOf({ ingredients }) {
  */
 export const defaultBaseIds = (...contents) => {
   const bases = contents.map(baseOf).filter(rows => rows.length)
-  const flours = bases.filter(rows => FLOUR.test(fold(rows[0].name)))
+  const flours = bases.filter(rows => isFlour(rows[0]))
   const inAll = ({ id }) => contents.every(({ ingredients }) => ingredients.some(row => row.id === id && row.quantity))
   const chosen = flours.length ? flours.flat() : (bases.findLast(rows => inAll(rows[0])) ?? bases.flat())
   return [...new Set(chosen.map(row => row.id))]
