@@ -48,11 +48,12 @@ test('the chosen pair survives a reload', async ({ page }) => {
 test('a tablet shows the sides beside each other, until switched', async ({ page }) => {
   await page.setViewportSize({ width: 1024, height: 768 })
   await compare(page, moreFlour())
-  const [before, after] = await Promise.all(['500 g', '520 g'].map(text => page.getByText(text).boundingBox()))
+  const [before, after] = await Promise.all(['500 g', '500→520 g'].map(text => page.getByText(text).boundingBox()))
   expect(after.y).toBeCloseTo(before.y)
   expect(after.x).toBeGreaterThan(512)
   await expectAccessible(page)
   await page.getByRole('switch', { name: 'Side by side' }).click()
+  await expect(page.getByText('500 g')).toBeHidden()
   await expect(page.getByText('500→520 g')).toBeVisible()
 })
 

@@ -16,10 +16,10 @@ test('Acceptance check 4: comparing r1 with r2 marks the flour alone, 500→520'
   await renderApp({ recipes: [document], route: ['Recipe', { recipeId: document.id }] })
   await press('Compare')
   await press('Changes only', 'checkbox')
-  expect(screen.getByText('500→520 g')).toBeOnTheScreen()
+  expect(await screen.findByText('500→520 g')).toBeOnTheScreen()
   expect(screen.getByText('+4%')).toBeOnTheScreen()
   expect(screen.getByText('more flour')).toBeOnTheScreen()
-  expect(screen.getByLabelText('water, unchanged, 350 grams')).toBeOnTheScreen()
+  expect(await screen.findByLabelText('water, unchanged, 350 grams')).toBeOnTheScreen()
   expect(marked()).toEqual(['flour, changed from 500 to 520 grams'])
 })
 
