@@ -6,6 +6,9 @@ const LETTER = 9.5
 const PADDING = 18
 const [FEWEST_LETTERS, MOST_LETTERS] = [4, 12]
 
+// A Chinese or Japanese character is as wide as two letters.
+const lettersIn = text => text.replace(/[\u3000-\u9fff]/g, 'xx').length
+
 /**
  * Lines up quantities, units and names. `texts` widens a column for a long quantity or unit, and the name drops to a
  * line of its own when it has no room, as with large text.
@@ -15,7 +18,7 @@ export default function IngredientColumns({ quantity, unit, name, texts = {} }) 
   const widthOf = letters => PADDING + Math.min(letters, MOST_LETTERS) * LETTER * fontScale
   const amount = (text = '') => [
     styles.amount,
-    { flexBasis: widthOf(FEWEST_LETTERS), minWidth: widthOf(text.length), maxWidth: widthOf(MOST_LETTERS) },
+    { flexBasis: widthOf(FEWEST_LETTERS), minWidth: widthOf(lettersIn(text)), maxWidth: widthOf(MOST_LETTERS) },
   ]
   return (
     <View style={styles.columns}>

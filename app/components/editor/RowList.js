@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect, useMemo, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import ReorderableList from 'react-native-reorderable-list'
 
@@ -38,7 +38,9 @@ export default observer(function RowList({ form, onDiscard }) {
   }, [form, items, target])
 
   const measured = (id, children) => (
-    <View onLayout={event => heights.measure(id, event.nativeEvent.layout.height)}>{children}</View>
+    <View style={styles.item} onLayout={event => heights.measure(id, event.nativeEvent.layout.height)}>
+      {children}
+    </View>
   )
   const renderItem = ({ item }) =>
     measured(item.id, item === BETWEEN ? <BetweenLists form={form} /> : <EditorRow row={item} />)
@@ -53,7 +55,8 @@ export default observer(function RowList({ form, onDiscard }) {
         keyExtractor={item => `${item.kind} ${item.id}`}
         getItemLayout={heights.layoutOf}
         initialNumToRender={12}
-        windowSize={5}
+        maxToRenderPerBatch={5}
+        windowSize={3}
         onReorder={drop}
         panGesture={gesture}
         renderScrollComponent={aboveKeyboard}
@@ -69,4 +72,6 @@ export default observer(function RowList({ form, onDiscard }) {
 
 const styles = StyleSheet.create({
   list: { flex: 1, maxWidth: size.readingWidth },
+  // Spares a browser from laying out and painting the other rows at each keystroke.
+  item: Platform.select({ web: { contain: 'content' }, default: {} }),
 })
