@@ -67,7 +67,7 @@ test('a full browser keeps the recipe and the draft, and says so', async ({ page
   await page.evaluate(() => {
     window.put = IDBObjectStore.prototype.put
     IDBObjectStore.prototype.put = function (value, key) {
-      if (key.endsWith('.new')) throw new DOMException('The quota has been exceeded.', 'QuotaExceededError')
+      if (key.endsWith('.json')) throw new DOMException('The quota has been exceeded.', 'QuotaExceededError')
       return window.put.call(this, value, key)
     }
   })

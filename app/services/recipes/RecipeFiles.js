@@ -4,10 +4,10 @@ const namesOf = id => ({ main: `${id}.json`, fresh: `${id}.new`, aside: `${id}.o
 const withPath = document => ({ ...document, filePath: `recipes/${namesOf(document.id).main}` })
 
 /**
- * Reads and replaces recipe files on storage where no write is atomic.
+ * Reads and replaces recipe files without ever losing one.
  *
- * A save writes `.new`, reads it back, sets `.json` aside as `.old`, moves `.new` in and drops `.old`. Wherever that
- * stops, the first sound file of `.json`, `.old` and `.new` is the recipe as it was or as it was saved.
+ * Where writes aren't atomic, a save writes `.new`, reads it back, sets `.json` aside as `.old`, moves `.new` in and
+ * drops `.old`. Wherever that stops, the first sound file of `.json`, `.old` and `.new` is the old recipe or the new.
  */
 export class RecipeFiles {
   // The last recipe used, so that saving a long history doesn't parse and check all of it again.
@@ -41,8 +41,14 @@ export class RecipeFiles {
   async write(document, found) {
     const text = writeStoredDocument(document, found.document)
     if (!isId(document.id)) throw new Error("The recipe's id isn't a lower-case UUID.")
-    const { main, fresh, aside } = namesOf(document.id)
+    const names = namesOf(document.id)
     await this.settle(document.id, found)
+    await (this.folder.writesAtomically ? this.folder.write(names.main, text) : this.swapIn(text, names, found))
+    this.recent = { text, document: withPath(document) }
+    return this.recent.document
+  }
+
+  async swapIn(text, { main, fresh, aside }, found) {
     try {
       await this.folder.write(fresh, text)
       if ((await this.folder.read(fresh)) !== text) throw new Error('The storage may be full.')
@@ -53,8 +59,6 @@ export class RecipeFiles {
     if (found.document) await this.folder.move(main, aside)
     await this.folder.move(fresh, main)
     await this.tidy(aside)
-    this.recent = { text, document: withPath(document) }
-    return this.recent.document
   }
 
   async remove(id) {

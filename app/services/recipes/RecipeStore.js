@@ -6,7 +6,7 @@ import { RecipeFiles } from './RecipeFiles'
  * One JSON file a recipe, in a folder that each platform provides:
  *
  * - `read(name)` → text or null, `write(name, text)`, `move(from, to)`, `remove(name)`, `exists(name)`, `names()`.
- *   Any of them may fail or be cut short, and `move` needs a free target.
+ *   Any of them may fail, or be cut short unless the folder `writesAtomically`. `move` needs a free target.
  * - `fingerprint()` → a string that changes whenever the folder does.
  * - `readIndex()` and `writeIndex(text)`, for one text kept outside the folder.
  * - `exclusively(work)` runs `work` while nobody else, in any tab, uses the folder.

@@ -1,5 +1,7 @@
 import 'fake-indexeddb/auto'
 
+import { Blob } from 'node:buffer'
+
 import { Mutex } from 'async-mutex'
 import { IDBFactory } from 'fake-indexeddb'
 
@@ -7,11 +9,14 @@ import { bread, cooked, newId, revise, setIngredient } from '../../../test/build
 import { device } from '../../../test/native/device'
 import { LIMITS, summarizeDocument, writeDocument } from '../../domain'
 import { holdPickedFile } from '../pickedFiles'
-import { openFolder as openPhoneFolder , openFolder as openBrowserFolder } from './folder'
+import { openFolder as openPhoneFolder } from './folder'
 import { memoryFolder } from './memoryFolder'
 import { RecipeStore } from './RecipeStore'
 
-const blobOf = content => new (require('node:buffer').Blob)([content])
+// Required, since the linter takes a platform twin for a repeated import.
+const { openFolder: openBrowserFolder } = require('./folder.web')
+
+const blobOf = content => new Blob([content])
 
 function browser() {
   const lock = new Mutex()
@@ -92,9 +97,16 @@ describe.each(Object.entries({ phone, browser, memory }))('RecipeStore on the %s
     expect(await relaunch().load(document.id)).toEqual(stored(document))
   })
 
+  test('a failed write keeps the old recipe', async () => {
+    folder.write = () => Promise.reject(new Error('No space left'))
+    await expect(store.update(document.id, moreFlour)).rejects.toThrow('No space left')
+    expect(await store.load(document.id)).toEqual(stored(document))
+    expect((await store.list()).recipes).toEqual([summarizeDocument(document)])
+  })
+
   test('notices a write that reports success but stored less', async () => {
     const write = folder.write
-    folder.write = (name, text) => write(name, text.slice(0, 50))
+    Object.assign(folder, { writesAtomically: false, write: (name, text) => write(name, text.slice(0, 50)) })
     await expect(store.update(document.id, moreFlour)).rejects.toThrow('storage may be full')
     expect(await relaunch().load(document.id)).toEqual(stored(document))
   })

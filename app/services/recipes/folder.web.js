@@ -23,6 +23,7 @@ export function openFolder() {
     })
 
   return {
+    writesAtomically: true,
     read,
     exists,
     write(name, text) {
