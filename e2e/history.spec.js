@@ -66,6 +66,21 @@ test('a long timeline draws only what is in sight, and a search starts from the 
   await expect(entry(page, 'r999')).toBeInViewport()
 })
 
+test('a long strip stays light under another screen, and keeps its place', async ({ page }) => {
+  const document = generateRecipe({ revisions: 1000 })
+  await open(page, document, `?revisionId=${document.revisions[499].id}`)
+  await button(page, 'History').click()
+  await expect(page.getByRole('radio', { name: /^r500,/ })).toBeInViewport()
+  await button(page, 'Full timeline').click()
+  await entry(page, 'r1000').waitFor()
+  expect(await page.getByRole('radio', { includeHidden: true }).count()).toBeLessThan(40)
+  await button(page, 'Back').click()
+  await expect(page.getByRole('radio', { name: /^r500,/ })).toBeInViewport()
+  await button(page, 'Full timeline').click()
+  await entry(page, 'r998').getByRole('button').click()
+  await expect(page.getByRole('radio', { name: /^r998,/ })).toBeInViewport()
+})
+
 test('an ingredient’s story shows which amount got five stars, and a step’s its words', async ({ page }) => {
   await open(page, fiveTries())
   await button(page, '8 g salt').click()

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
 import { useEffect, useMemo, useRef } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { useStore } from '../../context/StoreContext'
@@ -15,9 +14,8 @@ import Touchable from '../core/Touchable'
 
 const CARD_WIDTH = 140
 
-function StripCard({ document, revision, isShown, onPick }) {
+function StripCard({ document, revision, isShown, width, onPick }) {
   const { device } = useStore().services
-  const width = CARD_WIDTH * useWindowDimensions().fontScale
   const { average } = cooksOf(document, revision.id)
   const parent = revisionOf(document, revision.parentRevisionId)
   const isCurrent = revision.id === document.currentRevisionId
@@ -57,6 +55,8 @@ export default function RevisionStrip({ document, revision, onPick }) {
   const { navigator } = useStore()
   const newestFirst = useMemo(() => [...document.revisions].reverse(), [document.revisions])
   const place = newestFirst.indexOf(revision)
+  const width = CARD_WIDTH * useWindowDimensions().fontScale
+  const pitch = width + 2 * space.xs
   const list = useRef()
   const centred = useRef(place)
   const animated = !useReducedMotion()
@@ -68,16 +68,19 @@ export default function RevisionStrip({ document, revision, onPick }) {
   return (
     <View style={styles.strip}>
       <View role='radiogroup' aria-label='Revisions'>
-        <FlashList
+        {/* Not a FlashList: hidden under another screen on web, that measures its cards as empty and draws them all. */}
+        <FlatList
           ref={list}
           horizontal
           data={newestFirst}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <StripCard document={document} revision={item} isShown={item === revision} onPick={onPick} />
+            <StripCard document={document} revision={item} isShown={item === revision} width={width} onPick={onPick} />
           )}
           initialScrollIndex={place > 1 ? place - 1 : undefined}
-          maintainVisibleContentPosition={{ disabled: true }}
+          getItemLayout={(_, index) => ({ index, length: pitch, offset: space.md + pitch * index })}
+          initialNumToRender={6}
+          windowSize={5}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.cards}
         />
@@ -101,7 +104,6 @@ const styles = StyleSheet.create({
   strip: { backgroundColor: colors.surface },
   cards: { paddingHorizontal: space.md },
   card: {
-    flexGrow: 1,
     gap: 2,
     margin: space.xs,
     padding: space.sm,
