@@ -30,6 +30,7 @@ export default observer(function ComparisonView({ document, left, right, onChoos
   const sideBySide = root.compare.sideBySide ?? isTablet
   const [choosingBasis, setChoosingBasis] = useState(false)
   const list = useRef(null)
+  const jump = useRef(null)
 
   // Once the Editor has opened, the picking is done.
   useFocusEffect(useCallback(() => store.stopPicking, [store]))
@@ -41,10 +42,14 @@ export default observer(function ComparisonView({ document, left, right, onChoos
     [store, sideBySide],
   )
 
-  function showChange(direction) {
-    const index = store.step(direction, list.current.computeVisibleIndices())
+  async function showChange(direction) {
+    // Until a jump has landed, what is in sight says nothing about where the cook is.
+    const index = store.step(direction, jump.current ? null : list.current.computeVisibleIndices())
     // Near enough the top to read a long step, with the row before it as context.
-    list.current.scrollToIndex({ index, viewOffset: -2 * size.target })
+    const ownJump = list.current.scrollToIndex({ index, viewOffset: -2 * size.target })
+    jump.current = ownJump
+    await ownJump
+    if (jump.current === ownJump) jump.current = null
   }
 
   function startPicking() {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { wordsOn } from '../../domain'
+import { isRightToLeft, spell, wordsOn } from '../../domain'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -34,7 +34,7 @@ export default function RowCard({ line, side, credit, numberOfLines }) {
             {credit}
           </Text>
         )}
-        <View style={styles.words}>
+        <View style={[styles.words, isRightToLeft(spell(words)) && styles.rightToLeft]}>
           {amount && <AmountDiff amount={amount} side={side} tone={tone} />}
           <View style={styles.text}>
             <WordDiff
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   sign: { marginTop: 3 },
   body: { ...layout.fill, gap: 2, padding: space.sm },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  rightToLeft: { flexDirection: 'row-reverse' },
   text: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   difference: { flexShrink: 1 },
 })

@@ -61,7 +61,7 @@ describe('the digest', () => {
 
   test('keeps right-to-left names from turning an arrow round', () => {
     const sides = [500, 520].map(quantity => ({ ...loaf, ingredients: [{ ...flour, name: 'دقيق', quantity }] }))
-    expect(digestOf(compareRevisions(...sides))).toEqual(['\u2068دقيق\u2069 500→520 g'])
+    expect(digestOf(compareRevisions(...sides))).toEqual(['\u200e\u2068دقيق\u2069 500→520 g'])
   })
 
   test.each([

@@ -2,7 +2,7 @@ import { findEdits } from './findEdits.js'
 
 const HAS_WORD = /[\p{L}\p{N}]/u
 // One mark of punctuation, one character of an unspaced script, or a word of up to three letters.
-const STRAY = /^\s*(?:[^\s\d]|[^\s\d\u0e00-\u0eff\u2e80-\uffff]{2,3})?\s*$/
+const STRAY = /^\s*(?:[^\s\d]|[^\s\d.,;:!?\u0e00-\u0eff\u2e80-\uffff]{2,3})?\s*$/
 const STOP_THEN_MORE = /^(?:[.,;!?]\s|[。，；！？、][\u3041-\u3096\u4e00-\u9fff])/
 const STOP_AT_END = /^.(?:\s|$)|^[。，；！？、][\u3041-\u3096\u4e00-\u9fff]/
 

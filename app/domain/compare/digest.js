@@ -1,9 +1,9 @@
-import { countOf, isolate } from '../text/index.js'
+import { countOf, fromTo, isolate } from '../text/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
 import { commonFactor, factorText, isScaledBy } from './commonFactor.js'
 import { readableWords } from './diffText.js'
 import { clip } from './excerpt.js'
-import { fromTo, ingredientNamer, latestOf, formatServings } from './labels.js'
+import { ingredientNamer, latestOf, formatServings } from './labels.js'
 
 const LONGEST_QUOTED_EDIT = 36
 

@@ -1,9 +1,6 @@
 import { formatAmount, formatQuantity } from '../quantity/index.js'
-import { isolate } from '../text/index.js'
 
 export const PERCENT = '%'
-
-export const fromTo = (from, to) => `${isolate(from)}→${isolate(to)}`
 
 // Percentages read in decimals, as grams do.
 export const quantityText = (amount, options) =>

@@ -1,7 +1,7 @@
 import { revisionLabel } from '../history/index.js'
-import { countOf, formatDate, isolate } from '../text/index.js'
+import { countOf, formatDate, fromTo, isolate } from '../text/index.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
-import { fromTo, latestOf } from './labels.js'
+import { latestOf } from './labels.js'
 import { changesOf } from './outline.js'
 import { SECTION_NAMES } from './sections.js'
 

@@ -4,5 +4,12 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10ff
 /** By the first letter, as the Unicode bidirectional algorithm decides it. */
 export const isRightToLeft = text => RIGHT_TO_LEFT.test(LETTER.exec(text)?.[0] ?? '')
 
+// Browsers look inside an isolate when they guess a line's direction, so a left-to-right mark goes first.
+const MARK = '\u200e'
+
 /** Fences off right-to-left text inside an English line, where it would turn a "500→520" beside it round. */
-export const isolate = text => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text)
+export const isolate = text => (RIGHT_TO_LEFT.test(text) ? `${MARK}\u2068${text}\u2069` : text)
+
+/** "500→520 g", with the old value on the left in any script. */
+export const fromTo = (from, to) =>
+  RIGHT_TO_LEFT.test(from + to) ? `${MARK}${from}${MARK}→${to}${MARK}` : `${from}→${to}`
