@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo'
 
 import App from './App'
+import './app/navigation/coveredScreens.css'
 import { createServices } from './app/services'
 import { keepAppOffline } from './app/services/keepAppOffline'
 import { RootStore } from './app/store/RootStore'

@@ -84,3 +84,11 @@ test('a recipe opens from its card and again after a reload', async ({ page }) =
   await button(page, 'Back').click()
   await expect(libraryCard(page, 'Apple cake')).toBeVisible()
 })
+
+test('a long Library draws no more cards while a recipe covers it', async ({ page }) => {
+  await openApp(page, { recipes: Array.from({ length: 200 }, () => bread()) })
+  await libraryCard(page, 'Bread').first().click()
+  await button(page, 'History').click()
+  await button(page, 'Back').click()
+  expect(await button(page, 'More for Bread').count()).toBeLessThan(40)
+})

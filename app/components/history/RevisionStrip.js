@@ -68,7 +68,6 @@ export default function RevisionStrip({ document, revision, onPick }) {
   return (
     <View style={styles.strip}>
       <View role='radiogroup' aria-label='Revisions'>
-        {/* Not a FlashList: hidden under another screen on web, that measures its cards as empty and draws them all. */}
         <FlatList
           ref={list}
           horizontal
