@@ -11,6 +11,7 @@ export function createNavigator() {
     navigate: (name, params) => send(CommonActions.navigate(name, params)),
     push: (name, params) => send(StackActions.push(name, params)),
     popTo: (name, params) => send(StackActions.popTo(name, params)),
+    isOpen: name => ref.isReady() && ref.getRootState().routes.some(route => route.name === name),
     goBack: () => send(CommonActions.goBack()),
   }
 }

@@ -36,7 +36,9 @@ export class DocumentStore {
     } catch (error) {
       ui.fail('That recipe couldn’t be opened.', error)
     }
-    navigator.popTo('Library')
+    // A reminder can open over an Editor, whose draft must stay.
+    if (navigator.isOpen('Editor')) navigator.goBack()
+    else navigator.popTo('Library')
   }
 
   async add(document) {

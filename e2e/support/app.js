@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises'
+
 /** Puts files into the browser's recipe folder, as `[name, text]`, behind the app's back. */
 export const putFiles = (page, files) =>
   page.evaluate(
@@ -54,3 +56,11 @@ export const storedRecipe = (page, recipeId) =>
       }),
     `${recipeId}.json`,
   )
+
+/** Presses Share and returns the downloaded file as `{ name, text }`. */
+export async function shareFile(page) {
+  const downloading = page.waitForEvent('download')
+  await button(page, 'Share').click()
+  const download = await downloading
+  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') }
+}

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { device } from './device'
 import { linking } from './linking'
+import './network'
 import { notifications } from './notifications'
 import { printer } from './print'
 
