@@ -1,0 +1,260 @@
+import { cooked, ingredient, recipe, step } from '../../../test/builders/index.js'
+import { hardRecipes, plainPreset, revisedLoaf, weeknightSoup } from '../../../test/print/samples.js'
+import { builtInPresets, layoutOf, presetCopyName, readPreset, renderPrint } from '../index.js'
+
+const render = (document, settings, options) =>
+  renderPrint(document, document.currentRevisionId, plainPreset(settings), { locale: 'en-GB', ...options })
+const blocksOf = (print, role) => print.pages.flat().filter(block => block.role === role)
+const textMarks = block => block.marks.filter(mark => mark.kind === 'text')
+const linesOf = block =>
+  textMarks(block).map(mark =>
+    mark.runs
+      .map(run => run.text)
+      .join('')
+      .replaceAll('\u00a0', ' '),
+  )
+const textsOf = (print, role) => blocksOf(print, role).map(block => linesOf(block).join(' '))
+const countMarks = (print, isWanted) => print.pages.flat().flatMap(block => block.marks.filter(isWanted)).length
+const columnSizes = print =>
+  [...new Set(blocksOf(print, 'ingredient').map(block => block.x))].map(
+    x => blocksOf(print, 'ingredient').filter(block => block.x === x).length,
+  )
+const spices = (count, fields) => Array.from({ length: count }, () => ingredient(1, 'g', 'spice', fields))
+const sentences = count => Array.from({ length: count }, () => step('Stir slowly until the sauce coats a spoon.'))
+
+test('six ingredients and four short steps take one page in every built-in preset', () => {
+  const soup = weeknightSoup()
+  for (const preset of [plainPreset(), ...builtInPresets('A4')]) {
+    expect(renderPrint(soup, soup.currentRevisionId, preset)).toMatchObject({ pageCount: 1, adjustments: [] })
+  }
+})
+
+test('the HTML is the same each time, has no script and names nothing outside itself', () => {
+  const document = hardRecipes().markup
+  const { html } = render(document)
+  expect(render(document).html).toBe(html)
+  expect(html).not.toMatch(/<(script|img|a|b|u|h1)\b|url\((?!data:)/)
+  expect(html.match(/<\/(style|title)>/g)).toEqual(['</title>', '</style>'])
+})
+
+test('only the fonts in use are embedded', () => {
+  const fontsOf = text => Object.keys(render(recipe({ steps: [step(text)] }), { show: { headerFooter: false } }).styles)
+  expect(fontsOf('Stir').sort()).toEqual(['page', 'serif-0', 'serifBold-0'])
+  expect(fontsOf('Мука')).toContain('serif-1')
+})
+
+test.each([
+  ['A4', false, 595, 842],
+  ['Letter', true, 792, 612],
+  ['A5', false, 420, 595],
+  ['Legal', false, 612, 1008],
+  ['Card4x6', true, 432, 288],
+])('%s, landscape %s, is %i × %i pt', (paper, landscape, widthPt, heightPt) => {
+  const print = render(weeknightSoup(), { paper, landscape })
+  expect(print).toMatchObject({ widthPt, heightPt })
+  expect(print.html).toContain(`size:${widthPt}pt ${heightPt}pt`)
+})
+
+test.each([
+  [{ fontPt: 21 }, 'The print setting fontPt is not a whole number from 8 to 20.'],
+  [{ marginMm: NaN }, 'The print setting marginMm is not a whole number from 5 to 40.'],
+  [{ paper: 'A3' }, 'The print setting paper is not one of A4, Letter, A5, Legal, Card4x6.'],
+  [{ show: { tags: 'no' } }, 'The print setting show.tags is not true or false.'],
+])('%j is refused', (settings, message) => {
+  expect(() => render(weeknightSoup(), settings)).toThrow(message)
+  expect(readPreset(plainPreset(settings))).toBeNull()
+})
+
+test('an unknown revision and a scale of nothing are refused', () => {
+  expect(() => renderPrint(weeknightSoup(), 'gone', plainPreset())).toThrow('no such revision')
+  expect(() => render(weeknightSoup(), {}, { scale: 0 })).toThrow('above 0')
+})
+
+test('a margin is at most a quarter of a small paper’s shorter side', () => {
+  const widest = paper => layoutOf(plainPreset({ paper, marginMm: 40 })).marginMm
+  expect(['Card4x6', 'A5', 'A4'].map(widest)).toEqual([25, 37, 40])
+})
+
+test('copies of a preset are numbered', () => {
+  expect(presetCopyName('Card copy', [{ name: 'Card' }, { name: 'card copy' }])).toBe('Card copy 2')
+  expect(presetCopyName('x'.repeat(40), [])).toHaveLength(40)
+})
+
+describe('ingredients', () => {
+  test('amounts and names each line up, under their headings', () => {
+    const print = render(revisedLoaf())
+    const starts = place => new Set(blocksOf(print, 'ingredient').map(block => textMarks(block)[place].x))
+    expect([...starts(0)]).toEqual([textMarks(blocksOf(print, 'group')[0])[0].x])
+    expect(starts(1).size).toBe(1)
+    expect(textsOf(print, 'group')).toEqual(['Levain', 'Dough'])
+  })
+
+  test.each([
+    [6, 2, [3, 3]],
+    [7, 3, [3, 2, 2]],
+    [4, 3, [2, 1, 1]],
+  ])('%i in %i columns are balanced', (count, ingredientColumns, sizes) => {
+    expect(columnSizes(render(recipe({ ingredients: spices(count) }), { ingredientColumns }))).toEqual(sizes)
+  })
+
+  test('a group stays in one column where that costs little', () => {
+    const inGroups = (...counts) => {
+      const ingredients = counts.flatMap((count, index) => spices(count, { group: `Part ${index}` }))
+      return columnSizes(render(recipe({ ingredients }), { ingredientColumns: 2 }))
+    }
+    expect(inGroups(5, 10)).toEqual([5, 10])
+    expect(inGroups(1, 14)).toEqual([6, 9])
+  })
+
+  test('at the side they flow on, and the steps take the whole width once they end', () => {
+    const print = render(recipe({ ingredients: spices(45, { group: 'Rub' }), steps: sentences(70) }))
+    const widths = print.pages.map(blocks => Math.round(blocks.find(block => block.role === 'step').width))
+    expect(widths).toEqual([303, 303, 506])
+    expect(textsOf(print, 'heading')).toEqual([
+      'Ingredients',
+      'Method',
+      'Rub, continued',
+      'Method, continued',
+      'Method, continued',
+    ])
+  })
+
+  test('cramped settings give up columns first, then the side, and say so', () => {
+    const at = (fontPt, marginMm) => render(weeknightSoup(), { fontPt, marginMm, ingredientColumns: 3 })
+    expect(at(9, 10)).toMatchObject({ ingredientColumns: 3, ingredientPlacement: 'side', adjustments: [] })
+    expect(at(16, 15)).toMatchObject({ ingredientColumns: 1, ingredientPlacement: 'side' })
+    expect(at(20, 40).adjustments).toEqual([
+      'There is no room beside the steps, so the ingredients are on top.',
+      'There is room for 1 column of ingredients, not 3.',
+    ])
+  })
+
+  test('the side column takes its share of the width', () => {
+    const widthAt = sideWidthPercent => blocksOf(render(weeknightSoup(), { sideWidthPercent }), 'ingredient')[0].width
+    expect(widthAt(50) / widthAt(25)).toBeCloseTo(2)
+  })
+})
+
+describe('switches', () => {
+  const loaf = revisedLoaf()
+
+  test.each([
+    ['tags', 'facts', 'Serves 8 · bread'],
+    ['notes', 'ingredient', '375 g water, lukewarm'],
+    ['stepNumbers', 'step', '2 Chill overnight.'],
+    ['revisionLabel', 'remark', expect.stringMatching(/^Revision 2 · \d+ \w+ 2025 · Cook A · Wetter dough$/)],
+    ['headerFooter', 'footer', 'Country Loaf r2 · Page 1 of 1'],
+    ['cookNotes', 'cook', expect.stringContaining('Open crumb, but hard to shape.')],
+    ['writingLines', 'heading', 'Notes'],
+    ['changes', 'removed', '1 tbsp honey'],
+  ])('%s', (name, role, text) => {
+    expect(textsOf(render(loaf, { show: { [name]: true } }), role)).toContainEqual(text)
+    expect(textsOf(render(loaf, { show: { [name]: false } }), role)).not.toContainEqual(text)
+  })
+
+  test('tick boxes stand by every row, and stars show the rating', () => {
+    const print = render(loaf, { show: { checkboxes: true, cookNotes: true } })
+    expect(countMarks(print, mark => mark.kind === 'box')).toBe(9)
+    expect(countMarks(print, mark => mark.isFilled)).toBe(4)
+    expect(countMarks(render(loaf), mark => mark.kind === 'box' || mark.kind === 'star')).toBe(0)
+  })
+
+  test('tasting notes are those of this revision’s finished cooks', () => {
+    const document = cooked(cooked(loaf, { revisionId: loaf.revisions[0].id, notes: 'Dry' }), {
+      state: 'abandoned',
+      notes: 'Burnt',
+    })
+    expect(blocksOf(render(document, { show: { cookNotes: true } }), 'cook')).toHaveLength(1)
+  })
+
+  test('later pages have a header, and every page its number', () => {
+    const print = render(recipe({ steps: sentences(60) }))
+    expect(textsOf(print, 'header')).toEqual(['Bread r1', 'Bread r1'])
+    expect(textsOf(print, 'footer')).toEqual(['Bread r1 · Page 1 of 3', 'Page 2 of 3', 'Page 3 of 3'])
+  })
+
+  test('changes are told by bars, underlining and words, not by colour', () => {
+    const print = render(loaf, { show: { changes: true } })
+    const isBarred = block => block.marks.some(mark => mark.kind === 'bar' && mark.ink === 'ink')
+    const barred = print.pages[0].filter(isBarred)
+    expect(barred.map(block => linesOf(block).at(-1))).toEqual(['was 350 g', 'new', 'was “an hour”', 'moved'])
+    const runs = barred.flatMap(textMarks).flatMap(mark => mark.runs)
+    expect(runs.filter(run => run.style.underline).map(run => run.text)).toEqual(['375 g', 'two hours'])
+    expect(textsOf(print, 'remark')[1]).toMatch(/^5 changes since revision 1/)
+  })
+})
+
+describe('scaling', () => {
+  test('multiplies amounts and servings, leaves the steps, and says so', () => {
+    const print = render(weeknightSoup(), {}, { scale: 3 })
+    expect(textsOf(print, 'ingredient')).toEqual([
+      '9 leeks, sliced',
+      '2 cups cream',
+      '6–10½ potatoes',
+      '90 g butter',
+      '3 l stock',
+      'nutmeg',
+    ])
+    expect(textsOf(print, 'facts')[0]).toMatch(/^Serves 12/)
+    expect(textsOf(print, 'step')[1]).toBe('2 Simmer for 20 minutes.')
+    expect(textsOf(print, 'remark')[1]).toBe(
+      'Amounts are scaled ×3 from 4 servings. Numbers inside the steps, notes and ingredient names are as written.',
+    )
+    expect(textsOf(render(weeknightSoup(), {}, { scale: 2 }), 'ingredient')[2]).toBe('4–7 potatoes')
+  })
+
+  test('gives grams to a tenth, with the device’s decimal mark', () => {
+    const print = render(revisedLoaf(), {}, { scale: 9 / 8, decimalMark: ',' })
+    expect(textsOf(print, 'ingredient')[3]).toMatch(/^421,9 g/)
+  })
+})
+
+describe('Fit to one page', () => {
+  test('takes the largest size that fits, and never a larger one than was chosen', () => {
+    const long = recipe({ ingredients: spices(10), steps: sentences(30) })
+    const print = render(long, { fontPt: 20, fitToOnePage: true })
+    expect(print).toMatchObject({ pageCount: 1, adjustments: [`Set in ${print.fontPt} pt to fit one page.`] })
+    for (let fontPt = print.fontPt + 1; fontPt <= 20; fontPt++)
+      expect(render(long, { fontPt }).pageCount).toBeGreaterThan(1)
+    expect(render(weeknightSoup(), { fontPt: 10, fitToOnePage: true }).fontPt).toBe(10)
+  })
+
+  test('says when even 8 pt is too large, and keeps the chosen size', () => {
+    const long = hardRecipes()['60 steps']
+    const print = render(long, { fitToOnePage: true })
+    expect(print.adjustments).toEqual(['This doesn’t fit one page even at 8 pt, so it stays at 12 pt.'])
+    expect(print.pagesHtml).toEqual(render(long).pagesHtml)
+  })
+})
+
+describe('lines', () => {
+  const wrapped = text =>
+    linesOf(
+      blocksOf(render(recipe({ steps: [step(text)] }), { paper: 'Card4x6', show: { stepNumbers: false } }), 'step')[0],
+    )
+
+  test('keep the cook’s own line breaks, without blank lines or control characters', () => {
+    expect(wrapped('\n Mix.\r\n\r\n\tRest\u0000.  Bake. ')).toEqual(['Mix.', 'Rest. Bake.'])
+  })
+
+  test('never part a letter from its marks, or start with closing punctuation', () => {
+    expect(wrapped('น้ำ'.repeat(60)).every(line => line.startsWith('น'))).toBe(true)
+    expect(wrapped('加盐，'.repeat(40)).some(line => line.startsWith('，'))).toBe(false)
+  })
+
+  test('a right-to-left recipe is mirrored', () => {
+    const print = render(hardRecipes().Arabic)
+    expect(blocksOf(print, 'ingredient')[0].x).toBeGreaterThan(blocksOf(print, 'step')[0].x)
+    expect(textMarks(blocksOf(print, 'title')[0])).toMatchObject([{ rtl: true, anchor: 'right' }])
+  })
+
+  test('rows of nothing but invisible characters still lay out', () => {
+    const unseen = '\u0001\u200b'
+    const document = recipe({
+      title: '\u0001',
+      ingredients: [ingredient(1, 'g', unseen, { group: unseen })],
+      steps: [step('\u0001')],
+    })
+    expect(render(document).pageCount).toBe(1)
+  })
+})
