@@ -1,7 +1,7 @@
 import { deepEqual } from 'fast-equals'
-import { makeAutoObservable, observableRef } from 'mobx'
+import { computed, makeAutoObservable, observableRef } from 'mobx'
 
-import { layoutOf, safeFileName } from '../domain'
+import { layoutOf, renderPrint, safeFileName } from '../domain'
 
 const JOBS = {
   print: { failure: 'The recipe couldn’t be printed.', unavailable: 'This device can’t print. Save a PDF instead.' },
@@ -40,6 +40,11 @@ export class PrintStore {
 
   get canPrint() {
     return this.root.services.printing.mayPrint && !this.hasFailedToOpen
+  }
+
+  /** A box whose `get()` gives the revision's pages under the settings of the moment. */
+  pagesOf(document, revisionId, scale) {
+    return computed(() => renderPrint(document, revisionId, this.layout, { ...this.options, scale }))
   }
 
   // Kept as asked for, so a margin that a small paper narrows comes back on a larger one.

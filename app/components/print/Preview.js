@@ -1,40 +1,26 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { countOf } from '../../domain'
-import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
-import Text from '../core/Text'
+import Adjustments from './Adjustments'
+import PageCount from './PageCount'
 import PreviewFrame from './PreviewFrame'
 
 // The first shows a whole page, and the second about fills the width.
 const ZOOMS = [0, 1, 1.5, 2.25, 3.4]
 
-/** The pages, how many there are, where the settings had to give way, and the controls for looking closer. */
-export default function Preview({ print, caption, isFullScreen, onFullScreen, style }) {
+/** The pages, what there is to say about them, and the controls for looking closer. */
+export default function Preview({ pages, isFullScreen, onFullScreen, style }) {
   const [level, setLevel] = useState(0)
   return (
     <View style={style}>
       <View style={styles.desk}>
-        <PreviewFrame print={print} zoom={ZOOMS[level]} />
+        <PreviewFrame pages={pages} zoom={ZOOMS[level]} />
       </View>
-      <View role='status'>
-        {print.adjustments.length > 0 && (
-          <Text variant='caption' maxFontSizeMultiplier={1.4} style={styles.adjustments}>
-            {print.adjustments.join(' ')}
-          </Text>
-        )}
-      </View>
+      <Adjustments pages={pages} />
       <View style={styles.bar}>
-        <View style={layout.fill}>
-          <Text variant='label' aria-live='polite' maxFontSizeMultiplier={1.4}>
-            {countOf(print.pageCount, 'page')}
-          </Text>
-          <Text variant='caption' tone='muted' numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {caption}
-          </Text>
-        </View>
+        <PageCount pages={pages} />
         <IconButton
           icon='magnify-minus-outline'
           label='Zoom out'
@@ -59,7 +45,6 @@ export default function Preview({ print, caption, isFullScreen, onFullScreen, st
 
 const styles = StyleSheet.create({
   desk: { flex: 1, backgroundColor: colors.rule },
-  adjustments: { paddingHorizontal: space.lg, paddingVertical: space.xs, backgroundColor: colors.changedTint },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

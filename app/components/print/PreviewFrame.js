@@ -13,9 +13,9 @@ const EVERY_ORIGIN = ['*']
 // iOS asks about the inline page itself, under this address.
 const isOwnPage = ({ url }) => url === 'about:blank'
 
-export default function PreviewFrame({ print, zoom }) {
+export default function PreviewFrame({ pages, zoom }) {
   const webView = useRef(null)
-  const connect = usePreviewFeed(print, zoom)
+  const connect = usePreviewFeed(pages, zoom)
   // The system may end a web view's process to free memory, and Android's can't be used again.
   const [restarts, setRestarts] = useState(0)
   const restart = () => setRestarts(restarts + 1)

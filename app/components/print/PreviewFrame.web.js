@@ -1,8 +1,8 @@
 import { previewPage } from './previewPage'
 import { usePreviewFeed } from './usePreviewFeed'
 
-export default function PreviewFrame({ print, zoom }) {
-  const connect = usePreviewFeed(print, zoom)
+export default function PreviewFrame({ pages, zoom }) {
+  const connect = usePreviewFeed(pages, zoom)
   return (
     <iframe
       title='Page preview'

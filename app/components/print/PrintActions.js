@@ -4,9 +4,13 @@ import { StyleSheet } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import Button from '../core/Button'
 
-export default observer(function PrintActions({ print }) {
+export default observer(function PrintActions({ pages }) {
   const { printing } = useStore()
-  const action = job => ({ busy: printing.job === job, onPress: () => printing.send(job, print), style: styles.action })
+  const action = job => ({
+    busy: printing.job === job,
+    onPress: () => printing.send(job, pages.get()),
+    style: styles.action,
+  })
   return (
     <>
       {printing.canPrint && <Button title='Print' icon='printer-outline' {...action('print')} />}

@@ -1,9 +1,8 @@
-import { observer } from 'mobx-react-lite'
 import { useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { PAPERS, renderPrint } from '../../domain'
+import { revisionLabel } from '../../domain'
 import { layout } from '../../style/layout'
 import { colors, size } from '../../style/tokens'
 import IconButton from '../core/IconButton'
@@ -12,33 +11,25 @@ import Preview from './Preview'
 import PrintActions from './PrintActions'
 import SettingsPanel from './SettingsPanel'
 
-export default observer(function PrintView({ document, revision }) {
-  const { layout: settings, options, preset, isModified } = useStore().printing
+export default function PrintView({ document, revision }) {
+  const { printing } = useStore()
   const [scale, setScale] = useState(1)
   const [isFullScreen, setFullScreen] = useState(false)
   const window = useWindowDimensions()
   const isWide = window.width >= size.tablet || window.width > window.height
-  const print = useMemo(
-    () => renderPrint(document, revision.id, settings, { ...options, scale }),
-    [document, revision, settings, options, scale],
-  )
+  // Only the preview reads this as it renders, so a changed setting redraws nothing else.
+  const pages = useMemo(() => printing.pagesOf(document, revision.id, scale), [printing, document, revision, scale])
   const leaveFullScreen = <IconButton icon='arrow-left' tone='ink' label='Back' onPress={() => setFullScreen(false)} />
   return (
     <Screen
       wide
       title='Print Layout'
-      subtitle={`${print.label} · ${print.title}`}
+      subtitle={`${revisionLabel(revision)} · ${revision.title}`}
       leading={isFullScreen ? leaveFullScreen : undefined}
-      footer={!isFullScreen && <PrintActions print={print} />}
+      footer={!isFullScreen && <PrintActions pages={pages} />}
     >
       <View style={[layout.fill, isWide && styles.sideBySide]}>
-        <Preview
-          print={print}
-          caption={`${PAPERS[settings.paper].name} · ${isModified ? 'Edited from ' : ''}${preset.name}`}
-          isFullScreen={isFullScreen}
-          onFullScreen={setFullScreen}
-          style={styles.preview}
-        />
+        <Preview pages={pages} isFullScreen={isFullScreen} onFullScreen={setFullScreen} style={styles.preview} />
         <SettingsPanel
           document={document}
           revision={revision}
@@ -49,7 +40,7 @@ export default observer(function PrintView({ document, revision }) {
       </View>
     </Screen>
   )
-})
+}
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },

@@ -26,7 +26,7 @@ export default observer(function ScaleSettings({ revision: { servings }, scale, 
         value={scale}
         onChange={onScale}
       />
-      {servings > 0 && (
+      {servings >= 1 && (
         <Stepper
           label='Servings'
           value={servings * scale}

@@ -1,5 +1,7 @@
 import { colors, shadow } from '../../style/tokens'
 
+const GAP = 12
+
 // The drawings stop 4 pt short of the paper's foot; each sheet's own shape makes that up.
 const CSS = `
 html { background: ${colors.rule}; overflow-anchor: none; -webkit-text-size-adjust: none }
@@ -7,10 +9,13 @@ main {
   --across: calc(100vw - 40px);
   --whole: min(var(--across), (100vh - 36px) * var(--shape));
   --sheet: max(var(--whole), max(var(--across), var(--whole) * 1.3) * var(--zoom));
-  display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 12px;
-  box-sizing: border-box; width: max-content; min-width: 100%; min-height: 100vh; padding: 12px;
+  display: flex; flex-direction: column; align-items: center; justify-content: center; gap: ${GAP}px;
+  box-sizing: border-box; width: max-content; min-width: 100%; min-height: 100vh; padding: ${GAP}px;
 }
-section { width: var(--sheet); height: calc(var(--sheet) / var(--shape)); background: white; box-shadow: ${shadow} }`
+section {
+  width: var(--sheet); height: calc(var(--sheet) / var(--shape));
+  background: white; box-shadow: ${shadow}; content-visibility: auto;
+}`
 
 // A string, because Hermes keeps no source for its functions. Messages come from `usePreviewFeed`.
 const SCRIPT = `
@@ -28,14 +33,17 @@ function swapPages(pages) {
   shown = pages
 }
 
-// Keeps the top left of the view on the same part of the same page.
-function resize({ shape, zoom }) {
-  const before = desk.getBoundingClientRect()
-  desk.style.setProperty('--shape', shape)
-  desk.style.setProperty('--zoom', zoom)
-  const after = desk.getBoundingClientRect()
-  scrollTo((-before.left * after.width) / before.width, (-before.top * after.height) / before.height)
-}
+// Zooming or turning the paper keeps the view's top left corner on the same part of the same sheet.
+const stride = () => desk.firstChild.getBoundingClientRect().height + ${GAP}
+const place = { stride: 0, x: 0, y: 0 }
+addEventListener('scroll', () => {
+  if (stride() === place.stride) Object.assign(place, { x: scrollX / place.stride, y: scrollY / place.stride })
+})
+new ResizeObserver(() => {
+  if (!desk.firstChild || stride() === place.stride) return
+  place.stride = stride()
+  scrollTo(place.x * place.stride, place.y * place.stride)
+}).observe(desk)
 
 // iOS sends to the window and Android to the document; capturing hears both.
 addEventListener('message', async ({ data, source }) => {
@@ -45,8 +53,8 @@ addEventListener('message', async ({ data, source }) => {
   for (const css of styles) document.head.appendChild(document.createElement('style')).textContent = css
   // The old pages stay up until any new font is ready, so nothing flashes.
   await Promise.allSettled(Array.from(document.fonts, font => font.load()))
-  if (desk.dataset.size !== wanted.shape + ' ' + wanted.zoom) resize(wanted)
-  desk.dataset.size = wanted.shape + ' ' + wanted.zoom
+  desk.style.setProperty('--shape', wanted.shape)
+  desk.style.setProperty('--zoom', wanted.zoom)
   swapPages(wanted.pages)
 }, true)`
 

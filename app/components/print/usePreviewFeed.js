@@ -1,3 +1,4 @@
+import { autorun } from 'mobx'
 import { useEffect, useState } from 'react'
 
 /** Sends a preview page what it doesn't hold yet. Fonts are most of the weight, and go only once. */
@@ -13,10 +14,9 @@ function createFeed(post) {
 }
 
 /** Keeps a preview page up to date. Returns the function to call, with a way to post to it, each time it has loaded. */
-export function usePreviewFeed(print, zoom) {
+export function usePreviewFeed(pages, zoom) {
   const [feed, setFeed] = useState(null)
-  useEffect(() => {
-    feed?.(print, zoom)
-  }, [feed, print, zoom])
+  // Not by way of a render, so that the page is already drawing while React updates the controls.
+  useEffect(() => autorun(() => feed?.(pages.get(), zoom)), [feed, pages, zoom])
   return post => setFeed(() => createFeed(post))
 }
