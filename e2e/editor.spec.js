@@ -126,13 +126,20 @@ test('rows are dragged by their handles, and stay in their own list', async ({ p
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true })
 
-  test('a finger scrolls the list', async ({ page }) => {
+  test('a finger drags a row by a held handle, and otherwise scrolls', async ({ page }) => {
     await edit(page, generateRecipe({ ingredients: 20 }))
     const session = await page.context().newCDPSession(page)
-    const touch = (type, y) => session.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: 200, y }] : [] })
-    await touch('touchStart', 700)
-    for (let y = 680; y > 200; y -= 20) await touch('touchMove', y)
-    await touch('touchEnd')
+    const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints })
+    const slide = async ({ x, y }, by, holdMs) => {
+      await touch('touchStart', { x, y })
+      await page.waitForTimeout(holdMs)
+      for (let part = 1; part <= 20; part++) await touch('touchMove', { x, y: y + (by * part) / 20 })
+      await touch('touchEnd')
+    }
+    const [first, second, third] = await ingredientNames(page)
+    await slide(await centreOf(button(page, 'Move or delete ingredient 1')), 105, 600)
+    await expect.poll(async () => (await ingredientNames(page)).slice(0, 3)).toEqual([second, third, first])
+    await slide({ x: 200, y: 700 }, -500, 0)
     await expect(field(page, 'Title')).not.toBeInViewport()
   })
 })
@@ -209,6 +216,7 @@ test('the notes, the rows and the save sheet fit a 320 px phone', async ({ page 
   await changeQuantity(page, 'warm water', '400')
   await expect(page.getByText(/^Too dense/)).toBeInViewport()
   await expectAccessible(page)
+  for (const name of ['Title', 'Step 1', 'Step 2']) await field(page, name).fill('A good many more words. '.repeat(4))
   await button(page, 'Save').click()
   await expect(button(page, 'Save revision')).toBeInViewport()
   await expectAccessible(page)

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { layout } from '../../style/layout'
 import { space, type } from '../../style/tokens'
@@ -9,11 +9,14 @@ import RowField from './RowField'
 
 export default observer(function DetailsFields({ form }) {
   const { details, tags } = form
+  // With large text the two narrow fields take a line each.
+  const { fontScale } = useWindowDimensions()
+  const share = parts => ({ flexGrow: parts, flexBasis: parts * 80 * fontScale })
   return (
     <View style={layout.stack}>
       <RowField row={details} field='title' label='Title' multiline inputStyle={styles.title} />
       <View style={styles.pair}>
-        <RowField row={details} field='servings' label='Servings' style={styles.servings} {...amountKeypad} />
+        <RowField row={details} field='servings' label='Servings' style={share(1)} {...amountKeypad} />
         <RowField
           row={details}
           field='newTags'
@@ -21,7 +24,7 @@ export default observer(function DetailsFields({ form }) {
           placeholder='Add a tag'
           autoCapitalize='none'
           error={details.problems.tags}
-          style={styles.tags}
+          style={share(2)}
         />
       </View>
       {tags.length > 0 && (
@@ -43,8 +46,6 @@ export default observer(function DetailsFields({ form }) {
 
 const styles = StyleSheet.create({
   title: { ...type.heading, paddingTop: space.sm },
-  pair: { flexDirection: 'row', gap: space.sm },
-  servings: { flex: 1 },
-  tags: { flex: 2 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginVertical: -space.xs },
 })

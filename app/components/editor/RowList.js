@@ -71,7 +71,7 @@ export default observer(function RowList({ form, onDiscard }) {
 })
 
 const styles = StyleSheet.create({
-  list: { flex: 1, maxWidth: size.readingWidth },
+  list: { flex: 1, maxWidth: size.readingWidth, ...Platform.select({ web: { scrollPaddingBottom: 2 * size.target } }) },
   // Spares a browser from laying out and painting the other rows at each keystroke.
   item: Platform.select({ web: { contain: 'content' }, default: {} }),
 })

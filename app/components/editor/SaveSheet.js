@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { useWindowDimensions } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain'
@@ -9,13 +10,24 @@ import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 import SubmittingField from './SubmittingField'
 
+// On a shorter screen the changes come last, so that the button is in sight.
+const ROOM_FOR_ALL = 740
+
 const Review = observer(function Review({ draft }) {
   const { drafts } = useStore()
+  const { height, fontScale } = useWindowDimensions()
+  const isShort = height < ROOM_FOR_ALL * fontScale
   // The sheet leaves its portal a render after the review ends.
   if (!draft.reviewed) return null
   const { makesRevision, branchesFrom, problem } = draft.plan
   const parent = revisionLabel(draft.parent)
   const save = () => problem || drafts.save(draft)
+  const changes =
+    draft.comparison.changeCount > 0 ? (
+      <ChangeList comparison={draft.comparison} />
+    ) : (
+      <Text tone='muted'>Nothing differs from {parent}.</Text>
+    )
   return (
     <>
       {branchesFrom && (
@@ -24,11 +36,7 @@ const Review = observer(function Review({ draft }) {
           message={`This starts a branch from ${parent} and becomes current. ${revisionLabel(branchesFrom)} stays in the history.`}
         />
       )}
-      {draft.comparison.changeCount > 0 ? (
-        <ChangeList comparison={draft.comparison} />
-      ) : (
-        <Text tone='muted'>Nothing differs from {parent}.</Text>
-      )}
+      {!isShort && changes}
       <SubmittingField
         multiline
         label='Change summary'
@@ -46,6 +54,7 @@ const Review = observer(function Review({ draft }) {
         busy={draft.isSaving}
         onPress={save}
       />
+      {isShort && changes}
     </>
   )
 })

@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
 import { bread, ingredient, newId, revise, setIngredient, stamp, step } from '../../../test/builders/index.js'
+import { recipeFolder } from '../../../test/builders/recipeFolder.js'
 import {
   blankRow,
   checkForm,
@@ -52,6 +53,14 @@ describe('a form', () => {
     }
     fc.assert(fc.property(ingredients, fc.constantFrom('.', ','), survives), { seed: 3, numRuns: 200 })
   })
+
+  for (const { name, text } of recipeFolder()) {
+    test(`gives back every revision of ${name}`, () => {
+      for (const content of readDocument(text).revisions.map(contentOf)) {
+        expect(checkForm(formOf(content, newId))).toStrictEqual({ content, problems: [] })
+      }
+    })
+  }
 
   test("changes only the field that was typed, keeping the row's id and unknown fields", () => {
     const oil = ingredient(0.333, 'cup', 'oil', { quantityMax: 0.667, brand: { name: 'Home' } })
