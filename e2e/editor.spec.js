@@ -53,9 +53,11 @@ test('Acceptance check 2: a new recipe is listed with 1 revision', async ({ page
 
 test('Acceptance check 3: after an edit, the picker shows r2 as current, and r1', async ({ page }) => {
   await edit(page)
-  await changeQuantity(page, 'flour', '520')
+  // A tap selects the old quantity, so that typing replaces it.
+  await field(page, 'Ingredient 1 quantity').click()
+  await page.keyboard.type('520')
   await saveRevision(page, 'more flour')
-  await expect(page.getByText('520 g')).toBeVisible()
+  await expect(page.getByText('520 g', { exact: true })).toBeVisible()
   await button(page, 'History').click()
   await expect(page.getByRole('radio', { name: /^r2, current, more flour/ })).toBeChecked()
   await page.getByRole('radio', { name: /^r1, / }).click()

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { AppState, BackHandler, Platform } from 'react-native'
+import { AppState, BackHandler, Platform, TextInput } from 'react-native'
 
 import { generateRecipe } from '../../test/builders/generate'
 import { bread, cooked, ingredient, newId, revise, setIngredient } from '../../test/builders'
@@ -74,6 +74,15 @@ describe('editing', () => {
     expect(screen.getByLabelText('Ingredient 2 quantity')).toHaveProp('aria-invalid', true)
     await changeQuantity('water', '1')
     expect(screen.queryByRole('alert')).toBeNull()
+  })
+
+  test('a quantity is selected once, on focus', async () => {
+    const setSelection = (TextInput.prototype.setSelection = jest.fn())
+    await edit()
+    focus('Ingredient 1 quantity')
+    const onAndroid = Platform.OS === 'android'
+    expect(screen.getByLabelText('Ingredient 1 quantity')).toHaveProp('selectTextOnFocus', !onAndroid)
+    expect(setSelection.mock.calls).toEqual(onAndroid ? [[0, 3]] : [])
   })
 
   test('with a decimal comma, saving twice changes no quantity', async () => {

@@ -3,21 +3,26 @@ import { Platform, StyleSheet } from 'react-native'
 
 import Field from '../core/Field'
 
+// On Android `selectTextOnFocus` selects again at the next layout, and on web it selects after a timer. Either can come
+// after the first key, so that the second wipes it out.
+const selectAll = Platform.select({
+  android: (input, text) => input.setSelection(0, text.length),
+  web: input => input.select(),
+})
+
 /** A Field that Return submits with the keyboard left up, even a `multiline` one, which grows with its text. */
 export default function SubmittingField({ ref, multiline = false, selectTextOnFocus, onFocus, inputStyle, ...props }) {
   const input = useRef(null)
   useImperativeHandle(ref, () => input.current)
-  // Android's own `selectTextOnFocus` selects again at the next layout, so the next key would wipe what was typed.
-  const selectsByHand = Platform.OS === 'android'
   const handleFocus = () => {
-    if (selectTextOnFocus && selectsByHand) input.current.setSelection(0, props.value.length)
+    if (selectTextOnFocus) selectAll?.(input.current, props.value)
     onFocus?.()
   }
   return (
     <Field
       ref={input}
       multiline={multiline}
-      selectTextOnFocus={selectTextOnFocus && !selectsByHand}
+      selectTextOnFocus={selectTextOnFocus && !selectAll}
       onFocus={handleFocus}
       submitBehavior='submit'
       // react-native-web knows no `submitBehavior`, and submits a multiline field only if it may blur it.
