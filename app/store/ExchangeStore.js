@@ -125,7 +125,7 @@ function questionAbout(local, incoming) {
     const message = brings
       ? `The file brings ${brings} to “${local.title}”.`
       : `The file has nothing new for “${local.title}”.`
-    return { title, message, choices: brings ? [MERGE, COPY] : [COPY] }
+    return { title, message, choices: [MERGE, COPY] }
   } catch (refusal) {
     return { title, message: refusal.message, choices: [COPY] }
   }
