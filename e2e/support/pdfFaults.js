@@ -5,7 +5,7 @@ import { rowTexts } from '../../test/print/rowTexts.js'
 const SLACK = 1
 
 // A PDF keeps shaped glyphs for these, from which the letters can't all be read back.
-const SHAPED = /[\u0590-\u0eff\ufb1d-\ufefe\p{Extended_Pictographic}\u{1f000}-\u{1faff}\u200d\0\ufffd]/gu
+const SHAPED = /[\u0590-\u10ff\ufb1d-\ufefe\p{Extended_Pictographic}\u{1f000}-\u{1faff}\u200d\0\ufffd]/gu
 // These need the system's fonts, which are only counted on in CI and for a folder of recipes.
 const EAST_ASIAN = /[\u2e80-\u9fff\uff00-\uffef]/g
 // Where a font draws a character and a radical or rare variant with one glyph, pdf.js reads the latter.

@@ -102,7 +102,7 @@ describe('ingredients', () => {
       const ingredients = counts.flatMap((count, index) => spices(count, { group: `Part ${index}` }))
       return columnSizes(render(recipe({ ingredients }), { ingredientColumns: 2 }))
     }
-    expect(inGroups(5, 10)).toEqual([5, 10])
+    expect(inGroups(6, 9)).toEqual([6, 9])
     expect(inGroups(1, 14)).toEqual([6, 9])
   })
 

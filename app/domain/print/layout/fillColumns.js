@@ -4,7 +4,7 @@ import { heightOf } from './lines.js'
 
 const EPSILON = 1e-6
 // How much taller the columns may grow to keep a group of ingredients in one of them.
-const UNEVENNESS_FOR_A_GROUP = 1.4
+const UNEVENNESS_FOR_A_GROUP = 1.2
 
 /** What must share a column with a block: for a heading, the row under it, or that row's first line if it splits. */
 function companyOf(rows, index) {

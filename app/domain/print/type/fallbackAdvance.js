@@ -6,13 +6,15 @@ const ESTIMATES = [
   [/[\p{Mn}\p{Me}\p{Cf}]/u, 0],
   [/[\p{Extended_Pictographic}\u{1f000}-\u{1faff}]/u, 1.4],
   [/[اأإآ،؛]/, 0.35],
-  [/[رزدذوؤلةهنءينتثب]/, 0.62],
+  [/[رزدذوؤلةهء]/, 0.62],
   [/[سشصض]/, 1.15],
+  [/[بتثفكپٹکگ]/, 0.95],
   [/[\u0600-\u06ff]/, 0.8],
+  [/[ณญฒฌ]/, 1],
   [/[\u0590-\u05ff\u0e00-\u0eff]/, 0.72],
-  // Devanagari, Bengali, Gurmukhi and Gujarati; then Tamil to Sinhala, Burmese and Khmer.
-  [/[\u0900-\u0aff]/, 0.85],
-  [/[\u0b80-\u0dff\u1000-\u109f\u1780-\u17ff]/, 1.5],
+  // Armenian, Georgian and Devanagari to Gujarati; then Tamil to Sinhala, Burmese and Khmer.
+  [/[\u0530-\u058f\u10a0-\u10ff\u0900-\u0aff]/, 0.85],
+  [/[\u0b80-\u0dff\u1000-\u109f\u1780-\u17ff]/, 1.25],
   // Whole words and long dashes that are one character.
   [/\ufdfd/, 7],
   [/[\ufdf0-\ufdfc\u2e3a\u2e3b\u{12000}-\u{1254f}]/u, 3],
