@@ -15,6 +15,7 @@ import ChangeStepper from './ChangeStepper'
 import ComparisonHeader from './ComparisonHeader'
 import OutlineItem from './OutlineItem'
 import TakeBackBar from './TakeBackBar'
+import { useChangeJumps } from './useChangeJumps'
 
 // The list would otherwise hold on to a row that the next pair shows somewhere else.
 const FREE_POSITION = { disabled: true }
@@ -30,7 +31,7 @@ export default observer(function ComparisonView({ document, left, right, onChoos
   const sideBySide = root.compare.sideBySide ?? isTablet
   const [choosingBasis, setChoosingBasis] = useState(false)
   const list = useRef(null)
-  const jump = useRef(null)
+  const jump = useChangeJumps(store, list)
 
   // Once the Editor has opened, the picking is done.
   useFocusEffect(useCallback(() => store.stopPicking, [store]))
@@ -41,16 +42,6 @@ export default observer(function ComparisonView({ document, left, right, onChoos
     ),
     [store, sideBySide],
   )
-
-  async function showChange(direction) {
-    // Until a jump has landed, what is in sight says nothing about where the cook is.
-    const index = store.step(direction, jump.current ? null : list.current.computeVisibleIndices())
-    // Near enough the top to read a long step, with the row before it as context.
-    const ownJump = list.current.scrollToIndex({ index, viewOffset: -2 * size.target })
-    jump.current = ownJump
-    await ownJump
-    if (jump.current === ownJump) jump.current = null
-  }
 
   function startPicking() {
     store.startPicking()
@@ -84,7 +75,7 @@ export default observer(function ComparisonView({ document, left, right, onChoos
         leading: <IconButton icon='close' tone='ink' label='Stop picking' onPress={store.stopPicking} />,
         footer: <TakeBackBar store={store} />,
       }
-    : { title: 'Compare', actions, footer: <ChangeStepper store={store} onStep={showChange} /> }
+    : { title: 'Compare', actions, footer: <ChangeStepper store={store} onStep={jump} /> }
 
   return (
     <Screen subtitle={document.title} wide={sideBySide} {...frame}>

@@ -1,14 +1,6 @@
 import { bread, ingredient } from '../../../test/builders/index.js'
-import {
-  amountChange,
-  basisProblem,
-  compareBy,
-  compareRevisions,
-  defaultBaseIds,
-  digestOf,
-  explainScale,
-  speakRow,
-} from './index.js'
+import { amountChange } from './amountChange.js'
+import { basisProblem, compareBy, compareRevisions, defaultBaseIds, digestOf, explainScale, speakRow } from './index.js'
 
 const [loaf] = bread().revisions
 const [flour, water, salt] = loaf.ingredients

@@ -1,4 +1,3 @@
-export { amountChange, hasAmountChange } from './amountChange.js'
 export { attributeChanges, forkOf } from './branches.js'
 export { compareBy } from './compareBy.js'
 export { compareRevisions, isChange, sameContent } from './compareRevisions.js'
