@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { action, computed, makeObservable, observableRef } from 'mobx'
 
 import { textOf } from '../domain'
 
@@ -9,15 +9,20 @@ export class DraftRow {
 
   constructor(form, { id, kind, saved, typed, deleted }) {
     Object.assign(this, { form, id, kind, saved, typed, deleted })
-    makeAutoObservable(
-      this,
-      { form: false, id: false, kind: false, saved: false, typed: observableRef, problems: observableRef },
-      { autoBind: true },
-    )
-  }
-
-  get list() {
-    return this.kind === 'step' ? 'steps' : 'ingredients'
+    this.list = kind === 'step' ? 'steps' : 'ingredients'
+    // Annotated by hand and unbound, since a draft makes up to a thousand rows at once.
+    makeObservable(this, {
+      typed: observableRef,
+      deleted: observableRef,
+      problems: observableRef,
+      wantedField: observableRef,
+      isActive: computed,
+      number: computed,
+      type: action,
+      want: action,
+      showProblems: action,
+      setDeleted: action,
+    })
   }
 
   get isActive() {
