@@ -8,6 +8,8 @@ import RowCard from './RowCard'
 
 const MOST_ROWS = 5
 const CONTEXT = 24
+// The other rows say for themselves what they are.
+const HEADINGS = { title: 'Title', tags: 'Tags' }
 
 /** The first few changes of a `comparison`, with long texts cut down to their edits. It doesn't scroll. */
 export default function ChangeList({ comparison }) {
@@ -17,7 +19,11 @@ export default function ChangeList({ comparison }) {
     <View style={styles.list}>
       {changes.slice(0, MOST_ROWS).map(({ key, section, row }) => (
         <View key={key} accessible role='group' aria-label={speakRow(section, row, device)}>
-          <RowCard line={describeRow(section, row, { ...device, context: CONTEXT })} numberOfLines={3} />
+          <RowCard
+            line={describeRow(section, row, { ...device, context: CONTEXT })}
+            heading={HEADINGS[section]}
+            numberOfLines={3}
+          />
         </View>
       ))}
       {changes.length > MOST_ROWS && <Text variant='small' tone='muted'>{`+${changes.length - MOST_ROWS} more`}</Text>}

@@ -59,7 +59,7 @@ export default observer(function ComparisonRow({ store, entry, sideBySide }) {
     (own, column) => (
       <View key={column} style={styles.column}>
         {own.map(({ line, side, credit }, at) => (
-          <RowCard key={at} line={line} side={side} credit={credit} />
+          <RowCard key={at} line={line} side={side} heading={credit} />
         ))}
       </View>
     ),

@@ -12,8 +12,8 @@ import WordDiff from './WordDiff'
 // Tags are runs too, but each stands apart.
 const spaced = words => words.flatMap((word, at) => (at ? [{ status: 'same', text: ' · ' }, word] : word))
 
-/** One row as `describeRow` gives it, or with `side` that side's half. `credit` says which branch made the change. */
-export default function RowCard({ line, side, credit, numberOfLines }) {
+/** One row as `describeRow` gives it, or with `side` that side's half. `heading` stands above it, inside the card. */
+export default function RowCard({ line, side, heading, numberOfLines }) {
   const { mark, numbers, amount, words, noteWords, remarks, isList } = line
   const { icon, tone, gutter, ground } = MARKS[mark]
   const number = numbers && (numbers[side] ?? numbers.right ?? numbers.left)
@@ -29,9 +29,9 @@ export default function RowCard({ line, side, credit, numberOfLines }) {
         {icon && <Icon name={icon} size={16} tone={tone} style={number ? null : styles.sign} />}
       </View>
       <View style={styles.body}>
-        {credit && (
+        {heading && (
           <Text variant='label' tone={tone}>
-            {credit}
+            {heading}
           </Text>
         )}
         <View style={[styles.words, isRightToLeft(spell(words)) && styles.rightToLeft]}>
