@@ -4,7 +4,7 @@ import { longestRise } from './longestRise.js'
 
 // The exact search costs the square of the number of edits. Past a few, the texts are first pinned at landmarks; each
 // stretch between two then gets a fixed allowance, and a share of a larger one by its length.
-const FEW_EDITS = 12
+const FEW_EDITS = 6
 const EDITS_A_STRETCH = 30
 const EDITS_TO_SHARE = 160
 
