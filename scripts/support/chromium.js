@@ -20,4 +20,4 @@ export function findChromium() {
   return chromium.executablePath()
 }
 
-export const launchChromium = () => chromium.launch({ executablePath: findChromium() })
+export const launchChromium = options => chromium.launch({ executablePath: findChromium(), ...options })
