@@ -1,22 +1,13 @@
-import { readFile } from 'node:fs/promises'
-
 import { contentOf, currentRevision, headsOf, readDocument, writeDocument } from '../app/domain/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, cooked, revise } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
-import { button, importFile, libraryCard, openApp } from './support/app.js'
+import { button, importFile, libraryCard, openApp, shareFile } from './support/app.js'
 import { changeQuantity, field, saveRevision } from './support/editor.js'
 import { expect, test } from './support/test.js'
 
 const fileOf = document => ({ name: 'recipe.json', text: writeDocument(document) })
 const revisionHeading = (page, number) => page.getByRole('heading', { name: `Revision ${number}` })
-
-async function share(page) {
-  const downloading = page.waitForEvent('download')
-  await button(page, 'Share').click()
-  const download = await downloading
-  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') }
-}
 
 /** From the Recipe screen. */
 async function merge(page, file) {
@@ -32,7 +23,7 @@ test('Acceptance check 9: a shared file brings a deleted recipe back with its re
   const rated = cooked({ ...bread(), source: { book: 'Loaves' } }, { rating: 4, notes: 'Good crust.', oven: 'gas' })
   const document = revise(rated, salt(8))
   await openApp(page, { recipes: [document], route: `/recipe/${document.id}` })
-  const file = await share(page)
+  const file = await shareFile(page)
   expect(file.name).toBe('Bread.json')
   await button(page, 'More for Bread').click()
   await button(page, 'Delete').click()
@@ -42,7 +33,7 @@ test('Acceptance check 9: a shared file brings a deleted recipe back with its re
   await importFile(page, file)
   await expect(revisionHeading(page, 2)).toBeVisible()
   await page.reload()
-  expect(JSON.parse((await share(page)).text)).toEqual(document)
+  expect(JSON.parse((await shareFile(page)).text)).toEqual(document)
   await button(page, 'Notes').click()
   await expect(page.getByText('Good crust.')).toBeVisible()
 })
@@ -76,7 +67,7 @@ test('two cooks share, both edit, swap, combine and swap again', async ({ page: 
   const document = bread()
   await openApp(home, { recipes: [document], route: `/recipe/${document.id}` })
   await openApp(friend)
-  await importFile(friend, await share(home))
+  await importFile(friend, await shareFile(home))
 
   for (const [page, amounts, step] of [
     [home, { flour: '520', salt: '8' }, 'Bake at 240 °C for 40 minutes.'],
@@ -87,7 +78,7 @@ test('two cooks share, both edit, swap, combine and swap again', async ({ page: 
     await field(page, 'Step 2').fill(step)
     await saveRevision(page)
   }
-  const [fromHome, fromFriend] = [await share(home), await share(friend)]
+  const [fromHome, fromFriend] = [await shareFile(home), await shareFile(friend)]
   await merge(home, fromFriend)
   await merge(friend, fromHome)
   for (const page of [home, friend]) {
@@ -100,13 +91,13 @@ test('two cooks share, both edit, swap, combine and swap again', async ({ page: 
   await home.getByRole('radio', { name: 'r2: 8 g' }).click()
   await button(home, 'Review and save').click()
   await saveRevision(home)
-  await merge(friend, await share(home))
+  await merge(friend, await shareFile(home))
 
   const ends = []
   for (const page of [home, friend]) {
     await expect(revisionHeading(page, 4)).toBeVisible()
     await expect(page.getByText('This recipe has 2 branches')).toBeHidden()
-    const end = readDocument((await share(page)).text)
+    const end = readDocument((await shareFile(page)).text)
     expect(headsOf(end.revisions)).toEqual([currentRevision(end)])
     ends.push({ id: end.currentRevisionId, ...contentOf(currentRevision(end)) })
   }

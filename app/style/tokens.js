@@ -41,10 +41,13 @@ export const size = { target: 44, readingWidth: 720, tablet: 700 }
 
 export const shadow = '0 4px 14px rgba(41, 37, 33, 0.22)'
 
+// Phones fall back by themselves for letters that a font lacks; a browser would pick its serif.
+const orSans = family => (process.env.EXPO_OS === 'web' ? `${family}, sans-serif` : family)
+
 export const fonts = {
   serif: 'EBGaramond_400Regular',
-  sans: 'AtkinsonHyperlegible_400Regular',
-  bold: 'AtkinsonHyperlegible_700Bold',
+  sans: orSans('AtkinsonHyperlegible_400Regular'),
+  bold: orSans('AtkinsonHyperlegible_700Bold'),
 }
 
 export const type = {

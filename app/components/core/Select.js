@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     color: colors.ink,
     fontFamily: type.body.fontFamily,
     fontSize: type.body.fontSize,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
 })
