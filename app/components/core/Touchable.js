@@ -14,7 +14,8 @@ export default function Touchable({ role = 'button', label, disabled, onPress, s
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      // Android enables a view again only when it is told `false`.
+      disabled={Boolean(disabled)}
       onPress={onPress}
       onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressOnSpace : undefined}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
