@@ -10,22 +10,35 @@ import Sheet from './Sheet'
 import Text from './Text'
 import Touchable from './Touchable'
 
+const Options = ({ label, options, value, onChange, style }) => (
+  <Picker accessibilityLabel={label} selectedValue={value} onValueChange={chosen => onChange(chosen)} style={style}>
+    {options.map(option => (
+      <Picker.Item key={option.value} value={option.value} label={option.label} />
+    ))}
+  </Picker>
+)
+
+// The picker spins back unless its value follows at once, and props reach a sheet a render late.
+function Wheel({ value, onChange, ...props }) {
+  const [shown, setShown] = useState(value)
+  const turnTo = chosen => {
+    setShown(chosen)
+    onChange(chosen)
+  }
+  return <Options {...props} value={shown} onChange={turnTo} />
+}
+
 /** One choice among many `options` of `{ value, label }`, through the platform's picker. Values are strings. */
 export default function Select({ label, options, value, onChange, style }) {
   const [wheelOpen, setWheelOpen] = useState(false)
-  const picker = pickerStyle => (
-    <Picker
-      accessibilityLabel={label}
-      selectedValue={value}
-      onValueChange={chosen => onChange(chosen)}
-      style={pickerStyle}
-    >
-      {options.map(option => (
-        <Picker.Item key={option.value} value={option.value} label={option.label} />
-      ))}
-    </Picker>
-  )
-  if (Platform.OS !== 'ios') return <View style={[styles.box, style]}>{picker(styles.dropdown)}</View>
+  const choice = { label, options, value, onChange }
+  if (Platform.OS !== 'ios') {
+    return (
+      <View style={[styles.box, style]}>
+        <Options {...choice} style={styles.dropdown} />
+      </View>
+    )
+  }
 
   // On iOS the picker is a tall wheel, so it waits in a sheet.
   const chosenLabel = options.find(option => option.value === value)?.label
@@ -43,7 +56,7 @@ export default function Select({ label, options, value, onChange, style }) {
         <Icon name='chevron-down' />
       </Touchable>
       <Sheet visible={wheelOpen} title={label} onClose={() => setWheelOpen(false)}>
-        {wheelOpen && picker()}
+        <Wheel {...choice} />
         <Button title='Done' variant='primary' onPress={() => setWheelOpen(false)} />
       </Sheet>
     </>
