@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 
 import SubmittingField from './SubmittingField'
 import { useWantedFocus } from './useWantedFocus'
@@ -6,9 +7,12 @@ import { useWantedFocus } from './useWantedFocus'
 /** One field of a draft's row. */
 export default observer(function RowField({ row, field, ...props }) {
   const { form } = row
+  // Android shows no keyboard for a field that is focused before its screen is up.
+  const [autoFocus] = useState(() => row.wantedField === field)
   return (
     <SubmittingField
       ref={useWantedFocus(row, field)}
+      autoFocus={autoFocus}
       value={row.text(field)}
       error={row.problems[field]}
       onChangeText={text => form.type(row, field, text)}
