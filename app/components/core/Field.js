@@ -23,6 +23,8 @@ export default function Field({ label, hideLabel, hint, error, errorId, style, i
         'aria-label': label,
         'aria-invalid': Boolean(error),
         'aria-describedby': message ? (errorId ?? messageId) : undefined,
+        // Phones know neither of those two.
+        accessibilityHint: message || undefined,
         placeholderTextColor: colors.muted,
         selectionColor: colors.brand,
         style: [styles.input, props.multiline && styles.multiline, error && styles.invalid, inputStyle],

@@ -36,6 +36,8 @@ export default observer(function SheetCard({ title, onClose, children }) {
       aria-hidden={covered}
       inert={covered}
       tabIndex={-1}
+      // A phone would otherwise make no view for it, to take focus or VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={styles.dialog}
     >

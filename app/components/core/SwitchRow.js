@@ -13,6 +13,7 @@ export default function SwitchRow({ label, hint, value, onChange, ...props }) {
       role='switch'
       label={label}
       aria-checked={value}
+      accessibilityHint={hint}
       onPress={() => onChange(!value)}
       style={layout.row}
       {...props}

@@ -1,10 +1,13 @@
 import { Text as NativeText, StyleSheet } from 'react-native'
 
 import { colors, type } from '../../style/tokens'
+import LiveText from './LiveText'
 
 /** `variant` names an entry of the type scale, and `tone` a colour. */
 export default function Text({ variant = 'body', tone = 'ink', style, ...props }) {
-  return <NativeText style={[variants[variant], tones[tone], style]} {...props} />
+  const isLive = props['aria-live'] || props.role === 'alert' || props.role === 'status'
+  const Words = isLive ? LiveText : NativeText
+  return <Words style={[variants[variant], tones[tone], style]} {...props} />
 }
 
 const variants = StyleSheet.create(type)

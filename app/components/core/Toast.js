@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -12,6 +12,8 @@ import Text from './Text'
 import Touchable from './Touchable'
 
 const ABOVE_FOOTER = 80
+// A browser needs the region to be there before its message. On a phone the text announces itself.
+const LIVE = Platform.select({ web: 'polite' })
 
 /** Shows the message of `ui.toast` or `ui.fail`. A failure stays until it is dismissed or replaced. */
 export default observer(function Toast() {
@@ -20,10 +22,7 @@ export default observer(function Toast() {
   const insets = useSafeAreaInsets()
 
   useEffect(() => {
-    if (!message) return
-    // VoiceOver has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.text)
-    if (message.failed) return
+    if (!message || message.failed) return
     const timer = setTimeout(ui.dismissMessage, message.action ? 8000 : 4000)
     return () => clearTimeout(timer)
   }, [ui, message])
@@ -35,7 +34,7 @@ export default observer(function Toast() {
   // Over a sheet it moves to the top, clear of the sheet's buttons.
   const place = ui.hasSheet ? { top: insets.top + space.sm } : { bottom: insets.bottom + ABOVE_FOOTER }
   return (
-    <KeyboardStickyView enabled={!ui.hasSheet} aria-live='polite' style={[styles.region, place]}>
+    <KeyboardStickyView enabled={!ui.hasSheet} aria-live={LIVE} style={[styles.region, place]}>
       {message && (
         <View style={[styles.toast, message.failed && styles.failed]}>
           {message.failed && <Icon name='alert-circle-outline' tone='onAccent' />}

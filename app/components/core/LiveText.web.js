@@ -1,0 +1,2 @@
+// A browser's live regions work by themselves.
+export { Text as default } from 'react-native'

@@ -1,0 +1,71 @@
+// What the native side needs to be told, and a browser doesn't.
+import { Commands as wheelCommands } from '@react-native-picker/picker/js/RNCPickerNativeComponent'
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo, Platform } from 'react-native'
+
+import { bread } from '../../../test/builders'
+import { renderApp } from '../../../test/renderApp'
+import { press } from '../../../test/steps/controls'
+import Button from './Button'
+
+const announced = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words)
+
+async function openPageSettings() {
+  const recipe = bread()
+  await renderApp({ recipes: [recipe], route: ['Print', { recipeId: recipe.id }] })
+  await press('Page', 'tab')
+}
+
+beforeEach(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear())
+
+test('a button that stops being disabled says so, since Android keeps the last word', () => {
+  render(<Button title='Go' disabled />)
+  screen.rerender(<Button title='Go' disabled={false} />)
+  expect(screen.getByRole('button').props.accessibilityState.disabled).toBe(false)
+})
+
+test('a new recipe’s title asks for the keyboard, and its error is spoken and stays with it', async () => {
+  await renderApp()
+  await press('New Recipe')
+  expect(await screen.findByLabelText('Title')).toHaveProp('autoFocus', true)
+  expect(screen.getByLabelText('Servings')).toHaveProp('autoFocus', false)
+  await press('Save')
+  const error = screen.getByLabelText('Title').props.accessibilityHint
+  expect(error).toMatch(/title/)
+  expect(announced()).toContain(error)
+})
+
+test('a toast is spoken once', async () => {
+  const { ui } = await renderApp()
+  act(() => ui.toast('Saved as r2.'))
+  expect(announced()).toEqual(['Saved as r2.'])
+})
+
+test('a stepper’s value is spoken when it changes, and not before', async () => {
+  await openPageSettings()
+  expect(announced()).toEqual([])
+  await press('Increase Margins')
+  expect(announced()).toEqual([expect.stringMatching(/^\d+ mm$/)])
+})
+
+test('a sheet takes the screen reader’s focus', async () => {
+  await renderApp({ recipes: [bread()] })
+  await press('More for Bread')
+  const sheet = expect.objectContaining({ props: expect.objectContaining({ role: 'dialog', collapsable: false }) })
+  await waitFor(() => expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(sheet, 'focus'))
+})
+
+if (Platform.OS === 'ios') {
+  test('the picker’s wheel stays where it was turned', async () => {
+    const spinBack = jest.spyOn(wheelCommands, 'setNativeSelectedIndex').mockImplementation(() => {})
+    // The picker sends that command only under the renderer that phones use.
+    global.nativeFabricUIManager ??= {}
+    await openPageSettings()
+    await press('Ingredients placement')
+    const wheel = () => screen.UNSAFE_getByType('RNCPicker')
+    const newIndex = 1 - wheel().props.selectedIndex
+    fireEvent(wheel(), 'change', { nativeEvent: { newIndex, newValue: wheel().props.items[newIndex].value } })
+    expect(wheel().props.selectedIndex).toBe(newIndex)
+    expect(spinBack).not.toHaveBeenCalled()
+  })
+}
