@@ -1,5 +1,5 @@
 // What the native side needs to be told, and a browser doesn't.
-import { Commands as wheelCommands } from '@react-native-picker/picker/js/RNCPickerNativeComponent'
+import { Commands as wheelCommands } from '@react-native-picker/picker/dist/commonjs/RNCPickerNativeComponent'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { AccessibilityInfo, Platform } from 'react-native'
 
@@ -7,6 +7,13 @@ import { bread } from '../../../test/builders'
 import { renderApp } from '../../../test/renderApp'
 import { press } from '../../../test/steps/controls'
 import Button from './Button'
+
+// The picker commands its wheel only through a ref, which a bare host component doesn't give here.
+jest.mock('@react-native-picker/picker/dist/commonjs/RNCPickerNativeComponent', () => ({
+  __esModule: true,
+  default: require('@react-native/jest-preset/jest/mockNativeComponent').default('RNCPicker'),
+  Commands: { setNativeSelectedIndex: jest.fn() },
+}))
 
 const announced = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words)
 
@@ -57,15 +64,14 @@ test('a sheet takes the screen reader’s focus', async () => {
 
 if (Platform.OS === 'ios') {
   test('the picker’s wheel stays where it was turned', async () => {
-    const spinBack = jest.spyOn(wheelCommands, 'setNativeSelectedIndex').mockImplementation(() => {})
     // The picker sends that command only under the renderer that phones use.
     global.nativeFabricUIManager ??= {}
     await openPageSettings()
     await press('Ingredients placement')
-    const wheel = () => screen.UNSAFE_getByType('RNCPicker')
+    const wheel = () => screen.UNSAFE_root.find(({ type }) => type === 'RNCPicker')
     const newIndex = 1 - wheel().props.selectedIndex
     fireEvent(wheel(), 'change', { nativeEvent: { newIndex, newValue: wheel().props.items[newIndex].value } })
     expect(wheel().props.selectedIndex).toBe(newIndex)
-    expect(spinBack).not.toHaveBeenCalled()
+    expect(wheelCommands.setNativeSelectedIndex).not.toHaveBeenCalled()
   })
 }
