@@ -34,7 +34,7 @@ test('a button that stops being disabled says so, since Android keeps the last w
 test('a new recipe’s title asks for the keyboard, and its error is spoken and stays with it', async () => {
   await renderApp()
   await press('New Recipe')
-  expect(await screen.findByLabelText('Title')).toHaveProp('autoFocus', true)
+  expect(await screen.findByLabelText('Title')).toHaveProp('autoFocus', Platform.OS === 'android')
   expect(screen.getByLabelText('Servings')).toHaveProp('autoFocus', false)
   await press('Save')
   const error = screen.getByLabelText('Title').props.accessibilityHint

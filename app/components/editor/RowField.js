@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
+import { Platform } from 'react-native'
 
 import SubmittingField from './SubmittingField'
 import { useWantedFocus } from './useWantedFocus'
@@ -8,7 +9,7 @@ import { useWantedFocus } from './useWantedFocus'
 export default observer(function RowField({ row, field, ...props }) {
   const { form } = row
   // Android shows no keyboard for a field that is focused before its screen is up.
-  const [autoFocus] = useState(() => row.wantedField === field)
+  const [autoFocus] = useState(() => Platform.OS === 'android' && row.wantedField === field)
   return (
     <SubmittingField
       ref={useWantedFocus(row, field)}
