@@ -8,6 +8,7 @@ import { useStore } from '../../context/StoreContext'
 import { ComparisonStore } from '../../store/ComparisonStore'
 import { size, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
+import LeaveModeButton from '../core/LeaveModeButton'
 import MenuButton from '../core/MenuButton'
 import Screen from '../core/Screen'
 import BasisSheet from './BasisSheet'
@@ -72,7 +73,7 @@ export default observer(function ComparisonView({ document, left, right, onChoos
   const frame = store.isPicking
     ? {
         title: 'Take back',
-        leading: <IconButton icon='close' tone='ink' label='Stop picking' onPress={store.stopPicking} />,
+        leading: <LeaveModeButton icon='close' label='Stop picking' onPress={store.stopPicking} />,
         footer: <TakeBackBar store={store} />,
       }
     : { title: 'Compare', actions, footer: <ChangeStepper store={store} onStep={jump} /> }

@@ -1,7 +1,7 @@
 // What the native side needs to be told, and a browser doesn't.
 import { Commands as wheelCommands } from '@react-native-picker/picker/dist/commonjs/RNCPickerNativeComponent'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
-import { AccessibilityInfo, Platform } from 'react-native'
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native'
 
 import { bread } from '../../../test/builders'
 import { renderApp } from '../../../test/renderApp'
@@ -73,5 +73,16 @@ if (Platform.OS === 'ios') {
     fireEvent(wheel(), 'change', { nativeEvent: { newIndex, newValue: wheel().props.items[newIndex].value } })
     expect(wheel().props.selectedIndex).toBe(newIndex)
     expect(wheelCommands.setNativeSelectedIndex).not.toHaveBeenCalled()
+  })
+}
+
+if (Platform.OS === 'android') {
+  test('the back button leaves the full-screen preview, and not the screen', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener')
+    await openPageSettings()
+    await press('Full screen')
+    const [, newestListener] = listen.mock.lastCall
+    act(() => void newestListener())
+    expect(screen.getByRole('button', { name: 'Save PDF' })).toBeOnTheScreen()
   })
 }

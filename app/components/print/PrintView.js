@@ -5,7 +5,7 @@ import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain'
 import { layout } from '../../style/layout'
 import { colors, size } from '../../style/tokens'
-import IconButton from '../core/IconButton'
+import LeaveModeButton from '../core/LeaveModeButton'
 import Screen from '../core/Screen'
 import Preview from './Preview'
 import PrintActions from './PrintActions'
@@ -19,7 +19,7 @@ export default function PrintView({ document, revision }) {
   const isWide = window.width >= size.tablet || window.width > window.height
   // Only the preview reads this as it renders, so a changed setting redraws nothing else.
   const pages = useMemo(() => printing.pagesOf(document, revision.id, scale), [printing, document, revision, scale])
-  const leaveFullScreen = <IconButton icon='arrow-left' tone='ink' label='Back' onPress={() => setFullScreen(false)} />
+  const leaveFullScreen = <LeaveModeButton icon='arrow-left' label='Back' onPress={() => setFullScreen(false)} />
   return (
     <Screen
       wide
