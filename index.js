@@ -5,6 +5,7 @@ import './app/navigation/coveredScreens.css'
 import { createServices } from './app/services'
 import { keepAppOffline } from './app/services/keepAppOffline'
 import { RootStore } from './app/store/RootStore'
+import './app/style/browser.css'
 
 keepAppOffline()
 

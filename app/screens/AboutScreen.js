@@ -12,7 +12,7 @@ const WHERE_RECIPES_LIVE = Platform.select({
 
 export default function AboutScreen() {
   return (
-    <Screen title='About Proofbook' scroll>
+    <Screen title='About Proofbook' scroll textOnly>
       <SettingsSection
         icon='shield-check-outline'
         title='No data is collected'

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import Button from '../components/core/Button'
 import EmptyState from '../components/core/EmptyState'
 import RecipeLoader from '../components/core/RecipeLoader'
+import RecycledList from '../components/core/RecycledList'
 import Screen from '../components/core/Screen'
 import Text from '../components/core/Text'
 import CollisionCard from '../components/history/CollisionCard'
@@ -43,7 +43,7 @@ function Combine({ document, leftId, rightId }) {
         </>
       }
     >
-      <FlashList
+      <RecycledList
         data={collisions}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (

@@ -29,8 +29,9 @@ export default observer(function LibraryScreen({ navigation }) {
         </>
       ) : (
         <>
-          <RecipeShelf />
+          {/* First, or Tab and screen readers would reach it only after every recipe. */}
           <NewRecipeButton />
+          <RecipeShelf />
         </>
       )}
     </Screen>

@@ -35,7 +35,7 @@ export const colors = {
 
 export const space = { xs: 4, sm: 8, gap: 10, md: 12, lg: 16, xl: 24 }
 
-export const radius = { card: 12, button: 5, round: 999 }
+export const radius = { card: 12, button: 5, chip: 28, round: 999 }
 
 export const size = { target: 44, readingWidth: 720, tablet: 700 }
 

@@ -12,7 +12,7 @@ export default function TickMark({ ticked, number }) {
     <View style={[styles.mark, ticked && styles.ticked]}>
       {ticked && <Icon name='check' tone='onAccent' />}
       {!ticked && number && (
-        <Text variant='strong' tone='accent'>
+        <Text variant='strong' tone='accent' maxFontSizeMultiplier={1.3}>
           {number}
         </Text>
       )}
@@ -24,8 +24,6 @@ const styles = StyleSheet.create({
   mark: {
     minWidth: DIAMETER,
     minHeight: DIAMETER,
-    // Centres it on the row's first line.
-    marginTop: -5,
     paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',

@@ -29,7 +29,7 @@ export default function Chip({ title, label = title, icon, selected, role, style
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: space.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: 6,
-    borderRadius: radius.round,
+    borderRadius: radius.chip,
     borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.surface,

@@ -5,20 +5,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Header from './Header'
+import { useScreenFocus } from './useScreenFocus'
 
 /**
  * Owns the header (`title`, `subtitle`, `leading`, `actions`), the safe area and the keyboard.
  * With `scroll` the children are padded and scroll; without, they fill the screen and bring their own list.
+ * `textOnly` lets a keyboard scroll a page with no control on it.
  * `footer` holds the main buttons, and `wide` lifts the limit on width.
  */
-export default function Screen({ scroll, wide, footer, children, ...header }) {
+export default function Screen({ scroll, textOnly, wide, footer, children, ...header }) {
   const { bottom, left, right } = useSafeAreaInsets()
   return (
-    <View style={[styles.screen, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+    <View
+      ref={useScreenFocus()}
+      style={[styles.screen, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
       <Header {...header} />
       <View role='main' style={[layout.fill, !wide && !scroll && layout.column]}>
         {scroll ? (
           <KeyboardAwareScrollView
+            tabIndex={textOnly ? 0 : undefined}
             bottomOffset={space.xl}
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={[styles.padded, !wide && layout.column]}

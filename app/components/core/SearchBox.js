@@ -7,12 +7,14 @@ import { colors, radius, space } from '../../style/tokens'
 import Field from './Field'
 import Icon from './Icon'
 import IconButton from './IconButton'
+import { useLargeText } from './useLargeText'
 
 const PAUSE_MS = 120
 
 /** Keeps the typed text itself and reports it after a pause, so `onSearch` must be a stable function. */
 export default function SearchBox({ label, initialText = '', onSearch, style }) {
   const [text, setText] = useState(initialText)
+  const placeholder = useLargeText() ? 'Search' : label
   const report = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch])
   useEffect(() => report.flush, [report])
 
@@ -28,7 +30,7 @@ export default function SearchBox({ label, initialText = '', onSearch, style }) 
         role='searchbox'
         label={label}
         hideLabel
-        placeholder={label}
+        placeholder={placeholder}
         value={text}
         onChangeText={enter}
         autoCapitalize='none'

@@ -59,7 +59,14 @@ export default observer(function SheetCard({ title, onClose, children }) {
           <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
             <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
               <View style={layout.row}>
-                <Text variant='title' role='heading' aria-level={2} style={layout.fill}>
+                <Text
+                  variant='title'
+                  role='heading'
+                  aria-level={2}
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={1.5}
+                  style={layout.fill}
+                >
                   {title}
                 </Text>
                 <IconButton icon='close' label='Close' onPress={onClose} style={styles.close} />

@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet } from 'react-native'
+import { Text as NativeText, Platform, StyleSheet } from 'react-native'
 
 import { colors, type } from '../../style/tokens'
 import LiveText from './LiveText'
@@ -7,8 +7,10 @@ import LiveText from './LiveText'
 export default function Text({ variant = 'body', tone = 'ink', style, ...props }) {
   const isLive = props['aria-live'] || props.role === 'alert' || props.role === 'status'
   const Words = isLive ? LiveText : NativeText
-  return <Words style={[variants[variant], tones[tone], style]} {...props} />
+  return <Words style={[styles.text, variants[variant], tones[tone], style]} {...props} />
 }
 
+// A browser lets a long word widen its row, where a phone breaks the word.
+const styles = StyleSheet.create({ text: Platform.select({ web: { minWidth: 0, maxWidth: '100%' }, default: {} }) })
 const variants = StyleSheet.create(type)
 const tones = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])))

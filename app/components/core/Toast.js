@@ -38,7 +38,12 @@ export default observer(function Toast() {
       {message && (
         <View style={[styles.toast, message.failed && styles.failed]}>
           {message.failed && <Icon name='alert-circle-outline' tone='onAccent' />}
-          <Text role={message.failed ? 'alert' : 'status'} tone='onAccent' style={styles.text}>
+          <Text
+            role={message.failed ? 'alert' : 'status'}
+            tone='onAccent'
+            numberOfLines={message.failed ? undefined : 4}
+            style={styles.text}
+          >
             {message.text}
           </Text>
           {message.action && (
@@ -72,5 +77,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   failed: { paddingRight: space.xs, backgroundColor: colors.error },
-  text: { flexShrink: 1, paddingVertical: space.md, pointerEvents: 'none' },
+  text: { flexShrink: 1, marginVertical: space.md, pointerEvents: 'none' },
 })

@@ -17,7 +17,7 @@ const HeadingField = ({ row, name }) => (
 const StepField = ({ row, name, number }) => (
   <View style={styles.step}>
     <View aria-hidden style={styles.number}>
-      <Text variant='label' tone='onAccent'>
+      <Text variant='label' tone='onAccent' maxFontSizeMultiplier={1.4}>
         {number}
       </Text>
     </View>
@@ -57,9 +57,11 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   number: {
     alignItems: 'center',
+    justifyContent: 'center',
     minWidth: 28,
+    minHeight: 28,
     marginTop: space.sm,
-    padding: space.xs,
+    paddingHorizontal: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.accent,
   },

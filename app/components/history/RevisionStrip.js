@@ -85,7 +85,7 @@ export default function RevisionStrip({ document, revision, onPick }) {
         />
       </View>
       <View style={[layout.wrap, styles.foot]}>
-        <Text variant='small' tone='muted'>
+        <Text variant='small' tone='muted' maxFontSizeMultiplier={1.3}>
           {countOf(newestFirst.length, 'revision')}
         </Text>
         <Button

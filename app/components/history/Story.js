@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { chartAmounts, measuresOf } from '../../domain'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
+import RecycledList from '../core/RecycledList'
 import Text from '../core/Text'
 import AmountLevel from './AmountLevel'
 import AmountPanel from './AmountPanel'
@@ -51,7 +51,7 @@ export default function Story({ document, story }) {
     )
   }
   return (
-    <FlashList
+    <RecycledList
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

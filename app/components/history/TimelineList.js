@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { openBranchesOf } from '../../domain'
 import { space } from '../../style/tokens'
 import EmptyState from '../core/EmptyState'
+import RecycledList from '../core/RecycledList'
 import Text from '../core/Text'
 import TimelineEntry from './TimelineEntry'
 
@@ -28,7 +28,7 @@ export default function TimelineList({ document, entries, laneCount, best, picke
     />
   )
   return (
-    <FlashList
+    <RecycledList
       data={entries}
       keyExtractor={({ revision }) => revision.id}
       renderItem={renderEntry}

@@ -17,6 +17,7 @@ export default function NewRecipeButton() {
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
+    zIndex: 1,
     right: space.lg,
     bottom: space.lg,
     width: 56,

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { space } from '../../style/tokens'
 import EmptyState from '../core/EmptyState'
+import RecycledList from '../core/RecycledList'
 import SearchBox from '../core/SearchBox'
 import Segmented from '../core/Segmented'
 import LibraryNotices from './LibraryNotices'
@@ -37,7 +37,7 @@ export default observer(function RecipeShelf() {
         <SearchBox label='Search titles and tags' initialText={library.query} onSearch={library.search} />
         <Segmented label='Sort by' options={ORDERS} value={library.order} onChange={library.sortBy} />
       </View>
-      <FlashList
+      <RecycledList
         ref={list}
         data={library.visible}
         renderItem={renderCard}

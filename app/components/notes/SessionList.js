@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { finishedSessionsOf } from '../../domain'
 import { space } from '../../style/tokens'
 import NoCooks from '../cook/NoCooks'
+import RecycledList from '../core/RecycledList'
 import SessionCard from './SessionCard'
 
 // A newly finished cook goes on top, and should be seen there.
@@ -22,7 +22,7 @@ export default function SessionList({ document, onOpen }) {
     )
   }
   return (
-    <FlashList
+    <RecycledList
       data={sessions}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SessionCard document={document} session={item} onOpen={onOpen} />}

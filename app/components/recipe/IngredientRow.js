@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { formatAmount, inUnits } from '../../domain'
 import { colors, radius, space } from '../../style/tokens'
+import LineMark from '../core/LineMark'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
@@ -13,7 +14,7 @@ export default observer(function IngredientRow({ ingredient, mark, textStyle, ..
   const amount = formatAmount(inUnits(ingredient, settings.unitDisplay), services.device)
   return (
     <Touchable style={styles.row} {...props}>
-      {mark ?? <View style={styles.dot} />}
+      <LineMark>{mark ?? <View style={styles.dot} />}</LineMark>
       <View style={styles.words}>
         <Text style={textStyle}>
           {amount !== '' && <Text variant='strong' tone='muted'>{`${amount} `}</Text>}
@@ -31,6 +32,6 @@ export default observer(function IngredientRow({ ingredient, mark, textStyle, ..
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingVertical: space.gap },
-  dot: { width: 10, height: 10, marginTop: 7, borderRadius: radius.round, backgroundColor: colors.brand },
+  dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.brand },
   words: { flex: 1 },
 })

@@ -8,6 +8,9 @@ import Stars from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
 
+// Beyond this, a title at full size would fill a small screen.
+const LONG_TITLE = 80
+
 export default function RecipeHeading({ document, revision }) {
   const { device } = useStore().services
   const { sessions, average } = cooksOf(document, revision.id)
@@ -18,7 +21,12 @@ export default function RecipeHeading({ document, revision }) {
 
   return (
     <View style={styles.heading}>
-      <Text variant='display' role='heading' aria-level={2} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant={revision.title.length > LONG_TITLE ? 'heading' : 'display'}
+        role='heading'
+        aria-level={2}
+        maxFontSizeMultiplier={1.5}
+      >
         {revision.title}
       </Text>
       {revision.changeSummary !== '' && <Text tone='muted'>{`“${revision.changeSummary}”`}</Text>}

@@ -5,9 +5,11 @@ import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import { useLargeText } from '../core/useLargeText'
 
 export default function RecipeTools({ document, revision }) {
   const { navigator, exchange } = useStore()
+  const isLarge = useLargeText()
   const recipeId = document.id
   const tools = [
     {
@@ -26,7 +28,7 @@ export default function RecipeTools({ document, revision }) {
   return (
     <View style={styles.tools}>
       {tools.map(({ label, icon, onPress }) => (
-        <Touchable key={label} label={label} onPress={onPress} style={styles.tool}>
+        <Touchable key={label} label={label} onPress={onPress} style={[styles.tool, isLarge && styles.paired]}>
           <Icon name={icon} size={24} tone='accent' />
           <Text variant='small'>{label}</Text>
         </Touchable>
@@ -38,4 +40,5 @@ export default function RecipeTools({ document, revision }) {
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderColor: colors.rule },
   tool: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs, paddingVertical: space.gap },
+  paired: { flexBasis: '50%' },
 })

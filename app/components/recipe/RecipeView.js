@@ -2,13 +2,14 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { formatDate } from '../../domain'
+import { formatDate, revisionLabel } from '../../domain'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import CookButton from '../cook/CookButton'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
+import { useLargeText } from '../core/useLargeText'
 import DraftOffers from '../editor/DraftOffers'
 import BranchBanner from '../history/BranchBanner'
 import OlderRevisionNotice from '../history/OlderRevisionNotice'
@@ -26,14 +27,16 @@ export default function RecipeView({ document, revision, onPick }) {
   const [isStripOpen, setStripOpen] = useState(false)
   const recipeId = document.id
   const isCurrent = revision.id === document.currentRevisionId
+  const isLarge = useLargeText()
+  const editLabel = isCurrent ? 'Edit' : 'Edit from this revision'
   const openStory = row => navigator.navigate('Story', { recipeId, revisionId: revision.id, rowId: row.id })
 
   const header = (
     <View style={styles.header}>
       <DraftOffers recipeId={recipeId} />
       <OlderRevisionNotice document={document} revision={revision} onPick={onPick} />
-      <BranchBanner document={document} revision={revision} />
       <RecipeHeading document={document} revision={revision} />
+      <BranchBanner document={document} revision={revision} />
       <RecipeTools document={document} revision={revision} />
     </View>
   )
@@ -52,7 +55,8 @@ export default function RecipeView({ document, revision, onPick }) {
   const footer = (
     <>
       <Button
-        title={isCurrent ? 'Edit' : 'Edit from this revision'}
+        title={isLarge && !isCurrent ? `Edit from ${revisionLabel(revision)}` : editLabel}
+        label={editLabel}
         icon={isCurrent ? 'pencil-outline' : undefined}
         onPress={() => drafts.open({ recipeId, parentRevisionId: revision.id })}
         style={isCurrent ? styles.main : styles.longer}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { colors, radius, space } from '../../style/tokens'
+import LineMark from '../core/LineMark'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
@@ -8,13 +9,15 @@ import Touchable from '../core/Touchable'
 export default function StepRow({ step, number, mark, textStyle, ...props }) {
   return (
     <Touchable label={`Step ${number}: ${step.text}`} style={styles.row} {...props}>
-      {mark ?? (
-        <View style={styles.circle}>
-          <Text variant='label' tone='onAccent'>
-            {number}
-          </Text>
-        </View>
-      )}
+      <LineMark>
+        {mark ?? (
+          <View style={styles.circle}>
+            <Text variant='label' tone='onAccent' maxFontSizeMultiplier={1.4}>
+              {number}
+            </Text>
+          </View>
+        )}
+      </LineMark>
       <Text style={[styles.text, textStyle]}>{step.text}</Text>
     </Touchable>
   )
@@ -31,5 +34,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.accent,
   },
-  text: { flex: 1, paddingTop: 2 },
+  text: { flex: 1 },
 })

@@ -1,6 +1,7 @@
 import { clip } from '../compare/excerpt.js'
 import { formatServings, ingredientNamer } from '../compare/labels.js'
 import { formatAmount } from '../quantity/index.js'
+import { isolate } from '../text/index.js'
 
 function wordsFor({ field, tag }, options) {
   const line = row =>
@@ -23,7 +24,7 @@ function subjectOf({ field, list, row }, sides) {
   const rows = sides.map(side => side[list]).find(rows => rows.some(({ id }) => id === row.id))
   if (list === 'steps') return `Step ${rows.findIndex(({ id }) => id === row.id) + 1}`
   const name = ingredientNamer(rows)(row)
-  return field === 'row' ? name : `${name}: ${field === 'group' ? 'heading' : field}`
+  return field === 'row' ? name : `${isolate(name)}: ${field === 'group' ? 'heading' : field}`
 }
 
 const LONGEST_LINE = 60

@@ -1,0 +1,2 @@
+/** A phone's own stack moves the screen reader's focus. */
+export function useScreenFocus() {}

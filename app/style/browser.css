@@ -1,0 +1,16 @@
+/* Drawn inside the control, where no list or card can cut it off. The browser's own ring shows on any ground. */
+:focus-visible {
+  outline-offset: -2px;
+}
+
+/* A browser scrolls even `overflow: hidden` to show a focused control, which would push a sheet off the screen. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
+/* react-native-web's switch slides whatever the setting. */
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition: none !important;
+  }
+}
