@@ -10,7 +10,7 @@ const cardsOf = presets => presets.map(preset => <PresetCard key={preset.id} pre
 export default observer(function PresetsScreen() {
   const { presets } = useStore()
   return (
-    <Screen scroll title='Print Presets'>
+    <Screen scroll title='Print presets'>
       <Text variant='heading' role='heading' aria-level={2}>
         Yours
       </Text>

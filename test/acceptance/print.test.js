@@ -37,9 +37,9 @@ async function saveSansPreset(name) {
   await press('Text', 'tab')
   await press('Sans serif', 'radio')
   await press('Presets', 'tab')
-  await press('Save as Preset')
+  await press('Save as preset')
   await type('Preset name', name)
-  await press('Save Preset')
+  await press('Save preset')
 }
 
 test('Acceptance check 11: Letter, 2 columns and no tags reach expo-print', async () => {
@@ -238,7 +238,7 @@ describe('presets', () => {
     await saveSansPreset('Fridge')
     expect(await screen.findByText(/The preset couldn’t be saved\./)).toBeOnTheScreen()
     expect(root.presets.own).toEqual([])
-    await press('Save Preset')
+    await press('Save preset')
     await waitFor(() => expect(root.presets.own).toMatchObject([{ name: 'Fridge', typeface: 'sans' }]))
   })
 
@@ -249,7 +249,7 @@ describe('presets', () => {
     await press('More for Card copy')
     await press('Rename')
     await type('Preset name', 'Recipe box')
-    await press('Save Preset')
+    await press('Save preset')
     await press('More for Recipe box')
     await press('Delete')
     expect(screen.queryByText('Recipe box')).toBeNull()

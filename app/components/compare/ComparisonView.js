@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
@@ -10,6 +9,7 @@ import { size, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import LeaveModeButton from '../core/LeaveModeButton'
 import MenuButton from '../core/MenuButton'
+import RecycledList from '../core/RecycledList'
 import Screen from '../core/Screen'
 import BasisSheet from './BasisSheet'
 import ChangeStepper from './ChangeStepper'
@@ -21,6 +21,8 @@ import { useChangeJumps } from './useChangeJumps'
 // The list would otherwise hold on to a row that the next pair shows somewhere else.
 const FREE_POSITION = { disabled: true }
 
+// Any narrower, and a column can't hold a word.
+const TWO_COLUMNS = 280
 const keyOf = item => item.key
 const typeOf = item => item.section + item.type
 
@@ -28,8 +30,9 @@ const typeOf = item => item.section + item.type
 export default observer(function ComparisonView({ document, left, right, onChoose }) {
   const root = useStore()
   const store = useMemo(() => new ComparisonStore(root, document, { left, right }), [root, document, left, right])
-  const isTablet = useWindowDimensions().width >= size.tablet
-  const sideBySide = root.compare.sideBySide ?? isTablet
+  const { width, fontScale } = useWindowDimensions()
+  const hasRoomForTwo = width >= TWO_COLUMNS * fontScale
+  const sideBySide = hasRoomForTwo && (root.compare.sideBySide ?? width >= size.tablet)
   const [choosingBasis, setChoosingBasis] = useState(false)
   const list = useRef(null)
   const jump = useChangeJumps(store, list)
@@ -52,14 +55,16 @@ export default observer(function ComparisonView({ document, left, right, onChoos
   const hasNoChanges = store.written.changeCount === 0
   const actions = (
     <>
-      <IconButton
-        icon='view-split-vertical'
-        role='switch'
-        label='Side by side'
-        aria-checked={sideBySide}
-        active={sideBySide}
-        onPress={() => root.compare.setSideBySide(!sideBySide)}
-      />
+      {hasRoomForTwo && (
+        <IconButton
+          icon='view-split-vertical'
+          role='switch'
+          label='Side by side'
+          aria-checked={sideBySide}
+          active={sideBySide}
+          onPress={() => root.compare.setSideBySide(!sideBySide)}
+        />
+      )}
       <MenuButton
         label='More for this comparison'
         title='This comparison'
@@ -80,7 +85,7 @@ export default observer(function ComparisonView({ document, left, right, onChoos
 
   return (
     <Screen subtitle={document.title} wide={sideBySide} {...frame}>
-      <FlashList
+      <RecycledList
         ref={list}
         data={store.items}
         renderItem={renderItem}

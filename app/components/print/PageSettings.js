@@ -8,6 +8,7 @@ import Segmented from '../core/Segmented'
 import Select from '../core/Select'
 import Stepper from '../core/Stepper'
 import Text from '../core/Text'
+import { useLargeText } from '../core/useLargeText'
 import { bindSetting } from './bindSetting'
 
 const PAPER_OPTIONS = Object.entries(PAPERS).map(([value, { name }]) => ({ value, label: name }))
@@ -23,11 +24,17 @@ const PLACEMENTS = [
 export default observer(function PageSettings() {
   const { printing } = useStore()
   const { paper, ingredientPlacement } = printing.layout
+  const isLarge = useLargeText()
   const bind = name => bindSetting(printing, name)
   return (
     <>
       <View style={layout.wrap}>
-        <Select label='Paper' options={PAPER_OPTIONS} {...bind('paper')} style={styles.paper} />
+        <Select
+          label='Paper'
+          options={PAPER_OPTIONS}
+          {...bind('paper')}
+          style={isLarge ? styles.wholeLine : styles.paper}
+        />
         <Segmented label='Orientation' options={ORIENTATIONS} {...bind('landscape')} style={styles.grow} />
       </View>
       <Stepper
@@ -45,7 +52,7 @@ export default observer(function PageSettings() {
           label='Ingredients placement'
           options={PLACEMENTS}
           {...bind('ingredientPlacement')}
-          style={styles.placement}
+          style={isLarge ? styles.wholeLine : styles.placement}
         />
       </View>
       <Stepper label='Columns' {...PRINT_RANGES.ingredientColumns} {...bind('ingredientColumns')} />
@@ -64,5 +71,6 @@ export default observer(function PageSettings() {
 const styles = StyleSheet.create({
   paper: { flexGrow: 1, flexBasis: 150 },
   placement: { flexBasis: 160 },
+  wholeLine: { flexBasis: '100%' },
   grow: { flexGrow: 1, flexShrink: 1 },
 })

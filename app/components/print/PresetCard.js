@@ -33,7 +33,7 @@ export default observer(function PresetCard({ preset }) {
     { label: 'Duplicate', icon: 'content-copy', onPress: () => presets.duplicate(preset) },
     !preset.isBuiltIn && {
       label: 'Delete',
-      icon: 'delete-outline',
+      icon: 'trash-can-outline',
       danger: true,
       onPress: () => presets.remove(preset),
     },

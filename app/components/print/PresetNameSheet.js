@@ -43,7 +43,7 @@ function NameForm({ preset, onSave, onClose }) {
         onChangeText={setName}
         onSubmitEditing={save}
       />
-      <Button title='Save Preset' variant='primary' busy={isSaving} onPress={save} />
+      <Button title='Save preset' variant='primary' busy={isSaving} onPress={save} />
     </>
   )
 }

@@ -9,18 +9,20 @@ import Button from '../core/Button'
 import Notice from '../core/Notice'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import { useLargeText } from '../core/useLargeText'
 import PresetNameSheet from './PresetNameSheet'
 import PresetThumbnail from './PresetThumbnail'
 
 export default observer(function PresetSettings() {
   const { presets, printing, navigator } = useStore()
   const [isNaming, setNaming] = useState(false)
+  const isLarge = useLargeText()
   const { preset: current, isModified } = printing
   return (
     <>
       {isModified && (
         <Notice icon='pencil-outline' message={`These settings differ from “${current.name}”.`}>
-          <Button title='Save as Preset' variant='primary' onPress={() => setNaming(true)} />
+          <Button title='Save as preset' variant='primary' onPress={() => setNaming(true)} />
           {!current.isBuiltIn && (
             <Button title='Update' label={`Update ${current.name}`} onPress={printing.updatePreset} />
           )}
@@ -35,7 +37,7 @@ export default observer(function PresetSettings() {
             label={preset.name}
             aria-checked={preset === current}
             onPress={() => printing.choose(preset)}
-            style={[styles.tile, preset === current && styles.chosen]}
+            style={[styles.tile, isLarge && styles.paired, preset === current && styles.chosen]}
           >
             <PresetThumbnail preset={preset} />
             <Text variant='caption' style={styles.name}>
@@ -46,7 +48,7 @@ export default observer(function PresetSettings() {
       </View>
       <View style={layout.wrap}>
         <Button
-          title='Manage Presets'
+          title='Manage presets'
           variant='quiet'
           icon='tune-variant'
           onPress={() => navigator.navigate('Presets')}
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.card,
   },
+  paired: { width: '50%' },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   name: { maxWidth: '100%', textAlign: 'center' },
 })
