@@ -3,6 +3,12 @@
   outline-offset: -2px;
 }
 
+/* These take the focus only to give Tab a place to start from. */
+h1:focus-visible,
+[role='dialog']:focus-visible {
+  outline: none;
+}
+
 /* A browser scrolls even `overflow: hidden` to show a focused control, which would push a sheet off the screen. */
 [role='dialog'] [style*='overflow: hidden'] {
   overflow: clip !important;

@@ -61,11 +61,18 @@ export const tour = {
     await stop('picked pair')
     await press(page, /^Combine r5/)
     await stop('Combine', 'Combine')
+    await press(page, 'Back')
+    await page.getByRole('searchbox').fill('soup')
+    await stop('no revision', 'No revision matches')
+    await open(page, document, '/combine/gone/gone')
+    await stop('nothing to combine', 'The recipe has moved on')
     const { id, ingredients, steps } = document.revisions.at(-1)
     await open(page, document, `/story/${id}/${ingredients.at(-1).id}`)
     await stop('ingredient Story')
     await open(page, document, `/story/${id}/${steps.at(-2).id}`)
     await stop('step Story')
+    await open(page, document, `/story/${id}/gone`)
+    await stop('no Story', 'No such ingredient or step')
   },
 
   async Compare(page, document, stop) {
@@ -134,6 +141,8 @@ export const tour = {
     await stop('Editor with notes', 'Edit recipe')
     await open(page, bread(), '/cook')
     await stop('nothing cooking', 'Nothing on the stove')
+    await open(page, bread(), '/notes')
+    await stop('no cooks', 'No cooks yet')
   },
 
   async printing(page, document, stop) {
@@ -154,5 +163,9 @@ export const tour = {
     await stop('Presets', 'Print presets')
     await press(page, /^More for/)
     await stop('preset menu')
+    await press(page, 'Rename')
+    await field(page, 'Preset name').fill('')
+    await press(page, 'Save preset')
+    await stop('rename sheet', 'Rename preset')
   },
 }

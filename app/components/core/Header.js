@@ -15,15 +15,7 @@ export default function Header({ title, subtitle, leading, actions }) {
       {leading ??
         (!atHome && <IconButton icon='arrow-left' tone='ink' label='Back' onPress={() => navigation.goBack()} />)}
       <View style={[styles.titles, atHome && styles.first]}>
-        <Text
-          variant='title'
-          role='heading'
-          aria-level={1}
-          tabIndex={-1}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
+        <Text variant='title' role='heading' aria-level={1} tabIndex={-1} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {subtitle ? (
@@ -40,6 +32,5 @@ export default function Header({ title, subtitle, leading, actions }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, backgroundColor: colors.surface },
   titles: { flex: 1, minHeight: 48, justifyContent: 'center', paddingHorizontal: space.xs },
-  title: { outlineWidth: 0 },
   first: { paddingLeft: space.md },
 })

@@ -81,7 +81,7 @@ export default observer(function SheetCard({ title, onClose, children }) {
 })
 
 const styles = StyleSheet.create({
-  dialog: { position: 'absolute', inset: 0, outlineWidth: 0 },
+  dialog: { position: 'absolute', inset: 0 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   frame: { flex: 1, pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, backgroundColor: colors.page },
