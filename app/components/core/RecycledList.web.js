@@ -35,5 +35,9 @@ export default function RecycledList({ ref, ...props }) {
     }
   }, [sortSoon])
 
-  return <FlashList ref={list} CellRendererComponent={Cell} onCommitLayoutEffect={sortSoon} {...props} />
+  // An empty list has no control from which a keyboard could scroll its message.
+  const tabIndex = props.data.length ? undefined : 0
+  return (
+    <FlashList ref={list} tabIndex={tabIndex} CellRendererComponent={Cell} onCommitLayoutEffect={sortSoon} {...props} />
+  )
 }
