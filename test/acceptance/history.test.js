@@ -79,7 +79,7 @@ test('the timeline finds a revision by a cook’s note', async () => {
   await open(fiveTries(), 'Timeline')
   expect(await screen.findByText('flour 500→520 g · honey added')).toBeOnTheScreen()
   await type('Search changes and notes', 'bland')
-  await waitFor(() => expect(screen.queryByText('Wetter dough')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('Wetter dough')).not.toBeOnTheScreen())
   expect(screen.getByText('salt 10→6 g')).toBeOnTheScreen()
 })
 

@@ -3,7 +3,7 @@ import { deepEqual } from 'fast-equals'
 const comparable = value => (typeof value === 'string' ? value.normalize() : (value ?? ''))
 
 /** Blank and absent are the same, and so is text in any Unicode normal form. */
-export const same = (a, b) => deepEqual(comparable(a), comparable(b))
+const same = (a, b) => deepEqual(comparable(a), comparable(b))
 
 /** Whether the common ancestors all hold one value. When they don't, there is no telling which side changed it. */
 export const isAgreed = bases => bases.length > 0 && bases.every(base => same(base, bases[0]))

@@ -8,7 +8,7 @@ export { baseChoicesOf, baseNameOf, basisProblem, explainBasis, explainFork, exp
 export { amountText } from './labels.js'
 export { changesOf, outlineOf } from './outline.js'
 export { choosePair, neighbouringPairs, revisionsBetween } from './pairs.js'
-export { baseTotal, defaultBaseIds, percentOfBase } from './proportions.js'
+export { defaultBaseIds } from './proportions.js'
 export { speakRow } from './speakRow.js'
 export { takeBack } from './takeBack.js'
 export { tokenize } from './tokenize.js'

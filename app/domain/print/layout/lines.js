@@ -9,7 +9,7 @@ const FALLBACK_SPACING = 1.45
 export const baselineOf = (height, size) => height / 2 + size * 0.3
 
 /** `x` and `width` bound the ink. `anchor` is the edge that holds still, since the text may come out narrower. */
-export const textMark = (paragraph, { runs, width }, { x, y, size, anchor = 'left' }) => ({
+const textMark = (paragraph, { runs, width }, { x, y, size, anchor = 'left' }) => ({
   kind: 'text',
   x: anchor === 'right' ? x - width * size : x,
   y,

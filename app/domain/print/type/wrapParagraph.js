@@ -33,7 +33,7 @@ export function cutWithin({ text, edges }, start, width) {
 }
 
 /** The runs between two indexes, as `{ text, style }`. */
-export const runsBetween = ({ text, runs }, from, to) =>
+const runsBetween = ({ text, runs }, from, to) =>
   runs
     .filter(run => run.end > from && run.start < to)
     .map(run => ({ style: run.style, text: text.slice(Math.max(from, run.start), Math.min(to, run.end)) }))
