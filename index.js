@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo'
 
 import App from './App'
-import './app/navigation/coveredScreens.css'
 import { createServices } from './app/services'
 import { keepAppOffline } from './app/services/keepAppOffline'
 import { RootStore } from './app/store/RootStore'

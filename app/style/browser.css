@@ -1,3 +1,12 @@
+/*
+ * On web the stack takes a covered screen out of the layout. A FlashList on it then measures its items as empty and
+ * draws every one. Invisible instead, the screen keeps its size and is still out of reach of keyboard and screen reader.
+ */
+[aria-hidden='true'][style*='display: none']:has([role='main'], main) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Drawn inside the control, where no list or card can cut it off. The browser's own ring shows on any ground. */
 :focus-visible {
   outline-offset: -2px;
