@@ -35,7 +35,7 @@ export class PrintStore {
   /** What `renderPrint` takes from the app's settings and the device. */
   get options() {
     const { locale, decimalMark } = this.root.services.device
-    return { unitDisplay: this.root.settings.unitDisplay, locale, decimalMark }
+    return { units: this.root.settings.unitDisplay, locale, decimalMark }
   }
 
   get canPrint() {

@@ -13,8 +13,8 @@ function scaled(ingredient, scale) {
   return { ...amount, quantity: toTenths(amount.quantity), quantityMax: toTenths(amount.quantityMax) }
 }
 
-const amountText = (ingredient, { scale, unitDisplay, decimalMark }, exact = false) =>
-  formatAmount(inUnits(scaled(ingredient, scale), unitDisplay), { decimalMark, exact })
+const amountText = (ingredient, { scale, units, decimalMark }, exact = false) =>
+  formatAmount(inUnits(scaled(ingredient, scale), units), { decimalMark, exact })
 
 /** With a word diff, the text's new words come underlined. */
 function runsOf(text, words, voice) {
@@ -48,7 +48,7 @@ function formerAmount({ left, right }, options) {
   const former = amountText(left, options)
   if (former !== amountText(right, options)) return former || 'unmeasured'
   // Rounding or conversion hides the difference, so give the old amount to the digit.
-  return amountText(left, { ...options, unitDisplay: 'asWritten' }, true)
+  return amountText(left, { ...options, units: 'asWritten' }, true)
 }
 
 function describeIngredient(ingredient, { show, options, voices, changes }) {
