@@ -15,7 +15,7 @@ export default observer(function LibraryScreen({ navigation }) {
   const empty = library.summaries.length === 0
   const actions = (
     <>
-      {exchange.isReading && <ActivityIndicator aria-label='Reading the file' color={colors.accent} />}
+      {exchange.isWorking && <ActivityIndicator aria-label='Importing the file' color={colors.accent} />}
       {!empty && <IconButton icon='tray-arrow-down' label='Import File' onPress={() => exchange.pickAndImport()} />}
       <IconButton icon='cog-outline' label='Settings' onPress={() => navigation.navigate('Settings')} />
     </>

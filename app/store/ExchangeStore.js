@@ -17,7 +17,7 @@ const COPY = { value: 'copy', label: 'Import as copy' }
 
 /** Recipe files coming in and going out. */
 export class ExchangeStore {
-  isReading = false
+  isWorking = false
   // Two files for one recipe must not both find it missing.
   imports = new Mutex()
   shares = new Mutex()
@@ -37,20 +37,22 @@ export class ExchangeStore {
   }
 
   async importUri(uri) {
+    const { recipes } = this.root.services
     try {
-      await this.imports.runExclusive(async () => this.takeIn(await this.read(uri)))
+      await this.imports.runExclusive(async () => this.takeIn(await this.showWork(recipes.importFile(uri))))
     } catch (error) {
       if (error instanceof Refusal) await this.root.ui.ask({ title: 'Nothing was imported', message: error.message })
       else this.root.ui.fail('The file couldn’t be imported.', error)
     }
   }
 
-  async read(uri) {
-    this.isReading = true
+  /** The Library shows a spinner until `work` settles. */
+  async showWork(work) {
+    this.isWorking = true
     try {
-      return await this.root.services.recipes.importFile(uri)
+      return await work
     } finally {
-      runInAction(() => (this.isReading = false))
+      runInAction(() => (this.isWorking = false))
     }
   }
 
@@ -58,7 +60,7 @@ export class ExchangeStore {
     const local = await this.root.documents.open(incoming.id)
     const question = local ? questionAbout(local, incoming) : await this.addOrExplain(incoming)
     const choice = question && (await this.root.ui.ask(question))
-    if (choice === MERGE.value) await this.merge(incoming)
+    if (choice === MERGE.value) await this.showWork(this.merge(incoming))
     if (choice === COPY.value) await this.add(copyDocument(incoming, this.root.stamp(), { withSessions: true }))
   }
 
@@ -72,7 +74,7 @@ export class ExchangeStore {
   }
 
   async add(document) {
-    await this.root.documents.add(document)
+    await this.showWork(this.root.documents.add(document))
     this.show(document, `Imported “${document.title}”.`)
   }
 

@@ -8,9 +8,9 @@ import Text from '../core/Text'
 export default observer(function Adjustments({ pages }) {
   const { adjustments } = pages.get()
   return (
-    <View role='status' aria-live='polite'>
+    <View aria-live='polite'>
       {adjustments.length > 0 && (
-        <Text variant='caption' maxFontSizeMultiplier={1.4} style={styles.words}>
+        <Text role='status' variant='caption' maxFontSizeMultiplier={1.4} style={styles.words}>
           {adjustments.join(' ')}
         </Text>
       )}
