@@ -5,6 +5,7 @@
 [aria-hidden='true'][style*='display: none']:has([role='main'], main) {
   display: flex !important;
   visibility: hidden;
+  contain: strict;
 }
 
 /* Drawn inside the control, where no list or card can cut it off. The browser's own ring shows on any ground. */

@@ -45,6 +45,7 @@ export default function RecipeRows({ revision, header, renderIngredient, renderS
       renderItem={renderEntry}
       ListHeaderComponent={header}
       initialNumToRender={24}
+      windowSize={5}
       contentContainerStyle={styles.list}
     />
   )
