@@ -1,6 +1,6 @@
 import RecipeLoader from '../components/core/RecipeLoader'
 import RecipeView from '../components/recipe/RecipeView'
-import { currentRevision, revisionOf } from '../domain'
+import { currentRevision, linkedRevisionId, revisionOf } from '../domain'
 
 export default function RecipeScreen({ route, navigation }) {
   const { recipeId, revisionId } = route.params
@@ -10,8 +10,7 @@ export default function RecipeScreen({ route, navigation }) {
         <RecipeView
           document={document}
           revision={revisionOf(document, revisionId) ?? currentRevision(document)}
-          // Without a revision in the route, the screen follows whichever is current.
-          onPick={id => navigation.setParams({ revisionId: id === document.currentRevisionId ? undefined : id })}
+          onPick={id => navigation.setParams({ revisionId: linkedRevisionId(document, id) })}
         />
       )}
     </RecipeLoader>

@@ -5,6 +5,7 @@ import {
   finishCook,
   formatDateTime,
   hasTick,
+  linkedRevisionId,
   openSessionOf,
   recordTicks,
   reminderTime,
@@ -149,7 +150,7 @@ export class CookStore {
     this.closing = session
     try {
       await save(session)
-      const revisionId = session.revisionId === document.currentRevisionId ? undefined : session.revisionId
+      const revisionId = linkedRevisionId(document, session.revisionId)
       this.root.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
       this.forgetRecipe(document)
       return session

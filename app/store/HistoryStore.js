@@ -1,4 +1,12 @@
-import { combinedSummary, currentRevision, keepBranch, openBranchesOf, restoreRevision, revisionLabel } from '../domain'
+import {
+  combinedSummary,
+  currentRevision,
+  keepBranch,
+  linkedRevisionId,
+  openBranchesOf,
+  restoreRevision,
+  revisionLabel,
+} from '../domain'
 import { StoredMap } from './StoredMap'
 
 /** What a cook does with saved revisions: open, compare, restore, and settle branches. */
@@ -33,7 +41,7 @@ export class HistoryStore {
   }
 
   show(document, revision) {
-    const revisionId = revision.id === document.currentRevisionId ? undefined : revision.id
+    const revisionId = linkedRevisionId(document, revision.id)
     this.root.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
   }
 

@@ -10,4 +10,7 @@ export const revisionOf = (document, revisionId) => indexOf(document.revisions).
 
 export const currentRevision = document => revisionOf(document, document.currentRevisionId)
 
+/** The id for a link to a revision: none for the current one, so that the link follows whichever is current. */
+export const linkedRevisionId = (document, id) => (id === document.currentRevisionId ? undefined : id)
+
 export const revisionLabel = revision => `r${revision.number}`

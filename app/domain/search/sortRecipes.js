@@ -1,7 +1,9 @@
+import { ascending } from '../history/order.js'
+
 let collator
 
 // ISO dates in UTC sort as text.
-const newestFirst = (a, b) => (a === b ? 0 : a < b ? 1 : -1)
+const newestFirst = (a, b) => ascending(b, a)
 const byUpdate = (a, b) => newestFirst(a.updatedAt, b.updatedAt)
 
 const ORDERS = {
