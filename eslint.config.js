@@ -8,11 +8,21 @@ const backwardImports = LAYERS.slice(1).map((layer, index) => ({
   target: `./app/${layer}`,
   from: LAYERS.slice(0, index + 1).map(above => `./app/${above}`),
 }))
-const pastTheEntryPoint = {
+
+// Each folder of the domain may import only from those before it.
+const DOMAIN_FOLDERS = `text words quantity content marks history document compare describe combine merge cooking draft
+  timeline tries library reading collection print sample`.split(/\s+/)
+const domainFolder = name => `./app/domain/${name}`
+const outOfOrder = DOMAIN_FOLDERS.slice(0, -1).map((name, index) => ({
+  target: domainFolder(name),
+  from: DOMAIN_FOLDERS.slice(index + 1).map(domainFolder),
+  message: 'That folder comes later in DOMAIN_FOLDERS.',
+}))
+const pastTheFolders = {
   target: LAYERS.slice(0, -1).map(layer => `./app/${layer}`),
   from: './app/domain',
-  except: ['./index.js'],
-  message: 'Import from app/domain/index.js.',
+  except: DOMAIN_FOLDERS.map(name => `./${name}/index.js`),
+  message: 'Import a part of the domain by its folder.',
 }
 
 // Node has these, so no test would notice that a phone doesn't.
@@ -44,7 +54,7 @@ export default defineConfig([
     rules: {
       'no-console': 'error',
       'max-lines': ['error', { max: 260, skipBlankLines: true, skipComments: true }],
-      'import/no-restricted-paths': ['error', { zones: [...backwardImports, pastTheEntryPoint] }],
+      'import/no-restricted-paths': ['error', { zones: [...backwardImports, ...outOfOrder, pastTheFolders] }],
       'no-restricted-properties': [
         'error',
         ...missingInHermes,

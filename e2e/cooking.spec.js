@@ -1,4 +1,4 @@
-import { currentRevision } from '../app/domain/index.js'
+import { currentRevision } from '../app/domain/history/index.js'
 import { generateRecipe } from '../test/builders/generate.js'
 import { bread, cooked, ingredient, newId } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'

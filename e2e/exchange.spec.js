@@ -1,4 +1,6 @@
-import { contentOf, currentRevision, headsOf, readDocument, writeDocument } from '../app/domain/index.js'
+import { contentOf } from '../app/domain/content/index.js'
+import { readDocument, writeDocument } from '../app/domain/document/index.js'
+import { currentRevision, headsOf } from '../app/domain/history/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, cooked, revise } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'

@@ -1,6 +1,8 @@
 import fc from 'fast-check'
 
-import { builtInPresets, currentRevision, readDocument, renderPrint } from '../app/domain/index.js'
+import { readDocument } from '../app/domain/document/index.js'
+import { currentRevision } from '../app/domain/history/index.js'
+import { builtInPresets, renderPrint } from '../app/domain/print/index.js'
 import { FACES } from '../app/domain/print/type/faces.generated.js'
 import { recipe, step } from '../test/builders/index.js'
 import { recipeFolder } from '../test/builders/recipeFolder.js'

@@ -1,4 +1,5 @@
-import { LIMITS, writeDocument } from '../app/domain/index.js'
+import { LIMITS } from '../app/domain/content/index.js'
+import { writeDocument } from '../app/domain/document/index.js'
 import { bread, newId } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
 import { button, importFile, libraryCard, openApp, putFiles } from './support/app.js'

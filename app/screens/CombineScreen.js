@@ -10,7 +10,9 @@ import Text from '../components/core/Text'
 import CollisionCard from '../components/history/CollisionCard'
 import CombineSides from '../components/history/CombineSides'
 import { useStore } from '../context/StoreContext'
-import { ancestryOf, combineRevisions, countOf, revisionOf } from '../domain'
+import { combineRevisions } from '../domain/combine'
+import { ancestryOf, revisionOf } from '../domain/history'
+import { countOf } from '../domain/text'
 import { space } from '../style/tokens'
 
 function Combine({ document, leftId, rightId }) {

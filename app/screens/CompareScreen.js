@@ -4,7 +4,7 @@ import EmptyState from '../components/core/EmptyState'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import { useStore } from '../context/StoreContext'
-import { choosePair } from '../domain'
+import { choosePair } from '../domain/compare'
 
 export default function CompareScreen({ route, navigation }) {
   const { drafts } = useStore()

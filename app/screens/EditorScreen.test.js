@@ -9,7 +9,8 @@ import { renderApp } from '../../test/renderApp'
 import { press, type } from '../../test/steps/controls'
 import { changeQuantity, saveRevision } from '../../test/steps/editor'
 import * as field from '../components/core/Field'
-import { contentOf, currentRevision, headsOf } from '../domain'
+import { contentOf } from '../domain/content'
+import { currentRevision, headsOf } from '../domain/history'
 
 const PATIENT = { timeout: 10000 }
 

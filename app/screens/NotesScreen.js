@@ -7,7 +7,8 @@ import Sheet from '../components/core/Sheet'
 import NotesForm from '../components/notes/NotesForm'
 import SessionList from '../components/notes/SessionList'
 import { useStore } from '../context/StoreContext'
-import { isFinished, sessionOf } from '../domain'
+import { sessionOf } from '../domain/cooking'
+import { isFinished } from '../domain/history'
 
 export default function NotesScreen({ route: { params } }) {
   return (

@@ -1,6 +1,6 @@
 import RecipeLoader from '../components/core/RecipeLoader'
 import PrintView from '../components/print/PrintView'
-import { currentRevision, revisionOf } from '../domain'
+import { currentRevision, revisionOf } from '../domain/history'
 
 export default function PrintScreen({ route }) {
   const { recipeId, revisionId } = route.params

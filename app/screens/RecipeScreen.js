@@ -1,6 +1,6 @@
 import RecipeLoader from '../components/core/RecipeLoader'
 import RecipeView from '../components/recipe/RecipeView'
-import { currentRevision, linkedRevisionId, revisionOf } from '../domain'
+import { currentRevision, linkedRevisionId, revisionOf } from '../domain/history'
 
 export default function RecipeScreen({ route, navigation }) {
   const { recipeId, revisionId } = route.params

@@ -4,7 +4,8 @@ import EmptyState from '../components/core/EmptyState'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Story from '../components/history/Story'
-import { revisionLabel, storyOf } from '../domain'
+import { revisionLabel } from '../domain/history'
+import { storyOf } from '../domain/timeline'
 
 function RowStory({ document, revisionId, rowId }) {
   const story = useMemo(() => storyOf(document, revisionId, rowId), [document, revisionId, rowId])

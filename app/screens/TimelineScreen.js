@@ -5,7 +5,9 @@ import Screen from '../components/core/Screen'
 import PickedPair from '../components/history/PickedPair'
 import TimelineList from '../components/history/TimelineList'
 import TimelineTools from '../components/history/TimelineTools'
-import { bestRevisionOf, countOf, layOutTimeline, revisionOf, searchTimeline } from '../domain'
+import { bestRevisionOf, revisionOf } from '../domain/history'
+import { countOf } from '../domain/text'
+import { layOutTimeline, searchTimeline } from '../domain/timeline'
 
 const togglePick = (ids, id) => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids.slice(-1), id])
 

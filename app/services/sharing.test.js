@@ -4,7 +4,7 @@ import { Share } from 'react-native'
 
 import { bread } from '../../test/builders'
 import { device } from '../../test/native/device'
-import { safeFileName, writeDocument } from '../domain'
+import { safeFileName, writeDocument } from '../domain/document'
 import { createPicker } from './picker'
 import { createRecipeStore } from './recipes'
 import { createSharing } from './sharing'

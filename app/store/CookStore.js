@@ -1,19 +1,8 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import {
-  abandonCook,
-  finishCook,
-  formatDateTime,
-  hasTick,
-  linkedRevisionId,
-  openSessionOf,
-  recordTicks,
-  reminderTime,
-  revisionLabel,
-  revisionOf,
-  startCook,
-  ticksOf,
-} from '../domain'
+import { abandonCook, finishCook, hasTick, openSessionOf, recordTicks, reminderTime, startCook, ticksOf } from '../domain/cooking'
+import { linkedRevisionId, revisionLabel, revisionOf } from '../domain/history'
+import { formatDateTime } from '../domain/text'
 import { StoredMap } from './StoredMap'
 
 const tickKey = (session, section, rowId) => `${session.recipeId}/${session.id}/${section}/${rowId}`

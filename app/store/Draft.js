@@ -1,7 +1,11 @@
 import debounce from 'lodash.debounce'
 import { makeAutoObservable, observableRef } from 'mobx'
 
-import { compareRevisions, digestOf, fitDigest, hasEdits, LIMITS, packForm, planSave, revisionOf } from '../domain'
+import { compareRevisions } from '../domain/compare'
+import { LIMITS } from '../domain/content'
+import { digestOf, fitDigest } from '../domain/describe'
+import { hasEdits, packForm, planSave } from '../domain/draft'
+import { revisionOf } from '../domain/history'
 import { DraftForm } from './DraftForm'
 
 /** An unsaved revision that is open in the Editor. A new recipe's has no `document`. */

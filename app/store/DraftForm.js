@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
-import { blankRow, checkForm, isBlankRow, tagsOf } from '../domain'
+import { blankRow, checkForm, isBlankRow, tagsOf } from '../domain/draft'
 import { DraftRow } from './DraftRow'
 
 // The order in which Return visits a row's fields.

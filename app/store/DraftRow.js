@@ -1,6 +1,6 @@
 import { action, computed, makeObservable, observableRef } from 'mobx'
 
-import { textOf } from '../domain'
+import { textOf } from '../domain/draft'
 
 /** One row of a DraftForm. Each is observed by itself, so that a keystroke redraws no other. */
 export class DraftRow {

@@ -1,16 +1,7 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
-import {
-  createDocument,
-  currentRevision,
-  formOf,
-  isStoredDraft,
-  parentOfDraft,
-  revisionLabel,
-  revisionOf,
-  saveDraft,
-  unpackForm,
-} from '../domain'
+import { formOf, isStoredDraft, parentOfDraft, saveDraft, unpackForm } from '../domain/draft'
+import { createDocument, currentRevision, revisionLabel, revisionOf } from '../domain/history'
 import { Draft } from './Draft'
 import { StoredMap } from './StoredMap'
 

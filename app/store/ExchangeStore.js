@@ -1,16 +1,8 @@
 import { Mutex } from 'async-mutex'
 import { makeAutoObservable, runInAction } from 'mobx'
 
-import {
-  acceptMerge,
-  copyDocument,
-  describeMerge,
-  fitsImportLimit,
-  mergeDocuments,
-  Refusal,
-  safeFileName,
-  writeDocument,
-} from '../domain'
+import { fitsImportLimit, Refusal, safeFileName, writeDocument } from '../domain/document'
+import { acceptMerge, copyDocument, describeMerge, mergeDocuments } from '../domain/merge'
 
 const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
 const COPY = { value: 'copy', label: 'Import as copy' }

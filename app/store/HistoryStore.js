@@ -1,12 +1,5 @@
-import {
-  combinedSummary,
-  currentRevision,
-  keepBranch,
-  linkedRevisionId,
-  openBranchesOf,
-  restoreRevision,
-  revisionLabel,
-} from '../domain'
+import { openBranchesOf } from '../domain/combine'
+import { combinedSummary, currentRevision, keepBranch, linkedRevisionId, restoreRevision, revisionLabel } from '../domain/history'
 import { StoredMap } from './StoredMap'
 
 /** What a cook does with saved revisions: open, compare, restore, and settle branches. */

@@ -1,6 +1,8 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import { copyDocument, createSample, searchRecipes, sortRecipes, summarizeDocument } from '../domain'
+import { searchRecipes, sortRecipes, summarizeDocument } from '../domain/library'
+import { copyDocument } from '../domain/merge'
+import { createSample } from '../domain/sample'
 
 /** The list of recipes, as summaries: showing it opens no recipe file. */
 export class LibraryStore {

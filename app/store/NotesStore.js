@@ -1,12 +1,5 @@
-import {
-  areNotesEdited,
-  currentRevision,
-  draftNotes,
-  isNotesDraft,
-  noteCook,
-  revisionLabel,
-  revisionOf,
-} from '../domain'
+import { areNotesEdited, draftNotes, isNotesDraft, noteCook } from '../domain/cooking'
+import { currentRevision, revisionLabel, revisionOf } from '../domain/history'
 import { StoredMap } from './StoredMap'
 
 const draftKey = session => `${session.recipeId}/${session.id}`

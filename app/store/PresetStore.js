@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
-import { builtInPresets, fold, paperOfRegion, presetCopyName, presetNameError, readPreset } from '../domain'
+import { builtInPresets, paperOfRegion, presetCopyName, presetNameError, readPreset } from '../domain/print'
+import { fold } from '../domain/text'
 
 const PREFIX = 'preset:'
 

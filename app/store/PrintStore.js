@@ -1,7 +1,8 @@
 import { deepEqual } from 'fast-equals'
 import { computed, makeAutoObservable, observableRef } from 'mobx'
 
-import { layoutOf, renderPrint, safeFileName } from '../domain'
+import { safeFileName } from '../domain/document'
+import { layoutOf, renderPrint } from '../domain/print'
 
 const JOBS = {
   print: { failure: 'The recipe couldn’t be printed.', unavailable: 'This device can’t print. Save a PDF instead.' },

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex'
 import { reaction } from 'mobx'
 
-import { planReminders } from '../domain'
+import { planReminders } from '../domain/cooking'
 
 const notesLink = ({ recipeId, sessionId }) => `/recipe/${recipeId}/notes/${sessionId}`
 

@@ -1,7 +1,9 @@
 import { bread, cooked, newId, revise, stamp } from '../../test/builders'
 import { device } from '../../test/native/device'
 import { notifications } from '../../test/native/notifications'
-import { draftNotes, mergeDocuments, noteCook, readDocument, writeDocument } from '../domain'
+import { draftNotes, noteCook } from '../domain/cooking'
+import { readDocument, writeDocument } from '../domain/document'
+import { mergeDocuments } from '../domain/merge'
 import { createServices } from '../services'
 import { RootStore } from './RootStore'
 

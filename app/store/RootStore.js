@@ -1,4 +1,4 @@
-import { CompareStore } from './CompareStore'
+import { ComparePreferencesStore } from './ComparePreferencesStore'
 import { CookStore } from './CookStore'
 import { DocumentStore } from './DocumentStore'
 import { DraftStore } from './DraftStore'
@@ -19,7 +19,7 @@ export class RootStore {
     this.ui = new UiStore()
     this.documents = new DocumentStore(this)
     this.library = new LibraryStore(this)
-    this.compare = new CompareStore()
+    this.compare = new ComparePreferencesStore()
     this.drafts = new DraftStore(this)
     this.exchange = new ExchangeStore(this)
     this.history = new HistoryStore(this)

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex'
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import { readSettings } from '../domain'
+import { readSettings } from '../domain/cooking'
 
 const KEY = 'settings'
 

@@ -1,4 +1,4 @@
-import { layoutOf } from '../../app/domain/index.js'
+import { layoutOf } from '../../app/domain/print/index.js'
 import { rowTexts } from '../../test/print/rowTexts.js'
 
 // In points. Engines round the paper's size to their own pixels.

@@ -1,4 +1,4 @@
-import { writeDocument } from '../../app/domain/index.js'
+import { writeDocument } from '../../app/domain/document/index.js'
 import { bread } from '../../test/builders/index.js'
 import { button, importFile, openApp } from './app.js'
 import { field } from './editor.js'

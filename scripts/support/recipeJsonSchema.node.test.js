@@ -1,6 +1,6 @@
 import Ajv from 'ajv'
 
-import { writeDocument } from '../../app/domain/index.js'
+import { writeDocument } from '../../app/domain/document/index.js'
 import published from '../../docs/recipe.schema.generated.json'
 import { generateRecipe } from '../../test/builders/generate.js'
 import { recipeJsonSchema } from './recipeJsonSchema.js'

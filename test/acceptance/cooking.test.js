@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
-import { currentRevision } from '../../app/domain'
+import { currentRevision } from '../../app/domain/history'
 import { notifications } from '../native/notifications'
 import { renderApp } from '../renderApp'
 import { press } from '../steps/controls'

@@ -2,7 +2,9 @@ import fs from 'node:fs'
 
 import { act, screen, waitFor } from '@testing-library/react-native'
 
-import { LIMITS, readDocument, summarizeDocument, writeDocument } from '../../app/domain'
+import { LIMITS } from '../../app/domain/content'
+import { readDocument, writeDocument } from '../../app/domain/document'
+import { summarizeDocument } from '../../app/domain/library'
 import { bread, cooked, revise } from '../builders'
 import { salt } from '../builders/histories'
 import { device } from '../native/device'

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { contentOf, currentRevision, headsOf } from '../../app/domain'
+import { contentOf } from '../../app/domain/content'
+import { currentRevision, headsOf } from '../../app/domain/history'
 import { bread, newId } from '../builders'
 import { fiveTries, twoBranches } from '../builders/histories'
 import { device } from '../native/device'

@@ -1,4 +1,4 @@
-import { addRevision, createDocument, currentRevision, revisionOf } from '../../app/domain/index.js'
+import { addRevision, createDocument, currentRevision, revisionOf } from '../../app/domain/history/index.js'
 
 let idsMade = 0
 let clock = Date.UTC(2025, 2, 1, 9)

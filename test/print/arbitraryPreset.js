@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { PAPERS } from '../../app/domain/index.js'
+import { PAPERS } from '../../app/domain/print/index.js'
 
 const SWITCHES = 'stepNumbers tags notes revisionLabel headerFooter cookNotes checkboxes changes writingLines'.split(
   ' ',

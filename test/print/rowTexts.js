@@ -1,4 +1,4 @@
-import { formatAmount } from '../../app/domain/index.js'
+import { formatAmount } from '../../app/domain/quantity/index.js'
 
 /** Text with nothing left that wrapping may add or take away. */
 export const squeezed = text => text.normalize().replace(/[\s\u00ad]/g, '')

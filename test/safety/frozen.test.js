@@ -5,7 +5,8 @@ import path from 'node:path'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
-import { openBranchesOf, readDocument, writeDocument } from '../../app/domain'
+import { openBranchesOf } from '../../app/domain/combine'
+import { readDocument, writeDocument } from '../../app/domain/document'
 import { device } from '../native/device'
 import { launch } from './launch'
 

@@ -1,6 +1,7 @@
 import { when } from 'mobx'
 
-import { openSessionOf, writeDocument } from '../../app/domain'
+import { openSessionOf } from '../../app/domain/cooking'
+import { writeDocument } from '../../app/domain/document'
 import { bread, cooked, revise, setIngredient } from '../builders'
 import { device } from '../native/device'
 import { launch } from './launch'

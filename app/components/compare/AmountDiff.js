@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 
-import { fromTo } from '../../domain'
+import { fromTo } from '../../domain/text'
 import { colors, space } from '../../style/tokens'
 import Text from '../core/Text'
 

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { baseChoicesOf } from '../../domain'
+import { baseChoicesOf } from '../../domain/describe'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Chip from '../core/Chip'

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { changesOf, describeRow, speakRow } from '../../domain'
+import { changesOf, describeRow, speakRow } from '../../domain/describe'
 import { space } from '../../style/tokens'
 import Text from '../core/Text'
 import RowCard from './RowCard'

@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { countOf, revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
+import { countOf } from '../../domain/text'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Notice from '../core/Notice'

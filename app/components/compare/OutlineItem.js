@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -64,7 +64,7 @@ const ITEMS = {
   revision: BetweenRevision,
 }
 
-/** Any `entry` of a ComparisonStore's items. */
+/** Any `entry` of a OpenComparison's items. */
 export default function OutlineItem(props) {
   const Item = ITEMS[props.entry.type]
   return <Item {...props} />

@@ -1,7 +1,9 @@
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { countOf, neighbouringPairs, revisionLabel } from '../../domain'
+import { neighbouringPairs } from '../../domain/compare'
+import { revisionLabel } from '../../domain/history'
+import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'

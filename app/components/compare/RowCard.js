@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { isRightToLeft, spell, wordsOn } from '../../domain'
+import { spell, wordsOn } from '../../domain/describe'
+import { isRightToLeft } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
-import { isRightToLeft, readableWords, spell, wordsOn } from '../../domain'
+import { spell, wordsOn } from '../../domain/describe'
+import { isRightToLeft } from '../../domain/text'
+import { readableWords } from '../../domain/words'
 import { colors, space } from '../../style/tokens'
 import Text from '../core/Text'
 

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel, revisionOf } from '../../domain'
+import { revisionLabel, revisionOf } from '../../domain/history'
 import Button from '../core/Button'
 import Screen from '../core/Screen'
 import Sheet from '../core/Sheet'

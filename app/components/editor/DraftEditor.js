@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
-import { revisionLabel, revisionOf } from '../../domain'
+import { revisionLabel, revisionOf } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useWindowDimensions } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
 import ChangeList from '../compare/ChangeList'
 import Button from '../core/Button'
 import Notice from '../core/Notice'

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import Svg, { Path, Text as SvgText } from 'react-native-svg'
 
-import { revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
 import { colors, type } from '../../style/tokens'
 import { plotAmounts } from './plotAmounts'
 

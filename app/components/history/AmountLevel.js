@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { amountText, countOf, spanRevisions } from '../../domain'
+import { amountText } from '../../domain/describe'
+import { countOf } from '../../domain/text'
+import { spanRevisions } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Stars from '../core/Stars'

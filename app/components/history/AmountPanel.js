@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { amountText, countOf, revisionLabel } from '../../domain'
+import { amountText } from '../../domain/describe'
+import { revisionLabel } from '../../domain/history'
+import { countOf } from '../../domain/text'
 import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
 import Segmented from '../core/Segmented'

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStore } from '../../context/StoreContext'
-import { currentRevision, revisionLabel } from '../../domain'
+import { currentRevision, revisionLabel } from '../../domain/history'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
 import { credit } from './byline'

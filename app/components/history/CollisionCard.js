@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { describeCollision, diffText } from '../../domain'
+import { describeCollision } from '../../domain/combine'
+import { diffText } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Card from '../core/Card'

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { countOf, describeChanges, revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
+import { countOf } from '../../domain/text'
+import { describeChanges } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Card from '../core/Card'

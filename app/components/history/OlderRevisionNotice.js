@@ -1,5 +1,5 @@
 import { useStore } from '../../context/StoreContext'
-import { currentRevision, revisionLabel } from '../../domain'
+import { currentRevision, revisionLabel } from '../../domain/history'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
 

@@ -1,5 +1,5 @@
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Text from '../core/Text'

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import Text from '../core/Text'
 import { byline } from './byline'

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { chartAmounts, measuresOf } from '../../domain'
+import { chartAmounts, measuresOf } from '../../domain/timeline'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import RecycledList from '../core/RecycledList'

@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { compareChapter, describeRow, revisionLabel, speakRow } from '../../domain'
+import { describeRow, speakRow } from '../../domain/describe'
+import { revisionLabel } from '../../domain/history'
+import { compareChapter } from '../../domain/timeline'
 import { space } from '../../style/tokens'
 import RowCard from '../compare/RowCard'
 import Card from '../core/Card'

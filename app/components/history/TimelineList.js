@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { openBranchesOf } from '../../domain'
+import { openBranchesOf } from '../../domain/combine'
 import { space } from '../../style/tokens'
 import EmptyState from '../core/EmptyState'
 import RecycledList from '../core/RecycledList'

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { currentRevision, revisionLabel } from '../../domain'
+import { currentRevision, revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Chip from '../core/Chip'

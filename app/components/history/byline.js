@@ -1,4 +1,5 @@
-import { formatDate, revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
+import { formatDate } from '../../domain/text'
 
 /** "3 Mar 2025 · Home", for a revision or a cook. */
 export const byline = (when, authorLabel, locale) => [formatDate(when, locale), authorLabel].filter(Boolean).join(' · ')

@@ -1,4 +1,4 @@
-import { revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
 
 const TOP = 26
 const AMOUNTS_HEIGHT = 100

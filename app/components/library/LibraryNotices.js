@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { countOf } from '../../domain'
+import { countOf } from '../../domain/text'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Notice from '../core/Notice'

@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { countOf, formatDate } from '../../domain'
+import { countOf, formatDate } from '../../domain/text'
 import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
 import Text from '../core/Text'

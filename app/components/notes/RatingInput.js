@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { countOf } from '../../domain'
+import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { finishedSessionsOf } from '../../domain'
+import { finishedSessionsOf } from '../../domain/cooking'
 import { space } from '../../style/tokens'
 import NoCooks from '../cook/NoCooks'
 import RecycledList from '../core/RecycledList'

@@ -2,7 +2,8 @@ import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { countOf, PAPERS } from '../../domain'
+import { PAPERS } from '../../domain/print'
+import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import Text from '../core/Text'
 

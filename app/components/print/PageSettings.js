@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { PAPERS, PRINT_RANGES, widestMarginMm } from '../../domain'
+import { PAPERS, PRINT_RANGES, widestMarginMm } from '../../domain/print'
 import { layout } from '../../style/layout'
 import Segmented from '../core/Segmented'
 import Select from '../core/Select'

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
-import { PRESET_NAME_LIMIT } from '../../domain'
+import { PRESET_NAME_LIMIT } from '../../domain/print'
 import Button from '../core/Button'
 import Field from '../core/Field'
 import Sheet from '../core/Sheet'

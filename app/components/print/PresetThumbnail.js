@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Path, Rect } from 'react-native-svg'
 
-import { sketchLayout } from '../../domain'
+import { sketchLayout } from '../../domain/print'
 import { colors } from '../../style/tokens'
 
 const SIDE = 76

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain'
+import { revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { colors, size } from '../../style/tokens'
 import LeaveModeButton from '../core/LeaveModeButton'

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStore } from '../../context/StoreContext'
-import { formatQuantity } from '../../domain'
+import { formatQuantity } from '../../domain/quantity'
 import Segmented from '../core/Segmented'
 import Stepper from '../core/Stepper'
 import Text from '../core/Text'

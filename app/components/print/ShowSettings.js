@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf } from '../../domain'
+import { cooksOf } from '../../domain/history'
 import SwitchRow from '../core/SwitchRow'
 
 const switchesFor = (document, revision) => [

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStore } from '../../context/StoreContext'
-import { PRINT_RANGES } from '../../domain'
+import { PRINT_RANGES } from '../../domain/print'
 import Segmented from '../core/Segmented'
 import Stepper from '../core/Stepper'
 import SwitchRow from '../core/SwitchRow'

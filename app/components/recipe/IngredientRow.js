@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { formatAmount, inUnits } from '../../domain'
+import { formatAmount, inUnits } from '../../domain/quantity'
 import { colors, radius, space } from '../../style/tokens'
 import LineMark from '../core/LineMark'
 import Text from '../core/Text'

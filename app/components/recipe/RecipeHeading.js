@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf, countOf, formatQuantity } from '../../domain'
+import { cooksOf } from '../../domain/history'
+import { formatQuantity } from '../../domain/quantity'
+import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Stars from '../core/Stars'

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
-import { groupIngredients } from '../../domain'
+import { groupIngredients } from '../../domain/quantity'
 import { colors, radius, space } from '../../style/tokens'
 import Text from '../core/Text'
 

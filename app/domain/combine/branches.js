@@ -1,7 +1,5 @@
-import { sameContent } from '../compare/compareRevisions.js'
-import { headsOf, parentIdsOf } from '../history/ancestry.js'
-import { currentRevision } from '../history/lookup.js'
-import { byCreation } from '../history/order.js'
+import { sameContent } from '../compare/index.js'
+import { byCreation, currentRevision, headsOf, parentIdsOf } from '../history/index.js'
 
 const familyOf = revision => parentIdsOf(revision).sort().join()
 

@@ -32,7 +32,7 @@ function combineLoneRow(list, rows, choose) {
 }
 
 /** One side's own rows, under the id of the shared row that they follow; null for the top of the list. */
-function runsOf(rows, shared, keep) {
+function ownRowsAfter(rows, shared, keep) {
   const runs = new Map([[null, []]])
   let after = null
   for (const { id } of rows) {
@@ -57,7 +57,7 @@ export function combineList(list, revisions, sideOrder, choose) {
   const shared = new Map(
     sides.left.filter(({ id }) => byId.right.has(id)).map(({ id }) => [id, combineRow(list, versionsOf(id), choose)]),
   )
-  const runs = sideOrder.map(side => runsOf(sides[side], shared, id => combineLoneRow(list, versionsOf(id), choose)))
+  const runs = sideOrder.map(side => ownRowsAfter(sides[side], shared, id => combineLoneRow(list, versionsOf(id), choose)))
   const rowsAfter = row =>
     weave(
       row,

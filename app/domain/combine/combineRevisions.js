@@ -1,6 +1,4 @@
-import { nearestCommonAncestors } from '../history/ancestry.js'
-import { revisionOf } from '../history/lookup.js'
-import { byCreation } from '../history/order.js'
+import { byCreation, nearestCommonAncestors, revisionOf } from '../history/index.js'
 import { combineList } from './combineList.js'
 import { isAgreed, partOf, sideToTake } from './threeWay.js'
 

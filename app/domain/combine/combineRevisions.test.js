@@ -1,13 +1,10 @@
 import { bread, ingredient, revise, setIngredient, stamp, step } from '../../../test/builders/index.js'
-import {
-  addRevision,
-  combineRevisions,
-  currentRevision,
-  describeCollision,
-  LIMITS,
-  mergeDocuments,
-  openBranchesOf,
-} from '../index.js'
+import { LIMITS } from '../content/index.js'
+import { addRevision, currentRevision } from '../history/index.js'
+import { mergeDocuments } from '../merge/index.js'
+import { openBranchesOf } from './branches.js'
+import { combineRevisions } from './combineRevisions.js'
+import { describeCollision } from './describeCollision.js'
 
 const all =
   (...changes) =>

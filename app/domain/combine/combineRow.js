@@ -1,4 +1,4 @@
-import { LIMITS } from '../document/limits.js'
+import { LIMITS } from '../content/index.js'
 import { combineText } from './combineText.js'
 import { isAgreed, partOf, sideToTake } from './threeWay.js'
 

@@ -1,6 +1,6 @@
 import { diff3Merge } from 'node-diff3'
 
-import { tokenize } from '../compare/tokenize.js'
+import { tokenize } from '../words/index.js'
 
 const SENTENCE_END = /[.!?。！？।؟]$/
 

@@ -1,7 +1,7 @@
-import { clip } from '../compare/excerpt.js'
-import { formatServings, ingredientNamer } from '../compare/labels.js'
+import { formatServings, ingredientNamer } from '../describe/index.js'
 import { formatAmount } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
+import { clip } from '../words/index.js'
 
 function wordsFor({ field, tag }, options) {
   const line = row =>

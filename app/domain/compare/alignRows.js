@@ -1,4 +1,4 @@
-import { longestRise } from './longestRise.js'
+import { longestRise } from '../words/index.js'
 
 const NO_FIELDS = Object.freeze([])
 

@@ -1,5 +1,5 @@
+import { againstBase, perServing } from '../quantity/index.js'
 import { compareRevisions } from './compareRevisions.js'
-import { againstBase, perServing } from './proportions.js'
 
 const MEASURES = {
   written: content => content,

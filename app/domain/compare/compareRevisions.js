@@ -1,5 +1,5 @@
+import { diffText } from '../words/index.js'
 import { alignRows } from './alignRows.js'
-import { diffText } from './diffText.js'
 
 const sameText = (left, right) => left === right || (left ?? '').normalize() === (right ?? '').normalize()
 const sameNumber = (left, right) => (left ?? null) === (right ?? null)

@@ -2,9 +2,11 @@ import fc from 'fast-check'
 
 import { bread, ingredient, step } from '../../../test/builders/index.js'
 import { recipeFolder } from '../../../test/builders/recipeFolder.js'
+import { contentOf } from '../content/index.js'
+import { changesOf, describeRow, spell, wordsOn } from '../describe/index.js'
 import { readDocument } from '../document/index.js'
-import { contentOf } from '../history/index.js'
-import { changesOf, compareRevisions, describeRow, sameContent, spell, takeBack, wordsOn } from './index.js'
+import { compareRevisions, sameContent } from './compareRevisions.js'
+import { takeBack } from './takeBack.js'
 
 const [loaf] = bread().revisions
 const withSteps = letters => ({ ...loaf, steps: [...letters].map(id => ({ id, text: `Step ${id}` })) })

@@ -1,7 +1,7 @@
 import { deepEqual } from 'fast-equals'
 import * as v from 'valibot'
 
-import { joinNotes, withoutNotes } from '../merge/joinNotes.js'
+import { joinNotes, withoutNotes } from '../merge/index.js'
 import { replaceSession, sessionOf } from './sessions.js'
 
 const written = { notes: v.string(), rating: v.nullable(v.picklist([1, 2, 3, 4, 5])) }

@@ -1,5 +1,7 @@
 import { bread, cooked, stamp } from '../../../test/builders/index.js'
-import { draftNotes, mergeDocuments, noteCook, readDocument, writeDocument } from '../index.js'
+import { readDocument, writeDocument } from '../document/index.js'
+import { mergeDocuments } from '../merge/index.js'
+import { draftNotes, noteCook } from './notes.js'
 
 const awaiting = () => cooked(bread(), { state: 'awaiting_notes', notificationId: 'pending', oven: 'gas' })
 const only = document => document.sessions[0]

@@ -1,4 +1,4 @@
-import { isFinished } from '../history/cooks.js'
+import { cookedAt, isFinished } from '../history/index.js'
 
 const NO_TICKS = { checkedIngredientIds: [], checkedStepIds: [] }
 
@@ -8,8 +8,6 @@ export const sessionOf = (document, sessionId) => document.sessions.find(({ id }
 
 /** The cook that is under way, if there is one. */
 export const openSessionOf = document => document.sessions.find(isOpen)
-
-export const cookedAt = session => session.finishedAt ?? session.startedAt
 
 /** The cooks that can carry notes, latest first. */
 export const finishedSessionsOf = document =>

@@ -1,14 +1,6 @@
 import { bread, cooked, stamp } from '../../../test/builders/index.js'
-import {
-  abandonCook,
-  finishCook,
-  finishedSessionsOf,
-  openSessionOf,
-  readDocument,
-  recordTicks,
-  startCook,
-  writeDocument,
-} from '../index.js'
+import { readDocument, writeDocument } from '../document/index.js'
+import { abandonCook, finishCook, finishedSessionsOf, openSessionOf, recordTicks, startCook } from './sessions.js'
 
 function ticked(stampFields) {
   const recipe = bread()

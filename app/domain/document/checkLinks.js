@@ -1,5 +1,4 @@
-import { ancestryOf, parentIdsOf } from '../history/ancestry.js'
-import { revisionOf } from '../history/lookup.js'
+import { ancestryOf, parentIdsOf, revisionOf } from '../history/index.js'
 import { Refusal } from './Refusal.js'
 
 function refuseRepeats(values, describe) {

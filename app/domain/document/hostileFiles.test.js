@@ -4,17 +4,14 @@ import path from 'node:path'
 import { generateRecipe, seeded } from '../../../test/builders/generate.js'
 import { revise } from '../../../test/builders/index.js'
 import { recipeFolder } from '../../../test/builders/recipeFolder.js'
-import {
-  compareRevisions,
-  currentRevision,
-  mergeDocuments,
-  parseQuantity,
-  readDocument,
-  Refusal,
-  summarizeDocument,
-  writeDocument,
-  writeStoredDocument,
-} from '../index.js'
+import { compareRevisions } from '../compare/index.js'
+import { currentRevision } from '../history/index.js'
+import { summarizeDocument } from '../library/index.js'
+import { mergeDocuments } from '../merge/index.js'
+import { parseQuantity } from '../quantity/index.js'
+import { readDocument } from './readDocument.js'
+import { Refusal } from './Refusal.js'
+import { writeDocument, writeStoredDocument } from './writeDocument.js'
 
 const line = generateRecipe({ revisions: 4, ingredients: 2, steps: 2 })
 const sample = JSON.stringify(

@@ -1,4 +1,4 @@
-import { LIMITS } from './limits.js'
+import { LIMITS } from '../content/index.js'
 import { Refusal } from './Refusal.js'
 
 /** Whether this text, saved as UTF-8, is small enough to be imported. */

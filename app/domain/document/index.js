@@ -1,7 +1,7 @@
 export { fitsImportLimit } from './importLimit.js'
-export { LIMITS } from './limits.js'
 export { readDocument, readDocumentFile, readStoredDocument } from './readDocument.js'
 export { Refusal } from './Refusal.js'
 export { safeFileName } from './safeFileName.js'
+export { contentSchema, summarySchema } from './schema.js'
 export { isId } from './values.js'
 export { writeDocument, writeStoredDocument } from './writeDocument.js'

@@ -1,6 +1,6 @@
+import { FORMAT_VERSION, LIMITS } from '../content/index.js'
 import { checkLinks, checkRows } from './checkLinks.js'
 import { fitsImportLimit, tooLarge } from './importLimit.js'
-import { FORMAT_VERSION, LIMITS } from './limits.js'
 import { parseShape } from './parseShape.js'
 import { Refusal } from './Refusal.js'
 import { withoutDeviceFields } from './withoutDeviceFields.js'

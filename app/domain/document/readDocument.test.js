@@ -1,5 +1,7 @@
 import { bread, cooked, ingredient, newId, revise, setIngredient, step } from '../../../test/builders/index.js'
-import { LIMITS, readDocument, readDocumentFile, readStoredDocument, writeDocument } from '../index.js'
+import { LIMITS } from '../content/index.js'
+import { readDocument, readDocumentFile, readStoredDocument } from './readDocument.js'
+import { writeDocument } from './writeDocument.js'
 
 const REFUSAL = "This file isn't a recipe document this app can read."
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { safeFileName } from '../index.js'
+import { safeFileName } from './safeFileName.js'
 
 test.each([
   ['Crème brûlée', 'Crème brûlée.json'],

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import { FORMAT_VERSION, LIMITS } from './limits.js'
+import { FORMAT_VERSION, LIMITS } from '../content/index.js'
 import { optional, withFieldShortcuts } from './shortcuts.js'
 import { amount, date, id, list, oneOf, record, requiredText, string, text, whole } from './values.js'
 

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO'
 import * as v from 'valibot'
 
-import { LIMITS } from './limits.js'
+import { LIMITS } from '../content/index.js'
 import { shortcutOf, withShortcut } from './shortcuts.js'
 
 // Each message finishes a sentence that starts with the field's name.

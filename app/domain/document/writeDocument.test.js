@@ -1,6 +1,9 @@
 import { generateRecipe } from '../../../test/builders/generate.js'
 import { bread, cooked } from '../../../test/builders/index.js'
-import { fitsImportLimit, LIMITS, readDocument, writeDocument } from '../index.js'
+import { LIMITS } from '../content/index.js'
+import { fitsImportLimit } from './importLimit.js'
+import { readDocument } from './readDocument.js'
+import { writeDocument } from './writeDocument.js'
 
 test('an export is indented, and imports with every field', () => {
   const document = generateRecipe({ revisions: 7 })

@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 
 import { sameContent } from '../compare/index.js'
-import { contentSchema } from '../document/schema.js'
+import { contentSchema } from '../document/index.js'
 import { NO_CONTENT } from './form.js'
 import { keptRows, readForm } from './readForm.js'
 

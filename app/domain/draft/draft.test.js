@@ -2,24 +2,13 @@ import fc from 'fast-check'
 
 import { bread, ingredient, newId, revise, setIngredient, stamp, step } from '../../../test/builders/index.js'
 import { recipeFolder } from '../../../test/builders/recipeFolder.js'
-import {
-  blankRow,
-  checkForm,
-  contentOf,
-  currentRevision,
-  formOf,
-  hasEdits,
-  headsOf,
-  isStoredDraft,
-  LIMITS,
-  packForm,
-  planSave,
-  readDocument,
-  saveDraft,
-  textOf,
-  unpackForm,
-  writeDocument,
-} from '../index.js'
+import { contentOf, LIMITS } from '../content/index.js'
+import { readDocument, writeDocument } from '../document/index.js'
+import { currentRevision, headsOf } from '../history/index.js'
+import { checkForm, hasEdits } from './checkForm.js'
+import { blankRow, formOf, textOf } from './form.js'
+import { planSave, saveDraft } from './saveDraft.js'
+import { isStoredDraft, packForm, unpackForm } from './storedDraft.js'
 
 const breadContent = content => contentOf(currentRevision(bread(content)))
 const breadForm = content => formOf(breadContent(content), newId)

@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 
 import { sameContent } from '../compare/index.js'
-import { summarySchema } from '../document/schema.js'
+import { summarySchema } from '../document/index.js'
 import { addRevision, currentRevision, revisionOf } from '../history/index.js'
 
 /**

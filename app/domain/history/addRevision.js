@@ -1,5 +1,4 @@
-import { FORMAT_VERSION } from '../document/limits.js'
-import { contentOf } from './content.js'
+import { contentOf, FORMAT_VERSION } from '../content/index.js'
 
 const present = fields => Object.fromEntries(Object.entries(fields).filter(([, value]) => value))
 

@@ -1,5 +1,7 @@
 export const isFinished = session => session.state === 'awaiting_notes' || session.state === 'noted'
 
+export const cookedAt = session => session.finishedAt ?? session.startedAt
+
 /** Finished sessions as `{ sessions, ratings, average }`. */
 export function tallyOf(sessions) {
   const ratings = sessions.map(({ rating }) => rating).filter(Boolean)

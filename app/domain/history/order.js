@@ -1,8 +1,7 @@
 import TinyQueue from 'tinyqueue'
 
+import { ascending } from '../text/index.js'
 import { parentIdsOf } from './ancestry.js'
-
-export const ascending = (a, b) => (a < b ? -1 : a > b ? 1 : 0)
 
 /** Oldest first. Ties go by id, so that every device finds the same order. */
 export const byCreation = (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || ascending(a.id, b.id)

@@ -1,5 +1,5 @@
-import { clip } from '../compare/excerpt.js'
-import { formatDate } from '../text/dates.js'
+import { formatDate } from '../text/index.js'
+import { clip } from '../words/index.js'
 import { addRevision } from './addRevision.js'
 import { revisionOf } from './lookup.js'
 

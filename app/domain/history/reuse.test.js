@@ -1,5 +1,8 @@
 import { bread, cooked, revise, setIngredient, stamp } from '../../../test/builders/index.js'
-import { contentOf, currentRevision, headsOf, keepBranch, LIMITS, restoreRevision, revisionOf } from '../index.js'
+import { contentOf, LIMITS } from '../content/index.js'
+import { headsOf } from './ancestry.js'
+import { currentRevision, revisionOf } from './lookup.js'
+import { keepBranch, restoreRevision } from './reuse.js'
 
 const salt = quantity => setIngredient('salt', { quantity })
 

@@ -1,11 +1,11 @@
-import { isFinished } from '../history/cooks.js'
+import { cookedAt, isFinished } from '../history/index.js'
 
 const later = (a, b) => (a > b ? a : b)
 
 /** All that the Library shows of a recipe, small enough to index. */
 export function summarizeDocument({ id, title, tags, updatedAt, revisions, sessions, quietSessionIds }) {
   const quiet = new Set(quietSessionIds)
-  const cookedDates = sessions.filter(isFinished).map(session => session.finishedAt ?? session.startedAt)
+  const cookedDates = sessions.filter(isFinished).map(cookedAt)
   return {
     id,
     title,

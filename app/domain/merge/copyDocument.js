@@ -1,4 +1,4 @@
-import { LIMITS } from '../document/limits.js'
+import { LIMITS } from '../content/index.js'
 
 const SUFFIX = ' (copy)'
 const LINKS = ['parentRevisionId', 'mergedRevisionId', 'restoredFromId']

@@ -1,5 +1,7 @@
 import { bread, cooked, revise, setIngredient, stamp } from '../../../test/builders/index.js'
-import { copyDocument, LIMITS, readDocument, writeDocument } from '../index.js'
+import { LIMITS } from '../content/index.js'
+import { readDocument, writeDocument } from '../document/index.js'
+import { copyDocument } from './copyDocument.js'
 
 const idsOf = ({ id, revisions, sessions }) => [id, ...[...revisions, ...sessions].map(item => item.id)]
 

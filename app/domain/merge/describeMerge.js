@@ -1,5 +1,5 @@
-import { currentRevision, revisionLabel } from '../history/lookup.js'
-import { countOf } from '../text/countOf.js'
+import { currentRevision, revisionLabel } from '../history/index.js'
+import { countOf } from '../text/index.js'
 
 /** What a merge into `local` brings, such as "2 new revisions, 1 cook"; empty when it changes nothing. */
 export function describeMerge(local, { document, newRevisions, newCooks, updatedCooks }) {

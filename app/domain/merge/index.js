@@ -1,4 +1,5 @@
 export { acceptMerge } from './acceptMerge.js'
 export { copyDocument } from './copyDocument.js'
 export { describeMerge } from './describeMerge.js'
+export { joinNotes, withoutNotes } from './joinNotes.js'
 export { mergeDocuments } from './mergeDocuments.js'

@@ -1,6 +1,6 @@
 import { deepEqual } from 'fast-equals'
 
-import { ascending } from '../history/order.js'
+import { ascending } from '../text/index.js'
 
 // A version is what one cook saved at one moment. Notes joined from several keep them as `noteVersions`, so that the
 // outcome doesn't depend on the order of the swaps, and a later edit replaces only the version that it was made from.

@@ -1,7 +1,7 @@
 import { deepEqual } from 'fast-equals'
 
-import { headsOf } from '../history/ancestry.js'
-import { ascending, byCreation } from '../history/order.js'
+import { byCreation, headsOf } from '../history/index.js'
+import { ascending } from '../text/index.js'
 import { mergeRevisions, withFieldsOf } from './mergeRevisions.js'
 import { mergeSessions } from './mergeSessions.js'
 

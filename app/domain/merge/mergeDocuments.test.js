@@ -1,5 +1,8 @@
 import { bread, cooked, newId, revise, setIngredient } from '../../../test/builders/index.js'
-import { acceptMerge, currentRevision, describeMerge, mergeDocuments } from '../index.js'
+import { currentRevision } from '../history/index.js'
+import { acceptMerge } from './acceptMerge.js'
+import { describeMerge } from './describeMerge.js'
+import { mergeDocuments } from './mergeDocuments.js'
 
 const salt = quantity => setIngredient('salt', { quantity })
 const day = number => new Date(Date.UTC(2026, 0, number))

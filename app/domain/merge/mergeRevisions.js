@@ -1,7 +1,6 @@
 import { deepEqual } from 'fast-equals'
 
-import { revisionOf } from '../history/lookup.js'
-import { byCreation, parentsFirst } from '../history/order.js'
+import { byCreation, parentsFirst, revisionOf } from '../history/index.js'
 
 // The number is each device's own, and a reader may have filled in the title and tags.
 const FROZEN = [

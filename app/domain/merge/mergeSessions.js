@@ -1,7 +1,7 @@
 import { deepEqual } from 'fast-equals'
 
-import { isFinished } from '../history/cooks.js'
-import { ascending } from '../history/order.js'
+import { isFinished } from '../history/index.js'
+import { ascending } from '../text/index.js'
 import { joinNotes, sameNotes, withoutNotes } from './joinNotes.js'
 
 const RANK = { cooking: 0, abandoned: 0, awaiting_notes: 1, noted: 2 }

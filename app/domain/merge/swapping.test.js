@@ -1,27 +1,14 @@
 import fc from 'fast-check'
 
 import { bread, cooked, ingredient, newId, step } from '../../../test/builders/index.js'
-import {
-  addRevision,
-  combineRevisions,
-  compareRevisions,
-  contentOf,
-  currentRevision,
-  draftNotes,
-  headsOf,
-  isFinished,
-  layOutTimeline,
-  mergeDocuments,
-  noteCook,
-  openBranchesOf,
-  parentIdsOf,
-  readDocument,
-  restoreRevision,
-  revisionOf,
-  sameContent,
-  storyOf,
-  writeDocument,
-} from '../index.js'
+import { combineRevisions, openBranchesOf } from '../combine/index.js'
+import { compareRevisions, sameContent } from '../compare/index.js'
+import { contentOf } from '../content/index.js'
+import { draftNotes, noteCook } from '../cooking/index.js'
+import { readDocument, writeDocument } from '../document/index.js'
+import { addRevision, currentRevision, headsOf, isFinished, parentIdsOf, restoreRevision, revisionOf } from '../history/index.js'
+import { layOutTimeline, storyOf } from '../timeline/index.js'
+import { mergeDocuments } from './mergeDocuments.js'
 
 const SETTINGS = { seed: 20270106, numRuns: 200 }
 const nth = (items, number) => items[number % items.length]

@@ -4,7 +4,9 @@ import { cooked, ingredient, recipe, revise, step } from '../../../test/builders
 import { arbitraryPreset } from '../../../test/print/arbitraryPreset.js'
 import { rowTexts, squeezed } from '../../../test/print/rowTexts.js'
 import { hardRecipes, plainPreset } from '../../../test/print/samples.js'
-import { currentRevision, layoutOf, renderPrint } from '../index.js'
+import { currentRevision } from '../history/index.js'
+import { layoutOf } from './presets/layoutSchema.js'
+import { renderPrint } from './renderPrint.js'
 
 const SLACK = 0.01
 const RUNNING = ['header', 'footer']

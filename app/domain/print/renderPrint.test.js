@@ -1,6 +1,9 @@
 import { cooked, ingredient, recipe, step } from '../../../test/builders/index.js'
 import { hardRecipes, plainPreset, revisedLoaf, weeknightSoup } from '../../../test/print/samples.js'
-import { builtInPresets, layoutOf, presetCopyName, readPreset, renderPrint } from '../index.js'
+import { builtInPresets } from './presets/builtInPresets.js'
+import { layoutOf, readPreset } from './presets/layoutSchema.js'
+import { presetCopyName } from './presets/presetNames.js'
+import { renderPrint } from './renderPrint.js'
 
 const render = (document, settings, options) =>
   renderPrint(document, document.currentRevisionId, plainPreset(settings), { locale: 'en-GB', ...options })

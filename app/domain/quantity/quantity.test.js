@@ -1,15 +1,12 @@
 import fc from 'fast-check'
 
-import {
-  convertQuantity,
-  formatAmount,
-  formatQuantity,
-  groupIngredients,
-  inUnits,
-  parseQuantity,
-  scaleAmount,
-  unitInfo,
-} from './index.js'
+import { convertQuantity } from './convertQuantity.js'
+import { formatAmount, formatQuantity } from './formatQuantity.js'
+import { groupIngredients } from './groupIngredients.js'
+import { inUnits } from './inUnits.js'
+import { parseQuantity } from './parseQuantity.js'
+import { scaleAmount } from './scaleAmount.js'
+import { unitInfo } from './units.js'
 
 const SEEDED = { seed: 7, numRuns: 2000 }
 const amount = (quantity, unit, quantityMax) => ({ quantity, unit, ...(quantityMax && { quantityMax }) })

@@ -1,6 +1,5 @@
-import { draftNotes, noteCook } from '../cooking/notes.js'
-import { finishCook, startCook } from '../cooking/sessions.js'
-import { addRevision, createDocument } from '../history/addRevision.js'
+import { draftNotes, finishCook, noteCook, startCook } from '../cooking/index.js'
+import { addRevision, createDocument } from '../history/index.js'
 import { ROW_ORDER, TRIES, WEEKEND_LOAF } from './weekendLoaf.js'
 
 const DAY_MS = 24 * 60 * 60 * 1000

@@ -1,5 +1,9 @@
 import { stamp } from '../../../test/builders/index.js'
-import { compareRevisions, cooksOf, createSample, digestOf, headsOf, readDocument, writeDocument } from '../index.js'
+import { compareRevisions } from '../compare/index.js'
+import { digestOf } from '../describe/index.js'
+import { readDocument, writeDocument } from '../document/index.js'
+import { cooksOf, headsOf } from '../history/index.js'
+import { createSample } from './createSample.js'
 
 const sample = createSample(stamp())
 

@@ -8,3 +8,6 @@ export const fold = text =>
     .toLowerCase()
     .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
     .replace(/[ßæœøłđıς’]/g, letter => PLAIN[letter])
+
+/** Orders texts by their code units: the same on every device, whatever its language. */
+export const ascending = (a, b) => (a < b ? -1 : a > b ? 1 : 0)

@@ -1,4 +1,6 @@
-import { countOf, fold, formatDate } from '../index.js'
+import { countOf } from './countOf.js'
+import { formatDate } from './dates.js'
+import { fold } from './fold.js'
 
 test.each([
   ['Crème Brûlée', 'creme brulee'],

@@ -1,6 +1,5 @@
-import { baseTotal, defaultBaseIds, percentOfBase, perServing } from '../compare/proportions.js'
-import { bestFirst, cooksOf, tallyOf } from '../history/cooks.js'
-import { convertQuantity } from '../quantity/index.js'
+import { bestFirst, cooksOf, tallyOf } from '../history/index.js'
+import { baseTotal, convertQuantity, defaultBaseIds, percentOfBase, perServing } from '../quantity/index.js'
 
 function inUnit({ quantity, quantityMax, unit: from }, unit) {
   const [low, high] = [quantity, quantityMax].map(end => convertQuantity(end, from, unit))

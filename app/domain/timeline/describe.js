@@ -1,7 +1,7 @@
-import { compareRevisions } from '../compare/compareRevisions.js'
-import { digestOf, fitDigest } from '../compare/digest.js'
-import { revisionLabel } from '../history/lookup.js'
-import { countOf } from '../text/countOf.js'
+import { compareRevisions } from '../compare/index.js'
+import { digestOf, fitDigest } from '../describe/index.js'
+import { revisionLabel } from '../history/index.js'
+import { countOf } from '../text/index.js'
 
 const LONGEST = 200
 

@@ -1,6 +1,6 @@
 export { chartAmounts, measuresOf } from './amounts.js'
+export { describeChanges, spanRevisions } from './describe.js'
 export { layOutTimeline } from './lanes.js'
 export { compareChapter } from './oneRow.js'
 export { searchTimeline } from './search.js'
 export { storyOf } from './story.js'
-export { describeChanges, spanRevisions } from './describe.js'

@@ -1,4 +1,4 @@
-import { revisionOf } from '../history/lookup.js'
+import { revisionOf } from '../history/index.js'
 
 // More wouldn't fit beside the entries, so further branches share the last lane.
 const MOST_LANES = 6

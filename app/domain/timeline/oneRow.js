@@ -1,4 +1,4 @@
-import { compareRevisions, sameContent } from '../compare/compareRevisions.js'
+import { compareRevisions, sameContent } from '../compare/index.js'
 
 const alone = (list, row) => ({ ingredients: [], steps: [], [list]: row ? [row] : [] })
 

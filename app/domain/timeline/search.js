@@ -1,6 +1,5 @@
-import { cooksOf } from '../history/cooks.js'
-import { revisionLabel, revisionOf } from '../history/lookup.js'
-import { fold } from '../text/fold.js'
+import { cooksOf, revisionLabel, revisionOf } from '../history/index.js'
+import { fold } from '../text/index.js'
 import { sameRow } from './oneRow.js'
 
 function changedIngredients(parent, revision) {

@@ -1,6 +1,4 @@
-import { ancestryOf, parentIdsOf } from '../history/ancestry.js'
-import { cooksOf, tallyOf } from '../history/cooks.js'
-import { revisionOf } from '../history/lookup.js'
+import { ancestryOf, cooksOf, parentIdsOf, revisionOf, tallyOf } from '../history/index.js'
 import { sameRow } from './oneRow.js'
 
 /**

@@ -1,14 +1,11 @@
 import { bread, cooked, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
-import {
-  bestRevisionOf,
-  chartAmounts,
-  compareChapter,
-  formatAmount,
-  layOutTimeline,
-  measuresOf,
-  searchTimeline,
-  storyOf,
-} from '../index.js'
+import { bestRevisionOf } from '../history/index.js'
+import { formatAmount } from '../quantity/index.js'
+import { chartAmounts, measuresOf } from './amounts.js'
+import { layOutTimeline } from './lanes.js'
+import { compareChapter } from './oneRow.js'
+import { searchTimeline } from './search.js'
+import { storyOf } from './story.js'
 
 const salt = (quantity, unit = 'g') => setIngredient('salt', { quantity, unit })
 const flour = quantity => setIngredient('flour', { quantity })

@@ -1,4 +1,4 @@
-import { summarizeDocument } from '../../domain'
+import { summarizeDocument } from '../../domain/library'
 
 // Raise this when a summary's fields change, and every device rebuilds its index.
 const VERSION = 1

@@ -1,4 +1,4 @@
-import { isId, readStoredDocument, Refusal, writeStoredDocument } from '../../domain'
+import { isId, readStoredDocument, Refusal, writeStoredDocument } from '../../domain/document'
 
 const namesOf = id => ({ main: `${id}.json`, fresh: `${id}.new`, aside: `${id}.old` })
 const withPath = document => ({ ...document, filePath: `recipes/${namesOf(document.id).main}` })

@@ -1,4 +1,4 @@
-import { readDocumentFile } from '../../domain'
+import { readDocumentFile } from '../../domain/document'
 import { LibraryIndex } from './LibraryIndex'
 import { RecipeFiles } from './RecipeFiles'
 

@@ -5,8 +5,9 @@ import { Platform } from 'react-native'
 
 import { bread } from '../../../test/builders'
 import { device } from '../../../test/native/device'
-import { LIMITS, writeDocument } from '../../domain'
-import { createRecipeStore } from '.'
+import { LIMITS } from '../../domain/content'
+import { writeDocument } from '../../domain/document'
+import { createRecipeStore } from './'
 
 test('a file over 5 MB is refused without being read', async () => {
   const uri = device.receive(Buffer.alloc(LIMITS.importBytes + 1))

@@ -2,8 +2,10 @@ import fs from 'node:fs'
 
 import { bread, cooked, revise, setIngredient } from '../../../test/builders'
 import { device } from '../../../test/native/device'
-import { mergeDocuments, summarizeDocument, writeDocument } from '../../domain'
-import { createRecipeStore } from '.'
+import { writeDocument } from '../../domain/document'
+import { summarizeDocument } from '../../domain/library'
+import { mergeDocuments } from '../../domain/merge'
+import { createRecipeStore } from './'
 
 // Mostly three-byte characters, so that half a file tends to end inside one.
 const original = cooked(bread({ title: '食パン' }), { notes: 'ふわふわ'.repeat(200) })

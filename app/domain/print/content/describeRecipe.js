@@ -1,7 +1,6 @@
 import { compareRevisions } from '../../compare/index.js'
-import { cooksOf, revisionLabel, revisionOf } from '../../history/index.js'
-import { formatDate } from '../../text/index.js'
-import { isRightToLeft } from '../../text/direction.js'
+import { cookedAt, cooksOf, revisionLabel, revisionOf } from '../../history/index.js'
+import { formatDate, isRightToLeft } from '../../text/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { describeMasthead } from './describeMasthead.js'
 import { describeIngredients, describeRemoved, describeSteps } from './describeRows.js'
@@ -18,8 +17,9 @@ function changesSinceParent(document, revision) {
 const describeCooks = (document, { revision, options, voices }) =>
   cooksOf(document, revision.id)
     .sessions.filter(session => session.rating || session.notes.trim())
-    .map(({ id, rating, notes, authorLabel, startedAt, finishedAt }) => {
-      const byline = [formatDate(finishedAt ?? startedAt, options.locale), authorLabel].filter(Boolean).join(', ')
+    .map(session => {
+ const { id, rating, notes, authorLabel } = session
+      const byline = [formatDate(cookedAt(session), options.locale), authorLabel].filter(Boolean).join(', ')
       return {
         id,
         rating,

@@ -1,5 +1,6 @@
-import { isChange, readableWords } from '../../compare/index.js'
+import { isChange } from '../../compare/index.js'
 import { formatAmount, groupIngredients, inUnits, scaleAmount, unitInfo } from '../../quantity/index.js'
+import { clip, readableWords } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
 const QUOTED_PIECES = 3
@@ -17,16 +18,11 @@ const amountText = (ingredient, { scale, units, decimalMark }, exact = false) =>
   formatAmount(inUnits(scaled(ingredient, scale), units), { decimalMark, exact })
 
 /** With a word diff, the text's new words come underlined. */
-function runsOf(text, words, voice) {
+function markedWords(text, words, voice) {
   if (!words) return [voice(text)]
   return readableWords(words)
     .filter(word => word.status !== 'removed')
     .map(word => ({ ...voice(word.text), underline: word.status === 'added' }))
-}
-
-function shortened(text) {
-  const characters = Array.from(text.trim().replace(/\s+/g, ' '))
-  return characters.length > QUOTED_LENGTH ? `${characters.slice(0, QUOTED_LENGTH).join('')}…` : characters.join('')
 }
 
 /** What a changed row no longer says: enough to recognise it, since the page is there to cook from. */
@@ -34,7 +30,7 @@ function lostWords(...diffs) {
   const lost = diffs
     .flatMap(words => readableWords(words ?? []))
     .filter(word => word.status === 'removed' && /[\p{L}\p{N}]/u.test(word.text))
-    .map(word => `“${shortened(word.text)}”`)
+    .map(word => `“${clip(word.text.trim(), QUOTED_LENGTH)}”`)
   return lost.length > QUOTED_PIECES ? [...lost.slice(0, QUOTED_PIECES), '…'] : lost
 }
 
@@ -58,8 +54,8 @@ function describeIngredient(ingredient, { show, options, voices, changes }) {
   const amount = { ...voices.strong(amountText(ingredient, options)), underline: hasNewAmount }
   const hasNote = show.notes && ingredient.note.trim()
   const name = [
-    ...runsOf(ingredient.name, change?.nameWords, voices.plain),
-    ...(hasNote ? [voices.aside(', '), ...runsOf(ingredient.note, change?.noteWords, voices.aside)] : []),
+    ...markedWords(ingredient.name, change?.nameWords, voices.plain),
+    ...(hasNote ? [voices.aside(', '), ...markedWords(ingredient.note, change?.noteWords, voices.aside)] : []),
   ]
   const was = [
     hasNewAmount && formerAmount(change, options),
@@ -87,7 +83,7 @@ export const describeSteps = ({ revision, show, voices, changes }) =>
     return {
       id: step.id,
       number: show.stepNumbers ? measureParagraph([voices.heading(String(index + 1))]) : null,
-      text: measureParagraph(runsOf(step.text, change?.words, voices.plain)),
+      text: measureParagraph(markedWords(step.text, change?.words, voices.plain)),
       ...marksOf(change, lostWords(change?.words), voices),
     }
   })

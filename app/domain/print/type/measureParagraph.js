@@ -1,4 +1,4 @@
-import { isRightToLeft } from '../../text/direction.js'
+import { isRightToLeft } from '../../text/index.js'
 import { glyphsOf } from './glyphsOf.js'
 
 const PLAIN = /^(?:[!-~]| (?! ))*$/

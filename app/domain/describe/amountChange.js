@@ -1,6 +1,6 @@
-import { convertQuantity } from '../quantity/index.js'
+import { convertQuantity, PERCENT } from '../quantity/index.js'
 import { fromTo } from '../text/index.js'
-import { amountText, PERCENT, quantityText } from './labels.js'
+import { amountText, quantityText } from './labels.js'
 
 // Converting between units leaves noise in a float's last digits.
 const NOISE = 1e-9

@@ -1,9 +1,8 @@
 import { countOf, fromTo, isolate } from '../text/index.js'
+import { clip, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
 import { commonFactor, factorText, isScaledBy } from './commonFactor.js'
-import { readableWords } from './diffText.js'
-import { clip } from './excerpt.js'
-import { ingredientNamer, latestOf, formatServings } from './labels.js'
+import { formatServings, ingredientNamer, latestOf } from './labels.js'
 
 const LONGEST_QUOTED_EDIT = 36
 

@@ -1,12 +1,11 @@
+import { entriesOf, isChange, SECTION_NAMES, SECTIONS } from '../compare/index.js'
 import { countOf } from '../text/index.js'
-import { isChange } from './compareRevisions.js'
 import { latestOf } from './labels.js'
-import { entriesOf, SECTION_NAMES, SECTIONS } from './sections.js'
 
 const ROW_NAMES = { ingredients: 'ingredient', steps: 'step' }
 
 /** Each change alone, and each stretch of unchanged rows together. */
-function runsOf(entries) {
+function stretchesOf(entries) {
   const runs = []
   for (const entry of entries) {
     const last = runs.at(-1)
@@ -19,7 +18,7 @@ function runsOf(entries) {
 function outlineList(entries, section, isOpen) {
   const items = []
   let group = ''
-  for (const run of runsOf(entries)) {
+  for (const run of stretchesOf(entries)) {
     const key = `fold:${run[0].key}`
     // A lone ingredient takes no more room than its fold would.
     if (!isChange(run[0].row) && !isOpen(key) && (run.length > 1 || section === 'steps')) {

@@ -1,9 +1,9 @@
+import { measuredBy } from '../compare/index.js'
 import { revisionLabel } from '../history/index.js'
+import { isFlour } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
 import { commonFactor, factorText } from './commonFactor.js'
-import { measuredBy } from './compareBy.js'
 import { ingredientNamer, latestOf } from './labels.js'
-import { isFlour } from './proportions.js'
 
 const LONGEST_BASE_NAME = 20
 

@@ -1,7 +1,7 @@
-import { unitInfo } from '../quantity/index.js'
+import { PERCENT, unitInfo } from '../quantity/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
-import { latestOf, PERCENT, quantityText, formatServings } from './labels.js'
+import { formatServings, latestOf, quantityText } from './labels.js'
 
 const MARK_NAMES = {
   '.': 'full stop',

@@ -1,8 +1,8 @@
+import { PERCENT } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
+import { clip, excerptOf, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
-import { readableWords } from './diffText.js'
-import { clip, excerptOf } from './excerpt.js'
-import { amountText, latestOf, PERCENT, formatServings } from './labels.js'
+import { amountText, formatServings, latestOf } from './labels.js'
 
 const plain = text => (text ? [{ status: 'same', text }] : [])
 const wordsOr = (words, text, context = Infinity) => (words ? excerptOf(readableWords(words), context) : plain(text))

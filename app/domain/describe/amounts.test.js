@@ -1,6 +1,10 @@
 import { bread, ingredient } from '../../../test/builders/index.js'
+import { compareBy, compareRevisions } from '../compare/index.js'
+import { defaultBaseIds } from '../quantity/index.js'
 import { amountChange } from './amountChange.js'
-import { basisProblem, compareBy, compareRevisions, defaultBaseIds, digestOf, explainScale, speakRow } from './index.js'
+import { digestOf } from './digest.js'
+import { basisProblem, explainScale } from './explain.js'
+import { speakRow } from './speakRow.js'
 
 const [loaf] = bread().revisions
 const [flour, water, salt] = loaf.ingredients

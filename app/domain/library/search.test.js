@@ -1,4 +1,5 @@
-import { searchRecipes, sortRecipes } from '../index.js'
+import { searchRecipes } from './searchRecipes.js'
+import { sortRecipes } from './sortRecipes.js'
 
 const summaries = [
   { title: 'Loaf 10', tags: ['Baking'], updatedAt: '2025-01-03', lastCookedAt: null },

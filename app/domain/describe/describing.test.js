@@ -1,21 +1,12 @@
 import { bread, ingredient, revise, setIngredient, step } from '../../../test/builders/index.js'
+import { choosePair, compareRevisions, neighbouringPairs, revisionsBetween } from '../compare/index.js'
 import { currentRevision } from '../history/index.js'
-import {
-  attributeChanges,
-  changesOf,
-  choosePair,
-  compareRevisions,
-  describeRow,
-  digestOf,
-  fitDigest,
-  forkOf,
-  neighbouringPairs,
-  outlineOf,
-  revisionsBetween,
-  speakRow,
-  spell,
-  writeComparison,
-} from './index.js'
+import { attributeChanges, forkOf } from './branches.js'
+import { describeRow, spell } from './describeRow.js'
+import { digestOf, fitDigest } from './digest.js'
+import { changesOf, outlineOf } from './outline.js'
+import { speakRow } from './speakRow.js'
+import { writeComparison } from './writeComparison.js'
 
 const first = bread()
 const [loaf] = first.revisions

@@ -1,4 +1,4 @@
-import { ascending } from '../history/order.js'
+import { ascending } from '../text/index.js'
 
 let collator
 

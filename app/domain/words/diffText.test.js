@@ -1,7 +1,9 @@
 import fc from 'fast-check'
 
 import { seeded } from '../../../test/builders/generate.js'
-import { diffText, readableWords, spell, tokenize, wordsOn } from './index.js'
+import { spell, wordsOn } from '../describe/index.js'
+import { diffText, readableWords } from './diffText.js'
+import { tokenize } from './tokenize.js'
 
 const SIGNS = { same: text => text, added: text => `[+${text}]`, removed: text => `[-${text}]` }
 const marked = words => words.map(({ status, text }) => SIGNS[status](text)).join('')

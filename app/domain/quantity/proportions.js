@@ -1,6 +1,8 @@
-import { convertQuantity, unitInfo } from '../quantity/index.js'
 import { fold } from '../text/index.js'
-import { PERCENT } from './labels.js'
+import { convertQuantity } from './convertQuantity.js'
+import { unitInfo } from './units.js'
+
+export const PERCENT = '%'
 
 const FLOUR = /flour|semolina|mehl|farin[ae]|harina|farinha|мука|面粉|麵粉|筋粉|麦粉|力粉/
 export const isFlour = ({ name }) => FLOUR.test(fold(name))

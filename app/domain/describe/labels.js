@@ -1,6 +1,4 @@
-import { formatAmount, formatQuantity } from '../quantity/index.js'
-
-export const PERCENT = '%'
+import { formatAmount, formatQuantity, PERCENT } from '../quantity/index.js'
 
 // Percentages read in decimals, as grams do.
 export const quantityText = (amount, options) =>

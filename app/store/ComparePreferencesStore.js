@@ -3,7 +3,7 @@ import { makeAutoObservable, observableShallow } from 'mobx'
 const AS_WRITTEN = { kind: 'written', baseIds: null }
 
 /** How the cook likes to read comparisons. It lasts from one pair to the next, until the app closes. */
-export class CompareStore {
+export class ComparePreferencesStore {
   changesOnly = true
   // Null until the cook chooses: the width of the screen decides.
   sideBySide = null

@@ -1,4 +1,4 @@
-import { fold } from '../text/fold.js'
+import { fold } from '../text/index.js'
 
 const searchTexts = new WeakMap()
 

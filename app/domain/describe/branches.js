@@ -1,6 +1,5 @@
+import { compareBy, compareRevisions } from '../compare/index.js'
 import { nearestCommonAncestors } from '../history/index.js'
-import { compareBy } from './compareBy.js'
-import { compareRevisions } from './compareRevisions.js'
 import { changesOf } from './outline.js'
 
 /** The revision that two branches grew from; null when one descends from the other or they share no history. */

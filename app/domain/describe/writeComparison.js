@@ -1,9 +1,9 @@
+import { SECTION_NAMES } from '../compare/index.js'
 import { revisionLabel } from '../history/index.js'
 import { countOf, formatDate, fromTo, isolate } from '../text/index.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
 import { latestOf } from './labels.js'
 import { changesOf } from './outline.js'
-import { SECTION_NAMES } from './sections.js'
 
 const SIGNS = { added: '+', removed: '−', changed: '~', moved: '↕' }
 const VERBS = { added: 'Added', removed: 'Removed', changed: 'Changed', moved: 'Moved' }

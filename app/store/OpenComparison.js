@@ -1,24 +1,10 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
-import {
-  attributeChanges,
-  baseNameOf,
-  basisProblem,
-  changesOf,
-  compareBy,
-  compareRevisions,
-  defaultBaseIds,
-  explainBasis,
-  explainFork,
-  explainScale,
-  forkOf,
-  outlineOf,
-  revisionLabel,
-  revisionsBetween,
-  safeFileName,
-  takeBack,
-  writeComparison,
-} from '../domain'
+import { compareBy, compareRevisions, revisionsBetween, takeBack } from '../domain/compare'
+import { attributeChanges, baseNameOf, basisProblem, changesOf, explainBasis, explainFork, explainScale, forkOf, outlineOf, writeComparison } from '../domain/describe'
+import { safeFileName } from '../domain/document'
+import { revisionLabel } from '../domain/history'
+import { defaultBaseIds } from '../domain/quantity'
 
 const NO_EDITS = () => []
 // With changes only, a long step keeps about this many characters on each side of an edit.
@@ -31,7 +17,7 @@ function toggled(set, key) {
 }
 
 /** One pair of revisions on the Compare screen: what is unfolded, the change in view, and those picked to take back. */
-export class ComparisonStore {
+export class OpenComparison {
   unfolded = new Set()
   showsBetween = false
   currentKey = null

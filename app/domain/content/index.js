@@ -1,0 +1,2 @@
+export { contentOf } from './content.js'
+export { FORMAT_VERSION, LIMITS } from './limits.js'

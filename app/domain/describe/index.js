@@ -1,0 +1,8 @@
+export { attributeChanges, forkOf } from './branches.js'
+export { describeRow, spell, wordsOn } from './describeRow.js'
+export { digestOf, fitDigest } from './digest.js'
+export { baseChoicesOf, baseNameOf, basisProblem, explainBasis, explainFork, explainScale } from './explain.js'
+export { amountText, formatServings, ingredientNamer } from './labels.js'
+export { changesOf, outlineOf } from './outline.js'
+export { speakRow } from './speakRow.js'
+export { creditOf, writeComparison } from './writeComparison.js'

@@ -1,2 +1,0 @@
-export { searchRecipes } from './searchRecipes.js'
-export { sortRecipes } from './sortRecipes.js'
