@@ -13,6 +13,8 @@ const untranspiled = [
   'node-diff3',
   'tinyqueue',
   'unicode-trie',
+  'htmlparser2',
+  'uuid',
 ]
 
 const shared = {
