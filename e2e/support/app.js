@@ -29,8 +29,19 @@ export async function openApp(page, { recipes = [], route } = {}) {
   await page.getByRole('heading', { level: 1 }).waitFor()
 }
 
+/** Opens the app on a stored recipe, or on one of its screens, such as `/print`. */
+export const openRecipe = (page, document, screen = '') =>
+  openApp(page, { recipes: [document], route: `/recipe/${document.id}${screen}` })
+
 /** The button of exactly this name that a cook could press now: not one under a sheet or on a screen further back. */
 export const button = (page, name) => page.getByRole('button', { name, exact: true })
+
+/** Presses the first button of each name in turn. */
+export async function press(page, ...names) {
+  for (const name of names) await button(page, name).first().click()
+}
+
+export const choose = (page, role, name) => page.getByRole(role, { name }).first().click()
 
 export const libraryCard = (page, title) =>
   page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) })

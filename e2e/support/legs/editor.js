@@ -1,0 +1,25 @@
+import { openRecipe, press } from '../app.js'
+import { field } from '../editor.js'
+
+export const name = 'the Editor'
+
+export async function walk(page, document, stop) {
+  await openRecipe(page, document)
+  await press(page, 'Edit')
+  await field(page, 'Ingredient 1 quantity').fill('some')
+  await press(page, 'Save')
+  await stop('Editor', 'Edit recipe')
+  await field(page, 'Ingredient 1 quantity').fill('120')
+  await press(page, 'Move or delete ingredient 2', 'Delete ingredient 2', 'Save')
+  await stop('save sheet', 'Save a revision')
+  await press(page, 'Close', 'Back')
+  await stop('leave question', 'Leave without saving?')
+  await press(page, 'Keep the draft for later')
+  await stop('draft offer', 'Revision 6')
+  await press(page, 'Edit')
+  await stop('draft question', 'You have an unsaved draft')
+  await press(page, 'Cancel', /^Discard the draft/)
+  await stop('discard question', 'Discard this draft?')
+  await press(page, 'Cancel', 'Back', 'New Recipe', 'Save')
+  await stop('new recipe', 'New recipe')
+}

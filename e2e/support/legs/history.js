@@ -1,0 +1,33 @@
+import { choose, openRecipe, press } from '../app.js'
+
+export const name = 'a recipe and its history'
+
+export async function walk(page, document, stop) {
+  await openRecipe(page, document)
+  await stop('Recipe', 'Revision 6')
+  await press(page, 'Keep this one')
+  await stop('keep question', 'Keep r6?')
+  await press(page, 'Cancel', 'History')
+  await choose(page, 'radio', /^r5/)
+  await stop('revision strip', 'Revision 5')
+  await press(page, 'Restore')
+  await stop('restore question', 'Restore r5?')
+  await press(page, 'Cancel', 'Full timeline')
+  await stop('Timeline', 'Timeline')
+  for (const label of ['r6', 'r5']) await choose(page, 'checkbox', `Pick ${label}`)
+  await stop('picked pair')
+  await press(page, /^Combine r5/)
+  await stop('Combine', 'Combine')
+  await press(page, 'Back')
+  await page.getByRole('searchbox').fill('soup')
+  await stop('no revision', 'No revision matches')
+  await openRecipe(page, document, '/combine/gone/gone')
+  await stop('nothing to combine', 'The recipe has moved on')
+  const { id, ingredients, steps } = document.revisions.at(-1)
+  await openRecipe(page, document, `/story/${id}/${ingredients.at(-1).id}`)
+  await stop('ingredient Story')
+  await openRecipe(page, document, `/story/${id}/${steps.at(-2).id}`)
+  await stop('step Story')
+  await openRecipe(page, document, `/story/${id}/gone`)
+  await stop('no Story', 'No such ingredient or step')
+}

@@ -1,0 +1,34 @@
+import { writeDocument } from '../../../app/domain/document/index.js'
+import { choose, importFile, openApp, press } from '../app.js'
+
+export const name = 'the Library and Settings'
+
+export async function walk(page, document, stop) {
+  await openApp(page)
+  await stop('empty Library')
+  await importFile(page, { name: 'bad.json', text: '{' })
+  await stop('refused file', 'Nothing was imported')
+  await press(page, 'OK')
+  const file = { name: 'recipe.json', text: writeDocument(document) }
+  await importFile(page, file)
+  await stop('toast', 'Revision 6')
+  await press(page, 'Back')
+  await importFile(page, file)
+  await stop('merge question', 'You already have this recipe')
+  await choose(page, 'button', /copy/i)
+  await page.getByRole('heading', { name: 'Revision 6' }).waitFor()
+  await press(page, 'Back')
+  await page.reload()
+  await stop('Library', 'Library')
+  await press(page, /^More for/)
+  await stop('recipe menu')
+  await press(page, 'Delete')
+  await stop('delete question', 'Delete this recipe?')
+  await press(page, 'Cancel')
+  await page.getByRole('searchbox').fill('soup')
+  await stop('no match', 'No match')
+  await press(page, 'Settings')
+  await stop('Settings', 'Settings')
+  await press(page, 'About')
+  await stop('About', 'About Proofbook')
+}
