@@ -10,7 +10,7 @@ import { useWantedFocus } from './useWantedFocus'
 /** Hold it to drag the row; tap it for the row's buttons. */
 export default observer(function DragHandle({ row, name }) {
   const drag = useReorderableDrag()
-  const { isHeld, remeasure } = use(DragContext)
+  const { isHeld, isPanning, remeasure } = use(DragContext)
   return (
     <IconButton
       ref={useWantedFocus(row, 'handle')}
@@ -21,6 +21,8 @@ export default observer(function DragHandle({ row, name }) {
       onPressIn={remeasure}
       // A drag that began after the finger had lifted would never end, and the list would stay locked.
       onLongPress={() => isHeld.get() && drag()}
+      // When JavaScript is busy, the gesture takes the finger and ends the press before it has counted as long.
+      onPressOut={() => isPanning.get() && drag()}
       delayLongPress={HOLD_MS}
       style={styles.handle}
     />

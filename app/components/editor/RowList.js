@@ -13,6 +13,10 @@ import { useRemeasure } from './useRemeasure'
 
 const BETWEEN = { id: 'steps', kind: 'between' }
 
+// A phone's list would keep the focused row wherever it is, but the reorderable cell doesn't tell it of the focus. So
+// it keeps ten screens each way, lest scrolling take the field and the keyboard away.
+const SCREENS_KEPT = Platform.OS === 'web' ? 3 : 21
+
 // The offset leaves room for the note or the buttons under the field in use. The default mode would wrap the scroll
 // view, and the drag gesture would attach to the wrapper.
 const aboveKeyboard = props => (
@@ -25,9 +29,9 @@ export default observer(function RowList({ form, onDiscard }) {
   const items = useMemo(() => [...ingredients, BETWEEN, ...steps], [ingredients, steps])
   const list = useRef(null)
   const [heights] = useState(() => new RowHeights())
-  const { gesture, isHeld } = useHoldToDrag()
+  const { gesture, isHeld, isPanning } = useHoldToDrag()
   const { nudge, remeasure } = useRemeasure()
-  const dragging = useMemo(() => ({ isHeld, remeasure }), [isHeld, remeasure])
+  const dragging = useMemo(() => ({ isHeld, isPanning, remeasure }), [isHeld, isPanning, remeasure])
 
   useEffect(() => {
     if (!target) return
@@ -56,7 +60,7 @@ export default observer(function RowList({ form, onDiscard }) {
         getItemLayout={heights.layoutOf}
         initialNumToRender={12}
         maxToRenderPerBatch={5}
-        windowSize={3}
+        windowSize={SCREENS_KEPT}
         onReorder={drop}
         panGesture={gesture}
         renderScrollComponent={aboveKeyboard}

@@ -10,7 +10,7 @@ import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 import SubmittingField from './SubmittingField'
 
-// On a shorter screen the changes come last, so that the button is in sight.
+// The field comes first, clear of any keyboard. On a shorter screen the changes come last, so that the button is in sight.
 const ROOM_FOR_ALL = 740
 
 const Review = observer(function Review({ draft }) {
@@ -36,7 +36,6 @@ const Review = observer(function Review({ draft }) {
           message={`This starts a branch from ${parent} and becomes current. ${revisionLabel(branchesFrom)} stays in the history.`}
         />
       )}
-      {!isShort && changes}
       <SubmittingField
         multiline
         label='Change summary'
@@ -48,6 +47,7 @@ const Review = observer(function Review({ draft }) {
         selectTextOnFocus={draft.typedSummary === undefined}
         enterKeyHint='done'
       />
+      {!isShort && changes}
       <Button
         title={makesRevision ? 'Save revision' : 'Close the Editor'}
         variant='primary'

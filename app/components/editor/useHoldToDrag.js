@@ -21,21 +21,27 @@ function neverOnThePixel(pan) {
 
 /**
  * The list's drag gesture. It starts only from a hold on the column of handles, which leaves scrolling, selecting text
- * and the swipe back alone. `isHeld` says whether the finger is still down.
+ * and the swipe back alone. `isHeld` says whether the finger is still down, and `isPanning` that the gesture has it.
  */
 export function useHoldToDrag() {
   const isHeld = useSharedValue(false)
+  const isPanning = useSharedValue(false)
   const [gesture] = useState(() => {
     const setHeld = held => () => {
       'worklet'
       isHeld.set(held)
+      isPanning.set(false)
     }
     return neverOnThePixel(Gesture.Pan())
       .hitSlop({ right: 0, width: size.target + space.xl })
       .activateAfterLongPress(HOLD_MS + 40)
+      .onStart(() => {
+        'worklet'
+        isPanning.set(true)
+      })
       .onTouchesDown(setHeld(true))
       .onTouchesUp(setHeld(false))
       .onTouchesCancelled(setHeld(false))
   })
-  return { gesture, isHeld }
+  return { gesture, isHeld, isPanning }
 }

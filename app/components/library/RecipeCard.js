@@ -12,9 +12,10 @@ import SwipeToDelete from './SwipeToDelete'
 
 export default memo(function RecipeCard({ summary }) {
   const { library, navigator } = useStore()
+  const { locale } = useStore().services.device
   const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, awaitingNotes } = summary
-  const revised = `${countOf(revisionCount, 'revision')} · Updated ${formatDate(updatedAt)}`
-  const cooked = lastCookedAt ? `Last cooked ${formatDate(lastCookedAt)}` : 'Not cooked yet'
+  const revised = `${countOf(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
+  const cooked = lastCookedAt ? `Last cooked ${formatDate(lastCookedAt, locale)}` : 'Not cooked yet'
   const waiting = awaitingNotes.length
   const openNotes = () =>
     navigator.navigate('Notes', { recipeId, ...(waiting === 1 && { sessionId: awaitingNotes[0].sessionId }) })

@@ -25,6 +25,7 @@ import StepRow from './StepRow'
 /** One revision of a recipe, with all that can be done from it. */
 export default function RecipeView({ document, revision, onPick }) {
   const { drafts, navigator } = useStore()
+  const { locale } = useStore().services.device
   const [isStripOpen, setStripOpen] = useState(false)
   const recipeId = document.id
   const isCurrent = revision.id === document.currentRevisionId
@@ -68,7 +69,7 @@ export default function RecipeView({ document, revision, onPick }) {
   return (
     <Screen
       title={`Revision ${revision.number}`}
-      subtitle={[isCurrent && 'Current', formatDate(revision.createdAt), revision.authorLabel]
+      subtitle={[isCurrent && 'Current', formatDate(revision.createdAt, locale), revision.authorLabel]
         .filter(Boolean)
         .join(' · ')}
       actions={actions}
