@@ -1,5 +1,4 @@
-import { fractionNear } from './fractions.js'
-import { tidy } from './tidy.js'
+import { fractionNear, tidy } from './numbers.js'
 import { showsFractions } from './units.js'
 
 // Up to three decimals are what someone wrote; more are left over from a division, and three figures will do.

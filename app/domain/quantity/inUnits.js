@@ -1,7 +1,6 @@
-import { convertQuantity } from './convertQuantity.js'
+import { convertQuantity, unitInfo } from './units.js'
 import { mapAmount } from './mapAmount.js'
-import { tidy } from './tidy.js'
-import { unitInfo } from './units.js'
+import { tidy } from './numbers.js'
 
 const metric = (large, small) => [
   { unit: large, from: 1, steps: [0.01] },
@@ -42,7 +41,7 @@ export function inUnits(amount, system) {
   const info = unitInfo(amount.unit)
   if (!MEASURES[system] || !info || amount.quantity == null || [system, 'both'].includes(info.system)) return amount
   const ends = [amount.quantity, amount.quantityMax].filter(Boolean)
-  if (!ends.length) return amount
+  if (!ends.length || info.isRegional) return amount
 
   for (const { unit, from, steps } of MEASURES[system][info.kind]) {
     const converted = value => convertQuantity(value, amount.unit, unit)

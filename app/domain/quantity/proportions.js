@@ -1,6 +1,5 @@
 import { fold } from '../text/index.js'
-import { convertQuantity } from './convertQuantity.js'
-import { unitInfo } from './units.js'
+import { convertQuantity, unitInfo } from './units.js'
 
 export const PERCENT = '%'
 

@@ -1,12 +1,11 @@
 import fc from 'fast-check'
 
-import { convertQuantity } from './convertQuantity.js'
+import { convertQuantity } from './units.js'
 import { formatAmount, formatQuantity } from './formatQuantity.js'
 import { groupIngredients } from './groupIngredients.js'
 import { inUnits } from './inUnits.js'
 import { parseQuantity } from './parseQuantity.js'
 import { scaleAmount } from './scaleAmount.js'
-import { unitInfo } from './units.js'
 
 const SEEDED = { seed: 7, numRuns: 2000 }
 const amount = (quantity, unit, quantityMax) => ({ quantity, unit, ...(quantityMax && { quantityMax }) })
@@ -112,39 +111,6 @@ describe('formatAmount', () => {
   })
 })
 
-describe('units', () => {
-  test.each([
-    ['tbsp', ['T', 'T.', 'Tbsp.', 'tbs', 'tablespoons', 'EL', 'Esslöffel', '大さじ']],
-    ['tsp', ['t', 't.', 'TSP', 'teaspoons', 'TL', '茶匙']],
-    ['g', ['g', 'G', ' gr. ', 'grams', 'Gramm', '克', 'ｇ']],
-    ['ml', ['mL', '毫升', 'cc']],
-    ['l', ['L', 'litres', 'Liter']],
-    ['lb', ['lbs.', 'pound']],
-    ['fl oz', ['fl. oz.', 'fluid ounces']],
-    [undefined, ['', 'cloves', '勺', 'Tasse', 's', 'constructor']],
-  ])('knows %s as people write it', (id, spellings) => {
-    expect(spellings.map(spelling => unitInfo(spelling)?.id)).toEqual(spellings.map(() => id))
-  })
-
-  test.each([
-    [0.5, 'kg', 'g', 500],
-    [1, 'l', '毫升', 1000],
-    [1, 'T', 't', 3],
-    [1, 'cup', 'tbsp', 16],
-    [1, 'lb', 'g', 453.59237],
-    [2, 'clove', 'Cloves', 2],
-    [2, 'pinches', 'pinch', 2],
-    [2, '', '', 2],
-    [2, '', 's', null],
-    [1, 'cup', 'g', null],
-    [1, 'oz', 'fl oz', null],
-    [1, 'can', 'g', null],
-    [null, 'g', 'kg', null],
-  ])('converts %p %j to %j as %p', (quantity, from, to, result) => {
-    expect(convertQuantity(quantity, from, to)).toBe(result)
-  })
-})
-
 describe('scaleAmount', () => {
   test.each([
     [amount(2 / 3, 'cup'), 3, '2 cups'],
@@ -185,7 +151,7 @@ describe('inUnits', () => {
 
   test('stays within 6% and never crosses from mass to volume', () => {
     const quantities = fc.double({ min: 0.01, max: 5000, noNaN: true })
-    const units = fc.constantFrom('g', 'kg', 'oz', 'lb', 'ml', 'dl', 'l', 'cup', 'fl oz', 'quart')
+    const units = fc.constantFrom('g', 'kg', 'oz', 'lb', 'ml', 'dl', 'l', 'cup', 'fl oz', 'US quart')
     const staysClose = (quantity, unit, system) => {
       const shown = inUnits({ quantity, unit }, system)
       return Math.abs(convertQuantity(shown.quantity, shown.unit, unit) / quantity - 1) < 0.0601

@@ -1,6 +1,5 @@
-import { fractionNear } from './fractions.js'
+import { fractionNear, tidy } from './numbers.js'
 import { mapAmount } from './mapAmount.js'
-import { tidy } from './tidy.js'
 import { showsFractions } from './units.js'
 
 /** Scales what the cook sees: 0.333 cup shows as ⅓, so three times it is 1 cup, not 0.999. */
