@@ -2,7 +2,7 @@ import { convert } from 'convert'
 
 import { tidy } from './numbers.js'
 
-// Each is [id, system, its name in the convert library and for a screen reader, other spellings]. No spelling is
+// Each is [id, system, its name for a screen reader, other spellings]; the convert library knows the id. No spelling is
 // generated: "(s)" marks one that is also written with an s. Case, spaces and dots don't count.
 //
 // Left out, so that they are never converted wrongly, are spellings with two meanings: Tasse, Pfund, 勺, 斤 and カップ
@@ -50,7 +50,7 @@ export const REFERENCE_UNITS = { mass: 'g', volume: 'ml' }
 const spelled = list => list.split(', ').flatMap(form => [form.replace('(s)', ''), form.replace('(s)', 's')])
 
 function unit(kind, [id, system, name, spellings], more) {
-  const size = convert(1, more?.libraryName ?? name).to(REFERENCE_UNITS[kind])
+  const size = convert(1, more?.libraryName ?? id).to(REFERENCE_UNITS[kind])
   const info = { id, kind, system, name, pluralName: plural(name), size, ...more }
   return spelled(spellings).map(spelling => [spelling, info])
 }
