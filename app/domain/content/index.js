@@ -1,2 +1,2 @@
 export { contentOf } from './content.js'
-export { FORMAT_VERSION, LIMITS } from './limits.js'
+export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'

@@ -1,12 +1,45 @@
 import * as v from 'valibot'
 
-import { describeFault } from './describeFault.js'
-import { Refusal } from './Refusal.js'
-import { documentSchema } from './schema.js'
+import { describeFault, Refusal } from './Refusal.js'
+import { documentSchemaOf } from './schema.js'
 
-/** `input` with every field checked and in its usual form. Throws a Refusal at the first fault. */
-export function parseShape(input) {
-  const { output, issues } = v.safeParse(documentSchema, input, { abortEarly: true })
+function hasSameFields(row, { written, fieldCount }) {
+  let count = 0
+  for (const key in row) {
+    if (row[key] !== written[key]) return false
+    count++
+  }
+  return count === fieldCount
+}
+
+/**
+ * A row's schema for one file. Most rows repeat from one revision to the next, so a row that equals the last one with
+ * its id isn't checked again, and reads as the very same object.
+ */
+function onceForRepeats(schema) {
+  const lastById = new Map()
+  let written, last
+  const repeated = v.pipe(
+    v.any(),
+    v.transform(() => last.row),
+  )
+  const fresh = v.pipe(
+    schema,
+    v.transform(row => {
+      lastById.set(written.id, { row, written, fieldCount: Object.keys(written).length })
+      return row
+    }),
+  )
+  return v.lazy(input => {
+    written = input
+    last = lastById.get(input?.id)
+    return last && hasSameFields(input, last) ? repeated : fresh
+  })
+}
+
+/** `input` with every field checked against `limits` and in its usual form. Throws a Refusal at the first fault. */
+export function parseShape(input, limits) {
+  const { output, issues } = v.safeParse(documentSchemaOf(limits, onceForRepeats), input, { abortEarly: true })
   if (issues) throw new Refusal(describeFault(issues[0]))
   return output
 }

@@ -1,11 +1,13 @@
-import { FORMAT_VERSION, LIMITS } from '../content/index.js'
+import { FORMAT_VERSION, LIMITS, STORED_LIMITS } from '../content/index.js'
 import { checkLinks, checkRows } from './checkLinks.js'
-import { fitsImportLimit, tooLarge } from './importLimit.js'
 import { parseShape } from './parseShape.js'
 import { Refusal } from './Refusal.js'
-import { withoutDeviceFields } from './withoutDeviceFields.js'
+import { fitsImportLimit, withNumbersInRange, withoutDeviceFields } from './travel.js'
+import { figure } from './values.js'
 
 const NOT_UTF8 = "It isn't UTF-8 text."
+
+const tooLarge = () => new Refusal(`It is larger than ${LIMITS.importBytes / 2 ** 20} MB.`)
 
 function parseJson(text) {
   try {
@@ -28,14 +30,30 @@ function parseFields(text) {
   return fields
 }
 
-function toDocument(fields) {
-  const document = parseShape(fields)
-  document.revisions.sort((a, b) => a.number - b.number)
-  for (const revision of document.revisions) {
-    revision.recipeId = document.id
-    if (!revision.title?.trim()) revision.title = document.title
-    revision.tags ??= document.tags
+/** Gives the recipe's title and tags to revisions without their own. They are stored with each, hence the limit. */
+function inherit({ title, tags, revisions }, limit) {
+  const [titleLength, tagsLength] = [title, tags].map(value => JSON.stringify(value).length)
+  let length = 0
+  for (const revision of revisions) {
+    if (!revision.title?.trim()) {
+      revision.title = title
+      length += titleLength
+    }
+    if (!revision.tags) {
+      revision.tags = tags
+      length += tagsLength
+    }
   }
+  if (length > limit) {
+    throw new Refusal(`Its title and tags, repeated for each revision, come to more than ${figure(limit)} characters.`)
+  }
+}
+
+function toDocument(fields, limits) {
+  const document = parseShape(fields, limits)
+  document.revisions.sort((a, b) => a.number - b.number)
+  inherit(document, limits.inherited)
+  for (const revision of document.revisions) revision.recipeId = document.id
   for (const session of document.sessions) session.recipeId = document.id
   checkLinks(document)
   checkRows(document)
@@ -43,12 +61,12 @@ function toDocument(fields) {
 }
 
 /** Reads a file that this device wrote: of any size, and with its device-only fields. */
-export const readStoredDocument = text => toDocument(parseFields(text))
+export const readStoredDocument = text => withNumbersInRange(toDocument(parseFields(text), STORED_LIMITS))
 
 /** Reads a file from elsewhere, or throws a Refusal. */
 export function readDocument(text) {
   if (!fitsImportLimit(text)) throw tooLarge()
-  return toDocument(withoutDeviceFields(parseFields(text)))
+  return toDocument(withoutDeviceFields(parseFields(text)), LIMITS)
 }
 
 function decode(bytes) {

@@ -98,6 +98,15 @@ test('rows that differ only in an unknown field stay different', () => {
   expect(readDocument(text).revisions.map(revision => revision.steps[0].timer)).toEqual([undefined, 60, undefined])
 })
 
+test('a row that repeats is one object, and a row that nearly repeats is still checked', () => {
+  const [r1, r2, r3] = readDocument(cleanText).revisions
+  expect(r3.steps[0]).toBe(r1.steps[0])
+  expect(r3.ingredients[0]).toBe(r2.ingredients[0])
+  expect([r1, r2].map(({ ingredients }) => ingredients[0].quantity)).toEqual([500, 520])
+  expect(() => readDocument(edited((_, { r3 }) => delete r3.steps[0].text))).toThrow('Revision 3, step 1 has no text.')
+  expect(() => readDocument(edited((_, { r3 }) => r3.ingredients.push(r3.steps[0])))).toThrow('has no name.')
+})
+
 test('a "__proto__" field changes no object', () => {
   const document = readDocument(cleanText.replace('{', '{"__proto__":{"polluted":true},'))
   expect([document.polluted, {}.polluted]).toEqual([undefined, undefined])
@@ -128,7 +137,6 @@ describe('refuses', () => {
     ['It is JSON, but not a recipe.', 'null'],
     ['The recipe has no format version.', '{"@type":"Recipe","name":"Bread"}'],
     ['It is in format version 2, which needs a newer version of the app.', '{"formatVersion":2}'],
-    ['In revision 1, the number of servings is too large.', cleanText.replace('"servings": 8', '"servings": 1e999')],
   ])('%s', (reason, text) => {
     expect(refusalOf(text)).toBe(`${REFUSAL}\n${reason}`)
   })

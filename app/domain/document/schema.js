@@ -1,34 +1,43 @@
 import * as v from 'valibot'
 
-import { FORMAT_VERSION, LIMITS } from '../content/index.js'
-import { optional, withFieldShortcuts } from './shortcuts.js'
-import { amount, date, id, list, oneOf, record, requiredText, string, text, whole } from './values.js'
+import { FORMAT_VERSION, LIMITS, STORED_LIMITS } from '../content/index.js'
+import {
+  absentWhenEmpty,
+  amount,
+  date,
+  id,
+  list,
+  oneOf,
+  optional,
+  record,
+  requiredText,
+  string,
+  text,
+  whole,
+} from './values.js'
 
 const emptyList = () => []
+const asItIs = schema => schema
 
-const absentWhenEmpty = (...keys) =>
-  v.transform(fields => {
-    for (const key of keys) if (key in fields && (fields[key] == null || fields[key].length === 0)) delete fields[key]
-    return fields
-  })
+const titleOf = limits => requiredText(limits.title)
 
-const title = requiredText(LIMITS.title)
-const tags = v.pipe(
-  list(string, LIMITS.tags),
-  v.transform(written => [...new Set(written)].filter(tag => tag.trim())),
-)
-
-const ingredient = withFieldShortcuts(
+const tagsOf = limits =>
   v.pipe(
+    list(text(limits.tag), limits.tags),
+    v.transform(written => [...new Set(written)].filter(tag => tag.trim())),
+  )
+
+function ingredientOf(limits) {
+  const quantity = amount(limits.quantity, limits.fineness)
+  return v.pipe(
     record(5, {
       id,
-      quantity: optional(amount, null),
-      // Takes no shortcut, so that a range always meets the check below.
-      quantityMax: v.nullish(amount),
-      unit: optional(text(LIMITS.unit), ''),
-      name: requiredText(LIMITS.name),
-      note: optional(text(LIMITS.note), ''),
-      group: optional(text(LIMITS.group)),
+      quantity: optional(quantity, null),
+      quantityMax: optional(quantity),
+      unit: optional(text(limits.unit), ''),
+      name: requiredText(limits.name),
+      note: optional(text(limits.note), ''),
+      group: optional(text(limits.group)),
     }),
     v.forward(
       v.check(
@@ -38,80 +47,101 @@ const ingredient = withFieldShortcuts(
       ['quantityMax'],
     ),
     absentWhenEmpty('quantityMax', 'group'),
-  ),
-)
-
-const step = withFieldShortcuts(record(5, { id, text: requiredText(LIMITS.step) }))
-
-const rows = {
-  servings: optional(amount, null),
-  ingredients: optional(list(ingredient, LIMITS.rows), emptyList),
-  steps: optional(list(step, LIMITS.rows), emptyList),
+  )
 }
 
-/** What a cook writes: the part of a revision that the Editor edits and Compare compares. */
-export const contentSchema = record(3, { title, tags, ...rows })
+const stepOf = limits => record(5, { id, text: requiredText(limits.step) })
+
+const rowsOf = (limits, eachRow) => ({
+  servings: optional(amount(limits.servings, limits.fineness), null),
+  ingredients: optional(list(eachRow(ingredientOf(limits)), limits.rows), emptyList),
+  steps: optional(list(eachRow(stepOf(limits)), limits.rows), emptyList),
+})
 
 export const summarySchema = text(LIMITS.changeSummary)
 
-const revision = v.pipe(
-  record(3, {
-    id,
-    recipeId: optional(id),
-    number: whole(Number.MAX_SAFE_INTEGER),
-    parentRevisionId: optional(id, null),
-    mergedRevisionId: optional(id),
-    restoredFromId: optional(id),
-    authorLabel: optional(string),
-    createdAt: date,
-    changeSummary: optional(summarySchema, ''),
-    title: optional(text(LIMITS.title)),
-    tags: optional(tags),
-    ...rows,
-  }),
-  absentWhenEmpty('mergedRevisionId', 'restoredFromId', 'authorLabel'),
-)
-
-const noteFields = {
-  notes: optional(string, ''),
-  rating: optional(whole(5), null),
-  notedAt: optional(date),
-  supersedes: optional(list(date)),
-}
-
-const session = withFieldShortcuts(
+const revisionOf = (limits, eachRow) =>
   v.pipe(
     record(3, {
       id,
       recipeId: optional(id),
+      number: whole(limits.revisionNumber),
+      parentRevisionId: optional(id, null),
+      mergedRevisionId: optional(id),
+      restoredFromId: optional(id),
+      authorLabel: optional(text(limits.author)),
+      createdAt: date,
+      changeSummary: optional(summarySchema, ''),
+      title: optional(text(limits.title)),
+      tags: optional(tagsOf(limits)),
+      ...rowsOf(limits, eachRow),
+    }),
+    absentWhenEmpty('mergedRevisionId', 'restoredFromId', 'authorLabel'),
+  )
+
+function sessionOf(limits) {
+  const ticks = optional(list(id, limits.ticks), emptyList)
+  const noteFields = {
+    notes: optional(text(limits.sessionNotes), ''),
+    rating: optional(whole(5), null),
+    notedAt: optional(date),
+    supersedes: optional(list(date, limits.noteVersions)),
+  }
+  return v.pipe(
+    record(3, {
+      id,
+      recipeId: optional(id),
       revisionId: id,
-      authorLabel: optional(string),
+      authorLabel: optional(text(limits.author)),
       startedAt: date,
       finishedAt: optional(date, null),
-      checkedIngredientIds: optional(list(id), emptyList),
-      checkedStepIds: optional(list(id), emptyList),
+      checkedIngredientIds: ticks,
+      checkedStepIds: ticks,
       state: oneOf(['cooking', 'awaiting_notes', 'noted', 'abandoned'], 'is not a known state'),
       reminderAt: optional(date, null),
       notificationId: optional(string, null),
       ...noteFields,
-      noteVersions: optional(list(record(5, noteFields))),
+      noteVersions: optional(list(record(5, noteFields), limits.noteVersions)),
     }),
     absentWhenEmpty('authorLabel', 'notedAt', 'supersedes', 'noteVersions'),
-  ),
-)
+  )
+}
 
-export const documentSchema = v.pipe(
-  record(1, {
-    formatVersion: v.literal(FORMAT_VERSION, `is not ${FORMAT_VERSION}`),
-    id,
-    title,
-    tags: optional(tags, emptyList),
-    createdAt: date,
-    updatedAt: date,
-    currentRevisionId: id,
-    revisions: list(revision),
-    sessions: optional(list(session), emptyList),
-    quietSessionIds: optional(list(id)),
-  }),
-  absentWhenEmpty('quietSessionIds'),
-)
+/** A recipe file within `limits`. `eachRow` wraps the schema of an ingredient and that of a step. */
+export const documentSchemaOf = (limits, eachRow = asItIs) =>
+  v.pipe(
+    record(1, {
+      formatVersion: v.literal(FORMAT_VERSION, `is not ${FORMAT_VERSION}`),
+      id,
+      title: titleOf(limits),
+      tags: optional(tagsOf(limits), emptyList),
+      createdAt: date,
+      updatedAt: date,
+      currentRevisionId: id,
+      revisions: list(revisionOf(limits, eachRow), limits.revisions),
+      sessions: optional(list(sessionOf(limits), limits.sessions), emptyList),
+      quietSessionIds: optional(list(id)),
+    }),
+    absentWhenEmpty('quietSessionIds'),
+  )
+
+const contentSchemaOf = limits => record(3, { title: titleOf(limits), tags: tagsOf(limits), ...rowsOf(limits, asItIs) })
+
+/** What a cook writes: the part of a revision that the Editor edits and Compare compares. */
+const contentSchema = contentSchemaOf(LIMITS)
+const storedContentSchema = contentSchemaOf(STORED_LIMITS)
+
+const holds = (holder, value) =>
+  typeof holder === 'object' && holder ? Object.values(holder).some(inner => holds(inner, value)) : holder === value
+
+/**
+ * The issues that keep typed content from being saved. A value that stands anywhere in `saved`, the rows that the
+ * Editor opened on, may be past a limit that is newer than it.
+ */
+export function contentIssues(content, saved) {
+  const issuesIn = schema => v.safeParse(schema, content).issues ?? []
+  const issues = issuesIn(contentSchema)
+  if (!issues.length) return issues
+  const unstorable = new Set(issuesIn(storedContentSchema).map(v.getDotPath))
+  return issues.filter(issue => unstorable.has(v.getDotPath(issue)) || !holds(saved, issue.input))
+}

@@ -1,11 +1,11 @@
+import { STORED_LIMITS } from '../content/index.js'
 import { checkLinks, checkRows } from './checkLinks.js'
-import { fitsImportLimit } from './importLimit.js'
 import { parseShape } from './parseShape.js'
-import { withoutDeviceFields } from './withoutDeviceFields.js'
+import { fitsImportLimit, withNumbersInRange, withoutDeviceFields } from './travel.js'
 
 /** The text that Share exports: indented for people, unless only the compact form can be imported. */
 export function writeDocument(document) {
-  const shared = withoutDeviceFields(document)
+  const shared = withNumbersInRange(withoutDeviceFields(document))
   const indented = `${JSON.stringify(shared, null, 2)}\n`
   return fitsImportLimit(indented) ? indented : JSON.stringify(shared)
 }
@@ -23,7 +23,7 @@ export function writeStoredDocument({ filePath, ...document }, previous) {
   try {
     const revisions = addedTo(previous?.revisions, document.revisions)
     const sessions = addedTo(previous?.sessions, document.sessions)
-    checkRows(parseShape({ ...document, revisions, sessions }))
+    checkRows(parseShape({ ...document, revisions, sessions }, STORED_LIMITS))
     checkLinks(document)
   } catch (error) {
     throw error.reason ? new Error(error.reason) : error

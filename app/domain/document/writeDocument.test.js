@@ -1,8 +1,8 @@
 import { generateRecipe } from '../../../test/builders/generate.js'
 import { bread, cooked } from '../../../test/builders/index.js'
 import { LIMITS } from '../content/index.js'
-import { fitsImportLimit } from './importLimit.js'
 import { readDocument } from './readDocument.js'
+import { fitsImportLimit } from './travel.js'
 import { writeDocument } from './writeDocument.js'
 
 test('an export is indented, and imports with every field', () => {
@@ -20,11 +20,11 @@ test('an export holds nothing that belongs to this device', () => {
 })
 
 test('an export is compact when only that can be imported, and is known to be too large past that', () => {
-  const room = LIMITS.importBytes - Buffer.byteLength(JSON.stringify(cooked(bread())))
-  const withNotes = notes => writeDocument(cooked(bread(), { notes }))
-  const full = withNotes('é'.repeat(room >> 1))
+  const room = LIMITS.importBytes - Buffer.byteLength(JSON.stringify({ ...bread(), extra: '' }))
+  const padded = extra => writeDocument({ ...bread(), extra })
+  const full = padded('é'.repeat(room >> 1))
   expect(full).not.toContain('\n')
   expect(fitsImportLimit(full)).toBe(true)
-  expect(readDocument(full).sessions[0].notes).toHaveLength(room >> 1)
-  expect(fitsImportLimit(withNotes('é'.repeat((room >> 1) + 1)))).toBe(false)
+  expect(readDocument(full).extra).toHaveLength(room >> 1)
+  expect(fitsImportLimit(padded('é'.repeat((room >> 1) + 1)))).toBe(false)
 })

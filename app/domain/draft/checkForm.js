@@ -1,7 +1,5 @@
-import * as v from 'valibot'
-
 import { sameContent } from '../compare/index.js'
-import { contentSchema } from '../document/index.js'
+import { contentIssues } from '../document/index.js'
 import { NO_CONTENT } from './form.js'
 import { keptRows, readForm } from './readForm.js'
 
@@ -16,13 +14,14 @@ function headingsById(rows) {
 
 function schemaProblems(form, content) {
   const headings = headingsById(keptRows(form.ingredients))
-  return (v.safeParse(contentSchema, content).issues ?? []).map(({ path, message }) => {
+  const saved = [form.details, ...form.ingredients].map(row => row.saved)
+  return contentIssues(content, saved).map(({ path, message }) => {
     const [part, index, field = part] = path.map(step => step.key)
     const rowId = LISTS.includes(part) ? (content[part][index]?.id ?? part) : form.details.id
     return {
       rowId: field === 'group' ? headings.get(rowId) : rowId,
       field,
-      message: `The ${SUBJECTS[field] ?? field} ${message}.`,
+      message: `${part === 'tags' && index >= 0 ? 'A tag' : `The ${SUBJECTS[field] ?? field}`} ${message}.`,
     }
   })
 }

@@ -1,0 +1,23 @@
+import { LIMITS } from '../content/index.js'
+
+// What a recipe meets on its way to another device, whether it is leaving or arriving.
+
+/** Whether this text, saved as UTF-8, is small enough to be imported. */
+export function fitsImportLimit(text) {
+  if (text.length > LIMITS.importBytes) return false
+  // A UTF-16 unit takes one to three bytes, so short texts need no encoding.
+  return text.length * 3 <= LIMITS.importBytes || new TextEncoder().encode(text).length <= LIMITS.importBytes
+}
+
+const withoutReminder = session => (session?.notificationId == null ? session : { ...session, notificationId: null })
+
+/** Drops what means something on one device only. It also takes a file that hasn't been checked yet. */
+export function withoutDeviceFields({ filePath, quietSessionIds, ...document }) {
+  return Array.isArray(document.sessions) ? { ...document, sessions: document.sessions.map(withoutReminder) } : document
+}
+
+/** Numbers are only a device's labels, so a history whose numbers have passed the limit counts from 1 again. */
+export function withNumbersInRange(document) {
+  if (document.revisions.every(({ number }) => number <= LIMITS.revisionNumber)) return document
+  return { ...document, revisions: document.revisions.map((revision, at) => ({ ...revision, number: at + 1 })) }
+}
