@@ -67,10 +67,29 @@ class FileSystemFile extends FileSystemPath {
     return text.replace(/^\ufeff/, '')
   }
 
-  write(content) {
-    const bytes = Buffer.from(content)
+  write(content, { encoding = 'utf8' } = {}) {
+    const bytes = Buffer.from(content, encoding)
     const writeHalf = target => fs.writeFileSync(target, firstHalf(bytes))
     fs.writeFileSync(begin('write', this.uri, writeHalf), bytes)
+  }
+
+  open() {
+    const { uri, size } = this
+    if (size === null) throw new Error('Unable to open a file handle: no such file')
+    return {
+      size,
+      offset: 0,
+      writeBytes(bytes) {
+        const put = (target, part) => {
+          const descriptor = fs.openSync(target, 'r+')
+          this.offset += fs.writeSync(descriptor, part, 0, part.length, this.offset)
+          fs.closeSync(descriptor)
+        }
+        const writeHalf = target => put(target, firstHalf(bytes))
+        put(begin('write', uri, writeHalf), bytes)
+      },
+      close() {},
+    }
   }
 
   async copy(destination) {

@@ -1,7 +1,9 @@
 import { summarizeDocument } from '../../domain/library'
 
 // Raise this when a summary's fields change, and every device rebuilds its index.
-const VERSION = 1
+const VERSION = 2
+// Beyond this, a launch folds the lines into one.
+const MOST_LINES = 100
 
 // Runs for every recipe at start-up, so it checks only what would break the Library.
 const isSummary = summary =>
@@ -13,75 +15,71 @@ const isSummary = summary =>
 
 /**
  * The summaries of all recipes in one text, so that the Library opens without reading any of them.
- * It is only a cache: it counts while it carries the folder's fingerprint, and is otherwise rebuilt from the files.
+ *
+ * Its first line is `{ version, weight, recipes, unreadableIds }`. A change only appends, so its cost doesn't grow with
+ * the library: `{ id }` before it, which puts that recipe in doubt, and `{ id, summary, gain }` after it.
+ * It is only a cache: it counts while its weight and gains add up to the folder's weight, and is otherwise rebuilt.
  */
 export class LibraryIndex {
-  held = null
-
   constructor(folder, files) {
     this.folder = folder
     this.files = files
   }
 
-  async list() {
-    const current = await this.current()
-    // An unreadable file is tried every time: the fault may have passed, or the app been updated.
-    const toRead = current ? current.unreadableIds : await this.files.ids()
-    const index = { recipes: [...(current?.recipes ?? [])], unreadableIds: [] }
-    for (const id of toRead) {
+  async list(onProgress) {
+    const weight = await this.folder.weigh().catch(() => NaN)
+    const stored = await this.read(weight).catch(() => null)
+    const recipes = [...(stored?.summaries.values() ?? [])]
+    const unreadableIds = []
+    const toRead = stored ? [...stored.doubted] : await this.files.ids()
+    for (const [done, id] of toRead.entries()) {
+      if (!stored) onProgress?.(done, toRead.length)
       const { document, refusal } = await this.files.read(id).catch(error => ({ refusal: error }))
-      if (document) index.recipes.push(summarizeDocument(document))
-      else if (refusal) index.unreadableIds.push(id)
+      if (document) recipes.push(summarizeDocument(document))
+      else if (refusal) unreadableIds.push(id)
     }
-    if (index.unreadableIds.length !== current?.unreadableIds.length) await this.keep(index)
-    return { recipes: index.recipes, unreadableCount: index.unreadableIds.length }
+    if (!stored || stored.lines > MOST_LINES || unreadableIds.length < toRead.length) {
+      // If this fails the recipes are safe, and the next launch tries again.
+      await this.folder.writeIndex(JSON.stringify({ version: VERSION, weight, recipes, unreadableIds })).catch(() => {})
+    }
+    return { recipes, unreadableCount: unreadableIds.length }
   }
 
   /** Runs `work`, which leaves recipe `id` as the document it returns (none if it is gone), and follows that change. */
   async across(id, work) {
-    const index = await this.without(id)
+    const weigh = () => this.files.weigh(id).catch(() => NaN)
+    const before = await weigh()
+    await this.doubt(id)
     const document = await work()
-    if (document) index?.recipes.push(summarizeDocument(document))
-    if (index) await this.keep(index)
+    await this.append({ id, summary: document ? summarizeDocument(document) : null, gain: (await weigh()) - before })
     return document
   }
 
-  async noteUnreadable(id) {
-    const index = await this.without(id)
-    if (index) await this.keep({ ...index, unreadableIds: [...index.unreadableIds, id] })
+  /** Has the next `list` read this recipe's file. */
+  doubt(id) {
+    return this.append({ id })
   }
 
-  async without(id) {
-    const current = await this.current()
-    return (
-      current && {
-        recipes: current.recipes.filter(summary => summary.id !== id),
-        unreadableIds: current.unreadableIds.filter(other => other !== id),
-      }
-    )
+  // An index that misses a change must go. Removing it works on full storage too.
+  append(line) {
+    return this.folder.appendIndex(`\n${JSON.stringify(line)}`).catch(() => this.folder.removeIndex().catch(() => {}))
   }
 
-  /** The index if it is sound and describes the folder as it is now, or else null. */
-  async current() {
-    try {
-      const fingerprint = `${VERSION} ${await this.folder.fingerprint()}`
-      if (this.held?.fingerprint === fingerprint) return this.held
-      const stored = JSON.parse(await this.folder.readIndex())
-      const isSound = stored.recipes.every(isSummary) && Array.isArray(stored.unreadableIds)
-      this.held = isSound && stored.fingerprint === fingerprint ? stored : null
-    } catch {
-      this.held = null
+  /** The index, or null unless it is sound and describes a folder of this weight. */
+  async read(weight) {
+    const [first, ...changes] = (await this.folder.readIndex()).split('\n').map(line => JSON.parse(line))
+    const summaries = new Map(first.recipes.map(summary => [summary.id, summary]))
+    // An unreadable file is tried every time: the fault may have passed, or the app been updated.
+    const doubted = new Set(first.unreadableIds)
+    let expected = first.weight
+    for (const { id, summary, gain } of changes) {
+      summaries.delete(id)
+      if (summary) summaries.set(id, summary)
+      if (summary === undefined) doubted.add(id)
+      else doubted.delete(id)
+      expected += gain ?? 0
     }
-    return this.held
-  }
-
-  async keep(index) {
-    try {
-      this.held = null
-      this.held = { ...index, fingerprint: `${VERSION} ${await this.folder.fingerprint()}` }
-      await this.folder.writeIndex(JSON.stringify(this.held))
-    } catch {
-      // The recipes are safe, and the next start finds the index stale.
-    }
+    const isSound = first.version === VERSION && expected === weight && [...summaries.values()].every(isSummary)
+    return isSound ? { summaries, doubted, lines: changes.length } : null
   }
 }

@@ -6,8 +6,9 @@ const withPath = document => ({ ...document, filePath: `recipes/${namesOf(docume
 /**
  * Reads and replaces recipe files without ever losing one.
  *
- * Where writes aren't atomic, a save writes `.new`, reads it back, sets `.json` aside as `.old`, moves `.new` in and
- * drops `.old`. Wherever that stops, the first sound file of `.json`, `.old` and `.new` is the old recipe or the new.
+ * Where writes aren't atomic, a save writes `.new`, reads it back, sets `.json` aside as `.old` and moves `.new` in.
+ * Wherever that stops, the first sound file of `.json`, `.old` and `.new` is the old recipe or the new. `.old` stays
+ * until the next save, since nothing can be flushed and a power cut may yet damage `.json`.
  */
 export class RecipeFiles {
   // The last recipe used, so that saving a long history doesn't parse and check all of it again.
@@ -22,7 +23,14 @@ export class RecipeFiles {
     return [...new Set(ids)].filter(isId)
   }
 
-  /** `{ document, name }` with the file it came from, `{ refusal }` for a damaged recipe, or neither for none. */
+  async weigh(id) {
+    return isId(id) ? this.folder.weigh(Object.values(namesOf(id))) : 0
+  }
+
+  /**
+   * `{ document, name, isPrevious }` with the file it came from and whether that is the save before last,
+   * `{ refusal }` for a damaged recipe, or neither for none.
+   */
   async read(id) {
     // The id may come from a link, and is about to become part of a path.
     if (!isId(id)) return {}
@@ -30,7 +38,8 @@ export class RecipeFiles {
     let refusal
     for (const name of [main, aside, fresh]) {
       const found = await this.readFile(name, id)
-      if (found.document || found.refusal?.isNewerFormat) return found
+      if (found.document) return { ...found, isPrevious: name === aside }
+      if (found.refusal?.isNewerFormat) return found
       // Half a `.new` is a save that never happened, not a damaged recipe.
       if (name !== fresh) refusal ??= found.refusal
     }
@@ -53,21 +62,22 @@ export class RecipeFiles {
       await this.folder.write(fresh, text)
       if ((await this.folder.read(fresh)) !== text) throw new Error('The storage may be full.')
     } catch (error) {
-      await this.tidy(fresh)
+      // A leftover is harmless, and the recipe's next save or delete removes it.
+      await this.folder.remove(fresh).catch(() => {})
       throw error
     }
+    await this.folder.remove(aside)
     if (found.document) await this.folder.move(main, aside)
     await this.folder.move(fresh, main)
-    await this.tidy(aside)
   }
 
   async remove(id) {
     if (!isId(id)) return
-    const { main, fresh } = namesOf(id)
-    await this.settle(id, await this.read(id))
-    await this.folder.remove(fresh)
-    // Last, so that no leftover can bring the recipe back.
-    await this.folder.remove(main)
+    const found = await this.read(id)
+    if (!found.document) await this.settle(id, found)
+    // The file that opens goes last, so that no other can bring an earlier state back.
+    for (const name of Object.values(namesOf(id))) if (name !== found.name) await this.folder.remove(name)
+    if (found.name) await this.folder.remove(found.name)
     this.recent = null
   }
 
@@ -83,11 +93,11 @@ export class RecipeFiles {
     return document.id === id ? { document, name } : { refusal: new Refusal('It holds another recipe.') }
   }
 
-  /** Finishes what an interrupted save left, so that `.json` is the recipe or is absent, and `.old` is absent. */
+  /** Clears up after damage or an interrupted save, so that `.json` is the recipe or is absent. */
   async settle(id, { name, refusal }) {
     const { main, aside } = namesOf(id)
     if (refusal?.isNewerFormat) throw new Error('A newer version of the app saved this recipe. Update to change it.')
-    if (name === main) return this.folder.remove(aside)
+    if (name === main) return
     await this.keepAsDamaged(main)
     if (name !== aside) await this.keepAsDamaged(aside)
     if (name) await this.folder.move(name, main)
@@ -99,10 +109,5 @@ export class RecipeFiles {
     let copy = 1
     while (await this.folder.exists(`${name}.damaged-${copy}`)) copy++
     await this.folder.move(name, `${name}.damaged-${copy}`)
-  }
-
-  // A leftover is harmless, and the recipe's next save or delete removes it.
-  tidy(name) {
-    return this.folder.remove(name).catch(() => {})
   }
 }

@@ -7,30 +7,31 @@ import { RecipeFiles } from './RecipeFiles'
  *
  * - `read(name)` → text or null, `write(name, text)`, `move(from, to)`, `remove(name)`, `exists(name)`, `names()`.
  *   Any of them may fail, or be cut short unless the folder `writesAtomically`. `move` needs a free target.
- * - `fingerprint()` → a string that changes whenever the folder does.
- * - `readIndex()` and `writeIndex(text)`, for one text kept outside the folder.
+ * - `weigh(names)` → a number to which each of those files that exists adds; without `names`, all files do.
+ * - `readIndex()`, `writeIndex(text)`, `appendIndex(text)` and `removeIndex()`, for one text kept outside the folder.
  * - `exclusively(work)` runs `work` while nobody else, in any tab, uses the folder.
  * - `withExternal(uri, work)` gives `work` a `{ size, arrayBuffer() }` for a file that the cook chose.
  * - Where several tabs share the folder, `announce(id)` and `onAnnounced(listener)`.
  */
 export class RecipeStore {
+  fallbackListeners = new Set()
+  fallenBack = new Set()
+
   constructor(folder) {
     this.folder = folder
     this.files = new RecipeFiles(folder)
     this.index = new LibraryIndex(folder, this.files)
   }
 
-  /** `{ recipes, unreadableCount }`, where `recipes` are summaries. */
-  list() {
-    return this.folder.exclusively(() => this.index.list())
+  /** `{ recipes, unreadableCount }`, where `recipes` are summaries. `onProgress(done, total)` follows a rebuild. */
+  list(onProgress) {
+    return this.folder.exclusively(() => this.index.list(onProgress))
   }
 
   /** The document, or null if it is gone or its file is damaged. Rejects if the storage itself fails. */
   load(id) {
     return this.folder.exclusively(async () => {
-      const { document, refusal } = await this.files.read(id)
-      if (refusal) await this.index.noteUnreadable(id)
-      return document ?? null
+      return (await this.read(id)).document ?? null
     })
   }
 
@@ -41,7 +42,7 @@ export class RecipeStore {
   /** Saves what `change` makes of the stored document. Nothing is written if it returns its argument. */
   update(id, change) {
     return this.folder.exclusively(async () => {
-      const found = await this.files.read(id)
+      const found = await this.read(id)
       if (!found.document) throw found.refusal ?? new Error('This recipe is no longer in the library.')
       const changed = change(found.document)
       if (changed.id !== id) throw new Error("A change can't give a recipe another id.")
@@ -66,8 +67,24 @@ export class RecipeStore {
     return this.folder.onAnnounced?.(listener) ?? (() => {})
   }
 
+  /** Calls `listener(document)` when a recipe opens as it was one save earlier, because the last is damaged. */
+  onFallback(listener) {
+    this.fallbackListeners.add(listener)
+  }
+
+  async read(id) {
+    const found = await this.files.read(id)
+    if (found.refusal || found.isPrevious) await this.index.doubt(id)
+    if (found.isPrevious && !this.fallenBack.has(id)) {
+      this.fallenBack.add(id)
+      this.fallbackListeners.forEach(listener => listener(found.document))
+    }
+    return found
+  }
+
   async write(document, found) {
     const saved = await this.index.across(document.id, () => this.files.write(document, found))
+    this.fallenBack.delete(document.id)
     this.folder.announce?.(document.id)
     return saved
   }

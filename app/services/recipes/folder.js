@@ -7,6 +7,22 @@ async function textOf(file) {
   return file.text().catch(async () => new TextDecoder().decode(await file.bytes()))
 }
 
+async function discard(file) {
+  if (file.exists) file.delete()
+}
+
+// On iOS, `write` appends with a call that raises an Objective-C exception on a full disk. A handle throws an error.
+async function append(file, text) {
+  if (!file.exists) return
+  const handle = file.open()
+  try {
+    handle.offset = handle.size
+    handle.writeBytes(new TextEncoder().encode(text))
+  } finally {
+    handle.close()
+  }
+}
+
 // iOS hands over "Open with" as a copy in the app's own Inbox, and leaves it there for good.
 function dropInboxCopy(file) {
   try {
@@ -32,19 +48,20 @@ export function openFolder() {
       directory.create({ idempotent: true, intermediates: true })
       fileNamed(name).write(text)
     },
-    async remove(name) {
-      const file = fileNamed(name)
-      if (file.exists) file.delete()
-    },
+    remove: name => discard(fileNamed(name)),
     // Unlike `info`, `list` throws when it fails, but it makes a native object for every file.
     names: async () => (directory.exists ? directory.list().map(entry => entry.name) : []),
-    async fingerprint() {
-      if (!directory.exists) return 'empty'
-      const { files, size, modificationTime } = directory.info()
-      return `${files.length} ${size} ${modificationTime}`
+    // A file weighs its bytes, and one more so that an empty one counts.
+    async weigh(names) {
+      if (names) return names.map(fileNamed).reduce((sum, file) => sum + (file.exists ? file.size + 1 : 0), 0)
+      if (!directory.exists) return 0
+      const { files, size } = directory.info()
+      return size + files.length
     },
     readIndex: () => textOf(index),
     writeIndex: async text => index.write(text),
+    appendIndex: text => append(index, text),
+    removeIndex: () => discard(index),
     exclusively: work => mutex.runExclusive(work),
     async withExternal(uri, work) {
       const file = new File(uri)

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url'
 
 import { Platform } from 'react-native'
 
-import { bread } from '../../../test/builders'
+import { bread, cooked, revise, setIngredient } from '../../../test/builders'
 import { device } from '../../../test/native/device'
 import { LIMITS } from '../../domain/content'
 import { writeDocument } from '../../domain/document'
@@ -43,4 +43,38 @@ test('failing storage is an error, so that nobody takes the recipe for gone', as
   const document = await createRecipeStore().save(bread())
   device.onOperation = () => 'half'
   await expect(createRecipeStore().load(document.id)).rejects.toThrow('Input/output error')
+})
+
+describe.each([
+  ['emptied', () => ''],
+  ['zeroed', bytes => Buffer.alloc(bytes.length)],
+])('a file %s by a power cut after its save', (_, spoil) => {
+  const names = () => fs.readdirSync(device.path('documents', 'recipes'))
+  let before, store, onFallback
+
+  beforeEach(async () => {
+    const earlier = createRecipeStore()
+    await earlier.list()
+    const { id } = await earlier.save(bread())
+    before = await earlier.update(id, cooked)
+    await earlier.update(id, held => revise(held, setIngredient('flour', { quantity: 520 })))
+    const file = device.path('documents', 'recipes', `${id}.json`)
+    fs.writeFileSync(file, spoil(fs.readFileSync(file)))
+    store = createRecipeStore()
+    store.onFallback((onFallback = jest.fn()))
+  })
+
+  test('gives way to the save before it, which is said once', async () => {
+    expect(await store.load(before.id)).toEqual(before)
+    expect(await store.list()).toMatchObject({ recipes: [{ revisionCount: 1 }], unreadableCount: 0 })
+    const saved = await store.update(before.id, cooked)
+    expect(await store.load(before.id)).toEqual(saved)
+    expect(onFallback.mock.calls).toEqual([[before]])
+    expect(names()).toContain(`${before.id}.json.damaged-1`)
+  })
+
+  test('is deleted with it', async () => {
+    await store.remove(before.id)
+    expect(names()).toEqual([])
+  })
 })

@@ -1,11 +1,18 @@
-import { createStore, get, keys, promisifyRequest, set } from 'idb-keyval'
+import { createStore, get, keys, promisifyRequest } from 'idb-keyval'
 
 import { takePickedFile } from '../pickedFiles'
 
 const NAME = 'proofbook-recipes'
-// These two share the store with the files, so that a change and its count land in one transaction.
-const CHANGES = '.changes'
+// The index is a run of records, `.index` and then numbered ones, so that adding to it rewrites nothing.
 const INDEX = '.index'
+const indexRecords = () => IDBKeyRange.bound(INDEX, `${INDEX}~`)
+const recordAfter = (key = INDEX) => INDEX + String(Number(key.slice(INDEX.length)) + 1).padStart(12, '0')
+
+// Chromium's own error has no text.
+function nameFullStorage(error) {
+  if (error?.name !== 'QuotaExceededError') throw error
+  throw new Error('The browser’s storage is full. Delete a recipe or free some space, then try again.')
+}
 
 /** The browser's folder for RecipeStore: one IndexedDB record a file, shared by all tabs. */
 export function openFolder() {
@@ -15,12 +22,12 @@ export function openFolder() {
 
   const read = async name => (await get(name, store)) ?? null
   const exists = name => store('readonly', async files => (await promisifyRequest(files.getKey(name))) !== undefined)
+  // A full browser still allows a transaction that only deletes.
   const change = work =>
     store('readwrite', files => {
-      files.put(crypto.randomUUID(), CHANGES)
       work(files)
       return promisifyRequest(files.transaction)
-    })
+    }).catch(nameFullStorage)
 
   return {
     writesAtomically: true,
@@ -43,13 +50,24 @@ export function openFolder() {
       if (await exists(name)) await change(files => files.delete(name))
     },
     names: async () => (await keys(store)).filter(name => !name.startsWith('.')),
-    fingerprint: () =>
+    // A record can't be cut short, and its size can't be had without reading it, so each weighs one.
+    weigh: names =>
       store('readonly', async files => {
-        const requests = [files.get(CHANGES), files.count(IDBKeyRange.lowerBound('0'))]
-        return (await Promise.all(requests.map(promisifyRequest))).join(' ')
+        const counts = (names ?? [IDBKeyRange.lowerBound('0')]).map(key => promisifyRequest(files.count(key)))
+        return (await Promise.all(counts)).reduce((sum, count) => sum + count, 0)
       }),
-    readIndex: () => read(INDEX),
-    writeIndex: text => set(INDEX, text, store),
+    readIndex: () => store('readonly', async files => (await promisifyRequest(files.getAll(indexRecords()))).join('')),
+    writeIndex: text =>
+      change(files => {
+        files.delete(indexRecords())
+        files.put(text, INDEX)
+      }),
+    appendIndex: text =>
+      change(files => {
+        files.openKeyCursor(indexRecords(), 'prev').onsuccess = ({ target }) =>
+          files.put(text, recordAfter(target.result?.key))
+      }),
+    removeIndex: () => change(files => files.delete(indexRecords())),
     exclusively: work => navigator.locks.request(NAME, work),
     withExternal: async (uri, work) => work(takePickedFile(uri)),
     announce: id => channel.postMessage(id),

@@ -41,26 +41,32 @@ const ACTIONS = {
 const folder = () => device.path('documents', 'recipes')
 const indexFile = () => device.path('documents', 'library-index.json')
 
+// Latin-1 keeps every byte, also of a file cut inside a character.
 function snapshot() {
-  const paths = [indexFile(), ...fs.readdirSync(folder()).map(name => `${folder()}/${name}`)]
-  return { modified: fs.statSync(folder()).mtime, files: paths.map(path => [path, fs.readFileSync(path)]) }
+  const paths = [indexFile(), ...fs.readdirSync(folder()).map(name => `${folder()}/${name}`)].filter(fs.existsSync)
+  return new Map(paths.map(path => [path, fs.readFileSync(path, 'latin1')]))
 }
 
-function restore({ modified, files }) {
-  for (const name of fs.readdirSync(folder())) fs.rmSync(`${folder()}/${name}`)
-  for (const [path, bytes] of files) fs.writeFileSync(path, bytes)
-  // The extra half millisecond keeps the time from rounding down.
-  fs.utimesSync(folder(), modified, (modified.getTime() + 0.5) / 1000)
+function restore(files) {
+  const present = snapshot()
+  for (const path of present.keys()) if (!files.has(path)) fs.rmSync(path)
+  for (const [path, bytes] of files) if (present.get(path) !== bytes) fs.writeFileSync(path, bytes, 'latin1')
 }
+
+// Many faults leave the very same bytes behind, and a launch depends on nothing else.
+const reopened = new Map()
 
 /** What a relaunched app finds, having checked that the Library and the file agree. */
 async function reopen() {
+  const state = [...snapshot()].join().replaceAll(device.path(), '')
+  if (reopened.has(state)) return reopened.get(state)
   const store = createRecipeStore()
   const listed = await store.list()
   const { filePath, ...document } = (await store.load(id)) ?? {}
   const found = filePath ? document : null
   expect(listed.unreadableCount).toBe(0)
   expect(new Set(listed.recipes)).toEqual(new Set([bystander, found].filter(Boolean).map(summarizeDocument)))
+  reopened.set(state, found)
   return found
 }
 
@@ -91,7 +97,8 @@ async function startWith(document) {
   const store = createRecipeStore()
   await store.list()
   await store.save(bystander)
-  if (document) await store.save(document)
+  // Twice, so that there is a previous file, which no fault may bring back.
+  if (document) for (const title of ['Outdated', document.title]) await store.save({ ...document, title })
 }
 
 const leftovers = () => fs.readdirSync(folder()).filter(name => name.startsWith(id))

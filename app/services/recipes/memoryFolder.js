@@ -4,7 +4,6 @@ import { Mutex } from 'async-mutex'
 export function memoryFolder(external = new Map()) {
   const files = new Map()
   const mutex = new Mutex()
-  let changes = 0
   let index = null
 
   return {
@@ -12,21 +11,26 @@ export function memoryFolder(external = new Map()) {
     exists: async name => files.has(name),
     async write(name, text) {
       files.set(name, text)
-      changes++
     },
     async move(from, to) {
       if (!files.has(from) || files.has(to)) throw new Error(`Can't move ${from} to ${to}.`)
       files.set(to, files.get(from)).delete(from)
-      changes++
     },
     async remove(name) {
-      if (files.delete(name)) changes++
+      files.delete(name)
     },
     names: async () => [...files.keys()],
-    fingerprint: async () => String(changes),
+    weigh: async (names = [...files.keys()]) =>
+      names.reduce((sum, name) => sum + (files.get(name)?.length ?? -1) + 1, 0),
     readIndex: async () => index,
     async writeIndex(text) {
       index = text
+    },
+    async appendIndex(text) {
+      index = (index ?? '') + text
+    },
+    async removeIndex() {
+      index = null
     },
     exclusively: work => mutex.runExclusive(work),
     withExternal: async (uri, work) => work(external.get(uri)),
