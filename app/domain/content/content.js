@@ -1,7 +1,68 @@
-export const contentOf = ({ title, tags, servings, ingredients, steps }) => ({
-  title,
-  tags,
-  servings,
-  ingredients,
-  steps,
-})
+import { formatQuantity } from '../quantity/index.js'
+import { blankOf, EXTRAS, fieldOf, FIELDS, LISTS, REVISION_FACTS, spellValues, valueOf } from './fields.js'
+
+/** The fields that are written even when blank, of 'recipe' or of a row of a list. */
+export const blanksOf = owner =>
+  Object.fromEntries(FIELDS[owner].filter(field => !field.sparse).map(field => [field.key, blankOf(field)]))
+
+export const NO_CONTENT = { ...blanksOf('recipe'), ingredients: [], steps: [] }
+
+const without = (holder, keys) => Object.fromEntries(Object.entries(holder).filter(([key]) => !keys.includes(key)))
+
+/** What a revision passes on to the next, with the fields that the app doesn't know. */
+export const contentOf = revision => without(revision, REVISION_FACTS)
+
+/** The content without its lists. */
+export const detailsOf = content => without(content, [...REVISION_FACTS, ...LISTS])
+
+/** Whichever of the description, the source and their like a revision has, as `{ field, text }`. */
+export const extrasOf = content =>
+  EXTRAS.map(field => ({ field, text: valueOf(field, content) })).filter(({ text }) => text.trim())
+
+const YIELD_UNIT = fieldOf('recipe', 'yieldUnit')
+
+/** What `servings` counts, or '' for servings. */
+export const yieldUnitOf = content => valueOf(YIELD_UNIT, content).trim()
+
+/** "Serves 4", "Makes 24 cookies", or '' when the recipe doesn't say. */
+export function yieldText(content, { scale = 1, decimalMark } = {}) {
+  const count = content.servings && formatQuantity({ quantity: content.servings * scale, unit: '' }, { decimalMark })
+  const unit = yieldUnitOf(content)
+  if (unit) return ['Makes', count, unit].filter(Boolean).join(' ')
+  return count ? `Serves ${count}` : ''
+}
+
+export const HEADINGS = Object.fromEntries(LISTS.map(list => [list, fieldOf(list, 'group')]))
+
+/** The heading that a row stands under, or ''. */
+export const headingOf = (list, row) => valueOf(HEADINGS[list], row)
+
+/** Runs of a list's rows that share a heading, in order, as `{ group, rows }`. */
+export function groupRows(list, rows) {
+  const runs = []
+  for (const row of rows) {
+    const group = headingOf(list, row)
+    if (runs.at(-1)?.group !== group) runs.push({ group, rows: [] })
+    runs.at(-1).rows.push(row)
+  }
+  return runs
+}
+
+function cached(make) {
+  const known = new WeakMap()
+  return holder => {
+    if (!known.has(holder)) known.set(holder, make(holder))
+    return known.get(holder)
+  }
+}
+
+const rowKeys = Object.fromEntries(LISTS.map(list => [list, cached(row => spellValues(FIELDS[list], row))]))
+
+/** A text that is equal for two rows of a list that read the same, whatever their ids. */
+export const rowKey = (list, row) => rowKeys[list](row)
+
+/** A text that is equal for contents with the same ingredients and steps, whatever their row ids and other fields. */
+export const cookingKey = cached(content => LISTS.map(list => content[list].map(rowKeys[list]).join('')).join('\n'))
+
+/** A text that is equal for contents that read the same throughout, whatever their row ids. */
+export const contentKey = cached(content => spellValues(FIELDS.recipe, content) + cookingKey(content))

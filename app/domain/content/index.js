@@ -1,2 +1,32 @@
-export { contentOf } from './content.js'
+export {
+  blanksOf,
+  contentKey,
+  contentOf,
+  cookingKey,
+  detailsOf,
+  extrasOf,
+  groupRows,
+  headingOf,
+  HEADINGS,
+  NO_CONTENT,
+  rowKey,
+  yieldText,
+  yieldUnitOf,
+} from './content.js'
+export {
+  blankOf,
+  EXTRAS,
+  fieldOf,
+  FIELDS,
+  fits,
+  isBlank,
+  LISTS,
+  REVISION_FACTS,
+  ROW_NAMES,
+  sameValue,
+  spellValues,
+  tagKey,
+  valueOf,
+  withValue,
+} from './fields.js'
 export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'

@@ -1,29 +1,25 @@
 import { deepEqual } from 'fast-equals'
 
+import { FIELDS, isBlank, LISTS, REVISION_FACTS, sameValue, valueOf } from '../content/index.js'
 import { byCreation, parentsFirst, revisionOf } from '../history/index.js'
 
-// The number is each device's own, and a reader may have filled in the title and tags.
-const FROZEN = [
-  'parentRevisionId',
-  'mergedRevisionId',
-  'restoredFromId',
-  'authorLabel',
-  'createdAt',
-  'changeSummary',
-  'servings',
-]
-const FROZEN_IN_ROWS = {
-  ingredients: ['id', 'quantity', 'quantityMax', 'unit', 'name', 'note', 'group'],
-  steps: ['id', 'text'],
-}
+// The number is each device's own, and a reader may have filled in the rest.
+const FROZEN_FACTS = REVISION_FACTS.filter(key => key !== 'number' && key !== 'recipeId')
+const FROZEN_DETAILS = FIELDS.recipe.filter(field => !field.inherited)
 
-const agree = (fields, held, sent) => fields.every(field => (held[field] ?? '') === (sent[field] ?? ''))
+// An app that doesn't know a late field may have left it out.
+const agree = (fields, held, sent) =>
+  fields.every(
+    field => sameValue(field, held, sent) || (field.late && [held, sent].some(one => isBlank(valueOf(field, one)))),
+  )
 
 const isIntact = (held, sent) =>
-  agree(FROZEN, held, sent) &&
-  Object.entries(FROZEN_IN_ROWS).every(
-    ([list, fields]) =>
-      held[list].length === sent[list].length && held[list].every((row, at) => agree(fields, row, sent[list][at])),
+  FROZEN_FACTS.every(key => (held[key] ?? '') === (sent[key] ?? '')) &&
+  agree(FROZEN_DETAILS, held, sent) &&
+  LISTS.every(
+    list =>
+      held[list].length === sent[list].length &&
+      held[list].every((row, at) => row.id === sent[list][at].id && agree(FIELDS[list], row, sent[list][at])),
   )
 
 /** Adds the fields that only `sent` has, which another app may have written. Returns `held` if there are none. */
