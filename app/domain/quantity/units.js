@@ -44,6 +44,15 @@ const FORMS = new Map(
   COUNTABLE.split(/\s+/).flatMap(word => [word, plural(word)].map(form => [form, [word, plural(word)]])),
 )
 
+// Units with no fixed size. They are never converted, but in a written line they are the unit and not the name.
+const UNSIZED = `ball(s) bar(s) block(s) box boxes bulb(s) carton(s) container(s) dessertspoon(s) ear(s) envelope(s) glass
+  glasses glug(s) knob(s) loaf loaves mug(s) pack(s) package(s) pc(s) pkg(s) pkt(s) punnet(s) rasher(s) sachet(s) scoop(s)
+  shot(s) splash splashes spoon(s) spoonful(s) strip(s) tub(s) ts cs cc ELs TLs Becher Beutel Blatt Blätter Bund Dose Dosen
+  Flasche Flaschen Glas Gläser Handvoll Kopf Messerspitze Msp Päckchen Packung Packungen Pck Pkt Pfund Prise Prisen Scheibe
+  Scheiben Schuss Spritzer Stange Stangen Stiel Stiele Stk Stück Tasse Tassen Tropfen Würfel Zehe Zehen Zweig Zweige
+  pincée(s) gousse(s) tranche(s) taza(s) cucharada(s) cucharadita(s) diente(s) pizca шт 个 個 只 根 片 块 瓣 颗 粒 条 勺 斤 两
+  升 杯 碗 包 盒 袋 把 张 本 枚 丁 株 束 缶 合 かけ パック カップ`
+
 /** The unit in which each kind's sizes are given. */
 export const REFERENCE_UNITS = { mass: 'g', volume: 'ml' }
 
@@ -95,6 +104,11 @@ BY_SPELLING.set('T', BY_SPELLING.get('tbsp')).set('t', BY_SPELLING.get('tsp'))
  */
 export const unitInfo = unitText =>
   BY_SPELLING.get(unitText) ?? BY_SPELLING.get(bare(unitText)) ?? BY_SPELLING.get(keyOf(unitText)) ?? null
+
+const UNSIZED_KEYS = new Set([...FORMS.keys(), ...UNSIZED.split(/\s+/).flatMap(spelled)].map(keyOf))
+
+/** Whether this is a unit at all, as "g", "cloves" and "Prise" are. */
+export const isUnitWord = unitText => unitInfo(unitText) !== null || UNSIZED_KEYS.has(keyOf(unitText))
 
 /** Whether two units are one word, case, dots and an English plural aside. */
 function sameUnitWord(left, right) {
