@@ -8,8 +8,7 @@ import Overlays from '../components/core/Overlays'
 import { useStore } from '../context/StoreContext'
 import { navigationTheme } from '../style/themes'
 import { followOutsideLinks } from './followOutsideLinks'
-import { linking } from './linking'
-import { screens } from './screens'
+import { linking, screens } from './screens'
 
 const Stack = createNativeStackNavigator()
 
@@ -30,12 +29,11 @@ export default function Navigation() {
     <NavigationContainer ref={ref} onReady={onReady} theme={navigationTheme} linking={linking} documentTitle={tabTitle}>
       <Overlays>
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
-          {Object.entries(screens).map(([name, { load, options, getId }]) => (
+          {Object.entries(screens).map(([name, { load, options }]) => (
             <Stack.Screen
               key={name}
               name={name}
               getComponent={() => load().default}
-              getId={getId}
               options={{ ...options, ...stillness }}
             />
           ))}

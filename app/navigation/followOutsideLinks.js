@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native'
 
-import { linking } from './linking'
+import { linking } from './screens'
 
 /** Acts on tapped reminders and on files opened with the app, until the returned function is called. */
 export function followOutsideLinks({ services, navigator, exchange }) {

@@ -1,11 +1,21 @@
+import { ROUTES } from '../services/routes'
+import { addressing } from './addressing'
+
+export const linking = {
+  ...addressing,
+  config: {
+    initialRouteName: 'Library',
+    screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
+  },
+}
+
 /** Each route's screen and options. A screen's code loads when it is first shown. */
 export const screens = {
   Library: { load: () => require('../screens/LibraryScreen') },
-  Recipe: { load: () => require('../screens/RecipeScreen'), getId: ({ params }) => params.recipeId },
+  Recipe: { load: () => require('../screens/RecipeScreen') },
   Compare: { load: () => require('../screens/CompareScreen') },
   Editor: {
     load: () => require('../screens/EditorScreen'),
-    getId: ({ params }) => params?.recipeId ?? 'new',
     options: { animation: 'slide_from_bottom' },
   },
   Timeline: { load: () => require('../screens/TimelineScreen') },

@@ -300,7 +300,7 @@ describe('an unsaved draft', () => {
     const { root, document } = await edit(cooked(bread(), { notes: 'Too salty.', rating: 2 }))
     const link = { recipeId: document.id, sessionId: document.sessions[0].id }
     await changeQuantity('flour', '520')
-    await act(async () => root.navigator.push('Notes', link))
+    await act(async () => root.navigator.navigate('Notes', link))
     await press('Apply to new revision')
     await press('Continue the draft')
     await waitFor(() => expect(routeNames(root)).toEqual(['Library', 'Recipe', 'Editor']))

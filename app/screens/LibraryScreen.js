@@ -10,14 +10,14 @@ import RecipeShelf from '../components/library/RecipeShelf'
 import { useStore } from '../context/StoreContext'
 import { colors } from '../style/tokens'
 
-export default observer(function LibraryScreen({ navigation }) {
-  const { library, exchange } = useStore()
+export default observer(function LibraryScreen() {
+  const { library, exchange, navigator } = useStore()
   const empty = library.summaries.length === 0
   const actions = (
     <>
       {exchange.isWorking && <ActivityIndicator aria-label='Importing the file' color={colors.accent} />}
       {!empty && <IconButton icon='tray-arrow-down' label='Import File' onPress={() => exchange.pickAndImport()} />}
-      <IconButton icon='cog-outline' label='Settings' onPress={() => navigation.navigate('Settings')} />
+      <IconButton icon='cog-outline' label='Settings' onPress={() => navigator.navigate('Settings')} />
     </>
   )
   return (

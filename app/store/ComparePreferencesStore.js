@@ -28,8 +28,4 @@ export class ComparePreferencesStore {
   setBasis(recipeId, fields) {
     this.bases.set(recipeId, { ...this.basisOf(recipeId), ...fields })
   }
-
-  forgetRecipe(document) {
-    this.bases.delete(document.id)
-  }
 }

@@ -1,9 +1,17 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import { abandonCook, finishCook, hasTick, openSessionOf, recordTicks, reminderTime, startCook, ticksOf } from '../domain/cooking'
+import {
+  abandonCook,
+  finishCook,
+  hasTick,
+  openSessionOf,
+  recordTicks,
+  reminderTime,
+  startCook,
+  ticksOf,
+} from '../domain/cooking'
 import { linkedRevisionId, revisionLabel, revisionOf } from '../domain/history'
 import { formatDateTime } from '../domain/text'
-import { StoredMap } from './StoredMap'
 
 const tickKey = (session, section, rowId) => `${session.recipeId}/${session.id}/${section}/${rowId}`
 
@@ -16,18 +24,9 @@ export class CookStore {
   // The cook being finished or abandoned, which the screen goes on showing until it has left.
   closing = null
 
-  constructor(root) {
-    this.root = root
-    this.ticks = new StoredMap(root.services.keyValue, 'tick/', value => typeof value === 'boolean')
-    makeAutoObservable(this, { root: false, ticks: false, closing: observableRef }, { autoBind: true })
-  }
-
-  start() {
-    return this.ticks.load()
-  }
-
-  forgetRecipe({ id }) {
-    return this.ticks.clear(`${id}/`)
+  constructor({ device, documents, haptics, navigator, reminders, stamp, stored, ui }) {
+    makeAutoObservable(this, { closing: observableRef }, { autoBind: true })
+    Object.assign(this, { device, documents, haptics, navigator, reminders, stamp, ticks: stored.ticks, ui })
   }
 
   /** The session that Cook Mode shows for this recipe. */
@@ -51,30 +50,26 @@ export class CookStore {
   }
 
   toggle(session, section, rowId) {
-    this.root.services.haptics.tick()
-    this.ticks
-      .set(tickKey(session, section, rowId), !this.isTicked(session, section, rowId))
-      .catch(error => this.root.ui.fail('That tick couldn’t be saved.', error))
+    this.haptics.tick()
+    const isTicked = !this.isTicked(session, section, rowId)
+    this.ui.attempt('That tick couldn’t be saved.', () => this.ticks.set(tickKey(session, section, rowId), isTicked))
   }
 
-  async begin(recipeId, revisionId) {
-    const { documents, navigator, ui } = this.root
-    try {
-      const document = await documents.open(recipeId)
+  begin(recipeId, revisionId) {
+    return this.ui.attempt('Cooking couldn’t be started.', async () => {
+      const document = await this.documents.open(recipeId)
       const choice = openSessionOf(document) ? await this.askToResume(document, revisionId) : 'start'
       if (!choice || this.isStarting) return
       await (choice === 'resume' ? this.ticks.load() : this.startAfresh(document, revisionId))
-      navigator.navigate('Cook', { recipeId })
-    } catch (error) {
-      ui.fail('Cooking couldn’t be started.', error)
-    }
+      this.navigator.navigate('Cook', { recipeId })
+    })
   }
 
   async startAfresh(document, revisionId) {
     this.isStarting = true
     try {
-      await this.root.documents.update(document.id, stored => startCook(stored, revisionId, this.root.stamp()))
-      this.forgetRecipe(document)
+      await this.documents.update(document.id, stored => startCook(stored, revisionId, this.stamp()))
+      this.ticks.clear(document.id)
     } finally {
       runInAction(() => (this.isStarting = false))
     }
@@ -83,8 +78,8 @@ export class CookStore {
   askToResume(document, revisionId) {
     const { startedAt, revisionId: openId } = openSessionOf(document)
     const [open, asked] = [openId, revisionId].map(id => revisionLabel(revisionOf(document, id)))
-    const started = formatDateTime(startedAt, this.root.services.device.locale)
-    return this.root.ui.ask({
+    const started = formatDateTime(startedAt, this.device.locale)
+    return this.ui.ask({
       title: 'Resume cooking?',
       message: `You started cooking ${open} on ${started}. Starting over throws those ticks away.`,
       choices: [
@@ -95,7 +90,7 @@ export class CookStore {
   }
 
   async abandon(document) {
-    const confirmed = await this.root.ui.ask({
+    const confirmed = await this.ui.ask({
       title: 'Abandon this cook?',
       message: 'Its ticks will be thrown away, and it won’t count as cooked.',
       choices: [{ value: true, label: 'Abandon cook', variant: 'danger' }],
@@ -103,24 +98,24 @@ export class CookStore {
     })
     if (!confirmed) return
     await this.close(document, 'The cook couldn’t be abandoned.', ({ id }) =>
-      this.root.documents.update(document.id, stored => abandonCook(stored, id)),
+      this.documents.update(document.id, stored => abandonCook(stored, id)),
     )
   }
 
   /** Resolves to the finished session, or to nothing if it couldn't be saved. */
   finish(document, delay) {
-    const { documents, reminders, services, ui } = this.root
+    const { device, documents, reminders, ui } = this
     return this.close(document, 'The cook couldn’t be saved.', async ({ id }) => {
       const notify = delay !== 'none' && (await reminders.askPermission())
       await this.ticks.load()
-      const stamp = this.root.stamp()
+      const stamp = this.stamp()
       const reminderAt = reminderTime(delay, stamp.now)
       await documents.update(document.id, stored =>
         finishCook(this.withOpenTicks(stored), id, { reminderAt, notify }, stamp),
       )
       ui.toast(
         notify
-          ? `Reminder set for ${formatDateTime(reminderAt, services.device.locale)}.`
+          ? `Reminder set for ${formatDateTime(reminderAt, device.locale)}.`
           : 'Cook saved. Add your notes any time.',
       )
     })
@@ -129,24 +124,21 @@ export class CookStore {
   async finishWithNotes(document) {
     const session = await this.finish(document, 'none')
     if (!session) return
-    this.root.ui.dismissMessage()
-    this.root.navigator.navigate('Notes', { recipeId: document.id, sessionId: session.id })
+    this.ui.dismissMessage()
+    this.navigator.navigate('Notes', { recipeId: document.id, sessionId: session.id })
   }
 
   async close(document, whatFailed, save) {
     const session = openSessionOf(document)
     if (this.closing || !session) return
     this.closing = session
-    try {
+    const isClosed = await this.ui.attempt(whatFailed, async () => {
       await save(session)
       const revisionId = linkedRevisionId(document, session.revisionId)
-      this.root.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
-      this.forgetRecipe(document)
-      return session
-    } catch (error) {
-      this.root.ui.fail(whatFailed, error)
-    } finally {
-      runInAction(() => (this.closing = null))
-    }
+      this.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
+      this.ticks.clear(document.id)
+    })
+    runInAction(() => (this.closing = null))
+    return isClosed ? session : undefined
   }
 }

@@ -1,18 +1,20 @@
 import { makeAutoObservable, observableShallow } from 'mobx'
 
+import { acceptMerge, mergeDocuments } from '../domain/merge'
+
 const MOST_HELD = 8
 
 /** The open recipe documents. Every write passes through here, so that screens and the Library follow it. */
 export class DocumentStore {
   held = new Map()
 
-  constructor(root) {
-    this.root = root
-    makeAutoObservable(this, { root: false, held: observableShallow }, { autoBind: true })
+  constructor({ library, navigator, recipes, stored, ui }) {
+    makeAutoObservable(this, { held: observableShallow }, { autoBind: true })
+    Object.assign(this, { library, navigator, recipes, stored, ui })
   }
 
-  start() {
-    this.root.services.recipes.onChange(id => this.reread(id).catch(() => this.release(id)))
+  followOtherTabs() {
+    this.recipes.onChange(id => this.reread(id).catch(() => this.release(id)))
   }
 
   get(id) {
@@ -21,56 +23,61 @@ export class DocumentStore {
 
   async open(id) {
     if (this.get(id)) return this.get(id)
-    const loaded = await this.root.services.recipes.load(id)
+    const loaded = await this.recipes.load(id)
     // A write that finished meanwhile is newer than what was read.
     return this.get(id) ?? (loaded && this.hold(loaded))
   }
 
   async openOrLeave(id) {
-    const { ui, navigator } = this.root
-    try {
-      if (await this.open(id)) return
-      ui.toast('That recipe is no longer here.')
+    let document
+    await this.ui.attempt('That recipe couldn’t be opened.', async () => {
+      document = await this.open(id)
+      if (document) return
+      this.ui.toast('That recipe is no longer here.')
       // Its file may have turned out to be damaged, which the Library then says.
-      await this.root.library.load()
-    } catch (error) {
-      ui.fail('That recipe couldn’t be opened.', error)
-    }
-    // A reminder can open over an Editor, whose draft must stay.
-    if (navigator.isOpen('Editor')) navigator.goBack()
-    else navigator.popTo('Library')
+      await this.library.load()
+    })
+    if (!document) this.navigator.popTo('Library')
   }
 
   async add(document) {
-    return this.publish(await this.root.services.recipes.save(document))
+    return this.publish(await this.recipes.save(document))
   }
 
   /** `change` is a pure function from the stored document to the one to store. */
   async update(id, change) {
-    return this.publish(await this.root.services.recipes.update(id, change))
+    return this.publish(await this.recipes.update(id, change))
   }
 
+  /** Also clears what the device keeps for it. Resolves to the function that undoes both, if the file was readable. */
   async remove(id) {
-    const document = await this.open(id).catch(() => null)
-    await this.root.services.recipes.remove(id)
+    const document = await this.recipes.load(id).catch(() => null)
+    await this.recipes.remove(id)
     this.withdraw(id)
-    if (document) await this.root.forgetRecipe(document)
+    const putBackKept = await this.stored.forgetRecipe(id)
+    if (!document) return null
+    return async () => {
+      // Another tab may have imported it again.
+      if (await this.open(id)) await this.update(id, stored => acceptMerge(mergeDocuments(document, stored)))
+      else await this.add(document)
+      await putBackKept()
+    }
   }
 
   async reread(id) {
-    const document = await this.root.services.recipes.load(id)
+    const document = await this.recipes.load(id)
     if (document) this.publish(document)
     else this.withdraw(id)
   }
 
   publish(document) {
-    this.root.library.show(document)
+    this.library.show(document)
     return this.hold(document)
   }
 
   withdraw(id) {
     this.release(id)
-    this.root.library.hide(id)
+    this.library.hide(id)
   }
 
   hold(document) {

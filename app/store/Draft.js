@@ -16,22 +16,26 @@ export class Draft {
   /** Saved or thrown away: nothing more is written for it. */
   isClosed = false
 
-  constructor(root, document, form, { parentRevisionId, mergedRevisionId, sessionId, changeSummary }) {
-    const { device, newId } = root.services
-    Object.assign(this, { root, mergedRevisionId, sessionId, typedSummary: changeSummary })
+  constructor(
+    { backUp, device, documents, newId },
+    document,
+    form,
+    { parentRevisionId, mergedRevisionId, sessionId, changeSummary },
+  ) {
+    Object.assign(this, { documents, mergedRevisionId, sessionId, typedSummary: changeSummary })
     this.key = newId()
     this.opened = document
     this.recipeId = document?.id
     this.parent = document && revisionOf(document, parentRevisionId)
     this.form = new DraftForm(form, { decimalMark: device.decimalMark, newId, onChange: () => this.touch() })
     this.isTouched = this.holdsWork()
-    this.backUpSoon = debounce(() => root.drafts.backUp(this), 300, { maxWait: 1500 })
-    const plain = { root: false, opened: false, parent: false, backUpSoon: false }
+    this.backUpSoon = debounce(() => backUp(this), 300, { maxWait: 1500 })
+    const plain = { documents: false, opened: false, parent: false, backUpSoon: false }
     makeAutoObservable(this, { ...plain, reviewed: observableRef }, { autoBind: true })
   }
 
   get document() {
-    return this.root.documents.get(this.recipeId) ?? this.opened
+    return this.documents.get(this.recipeId) ?? this.opened
   }
 
   get session() {

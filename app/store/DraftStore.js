@@ -1,9 +1,8 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
-import { formOf, isStoredDraft, parentOfDraft, saveDraft, unpackForm } from '../domain/draft'
+import { formOf, parentOfDraft, saveDraft, unpackForm } from '../domain/draft'
 import { createDocument, currentRevision, revisionLabel, revisionOf } from '../domain/history'
 import { Draft } from './Draft'
-import { StoredMap } from './StoredMap'
 
 const keyOf = recipeId => recipeId ?? 'new'
 
@@ -14,14 +13,10 @@ export class DraftStore {
   /** The drafts that an Editor is showing. */
   opened = new Map()
 
-  constructor(root) {
-    this.root = root
-    this.backups = new StoredMap(root.services.keyValue, 'drafts/', isStoredDraft)
-    makeAutoObservable(this, { root: false, backups: false, opened: observableShallow }, { autoBind: true })
-  }
-
-  start() {
-    return this.backups.load()
+  constructor({ device, documents, navigator, newId, stamp, stored, ui }) {
+    makeAutoObservable(this, { opened: observableShallow }, { autoBind: true })
+    Object.assign(this, { backups: stored.drafts, documents, navigator, newId, stamp, ui })
+    this.makeDraft = (...details) => new Draft({ backUp: this.backUp, device, documents, newId }, ...details)
   }
 
   get(recipeId) {
@@ -40,7 +35,7 @@ export class DraftStore {
   async open(request = {}) {
     const { recipeId, sessionId } = request
     if (this.backups.get(keyOf(recipeId)) || this.get(recipeId)?.holdsWork()) {
-      const choice = await this.root.ui.ask({
+      const choice = await this.ui.ask({
         title: 'You have an unsaved draft',
         message: recipeId ? 'This recipe has changes that were never saved.' : 'A new recipe was never saved.',
         choices: [
@@ -64,7 +59,7 @@ export class DraftStore {
 
   /** For an Editor that was reached by its address, as after a reload. */
   async attach(params) {
-    if (!(await this.hold(() => this.recover(params)))) this.root.navigator.popTo('Library')
+    if (!(await this.hold(() => this.recover(params)))) this.navigator.popTo('Library')
   }
 
   /** The Editor has gone: what it held is offered again, unless it was saved or discarded. */
@@ -78,20 +73,20 @@ export class DraftStore {
     const content = draft.form.check()
     if (!content) return
     if (draft.parent) draft.review(content)
-    else await this.freeze(draft, () => this.root.documents.add(createDocument(content, '', this.root.stamp())))
+    else await this.freeze(draft, () => this.documents.add(createDocument(content, '', this.stamp())))
   }
 
   async save(draft) {
     if (!draft.reviewed) return
     const { recipeId, reviewed, origin } = draft
-    const addDraft = document => saveDraft(document, reviewed, origin, this.root.stamp())
-    await this.freeze(draft, () => this.root.documents.update(recipeId, addDraft))
+    const addDraft = document => saveDraft(document, reviewed, origin, this.stamp())
+    await this.freeze(draft, () => this.documents.update(recipeId, addDraft))
   }
 
   async discard(draft) {
     if (draft.holdsWork() && !(await this.confirmDiscard())) return
     await this.drop(draft.recipeId)
-    this.root.navigator.goBack()
+    this.navigator.goBack()
   }
 
   async discardOffer(recipeId) {
@@ -102,7 +97,7 @@ export class DraftStore {
     if (draft.isClosed) return true
     if (draft.isSaving) return false
     if (!draft.holdsWork()) return true
-    const choice = await this.root.ui.ask({
+    const choice = await this.ui.ask({
       title: 'Leave without saving?',
       message: 'A draft that you keep is offered again in the Library.',
       choices: [{ value: 'keep', label: 'Keep the draft for later' }, DISCARD],
@@ -113,8 +108,12 @@ export class DraftStore {
     return draft.isClosed
   }
 
-  async forgetRecipe(document) {
-    await this.drop(document.id)
+  /** Backs up and closes a recipe's open draft, so that its Editor can go without a question. */
+  async putAway(recipeId) {
+    const draft = this.get(recipeId)
+    if (!draft) return
+    await this.backUp(draft)
+    draft.close()
   }
 
   /** Resolves to whether the draft is safe. */
@@ -122,7 +121,7 @@ export class DraftStore {
     draft.backUpSoon.cancel()
     if (draft.isClosed) return true
     const key = keyOf(draft.recipeId)
-    return this.attempt('Your draft couldn’t be backed up. Save it before you close the app.', () =>
+    return this.ui.attempt('Your draft couldn’t be backed up. Save it before you close the app.', () =>
       draft.holdsWork() ? this.backups.set(key, draft.toStored()) : this.backups.clear(key),
     )
   }
@@ -130,8 +129,8 @@ export class DraftStore {
   async create({ recipeId, parentRevisionId, content, ...origin }) {
     const document = await this.documentOf(recipeId)
     const parent = document && (revisionOf(document, parentRevisionId) ?? currentRevision(document))
-    const form = formOf(content ?? parent, this.root.services.newId)
-    const draft = new Draft(this.root, document, form, { ...origin, parentRevisionId: parent?.id })
+    const form = formOf(content ?? parent, this.newId)
+    const draft = this.makeDraft(document, form, { ...origin, parentRevisionId: parent?.id })
     if (!parent) draft.form.focus(draft.form.details)
     return draft
   }
@@ -142,18 +141,18 @@ export class DraftStore {
     const stored = this.backups.get(keyOf(recipeId))
     if (!stored) return this.create({ recipeId, parentRevisionId, sessionId })
     const document = await this.documentOf(recipeId)
-    return new Draft(this.root, document, unpackForm(stored.form, document && parentOfDraft(document, stored)), stored)
+    return this.makeDraft(document, unpackForm(stored.form, document && parentOfDraft(document, stored)), stored)
   }
 
   async documentOf(recipeId) {
     if (!recipeId) return undefined
-    const document = await this.root.documents.open(recipeId)
+    const document = await this.documents.open(recipeId)
     if (!document) throw new Error('That recipe is no longer here.')
     return document
   }
 
   async hold(makeDraft) {
-    return this.attempt('The Editor couldn’t be opened.', async () => {
+    return this.ui.attempt('The Editor couldn’t be opened.', async () => {
       const draft = await makeDraft()
       const replaced = this.get(draft.recipeId)
       if (replaced !== draft) replaced?.close()
@@ -168,19 +167,19 @@ export class DraftStore {
     const go = this.get(recipeId) ? 'popTo' : 'navigate'
     if (!(await this.hold(makeDraft))) return
     const { parent, sessionId } = this.get(recipeId)
-    this.root.navigator[go]('Editor', { recipeId, parentRevisionId: parent?.id, sessionId })
+    this.navigator[go]('Editor', { recipeId, parentRevisionId: parent?.id, sessionId })
   }
 
   async freeze(draft, write) {
     if (draft.isSaving || draft.isClosed) return
     draft.setSaving(true)
-    await this.attempt('That couldn’t be saved. Your draft is still here.', async () => {
+    await this.ui.attempt('That couldn’t be saved. Your draft is still here.', async () => {
       const before = draft.document?.currentRevisionId
       const document = await write()
       const label = revisionLabel(currentRevision(document))
-      this.root.ui.toast(document.currentRevisionId === before ? 'Nothing had changed.' : `Saved as ${label}.`)
+      this.ui.toast(document.currentRevisionId === before ? 'Nothing had changed.' : `Saved as ${label}.`)
       await this.drop(draft.recipeId)
-      this.root.navigator.popTo('Recipe', { recipeId: document.id })
+      this.navigator.popTo('Recipe', { recipeId: document.id })
     })
     draft.setSaving(false)
   }
@@ -192,17 +191,6 @@ export class DraftStore {
 
   confirmDiscard() {
     const message = 'Its unsaved changes will be lost.'
-    return this.root.ui.ask({ title: 'Discard this draft?', message, choices: [DISCARD] })
-  }
-
-  /** Resolves to whether `work` succeeded, having said so if it didn't. */
-  async attempt(whatFailed, work) {
-    try {
-      await work()
-      return true
-    } catch (error) {
-      this.root.ui.fail(whatFailed, error)
-      return false
-    }
+    return this.ui.ask({ title: 'Discard this draft?', message, choices: [DISCARD] })
   }
 }

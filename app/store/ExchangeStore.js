@@ -14,28 +14,27 @@ export class ExchangeStore {
   imports = new Mutex()
   shares = new Mutex()
 
-  constructor(root) {
-    this.root = root
-    makeAutoObservable(this, { root: false, imports: false, shares: false }, { autoBind: true })
+  constructor({ cooking, documents, navigator, picker, recipes, sharing, stamp, ui }) {
+    makeAutoObservable(this, { imports: false, shares: false }, { autoBind: true })
+    Object.assign(this, { cooking, documents, navigator, picker, recipes, sharing, stamp, ui })
   }
 
-  async pickAndImport() {
-    try {
-      const uri = await this.root.services.picker.pick()
+  pickAndImport() {
+    return this.ui.attempt('A file couldn’t be picked.', async () => {
+      const uri = await this.picker.pick()
       if (uri) await this.importUri(uri)
-    } catch (error) {
-      this.root.ui.fail('A file couldn’t be picked.', error)
-    }
+    })
   }
 
-  async importUri(uri) {
-    const { recipes } = this.root.services
-    try {
-      await this.imports.runExclusive(async () => this.takeIn(await this.showWork(recipes.importFile(uri))))
-    } catch (error) {
-      if (error instanceof Refusal) await this.root.ui.ask({ title: 'Nothing was imported', message: error.message })
-      else this.root.ui.fail('The file couldn’t be imported.', error)
-    }
+  importUri(uri) {
+    return this.ui.attempt('The file couldn’t be imported.', async () => {
+      try {
+        await this.imports.runExclusive(async () => this.takeIn(await this.showWork(this.recipes.importFile(uri))))
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error
+        await this.ui.ask({ title: 'Nothing was imported', message: error.message })
+      }
+    })
   }
 
   /** The Library shows a spinner until `work` settles. */
@@ -49,11 +48,11 @@ export class ExchangeStore {
   }
 
   async takeIn(incoming) {
-    const local = await this.root.documents.open(incoming.id)
+    const local = await this.documents.open(incoming.id)
     const question = local ? questionAbout(local, incoming) : await this.addOrExplain(incoming)
-    const choice = question && (await this.root.ui.ask(question))
+    const choice = question && (await this.ui.ask(question))
     if (choice === MERGE.value) await this.showWork(this.merge(incoming))
-    if (choice === COPY.value) await this.add(copyDocument(incoming, this.root.stamp(), { withSessions: true }))
+    if (choice === COPY.value) await this.add(copyDocument(incoming, this.stamp(), { withSessions: true }))
   }
 
   // The store refuses to replace a file that it can't read, which a copy doesn't need to.
@@ -66,14 +65,14 @@ export class ExchangeStore {
   }
 
   async add(document) {
-    await this.showWork(this.root.documents.add(document))
+    await this.showWork(this.documents.add(document))
     this.show(document, `Imported “${document.title}”.`)
   }
 
   async merge(incoming) {
     let brought
     // The recipe may have changed while the question was open, so the merge is made again under its lock.
-    await this.root.documents.update(incoming.id, stored => {
+    await this.documents.update(incoming.id, stored => {
       const result = mergeDocuments(stored, incoming)
       brought = describeMerge(stored, result)
       return acceptMerge(result)
@@ -82,26 +81,22 @@ export class ExchangeStore {
   }
 
   show({ id }, message) {
-    this.root.navigator.navigate('Recipe', { recipeId: id })
-    this.root.ui.toast(message)
+    this.navigator.navigate('Recipe', { recipeId: id })
+    this.ui.toast(message)
   }
 
   async share(recipeId) {
     if (this.shares.isLocked()) return
-    try {
-      await this.shares.runExclusive(() => this.send(recipeId))
-    } catch (error) {
-      this.root.ui.fail('The recipe couldn’t be shared.', error)
-    }
+    await this.ui.attempt('The recipe couldn’t be shared.', () => this.shares.runExclusive(() => this.send(recipeId)))
   }
 
   async send(recipeId) {
-    const { cooking, documents, services, ui } = this.root
+    const { cooking, documents, sharing, ui } = this
     const document = await documents.open(recipeId)
     const text = writeDocument(cooking.withOpenTicks(document))
     if (!fitsImportLimit(text) && !(await ui.ask(TOO_LARGE))) return
     const file = { name: safeFileName(document.title, 'json'), text, mimeType: 'application/json' }
-    if (!(await services.sharing.shareFile(file))) ui.fail('Sharing isn’t available on this device.')
+    if (!(await sharing.shareFile(file))) ui.fail('Sharing isn’t available on this device.')
   }
 }
 

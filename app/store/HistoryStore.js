@@ -1,20 +1,17 @@
 import { openBranchesOf } from '../domain/combine'
-import { combinedSummary, currentRevision, keepBranch, linkedRevisionId, restoreRevision, revisionLabel } from '../domain/history'
-import { StoredMap } from './StoredMap'
+import {
+  combinedSummary,
+  currentRevision,
+  keepBranch,
+  linkedRevisionId,
+  restoreRevision,
+  revisionLabel,
+} from '../domain/history'
 
 /** What a cook does with saved revisions: open, compare, restore, and settle branches. */
 export class HistoryStore {
-  constructor(root) {
-    this.root = root
-    this.dismissed = new StoredMap(root.services.keyValue, 'dismissedBranch/', value => value === true)
-  }
-
-  start() {
-    return this.dismissed.load()
-  }
-
-  forgetRecipe({ id }) {
-    return this.dismissed.clear(`${id}/`)
+  constructor({ documents, drafts, navigator, stamp, stored, ui }) {
+    Object.assign(this, { dismissed: stored.dismissedBranches, documents, drafts, navigator, stamp, ui })
   }
 
   /** The open branches that the banner still reports. */
@@ -22,30 +19,28 @@ export class HistoryStore {
     return openBranchesOf(document).filter(({ id }) => !this.dismissed.get(`${document.id}/${id}`))
   }
 
-  async dismissBranches(document) {
-    try {
+  dismissBranches(document) {
+    return this.ui.attempt('The banner may come back.', async () => {
       await Promise.all(
         this.branchesToReport(document).map(({ id }) => this.dismissed.set(`${document.id}/${id}`, true)),
       )
-      this.root.ui.toast('The branches stay in the timeline, where you can combine them later.')
-    } catch (error) {
-      this.root.ui.fail('The banner may come back.', error)
-    }
+      this.ui.toast('The branches stay in the timeline, where you can combine them later.')
+    })
   }
 
   show(document, revision) {
     const revisionId = linkedRevisionId(document, revision.id)
-    this.root.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
+    this.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
   }
 
   /** The older of the two goes on the left. */
   compare(document, pair) {
     const [left, right] = [...pair].sort((a, b) => a.number - b.number)
-    this.root.navigator.navigate('Compare', { recipeId: document.id, leftId: left.id, rightId: right.id })
+    this.navigator.navigate('Compare', { recipeId: document.id, leftId: left.id, rightId: right.id })
   }
 
   beginCombine(document, branch) {
-    this.root.navigator.navigate('Combine', {
+    this.navigator.navigate('Combine', {
       recipeId: document.id,
       leftId: document.currentRevisionId,
       rightId: branch.id,
@@ -54,7 +49,7 @@ export class HistoryStore {
 
   reviewCombined(document, [left, right], content) {
     const changeSummary = combinedSummary(left, right)
-    return this.root.drafts.open({
+    return this.drafts.open({
       recipeId: document.id,
       parentRevisionId: left.id,
       mergedRevisionId: right.id,
@@ -65,33 +60,31 @@ export class HistoryStore {
 
   async restore(document, revision) {
     const label = revisionLabel(revision)
-    const confirmed = await this.root.ui.ask({
+    const confirmed = await this.ui.ask({
       title: `Restore ${label}?`,
       message: `A new revision will have the recipe as it was in ${label}. Every other revision stays in the history.`,
       choices: [{ value: true, label: `Restore ${label}`, variant: 'primary' }],
     })
     if (confirmed)
-      await this.save(document, `Restored ${label}`, stored => restoreRevision(stored, revision.id, this.root.stamp()))
+      await this.save(document, `Restored ${label}`, stored => restoreRevision(stored, revision.id, this.stamp()))
   }
 
   async keep(document, kept, other) {
     const [keptLabel, otherLabel] = [kept, other].map(revisionLabel)
-    const confirmed = await this.root.ui.ask({
+    const confirmed = await this.ui.ask({
       title: `Keep ${keptLabel}?`,
       message: `A new revision will take ${keptLabel} whole and leave out the changes in ${otherLabel}. Both stay in the history.`,
       choices: [{ value: true, label: `Keep ${keptLabel}`, variant: 'primary' }],
     })
     if (confirmed)
-      await this.save(document, `Kept ${keptLabel}`, stored => keepBranch(stored, kept.id, other.id, this.root.stamp()))
+      await this.save(document, `Kept ${keptLabel}`, stored => keepBranch(stored, kept.id, other.id, this.stamp()))
   }
 
-  async save({ id }, done, change) {
-    try {
-      const saved = await this.root.documents.update(id, change)
+  save({ id }, done, change) {
+    return this.ui.attempt('The revision couldn’t be saved.', async () => {
+      const saved = await this.documents.update(id, change)
       this.show(saved, currentRevision(saved))
-      this.root.ui.toast(`${done} as ${revisionLabel(currentRevision(saved))}.`)
-    } catch (error) {
-      this.root.ui.fail('The revision couldn’t be saved.', error)
-    }
+      this.ui.toast(`${done} as ${revisionLabel(currentRevision(saved))}.`)
+    })
   }
 }

@@ -1,7 +1,18 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
 import { compareBy, compareRevisions, revisionsBetween, takeBack } from '../domain/compare'
-import { attributeChanges, baseNameOf, basisProblem, changesOf, explainBasis, explainFork, explainScale, forkOf, outlineOf, writeComparison } from '../domain/describe'
+import {
+  attributeChanges,
+  baseNameOf,
+  basisProblem,
+  changesOf,
+  explainBasis,
+  explainFork,
+  explainScale,
+  forkOf,
+  outlineOf,
+  writeComparison,
+} from '../domain/describe'
 import { safeFileName } from '../domain/document'
 import { revisionLabel } from '../domain/history'
 import { defaultBaseIds } from '../domain/quantity'
@@ -24,15 +35,15 @@ export class OpenComparison {
   // Null unless the cook is picking changes to take back.
   picked = null
 
-  constructor(root, document, pair) {
-    this.root = root
+  constructor({ compare, drafts, services: { device, sharing }, ui }, document, pair) {
     this.document = document
     this.pair = pair
     this.written = compareRevisions(pair.left, pair.right)
     this.ancestor = forkOf(document, pair)
     this.between = revisionsBetween(document, pair)
-    const fixed = { root: false, document: false, pair: false, written: false, ancestor: false, between: false }
+    const fixed = { document: false, pair: false, written: false, ancestor: false, between: false }
     makeAutoObservable(this, { ...fixed, unfolded: observableRef, picked: observableRef }, { autoBind: true })
+    Object.assign(this, { compare, device, drafts, sharing, ui })
   }
 
   get isPicking() {
@@ -40,7 +51,7 @@ export class OpenComparison {
   }
 
   get chosenBasis() {
-    const { kind, baseIds } = this.root.compare.basisOf(this.document.id)
+    const { kind, baseIds } = this.compare.basisOf(this.document.id)
     return { kind, baseIds: baseIds ?? defaultBaseIds(this.pair.left, this.pair.right) }
   }
 
@@ -68,11 +79,11 @@ export class OpenComparison {
 
   get wording() {
     const baseName = this.basis.kind === 'base' ? baseNameOf(this.written, this.basis.baseIds) : null
-    return { ...this.root.services.device, baseName }
+    return { ...this.device, baseName }
   }
 
   get display() {
-    return this.root.compare.changesOnly ? { ...this.wording, context: CONTEXT } : this.wording
+    return this.compare.changesOnly ? { ...this.wording, context: CONTEXT } : this.wording
   }
 
   get notes() {
@@ -88,7 +99,7 @@ export class OpenComparison {
     const between = this.showsBetween && !this.isPicking ? this.between : []
     return [
       ...between.map(revision => ({ type: 'revision', key: revision.id, revision })),
-      ...outlineOf(this.comparison, { changesOnly: this.root.compare.changesOnly, unfolded: this.unfolded }),
+      ...outlineOf(this.comparison, { changesOnly: this.compare.changesOnly, unfolded: this.unfolded }),
     ]
   }
 
@@ -98,11 +109,11 @@ export class OpenComparison {
   }
 
   setBasisKind(kind) {
-    this.root.compare.setBasis(this.document.id, { kind })
+    this.compare.setBasis(this.document.id, { kind })
   }
 
   toggleBase(id) {
-    this.root.compare.setBasis(this.document.id, { baseIds: [...toggled(this.chosenBasis.baseIds, id)] })
+    this.compare.setBasis(this.document.id, { baseIds: [...toggled(this.chosenBasis.baseIds, id)] })
   }
 
   toggleBetween() {
@@ -115,7 +126,7 @@ export class OpenComparison {
 
   setChangesOnly(changesOnly) {
     this.unfolded = new Set()
-    this.root.compare.setChangesOnly(changesOnly)
+    this.compare.setChangesOnly(changesOnly)
   }
 
   /**
@@ -157,16 +168,14 @@ export class OpenComparison {
 
   takeBackPicked() {
     const content = takeBack(this.written, this.picked)
-    return this.root.drafts.open({ recipeId: this.document.id, parentRevisionId: this.pair.right.id, content })
+    return this.drafts.open({ recipeId: this.document.id, parentRevisionId: this.pair.right.id, content })
   }
 
   async share() {
     const { left, right } = this.pair
     const name = safeFileName(right.title, 'txt', `${revisionLabel(left)}-${revisionLabel(right)}`)
-    try {
-      await this.root.services.sharing.shareText(writeComparison(this, this.wording), name)
-    } catch (error) {
-      this.root.ui.fail('The comparison couldn’t be shared.', error)
-    }
+    await this.ui.attempt('The comparison couldn’t be shared.', () =>
+      this.sharing.shareText(writeComparison(this, this.wording), name),
+    )
   }
 }

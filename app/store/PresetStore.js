@@ -1,29 +1,19 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { makeAutoObservable } from 'mobx'
 
-import { builtInPresets, paperOfRegion, presetCopyName, presetNameError, readPreset } from '../domain/print'
+import { builtInPresets, paperOfRegion, presetCopyName, presetNameError } from '../domain/print'
 import { fold } from '../domain/text'
-
-const PREFIX = 'preset:'
 
 const byName = (a, b) => (fold(a.name) < fold(b.name) ? -1 : 1)
 
-/** The built-in print presets and the cook's own. Each is stored under its own key, so damage costs only that one. */
+/** The built-in print presets and the cook's own. */
 export class PresetStore {
-  own = []
-
-  constructor(root) {
-    this.root = root
-    makeAutoObservable(this, { root: false, own: observableRef }, { autoBind: true })
+  constructor({ device, newId, stored, ui }) {
+    makeAutoObservable(this, {}, { autoBind: true })
+    Object.assign(this, { newId, saved: stored.presets, ui, builtIn: builtInPresets(paperOfRegion(device.region)) })
   }
 
-  async start() {
-    const entries = await this.root.services.keyValue.entries(PREFIX)
-    const presets = entries.map(([key, stored]) => key === PREFIX + stored.id && readPreset(stored))
-    this.setOwn(presets.filter(Boolean))
-  }
-
-  get builtIn() {
-    return builtInPresets(paperOfRegion(this.root.services.device.region))
+  get own() {
+    return [...this.saved.entries.values()].sort(byName)
   }
 
   get all() {
@@ -39,7 +29,7 @@ export class PresetStore {
   }
 
   add(name, layout) {
-    return this.save({ ...layout, id: this.root.services.newId(), name: name.trim() })
+    return this.save({ ...layout, id: this.newId(), name: name.trim() })
   }
 
   rename(preset, name) {
@@ -52,31 +42,20 @@ export class PresetStore {
 
   /** Resolves to the preset, or to null after showing why it couldn't be saved. */
   async save(preset) {
-    try {
-      await this.root.services.keyValue.set(PREFIX + preset.id, preset)
-    } catch (error) {
-      this.root.ui.fail('The preset couldn’t be saved.', error)
-      return null
-    }
-    this.setOwn([...this.ownBut(preset), preset])
-    return preset
+    const isSaved = await this.ui.attempt('The preset couldn’t be saved.', () => this.saved.commit(preset.id, preset))
+    return isSaved ? preset : null
   }
 
-  async remove(preset) {
-    try {
-      await this.root.services.keyValue.remove(PREFIX + preset.id)
-    } catch (error) {
-      return this.root.ui.fail('The preset couldn’t be deleted.', error)
-    }
-    this.setOwn(this.ownBut(preset))
-    this.root.ui.toast(`Deleted “${preset.name}”.`, { action: { label: 'Undo', onPress: () => this.save(preset) } })
+  remove(preset) {
+    return this.ui.attempt('The preset couldn’t be deleted.', async () => {
+      await this.saved.commit(preset.id, undefined)
+      this.ui.toast(`Deleted “${preset.name}”.`, { action: { label: 'Undo', onPress: () => this.putBack(preset) } })
+    })
   }
 
-  ownBut({ id }) {
-    return this.own.filter(preset => preset.id !== id)
-  }
-
-  setOwn(presets) {
-    this.own = presets.sort(byName)
+  async putBack(preset) {
+    if (!this.nameError(preset.name, preset.id)) return this.save(preset)
+    const renamed = await this.rename(preset, presetCopyName(preset.name, this.all))
+    if (renamed) this.ui.toast(`It is back as “${renamed.name}”, since its name was taken.`)
   }
 }

@@ -15,13 +15,13 @@ export class PrintStore {
   job = null
   hasFailedToOpen = false
 
-  constructor(root) {
-    this.root = root
-    makeAutoObservable(this, { root: false, changed: observableRef }, { autoBind: true })
+  constructor({ device, presets, printer, settings, ui }) {
+    makeAutoObservable(this, { changed: observableRef }, { autoBind: true })
+    Object.assign(this, { device, presets, printer, settings, ui })
   }
 
   get preset() {
-    const { presets, settings } = this.root
+    const { presets, settings } = this
     return presets.all.find(preset => preset.id === settings.lastPresetId) ?? presets.builtIn[0]
   }
 
@@ -35,12 +35,12 @@ export class PrintStore {
 
   /** What `renderPrint` takes from the app's settings and the device. */
   get options() {
-    const { locale, decimalMark } = this.root.services.device
-    return { units: this.root.settings.unitDisplay, locale, decimalMark }
+    const { locale, decimalMark } = this.device
+    return { units: this.settings.unitDisplay, locale, decimalMark }
   }
 
   get canPrint() {
-    return this.root.services.printing.mayPrint && !this.hasFailedToOpen
+    return this.printer.mayPrint && !this.hasFailedToOpen
   }
 
   /** A box whose `get()` gives the revision's pages under the settings of the moment. */
@@ -60,21 +60,21 @@ export class PrintStore {
 
   choose(preset) {
     this.reset()
-    this.root.settings.set({ lastPresetId: preset.id })
+    this.settings.set({ lastPresetId: preset.id })
   }
 
   async saveAs(name) {
-    return this.adopt(await this.root.presets.add(name, this.layout), 'Saved')
+    return this.adopt(await this.presets.add(name, this.layout), 'Saved')
   }
 
   async updatePreset() {
-    return this.adopt(await this.root.presets.save({ ...this.preset, ...this.layout }), 'Updated')
+    return this.adopt(await this.presets.save({ ...this.preset, ...this.layout }), 'Updated')
   }
 
   adopt(saved, verb) {
     if (!saved) return null
     this.choose(saved)
-    this.root.ui.toast(`${verb} “${saved.name}”.`)
+    this.ui.toast(`${verb} “${saved.name}”.`)
     return saved
   }
 
@@ -83,12 +83,10 @@ export class PrintStore {
     if (this.job) return
     this.job = job
     let isAvailable = true
-    try {
-      isAvailable = await this.root.services.printing[job](pages, safeFileName(pages.title, 'pdf', pages.label))
-      if (!isAvailable) this.root.ui.fail(JOBS[job].unavailable)
-    } catch (error) {
-      this.root.ui.fail(JOBS[job].failure, error)
-    }
+    await this.ui.attempt(JOBS[job].failure, async () => {
+      isAvailable = await this.printer[job](pages, safeFileName(pages.title, 'pdf', pages.label))
+      if (!isAvailable) this.ui.fail(JOBS[job].unavailable)
+    })
     this.finish(isAvailable)
   }
 

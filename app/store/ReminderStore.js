@@ -2,8 +2,7 @@ import { Mutex } from 'async-mutex'
 import { reaction } from 'mobx'
 
 import { planReminders } from '../domain/cooking'
-
-const notesLink = ({ recipeId, sessionId }) => `/recipe/${recipeId}/notes/${sessionId}`
+import { linkTo } from '../services/routes'
 
 /**
  * The one place that schedules and cancels notifications. It follows the Library's summaries, so a launch, a finished
@@ -15,13 +14,13 @@ export class ReminderStore {
   // alarms that a force stop has cleared.
   scheduled = new Map()
 
-  constructor(root) {
-    this.root = root
+  constructor({ library, notifications, now, ui }) {
+    Object.assign(this, { library, notifications, now, ui })
   }
 
-  start() {
+  followLibrary() {
     reaction(
-      () => this.root.library.summaries,
+      () => this.library.summaries,
       () => this.keepInStep(),
       { fireImmediately: true },
     )
@@ -29,34 +28,32 @@ export class ReminderStore {
 
   /** Whether reminders may be shown. Anything but a yes leaves the job to the Library's badge. */
   askPermission() {
-    return this.root.services.reminders.askPermission().catch(() => false)
+    return this.notifications.askPermission().catch(() => false)
   }
 
   keepInStep() {
-    return this.turns
-      .runExclusive(() => this.reconcile())
-      .catch(error => this.root.ui.fail('Reminders couldn’t be updated.', error))
+    return this.ui.attempt('Reminders couldn’t be updated.', () => this.turns.runExclusive(() => this.reconcile()))
   }
 
   async reconcile() {
-    const { library, services } = this.root
+    const { library, notifications } = this
     // A Library that failed to load is not an empty one.
     if (library.failure) return
-    const held = await services.reminders.list()
-    const { upcoming, passed } = planReminders(library.summaries, services.now())
+    const held = await notifications.list()
+    const { upcoming, passed } = planReminders(library.summaries, this.now())
     const wanted = new Set([...upcoming, ...passed].map(({ sessionId }) => sessionId))
     for (const id of held.filter(id => !wanted.has(id))) {
-      await services.reminders.cancel(id)
+      await notifications.cancel(id)
       this.scheduled.delete(id)
     }
     for (const reminder of upcoming) await this.schedule(reminder)
   }
 
   async schedule(reminder) {
-    const { sessionId, title, when } = reminder
+    const { recipeId, sessionId, title, when } = reminder
     const summary = `${when.getTime()} ${title}`
     if (this.scheduled.get(sessionId) === summary) return
-    const id = await this.root.services.reminders.schedule(sessionId, title, when, notesLink(reminder))
+    const id = await this.notifications.schedule(sessionId, title, when, linkTo('Notes', { recipeId, sessionId }))
     if (id) this.scheduled.set(id, summary)
   }
 }

@@ -103,7 +103,8 @@ test('an imported cook sets no reminder', async () => {
 
 test('a Library that fails to load cancels nothing', async () => {
   const { services } = await launch([withReminder(bread())])
-  await launch([], { recipes: { ...services.recipes, list: () => Promise.reject(new Error('Locked')) } })
+  services.recipes.list = () => Promise.reject(new Error('Locked'))
+  await launch([], { recipes: services.recipes })
   expect(pendingIds()).toHaveLength(1)
 })
 

@@ -1,5 +1,6 @@
 import { ComparePreferencesStore } from './ComparePreferencesStore'
 import { CookStore } from './CookStore'
+import { DeviceStorage } from './DeviceStorage'
 import { DocumentStore } from './DocumentStore'
 import { DraftStore } from './DraftStore'
 import { ExchangeStore } from './ExchangeStore'
@@ -10,46 +11,44 @@ import { PresetStore } from './PresetStore'
 import { PrintStore } from './PrintStore'
 import { ReminderStore } from './ReminderStore'
 import { SettingsStore } from './SettingsStore'
+import { ShelfStore } from './ShelfStore'
 import { UiStore } from './UiStore'
 
+/** Wires the stores. Each is handed only stores made before it, so no two can call each other. */
 export class RootStore {
   constructor(services) {
-    this.services = services
-    this.navigator = services.navigator
-    this.ui = new UiStore()
-    this.documents = new DocumentStore(this)
-    this.library = new LibraryStore(this)
+    const { device, haptics, keyValue, navigator, newId, now, picker, recipes, sharing } = services
+    const stored = new DeviceStorage(keyValue)
+    const ui = new UiStore()
+    const settings = new SettingsStore({ stored, ui })
+    /** The time, id maker and author for something new. */
+    const stamp = () => ({ now: now(), newId, authorLabel: settings.authorLabel })
+
+    const library = new LibraryStore({ recipes })
+    const documents = new DocumentStore({ library, navigator, recipes, stored, ui })
+    const drafts = new DraftStore({ device, documents, navigator, newId, stamp, stored, ui })
+    const reminders = new ReminderStore({ library, notifications: services.reminders, now, ui })
+    const cooking = new CookStore({ device, documents, haptics, navigator, reminders, stamp, stored, ui })
+    const presets = new PresetStore({ device, newId, stored, ui })
+    Object.assign(this, { services, navigator, stamp, stored, ui, settings })
+    Object.assign(this, { library, documents, drafts, reminders, cooking, presets })
+
+    this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
     this.compare = new ComparePreferencesStore()
-    this.drafts = new DraftStore(this)
-    this.exchange = new ExchangeStore(this)
-    this.history = new HistoryStore(this)
-    this.settings = new SettingsStore(this)
-    this.cooking = new CookStore(this)
-    this.notes = new NotesStore(this)
-    this.reminders = new ReminderStore(this)
-    this.presets = new PresetStore(this)
-    this.printing = new PrintStore(this)
+    this.history = new HistoryStore({ documents, drafts, navigator, stamp, stored, ui })
+    this.notes = new NotesStore({ documents, drafts, navigator, stamp, stored, ui })
+    this.exchange = new ExchangeStore({ cooking, documents, navigator, picker, recipes, sharing, stamp, ui })
+    this.printing = new PrintStore({ device, presets, printer: services.printing, settings, ui })
   }
 
-  /** Runs before the first screen. The Library loads first, since other stores start from its summaries. */
+  /** All that runs before the first screen. */
   async start() {
     this.services.sharing.clearTemporaryFiles()
-    await this.library.load()
-    for (const outcome of await Promise.allSettled(this.tellStores('start'))) {
-      if (outcome.reason) this.ui.fail('Some saved data couldn’t be read.', outcome.reason)
-    }
-  }
-
-  async forgetRecipe(document) {
-    await Promise.allSettled(this.tellStores('forgetRecipe', document))
-  }
-
-  /** The time, id maker and author for something new. */
-  stamp() {
-    return { now: this.services.now(), newId: this.services.newId, authorLabel: this.settings.authorLabel }
-  }
-
-  tellStores(method, ...details) {
-    return Object.values(this).map(async store => store[method]?.(...details))
+    await Promise.all([
+      this.library.load(),
+      this.ui.attempt('Some saved data couldn’t be read.', () => this.stored.load()),
+    ])
+    this.documents.followOtherTabs()
+    this.reminders.followLibrary()
   }
 }

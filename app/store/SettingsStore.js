@@ -1,22 +1,11 @@
-import { Mutex } from 'async-mutex'
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
-
-import { readSettings } from '../domain/cooking'
-
-const KEY = 'settings'
-
+/** The cook's settings. `readSettings` has each one's check and default. */
 export class SettingsStore {
-  values = readSettings(null)
-  writes = new Mutex()
-
-  constructor(root) {
-    this.root = root
-    makeAutoObservable(this, { root: false, writes: false, values: observableRef }, { autoBind: true })
+  constructor({ stored, ui }) {
+    Object.assign(this, { stored: stored.settings, ui })
   }
 
-  async start() {
-    const stored = await this.root.services.keyValue.get(KEY)
-    runInAction(() => (this.values = readSettings(stored)))
+  get values() {
+    return this.stored.value
   }
 
   get defaultReminder() {
@@ -36,16 +25,7 @@ export class SettingsStore {
   }
 
   /** Takes effect at once. A failure to store it is shown, not thrown. */
-  async set(changes) {
-    this.values = { ...this.values, ...changes }
-    const { keyValue } = this.root.services
-    try {
-      // Reading first keeps what another tab has changed.
-      await this.writes.runExclusive(async () =>
-        keyValue.set(KEY, { ...readSettings(await keyValue.get(KEY)), ...changes }),
-      )
-    } catch (error) {
-      this.root.ui.fail('The setting couldn’t be saved.', error)
-    }
+  set(changes) {
+    return this.ui.attempt('The setting couldn’t be saved.', () => this.stored.change(changes))
   }
 }

@@ -20,8 +20,22 @@ export class UiStore {
   }
 
   /** `whatFailed` is a sentence; the error's own message follows it as the cause. */
-  fail(whatFailed, error) {
-    this.message = { text: [whatFailed, error?.message].filter(Boolean).join('\n'), failed: true }
+  fail(whatFailed, error, { action } = {}) {
+    this.message = { text: [whatFailed, error?.message].filter(Boolean).join('\n'), action, whatFailed, failed: true }
+  }
+
+  /** Resolves to whether `work` succeeded. A failure is shown until the same thing succeeds, or it is dismissed. */
+  async attempt(whatFailed, work, options) {
+    const before = this.message
+    try {
+      await work()
+    } catch (error) {
+      this.fail(whatFailed, error, options)
+      return false
+    }
+    // A failure reported meanwhile is another attempt's.
+    if (this.message === before && before?.whatFailed === whatFailed) this.dismissMessage()
+    return true
   }
 
   dismissMessage() {

@@ -5,11 +5,11 @@ import Button from '../core/Button'
 import EmptyState from '../core/EmptyState'
 
 export default function EmptyLibrary() {
-  const { drafts, exchange, library } = useStore()
+  const { drafts, exchange, shelf } = useStore()
   const [adding, setAdding] = useState(false)
   const addSample = () => {
     setAdding(true)
-    library.addSample().then(() => setAdding(false))
+    shelf.addSample().then(() => setAdding(false))
   }
   return (
     <EmptyState

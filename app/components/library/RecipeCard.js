@@ -11,7 +11,7 @@ import RecipeMenu from './RecipeMenu'
 import SwipeToDelete from './SwipeToDelete'
 
 export default memo(function RecipeCard({ summary }) {
-  const { library, navigator } = useStore()
+  const { navigator, services, shelf } = useStore()
   const { locale } = useStore().services.device
   const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, awaitingNotes } = summary
   const revised = `${countOf(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
@@ -22,7 +22,7 @@ export default memo(function RecipeCard({ summary }) {
 
   return (
     <View style={styles.slot}>
-      <SwipeToDelete onDelete={() => library.remove(summary)}>
+      <SwipeToDelete onDelete={() => shelf.remove(summary)}>
         {swiping => (
           <View style={styles.card}>
             <View style={styles.top}>

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 import { List } from 'react-native-paper'
 
+import { useStore } from '../../context/StoreContext'
 import { colors, space, type } from '../../style/tokens'
 import Icon from '../core/Icon'
 
 export default function SettingsLink({ icon, title, description, route }) {
-  const navigation = useNavigation()
+  const { navigator } = useStore()
   return (
     <List.Item
       role='button'
@@ -17,7 +17,7 @@ export default function SettingsLink({ icon, title, description, route }) {
       descriptionNumberOfLines={0}
       left={() => <Icon name={icon} style={styles.icon} />}
       right={() => <Icon name='chevron-right' style={styles.icon} />}
-      onPress={() => navigation.navigate(route)}
+      onPress={() => navigator.navigate(route)}
       titleStyle={type.body}
       descriptionStyle={type.small}
       contentStyle={styles.words}

@@ -1,0 +1,40 @@
+/**
+ * Every route, with its parameters: those in its `path`, where "?" marks an optional one, and the optional ones in its
+ * `query`. A screen that `holdsWork` is never closed from under another.
+ */
+export const ROUTES = {
+  Library: { path: '' },
+  Recipe: { path: 'recipe/:recipeId', query: ['revisionId'] },
+  Compare: { path: 'recipe/:recipeId/compare', query: ['leftId', 'rightId'] },
+  Timeline: { path: 'recipe/:recipeId/timeline' },
+  Story: { path: 'recipe/:recipeId/story/:revisionId/:rowId' },
+  Combine: { path: 'recipe/:recipeId/combine/:leftId/:rightId' },
+  Print: { path: 'recipe/:recipeId/print/:revisionId?' },
+  Presets: { path: 'presets' },
+  Cook: { path: 'recipe/:recipeId/cook' },
+  Notes: { path: 'recipe/:recipeId/notes/:sessionId?' },
+  Settings: { path: 'settings' },
+  About: { path: 'about' },
+  Editor: { path: 'edit/:recipeId?', query: ['parentRevisionId', 'sessionId', 'draftId'], holdsWork: true },
+}
+
+const PARAMETER = /\/:(\w+)(\?)?/g
+
+/** `{ name, params }`. Throws on a name or parameter that the table lacks, and on a missing one. */
+export function routeTo(name, params = {}) {
+  if (!ROUTES[name]) throw new Error(`There is no route called ${name}.`)
+  const { path, query = [] } = ROUTES[name]
+  const inPath = [...path.matchAll(PARAMETER)]
+  const known = [...inPath.map(([, key]) => key), ...query]
+  const unknown = Object.keys(params).find(key => !known.includes(key))
+  if (unknown) throw new Error(`${name} takes no ${unknown}.`)
+  const missing = inPath.find(([, key, isOptional]) => !isOptional && !params[key])
+  if (missing) throw new Error(`${name} needs its ${missing[1]}.`)
+  return { name, params }
+}
+
+/** A route's path, as a reminder carries it. */
+export function linkTo(name, given) {
+  const { params } = routeTo(name, given)
+  return `/${ROUTES[name].path.replace(PARAMETER, (_, key) => (params[key] ? `/${encodeURIComponent(params[key])}` : ''))}`
+}

@@ -1,0 +1,50 @@
+import { copyDocument } from '../domain/merge'
+import { createSample } from '../domain/sample'
+
+/** What a cook does with a whole recipe: add the sample, duplicate and delete. */
+export class ShelfStore {
+  constructor({ documents, drafts, navigator, stamp, ui }) {
+    Object.assign(this, { documents, drafts, navigator, stamp, ui })
+  }
+
+  addSample() {
+    return this.ui.attempt('The sample couldn’t be added.', async () => {
+      const { id } = await this.documents.add(createSample(this.stamp()))
+      this.navigator.navigate('Recipe', { recipeId: id })
+    })
+  }
+
+  duplicate({ id }) {
+    const { documents, navigator, ui } = this
+    return ui.attempt('The recipe couldn’t be duplicated.', async () => {
+      const copy = await documents.add(copyDocument(await documents.open(id), this.stamp(), { withSessions: false }))
+      const action = { label: 'Open', onPress: () => navigator.navigate('Recipe', { recipeId: copy.id }) }
+      ui.toast(`Made “${copy.title}”.`, { action })
+    })
+  }
+
+  async remove({ id, title }) {
+    const { documents, drafts, navigator, ui } = this
+    const confirmed = await ui.ask({
+      title: 'Delete this recipe?',
+      message: `“${title}” and all its revisions and notes will be deleted from this device.`,
+      choices: [{ value: true, label: 'Delete recipe', variant: 'danger' }],
+    })
+    if (!confirmed) return
+    await ui.attempt('The recipe couldn’t be deleted.', async () => {
+      await drafts.putAway(id)
+      navigator.leave(id)
+      const putBack = await documents.remove(id)
+      ui.toast(`Deleted “${title}”.`, {
+        action: putBack && { label: 'Undo', onPress: () => this.undo(title, putBack) },
+      })
+    })
+  }
+
+  async undo(title, putBack) {
+    // Only `putBack` holds the recipe now, so a failure must offer it again.
+    const action = { label: 'Try again', onPress: () => this.undo(title, putBack) }
+    if (await this.ui.attempt(`“${title}” couldn’t be put back.`, putBack, { action }))
+      this.ui.toast(`“${title}” is back.`)
+  }
+}
