@@ -12,7 +12,7 @@ import SwipeToDelete from './SwipeToDelete'
 
 export default memo(function RecipeCard({ summary }) {
   const { navigator, services, shelf } = useStore()
-  const { locale } = useStore().services.device
+  const { locale } = services.device
   const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, awaitingNotes } = summary
   const revised = `${countOf(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
   const cooked = lastCookedAt ? `Last cooked ${formatDate(lastCookedAt, locale)}` : 'Not cooked yet'
