@@ -71,6 +71,28 @@ describe('the Android project', () => {
     expect(manifest('main')).toContain(`<meta-data android:name="${name}" android:value="${value}"/>`)
   })
 
+  test('is not mirrored on a phone set to Arabic or Hebrew', () => {
+    expect(manifest('main')).toContain('android:supportsRtl="false"')
+    expect(xml('android/app/src/main/res/values/strings.xml')).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</)
+  })
+
+  test('gives reminders an icon', () => {
+    expect(manifest('main')).toContain(
+      '"expo.modules.notifications.default_notification_icon" android:resource="@drawable/notification_icon"',
+    )
+    expect(fs.existsSync(path.join(project, 'android/app/src/main/res/drawable-xxhdpi/notification_icon.png'))).toBe(
+      true,
+    )
+  })
+
+  test('drops the address that Recents hands over again, before expo-linking sees it', () => {
+    const activity = fs.readFileSync(
+      path.join(project, 'android/app/src/main/java/app/proofbook/MainActivity.kt'),
+      'utf8',
+    )
+    expect(activity).toMatch(/fun onCreate.*LAUNCHED_FROM_HISTORY.*intent\.setData\(null\).*super\.onCreate/s)
+  })
+
   test('offers to open .json files', () => {
     expect(manifest('main')).toContain(
       '<action android:name="android.intent.action.VIEW"/><data android:scheme="content" android:mimeType="application/json"/>',
@@ -85,6 +107,10 @@ describeIos('the iOS project', () => {
   test('has no push entitlement and no background mode', () => {
     expect(xml('ios/Proofbook/Proofbook.entitlements')).toContain('<plist version="1.0"><dict/></plist>')
     expect(xml('ios/Proofbook/Info.plist')).not.toMatch(/UIBackgroundModes|UsageDescription/)
+  })
+
+  test('is not mirrored on a phone set to Arabic or Hebrew', () => {
+    expect(xml('ios/Proofbook/Info.plist')).toContain('<key>ExpoLocalization_supportsRTL</key><false/>')
   })
 
   test('takes no over-the-air update', () => {

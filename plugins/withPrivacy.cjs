@@ -63,7 +63,7 @@ const withQuietApplication = config =>
     return mod
   })
 
-// Prebuild applies expo-notifications' plugin whether or not it is listed. Local reminders need no entitlement.
+// expo-notifications' plugin adds the entitlement, which local reminders don't need. The first plugin listed runs last.
 const withoutPush = config =>
   withEntitlementsPlist(config, mod => {
     delete mod.modResults['aps-environment']

@@ -9,11 +9,15 @@ const loaf = (crust, cut) => `<g fill="none" stroke-linecap="round" transform="t
   <path stroke="${cut}" stroke-width="32" d="M-170 65q10-70 60-115M-35 70q12-95 75-160M100 70q8-60 50-105"/></g>`
 
 const onBrand = loaf(colors.page, colors.brand)
+// Android draws a notification's icon from its transparency alone, so the cuts are holes.
+const stencil = `<mask id="loaf">${loaf('white', 'black')}</mask>
+  <rect x="-320" y="-320" width="640" height="640" fill="white" mask="url(#loaf)"/>`
 const PICTURES = [
   { file: 'icon', pixels: 1024, span: 900, ground: colors.brand, drawing: onBrand },
   { file: 'adaptive-icon', pixels: 1024, span: 1300, ground: 'none', drawing: onBrand },
   { file: 'splash', pixels: 1024, span: 1000, ground: 'none', drawing: loaf(colors.brand, colors.surface) },
   { file: 'favicon', pixels: 96, span: 640, ground: 'none', drawing: loaf(colors.brand, colors.page) },
+  { file: 'notification-icon', pixels: 96, span: 660, ground: 'none', drawing: stencil },
 ]
 
 const browser = await launchChromium()

@@ -13,11 +13,11 @@ Notifications.setNotificationHandler({
   }),
 })
 
-// Android neither asks for permission nor files a notification properly until its channel exists.
 async function readPermission() {
   if (Platform.OS === 'android') {
-    const importance = Notifications.AndroidImportance.DEFAULT
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: 'Reminders to add notes', importance })
+    const channel = { name: 'Reminders to add notes', importance: Notifications.AndroidImportance.DEFAULT }
+    // Expo Go can't make a channel. Without it a reminder still shows, in a default one.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, channel).catch(() => {})
   }
   return Notifications.getPermissionsAsync()
 }

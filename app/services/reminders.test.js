@@ -1,5 +1,6 @@
 import { Platform } from 'react-native'
 
+import { device } from '../../test/native/device'
 import { notifications } from '../../test/native/notifications'
 import { reminders } from './reminders'
 
@@ -20,6 +21,12 @@ test('schedules the reminder for its time, under the id of its session', async (
   expect(content.body).toBe('How did Bread turn out? Add your notes.')
   expect(trigger).toMatchObject({ type: 'date', timestamp: when.getTime() })
   expect([...notifications.channels]).toEqual(Platform.OS === 'android' ? [trigger.channelId] : [])
+})
+
+test('schedules it in Expo Go, where no channel can be made', async () => {
+  device.inExpoGo = true
+  expect(await scheduled()).toBe('session')
+  expect(await reminders.list()).toEqual(['session'])
 })
 
 test('asks once, and after a refusal schedules nothing', async () => {

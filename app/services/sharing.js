@@ -7,21 +7,25 @@ const SHARED = 'shared'
 // The other two are where expo-print and expo-document-picker leave their copies.
 const TEMPORARY = [SHARED, 'Print', 'DocumentPicker']
 
-async function share(name, mimeType, fill) {
-  if (!(await isAvailableAsync())) return false
-  // The receiver may read the file long after the sheet closes, so each has a folder of its own until the next launch.
+/**
+ * Writes `text` or `base64` to a file of this name, for another app to read, and returns its address.
+ * That app may read it long afterwards, so each has a folder of its own until the next launch.
+ */
+export function writeTemporaryFile({ name, text, base64 }) {
   const directory = new Directory(Paths.cache, SHARED, randomUUID())
   directory.create({ intermediates: true })
   const file = new File(directory, name)
-  await fill(file)
-  await shareAsync(file.uri, { mimeType, dialogTitle: name })
-  return true
+  file.write(base64 ?? text, { encoding: base64 ? 'base64' : 'utf8' })
+  return file.uri
 }
 
 /** Each way of sharing resolves to false where it is unavailable. Names come from `safeFileName`. */
 export const createSharing = () => ({
-  shareFile: ({ name, text, mimeType }) => share(name, mimeType, file => file.write(text)),
-  shareExistingFile: ({ uri, name, mimeType }) => share(name, mimeType, file => new File(uri).copy(file)),
+  async shareFile(file) {
+    if (!(await isAvailableAsync())) return false
+    await shareAsync(writeTemporaryFile(file), { mimeType: file.mimeType, dialogTitle: file.name })
+    return true
+  },
   async shareText(text) {
     await Share.share({ message: text })
     return true

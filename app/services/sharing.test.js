@@ -1,11 +1,15 @@
 import fs from 'node:fs'
+import path from 'node:path'
+import { fileURLToPath } from 'node:url'
 
 import { Share } from 'react-native'
 
 import { bread } from '../../test/builders'
 import { device } from '../../test/native/device'
+import { printer } from '../../test/native/print'
 import { safeFileName, writeDocument } from '../domain/document'
 import { createPicker } from './picker'
+import { createPrinting } from './printing'
 import { createRecipeStore } from './recipes'
 import { createSharing } from './sharing'
 
@@ -35,11 +39,21 @@ test.each(['../../Bread', 'Rye [50%] #2 ^ {best}?', '🍞'.repeat(300), 'é'.rep
   },
 )
 
-test('an existing file is shared under its new name, as often as wanted', async () => {
-  const pdf = { uri: device.put(['cache', 'Print', '1.pdf'], '%PDF'), name: 'Bread r2.pdf' }
-  await createSharing().shareExistingFile(pdf)
-  await createSharing().shareExistingFile(pdf)
-  expect(device.shared).toMatchObject(Array(2).fill({ name: 'Bread r2.pdf', text: '%PDF' }))
+describe('a PDF, in Expo Go too,', () => {
+  const pages = { html: '<p>Crème</p>', widthPt: 595, heightPt: 842 }
+  beforeEach(() => void (device.inExpoGo = true))
+
+  test('is shared under its name, as often as wanted', async () => {
+    await createPrinting(createSharing()).savePdf(pages, 'Bread r2.pdf')
+    await createPrinting(createSharing()).savePdf(pages, 'Bread r2.pdf')
+    expect(device.shared).toMatchObject(Array(2).fill({ name: 'Bread r2.pdf', text: pages.html }))
+  })
+
+  test('is printed under its name', async () => {
+    await createPrinting(createSharing()).print(pages, 'Bread r2.pdf')
+    const file = fileURLToPath(printer.jobs[0].uri)
+    expect([path.basename(file), fs.readFileSync(file, 'utf8')]).toEqual(['Bread r2.pdf', pages.html])
+  })
 })
 
 test('says when sharing is unavailable, and writes nothing', async () => {

@@ -6,6 +6,7 @@
  *   device.receive(textOrBytes, name?)    → the URI with which "Open with" hands that file over
  *   device.shared                         [{ uri, name, mimeType, text }] given to the share sheet
  *   device.canShare = false               sharing is unavailable
+ *   device.inExpoGo = true                the app runs inside Expo Go, not as a build of its own
  *   device.failWrites() / failWrites(false)   the disk is full, or no longer
  *   device.onOperation = (kind, path) => {}   sees each file operation first; it may throw, or return 'half'
  *   device.path('documents', 'recipes')   the real path of a folder or file; 'cache' is the other root
@@ -22,7 +23,14 @@ export const device = {
   reset() {
     if (root) fs.rmSync(root, { recursive: true, force: true })
     root = null
-    Object.assign(this, { picks: [], shared: [], canShare: true, onOperation: null, provided: new Map() })
+    Object.assign(this, {
+      picks: [],
+      shared: [],
+      canShare: true,
+      inExpoGo: false,
+      onOperation: null,
+      provided: new Map(),
+    })
   },
 
   path(...parts) {

@@ -15,7 +15,8 @@ function pathOf(uri) {
   // As java.net.URI does.
   if (onAndroid() && /[ "<>[\\\]^`{|}]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`)
   const resolved = fileURLToPath(uri)
-  if (!resolved.startsWith(device.path())) throw new Error(`Missing permission for uri ${uri}`)
+  const isOwn = resolved.startsWith(device.path()) && !resolved.startsWith(device.path('expo-go-cache'))
+  if (!isOwn) throw new Error(`Missing permission for uri ${uri}`)
   return resolved
 }
 

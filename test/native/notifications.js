@@ -2,6 +2,8 @@ import { EventEmitter } from 'node:events'
 
 import { Platform } from 'react-native'
 
+import { device } from './device'
+
 /*
  * Stands in for the Swift and Kotlin of expo-notifications, so that the library's own JavaScript still runs.
  * Each refusal and silent drop below is one that the native source makes.
@@ -81,7 +83,7 @@ const nativeModules = {
   NotificationPermissionsModule: {
     getPermissionsAsync: async () => permissionResponse(),
     async requestPermissionsAsync() {
-      if (notifications.permission === 'undetermined' && (!isAndroid() || notifications.channels.size)) {
+      if (notifications.permission === 'undetermined') {
         notifications.prompts++
         notifications.permission = notifications.answerToPrompt
       }
@@ -89,7 +91,10 @@ const nativeModules = {
     },
   },
   NotificationChannelManager: {
-    setNotificationChannelAsync: async id => void notifications.channels.add(id),
+    async setNotificationChannelAsync(id) {
+      if (device.inExpoGo) throw new Error('null cannot be cast to non-null type NotificationsChannelsProvider')
+      notifications.channels.add(id)
+    },
   },
   NotificationChannelGroupManager: {},
   NotificationScheduler: {

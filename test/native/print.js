@@ -33,7 +33,10 @@ async function printToFileAsync(options) {
       ? coded('ERR_PDF_WRITE', 'An error occured while writing the PDF data')
       : coded('ERR_PDF_NOT_RENDERED', "Error occurred while printing to PDF: 'unknown error'")
   }
-  return { uri: device.put(['cache', 'Print', `${randomUUID()}.pdf`], html), numberOfPages: 1 }
+  // Android writes to the host app's cache, which in Expo Go is not the project's.
+  const cache = onAndroid() && device.inExpoGo ? 'expo-go-cache' : 'cache'
+  const uri = device.put([cache, 'Print', `${randomUUID()}.pdf`], html)
+  return { uri, numberOfPages: 1, base64: options.base64 ? Buffer.from(html).toString('base64') : null }
 }
 
 async function print(options) {
