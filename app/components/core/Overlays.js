@@ -5,13 +5,14 @@ import { Portal } from 'react-native-paper'
 import { useStore } from '../../context/StoreContext'
 import { layout } from '../../style/layout'
 import Prompt from './Prompt'
+import TapGuard from './TapGuard'
 import Toast from './Toast'
 
 /** Lays sheets and toasts over its children, and keeps keyboards and screen readers out of what a sheet covers. */
 export default observer(function Overlays({ children }) {
   const { hasSheet } = useStore().ui
   return (
-    <View style={layout.fill}>
+    <TapGuard>
       <Portal.Host>
         <View inert={hasSheet} aria-hidden={hasSheet} collapsable={false} style={layout.fill}>
           {children}
@@ -19,6 +20,6 @@ export default observer(function Overlays({ children }) {
         <Prompt />
       </Portal.Host>
       <Toast />
-    </View>
+    </TapGuard>
   )
 })

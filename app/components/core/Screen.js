@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Header from './Header'
+import { useTapGuard } from './TapGuard'
 import { useScreenFocus } from './useScreenFocus'
 
 /**
@@ -15,6 +17,7 @@ import { useScreenFocus } from './useScreenFocus'
  */
 export default function Screen({ scroll, textOnly, wide, footer, children, ...header }) {
   const { bottom, left, right } = useSafeAreaInsets()
+  useTapGuard(useIsFocused())
   return (
     <View
       ref={useScreenFocus()}

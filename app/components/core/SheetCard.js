@@ -9,6 +9,7 @@ import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import IconButton from './IconButton'
 import { InputContext } from './InputContext'
+import { useTapGuard } from './TapGuard'
 import Text from './Text'
 import { SheetInput, useSheetControls } from './useSheetControls'
 
@@ -25,6 +26,7 @@ export default observer(function SheetCard({ title, onClose, children }) {
   const dialog = useRef(null)
   const covered = ui.isSheetCovered(id)
   useSheetControls({ onTop: !covered, onClose, dialog })
+  useTapGuard()
   useEffect(() => ui.stackSheet(id), [ui, id])
 
   return (

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useEffect } from 'react'
+import { useEffect, useLayoutEffect } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -8,6 +8,7 @@ import { useStore } from '../../context/StoreContext'
 import { colors, radius, shadow, size, space } from '../../style/tokens'
 import Icon from './Icon'
 import IconButton from './IconButton'
+import { useTapShield } from './TapGuard'
 import Text from './Text'
 import Touchable from './Touchable'
 
@@ -20,6 +21,11 @@ export default observer(function Toast() {
   const { ui } = useStore()
   const { message } = ui
   const insets = useSafeAreaInsets()
+  const shieldTap = useTapShield()
+
+  useLayoutEffect(() => {
+    if (message?.action || message?.failed) shieldTap()
+  }, [message, shieldTap])
 
   useEffect(() => {
     if (!message || message.failed) return
@@ -27,8 +33,12 @@ export default observer(function Toast() {
     return () => clearTimeout(timer)
   }, [ui, message])
 
-  const act = () => {
+  const dismiss = () => {
+    shieldTap()
     ui.dismissMessage()
+  }
+  const act = () => {
+    dismiss()
     message.action.onPress()
   }
   // Over a sheet it moves to the top, clear of the sheet's buttons.
@@ -53,9 +63,7 @@ export default observer(function Toast() {
               </Text>
             </Touchable>
           )}
-          {message.failed && (
-            <IconButton icon='close' tone='onAccent' label='Dismiss message' onPress={ui.dismissMessage} />
-          )}
+          {message.failed && <IconButton icon='close' tone='onAccent' label='Dismiss message' onPress={dismiss} />}
         </View>
       )}
     </KeyboardStickyView>
