@@ -1,4 +1,4 @@
-import { bread, cooked, ingredient, revise, setIngredient, step } from './index.js'
+import { bread, cooked, ingredient, newId, revise, setIngredient, step } from './index.js'
 
 export const salt = quantity => setIngredient('salt', { quantity })
 
@@ -27,4 +27,27 @@ export function twoBranches() {
   const mine = revise(start, withFlour, { changeSummary: 'Bigger loaf', authorLabel: 'Home' })
   const withStep = revision => ({ ...salt(6)(revision), steps: [...revision.steps, step('Cool on a rack.')] })
   return revise(mine, withStep, { from: start.currentRevisionId, changeSummary: 'Milder', authorLabel: 'Cook A' })
+}
+
+/** A line of `count` revisions, each with a later try of its own that nothing was built on. */
+export function manyBranches(count) {
+  const document = bread()
+  const [first] = document.revisions
+  const revisions = [first]
+  const add = parent => {
+    const number = revisions.length + 1
+    const createdAt = new Date(Date.parse(first.createdAt) + number * 1000).toISOString()
+    revisions.push({
+      ...first,
+      ...salt(10 + number)(first),
+      id: newId(),
+      number,
+      createdAt,
+      parentRevisionId: parent.id,
+    })
+  }
+  while (revisions.length <= count) add(revisions.at(-1))
+  const currentRevisionId = revisions.at(-1).id
+  revisions.slice(0, count).forEach(add)
+  return { ...document, revisions, currentRevisionId }
 }

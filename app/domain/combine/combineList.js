@@ -57,7 +57,9 @@ export function combineList(list, revisions, sideOrder, choose) {
   const shared = new Map(
     sides.left.filter(({ id }) => byId.right.has(id)).map(({ id }) => [id, combineRow(list, versionsOf(id), choose)]),
   )
-  const runs = sideOrder.map(side => ownRowsAfter(sides[side], shared, id => combineLoneRow(list, versionsOf(id), choose)))
+  const runs = sideOrder.map(side =>
+    ownRowsAfter(sides[side], shared, id => combineLoneRow(list, versionsOf(id), choose)),
+  )
   const rowsAfter = row =>
     weave(
       row,

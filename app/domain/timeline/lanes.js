@@ -1,9 +1,7 @@
 import { revisionOf } from '../history/index.js'
 
 // More wouldn't fit beside the entries, so further branches share the last lane.
-const MOST_LANES = 6
-
-const drawn = lane => Math.min(lane, MOST_LANES - 1)
+const SHARED_LANE = 5
 
 function mainLineOf(document) {
   const ids = new Set([document.currentRevisionId])
@@ -18,26 +16,26 @@ function mainLineOf(document) {
  */
 export function layOutTimeline(document) {
   const mainLine = mainLineOf(document)
-  // The id of the revision that each lane is running to.
-  const lanes = [null]
-  const lanesWhere = test => [...new Set(lanes.flatMap((id, lane) => (id && test(id) ? drawn(lane) : [])))]
-  const freeLane = () => (lanes.includes(null, 1) ? lanes.indexOf(null, 1) : lanes.length)
-  const laneTo = (id, otherwise) => (lanes.includes(id) ? lanes.indexOf(id) : otherwise)
+  // The ids of the revisions that each lane is running to. Only the shared lane holds more than one.
+  const lanes = Array.from({ length: SHARED_LANE + 1 }, () => new Set())
+  const lanesWhere = test => [...lanes.keys()].filter(lane => test(lanes[lane]))
+  const freeLane = () => lanesWhere(ids => !ids.size).find(lane => lane > 0) ?? SHARED_LANE
+  const laneTo = id => lanesWhere(ids => ids.has(id))[0]
   const runTo = (id, lane) => {
-    lanes[lane] = id
-    return drawn(lane)
+    lanes[lane].add(id)
+    return lane
   }
 
   function place(revision) {
     const { id, parentRevisionId: parentId, mergedRevisionId: mergedId } = revision
-    const lane = mainLine.has(id) ? 0 : laneTo(id, freeLane())
-    const down = lanesWhere(to => to === id)
-    const passing = lanesWhere(to => to !== id)
-    while (lanes.includes(id)) lanes[lanes.indexOf(id)] = null
+    const down = lanesWhere(ids => ids.has(id))
+    const lane = mainLine.has(id) ? 0 : (down[0] ?? freeLane())
+    for (const ended of down) lanes[ended].delete(id)
+    const passing = lanesWhere(ids => ids.size)
     const on = new Set()
-    if (parentId) on.add(runTo(parentId, lane && laneTo(parentId, lane)))
-    if (mergedId) on.add(runTo(mergedId, laneTo(mergedId, freeLane())))
-    return { revision, lane: drawn(lane), down, passing, on: [...on] }
+    if (parentId) on.add(runTo(parentId, lane && (laneTo(parentId) ?? lane)))
+    if (mergedId) on.add(runTo(mergedId, laneTo(mergedId) ?? freeLane()))
+    return { revision, lane, down, passing, on: [...on] }
   }
 
   const entries = [...document.revisions].reverse().map(place)

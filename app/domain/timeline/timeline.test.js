@@ -1,3 +1,4 @@
+import { manyBranches } from '../../../test/builders/histories.js'
 import { bread, cooked, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
 import { bestRevisionOf } from '../history/index.js'
 import { formatAmount } from '../quantity/index.js'
@@ -34,6 +35,16 @@ describe('lanes', () => {
   test('many tries from one revision need two lanes', () => {
     const tries = Array.from({ length: 30 }, (_, grams) => [salt(grams), 1])
     expect(layOutTimeline(historyOf(...tries)).laneCount).toBe(2)
+  })
+
+  test('branches past the fifth share the last lane, which runs until the last of them has joined', () => {
+    const [tries, line] = [drawn(manyBranches(7)).slice(0, 7), drawn(manyBranches(7)).slice(7)]
+    expect(tries.map(([, { lane }]) => lane)).toEqual([1, 2, 3, 4, 5, 5, 5])
+    expect(line.slice(-3)).toEqual([
+      [3, { lane: 0, down: [0, 5], passing: [5], on: [0] }],
+      [2, { lane: 0, down: [0, 5], passing: [5], on: [0] }],
+      [1, { lane: 0, down: [0, 5], passing: [], on: [] }],
+    ])
   })
 })
 
