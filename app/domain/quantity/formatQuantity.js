@@ -24,3 +24,7 @@ export function formatQuantity({ quantity, quantityMax, unit }, options = {}) {
 
 /** "1½ tsp". */
 export const formatAmount = (amount, options) => `${formatQuantity(amount, options)} ${amount.unit ?? ''}`.trim()
+
+/** "×1½". */
+export const formatFactor = (factor, decimalMark) =>
+  `×${formatQuantity({ quantity: factor, unit: '' }, { decimalMark })}`

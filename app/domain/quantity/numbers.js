@@ -28,3 +28,10 @@ export function fractionNear(number) {
   }
   return null
 }
+
+export const toFigures = (value, figures) => Number(value.toPrecision(figures))
+
+export const toStep = (value, step) => tidy(Math.round(value / step) * step)
+
+/** How far a rounded value is from the true one, as a share of it. Arithmetic's noise counts as 0. */
+export const errorOf = (rounded, value) => (rounded === value ? 0 : Number(Math.abs(rounded / value - 1).toFixed(9)))
