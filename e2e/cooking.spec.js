@@ -158,7 +158,7 @@ test('settings last, change how amounts show, and lead to About', async ({ page 
 
   await openApp(page, { route: `/recipe/${recipe.id}` })
   await button(page, 'Cook').click()
-  await expect(checkbox(page, '455 g flour')).toBeVisible()
+  await expect(checkbox(page, '≈ 455 g flour (1 lb)')).toBeVisible()
   await button(page, 'Finish').click()
   await expect(radio(page, 'Next morning')).toBeChecked()
   expect(await onlySession(page, recipe)).toMatchObject({ authorLabel: 'Cook A' })

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { formatAmount, inUnits } from '../../domain/quantity'
+import { showAmount } from '../../domain/quantity'
 import { colors, radius, space } from '../../style/tokens'
 import LineMark from '../core/LineMark'
 import Text from '../core/Text'
@@ -11,14 +11,15 @@ import Touchable from '../core/Touchable'
 /** An ingredient in the units chosen in Settings. `mark` replaces its dot; other props reach the Touchable. */
 export default observer(function IngredientRow({ ingredient, mark, textStyle, ...props }) {
   const { settings, services } = useStore()
-  const amount = formatAmount(inUnits(ingredient, settings.unitDisplay), services.device)
+  const { text, written } = showAmount(ingredient, { ...services.device, units: settings.unitDisplay })
   return (
     <Touchable style={styles.row} {...props}>
       <LineMark>{mark ?? <View style={styles.dot} />}</LineMark>
       <View style={styles.words}>
         <Text style={textStyle}>
-          {amount !== '' && <Text variant='strong' tone='muted'>{`${amount} `}</Text>}
+          {text !== '' && <Text variant='strong' tone='muted'>{`${text} `}</Text>}
           {ingredient.name}
+          {written && <Text variant='small' tone='muted'>{` (${written.replace(/ /g, '\u00a0')})`}</Text>}
         </Text>
         {ingredient.note !== '' && (
           <Text variant='small' tone='muted'>

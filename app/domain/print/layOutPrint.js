@@ -33,14 +33,14 @@ function adjustmentsOf(layout, content, { plan, fontPt, pages }) {
 
 /** The pages as placed blocks of marks, in points, and `adjustments`: sentences on where the settings had to give. */
 export function layOutPrint(document, revisionId, preset, options = {}) {
-  const { scale = 1, units = 'asWritten', locale, decimalMark = '.' } = options
+  const { scale = 1, units = 'asWritten', locale, region, decimalMark = '.' } = options
   const written = revisionOf(document, revisionId)
   if (!written) throw new Error('This recipe has no such revision.')
   if (!(scale > 0 && Number.isFinite(scale))) throw new Error('The scale is not a number above 0.')
 
   const layout = layoutOf(preset)
   const revision = { ...written, title: written.title ?? document.title, tags: written.tags ?? document.tags }
-  const content = describeRecipe(document, revision, layout, { scale, units, locale, decimalMark })
+  const content = describeRecipe(document, revision, layout, { scale, units, locale, region, decimalMark })
   const result = (layout.fitToOnePage && fitOnePage(content, layout)) || {
     ...layOutPages(content, layout, layout.fontPt),
     fontPt: layout.fontPt,

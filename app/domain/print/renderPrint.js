@@ -6,7 +6,7 @@ import { layOutPrint } from './layOutPrint.js'
 /**
  * A revision as printed pages. `html` is a whole document that runs no script and loads nothing; `styles` and
  * `pagesHtml` are its parts, for a preview that swaps only those that changed. The rest is `layOutPrint`'s.
- * `options` is `{ scale, units, locale, decimalMark }`, all optional.
+ * `options` is `{ scale, units, locale, region, decimalMark }`, all optional.
  */
 export function renderPrint(document, revisionId, preset, options) {
   const print = layOutPrint(document, revisionId, preset, options)

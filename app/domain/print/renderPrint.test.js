@@ -208,7 +208,12 @@ describe('scaling', () => {
 
   test('gives grams to a tenth, with the device’s decimal mark', () => {
     const print = render(revisedLoaf(), {}, { scale: 9 / 8, decimalMark: ',' })
-    expect(textsOf(print, 'ingredient')[3]).toMatch(/^421,9 g/)
+    expect(textsOf(print, 'ingredient')[3]).toMatch(/^≈ 421,9 g .*\(375\sg\s×1⅛\)$/)
+  })
+
+  test('keeps the written amount beside a converted one', () => {
+    const print = render(weeknightSoup(), {}, { units: 'metric' })
+    expect(textsOf(print, 'ingredient')[1]).toMatch(/^≈ 160 ml cream \(⅔\scup\)$/)
   })
 })
 

@@ -39,7 +39,7 @@ export function scoopsNear(size, names) {
   return [
     usesCups && cupsBy(Math.round),
     usesTablespoons && scoop(toStep(tablespoons, 1 / 2), 'tbsp'),
-    size < 6 && scoop(toStep(size, size < 2 ? 1 / 8 : 1 / 4) || SMALLEST_SPOON, 'tsp'),
+    size < 6 && scoop(toStep(size, size < 3 ? 1 / 8 : 1 / 4) || SMALLEST_SPOON, 'tsp'),
     size < 1 / 8 && scoop(SMALLEST_SPOON, 'tsp'),
     usesCups && cupsBy(Math.floor).flatMap(cup => topUps.map(spoons => both(cup, spoons))),
     usesTablespoons && wholeTablespoons && rest && both(scoop(wholeTablespoons, 'tbsp'), scoop(rest, 'tsp')),

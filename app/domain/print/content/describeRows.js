@@ -1,21 +1,12 @@
 import { isChange } from '../../compare/index.js'
-import { formatAmount, groupIngredients, inUnits, scaleAmount, unitInfo } from '../../quantity/index.js'
+import { formatAmount, formatFactor, groupIngredients, showAmount } from '../../quantity/index.js'
 import { clip, readableWords } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
 const QUOTED_PIECES = 3
 const QUOTED_LENGTH = 40
 
-// Nobody weighs 421.875 g.
-function scaled(ingredient, scale) {
-  const amount = scaleAmount(ingredient, scale)
-  if (scale === 1 || unitInfo(amount.unit)?.system !== 'metric') return amount
-  const toTenths = value => (value >= 10 ? Math.round(value * 10) / 10 : value)
-  return { ...amount, quantity: toTenths(amount.quantity), quantityMax: toTenths(amount.quantityMax) }
-}
-
-const amountText = (ingredient, { scale, units, decimalMark }, exact = false) =>
-  formatAmount(inUnits(scaled(ingredient, scale), units), { decimalMark, exact })
+const amountText = (ingredient, options) => showAmount(ingredient, options).text
 
 /** With a word diff, the text's new words come underlined. */
 function markedWords(text, words, voice) {
@@ -44,18 +35,21 @@ function formerAmount({ left, right }, options) {
   const former = amountText(left, options)
   if (former !== amountText(right, options)) return former || 'unmeasured'
   // Rounding or conversion hides the difference, so give the old amount to the digit.
-  return amountText(left, { ...options, units: 'asWritten' }, true)
+  const { scale, decimalMark } = options
+  return formatAmount(left, { decimalMark, exact: true }) + (scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`)
 }
 
 function describeIngredient(ingredient, { show, options, voices, changes }) {
   const change = changes?.ingredients.get(ingredient.id)
   const fields = change?.status === 'changed' ? change.fields : []
   const hasNewAmount = fields.includes('quantity') || fields.includes('unit')
-  const amount = { ...voices.strong(amountText(ingredient, options)), underline: hasNewAmount }
+  const { text, written } = showAmount(ingredient, options)
+  const amount = { ...voices.strong(text), underline: hasNewAmount }
   const hasNote = show.notes && ingredient.note.trim()
   const name = [
     ...markedWords(ingredient.name, change?.nameWords, voices.plain),
     ...(hasNote ? [voices.aside(', '), ...markedWords(ingredient.note, change?.noteWords, voices.aside)] : []),
+    ...(written ? [voices.aside(` (${written.replace(/ /g, '\u00a0')})`)] : []),
   ]
   const was = [
     hasNewAmount && formerAmount(change, options),
