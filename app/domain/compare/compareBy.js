@@ -1,24 +1,32 @@
-import { againstBase, perServing } from '../quantity/index.js'
+import { againstBase, haveLikeBases, matchShares, perServing } from '../quantity/index.js'
 import { compareRevisions } from './compareRevisions.js'
 
 const MEASURES = {
   written: content => content,
   serving: perServing,
-  base: (content, { baseIds }) => againstBase(content, baseIds),
+  base: (content, { baseIds, region }) => againstBase(content, baseIds, region),
 }
 
-/** The content with its amounts in a basis of `{ kind: 'written' | 'serving' | 'base', baseIds }`, or null. */
+/** The content with its amounts in a basis of `{ kind: 'written' | 'serving' | 'base', baseIds, region }`, or null. */
 export const measuredBy = (basis, content) => MEASURES[basis.kind](content, basis)
 
 /**
  * A comparison of `left` and `right` as `written`, with its ingredients compared again in another basis; null if
- * either side can't be measured that way. Each of those rows keeps its `written` twin.
+ * either side can't be measured that way, or if one base is a weight and the other isn't. An equal share is no change,
+ * whatever its unit. Each of those rows keeps its `written` twin.
  */
 export function compareBy(basis, written, left, right) {
   if (basis.kind === 'written') return written
   const sides = [left, right].map(content => measuredBy(basis, content))
-  if (sides.includes(null)) return null
-  const { ingredients } = compareRevisions(...sides.map(side => ({ ingredients: side.ingredients, steps: [] })))
+  if (sides.includes(null) || !haveLikeBases(...sides)) return null
+  const pairs = written.ingredients.map(row =>
+    matchShares(sides[0].ingredients[row.leftIndex], sides[1].ingredients[row.rightIndex], basis.region),
+  )
+  const shares = sides.map((side, at) => {
+    const byId = new Map(pairs.map(pair => [pair[at]?.id, pair[at]]))
+    return { ingredients: side.ingredients.map(({ id }) => byId.get(id)), steps: [] }
+  })
+  const { ingredients } = compareRevisions(...shares)
   const { changeCount, ...sections } = written
   return {
     ...sections,

@@ -1,16 +1,14 @@
-import { convertQuantity, PERCENT } from '../quantity/index.js'
-import { fromTo } from '../text/index.js'
+import { convertQuantity, endsOf, PERCENT } from '../quantity/index.js'
+import { fold, fromTo, isolate } from '../text/index.js'
 import { amountText, quantityText } from './labels.js'
 
 // Converting between units leaves noise in a float's last digits.
 const NOISE = 1e-9
 
-const endsOf = amount => [amount.quantity, amount.quantityMax ?? amount.quantity]
-
 /** Both ends of two amounts in the right one's unit, as `[from, to]` pairs; null where they can't be set side by side. */
-export function pairedEnds(left, right) {
+export function pairedEnds(left, right, region) {
   if (left.quantity == null || right.quantity == null) return null
-  const from = endsOf(left).map(end => convertQuantity(end, left.unit, right.unit))
+  const from = endsOf(left).map(end => convertQuantity(end, left.unit, right.unit, region))
   return from[0] === null ? null : endsOf(right).map((to, index) => [from[index], to])
 }
 
@@ -23,8 +21,8 @@ function formatRise(from, to, decimalMark) {
   return `${to > from ? '+' : '−'}${String(size).replace('.', decimalMark)}%`
 }
 
-function differenceOf(left, right, decimalMark) {
-  const ends = pairedEnds(left, right)
+function differenceOf(left, right, { decimalMark, region }) {
+  const ends = pairedEnds(left, right, region)
   // "72→75%" beside "+4%" would be two meanings of one sign.
   if (!ends || right.unit === PERCENT || ends.some(([from, to]) => from === 0 && to !== 0)) return ''
   const [low, high] = ends.map(([from, to]) => formatRise(from, to, decimalMark))
@@ -39,13 +37,33 @@ export const hasAmountChange = row => row.fields.includes('quantity') || row.fie
  * The difference is "same amount" when only the unit it is written in changed, and "" where there is none to give.
  * `format` holds the options under which the two quantities don't look alike.
  */
-export function amountChange({ left, right, fields }, { decimalMark = '.' } = {}) {
+export function amountChange({ left, right, fields }, { decimalMark = '.', region } = {}) {
   const exact = fields.includes('quantity') && quantityText(left) === quantityText(right)
   const format = { decimalMark, exact }
   const sharesUnit = !fields.includes('unit') && left.quantity != null && right.quantity != null
   // "1→50 g" would read as 1 g.
   const lacksUnit = !sharesUnit && left.quantity != null && !left.unit && right.unit && right.quantity != null
-  const from = ((sharesUnit ? quantityText : amountText)(left, format) || 'no amount') + (lacksUnit ? ' (no unit)' : '')
+  const aside = left.per && !right.per ? ` per ${left.per}` : lacksUnit ? ' (no unit)' : ''
+  const from = ((sharesUnit ? quantityText : amountText)(left, format) || 'no amount') + aside
   const to = amountText(right, format) || 'no amount'
-  return { from, to, text: fromTo(from, to), difference: differenceOf(left, right, decimalMark), sharesUnit, format }
+  return {
+    from,
+    to,
+    text: fromTo(from, to),
+    difference: differenceOf(left, right, { decimalMark, region }),
+    sharesUnit,
+    format,
+  }
+}
+
+/**
+ * What a share is a share of, to follow the ingredient's name: "of the flour", or "per kg of flour" after "4 eggs".
+ * It is "" for any other amount.
+ */
+export function shareOfText({ name, unit, per, isBase, isByVolume }, baseName) {
+  if (!baseName || !(per || unit === PERCENT)) return ''
+  if (per) return `per ${per} of ${isolate(baseName)}`
+  // Never "flour of the flour".
+  const whole = isBase ? 'total' : fold(name).includes(fold(baseName)) ? 'base' : isolate(baseName)
+  return `of the ${whole}${isByVolume ? ', by volume' : ''}`
 }

@@ -1,18 +1,21 @@
+import { formatFactor, hasAmountInName } from '../quantity/index.js'
 import { pairedEnds } from './amountChange.js'
-import { quantityText } from './labels.js'
 
 // Other apps write a third as 0.333, so an amount may be this far from what it stands for.
 const ROUNDING = 0.0007
 const ROUNDING_SHARE = 0.005
 
-/** The one factor by which every amount on both sides grew or shrank, or null. One amount alone is no batch. */
+/**
+ * The one factor by which every amount on both sides grew or shrank, or null. One amount alone is no batch. Rows that
+ * only one side has are not looked at.
+ */
 export function commonFactor({ ingredients }) {
   const ends = []
   for (const { left, right, status } of ingredients) {
     if (!left || !right) continue
     if (!left.quantity && !right.quantity) {
       // An amount written into the name ("about 500 g potatoes") can't be checked.
-      if (/\d/.test(right.name)) return null
+      if (hasAmountInName(left) || hasAmountInName(right)) return null
       continue
     }
     const paired = status === 'changed' && pairedEnds(left, right)
@@ -29,4 +32,4 @@ export function commonFactor({ ingredients }) {
 export const isScaledBy = (factor, from, to) =>
   Math.abs(from * factor - to) <= Math.min(ROUNDING * (1 + factor), ROUNDING_SHARE * to)
 
-export const factorText = (factor, decimalMark) => `×${quantityText({ quantity: factor, unit: '' }, { decimalMark })}`
+export const factorText = formatFactor

@@ -1,8 +1,9 @@
 import { measuredBy } from '../compare/index.js'
 import { revisionLabel } from '../history/index.js'
-import { isFlour } from '../quantity/index.js'
+import { baseTotal, formatFactor, hasAmountInName, haveLikeBases, isFlour, unitInfo } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
-import { commonFactor, factorText } from './commonFactor.js'
+import { clip } from '../words/index.js'
+import { commonFactor } from './commonFactor.js'
 import { ingredientNamer, latestOf } from './labels.js'
 
 const LONGEST_BASE_NAME = 20
@@ -21,28 +22,52 @@ export function baseNameOf({ ingredients }, baseIds) {
   return rows.every(isFlour) ? 'flour' : 'base'
 }
 
+const AS_WRITTEN = 'so amounts are shown as written.'
+
+function baseProblem(revision, baseIds) {
+  const label = revisionLabel(revision)
+  const rows = revision.ingredients.filter(row => baseIds.includes(row.id))
+  const unread = rows.find(hasAmountInName)
+  if (unread) return `In ${label} the amount of “${isolate(clip(unread.name))}” is part of its name, ${AS_WRITTEN}`
+  const units = new Set(rows.filter(row => row.quantity).map(row => isolate(row.unit || 'pieces')))
+  if (!units.size) return `${label} has no amount for the base, ${AS_WRITTEN} Choose another base ingredient.`
+  const what = rows.every(isFlour) ? 'flours' : 'base ingredients'
+  return `The ${what} of ${label} are in ${[...units].join(' and ')}, which don’t add up, ${AS_WRITTEN}`
+}
+
+function howMeasured({ base: { unit, isByVolume } }) {
+  if (unit === 'g') return 'by weight'
+  return isByVolume && unitInfo(unit) ? 'by volume' : `in ${isolate(unit || 'pieces')}`
+}
+
 /** Why a pair can't be compared in this basis, or null if it can. */
 export function basisProblem(basis, { left, right }) {
-  const side = [left, right].find(revision => !measuredBy(basis, revision))
-  if (!side) return null
-  const label = revisionLabel(side)
-  if (basis.kind === 'serving') return `${label} has no servings, so amounts are shown as written.`
-  const hasBase = side.ingredients.some(row => row.quantity && basis.baseIds.includes(row.id))
-  return hasBase
-    ? `The units of the base in ${label} don’t add up, so amounts are shown as written. Choose fewer base ingredients.`
-    : `${label} has no amount for the base, so amounts are shown as written. Choose another base ingredient.`
+  const sides = [left, right].map(revision => measuredBy(basis, revision))
+  const lacking = [left, right][sides.indexOf(null)]
+  if (lacking && basis.kind === 'serving') return `${revisionLabel(lacking)} has no servings, ${AS_WRITTEN}`
+  if (lacking) return baseProblem(lacking, basis.baseIds)
+  if (haveLikeBases(...sides)) return null
+  const [from, to] = sides.map(howMeasured)
+  return `${revisionLabel(left)} measures the base ${from} and ${revisionLabel(right)} ${to}, ${AS_WRITTEN}`
 }
 
 export function explainBasis(basis, written) {
   if (basis.kind === 'written') return null
   if (basis.kind === 'serving') return 'Amounts are for one serving.'
   const names = baseChoicesOf(written).flatMap(({ id, name }) => (basis.baseIds.includes(id) ? isolate(name) : []))
-  return `Amounts are percentages of ${names.join(' + ')}.`
+  const ingredients = written.ingredients.flatMap(row => row.right ?? [])
+  const isByVolume = baseTotal({ ingredients }, basis.baseIds, basis.region)?.isByVolume
+  const caveat = isByVolume ? ' by volume, which are not a baker’s percentages by weight' : ''
+  return `Amounts are percentages of ${names.join(' + ')}${caveat}.`
 }
 
 export function explainScale(written, decimalMark) {
   const factor = commonFactor(written)
-  return factor && `${factorText(factor, decimalMark)}: the whole batch is scaled, in the same proportions.`
+  if (!factor) return null
+  const times = formatFactor(factor, decimalMark)
+  return written.ingredients.every(({ left, right, fields }) => left && right && !fields.includes('name'))
+    ? `${times}: the whole batch is scaled, in the same proportions.`
+    : `The amounts that both revisions have are ${times}, but the ingredients differ.`
 }
 
 export const explainFork = (ancestor, { left, right }) =>

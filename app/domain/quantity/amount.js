@@ -1,4 +1,4 @@
-import { fractionNear, tidy } from './numbers.js'
+import { errorOf, fractionNear, tidy } from './numbers.js'
 import { showsFractions, unitFor } from './units.js'
 
 // An amount is `{ quantity, quantityMax, unit }`, such as an ingredient. Only a range has a `quantityMax`.
@@ -8,7 +8,11 @@ export const endsOf = ({ quantity, quantityMax }) => [quantity, quantityMax ?? q
 export const middleOf = ({ quantity, quantityMax }) => (quantity + (quantityMax ?? quantity)) / 2
 
 /** The number that a cook reads: a third for the 0.333 that other apps write. */
-export const meantBy = (value, unit) => (showsFractions(unit) && fractionNear(value)?.value) || value
+export function meantBy(value, unit) {
+  const fraction = showsFractions(unit) && fractionNear(value)?.value
+  // A longer decimal that only happens to lie near a fraction means itself.
+  return fraction && (Number(value.toFixed(3)) === value || errorOf(fraction, value) < 0.0005) ? fraction : value
+}
 
 /** The amount with `change` applied to both ends of its range, in `unit`. Its other fields are kept. */
 export function mapAmount({ quantityMax, ...amount }, change, unit = amount.unit) {

@@ -1,8 +1,19 @@
-export { scaleAmount } from './amount.js'
+export { endsOf, scaleAmount } from './amount.js'
 export { atOwnBatch, hasAmountInName, scaleForAmount, scaleForServings } from './batch.js'
 export { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 export { groupIngredients } from './groupIngredients.js'
 export { parseQuantity } from './parseQuantity.js'
-export { againstBase, baseTotal, defaultBaseIds, isFlour, PERCENT, percentOfBase, perServing } from './proportions.js'
+export {
+  againstBase,
+  bakersPercentages,
+  haveLikeBases,
+  matchShares,
+  PERCENT,
+  percentOfBase,
+  perServing,
+  totalWeight,
+} from './proportions.js'
+export { baseIdsFor, baseTotal, chooseBase, defaultBaseIds } from './base.js'
+export { isFlour } from './staples.js'
 export { showAmount } from './showAmount.js'
 export { convertQuantity, isUnitWord, unitInfo } from './units.js'

@@ -1,74 +1,21 @@
-import { fold } from '../text/index.js'
-import { convertQuantity, unitInfo } from './units.js'
+import { endsOf, mapAmount, meantBy } from './amount.js'
+import { baseTotal, sizeIn } from './base.js'
+import { hasAmountInName } from './batch.js'
+import { errorOf, fractionNear, tidy, toFigures, toStep } from './numbers.js'
+import { convertQuantity, REFERENCE_UNITS, showsFractions, unitInfo } from './units.js'
 
 export const PERCENT = '%'
 
-const FLOUR = /flour|semolina|mehl|farin[ae]|harina|farinha|мука|面粉|麵粉|筋粉|麦粉|力粉/
-export const isFlour = ({ name }) => FLOUR.test(fold(name))
-
-const REFERENCE_UNITS = { mass: 'g', volume: 'ml' }
-
-const middleOf = ({ quantity, quantityMax }) => (quantity + (quantityMax ?? quantity)) / 2
-
-/** An ingredient's size in grams or millilitres, or null if it isn't measured that way. */
-const sizeOf = (ingredient, kind) =>
-  ingredient.quantity ? convertQuantity(middleOf(ingredient), ingredient.unit, REFERENCE_UNITS[kind]) : null
-
-function baseOf({ ingredients }) {
-  const largest = (rows, kind) => rows.reduce((best, row) => (sizeOf(row, kind) > sizeOf(best, kind) ? row : best))
-  for (const kind of Object.keys(REFERENCE_UNITS)) {
-    const measured = ingredients.filter(row => sizeOf(row, kind))
-    if (!measured.length) continue
-    const most = largest(measured, kind)
-    const flours = measured.filter(isFlour)
-    // A spoon of flour doesn't make a stew a bake.
-    const isBake = flours.reduce((sum, row) => sum + sizeOf(row, kind), 0) >= sizeOf(most, kind) / 4
-    return isBake ? flours : [most]
-  }
-  return ingredients.filter(row => row.quantity).slice(0, 1)
-}
-
-/**
- * The ingredients that the others are measured against, until the cook chooses: the flours, as bakers do, or else the
- * largest by weight or volume. Given several contents, it serves them all.
- */
-export const defaultBaseIds = (...contents) => {
-  const bases = contents.map(baseOf).filter(rows => rows.length)
-  const flours = bases.filter(rows => isFlour(rows[0]))
-  const inAll = ({ id }) => contents.every(({ ingredients }) => ingredients.some(row => row.id === id && row.quantity))
-  const chosen = flours.length ? flours.flat() : (bases.findLast(rows => inAll(rows[0])) ?? bases.flat())
-  return [...new Set(chosen.map(row => row.id))]
-}
-
-/** The base ingredients added up, as an amount; null if there is nothing to add or their units don't convert. */
-export function baseTotal({ ingredients }, baseIds) {
-  const ids = new Set(baseIds)
-  const rows = ingredients.filter(row => ids.has(row.id) && row.quantity)
-  if (!rows.length) return null
-  const unit = REFERENCE_UNITS[unitInfo(rows[0].unit)?.kind] ?? rows[0].unit
-  const sizes = rows.map(row => convertQuantity(middleOf(row), row.unit, unit))
-  return sizes.includes(null) ? null : { quantity: sizes.reduce((sum, size) => sum + size), unit }
-}
-
 // Enough figures to show any change that a cook could make, and few enough to drop the noise of division.
-const settle = value => Number(value.toPrecision(9))
+const settle = value => toFigures(value, 9)
 
-const withAmount = (ingredient, unit, measure) => ({
-  ...ingredient,
-  unit,
-  quantity: settle(measure(ingredient.quantity)),
-  ...(ingredient.quantityMax != null && { quantityMax: settle(measure(ingredient.quantityMax)) }),
-})
-
-/** The ingredient with its amount as a percentage of `total`, in the unit '%'; null where it doesn't convert. */
-export function percentOfBase(ingredient, total) {
-  if (!total || convertQuantity(ingredient.quantity, ingredient.unit, total.unit) === null) return null
-  return withAmount(
-    ingredient,
-    PERCENT,
-    value => (100 * convertQuantity(value, ingredient.unit, total.unit)) / total.quantity,
-  )
+/** The ingredient with its amount as a percentage of a `baseTotal`, in the unit '%'; null where it doesn't convert. */
+export function percentOfBase(row, total, region) {
+  if (!total || row.quantity == null || sizeIn(total.unit, row, 1, region) === null) return null
+  return mapAmount(row, value => settle((100 * sizeIn(total.unit, row, value, region)) / total.quantity), PERCENT)
 }
+
+const times = (row, factor) => mapAmount(row, value => settle(meantBy(value, row.unit) * factor))
 
 const mapAmounts = (content, change) => ({
   ...content,
@@ -77,20 +24,87 @@ const mapAmounts = (content, change) => ({
 
 /** The content with its amounts for one serving, or null if it has no servings. */
 export const perServing = content =>
-  content.servings ? mapAmounts(content, row => withAmount(row, row.unit, value => value / content.servings)) : null
+  content.servings ? mapAmounts(content, row => times(row, 1 / content.servings)) : null
+
+const THOUSANDS = { g: 'kg', ml: 'litre' }
 
 /**
- * The content with its amounts as percentages of the base, or null if it has no such base. What doesn't convert
- * (eggs against grams of flour) is given per fixed amount of the base instead, so that it still follows the batch.
+ * The content with its amounts as percentages of its `base`, or null if it has no such base. What doesn't convert (eggs
+ * against grams of flour) is given `per` kg, litre or unit of the base instead, so that it still follows the batch.
  */
-export function againstBase(content, baseIds) {
-  const total = baseTotal(content, baseIds)
-  if (!total) return null
-  const isMeasured = unitInfo(total.unit) !== null
-  const per = isMeasured ? `per ${total.unit === 'g' ? 'kg' : 'litre'}` : `per 1 ${total.unit}`.trim()
-  const share = (isMeasured ? 1000 : 1) / total.quantity
-  return mapAmounts(
-    content,
-    row => percentOfBase(row, total) ?? withAmount(row, `${row.unit} ${per}`.trim(), value => value * share),
+export function againstBase(content, baseIds, region) {
+  const base = baseTotal(content, baseIds, region)
+  if (!base) return null
+  const per = THOUSANDS[base.unit] ?? (base.unit || 'piece')
+  const factor = (THOUSANDS[base.unit] ? 1000 : 1) / base.quantity
+  const shareOf = row => {
+    const percent = percentOfBase(row, base, region)
+    if (!percent) return { ...times(row, factor), per }
+    return { ...percent, isBase: baseIds.includes(row.id), isByVolume: base.isByVolume }
+  }
+  return { ...mapAmounts(content, shareOf), base }
+}
+
+/** Whether two measured contents can be set side by side: 70% by weight is not 70% by volume. */
+export const haveLikeBases = ({ base: left }, { base: right }) =>
+  !left || convertQuantity(1, left.unit, right.unit) === 1
+
+/** A share as it is read: a kitchen fraction if it is one, else three figures or tenths. */
+function roundShare(share) {
+  const keepsFractions = share.unit !== PERCENT && showsFractions(share.unit)
+  const round = value =>
+    (keepsFractions && fractionNear(value)?.value) || (value >= 10 ? toStep(value, 0.1) : toFigures(value, 3))
+  return mapAmount(share, round)
+}
+
+const inUnit = (share, unit, region) => mapAmount(share, end => convertQuantity(end, share.unit, unit, region), unit)
+
+// A share of 0.125 kg reads better as 125 g, and one of 0.0833 cup as 4 tsp.
+function readableUnit({ quantity, unit }) {
+  const info = unitInfo(unit)
+  if (info?.system === 'metric') return quantity < 1 && info.size > 1 ? REFERENCE_UNITS[info.kind] : unit
+  if (info?.id === 'lb') return quantity < 1 ? 'oz' : unit
+  if (info?.id !== 'cup' || quantity >= 1 / 4) return unit
+  return settle(quantity * 16) % 1 === 0 || quantity >= 1 / 8 ? 'tbsp' : 'tsp'
+}
+
+// Shares closer than this differ only by how someone rounded an amount.
+const SAME_SHARE = 0.001
+
+/**
+ * One ingredient's shares on two sides, rounded for reading and in one unit where they convert. Equal shares come out
+ * as the very same amount. Either side may be missing.
+ */
+export function matchShares(left, right, region) {
+  const readable = share => (share?.quantity == null ? share : roundShare(inUnit(share, readableUnit(share))))
+  const to = readable(right)
+  const converts = to?.quantity != null && left && convertQuantity(left.quantity, left.unit, to.unit, region) !== null
+  if (!converts) return [readable(left), to]
+  const from = inUnit(left, to.unit, region)
+  const exact = endsOf(inUnit(right, to.unit))
+  const isSame = endsOf(from).every((end, at) => errorOf(end, exact[at]) <= SAME_SHARE)
+  const { quantity, quantityMax } = isSame ? to : roundShare(from)
+  return [{ ...left, quantity, quantityMax, unit: to.unit }, to]
+}
+
+/**
+ * Baker's percentages, as `{ percents, isByVolume }`, or null where the base has no total. `percents` maps the id of
+ * each ingredient that has one to a rounded amount in the unit '%'. They are the same at every batch.
+ */
+export function bakersPercentages(content, baseIds, region) {
+  const shares = againstBase(content, baseIds, region)
+  if (!shares) return null
+  const rows = shares.ingredients.filter(row => row.quantity != null && !row.per)
+  return { percents: new Map(rows.map(row => [row.id, roundShare(row)])), isByVolume: shares.base.isByVolume }
+}
+
+/** What the ingredients weigh together, as an amount in grams, with `leftOut`: those that have an amount but no weight. */
+export function totalWeight({ ingredients }, region) {
+  const hasWeight = row => row.quantity != null && sizeIn('g', row, 1, region) !== null
+  const weighed = ingredients.filter(hasWeight)
+  const [quantity, quantityMax] = [0, 1].map(end =>
+    tidy(weighed.reduce((sum, row) => sum + sizeIn('g', row, endsOf(row)[end], region), 0)),
   )
+  const leftOut = ingredients.filter(row => !hasWeight(row) && (row.quantity || hasAmountInName(row)))
+  return { quantity, ...(quantityMax !== quantity && { quantityMax }), unit: 'g', leftOut }
 }

@@ -110,11 +110,11 @@ const UNSIZED_KEYS = new Set([...FORMS.keys(), ...UNSIZED.split(/\s+/).flatMap(s
 /** Whether this is a unit at all, as "g", "cloves" and "Prise" are. */
 export const isUnitWord = unitText => unitInfo(unitText) !== null || UNSIZED_KEYS.has(keyOf(unitText))
 
-/** Whether two units are one word, case, dots and an English plural aside. */
+/** Whether two units are one word, case, dots and a plural (cups, Tassen) aside. */
 function sameUnitWord(left, right) {
   const [shorter, longer] = [keyOf(left), keyOf(right)].sort((a, b) => a.length - b.length)
   // A letter or two is an abbreviation, and "cs" is no plural of "c".
-  return shorter === longer || (shorter.length > 1 && plural(shorter) === longer)
+  return shorter === longer || (shorter.length > 1 && [plural(shorter), shorter.replace(/e$/, 'en')].includes(longer))
 }
 
 /**

@@ -1,0 +1,106 @@
+import { meantBy, middleOf } from './amount.js'
+import { hasAmountInName } from './batch.js'
+import { isFlour, isStock, isWater, useOfFlour } from './staples.js'
+import { convertQuantity, REFERENCE_UNITS, unitInfo } from './units.js'
+
+// Cups whose size differs by kitchen.
+const CUP = /^(?:tassen?|tasses?|tazas?|tazz[ae]|becher|glas|gläser|glass|glasses|verres?|mugs?|杯|碗|カップ|合)$/i
+const POUND = /^(?:pfund|livres?|斤)$/i
+const FLOUR_DENSITY = 0.55
+// A spoon of flour doesn't make a stew a bake, nor a knob of butter a pot of rice a dish of butter.
+const LEAST_SHARE = 1 / 5
+
+// Good enough to tell a main ingredient from a minor one, and never shown.
+function roughGrams(row) {
+  const { kind, size } = unitInfo(row.unit) ?? (CUP.test(row.unit) ? { kind: 'volume', size: 200 } : {})
+  const grams = middleOf(row) * (size ?? (POUND.test(row.unit) ? 500 : 1))
+  return kind === 'volume' && isFlour(row) ? grams * FLOUR_DENSITY : grams
+}
+
+const largestOf = rows => rows.reduce((best, row) => (roughGrams(row) > roughGrams(best) ? row : best), rows[0])
+
+function floursOf(ingredients) {
+  const flours = ingredients.filter(row => (row.quantity || hasAmountInName(row)) && isFlour(row))
+  const largest = largestOf(flours)
+  const dough = flours.filter(row => useOfFlour(row) === 'dough' || (row === largest && useOfFlour(row) === 'unclear'))
+  return dough.length ? dough : flours.filter(row => useOfFlour(row) === 'beside')
+}
+
+function findBase(ingredients) {
+  const measured = ingredients.filter(row => row.quantity)
+  if (!measured.length) return []
+  const flours = floursOf(ingredients)
+  const flourGrams = flours.reduce((sum, row) => sum + roughGrams(row), 0)
+  if (flourGrams >= roughGrams(largestOf(measured)) * LEAST_SHARE) return flours
+
+  const foods = measured.filter(row => !isWater(row) && !isStock(row) && (unitInfo(row.unit) || CUP.test(row.unit)))
+  const largest = largestOf(foods.length ? foods : measured)
+  const heaviest = largestOf(foods.filter(row => unitInfo(row.unit)?.kind === 'mass'))
+  return [heaviest && roughGrams(heaviest) >= roughGrams(largest) * LEAST_SHARE ? heaviest : largest]
+}
+
+const bases = new WeakMap()
+
+function baseOf({ ingredients }) {
+  if (!bases.has(ingredients)) bases.set(ingredients, findBase(ingredients))
+  return bases.get(ingredients)
+}
+
+const idsOf = rows => [...new Set(rows.map(row => row.id))]
+
+/**
+ * The ingredients that the others are measured against, until the cook chooses: the dough's flours, as bakers do, or
+ * else the main ingredient. Given several contents, it serves them all.
+ */
+export function defaultBaseIds(...contents) {
+  const found = contents.map(baseOf).filter(rows => rows.length)
+  const flours = found.filter(rows => isFlour(rows[0]))
+  const inAll = ({ id }) => contents.every(({ ingredients }) => ingredients.some(row => row.id === id && row.quantity))
+  return idsOf(flours.length ? flours.flat() : (found.findLast(rows => inAll(rows[0])) ?? found.flat()))
+}
+
+const floursIn = contents => idsOf(contents.flatMap(({ ingredients }) => floursOf(ingredients)))
+
+/**
+ * The base for these contents under the cook's `choice`, as `chooseBase` makes it; without one, the default. A base of
+ * flour takes in every flour of the dough that the cook hasn't declined, such as one added later.
+ */
+export function baseIdsFor(choice, ...contents) {
+  if (!choice) return defaultBaseIds(...contents)
+  const flours = choice.takesFlour ? floursIn(contents).filter(id => !choice.declined.includes(id)) : []
+  return [...new Set([...choice.chosen, ...flours])]
+}
+
+/** The choice that makes `baseIds` the base of these contents. What the `former` choice said of other rows stands. */
+export function chooseBase(former, baseIds, ...contents) {
+  const flours = floursIn(contents)
+  const declined = [...new Set([...(former?.declined ?? []), ...flours])].filter(id => !baseIds.includes(id))
+  const takesFlour = flours.length ? flours.some(id => baseIds.includes(id)) : Boolean(former?.takesFlour)
+  return { chosen: baseIds, declined, takesFlour }
+}
+
+/** An amount of this ingredient in another unit, or null. A millilitre of water counts as a gram. */
+export function sizeIn(unit, row, value, region) {
+  const quantity = meantBy(value, row.unit)
+  const converted = convertQuantity(quantity, row.unit, unit, region)
+  if (converted !== null) return converted
+  const [from, to] = [row.unit, unit].map(text => REFERENCE_UNITS[unitInfo(text)?.kind])
+  if (!from || !to || !isWater(row)) return null
+  return convertQuantity(convertQuantity(quantity, row.unit, from, region), to, unit, region)
+}
+
+/**
+ * The base ingredients added up, as `{ quantity, unit, isByVolume }`. Null if there is nothing to add, or if one of them
+ * can't be added: its unit doesn't convert, or its amount is in its name.
+ */
+export function baseTotal({ ingredients }, baseIds, region) {
+  const named = ingredients.filter(row => baseIds.includes(row.id))
+  const rows = named.filter(row => row.quantity)
+  if (!rows.length || named.some(hasAmountInName)) return null
+  const lead = rows.length > 1 ? (rows.find(row => !isWater(row)) ?? rows[0]) : rows[0]
+  const kind = unitInfo(lead.unit)?.kind
+  const unit = kind && convertQuantity(1, lead.unit, REFERENCE_UNITS[kind], region) ? REFERENCE_UNITS[kind] : lead.unit
+  const sizes = rows.map(row => sizeIn(unit, row, middleOf(row), region))
+  if (sizes.includes(null)) return null
+  return { quantity: sizes.reduce((sum, size) => sum + size), unit, isByVolume: kind === 'volume' || CUP.test(unit) }
+}
