@@ -1,8 +1,9 @@
 import { findEdits } from './findEdits.js'
 
 const HAS_WORD = /[\p{L}\p{N}]/u
-// One mark of punctuation, one character of an unspaced script, or a word of up to three letters.
-const STRAY = /^\s*(?:[^\s\d]|[^\s\d.,;:!?\u0e00-\u0eff\u2e80-\uffff]{2,3})?\s*$/
+// One mark of punctuation, or a word that only joins others. Shortness is no guide: "egg", "min", "not" and "盐" matter.
+const STRAY =
+  /^\s*(?:[-–—.,;:!?()、。，；：！？（）]|an?|and|the|of|to|it|und|de[mnrs]|die|das|et|la|le|и|[的了和与のをにはがと])?\s*$/i
 const STOP_THEN_MORE = /^(?:[.,;!?]\s|[。，；！？、][\u3041-\u3096\u4e00-\u9fff])/
 const STOP_AT_END = /^.(?:\s|$)|^[。，；！？、][\u3041-\u3096\u4e00-\u9fff]/
 
