@@ -1,4 +1,6 @@
 export { diffText, readableWords } from './diffText.js'
 export { clip, excerptOf } from './excerpt.js'
+export { likeness, sharedCount, termsOf } from './likeness.js'
 export { longestRise } from './longestRise.js'
+export { splitSentences } from './sentences.js'
 export { tokenize } from './tokenize.js'

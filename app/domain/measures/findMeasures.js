@@ -1,0 +1,135 @@
+import { isArticle, nextNumber, numberAt } from './readNumber.js'
+import { matchAt, unitAfter, unitBefore } from './readUnit.js'
+
+const RANGE_MARK = / ?[-‐‑–—~～〜] ?| (?:to|or|bis|oder) |-to-| ?(?:[到至]|から) ?/iy
+const BETWEEN_MARK = / (?:and|und) /iy
+const BY = / ?[x×*] ?| by /iy
+const AND_A_HALF = / and a half|[个個]?半/iy
+const AND = /(?: and| und)? ?/iy
+const GLUED_MINUTES = /([0-5]\d)m?(?![\da-z])/iy
+const IN_OTHER_WORDS = / ?[(（/|] ?(?:~|about |ca\. |约)?| or /iy
+
+// Enough to hide a float's noise, so that 0.1 hours is 6 minutes.
+const rounded = value => Number(value.toPrecision(12))
+
+const valueIn = (unit, quantity) => rounded(unit.id === '°F' ? ((quantity - 32) * 5) / 9 : quantity * unit.size)
+
+/** A comparable `value` as a quantity of the unit that `measure` is written in. */
+export const inUnitOf = (measure, value) =>
+  rounded(measure.unitId === '°F' ? (value * 9) / 5 + 32 : value / measure.unitSize)
+
+// Words for numbers have other uses: "a second bowl", "one time", "十分" for "very".
+function takesUnit({ word, mayBeDecimal }, { kind, id, written }) {
+  if (mayBeDecimal) return ['g', 'ml', 'mg', 'W'].includes(id)
+  if (!word) return true
+  if (word >= '\u4e00') return kind === 'time' && !['分', '日'].includes(written)
+  if (written.length < 3) return false
+  return !isArticle(word) || (kind === 'time' && id !== 'seconds')
+}
+
+/** What `read` finds after the `mark` that stands at this place. */
+function after(mark, text, at, read) {
+  const match = matchAt(mark, text, at)
+  const number = match && numberAt(text, at + match[0].length)
+  return number && read(text, number)
+}
+
+function addHalf(text, amount) {
+  const half = matchAt(AND_A_HALF, text, amount.end)
+  return half ? { ...amount, quantity: amount.quantity + 0.5, end: amount.end + half[0].length } : amount
+}
+
+/** A number with its unit, if it has one. */
+function readPlain(text, written) {
+  const number = addHalf(text, written)
+  const unit = unitAfter(text, number.end, number.quantity)
+  if (!unit || !takesUnit(number, unit)) return number
+  const amount = { ...number, unit, end: unit.end }
+  return unit.kind === 'time' ? addHalf(text, amount) : amount
+}
+
+const NEXT_SMALLER = { days: 'hours', hours: 'minutes', minutes: 'seconds', lb: 'oz' }
+
+/** The same, taking in a smaller unit that follows: "1 hour 30 minutes", "1h30". */
+function readAmount(text, number) {
+  const amount = readPlain(text, number)
+  const { unit, quantity, end } = amount
+  if (!NEXT_SMALLER[unit?.id]) return amount
+  const rest = after(AND, text, end, readPlain)
+  const more = rest?.unit?.id === NEXT_SMALLER[unit.id] && (rest.quantity * rest.unit.size) / unit.size
+  if (more && more < 1) return { ...amount, quantity: quantity + more, end: rest.end, isCompound: true }
+  const glued = unit.id === 'hours' && matchAt(GLUED_MINUTES, text, end)
+  return glued
+    ? { ...amount, quantity: quantity + glued[1] / 60, end: end + glued[0].length, isCompound: true }
+    : amount
+}
+
+function measureOf(text, low, high = low, unit = high.unit) {
+  const lowUnit = low.unit?.kind === unit.kind ? low.unit : unit
+  const [value, valueMax] = [valueIn(lowUnit, low.quantity), valueIn(unit, high.quantity)]
+  if (!(value <= valueMax && valueMax < Infinity)) return null
+  const [start, end] = [unit.start ?? low.start, high.end]
+  const written = text.slice(start, end)
+  // What is left of "20–30 minutes" without its unit. Some can't do without it.
+  const standsAlone = !high.word && !high.isCompound && lowUnit.id === unit.id && end === unit.end
+  const figures = standsAlone ? written.slice(0, -unit.written.length).replace(/[^\d０-９¼-¾⅐-⅞]+$/, '') : null
+  const units = { unit: unit.written, unitId: unit.id, unitSize: unit.size }
+  return { kind: unit.kind, start, end, text: written, figures, ...units, value, valueMax }
+}
+
+const canOpenRange = (low, high) =>
+  !low.unit || low.unit.kind === high.unit.kind || (low.unit.kind === 'degrees' && high.unit.kind === 'temperature')
+
+function readMeasure(text, number) {
+  const low = readAmount(text, number)
+  const lead = text.slice(Math.max(0, low.start - 9), low.start)
+  const high = after(/between |zwischen /i.test(lead) ? BETWEEN_MARK : RANGE_MARK, text, low.end, readAmount)
+  // "From 200 °C to 230 °C" is two temperatures.
+  const isMove = low.unit && /(?:from|von) $/i.test(lead)
+  const range = high?.unit && !isMove && canOpenRange(low, high) && measureOf(text, low, high)
+  if (range) return range
+  if (low.unit) return measureOf(text, low)
+  if (low.word || low.mayBeDecimal) return null
+  const leading = unitBefore(text, low.start)
+  if (leading) return measureOf(text, low, high && !high.word ? high : low, leading)
+  // The first of "20 x 30 cm".
+  const side = after(BY, text, low.end, readAmount)?.unit
+  return side?.kind === 'length' ? measureOf(text, low, low, side) : null
+}
+
+const METRIC = ['°C', 'mm', 'cm', 'g', 'kg', 'ml', 'l']
+
+/** "350°F (175°C)" is one measure in two `forms`. The metric one gives its value, whichever comes first. */
+function withOtherForm(text, measure) {
+  const other = after(IN_OTHER_WORDS, text, measure.end, readMeasure)
+  const isRestated =
+    other?.kind === measure.kind &&
+    other.unitId !== measure.unitId &&
+    Math.abs(other.value - measure.value) <= 0.3 * Math.max(other.value, measure.value)
+  if (!isRestated) return { ...measure, forms: [measure] }
+  const end = other.end + (/[)）]/.test(text.charAt(other.end)) && /[(（]/.test(text.slice(measure.end, other.start)))
+  const { value, valueMax } = METRIC.includes(other.unitId) ? other : measure
+  return { ...measure, end, text: text.slice(measure.start, end), value, valueMax, forms: [measure, other] }
+}
+
+/** The measured numbers of a text, in order and not yet named. */
+export function findMeasures(text) {
+  const measures = []
+  let number = nextNumber(text, 0)
+  while (number) {
+    const measure = readMeasure(text, number)
+    if (measure) measures.push(withOtherForm(text, measure))
+    number = nextNumber(text, measure ? measures.at(-1).end : number.end)
+  }
+  return measures
+}
+
+const isEqual = (a, b) => a.value === b.value && a.valueMax === b.valueMax
+
+/** Whether two measures say the same, however they are written. */
+export function sameMeasure(left, right) {
+  if (left.kind !== right.kind) return false
+  const pairs = left.forms.flatMap(a => right.forms.map(b => [a, b]))
+  const inOneUnit = pairs.filter(([a, b]) => a.unitId === b.unitId)
+  return inOneUnit.length ? inOneUnit.every(pair => isEqual(...pair)) : pairs.some(pair => isEqual(...pair))
+}

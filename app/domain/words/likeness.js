@@ -1,0 +1,29 @@
+import { fold } from '../text/index.js'
+
+const TERM =
+  /[\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff]|\d+|[^\s\d!-@[-`{-¿\u2000-\u303f\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff\uff00-\uffef]+/g
+
+const FILLERS = new Set(
+  `a an the of and or to in into on for with at it its is be them then your you about
+  der die das den dem des ein eine einen einem einer und oder mit im zu auf fur von bei
+  的 了 将 把 の を に は が て`.split(/\s+/),
+)
+
+// Rough, but the same for "tomato" and "tomatoes", "berry" and "berries", "Zwiebel" and "Zwiebeln".
+const stem = word => (word.length < 4 ? word : word.replace(/(?:ies?|y|(?:e?n|e)?s?)$/, ''))
+
+/** The words that say what a text is about, blind to case, accents and plurals. In Chinese and the like, characters. */
+export function termsOf(text) {
+  const terms = new Set()
+  for (const word of fold(text).match(TERM) ?? []) if (!FILLERS.has(word)) terms.add(stem(word))
+  return terms
+}
+
+export function sharedCount(left, right) {
+  let count = 0
+  for (const term of left) if (right.has(term)) count++
+  return count
+}
+
+/** The share of their terms that two texts have in common, from 0 to 1. */
+export const likeness = (left, right) => (2 * sharedCount(left, right)) / (left.size + right.size || 1)
