@@ -1,0 +1,2 @@
+export { kinshipOf } from './kinship.js'
+export { recogniseRows } from './recogniseRows.js'
