@@ -1,28 +1,66 @@
 import { diff3Merge } from 'node-diff3'
 
-import { tokenize } from '../words/index.js'
-
-const SENTENCE_END = /[.!?。！？।؟]$/
-
-function regroup(pieces, startsAnew) {
-  const groups = []
-  for (const piece of pieces) {
-    if (groups.length && !startsAnew(groups.at(-1), piece)) groups.push(groups.pop() + piece)
-    else groups.push(piece)
-  }
-  return groups
-}
+import { findMeasures, numbersIn } from '../measures/index.js'
+import { recogniseRows } from '../recognise/index.js'
+import { splitSentences, tokenize } from '../words/index.js'
 
 // A space goes with the word after it. Standing alone it would match any other space, and splice unrelated phrases.
 // So does a degree sign, or it would stand between a temperature and its scale as an untouched word.
-const wordsOf = text => regroup(tokenize(text), last => /[^\s°]$/.test(last))
-const sentencesOf = text => regroup(wordsOf(text), (last, word) => SENTENCE_END.test(last) || word.includes('\n'))
+function wordsOf(text) {
+  const words = []
+  for (const token of tokenize(text)) words.push(/[\s°]$/.test(words.at(-1) ?? '') ? words.pop() + token : token)
+  return words
+}
+
+const sentencesOf = text =>
+  splitSentences(text)
+    .map(sentence => sentence.trim())
+    .filter(Boolean)
+
+// Any word can be a unit ("2 small cans"), so the two after a number count as its own.
+const COUNTED = /^(?: ?[\u3041-\u9fff]{1,2}|(?: ?[\p{L}°%]+){0,2})/u
+
+/** A sentence's numbers and units, as one value. */
+function figuresOf(sentence) {
+  const counted = numbersIn(sentence).map(
+    ({ start, end }) => sentence.slice(start, end) + COUNTED.exec(sentence.slice(end))[0],
+  )
+  return [...counted, ...findMeasures(sentence).map(({ text }) => text)].join('\n')
+}
+
+/** Whether each sentence of `text` has only numbers and units that one side wrote together. */
+function keepsFigures(text, left, right) {
+  const written = new Set(['', ...[left, right].flatMap(sentencesOf).map(figuresOf)])
+  return sentencesOf(text).every(sentence => written.has(figuresOf(sentence)))
+}
+
+function tally(text) {
+  const counts = new Map()
+  for (const sentence of sentencesOf(text)) counts.set(sentence, (counts.get(sentence) ?? 0) + 1)
+  return counts
+}
+
+/** Whether `text` holds a sentence twice, and more often than either side does. */
+function repeats(text, left, right) {
+  const sides = [left, right].map(tally)
+  return [...tally(text)].some(
+    ([sentence, count]) => count > 1 && sides.every(side => (side.get(sentence) ?? 0) < count),
+  )
+}
+
+/** Whether a sentence of `base`, as it was or reworded, stands in another order in `text`. */
+function movesSentence(base, text) {
+  const [before, after] = [base, text].map(whole => sentencesOf(whole).map((sentence, at) => ({ text: sentence, at })))
+  const pairs = recogniseRows('steps', before, after).filter(({ kinship }) => kinship !== 'related')
+  return pairs.some(({ left }, at) => left.at < pairs[at - 1]?.left.at)
+}
 
 const settled = pieces => ({ left: pieces.join(''), right: pieces.join('') })
 
 function combineWords(left, base, right) {
   const regions = diff3Merge(wordsOf(left), wordsOf(base), wordsOf(right))
-  return regions.every(({ ok }) => ok) ? settled(regions.flatMap(({ ok }) => ok)) : { left, right }
+  const both = regions.every(({ ok }) => ok) && settled(regions.flatMap(({ ok }) => ok))
+  return both && keepsFigures(both.left, left, right) ? both : { left, right }
 }
 
 const staysInPlace = (sentences, base) =>
@@ -35,13 +73,17 @@ const combineSentences = ({ a, o, b }) =>
     : combineWords(a.join(''), o.join(''), b.join(''))
 
 /**
- * Takes separate edits from both sides. Where edits touch, each side keeps its own sentence, so the `left` and `right`
- * that come back are equal only if nothing collided.
+ * Takes separate edits from both sides. Where edits touch, or both change the numbers of one sentence, each side keeps
+ * its own sentence. Where a sentence moved, each keeps its whole text. So the `left` and `right` that come back are
+ * equal only if nothing collided.
  */
 export function combineText(left, base, right) {
+  if (movesSentence(base, left) || movesSentence(base, right)) return { left, right }
   // The space gives the first word the same form as any other.
-  const regions = diff3Merge(...[left, base, right].map(text => sentencesOf(` ${text}`)))
+  const regions = diff3Merge(...[left, base, right].map(text => splitSentences(` ${text}`)))
   const parts = regions.flatMap(({ ok, conflict }) => (ok ? settled(ok) : combineSentences(conflict)))
   const spell = side => parts.map(part => part[side]).join('')
-  return { left: spell('left').trim(), right: spell('right').trim() }
+  const options = { left: spell('left').trim(), right: spell('right').trim() }
+  const isSound = text => keepsFigures(text, left, right) && !repeats(text, left, right)
+  return Object.values(options).every(isSound) ? options : { left, right }
 }
