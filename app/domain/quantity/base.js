@@ -59,24 +59,18 @@ export function defaultBaseIds(...contents) {
   return idsOf(flours.length ? flours.flat() : (found.findLast(rows => inAll(rows[0])) ?? found.flat()))
 }
 
-const floursIn = contents => idsOf(contents.flatMap(({ ingredients }) => floursOf(ingredients)))
-
 /**
- * The base for these contents under the cook's `choice`, as `chooseBase` makes it; without one, the default. A base of
- * flour takes in every flour of the dough that the cook hasn't declined, such as one added later.
+ * The base for these contents, given the cook's `choices`: a map from an ingredient's id to whether it counts. A base
+ * of flour takes in every flour of the dough that the cook hasn't declined, such as one added later.
  */
-export function baseIdsFor(choice, ...contents) {
-  if (!choice) return defaultBaseIds(...contents)
-  const flours = choice.takesFlour ? floursIn(contents).filter(id => !choice.declined.includes(id)) : []
-  return [...new Set([...choice.chosen, ...flours])]
-}
-
-/** The choice that makes `baseIds` the base of these contents. What the `former` choice said of other rows stands. */
-export function chooseBase(former, baseIds, ...contents) {
-  const flours = floursIn(contents)
-  const declined = [...new Set([...(former?.declined ?? []), ...flours])].filter(id => !baseIds.includes(id))
-  const takesFlour = flours.length ? flours.some(id => baseIds.includes(id)) : Boolean(former?.takesFlour)
-  return { chosen: baseIds, declined, takesFlour }
+export function baseIdsFor(choices, ...contents) {
+  const usual = defaultBaseIds(...contents)
+  const undeclined = ids => ids.filter(id => choices.get(id) !== false)
+  const chosen = contents.flatMap(({ ingredients }) => ingredients.filter(row => choices.get(row.id)))
+  if (!chosen.length) return undeclined(usual)
+  const flours = idsOf(contents.flatMap(({ ingredients }) => floursOf(ingredients)))
+  const isUsual = usual.every(id => flours.includes(id) && choices.get(id) !== false)
+  return [...new Set([...idsOf(chosen), ...(chosen.some(isFlour) || isUsual ? undeclined(flours) : [])])]
 }
 
 /** An amount of this ingredient in another unit, or null. A millilitre of water counts as a gram. */

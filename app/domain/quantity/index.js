@@ -13,7 +13,7 @@ export {
   perServing,
   totalWeight,
 } from './proportions.js'
-export { baseIdsFor, baseTotal, chooseBase, defaultBaseIds } from './base.js'
+export { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'
 export { isFlour } from './staples.js'
 export { showAmount } from './showAmount.js'
 export { convertQuantity, isUnitWord, unitInfo } from './units.js'

@@ -71,6 +71,8 @@ export function isFlour({ name }) {
   const head = headOf(name)
   if (NOT_FLOUR.test(head)) return false
   if (FLOUR.test(head) || NAMED_LAST.test(plain(name))) return true
+  const [, other] = plain(name).split(' or ')
+  if (other && !isFlour({ name: other })) return false
   const rest = head.replace(GRAIN, '')
   return rest !== head && !rest.replace(GRADE, '').trim() && !UNMILLED.test(plain(name))
 }
