@@ -88,9 +88,9 @@ describe('inside one step', () => {
     const english = forkStep(
       'Bake at 230 °C for 40 minutes.',
       'Bake at 240 °C for 40 minutes.',
-      'Bake at 230 °C for 45 minutes. Cool.',
+      'Roast at 230 °C for 40 minutes. Cool.',
     )
-    expect(texts(english.content)).toEqual(['Bake at 240 °C for 45 minutes. Cool.'])
+    expect(texts(english.content)).toEqual(['Roast at 240 °C for 40 minutes. Cool.'])
     expect(texts(forkStep('小火煮后加盐。', '大火煮后加盐。', '小火煮后加糖。').content)).toEqual(['大火煮后加糖。'])
   })
 

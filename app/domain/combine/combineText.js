@@ -30,6 +30,7 @@ function figuresOf(sentence) {
 
 /** Whether each sentence of `text` has only numbers and units that one side wrote together. */
 function keepsFigures(text, left, right) {
+  if (text === left || text === right) return true
   const written = new Set(['', ...[left, right].flatMap(sentencesOf).map(figuresOf)])
   return sentencesOf(text).every(sentence => written.has(figuresOf(sentence)))
 }

@@ -7,7 +7,7 @@ const ACTIONS = {
   bake: 'bake, roast, grill, broil, toast, smoke, backen, rösten, grillen, 烤制, 烘烤, 烤, 焼く',
   fry: 'stir-fry, deep-fry, fry, sauté, saute, sear, brown, sweat, caramelize, caramelise, braten, dünsten, schwitzen, frittieren, 翻炒, 煸炒, 干煸, 爆香, 炒, 煎, 炸, 炒める, 揚げる',
   simmer:
-    'simmer, boil, stew, braise, poach, blanch, bubble, reduce, köcheln, kochen, schmoren, blanchieren, 炖煮, 焯水, 收汁, 炖, 煮, 焖, 闷, 熬, 煮る, 煮込む, 茹でる, ゆでる',
+    'simmer, boil, stew, braise, poach, blanch, bubble, köcheln, kochen, schmoren, blanchieren, 炖煮, 焯水, 收汁, 炖, 煮, 焖, 闷, 熬, 煮る, 煮込む, 茹でる, ゆでる',
   steam: 'steam, dämpfen, 蒸, 蒸す, 蒸らす',
   heat: 'preheat, heat, microwave, melt, heizen, erhitzen, erwärmen, 预热, 加热, 予熱, 加熱, 温める',
   mix: 'knead, mix, whisk, beat, whip, blend, stir, pulse, kneten, rühren, schlagen, mixen, 搅拌, 打发, 揉, こねる, 混ぜる',
@@ -49,7 +49,7 @@ function finder(entries, before, after) {
 
 // A verb's spelling as a noun or an adjective: "the rest", "medium heat", "baking tray", "golden brown".
 // "Stirring" is nearly always done beside something else.
-const NOT_AFTER = '(?<!\\b(?:the|a|an|your|low|medium|high|golden|until|till|in|das|zum) )'
+const NOT_AFTER = '(?<!\\b(?:the|a|an|your|low|medium|high|golden|until|till|in|with|without|das|zum) )'
 const NOT_BEFORE =
   '(?! (?:tray|sheet|pan|dish|paper|powder|soda|rack|pin|water|basket|mixer|sugar|stone|tin|bowl|of)s?\\b)'
 const isUnspaced = ({ word }) => word >= '\u3041'

@@ -6,7 +6,8 @@ const BETWEEN_MARK = / (?:and|und) /iy
 const BY = / ?[x×*] ?| by /iy
 const AND_A_HALF = / and a half|[个個]?半/iy
 const AND = /(?: and| und)? ?/iy
-const GLUED_MINUTES = /([0-5]\d)m?(?![\da-z])/iy
+const GLUED_MINUTES = /(?:(?<=h) )?([0-5]\d)m?(?![\da-z]| ?[-–°℃])/iy
+const MINUS = /(?<=[a-z] |[(至到])(?:[-−]|minus )$|零下 ?$/i
 const IN_OTHER_WORDS = / ?[(（/|] ?(?:~|about |ca\. |约)?| or /iy
 
 // Enough to hide a float's noise, so that 0.1 hours is 6 minutes.
@@ -45,6 +46,8 @@ function readPlain(text, written) {
   const unit = unitAfter(text, number.end, number.quantity)
   if (!unit || !takesUnit(number, unit)) return number
   const amount = { ...number, unit, end: unit.end }
+  const sign = unit.kind === 'temperature' && MINUS.exec(text.slice(Math.max(0, number.start - 9), number.start))
+  if (sign) return { ...amount, quantity: -amount.quantity, start: number.start - sign[0].length }
   return unit.kind === 'time' ? addHalf(text, amount) : amount
 }
 
@@ -84,8 +87,8 @@ function readMeasure(text, number) {
   const low = readAmount(text, number)
   const lead = text.slice(Math.max(0, low.start - 9), low.start)
   const high = after(/between |zwischen /i.test(lead) ? BETWEEN_MARK : RANGE_MARK, text, low.end, readAmount)
-  // "From 200 °C to 230 °C" is two temperatures.
-  const isMove = low.unit && /(?:from|von) $/i.test(lead)
+  // "From 200 to 230 °C" turns an oven up.
+  const isMove = high?.unit?.kind === 'temperature' && /(?:from|von) $/i.test(lead)
   const range = high?.unit && !isMove && canOpenRange(low, high) && measureOf(text, low, high)
   if (range) return range
   if (low.unit) return measureOf(text, low)

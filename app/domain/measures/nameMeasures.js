@@ -44,7 +44,7 @@ function temperatureOf({ before, after, earlier }, action) {
   if (liquid) return liquid[1]
   const probed = PROBED.exec(before)?.[0]
   if (probed) return probed
-  if (COOKING.includes(action?.action)) return ''
+  if (COOKING.includes(action?.action) && !/(?:oven to|ofen auf) $/i.test(before)) return ''
   return (
     lastOf(before.match(HEATED) ?? ((action?.action ?? 'heat') === 'heat' ? (earlier.match(HEATED) ?? []) : [])) ?? ''
   )

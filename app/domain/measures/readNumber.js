@@ -12,26 +12,27 @@ const WORDS = new Map([
   ['fünfzehn', 15],
   ...['a', 'an', 'ein', 'eine', 'einer', 'einen'].map(word => [word, 1]),
   ...['half', 'a half', 'half a', 'half an', 'halbe', 'halben', '半'].map(word => [word, 0.5]),
-  ...['quarter of an', 'viertel'].map(word => [word, 0.25]),
+  ...['quarter of an', 'quarter', 'viertel'].map(word => [word, 0.25]),
   ...['three quarters of an', 'three-quarters of an', 'dreiviertel'].map(word => [word, 0.75]),
   ...['anderthalb', 'eineinhalb'].map(word => [word, 1.5]),
   ['zweieinhalb', 2.5],
 ])
 const HAN_DIGITS = new Map([...counted('一 二 三 四 五 六 七 八 九'), ['两', 2], ['兩', 2]])
 
-const DIGITS = '[0-9０-９]+'
+const DIGITS = '[0-9０-９]{1,9}'
 const FRACTION = raw`(?:[¼-¾⅐-⅞]|${DIGITS}[/⁄]${DIGITS})`
-const FIGURES = raw`(?:${DIGITS}(?:[ \u00a0-]| and )?)??${FRACTION}|${DIGITS}(?:[.,．]${DIGITS})*|\.\d+`
+const FIGURES = raw`(?:${DIGITS}(?:[ \u00a0-]| and )?)??${FRACTION}|${DIGITS}(?:[.,．]${DIGITS}| 000(?!\d)){0,3}|\.\d+`
 const LATIN = [...WORDS.keys()].filter(word => word !== '半').sort((a, b) => b.length - a.length)
 const SPELLED = raw`(?:${LATIN.join('|')})(?:(?<=ty)[ -](?:${LATIN.join('|')}))?(?=[ -]|mal|stunde)`
 const HAN = '[一二两兩三四五六七八九十]+|半'
 
 // A number starts no further into a word, another number or a time of day.
-const NUMBER = raw`(?<![\d０-９]|\d[.,:])(?:(?<![a-wyzà-ÿ])(${FIGURES})|(?<![a-zß-ÿ])(${SPELLED})|(?<![第一二三四五六七八九十])(${HAN}))`
+const NUMBER = raw`(?<![\d０-９]|\d[.,:])(?:(?<![a-wyzà-ÿ])(${FIGURES})|(?<![a-zß-ÿ]|hundred |hundred and )(${SPELLED})|(?<![第百零一二三四五六七八九十])(${HAN}))`
 const ANYWHERE = new RegExp(NUMBER, 'gi')
 const HERE = new RegExp(NUMBER, 'iy')
 
 function readFigures(figures) {
+  if (/^\d+ 000$/.test(figures)) return { quantity: Number(figures.replace(' ', '')) }
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(figures))
     return { quantity: Number(figures.replace(/\D/, '')), mayBeDecimal: true }
   if (/^\d+$/.test(figures)) return { quantity: Number(figures) }

@@ -1,3 +1,4 @@
+import { findMeasures } from '../measures/index.js'
 import { fold } from '../text/index.js'
 import { likeness, sharedCount, termsOf } from '../words/index.js'
 
@@ -16,6 +17,12 @@ const withoutPreparation = terms => {
 // Punctuation counts only between digits, where it makes 1.5 of 15.
 const wordingOf = text => fold(text).replace(/(?<!\d)[\s\p{P}]+|[\s\p{P}]+(?!\d)/gu, '') || text
 
+// A name that came by import may hold its amount, as in "Guanciale (cubed): 60 g".
+const withoutAmounts = name =>
+  findMeasures(name).reduceRight((rest, { start, end }) => `${rest.slice(0, start)} ${rest.slice(end)}`, name)
+
+const ASIDE = /[(（][^)）]*[)）]?|[,:，：*].*/g
+
 /** What is compared of a row. Rows with one `key` are the same. */
 export function profileOf(list, row) {
   if (list === 'steps') return { row, key: wordingOf(row.text), terms: termsOf(row.text) }
@@ -24,7 +31,9 @@ export function profileOf(list, row) {
   const key = /[\u0e00-\uffff]/.test(row.name)
     ? wordingOf(row.name)
     : [...terms].sort().join(' ') || wordingOf(row.name)
-  return { row, key, terms: withoutPreparation(terms) }
+  const name = withoutAmounts(row.name)
+  const head = name.replace(ASIDE, ' ')
+  return { row, key, terms: withoutPreparation(termsOf(name)), head: withoutPreparation(termsOf(head)) }
 }
 
 /** Whether one letter added, dropped or changed, or two swapped, turns one word into the other. */
@@ -49,14 +58,14 @@ const covers = (terms, others) =>
   )
 
 function ingredientKinship(left, right) {
-  const score = likeness(left, right)
+  const score = likeness(left.terms, right.terms)
   if (score === 1) return { kinship: 'reworded', score: 0.9 }
-  return covers(left, right) || covers(right, left)
+  return ['terms', 'head'].some(part => covers(left[part], right[part]) || covers(right[part], left[part]))
     ? { kinship: 'related', score: 0.4 + 0.4 * score }
     : { kinship: 'other', score: 0 }
 }
 
-function stepKinship(left, right) {
+function stepKinship({ terms: left }, { terms: right }) {
   const score = 0.9 * likeness(left, right)
   if (score >= 0.54) return { kinship: 'reworded', score }
   // A step that was cut down or filled out keeps little of the longer wording, but most of the shorter.
@@ -68,7 +77,7 @@ function stepKinship(left, right) {
 /** The `kinship` of two profiles, and a `score` from 0 to 1 that ranks it. */
 export function compareProfiles(list, left, right) {
   if (left.key === right.key) return { kinship: 'same', score: 1 }
-  return (list === 'steps' ? stepKinship : ingredientKinship)(left.terms, right.terms)
+  return (list === 'steps' ? stepKinship : ingredientKinship)(left, right)
 }
 
 /**

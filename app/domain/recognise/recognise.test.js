@@ -12,6 +12,8 @@ test.each([
   ['pepper, black', 'black pepper', 'same'],
   ['flour', 'flour, sifted', 'reworded'],
   ['2 large eggs', '2 eggs', 'reworded'],
+  ['~500g (~1lb) potatoes', '~800g (~1.5lb) potatoes', 'reworded'],
+  ['oil (for frying)', 'oil, to drizzle', 'related'],
   ['flour', 'bread flour, sifted', 'related'],
   ['butter', 'peanut butter', 'related'],
   ['Mehl', 'Weizenmehl', 'related'],

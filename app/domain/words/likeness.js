@@ -1,7 +1,7 @@
 import { fold } from '../text/index.js'
 
 const TERM =
-  /[\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff]|\d+|[^\s\d!-@[-`{-¿\u2000-\u303f\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff\uff00-\uffef]+/g
+  /[\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff]|\d+(?:[.,/⁄]\d+)*|[^\s\d!-@[-`{-¿\u2000-\u303f\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff\uff00-\uffef]+/g
 
 const FILLERS = new Set(
   `a an the of and or to in into on for with at it its is be them then your you about
