@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react'
+import { observer } from 'mobx-react-lite'
+import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
 import Button from '../components/core/Button'
@@ -10,19 +11,19 @@ import Text from '../components/core/Text'
 import CollisionCard from '../components/history/CollisionCard'
 import CombineSides from '../components/history/CombineSides'
 import { useStore } from '../context/StoreContext'
-import { combineRevisions } from '../domain/combine'
-import { ancestryOf, revisionOf } from '../domain/history'
+import { canCombine, combineRevisions } from '../domain/combine'
+import { revisionOf } from '../domain/history'
 import { countOf } from '../domain/text'
 import { space } from '../style/tokens'
 
-function Combine({ document, leftId, rightId }) {
+const Combine = observer(function Combine({ document, leftId, rightId }) {
   const { history } = useStore()
-  const [choices, setChoices] = useState({})
+  const sides = [leftId, rightId].map(id => revisionOf(document, id))
+  const choices = history.choicesFor(document, sides)
   const { ancestors, collisions, content } = useMemo(
     () => combineRevisions(document, leftId, rightId, choices),
     [document, leftId, rightId, choices],
   )
-  const sides = [leftId, rightId].map(id => revisionOf(document, id))
   const undecided = collisions.filter(({ key }) => !choices[key]).length
   return (
     <Screen
@@ -53,7 +54,7 @@ function Combine({ document, leftId, rightId }) {
             collision={item}
             sides={sides}
             choice={choices[item.key]}
-            onChoose={side => setChoices(made => ({ ...made, [item.key]: side }))}
+            onChoose={side => history.chooseSide(document, sides, item.key, side)}
           />
         )}
         ListHeaderComponent={<CombineSides sides={sides} ancestors={ancestors} collisionCount={collisions.length} />}
@@ -61,17 +62,13 @@ function Combine({ document, leftId, rightId }) {
       />
     </Screen>
   )
-}
-
-// A reloaded or kept address may name branches that have been combined since.
-const isOpen = (document, { leftId, rightId }) =>
-  leftId === document.currentRevisionId && revisionOf(document, rightId) && !ancestryOf(document, leftId).has(rightId)
+})
 
 export default function CombineScreen({ route: { params } }) {
   return (
     <RecipeLoader recipeId={params.recipeId}>
       {document =>
-        isOpen(document, params) ? (
+        canCombine(document, params.leftId, params.rightId) ? (
           <Combine key={params.leftId + params.rightId} document={document} {...params} />
         ) : (
           <Screen title='Combine'>

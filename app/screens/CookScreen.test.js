@@ -121,3 +121,13 @@ test('ingredients stand under their group headings', async () => {
   expect(screen.getByRole('heading', { name: 'Levain' })).toBeOnTheScreen()
   expect(screen.getByRole('heading', { name: 'Dough' })).toBeOnTheScreen()
 })
+
+test('with notifications refused, Finish promises the badge and no reminder', async () => {
+  notifications.permission = 'denied'
+  await startCooking()
+  await press('Finish')
+  expect(await screen.findByText(/^Notifications are off.*badge/)).toBeOnTheScreen()
+  expect(screen.queryByText(/be reminded/)).toBeNull()
+  await press('Finish cooking')
+  expect(await screen.findByRole('status', { name: /^Cook saved. Notifications are off/ })).toBeOnTheScreen()
+})

@@ -272,7 +272,10 @@ describe('an unsaved draft', () => {
     await type('Title', 'Soup')
     await type('Ingredient 1 quantity', '1/')
     await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')))
-    expect(backUp).toHaveBeenLastCalledWith('drafts/new', expect.objectContaining({ title: 'Soup' }))
+    expect(backUp).toHaveBeenLastCalledWith(
+      expect.stringMatching('^drafts/new/'),
+      expect.objectContaining({ title: 'Soup' }),
+    )
 
     await renderApp()
     await press('Continue the draft of Soup')

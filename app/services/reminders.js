@@ -26,6 +26,13 @@ async function readPermission() {
 export const reminders = {
   isAvailable: true,
 
+  /** "granted", "refused", or "open" while the system will still ask the cook. */
+  async permission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+    if (granted) return 'granted'
+    return canAskAgain ? 'open' : 'refused'
+  },
+
   /** Whether reminders may be shown, asking the cook if the system still allows that. */
   async askPermission() {
     const { granted, canAskAgain } = await readPermission()

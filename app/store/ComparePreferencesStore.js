@@ -8,9 +8,11 @@ export class ComparePreferencesStore {
   // Null until the cook chooses: the width of the screen decides.
   sideBySide = null
   bases = new Map()
+  /** The keys of the changes picked to take back, by pair. They outlast the screen. */
+  picks = new Map()
 
   constructor() {
-    makeAutoObservable(this, { bases: observableShallow }, { autoBind: true })
+    makeAutoObservable(this, { bases: observableShallow, picks: observableShallow }, { autoBind: true })
   }
 
   setChangesOnly(changesOnly) {
@@ -19,6 +21,10 @@ export class ComparePreferencesStore {
 
   setSideBySide(sideBySide) {
     this.sideBySide = sideBySide
+  }
+
+  setPicks(pairKey, keys) {
+    this.picks.set(pairKey, keys)
   }
 
   basisOf(recipeId) {

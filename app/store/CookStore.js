@@ -13,6 +13,8 @@ import {
 import { linkedRevisionId, revisionLabel, revisionOf } from '../domain/history'
 import { formatDateTime } from '../domain/text'
 
+export const NOTIFICATIONS_OFF = 'Notifications are off, so the Library shows a badge until you add notes.'
+
 const tickKey = (session, section, rowId) => `${session.recipeId}/${session.id}/${section}/${rowId}`
 
 /**
@@ -51,8 +53,8 @@ export class CookStore {
 
   toggle(session, section, rowId) {
     this.haptics.tick()
-    const isTicked = !this.isTicked(session, section, rowId)
-    this.ui.attempt('That tick couldn’t be saved.', () => this.ticks.set(tickKey(session, section, rowId), isTicked))
+    const [key, isTicked] = [tickKey(session, section, rowId), !this.isTicked(session, section, rowId)]
+    this.ui.attempt('That tick couldn’t be saved.', () => this.ticks.set(key, isTicked), { about: key })
   }
 
   begin(recipeId, revisionId) {
@@ -113,11 +115,9 @@ export class CookStore {
       await documents.update(document.id, stored =>
         finishCook(this.withOpenTicks(stored), id, { reminderAt, notify }, stamp),
       )
-      ui.toast(
-        notify
-          ? `Reminder set for ${formatDateTime(reminderAt, device.locale)}.`
-          : 'Cook saved. Add your notes any time.',
-      )
+      if (notify) ui.toast(`Reminder set for ${formatDateTime(reminderAt, device.locale)}.`)
+      else if (reminderAt && reminders.isAvailable) ui.toast(`Cook saved. ${NOTIFICATIONS_OFF}`)
+      else ui.toast('Cook saved. Add your notes any time.')
     })
   }
 

@@ -74,9 +74,13 @@ class StoredMap {
     this.show(key, value)
   }
 
-  /** Never rejects: callers clear what has served its purpose, and a leftover does no harm. */
-  async clear(path) {
-    await Promise.allSettled(this.under(path).map(([key]) => this.set(key, undefined)))
+  /** Never rejects: callers remove what has served its purpose, and a leftover does no harm. */
+  async remove(key) {
+    if (this.entries.has(key)) await this.set(key, undefined).catch(() => {})
+  }
+
+  clear(path) {
+    return Promise.all(this.under(path).map(([key]) => this.remove(key)))
   }
 
   show(key, value) {

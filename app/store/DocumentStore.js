@@ -41,7 +41,9 @@ export class DocumentStore {
   }
 
   async add(document) {
-    return this.publish(await this.recipes.save(document))
+    const added = this.publish(await this.recipes.save(document))
+    this.library.reveal(added.id)
+    return added
   }
 
   /** `change` is a pure function from the stored document to the one to store. */

@@ -8,6 +8,9 @@ import { hasEdits, packForm, planSave } from '../domain/draft'
 import { revisionOf } from '../domain/history'
 import { DraftForm } from './DraftForm'
 
+/** What the keys of a recipe's drafts start with. */
+export const draftsKeyOf = recipeId => recipeId ?? 'new'
+
 /** An unsaved revision that is open in the Editor. A new recipe's has no `document`. */
 export class Draft {
   /** The checked content, while the save sheet shows it. */
@@ -16,14 +19,15 @@ export class Draft {
   /** Saved or thrown away: nothing more is written for it. */
   isClosed = false
 
-  constructor(
-    { backUp, device, documents, newId },
-    document,
-    form,
-    { parentRevisionId, mergedRevisionId, sessionId, changeSummary },
-  ) {
-    Object.assign(this, { documents, mergedRevisionId, sessionId, typedSummary: changeSummary })
-    this.key = newId()
+  constructor({ backUp, device, documents, newId }, document, form, origin) {
+    const { draftId, storedKey, parentRevisionId, mergedRevisionId, sessionId, changeSummary, summarized } = origin
+    Object.assign(this, { documents, mergedRevisionId, sessionId, summarized, writtenSummary: changeSummary })
+    /** Lasts as long as the draft, so that an Editor's address finds it again. */
+    this.id = draftId ?? newId()
+    /** New at each opening, so that two tabs with one draft back it up apart. */
+    this.key = `${draftsKeyOf(document?.id)}/${newId()}`
+    /** The backup that it was opened from, until its own is written. */
+    this.formerKey = storedKey
     this.opened = document
     this.recipeId = document?.id
     this.parent = document && revisionOf(document, parentRevisionId)
@@ -38,6 +42,10 @@ export class Draft {
     return this.documents.get(this.recipeId) ?? this.opened
   }
 
+  get title() {
+    return this.form.details.text('title').trim()
+  }
+
   get session() {
     return this.document?.sessions.find(({ id }) => id === this.sessionId)
   }
@@ -48,6 +56,22 @@ export class Draft {
 
   get digest() {
     return fitDigest(digestOf(this.comparison, this.form), LIMITS.changeSummary)
+  }
+
+  /**
+   * What the cook wrote, if anything. `summarized` is the digest of the changes that it was written for: once those
+   * are all undone it no longer counts, and where it quotes that digest it follows the new one.
+   */
+  get typedSummary() {
+    const { writtenSummary, summarized } = this
+    if (!summarized) return writtenSummary
+    return this.digest ? writtenSummary.replace(summarized, () => this.digest) : undefined
+  }
+
+  /** Whether the changes have moved on in a way that the summary may not tell. */
+  get isSummaryDated() {
+    const { digest, summarized, typedSummary, writtenSummary } = this
+    return Boolean(typedSummary) && summarized !== undefined && summarized !== digest && typedSummary === writtenSummary
   }
 
   get summary() {
@@ -64,19 +88,22 @@ export class Draft {
   }
 
   holdsWork() {
-    const { form, parent, mergedRevisionId, typedSummary } = this
-    return Boolean(mergedRevisionId || typedSummary?.trim()) || hasEdits(form.toPlain(), parent, form.decimalMark)
+    const { form, parent, mergedRevisionId, summarized, writtenSummary } = this
+    const standsAlone = !summarized && writtenSummary?.trim()
+    return Boolean(mergedRevisionId || standsAlone) || hasEdits(form.toPlain(), parent, form.decimalMark)
   }
 
   toStored() {
-    const { recipeId, parent, mergedRevisionId, sessionId, typedSummary, form } = this
+    const { recipeId, parent, mergedRevisionId, sessionId, summarized, writtenSummary, form } = this
     return {
+      draftId: this.id,
       recipeId,
       parentRevisionId: parent?.id,
       mergedRevisionId,
       sessionId,
-      changeSummary: typedSummary,
-      title: form.details.text('title').trim(),
+      changeSummary: writtenSummary,
+      summarized,
+      title: this.title,
       form: packForm(form.toPlain(), parent),
     }
   }
@@ -87,12 +114,14 @@ export class Draft {
   }
 
   typeSummary(text) {
-    this.typedSummary = text
+    this.writtenSummary = text
+    this.summarized = this.digest
     this.touch()
   }
 
-  showNotes(sessionId) {
+  withNotes(sessionId) {
     this.sessionId = sessionId ?? this.sessionId
+    return this
   }
 
   review(content) {
@@ -101,6 +130,10 @@ export class Draft {
 
   setSaving(isSaving) {
     this.isSaving = isSaving
+  }
+
+  forgetFormerKey() {
+    this.formerKey = undefined
   }
 
   close() {

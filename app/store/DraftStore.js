@@ -2,70 +2,97 @@ import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
 import { formOf, parentOfDraft, saveDraft, unpackForm } from '../domain/draft'
 import { createDocument, currentRevision, revisionLabel, revisionOf } from '../domain/history'
-import { Draft } from './Draft'
-
-const keyOf = recipeId => recipeId ?? 'new'
+import { ascending } from '../domain/text'
+import { Draft, draftsKeyOf } from './Draft'
 
 const DISCARD = { value: 'discard', label: 'Discard', variant: 'danger' }
 
-/** Unsaved work: at most one draft a recipe and one new recipe, each backed up as it is typed. */
+const newestFirst = entries =>
+  entries
+    .map(([storedKey, stored]) => ({ ...stored, storedKey }))
+    .sort((a, b) => ascending(b.keptAt ?? '', a.keptAt ?? ''))
+
+function questionAboutDraft({ recipeId, content }) {
+  const resume = { value: 'continue', label: 'Continue the draft' }
+  const keep = { value: 'keep', label: 'Keep it and start another' }
+  const [first, second] = content ? [keep, resume] : [resume, keep]
+  const found = recipeId ? 'This recipe has changes that were never saved.' : 'A new recipe was never saved.'
+  return {
+    title: 'You have an unsaved draft',
+    message: content ? `${found} What you have just picked goes only into a new draft, and will wait here.` : found,
+    choices: [{ ...first, variant: 'primary' }, second, { value: 'replace', label: 'Discard it and start again' }],
+  }
+}
+
+/** Unsaved work: each draft is backed up under a key of its own as it is typed, so none overwrites another. */
 export class DraftStore {
-  /** The drafts that an Editor is showing. */
+  /** The drafts that an Editor is showing: at most one a recipe, and one new recipe. */
   opened = new Map()
 
-  constructor({ device, documents, navigator, newId, stamp, stored, ui }) {
+  constructor({ device, documents, navigator, newId, now, stamp, stored, ui }) {
     makeAutoObservable(this, { opened: observableShallow }, { autoBind: true })
-    Object.assign(this, { backups: stored.drafts, documents, navigator, newId, stamp, ui })
+    Object.assign(this, { backups: stored.drafts, documents, navigator, newId, now, stamp, ui, isOpening: false })
     this.makeDraft = (...details) => new Draft({ backUp: this.backUp, device, documents, newId }, ...details)
   }
 
   get(recipeId) {
-    return this.opened.get(keyOf(recipeId))
+    return this.opened.get(draftsKeyOf(recipeId))
   }
 
   /** The drafts that were left unsaved and are not open. */
   get offers() {
-    return [...this.backups.entries.values()].filter(({ recipeId }) => !this.get(recipeId))
+    return newestFirst([...this.backups.entries]).filter(({ recipeId, storedKey }) => {
+      const open = this.get(recipeId)
+      return storedKey !== open?.key && storedKey !== open?.formerKey
+    })
+  }
+
+  /** A recipe's backed-up drafts as they are now, other tabs' too. */
+  async storedFor(recipeId) {
+    // Those read at launch will do if the storage can't be read now.
+    await this.backups.load().catch(() => {})
+    return newestFirst(this.backups.under(draftsKeyOf(recipeId)))
   }
 
   /**
    * Opens the Editor, first asking about any draft in the way. With no `recipeId` it starts a new recipe.
    * `content` replaces the parent revision's as the starting point, and `sessionId` shows a cook's notes alongside.
+   * Resolves to whether the draft that was asked for was started.
    */
   async open(request = {}) {
     const { recipeId, sessionId } = request
-    if (this.backups.get(keyOf(recipeId)) || this.get(recipeId)?.holdsWork()) {
-      const choice = await this.ui.ask({
-        title: 'You have an unsaved draft',
-        message: recipeId ? 'This recipe has changes that were never saved.' : 'A new recipe was never saved.',
-        choices: [
-          { value: 'continue', label: 'Continue the draft', variant: 'primary' },
-          { value: 'replace', label: 'Discard it and start again' },
-        ],
-      })
-      if (choice === 'continue') await this.resume(recipeId, sessionId)
-      if (choice !== 'replace') return
+    const shown = this.get(recipeId)?.holdsWork() ? this.get(recipeId) : null
+    const [offer] = shown ? [] : await this.storedFor(recipeId)
+    const choice = shown || offer ? await this.ui.ask(questionAboutDraft(request)) : 'keep'
+    if (!choice) return false
+    if (choice === 'continue') {
+      await this.show(recipeId, async () => (shown ?? (await this.reopen(offer))).withNotes(sessionId))
+      return false
     }
-    await this.show(recipeId, () => this.create(request))
-  }
-
-  async resume(recipeId, sessionId) {
-    await this.show(recipeId, async () => {
-      const draft = await this.recover({ recipeId })
-      draft.showNotes(sessionId)
+    return this.show(recipeId, async () => {
+      const draft = await this.create(request)
+      if (choice === 'replace') await (shown ? this.drop(shown) : this.backups.remove(offer.storedKey))
       return draft
     })
   }
 
+  resume(offer) {
+    return this.show(offer.recipeId, () => this.reopen(offer))
+  }
+
   /** For an Editor that was reached by its address, as after a reload. */
-  async attach(params) {
-    if (!(await this.hold(() => this.recover(params)))) this.navigator.popTo('Library')
+  async attach({ recipeId, draftId, parentRevisionId, sessionId }) {
+    const recover = async () => {
+      const stored = (await this.storedFor(recipeId)).find(offer => !draftId || offer.draftId === draftId)
+      return stored ? this.unpack(stored) : this.create({ recipeId, draftId, parentRevisionId, sessionId })
+    }
+    if (!(await this.hold(recover))) this.navigator.popTo('Library')
   }
 
   /** The Editor has gone: what it held is offered again, unless it was saved or discarded. */
   release(draft) {
     draft.backUpSoon.flush()
-    if (this.get(draft.recipeId) === draft) this.opened.delete(keyOf(draft.recipeId))
+    if (this.get(draft.recipeId) === draft) this.opened.delete(draftsKeyOf(draft.recipeId))
   }
 
   /** A new recipe has no changes to sum up, so it is saved at once; a revision goes to the save sheet. */
@@ -85,26 +112,27 @@ export class DraftStore {
 
   async discard(draft) {
     if (draft.holdsWork() && !(await this.confirmDiscard())) return
-    await this.drop(draft.recipeId)
+    await this.drop(draft)
     this.navigator.goBack()
   }
 
-  async discardOffer(recipeId) {
-    if (await this.confirmDiscard()) await this.drop(recipeId)
+  async discardOffer({ storedKey }) {
+    if (await this.confirmDiscard()) await this.backups.remove(storedKey)
   }
 
   async mayLeave(draft) {
     if (draft.isClosed) return true
     if (draft.isSaving) return false
     if (!draft.holdsWork()) return true
+    const { title } = draft
     const choice = await this.ui.ask({
       title: 'Leave without saving?',
-      message: 'A draft that you keep is offered again in the Library.',
+      message: `${title ? `“${title}”` : 'This recipe'} has unsaved changes. A draft that you keep is offered again in the Library.`,
       choices: [{ value: 'keep', label: 'Keep the draft for later' }, DISCARD],
       cancelLabel: 'Keep editing',
     })
     if (choice === 'keep') return this.backUp(draft)
-    if (choice === 'discard') await this.drop(draft.recipeId)
+    if (choice === 'discard') await this.drop(draft)
     return draft.isClosed
   }
 
@@ -112,7 +140,8 @@ export class DraftStore {
   async putAway(recipeId) {
     const draft = this.get(recipeId)
     if (!draft) return
-    await this.backUp(draft)
+    if (!(await this.backUp(draft)))
+      throw new Error('Its open draft couldn’t be backed up. Save or discard that first.')
     draft.close()
   }
 
@@ -120,10 +149,25 @@ export class DraftStore {
   async backUp(draft) {
     draft.backUpSoon.cancel()
     if (draft.isClosed) return true
-    const key = keyOf(draft.recipeId)
-    return this.ui.attempt('Your draft couldn’t be backed up. Save it before you close the app.', () =>
-      draft.holdsWork() ? this.backups.set(key, draft.toStored()) : this.backups.clear(key),
-    )
+    const write = async () => {
+      if (!draft.holdsWork()) return this.removeBackups(draft)
+      await this.backups.set(draft.key, { ...draft.toStored(), keptAt: this.now().toISOString() })
+      await this.removeFormerBackup(draft)
+    }
+    return this.ui.attempt('Your draft couldn’t be backed up. Save it before you close the app.', write, {
+      about: draft.key,
+    })
+  }
+
+  removeBackups(draft) {
+    return Promise.all([this.backups.remove(draft.key), this.removeFormerBackup(draft)])
+  }
+
+  // Only once: a tab that still shows the draft may write under that key again.
+  async removeFormerBackup(draft) {
+    const removing = this.backups.remove(draft.formerKey)
+    draft.forgetFormerKey()
+    await removing
   }
 
   async create({ recipeId, parentRevisionId, content, ...origin }) {
@@ -135,12 +179,17 @@ export class DraftStore {
     return draft
   }
 
-  /** The open draft, or the one backed up, or else a fresh one. */
-  async recover({ recipeId, parentRevisionId, sessionId }) {
-    if (this.get(recipeId)) return this.get(recipeId)
-    const stored = this.backups.get(keyOf(recipeId))
-    if (!stored) return this.create({ recipeId, parentRevisionId, sessionId })
-    const document = await this.documentOf(recipeId)
+  /** Another tab may have gone on with the draft since it was offered. */
+  async reopen({ recipeId, draftId, storedKey }) {
+    const offers = await this.storedFor(recipeId)
+    const stored =
+      offers.find(offer => offer.storedKey === storedKey) ?? offers.find(offer => draftId && offer.draftId === draftId)
+    if (!stored) throw new Error('That draft has been saved or discarded since.')
+    return this.unpack(stored)
+  }
+
+  async unpack(stored) {
+    const document = await this.documentOf(stored.recipeId)
     return this.makeDraft(document, unpackForm(stored.form, document && parentOfDraft(document, stored)), stored)
   }
 
@@ -155,38 +204,45 @@ export class DraftStore {
     return this.ui.attempt('The Editor couldn’t be opened.', async () => {
       const draft = await makeDraft()
       const replaced = this.get(draft.recipeId)
-      if (replaced !== draft) replaced?.close()
-      runInAction(() => this.opened.set(keyOf(draft.recipeId), draft))
-      // Also clears the backup of a draft that this one replaces.
+      if (replaced && replaced !== draft) await this.putAway(draft.recipeId)
+      runInAction(() => this.opened.set(draftsKeyOf(draft.recipeId), draft))
       this.backUp(draft)
     })
   }
 
   async show(recipeId, makeDraft) {
+    // A double tap would open the draft twice.
+    if (this.isOpening) return false
+    this.isOpening = true
     // A reminder can open Notes above an Editor, and Notes leads back to it.
     const go = this.get(recipeId) ? 'popTo' : 'navigate'
-    if (!(await this.hold(makeDraft))) return
-    const { parent, sessionId } = this.get(recipeId)
-    this.navigator[go]('Editor', { recipeId, parentRevisionId: parent?.id, sessionId })
+    const isHeld = await this.hold(makeDraft)
+    this.isOpening = false
+    if (!isHeld) return false
+    const { id, parent, sessionId } = this.get(recipeId)
+    this.navigator[go]('Editor', { recipeId, draftId: id, parentRevisionId: parent?.id, sessionId })
+    return true
   }
 
   async freeze(draft, write) {
     if (draft.isSaving || draft.isClosed) return
     draft.setSaving(true)
-    await this.ui.attempt('That couldn’t be saved. Your draft is still here.', async () => {
+    const save = async () => {
       const before = draft.document?.currentRevisionId
       const document = await write()
       const label = revisionLabel(currentRevision(document))
       this.ui.toast(document.currentRevisionId === before ? 'Nothing had changed.' : `Saved as ${label}.`)
-      await this.drop(draft.recipeId)
+      await this.drop(draft)
       this.navigator.popTo('Recipe', { recipeId: document.id })
-    })
+    }
+    await this.ui.attempt('That couldn’t be saved. Your draft is still here.', save, { about: draft.key })
     draft.setSaving(false)
   }
 
-  async drop(recipeId) {
-    this.get(recipeId)?.close()
-    await this.backups.clear(keyOf(recipeId))
+  async drop(draft) {
+    draft.close()
+    this.ui.withdraw(draft.key)
+    await this.removeBackups(draft)
   }
 
   confirmDiscard() {

@@ -8,10 +8,15 @@ import {
   revisionLabel,
 } from '../domain/history'
 
+const combineKey = (document, [left, right]) => `${document.id}/${left.id}/${right.id}`
+const NO_CHOICES = {}
+
 /** What a cook does with saved revisions: open, compare, restore, and settle branches. */
 export class HistoryStore {
   constructor({ documents, drafts, navigator, stamp, stored, ui }) {
-    Object.assign(this, { dismissed: stored.dismissedBranches, documents, drafts, navigator, stamp, ui })
+    Object.assign(this, { documents, drafts, navigator, stamp, ui })
+    this.dismissed = stored.dismissedBranches
+    this.choices = stored.combineChoices
   }
 
   /** The open branches that the banner still reports. */
@@ -45,6 +50,20 @@ export class HistoryStore {
       leftId: document.currentRevisionId,
       rightId: branch.id,
     })
+  }
+
+  /** The side picked for each collision so far, by its key. */
+  choicesFor(document, sides) {
+    return this.choices.get(combineKey(document, sides)) ?? NO_CHOICES
+  }
+
+  chooseSide(document, sides, collisionKey, side) {
+    // Choices against a revision that is no longer current can't be used.
+    for (const [key] of this.choices.under(document.id)) if (!key.includes(`/${sides[0].id}/`)) this.choices.remove(key)
+    const choices = { ...this.choicesFor(document, sides), [collisionKey]: side }
+    return this.ui.attempt('Your choices won’t be kept if the app closes.', () =>
+      this.choices.set(combineKey(document, sides), choices),
+    )
   }
 
   reviewCombined(document, [left, right], content) {

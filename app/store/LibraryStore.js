@@ -8,11 +8,12 @@ export class LibraryStore {
   unreadableCount = 0
   failure = null
   query = ''
-  order = 'updated'
+  // Counts the searches that the app has ended, for the search box to follow.
+  searchesEnded = 0
 
-  constructor({ recipes }) {
+  constructor({ recipes, stored, ui }) {
     makeAutoObservable(this, { summaries: observableRef, failure: observableRef }, { autoBind: true })
-    Object.assign(this, { recipes })
+    Object.assign(this, { recipes, ui, view: stored.libraryView })
   }
 
   async load() {
@@ -22,6 +23,10 @@ export class LibraryStore {
     } catch (failure) {
       runInAction(() => (this.failure = failure))
     }
+  }
+
+  get order() {
+    return this.view.value.order
   }
 
   get sorted() {
@@ -36,8 +41,18 @@ export class LibraryStore {
     this.query = query
   }
 
+  endSearch() {
+    this.query = ''
+    this.searchesEnded++
+  }
+
   sortBy(order) {
-    this.order = order
+    return this.ui.attempt('The sort order couldn’t be saved.', () => this.view.change({ order }))
+  }
+
+  /** Ends a search that would hide this recipe. */
+  reveal(recipeId) {
+    if (this.query && !this.visible.some(({ id }) => id === recipeId)) this.endSearch()
   }
 
   show(document) {
@@ -46,5 +61,6 @@ export class LibraryStore {
 
   hide(recipeId) {
     this.summaries = this.summaries.filter(({ id }) => id !== recipeId)
+    if (!this.summaries.length) this.endSearch()
   }
 }

@@ -27,13 +27,15 @@ export class NotesStore {
   edit(session, changes) {
     const draft = { ...this.draftOf(session), ...changes }
     if (!areNotesEdited(draft)) return this.discard(session)
-    return this.ui.attempt('These notes won’t be kept if the app closes.', () =>
-      this.typed.set(draftKey(session), draft),
-    )
+    const key = draftKey(session)
+    return this.ui.attempt('These notes won’t be kept if the app closes.', () => this.typed.set(key, draft), {
+      about: key,
+    })
   }
 
   discard(session) {
-    return this.typed.clear(draftKey(session))
+    this.ui.withdraw(draftKey(session))
+    return this.typed.remove(draftKey(session))
   }
 
   async askToDiscard(session) {
@@ -48,18 +50,21 @@ export class NotesStore {
   /** Resolves to whether the notes were saved. */
   save(session) {
     const draft = this.draftOf(session)
-    return this.ui.attempt('The notes couldn’t be saved.', async () => {
+    const save = async () => {
       await this.documents.update(session.recipeId, stored => noteCook(stored, session.id, draft, this.stamp()))
       // Anything typed during the save stays a draft.
       if (this.draftOf(session) === draft) this.discard(session)
-    })
+    }
+    return this.ui.attempt('The notes couldn’t be saved.', save, { about: draftKey(session) })
   }
 
-  /** Opens the Editor with these notes alongside, saving them first. */
-  async apply(document, session) {
+  /** Opens the Editor with these notes alongside, saving them first. `closeForm` keeps Back from leading to it again. */
+  async apply(document, session, closeForm) {
     if (this.hasDraft(session) && !(await this.save(session))) return
     const parentRevisionId = await this.chooseParent(document, session)
-    if (parentRevisionId) await this.drafts.open({ recipeId: document.id, parentRevisionId, sessionId: session.id })
+    if (!parentRevisionId) return
+    closeForm()
+    await this.drafts.open({ recipeId: document.id, parentRevisionId, sessionId: session.id })
   }
 
   chooseParent(document, session) {

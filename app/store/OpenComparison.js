@@ -32,8 +32,6 @@ export class OpenComparison {
   unfolded = new Set()
   showsBetween = false
   currentKey = null
-  // Null unless the cook is picking changes to take back.
-  picked = null
 
   constructor({ compare, drafts, services: { device, sharing }, ui }, document, pair) {
     this.document = document
@@ -42,8 +40,20 @@ export class OpenComparison {
     this.ancestor = forkOf(document, pair)
     this.between = revisionsBetween(document, pair)
     const fixed = { document: false, pair: false, written: false, ancestor: false, between: false }
-    makeAutoObservable(this, { ...fixed, unfolded: observableRef, picked: observableRef }, { autoBind: true })
-    Object.assign(this, { compare, device, drafts, sharing, ui })
+    makeAutoObservable(this, { ...fixed, unfolded: observableRef }, { autoBind: true })
+    Object.assign(this, {
+      compare,
+      device,
+      drafts,
+      sharing,
+      ui,
+      pairKey: `${document.id}/${pair.left.id}/${pair.right.id}`,
+    })
+  }
+
+  /** Null unless the cook is picking changes to take back. */
+  get picked() {
+    return this.compare.picks.get(this.pairKey) ?? null
   }
 
   get isPicking() {
@@ -147,15 +157,15 @@ export class OpenComparison {
   }
 
   startPicking() {
-    this.picked = new Set()
+    this.compare.setPicks(this.pairKey, new Set())
   }
 
   stopPicking() {
-    this.picked = null
+    this.compare.setPicks(this.pairKey, null)
   }
 
   togglePicked(key) {
-    this.picked = toggled(this.picked, key)
+    this.compare.setPicks(this.pairKey, toggled(this.picked, key))
   }
 
   get hasPickedAll() {
@@ -163,12 +173,13 @@ export class OpenComparison {
   }
 
   toggleAllPicked() {
-    this.picked = new Set(this.hasPickedAll ? [] : this.changes.map(({ key }) => key))
+    this.compare.setPicks(this.pairKey, new Set(this.hasPickedAll ? [] : this.changes.map(({ key }) => key)))
   }
 
-  takeBackPicked() {
+  async takeBackPicked() {
     const content = takeBack(this.written, this.picked)
-    return this.drafts.open({ recipeId: this.document.id, parentRevisionId: this.pair.right.id, content })
+    const request = { recipeId: this.document.id, parentRevisionId: this.pair.right.id, content }
+    if (await this.drafts.open(request)) this.stopPicking()
   }
 
   async share() {

@@ -1,5 +1,5 @@
 import { deepEqual } from 'fast-equals'
-import { computed, makeAutoObservable, observableRef } from 'mobx'
+import { computed, makeAutoObservable, observableShallow } from 'mobx'
 
 import { safeFileName } from '../domain/document'
 import { layoutOf, renderPrint } from '../domain/print'
@@ -11,18 +11,23 @@ const JOBS = {
 
 /** The print settings in hand, which are a preset and any changes made to it, and the sending of pages. */
 export class PrintStore {
-  changed = null
+  /** Each preset's unsaved settings, by its id, so that trying another preset loses none. */
+  changes = new Map()
   job = null
   hasFailedToOpen = false
 
   constructor({ device, presets, printer, settings, ui }) {
-    makeAutoObservable(this, { changed: observableRef }, { autoBind: true })
+    makeAutoObservable(this, { changes: observableShallow }, { autoBind: true })
     Object.assign(this, { device, presets, printer, settings, ui })
   }
 
   get preset() {
     const { presets, settings } = this
     return presets.all.find(preset => preset.id === settings.lastPresetId) ?? presets.builtIn[0]
+  }
+
+  get changed() {
+    return this.changes.get(this.preset.id)
   }
 
   get layout() {
@@ -51,15 +56,16 @@ export class PrintStore {
   // Kept as asked for, so a margin that a small paper narrows comes back on a larger one.
   change(fields) {
     const before = this.changed ?? this.layout
-    this.changed = { ...before, ...fields, show: { ...before.show, ...fields.show } }
+    this.changes.set(this.preset.id, { ...before, ...fields, show: { ...before.show, ...fields.show } })
   }
 
   reset() {
-    this.changed = null
+    this.changes.delete(this.preset.id)
   }
 
   choose(preset) {
-    this.reset()
+    if (preset.id === this.preset.id) return
+    if (this.isModified) this.ui.toast(`Your unsaved changes stay with “${this.preset.name}”.`)
     this.settings.set({ lastPresetId: preset.id })
   }
 
@@ -73,6 +79,7 @@ export class PrintStore {
 
   adopt(saved, verb) {
     if (!saved) return null
+    this.reset()
     this.choose(saved)
     this.ui.toast(`${verb} “${saved.name}”.`)
     return saved

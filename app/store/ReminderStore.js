@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex'
-import { reaction } from 'mobx'
+import { makeObservable, observableRef, reaction, runInAction } from 'mobx'
 
 import { planReminders } from '../domain/cooking'
 import { linkTo } from '../services/routes'
@@ -9,12 +9,15 @@ import { linkTo } from '../services/routes'
  * cook, saved notes, a merge, a new title and a deleted recipe all take the same path, and no recipe file is opened.
  */
 export class ReminderStore {
+  /** What the system last said: "granted", "refused" or "open". */
+  permission = 'open'
   turns = new Mutex()
   // What this run has scheduled, by session id. Each launch schedules afresh, because Android still lists the
   // alarms that a force stop has cleared.
   scheduled = new Map()
 
   constructor({ library, notifications, now, ui }) {
+    makeObservable(this, { permission: observableRef })
     Object.assign(this, { library, notifications, now, ui })
   }
 
@@ -24,6 +27,16 @@ export class ReminderStore {
       () => this.keepInStep(),
       { fireImmediately: true },
     )
+  }
+
+  get isAvailable() {
+    return this.notifications.isAvailable
+  }
+
+  /** The cook can change it in the phone's settings at any time. */
+  async checkPermission() {
+    const permission = await this.notifications.permission().catch(() => 'open')
+    runInAction(() => (this.permission = permission))
   }
 
   /** Whether reminders may be shown. Anything but a yes leaves the job to the Library's badge. */

@@ -24,9 +24,9 @@ export class RootStore {
     /** The time, id maker and author for something new. */
     const stamp = () => ({ now: now(), newId, authorLabel: settings.authorLabel })
 
-    const library = new LibraryStore({ recipes })
+    const library = new LibraryStore({ recipes, stored, ui })
     const documents = new DocumentStore({ library, navigator, recipes, stored, ui })
-    const drafts = new DraftStore({ device, documents, navigator, newId, stamp, stored, ui })
+    const drafts = new DraftStore({ device, documents, navigator, newId, now, stamp, stored, ui })
     const reminders = new ReminderStore({ library, notifications: services.reminders, now, ui })
     const cooking = new CookStore({ device, documents, haptics, navigator, reminders, stamp, stored, ui })
     const presets = new PresetStore({ device, newId, stored, ui })

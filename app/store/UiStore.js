@@ -20,11 +20,20 @@ export class UiStore {
   }
 
   /** `whatFailed` is a sentence; the error's own message follows it as the cause. */
-  fail(whatFailed, error, { action } = {}) {
-    this.message = { text: [whatFailed, error?.message].filter(Boolean).join('\n'), action, whatFailed, failed: true }
+  fail(whatFailed, error, { about, action } = {}) {
+    this.message = {
+      text: [whatFailed, error?.message].filter(Boolean).join('\n'),
+      about,
+      action,
+      whatFailed,
+      failed: true,
+    }
   }
 
-  /** Resolves to whether `work` succeeded. A failure is shown until the same thing succeeds, or it is dismissed. */
+  /**
+   * Resolves to whether `work` succeeded. A failure is shown until the same thing succeeds, or it is dismissed.
+   * `options.about` says which thing, where several can fail in the same words.
+   */
   async attempt(whatFailed, work, options) {
     const before = this.message
     try {
@@ -34,8 +43,13 @@ export class UiStore {
       return false
     }
     // A failure reported meanwhile is another attempt's.
-    if (this.message === before && before?.whatFailed === whatFailed) this.dismissMessage()
+    if (this.message === before && before?.whatFailed === whatFailed) this.withdraw(options?.about)
     return true
+  }
+
+  /** Takes down a failure that is `about` something which has been settled another way. */
+  withdraw(about) {
+    if (this.message?.failed && this.message.about === about) this.dismissMessage()
   }
 
   dismissMessage() {

@@ -1,8 +1,21 @@
+import * as v from 'valibot'
+
 import { isNotesDraft, readSettings } from '../domain/cooking'
 import { isStoredDraft } from '../domain/draft'
+import { SORT_ORDERS } from '../domain/library'
 import { readPreset } from '../domain/print'
 
 const checkedBy = isValid => stored => (isValid(stored) ? stored : null)
+
+const libraryView = v.fallback(v.looseObject({ order: v.picklist(SORT_ORDERS) }), { order: 'updated' })
+const text = v.optional(v.string())
+const backupFields = v.object({
+  draftId: text,
+  summarized: text,
+  keptAt: v.optional(v.pipe(v.string(), v.isoTimestamp())),
+})
+const isBackup = value => isStoredDraft(value) && v.is(backupFields, value)
+const sideByCollision = v.record(v.string(), v.picklist(['left', 'right']))
 
 /**
  * Everything that this device keeps outside the recipe files. None of it is ever exported.
@@ -13,9 +26,11 @@ const checkedBy = isValid => stored => (isValid(stored) ? stored : null)
  */
 export const STORED_KEYS = {
   settings: { key: 'settings', read: readSettings },
+  libraryView: { key: 'library', read: stored => v.parse(libraryView, stored) },
   presets: { prefix: 'preset:', read: (stored, id) => (stored.id === id ? readPreset(stored) : null) },
-  drafts: { prefix: 'drafts/', read: checkedBy(isStoredDraft), byRecipe: true },
+  drafts: { prefix: 'drafts/', read: checkedBy(isBackup), byRecipe: true },
   ticks: { prefix: 'tick/', read: checkedBy(value => typeof value === 'boolean'), byRecipe: true },
   notesDrafts: { prefix: 'notes/', read: checkedBy(isNotesDraft), byRecipe: true },
+  combineChoices: { prefix: 'combine/', read: checkedBy(value => v.is(sideByCollision, value)), byRecipe: true },
   dismissedBranches: { prefix: 'dismissedBranch/', read: checkedBy(value => value === true), byRecipe: true },
 }

@@ -230,6 +230,8 @@ describe('presets', () => {
     await saveSansPreset(name)
     expect(screen.getByText(refusal)).toBeOnTheScreen()
     expect(root.presets.own).toEqual([])
+    await type('Preset name', 'Fridge')
+    expect(screen.queryByText(refusal)).toBeNull()
   })
 
   test('a failed save is shown, and keeps the name and the settings', async () => {

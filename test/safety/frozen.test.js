@@ -48,7 +48,7 @@ test('the settings and the preset come back', () => {
 
 test('the drafts are offered, and one saves as it was typed', async () => {
   expect(root.drafts.offers.map(offer => offer.title).sort()).toEqual(['Pain d’épices', 'Scones'])
-  await root.drafts.resume(RECIPE_ID)
+  await root.drafts.resume(root.drafts.offers.find(({ recipeId }) => recipeId === RECIPE_ID))
   const draft = root.drafts.get(RECIPE_ID)
   await root.drafts.submit(draft)
   await root.drafts.save(draft)

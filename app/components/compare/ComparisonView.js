@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
@@ -36,9 +35,6 @@ export default observer(function ComparisonView({ document, left, right, onChoos
   const [choosingBasis, setChoosingBasis] = useState(false)
   const list = useRef(null)
   const jump = useChangeJumps(store, list)
-
-  // Once the Editor has opened, the picking is done.
-  useFocusEffect(useCallback(() => store.stopPicking, [store]))
 
   const renderItem = useCallback(
     ({ item }) => (

@@ -21,6 +21,7 @@ const Review = observer(function Review({ draft }) {
   if (!draft.reviewed) return null
   const { makesRevision, branchesFrom, problem } = draft.plan
   const parent = revisionLabel(draft.parent)
+  const datedHint = draft.isSummaryDated ? 'You have changed the recipe since you wrote this.' : null
   const save = () => problem || drafts.save(draft)
   const changes =
     draft.comparison.changeCount > 0 ? (
@@ -43,7 +44,7 @@ const Review = observer(function Review({ draft }) {
         onChangeText={draft.typeSummary}
         onSubmitEditing={save}
         error={problem}
-        hint={makesRevision ? null : 'Write one to make a revision all the same.'}
+        hint={makesRevision ? datedHint : 'Write one to make a revision all the same.'}
         selectTextOnFocus={draft.typedSummary === undefined}
         enterKeyHint='done'
       />

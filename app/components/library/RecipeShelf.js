@@ -34,7 +34,12 @@ export default observer(function RecipeShelf() {
   return (
     <>
       <View style={styles.controls}>
-        <SearchBox label='Search titles and tags' initialText={library.query} onSearch={library.search} />
+        <SearchBox
+          key={library.searchesEnded}
+          label='Search titles and tags'
+          initialText={library.query}
+          onSearch={library.search}
+        />
         <Segmented label='Sort by' options={ORDERS} value={library.order} onChange={library.sortBy} />
       </View>
       <RecycledList

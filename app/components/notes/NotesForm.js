@@ -37,7 +37,11 @@ export default observer(function NotesForm({ document, session, onSaved }) {
         inputStyle={styles.notes}
       />
       <Button title='Save notes' variant='primary' onPress={save} />
-      <Button title='Apply to new revision' icon='pencil-outline' onPress={() => notes.apply(document, session)} />
+      <Button
+        title='Apply to new revision'
+        icon='pencil-outline'
+        onPress={() => notes.apply(document, session, onSaved)}
+      />
     </>
   )
 })

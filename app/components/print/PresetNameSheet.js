@@ -18,12 +18,12 @@ export default function PresetNameSheet({ visible, ...props }) {
 function NameForm({ preset, onSave, onClose }) {
   const { presets } = useStore()
   const [name, setName] = useState(preset?.name ?? '')
-  const [error, setError] = useState(null)
+  const [wasRefused, setRefused] = useState(false)
   const [isSaving, setSaving] = useState(false)
+  const refusal = presets.nameError(name, preset?.id)
   const save = async () => {
     if (isSaving) return
-    const refusal = presets.nameError(name, preset?.id)
-    setError(refusal)
+    setRefused(Boolean(refusal))
     if (refusal) return
     setSaving(true)
     if (await onSave(name)) onClose()
@@ -34,7 +34,7 @@ function NameForm({ preset, onSave, onClose }) {
       <Field
         label='Preset name'
         value={name}
-        error={error}
+        error={wasRefused ? refusal : null}
         maxLength={PRESET_NAME_LIMIT}
         autoFocus
         selectTextOnFocus

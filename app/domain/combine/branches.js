@@ -1,5 +1,5 @@
 import { contentKey, LISTS } from '../content/index.js'
-import { byCreation, currentRevision, headsOf, parentIdsOf } from '../history/index.js'
+import { ancestryOf, byCreation, currentRevision, headsOf, parentIdsOf, revisionOf } from '../history/index.js'
 
 const familyOf = revision => parentIdsOf(revision).sort().join()
 
@@ -37,3 +37,9 @@ export function openBranchesOf(document) {
     found.set(revisions, { current, open: findOpenBranches(revisions, current) })
   return found.get(revisions).open
 }
+
+/** Whether the left is current and the right is still outside it. A kept address may name a pair combined since. */
+export const canCombine = (document, leftId, rightId) =>
+  leftId === document.currentRevisionId &&
+  Boolean(revisionOf(document, rightId)) &&
+  !ancestryOf(document, leftId).has(rightId)

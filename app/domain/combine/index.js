@@ -1,3 +1,3 @@
-export { openBranchesOf } from './branches.js'
+export { canCombine, openBranchesOf } from './branches.js'
 export { combineRevisions } from './combineRevisions.js'
 export { describeCollision } from './describeCollision.js'

@@ -12,5 +12,7 @@ const ORDERS = {
   title: (a, b) => (collator ??= new Intl.Collator(undefined, { numeric: true })).compare(a.title, b.title),
 }
 
-/** `order` is updated, title or cooked. Recipes never cooked come last. */
+export const SORT_ORDERS = Object.keys(ORDERS)
+
+/** Recipes never cooked come last. */
 export const sortRecipes = (summaries, order) => [...summaries].sort(ORDERS[order])

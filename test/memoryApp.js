@@ -1,0 +1,73 @@
+import { when } from 'mobx'
+
+import { memoryFolder } from '../app/services/recipes/memoryFolder'
+import { RecipeStore } from '../app/services/recipes/RecipeStore'
+import { routeTo } from '../app/services/routes'
+import { RootStore } from '../app/store/RootStore'
+import { newId, stamp } from './builders'
+
+function memoryKeyValue(texts) {
+  const read = key => JSON.parse(texts.get(key) ?? null)
+  return {
+    get: async key => read(key),
+    set: async (key, value) => void texts.set(key, JSON.stringify(value)),
+    remove: async key => void texts.delete(key),
+    entries: async prefix => [...texts.keys()].filter(key => key.startsWith(prefix)).map(key => [key, read(key)]),
+  }
+}
+
+function memoryReminders(pending) {
+  return {
+    isAvailable: true,
+    permission: async () => 'granted',
+    askPermission: async () => true,
+    schedule: async (id, title, when, link) => pending.set(id, { title, when, link }) && id,
+    cancel: async id => void pending.delete(id),
+    list: async () => [...pending.keys()],
+  }
+}
+
+/** `moves` lists the routes that were asked for. */
+function recordingNavigator() {
+  const moves = []
+  const move = (name, params) => void moves.push(routeTo(name, params))
+  return { moves, navigate: move, popTo: move, leave: () => move('Library'), goBack() {} }
+}
+
+/**
+ * A device in memory, for tests of the stores in plain Node. Each `launch` gives a started root store on it, as a
+ * restart or another tab would. `recipes` are stored first, and `services` replace the usual ones by name.
+ */
+export function memoryDevice() {
+  const [folder, keys, reminders] = [memoryFolder(), new Map(), new Map()]
+  async function launch({ recipes = [], services } = {}) {
+    const root = new RootStore({
+      recipes: new RecipeStore(folder),
+      keyValue: memoryKeyValue(keys),
+      reminders: memoryReminders(reminders),
+      navigator: recordingNavigator(),
+      sharing: { clearTemporaryFiles() {} },
+      haptics: { tick() {} },
+      device: { locale: 'en-GB', region: 'GB', decimalMark: '.' },
+      now: () => stamp().now,
+      newId,
+      ...services,
+    })
+    for (const document of recipes) await root.services.recipes.save(document)
+    await root.start()
+    return root
+  }
+  return { keys, reminders, launch }
+}
+
+/** Presses the button with this label on the question that `action` raises, and resolves as `action` does. */
+export async function answering({ ui }, label, action) {
+  await when(() => Boolean(ui.question), { timeout: 2000 })
+  const { choices, cancelLabel } = ui.question
+  ui.answer(ui.question, label === cancelLabel ? null : choices.find(choice => choice.label === label).value)
+  return action
+}
+
+/** Makes the next call of a service's method reject. */
+export const failOnce = (service, method) =>
+  jest.spyOn(service, method).mockRejectedValueOnce(new Error('The disk is full.'))
