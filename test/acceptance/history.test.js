@@ -92,15 +92,10 @@ test('an ingredient opens its story, with the chart in words', async () => {
 })
 
 test.each([
-  ['Story', 'No such ingredient or step'],
-  ['Combine', 'The recipe has moved on'],
-])('an outdated link to %s says so', async (name, message) => {
+  ['Story', 'No such ingredient or step', () => ({ revisionId: newId(), rowId: newId() })],
+  ['Combine', 'The recipe has moved on', document => ({ leftId: document.currentRevisionId, rightId: newId() })],
+])('an outdated link to %s says so', async (name, message, paramsOf) => {
   const document = bread()
-  await open(document, name, {
-    revisionId: newId(),
-    rowId: newId(),
-    leftId: document.currentRevisionId,
-    rightId: newId(),
-  })
+  await open(document, name, paramsOf(document))
   expect(await screen.findByText(message)).toBeOnTheScreen()
 })
