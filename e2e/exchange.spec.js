@@ -73,7 +73,7 @@ test('two cooks share, both edit, swap, combine and swap again', async ({ page: 
 
   for (const [page, amounts, step] of [
     [home, { flour: '520', salt: '8' }, 'Bake at 240 °C for 40 minutes.'],
-    [friend, { water: '375', salt: '6' }, 'Bake at 230 °C for 45 minutes.'],
+    [friend, { water: '375', salt: '6' }, 'Roast at 230 °C for 40 minutes.'],
   ]) {
     await button(page, 'Edit').click()
     for (const [name, quantity] of Object.entries(amounts)) await changeQuantity(page, name, quantity)
@@ -105,5 +105,5 @@ test('two cooks share, both edit, swap, combine and swap again', async ({ page: 
   }
   expect(ends[1]).toEqual(ends[0])
   expect(ends[0].ingredients.map(({ quantity }) => quantity)).toEqual([520, 375, 8])
-  expect(ends[0].steps[1].text).toBe('Bake at 240 °C for 45 minutes.')
+  expect(ends[0].steps[1].text).toBe('Roast at 240 °C for 40 minutes.')
 })
