@@ -34,4 +34,5 @@ export const toFigures = (value, figures) => Number(value.toPrecision(figures))
 export const toStep = (value, step) => tidy(Math.round(value / step) * step)
 
 /** How far a rounded value is from the true one, as a share of it. Arithmetic's noise counts as 0. */
-export const errorOf = (rounded, value) => (rounded === value ? 0 : Number(Math.abs(rounded / value - 1).toFixed(9)))
+export const errorOf = (rounded, value) =>
+  rounded === value ? 0 : Math.round(Math.abs(rounded / value - 1) * 1e9) / 1e9
