@@ -40,8 +40,8 @@ export class PrintStore {
 
   /** What `renderPrint` takes from the app's settings and the device. */
   get options() {
-    const { locale, decimalMark } = this.device
-    return { units: this.settings.unitDisplay, locale, decimalMark }
+    const { locale, region, decimalMark } = this.device
+    return { units: this.settings.unitDisplay, locale, region, decimalMark }
   }
 
   get canPrint() {
