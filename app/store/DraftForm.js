@@ -1,15 +1,13 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
-import { blankRow, checkForm, isBlankRow, tagsOf } from '../domain/draft'
+import { EXTRAS, ROW_NAMES } from '../domain/content'
+import { blankRow, checkForm, excessOf, isBlankRow, ROW_FIELDS, tagsOf } from '../domain/draft'
 import { DraftRow } from './DraftRow'
 
-// The order in which Return visits a row's fields.
-const FIELDS = {
-  details: ['title', 'servings', 'newTags'],
-  heading: ['group'],
-  ingredient: ['quantity', 'unit', 'name', 'note'],
-  step: ['text'],
-}
+const keysOf = fields => fields.map(({ key }) => key)
+
+// The order in which Return visits the details.
+const DETAILS = ['title', 'servings', 'yieldUnit', 'newTags', ...keysOf(EXTRAS)]
 
 /** The rows that the Editor shows, and where the cook is among them. */
 export class DraftForm {
@@ -20,10 +18,11 @@ export class DraftForm {
 
   constructor({ details, ingredients, steps }, { decimalMark, newId, onChange }) {
     Object.assign(this, { decimalMark, newId, onChange })
-    this.details = new DraftRow(this, details)
-    this.ingredients = ingredients.map(row => new DraftRow(this, row))
-    this.steps = steps.map(row => new DraftRow(this, row))
-    const lists = { ingredients: observableRef, steps: observableRef }
+    this.details = new DraftRow(this, 'ingredients', details)
+    this.ingredients = ingredients.map(row => new DraftRow(this, 'ingredients', row))
+    this.steps = steps.map(row => new DraftRow(this, 'steps', row))
+    this.hiddenDetails = keysOf(ROW_FIELDS.details.filter(({ key, sparse }) => sparse && !this.details.text(key)))
+    const lists = { ingredients: observableRef, steps: observableRef, hiddenDetails: observableRef }
     makeAutoObservable(this, { ...lists, target: observableRef, listProblems: observableRef }, { autoBind: true })
   }
 
@@ -49,7 +48,22 @@ export class DraftForm {
 
   type(row, field, text) {
     row.type({ [field]: text })
-    if (row.problems[field]) row.showProblems({ ...row.problems, [field]: undefined })
+    const excess = excessOf(row.kind, field, text)
+    if (excess || row.problems[field]) row.showProblems({ ...row.problems, [field]: excess })
+    // Typing under a heading answers its complaint that nothing stands there.
+    const above = this[row.list][this[row.list].indexOf(row) - 1]
+    if (above?.problems.group) above.showProblems({ group: excessOf('heading', 'group', above.text('group')) })
+  }
+
+  showAllDetails() {
+    const [first] = this.hiddenDetails
+    this.hiddenDetails = []
+    this.focus(this.details, first)
+  }
+
+  /** The boxes of a row that are in sight, in order. */
+  fieldsOf({ kind }) {
+    return kind === 'details' ? DETAILS.filter(key => !this.hiddenDetails.includes(key)) : keysOf(ROW_FIELDS[kind])
   }
 
   setTags(tags, newTags = this.details.text('newTags')) {
@@ -65,7 +79,7 @@ export class DraftForm {
     this.activeRow = row
   }
 
-  focus(row, field = FIELDS[row.kind][0]) {
+  focus(row, field = this.fieldsOf(row)[0]) {
     this.activeRow = row
     row.want(field)
   }
@@ -73,26 +87,26 @@ export class DraftForm {
   /** Return goes to the next field, the next row, and then a new one. A blank last ingredient leads to the steps. */
   advance(row, field) {
     if (field === 'newTags' && row.text(field).trim()) return this.addTypedTags()
-    const nextField = FIELDS[row.kind][FIELDS[row.kind].indexOf(field) + 1]
+    const fields = this.fieldsOf(row)
+    const nextField = fields[fields.indexOf(field) + 1]
     if (nextField) return this.focus(row, nextField)
 
     const rows = this[row.list]
     const next = rows.slice(rows.indexOf(row) + 1).find(({ deleted }) => !deleted)
     if (next) this.focus(next)
-    else if (row.kind === 'step') this.add('step')
-    else if (row.kind !== 'ingredient' || !isBlankRow(row)) this.add('ingredient')
+    else if (row.kind !== 'ingredient' || !isBlankRow(row)) this.add(row.list)
     else this.startSteps()
   }
 
   startSteps() {
     const first = this.steps.find(({ deleted }) => !deleted)
     if (first) this.focus(first)
-    else this.add('step')
+    else this.add('steps')
   }
 
-  /** Adds a row below `above`, or else at the end of its list but before a blank ingredient waiting there. */
-  add(kind, above) {
-    const row = new DraftRow(this, blankRow(kind, this.newId()))
+  /** Adds a row below `above`, or else at the end of its list but before a blank row waiting there. */
+  add(list, { kind = ROW_NAMES[list], above } = {}) {
+    const row = new DraftRow(this, list, blankRow(kind, this.newId()))
     const rows = this[row.list]
     const last = rows.at(-1)
     const waiting = !above && last && last.kind !== 'heading' && !last.deleted && isBlankRow(last)

@@ -7,9 +7,8 @@ export class DraftRow {
   problems = {}
   wantedField = null
 
-  constructor(form, { id, kind, saved, typed, deleted }) {
-    Object.assign(this, { form, id, kind, saved, typed, deleted })
-    this.list = kind === 'step' ? 'steps' : 'ingredients'
+  constructor(form, list, { id, kind, saved, typed, deleted }) {
+    Object.assign(this, { form, list, id, kind, saved, typed, deleted })
     // Annotated by hand and unbound, since a draft makes up to a thousand rows at once.
     makeObservable(this, {
       typed: observableRef,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { FIELDS } from '../../domain/content'
 import { changesOf, describeRow, speakRow } from '../../domain/describe'
 import { space } from '../../style/tokens'
 import Text from '../core/Text'
@@ -9,7 +10,9 @@ import RowCard from './RowCard'
 const MOST_ROWS = 5
 const CONTEXT = 24
 // The other rows say for themselves what they are.
-const HEADINGS = { title: 'Title', tags: 'Tags' }
+const HEADINGS = Object.fromEntries(
+  FIELDS.recipe.filter(({ type }) => type !== 'number').map(({ key, label }) => [key, label]),
+)
 
 /** The first few changes of a `comparison`, with long texts cut down to their edits. It doesn't scroll. */
 export default function ChangeList({ comparison }) {

@@ -3,10 +3,13 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { yieldText, yieldUnitOf } from '../../domain/content'
 import { revisionLabel, revisionOf } from '../../domain/history'
+import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Screen from '../core/Screen'
 import Sheet from '../core/Sheet'
+import Headnote from '../recipe/Headnote'
 import RecipeRows from '../recipe/RecipeRows'
 import CookProgress from './CookProgress'
 import FinishForm from './FinishForm'
@@ -18,6 +21,7 @@ export default function CookView({ document, session }) {
   const revision = revisionOf(document, session.revisionId)
   useFocusEffect(services.keepAwake)
 
+  const subtitle = [`Cooking ${revisionLabel(revision)}`, yieldUnitOf(revision) && yieldText(revision, services.device)]
   const renderRow = (row, number) => <TickableRow session={session} row={row} number={number} />
   const footer = (
     <>
@@ -26,9 +30,14 @@ export default function CookView({ document, session }) {
     </>
   )
   return (
-    <Screen title={revision.title} subtitle={`Cooking ${revisionLabel(revision)}`} footer={footer}>
+    <Screen title={revision.title} subtitle={subtitle.filter(Boolean).join(' · ')} footer={footer}>
       <CookProgress revision={revision} session={session} />
-      <RecipeRows revision={revision} renderIngredient={renderRow} renderStep={renderRow} />
+      <RecipeRows
+        revision={revision}
+        header={<Headnote revision={revision} style={styles.headnote} />}
+        renderIngredient={renderRow}
+        renderStep={renderRow}
+      />
       <Sheet visible={finishing} title='Done cooking?' onClose={() => setFinishing(false)}>
         <FinishForm document={document} />
       </Sheet>
@@ -36,4 +45,4 @@ export default function CookView({ document, session }) {
   )
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 120 } })
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 120 }, headnote: { marginBottom: space.md } })

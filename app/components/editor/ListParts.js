@@ -20,8 +20,8 @@ const ListTitle = observer(function ListTitle({ form, list, title }) {
   )
 })
 
-const AddButton = ({ form, kind }) => (
-  <Button title={`Add ${kind}`} icon='plus' variant='quiet' onPress={() => form.add(kind)} />
+const AddButton = ({ form, list, kind, name = kind }) => (
+  <Button title={`Add ${name}`} icon='plus' variant='quiet' onPress={() => form.add(list, { kind })} />
 )
 
 const columnLabel = text => (
@@ -45,8 +45,8 @@ export const AboveIngredients = ({ form }) => (
 export const BetweenLists = ({ form }) => (
   <>
     <View style={[layout.wrap, styles.buttons]}>
-      <AddButton form={form} kind='ingredient' />
-      <AddButton form={form} kind='heading' />
+      <AddButton form={form} list='ingredients' kind='ingredient' />
+      <AddButton form={form} list='ingredients' kind='heading' />
     </View>
     <ListTitle form={form} list='steps' title='Steps' />
   </>
@@ -55,7 +55,8 @@ export const BetweenLists = ({ form }) => (
 export const BelowSteps = ({ form, onDiscard }) => (
   <>
     <View style={[layout.wrap, styles.buttons]}>
-      <AddButton form={form} kind='step' />
+      <AddButton form={form} list='steps' kind='step' />
+      <AddButton form={form} list='steps' kind='heading' name='step heading' />
     </View>
     <View style={styles.end}>
       <Button title='Discard draft' icon='trash-can-outline' onPress={onDiscard} />

@@ -6,7 +6,6 @@ import { useWantedFocus } from './useWantedFocus'
 
 export default observer(function RowActions({ row, name }) {
   const { form } = row
-  const kindBelow = row.kind === 'step' ? 'step' : 'ingredient'
   return (
     <View style={styles.actions}>
       <IconButton
@@ -23,7 +22,7 @@ export default observer(function RowActions({ row, name }) {
         disabled={row.isLast}
         onPress={() => form.move(row, 1)}
       />
-      <IconButton icon='plus' label={`Insert below ${name}`} onPress={() => form.add(kindBelow, row)} />
+      <IconButton icon='plus' label={`Insert below ${name}`} onPress={() => form.add(row.list, { above: row })} />
       <IconButton
         icon='trash-can-outline'
         label={`Delete ${name}`}

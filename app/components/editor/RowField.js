@@ -1,15 +1,17 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { Platform } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 
 import SubmittingField from './SubmittingField'
 import { useWantedFocus } from './useWantedFocus'
 
 /** One field of a draft's row. */
-export default observer(function RowField({ row, field, ...props }) {
+export default observer(function RowField({ row, field, inputStyle, ...props }) {
   const { form } = row
   // Android shows no keyboard for a field that is focused before its screen is up.
   const [autoFocus] = useState(() => Platform.OS === 'android' && row.wantedField === field)
+  // A long text scrolls within its box while it has an error, so that the error below it stays in sight.
+  const isHeld = Boolean(props.multiline && row.problems[field])
   return (
     <SubmittingField
       ref={useWantedFocus(row, field)}
@@ -21,8 +23,11 @@ export default observer(function RowField({ row, field, ...props }) {
       onSubmitEditing={() => form.advance(row, field)}
       enterKeyHint='next'
       // On iOS a multiline input that can scroll takes drags meant for the list.
-      scrollEnabled={!props.multiline}
+      scrollEnabled={!props.multiline || isHeld}
+      inputStyle={[inputStyle, isHeld && styles.held]}
       {...props}
     />
   )
 })
+
+const styles = StyleSheet.create({ held: { maxHeight: 136 } })

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStore } from '../../context/StoreContext'
+import { yieldUnitOf } from '../../domain/content'
 import { formatQuantity } from '../../domain/quantity'
 import Segmented from '../core/Segmented'
 import Stepper from '../core/Stepper'
@@ -14,7 +15,8 @@ const LARGEST = 20
 const onStep = (next, current, step) =>
   (next > current ? Math.floor(next / step + 1e-6) : Math.ceil(next / step - 1e-6)) * step
 
-export default observer(function ScaleSettings({ revision: { servings }, scale, onScale }) {
+export default observer(function ScaleSettings({ revision, scale, onScale }) {
+  const { servings } = revision
   const { printing } = useStore()
   const format = quantity => formatQuantity({ quantity, unit: '' }, printing.options)
   const times = factor => `×${format(factor)}`
@@ -28,7 +30,7 @@ export default observer(function ScaleSettings({ revision: { servings }, scale, 
       />
       {servings >= 1 && (
         <Stepper
-          label='Servings'
+          label={yieldUnitOf(revision) ? `How many ${yieldUnitOf(revision)}` : 'Servings'}
           value={servings * scale}
           min={1}
           max={servings * LARGEST}

@@ -2,11 +2,17 @@ import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { EXTRAS, valueOf } from '../../domain/content'
 import { cooksOf } from '../../domain/history'
 import SwitchRow from '../core/SwitchRow'
 
 const switchesFor = (document, revision) => [
   { name: 'stepNumbers', label: 'Step numbers' },
+  ...EXTRAS.map(field => ({
+    name: field.key,
+    label: field.label,
+    hint: valueOf(field, revision) ? undefined : 'This revision has none',
+  })),
   { name: 'tags', label: 'Tags' },
   { name: 'notes', label: 'Ingredient notes' },
   { name: 'revisionLabel', label: 'Revision label', hint: 'Number, date, author and summary' },

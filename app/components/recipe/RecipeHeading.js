@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { yieldText } from '../../domain/content'
 import { cooksOf } from '../../domain/history'
-import { formatQuantity } from '../../domain/quantity'
 import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Stars from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
+import Headnote from './Headnote'
 
 // Beyond this, a title at full size would fill a small screen.
 const LONG_TITLE = 80
@@ -17,7 +18,7 @@ export default function RecipeHeading({ document, revision }) {
   const { device } = useStore().services
   const { sessions, average } = cooksOf(document, revision.id)
   const facts = [
-    revision.servings !== null && `Serves ${formatQuantity({ quantity: revision.servings, unit: '' }, device)}`,
+    yieldText(revision, device),
     sessions.length > 0 && `Cooked ${sessions.length === 1 ? 'once' : countOf(sessions.length, 'time')}`,
   ].filter(Boolean)
 
@@ -45,11 +46,13 @@ export default function RecipeHeading({ document, revision }) {
           ))}
         </View>
       )}
+      <Headnote revision={revision} style={styles.headnote} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   heading: { gap: 6 },
+  headnote: { marginTop: space.xs },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
 })

@@ -1,16 +1,26 @@
 import { useMemo } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
-import { groupIngredients } from '../../domain/quantity'
+import { groupRows } from '../../domain/content'
 import { colors, radius, space } from '../../style/tokens'
 import Text from '../core/Text'
 
+const HEADING = { 'aria-level': 2, variant: 'title' }
+const SUBHEADINGS = {
+  group: { 'aria-level': 3, variant: 'label', tone: 'accent' },
+  stepGroup: { 'aria-level': 3, variant: 'heading', tone: 'accent' },
+}
+
 function entriesOf({ ingredients, steps }) {
-  const panel = groupIngredients(ingredients).flatMap(run => [
-    ...(run.group ? [{ kind: 'group', key: `group ${run.ingredients[0].id}`, text: run.group }] : []),
-    ...run.ingredients.map(row => ({ kind: 'ingredient', key: `ingredient ${row.id}`, row })),
+  const panel = groupRows('ingredients', ingredients).flatMap(run => [
+    ...(run.group ? [{ kind: 'group', key: `group ${run.rows[0].id}`, text: run.group }] : []),
+    ...run.rows.map(row => ({ kind: 'ingredient', key: `ingredient ${row.id}`, row })),
   ])
-  const method = steps.map((row, index) => ({ kind: 'step', key: `step ${row.id}`, row, number: index + 1 }))
+  let number = 0
+  const method = groupRows('steps', steps).flatMap(run => [
+    ...(run.group ? [{ kind: 'stepGroup', key: `step group ${run.rows[0].id}`, text: run.group }] : []),
+    ...run.rows.map(row => ({ kind: 'step', key: `step ${row.id}`, row, number: ++number })),
+  ])
   return [
     ...(panel.length
       ? [{ kind: 'panelTop', key: 'top', text: 'Ingredients' }, ...panel, { kind: 'panelFoot', key: 'foot' }]
@@ -28,12 +38,7 @@ export default function RecipeRows({ revision, header, renderIngredient, renderS
       {kind === 'ingredient' && renderIngredient(row)}
       {kind === 'step' && renderStep(row, number)}
       {text && (
-        <Text
-          role='heading'
-          aria-level={kind === 'group' ? 3 : 2}
-          variant={kind === 'group' ? 'label' : 'title'}
-          tone={kind === 'group' ? 'accent' : 'ink'}
-        >
+        <Text role='heading' {...(SUBHEADINGS[kind] ?? HEADING)}>
           {text}
         </Text>
       )}
@@ -73,4 +78,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
   },
   method: { paddingBottom: space.xs },
+  stepGroup: { paddingTop: space.gap },
 })

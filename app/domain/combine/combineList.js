@@ -1,6 +1,8 @@
 import { diff3Merge } from 'node-diff3'
 
-import { combineRow, wordingOf } from './combineRow.js'
+import { idsUnderChangedHeadings } from '../compare/index.js'
+import { groupRows, headingOf, rowKey, underHeading } from '../content/index.js'
+import { combineFields } from './combineFields.js'
 import { isAgreed, partOf, sideToTake } from './threeWay.js'
 
 /** Rows moved in different parts of the list on each side; null if the moves touch. */
@@ -11,24 +13,56 @@ function joinMoves({ left, right, bases }) {
   return regions.every(({ ok }) => ok) && ids.length === left.length && new Set(ids).size === ids.length ? ids : null
 }
 
-function orderShared(list, sides, shared, choose) {
+function orderShared(list, sides, shared, ask) {
   const orders = partOf(sides, rows => rows.map(({ id }) => id).filter(id => shared.has(id)))
   const settled = orders[sideToTake(orders)] ?? joinMoves(orders)
   const rowsOf = ids => ids.map(id => shared.get(id))
   if (settled) return rowsOf(settled)
-  return choose({ key: `${list}/order`, field: 'order', list, left: rowsOf(orders.left), right: rowsOf(orders.right) })
+  const options = { left: rowsOf(orders.left), right: rowsOf(orders.right) }
+  return options[ask({ key: `${list}/order`, field: 'order', list, ...options })]
+}
+
+/** The rows that both sides have, by id. A heading that each renamed its own way is one question, not one a row. */
+function combineShared(list, ids, versionsOf, regrouped, ask) {
+  const answers = new Map()
+  const combine = id => {
+    const versions = versionsOf(id)
+    return combineFields(list, versions, (field, options) => {
+      const collision = { key: `${list}/${id}/${field}`, field, list, row: versions.left, ...options }
+      if (field !== 'group' || !regrouped.left.has(id) || !regrouped.right.has(id)) return ask(collision)
+      const names = JSON.stringify([options.base, options.left, options.right].map(row => row && headingOf(list, row)))
+      if (!answers.has(names)) answers.set(names, ask({ ...collision, isHeading: true }))
+      return answers.get(names)
+    })
+  }
+  return new Map(ids.map(id => [id, combine(id)]))
 }
 
 /** A row that one side lacks: it was added, or removed, or removed on one side and changed on the other. */
-function combineLoneRow(list, rows, choose) {
+function combineLoneRow(list, rows, isRegrouped, ask) {
   const { left, right, bases } = rows
   const row = left ?? right
   if (!bases.some(Boolean)) return row
-  const wordings = partOf(rows, version => wordingOf(list, version))
-  const side = sideToTake(wordings)
-  if (side) return rows[side]
+  // A new name for the heading above it is no change to the row.
+  const wordings = partOf(
+    rows,
+    version => version && rowKey(list, isRegrouped ? underHeading(list, version, '') : version),
+  )
   const base = isAgreed(wordings.bases) ? bases[0] : undefined
-  return choose({ key: `${list}/${row.id}`, field: 'row', list, row, base, left, right })
+  return rows[sideToTake(wordings) ?? ask({ key: `${list}/${row.id}`, field: 'row', list, row, base, left, right })]
+}
+
+/** A side's own rows go with their neighbours under a heading that the other side changed: the new names, by id. */
+function followedHeadings(list, rows, shared, regroupedByOther) {
+  const names = new Map()
+  for (const run of groupRows(list, rows)) {
+    let leader = run.rows.find(({ id }) => shared.has(id))?.id
+    for (const { id } of run.rows) {
+      if (shared.has(id)) leader = id
+      else if (regroupedByOther.has(leader)) names.set(id, headingOf(list, shared.get(leader)))
+    }
+  }
+  return names
 }
 
 /** One side's own rows, under the id of the shared row that they follow; null for the top of the list. */
@@ -50,20 +84,26 @@ function weave(above, runs) {
 }
 
 /** The ingredients or the steps. `sideOrder` says whose rows come first where both sides added some in one place. */
-export function combineList(list, revisions, sideOrder, choose) {
+export function combineList(list, revisions, sideOrder, ask) {
   const sides = partOf(revisions, revision => revision[list])
   const byId = partOf(sides, rows => new Map(rows.map(row => [row.id, row])))
   const versionsOf = id => partOf(byId, rows => rows.get(id))
-  const shared = new Map(
-    sides.left.filter(({ id }) => byId.right.has(id)).map(({ id }) => [id, combineRow(list, versionsOf(id), choose)]),
-  )
-  const runs = sideOrder.map(side =>
-    ownRowsAfter(sides[side], shared, id => combineLoneRow(list, versionsOf(id), choose)),
-  )
+  const regroupedOn = side =>
+    new Set(sides.bases.flatMap(base => [...idsUnderChangedHeadings(list, base, sides[side])]))
+  const regrouped = { left: regroupedOn('left'), right: regroupedOn('right') }
+  const sharedIds = [...byId.left.keys()].filter(id => byId.right.has(id))
+  const shared = combineShared(list, sharedIds, versionsOf, regrouped, ask)
+  const runs = sideOrder.map(side => {
+    const names = followedHeadings(list, sides[side], shared, regrouped[side === 'left' ? 'right' : 'left'])
+    return ownRowsAfter(sides[side], shared, id => {
+      const row = combineLoneRow(list, versionsOf(id), regrouped[side].has(id), ask)
+      return row && names.has(id) ? underHeading(list, row, names.get(id)) : row
+    })
+  })
   const rowsAfter = row =>
     weave(
       row,
       runs.map(run => run.get(row?.id ?? null)),
     )
-  return [...rowsAfter(null), ...orderShared(list, sides, shared, choose).flatMap(row => [row, ...rowsAfter(row)])]
+  return [...rowsAfter(null), ...orderShared(list, sides, shared, ask).flatMap(row => [row, ...rowsAfter(row)])]
 }

@@ -1,22 +1,28 @@
+import { detailsOf, LISTS, tagKey } from '../content/index.js'
 import { byCreation, nearestCommonAncestors, revisionOf } from '../history/index.js'
+import { combineFields } from './combineFields.js'
 import { combineList } from './combineList.js'
-import { isAgreed, partOf, sideToTake } from './threeWay.js'
+import { partOf, sideToTake } from './threeWay.js'
 
-function combineValue(field, revisions, choose) {
-  const values = partOf(revisions, revision => revision[field])
-  const { left, right, bases } = values
-  const side = sideToTake(values)
-  return side ? values[side] : choose({ key: field, field, base: isAgreed(bases) ? bases[0] : undefined, left, right })
+function combineDetails(revisions, ask) {
+  return combineFields('recipe', partOf(revisions, detailsOf), (field, versions) => {
+    const [base, left, right] = [versions.base, versions.left, versions.right].map(version => version?.[field])
+    return ask({ key: field, field, base, left, right, versions })
+  })
 }
 
-function combineTags(revisions, choose) {
+function combineTags(revisions, sideOrder, ask) {
   const lists = partOf(revisions, ({ tags }) => tags)
   const side = sideToTake(lists)
   if (side) return lists[side]
-  return [...new Set([...lists.left, ...lists.right])].filter(tag => {
-    const has = partOf(lists, tags => tags.includes(tag))
-    if (!has.bases.includes(true)) return true
-    return has[sideToTake(has)] ?? choose({ key: `tags/${tag}`, field: 'tag', tag, left: has.left, right: has.right })
+  const spellings = partOf(lists, tags => new Map(tags.map(tag => [tagKey(tag), tag])))
+  return [...new Set([...spellings.left.keys(), ...spellings.right.keys()])].flatMap(key => {
+    const spelled = partOf(spellings, known => known.get(key))
+    const tag = spelled[sideToTake(spelled)] ?? spelled[sideOrder[0]] ?? spelled[sideOrder[1]]
+    const has = partOf(spelled, Boolean)
+    if (!has.bases.includes(true)) return [tag]
+    const taken = sideToTake(has) ?? ask({ key: `tags/${tag}`, field: 'tag', tag, left: has.left, right: has.right })
+    return has[taken] ? [tag] : []
   })
 }
 
@@ -32,16 +38,11 @@ export function combineRevisions(document, leftId, rightId, choices = {}) {
   // By age rather than by side, so that two cooks who choose alike get the same recipe.
   const sideOrder = byCreation(left, right) < 0 ? ['left', 'right'] : ['right', 'left']
   const collisions = []
-  const choose = collision => {
+  const ask = collision => {
     collisions.push(collision)
-    return collision[choices[collision.key] ?? 'left']
+    return choices[collision.key] ?? 'left'
   }
-  const content = {
-    title: combineValue('title', revisions, choose),
-    servings: combineValue('servings', revisions, choose),
-    tags: combineTags(revisions, choose),
-    ingredients: combineList('ingredients', revisions, sideOrder, choose),
-    steps: combineList('steps', revisions, sideOrder, choose),
-  }
+  const content = { ...combineDetails(revisions, ask), tags: combineTags(revisions, sideOrder, ask) }
+  for (const list of LISTS) content[list] = combineList(list, revisions, sideOrder, ask)
   return { ancestors, collisions, content: collisions.every(({ key }) => choices[key]) ? content : null }
 }

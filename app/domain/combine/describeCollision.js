@@ -1,30 +1,41 @@
-import { formatServings, ingredientNamer } from '../describe/index.js'
+import { fieldOf, headingOf, valueOf, yieldText, yieldUnitOf } from '../content/index.js'
+import { formatServings, ingredientNamer, mainTextOf } from '../describe/index.js'
 import { formatAmount } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
 
-function wordsFor({ field, tag }, options) {
-  const line = row =>
-    row.text ?? [`${formatAmount(row, options)} ${row.name}`.trim(), row.note].filter(Boolean).join(', ')
-  return {
-    title: title => title,
-    servings: servings => formatServings(servings, options.decimalMark),
-    tag: kept => `${kept ? 'Tagged' : 'Not tagged'} “${tag}”`,
-    row: row => (row ? `${line(row)}${row.group ? ` (${row.group})` : ''}` : 'Removed'),
-    amount: amount => formatAmount(amount, options) || 'No amount',
-    name: ({ name }) => name,
-    note: ({ note }) => note || 'No note',
-    group: ({ group }) => (group ? `Under ${group}` : 'Under no heading'),
-    text: ({ text }) => text,
-  }[field]
+function spellRow(list, row, options) {
+  const line =
+    list === 'steps'
+      ? row.text
+      : [`${formatAmount(row, options)} ${row.name}`.trim(), row.note].filter(Boolean).join(', ')
+  return headingOf(list, row) ? `${line} (${row.group})` : line
 }
 
-function subjectOf({ field, list, row }, sides) {
-  if (!row) return { title: 'Title', servings: 'Servings', tag: 'Tag' }[field]
+function wordsFor({ field, list, tag, isHeading }, options) {
+  const text = holder => {
+    const declared = fieldOf(list ?? 'recipe', field)
+    return valueOf(declared, holder) || `No ${declared.label.toLowerCase()}`
+  }
+  const own = {
+    servings: details =>
+      yieldUnitOf(details) ? yieldText(details, options) : formatServings(details.servings, options.decimalMark),
+    tag: kept => `${kept ? 'Tagged' : 'Not tagged'} “${tag}”`,
+    row: row => (row ? spellRow(list, row, options) : 'Removed'),
+    amount: amount => formatAmount(amount, options) || 'No amount',
+    group: isHeading ? text : row => `Under ${headingOf(list, row) || 'no heading'}`,
+  }
+  return own[field] ?? text
+}
+
+function subjectOf({ field, list, row, isHeading }, sides) {
+  if (!row) return field === 'tag' ? 'Tag' : fieldOf('recipe', field).label
   const rows = sides.map(side => side[list]).find(rows => rows.some(({ id }) => id === row.id))
-  if (list === 'steps') return `Step ${rows.findIndex(({ id }) => id === row.id) + 1}`
-  const name = ingredientNamer(rows)(row)
-  return field === 'row' ? name : `${isolate(name)}: ${field === 'group' ? 'heading' : field}`
+  const number = rows.findIndex(({ id }) => id === row.id) + 1
+  const name = list === 'steps' ? `Step ${number}` : ingredientNamer(rows)(row)
+  if (isHeading) return `Heading over ${list === 'steps' ? name.toLowerCase() : isolate(row.name)}`
+  if (field === 'row' || field === 'text') return name
+  return `${isolate(name)}: ${fieldOf(list, field)?.label.toLowerCase() ?? field}`
 }
 
 const LONGEST_LINE = 60
@@ -36,7 +47,7 @@ function describeOrders({ list, left, right }) {
   const spell = rows =>
     rows
       .slice(from, to)
-      .map(row => `• ${clip(row.text ?? row.name, LONGEST_LINE)}`)
+      .map(row => `• ${clip(mainTextOf(list, row), LONGEST_LINE)}`)
       .join('\n')
   return { subject: `Order of the ${list}`, was: null, left: spell(left), right: spell(right) }
 }
@@ -44,7 +55,7 @@ function describeOrders({ list, left, right }) {
 /** A collision between the two revisions in `sides`, in words: its `subject`, what it `was` if known, and both options. */
 export function describeCollision(collision, sides, { decimalMark }) {
   if (collision.field === 'order') return describeOrders(collision)
-  const { base, left, right } = collision
+  const { base, left, right } = collision.versions ?? collision
   const rough = wordsFor(collision, { decimalMark })
   const spell = rough(left) === rough(right) ? wordsFor(collision, { decimalMark, exact: true }) : rough
   return {

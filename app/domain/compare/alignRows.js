@@ -15,12 +15,7 @@ const loneRow = (status, left, right, leftIndex, rightIndex) => ({
 
 function pairedRow(left, right, leftIndex, rightIndex, kind) {
   const row = { id: right.id, status: 'same', moved: false, left, right, leftIndex, rightIndex, fields: NO_FIELDS }
-  if (kind.isIdentical(left, right)) return row
-  row.fields = kind.changedFields(left, right)
-  if (row.fields.length) {
-    row.status = 'changed'
-    kind.addWords(row)
-  }
+  if (!kind.isIdentical(left, right)) kind.markChanges(row)
   return row
 }
 

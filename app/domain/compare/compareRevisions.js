@@ -1,104 +1,134 @@
+import { FIELDS, isBlank, LISTS, sameValue, valueOf } from '../content/index.js'
 import { diffText } from '../words/index.js'
 import { alignRows } from './alignRows.js'
+import { findHeadingChanges } from './headings.js'
 
-const sameText = (left, right) => left === right || (left ?? '').normalize() === (right ?? '').normalize()
-const sameNumber = (left, right) => (left ?? null) === (right ?? null)
-
-// `isIdentical` is only a short cut, taken by nearly every row.
-const INGREDIENT = {
-  isIdentical: (left, right) =>
-    left.quantity === right.quantity &&
-    left.name === right.name &&
-    left.unit === right.unit &&
-    left.note === right.note &&
-    left.quantityMax === right.quantityMax &&
-    left.group === right.group,
-  changedFields(left, right) {
-    const fields = []
-    if (!sameNumber(left.quantity, right.quantity) || !sameNumber(left.quantityMax, right.quantityMax)) {
-      fields.push('quantity')
-    }
-    if (!sameText(left.unit, right.unit)) fields.push('unit')
-    if (!sameText(left.name, right.name)) fields.push('name')
-    if (!sameText(left.note, right.note)) fields.push('note')
-    if (!sameText(left.group, right.group)) fields.push('group')
-    return fields
-  },
-  addWords(row) {
-    if (row.fields.includes('name')) row.nameWords = diffText(row.left.name, row.right.name)
-    if (row.fields.includes('note')) row.noteWords = diffText(row.left.note ?? '', row.right.note ?? '')
-  },
+function kindOf(fields) {
+  const keys = fields.map(({ key }) => key)
+  return {
+    // Only a short cut, taken by nearly every row.
+    isIdentical(left, right) {
+      if (left === right) return true
+      for (let at = 0; at < keys.length; at++) if (left[keys[at]] !== right[keys[at]]) return false
+      return true
+    },
+    markChanges(row) {
+      const { left, right } = row
+      const changed = []
+      for (const field of fields) {
+        if (sameValue(field, left, right)) continue
+        const key = field.key === 'quantityMax' ? 'quantity' : field.key
+        if (!changed.includes(key)) changed.push(key)
+        if (field.words) row[field.words] = diffText(valueOf(field, left), valueOf(field, right))
+      }
+      if (!changed.length) return
+      row.status = 'changed'
+      row.fields = changed
+    },
+  }
 }
 
-const STEP = {
-  isIdentical: (left, right) => left.text === right.text,
-  changedFields: (left, right) => (sameText(left.text, right.text) ? [] : ['text']),
-  addWords(row) {
-    row.words = diffText(row.left.text, row.right.text)
-  },
-}
-
-function compareTitles(left = '', right = '') {
-  if (sameText(left, right)) return { status: 'same', left, right }
-  return { status: 'changed', left, right, words: diffText(left, right) }
-}
-
-function compareServings(left = null, right = null) {
-  if (left === right) return { status: 'same', left, right }
-  return { status: left === null ? 'added' : right === null ? 'removed' : 'changed', left, right }
-}
+const KINDS = Object.fromEntries(LISTS.map(list => [list, kindOf(FIELDS[list])]))
 
 function missingFrom(others, tags) {
   const known = new Set(others.map(tag => tag.normalize()))
   return tags.filter(tag => !known.has(tag.normalize()))
 }
 
-// Tags are a set: their order is no change.
-function compareTags(left = [], right = []) {
+function compareTags(left, right) {
   const isIdentical = left.length === right.length && left.every((tag, index) => tag === right[index])
   const added = isIdentical ? [] : missingFrom(left, right)
   const removed = isIdentical ? [] : missingFrom(right, left)
   return { status: added.length || removed.length ? 'changed' : 'same', left, right, added, removed }
 }
 
-/** Whether a row, or the title, servings or tags of a comparison, is marked in any way. */
+const ON_NEITHER_SIDE = Object.freeze({ status: 'same', left: null, right: null })
+
+function compareDetail(field, leftContent, rightContent) {
+  const left = valueOf(field, leftContent)
+  const right = valueOf(field, rightContent)
+  if (field.type === 'tags') return compareTags(left, right)
+  if (left === right || sameValue(field, leftContent, rightContent)) {
+    return isBlank(left) ? ON_NEITHER_SIDE : { status: 'same', left, right }
+  }
+  if (isBlank(left)) return { status: 'added', left: null, right }
+  if (isBlank(right)) return { status: 'removed', left, right: null }
+  return { status: 'changed', left, right, ...(field.type === 'text' && { words: diffText(left, right) }) }
+}
+
+/** Moves a change of heading off the rows under it. Over one row, the row's own change says as much. */
+function liftHeadings(list, rows, left, right) {
+  return findHeadingChanges(list, rows, left, right)
+    .filter(change => change.rows.length > 1)
+    .map(({ status, from, to, rows: under }) => {
+      for (const row of under.filter(({ fields }) => fields.length)) {
+        row.fields = row.fields.filter(key => key !== 'group')
+        if (!row.fields.length) row.status = 'same'
+      }
+      return {
+        id: under[0].id,
+        list,
+        status,
+        left: status === 'added' ? null : from,
+        right: status === 'removed' ? null : to,
+        from,
+        to,
+        rowIds: under.map(({ id }) => id),
+      }
+    })
+}
+
+/** Whether a row, a heading or a detail of a comparison is marked in any way. */
 export const isChange = row => row.status !== 'same' || row.moved === true
 
-function countChanges(rows) {
-  let count = 0
-  for (let index = 0; index < rows.length; index++) if (rows[index].status !== 'same' || rows[index].moved) count++
-  return count
-}
+const isRegrouped = row => row.status === 'changed' && row.fields.includes('group')
 
 /**
- * Compares any two contents. `ingredients` and `steps` are rows of
- * `{ id, status, moved, left, right, leftIndex, rightIndex, fields }`, null on the side that lacks the row. A changed
- * step has `words`; a changed ingredient has `nameWords` and `noteWords` where those fields changed. The field
- * `quantity` covers both ends of a range. A moved row has `movedUp`, and `movedPast`, the row it used to stand
- * beside. `title`, `servings` and `tags` are each `{ status, left, right }`.
+ * Compares any two contents, which it keeps as `left` and `right`.
+ *
+ * Each of the recipe's own fields (`title`, `servings`, `tags`, …) is `{ status, left, right }`, null on a side where
+ * it is blank, with `words` for a changed text. `servings` says what it `counts`, if not servings.
+ *
+ * `ingredients` and `steps` are rows of `{ id, status, moved, left, right, leftIndex, rightIndex, fields }`, null on
+ * the side that lacks the row. A changed step has `words`; a changed ingredient has `nameWords` and `noteWords` where
+ * those fields changed. The field `quantity` covers both ends of a range. A moved row has `movedUp`, and `movedPast`,
+ * the row it used to stand beside.
+ *
+ * `headings` are those renamed, added or removed over several rows, as `{ id, list, status, left, right, rowIds }`.
+ * The rows went `from` one heading `to` another, and don't count as changed for that.
  */
 export function compareRevisions(left, right) {
-  const title = compareTitles(left.title, right.title)
-  const servings = compareServings(left.servings, right.servings)
-  const tags = compareTags(left.tags, right.tags)
-  const ingredients = alignRows(left.ingredients, right.ingredients, INGREDIENT)
-  const steps = alignRows(left.steps, right.steps, STEP)
-  const changeCount = countChanges([title, servings, tags]) + countChanges(ingredients) + countChanges(steps)
-  return { title, servings, tags, ingredients, steps, changeCount }
+  const comparison = { left, right, headings: [], changeCount: 0 }
+  for (const field of FIELDS.recipe) {
+    const detail = (comparison[field.key] = compareDetail(field, left, right))
+    if (detail.status !== 'same') comparison.changeCount++
+  }
+  const counts = comparison.yieldUnit.right
+  if (counts) comparison.servings = { ...comparison.servings, counts }
+  for (const list of LISTS) {
+    const rows = (comparison[list] = alignRows(left[list], right[list], KINDS[list]))
+    if (rows.some(isRegrouped)) comparison.headings.push(...liftHeadings(list, rows, left[list], right[list]))
+    for (let at = 0; at < rows.length; at++) if (isChange(rows[at])) comparison.changeCount++
+  }
+  comparison.changeCount += comparison.headings.length
+  return comparison
 }
 
-const sameRows = (left, right, kind) =>
+/** The ids of the rows whose heading was itself renamed, added or removed, however few they are. */
+export function idsUnderChangedHeadings(list, left, right) {
+  const changes = findHeadingChanges(list, alignRows(left, right, KINDS[list]), left, right)
+  return new Set(changes.flatMap(({ rows }) => rows.map(({ id }) => id)))
+}
+
+const sameFields = (fields, left, right) => fields.every(field => sameValue(field, left, right))
+
+const sameRows = (list, left, right) =>
   left.length === right.length &&
   left.every(
-    (row, index) =>
-      row.id === right[index].id &&
-      (kind.isIdentical(row, right[index]) || !kind.changedFields(row, right[index]).length),
+    (row, at) =>
+      row.id === right[at].id && (KINDS[list].isIdentical(row, right[at]) || sameFields(FIELDS[list], row, right[at])),
   )
 
 /** Whether a comparison would find no change, without making one. */
 export const sameContent = (left, right) =>
-  sameText(left.title, right.title) &&
-  sameNumber(left.servings, right.servings) &&
-  sameRows(left.ingredients, right.ingredients, INGREDIENT) &&
-  sameRows(left.steps, right.steps, STEP) &&
-  compareTags(left.tags, right.tags).status === 'same'
+  LISTS.every(list => sameRows(list, left[list], right[list])) && sameFields(FIELDS.recipe, left, right)

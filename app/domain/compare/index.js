@@ -1,5 +1,5 @@
 export { compareBy, measuredBy } from './compareBy.js'
-export { compareRevisions, isChange, sameContent } from './compareRevisions.js'
+export { compareRevisions, idsUnderChangedHeadings, isChange, sameContent } from './compareRevisions.js'
 export { choosePair, neighbouringPairs, revisionsBetween } from './pairs.js'
 export { entriesOf, SECTION_NAMES, SECTIONS } from './sections.js'
 export { takeBack } from './takeBack.js'

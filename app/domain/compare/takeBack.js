@@ -1,12 +1,15 @@
-import { changeKey } from './sections.js'
+import { contentOf, FIELDS, LISTS, sameValue, underHeading, valueOf, withValue } from '../content/index.js'
+import { changeKey, headingKey } from './sections.js'
 
-// Fields that the app doesn't know stay, whichever side has them.
-const restored = ({ left, right }) => {
-  const { quantityMax, group, ...rest } = right ?? {}
-  return { ...rest, ...left }
-}
+const takeFrom = (left, right, fields) =>
+  fields.reduce(
+    (taken, field) => (sameValue(field, left, taken) ? taken : withValue(field, taken, valueOf(field, left))),
+    right,
+  )
 
-function takeBackRows(rows, isPicked) {
+function takeBackRows(list, rows, isPicked) {
+  // Fields that the app doesn't know stay, whichever side has them.
+  const restored = ({ left, right }) => takeFrom(left, { ...right, ...left }, FIELDS[list])
   const isReturning = row => isPicked(row) && (row.status === 'removed' || row.moved)
   const hasStayed = row => row.left && row.right && !row.moved
 
@@ -25,16 +28,23 @@ function takeBackRows(rows, isPicked) {
   return [...followers.get(null), ...rows.flatMap(row => [...inPlace(row), ...(followers.get(row) ?? [])])]
 }
 
+/** A changed heading is taken back or left for all of its rows at once, whatever becomes of each. */
+function underHeadings(list, rows, headings, picked) {
+  const names = new Map()
+  for (const heading of headings.filter(each => each.list === list)) {
+    for (const id of heading.rowIds) names.set(id, picked.has(headingKey(heading)) ? heading.from : heading.to)
+  }
+  return rows.map(row => (names.has(row.id) ? underHeading(list, row, names.get(row.id)) : row))
+}
+
 /** The right side's content with the changes named by `keys` undone. Rows keep their ids. */
 export function takeBack(comparison, keys) {
   const picked = new Set(keys)
-  const field = section => comparison[section][picked.has(section) ? 'left' : 'right']
-  const rows = section => takeBackRows(comparison[section], row => picked.has(changeKey(section, row.id)))
-  return {
-    title: field('title'),
-    tags: field('tags'),
-    servings: field('servings'),
-    ingredients: rows('ingredients'),
-    steps: rows('steps'),
+  const details = FIELDS.recipe.filter(({ key }) => picked.has(key))
+  const content = takeFrom(comparison.left, contentOf(comparison.right), details)
+  for (const list of LISTS) {
+    const rows = takeBackRows(list, comparison[list], row => picked.has(changeKey(list, row.id)))
+    content[list] = underHeadings(list, rows, comparison.headings, picked)
   }
+  return content
 }

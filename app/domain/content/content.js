@@ -1,5 +1,5 @@
 import { formatQuantity } from '../quantity/index.js'
-import { blankOf, EXTRAS, fieldOf, FIELDS, LISTS, REVISION_FACTS, spellValues, valueOf } from './fields.js'
+import { blankOf, EXTRAS, fieldOf, FIELDS, LISTS, REVISION_FACTS, spellValues, valueOf, withValue } from './fields.js'
 
 /** The fields that are written even when blank, of 'recipe' or of a row of a list. */
 export const blanksOf = owner =>
@@ -19,6 +19,10 @@ export const detailsOf = content => without(content, [...REVISION_FACTS, ...LIST
 export const extrasOf = content =>
   EXTRAS.map(field => ({ field, text: valueOf(field, content) })).filter(({ text }) => text.trim())
 
+/** The texts that a search looks through, of 'recipe' or of a row of a list. */
+export const textsOf = (owner, holder) =>
+  FIELDS[owner].filter(field => field.type !== 'number').flatMap(field => valueOf(field, holder))
+
 const YIELD_UNIT = fieldOf('recipe', 'yieldUnit')
 
 /** What `servings` counts, or '' for servings. */
@@ -32,10 +36,14 @@ export function yieldText(content, { scale = 1, decimalMark } = {}) {
   return count ? `Serves ${count}` : ''
 }
 
-export const HEADINGS = Object.fromEntries(LISTS.map(list => [list, fieldOf(list, 'group')]))
+const HEADINGS = Object.fromEntries(LISTS.map(list => [list, fieldOf(list, 'group')]))
 
 /** The heading that a row stands under, or ''. */
 export const headingOf = (list, row) => valueOf(HEADINGS[list], row)
+
+/** The row under a heading, or under none for ''. The same row, if it is there already. */
+export const underHeading = (list, row, heading) =>
+  headingOf(list, row) === heading ? row : withValue(HEADINGS[list], row, heading)
 
 /** Runs of a list's rows that share a heading, in order, as `{ group, rows }`. */
 export function groupRows(list, rows) {

@@ -6,6 +6,7 @@ import { LIMITS } from './limits.js'
  * @property label What a cook calls it.
  * @property type 'text', 'number' or 'tags', which decides what blank is and when two values are equal.
  * @property limit The most characters, or the most tags.
+ * @property max For a number, the name of its limit in LIMITS.
  * @property required It can't be blank.
  * @property sparse It is left out of the file when blank.
  * @property late It is newer than the format, so a file may hold something else under its name. Such a value is kept,
@@ -23,15 +24,22 @@ const heading = { key: 'group', label: 'Heading', type: 'text', limit: LIMITS.gr
 export const FIELDS = {
   recipe: [
     { key: 'title', label: 'Title', type: 'text', limit: LIMITS.title, required: true, inherited: true },
-    { key: 'description', label: 'Description', ...late, limit: 20000, prose: true },
-    { key: 'source', label: 'Source', ...late, limit: 2000 },
-    { key: 'servings', label: 'Servings', type: 'number', part: 'servings' },
+    { key: 'description', label: 'Description', ...late, limit: LIMITS.description, prose: true },
+    { key: 'source', label: 'Source', ...late, limit: LIMITS.source },
+    { key: 'servings', label: 'Servings', type: 'number', max: 'servings', part: 'servings' },
     { key: 'yieldUnit', label: 'What it makes', ...late, limit: LIMITS.unit, part: 'servings' },
     { key: 'tags', label: 'Tags', type: 'tags', limit: LIMITS.tags, inherited: true },
   ],
   ingredients: [
-    { key: 'quantity', label: 'Quantity', type: 'number', part: 'amount' },
-    { key: 'quantityMax', label: 'Upper end of the range', type: 'number', sparse: true, part: 'amount' },
+    { key: 'quantity', label: 'Quantity', type: 'number', max: 'quantity', part: 'amount' },
+    {
+      key: 'quantityMax',
+      label: 'Upper end of the range',
+      type: 'number',
+      max: 'quantity',
+      sparse: true,
+      part: 'amount',
+    },
     { key: 'unit', label: 'Unit', type: 'text', limit: LIMITS.unit, part: 'amount' },
     { key: 'name', label: 'Name', type: 'text', limit: LIMITS.name, required: true, words: 'nameWords' },
     { key: 'note', label: 'Note', type: 'text', limit: LIMITS.note, words: 'noteWords', prose: true },

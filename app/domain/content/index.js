@@ -7,9 +7,10 @@ export {
   extrasOf,
   groupRows,
   headingOf,
-  HEADINGS,
   NO_CONTENT,
   rowKey,
+  textsOf,
+  underHeading,
   yieldText,
   yieldUnitOf,
 } from './content.js'

@@ -25,6 +25,8 @@ export const LIMITS = {
   rows: 500,
   tags: 100,
   title: 300,
+  description: 20000,
+  source: 2000,
   changeSummary: 200,
   name: 120,
   unit: 60,

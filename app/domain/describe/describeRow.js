@@ -1,23 +1,26 @@
+import { headingOf } from '../content/index.js'
 import { PERCENT } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
 import { clip, excerptOf, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
-import { amountText, formatServings, latestOf } from './labels.js'
+import { amountText, formatServings, latestOf, mainTextOf } from './labels.js'
+
+const HEADING_REMARKS = { same: '', changed: 'Heading renamed', added: 'New heading', removed: 'Heading removed' }
 
 const plain = text => (text ? [{ status: 'same', text }] : [])
 const wordsOr = (words, text, context = Infinity) => (words ? excerptOf(readableWords(words), context) : plain(text))
 
-function moveRemarks({ moved, movedUp, movedPast, leftIndex, rightIndex }) {
+function moveRemarks(list, { moved, movedUp, movedPast, leftIndex, rightIndex }) {
   if (!moved) return []
   // Ingredients show no numbers, and rows added or removed above a step can leave it with its old one.
-  if (movedPast.text && leftIndex !== rightIndex) return [`Moved from step ${leftIndex + 1}`]
-  const neighbour = isolate(clip(movedPast.text ?? movedPast.name))
+  if (list === 'steps' && leftIndex !== rightIndex) return [`Moved from step ${leftIndex + 1}`]
+  const neighbour = isolate(clip(mainTextOf(list, movedPast)))
   return [`Moved ${movedUp ? 'up from below' : 'down from above'} “${neighbour}”`]
 }
 
-function groupRemarks({ fields, left }) {
+function groupRemarks(list, { fields, left }) {
   if (!fields.includes('group')) return []
-  return [left.group ? `Was under ${isolate(left.group)}` : 'Was under no heading']
+  return [`Was under ${isolate(headingOf(list, left) || 'no heading')}`]
 }
 
 function describeAmount(row, options) {
@@ -36,14 +39,26 @@ function writtenRemarks({ written }, options) {
   return [`As written: ${text ?? isolate(amountText(latestOf(written), { decimalMark: options.decimalMark }))}`]
 }
 
+const describeText = (row, { context }) => ({ words: wordsOr(row.words, latestOf(row), context) })
+
 const DESCRIBERS = {
-  title: row => ({ words: wordsOr(row.words, row.right) }),
+  title: row => describeText(row, {}),
+  heading: row => ({
+    words:
+      row.status === 'changed'
+        ? [
+            { status: 'removed', text: row.left },
+            { status: 'added', text: row.right },
+          ]
+        : plain(latestOf(row)),
+    remarks: [HEADING_REMARKS[row.status]].filter(Boolean),
+  }),
   servings(row, { decimalMark }) {
     const [left, right] = [row.left, row.right].map(servings => formatServings(servings, decimalMark))
     const only = row.status === 'removed' ? left : right
     return {
       amount: row.status === 'changed' ? { from: left, to: right, left, right } : { left: only, right: only },
-      words: plain((row.right ?? row.left) === 1 ? 'serving' : 'servings'),
+      words: plain(row.counts ?? (latestOf(row) === 1 ? 'serving' : 'servings')),
     }
   },
   tags: ({ right, added, removed }) => ({
@@ -57,12 +72,12 @@ const DESCRIBERS = {
     amount: describeAmount(row, options),
     words: wordsOr(row.nameWords, latestOf(row).name),
     noteWords: wordsOr(row.noteWords, latestOf(row).note, options.context),
-    remarks: [...groupRemarks(row), ...moveRemarks(row), ...writtenRemarks(row, options)],
+    remarks: [...groupRemarks('ingredients', row), ...moveRemarks('ingredients', row), ...writtenRemarks(row, options)],
   }),
   steps: (row, { context }) => ({
     numbers: { left: row.left && row.leftIndex + 1, right: row.right && row.rightIndex + 1 },
     words: wordsOr(row.words, latestOf(row).text, context),
-    remarks: moveRemarks(row),
+    remarks: [...groupRemarks('steps', row), ...moveRemarks('steps', row)],
   }),
 }
 
@@ -73,7 +88,8 @@ const DESCRIBERS = {
  */
 export function describeRow(section, row, options) {
   const mark = row.status === 'same' && row.moved ? 'moved' : row.status
-  return { mark, numbers: null, amount: null, noteWords: [], remarks: [], ...DESCRIBERS[section](row, options) }
+  const describe = DESCRIBERS[section] ?? describeText
+  return { mark, numbers: null, amount: null, noteWords: [], remarks: [], ...describe(row, options) }
 }
 
 const FOREIGN = { left: 'added', right: 'removed' }

@@ -26,7 +26,7 @@ describe('the digest', () => {
       ['water→milk', 'milk note added', 'salt removed', 'egg added'],
     ],
     [{ ingredients: [salt, flour, water], steps: [bake, mix] }, ['ingredients reordered', '1 step moved']],
-    [{ ingredients: loaf.ingredients.map(row => ({ ...row, group: 'Dough' })) }, ['3 ingredients now under Dough']],
+    [{ ingredients: loaf.ingredients.map(row => ({ ...row, group: 'Dough' })) }, ['heading “Dough” added']],
     [
       {
         steps: [

@@ -1,3 +1,4 @@
+import { EXTRAS, headingOf, ROW_NAMES } from '../content/index.js'
 import { countOf, fromTo, isolate } from '../text/index.js'
 import { clip, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
@@ -6,13 +7,18 @@ import { formatServings, ingredientNamer, latestOf } from './labels.js'
 
 const LONGEST_QUOTED_EDIT = 36
 
-function headPhrases({ title, servings, tags }, factor, decimalMark) {
+function headPhrases(comparison, factor, decimalMark) {
+  const { title, servings, yieldUnit, tags } = comparison
   const phrases = []
   if (title.status !== 'same') phrases.push(`renamed to “${clip(title.right)}”`)
   if (servings.status !== 'same' && !(factor && isScaledBy(factor, servings.left, servings.right))) {
     phrases.push(
-      `servings ${formatServings(servings.left, decimalMark)}→${formatServings(servings.right, decimalMark)}`,
+      `${servings.counts ? isolate(clip(servings.counts)) : 'servings'} ${formatServings(servings.left, decimalMark)}→${formatServings(servings.right, decimalMark)}`,
     )
+  }
+  if (yieldUnit.status !== 'same') phrases.push(`counted in ${isolate(clip(yieldUnit.right ?? 'servings'))}`)
+  for (const { key, label } of EXTRAS) {
+    if (comparison[key].status !== 'same') phrases.push(`${label.toLowerCase()} ${comparison[key].status}`)
   }
   if (tags.added.length) phrases.push(`tagged ${clip(tags.added.join(', '))}`)
   if (tags.removed.length) phrases.push(`untagged ${clip(tags.removed.join(', '))}`)
@@ -34,15 +40,21 @@ function changePhrases(row, name, factor, decimalMark) {
   return phrases
 }
 
-// Renaming a heading changes every row under it, which is still one thing done.
-function groupPhrases(rows) {
+function headingPhrase({ status, left, right }) {
+  if (status === 'changed') return `heading ${fromTo(clip(left), clip(right))}`
+  return `heading “${isolate(clip(right ?? left))}” ${status}`
+}
+
+/** The rows that passed from one heading to another. */
+function groupPhrases(list, rows) {
   const regrouped = new Map()
-  for (const { right } of rows.filter(row => row.fields.includes('group'))) {
-    if (!regrouped.has(right.group)) regrouped.set(right.group, [])
-    regrouped.get(right.group).push(right.name)
+  for (const row of rows.filter(({ fields }) => fields.includes('group'))) {
+    const group = headingOf(list, row.right)
+    if (!regrouped.has(group)) regrouped.set(group, [])
+    regrouped.get(group).push(list === 'steps' ? `step ${row.rightIndex + 1}` : isolate(clip(row.right.name)))
   }
   return [...regrouped].map(([group, names]) => {
-    const subject = names.length === 1 ? isolate(clip(names[0])) : countOf(names.length, 'ingredient')
+    const subject = names.length === 1 ? names[0] : countOf(names.length, ROW_NAMES[list])
     return `${subject} ${group ? `now under ${isolate(group)}` : 'ungrouped'}`
   })
 }
@@ -55,7 +67,7 @@ function ingredientPhrases(rows, factor, decimalMark) {
     return row.status === 'changed' ? changePhrases(row, name, factor, decimalMark) : `${name} ${row.status}`
   })
   const isReordered = rows.some(row => row.moved && !row.fields.includes('group'))
-  return [...phrases, ...groupPhrases(changed), ...(isReordered ? ['ingredients reordered'] : [])]
+  return [...phrases, ...groupPhrases('ingredients', changed), ...(isReordered ? ['ingredients reordered'] : [])]
 }
 
 /** "40→45" where one short phrase replaced another, which says more than "reworded". */
@@ -73,7 +85,7 @@ function quotedEdit(row) {
 function stepPhrases(rows) {
   const having = status => rows.filter(row => row.status === status)
   const counted = (count, verb) => (count ? [`${countOf(count, 'step')} ${verb}`] : [])
-  const reworded = having('changed')
+  const reworded = rows.filter(row => row.words)
   const named = reworded.length <= 2 ? reworded : []
   return [
     ...counted(having('added').length, 'added'),
@@ -83,6 +95,7 @@ function stepPhrases(rows) {
       const edit = quotedEdit(row)
       return `step ${row.rightIndex + 1}${edit ? `: ${edit}` : ' reworded'}`
     }),
+    ...groupPhrases('steps', rows),
     ...counted(rows.filter(row => row.moved).length, 'moved'),
   ]
 }
@@ -94,6 +107,7 @@ export function digestOf(comparison, { decimalMark = '.' } = {}) {
     ...(factor ? [factorText(factor, decimalMark)] : []),
     ...ingredientPhrases(comparison.ingredients, factor, decimalMark),
     ...stepPhrases(comparison.steps),
+    ...comparison.headings.map(headingPhrase),
     ...headPhrases(comparison, factor, decimalMark),
   ]
 }

@@ -19,5 +19,8 @@ export function ingredientNamer(ingredients) {
     ingredient.group && counts.get(keyOf(ingredient)) > 1 ? `${name} (${ingredient.group})` : name
 }
 
+/** The words that a row of a list is known by. */
+export const mainTextOf = (list, row) => (list === 'steps' ? row.text : row.name)
+
 /** The right side of a row, or the left where it has none. */
 export const latestOf = row => row.right ?? row.left

@@ -1,8 +1,7 @@
 import { entriesOf, isChange, SECTION_NAMES, SECTIONS } from '../compare/index.js'
+import { headingOf, isBlank, ROW_NAMES } from '../content/index.js'
 import { countOf } from '../text/index.js'
 import { latestOf } from './labels.js'
-
-const ROW_NAMES = { ingredients: 'ingredient', steps: 'step' }
 
 /** Each change alone, and each stretch of unchanged rows together. */
 function stretchesOf(entries) {
@@ -17,6 +16,8 @@ function stretchesOf(entries) {
 
 function outlineList(entries, section, isOpen) {
   const items = []
+  const headings = entries.filter(entry => entry.section === 'heading')
+  const renamed = new Map(headings.flatMap(({ row }) => row.rowIds.map(id => [id, row.to])))
   let group = ''
   for (const run of stretchesOf(entries)) {
     const key = `fold:${run[0].key}`
@@ -26,16 +27,18 @@ function outlineList(entries, section, isOpen) {
       continue
     }
     for (const entry of run) {
-      const ownGroup = section === 'ingredients' ? (latestOf(entry.row).group ?? '') : ''
-      if (ownGroup !== group) items.push({ type: 'group', key: `group:${entry.key}`, text: ownGroup || 'Other' })
+      const isHeading = entry.section === 'heading'
+      // A removed row whose heading changed stands among the others.
+      const ownGroup = isHeading ? entry.row.to : (renamed.get(entry.row.id) ?? headingOf(section, latestOf(entry.row)))
+      if (ownGroup !== group && !isHeading) {
+        items.push({ type: 'group', key: `group:${entry.key}`, text: ownGroup || 'Other' })
+      }
       group = ownGroup
       items.push({ type: 'row', ...entry })
     }
   }
   return items
 }
-
-const isBlank = ({ left, right }) => [left, right].every(value => value === null || value.length === 0)
 
 /**
  * A comparison as one flat list of `section` and `group` headings, `row` entries and, with `changesOnly`, a `fold` for
@@ -47,7 +50,7 @@ export function outlineOf(comparison, { changesOnly, unfolded = new Set() }) {
     const items = ROW_NAMES[section]
       ? outlineList(entries, section, key => !changesOnly || unfolded.has(key))
       : entries
-          .filter(({ row }) => (changesOnly ? isChange(row) : !isBlank(row)))
+          .filter(({ row }) => (changesOnly ? isChange(row) : !isBlank(row.left) || !isBlank(row.right)))
           .map(entry => ({ type: 'row', ...entry }))
     const heading = {
       type: 'section',

@@ -1,3 +1,4 @@
+import { SECTION_NAMES } from '../compare/index.js'
 import { PERCENT, unitInfo } from '../quantity/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
@@ -49,11 +50,17 @@ function speakAmountChange(row, options) {
 
 const statusOf = ({ status, moved }) => (status === 'same' ? !moved && 'unchanged' : status)
 
+const speakText = (row, words) => (row.words ? `changed: ${speakEdits(words)}` : `${statusOf(row)}: ${latestOf(row)}`)
+
 const SPEAKERS = {
+  heading: row => ['Heading', row.status === 'changed' ? `renamed from ${row.left} to ${row.right}` : speakText(row)],
   title: row => ['Title', row.words ? `changed from ${row.left} to ${row.right}` : `unchanged, ${row.right}`],
   servings(row, _, { decimalMark }) {
     const [from, to] = [row.left, row.right].map(servings => formatServings(servings, decimalMark))
-    return ['Servings', row.status === 'same' ? `unchanged, ${to}` : `changed from ${from} to ${to}`]
+    return [
+      row.counts ? `Number of ${row.counts}` : 'Servings',
+      row.status === 'same' ? `unchanged, ${to}` : `changed from ${from} to ${to}`,
+    ]
   },
   tags: ({ status, right, added, removed }) => [
     'Tags',
@@ -84,6 +91,7 @@ const SPEAKERS = {
 /** A row as a screen reader should say it: "flour, changed from 500 to 520 grams". */
 export function speakRow(section, row, options) {
   const line = describeRow(section, row, options)
-  const remarks = line.remarks.map(remark => remark.replace('→', ' to '))
-  return [...SPEAKERS[section](row, line, options), ...remarks].filter(Boolean).join(', ')
+  const remarks = section === 'heading' ? [] : line.remarks.map(remark => remark.replace('→', ' to '))
+  const said = SPEAKERS[section]?.(row, line, options) ?? [SECTION_NAMES[section], speakText(row, line.words)]
+  return [...said, ...remarks].filter(Boolean).join(', ')
 }

@@ -1,4 +1,5 @@
 import { SECTION_NAMES } from '../compare/index.js'
+import { fieldOf, headingOf, LISTS } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
 import { countOf, formatDate, fromTo, isolate } from '../text/index.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
@@ -16,13 +17,16 @@ const hasEdits = words => words.some(word => word.status !== 'same')
 const textOn = (side, words) => spell(wordsOn(side, words))
 
 // Marks inside a sentence are hard to read without colour, so an edited text is given whole, twice.
-function rowLines({ numbers, amount, words, noteWords, isList }) {
+const wasAndNow = words => [`Was: ${textOn('left', words)}`, `Now: ${textOn('right', words)}`]
+
+function rowLines(section, { numbers, amount, words, noteWords, isList }) {
   if (isList) return words.filter(({ status }) => status !== 'same').map(({ status, text }) => `${text} ${status}`)
   if (numbers) {
     const step = `Step ${numbers.right ?? numbers.left}`
     if (!hasEdits(words)) return [`${step}: ${spell(words)}`]
-    return [step, `Was: ${textOn('left', words)}`, `Now: ${textOn('right', words)}`]
+    return [step, ...wasAndNow(words)]
   }
+  if (fieldOf('recipe', section)?.prose && hasEdits(words)) return wasAndNow(words)
   const name = hasEdits(words) ? fromTo(textOn('left', words), textOn('right', words)) : isolate(spell(words))
   const size = amount && (amount.from ? fromTo(amount.from, amount.to) : isolate(amount.right))
   const [was, now] = ['left', 'right'].map(side => textOn(side, noteWords))
@@ -35,8 +39,13 @@ function rowLines({ numbers, amount, words, noteWords, isList }) {
 
 function writeRow(section, row, revision, options) {
   const line = describeRow(section, row, options)
-  const lines = [...rowLines(line), ...line.remarks, revision && creditOf(line.mark, revision)].filter(Boolean)
+  const lines = [...rowLines(section, line), ...line.remarks, revision && creditOf(line.mark, revision)].filter(Boolean)
   return `${SIGNS[line.mark]} ${lines.join('\n').replaceAll('\n', '\n  ')}`
+}
+
+function placeOf({ section, row }) {
+  if (section === 'heading') return [SECTION_NAMES[row.list], row.to]
+  return [SECTION_NAMES[section], LISTS.includes(section) && headingOf(section, latestOf(row))]
 }
 
 function writeRevision(revision, locale) {
@@ -60,9 +69,7 @@ export function writeComparison({ pair, comparison, editsOf, notes }, options) {
   let heading = ''
   for (const change of changes) {
     const { section, row } = change
-    const ownHeading = [SECTION_NAMES[section], section === 'ingredients' && latestOf(row).group]
-      .filter(Boolean)
-      .join(': ')
+    const ownHeading = placeOf(change).filter(Boolean).join(': ')
     if (ownHeading !== heading) lines.push('', (heading = ownHeading))
     const edits = editsOf(change)
     for (const edit of edits.length ? edits : [{ row }])

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO'
 import * as v from 'valibot'
 
-import { LIMITS } from '../content/index.js'
+import { fits, LIMITS } from '../content/index.js'
 
 // Each message finishes a sentence that starts with the field's name.
 export const MISSING = 'is missing'
@@ -13,9 +13,6 @@ export const string = v.string('is not text')
 
 /** A field that may be null or absent, and then reads as `fallback`. */
 export const optional = v.nullish
-
-// A character is one or two UTF-16 units, so only texts between those bounds need counting.
-const fits = (value, max) => value.length <= max || (value.length <= max * 2 && [...value].length <= max)
 
 export const text = (max, ...rules) =>
   v.pipe(
@@ -77,11 +74,16 @@ const nestsWithin = (value, levels) =>
   value === null ||
   (levels > 0 && Object.values(value).every(inner => nestsWithin(inner, levels - 1)))
 
+/** Any value in an object `depth` levels into the file. */
+export const anything = depth =>
+  v.pipe(
+    v.unknown(),
+    v.check(value => nestsWithin(value, LIMITS.nesting - depth), `nests over ${LIMITS.nesting} deep`),
+  )
+
 /** An object `depth` levels into the file, which keeps the fields that the app doesn't know. */
-export function record(depth, entries) {
-  const shallow = v.check(value => nestsWithin(value, LIMITS.nesting - depth), `nests over ${LIMITS.nesting} deep`)
-  return v.objectWithRest(entries, v.pipe(v.unknown(), shallow), issue => (issue.path ? MISSING : 'is not an object'))
-}
+export const record = (depth, entries) =>
+  v.objectWithRest(entries, anything(depth), issue => (issue.path ? MISSING : 'is not an object'))
 
 export const absentWhenEmpty = (...keys) =>
   v.transform(fields => {

@@ -1,11 +1,14 @@
 import { sameContent } from '../compare/index.js'
+import { FIELDS, LISTS, NO_CONTENT } from '../content/index.js'
 import { contentIssues } from '../document/index.js'
-import { NO_CONTENT } from './form.js'
+import { fieldIn } from './form.js'
 import { keptRows, readForm } from './readForm.js'
 
-const LISTS = ['ingredients', 'steps']
-const SUBJECTS = { tags: 'list of tags', ingredients: 'list of ingredients', steps: 'list of steps', group: 'heading' }
-const FIELD_ORDER = ['title', 'servings', 'tags', 'quantity', 'unit', 'name', 'note']
+const SUBJECTS = { tags: 'list of tags', ingredients: 'list of ingredients', steps: 'list of steps', yieldUnit: 'name' }
+const ALL_FIELDS = Object.values(FIELDS).flat()
+const FIELD_ORDER = ALL_FIELDS.map(({ key }) => key)
+
+const subjectOf = key => SUBJECTS[key] ?? ALL_FIELDS.find(field => field.key === key)?.label.toLowerCase() ?? key
 
 function headingsById(rows) {
   let heading
@@ -13,15 +16,15 @@ function headingsById(rows) {
 }
 
 function schemaProblems(form, content) {
-  const headings = headingsById(keptRows(form.ingredients))
-  const saved = [form.details, ...form.ingredients].map(row => row.saved)
+  const headings = new Map(LISTS.flatMap(list => [...headingsById(keptRows(form[list]))]))
+  const saved = [form.details, ...form.ingredients, ...form.steps].map(row => row.saved)
   return contentIssues(content, saved).map(({ path, message }) => {
     const [part, index, field = part] = path.map(step => step.key)
     const rowId = LISTS.includes(part) ? (content[part][index]?.id ?? part) : form.details.id
     return {
       rowId: field === 'group' ? headings.get(rowId) : rowId,
       field,
-      message: `${part === 'tags' && index >= 0 ? 'A tag' : `The ${SUBJECTS[field] ?? field}`} ${message}.`,
+      message: `${part === 'tags' && index >= 0 ? 'A tag' : `The ${subjectOf(field)}`} ${message}.`,
     }
   })
 }
@@ -42,6 +45,14 @@ export function checkForm(form, decimalMark) {
     (a, b) => places.get(a.rowId) - places.get(b.rowId) || FIELD_ORDER.indexOf(a.field) - FIELD_ORDER.indexOf(b.field),
   )
   return { content, problems }
+}
+
+/** How far a text that is being typed runs past its field's limit, in words; undefined if it doesn't. */
+export function excessOf(kind, key, text) {
+  const { limit } = fieldIn(kind, key) ?? {}
+  const excess = text.length > limit ? [...text.trim()].length - limit : 0
+  if (excess <= 0) return undefined
+  return `The ${subjectOf(key)} is longer than ${limit} characters, by ${excess}.`
 }
 
 /** Whether the form holds anything that its parent revision doesn't. */

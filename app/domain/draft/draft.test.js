@@ -122,6 +122,24 @@ describe('checkForm', () => {
     ])
   })
 
+  test.each(['ingredients', 'steps'])('does not drop a typed heading with no %s under it', list => {
+    const parent = breadContent()
+    const form = formOf(parent, newId)
+    const heading = typedRow('heading', { group: 'Topping' })
+    form[list].push(heading, typedRow(list === 'steps' ? 'step' : 'ingredient', {}))
+    expect(checkForm(form).problems).toMatchObject([
+      { rowId: heading.id, message: expect.stringContaining('under this') },
+    ])
+    expect(hasEdits(form, parent)).toBe(true)
+  })
+
+  test('refuses 0 servings, unless the recipe came with them', () => {
+    const form = breadForm()
+    form.details.typed = { servings: '0' }
+    expect(messagesOf(form)).toEqual(['Use a number above 0, or leave it blank.'])
+    expect(messagesOf(breadForm({ servings: 0 }))).toEqual([])
+  })
+
   const text = length => '🍞'.repeat(length)
   const times = (count, make) => Array.from({ length: count }, (_, index) => make(index))
   test.each([
@@ -185,6 +203,20 @@ describe('a stored draft', () => {
     expect(stored).not.toContain('flour')
     expect(isStoredDraft(JSON.parse(stored))).toBe(true)
     expect(unpackForm(JSON.parse(stored).form, parent)).toEqual(form)
+  })
+
+  test('of version 1.0 keeps the details and step headings that it didn’t know', () => {
+    const parent = breadContent({
+      description: 'Plain.',
+      steps: [step('Mix.'), { ...step('Bake.'), group: 'Day two' }],
+    })
+    const packed = (kind, id, saved) => ({ id, kind, saved, typed: {}, deleted: false })
+    const form = {
+      details: packed('details', 'details', { title: 'Bread', tags: ['baking'], servings: 8 }),
+      ingredients: parent.ingredients.map(({ id }) => packed('ingredient', id)),
+      steps: parent.steps.map(({ id }) => packed('step', id)),
+    }
+    expect(checkForm(unpackForm(form, parent))).toEqual({ content: parent, problems: [] })
   })
 
   test.each([null, 'text', [], { title: 'Bread', form: { details: {} } }])('is passed over when damaged: %j', value => {

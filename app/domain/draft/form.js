@@ -1,56 +1,74 @@
-import { formatQuantity, groupIngredients } from '../quantity/index.js'
+import { blanksOf, detailsOf, FIELDS, groupRows, NO_CONTENT, ROW_NAMES, tagKey, valueOf } from '../content/index.js'
+import { formatQuantity } from '../quantity/index.js'
 
 /*
  * A form is content laid out for editing: `{ details, ingredients, steps }`, a row and two lists of rows.
  * A row is `{ id, kind, saved, typed, deleted }`. `saved` is what it started as and never changes; `typed` holds only
  * the fields that the cook touched. So an untouched value is never read back from its own rounded text.
- * Group headings are rows among the ingredients, and a blank one ends the group above it.
+ * Headings are rows of their lists, and a blank one ends the group above it.
  */
 
-export const NO_CONTENT = { title: '', tags: [], servings: null, ingredients: [], steps: [] }
+const isHeading = field => field.key === 'group'
 
-export const BLANKS = {
-  details: { title: '', tags: [], servings: null },
-  heading: { group: '' },
-  ingredient: { quantity: null, unit: '', name: '', note: '' },
-  step: { text: '' },
+// A range is typed into the quantity.
+const typedIn = list => FIELDS[list].filter(field => !isHeading(field) && field.key !== 'quantityMax')
+
+/** The fields that each kind of row has a box for. */
+export const ROW_FIELDS = {
+  details: FIELDS.recipe,
+  heading: FIELDS.ingredients.filter(isHeading),
+  ingredient: typedIn('ingredients'),
+  step: typedIn('steps'),
 }
 
-const rowOf = (kind, id, saved) => ({ id, kind, saved, typed: {}, deleted: false })
+export const BLANKS = {
+  details: blanksOf('recipe'),
+  heading: { group: '' },
+  ingredient: blanksOf('ingredients'),
+  step: blanksOf('steps'),
+}
+
+export const fieldIn = (kind, key) => ROW_FIELDS[kind].find(field => field.key === key)
+
+export const rowOf = (kind, id, saved) => ({ id, kind, saved, typed: {}, deleted: false })
 
 export const blankRow = (kind, id) => rowOf(kind, id, BLANKS[kind])
 
-/** An empty list gets one blank row to type in. */
-export function formOf({ title, tags, servings, ingredients, steps } = NO_CONTENT, newId) {
-  const ingredientRows = groupIngredients(ingredients).flatMap((run, index) => [
+function listOf(list, rows, newId) {
+  if (!rows.length) return [blankRow(ROW_NAMES[list], newId())]
+  return groupRows(list, rows).flatMap((run, index) => [
     ...(run.group || index > 0 ? [rowOf('heading', newId(), { group: run.group })] : []),
-    ...run.ingredients.map(ingredient => rowOf('ingredient', ingredient.id, ingredient)),
+    ...run.rows.map(row => rowOf(ROW_NAMES[list], row.id, row)),
   ])
-  return {
-    details: rowOf('details', 'details', { title, tags, servings }),
-    ingredients: ingredients.length ? ingredientRows : [blankRow('ingredient', newId())],
-    steps: steps.length ? steps.map(step => rowOf('step', step.id, step)) : [blankRow('step', newId())],
-  }
 }
 
-export function savedText(saved, field, decimalMark) {
-  if (field === 'quantity') return formatQuantity(saved, { decimalMark })
-  if (field === 'servings') return formatQuantity({ quantity: saved.servings }, { decimalMark })
-  return saved[field] ?? ''
+/** An empty list gets one blank row to type in. */
+export const formOf = (content = NO_CONTENT, newId) => ({
+  details: rowOf('details', 'details', detailsOf(content)),
+  ingredients: listOf('ingredients', content.ingredients, newId),
+  steps: listOf('steps', content.steps, newId),
+})
+
+export function savedText({ kind, saved }, key, decimalMark) {
+  if (key === 'quantity') return formatQuantity(saved, { decimalMark })
+  const field = fieldIn(kind, key)
+  if (!field) return ''
+  const value = valueOf(field, saved)
+  return field.type === 'number' ? formatQuantity({ quantity: value }, { decimalMark }) : value
 }
 
 /** What a field shows. */
-export const textOf = (row, field, decimalMark) => row.typed[field] ?? savedText(row.saved, field, decimalMark)
+export const textOf = (row, key, decimalMark) => row.typed[key] ?? savedText(row, key, decimalMark)
 
-export const isBlankRow = row => Object.keys(BLANKS[row.kind]).every(field => !textOf(row, field).trim())
+export const isBlankRow = row => ROW_FIELDS[row.kind].every(({ key }) => !textOf(row, key).trim())
 
 /** The tags, with any still being typed in the field `newTags`. */
 export function tagsOf({ saved, typed }) {
   const tags = [...(typed.tags ?? saved.tags)]
-  const known = new Set(tags.map(tag => tag.toLowerCase()))
+  const known = new Set(tags.map(tagKey))
   for (const tag of (typed.newTags ?? '').split(/[,，、]/).map(text => text.trim())) {
-    if (tag && !known.has(tag.toLowerCase())) tags.push(tag)
-    known.add(tag.toLowerCase())
+    if (tag && !known.has(tagKey(tag))) tags.push(tag)
+    known.add(tagKey(tag))
   }
   return tags
 }

@@ -1,9 +1,10 @@
+import { LISTS, ROW_NAMES, underHeading, withValue } from '../content/index.js'
 import { parseQuantity } from '../quantity/index.js'
-import { isBlankRow, savedText, tagsOf } from './form.js'
+import { fieldIn, isBlankRow, savedText, tagsOf } from './form.js'
 
 export const keptRows = rows => rows.filter(row => !row.deleted && (row.kind === 'heading' || !isBlankRow(row)))
 
-function readServings(text, decimalMark) {
+function readCount(text, decimalMark) {
   let read
   try {
     read = parseQuantity(text, decimalMark)
@@ -11,24 +12,28 @@ function readServings(text, decimalMark) {
     read = null
   }
   if (!read || read.quantityMax) throw new Error('Use one number, such as 4.')
-  return { servings: read.quantity }
+  if (read.quantity === 0) throw new Error('Use a number above 0, or leave it blank.')
+  return read.quantity
 }
 
-function readField(field, text, decimalMark) {
-  if (field === 'quantity') return parseQuantity(text, decimalMark)
-  if (field === 'servings') return readServings(text, decimalMark)
-  return { [field]: text.trim() }
+function withTyped(values, field, text, decimalMark) {
+  if (field.key !== 'quantity') {
+    return withValue(field, values, field.type === 'number' ? readCount(text, decimalMark) : text.trim())
+  }
+  const { quantityMax, ...withoutRange } = values
+  return { ...withoutRange, ...parseQuantity(text, decimalMark) }
 }
 
-function readRow({ id, saved, typed: { tags, newTags, ...texts } }, decimalMark, problems) {
-  let values = saved
-  for (const [field, text] of Object.entries(texts)) {
-    if (text === savedText(saved, field, decimalMark)) continue
+function readRow(row, decimalMark, problems) {
+  const { tags, newTags, ...texts } = row.typed
+  let values = row.saved
+  for (const [key, text] of Object.entries(texts)) {
+    const field = fieldIn(row.kind, key)
+    if (!field || text === savedText(row, key, decimalMark)) continue
     try {
-      const { quantityMax, ...withoutRange } = values
-      values = { ...(field === 'quantity' ? withoutRange : values), ...readField(field, text, decimalMark) }
+      values = withTyped(values, field, text, decimalMark)
     } catch (error) {
-      problems.push({ rowId: id, field, message: error.message })
+      problems.push({ rowId: row.id, field: key, message: error.message })
     }
   }
   return values
@@ -36,24 +41,27 @@ function readRow({ id, saved, typed: { tags, newTags, ...texts } }, decimalMark,
 
 const withId = (values, id) => (values.id ? values : { id, ...values })
 
-function inGroup(ingredient, group) {
-  const { group: before, ...ungrouped } = ingredient
-  if ((before ?? '') === group) return ingredient
-  return group ? { ...ungrouped, group } : ungrouped
+function readList(list, formRows, read, problems) {
+  const kept = keptRows(formRows)
+  const rows = []
+  let group = ''
+  kept.forEach((row, at) => {
+    if (row.kind !== 'heading') return rows.push(underHeading(list, withId(read(row), row.id), group))
+    group = read(row).group ?? ''
+    // A heading is stored on its rows. An old one goes with the last of them, but a typed one must not vanish.
+    if (group && group !== row.saved.group && kept[at + 1]?.kind !== ROW_NAMES[list]) {
+      const message = `Add ${list === 'steps' ? 'a step' : 'an ingredient'} under this heading, or delete it.`
+      problems.push({ rowId: row.id, field: 'group', message })
+    }
+  })
+  return rows
 }
 
-/** The content that a form spells, and the numbers in it that can't be read. Untouched rows come back as they were. */
+/** The content that a form spells, and what in it can't be read or kept. Untouched rows come back as they were. */
 export function readForm(form, decimalMark) {
   const problems = []
   const read = row => readRow(row, decimalMark, problems)
-  const { title, servings } = read(form.details)
-
-  const ingredients = []
-  let group = ''
-  for (const row of keptRows(form.ingredients)) {
-    if (row.kind === 'heading') group = read(row).group
-    else ingredients.push(inGroup(withId(read(row), row.id), group))
-  }
-  const steps = keptRows(form.steps).map(row => withId(read(row), row.id))
-  return { content: { title, tags: tagsOf(form.details), servings, ingredients, steps }, problems }
+  const content = { ...read(form.details), tags: tagsOf(form.details) }
+  for (const list of LISTS) content[list] = readList(list, form[list], read, problems)
+  return { content, problems }
 }

@@ -1,6 +1,10 @@
 import * as v from 'valibot'
 
-import { BLANKS, NO_CONTENT } from './form.js'
+import { detailsOf, headingOf, NO_CONTENT } from '../content/index.js'
+import { BLANKS, rowOf } from './form.js'
+
+// The forms of version 1.0 have none.
+const EDITION = 2
 
 const row = v.object({
   id: v.string(),
@@ -31,8 +35,26 @@ function mapRows(form, parent = NO_CONTENT, change) {
 }
 
 /** Leaves out what the parent revision already holds, since Android can't read back a stored value over 2 MB. */
-export const packForm = (form, parent) =>
-  mapRows(form, parent, ({ saved, ...rest }, parentRow) => (saved === parentRow ? rest : { ...rest, saved }))
+export const packForm = (form, parent) => ({
+  edition: EDITION,
+  ...mapRows(form, parent, ({ saved, ...rest }, parentRow) => (saved === parentRow ? rest : { ...rest, saved })),
+})
 
-export const unpackForm = (form, parent) =>
-  mapRows(form, parent, (packed, parentRow) => ({ ...packed, saved: packed.saved ?? parentRow ?? BLANKS[packed.kind] }))
+/** A form of version 1.0 holds only the title, tags and servings of its details, and no headings over its steps. */
+function upgraded({ details, ingredients, steps }, parent = NO_CONTENT) {
+  let above = ''
+  const withHeading = step => {
+    const group = step.saved.id ? headingOf('steps', step.saved) : above
+    return group === above ? [step] : [rowOf('heading', `over ${step.id}`, { group: (above = group) }), step]
+  }
+  const saved = { ...detailsOf(parent), ...details.saved }
+  return { details: { ...details, saved }, ingredients, steps: steps.flatMap(withHeading) }
+}
+
+export function unpackForm(packed, parent) {
+  const form = mapRows(packed, parent, (each, parentRow) => ({
+    ...each,
+    saved: each.saved ?? parentRow ?? BLANKS[each.kind],
+  }))
+  return packed.edition ? form : upgraded(form, parent)
+}

@@ -2,7 +2,7 @@ import { compareRevisions } from '../../compare/index.js'
 import { cookedAt, cooksOf, revisionLabel, revisionOf } from '../../history/index.js'
 import { formatDate, isRightToLeft } from '../../text/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
-import { describeMasthead } from './describeMasthead.js'
+import { describeHeadnote, describeMasthead } from './describeMasthead.js'
 import { describeIngredients, describeRemoved, describeSteps } from './describeRows.js'
 import { voicesOf } from './voices.js'
 
@@ -18,7 +18,7 @@ const describeCooks = (document, { revision, options, voices }) =>
   cooksOf(document, revision.id)
     .sessions.filter(session => session.rating || session.notes.trim())
     .map(session => {
- const { id, rating, notes, authorLabel } = session
+      const { id, rating, notes, authorLabel } = session
       const byline = [formatDate(cookedAt(session), options.locale), authorLabel].filter(Boolean).join(', ')
       return {
         id,
@@ -46,6 +46,7 @@ export function describeRecipe(document, revision, { show, typeface }, options) 
     parentNumber: changes?.parent.number,
     hasMarks: changes?.comparison.changeCount > 0,
     masthead: describeMasthead(source),
+    headnote: describeHeadnote(source),
     groups: describeIngredients(source),
     steps: describeSteps(source),
     removed: describeRemoved(source),

@@ -1,5 +1,6 @@
 import { isChange } from '../../compare/index.js'
-import { formatAmount, formatFactor, groupIngredients, showAmount } from '../../quantity/index.js'
+import { groupRows, headingOf } from '../../content/index.js'
+import { formatAmount, formatFactor, showAmount } from '../../quantity/index.js'
 import { clip, readableWords } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
@@ -9,7 +10,7 @@ const QUOTED_LENGTH = 40
 const amountText = (ingredient, options) => showAmount(ingredient, options).text
 
 /** With a word diff, the text's new words come underlined. */
-function markedWords(text, words, voice) {
+export function markedWords(text, words, voice) {
   if (!words) return [voice(text)]
   return readableWords(words)
     .filter(word => word.status !== 'removed')
@@ -39,6 +40,12 @@ function formerAmount({ left, right }, options) {
   return formatAmount(left, { decimalMark, exact: true }) + (scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`)
 }
 
+function formerHeading(list, change) {
+  if (!change?.fields.includes('group')) return null
+  const heading = headingOf(list, change.left)
+  return heading ? `under “${heading}”` : 'under no heading'
+}
+
 function describeIngredient(ingredient, { show, options, voices, changes }) {
   const change = changes?.ingredients.get(ingredient.id)
   const fields = change?.status === 'changed' ? change.fields : []
@@ -54,7 +61,7 @@ function describeIngredient(ingredient, { show, options, voices, changes }) {
   const was = [
     hasNewAmount && formerAmount(change, options),
     ...lostWords(change?.nameWords, show.notes ? change?.noteWords : null),
-    fields.includes('group') && (change.left.group ? `under “${change.left.group}”` : 'under no heading'),
+    formerHeading('ingredients', change),
   ]
   return {
     id: ingredient.id,
@@ -65,22 +72,28 @@ function describeIngredient(ingredient, { show, options, voices, changes }) {
   }
 }
 
-export const describeIngredients = source =>
-  groupIngredients(source.revision.ingredients).map(({ group, ingredients }) => ({
-    heading: /[^\s\p{C}]/u.test(group) ? measureParagraph([source.voices.subheading(group)]) : null,
-    rows: ingredients.map(ingredient => describeIngredient(ingredient, source)),
+const describeGroups = (list, { revision, voices }, describe) =>
+  groupRows(list, revision[list]).map(({ group, rows }) => ({
+    heading: /[^\s\p{C}]/u.test(group) ? measureParagraph([voices.subheading(group)]) : null,
+    rows: rows.map(describe),
   }))
 
-export const describeSteps = ({ revision, show, voices, changes }) =>
-  revision.steps.map((step, index) => {
+export const describeIngredients = source =>
+  describeGroups('ingredients', source, ingredient => describeIngredient(ingredient, source))
+
+export function describeSteps(source) {
+  const { show, voices, changes } = source
+  let count = 0
+  return describeGroups('steps', source, step => {
     const change = changes?.steps.get(step.id)
     return {
       id: step.id,
-      number: show.stepNumbers ? measureParagraph([voices.heading(String(index + 1))]) : null,
+      number: show.stepNumbers ? measureParagraph([voices.heading(String(++count))]) : null,
       text: measureParagraph(markedWords(step.text, change?.words, voices.plain)),
-      ...marksOf(change, lostWords(change?.words), voices),
+      ...marksOf(change, [...lostWords(change?.words), formerHeading('steps', change)].filter(Boolean), voices),
     }
   })
+}
 
 /** The rows of the parent revision that this one dropped. */
 export function describeRemoved({ options, voices, changes }) {

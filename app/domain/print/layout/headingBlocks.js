@@ -29,6 +29,13 @@ export function mastheadBlocks({ title, facts, remarks }, area, style) {
   )
 }
 
+export const headnoteBlocks = (lines, width, style) =>
+  lines.map(
+    ({ text, startsParagraph }) =>
+      () =>
+        block('headnote', textLines(text, style, { width }), { gap: startsParagraph ? style.stepSpace : 0 }),
+  )
+
 export function headingBlock(text, width, style) {
   const paragraph = measureParagraph([style.voices.heading(text)])
   const size = Math.min(style.headingSize, Math.max(style.size, width / paragraph.width))

@@ -1,6 +1,6 @@
 import { createSheets } from './createSheets.js'
 import { flowSection } from './flowSection.js'
-import { headingBlock, mastheadBlocks } from './headingBlocks.js'
+import { headingBlock, headnoteBlocks, mastheadBlocks } from './headingBlocks.js'
 import { cookBlocks, removedBlocks, WRITING_LINE, writingBlock } from './noteBlocks.js'
 import { planColumns } from './planColumns.js'
 import { ingredientBlocks, stepBlocks } from './rowBlocks.js'
@@ -80,8 +80,9 @@ export function layOutPages(content, layout, size, pageLimit = Infinity) {
     style,
   )
 
+  const headnote = flow(masthead, null, width => headnoteBlocks(content.headnote, width, style))
   const ingredients = flow(
-    masthead,
+    headnote,
     'Ingredients',
     width => ingredientBlocks(content.groups, width, style),
     () => ({ ...plan, x: 0 }),
@@ -89,7 +90,7 @@ export function layOutPages(content, layout, size, pageLimit = Infinity) {
   const isSide = plan.placement === 'side'
   const beside = { x: plan.stepsX, width: sheets.width - plan.stepsX }
   const steps = flow(
-    isSide ? masthead : ingredients,
+    isSide ? headnote : ingredients,
     'Method',
     width => stepBlocks(content.steps, width, style),
     page => (isSide && page <= ingredients.page ? beside : wholeWidth()),

@@ -41,6 +41,26 @@ function amountColumn(rows, room) {
   return Math.max(0, ...rows.map(row => row.amount.width).filter(width => width <= limit))
 }
 
+function ruleOf(width, style) {
+  const x = style.hasMarks ? style.size * CHANGE_GUTTER : 0
+  return { x, width: width - x, space: style.rowSpace, weight: 0.4, ink: 'rule' }
+}
+
+/** Makers of the blocks of rows that stand `space` apart, and of the headings over them. */
+function underHeadings(groups, width, style, space, rowBlock) {
+  const rule = ruleOf(width, style)
+  const gap = Math.max(style.size * 0.9, space * 1.6)
+  const groupBlock = heading => {
+    const box = { x: rule.x, width: rule.width, size: style.headingSize * 0.88, spacing: 1.2 }
+    const lines = ruledOff(textLines(heading, style, box), { ...rule, ink: 'accent' })
+    return block('group', lines, { gap, keepsWithNext: true })
+  }
+  return groups.flatMap(({ heading, rows }) => [
+    ...(heading ? [() => groupBlock(heading)] : []),
+    ...rows.map((row, index) => () => rowBlock(row, index || heading ? space : gap * 1.5, heading?.text)),
+  ])
+}
+
 /** A list of functions that each make a block, so that only rows that reach a page of this width are wrapped to it. */
 export function ingredientBlocks(groups, width, style) {
   const { size } = style
@@ -50,8 +70,7 @@ export function ingredientBlocks(groups, width, style) {
   // Where most rows have no amount, indenting them all past an empty column would waste it.
   const isSparse = allRows.filter(row => row.amount.width).length < allRows.length / 2
   const nameX = gutter + (column ? (column + AMOUNT_GAP) * size : 0)
-  const edge = style.hasMarks ? size * CHANGE_GUTTER : 0
-  const rule = { x: edge, width: width - edge, space: style.rowSpace, weight: 0.4, ink: 'rule' }
+  const rule = ruleOf(width, style)
 
   const rowBlock = (row, gap, group) => {
     const lines =
@@ -60,32 +79,19 @@ export function ingredientBlocks(groups, width, style) {
         : rowLines(row, row.name, { x: nameX, width }, style, y => labelMarks(row.amount, { x: gutter, y, size }))
     return block('ingredient', ruledOff(lines, rule), { id: row.id, gap, group })
   }
-  const groupGap = size * 0.9
-  const groupBlock = heading => {
-    const lines = textLines(heading, style, {
-      x: edge,
-      width: width - edge,
-      size: style.headingSize * 0.88,
-      spacing: 1.2,
-    })
-    return block('group', ruledOff(lines, { ...rule, ink: 'accent' }), { gap: groupGap, keepsWithNext: true })
-  }
-
-  return groups.flatMap(({ heading, rows }) => [
-    ...(heading ? [() => groupBlock(heading)] : []),
-    ...rows.map((row, index) => () => rowBlock(row, index || heading ? style.rowSpace : groupGap * 1.5, heading?.text)),
-  ])
+  return underHeadings(groups, width, style, style.rowSpace, rowBlock)
 }
 
-export function stepBlocks(steps, width, style) {
+export function stepBlocks(groups, width, style) {
   const gutter = gutterOf(style)
   const numberSize = style.size * NUMBER_SCALE
-  const widestNumber = steps.at(-1)?.number
+  const widestNumber = groups.at(-1)?.rows.at(-1).number
   const numberEnd = gutter + (widestNumber?.width ?? 0) * numberSize
   const x = numberEnd + (widestNumber ? style.size * 0.7 : 0)
-  return steps.map(step => () => {
+  const stepBlock = (step, gap, group) => {
     const lead = y =>
       step.number ? labelMarks(step.number, { x: numberEnd, y, size: numberSize, anchor: 'right' }) : []
-    return block('step', rowLines(step, step.text, { x, width }, style, lead), { id: step.id, gap: style.stepSpace })
-  })
+    return block('step', rowLines(step, step.text, { x, width }, style, lead), { id: step.id, gap, group })
+  }
+  return underHeadings(groups, width, style, style.stepSpace, stepBlock)
 }

@@ -30,7 +30,7 @@ export const builtInPresets = paper => [
     ingredientPlacement: 'side',
     lineSpacing: 1.2,
     fitToOnePage: true,
-    show: { tags: false, revisionLabel: false, headerFooter: false },
+    show: { description: false, tags: false, revisionLabel: false, headerFooter: false },
   }),
   builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000004', 'Test sheet', {
     paper,

@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 
+import { EXTRAS } from '../../content/index.js'
 import { PAPERS, POINTS_PER_MM } from './papers.js'
 
 export const PRINT_RANGES = {
@@ -38,6 +39,7 @@ const layoutEntries = {
   show: v.nullish(
     v.object(
       {
+        ...Object.fromEntries(EXTRAS.map(({ key }) => [key, flag(true)])),
         stepNumbers: flag(true),
         tags: flag(true),
         notes: flag(true),
