@@ -1,0 +1,5 @@
+export { contentFrom, idFrom } from './fit.js'
+export { readIngredientList, readStepList } from './lists.js'
+export { readIngredientLine } from './readIngredientLine.js'
+export { readParts, readRecipeText, readYield } from './readRecipeText.js'
+export { writeRecipeText } from './writeRecipeText.js'

@@ -1,0 +1,97 @@
+import { anyOf } from './markup.js'
+
+const SECTION_WORDS = {
+  ingredients: `ingredients? ingredient_list what_you(?:['’]ll|_will)?_need you(?:['’]ll|_will)?_need shopping_list zutaten
+    ingrédients ingredientes ingredienti ingrediënten ингредиенты 材料 原料 食材 用料 配料 必备原料和工具`,
+  // A second list, which gives the amounts of the first.
+  amounts: '计算 用量',
+  steps: `method directions? instructions? steps preparation procedure how_to_make(?:_it)? what_to_do zubereitung anleitung
+    so_geht['’]?s préparation preparación instrucciones preparazione procedimento bereiding приготовление 作り方 手順 做法
+    步骤 操作`,
+  description: `notes? (?:recipe|cook['’]s|chef['’]s)_(?:notes?|tips?) tips? nutrition(?:al)?(?:_(?:facts|info|information))?
+    equipment description storage variations? comments reviews contribution contributors? tipps? hinweise? notizen
+    anmerkungen nährwerte 附加内容 小贴士 メモ`,
+}
+// A heading may go on, as in "Ingredients (serves 4)", "Zutaten für 4 Personen" and "Method: mix it all".
+const SECTIONS = Object.entries(SECTION_WORDS).map(([section, words]) => [
+  section,
+  new RegExp(
+    `^[【[]?${anyOf(words)}[】\\]]?(?:$| ?[:：] ?(.*)| ?[(（](.*)[)）]:?$| ((?:for|für|pour|para) \\d.*?):?$)`,
+    'i',
+  ),
+])
+
+/** Without the emoji and signs that people put round a label. */
+export const undecorated = text =>
+  text.replace(/^[^\p{L}\p{N}【[\u{f0000}-\u{fffff}]+/u, '').replace(/[\s\p{So}\ufe0f=*_-]{1,40}$/u, '')
+
+/** The part of a recipe that this line is the heading of, as `{ section, rest, aside }`, or null. */
+export function sectionOf(text) {
+  const label = undecorated(text)
+  for (const [section, pattern] of SECTIONS) {
+    const match = pattern.exec(label)
+    if (match) return { section, rest: match[1] ?? '', aside: match[2] ?? match[3] ?? '' }
+  }
+  return null
+}
+
+const FIELD_LABELS = Object.entries({
+  title: 'title titel',
+  source: 'source url link from adapted_from recipe_from quelle',
+  tags: 'tags categories category keywords kategorien',
+}).map(([field, words]) => [field, new RegExp(`^${anyOf(words)} ?[:：] ?(.+)`, 'i')])
+
+/** `{ field, value }` for a line such as "Source: Grandma". */
+export function fieldOfLine(text) {
+  for (const [field, pattern] of FIELD_LABELS) {
+    const value = pattern.exec(text.replace(/^[\p{So}\ufe0f ]+/u, ''))?.[1]
+    if (value) return { field, value }
+  }
+  return /^(?:https?:\/\/|www\.)\S+$/.test(text) ? { field: 'source', value: text } : null
+}
+
+const TIMES =
+  anyOf(`prep cook cooking bake baking total active rest resting chill ready_in time difficulty calories course
+  cuisine author arbeitszeit kochzeit backzeit gesamtzeit zubereitungszeit`)
+const FACT = new RegExp(
+  `^${TIMES}(?: time)?(?: ?[:：]|$)|^(?:${TIMES} time|prep|total|ready in) \\d|^1x ?2x ?3x$|^cook mode\\b|^us customary`,
+  'i',
+)
+
+/** Whether a line states a time or the like, or is a button that was copied with the page. */
+export const isFact = text => text.length < 80 && FACT.test(undecorated(text))
+
+const BARE_LABEL = new RegExp(
+  `^(?:(?:${TIMES}|additional) time|prep|total|servings|serves|yield|makes|portionen):?$`,
+  'i',
+)
+
+export const isBareLabel = text => BARE_LABEL.test(text)
+
+const PEOPLE = `${anyOf('servings? serves people persons? portions? portion\\(en\\) portionen personen personnes personas porciones 人分 人份')}`
+const YIELD_LABEL = new RegExp(
+  `^${anyOf('serves servings? yields? makes feeds portions portionen ergibt for für pour para')}(?: ?[:：] ?| )`,
+  'i',
+)
+const COUNT =
+  /^(?:(about|approx\.?|ca\.|~) ?)?([\d½][\d.,/¼-¾⅐-⅞]*(?: \d+\/\d+)?)( ?(?:[-–~]|to|bis|or) ?\d+)?(?:$| (.*)|(人[分份]))/i
+const ONLY_PEOPLE = new RegExp(`^(?:${PEOPLE}\\.?)?$`, 'i')
+
+/**
+ * The count in a yield such as "Serves 4" or "about 20 rolls", as `{ count, unit, isWhole }`, or null. Where `isWhole`
+ * is false the text says more than these two. Unless it `isKnown` to be a yield, it has to say that it is one.
+ */
+export function yieldOf(text, isKnown = false) {
+  const [label = ''] = YIELD_LABEL.exec(text) ?? []
+  const [all, about, count, range, words = '', people] =
+    COUNT.exec(text.slice(label.length).replace(YIELD_LABEL, '')) ?? []
+  if (!all) return null
+  if (/^makes /i.test(label) && words.startsWith('· ')) return { count, unit: words.slice(2), isWhole: true }
+  const unit = words.replace(/\s*[(,;].*|\.$/, '')
+  const countsPeople = ONLY_PEOPLE.test(unit)
+  const isLabelled = label && !/^(?:for|für|pour|para) /i.test(label)
+  if (!isKnown && !isLabelled && !people && !(unit && countsPeople)) return null
+  const isUnit = !countsPeople && unit.split(' ').length <= 4
+  if (!countsPeople && !isUnit && !isKnown) return null
+  return { count, unit: isUnit ? unit : '', isWhole: !about && !range && (countsPeople || isUnit) && unit === words }
+}

@@ -1,0 +1,80 @@
+import { LIMITS } from '../content/index.js'
+import { isBareLabel } from './labels.js'
+import { linesOf, shelterEscapes, withoutMarkup } from './markup.js'
+
+const BULLET =
+  /^(?:(?:[-*+–—] +|[-*](?=[\p{L}\d])(?!.*\*)|[•◦▪▫‣⁃●○■□▢☐☑✓✔✅・]\ufe0f? *)(?:\[[ xX]\] *|[▢☐] *)?|\[[ xX]\] *|[-*]$)/u
+const STEP_WORD = '(?:step|schritt|étape|paso)'
+const NUMBERED = new RegExp(
+  `^(?:${STEP_WORD} ?\\d{1,3}(?:$|[.:)]? +(?:[-–—] )?|[.:)])|\\(?\\d{1,3}[.)](?:$| +|(?=\\p{L}))|\\d{1,3}[、．](?!\\d)|\\d\\ufe0f?\\u20e3 *|[①-⑳] *)`,
+  'iu',
+)
+const RULE = /^(?:[-=_*~—] ?){3,}$|^\|?(?: ?:?-{2,}:? ?\|)+(?: ?:?-{2,}:? ?)?$|^```\w*$/
+// What a messenger puts before each message that is copied.
+const SENDER = /^(?:\[[\d/.,: \u202fAPMapm-]{5,30}\]|[\d/.]{6,10}, [\d:]{4,8}(?:\s[APap][Mm])? -) [^:]{1,40}: /
+
+function headingIn(text) {
+  const [, marked] =
+    /^#{1,6}(?: +|(?=\p{Lu}))(.+)/u.exec(text) ?? /^(?:\*\*?|__)([^*_]+)(?:\*\*?|__):?$/.exec(text) ?? []
+  return marked?.replace(/ #+$/, '')
+}
+
+function lineFrom(raw) {
+  const indent = /^\s*/.exec(raw)[0].replaceAll('\t', '    ').length
+  const written = raw.trim()
+  if (written.startsWith('>')) return { indent, written, text: written.replace(/^> ?/, ''), mark: 'quote' }
+  const heading = headingIn(written)
+  const bare = withoutMarkup(heading ?? written).replace(/^\|(.+)\|$/, (all, cells) =>
+    cells.replaceAll('|', '\t').trim(),
+  )
+  const [bullet] = BULLET.exec(bare) ?? []
+  const [number] = NUMBERED.exec(bare.slice(bullet?.length)) ?? []
+  const mark = number ? 'number' : heading ? 'heading' : bullet ? 'bullet' : undefined
+  return { indent, written: bare, text: bare.slice((bullet?.length ?? 0) + (number?.length ?? 0)).trim(), mark }
+}
+
+// Pages are copied with a bullet, a step's number or a label such as "Servings" on a line of its own.
+function leadsInto(above, line) {
+  if (above.mark === 'quote' || (line.mark && line.mark !== above.mark)) return false
+  const isInList = above.mark === 'bullet' || above.mark === 'number' || above.indent > 1
+  return above.text === '' || (!isInList && isBareLabel(above.text) && /^\d.{0,24}$/.test(line.text))
+}
+
+/**
+ * The lines that say something, as `{ text, written, mark, indent, afterGap }`. `mark` is 'heading', 'bullet', 'number',
+ * 'quote', 'aside' or absent, and `text` is `written` without it.
+ */
+export function markLines(text) {
+  const lines = []
+  let afterGap = false
+  for (const raw of linesOf(shelterEscapes(text))) {
+    const sender = SENDER.exec(raw)?.[0] ?? ''
+    if (sender) lines.push({ text: sender.trim(), written: sender.trim(), mark: 'aside', indent: 0, afterGap })
+    const isRule = raw.length < 200 && RULE.test(raw.trim())
+    const above = lines.at(-1)
+    if (isRule && /^[=-]/.test(raw) && above && !afterGap && !above.mark && !above.text.includes(': '))
+      above.mark = 'heading'
+    const line = !isRule && lineFrom(raw.slice(sender.length))
+    if (!line.written) afterGap = true
+    else if (above && leadsInto(above, line)) {
+      Object.assign(above, { text: `${above.text} ${line.text}`.trim(), written: `${above.written} ${line.written}` })
+      afterGap = false
+    } else {
+      lines.push({ ...line, afterGap })
+      afterGap = false
+    }
+  }
+  return lines.filter(line => line.text || line.mark === 'quote')
+}
+
+export const endsSentence = text => /[.!?。！？]["”')]?$/.test(text)
+
+/** The heading that a line in a list is, such as "For the sauce:", "[Sauce]" or "## Sauce", or undefined. */
+export function groupOf({ text, mark }) {
+  if (mark === 'number' || [...text.slice(0, 200)].length > LIMITS.group + 3) return undefined
+  const named = /^[[【]([^[\]]+)[\]】]:?$/.exec(text)?.[1] ?? /^(.+?) ?[:：]$/.exec(text)?.[1]
+  if (named || mark === 'heading') return named ?? text
+  return !mark && /^(?:for the|für d(?:en|ie|as)|pour l[ae]s?|to (?:serve|finish|garnish)$)[^,.:\d]{0,40}$/i.test(text)
+    ? text
+    : undefined
+}

@@ -1,0 +1,68 @@
+import { readIngredientLine } from './index.js'
+
+const row = (amount, unit, name, note = '') => {
+  const [quantity, quantityMax] = [amount].flat()
+  return { quantity, quantityMax, unit, name, note }
+}
+
+test.each([
+  ['200g/7oz rice, rinsed', row(200, 'g', 'rice', '7oz, rinsed')],
+  ['1kg/2lb 4oz clams', row(1, 'kg', 'clams', '2lb 4oz')],
+  ['1 (14 oz) can tomatoes', row(1, 'can', 'tomatoes', '14 oz')],
+  ['1 14-ounce can tomatoes', row(1, 'can', 'tomatoes', '14-ounce')],
+  ['2 x 400g tins butter beans', row(2, 'tins', 'butter beans', '400g')],
+  ['2 to 3 cloves garlic', row([2, 3], 'cloves', 'garlic')],
+  ['200g-250g rye flour', row([200, 250], 'g', 'rye flour')],
+  ['20 - 30 g Ingwer, frisch', row([20, 30], 'g', 'Ingwer', 'frisch')],
+  ['1 geh. TL Salz', row(1, 'TL', 'Salz', 'geh.')],
+  ['2 heaped tbsp cocoa', row(2, 'tbsp', 'cocoa', 'heaped')],
+  ['2 Karotte(n)', row(2, '', 'Karotte(n)')],
+  ['2 Zehe(n) Knoblauch', row(2, 'Zehe(n)', 'Knoblauch')],
+  ['80 g kalte, gewürfelte Butter', row(80, 'g', 'kalte, gewürfelte Butter')],
+  ['milk 0,5 l', row(0.5, 'l', 'milk')],
+  ['Pasta: 320 g | 11 oz', row(320, 'g', 'Pasta', '11 oz')],
+  ['eggs x3', row(3, '', 'eggs')],
+  ['砂糖 50g', row(50, 'g', '砂糖')],
+  ['醤油 小さじ1/4', row(0.25, '小さじ', '醤油')],
+  ['みりん　大さじ２', row(2, '大さじ', 'みりん')],
+  ['1-1/2 cups stock', row(1.5, 'cups', 'stock')],
+  ['1 and 1/2 cups stock', row(1.5, 'cups', 'stock')],
+  ['2 ¾ fl oz cream', row(2.75, 'fl oz', 'cream')],
+  ['2 lb 4 oz pork belly', row(2.25, 'lb', 'pork belly')],
+  ['1 cup plus 2 tbsp sugar', row(1, 'cup', 'sugar', 'plus 2 tbsp')],
+  ['1.500 g Mehl', row(1500, 'g', 'Mehl')],
+  ['1,000 ml water', row(1000, 'ml', 'water')],
+  ['1 500 g farine', row(1500, 'g', 'farine')],
+  ['1,125 kg Kartoffeln', row(1.125, 'kg', 'Kartoffeln')],
+  ['about 3 pears (ripe)', row(3, '', 'pears', 'about, ripe')],
+  ['Juice of 2 limes', row(2, '', 'limes', 'Juice')],
+  ['Three quinces', row(3, '', 'quinces')],
+  ['4 skinless, boneless thighs, trimmed', row(4, '', 'skinless, boneless thighs', 'trimmed')],
+  ['1 cup cider, perry, or water', row(1, 'cup', 'cider, perry, or water')],
+  ['3 cloves, ground', row(3, '', 'cloves', 'ground')],
+  ['1 T-bone steak', row(1, '', 'T-bone steak')],
+  ['1 gr. Zwiebel', row(1, '', 'gr. Zwiebel')],
+  ['100 g 70% chocolate', row(100, 'g', '70% chocolate')],
+  ['Pinch of mace', row(null, 'Pinch', 'mace')],
+  ['salt to taste', row(null, '', 'salt', 'to taste')],
+  ['- **200 g** spelt', row(200, 'g', 'spelt')],
+  ['200g', row(200, 'g', '')],
+  ['', row(null, '', '')],
+])('reads %s', (line, expected) => expect(readIngredientLine(line)).toEqual(expected))
+
+test.each([
+  '1.125 g yeast',
+  '00 flour',
+  '7up',
+  '2% milk',
+  '5-spice powder',
+  'five spice powder',
+  '9-inch pie crust',
+  '4 ¼ inch thick chops',
+  '3-2 eggs',
+  '1/0 cup oats',
+  'Weizenmehl Type 405',
+  'vitamin B12',
+  'half and half',
+  '100°C water',
+])('finds no amount in %s', line => expect(readIngredientLine(line)).toEqual(row(null, '', line)))

@@ -1,0 +1,204 @@
+import { LIMITS } from '../content/index.js'
+import { unitInfo } from '../quantity/index.js'
+import { takeAmount } from './amounts.js'
+import { contentFrom, idFrom } from './fit.js'
+import { fieldOfLine, isFact, sectionOf, undecorated, yieldOf } from './labels.js'
+import { endsSentence, groupOf, markLines } from './lines.js'
+import { ingredientsIn, stepsIn } from './lists.js'
+import { restoreEscapes } from './markup.js'
+import { readPlainIngredient } from './readIngredientLine.js'
+
+const MEASURES_TIME =
+  /^(?:h|hrs?|mins?|secs?|seconds?|std|minuten|stunden?|k?cal|calories|stars?|votes|reviews|ratings?|comments|from)\b/i
+const wordCount = text => (text.length > 400 ? Infinity : text.split(/\s+|(?<=[\u3040-\u9fff]{2})/u).length)
+
+function isMeasured({ text, mark }) {
+  if (mark === 'quote' || mark === 'aside' || wordCount(text) > 30) return false
+  const { quantity, unit, name } = readPlainIngredient(text)
+  if (quantity === null || MEASURES_TIME.test(name) || !/\p{L}/u.test(unit + name)) return false
+  // "Add the flour, 200 g" is a step, and "2 hours later, knead it." too.
+  return takeAmount(text)
+    ? !endsSentence(text) || Boolean(unit) || wordCount(text) < 6
+    : wordCount(name) < 5 && !endsSentence(text)
+}
+
+const isShort = ({ text, mark }) => mark !== 'number' && wordCount(text) <= 6 && !endsSentence(text)
+const isProse = line =>
+  !isMeasured(line) &&
+  !isShort(line) &&
+  groupOf(line) === undefined &&
+  (line.mark !== 'bullet' || endsSentence(line.text))
+
+/** `{ servings, yieldUnit, isWhole }` for a yield in words, or null. `isKnown` is as for `yieldOf`. */
+export function readYield(text, isKnown) {
+  const said = text.length < 200 && yieldOf(text.startsWith('Makes ') ? text : undecorated(text), isKnown)
+  const servings = said && takeAmount(`${said.count} l`)?.quantity
+  return servings ? { servings, yieldUnit: restoreEscapes(said.unit), isWhole: said.isWhole } : null
+}
+
+/** Takes a line that gives the title, source, tags or yield into `read`, unless an earlier one gave it. */
+function takeDetail(read, line) {
+  const { field, value } = fieldOfLine(line.text) ?? {}
+  if (field && !read[field]) return Boolean((read[field] = value))
+  if (read.servings || read.yieldUnit) return false
+  const unit = /^Makes: ([^\d].*)/.exec(line.text)?.[1]
+  if (unit && !readYield(line.text) && unit.length <= LIMITS.unit)
+    return Boolean((read.yieldUnit = restoreEscapes(unit)))
+  const isOne = line.text.length >= 200 || /^Makes \S+ · /.test(line.text)
+  const parts = isOne ? [line.text] : line.text.split(/ [|•·] |\t| {3,}|(?<=[a-z][.,]) (?=[A-Z])/)
+  const { isWhole, ...amount } = parts.map(part => readYield(part)).find(Boolean) ?? {}
+  Object.assign(read, amount)
+  return isWhole && parts.length === 1
+}
+
+// "Ingredients: 2 eggs, 200 g flour, milk"
+const inlineItems = text =>
+  text
+    .split(/[;、]|,(?!\d)(?![^()]{0,200}\))/)
+    .map(item => item.trim())
+    .filter(Boolean)
+
+/** Sets each line's `section` by the headings above it, and takes the details. The first section is 'top'. */
+function underSections(lines, read) {
+  const placed = []
+  let section = 'top'
+  let startsList = false
+  const place = (line, where = section) => {
+    placed.push({ ...line, section: where, startsList: where === section && startsList })
+    if (where === section) startsList = false
+  }
+  for (const [at, line] of lines.entries()) {
+    const inList = section !== 'top' && section !== 'description'
+    const isContent =
+      inList &&
+      (line.mark === 'bullet' ||
+        line.mark === 'number' ||
+        (line.indent > 1 && lines[at - 1].mark !== 'heading' && placed.at(-1)?.isContent))
+    const isSetApart = !isContent && (line.mark === 'quote' || line.mark === 'aside')
+    const isGroup = inList && /^\[.*\]:$/.test(line.text)
+    const heading = !isContent && !isSetApart && !isGroup && sectionOf(line.text)
+    if (isContent || isGroup) place({ ...line, isContent })
+    else if (isSetApart) place(line, 'description')
+    else if (heading?.section === 'description') {
+      // "Tip: …" is one remark, and the list goes on after it.
+      if (!heading.rest && (inList || section === 'description')) section = 'description'
+      place(line, 'description')
+    } else if (
+      heading &&
+      !(heading.section === 'steps' && section === 'top' && /^\d+ ?(?:min|h|std)/i.test(heading.rest))
+    ) {
+      ;[section, startsList] = [heading.section, true]
+      const aside = { ...line, text: heading.aside, written: heading.aside }
+      if (aside.text && !takeDetail(read, aside)) place(aside, 'description')
+      const items = section === 'steps' ? [heading.rest].filter(Boolean) : inlineItems(heading.rest)
+      for (const text of items) place({ text, written: text, indent: 0 })
+    } else if (!takeDetail(read, line)) {
+      const isRemark = isFact(line.text) || readYield(line.text) || fieldOfLine(line.text)
+      place(line, isRemark && !(section === 'steps' && endsSentence(line.text)) ? 'description' : section)
+    }
+  }
+  return placed
+}
+
+/** Where no heading says so, the ingredients run from the first measured line, or list, to the next prose. */
+function guessIngredients(top) {
+  let start = top.findIndex(isMeasured)
+  if (start < 0) start = top.findIndex(line => line.mark === 'bullet' && isShort(line))
+  if (start < 0) return
+  while (start > 0 && isShort(top[start - 1]) && (!top[start].afterGap || groupOf(top[start - 1]))) start--
+  for (const line of top.slice(start)) line.section = 'ingredients'
+}
+
+/** Where no heading says so, the steps start at the first prose after the last ingredient. */
+function guessSteps(lines) {
+  const listed = lines.filter(line => line.section === 'ingredients')
+  const listMark = listed.find(line => groupOf(line) === undefined)?.mark
+  const isStep = (line, at) =>
+    at > 0 &&
+    !(line.isContent && line.indent > 1) &&
+    (isProse(line) || line.mark === 'number') &&
+    !isMeasured(line) &&
+    (line.mark !== listMark || !line.mark || (line.afterGap && isProse(line)))
+  const isBack = at => listed.slice(at + 1, at + 3).filter(isMeasured).length === 2
+  let start = listed.findIndex((line, at) => isStep(line, at) && !isBack(at))
+  if (start > 0 && groupOf(listed[start - 1]) !== undefined) start--
+  if (start > 0) for (const line of listed.slice(start)) line.section = 'steps'
+  if (listed.length) return
+  const top = lines.filter(line => line.section === 'top')
+  const first = top.findIndex(line => line.mark === 'number')
+  if (first >= 0) for (const line of top.slice(first)) line.section = 'steps'
+}
+
+function takeTitle(lines, read) {
+  const top = lines.filter(line => line.section === 'top')
+  const fits = line => line.text.length <= LIMITS.title && line.mark !== 'number' && line.mark !== 'bullet'
+  // "3 Bean Chili" has a gap or a heading after it, and a first ingredient has neither.
+  const standsAlone =
+    top[0] && (top[1]?.afterGap || (top.length === 1 && lines.some(line => line.section === 'ingredients')))
+  const isName = line =>
+    fits(line) &&
+    (!isMeasured(line) || (standsAlone && !unitInfo(readPlainIngredient(line.text).unit))) &&
+    wordCount(line.text) < 16
+  const marked = top.slice(0, 12).find(line => line.mark === 'heading' && fits(line) && !/[:：]$/.test(line.text))
+  const isEarly = marked && !top.slice(0, top.indexOf(marked)).some(isMeasured)
+  const title =
+    top[0] && isName(top[0]) && !(isEarly && (endsSentence(top[0].text) || /^(?:skip|jump|home)\b/i.test(top[0].text)))
+      ? top[0]
+      : isEarly && marked
+  if (!title) return
+  read.title = title.text.replace(/[:：]$/, '')
+  title.section = 'title'
+}
+
+/** Fills in the rows that a first list only named. */
+function withAmounts(named, measured) {
+  const unplaced = new Set(measured)
+  const byName = new Map(measured.filter(row => !row.group).map(row => [row.name, row]))
+  const filled = named.map(row => {
+    const again = row.quantity === null && !row.note && byName.get(row.name)
+    return unplaced.delete(again) ? { ...again, group: row.group } : row
+  })
+  return [...filled, ...unplaced]
+}
+
+const paragraphsOf = lines =>
+  restoreEscapes(
+    lines
+      .map((line, at) => `${at && line.afterGap ? '\n' : ''}${line.mark === 'quote' ? line.text : line.written}`)
+      .join('\n'),
+  ).trim()
+
+/** What a text says, before it is fitted to the limits. `isHeaded` tells whether a heading announced a list. */
+export function readParts(text) {
+  const read = {}
+  const lines = underSections(markLines(text), read)
+  const of = section => lines.filter(line => line.section === section)
+  const isHeaded = of('ingredients').length + of('steps').length > 0
+  if (!read.title) takeTitle(lines, read)
+  if (!of('ingredients').length) guessIngredients(of('top'))
+  if (!of('steps').length) guessSteps(lines)
+
+  const [named, measured, steps] = [
+    ingredientsIn(of('ingredients')),
+    ingredientsIn(of('amounts')),
+    stepsIn(of('steps')),
+  ]
+  const rest = new Set([...of('top'), ...of('description'), ...named.rest, ...measured.rest, ...steps.rest])
+  const tags = (read.tags ?? '').replace(/^\[(.*)\]$/, '$1').split(/[,;]|(?:^| )#/)
+  return {
+    ...read,
+    title: restoreEscapes(read.title ?? ''),
+    source: restoreEscapes(read.source ?? ''),
+    tags: tags.map(restoreEscapes),
+    description: paragraphsOf([...new Set([...lines.filter(line => rest.has(line)), ...rest])]),
+    ingredients: withAmounts(named.rows, measured.rows),
+    steps: steps.rows,
+    isHeaded,
+  }
+}
+
+/**
+ * A revision's content from a recipe in plain text or Markdown. What is no title, yield, tag, source, ingredient or step
+ * goes to the description. Without `newId`, a row's id follows from its text.
+ */
+export const readRecipeText = (text, { newId } = {}) => contentFrom(readParts(text), newId ? () => newId() : idFrom)

@@ -1,0 +1,184 @@
+import fc from 'fast-check'
+
+import { contentIssues } from '../document/index.js'
+import { readRecipeText, writeRecipeText } from './index.js'
+
+const SEEDED = { seed: 17, numRuns: 400 }
+
+const inGroup = (row, text) => (row.group ? `${row.group} > ${text}` : text)
+function outline(text) {
+  const { ingredients, steps, ...details } = readRecipeText(text)
+  return {
+    ...details,
+    ingredients: ingredients.map(row => inGroup(row, [row.quantity, row.unit, row.name, row.note].join('|'))),
+    steps: steps.map(row => inGroup(row, row.text)),
+  }
+}
+
+const SCONES = {
+  title: 'Oat scones',
+  ingredients: ['200|g|oat flour|', '2||eggs|beaten', '||salt|'],
+  steps: ['Rub the butter into the flour.', 'Bake for 12 minutes.'],
+}
+const [RUB, BAKE] = SCONES.steps
+
+describe('the same recipe, copied from', () => {
+  const NOTE = `Oat scones\n\n200g oat flour\n2 eggs, beaten\nsalt\n\n${RUB}\n${BAKE}`
+  test.each(
+    Object.entries({
+      'a note with no headings': NOTE,
+      'a note with no gaps': NOTE.replaceAll('\n\n', '\n'),
+      'a note with a gap after every line': NOTE.replace(/\n+/g, '\n\n'),
+      Windows: `\ufeff${NOTE.replaceAll('\n', ' \r\n').replace('200g ', '200\u00a0g ')}`,
+      Markdown: `# Oat scones\n## Ingredients\n* **200 g** oat flour\n* 2 eggs, _beaten_\n* [ ] salt\n## Method\n1) ${RUB}\n2) ${BAKE}`,
+      'a Markdown table': `Oat scones\n===\n\n| 200 g | oat flour |\n|--|--|\n| 2 | eggs, beaten |\n| | salt |\n\n- ${RUB}\n- ${BAKE}`,
+      'a file with front matter': `---\ntitle: Oat scones\n---\n- 200 g oat flour\n- 2 eggs, beaten\n- salt\n\n1. ${RUB}\n1. ${BAKE}`,
+      'a page with tick boxes': `Oat scones\nINGREDIENTS\n▢\n200 g oat flour\n▢ 2 eggs (beaten)\n▢salt\nINSTRUCTIONS\nStep 1\n${RUB}\n\nStep 2\n${BAKE}`,
+      'a table, a cell to a line': `Oat scones\nZutaten\n200 g\noat flour\n2\neggs, beaten\nsalt\nZubereitung\n1\n${RUB}\n2\n${BAKE}`,
+      'a message': `[06/03/2025, 18:02] Mum: *Oat scones*\n🛒 Ingredients: 200g oat flour, 2 eggs (beaten), salt\n1️⃣ ${RUB}\n2️⃣ ${BAKE}`,
+      'a list with amounts last': `Oat scones\n\noat flour: 200 g\neggs: 2 (beaten)\nsalt\n\nMethod: ${RUB}\n${BAKE}`,
+    }),
+  )('%s', (name, text) => expect(outline(text)).toMatchObject(SCONES))
+})
+
+test('reads headings, yield, source and tags, and keeps the rest in the description', () => {
+  const text = `Plum buns\nSoft, and best warm.\nPrep time: 20 min\nMakes 12 buns\nTags: baking, autumn
+Ingredients\nFor the dough\n500 g flour\nFILLING\n6 plums\nMethod\nDough:\n1. Knead.\n2. Rest.\nNotes\nThey freeze well.
+https://example.com/buns`
+  expect(outline(text)).toEqual({
+    title: 'Plum buns',
+    description: 'Soft, and best warm.\nPrep time: 20 min\nNotes\nThey freeze well.',
+    source: 'https://example.com/buns',
+    servings: 12,
+    yieldUnit: 'buns',
+    tags: ['baking', 'autumn'],
+    ingredients: ['For the dough > 500|g|flour|', 'FILLING > 6||plums|'],
+    steps: ['Dough > Knead.', 'Dough > Rest.'],
+  })
+})
+
+test.each([
+  ['Serves 4', { servings: 4 }],
+  ['Servings\n4', { servings: 4 }],
+  ['Zutaten für 2 Personen:', { servings: 2 }],
+  ['Ingredients (serves 6)', { servings: 6 }],
+  ['Serves 4-6', { servings: 4, description: 'Serves 4-6' }],
+  ['Prep 10 min | Yield: 2 loaves', { servings: 2, yieldUnit: 'loaves', description: 'Prep 10 min | Yield: 2 loaves' }],
+])('reads the yield in %j', (line, details) =>
+  expect(outline(`Soup\n${line}\n1 l stock`)).toEqual({
+    title: 'Soup',
+    tags: [],
+    ingredients: ['1|l|stock|'],
+    steps: [],
+    ...details,
+  }),
+)
+
+test('tells a title that starts with a number from a first ingredient', () => {
+  expect(outline('3 Bean Chili\n\n400 g beans\n1 onion').title).toBe('3 Bean Chili')
+  expect(outline('2 eggs\n400 g beans')).toMatchObject({ title: '', ingredients: ['2||eggs|', '400|g|beans|'] })
+})
+
+test('joins the lines that mail has broken', () => {
+  const text =
+    'Soup\nMethod\nSweat the onions in the butter over a low heat until they are\nsoft and golden.\nAdd the stock.'
+  expect(outline(text).steps).toEqual([
+    'Sweat the onions in the butter over a low heat until they are soft and golden.',
+    'Add the stock.',
+  ])
+})
+
+test('splits a step over the limit after a sentence, and moves a long name into its note', () => {
+  const sentence = 'Fold the dough over itself, and let it rest for ca. 20 minutes.'
+  const name = 'very '.repeat(40) + 'ripe pears'
+  const content = readRecipeText(`Bread\nIngredients\n2 ${name}\nMethod\n${`${sentence} `.repeat(40)}`)
+  expect(content.steps.map(step => step.text)).toEqual([31, 9].map(count => Array(count).fill(sentence).join(' ')))
+  expect(`${content.ingredients[0].name} ${content.ingredients[0].note}`).toBe(name)
+  expect(contentIssues(content)).toEqual([])
+})
+
+test('drops no word, whatever the layout', () => {
+  const shapes =
+    `W|W W W|W W W W W W W W W W.|W:|# W W|## W|**W W**|- W|- 2 W, W|2 tbsp W (W) W|W: 200 g|200 g|1. W W.|Step 2|3|  W W|  - W|> W
+Ingredients|Method|Notes|Tip: W|Ingredients (W W)|Method: W|Ingredients: W, 2 W|Serves 4|Makes 3 W W|Makes 2 W (W)|Serves 4 W W W W W W|Source: W
+Tags: W, W|Title: W|[W](https://W.example)|![W](x.png)|For the W|[W]|---|||2 g (W)|2 g|W - 3|Prep time: W|计算|(W) 1 (W) can W|W · W · W|2 W · W|[1/2/25, 10:00] W: W`.split(
+      /[|\n]/,
+    )
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...shapes), { maxLength: 25, size: 'max' }), lines => {
+      const words = []
+      const text = lines
+        .join('\n')
+        .replace(
+          /W/g,
+          () => words[words.push(`Qu${[...String(words.length)].map(d => 'bcdfghjklm'[d]).join('')}z`) - 1],
+        )
+      const content = readRecipeText(text)
+      const kept = JSON.stringify(content)
+      expect(words.filter(word => !kept.includes(word))).toEqual([])
+      expect(contentIssues({ ...content, title: 'Title' })).toEqual([])
+    }),
+    SEEDED,
+  )
+})
+
+describe('as text to share', () => {
+  test('a plain recipe is plain text', () => {
+    const text = `Plum buns\n\nMakes 12 buns\nSource: Oma\nTags: baking, autumn\n\nSoft, and best warm.\n\nIngredients\n- 1½ cups milk, warm
+- salt\n\nFilling:\n- 5–6 plums\n\nMethod\n1. Knead.\n2. Bake.\n`
+    expect(writeRecipeText(readRecipeText(text))).toBe(text)
+  })
+
+  test('any recipe reads back the same', () => {
+    const pieces =
+      `flour|Salz|砂糖|g|cups|of|2|1/2|00|1.|,|(|)|:|-|*|**|_|#|>|·|\\|[|]|.|Method|Ingredients|Notes|Serves 4|Makes|Source:|Tags:|Title:|to taste|🍋|---|•|Step 1|https://a.example|servings`.split(
+        '|',
+      )
+    const joined = (gaps, minLength) =>
+      fc
+        .array(fc.tuple(fc.constantFrom(...pieces, '|'), fc.constantFrom(...gaps)), { minLength, maxLength: 4 })
+        .map(parts => parts.flat().join('').trim())
+    const [line, prose] = [
+      [' ', ' ', ''],
+      [' ', '', '\n', '\n\n'],
+    ].map(gaps => minLength => joined(gaps, minLength))
+    const group = fc.oneof(fc.constant(''), line(1))
+    const amount = fc.constantFrom(
+      [null],
+      [0],
+      [2],
+      [1 / 3],
+      [1.125],
+      [1500],
+      [1 / 7],
+      [1 + 1 / 16],
+      [0.5, 0.75],
+      [2, 3],
+    )
+    const contents = fc
+      .record({
+        title: line(1),
+        description: prose(0),
+        source: line(0),
+        servings: fc.constantFrom(null, 1, 2.5, 24, 1000),
+        yieldUnit: line(0),
+        tags: fc.uniqueArray(line(1), { maxLength: 3 }),
+        ingredients: fc.array(
+          fc
+            .record({ amount, unit: line(0), name: line(1), note: prose(0), group })
+            .map(({ amount: [quantity, quantityMax], ...row }) => ({ quantity, quantityMax, ...row })),
+          { maxLength: 4 },
+        ),
+        steps: fc.array(fc.record({ text: prose(1), group }), { maxLength: 4 }),
+      })
+      .filter(content => content.ingredients.length + content.steps.length > 0)
+    const essence = content =>
+      JSON.parse(JSON.stringify(content, (key, value) => (key === 'id' || value === '' ? undefined : value)))
+    fc.assert(
+      fc.property(contents, content => {
+        expect(essence(readRecipeText(writeRecipeText(content)))).toEqual(essence(content))
+      }),
+      SEEDED,
+    )
+  })
+})
