@@ -16,7 +16,8 @@ function withReminder(document, minutes = 60) {
   return cooked(document, { id, state: 'awaiting_notes', reminderAt, notificationId: id })
 }
 
-const noted = (document, session = document.sessions[0]) => noteCook(document, session.id, draftNotes(session), stamp())
+const noted = (document, session = document.sessions[0]) =>
+  noteCook(document, session.id, { ...draftNotes(session), rating: 4 }, stamp())
 
 async function launch(recipes = [], services) {
   const root = new RootStore({ ...createServices(), ...services })

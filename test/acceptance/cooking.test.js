@@ -22,7 +22,7 @@ test('Acceptance check 6: finishing with 1 h awaits notes and schedules one noti
   expect(session).toMatchObject({ state: 'awaiting_notes', checkedIngredientIds: [flour.id, water.id] })
   expect([...notifications.pending.values()]).toMatchObject([
     {
-      identifier: session.notificationId,
+      identifier: session.id,
       content: { body: 'How did Bread turn out? Add your notes.' },
       trigger: { timestamp: now.getTime() + HOUR },
     },
@@ -34,7 +34,7 @@ test.each(['running', 'closed'])(
   async appState => {
     const { root, recipe } = await startCooking()
     await finishCooking(root, '1 h')
-    const [{ notificationId }] = await storedSessions(root, recipe)
+    const [notificationId] = notifications.pending.keys()
     if (appState === 'closed') screen.unmount()
     notifications.deliver(notificationId)
     await act(async () => notifications.tap(notificationId))
@@ -53,7 +53,7 @@ test('Acceptance check 8: with permission denied, finishing shows no error and t
   await finishCooking(root, '1 h')
   expect(notifications.prompts).toBe(1)
   expect(screen.queryByRole('alert')).toBeNull()
-  expect(await storedSessions(root, recipe)).toMatchObject([{ state: 'awaiting_notes', notificationId: null }])
+  expect(await storedSessions(root, recipe)).toMatchObject([{ state: 'awaiting_notes' }])
   expect(notifications.pending.size).toBe(0)
 
   await press('Back')

@@ -1,3 +1,4 @@
+import { deviceOf, withDevice } from '../../app/domain/document/index.js'
 import { addRevision, createDocument, currentRevision, revisionOf } from '../../app/domain/history/index.js'
 
 let idsMade = 0
@@ -39,7 +40,7 @@ export const setIngredient = (name, fields) => revision => ({
 })
 
 /** Adds a finished, noted cook of the current revision unless `fields` say otherwise. */
-export function cooked(document, fields) {
+export function cooked(document, { notificationId, ...fields } = {}) {
   const at = stamp().now.toISOString()
   const session = {
     id: newId(),
@@ -56,5 +57,7 @@ export function cooked(document, fields) {
     rating: null,
     ...fields,
   }
-  return { ...document, sessions: [...document.sessions, session] }
+  const added = { ...document, sessions: [...document.sessions, session] }
+  if (!notificationId) return added
+  return withDevice(added, { notificationIds: { ...deviceOf(document).notificationIds, [session.id]: notificationId } })
 }

@@ -6,7 +6,7 @@ import path from 'node:path'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { openBranchesOf } from '../../app/domain/combine'
-import { readDocument, writeDocument } from '../../app/domain/document'
+import { deviceOf, readDocument, writeDocument } from '../../app/domain/document'
 import { device } from '../native/device'
 import { launch } from './launch'
 
@@ -28,7 +28,9 @@ test('the recipe is listed, and opens with every field', () => {
   expect(root.library.summaries).toMatchObject([
     { title: 'Pain d’épices', revisionCount: 7, awaitingNotes: [{ reminderAt: '2025-03-02T08:00:00.000Z' }] },
   ])
-  expect(document).toMatchObject(JSON.parse(textOf('documents', 'recipes', `${RECIPE_ID}.json`)))
+  const { quietSessionIds, ...stored } = JSON.parse(textOf('documents', 'recipes', `${RECIPE_ID}.json`))
+  expect(document).toMatchObject(stored)
+  expect(deviceOf(document).theirIds).toEqual(quietSessionIds)
   expect(root.ui.message).toBeNull()
 })
 

@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf, revisionLabel, revisionOf } from '../../domain/history'
+import { cooksMadeFrom, revisionLabel, revisionOf } from '../../domain/history'
 import { describeChanges } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -63,7 +63,7 @@ export default memo(function TimelineEntry({ document, entry, laneCount, isBest,
             style={styles.pick}
           />
         )}
-        <CookNotes sessions={cooksOf(document, revision.id).sessions} />
+        <CookNotes sessions={cooksMadeFrom(document, revision.id).sessions} />
         {isOpenBranch && (
           <View style={[layout.wrap, styles.branch]}>
             <Text variant='small' tone='muted'>

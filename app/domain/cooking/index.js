@@ -1,6 +1,25 @@
-export { areNotesEdited, draftNotes, isNotesDraft, noteCook } from './notes.js'
+export { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
+export {
+  areNotesEdited,
+  deleteTasting,
+  draftNotes,
+  draftTasting,
+  isBlankOpinion,
+  isNotesDraft,
+  noteCook,
+  saveTasting,
+} from './notes.js'
 export { planReminders } from './planReminders.js'
 export { reminderTime } from './reminderTime.js'
-export { abandonCook, finishCook, finishedSessionsOf, openSessionOf, recordTicks, sessionOf, startCook } from './sessions.js'
+export {
+  abandonCook,
+  finishCook,
+  finishedSessionsOf,
+  openSessionOf,
+  recordCooked,
+  recordTicks,
+  sessionOf,
+  startCook,
+} from './sessions.js'
 export { readSettings } from './settings.js'
 export { hasTick, ticksOf } from './ticks.js'

@@ -1,8 +1,7 @@
-import { deepEqual } from 'fast-equals'
 import * as v from 'valibot'
 
-import { joinNotes, withoutNotes } from '../merge/index.js'
-import { replaceSession, sessionOf } from './sessions.js'
+import { furtherTastingsOf, seenOf, setMark } from '../marks/index.js'
+import { changeFinishedSession } from './sessions.js'
 
 const written = { notes: v.string(), rating: v.nullable(v.picklist([1, 2, 3, 4, 5])) }
 const date = v.pipe(v.string(), v.isoTimestamp())
@@ -13,33 +12,50 @@ const draftSchema = v.object({
 
 export const isNotesDraft = stored => v.is(draftSchema, stored)
 
-const basisOf = ({ notes, rating, notedAt, supersedes }) => ({
-  notes,
-  rating,
-  notedAt: notedAt ?? null,
-  supersedes: supersedes ?? [],
-})
-
 /** What the notes form edits. Its `basis` is the session's notes as the cook first saw them. */
-export const draftNotes = session => ({ notes: session.notes, rating: session.rating, basis: basisOf(session) })
+export function draftNotes(session) {
+  const { notes, rating, notedAt = null } = session
+  const supersedes = seenOf(session, 'notes').filter(time => time !== notedAt)
+  return { notes, rating, basis: { notes, rating, notedAt, supersedes } }
+}
 
 export const areNotesEdited = ({ notes, rating, basis }) => notes !== basis.notes || rating !== basis.rating
 
-function versionOf({ notes, rating, basis }, now) {
-  const supersedes = [...basis.supersedes, basis.notedAt].filter(Boolean)
-  // A version is known by its time, so it can't reuse one. Counting on from the latest instead would give two devices
-  // with slow clocks the same time for different notes.
-  let time = now.getTime()
-  while (supersedes.includes(new Date(time).toISOString())) time++
-  return { notes, rating, notedAt: new Date(time).toISOString(), ...(supersedes.length > 0 && { supersedes }) }
+export const isBlankOpinion = ({ notes, rating }) => !notes.trim() && !rating
+
+/**
+ * Saves drafted notes and marks the cook "noted"; a blank form clears them and marks nothing. Notes that a merge brought
+ * in since the draft began are kept too.
+ */
+export const noteCook = (document, sessionId, { notes, rating, basis }, stamp) =>
+  changeFinishedSession(document, sessionId, session => {
+    const value = isBlankOpinion({ notes, rating }) ? null : { notes, rating }
+    const sawAll = !areNotesEdited({ ...session, basis })
+    const seen = [...new Set([...seenOf(basis, 'notes'), ...(sawAll ? seenOf(session, 'notes') : [])])].sort()
+    const isEdited = areNotesEdited({ notes, rating, basis })
+    const saved = isEdited ? setMark(session, { kind: 'notes', value, seen }, stamp) : session
+    return value && saved.state !== 'noted' ? { ...saved, state: 'noted' } : saved
+  })
+
+/**
+ * What the form of a further tasting edits: `{ id, name, tastedAt, rating, notes, seen }`. Without `tastingId` it is a
+ * new one, dated now and under the author's name.
+ */
+export function draftTasting(session, tastingId, { now, newId, authorLabel = '' }) {
+  const tasting = furtherTastingsOf(session).find(({ id }) => id === tastingId)
+  if (tasting) return { ...tasting, seen: seenOf(session, 'tasting', tastingId) }
+  return { id: newId(), name: authorLabel, tastedAt: now.toISOString(), rating: null, notes: '', seen: [] }
 }
 
-/** Saves drafted notes and marks the cook "noted". Notes that a merge brought in since the draft began are kept too. */
-export function noteCook(document, sessionId, draft, { now }) {
-  const session = sessionOf(document, sessionId)
-  const addsNothing = !areNotesEdited(draft) || !areNotesEdited({ ...draft, basis: session })
-  if (session.state === 'noted' && addsNothing) return document
-  const version = versionOf(draft, now)
-  const notes = deepEqual(basisOf(session), draft.basis) ? version : joinNotes(session, version)
-  return replaceSession(document, { ...withoutNotes(session), ...notes, state: 'noted', notificationId: null })
-}
+/** Adds or edits a tasting. One with neither notes nor a rating is no tasting. */
+export const saveTasting = (document, sessionId, { id, seen, name, tastedAt, rating, notes }, stamp) =>
+  changeFinishedSession(document, sessionId, session => {
+    const value = isBlankOpinion({ notes, rating }) ? null : { name: name.trim(), tastedAt, rating, notes }
+    return setMark(session, { kind: 'tasting', on: id, value, seen }, stamp)
+  })
+
+/** To undo it, save the tasting again, without `seen`. */
+export const deleteTasting = (document, sessionId, tastingId, stamp) =>
+  changeFinishedSession(document, sessionId, session =>
+    setMark(session, { kind: 'tasting', on: tastingId, value: null }, stamp),
+  )

@@ -1,31 +1,50 @@
 import { bread, cooked, stamp } from '../../../test/builders/index.js'
 import { readDocument, writeDocument } from '../document/index.js'
 import { mergeDocuments } from '../merge/index.js'
-import { draftNotes, noteCook } from './notes.js'
+import { draftNotes, isNotesDraft, noteCook } from './notes.js'
 
-const awaiting = () => cooked(bread(), { state: 'awaiting_notes', notificationId: 'pending', oven: 'gas' })
+const awaiting = () => cooked(bread(), { state: 'awaiting_notes', oven: 'gas' })
 const only = document => document.sessions[0]
 const draft = (document, fields) => ({ ...draftNotes(only(document)), ...fields })
 const save = (document, drafted, when = stamp()) => noteCook(document, only(document).id, drafted, when)
 const note = (document, fields, when) => save(document, draft(document, fields), when)
 const merge = (local, sent) => mergeDocuments(local, readDocument(writeDocument(sent))).document
 
-test('saving marks the cook noted, drops its reminder and keeps unknown fields', () => {
+test('saving marks the cook noted and keeps unknown fields', () => {
   const now = new Date('2025-06-10T12:00Z')
   expect(only(note(awaiting(), { notes: 'Dense.', rating: 4 }, { now }))).toMatchObject({
     state: 'noted',
     notes: 'Dense.',
     rating: 4,
     notedAt: now.toISOString(),
-    notificationId: null,
     oven: 'gas',
   })
 })
 
-test('saving nothing still settles a waiting cook, and changes no noted one', () => {
-  const noted = note(awaiting(), {})
-  expect(only(noted).state).toBe('noted')
+test('an empty form marks no cook as noted, and clears what a noted one had', () => {
+  const document = awaiting()
+  expect(note(document, {})).toBe(document)
+  expect(note(document, { notes: ' \n' })).toBe(document)
+  const noted = note(document, { notes: 'Dense.', rating: 2 })
   expect(note(noted, {})).toBe(noted)
+  expect(only(merge(note(noted, { rating: null }), noted))).toMatchObject({ notes: 'Dense.', rating: null })
+  expect(writeDocument(merge(note(noted, { notes: '', rating: null }), noted))).not.toContain('Dense')
+})
+
+test('an edit replaces notes that came with no time, and their old file doesn’t bring them back', () => {
+  const undated = cooked(bread(), { notes: 'Dense.', rating: 2 })
+  const edited = note(undated, { notes: 'Fine.' })
+  expect(merge(edited, undated)).toBe(edited)
+  expect(only(merge(undated, edited)).notes).toBe('Fine.')
+})
+
+test('a draft kept by version 1.0 replaces the notes it was begun from, and no others', () => {
+  const notedAt = '2025-03-01T16:00:00.000Z'
+  const start = cooked(bread(), { notes: 'Dense.', rating: 2, notedAt })
+  const kept = { notes: 'Fine.', rating: 4, basis: { notes: 'Dense.', rating: 2, notedAt, supersedes: [] } }
+  expect(isNotesDraft(kept)).toBe(true)
+  expect(only(save(start, kept))).toMatchObject({ notes: 'Fine.', rating: 4, supersedes: [notedAt] })
+  expect(only(save(note(start, { notes: 'Salty.' }), kept)).notes).toBe('Salty.\n\nFine.')
 })
 
 test('saving one draft twice, as a double tap does, saves it once', () => {

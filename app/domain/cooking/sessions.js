@@ -1,38 +1,50 @@
-import { cookedAt, isFinished } from '../history/index.js'
+import { deviceOf, isYours, withDevice } from '../document/index.js'
+import { cookedAt, isFinished, revisionOf } from '../history/index.js'
+import { isScale, MARK_LIMITS } from '../marks/index.js'
 
 const NO_TICKS = { checkedIngredientIds: [], checkedStepIds: [] }
 
 const isOpen = session => session.state === 'cooking'
+const isYoursAndOpen = (document, session) => isOpen(session) && isYours(document, session.id)
 
 export const sessionOf = (document, sessionId) => document.sessions.find(({ id }) => id === sessionId)
 
-/** The cook that is under way, if there is one. */
-export const openSessionOf = document => document.sessions.find(isOpen)
+/** Your cook that is under way, if there is one. */
+export const openSessionOf = document => document.sessions.find(session => isYoursAndOpen(document, session))
 
 /** The cooks that can carry notes, latest first. */
 export const finishedSessionsOf = document =>
   document.sessions.filter(isFinished).sort((a, b) => Date.parse(cookedAt(b)) - Date.parse(cookedAt(a)))
 
-export const replaceSession = (document, session) => ({
+const replaceSession = (document, session) => ({
   ...document,
   sessions: document.sessions.map(other => (other.id === session.id ? session : other)),
 })
 
-// Another tab or a second tap may have closed the cook already; then nothing changes.
-function changeOpenSession(document, sessionId, fields) {
+/** Returns the document itself if `change` returns the session itself. Throws if the cook has gone meanwhile. */
+export function changeFinishedSession(document, sessionId, change) {
   const session = sessionOf(document, sessionId)
-  return session && isOpen(session) ? replaceSession(document, { ...session, ...fields }) : document
+  if (!session || !isFinished(session)) throw new Error('That cook is no longer here.')
+  const changed = change(session)
+  return changed === session ? document : replaceSession(document, changed)
 }
 
-/** `ticks` is `{ checkedIngredientIds, checkedStepIds }`. */
-export const recordTicks = (document, sessionId, { checkedIngredientIds, checkedStepIds }) =>
-  changeOpenSession(document, sessionId, { checkedIngredientIds, checkedStepIds })
+// Another tab or a second tap may have closed the cook already; then nothing changes.
+function changeOpenSession(document, sessionId, change) {
+  const session = sessionOf(document, sessionId)
+  return session && isOpen(session) ? replaceSession(document, change(session)) : document
+}
 
-export const abandonCook = (document, sessionId) =>
-  changeOpenSession(document, sessionId, { ...NO_TICKS, state: 'abandoned' })
+/** What was cooked: a revision, times `scale`. Either may be left as it is. */
+function cookedAs(document, session, { revisionId = session.revisionId, scale }) {
+  if (!revisionOf(document, revisionId)) throw new Error('That revision isn’t in this recipe.')
+  if (scale === undefined) return { ...session, revisionId }
+  if (!isScale(scale)) throw new Error(`A batch can be up to ${MARK_LIMITS.scale} times smaller or larger.`)
+  const { scale: earlier, ...whole } = session
+  return { ...whole, revisionId, ...(scale !== 1 && { scale }) }
+}
 
-/** Opens a cook of the revision. A recipe has one open cook, so any other is abandoned. */
-export function startCook(document, revisionId, { now, newId, authorLabel }) {
+export function newSession(document, revisionId, scale, { now, newId, authorLabel }) {
   const session = {
     id: newId(),
     recipeId: document.id,
@@ -47,15 +59,38 @@ export function startCook(document, revisionId, { now, newId, authorLabel }) {
     notes: '',
     rating: null,
   }
-  const cleared = document.sessions.filter(isOpen).reduce((result, { id }) => abandonCook(result, id), document)
-  return { ...cleared, sessions: [...cleared.sessions, session] }
+  return cookedAs(document, session, { scale })
+}
+
+/** `ticks` is `{ checkedIngredientIds, checkedStepIds }`. */
+export const recordTicks = (document, sessionId, { checkedIngredientIds, checkedStepIds }) =>
+  changeOpenSession(document, sessionId, session => ({ ...session, checkedIngredientIds, checkedStepIds }))
+
+/** Sets the `scale`, the `revisionId` or both of a cook that is under way. */
+export const recordCooked = (document, sessionId, cooked) =>
+  changeOpenSession(document, sessionId, session => cookedAs(document, session, cooked))
+
+export const abandonCook = (document, sessionId) =>
+  changeOpenSession(document, sessionId, session => ({ ...session, ...NO_TICKS, state: 'abandoned' }))
+
+/** Opens a cook of the revision. You have one open cook of a recipe, so any other of yours is abandoned. */
+export function startCook(document, revisionId, stamp, { scale } = {}) {
+  const cleared = document.sessions
+    .filter(session => isYoursAndOpen(document, session))
+    .reduce((result, { id }) => abandonCook(result, id), document)
+  return { ...cleared, sessions: [...cleared.sessions, newSession(document, revisionId, scale, stamp)] }
 }
 
 /** `reminderAt` is a date or null. With `notify`, this device is to hold a notification under the session's id. */
-export const finishCook = (document, sessionId, { reminderAt, notify }, { now }) =>
-  changeOpenSession(document, sessionId, {
+export function finishCook(document, sessionId, { reminderAt, notify }, { now }) {
+  const finished = changeOpenSession(document, sessionId, session => ({
+    ...session,
     state: 'awaiting_notes',
     finishedAt: now.toISOString(),
     reminderAt: reminderAt?.toISOString() ?? null,
-    notificationId: notify ? sessionId : null,
-  })
+  }))
+  if (finished === document || !notify) return finished
+  const held = { ...deviceOf(document).notificationIds, [sessionId]: sessionId }
+  const waiting = finished.sessions.filter(({ id, state }) => state === 'awaiting_notes' && held[id])
+  return withDevice(finished, { notificationIds: Object.fromEntries(waiting.map(({ id }) => [id, held[id]])) })
+}

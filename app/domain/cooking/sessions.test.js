@@ -1,5 +1,5 @@
 import { bread, cooked, stamp } from '../../../test/builders/index.js'
-import { readDocument, writeDocument } from '../document/index.js'
+import { deviceOf, readDocument, writeDocument } from '../document/index.js'
 import { abandonCook, finishCook, finishedSessionsOf, openSessionOf, recordTicks, startCook } from './sessions.js'
 
 function ticked(stampFields) {
@@ -38,8 +38,9 @@ test('finishing keeps the ticks and awaits notes, with or without a reminder', (
     state: 'awaiting_notes',
     finishedAt: '2025-06-10T12:00:00.000Z',
     reminderAt: '2025-06-10T13:00:00.000Z',
-    notificationId: id,
   })
+  const notified = notify => deviceOf(finishCook(document, id, { notify }, { now })).notificationIds
+  expect([true, false].map(notified)).toEqual([{ [id]: id }, {}])
   expect(finish({ reminderAt: null })).toMatchObject({
     state: 'awaiting_notes',
     reminderAt: null,

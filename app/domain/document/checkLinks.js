@@ -1,4 +1,5 @@
 import { ancestryOf, parentIdsOf, revisionOf } from '../history/index.js'
+import { allSessionsOf } from '../marks/index.js'
 import { Refusal } from './Refusal.js'
 
 function refuseRepeats(values, describe) {
@@ -41,7 +42,8 @@ function checkOrder(document, revision) {
 
 /** Refuses a document whose revisions and cooks don't form one sound history. */
 export function checkLinks(document) {
-  const { revisions, sessions } = document
+  const { revisions } = document
+  const sessions = allSessionsOf(document)
   const numbers = revisions.map(revision => revision.number)
   const expectRevision = (id, reason) => {
     if (id && !revisionOf(document, id)) throw new Refusal(`${reason} isn't in the file.`)
@@ -56,6 +58,9 @@ export function checkLinks(document) {
     expectRevision(mergedRevisionId, `The second parent of revision ${number}`)
     expectRevision(restoredFromId, `The revision that revision ${number} restores`)
   }
-  sessions.forEach((session, index) => expectRevision(session.revisionId, `The revision of cook ${index + 1}`))
+  sessions.forEach(({ revisionId, markVersions = [] }, index) => {
+    const corrected = markVersions.flatMap(({ kind, value }) => (kind === 'revision' ? value : []))
+    for (const id of [revisionId, ...corrected]) expectRevision(id, `The revision of cook ${index + 1}`)
+  })
   for (const revision of revisions) checkOrder(document, revision)
 }

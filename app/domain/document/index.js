@@ -1,3 +1,4 @@
+export { deviceOf, isYours, setApart, withDevice, withoutDevice } from './device.js'
 export { readDocument, readDocumentFile, readStoredDocument } from './readDocument.js'
 export { Refusal } from './Refusal.js'
 export { safeFileName } from './safeFileName.js'

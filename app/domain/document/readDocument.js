@@ -1,8 +1,10 @@
 import { FORMAT_VERSION, LIMITS, STORED_LIMITS } from '../content/index.js'
+import { allSessionsOf } from '../marks/index.js'
 import { checkLinks, checkRows } from './checkLinks.js'
+import { setApart, withDevice } from './device.js'
 import { parseShape } from './parseShape.js'
 import { Refusal } from './Refusal.js'
-import { fitsImportLimit, withNumbersInRange, withoutDeviceFields } from './travel.js'
+import { fitsImportLimit, withNumbersInRange } from './travel.js'
 import { figure } from './values.js'
 
 const NOT_UTF8 = "It isn't UTF-8 text."
@@ -54,19 +56,22 @@ function toDocument(fields, limits) {
   document.revisions.sort((a, b) => a.number - b.number)
   inherit(document, limits.inherited)
   for (const revision of document.revisions) revision.recipeId = document.id
-  for (const session of document.sessions) session.recipeId = document.id
+  for (const session of allSessionsOf(document)) session.recipeId = document.id
   checkLinks(document)
   checkRows(document)
   return document
 }
 
-/** Reads a file that this device wrote: of any size, and with its device-only fields. */
-export const readStoredDocument = text => withNumbersInRange(toDocument(parseFields(text), STORED_LIMITS))
+/** Reads a file that this device wrote: of any size, and with what belongs to this device. */
+export function readStoredDocument(text) {
+  const { shared, device } = setApart(parseFields(text))
+  return withDevice(withNumbersInRange(toDocument(shared, STORED_LIMITS)), device)
+}
 
 /** Reads a file from elsewhere, or throws a Refusal. */
 export function readDocument(text) {
   if (!fitsImportLimit(text)) throw tooLarge()
-  return toDocument(withoutDeviceFields(parseFields(text)), LIMITS)
+  return toDocument(setApart(parseFields(text)).shared, LIMITS)
 }
 
 function decode(bytes) {

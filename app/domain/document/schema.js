@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 
 import { FORMAT_VERSION, LIMITS, STORED_LIMITS } from '../content/index.js'
+import { isSound } from '../marks/index.js'
 import {
   absentWhenEmpty,
   amount,
@@ -79,6 +80,22 @@ const revisionOf = (limits, eachRow) =>
     absentWhenEmpty('mergedRevisionId', 'restoredFromId', 'authorLabel'),
   )
 
+function markVersionsOf(limits, depth) {
+  const version = v.pipe(
+    record(depth, {
+      kind: requiredText(limits.name),
+      on: optional(id),
+      at: date,
+      supersedes: optional(list(date, limits.noteVersions)),
+      authorLabel: optional(text(limits.author)),
+      value: optional(v.unknown(), null),
+    }),
+    v.forward(v.check(isSound, 'doesn’t suit its kind'), ['value']),
+    absentWhenEmpty('on', 'supersedes', 'authorLabel'),
+  )
+  return optional(list(version, limits.noteVersions))
+}
+
 function sessionOf(limits) {
   const ticks = optional(list(id, limits.ticks), emptyList)
   const noteFields = {
@@ -102,8 +119,10 @@ function sessionOf(limits) {
       notificationId: optional(string, null),
       ...noteFields,
       noteVersions: optional(list(record(5, noteFields), limits.noteVersions)),
+      firstFinishedAt: optional(date),
+      markVersions: markVersionsOf(limits, 5),
     }),
-    absentWhenEmpty('authorLabel', 'notedAt', 'supersedes', 'noteVersions'),
+    absentWhenEmpty('authorLabel', 'notedAt', 'supersedes', 'noteVersions', 'firstFinishedAt', 'markVersions'),
   )
 }
 
@@ -120,9 +139,10 @@ export const documentSchemaOf = (limits, eachRow = asItIs) =>
       currentRevisionId: id,
       revisions: list(revisionOf(limits, eachRow), limits.revisions),
       sessions: optional(list(sessionOf(limits), limits.sessions), emptyList),
-      quietSessionIds: optional(list(id)),
+      deletedSessions: optional(list(sessionOf(limits), limits.sessions)),
+      markVersions: markVersionsOf(limits, 3),
     }),
-    absentWhenEmpty('quietSessionIds'),
+    absentWhenEmpty('deletedSessions', 'markVersions'),
   )
 
 const contentSchemaOf = limits => record(3, { title: titleOf(limits), tags: tagsOf(limits), ...rowsOf(limits, asItIs) })

@@ -9,13 +9,6 @@ export function fitsImportLimit(text) {
   return text.length * 3 <= LIMITS.importBytes || new TextEncoder().encode(text).length <= LIMITS.importBytes
 }
 
-const withoutReminder = session => (session?.notificationId == null ? session : { ...session, notificationId: null })
-
-/** Drops what means something on one device only. It also takes a file that hasn't been checked yet. */
-export function withoutDeviceFields({ filePath, quietSessionIds, ...document }) {
-  return Array.isArray(document.sessions) ? { ...document, sessions: document.sessions.map(withoutReminder) } : document
-}
-
 /** Numbers are only a device's labels, so a history whose numbers have passed the limit counts from 1 again. */
 export function withNumbersInRange(document) {
   if (document.revisions.every(({ number }) => number <= LIMITS.revisionNumber)) return document

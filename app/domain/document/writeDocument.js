@@ -1,11 +1,12 @@
 import { STORED_LIMITS } from '../content/index.js'
 import { checkLinks, checkRows } from './checkLinks.js'
+import { setApart, toStored } from './device.js'
 import { parseShape } from './parseShape.js'
-import { fitsImportLimit, withNumbersInRange, withoutDeviceFields } from './travel.js'
+import { fitsImportLimit, withNumbersInRange } from './travel.js'
 
 /** The text that Share exports: indented for people, unless only the compact form can be imported. */
 export function writeDocument(document) {
-  const shared = withNumbersInRange(withoutDeviceFields(document))
+  const shared = withNumbersInRange(setApart(document).shared)
   const indented = `${JSON.stringify(shared, null, 2)}\n`
   return fitsImportLimit(indented) ? indented : JSON.stringify(shared)
 }
@@ -19,7 +20,7 @@ function addedTo(known, items) {
  * The text to keep on this device. Throws rather than give a text that couldn't be read back.
  * Revisions and cooks that are shared with `previous`, a document known to be sound, aren't checked again.
  */
-export function writeStoredDocument({ filePath, ...document }, previous) {
+export function writeStoredDocument(document, previous) {
   try {
     const revisions = addedTo(previous?.revisions, document.revisions)
     const sessions = addedTo(previous?.sessions, document.sessions)
@@ -28,5 +29,5 @@ export function writeStoredDocument({ filePath, ...document }, previous) {
   } catch (error) {
     throw error.reason ? new Error(error.reason) : error
   }
-  return JSON.stringify(document)
+  return JSON.stringify(toStored(document))
 }

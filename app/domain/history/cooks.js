@@ -1,36 +1,87 @@
+import { cookingKey } from '../content/index.js'
+import { furtherTastingsOf, isScale } from '../marks/index.js'
+import { revisionOf } from './lookup.js'
+
 export const isFinished = session => session.state === 'awaiting_notes' || session.state === 'noted'
 
 export const cookedAt = session => session.finishedAt ?? session.startedAt
 
-/** Finished sessions as `{ sessions, ratings, average }`. */
-export function tallyOf(sessions) {
-  const ratings = sessions.map(({ rating }) => rating).filter(Boolean)
-  return { sessions, ratings, average: ratings.length ? ratings.reduce((a, b) => a + b) / ratings.length : null }
+/** The batch that was cooked, as a factor. Another app may have kept something else under that name. */
+export const scaleOf = ({ scale }) => (isScale(scale) ? scale : 1)
+
+/**
+ * All that was said of a cook, as `{ id, name, tastedAt, rating, notes }`: its own notes if it has any, under the
+ * cook's id, and then its further tastings.
+ */
+export function tastingsOf(session) {
+  const { id, authorLabel: name = '', rating, notes } = session
+  const own = rating || notes.trim() ? [{ id, name, tastedAt: cookedAt(session), rating, notes }] : []
+  return [...own, ...furtherTastingsOf(session)]
 }
 
-const tallies = new WeakMap()
+const meanOf = numbers => (numbers.length ? numbers.reduce((a, b) => a + b) / numbers.length : null)
+
+/** The mean of a cook's tastings, or null if none has a rating. */
+export const scoreOf = session =>
+  meanOf([session, ...furtherTastingsOf(session)].map(({ rating }) => rating).filter(Boolean))
+
+/** Finished cooks, each counted once, as `{ sessions, ratings, average }`. `ratings` has a score for each rated one. */
+export function tallyOf(cooks) {
+  const sessions = [...new Set(cooks)]
+  const ratings = sessions.map(scoreOf).filter(Boolean)
+  return { sessions, ratings, average: meanOf(ratings) }
+}
+
 const NEVER_COOKED = tallyOf([])
 
-function tallyByRevision(sessions) {
-  const byRevision = new Map()
-  for (const session of sessions.filter(isFinished)) {
-    if (!byRevision.has(session.revisionId)) byRevision.set(session.revisionId, [])
-    byRevision.get(session.revisionId).push(session)
+function talliesBy(keyOf) {
+  const known = new WeakMap()
+  return (document, revisionId) => {
+    const { sessions } = document
+    if (!known.has(sessions)) {
+      const groups = new Map()
+      for (const session of sessions.filter(isFinished)) {
+        const key = keyOf(document, session.revisionId)
+        if (!groups.has(key)) groups.set(key, [])
+        groups.get(key).push(session)
+      }
+      known.set(sessions, new Map([...groups].map(([key, cooks]) => [key, tallyOf(cooks)])))
+    }
+    const tallies = known.get(sessions)
+    return (tallies.size > 0 && tallies.get(keyOf(document, revisionId))) || NEVER_COOKED
   }
-  return new Map([...byRevision].map(([revisionId, cooks]) => [revisionId, tallyOf(cooks)]))
 }
 
-/** The tally of the finished cooks made from a revision. */
-export function cooksOf({ sessions }, revisionId) {
-  if (!tallies.has(sessions)) tallies.set(sessions, tallyByRevision(sessions))
-  return tallies.get(sessions).get(revisionId) ?? NEVER_COOKED
+/**
+ * `(document, revisionId)` gives the tally of the cooks that count for a revision: those of any revision with the same
+ * ingredients and steps. Such revisions share one tally, and each cook's `revisionId` says where it came from.
+ */
+export const cooksOf = talliesBy((document, revisionId) => cookingKey(revisionOf(document, revisionId)))
+
+/** The same, for only the cooks made from that very revision. */
+export const cooksMadeFrom = talliesBy((_, revisionId) => revisionId)
+
+// Means of the same ratings can differ in their last digits with the order of adding.
+const levelOf = ({ average }) => Math.round((average ?? 0) * 1e9)
+
+/** An order for tallies: the highest average first, and of equals the one with the most rated cooks. */
+export const bestFirst = (a, b) => levelOf(b) - levelOf(a) || b.ratings.length - a.ratings.length
+
+/**
+ * The one rule for "best": the items whose tally has the highest average, in the order of `bestFirst`. More than one is
+ * a tie, however often each was cooked. None until a cook is rated.
+ */
+export function bestOf(items, tallyFor) {
+  const rated = items.filter(item => tallyFor(item).average).sort((a, b) => bestFirst(tallyFor(a), tallyFor(b)))
+  return rated.filter(item => levelOf(tallyFor(item)) === levelOf(tallyFor(rated[0])))
 }
 
-/** For tallies: the highest average first, then the most ratings. */
-export const bestFirst = (a, b) => (b.average ?? 0) - (a.average ?? 0) || b.ratings.length - a.ratings.length
+/** The best of these revisions. Those with the same ingredients and steps don't tie: the newest stands for them. */
+export function bestRevisionsOf(document, revisions = document.revisions) {
+  const newest = new Map(revisions.map(revision => [cooksOf(document, revision.id), revision]))
+  const newestFirst = [...newest.values()].sort((a, b) => b.number - a.number)
+  return bestOf(newestFirst, ({ id }) => cooksOf(document, id))
+}
 
-/** The best rated, and of equals the newest; none until a cook is rated. */
-export const bestRevisionOf = document =>
-  document.revisions
-    .filter(({ id }) => cooksOf(document, id).average)
-    .sort((a, b) => bestFirst(cooksOf(document, a.id), cooksOf(document, b.id)) || b.number - a.number)[0]
+/** The first of the best, for a place to jump to. Anything that says "best" must mind a tie. */
+export const bestRevisionOf = document => bestRevisionsOf(document)[0]

@@ -1,10 +1,12 @@
+import { deviceOf, isYours } from '../document/index.js'
 import { cookedAt, isFinished } from '../history/index.js'
 
 const later = (a, b) => (a > b ? a : b)
 
 /** All that the Library shows of a recipe, small enough to index. */
-export function summarizeDocument({ id, title, tags, updatedAt, revisions, sessions, quietSessionIds }) {
-  const quiet = new Set(quietSessionIds)
+export function summarizeDocument(document) {
+  const { id, title, tags, updatedAt, revisions, sessions } = document
+  const { notificationIds } = deviceOf(document)
   const cookedDates = sessions.filter(isFinished).map(cookedAt)
   return {
     id,
@@ -14,7 +16,11 @@ export function summarizeDocument({ id, title, tags, updatedAt, revisions, sessi
     updatedAt,
     lastCookedAt: cookedDates.reduce(later, null),
     awaitingNotes: sessions
-      .filter(session => session.state === 'awaiting_notes' && !quiet.has(session.id))
-      .map(({ id: sessionId, reminderAt, notificationId }) => ({ sessionId, reminderAt, notificationId })),
+      .filter(session => session.state === 'awaiting_notes' && isYours(document, session.id))
+      .map(({ id: sessionId, reminderAt }) => ({
+        sessionId,
+        reminderAt,
+        notificationId: notificationIds[sessionId] ?? null,
+      })),
   }
 }

@@ -1,4 +1,5 @@
 import { bread, cooked } from '../../../test/builders/index.js'
+import { withDevice } from '../document/index.js'
 import { summarizeDocument } from './summarizeDocument.js'
 
 test('a new recipe has one revision and was never cooked', () => {
@@ -24,11 +25,11 @@ test('"last cooked" is the latest finished cook, in whatever order they are list
   expect(summarizeDocument(document).lastCookedAt).toBe('2025-05-02T00:00:00.000Z')
 })
 
-test('a cook that arrived by Merge raises no badge', () => {
+test('someone else’s cook raises no badge', () => {
   const awaiting = { state: 'awaiting_notes', notificationId: 'n1' }
   const document = cooked(cooked(bread(), awaiting), awaiting)
   const [mine, theirs] = document.sessions
-  expect(summarizeDocument({ ...document, quietSessionIds: [theirs.id] }).awaitingNotes).toEqual([
+  expect(summarizeDocument(withDevice(document, { theirIds: [theirs.id] })).awaitingNotes).toEqual([
     { sessionId: mine.id, reminderAt: null, notificationId: 'n1' },
   ])
 })

@@ -1,5 +1,32 @@
-/** The document to store after a merge: cooks that arrived without notes are someone else's, so they raise no badge. */
-export function acceptMerge({ document, newCooks }) {
-  const quiet = newCooks.filter(({ state }) => state === 'awaiting_notes').map(({ id }) => id)
-  return quiet.length ? { ...document, quietSessionIds: [...(document.quietSessionIds ?? []), ...quiet] } : document
+import { deviceOf, withDevice } from '../document/index.js'
+import { authorsIn } from '../marks/index.js'
+
+const idsOf = items => items.map(({ id }) => id)
+
+const withTheirs = (document, ids) =>
+  ids.length ? withDevice(document, { theirIds: [...new Set([...deviceOf(document).theirIds, ...ids])] }) : document
+
+/** "This was me": the cooks and tastings with these ids become yours. */
+export function claim(document, ids) {
+  const claimed = new Set(ids)
+  const held = deviceOf(document).theirIds
+  const theirIds = held.filter(id => !claimed.has(id))
+  return theirIds.length === held.length ? document : withDevice(document, { theirIds })
 }
+
+const plain = name => name?.normalize('NFC').trim().toLowerCase()
+
+/** Whatever carries this author name becomes yours. Returns the document itself if there is none. */
+export function claimByName(document, authorLabel) {
+  if (!plain(authorLabel) || !deviceOf(document).theirIds.length) return document
+  const named = authorsIn(document).filter(author => plain(author.authorLabel) === plain(authorLabel))
+  return claim(document, idsOf(named))
+}
+
+/** The document to store for a recipe from elsewhere: its cooks are someone else's, unless they carry this name. */
+export const acceptImport = (document, authorLabel) =>
+  claimByName(withTheirs(document, idsOf(authorsIn(document))), authorLabel)
+
+/** The document to store after a merge, by the same rule for the cooks and tastings that arrived. */
+export const acceptMerge = ({ document, arrivedIds }, authorLabel) =>
+  claimByName(withTheirs(document, arrivedIds), authorLabel)

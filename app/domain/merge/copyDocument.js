@@ -1,4 +1,6 @@
 import { LIMITS } from '../content/index.js'
+import { withoutDevice } from '../document/index.js'
+import { withNewIds } from '../marks/index.js'
 
 const SUFFIX = ' (copy)'
 const LINKS = ['parentRevisionId', 'mergedRevisionId', 'restoredFromId']
@@ -9,8 +11,8 @@ const asCopy = title =>
     .join('')
     .trimEnd() + SUFFIX
 
-/** A recipe of its own with the same history. Rows keep their ids, which only ever match within one recipe. */
-export function copyDocument({ filePath, quietSessionIds, ...original }, { now, newId }, { withSessions }) {
+/** A recipe of its own with the same history and marks. Rows keep their ids, which only ever match within one recipe. */
+export function copyDocument({ deletedSessions, ...original }, { now, newId }, { withSessions }) {
   const recipeId = newId()
   const ids = new Map(original.revisions.map(({ id }) => [id, newId()]))
   const copyRevision = revision => ({
@@ -21,14 +23,13 @@ export function copyDocument({ filePath, quietSessionIds, ...original }, { now, 
     recipeId,
   })
   const copySession = session => ({
-    ...session,
+    ...withNewIds(session, ids),
     id: newId(),
     recipeId,
     revisionId: ids.get(session.revisionId),
-    notificationId: null,
   })
   return {
-    ...original,
+    ...withNewIds(withoutDevice(original), ids),
     id: recipeId,
     title: asCopy(original.title),
     updatedAt: now.toISOString(),

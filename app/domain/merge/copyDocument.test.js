@@ -1,6 +1,6 @@
 import { bread, cooked, revise, setIngredient, stamp } from '../../../test/builders/index.js'
 import { LIMITS } from '../content/index.js'
-import { readDocument, writeDocument } from '../document/index.js'
+import { deviceOf, readDocument, writeDocument } from '../document/index.js'
 import { copyDocument } from './copyDocument.js'
 
 const idsOf = ({ id, revisions, sessions }) => [id, ...[...revisions, ...sessions].map(item => item.id)]
@@ -13,7 +13,7 @@ test('a copy has new ids, the same shape of history and its own title', () => {
     mergedRevisionId: branch.currentRevisionId,
   })
 
-  const copy = copyDocument({ ...original, filePath: 'a.json', shelf: 2 }, stamp(), { withSessions: true })
+  const copy = copyDocument({ ...original, shelf: 2 }, stamp(), { withSessions: true })
 
   const [first, second, third] = copy.revisions
   expect(idsOf(original).filter(id => JSON.stringify(copy).includes(id))).toEqual([])
@@ -26,7 +26,7 @@ test('a copy has new ids, the same shape of history and its own title', () => {
   ])
   expect(copy.sessions).toMatchObject([{ revisionId: first.id, recipeId: copy.id, rating: 4, notificationId: null }])
   expect(copy.shelf).toBe(2)
-  expect(copy).not.toHaveProperty('filePath')
+  expect(deviceOf(copy).notificationIds).toEqual({})
 })
 
 test('a duplicate leaves the sessions behind', () => {

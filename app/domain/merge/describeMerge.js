@@ -1,13 +1,22 @@
 import { currentRevision, revisionLabel } from '../history/index.js'
+import { changedMarks } from '../marks/index.js'
 import { countOf } from '../text/index.js'
 
 /** What a merge into `local` brings, such as "2 new revisions, 1 cook"; empty when it changes nothing. */
-export function describeMerge(local, { document, newRevisions, newCooks, updatedCooks }) {
+export function describeMerge(local, { document, newRevisions, newCooks, updatedCooks, deletedCooks, newTastings }) {
   if (document === local) return ''
+  const held = new Map(local.sessions.map(session => [session.id, session]))
+  const changes = updatedCooks.map(cook => changedMarks(held.get(cook.id), cook))
+  const cooksWith = isMeant => changes.filter(marks => marks.some(isMeant)).length
+  const noted = cooksWith(({ kind, before }) => kind === 'notes' || (kind === 'tasting' && before))
+  const corrected = cooksWith(({ kind }) => ['date', 'revision', 'scale'].includes(kind))
   const parts = [
     newRevisions.length && countOf(newRevisions.length, 'new revision'),
     newCooks.length && countOf(newCooks.length, 'cook'),
-    updatedCooks.length && `new notes on ${countOf(updatedCooks.length, 'cook')}`,
+    newTastings.length && countOf(newTastings.length, 'tasting'),
+    noted && `new notes on ${countOf(noted, 'cook')}`,
+    corrected && `corrections to ${countOf(corrected, 'cook')}`,
+    deletedCooks.length && `the deletion of ${countOf(deletedCooks.length, 'cook')}`,
   ].filter(Boolean)
   if (parts.length) return parts.join(', ')
   return document.currentRevisionId === local.currentRevisionId

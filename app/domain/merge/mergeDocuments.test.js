@@ -1,5 +1,6 @@
 import { bread, cooked, newId, revise, setIngredient } from '../../../test/builders/index.js'
 import { currentRevision } from '../history/index.js'
+import { summarizeDocument } from '../library/index.js'
 import { acceptMerge } from './acceptMerge.js'
 import { describeMerge } from './describeMerge.js'
 import { mergeDocuments } from './mergeDocuments.js'
@@ -125,13 +126,15 @@ describe('sessions', () => {
       STATES.slice(1).map(state => [state, null]),
     )
     expect(describeMerge(start, result)).toBe('2 cooks')
-    expect(acceptMerge(result).quietSessionIds).toEqual([file.sessions[2].id])
+    expect(summarizeDocument(acceptMerge(result)).awaitingNotes).toEqual([])
   })
 
   test('a reminder here is kept until the notes arrive', () => {
     const local = cooked(bread(), { state: 'awaiting_notes', notificationId: 'mine' })
-    expect(merged(local, withSession(local, { notificationId: null }))).toBe(local)
+    const waiting = document => summarizeDocument(document).awaitingNotes
+    expect(waiting(merged(local, revise(local, salt(8))))).toMatchObject([{ notificationId: 'mine' }])
     const result = mergeDocuments(local, withSession(local, { state: 'noted', rating: 4 }))
+    expect(waiting(result.document)).toEqual([])
     expect(result.document.sessions[0]).toMatchObject({ state: 'noted', rating: 4, notificationId: null })
     expect(describeMerge(local, result)).toBe('new notes on 1 cook')
   })

@@ -2,6 +2,7 @@ import { deepEqual } from 'fast-equals'
 
 import { FIELDS, isBlank, LISTS, REVISION_FACTS, sameValue, valueOf } from '../content/index.js'
 import { byCreation, parentsFirst, revisionOf } from '../history/index.js'
+import { uniteFields } from './uniteFields.js'
 
 // The number is each device's own, and a reader may have filled in the rest.
 const FROZEN_FACTS = REVISION_FACTS.filter(key => key !== 'number' && key !== 'recipeId')
@@ -22,21 +23,23 @@ const isIntact = (held, sent) =>
       held[list].every((row, at) => row.id === sent[list][at].id && agree(FIELDS[list], row, sent[list][at])),
   )
 
-/** Adds the fields that only `sent` has, which another app may have written. Returns `held` if there are none. */
-export function withFieldsOf(sent, held) {
-  const extra = Object.entries(sent).filter(([field, value]) => value != null && !Object.hasOwn(held, field))
-  return extra.length ? { ...held, ...Object.fromEntries(extra) } : held
-}
+// The known fields that are held here. They agree with the file's, or else may differ from it.
+const keysOf = (owner, holder) => FIELDS[owner].map(({ key }) => key).filter(key => Object.hasOwn(holder, key))
 
 function reconcile(held, sent) {
+  if (deepEqual(held, sent)) return held
   if (!isIntact(held, sent)) {
     throw new Error(
       `Revision ${held.number} is different in this file. ` +
         'A saved revision never changes, so the file was altered and can’t be merged.',
     )
   }
-  const rows = list => held[list].map((row, at) => withFieldsOf(sent[list][at], row))
-  const whole = { ...withFieldsOf(sent, held), ingredients: rows('ingredients'), steps: rows('steps') }
+  const rows = list => held[list].map((row, at) => uniteFields(row, sent[list][at], keysOf(list, row)))
+  const whole = {
+    ...uniteFields(held, sent, [...REVISION_FACTS, ...LISTS, ...keysOf('recipe', held)]),
+    ingredients: rows('ingredients'),
+    steps: rows('steps'),
+  }
   return deepEqual(whole, held) ? held : whole
 }
 

@@ -1,42 +1,43 @@
 import { deepEqual } from 'fast-equals'
 
 import { isFinished } from '../history/index.js'
+import { allSessionsOf, isDeleted, joinMarks, recordedAt, withCorrections, withMarksOf } from '../marks/index.js'
 import { ascending } from '../text/index.js'
-import { joinNotes, sameNotes, withoutNotes } from './joinNotes.js'
+import { uniteFields } from './uniteFields.js'
 
 const RANK = { cooking: 0, abandoned: 0, awaiting_notes: 1, noted: 2 }
+const MARKED = ['notes', 'rating', 'notedAt', 'supersedes', 'noteVersions', 'markVersions']
 
-// Two devices can each finish a cook that was shared while open. Whichever merges, the same values must win.
+// Two devices can each finish a cook that was shared while open. One record of it is taken whole, the same on both.
 function joinFacts(held, sent) {
-  const lead = RANK[held.state] - RANK[sent.state] || ascending(held.finishedAt ?? '', sent.finishedAt ?? '')
-  if (lead) return lead > 0 ? { ...sent, ...held } : { ...held, ...sent }
-  const greater = Object.entries(sent).filter(([field, value]) => JSON.stringify(value) > JSON.stringify(held[field]))
-  return { ...sent, ...held, ...Object.fromEntries(greater) }
+  const lead = RANK[held.state] - RANK[sent.state] || ascending(recordedAt(held), recordedAt(sent))
+  if (!lead) return uniteFields(held, sent, MARKED)
+  const [kept, { scale, firstFinishedAt, ...other }] = lead > 0 ? [held, sent] : [sent, held]
+  return { ...other, ...kept }
 }
 
 function joinSession(held, sent) {
-  if (!isFinished(sent) || RANK[sent.state] < RANK[held.state]) return held
-  const facts = joinFacts(withoutNotes(held), withoutNotes(sent))
-  const joined = {
-    ...facts,
-    ...joinNotes(sent.state === held.state ? held : sent, sent),
-    notificationId: facts.state === held.state ? held.notificationId : null,
-  }
-  return deepEqual(withoutNotes(joined), withoutNotes(held)) && sameNotes(joined, held) ? held : joined
+  if (!isFinished(sent) || deepEqual(held, sent)) return held
+  const joined = withCorrections(withMarksOf(joinMarks(held, sent), joinFacts(held, sent)))
+  return deepEqual(joined, withMarksOf(held, held)) ? held : joined
 }
 
-/** Returns all `sessions`, the finished cooks that `arrived`, and the finished ones here that were `updated`. */
+const counts = session => Boolean(session) && isFinished(session) && !isDeleted(session)
+
+/**
+ * Returns `all` the cooks of both files, deleted ones included, and the `changes` among those that count, each as
+ * `{ before, after }` with nothing for a side on which it doesn't.
+ */
 export function mergeSessions(local, incoming) {
-  const byId = new Map(local.sessions.map(session => [session.id, session]))
-  const arrived = []
-  const updated = []
-  for (const sent of incoming.sessions.filter(({ state }) => state !== 'cooking')) {
+  const byId = new Map(allSessionsOf(local).map(session => [session.id, session]))
+  const changes = []
+  for (const sent of allSessionsOf(incoming).filter(({ state }) => state !== 'cooking')) {
     const held = byId.get(sent.id)
     const session = held ? joinSession(held, sent) : { ...sent, notificationId: null }
+    if (session === held) continue
     byId.set(session.id, session)
-    if (session === held || !isFinished(session)) continue
-    if (held && isFinished(held)) updated.push(session)
-    else arrived.push(session)
+    const [before, after] = [held, session].map(cook => (counts(cook) ? cook : undefined))
+    if (before || after) changes.push({ before, after })
   }
-  return { sessions: [...byId.values()], arrived, updated }
+  return { all: [...byId.values()], changes }
 }

@@ -1,4 +1,4 @@
-import { cooksOf, revisionLabel, revisionOf } from '../history/index.js'
+import { cooksMadeFrom, revisionLabel, revisionOf } from '../history/index.js'
 import { fold } from '../text/index.js'
 import { sameRow } from './oneRow.js'
 
@@ -31,7 +31,7 @@ function textsOf(document, revision) {
       row.note,
     ]),
   ])
-  return [own, ...cooksOf(document, revision.id).sessions.map(session => wordsOf(session, () => [session.notes]))]
+  return [own, ...cooksMadeFrom(document, revision.id).sessions.map(session => wordsOf(session, () => [session.notes]))]
 }
 
 /**
@@ -45,6 +45,7 @@ export function searchTimeline(document, entries, { query, cookedOnly }) {
   if (!words.length && !cookedOnly) return entries
   return entries.filter(
     ({ revision }) =>
-      (!cookedOnly || cooksOf(document, revision.id).sessions.length > 0) && words.every(word => has(revision, word)),
+      (!cookedOnly || cooksMadeFrom(document, revision.id).sessions.length > 0) &&
+      words.every(word => has(revision, word)),
   )
 }

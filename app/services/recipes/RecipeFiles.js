@@ -1,7 +1,9 @@
 import { isId, readStoredDocument, Refusal, writeStoredDocument } from '../../domain/document'
 
 const namesOf = id => ({ main: `${id}.json`, fresh: `${id}.new`, aside: `${id}.old` })
-const withPath = document => ({ ...document, filePath: `recipes/${namesOf(document.id).main}` })
+// Not enumerable, so that no copy or export of the document takes the path along.
+const withPath = document =>
+  Object.defineProperty({ ...document }, 'filePath', { value: `recipes/${namesOf(document.id).main}` })
 
 /**
  * Reads and replaces recipe files without ever losing one.

@@ -8,7 +8,7 @@ import { IDBFactory } from 'fake-indexeddb'
 import { bread, cooked, newId, revise, setIngredient } from '../../../test/builders'
 import { device } from '../../../test/native/device'
 import { LIMITS } from '../../domain/content'
-import { writeDocument } from '../../domain/document'
+import { writeDocument, withDevice } from '../../domain/document'
 import { summarizeDocument } from '../../domain/library'
 import { holdPickedFile } from '../pickedFiles'
 import { openFolder as openPhoneFolder } from './folder'
@@ -42,7 +42,6 @@ function memory() {
 const phone = () => ({ open: openPhoneFolder, offer: content => device.receive(content) })
 
 const moreFlour = document => revise(document, setIngredient('flour', { quantity: 520 }))
-const stored = document => ({ ...document, filePath: `recipes/${document.id}.json` })
 
 describe.each(Object.entries({ phone, browser, memory }))('RecipeStore on the %s', (_, makePlatform) => {
   let platform, folder, store, document, fileName
@@ -60,11 +59,11 @@ describe.each(Object.entries({ phone, browser, memory }))('RecipeStore on the %s
   })
 
   test('keeps a recipe, with its device-only fields, across a relaunch', async () => {
-    await store.update(document.id, held => ({ ...held, quietSessionIds: [held.sessions[0].id] }))
-    expect(await relaunch().load(document.id)).toEqual({
-      ...stored(document),
-      quietSessionIds: [document.sessions[0].id],
-    })
+    const theirIds = [document.sessions[0].id]
+    await store.update(document.id, held => withDevice(held, { theirIds }))
+    const loaded = await relaunch().load(document.id)
+    expect(loaded).toEqual(withDevice(document, { theirIds }))
+    expect(loaded.filePath).toBe(`recipes/${fileName}`)
     expect(await folder.names()).toContain(fileName)
     expect(await folder.read(fileName)).not.toContain('filePath')
   })
@@ -87,7 +86,7 @@ describe.each(Object.entries({ phone, browser, memory }))('RecipeStore on the %s
 
   test('an update that changes nothing, or throws, writes nothing', async () => {
     const write = jest.spyOn(folder, 'write')
-    expect(await store.update(document.id, held => held)).toEqual(stored(document))
+    expect(await store.update(document.id, held => held)).toEqual(document)
     await expect(store.update(document.id, () => JSON.parse('{'))).rejects.toThrow()
     expect(write).not.toHaveBeenCalled()
   })
@@ -97,13 +96,13 @@ describe.each(Object.entries({ phone, browser, memory }))('RecipeStore on the %s
     await expect(store.update(document.id, nameless)).rejects.toThrow('Revision 2, ingredient 2 has no name.')
     await expect(store.save({ ...document, currentRevisionId: newId() })).rejects.toThrow('current revision')
     await expect(store.update(document.id, held => ({ ...held, id: newId() }))).rejects.toThrow('id')
-    expect(await relaunch().load(document.id)).toEqual(stored(document))
+    expect(await relaunch().load(document.id)).toEqual(document)
   })
 
   test('a failed write keeps the old recipe', async () => {
     folder.write = () => Promise.reject(new Error('No space left'))
     await expect(store.update(document.id, moreFlour)).rejects.toThrow('No space left')
-    expect(await store.load(document.id)).toEqual(stored(document))
+    expect(await store.load(document.id)).toEqual(document)
     expect((await store.list()).recipes).toEqual([summarizeDocument(document)])
   })
 
@@ -111,7 +110,7 @@ describe.each(Object.entries({ phone, browser, memory }))('RecipeStore on the %s
     const write = folder.write
     Object.assign(folder, { writesAtomically: false, write: (name, text) => write(name, text.slice(0, 50)) })
     await expect(store.update(document.id, moreFlour)).rejects.toThrow('storage may be full')
-    expect(await relaunch().load(document.id)).toEqual(stored(document))
+    expect(await relaunch().load(document.id)).toEqual(document)
   })
 
   test('an id never reaches outside the folder', async () => {

@@ -62,8 +62,7 @@ async function reopen() {
   if (reopened.has(state)) return reopened.get(state)
   const store = createRecipeStore()
   const listed = await store.list()
-  const { filePath, ...document } = (await store.load(id)) ?? {}
-  const found = filePath ? document : null
+  const found = await store.load(id)
   expect(listed.unreadableCount).toBe(0)
   expect(new Set(listed.recipes)).toEqual(new Set([bystander, found].filter(Boolean).map(summarizeDocument)))
   reopened.set(state, found)

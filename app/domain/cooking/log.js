@@ -1,0 +1,64 @@
+import { cookedAt, isFinished, revisionOf, scaleOf } from '../history/index.js'
+import {
+  allSessionsOf,
+  markDeleted,
+  markOf,
+  opinionsOf,
+  setMark,
+  versionsOf,
+  withCorrections,
+  withSessions,
+} from '../marks/index.js'
+import { draftNotes, noteCook } from './notes.js'
+import { changeFinishedSession, newSession, sessionOf } from './sessions.js'
+
+// Putting the record right: a cook made without Cook Mode, a correction, a deletion.
+
+/** Records a cook that is already over. `date` is a Date. The new cook is the last of `sessions`. */
+export function logCook(document, { revisionId, date, scale, notes = '', rating = null }, stamp) {
+  const at = date.toISOString()
+  const session = {
+    ...newSession(document, revisionId, scale, stamp),
+    startedAt: at,
+    finishedAt: at,
+    state: 'awaiting_notes',
+  }
+  const logged = { ...document, sessions: [...document.sessions, session] }
+  return noteCook(logged, session.id, { ...draftNotes(session), notes, rating }, stamp)
+}
+
+/** Corrects any of a finished cook's `date` (a Date), `revisionId` and `scale`. Only what differs counts as edited. */
+export const correctCook = (document, sessionId, { date, revisionId, scale }, stamp) =>
+  changeFinishedSession(document, sessionId, session => {
+    if (revisionId && !revisionOf(document, revisionId)) throw new Error('That revision isn’t in this recipe.')
+    const edits = [
+      { kind: 'date', value: date?.toISOString(), was: cookedAt(session) },
+      { kind: 'revision', value: revisionId, was: session.revisionId },
+      { kind: 'scale', value: scale, was: scaleOf(session) },
+    ].filter(({ value, was }) => value !== undefined && value !== was)
+    return edits.length ? withCorrections(edits.reduce((cook, edit) => setMark(cook, edit, stamp), session)) : session
+  })
+
+const withChanged = (document, sessionId, change) =>
+  withSessions(
+    document,
+    allSessionsOf(document).map(session => (session.id === sessionId ? change(session) : session)),
+  )
+
+/** Deletes a finished cook with its notes and tastings. Keep the session as it was, for `undoDeleteCook`. */
+export function deleteCook(document, sessionId, stamp) {
+  const session = sessionOf(document, sessionId)
+  return session && isFinished(session) ? withChanged(document, sessionId, cook => markDeleted(cook, stamp)) : document
+}
+
+/** Brings back a deleted cook. Its words have left the file, so they come from `original`, the session as it was. */
+export function undoDeleteCook(document, original, stamp) {
+  // Someone else's tasting comes back under their name.
+  const rewrite = (cook, mark) =>
+    setMark(cook, mark, { ...stamp, authorLabel: versionsOf(original, mark.kind, mark.on).at(-1).authorLabel })
+  return withChanged(document, original.id, session =>
+    opinionsOf(original)
+      .filter(({ kind, on }) => !markOf(session, kind, on))
+      .reduce(rewrite, setMark(session, { kind: 'deleted', value: null }, stamp)),
+  )
+}

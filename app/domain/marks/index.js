@@ -1,0 +1,25 @@
+export {
+  allSessionsOf,
+  authorsIn,
+  furtherTastingsOf,
+  isDeleted,
+  markDeleted,
+  opinionsOf,
+  recordedAt,
+  withCorrections,
+  withoutOpinions,
+  withSessions,
+} from './cookMarks.js'
+export { isScale, isSound, MARK_LIMITS, paragraphsOf } from './kinds.js'
+export {
+  changedMarks,
+  joinMarks,
+  markOf,
+  marksOf,
+  seenOf,
+  setMark,
+  versionsOf,
+  withMarksOf,
+  withNewIds,
+} from './marks.js'
+export { fingerprintOf } from './versions.js'
