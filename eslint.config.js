@@ -38,6 +38,8 @@ export default defineConfig([
   globalIgnores(['dist/', 'build/', 'ios/', 'android/', '.expo/', 'test-results/', '**/*.generated.js']),
   expo,
   {
+    // Looking for cycles would otherwise parse every library, and the fonts.
+    settings: { 'import/ignore': ['node_modules', '\\.generated\\.'] },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

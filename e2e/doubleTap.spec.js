@@ -7,8 +7,6 @@ import { tour } from './support/tour.js'
 
 const GAPS = [100, 170, 250, 350, 450]
 
-test.use({ serviceWorkers: 'block' })
-
 // With less motion a sheet is under the thumb at once, which is the harder case.
 for (const [reducedMotion, tag] of [['reduce'], ['no-preference', '@full']]) {
   test.describe(`With motion set to ${reducedMotion}`, { tag }, () => {

@@ -16,6 +16,8 @@ const BREAD = {
   steps: ['Mix.', 'Bake.'],
 }
 
+test.use({ serviceWorkers: 'allow' })
+
 // Like every browser test, this one also fails on any request beyond the app's own files.
 test('Acceptance check 12: once visited, checks 2 to 11 pass with the network off', async ({ page, context }) => {
   await openApp(page)

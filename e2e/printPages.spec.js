@@ -41,12 +41,17 @@ function job(document, preset) {
 }
 
 recipes.forEach(([name, document], index) => {
-  test(`Chromium prints ${name} as laid out`, async ({ page }) => {
-    for (const preset of presetsFor(index)) {
-      const { print, check } = job(document, preset)
-      check(await printHtml(page, print.html))
+  const printsIn =
+    presets =>
+    async ({ page }) => {
+      for (const preset of presets) {
+        const { print, check } = job(document, preset)
+        check(await printHtml(page, print.html))
+      }
     }
-  })
+  const presets = presetsFor(index)
+  test(`Chromium prints ${name} as laid out`, printsIn(presets.slice(0, 3)))
+  test(`Chromium prints ${name} in further settings`, { tag: '@full' }, printsIn(presets.slice(3)))
 })
 
 test('WebKit prints a sample as laid out', async () => {

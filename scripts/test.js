@@ -1,27 +1,36 @@
-// Lint, Jest, then Playwright against a fresh web export. It ends with one count of all three.
+// Lint, Jest, and Playwright on a fresh web export, side by side. `--full` adds the repeats. It ends with one count.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs'
 
-import { run } from './support/run.js'
+import { runAside } from './support/run.js'
+
+const env = { QUICK_TESTS: process.argv.includes('--full') ? '' : '1' }
 
 const STAGES = [
-  { command: 'npm run --silent lint' },
+  { name: 'Lint', command: 'npm run --silent lint' },
   {
-    command: 'jest --json --outputFile build/jest.json',
+    name: 'Jest',
+    // Rendering makes much short-lived garbage, which a larger nursery collects far less often.
+    command:
+      'node --max-semi-space-size=64 node_modules/jest/bin/jest.js --maxWorkers 50% --json --outputFile build/jest.json',
     report: 'build/jest.json',
     count: ({ numPassedTests, numFailedTests, numPendingTests }) => [numPassedTests, numFailedTests, numPendingTests],
   },
   {
-    command: 'npm run --silent export:web && playwright test',
+    name: 'Playwright',
+    command: 'node scripts/exportWeb.js && playwright test',
     report: 'build/playwright.json',
-    count: ({ stats }) => [stats.expected, stats.unexpected, stats.skipped],
+    count: ({ stats }) => [stats.expected + stats.flaky, stats.unexpected, stats.skipped],
   },
 ]
 
-mkdirSync('build', { recursive: true })
 const total = { passed: 0, failed: 0, skipped: 0 }
-for (const { command, report, count } of STAGES) {
+
+async function runStage({ name, command, report, count }) {
   if (report) rmSync(report, { force: true })
-  const status = run(command)
+  const log = `build/${name.toLowerCase()}.log`
+  console.log(`${name} is running, and writes to ${log}`)
+  const status = await runAside(command, env, log)
+  console.log(`\n${readFileSync(log)}${name} ${status ? 'failed' : 'passed'} after ${Math.round(process.uptime())} s`)
   const [passed, failed, skipped] = report && existsSync(report) ? count(JSON.parse(readFileSync(report))) : [0, 0, 0]
   total.passed += passed
   total.skipped += skipped
@@ -29,5 +38,8 @@ for (const { command, report, count } of STAGES) {
   total.failed += failed || Number(status !== 0)
 }
 
+mkdirSync('build', { recursive: true })
+await Promise.all(STAGES.map(runStage))
+
 console.log(`\n${total.passed} passed, ${total.failed} failed${total.skipped ? `, ${total.skipped} skipped` : ''}`)
-process.exit(total.failed ? 1 : 0)
+process.exitCode = total.failed ? 1 : 0
