@@ -1,9 +1,11 @@
-import { createElement, use, useId } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { createContext, createElement, use, useId } from 'react'
+import { StyleSheet, TextInput, View } from 'react-native'
 
 import { colors, radius, size, space, type } from '../../style/tokens'
-import { InputContext } from './InputContext'
 import Text from './Text'
+
+/** The text input that a Field renders: a sheet needs its own kind to stay above the keyboard. */
+export const InputContext = createContext(TextInput)
 
 /**
  * A text input with its label above and its error below. `ref` and other props reach the input.

@@ -86,3 +86,15 @@ if (Platform.OS === 'android') {
     expect(screen.getByRole('button', { name: 'Save PDF' })).toBeOnTheScreen()
   })
 }
+
+test('a touch that opens a sheet leaves its spot shielded for a moment', async () => {
+  const shield = () => screen.queryByTestId('tap-shield', { includeHiddenElements: true })
+  await renderApp({ recipes: [bread()] })
+  const menu = await screen.findByRole('button', { name: 'More for Bread' })
+  fireEvent(menu, 'touchEnd', { target: menu, nativeEvent: { pageX: 350, pageY: 200 } })
+  expect(shield()).toBeNull()
+  fireEvent.press(menu)
+  expect(shield()).toHaveStyle({ left: 350, top: 200 })
+  await waitFor(() => expect(shield()).toBeNull())
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen()
+})

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, Keyboard } from 'react-native'
 
-import { useBackButton } from './useBackButton'
+import { useBackButton } from './LeaveModeButton'
 
 export { BottomSheetTextInput as SheetInput } from '@gorhom/bottom-sheet'
 

@@ -1,9 +1,14 @@
 import Ajv from 'ajv'
 
 import { writeDocument } from '../../app/domain/document/index.js'
+import bundled from '../../app/style/icons.generated.json'
 import published from '../../docs/recipe.schema.generated.json'
 import { generateRecipe } from '../../test/builders/generate.js'
-import { recipeJsonSchema } from './recipeJsonSchema.js'
+import { iconsInUse, recipeJsonSchema } from './generated.js'
+
+test('every icon in use is in the bundled font; if not, run `npm run icons:subset`', () => {
+  expect(bundled).toMatchObject(iconsInUse())
+})
 
 test('the published JSON Schema is current (npm run schema)', () => {
   expect(published).toEqual(recipeJsonSchema())

@@ -1,5 +1,19 @@
+// What the generated files should hold, going by the source.
+import { toJsonSchema } from '@valibot/to-json-schema'
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
+
+import { LIMITS } from '../../app/domain/content/index.js'
+import { documentSchemaOf } from '../../app/domain/document/schema.js'
+
+export const recipeJsonSchema = () => ({
+  title: 'Proofbook recipe',
+  description: 'The shape of a recipe file. file-format.md adds the rules that JSON Schema cannot state.',
+  ...toJsonSchema(documentSchemaOf(LIMITS), {
+    typeMode: 'input',
+    ignoreActions: ['check', 'to_lower_case'],
+  }),
+})
 
 export const ICON_SOURCE = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons'
 
