@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { bread, ingredient } from '../../../test/builders/index.js'
 import { compareBy, compareRevisions, measuredBy } from '../compare/index.js'
 import { amountChange, shareOfText } from './amountChange.js'
+import { describeRow } from './describeRow.js'
 import { digestOf } from './digest.js'
 import { basisProblem, explainBasis, explainScale } from './explain.js'
 import { speakRow } from './speakRow.js'
@@ -114,6 +115,25 @@ describe('proportions', () => {
       'per kg of flour',
       'of the base',
     ])
+  })
+
+  test('eggs are counted per kilogram of flour, changed or not', () => {
+    const fewer = having([...left.ingredients.slice(0, 3), { ...eggs, quantity: 1 }])
+    const [same, changed] = [right, fewer].map(
+      side => compareBy(byFlour, compareRevisions(left, side), left, side).ingredients[3],
+    )
+    const options = { baseName: 'flour' }
+    expect(describeRow('ingredients', same, options).amount).toEqual({
+      left: '4',
+      right: '4',
+      difference: 'per kg of flour',
+    })
+    expect(describeRow('ingredients', changed, options).amount).toMatchObject({
+      from: '4',
+      to: '2',
+      difference: 'per kg of flour',
+    })
+    expect(speakRow('ingredients', changed, options)).toMatch(/^eggs, changed from 4 to 2 per kg of flour/)
   })
 
   test('rewriting amounts in equal units, or scaling the batch, changes no proportion', () => {

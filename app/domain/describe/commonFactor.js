@@ -1,4 +1,4 @@
-import { formatFactor, hasAmountInName } from '../quantity/index.js'
+import { hasAmountInName } from '../quantity/index.js'
 import { pairedEnds } from './amountChange.js'
 
 // Other apps write a third as 0.333, so an amount may be this far from what it stands for.
@@ -31,5 +31,3 @@ export function commonFactor({ ingredients }) {
 
 export const isScaledBy = (factor, from, to) =>
   Math.abs(from * factor - to) <= Math.min(ROUNDING * (1 + factor), ROUNDING_SHARE * to)
-
-export const factorText = formatFactor

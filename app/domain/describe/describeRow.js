@@ -1,8 +1,7 @@
 import { headingOf } from '../content/index.js'
-import { PERCENT } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
 import { clip, excerptOf, readableWords } from '../words/index.js'
-import { amountChange, hasAmountChange } from './amountChange.js'
+import { amountChange, hasAmountChange, shareOfText } from './amountChange.js'
 import { amountText, formatServings, latestOf, mainTextOf } from './labels.js'
 
 const HEADING_REMARKS = { same: '', changed: 'Heading renamed', added: 'New heading', removed: 'Heading removed' }
@@ -24,13 +23,14 @@ function groupRemarks(list, { fields, left }) {
 }
 
 function describeAmount(row, options) {
+  const shareOf = shareOfText(latestOf(row), options.baseName)
   if (!hasAmountChange(row)) {
     const text = amountText(latestOf(row), { decimalMark: options.decimalMark })
-    return text ? { left: text, right: text } : null
+    // A percentage speaks for itself, but "4 eggs" doesn't.
+    return text ? { left: text, right: text, ...(latestOf(row).per && { difference: shareOf }) } : null
   }
   const { from, to, difference, format } = amountChange(row, options)
-  const ofBase = row.right.unit === PERCENT && options.baseName && `of the ${isolate(options.baseName)}`
-  return { from, to, left: amountText(row.left, format) || from, right: to, difference: ofBase || difference }
+  return { from, to, left: amountText(row.left, format) || from, right: to, difference: shareOf || difference }
 }
 
 function writtenRemarks({ written }, options) {

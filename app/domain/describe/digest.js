@@ -1,8 +1,9 @@
 import { EXTRAS, headingOf, ROW_NAMES } from '../content/index.js'
+import { formatFactor } from '../quantity/index.js'
 import { countOf, fromTo, isolate } from '../text/index.js'
 import { clip, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
-import { commonFactor, factorText, isScaledBy } from './commonFactor.js'
+import { commonFactor, isScaledBy } from './commonFactor.js'
 import { formatServings, ingredientNamer, latestOf } from './labels.js'
 
 const LONGEST_QUOTED_EDIT = 36
@@ -104,7 +105,7 @@ function stepPhrases(rows) {
 export function digestOf(comparison, { decimalMark = '.' } = {}) {
   const factor = commonFactor(comparison)
   return [
-    ...(factor ? [factorText(factor, decimalMark)] : []),
+    ...(factor ? [formatFactor(factor, decimalMark)] : []),
     ...ingredientPhrases(comparison.ingredients, factor, decimalMark),
     ...stepPhrases(comparison.steps),
     ...comparison.headings.map(headingPhrase),

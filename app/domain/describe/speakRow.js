@@ -1,6 +1,6 @@
 import { SECTION_NAMES } from '../compare/index.js'
 import { PERCENT, unitInfo } from '../quantity/index.js'
-import { amountChange, hasAmountChange } from './amountChange.js'
+import { amountChange, hasAmountChange, shareOfText } from './amountChange.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
 import { formatServings, latestOf, quantityText } from './labels.js'
 
@@ -37,8 +37,8 @@ function speakAmount(amount, format, baseName) {
   const info = unitInfo(amount.unit)
   const size = amount.quantityMax ?? amount.quantity
   const name = info?.[size > 0 && size <= 1 ? 'name' : 'pluralName'] ?? amount.unit
-  const unit = amount.unit === PERCENT ? `percent${baseName ? ` of the ${baseName}` : ''}` : name
-  return `${speakQuantity(amount, format)} ${unit}`.trim()
+  const unit = amount.unit === PERCENT ? 'percent' : name
+  return [speakQuantity(amount, format), unit, shareOfText(amount, baseName)].filter(Boolean).join(' ')
 }
 
 function speakAmountChange(row, options) {

@@ -1,7 +1,6 @@
 export { endsOf, scaleAmount } from './amount.js'
 export { atOwnBatch, hasAmountInName, scaleForAmount, scaleForServings } from './batch.js'
 export { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
-export { groupIngredients } from './groupIngredients.js'
 export { parseQuantity } from './parseQuantity.js'
 export {
   againstBase,

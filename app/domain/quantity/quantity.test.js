@@ -1,7 +1,6 @@
 import fc from 'fast-check'
 
 import { formatAmount, formatQuantity } from './formatQuantity.js'
-import { groupIngredients } from './groupIngredients.js'
 import { parseQuantity } from './parseQuantity.js'
 import { scaleAmount } from './amount.js'
 
@@ -125,14 +124,4 @@ describe('scaleAmount', () => {
   test("keeps an ingredient's other fields", () => {
     expect(scaleAmount({ name: 'salt', quantity: 4, unit: 'g' }, 2)).toEqual({ name: 'salt', quantity: 8, unit: 'g' })
   })
-})
-
-test('groupIngredients gives runs in order', () => {
-  const rows = [{}, { group: 'Levain' }, { group: 'Levain' }, { group: 'Dough' }, { group: 'Levain' }]
-  expect(groupIngredients(rows).map(run => [run.group, run.ingredients.length])).toEqual([
-    ['', 1],
-    ['Levain', 2],
-    ['Dough', 1],
-    ['Levain', 1],
-  ])
 })
