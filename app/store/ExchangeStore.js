@@ -75,7 +75,7 @@ export class ExchangeStore {
     await this.documents.update(incoming.id, stored => {
       const result = mergeDocuments(stored, incoming)
       brought = describeMerge(stored, result)
-      return acceptMerge(result)
+      return acceptMerge(result, this.stamp().authorLabel)
     })
     this.show(incoming, brought ? `Merged: ${brought}.` : 'There was nothing new to merge.')
   }

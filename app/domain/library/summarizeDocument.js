@@ -1,3 +1,4 @@
+import { openSessionOf } from '../cooking/index.js'
 import { deviceOf, isYours } from '../document/index.js'
 import { cookedAt, isFinished } from '../history/index.js'
 
@@ -15,6 +16,7 @@ export function summarizeDocument(document) {
     revisionCount: revisions.length,
     updatedAt,
     lastCookedAt: cookedDates.reduce(later, null),
+    cookingSince: openSessionOf(document)?.startedAt ?? null,
     awaitingNotes: sessions
       .filter(session => session.state === 'awaiting_notes' && isYours(document, session.id))
       .map(({ id: sessionId, reminderAt }) => ({

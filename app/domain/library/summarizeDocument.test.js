@@ -11,6 +11,7 @@ test('a new recipe has one revision and was never cooked', () => {
     revisionCount: 1,
     updatedAt: document.updatedAt,
     lastCookedAt: null,
+    cookingSince: null,
     awaitingNotes: [],
   })
 })
@@ -23,6 +24,13 @@ test('"last cooked" is the latest finished cook, in whatever order they are list
     { finishedAt: null, startedAt: '2025-05-04T00:00:00.000Z', state: 'cooking' },
   ].reduce(cooked, bread())
   expect(summarizeDocument(document).lastCookedAt).toBe('2025-05-02T00:00:00.000Z')
+})
+
+test('a cook under way shows only if it is yours', () => {
+  const document = cooked(bread(), { state: 'cooking' })
+  const [{ id, startedAt }] = document.sessions
+  expect(summarizeDocument(document).cookingSince).toBe(startedAt)
+  expect(summarizeDocument(withDevice(document, { theirIds: [id] })).cookingSince).toBeNull()
 })
 
 test('someone else’s cook raises no badge', () => {
