@@ -46,3 +46,6 @@ export const generateRewording = steps =>
   revise(generateRecipe({ revisions: 1, steps }), parent => ({
     steps: parent.steps.map(row => ({ ...row, text: row.text.replace(/^\w+(.*?)\w+\.$/, 'Now$1briskly.') })),
   }))
+
+/** How many cases a long property test tries: all of them in a full run, and a fifth in a quick one. */
+export const caseCount = all => (process.env.QUICK_TESTS ? all / 5 : all)
