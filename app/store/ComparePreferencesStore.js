@@ -1,7 +1,5 @@
 import { makeAutoObservable, observableShallow } from 'mobx'
 
-const AS_WRITTEN = { kind: 'written', baseIds: null }
-
 /** How the cook likes to read comparisons. It lasts from one pair to the next, until the app closes. */
 export class ComparePreferencesStore {
   changesOnly = true
@@ -27,11 +25,11 @@ export class ComparePreferencesStore {
     this.picks.set(pairKey, keys)
   }
 
-  basisOf(recipeId) {
-    return this.bases.get(recipeId) ?? AS_WRITTEN
+  basisKindOf(recipeId) {
+    return this.bases.get(recipeId) ?? 'written'
   }
 
-  setBasis(recipeId, fields) {
-    this.bases.set(recipeId, { ...this.basisOf(recipeId), ...fields })
+  setBasisKind(recipeId, kind) {
+    this.bases.set(recipeId, kind)
   }
 }

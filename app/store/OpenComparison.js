@@ -1,6 +1,14 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
-import { compareBy, compareRevisions, revisionsBetween, takeBack } from '../domain/compare'
+import {
+  baseIdsOf,
+  compareBy,
+  compareRevisions,
+  countInBase,
+  resetBase,
+  revisionsBetween,
+  takeBack,
+} from '../domain/compare'
 import {
   attributeChanges,
   baseNameOf,
@@ -15,7 +23,6 @@ import {
 } from '../domain/describe'
 import { safeFileName } from '../domain/document'
 import { revisionLabel } from '../domain/history'
-import { defaultBaseIds } from '../domain/quantity'
 
 const NO_EDITS = () => []
 // With changes only, a long step keeps about this many characters on each side of an edit.
@@ -33,7 +40,7 @@ export class OpenComparison {
   showsBetween = false
   currentKey = null
 
-  constructor({ compare, drafts, services: { device, sharing }, ui }, document, pair) {
+  constructor({ compare, documents, drafts, services: { device, sharing }, stamp, ui }, document, pair) {
     this.document = document
     this.pair = pair
     this.written = compareRevisions(pair.left, pair.right)
@@ -44,8 +51,10 @@ export class OpenComparison {
     Object.assign(this, {
       compare,
       device,
+      documents,
       drafts,
       sharing,
+      stamp,
       ui,
       pairKey: `${document.id}/${pair.left.id}/${pair.right.id}`,
     })
@@ -61,8 +70,9 @@ export class OpenComparison {
   }
 
   get chosenBasis() {
-    const { kind, baseIds } = this.compare.basisOf(this.document.id)
-    return { kind, baseIds: baseIds ?? defaultBaseIds(this.pair.left, this.pair.right) }
+    const kind = this.compare.basisKindOf(this.document.id)
+    const baseIds = kind === 'base' ? baseIdsOf(this.document, this.pair.left, this.pair.right) : []
+    return { kind, baseIds, region: this.device.region }
   }
 
   get problem() {
@@ -119,11 +129,20 @@ export class OpenComparison {
   }
 
   setBasisKind(kind) {
-    this.compare.setBasis(this.document.id, { kind })
+    this.compare.setBasisKind(this.document.id, kind)
   }
 
   toggleBase(id) {
-    this.compare.setBasis(this.document.id, { baseIds: [...toggled(this.chosenBasis.baseIds, id)] })
+    const choice = { id, counts: !this.chosenBasis.baseIds.includes(id) }
+    return this.saveBase(stored => countInBase(stored, [this.pair.left, this.pair.right], choice, this.stamp()))
+  }
+
+  resetBase() {
+    return this.saveBase(stored => resetBase(stored, this.stamp()))
+  }
+
+  saveBase(change) {
+    return this.ui.attempt('The base couldn’t be saved.', () => this.documents.update(this.document.id, change))
   }
 
   toggleBetween() {

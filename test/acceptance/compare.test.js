@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
+import { baseIdsOf } from '../../app/domain/compare'
 import { bread, cooked, ingredient, revise, setIngredient } from '../builders'
 import { renderApp } from '../renderApp'
 import { press, select } from '../steps/controls'
@@ -58,6 +59,21 @@ test('percentages of the flour show the real change in a bigger batch', async ()
   expect(screen.getByText('1 change')).toBeOnTheScreen()
   expect(screen.getByText('70→75%')).toBeOnTheScreen()
   expect(screen.getByLabelText(/^water, changed from 70 to 75 percent of the flour/)).toBeOnTheScreen()
+})
+
+test('the cook’s own base is kept with the recipe, until they give it up', async () => {
+  const document = moreFlour()
+  const { root } = await compare(document)
+  const storedBase = async () => baseIdsOf(await root.services.recipes.load(document.id), ...document.revisions)
+  const [flour, water] = document.revisions[0].ingredients
+  await press('Amounts: As written')
+  await press('Percentages', 'radio')
+  await press('water', 'checkbox')
+  await screen.findByText('Amounts are percentages of flour + water.')
+  expect(await storedBase()).toEqual([flour.id, water.id])
+  await press('Let the app choose')
+  await screen.findByText('Amounts are percentages of flour.')
+  expect(await storedBase()).toEqual([flour.id])
 })
 
 test('an addition on one branch is not the other’s deletion', async () => {

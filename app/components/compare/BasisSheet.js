@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
+import { hasOwnBase } from '../../domain/compare'
 import { baseChoicesOf } from '../../domain/describe'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
@@ -16,7 +17,7 @@ const BASES = [
   {
     value: 'base',
     label: 'Percentages',
-    hint: 'Each amount against the ingredients chosen here, as bakers weigh against the flour. A bigger batch then hides nothing.',
+    hint: 'Each amount against the ingredients chosen here, as bakers weigh against the flour. Your choice is kept with the recipe.',
   },
 ]
 
@@ -51,6 +52,9 @@ export default observer(function BasisSheet({ store, onClose }) {
             <Chip key={id} title={name} selected={baseIds.includes(id)} onPress={() => store.toggleBase(id)} />
           ))}
         </View>
+      )}
+      {kind === 'base' && hasOwnBase(store.document) && (
+        <Button title='Let the app choose' variant='quiet' onPress={store.resetBase} />
       )}
       {store.problem && <Notice message={store.problem} />}
       <Button title='Done' variant='primary' onPress={onClose} />

@@ -27,7 +27,7 @@ function levelItems(levels, showAll) {
 export default function Story({ document, story }) {
   const [measure, setMeasure] = useState('amount')
   const [showAll, setShowAll] = useState(false)
-  const measures = useMemo(() => measuresOf(story), [story])
+  const measures = useMemo(() => measuresOf(document, story), [document, story])
   const chart = useMemo(
     () => measures.length > 0 && chartAmounts(document, story, measure),
     [document, story, measures, measure],

@@ -1,3 +1,4 @@
+export { baseIdsOf, countInBase, hasOwnBase, resetBase } from './chosenBase.js'
 export { compareBy, measuredBy } from './compareBy.js'
 export { compareRevisions, idsUnderChangedHeadings, isChange, sameContent } from './compareRevisions.js'
 export { choosePair, neighbouringPairs, revisionsBetween } from './pairs.js'

@@ -1,5 +1,6 @@
+import { baseIdsOf } from '../compare/index.js'
 import { bestFirst, cooksOf, tallyOf } from '../history/index.js'
-import { baseTotal, convertQuantity, defaultBaseIds, percentOfBase, perServing } from '../quantity/index.js'
+import { baseTotal, convertQuantity, percentOfBase, perServing } from '../quantity/index.js'
 
 function inUnit({ quantity, quantityMax, unit: from }, unit) {
   const [low, high] = [quantity, quantityMax].map(end => convertQuantity(end, from, unit))
@@ -19,20 +20,26 @@ const MEASURES = {
     const share = ({ servings }, row) => perServing({ servings, ingredients: [row] }).ingredients[0]
     return { read: (revision, row) => (revision.servings ? inUnit(share(revision, row), unit) : null) }
   },
-  percent({ line }) {
+  percent({ line }, document) {
     const revisions = line.map(({ revision }) => revision)
-    const baseIds = defaultBaseIds(...revisions)
+    const baseIds = baseIdsOf(document, ...revisions)
     const names = revisions.at(-1).ingredients.flatMap(({ id, name }) => (baseIds.includes(id) ? name : []))
-    return { read: (revision, row) => percentOfBase(row, baseTotal(revision, baseIds)), baseNames: [...new Set(names)] }
+    const latest = baseTotal(latestMeasured({ line }).revision, baseIds)
+    // A percentage by volume doesn't belong on one axis with those by weight.
+    const likeLatest = total => (total?.unit === latest?.unit ? total : null)
+    return {
+      read: (revision, row) => percentOfBase(row, likeLatest(baseTotal(revision, baseIds))),
+      baseNames: [...new Set(names)],
+    }
   },
 }
 
 /** The measures in which an ingredient's story can be charted: none for a step, or where it never had a quantity. */
-export function measuresOf(story) {
+export function measuresOf(document, story) {
   const latest = story.list === 'ingredients' && latestMeasured(story)
   if (!latest) return []
   const { revision, row } = latest
-  const baseIds = defaultBaseIds(revision)
+  const baseIds = baseIdsOf(document, revision)
   const isShare = baseIds.some(id => id !== row.id) && percentOfBase(row, baseTotal(revision, baseIds))
   return ['amount', ...(revision.servings ? ['serving'] : []), ...(isShare ? ['percent'] : [])]
 }
@@ -46,7 +53,7 @@ const levelOf = ({ quantity, quantityMax }, measure) =>
  * amount where the row is missing, blank or doesn't convert. `levels` gather the points by amount, best rated first.
  */
 export function chartAmounts(document, story, measure) {
-  const { read, baseNames } = MEASURES[measure](story)
+  const { read, baseNames } = MEASURES[measure](story, document)
   const points = story.line.slice(story.line.findIndex(({ row }) => row)).map(({ revision, row }) => ({
     revision,
     amount: row ? read(revision, row) : null,

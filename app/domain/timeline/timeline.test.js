@@ -124,7 +124,7 @@ describe('a story', () => {
 
     test('per serving and as a percentage of the flour', () => {
       const document = historyOf([flour(1000)], [() => ({ servings: 4 })])
-      expect(measuresOf(saltStory(document))).toEqual(['amount', 'serving', 'percent'])
+      expect(measuresOf(document, saltStory(document))).toEqual(['amount', 'serving', 'percent'])
       expect(amounts(document, 'serving')).toEqual(['1.25 g', '1.25 g', '2.5 g'])
       const { points, baseNames } = chartAmounts(document, saltStory(document), 'percent')
       expect([points.map(({ amount }) => amount.quantity), baseNames]).toEqual([[2, 1, 1], ['flour']])
@@ -144,8 +144,8 @@ describe('a story', () => {
     test('never for a step, and not as a percentage of itself', () => {
       const document = bread({ servings: null })
       const [{ id, ingredients, steps }] = document.revisions
-      expect(measuresOf(storyOf(document, id, steps[0].id))).toEqual([])
-      expect(measuresOf(storyOf(document, id, ingredients[0].id))).toEqual(['amount'])
+      expect(measuresOf(document, storyOf(document, id, steps[0].id))).toEqual([])
+      expect(measuresOf(document, storyOf(document, id, ingredients[0].id))).toEqual(['amount'])
     })
   })
 })
