@@ -17,7 +17,10 @@ function roughGrams(row) {
   return kind === 'volume' && isFlour(row) ? grams * FLOUR_DENSITY : grams
 }
 
-const largestOf = rows => rows.reduce((best, row) => (roughGrams(row) > roughGrams(best) ? row : best), rows[0])
+function largestOf(rows) {
+  const sizes = rows.map(roughGrams)
+  return rows[sizes.indexOf(Math.max(...sizes))]
+}
 
 function floursOf(ingredients) {
   const flours = ingredients.filter(row => (row.quantity || hasAmountInName(row)) && isFlour(row))

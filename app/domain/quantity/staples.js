@@ -4,8 +4,21 @@ import { fold } from '../text/index.js'
 
 const anyOf = list => list.trim().split(/\s+/).join('|').replace(/_/g, ' ')
 const wordsOf = list => `\\b(?:${anyOf(list)})\\b`
+
+// A long history asks about the same few names in every revision.
+const MOST_REMEMBERED = 2000
+
+function remembering(answer) {
+  const answers = new Map()
+  return (text = '') => {
+    if (answers.size > MOST_REMEMBERED) answers.clear()
+    if (!answers.has(text)) answers.set(text, answer(text))
+    return answers.get(text)
+  }
+}
+
 // Folding splits the marks off kana.
-const plain = (text = '') => fold(text).normalize('NFC')
+const plain = remembering(text => fold(text).normalize('NFC'))
 
 /** What an ingredient is, without what is said about it: "starter" for "starter (fed with rye flour)". */
 const headOf = name =>
@@ -66,16 +79,18 @@ const BESIDE_THE_DOUGH = new RegExp(
   ),
 )
 
-/** Whether an ingredient is a flour or a meal, whatever it is used for. */
-export function isFlour({ name }) {
+const namesFlour = remembering(name => {
   const head = headOf(name)
   if (NOT_FLOUR.test(head)) return false
   if (FLOUR.test(head) || NAMED_LAST.test(plain(name))) return true
   const [, other] = plain(name).split(' or ')
-  if (other && !isFlour({ name: other })) return false
+  if (other && !namesFlour(other)) return false
   const rest = head.replace(GRAIN, '')
   return rest !== head && !rest.replace(GRADE, '').trim() && !UNMILLED.test(plain(name))
-}
+})
+
+/** Whether an ingredient is a flour or a meal, whatever it is used for. */
+export const isFlour = ({ name }) => namesFlour(name)
 
 /**
  * Where a flour goes, by its name, note and heading: into the 'dough', 'beside' it in a topping or filling, or for
@@ -91,10 +106,11 @@ export function useOfFlour({ name, note, group }) {
 const WATER = /\b(?:water|eau|acqua|agua)\b|wasser\b|вода|(?:^|[温溫冷热熱凉开開清冰净用沸])水$|^(?:お|ぬるま|熱)湯$/
 const NOT_WATER = /chestnut|cress|melon|spinach|cracker|biscuit|\bin\b|\band\b|de vie|kirsch/
 
-export function isWater({ name }) {
-  const head = headOf(name)
-  return WATER.test(head) && !NOT_WATER.test(head)
-}
+const STOCK = /\b(?:stock|broth|bouillon|brodo|caldo)\b|bruhe|fond\b|高[汤湯]|だし/
 
-export const isStock = ({ name }) =>
-  /\b(?:stock|broth|bouillon|brodo|caldo)\b|bruhe|fond\b|高[汤湯]|だし/.test(headOf(name))
+const namesWater = remembering(name => WATER.test(headOf(name)) && !NOT_WATER.test(headOf(name)))
+const namesStock = remembering(name => STOCK.test(headOf(name)))
+
+export const isWater = ({ name }) => namesWater(name)
+
+export const isStock = ({ name }) => namesStock(name)

@@ -103,7 +103,8 @@ BY_SPELLING.set('T', BY_SPELLING.get('tbsp')).set('t', BY_SPELLING.get('tsp'))
  * fixed size. A spoon has `spoons`, the pair in its language. One that `isRegional` has that size only in the US.
  */
 export const unitInfo = unitText =>
-  BY_SPELLING.get(unitText) ?? BY_SPELLING.get(bare(unitText)) ?? BY_SPELLING.get(keyOf(unitText)) ?? null
+  (unitText && (BY_SPELLING.get(unitText) ?? BY_SPELLING.get(bare(unitText)) ?? BY_SPELLING.get(keyOf(unitText)))) ||
+  null
 
 const UNSIZED_KEYS = new Set([...FORMS.keys(), ...UNSIZED.split(/\s+/).flatMap(spelled)].map(keyOf))
 
