@@ -1,8 +1,9 @@
 import { fold } from '../text/index.js'
 import { endsOf, mapAmount, meantBy } from './amount.js'
+import { formatAmount } from './formatQuantity.js'
 import { bestOf } from './measures.js'
 import { errorOf, tidy, toFigures } from './numbers.js'
-import { ownWay } from './showAmount.js'
+import { ownWay, showAmount } from './showAmount.js'
 import { convertQuantity, showsFractions, unitInfo } from './units.js'
 
 const asScale = factor => (factor > 0 && Number.isFinite(factor) ? tidy(factor) : null)
@@ -54,7 +55,7 @@ function inOneMeasure(amount, former) {
 /**
  * An amount that was typed at a batch of `scale`, as the recipe's own batch would have it: 590 g at ×0.76 is 776 g.
  * Given the row's `written` amount, a metric one takes that unit, and rounding never undoes the
- * change. If the typed amount is just the written one scaled, the written one comes back.
+ * change. If the typed amount is the written one as this batch shows it, the written one comes back.
  */
 export function atOwnBatch(typed, scale, written, region) {
   if (typed.quantity == null || scale === 1) return typed
@@ -65,7 +66,8 @@ export function atOwnBatch(typed, scale, written, region) {
   const former = converts
     ? endsOf(written).map(end => convertQuantity(meantBy(end, written.unit), written.unit, unit, region))
     : []
-  if (endsOf(exact).every((end, at) => errorOf(end, former[at]) === 0)) {
+  const isAsShown = converts && showAmount(written, { scale }).text === `≈ ${formatAmount(typed)}`
+  if (isAsShown || endsOf(exact).every((end, at) => errorOf(end, former[at]) === 0)) {
     return mapAmount(typed, end => endsOf(written)[end === typed.quantity ? 0 : 1], written.unit)
   }
   const isCounted = !isMetric(unit) && unitInfo(unit)?.id !== 'lb'
