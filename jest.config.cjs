@@ -17,6 +17,8 @@ const untranspiled = [
   'tinyqueue',
   'unicode-trie',
   'htmlparser2',
+  'dom(?:handler|utils|elementtype|-serializer)',
+  'entities',
   'uuid',
 ]
 
