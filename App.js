@@ -8,6 +8,7 @@ import { ThemeProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import CrashGuard from './app/components/core/CrashGuard'
+import RebuildProgress from './app/components/library/RebuildProgress'
 import { StoreContext } from './app/context/StoreContext'
 import Navigation from './app/navigation/Navigation'
 import { fontFiles } from './app/style/fontFiles'
@@ -33,7 +34,9 @@ export default function App({ root }) {
           <StoreContext value={root}>
             <ThemeProvider theme={paperTheme}>
               <StatusBar style='dark' />
-              <CrashGuard>{ready && <Navigation />}</CrashGuard>
+              <CrashGuard>
+                {ready ? <Navigation /> : <RebuildProgress onShown={() => SplashScreen.hide()} />}
+              </CrashGuard>
             </ThemeProvider>
           </StoreContext>
         </KeyboardProvider>

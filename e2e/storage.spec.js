@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto'
+
 import { LIMITS } from '../app/domain/content/index.js'
 import { writeDocument } from '../app/domain/document/index.js'
 import { bread, newId } from '../test/builders/index.js'
@@ -7,6 +9,8 @@ import { changeQuantity, field, saveRevision, writeRecipe } from './support/edit
 import { expect, test } from './support/test.js'
 
 const REFUSAL = "This file isn't a recipe document this app can read."
+const ROOM = 500_000
+const FULL = 'The browser’s storage is full.'
 
 test('two tabs that save at the same instant keep both revisions, and each shows the other’s', async ({ page }) => {
   const recipe = bread()
@@ -74,12 +78,61 @@ test('a full browser keeps the recipe and the draft, and says so', async ({ page
   })
   await button(page, 'Save').click()
   await button(page, 'Save revision').click()
-  await expect(page.getByText('The quota has been exceeded.')).toBeVisible()
+  await expect(page.getByText(FULL)).toBeVisible()
 
   await page.reload()
   await expect(field(page, 'Ingredient 1 quantity')).toHaveValue('520')
   await saveRevision(page)
   await expect(page.getByRole('heading', { name: 'Revision 2' })).toBeVisible()
+})
+
+const overfill = text =>
+  new Promise(resolve => {
+    indexedDB.open('proofbook-recipes').onsuccess = ({ target }) => {
+      const transaction = target.result.transaction('files', 'readwrite')
+      transaction.objectStore('files').put(text, '.filler')
+      transaction.onabort = () => resolve()
+    }
+  })
+
+test('with no room left, a save names the cause and deleting still works', async ({ page }) => {
+  const devtools = await page.context().newCDPSession(page)
+  const limit = quotaSize =>
+    devtools.send('Storage.overrideQuotaForOrigin', { origin: new URL(process.env.APP_URL).origin, quotaSize })
+  await limit(ROOM)
+  await openApp(page, { recipes: [bread(), bread({ title: 'Rye' })] })
+  await limit(1)
+  // Chromium remembers that there was room, until a write needs more than it remembers.
+  await page.evaluate(overfill, randomBytes(2 * ROOM).toString('base64'))
+
+  await button(page, 'More for Rye').click()
+  await page.getByRole('dialog').getByText('Duplicate').click()
+  await expect(page.getByText(FULL)).toBeVisible()
+
+  await button(page, 'More for Bread').click()
+  await page.getByRole('dialog').getByText('Delete').click()
+  await button(page, 'Delete recipe').click()
+  await expect(page.getByText('Deleted “Bread”.')).toBeVisible()
+  await page.reload()
+  await expect(libraryCard(page, 'Rye')).toBeVisible()
+  await expect(libraryCard(page, 'Bread')).toBeHidden()
+})
+
+test('a large Library with no index shows how far it has got', async ({ page }) => {
+  await page.goto(`${process.env.APP_URL}metadata.json`)
+  const recipes = Array.from({ length: 500 }, () => bread())
+  await putFiles(
+    page,
+    recipes.map(recipe => [`${recipe.id}.json`, JSON.stringify(recipe)]),
+  )
+  await page.addInitScript(() => {
+    const note = () => (window.said ||= document.querySelector('[role=progressbar]')?.textContent)
+    new MutationObserver(note).observe(document, { childList: true, subtree: true })
+  })
+  await openApp(page)
+  expect(await page.evaluate(() => window.said)).toMatch(/^Listing your recipes\d+ of 500$/)
+  await openApp(page)
+  expect(await page.evaluate(() => window.said)).toBeUndefined()
 })
 
 test('damaged files are skipped and counted, whether found at launch or on opening', async ({ page }) => {

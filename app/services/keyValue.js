@@ -12,6 +12,12 @@ async function read(key) {
   }
 }
 
+// A browser's own words for this name a key and a quota.
+function nameFullStorage(error) {
+  if (error?.name !== 'QuotaExceededError') throw error
+  throw new Error('The browser’s storage for drafts and settings is full. Save or discard a draft to make room.')
+}
+
 /** Small JSON values by key. Calls take effect in the order they were made, and a damaged value reads as null. */
 export function createKeyValue() {
   const mutex = new Mutex()
@@ -19,7 +25,7 @@ export function createKeyValue() {
     get: key => mutex.runExclusive(() => read(key)),
     async set(key, value) {
       const text = JSON.stringify(value)
-      await mutex.runExclusive(() => AsyncStorage.setItem(NAMESPACE + key, text))
+      await mutex.runExclusive(() => AsyncStorage.setItem(NAMESPACE + key, text)).catch(nameFullStorage)
     },
     remove: key => mutex.runExclusive(() => AsyncStorage.removeItem(NAMESPACE + key)),
     entries: prefix =>

@@ -36,3 +36,8 @@ test('a failed write is reported, and the next one goes ahead', async () => {
   await keyValue.set('draft', 2)
   expect(await keyValue.get('draft')).toBe(2)
 })
+
+test('a full browser is named as the cause', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(Object.assign(new Error(), { name: 'QuotaExceededError' }))
+  await expect(createKeyValue().set('draft', 1)).rejects.toThrow('storage for drafts and settings is full')
+})

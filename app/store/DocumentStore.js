@@ -13,7 +13,14 @@ export class DocumentStore {
     Object.assign(this, { library, navigator, recipes, stored, ui })
   }
 
-  followOtherTabs() {
+  /** Hears of other tabs' changes, and of damage. */
+  followStorage() {
+    this.recipes.onFallback(({ title }) =>
+      this.ui.ask({
+        title: 'Your last change may be missing',
+        message: `The last save of “${title}” was damaged or cut short, so this is the recipe as it was saved before that.`,
+      }),
+    )
     this.recipes.onChange(id => this.reread(id).catch(() => this.release(id)))
   }
 

@@ -2,11 +2,16 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { searchRecipes, sortRecipes, summarizeDocument } from '../domain/library'
 
+// Fewer recipes than this are read before anyone wonders.
+const PROGRESS_STEP = 50
+
 /** The list of recipes, as summaries: showing it opens no recipe file. */
 export class LibraryStore {
   summaries = []
   unreadableCount = 0
   failure = null
+  /** `{ done, total }` once making the index again has taken a while. */
+  rebuild = null
   query = ''
   // Counts the searches that the app has ended, for the search box to follow.
   searchesEnded = 0
@@ -18,7 +23,7 @@ export class LibraryStore {
 
   async load() {
     try {
-      const { recipes, unreadableCount } = await this.recipes.list()
+      const { recipes, unreadableCount } = await this.recipes.list(this.noteProgress)
       runInAction(() => Object.assign(this, { summaries: recipes, unreadableCount, failure: null }))
     } catch (failure) {
       runInAction(() => (this.failure = failure))
@@ -27,6 +32,10 @@ export class LibraryStore {
 
   get order() {
     return this.view.value.order
+  }
+
+  noteProgress(done, total) {
+    if (done > 0 && done % PROGRESS_STEP === 0) this.rebuild = { done, total }
   }
 
   get sorted() {

@@ -48,7 +48,7 @@ export class RootStore {
       this.library.load(),
       this.ui.attempt('Some saved data couldn’t be read.', () => this.stored.load()),
     ])
-    this.documents.followOtherTabs()
+    this.documents.followStorage()
     this.reminders.followLibrary()
   }
 }

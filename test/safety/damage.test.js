@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import fs from 'node:fs'
 
 import { createRecipeStore } from '../../app/services/recipes'
-import { bread, newId } from '../builders'
+import { bread, newId, revise, setIngredient } from '../builders'
 import { device } from '../native/device'
 import { renderApp } from '../renderApp'
+import { press } from '../steps/controls'
 
 test('the Library lists what it can read, and says what it cannot', async () => {
   const damaged = ['documents', 'recipes', `${newId()}.json`]
@@ -15,6 +16,16 @@ test('the Library lists what it can read, and says what it cannot', async () => 
   expect(await screen.findByText('Bread')).toBeOnTheScreen()
   expect(screen.getByText('2 recipe files couldn’t be read')).toBeOnTheScreen()
   expect(fs.readFileSync(device.path(...damaged), 'utf8')).toBe('{"formatVersion":1,"ti')
+})
+
+test('a recipe whose last save is damaged opens as it was before, and says so', async () => {
+  const document = bread()
+  await renderApp({ recipes: [document, revise(document, setIngredient('flour', { quantity: 520 }))] })
+  device.put(['documents', 'recipes', `${document.id}.json`], '')
+  await renderApp({ route: ['Recipe', { recipeId: document.id }] })
+  expect(await screen.findByText(/^The last save of “Bread” was damaged/)).toBeOnTheScreen()
+  await press('OK')
+  expect(await screen.findByRole('heading', { name: 'Revision 1' })).toBeOnTheScreen()
 })
 
 test.each(['{"cut', '7', '[]', '{}', '{"form":null,"id":3}'])(
