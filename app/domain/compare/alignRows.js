@@ -13,14 +13,14 @@ const loneRow = (status, left, right, leftIndex, rightIndex) => ({
   fields: NO_FIELDS,
 })
 
-function pairedRow(left, right, leftIndex, rightIndex, kind) {
+function pairedRow(left, right, leftIndex, rightIndex, markChanges) {
   const row = { id: right.id, status: 'same', moved: false, left, right, leftIndex, rightIndex, fields: NO_FIELDS }
-  if (!kind.isIdentical(left, right)) kind.markChanges(row)
+  if (left !== right) markChanges(row)
   return row
 }
 
 /** Adds the rows between the lists' shared ends, which run from `start` up to `leftEnd` and `rightEnd`. */
-function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, kind) {
+function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, markChanges) {
   const unmatched = new Map()
   for (let index = start; index < leftEnd; index++) unmatched.set(left[index].id, index)
   const origins = []
@@ -49,7 +49,7 @@ function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, kind) {
       rows.push(loneRow('added', null, right[index], null, index))
       continue
     }
-    const row = pairedRow(left[origin], right[index], origin, index, kind)
+    const row = pairedRow(left[origin], right[index], origin, index, markChanges)
     rows.push(row)
     if (origin === stayed[nextStayed]) {
       nextStayed++
@@ -62,23 +62,26 @@ function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, kind) {
   }
 }
 
-/** Matches two lists by id. Rows come in the right side's order, a removed one where it used to stand. */
-export function alignRows(left, right, kind) {
+/**
+ * Matches two lists by id. Rows come in the right side's order, a removed one where it used to stand.
+ * `markChanges` is called with each row whose two sides may differ.
+ */
+export function alignRows(left, right, markChanges) {
   const rows = []
   let leftEnd = left.length
   let rightEnd = right.length
   let start = 0
   for (; start < leftEnd && start < rightEnd && left[start].id === right[start].id; start++) {
-    rows.push(pairedRow(left[start], right[start], start, start, kind))
+    rows.push(pairedRow(left[start], right[start], start, start, markChanges))
   }
   if (start === leftEnd && start === rightEnd) return rows
   while (leftEnd > start && rightEnd > start && left[leftEnd - 1].id === right[rightEnd - 1].id) {
     leftEnd--
     rightEnd--
   }
-  alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, kind)
+  alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, markChanges)
   for (; leftEnd < left.length; leftEnd++, rightEnd++) {
-    rows.push(pairedRow(left[leftEnd], right[rightEnd], leftEnd, rightEnd, kind))
+    rows.push(pairedRow(left[leftEnd], right[rightEnd], leftEnd, rightEnd, markChanges))
   }
   return rows
 }

@@ -3,32 +3,23 @@ import { diffText } from '../words/index.js'
 import { alignRows } from './alignRows.js'
 import { findHeadingChanges } from './headings.js'
 
-function kindOf(fields) {
-  const keys = fields.map(({ key }) => key)
-  return {
-    // Only a short cut, taken by nearly every row.
-    isIdentical(left, right) {
-      if (left === right) return true
-      for (let at = 0; at < keys.length; at++) if (left[keys[at]] !== right[keys[at]]) return false
-      return true
-    },
-    markChanges(row) {
-      const { left, right } = row
-      const changed = []
-      for (const field of fields) {
-        if (sameValue(field, left, right)) continue
-        const key = field.key === 'quantityMax' ? 'quantity' : field.key
-        if (!changed.includes(key)) changed.push(key)
-        if (field.words) row[field.words] = diffText(valueOf(field, left), valueOf(field, right))
-      }
-      if (!changed.length) return
-      row.status = 'changed'
-      row.fields = changed
-    },
+// The loops in this file are plain and test for identity first, since a phone runs them without a JIT.
+function markChanges(row, fields) {
+  const { left, right } = row
+  const changed = []
+  for (let at = 0; at < fields.length; at++) {
+    const field = fields[at]
+    if (left[field.key] === right[field.key] || sameValue(field, left, right)) continue
+    const key = field.key === 'quantityMax' ? 'quantity' : field.key
+    if (changed[0] !== key) changed.push(key)
+    if (field.words) row[field.words] = diffText(valueOf(field, left), valueOf(field, right))
   }
+  if (!changed.length) return
+  row.status = 'changed'
+  row.fields = changed
 }
 
-const KINDS = Object.fromEntries(LISTS.map(list => [list, kindOf(FIELDS[list])]))
+const MARKERS = Object.fromEntries(LISTS.map(list => [list, row => markChanges(row, FIELDS[list])]))
 
 function missingFrom(others, tags) {
   const known = new Set(others.map(tag => tag.normalize()))
@@ -42,9 +33,15 @@ function compareTags(left, right) {
   return { status: added.length || removed.length ? 'changed' : 'same', left, right, added, removed }
 }
 
+const DETAILS = FIELDS.recipe
 const ON_NEITHER_SIDE = Object.freeze({ status: 'same', left: null, right: null })
 
 function compareDetail(field, leftContent, rightContent) {
+  const written = leftContent[field.key]
+  if (written === rightContent[field.key] && field.type !== 'tags') {
+    if (written == null) return ON_NEITHER_SIDE
+    if (!field.late) return { status: 'same', left: written, right: written }
+  }
   const left = valueOf(field, leftContent)
   const right = valueOf(field, rightContent)
   if (field.type === 'tags') return compareTags(left, right)
@@ -81,7 +78,26 @@ function liftHeadings(list, rows, left, right) {
 /** Whether a row, a heading or a detail of a comparison is marked in any way. */
 export const isChange = row => row.status !== 'same' || row.moved === true
 
-const isRegrouped = row => row.status === 'changed' && row.fields.includes('group')
+/** Adds a list's rows to the comparison, with their headings and their count. */
+function compareList(comparison, list) {
+  const left = comparison.left[list]
+  const right = comparison.right[list]
+  const rows = (comparison[list] = alignRows(left, right, MARKERS[list]))
+  let count = 0
+  let isRegrouped = false
+  for (let at = 0; at < rows.length; at++) {
+    const { status, moved } = rows[at]
+    if (status === 'same' && !moved) continue
+    count++
+    isRegrouped ||= rows[at].fields.includes('group')
+  }
+  if (isRegrouped) {
+    const headings = liftHeadings(list, rows, left, right)
+    comparison.headings.push(...headings)
+    count = headings.length + rows.filter(isChange).length
+  }
+  comparison.changeCount += count
+}
 
 /**
  * Compares any two contents, which it keeps as `left` and `right`.
@@ -99,24 +115,20 @@ const isRegrouped = row => row.status === 'changed' && row.fields.includes('grou
  */
 export function compareRevisions(left, right) {
   const comparison = { left, right, headings: [], changeCount: 0 }
-  for (const field of FIELDS.recipe) {
+  for (let at = 0; at < DETAILS.length; at++) {
+    const field = DETAILS[at]
     const detail = (comparison[field.key] = compareDetail(field, left, right))
     if (detail.status !== 'same') comparison.changeCount++
   }
   const counts = comparison.yieldUnit.right
   if (counts) comparison.servings = { ...comparison.servings, counts }
-  for (const list of LISTS) {
-    const rows = (comparison[list] = alignRows(left[list], right[list], KINDS[list]))
-    if (rows.some(isRegrouped)) comparison.headings.push(...liftHeadings(list, rows, left[list], right[list]))
-    for (let at = 0; at < rows.length; at++) if (isChange(rows[at])) comparison.changeCount++
-  }
-  comparison.changeCount += comparison.headings.length
+  for (let at = 0; at < LISTS.length; at++) compareList(comparison, LISTS[at])
   return comparison
 }
 
 /** The ids of the rows whose heading was itself renamed, added or removed, however few they are. */
 export function idsUnderChangedHeadings(list, left, right) {
-  const changes = findHeadingChanges(list, alignRows(left, right, KINDS[list]), left, right)
+  const changes = findHeadingChanges(list, alignRows(left, right, MARKERS[list]), left, right)
   return new Set(changes.flatMap(({ rows }) => rows.map(({ id }) => id)))
 }
 
@@ -124,10 +136,7 @@ const sameFields = (fields, left, right) => fields.every(field => sameValue(fiel
 
 const sameRows = (list, left, right) =>
   left.length === right.length &&
-  left.every(
-    (row, at) =>
-      row.id === right[at].id && (KINDS[list].isIdentical(row, right[at]) || sameFields(FIELDS[list], row, right[at])),
-  )
+  left.every((row, at) => row === right[at] || (row.id === right[at].id && sameFields(FIELDS[list], row, right[at])))
 
 /** Whether a comparison would find no change, without making one. */
 export const sameContent = (left, right) =>
