@@ -112,6 +112,9 @@ export const hardRecipes = () => ({
   }),
   markup: recipe({
     title: '</title></style><b>Bold</b> & "quoted"',
+    description: '</text><img src=x>\n\n<b>bold</b>',
+    source: '<a href="about:blank">there</a>',
+    yieldUnit: '<i>',
     tags: ['<script>alert(1)</script>'],
     ingredients: [ingredient(1, '<u>', '</style><b>', { note: '</text></svg><img src=x>', group: '<h1>' })],
     steps: [step('</style><b> &amp; <a href="about:blank">link</a>\n\n\nthen <!-- wait')],

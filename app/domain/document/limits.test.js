@@ -64,8 +64,8 @@ test('typed input meets the limits, even beside an old value that does not', () 
   const saved = { ...contentOf(currentRevision(bread())), tags: ['x'.repeat(500)] }
   const typed = { ...saved, tags: [...saved.tags, 'y'.repeat(101)], servings: 1e7 }
   expect(contentIssues(typed, [saved]).map(issue => issue.message)).toEqual([
-    'is longer than 100 characters',
     'is above 1,000,000',
+    'is longer than 100 characters',
   ])
 })
 

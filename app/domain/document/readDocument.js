@@ -59,7 +59,8 @@ function toDocument(fields, limits) {
   for (const session of allSessionsOf(document)) session.recipeId = document.id
   checkLinks(document)
   checkRows(document)
-  return document
+  const { title, tags } = document.revisions.find(({ id }) => id === document.currentRevisionId)
+  return Object.assign(document, { title, tags })
 }
 
 /** Reads a file that this device wrote: of any size, and with what belongs to this device. */

@@ -1,13 +1,15 @@
 import * as v from 'valibot'
 
-import { FORMAT_VERSION, LIMITS, STORED_LIMITS } from '../content/index.js'
+import { blankOf, fieldOf, FIELDS, FORMAT_VERSION, LIMITS, STORED_LIMITS } from '../content/index.js'
 import { isSound } from '../marks/index.js'
 import {
   absentWhenEmpty,
   amount,
+  anything,
   date,
   id,
   list,
+  MISSING,
   oneOf,
   optional,
   record,
@@ -20,26 +22,38 @@ import {
 const emptyList = () => []
 const asItIs = schema => schema
 
-const titleOf = limits => requiredText(limits.title)
+const TYPES = {
+  text: field => (field.required ? requiredText : text)(field.limit),
+  number: (field, limits) => amount(limits[field.max], limits.fineness),
+  tags: (field, limits) =>
+    v.pipe(
+      list(text(limits.tag), field.limit),
+      v.transform(written => [...new Set(written)].filter(tag => tag.trim())),
+    ),
+}
 
-const tagsOf = limits =>
-  v.pipe(
-    list(text(limits.tag), limits.tags),
-    v.transform(written => [...new Set(written)].filter(tag => tag.trim())),
-  )
+const valueSchema = (field, limits) => TYPES[field.type](field, limits)
 
-function ingredientOf(limits) {
-  const quantity = amount(limits.quantity, limits.fineness)
-  return v.pipe(
-    record(5, {
-      id,
-      quantity: optional(quantity, null),
-      quantityMax: optional(quantity),
-      unit: optional(text(limits.unit), ''),
-      name: requiredText(limits.name),
-      note: optional(text(limits.note), ''),
-      group: optional(text(limits.group)),
-    }),
+/** How a field of the table is checked in an object at `depth`. Only in what is typed is a late one held to its type. */
+function fieldSchema(field, limits, depth, isTyped) {
+  if (field.late && !isTyped) {
+    const meaning = `Text of up to ${field.limit} characters. Any other value is kept, and reads as blank.`
+    return v.optional(v.pipe(anything(depth), v.description(meaning)))
+  }
+  if (field.inherited && !isTyped) return optional(valueSchema({ ...field, required: false }, limits))
+  const schema = valueSchema(field, limits)
+  return field.required ? schema : optional(schema, field.sparse ? undefined : blankOf(field))
+}
+
+const entriesOf = (owner, ...rest) =>
+  Object.fromEntries(FIELDS[owner].map(field => [field.key, fieldSchema(field, ...rest)]))
+
+const sparseKeysOf = owner => FIELDS[owner].filter(field => field.sparse && !field.late).map(({ key }) => key)
+
+function contentEntries(limits, { eachRow = asItIs, isTyped = false }) {
+  const rowOf = owner => record(5, { id, ...entriesOf(owner, limits, 5, isTyped) })
+  const ingredient = v.pipe(
+    rowOf('ingredients'),
     v.forward(
       v.check(
         row => row.quantityMax == null || row.quantityMax >= (row.quantity ?? Infinity),
@@ -47,17 +61,14 @@ function ingredientOf(limits) {
       ),
       ['quantityMax'],
     ),
-    absentWhenEmpty('quantityMax', 'group'),
+    absentWhenEmpty(...sparseKeysOf('ingredients')),
   )
+  return {
+    ...entriesOf('recipe', limits, 3, isTyped),
+    ingredients: optional(list(eachRow(ingredient), limits.rows), emptyList),
+    steps: optional(list(eachRow(rowOf('steps')), limits.rows), emptyList),
+  }
 }
-
-const stepOf = limits => record(5, { id, text: requiredText(limits.step) })
-
-const rowsOf = (limits, eachRow) => ({
-  servings: optional(amount(limits.servings, limits.fineness), null),
-  ingredients: optional(list(eachRow(ingredientOf(limits)), limits.rows), emptyList),
-  steps: optional(list(eachRow(stepOf(limits)), limits.rows), emptyList),
-})
 
 export const summarySchema = text(LIMITS.changeSummary)
 
@@ -73,9 +84,7 @@ const revisionOf = (limits, eachRow) =>
       authorLabel: optional(text(limits.author)),
       createdAt: date,
       changeSummary: optional(summarySchema, ''),
-      title: optional(text(limits.title)),
-      tags: optional(tagsOf(limits)),
-      ...rowsOf(limits, eachRow),
+      ...contentEntries(limits, { eachRow }),
     }),
     absentWhenEmpty('mergedRevisionId', 'restoredFromId', 'authorLabel'),
   )
@@ -132,8 +141,8 @@ export const documentSchemaOf = (limits, eachRow = asItIs) =>
     record(1, {
       formatVersion: v.literal(FORMAT_VERSION, `is not ${FORMAT_VERSION}`),
       id,
-      title: titleOf(limits),
-      tags: optional(tagsOf(limits), emptyList),
+      title: valueSchema(fieldOf('recipe', 'title'), limits),
+      tags: optional(valueSchema(fieldOf('recipe', 'tags'), limits), emptyList),
       createdAt: date,
       updatedAt: date,
       currentRevisionId: id,
@@ -145,14 +154,12 @@ export const documentSchemaOf = (limits, eachRow = asItIs) =>
     absentWhenEmpty('deletedSessions', 'markVersions'),
   )
 
-const contentSchemaOf = limits => record(3, { title: titleOf(limits), tags: tagsOf(limits), ...rowsOf(limits, asItIs) })
-
 /** What a cook writes: the part of a revision that the Editor edits and Compare compares. */
-const contentSchema = contentSchemaOf(LIMITS)
-const storedContentSchema = contentSchemaOf(STORED_LIMITS)
+const contentSchema = record(3, contentEntries(LIMITS, { isTyped: true }))
+const storedContentSchema = record(3, contentEntries(STORED_LIMITS, {}))
 
 const holds = (holder, value) =>
-  typeof holder === 'object' && holder ? Object.values(holder).some(inner => holds(inner, value)) : holder === value
+  holder === value || (typeof holder === 'object' && holder && Object.values(holder).some(inner => holds(inner, value)))
 
 /**
  * The issues that keep typed content from being saved. A value that stands anywhere in `saved`, the rows that the
@@ -163,5 +170,7 @@ export function contentIssues(content, saved) {
   const issues = issuesIn(contentSchema)
   if (!issues.length) return issues
   const unstorable = new Set(issuesIn(storedContentSchema).map(v.getDotPath))
-  return issues.filter(issue => unstorable.has(v.getDotPath(issue)) || !holds(saved, issue.input))
+  return issues.filter(
+    issue => issue.message === MISSING || unstorable.has(v.getDotPath(issue)) || !holds(saved, issue.input),
+  )
 }

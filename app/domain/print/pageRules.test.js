@@ -74,7 +74,7 @@ function faultsOfRows(print, revision, layout, area) {
     const printed = squeezed(pieces.map(textOf).join(''))
     if (layout.show.changes ? !printed.startsWith(wanted) : printed !== wanted)
       faults.push(`“${wanted}” reads “${printed}”`)
-    const height = pieces.reduce((sum, piece) => sum + piece.height, pieces[0]?.role === 'ingredient' ? groupHeight : 0)
+    const height = pieces.reduce((sum, piece) => sum + piece.height, groupHeight)
     if (pieces.length > 1 && height <= emptyPage) faults.push(`“${wanted}” is split though it fits a page`)
   }
   return faults
@@ -86,18 +86,20 @@ function faultsOf(document, preset) {
   const print = renderPrint(document, revision.id, preset)
   const margin = (layout.marginMm * 72) / 25.4
   const area = { x: margin, y: margin, width: print.widthPt - margin * 2, height: print.heightPt - margin * 2 }
-  const title = print.pages
-    .flat()
-    .filter(block => block.role === 'title')
-    .map(textOf)
-    .join('')
-  const groups = revision.ingredients.map(row => squeezed(row.group ?? ''))
+  const textIn = role =>
+    print.pages
+      .flat()
+      .filter(block => block.role === role)
+      .map(textOf)
+      .join('')
+  const groups = [...revision.ingredients, ...revision.steps].map(row => squeezed(row.group ?? ''))
   return [
     ...print.pages.flatMap((blocks, page) =>
       faultsOfPage(blocks, area, groups).map(fault => `page ${page + 1} ${fault}`),
     ),
     ...faultsOfRows(print, revision, layout, area),
-    ...(squeezed(title) === squeezed(revision.title) ? [] : ['the title is cut']),
+    ...(squeezed(textIn('headnote')) === squeezed(revision.description ?? '') ? [] : ['the description is cut']),
+    ...(squeezed(textIn('title')) === squeezed(revision.title) ? [] : ['the title is cut']),
   ]
 }
 
@@ -153,13 +155,22 @@ const arbitraryIngredient = fc
   })
   .map(({ quantity, unit, name, ...fields }) => ingredient(quantity, unit, name, fields))
 
+const arbitraryStep = fc
+  .record({
+    text: fc.oneof(words(15, 2000), words(200, 2000)),
+    group: fc.constantFrom(undefined, undefined, 'Next day'),
+  })
+  .map(({ text, group }) => ({ ...step(text), group }))
+
 const arbitraryRecipe = fc
   .record({
     title: words(12, 300),
     tags: fc.array(words(2, 40), { maxLength: 4 }),
+    description: fc.array(words(120, 2000), { maxLength: 3 }).map(paragraphs => paragraphs.join('\n\n')),
+    source: fc.oneof(fc.constant(''), words(12, 2000)),
     servings: fc.constantFrom(null, 4),
     ingredients: fc.array(arbitraryIngredient, { minLength: 1, maxLength: 20, size: 'max' }),
-    steps: fc.array(fc.oneof(words(15, 2000), words(200, 2000)).map(step), { maxLength: 10 }),
+    steps: fc.array(arbitraryStep, { maxLength: 10 }),
   })
   .map(content => {
     const edit = ({ steps }) => ({

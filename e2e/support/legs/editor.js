@@ -20,6 +20,6 @@ export async function walk(page, document, stop) {
   await stop('draft question', 'You have an unsaved draft')
   await press(page, 'Cancel', /^Discard the draft/)
   await stop('discard question', 'Discard this draft?')
-  await press(page, 'Cancel', 'Back', 'New Recipe', 'Save')
+  await press(page, 'Cancel', 'Back', 'New Recipe', 'More details', 'Add step heading', 'Save')
   await stop('new recipe', 'New recipe')
 }
