@@ -26,8 +26,16 @@ const isIntact = (held, sent) =>
 // The known fields that are held here. They agree with the file's, or else may differ from it.
 const keysOf = (owner, holder) => FIELDS[owner].map(({ key }) => key).filter(key => Object.hasOwn(holder, key))
 
+// An imported revision has an id made from its content (a UUID of version 5), and may be dated by each import.
+const isImported = ({ id, changeSummary }) => id[14] === '5' && changeSummary.startsWith('Imported')
+
 function reconcile(held, sent) {
   if (deepEqual(held, sent)) return held
+  if (isImported(held) && held.createdAt !== sent.createdAt) {
+    return held.createdAt < sent.createdAt
+      ? reconcile(held, { ...sent, createdAt: held.createdAt })
+      : reconcile({ ...held, createdAt: sent.createdAt }, sent)
+  }
   if (!isIntact(held, sent)) {
     throw new Error(
       `Revision ${held.number} is different in this file. ` +

@@ -6,7 +6,15 @@ import { compareRevisions, sameContent } from '../compare/index.js'
 import { contentOf } from '../content/index.js'
 import { draftNotes, noteCook } from '../cooking/index.js'
 import { readDocument, writeDocument } from '../document/index.js'
-import { addRevision, currentRevision, headsOf, isFinished, parentIdsOf, restoreRevision, revisionOf } from '../history/index.js'
+import {
+  addRevision,
+  currentRevision,
+  headsOf,
+  isFinished,
+  parentIdsOf,
+  restoreRevision,
+  revisionOf,
+} from '../history/index.js'
 import { layOutTimeline, storyOf } from '../timeline/index.js'
 import { mergeDocuments } from './mergeDocuments.js'
 

@@ -50,21 +50,20 @@ export function fieldOfLine(text) {
   return /^(?:https?:\/\/|www\.)\S+$/.test(text) ? { field: 'source', value: text } : null
 }
 
-const TIMES =
-  anyOf(`prep cook cooking bake baking total active rest resting chill ready_in time difficulty calories course
-  cuisine author arbeitszeit kochzeit backzeit gesamtzeit zubereitungszeit`)
+const TIMES = anyOf('prep preparation cook cooking bake baking total active rest resting chill additional')
+const FACTS = `(?:${TIMES} time|prep|total|ready in|(?:arbeits|back|gesamt|ruhe|zubereitungs|koch(?:-/back)?)zeit)`
+const BUTTONS =
+  anyOf(`(?:[½\\d.]{1,3}x_?){1,4} cook_mode.* prevent_your_screen.* us_customary.* metric jump_to_.* skip_to_.*
+  (?:print|pin|save|rate)(?:_this)?_recipe.* print advertisement`)
 const FACT = new RegExp(
-  `^${TIMES}(?: time)?(?: ?[:：]|$)|^(?:${TIMES} time|prep|total|ready in) \\d|^1x ?2x ?3x$|^cook mode\\b|^us customary`,
+  `^(?:${FACTS}|difficulty|calories|course|cuisine|author) ?[:：]|^${FACTS} (?:ca\\. |about )?\\d|^(?:time|cook): \\d|^${BUTTONS}$`,
   'i',
 )
 
 /** Whether a line states a time or the like, or is a button that was copied with the page. */
 export const isFact = text => text.length < 80 && FACT.test(undecorated(text))
 
-const BARE_LABEL = new RegExp(
-  `^(?:(?:${TIMES}|additional) time|prep|total|servings|serves|yield|makes|portionen):?$`,
-  'i',
-)
+const BARE_LABEL = new RegExp(`^(?:${FACTS}|servings|serves|yield|makes|portionen):?$`, 'i')
 
 export const isBareLabel = text => BARE_LABEL.test(text)
 

@@ -28,9 +28,20 @@ export function withoutMarkup(line) {
     .replace(EMPHASIS, '$1$3')
 }
 
+const ODD_SPACE = /[\u00a0\u2000-\u200a\u202f]/g
+
+// A no-break space may be meant, as in "230 °C", but not after a list's mark or in place of every space.
+const withPlainSpaces = line =>
+  line.trim().includes(' ')
+    ? line.replace(/^\s*\S{1,6}\s/, start => (/\p{L}|\d\s/u.test(start) ? start : start.replace(ODD_SPACE, ' ')))
+    : line.replace(ODD_SPACE, ' ')
+
 /** The lines of a text, whatever breaks them, without the invisible signs that copying brings along. */
 export const linesOf = text =>
-  text.replace(/[\ufeff\u200b\u00ad\ufffc]/g, '').split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
+  text
+    .replace(/[\ufeff\u200b\u00ad\ufffc]/g, '')
+    .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
+    .map(withPlainSpaces)
 
 /** A pattern for any of these words. Line breaks in the list count as spaces, and `_` as a space within one. */
 export const anyOf = words => `(?:${words.trim().split(/\s+/).join('|').replaceAll('_', ' ')})`

@@ -63,6 +63,11 @@ function underSections(lines, read) {
   const placed = []
   let section = 'top'
   let startsList = false
+  // A recipe in parts names each above its own "Ingredients" and "Method".
+  const opensIngredients = ({ mark, text }) =>
+    (!mark || mark === 'heading') && sectionOf(text)?.section === 'ingredients'
+  const isInParts = lines.filter(opensIngredients).length > 1
+  let part
   const place = (line, where = section) => {
     placed.push({ ...line, section: where, startsList: where === section && startsList })
     if (where === section) startsList = false
@@ -77,23 +82,32 @@ function underSections(lines, read) {
     const isSetApart = !isContent && (line.mark === 'quote' || line.mark === 'aside')
     const isGroup = inList && /^\[.*\]:$/.test(line.text)
     const heading = !isContent && !isSetApart && !isGroup && sectionOf(line.text)
+    // "Preparation: 20 min"
+    const isTimeAtTop = heading && section === 'top' && /^\d+ ?(?:min|h|std)/i.test(heading.rest)
     if (isContent || isGroup) place({ ...line, isContent })
     else if (isSetApart) place(line, 'description')
     else if (heading?.section === 'description') {
       // "Tip: …" is one remark, and the list goes on after it.
       if (!heading.rest && (inList || section === 'description')) section = 'description'
       place(line, 'description')
-    } else if (
-      heading &&
-      !(heading.section === 'steps' && section === 'top' && /^\d+ ?(?:min|h|std)/i.test(heading.rest))
-    ) {
+    } else if (heading && !isTimeAtTop) {
       ;[section, startsList] = [heading.section, true]
+      const above = placed.at(-1)
+      const namesPart =
+        placed.length > 1 &&
+        above.text === lines[at - 1].text &&
+        !above.isContent &&
+        above.section !== 'description' &&
+        isShort(above) &&
+        !isMeasured(above)
+      if (isInParts && section === 'ingredients') part = namesPart ? placed.pop() : undefined
+      if (part) place({ ...part, mark: 'heading' })
       const aside = { ...line, text: heading.aside, written: heading.aside }
       if (aside.text && !takeDetail(read, aside)) place(aside, 'description')
       const items = section === 'steps' ? [heading.rest].filter(Boolean) : inlineItems(heading.rest)
       for (const text of items) place({ text, written: text, indent: 0 })
     } else if (!takeDetail(read, line)) {
-      const isRemark = isFact(line.text) || readYield(line.text) || fieldOfLine(line.text)
+      const isRemark = isTimeAtTop || isFact(line.text) || readYield(line.text) || fieldOfLine(line.text)
       place(line, isRemark && !(section === 'steps' && endsSentence(line.text)) ? 'description' : section)
     }
   }
@@ -104,6 +118,8 @@ function underSections(lines, read) {
 function guessIngredients(top) {
   let start = top.findIndex(isMeasured)
   if (start < 0) start = top.findIndex(line => line.mark === 'bullet' && isShort(line))
+  const prose = top.findIndex(isProse)
+  if (start < 0 && prose > 1 && top.slice(0, prose).every(isShort)) start = prose - 1
   if (start < 0) return
   while (start > 0 && isShort(top[start - 1]) && (!top[start].afterGap || groupOf(top[start - 1]))) start--
   for (const line of top.slice(start)) line.section = 'ingredients'
@@ -121,6 +137,11 @@ function guessSteps(lines) {
     (line.mark !== listMark || !line.mark || (line.afterGap && isProse(line)))
   const isBack = at => listed.slice(at + 1, at + 3).filter(isMeasured).length === 2
   let start = listed.findIndex((line, at) => isStep(line, at) && !isBack(at))
+  // Short steps may stand before the first long one, in the same paragraph.
+  const opening = listed.findLastIndex((line, at) => at <= start && line.afterGap)
+  const isSpaced = listed.slice(1).every(line => line.afterGap)
+  if (opening > 0 && !isSpaced && listed.slice(opening, start).every(line => !line.mark && !isMeasured(line)))
+    start = opening
   if (start > 0 && groupOf(listed[start - 1]) !== undefined) start--
   if (start > 0) for (const line of listed.slice(start)) line.section = 'steps'
   if (listed.length) return
@@ -138,11 +159,11 @@ function takeTitle(lines, read) {
   const isName = line =>
     fits(line) &&
     (!isMeasured(line) || (standsAlone && !unitInfo(readPlainIngredient(line.text).unit))) &&
-    wordCount(line.text) < 16
+    wordCount(line.text) < (endsSentence(line.text) ? 8 : 16)
   const marked = top.slice(0, 12).find(line => line.mark === 'heading' && fits(line) && !/[:：]$/.test(line.text))
   const isEarly = marked && !top.slice(0, top.indexOf(marked)).some(isMeasured)
   const title =
-    top[0] && isName(top[0]) && !(isEarly && (endsSentence(top[0].text) || /^(?:skip|jump|home)\b/i.test(top[0].text)))
+    top[0] && isName(top[0]) && !(isEarly && (endsSentence(top[0].text) || /^home\b/i.test(top[0].text)))
       ? top[0]
       : isEarly && marked
   if (!title) return

@@ -74,6 +74,36 @@ test.each([
   }),
 )
 
+test('sets a page’s buttons and times aside', () => {
+  const text = 'Jump to Recipe\nFlatbread\nCook Time\n8 mins\nIngredients\n1x\n2x\n200 g flour\nCook Mode\nMethod\nFry.'
+  expect(outline(text)).toMatchObject({
+    title: 'Flatbread',
+    description: 'Jump to Recipe\nCook Time 8 mins\n1x\n2x\nCook Mode',
+    ingredients: ['200|g|flour|'],
+  })
+})
+
+test('reads a recipe in parts, each with its own lists', () => {
+  const text =
+    'Pizza\nDough\nIngredients\n500 g flour\nMethod\n1. Knead.\nSauce\nIngredients\n4 tomatoes\nMethod\n1. Stew.'
+  expect(outline(text)).toMatchObject({
+    ingredients: ['Dough > 500|g|flour|', 'Sauce > 4||tomatoes|'],
+    steps: ['Dough > Knead.', 'Sauce > Stew.'],
+  })
+})
+
+test('reads a note with no amounts, and one with short steps', () => {
+  expect(outline('Dip\navocados\nlime\nMash them with a fork.').ingredients).toEqual(['||avocados|', '||lime|'])
+  expect(outline('Crêpes\n2 eggs\nmilk\n\nWhisk\nFry in butter on each side.').steps).toHaveLength(2)
+})
+
+test('takes no-break spaces for spaces, unless one is meant', () => {
+  expect(outline('#\u00a0Bread\nMethod\n1.\u00a0Bake at 230\u00a0°C.')).toMatchObject({
+    title: 'Bread',
+    steps: ['Bake at 230\u00a0°C.'],
+  })
+})
+
 test('tells a title that starts with a number from a first ingredient', () => {
   expect(outline('3 Bean Chili\n\n400 g beans\n1 onion').title).toBe('3 Bean Chili')
   expect(outline('2 eggs\n400 g beans')).toMatchObject({ title: '', ingredients: ['2||eggs|', '400|g|beans|'] })

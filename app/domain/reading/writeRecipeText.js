@@ -98,5 +98,9 @@ export function writeRecipeText(content, { exact = true } = {}) {
   const texts = [title, `Title: ${escapeMarkup(title)}`].flatMap(first =>
     [description, quoted].map(about => `${[first, details, about, ...lists].filter(Boolean).join('\n\n')}\n`),
   )
-  return plainest(texts, read => read.title === title && read.description === description)
+  const groupsOf = ({ ingredients, steps }) => [...ingredients, ...steps].map(row => oneLine(row.group)).join('\n')
+  return plainest(
+    texts,
+    read => read.title === title && read.description === description && groupsOf(read) === groupsOf(content),
+  )
 }
