@@ -1,5 +1,6 @@
-import { cooked, ingredient, recipe, step } from '../../../test/builders/index.js'
+import { cooked, ingredient, recipe, revise, stamp, step } from '../../../test/builders/index.js'
 import { hardRecipes, plainPreset, revisedLoaf, weeknightSoup } from '../../../test/print/samples.js'
+import { draftTasting, saveTasting } from '../cooking/index.js'
 import { builtInPresets } from './presets/builtInPresets.js'
 import { layoutOf, readPreset } from './presets/layoutSchema.js'
 import { presetCopyName } from './presets/presetNames.js'
@@ -265,4 +266,18 @@ describe('lines', () => {
     })
     expect(render(document).pageCount).toBe(1)
   })
+})
+
+test('a retitled recipe prints every tasting of its cooks, and says where they came from', () => {
+  const noted = cooked(recipe({ steps: [step('Bake.')] }), { notes: 'Dense.', finishedAt: '2025-05-01T12:00:00.000Z' })
+  const [session] = noted.sessions
+  const dayTwo = stamp({ now: new Date('2025-05-02T12:00Z'), authorLabel: 'Cook B' })
+  const tasted = saveTasting(noted, session.id, { ...draftTasting(session, null, dayTwo), notes: 'Better.' }, dayTwo)
+  const print = render(
+    revise(tasted, () => ({ title: 'Loaf' })),
+    { show: { cookNotes: true } },
+  )
+  expect(print.pages.flat().flatMap(linesOf).join(' | ')).toContain(
+    '1 May 2025, from r1 | Dense. | 2 May 2025, Cook B, from r1 | Better.',
+  )
 })

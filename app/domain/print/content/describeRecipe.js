@@ -1,5 +1,5 @@
 import { compareRevisions } from '../../compare/index.js'
-import { cookedAt, cooksOf, revisionLabel, revisionOf } from '../../history/index.js'
+import { cooksOf, revisionLabel, revisionOf, tastingsOf } from '../../history/index.js'
 import { formatDate, isRightToLeft } from '../../text/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { describeHeadnote, describeMasthead } from './describeMasthead.js'
@@ -14,12 +14,12 @@ function changesSinceParent(document, revision) {
   return { parent, comparison, ingredients: byId(comparison.ingredients), steps: byId(comparison.steps) }
 }
 
-const describeCooks = (document, { revision, options, voices }) =>
-  cooksOf(document, revision.id)
-    .sessions.filter(session => session.rating || session.notes.trim())
-    .map(session => {
-      const { id, rating, notes, authorLabel } = session
-      const byline = [formatDate(cookedAt(session), options.locale), authorLabel].filter(Boolean).join(', ')
+function describeCooks(document, { revision, options, voices }) {
+  return cooksOf(document, revision.id).sessions.flatMap(session => {
+    const cooked = revisionOf(document, session.revisionId)
+    const origin = cooked.id !== revision.id && `from ${revisionLabel(cooked)}`
+    return tastingsOf(session).map(({ id, name, tastedAt, rating, notes }) => {
+      const byline = [formatDate(tastedAt, options.locale), name, origin].filter(Boolean).join(', ')
       return {
         id,
         rating,
@@ -27,6 +27,8 @@ const describeCooks = (document, { revision, options, voices }) =>
         notes: measureParagraph([voices.plain(notes)]),
       }
     })
+  })
+}
 
 function readsRightToLeft({ title, ingredients, steps }) {
   const texts = [title, ...ingredients.map(row => row.name), ...steps.map(row => row.text)]
