@@ -53,8 +53,13 @@ export default observer(function BasisSheet({ store, onClose }) {
           ))}
         </View>
       )}
-      {kind === 'base' && hasOwnBase(store.document) && (
-        <Button title='Let the app choose' variant='quiet' onPress={store.resetBase} />
+      {kind === 'base' && (
+        <Button
+          title='Let the app choose'
+          variant='quiet'
+          disabled={!hasOwnBase(store.document)}
+          onPress={store.resetBase}
+        />
       )}
       {store.problem && <Notice message={store.problem} />}
       <Button title='Done' variant='primary' onPress={onClose} />

@@ -64,6 +64,7 @@ export function shareOfText({ name, unit, per, isBase, isByVolume }, baseName) {
   if (!baseName || !(per || unit === PERCENT)) return ''
   if (per) return `per ${per} of ${isolate(baseName)}`
   // Never "flour of the flour".
-  const whole = isBase ? 'total' : fold(name).includes(fold(baseName)) ? 'base' : isolate(baseName)
-  return `of the ${whole}${isByVolume ? ', by volume' : ''}`
+  const isAlike = isBase || fold(name).includes(fold(baseName))
+  const whole = !isAlike ? `the ${isolate(baseName)}` : baseName === 'flour' ? 'total flour' : 'the base'
+  return `of ${whole}${isByVolume ? ', by volume' : ''}`
 }

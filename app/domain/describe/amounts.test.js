@@ -109,11 +109,11 @@ describe('proportions', () => {
   test('a share says what it is a share of', () => {
     const content = having([...left.ingredients, ingredient(20, 'g', 'rice flour')])
     expect(measuredBy(byFlour, content).ingredients.map(row => shareOfText(row, 'flour'))).toEqual([
-      'of the total',
+      'of total flour',
       'of the flour',
       'of the flour',
       'per kg of flour',
-      'of the base',
+      'of total flour',
     ])
   })
 

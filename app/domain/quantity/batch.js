@@ -54,8 +54,8 @@ function inOneMeasure(amount, former) {
 
 /**
  * An amount that was typed at a batch of `scale`, as the recipe's own batch would have it: 590 g at ×0.76 is 776 g.
- * Given the row's `written` amount, a metric one takes that unit, and rounding never undoes the
- * change. If the typed amount is the written one as this batch shows it, the written one comes back.
+ * Given the row's `written` amount, a metric one takes that unit, and rounding never undoes the change. If the typed
+ * amount is the written one as this batch shows it, the written one comes back.
  */
 export function atOwnBatch(typed, scale, written, region) {
   if (typed.quantity == null || scale === 1) return typed
