@@ -17,6 +17,10 @@ const { id } = original
 const FAULTS = {
   once: since => since === 0 && 'fail',
   'for good': since => since >= 0 && 'fail',
+}
+// Any other operation just fails when cut short, which the faults above have tried.
+const WRITING_FAULTS = {
+  ...FAULTS,
   'by half': since => since === 0 && 'half',
   'by half, then for good': since => (since === 0 ? 'half' : since > 0 && 'fail'),
 }
@@ -69,12 +73,19 @@ async function reopen() {
   return found
 }
 
-/** Runs `run` from the present state once for each file operation and each fault, then `check(hasSucceeded)`. */
+/**
+ * Runs `run` from the present state once for each file operation and each fault, then `check(hasSucceeded)`.
+ * Leaves the device as a run with no fault does.
+ */
 async function atEveryPoint(run, check) {
   const start = snapshot()
+  const kinds = []
+  device.onOperation = kind => void kinds.push(kind)
+  await run(createRecipeStore())
+  const end = snapshot()
   let points = 0
-  for (const outcomeAt of Object.values(FAULTS)) {
-    for (let target = 0; ; target++) {
+  for (const [target, kind] of kinds.entries()) {
+    for (const outcomeAt of Object.values(['write', 'move'].includes(kind) ? WRITING_FAULTS : FAULTS)) {
       restore(start)
       let operations = 0
       device.onOperation = () => {
@@ -84,11 +95,11 @@ async function atEveryPoint(run, check) {
       }
       const [{ status }] = await Promise.allSettled([run(createRecipeStore())])
       device.onOperation = null
-      if (operations <= target) break
       points++
       await check(status === 'fulfilled')
     }
   }
+  restore(end)
   return points
 }
 
