@@ -1,5 +1,5 @@
 import { LISTS, textsOf } from '../content/index.js'
-import { cooksMadeFrom, revisionLabel, revisionOf } from '../history/index.js'
+import { cooksMadeFrom, revisionLabel, revisionOf, tastingsOf } from '../history/index.js'
 import { fold } from '../text/index.js'
 import { sameRow } from './oneRow.js'
 
@@ -37,7 +37,12 @@ function searchedIn(document, revision) {
     revision.authorLabel,
     ...changedTexts(revisionOf(document, revision.parentRevisionId), revision),
   ])
-  return [own, ...cooksMadeFrom(document, revision.id).sessions.map(session => wordsOf(session, () => [session.notes]))]
+  return [
+    own,
+    ...cooksMadeFrom(document, revision.id).sessions.map(session =>
+      wordsOf(session, () => tastingsOf(session).map(({ notes }) => notes)),
+    ),
+  ]
 }
 
 /**
