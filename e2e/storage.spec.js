@@ -168,3 +168,22 @@ test('a refused file names its cause and changes nothing', async ({ page }) => {
   await importFile(page, { name: 'attachment', text: `\ufeff${text.replaceAll('\n', '\r\n')}` })
   await expect(page.getByText('Imported “Crème”.')).toBeVisible()
 })
+
+test('a new recipe’s draft outlasts another tab saving its own, and a reload', async ({ page }) => {
+  await openApp(page)
+  const second = await page.context().newPage()
+  await openApp(second)
+  for (const tab of [page, second]) await button(tab, 'New Recipe').click()
+  await field(page, 'Title').fill('Soup')
+  await field(second, 'Title').fill('Stew')
+  await field(second, 'Step 1').fill('Simmer.')
+  await button(page, 'Back').click()
+  await button(page, 'Keep the draft for later').click()
+  await button(second, 'Save').click()
+  await expect(button(second, 'Edit')).toBeVisible()
+
+  await page.reload()
+  await expect(libraryCard(page, 'Stew')).toBeVisible()
+  await button(page, 'Continue the draft of Soup').click()
+  await expect(field(page, 'Title')).toHaveValue('Soup')
+})

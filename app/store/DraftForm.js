@@ -9,6 +9,12 @@ const keysOf = fields => fields.map(({ key }) => key)
 // The order in which Return visits the details.
 const DETAILS = ['title', 'servings', 'yieldUnit', 'newTags', ...keysOf(EXTRAS)]
 
+function messagesByRow(problems) {
+  const byRowId = {}
+  for (const { rowId, field, message } of problems) byRowId[rowId] = { [field]: message, ...byRowId[rowId] }
+  return byRowId
+}
+
 /** The rows that the Editor shows, and where the cook is among them. */
 export class DraftForm {
   activeRow = null
@@ -43,16 +49,27 @@ export class DraftForm {
 
   changed() {
     if (Object.keys(this.listProblems).length) this.listProblems = {}
+    this.recheckShownProblems()
     this.onChange()
+  }
+
+  /** A change to one field or row can settle another's problem. No new one is raised before Save. */
+  recheckShownProblems() {
+    const shown = [this.details, ...this.ingredients, ...this.steps].filter(row =>
+      Object.values(row.problems).some(Boolean),
+    )
+    if (!shown.length) return
+    const byRowId = messagesByRow(checkForm(this.toPlain(), this.decimalMark).problems)
+    for (const row of shown) {
+      const stillTrue = Object.entries(byRowId[row.id] ?? {}).filter(([field]) => row.problems[field])
+      row.showProblems(Object.fromEntries(stillTrue))
+    }
   }
 
   type(row, field, text) {
     row.type({ [field]: text })
     const excess = excessOf(row.kind, field, text)
     if (excess || row.problems[field]) row.showProblems({ ...row.problems, [field]: excess })
-    // Typing under a heading answers its complaint that nothing stands there.
-    const above = this[row.list][this[row.list].indexOf(row) - 1]
-    if (above?.problems.group) above.showProblems({ group: excessOf('heading', 'group', above.text('group')) })
   }
 
   showAllDetails() {
@@ -144,8 +161,7 @@ export class DraftForm {
   /** The content, if it can be saved. Otherwise null, with each problem shown and the first in focus. */
   check() {
     const { content, problems } = checkForm(this.toPlain(), this.decimalMark)
-    const byRowId = {}
-    for (const { rowId, field, message } of problems) byRowId[rowId] = { [field]: message, ...byRowId[rowId] }
+    const byRowId = messagesByRow(problems)
     const rows = [this.details, ...this.ingredients, ...this.steps]
     for (const row of rows) row.showProblems(byRowId[row.id] ?? {})
     this.listProblems = { ...byRowId.ingredients, ...byRowId.steps }

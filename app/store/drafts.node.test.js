@@ -41,7 +41,7 @@ describe.each([
   test('saving one leaves the other', async () => {
     const [first, second] = [await edit(one, recipeId, 'Soup'), await edit(two, recipeId, 'Stew')]
     await keep(one, first)
-    two.drafts.get(recipeId).form.type(second.form.steps[0], 'text', 'Simmer.')
+    second.form.type(second.form.steps[0], 'text', 'Simmer.')
     await two.drafts.backUp(second)
     await save(two, second)
     const relaunched = await device.launch()
@@ -146,6 +146,17 @@ describe('one recipe', () => {
     const draft = root.drafts.get(recipe.id)
     expect([flourOf(draft), draft.form.ingredients[2].text('quantity')]).toEqual(['500', '10'])
     expect([compare().isPicking, offered(root)]).toEqual([false, ['Bread']])
+  })
+
+  test('“The name is missing” goes when its row is emptied, and other problems stay', async () => {
+    const draft = await edit(root, recipe.id)
+    const { form } = draft
+    const [flour, water] = form.ingredients
+    for (const row of [flour, water]) form.type(row, 'name', '')
+    await root.drafts.submit(draft)
+    for (const field of ['quantity', 'unit']) form.type(flour, field, '')
+    expect([flour.problems.name, water.problems.name]).toEqual([undefined, 'The name is missing.'])
+    draft.close()
   })
 
   test('the question on leaving names the recipe', async () => {
