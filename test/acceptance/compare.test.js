@@ -63,16 +63,16 @@ test('percentages of the flour show the real change in a bigger batch', async ()
 
 test('the cook’s own base is kept with the recipe, until they give it up', async () => {
   const document = moreFlour()
-  const { root } = await compare(document)
+  const root = await compare(document)
   const storedBase = async () => baseIdsOf(await root.services.recipes.load(document.id), ...document.revisions)
   const [flour, water] = document.revisions[0].ingredients
   await press('Amounts: As written')
   await press('Percentages', 'radio')
   await press('water', 'checkbox')
-  await screen.findByText('Amounts are percentages of flour + water.')
+  await screen.findByRole('checkbox', { name: 'water', checked: true })
   expect(await storedBase()).toEqual([flour.id, water.id])
   await press('Let the app choose')
-  await screen.findByText('Amounts are percentages of flour.')
+  await screen.findByRole('checkbox', { name: 'water', checked: false })
   expect(await storedBase()).toEqual([flour.id])
 })
 
