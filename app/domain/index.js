@@ -1,4 +1,5 @@
 // The calls for outside programs, in plain Node. The app itself imports each part by its folder.
+export { readRecipes } from './collection/index.js'
 export { combineRevisions } from './combine/index.js'
 export { compareRevisions } from './compare/index.js'
 export { readDocument, writeDocument } from './document/index.js'

@@ -1,5 +1,12 @@
 export { deviceOf, isYours, setApart, withDevice, withoutDevice } from './device.js'
-export { readDocument, readDocumentFile, readStoredDocument } from './readDocument.js'
+export {
+  decodeText,
+  readCollectedDocument,
+  readDocument,
+  readDocumentFile,
+  readFileBytes,
+  readStoredDocument,
+} from './readDocument.js'
 export { Refusal } from './Refusal.js'
 export { safeFileName } from './safeFileName.js'
 export { contentIssues, summarySchema } from './schema.js'

@@ -69,13 +69,16 @@ export function readStoredDocument(text) {
   return withDevice(withNumbersInRange(toDocument(shared, STORED_LIMITS)), device)
 }
 
+/** `readDocument` for an entry of a collection, which may be larger than a file. */
+export const readCollectedDocument = text => toDocument(setApart(parseFields(text)).shared, LIMITS)
+
 /** Reads a file from elsewhere, or throws a Refusal. */
 export function readDocument(text) {
   if (!fitsImportLimit(text)) throw tooLarge()
-  return toDocument(setApart(parseFields(text)).shared, LIMITS)
+  return readCollectedDocument(text)
 }
 
-function decode(bytes) {
+export function decodeText(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
   } catch {
@@ -83,10 +86,12 @@ function decode(bytes) {
   }
 }
 
-/** `readDocument` for a `{ size, arrayBuffer() }`, which stays unread if its size, when known, is over the limit. */
-export async function readDocumentFile(file) {
+/** The bytes of a `{ size, arrayBuffer() }`, which stays unread if its size, when known, is over the limit. */
+export async function readFileBytes(file) {
   if (file.size > LIMITS.importBytes) throw tooLarge()
   const bytes = new Uint8Array(await file.arrayBuffer())
   if (bytes.length > LIMITS.importBytes) throw tooLarge()
-  return readDocument(decode(bytes))
+  return bytes
 }
+
+export const readDocumentFile = async file => readDocument(decodeText(await readFileBytes(file)))

@@ -1,0 +1,83 @@
+import { DomUtils, parseDocument } from 'htmlparser2'
+
+const BREAKS = new Set('br p div li ul ol tr section h1 h2 h3 h4 h5 h6'.split(' '))
+const UNSEEN = new Set(['script', 'style', 'noscript', 'template', 'svg'])
+const HAS_HTML = /<\/?(?:br|p|div|li|[uo]l|h\d|a|b|i|u|em|strong|span|img|su[bp])\b[^<>]{0,2000}>|&#?\w{1,30};/i
+
+/** Visits the nodes under `root` in order, but not those under one for which `enter` returns false. */
+function walk(root, enter, leave = () => {}) {
+  const stack = [[root, false]]
+  while (stack.length) {
+    const [node, isLeaving] = stack.pop()
+    if (isLeaving) leave(node)
+    else if (enter(node) !== false) {
+      stack.push([node, true])
+      for (let at = (node.children?.length ?? 0) - 1; at >= 0; at--) stack.push([node.children[at], false])
+    }
+  }
+}
+
+function textUnder(root, keepsBreaks) {
+  let text = ''
+  const mark = node => {
+    if (BREAKS.has(node.name)) text += '\n'
+  }
+  const enter = node => {
+    if (node.type === 'text') text += keepsBreaks ? node.data : node.data.replace(/\s+/g, ' ')
+    mark(node)
+    return !UNSEEN.has(node.name)
+  }
+  walk(root, enter, mark)
+  return text
+    .split('\n')
+    .map(line => line.trim())
+    .filter(Boolean)
+    .join('\n')
+}
+
+/** Text without its tags and entities. Many sites escape theirs twice. */
+export function withoutHtml(text) {
+  const once = text => (HAS_HTML.test(text) ? textUnder(parseDocument(text), true) : text)
+  return once(once(text))
+}
+
+function itemOf(scope, depth = 0) {
+  const item = { '@type': scope.attribs.itemtype }
+  walk(scope, node => {
+    const { itemprop, itemscope, content, datetime, href, src } = node.attribs ?? {}
+    if (node === scope || (!itemprop && itemscope === undefined)) return true
+    const isItem = itemscope !== undefined && depth < 3
+    const value = isItem
+      ? itemOf(node, depth + 1)
+      : (content ?? datetime ?? src ?? (itemprop === 'url' && href ? href : textUnder(node)))
+    if (isItem) value.text ??= textUnder(node)
+    for (const key of itemprop?.match(/\b[a-z]\w+/gi) ?? [])
+      item[key] = Object.hasOwn(item, key) ? [item[key], value].flat() : value
+    return false
+  })
+  return item
+}
+
+function parsed(script) {
+  try {
+    // Sites leave raw line breaks in their strings, which JSON forbids.
+    return JSON.parse(DomUtils.textContent(script).replace(/[\n\r\t]/g, ' '))
+  } catch {
+    return null
+  }
+}
+
+/** What a web page says about itself: its JSON-LD, and its recipes in microdata, in the same shape. */
+export function dataInPage(html) {
+  const page = parseDocument(html)
+  const [linked, marked] = [[], []]
+  walk(page, node => {
+    if (node.name === 'script' && /ld\+json/i.test(node.attribs.type ?? '')) linked.push(parsed(node))
+  })
+  walk(page, node => {
+    const isRecipe = /\/Recipe\/?$/i.test(node.attribs?.itemtype ?? '')
+    if (isRecipe) marked.push(itemOf(node))
+    return !isRecipe
+  })
+  return { linked, marked }
+}

@@ -1,0 +1,2 @@
+export { readRecipes } from './readRecipes.js'
+export { writeCollection } from './writeCollection.js'
