@@ -16,7 +16,6 @@ const LEAVES_ZIP = /^(?:[/\\]|[a-z]:[/\\])|(?:^|[/\\])\.\.(?:[/\\]|$)/i
 const OFFICE_PART = /^(?:\[Content_Types\]\.xml|mimetype)$/
 
 const signatureOf = bytes => String.fromCharCode(...bytes.subarray(0, 12))
-// eslint-disable-next-line no-control-regex
 const isPicture = bytes => /^(?:\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF[^]{4}WEBP|\0\0\0.ftyp)/.test(signatureOf(bytes))
 
 function parseJson(text) {

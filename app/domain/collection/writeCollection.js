@@ -42,6 +42,8 @@ export async function* writeCollection(documents, { now = new Date(), device } =
     // Revisions repeat each other, so the quickest level packs them nearly as well.
     const entry = new ZipDeflate(name, { level: 1 })
     entry.mtime = now.getFullYear() < 1980 ? new Date(1980, 0, 2) : now
+    // Marked as from Unix, or unzip takes the name for a DOS one and garbles its accents.
+    Object.assign(entry, { os: 3, attrs: (0o100644 << 16) >>> 0 })
     zip.add(entry)
     entry.push(bytes, true)
     return pieces.splice(0)

@@ -4,7 +4,7 @@ import { anyOf } from './markup.js'
 const D = '[0-9０-９٠-٩۰-۹]'
 const GLYPH = '[¼-¾⅐-⅞]'
 const FRACTION = `${D}+ ?[/⁄∕／] ?${D}+`
-const NUMBER = `(?:(?:${D}+(?: and | & |[ -]))?${FRACTION}|(?:${D}+(?: and | & |[ -])?)?${GLYPH}|[1-9]\\d?(?: \\d00)|${D}+(?:[.,．]${D}+)*|[.,]${D}+)`
+const NUMBER = `(?:(?:${D}+(?: and | & | ?\\+ ?|[ -]))?${FRACTION}|(?:${D}+(?: and | & | ?\\+ ?|[ -])?)?${GLYPH}|[1-9]\\d? 000|${D}+(?:[.,．]${D}+)*|[.,]${D}+)`
 const THROUGH = ' ?(?:[-‐-―−~〜～]|to|or|bis|oder|à|ou) ?'
 const QUANTITY = new RegExp(`^(${NUMBER})(?:${THROUGH}(${NUMBER}))?`, 'i')
 export const DIGIT = new RegExp(`${D}|${GLYPH}`)
@@ -15,7 +15,7 @@ const SPELLED = new RegExp(
   'i',
 )
 // Numbers that are part of a name, or measure something else than how much.
-const NO_AMOUNT = /^(?:[%°'"″”′:/]| [%°]|[-‐‑]\p{L}| ?(?:spice|up|grain|percent|minutes?|mins?|hours?|days?)\b)/iu
+const NO_AMOUNT = /^(?:[%°'"″”′:/]| [%°]|[-‐‑][\p{L}\d]| ?(?:spice|up|grain|percent|minutes?|mins?|hours?|days?)\b)/iu
 const LENGTH = /^ ?(?:cm|mm|in\.|inch(?:es)?|in(?=[ /]))(?!\p{L})/iu
 
 const SIZE = new RegExp(
@@ -55,8 +55,9 @@ function withoutGrouping(number, unit) {
 function quantityOf(ends, unit) {
   const plain = ends
     .filter(Boolean)
-    .map(end => withoutGrouping(end.replace(/ (?:and|&) /i, ' ').replace(/-(?=\D)/, ''), unit))
-  if (plain.includes(null) || /^0\d/.test(plain[0])) return null
+    .map(end => withoutGrouping(end.replace(/ (?:and|&) | ?\+ ?/i, ' ').replace(/-(?=\D)/, ''), unit))
+  // "00" is a flour, and "11/2" is likely 1½ that lost its space.
+  if (plain.includes(null) || /^(?:0\d|\d\d\/\d$)/.test(plain[0])) return null
   try {
     return parseQuantity(plain.join(' to '))
   } catch {
@@ -65,6 +66,8 @@ function quantityOf(ends, unit) {
 }
 
 function takeNumber(text) {
+  const [withHalf, whole] = /^(\d+) and a half/i.exec(text) ?? []
+  if (withHalf) return { ends: [`${whole}½`], rest: text.slice(withHalf.length) }
   const written = QUANTITY.exec(text)
   if (written) return { ends: written.slice(1), rest: text.slice(written[0].length) }
   const spelled = SPELLED.exec(text)

@@ -1,4 +1,4 @@
-import { unitInfo } from '../quantity/index.js'
+import { convertQuantity, unitInfo } from '../quantity/index.js'
 import { DIGIT, takeAmount, takeUnit } from './amounts.js'
 import { anyOf, restoreEscapes, shelterEscapes, withoutMarkup } from './markup.js'
 
@@ -81,10 +81,13 @@ function pastOtherMeasures(text, notes) {
   return pastOtherMeasures(other.rest, notes)
 }
 
-function withOunces(amount) {
-  const ounces = unitInfo(amount.unit)?.id === 'lb' && !amount.quantityMax && takeAmount(amount.rest)
-  if (!ounces || unitInfo(ounces.unit)?.id !== 'oz' || ounces.quantityMax) return amount
-  return { ...amount, quantity: amount.quantity + ounces.quantity / 16, rest: ounces.rest }
+/** "2 lb 4 oz" and "1 kg 200 g" are one amount, where "1 cup 200 ml" says the same thing twice. */
+function withSmallerUnit(amount) {
+  const rest = Number.isInteger(amount.quantity) && !amount.quantityMax && takeAmount(amount.rest.replace(/^, /, ''))
+  const [large, small] = [amount, rest].map(one => one && unitInfo(one.unit))
+  if (!large || !small || rest.quantityMax || large.id === small.id) return amount
+  const part = (small.system === large.system || small.spoons) && convertQuantity(rest.quantity, rest.unit, amount.unit)
+  return part && part < 1 ? { ...amount, quantity: amount.quantity + part, rest: rest.rest } : amount
 }
 
 // The size of each, in "2 x 400g tins" and "1 14-ounce can".
@@ -107,9 +110,11 @@ function amountFirst(text) {
     return { amount: { ...amount, unit: '' }, rest: `gr. ${amount.rest}`, notes }
   if (amount.isLength && !/^(?:[/(]|piece|knob|length|stick|of|stück|ingwer|(?:fresh )?ginger)/i.test(amount.rest))
     return null
-  amount = withOunces(amount)
+  amount = withSmallerUnit(amount)
   let rest = pastOtherMeasures(amount.unit ? amount.rest : pastPackSize(amount.rest, notes), notes)
   const late = !amount.unit && takeUnit(rest)
+  // "1 500 g" may be one of 500 g, or 1500 g.
+  if (!amount.unit && !late && /^\d{3}(?!\d)/.test(amount.rest)) return null
   if (late) [amount, rest] = [{ ...amount, ...late }, pastOtherMeasures(late.rest, notes)]
   // In "4 cloves, ground" the unit is the name.
   if (amount.unit && !unitInfo(amount.unit) && /^(?:,|$)/.test(rest)) {
@@ -154,7 +159,7 @@ function amountLast(text) {
   if (times) before = `${before.slice(0, times.index)}:`
   const isSetOff = /(?:[:：=\t]| [-–—]|\.\.|…) ?$/.test(before)
   if (isOpen(before) || (!isSetOff && (!amount.unit || LEADS_ON.test(before) || /[a-z]$/i.test(before)))) return null
-  amount = withOunces(amount)
+  amount = withSmallerUnit(amount)
   const after = pastOtherMeasures(amount.rest, notes)
   const name = tidy(before.replace(/(?: [-–—]|\.{2,}|…+) ?$/, ''))
   if (/^[^,;，；。.]/.test(after) || !/\p{L}/u.test(name) || /,.*,|, \w+ \w+/.test(name)) return null
