@@ -240,5 +240,5 @@ test('in 1,000 rows, Save goes straight to a problem far out of sight', async ({
   await button(page, 'Save').click()
   await expect(field(page, 'Step 490')).toBeFocused()
   await expect(field(page, 'Step 490')).toBeInViewport()
-  await expect(field(page, 'Step 490')).toHaveAccessibleDescription('The text is longer than 2000 characters.')
+  await expect(field(page, 'Step 490')).toHaveAccessibleDescription('The step is longer than 2000 characters.')
 })
