@@ -64,7 +64,8 @@ function* recipesInBytes(name, packed, { now, onDevice }) {
   if (signatureOf(bytes).startsWith('%PDF')) throw new Refusal('It is a PDF. Copy the recipe’s text and paste it.')
   const text = decodeText(bytes)
   const options = { now, untitled: name.replace(/^.*[/\\]|\.\w+$/g, '').trim() || 'Untitled' }
-  const isPage = /^\s*<[!?a-z]/i.test(text)
+  // Markdown may start with a tag too.
+  const isPage = /^\s*</.test(text) && /<(?:!doctype|html|body|script)|itemtype/i.test(text)
   if (onDevice && DEVICE_START.test(text)) onDevice(parseJson(text))
   else if (isPage) yield* foreignRecipes(name, recipesInPage(text), options)
   else if (OWN_FIELDS.test(text) || !/\S/.test(text) || text.includes('\0'))

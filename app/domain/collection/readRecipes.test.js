@@ -1,3 +1,4 @@
+import fc from 'fast-check'
 import { gzipSync, strToU8, zipSync } from 'fflate'
 
 import { generateRecipe } from '../../../test/builders/generate.js'
@@ -123,6 +124,34 @@ describe('other apps’ recipes', () => {
       ingredients: ['200|g|lentils|', '||salt|'],
       steps: ['Rinse.', 'Simmer.'],
     })
+  })
+
+  test('whatever their fields hold, each is read or refused, and nothing is thrown', async () => {
+    const mela = {
+      id: 'a',
+      title: 'T',
+      ingredients: '1 egg',
+      instructions: '',
+      yield: '',
+      date: 0,
+      images: [],
+      categories: [],
+    }
+    const odd = fc.oneof(
+      fc.jsonValue({ maxDepth: 2 }),
+      fc.constantFrom([null], [{}], { name: {} }, { toString: 1 }, 1e300),
+    )
+    const changed = fc
+      .constantFrom(paprikaRecipe(), mela, { ...PAGE_RECIPE, nutrition: {}, mainEntityOfPage: '', tool: [] })
+      .chain(recipe =>
+        fc
+          .dictionary(fc.constantFrom(...Object.keys(recipe)), odd, { maxKeys: 3 })
+          .map(fields => ({ ...recipe, ...fields })),
+      )
+    await fc.assert(
+      fc.asyncProperty(changed, async recipe => (await read(json(recipe))).length === 1),
+      { seed: 17, numRuns: 300 },
+    )
   })
 
   test('a text with no title is named after its file', async () =>

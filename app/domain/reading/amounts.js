@@ -1,3 +1,4 @@
+import { LIMITS } from '../content/index.js'
 import { isUnitWord, parseQuantity, unitInfo } from '../quantity/index.js'
 import { anyOf } from './markup.js'
 
@@ -52,6 +53,9 @@ function withoutGrouping(number, unit) {
   return id && number.endsWith('0') ? number.replace(/\D/, '') : null
 }
 
+// The narrower of the limits on a quantity and on servings.
+const isKitchenSized = value => value === 0 || (value >= 1 / LIMITS.fineness && value <= LIMITS.servings)
+
 function quantityOf(ends, unit) {
   const plain = ends
     .filter(Boolean)
@@ -59,7 +63,8 @@ function quantityOf(ends, unit) {
   // "00" is a flour, and "11/2" is likely 1½ that lost its space.
   if (plain.includes(null) || /^(?:0\d|\d\d\/\d$)/.test(plain[0])) return null
   try {
-    return parseQuantity(plain.join(' to '))
+    const read = parseQuantity(plain.join(' to '))
+    return Object.values(read).every(isKitchenSized) ? read : null
   } catch {
     return null
   }

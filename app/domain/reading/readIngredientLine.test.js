@@ -59,6 +59,7 @@ test.each([
   '1.125 g yeast',
   '1 500 g farine',
   '11/2 cups sugar',
+  '4006381333931 sugar',
   '00 flour',
   '7up',
   '2% milk',
