@@ -1,3 +1,4 @@
+import { BatchStore } from './BatchStore'
 import { ComparePreferencesStore } from './ComparePreferencesStore'
 import { CookStore } from './CookStore'
 import { DeviceStorage } from './DeviceStorage'
@@ -28,10 +29,11 @@ export class RootStore {
     const documents = new DocumentStore({ library, navigator, recipes, stored, ui })
     const drafts = new DraftStore({ device, documents, navigator, newId, now, stamp, stored, ui })
     const reminders = new ReminderStore({ library, notifications: services.reminders, now, ui })
+    const batches = new BatchStore({ stored, ui })
     const cooking = new CookStore({ device, documents, haptics, navigator, reminders, stamp, stored, ui })
     const presets = new PresetStore({ device, newId, stored, ui })
     Object.assign(this, { services, navigator, stamp, stored, ui, settings })
-    Object.assign(this, { library, documents, drafts, reminders, cooking, presets })
+    Object.assign(this, { library, documents, drafts, reminders, batches, cooking, presets })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
     this.compare = new ComparePreferencesStore()

@@ -3,6 +3,7 @@ import * as v from 'valibot'
 import { isNotesDraft, readSettings } from '../domain/cooking'
 import { isStoredDraft } from '../domain/draft'
 import { SORT_ORDERS } from '../domain/library'
+import { isScale } from '../domain/marks'
 import { readPreset } from '../domain/print'
 
 const checkedBy = isValid => stored => (isValid(stored) ? stored : null)
@@ -30,6 +31,8 @@ export const STORED_KEYS = {
   presets: { prefix: 'preset:', read: (stored, id) => (stored.id === id ? readPreset(stored) : null) },
   drafts: { prefix: 'drafts/', read: checkedBy(isBackup), byRecipe: true },
   ticks: { prefix: 'tick/', read: checkedBy(value => typeof value === 'boolean'), byRecipe: true },
+  cookScales: { prefix: 'batch/', read: checkedBy(isScale), byRecipe: true },
+  percentages: { prefix: 'percentages/', read: checkedBy(value => value === true), byRecipe: true },
   notesDrafts: { prefix: 'notes/', read: checkedBy(isNotesDraft), byRecipe: true },
   combineChoices: { prefix: 'combine/', read: checkedBy(value => v.is(sideByCollision, value)), byRecipe: true },
   dismissedBranches: { prefix: 'dismissedBranch/', read: checkedBy(value => value === true), byRecipe: true },

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
-import Bar from 'react-native-progress/Bar'
 
 import { useStore } from '../../context/StoreContext'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
+import ProgressBar from '../core/ProgressBar'
 import Text from '../core/Text'
 
 /** Stands in for the first screen while a large Library's index is made again. */
@@ -15,26 +15,9 @@ export default observer(function RebuildProgress({ onShown }) {
   const words = [done, total].map(count => count.toLocaleString(services.device.locale)).join(' of ')
   return (
     <View style={styles.page} onLayout={onShown}>
-      <View
-        accessible
-        role='progressbar'
-        aria-label='Listing your recipes'
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={done}
-        style={[layout.column, styles.progress]}
-      >
+      <View style={[layout.column, styles.progress]}>
         <Text variant='title'>Listing your recipes</Text>
-        <Bar
-          progress={done / total}
-          animated={false}
-          width={null}
-          height={8}
-          borderWidth={0}
-          color={colors.brand}
-          unfilledColor={colors.rule}
-        />
-        <Text tone='muted'>{words}</Text>
+        <ProgressBar label='Listing your recipes' done={done} total={total} words={words} />
       </View>
     </View>
   )

@@ -12,8 +12,8 @@ import PrintActions from './PrintActions'
 import SettingsPanel from './SettingsPanel'
 
 export default function PrintView({ document, revision }) {
-  const { printing } = useStore()
-  const [scale, setScale] = useState(1)
+  const { batches, printing } = useStore()
+  const [scale, setScale] = useState(() => batches.scaleOf(document.id))
   const [isFullScreen, setFullScreen] = useState(false)
   const window = useWindowDimensions()
   const isWide = window.width >= size.tablet || window.width > window.height

@@ -2,16 +2,21 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { showAmount } from '../../domain/quantity'
+import { amountText } from '../../domain/describe'
+import { hasAmountInName, showAmount } from '../../domain/quantity'
 import { colors, radius, space } from '../../style/tokens'
 import LineMark from '../core/LineMark'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import RowRemark from './RowRemark'
 
-/** An ingredient in the units chosen in Settings. `mark` replaces its dot; other props reach the Touchable. */
-export default observer(function IngredientRow({ ingredient, mark, textStyle, ...props }) {
+/**
+ * An ingredient at a batch of `scale`, in the units chosen in Settings, with any baker's `percent` and `remark`.
+ * `mark` replaces its dot; other props reach the Touchable.
+ */
+export default observer(function IngredientRow({ ingredient, scale = 1, percent, remark, mark, textStyle, ...props }) {
   const { settings, services } = useStore()
-  const { text, written } = showAmount(ingredient, { ...services.device, units: settings.unitDisplay })
+  const { text, written } = showAmount(ingredient, { ...services.device, scale, units: settings.unitDisplay })
   return (
     <Touchable style={styles.row} {...props}>
       <LineMark>{mark ?? <View style={styles.dot} />}</LineMark>
@@ -26,7 +31,10 @@ export default observer(function IngredientRow({ ingredient, mark, textStyle, ..
             {ingredient.note}
           </Text>
         )}
+        {scale !== 1 && hasAmountInName(ingredient) && <RowRemark text='Not scaled' />}
+        <RowRemark text={remark} />
       </View>
+      {percent && <Text tone='muted'>{amountText(percent, services.device)}</Text>}
     </Touchable>
   )
 })

@@ -11,6 +11,12 @@ const SUBHEADINGS = {
   stepGroup: { 'aria-level': 3, variant: 'heading', tone: 'accent' },
 }
 
+const headingOf = (kind, text) => (
+  <Text role='heading' {...(SUBHEADINGS[kind] ?? HEADING)}>
+    {text}
+  </Text>
+)
+
 function entriesOf({ ingredients, steps }) {
   const panel = groupRows('ingredients', ingredients).flatMap(run => [
     ...(run.group ? [{ kind: 'group', key: `group ${run.rows[0].id}`, text: run.group }] : []),
@@ -29,19 +35,27 @@ function entriesOf({ ingredients, steps }) {
   ]
 }
 
-/** A revision's ingredients on their cream panel, then its steps, as one virtualised list. */
-export default function RecipeRows({ revision, header, renderIngredient, renderStep }) {
+/**
+ * A revision's ingredients on their cream panel, then its steps, as one virtualised list. `panelAction` stands beside
+ * the panel's heading, and `panelNote` under it.
+ */
+export default function RecipeRows({ revision, header, panelAction, panelNote, renderIngredient, renderStep }) {
   const entries = useMemo(() => entriesOf(revision), [revision])
 
+  const panelTop = heading => (
+    <>
+      <View style={styles.panelHeading}>
+        {heading}
+        <View style={styles.panelAction}>{panelAction}</View>
+      </View>
+      {panelNote}
+    </>
+  )
   const renderEntry = ({ item: { kind, row, number, text } }) => (
     <View style={styles[kind]}>
       {kind === 'ingredient' && renderIngredient(row)}
       {kind === 'step' && renderStep(row, number)}
-      {text && (
-        <Text role='heading' {...(SUBHEADINGS[kind] ?? HEADING)}>
-          {text}
-        </Text>
-      )}
+      {kind === 'panelTop' ? panelTop(headingOf(kind, text)) : text && headingOf(kind, text)}
     </View>
   )
   return (
@@ -68,6 +82,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  panelHeading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  // Its target is larger than its words, and takes no more room than they do.
+  panelAction: { maxWidth: '100%', marginHorizontal: -space.sm, marginVertical: -space.sm },
   group: { ...panel, paddingTop: space.gap },
   ingredient: panel,
   panelFoot: {

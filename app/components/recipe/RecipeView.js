@@ -6,6 +6,7 @@ import { revisionLabel } from '../../domain/history'
 import { formatDate } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
+import BatchRows from '../batch/BatchRows'
 import CookButton from '../cook/CookButton'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
@@ -16,11 +17,8 @@ import BranchBanner from '../history/BranchBanner'
 import OlderRevisionNotice from '../history/OlderRevisionNotice'
 import RevisionStrip from '../history/RevisionStrip'
 import RecipeMenu from '../library/RecipeMenu'
-import IngredientRow from './IngredientRow'
 import RecipeHeading from './RecipeHeading'
-import RecipeRows from './RecipeRows'
 import RecipeTools from './RecipeTools'
-import StepRow from './StepRow'
 
 /** One revision of a recipe, with all that can be done from it. */
 export default function RecipeView({ document, revision, onPick }) {
@@ -78,12 +76,7 @@ export default function RecipeView({ document, revision, onPick }) {
     >
       {isStripOpen && <RevisionStrip document={document} revision={revision} onPick={onPick} />}
       <View style={[layout.fill, layout.column]}>
-        <RecipeRows
-          revision={revision}
-          header={header}
-          renderIngredient={row => <IngredientRow ingredient={row} onPress={() => openStory(row)} />}
-          renderStep={(row, number) => <StepRow step={row} number={number} onPress={() => openStory(row)} />}
-        />
+        <BatchRows document={document} revision={revision} header={header} onPressRow={openStory} />
       </View>
     </Screen>
   )

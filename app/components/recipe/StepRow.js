@@ -4,11 +4,12 @@ import { colors, radius, space } from '../../style/tokens'
 import LineMark from '../core/LineMark'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import RowRemark from './RowRemark'
 
-/** A numbered step. `mark` replaces its circle; other props reach the Touchable. */
-export default function StepRow({ step, number, mark, textStyle, ...props }) {
+/** A numbered step, with any `remark`. `mark` replaces its circle; other props reach the Touchable. */
+export default function StepRow({ step, number, remark, mark, textStyle, ...props }) {
   return (
-    <Touchable label={`Step ${number}: ${step.text}`} style={styles.row} {...props}>
+    <Touchable label={[`Step ${number}: ${step.text}`, remark].filter(Boolean).join(' ')} style={styles.row} {...props}>
       <LineMark>
         {mark ?? (
           <View style={styles.circle}>
@@ -18,7 +19,10 @@ export default function StepRow({ step, number, mark, textStyle, ...props }) {
           </View>
         )}
       </LineMark>
-      <Text style={[styles.text, textStyle]}>{step.text}</Text>
+      <View style={styles.words}>
+        <Text style={textStyle}>{step.text}</Text>
+        <RowRemark text={remark} />
+      </View>
     </Touchable>
   )
 }
@@ -34,5 +38,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.accent,
   },
-  text: { flex: 1 },
+  words: { flex: 1 },
 })

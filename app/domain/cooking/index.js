@@ -23,3 +23,4 @@ export {
 } from './sessions.js'
 export { readSettings } from './settings.js'
 export { hasTick, ticksOf } from './ticks.js'
+export { readBatch, scalableRows } from './typing.js'

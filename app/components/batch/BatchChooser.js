@@ -1,0 +1,136 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { yieldUnitOf } from '../../domain/content'
+import { readBatch, scalableRows } from '../../domain/cooking'
+import { ingredientNamer } from '../../domain/describe'
+import { formatFactor, formatQuantity } from '../../domain/quantity'
+import { layout } from '../../style/layout'
+import { space } from '../../style/tokens'
+import Button from '../core/Button'
+import Field from '../core/Field'
+import Segmented from '../core/Segmented'
+import Select from '../core/Select'
+import Stepper from '../core/Stepper'
+import { amountKeypad } from '../editor/amountKeypad'
+
+const MULTIPLIERS = [1 / 3, 1 / 2, 1, 3 / 2, 2, 3]
+const FINE_STEP = 1 / 4
+const LARGEST = 20
+const FACTOR = 'factor'
+
+// From a value between two steps, a stepper goes to the nearer one in its direction.
+const onStep = (next, current, step) =>
+  (next > current ? Math.floor(next / step + 1e-6) : Math.ceil(next / step - 1e-6)) * step
+
+/** A batch typed as the amount of an ingredient that the cook has, or as a bare factor. */
+function TypedBatch({ revision, onScale }) {
+  const { device } = useStore().services
+  const rows = scalableRows(revision)
+  const [typed, setTyped] = useState({ rowId: rows[0]?.id ?? FACTOR, quantity: '', unit: rows[0]?.unit })
+  const [error, setError] = useState()
+  const row = rows.find(({ id }) => id === typed.rowId)
+  const nameOf = ingredientNamer(rows)
+  const type = fields => {
+    setTyped({ ...typed, ...fields })
+    setError(undefined)
+  }
+  const apply = () => {
+    const { scale, problem } = readBatch(row, typed, device)
+    setError(problem)
+    if (scale) onScale(scale)
+  }
+  return (
+    <>
+      <Select
+        label='Scale by'
+        options={[
+          ...rows.map(each => ({ value: each.id, label: nameOf(each) })),
+          { value: FACTOR, label: 'Any multiplier' },
+        ]}
+        value={typed.rowId}
+        onChange={rowId => type({ rowId, unit: rows.find(({ id }) => id === rowId)?.unit })}
+      />
+      <View style={styles.fields}>
+        <Field
+          label={row ? 'I have' : 'Times'}
+          {...amountKeypad}
+          value={typed.quantity}
+          error={error}
+          onChangeText={quantity => type({ quantity })}
+          onSubmitEditing={apply}
+          style={styles.quantity}
+        />
+        {row && (
+          <Field
+            label='Unit'
+            autoCapitalize='none'
+            autoCorrect={false}
+            value={typed.unit}
+            onChangeText={unit => type({ unit })}
+            onSubmitEditing={apply}
+            style={layout.fill}
+          />
+        )}
+      </View>
+      <Button title='Scale to this' onPress={apply} />
+    </>
+  )
+}
+
+/** Chooses how much of a revision to make: by a factor, by servings, or by what the cook has. */
+export default function BatchChooser({ revision, scale, onScale }) {
+  const { decimalMark } = useStore().services.device
+  const [isTyping, setTyping] = useState(false)
+  const { servings } = revision
+  const times = factor => formatFactor(factor, decimalMark)
+  const takeTyped = typed => {
+    setTyping(false)
+    onScale(typed)
+  }
+  return (
+    <>
+      <Segmented
+        label='Scale'
+        options={MULTIPLIERS.map(value => ({ value, label: times(value) }))}
+        value={MULTIPLIERS.find(value => Math.abs(value - scale) < 1e-6)}
+        onChange={onScale}
+      />
+      {servings >= 1 && (
+        <Stepper
+          label={yieldUnitOf(revision) ? `How many ${yieldUnitOf(revision)}` : 'Servings'}
+          value={servings * scale}
+          min={1}
+          max={Math.max(LARGEST, scale) * servings}
+          format={quantity => formatQuantity({ quantity, unit: '' }, { decimalMark })}
+          onChange={wanted => onScale(onStep(wanted, servings * scale, 1) / servings)}
+        />
+      )}
+      <Stepper
+        label='Multiplier'
+        value={scale}
+        min={FINE_STEP}
+        max={Math.max(LARGEST, scale)}
+        step={FINE_STEP}
+        format={times}
+        onChange={wanted => onScale(onStep(wanted, scale, FINE_STEP))}
+      />
+      <Button
+        title='Scale to what I have'
+        icon='scale'
+        variant='quiet'
+        aria-expanded={isTyping}
+        onPress={() => setTyping(!isTyping)}
+        style={styles.more}
+      />
+      {isTyping && <TypedBatch key={revision.id} revision={revision} onScale={takeTyped} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  more: { alignSelf: 'flex-start', marginLeft: -space.sm },
+  fields: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  quantity: { flex: 2 },
+})

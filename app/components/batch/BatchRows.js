@@ -1,0 +1,81 @@
+import { observer } from 'mobx-react-lite'
+import { useMemo } from 'react'
+
+import { useStore } from '../../context/StoreContext'
+import { baseIdsOf } from '../../domain/compare'
+import { bakersPercentages, isFlour, showAmount, totalWeight } from '../../domain/quantity'
+import { clip } from '../../domain/words'
+import SwitchRow from '../core/SwitchRow'
+import Text from '../core/Text'
+import IngredientRow from '../recipe/IngredientRow'
+import RecipeRows from '../recipe/RecipeRows'
+import StepRow from '../recipe/StepRow'
+import BatchButton from './BatchButton'
+import BatchNote from './BatchNote'
+
+const LONGEST_NAMES = 120
+const namesOf = (rows, joint) => clip(rows.map(row => row.name).join(joint), LONGEST_NAMES)
+
+function explainPercentages(revision, shares, baseIds, options) {
+  if (!shares) {
+    return revision.ingredients.some(isFlour)
+      ? 'No percentages: the flours have no amounts that add up.'
+      : 'No percentages: there is no amount to start from.'
+  }
+  const base = revision.ingredients.filter(row => baseIds.includes(row.id))
+  const start = `100% is ${namesOf(base, ' + ')}${shares.isByVolume ? ', by volume' : ''}.`
+  const { leftOut, ...weight } = totalWeight(revision, options.region)
+  if (shares.isByVolume || !weight.quantity) return start
+  const without = leftOut.length ? `, without ${namesOf(leftOut, ', ')}` : ''
+  return `${start} It all weighs ${showAmount(weight, options).text}${without}.`
+}
+
+/** A revision's rows on the Recipe screen, at the batch that the cook chose and with any baker's percentages. */
+export default observer(function BatchRows({ document, revision, header, onPressRow }) {
+  const { batches, services, settings } = useStore()
+  const { device } = services
+  const scale = batches.scaleOf(document.id)
+  const hasPercentages = batches.hasPercentages(document.id)
+  const [baseIds, shares] = useMemo(() => {
+    if (!hasPercentages) return []
+    const ids = baseIdsOf(document, revision)
+    return [ids, bakersPercentages(revision, ids, device.region)]
+  }, [hasPercentages, document, revision, device])
+
+  const button = (
+    <BatchButton revision={revision} scale={scale} onScale={chosen => batches.setScale(document.id, chosen)}>
+      <SwitchRow
+        label='Baker’s percentages'
+        value={hasPercentages}
+        onChange={isOn => batches.setPercentages(document.id, isOn)}
+      />
+    </BatchButton>
+  )
+  const note = (
+    <>
+      <BatchNote revision={revision} scale={scale} />
+      {hasPercentages && (
+        <Text variant='small' tone='muted'>
+          {explainPercentages(revision, shares, baseIds, { ...device, scale, units: settings.unitDisplay })}
+        </Text>
+      )}
+    </>
+  )
+  return (
+    <RecipeRows
+      revision={revision}
+      header={header}
+      panelAction={button}
+      panelNote={note}
+      renderIngredient={row => (
+        <IngredientRow
+          ingredient={row}
+          scale={scale}
+          percent={shares?.percents.get(row.id)}
+          onPress={() => onPressRow(row)}
+        />
+      )}
+      renderStep={(row, number) => <StepRow step={row} number={number} onPress={() => onPressRow(row)} />}
+    />
+  )
+})

@@ -1,0 +1,40 @@
+import { Platform, StyleSheet, View } from 'react-native'
+import Bar from 'react-native-progress/Bar'
+import { useReducedMotion } from 'react-native-reanimated'
+
+import { layout } from '../../style/layout'
+import { colors } from '../../style/tokens'
+import Text from './Text'
+
+/** A bar for `done` of `total`, with the `words` that say so beside it. */
+export default function ProgressBar({ label, done, total, words, style }) {
+  return (
+    <View
+      accessible
+      role='progressbar'
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={done}
+      aria-valuetext={words}
+      style={[layout.row, style]}
+    >
+      <Bar
+        progress={total && done / total}
+        animated={!useReducedMotion()}
+        useNativeDriver={Platform.OS !== 'web'}
+        width={null}
+        height={8}
+        borderWidth={0}
+        color={colors.brand}
+        unfilledColor={colors.rule}
+        style={layout.fill}
+      />
+      <Text variant='label' tone='muted' style={styles.words}>
+        {words}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ words: { minWidth: 96, textAlign: 'right' } })
