@@ -72,10 +72,10 @@ const wordsAround = (text, measures) =>
 /**
  * Which number of a step became which when it was reworded. `pairs` are `{ left, right, isChanged }`, in the order of
  * the right text. `removed` and `added` have no counterpart of their kind. `unsure` has the `left` and `right` ones that
- * may or may not belong together: show their words, and follow none of them.
+ * may or may not belong together: show their words, and follow none of them. `read` may be a cached `measuresIn`.
  */
-export function pairMeasures(leftText, rightText) {
-  const [lefts, rights] = [leftText, rightText].map(measuresIn)
+export function pairMeasures(leftText, rightText, read = measuresIn) {
+  const [lefts, rights] = [leftText, rightText].map(text => read(text))
   const partners = new Map()
   const onlyNumbersDiffer =
     lefts.length === rights.length &&

@@ -1,4 +1,4 @@
-export { endsOf, scaleAmount } from './amount.js'
+export { endsOf, meantBy, scaleAmount } from './amount.js'
 export { atOwnBatch, hasAmountInName, scaleForAmount, scaleForServings } from './batch.js'
 export { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 export { parseQuantity } from './parseQuantity.js'
@@ -15,4 +15,4 @@ export {
 export { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'
 export { isFlour } from './staples.js'
 export { showAmount } from './showAmount.js'
-export { convertQuantity, isUnitWord, unitInfo } from './units.js'
+export { convertQuantity, isUnitWord, REFERENCE_UNITS, unitInfo } from './units.js'

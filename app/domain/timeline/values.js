@@ -1,0 +1,103 @@
+import { baseIdsOf, hasOwnBase } from '../compare/index.js'
+import { amountText } from '../describe/index.js'
+import {
+  againstBase,
+  convertQuantity,
+  endsOf,
+  isFlour,
+  matchShares,
+  meantBy,
+  PERCENT,
+  perServing,
+  REFERENCE_UNITS,
+  showAmount,
+} from '../quantity/index.js'
+import { findIn } from './variables.js'
+
+const bases = new WeakMap()
+
+/** The rows of a revision that its percentages start from. One base serves the whole history. */
+export function baseRowsIn(document, revision) {
+  if (!bases.has(document)) bases.set(document, new Set(baseIdsOf(document, ...document.revisions)))
+  const ids = bases.get(document)
+  const rows = revision.ingredients.filter(({ id }) => ids.has(id))
+  // A row that was a flour in one revision may have been overwritten with seeds in the next.
+  const flours = rows.length > 1 && !hasOwnBase(document) ? rows.filter(isFlour) : []
+  return flours.length ? flours : rows
+}
+
+// Each gives a row's amount on that basis, or nothing where the revision has no servings, or no base that adds up.
+const SHARES = {
+  serving: (row, { servings }) => perServing({ servings, ingredients: [row] })?.ingredients[0],
+  percent(row, revision, document, region) {
+    const base = baseRowsIn(document, revision)
+    const ingredients = [...base.filter(other => other !== row), row]
+    const baseIds = base.map(({ id }) => id)
+    return againstBase({ ingredients }, baseIds, region)?.ingredients.at(-1)
+  },
+}
+
+const unitsMet = new WeakMap()
+
+/** The one unit that stands for all those of a variable that convert to this one: "g" for "kg", "clove" for "cloves". */
+function commonUnit(variable, unit, region) {
+  if (!unitsMet.has(variable)) unitsMet.set(variable, Object.values(REFERENCE_UNITS))
+  const units = unitsMet.get(variable)
+  return units.find(other => convertQuantity(1, unit, other, region) !== null) ?? units[units.push(unit) - 1]
+}
+
+// Shares that differ only past the figures shown were the same try, as far as a cook can tell.
+const figuresOf = (size, isShare) => size.toPrecision(!isShare ? 6 : size < 100 ? 3 : 4)
+
+const sized = (axis, [low, high], isShare) => ({
+  key: `${figuresOf(low, isShare)}–${figuresOf(high, isShare)} ${axis}`,
+  ...(Number.isFinite(high) && { axis, low, high }),
+})
+
+function amountValue(variable, amount, isShare, region) {
+  const { unit, per, isByVolume } = amount
+  const common = commonUnit(variable, unit, region)
+  const sizes = endsOf(amount).map(end => convertQuantity(meantBy(end, unit), unit, common, region))
+  const axis = [common, per && `per ${per}`, isByVolume && 'by volume'].filter(Boolean).join(' ')
+  const isRounded = isShare && Number.isFinite(sizes[1])
+  return { ...sized(axis, sizes, isShare), amount: isRounded ? matchShares(null, amount, region)[1] : amount }
+}
+
+/** A weight or volume in a step, as if it were an ingredient: it too follows the batch. */
+const asRow = ({ kind, name, value, valueMax }) =>
+  REFERENCE_UNITS[kind] && {
+    name,
+    quantity: value,
+    ...(valueMax !== value && { quantityMax: valueMax }),
+    unit: REFERENCE_UNITS[kind],
+  }
+
+/**
+ * A variable's value in a revision, or null where it has none: `{ row, place, measure?, key, amount?, axis?, low?, high? }`.
+ * Two values are the same exactly when their `key`s are, however they are written; it is null where the `basis`
+ * ('amount', 'serving' or 'percent') can't be worked out. Those with one `axis` compare by `low` and `high`.
+ */
+export function valueIn(document, variable, revision, { basis = 'amount', region } = {}) {
+  const found = findIn(document, variable, revision)
+  if (!found) return null
+  const { row, measure } = found
+  if (variable.kind === 'step') return { ...found, key: row.text.normalize() }
+  const written = measure ? basis !== 'amount' && asRow(measure) : row
+  if (!written) return { ...found, ...sized(measure.kind, [measure.value, measure.valueMax]) }
+  if (written.quantity == null) return { ...found, key: `no amount ${row.unit}`, amount: row }
+  const amount = basis === 'amount' ? written : SHARES[basis](written, revision, document, region)
+  return { ...found, ...(amount ? amountValue(variable, amount, basis !== 'amount', region) : { key: null }) }
+}
+
+/** A value in words, as `{ text, written }`. `options` and `written` are as for `showAmount`. */
+export function showValue(value, options) {
+  const plain = text => ({ text, written: null })
+  if (!value) return plain('None')
+  const { key, amount, measure, row } = value
+  if (key === null) return plain('Not known')
+  if (!amount) return plain(measure?.text ?? row.text)
+  if (amount.quantity == null) return plain(amount.unit || 'No amount')
+  if (amount.unit === PERCENT) return plain(amountText(amount, options) + (amount.isByVolume ? ' by volume' : ''))
+  const shown = showAmount(amount, options)
+  return amount.per ? { ...shown, text: `${shown.text} per ${amount.per}` } : shown
+}
