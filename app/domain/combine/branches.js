@@ -1,14 +1,14 @@
 import { contentKey, LISTS } from '../content/index.js'
-import { ancestryOf, byCreation, currentRevision, headsOf, parentIdsOf, revisionOf } from '../history/index.js'
+import { ancestryOf, homeLineOf, isCurrent, parentIdsOf, revisionOf } from '../history/index.js'
 
 const familyOf = revision => parentIdsOf(revision).sort().join()
 
 // Equal for revisions between which a comparison finds no change.
 const keyOf = revision => contentKey(revision) + JSON.stringify(LISTS.map(list => revision[list].map(row => row.id)))
 
-function findOpenBranches(revisions, current) {
-  const heads = new Set(headsOf(revisions))
-  const others = [...heads].filter(head => head !== current).sort(byCreation)
+function findOpenBranches({ revisions, current, heads: allHeads }) {
+  const heads = new Set(allHeads)
+  const others = allHeads.filter(head => head !== current)
   if (!others.length) return []
   const builtOn = new Map(others.map(head => [familyOf(head), new Set()]))
   for (const revision of revisions) if (!heads.has(revision)) builtOn.get(familyOf(revision))?.add(keyOf(revision))
@@ -26,20 +26,17 @@ function findOpenBranches(revisions, current) {
 const found = new WeakMap()
 
 /**
- * The heads that differ from the current revision and from each other, newest first. When two cooks made the same
+ * The heads of one line, the main one unless a revision of another is given, that differ from its current revision
+ * and from each other, newest first. When two cooks made the same
  * revision from the same parents and work went on from one, its twin holds nothing to combine and doesn't count.
  * Callers share the list, so none may change it.
  */
-export function openBranchesOf(document) {
-  const { revisions } = document
-  const current = currentRevision(document)
-  if (found.get(revisions)?.current !== current)
-    found.set(revisions, { current, open: findOpenBranches(revisions, current) })
-  return found.get(revisions).open
+export function openBranchesOf(document, revisionId) {
+  const line = homeLineOf(document, revisionId)
+  if (!found.has(line)) found.set(line, findOpenBranches(line))
+  return found.get(line)
 }
 
-/** Whether the left is current and the right is still outside it. A kept address may name a pair combined since. */
+/** Whether the left is current in its line and the right is still outside it. A kept address may name a pair combined since. */
 export const canCombine = (document, leftId, rightId) =>
-  leftId === document.currentRevisionId &&
-  Boolean(revisionOf(document, rightId)) &&
-  !ancestryOf(document, leftId).has(rightId)
+  isCurrent(document, leftId) && Boolean(revisionOf(document, rightId)) && !ancestryOf(document, leftId).has(rightId)

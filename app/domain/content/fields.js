@@ -66,6 +66,7 @@ export const REVISION_FACTS = [
   'parentRevisionId',
   'mergedRevisionId',
   'restoredFromId',
+  'variantId',
   'authorLabel',
   'createdAt',
   'changeSummary',

@@ -1,4 +1,5 @@
 import { FORMAT_VERSION, LIMITS, STORED_LIMITS } from '../content/index.js'
+import { withMainCurrent } from '../history/index.js'
 import { allSessionsOf } from '../marks/index.js'
 import { checkLinks, checkRows } from './checkLinks.js'
 import { setApart, withDevice } from './device.js'
@@ -60,7 +61,7 @@ function toDocument(fields, limits) {
   checkLinks(document)
   checkRows(document)
   const { title, tags } = document.revisions.find(({ id }) => id === document.currentRevisionId)
-  return Object.assign(document, { title, tags })
+  return withMainCurrent(Object.assign(document, { title, tags }))
 }
 
 /** Reads a file that this device wrote: of any size, and with what belongs to this device. */

@@ -2,21 +2,26 @@ import * as v from 'valibot'
 
 import { sameContent } from '../compare/index.js'
 import { summarySchema } from '../document/index.js'
-import { addRevision, currentRevision, revisionOf } from '../history/index.js'
+import { addRevision, addVariant, checkVariantName, homeLineOf, placeOf, revisionOf } from '../history/index.js'
 
 /**
- * What saving would do. `origin` is as for `addRevision`. `branchesFrom` is the current revision, when the new one
- * won't descend from it directly; `problem` is why it can't be saved.
+ * What saving would do. `origin` is as for `addRevision`, or has a `variantName` to start a variant. `branchesFrom` is
+ * the line's current revision, when the new one won't descend from it directly; `problem` is why it can't be saved.
  */
 export function planSave(document, content, origin) {
-  const { parentRevisionId, mergedRevisionId, changeSummary } = origin
   const parent = parentOfDraft(document, origin)
-  const onCurrent = [parentRevisionId, mergedRevisionId].includes(document.currentRevisionId)
+  const { parentRevisionId, mergedRevisionId } = placeOf(document, origin)
+  const { changeSummary, variantName } = origin
+  const { current } = homeLineOf(document, parent.id)
+  const startsVariant = variantName !== undefined
+  const onCurrent = [parentRevisionId, mergedRevisionId].includes(current.id)
   const [issue] = v.safeParse(summarySchema, changeSummary).issues ?? []
   return {
-    makesRevision: !onCurrent || Boolean(mergedRevisionId || changeSummary) || !sameContent(parent, content),
-    branchesFrom: onCurrent ? null : currentRevision(document),
+    makesRevision:
+      startsVariant || !onCurrent || Boolean(mergedRevisionId || changeSummary) || !sameContent(parent, content),
+    branchesFrom: onCurrent || startsVariant ? null : current,
     problem: issue ? `The summary ${issue.message}.` : null,
+    nameProblem: startsVariant ? checkVariantName(document, variantName) : null,
   }
 }
 
@@ -28,9 +33,10 @@ export function parentOfDraft(document, { parentRevisionId, mergedRevisionId = p
   return revisionOf(document, parentRevisionId)
 }
 
-/** The document with the draft frozen as its current revision, or the same document if there is nothing to save. */
+/** The document with the draft frozen as its line's current revision, or the same document if there is nothing to save. */
 export function saveDraft(document, content, origin, stamp) {
   const { makesRevision, problem } = planSave(document, content, origin)
   if (problem) throw new Error(problem)
-  return makesRevision ? addRevision(document, content, origin, stamp) : document
+  if (!makesRevision) return document
+  return (origin.variantName === undefined ? addRevision : addVariant)(document, content, origin, stamp)
 }

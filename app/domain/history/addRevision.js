@@ -1,33 +1,48 @@
 import { contentOf, FORMAT_VERSION } from '../content/index.js'
+import { homeLineOf, lineOf, withCurrent } from './lines.js'
+import { revisionOf } from './lookup.js'
 
 const present = fields => Object.fromEntries(Object.entries(fields).filter(([, value]) => value))
 
+/** A revision made from a one-off try goes on from where the try left its line, and has the try as its second parent. */
+export function placeOf(document, { parentRevisionId = null, mergedRevisionId, variantId }) {
+  const asGiven = { parentRevisionId, mergedRevisionId, variantId }
+  const hasLines = document.markVersions || document.revisions.some(revision => revision.variantId)
+  if (variantId || !hasLines) return asGiven
+  let base = parentRevisionId
+  while (!mergedRevisionId && lineOf(document, base).kind === 'try') base = revisionOf(document, base).parentRevisionId
+  return {
+    ...asGiven,
+    ...(base && base !== parentRevisionId && { parentRevisionId: base, mergedRevisionId: parentRevisionId }),
+    variantId: homeLineOf(document, parentRevisionId).id,
+  }
+}
+
 /**
- * Freezes `content` as the next revision and makes it current.
- * `origin` is `{ parentRevisionId, changeSummary, mergedRevisionId?, restoredFromId? }`.
+ * Freezes `content` as the next revision of its parent's line, or of the line `variantId`, and so as that line's current
+ * one. `origin` is `{ parentRevisionId, changeSummary, mergedRevisionId?, restoredFromId?, variantId? }`.
  * `stamp` is `{ now: Date, newId: () => string, authorLabel? }`.
  */
 export function addRevision(document, content, origin, { now, newId, authorLabel }) {
-  const { parentRevisionId = null, changeSummary = '', mergedRevisionId, restoredFromId } = origin
+  const { changeSummary = '', restoredFromId } = origin
+  const { parentRevisionId, mergedRevisionId, variantId } = placeOf(document, origin)
   const revision = {
     id: newId(),
     recipeId: document.id,
     number: (document.revisions.at(-1)?.number ?? 0) + 1,
     parentRevisionId,
-    ...present({ mergedRevisionId, restoredFromId, authorLabel }),
+    ...present({ mergedRevisionId, restoredFromId, variantId, authorLabel }),
     createdAt: now.toISOString(),
     changeSummary,
     ...contentOf(content),
   }
-  return {
-    ...document,
-    title: revision.title,
-    tags: revision.tags,
-    updatedAt: revision.createdAt,
-    currentRevisionId: revision.id,
-    revisions: [...document.revisions, revision],
-  }
+  const longer = { ...document, updatedAt: revision.createdAt, revisions: [...document.revisions, revision] }
+  return variantId ? longer : withCurrent(longer, revision)
 }
+
+/** Records what was cooked once, on a line of its own with no name. It changes no line's current revision. */
+export const addTry = (document, content, origin, stamp) =>
+  addRevision(document, content, { ...origin, variantId: stamp.newId() }, stamp)
 
 export function createDocument(content, changeSummary, stamp) {
   const empty = {

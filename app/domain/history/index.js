@@ -1,4 +1,4 @@
-export { addRevision, createDocument } from './addRevision.js'
+export { addRevision, addTry, createDocument, placeOf } from './addRevision.js'
 export { ancestryOf, headsOf, nearestCommonAncestors, parentIdsOf } from './ancestry.js'
 export {
   bestFirst,
@@ -14,6 +14,37 @@ export {
   tallyOf,
   tastingsOf,
 } from './cooks.js'
+export {
+  isKeeper,
+  isSummaryEdited,
+  pinKeeper,
+  relabelRevision,
+  revisionName,
+  revisionTitle,
+  summaryOf,
+  unpinKeeper,
+} from './labels.js'
+export {
+  homeLineOf,
+  isCurrent,
+  lineName,
+  lineOf,
+  linesOf,
+  mainLineOf,
+  variantsOf,
+  withMainCurrent,
+  withNewestCurrent,
+} from './lines.js'
 export { currentRevision, linkedRevisionId, revisionLabel, revisionOf } from './lookup.js'
 export { byCreation, parentsFirst } from './order.js'
 export { combinedSummary, keepBranch, restoreRevision } from './reuse.js'
+export {
+  addVariant,
+  bringBack,
+  checkVariantName,
+  keepAsVariant,
+  makeMain,
+  putAway,
+  renameVariant,
+  startVariant,
+} from './variants.js'

@@ -1,6 +1,7 @@
 import { formatDate } from '../text/index.js'
 import { clip } from '../words/index.js'
 import { addRevision } from './addRevision.js'
+import { homeLineOf } from './lines.js'
 import { revisionOf } from './lookup.js'
 
 const QUOTED = 80
@@ -11,11 +12,11 @@ function mention({ changeSummary, parentRevisionId, createdAt }) {
   return changeSummary.trim() ? `“${clip(changeSummary, QUOTED)}”` : `the revision of ${formatDate(createdAt)}`
 }
 
-/** Brings an older revision's content back, row ids included, as a child of the current one. */
+/** Brings an older revision's content back, row ids included, as a child of its line's current one. */
 export function restoreRevision(document, revisionId, stamp) {
   const old = revisionOf(document, revisionId)
   const changeSummary = `Restored ${mention(old)}`
-  const origin = { parentRevisionId: document.currentRevisionId, restoredFromId: old.id, changeSummary }
+  const origin = { parentRevisionId: homeLineOf(document, old.id).current.id, restoredFromId: old.id, changeSummary }
   return addRevision(document, old, origin, stamp)
 }
 

@@ -3,6 +3,7 @@ export const MARK_LIMITS = { name: 300, summary: 2000, notes: 200000, scale: 100
 
 const text = max => value => typeof value === 'string' && (value.length <= max || [...value].length <= max)
 const isName = text(MARK_LIMITS.name)
+export const isId = value => typeof value === 'string' && /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(value)
 const isFlag = value => value === true
 const isTime = value => typeof value === 'string' && value.length === 24 && new Date(value).toJSON() === value
 const isRating = value => value === null || [1, 2, 3, 4, 5].includes(value)
@@ -48,7 +49,8 @@ export const KINDS = {
   revisionName: { label: 'revision name', accepts: isName, join: everyName },
   summary: { label: 'corrected summary', accepts: text(MARK_LIMITS.summary), join: everyName },
   variantName: { label: 'variant name', accepts: isName, join: everyName },
-  variantState: { label: 'variant state', accepts: isName, join: latest },
+  putAway: { label: 'variant put away', accepts: isName, join: latest },
+  line: { label: 'branch kept as a variant', accepts: isId, join: latest },
   flour: { label: 'choice of flour', accepts: value => typeof value === 'boolean', join: latest },
 
   // Held by a cook. Its notes stand in its plain fields, and are checked there.

@@ -1,7 +1,7 @@
 import { deepEqual } from 'fast-equals'
 
 import { setApart } from '../document/index.js'
-import { byCreation, headsOf } from '../history/index.js'
+import { withNewestCurrent } from '../history/index.js'
 import { allSessionsOf, authorsIn, changedMarks, furtherTastingsOf, joinMarks, withSessions } from '../marks/index.js'
 import { ascending } from '../text/index.js'
 import { lossesIn } from './losses.js'
@@ -39,14 +39,7 @@ export function mergeDocuments(local, incoming) {
   const { shared } = setApart(incoming)
   const { revisions, arrived: newRevisions } = mergeRevisions(local, shared)
   const { all, changes } = mergeSessions(local, shared)
-  const current = headsOf(revisions).sort(byCreation).at(-1)
-  const united = {
-    ...uniteFields(joinMarks(local, shared), shared, SETTLED),
-    title: current.title ?? local.title,
-    tags: current.tags ?? local.tags,
-    currentRevisionId: current.id,
-    revisions,
-  }
+  const united = withNewestCurrent({ ...uniteFields(joinMarks(local, shared), shared, SETTLED), revisions })
   const updatedAt = [local.updatedAt, shared.updatedAt].sort().at(-1)
   const isSame = deepEqual(united, local) && deepEqual(all, allSessionsOf(local))
   const document = isSame ? local : withSessions({ ...united, updatedAt }, all.sort(byStart))

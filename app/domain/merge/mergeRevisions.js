@@ -4,8 +4,10 @@ import { FIELDS, isBlank, LISTS, REVISION_FACTS, sameValue, valueOf } from '../c
 import { byCreation, parentsFirst, revisionOf } from '../history/index.js'
 import { uniteFields } from './uniteFields.js'
 
+// An app that knows no lines may have left `variantId` out, so it is taken from whichever file has it.
+const OWN_FACTS = REVISION_FACTS.filter(key => key !== 'variantId')
 // The number is each device's own, and a reader may have filled in the rest.
-const FROZEN_FACTS = REVISION_FACTS.filter(key => key !== 'number' && key !== 'recipeId')
+const FROZEN_FACTS = OWN_FACTS.filter(key => key !== 'number' && key !== 'recipeId')
 const FROZEN_DETAILS = FIELDS.recipe.filter(field => !field.inherited)
 
 // An app that doesn't know a late field may have left it out.
@@ -16,6 +18,7 @@ const agree = (fields, held, sent) =>
 
 const isIntact = (held, sent) =>
   FROZEN_FACTS.every(key => (held[key] ?? '') === (sent[key] ?? '')) &&
+  deepEqual(held.variantId ?? sent.variantId, sent.variantId ?? held.variantId) &&
   agree(FROZEN_DETAILS, held, sent) &&
   LISTS.every(
     list =>
@@ -44,7 +47,7 @@ function reconcile(held, sent) {
   }
   const rows = list => held[list].map((row, at) => uniteFields(row, sent[list][at], keysOf(list, row)))
   const whole = {
-    ...uniteFields(held, sent, [...REVISION_FACTS, ...LISTS, ...keysOf('recipe', held)]),
+    ...uniteFields(held, sent, [...OWN_FACTS, ...LISTS, ...keysOf('recipe', held)]),
     ingredients: rows('ingredients'),
     steps: rows('steps'),
   }

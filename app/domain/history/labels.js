@@ -1,0 +1,37 @@
+import { markOf, setMark } from '../marks/index.js'
+import { homeLineOf } from './lines.js'
+import { revisionLabel, revisionOf } from './lookup.js'
+
+export const isKeeper = (document, revisionId) => Boolean(markOf(document, 'keeper', revisionId))
+
+/** Pins a revision as the keeper of its line, and unpins the others. */
+export function pinKeeper(document, revisionId, stamp) {
+  const others = homeLineOf(document, revisionId).keepers.filter(({ id }) => id !== revisionId)
+  const cleared = others.reduce((held, { id }) => unpinKeeper(held, id, stamp), document)
+  return setMark(cleared, { kind: 'keeper', on: revisionId, value: true }, stamp)
+}
+
+export const unpinKeeper = (document, revisionId, stamp) =>
+  setMark(document, { kind: 'keeper', on: revisionId, value: null }, stamp)
+
+/** The name that a cook gave a revision, or ''. */
+export const revisionName = (document, revision) => markOf(document, 'revisionName', revision.id) ?? ''
+
+/** "r4", or "r4 · Christmas loaf". */
+export const revisionTitle = (document, revision) =>
+  [revisionLabel(revision), revisionName(document, revision)].filter(Boolean).join(' · ')
+
+/** A revision's summary as it reads now, with any correction. */
+export const summaryOf = (document, revision) => markOf(document, 'summary', revision.id) ?? revision.changeSummary
+
+export const isSummaryEdited = (document, revision) => summaryOf(document, revision) !== revision.changeSummary
+
+/** Names a revision and corrects its summary. A blank name is none, and the summary as it was saved is no correction. */
+export function relabelRevision(document, revisionId, { name, summary }, stamp) {
+  const isAsSaved = summary?.trim() === revisionOf(document, revisionId).changeSummary.trim()
+  const edits = [
+    name !== undefined && { kind: 'revisionName', value: name.trim() || null },
+    summary !== undefined && { kind: 'summary', value: isAsSaved ? null : summary.trim() },
+  ]
+  return edits.filter(Boolean).reduce((held, edit) => setMark(held, { ...edit, on: revisionId }, stamp), document)
+}

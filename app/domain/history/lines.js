@@ -1,0 +1,107 @@
+import { isId, markOf, marksOf } from '../marks/index.js'
+import { ancestryOf, headsOf } from './ancestry.js'
+import { revisionOf } from './lookup.js'
+import { byCreation } from './order.js'
+
+// Another app may have kept something else under that name.
+const savedIn = ({ variantId }) =>
+  typeof variantId === 'string' && isId(variantId.toLowerCase()) ? variantId.toLowerCase() : null
+
+/** Revisions by the id of their line, which is null for the main line. That one is first, and never empty. */
+function groupByLine({ revisions }, moved) {
+  const [first] = revisions.filter(({ parentRevisionId }) => !parentRevisionId).sort(byCreation)
+  const mainId = savedIn(first)
+  const groups = new Map([[null, []]])
+  for (const revision of revisions) {
+    const savedId = savedIn(revision)
+    const id = moved.get(revision.id) ?? (savedId === mainId ? null : savedId)
+    if (!groups.has(id)) groups.set(id, [])
+    groups.get(id).push(revision)
+  }
+  return groups.get(null).length ? groups : groupByLine({ revisions }, new Map())
+}
+
+// A line can go on by way of another, as in a file from an app that knows no lines. What it went on from is no head.
+function headsWithin(document, revisions) {
+  const heads = headsOf(revisions)
+  if (heads.length < 2) return heads
+  const parentIds = heads.flatMap(({ parentRevisionId, mergedRevisionId }) => [parentRevisionId, mergedRevisionId])
+  const behind = ancestryOf(document, ...parentIds.filter(Boolean))
+  return heads.filter(({ id }) => !behind.has(id)).sort(byCreation)
+}
+
+function describeLine(document, id, revisions) {
+  const name = (id && markOf(document, 'variantName', id)) || ''
+  const heads = headsWithin(document, revisions)
+  const stated = !id && revisions.findLast(revision => revision.id === document.currentRevisionId)
+  const current = stated || heads.at(-1)
+  const kind = id ? (name ? 'variant' : 'try') : 'main'
+  // The mark names the revision that was put away, so work that it hadn't seen brings the variant out again.
+  const isPutAway = kind === 'variant' && markOf(document, 'putAway', id) === current.id
+  return { id, kind, name, isPutAway, revisions, heads, current, keepers: [] }
+}
+
+function indexLines(document) {
+  const groups = groupByLine(document, marksOf(document, 'line'))
+  const [main, ...others] = [...groups].map(([id, revisions]) => describeLine(document, id, revisions))
+  const own = new Map()
+  for (const line of others) for (const { id } of line.revisions) own.set(id, line)
+  const homes = new Map()
+  const pinned = marksOf(document, 'keeper')
+  for (const revision of document.revisions) {
+    const line = own.get(revision.id)
+    const home = line?.kind === 'try' ? homes.get(revision.parentRevisionId) : line
+    if (home) homes.set(revision.id, home)
+    if (pinned.has(revision.id)) (home ?? main).keepers.unshift(revision)
+  }
+  const startOf = line => line.revisions.reduce((a, b) => (byCreation(a, b) < 0 ? a : b))
+  const starts = new Map(others.map(line => [line, startOf(line)]))
+  others.sort((a, b) => byCreation(starts.get(a), starts.get(b)))
+  return { main, all: [main, ...others], own, homes }
+}
+
+const indexes = new WeakMap()
+
+function indexOf(document) {
+  if (!indexes.has(document)) indexes.set(document, indexLines(document))
+  return indexes.get(document)
+}
+
+/**
+ * The main line, then the others from the oldest, as `{ id, kind, name, isPutAway, revisions, heads, current, keepers }`.
+ * `kind` is 'main', 'variant' or 'try', and the main line's `id` is null. Callers share these, so none may change them.
+ */
+export const linesOf = document => indexOf(document).all
+
+export const mainLineOf = document => indexOf(document).main
+
+/** The variants on offer: those with a name that aren't put away. */
+export const variantsOf = document => linesOf(document).filter(line => line.kind === 'variant' && !line.isPutAway)
+
+/** The line that a revision belongs to. */
+export const lineOf = (document, revisionId) => indexOf(document).own.get(revisionId) ?? mainLineOf(document)
+
+/** The same, except that a one-off try counts with the line that it was tried from. */
+export const homeLineOf = (document, revisionId) => indexOf(document).homes.get(revisionId) ?? mainLineOf(document)
+
+/** Whether this is the current revision of the main line or of a variant. */
+export const isCurrent = (document, revisionId) => homeLineOf(document, revisionId).current.id === revisionId
+
+export const lineName = ({ kind, name }) => ({ main: 'Main recipe', try: 'One-off try', variant: name })[kind]
+
+/** The document with this revision as its current one, which gives the recipe its title and tags. */
+export const withCurrent = (document, { id, title = document.title, tags = document.tags }) => ({
+  ...document,
+  title,
+  tags,
+  currentRevisionId: id,
+})
+
+/** The document with the main line's newest head as its current revision. */
+export const withNewestCurrent = document => withCurrent(document, mainLineOf(document).heads.at(-1))
+
+/** The document itself, unless its current revision is outside the main line. */
+export const withMainCurrent = document =>
+  mainLineOf(document).current === revisionOf(document, document.currentRevisionId)
+    ? document
+    : withNewestCurrent(document)

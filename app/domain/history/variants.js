@@ -1,0 +1,85 @@
+import { MARK_LIMITS, setMark } from '../marks/index.js'
+import { fold } from '../text/index.js'
+import { addRevision } from './addRevision.js'
+import { ancestryOf } from './ancestry.js'
+import { isKeeper, pinKeeper } from './labels.js'
+import { lineName, lineOf, linesOf, mainLineOf, withMainCurrent } from './lines.js'
+import { revisionOf } from './lookup.js'
+
+const tidy = name => name.trim().replace(/\s+/g, ' ')
+
+/** Why a variant can't have this name, or null. `variantId` is the one that is being renamed. */
+export function checkVariantName(document, name, variantId) {
+  if (!tidy(name)) return 'Give the variant a name.'
+  if ([...tidy(name)].length > MARK_LIMITS.name) return `A name can have up to ${MARK_LIMITS.name} characters.`
+  const others = linesOf(document).filter(line => line.kind !== 'try' && !line.isPutAway && line.id !== variantId)
+  const namesake = others.find(line => fold(lineName(line)) === fold(tidy(name)))
+  return namesake ? `This recipe already has “${lineName(namesake)}”.` : null
+}
+
+export function renameVariant(document, variantId, name, stamp) {
+  const problem = checkVariantName(document, name, variantId)
+  if (problem) throw new Error(problem)
+  return setMark(document, { kind: 'variantName', on: variantId, value: tidy(name) }, stamp)
+}
+
+/** As `addRevision`, but the revision starts a variant called `origin.variantName`. */
+export function addVariant(document, content, origin, stamp) {
+  const variantId = stamp.newId()
+  const named = renameVariant(document, variantId, origin.variantName, stamp)
+  return addRevision(named, content, { ...origin, variantId }, stamp)
+}
+
+/** Starts a variant whose first revision reads as this one does. */
+export function startVariant(document, revisionId, variantName, stamp) {
+  const origin = { parentRevisionId: revisionId, variantName, changeSummary: `Started “${tidy(variantName)}”` }
+  return addVariant(document, revisionOf(document, revisionId), origin, stamp)
+}
+
+/**
+ * Moves a head, with the revisions that lead only to it, out of its line and into a new variant. Closing the branch
+ * with a revision instead would record its changes as undone, and the next Combine would take them out of the variant.
+ */
+export function keepAsVariant(document, headId, name, stamp) {
+  const { heads, revisions } = lineOf(document, headId)
+  const otherIds = heads.map(({ id }) => id).filter(id => id !== headId)
+  if (!otherIds.length || otherIds.length === heads.length) throw new Error('That branch is no longer open.')
+  const [own, shared] = [ancestryOf(document, headId), ancestryOf(document, ...otherIds)]
+  const variantId = stamp.newId()
+  const moved = revisions
+    .filter(({ id }) => own.has(id) && !shared.has(id))
+    .reduce(
+      (held, { id }) => setMark(held, { kind: 'line', on: id, value: variantId }, stamp),
+      renameVariant(document, variantId, name, stamp),
+    )
+  return withMainCurrent(moved)
+}
+
+function variantOf(document, variantId) {
+  const line = linesOf(document).find(({ id, kind }) => id === variantId && kind === 'variant')
+  if (!line) throw new Error('That variant is no longer here.')
+  return line
+}
+
+export const putAway = (document, variantId, stamp) =>
+  setMark(document, { kind: 'putAway', on: variantId, value: variantOf(document, variantId).current.id }, stamp)
+
+export const bringBack = (document, variantId, stamp) =>
+  setMark(document, { kind: 'putAway', on: variantId, value: null }, stamp)
+
+const withPinOf = (document, { id }, stamp) =>
+  isKeeper(document, id) ? pinKeeper(document, document.revisions.at(-1).id, stamp) : document
+
+/**
+ * The main line goes on with a variant's current content, and the variant is put away. With `formerName`, what was the
+ * main recipe goes on as a variant of that name. Both are ordinary revisions, so they merge like any other.
+ */
+export function makeMain(document, variantId, { formerName }, stamp) {
+  const { name, current: taken } = variantOf(document, variantId)
+  const former = mainLineOf(document).current
+  let held = putAway(document, variantId, stamp)
+  if (formerName !== undefined) held = withPinOf(startVariant(held, former.id, formerName, stamp), former, stamp)
+  const changeSummary = `Made “${name}” the main recipe`
+  held = addRevision(held, taken, { parentRevisionId: former.id, mergedRevisionId: taken.id, changeSummary }, stamp)
+  return withPinOf(held, taken, stamp)
+}
