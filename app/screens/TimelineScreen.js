@@ -5,7 +5,7 @@ import Screen from '../components/core/Screen'
 import PickedPair from '../components/history/PickedPair'
 import TimelineList from '../components/history/TimelineList'
 import TimelineTools from '../components/history/TimelineTools'
-import { bestRevisionOf, revisionOf } from '../domain/history'
+import { bestRevisionsOf, revisionOf } from '../domain/history'
 import { countOf } from '../domain/text'
 import { layOutTimeline, searchTimeline } from '../domain/timeline'
 
@@ -14,13 +14,14 @@ const togglePick = (ids, id) => (ids.includes(id) ? ids.filter(other => other !=
 function Timeline({ document }) {
   const [query, setQuery] = useState('')
   const [cookedOnly, setCookedOnly] = useState(false)
+  const [bestOnly, setBestOnly] = useState(false)
   const [pickedIds, setPickedIds] = useState([])
   const pick = useCallback(id => setPickedIds(ids => togglePick(ids, id)), [])
   const { entries, laneCount } = useMemo(() => layOutTimeline(document), [document])
-  const best = useMemo(() => bestRevisionOf(document), [document])
+  const best = useMemo(() => bestRevisionsOf(document), [document])
   const found = useMemo(
-    () => searchTimeline(document, entries, { query, cookedOnly }),
-    [document, entries, query, cookedOnly],
+    () => searchTimeline(document, entries, { query, cookedOnly, among: bestOnly && best }),
+    [document, entries, query, cookedOnly, bestOnly, best],
   )
   const isWhole = found.length === entries.length
   const picked = pickedIds.map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
@@ -37,17 +38,20 @@ function Timeline({ document }) {
           best={best}
           cookedOnly={cookedOnly}
           onCookedOnly={setCookedOnly}
+          bestOnly={bestOnly}
+          onBestOnly={setBestOnly}
           onSearch={setQuery}
         />
       )}
       <TimelineList
         // Other results start from the top.
-        key={`${cookedOnly} ${query}`}
+        key={`${cookedOnly} ${bestOnly} ${query}`}
         document={document}
         entries={found}
         // With entries left out, the lines would join the wrong ones.
         laneCount={isWhole ? laneCount : 0}
         best={best}
+        query={query}
         pickedIds={pickedIds}
         onPick={pick}
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { cooksMadeFrom, revisionLabel, revisionOf } from '../../domain/history'
-import { describeChanges } from '../../domain/timeline'
+import { describeChanges, markMatches, matchesIn } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -12,8 +12,10 @@ import IconButton from '../core/IconButton'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import Average from './Average'
 import BranchLines from './BranchLines'
 import CookNotes from './CookNotes'
+import Matches, { Marked } from './Matches'
 import RevisionHeading from './RevisionHeading'
 
 function Origin({ document, revision }) {
@@ -28,7 +30,16 @@ function Origin({ document, revision }) {
 }
 
 /** One revision in the timeline. Its digest is worked out here, so only for the entries in sight. */
-export default memo(function TimelineEntry({ document, entry, laneCount, isBest, isOpenBranch, isPicked, onPick }) {
+export default memo(function TimelineEntry({
+  document,
+  entry,
+  laneCount,
+  standing,
+  query,
+  isOpenBranch,
+  isPicked,
+  onPick,
+}) {
   const { history, services } = useStore()
   const { revision } = entry
   const label = revisionLabel(revision)
@@ -46,11 +57,17 @@ export default memo(function TimelineEntry({ document, entry, laneCount, isBest,
         >
           <RevisionHeading revision={revision} style={styles.heading}>
             {isCurrent && <Tag title='Current' highlighted />}
-            {isBest && <Tag title='Best rated' icon='trophy-outline' highlighted />}
+            {standing && <Tag title={standing} icon='trophy-outline' highlighted />}
             <Origin document={document} revision={revision} />
           </RevisionHeading>
-          {summary !== '' && summary !== digest && <Text variant='strong'>{summary}</Text>}
-          <Text variant='small'>{digest}</Text>
+          {summary !== '' && summary !== digest && (
+            <Text variant='strong'>
+              <Marked runs={markMatches(summary, query)} variant='strong' />
+            </Text>
+          )}
+          <Text variant='small'>
+            <Marked runs={markMatches(digest, query)} variant='small' />
+          </Text>
         </Touchable>
         {onPick && (
           <IconButton
@@ -63,6 +80,8 @@ export default memo(function TimelineEntry({ document, entry, laneCount, isBest,
             style={styles.pick}
           />
         )}
+        <Matches matches={matchesIn(document, revision, query, `${summary}\n${digest}`)} />
+        <Average document={document} revision={revision} />
         <CookNotes sessions={cooksMadeFrom(document, revision.id).sessions} />
         {isOpenBranch && (
           <View style={[layout.wrap, styles.branch]}>

@@ -13,7 +13,7 @@ const FIRST_HINT =
   'Each time you edit and save, the new revision joins this timeline with what changed and how it was rated.'
 
 /** With a `laneCount` of 0 no lines are drawn. */
-export default function TimelineList({ document, entries, laneCount, best, pickedIds, onPick }) {
+export default function TimelineList({ document, entries, laneCount, best, query, pickedIds, onPick }) {
   const branches = useMemo(() => openBranchesOf(document), [document])
   const isOnly = document.revisions.length === 1
   const renderEntry = ({ item }) => (
@@ -21,7 +21,8 @@ export default function TimelineList({ document, entries, laneCount, best, picke
       document={document}
       entry={item}
       laneCount={laneCount}
-      isBest={item.revision === best}
+      standing={best.includes(item.revision) && (best.length > 1 ? 'Tied for best' : 'Best rated')}
+      query={query}
       isOpenBranch={branches.includes(item.revision)}
       isPicked={pickedIds.includes(item.revision.id)}
       onPick={isOnly ? undefined : onPick}
@@ -54,7 +55,7 @@ export default function TimelineList({ document, entries, laneCount, best, picke
         <EmptyState
           icon='magnify'
           title='No revision matches'
-          message='Search for an ingredient or a word from a summary or note, or turn off Cooked.'
+          message='Search for an ingredient or a word from a summary or note, or turn off a filter.'
         />
       }
     />

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { currentRevision, revisionLabel } from '../../domain/history'
+import { cooksOf, currentRevision, revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Chip from '../core/Chip'
 import SearchBox from '../core/SearchBox'
 
-export default function TimelineTools({ document, best, cookedOnly, onCookedOnly, onSearch }) {
+export default function TimelineTools({ document, best, cookedOnly, onCookedOnly, bestOnly, onBestOnly, onSearch }) {
   const { history } = useStore()
   const current = currentRevision(document)
+  const rival = best.find(revision => cooksOf(document, revision.id) !== cooksOf(document, current.id))
   return (
     <View style={styles.tools}>
       <SearchBox label='Search changes and notes' onSearch={onSearch} />
@@ -21,12 +22,20 @@ export default function TimelineTools({ document, best, cookedOnly, onCookedOnly
           selected={cookedOnly}
           onPress={() => onCookedOnly(!cookedOnly)}
         />
-        {best && best !== current && (
+        {(best.length > 0 || bestOnly) && (
+          <Chip
+            title='Best'
+            label='Best rated only'
+            icon='trophy-outline'
+            selected={bestOnly}
+            onPress={() => onBestOnly(!bestOnly)}
+          />
+        )}
+        {rival && (
           <Chip
             title='Compare with best'
-            label={`Compare with best (${revisionLabel(best)})`}
-            icon='trophy-outline'
-            onPress={() => history.compare(document, [best, current])}
+            label={`Compare with best (${revisionLabel(rival)})`}
+            onPress={() => history.compare(document, [rival, current])}
           />
         )}
       </View>

@@ -1,11 +1,11 @@
 import { manyBranches } from '../../../test/builders/histories.js'
 import { bread, cooked, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
-import { bestRevisionOf } from '../history/index.js'
+import { bestRevisionsOf } from '../history/index.js'
 import { formatAmount } from '../quantity/index.js'
 import { chartAmounts, measuresOf } from './amounts.js'
 import { layOutTimeline } from './lanes.js'
 import { compareChapter } from './oneRow.js'
-import { searchTimeline } from './search.js'
+import { markMatches, matchesIn, searchTimeline } from './search.js'
 import { storyOf } from './story.js'
 
 const salt = (quantity, unit = 'g') => setIngredient('salt', { quantity, unit })
@@ -63,17 +63,38 @@ describe('search', () => {
     ['home', [3]],
     ['r3', [3]],
     ['yeast', []],
+    ['500', [3, 1]],
+    ['8g', [2]],
     ['  ', [3, 2, 1]],
   ])('“%s” finds %j', (query, numbers) => expect(found(query)).toEqual(numbers))
+
+  const spell = runs => runs.map(({ status, text }) => (status === 'found' ? `[${text}]` : text)).join('')
+
+  test('marks the letters that it found, whatever folding did to their length', () => {
+    expect(spell(markMatches('Große Cre\u0300me, 250 g 面粉', 'grosse creme 250 粉'))).toBe(
+      '[Große] [Cre\u0300me], [250] g 面[粉]',
+    )
+  })
+
+  test('shows the changed step and the far end of a long note that it found', () => {
+    const reworded = revise(bread(), ({ steps }) => ({ steps: [{ ...steps[0], text: 'Bulk ferment 5 hours.' }] }))
+    const noted = cooked(reworded, { notes: `${'Nothing to say. '.repeat(900)}Too dense.` })
+    const matches = matchesIn(noted, noted.revisions[1], 'dense bulk 230')
+    expect(matches.map(({ label, runs }) => `${label}: ${spell(runs)}`)).toEqual([
+      'Step 1: [Bulk] ferment 5 hours.',
+      'Step 2, removed: Bake at [230] °C for 40 minutes.',
+      expect.stringMatching(/^Notes: ….{0,45} Too \[dense]\.$/),
+    ])
+  })
 
   test('only finished cooks count as cooked', () => expect(found('', true)).toEqual([2]))
 })
 
-test('the best revision has the highest average, then the most ratings', () => {
+test('the best revision has the highest average, and of a tie the most rated comes first', () => {
   const rate = (document, ...ratings) => ratings.reduce((result, rating) => cooked(result, { rating }), document)
-  expect(bestRevisionOf(rate(bread(), null))).toBeUndefined()
+  expect(bestRevisionsOf(rate(bread(), null))).toEqual([])
   const document = rate(revise(rate(revise(rate(bread(), 5, 2), salt(8)), 4, 4), salt(6)), 4)
-  expect(bestRevisionOf(document).number).toBe(2)
+  expect(bestRevisionsOf(document).map(({ number }) => number)).toEqual([2, 3])
 })
 
 describe('a story', () => {
