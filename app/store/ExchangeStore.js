@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex'
 import { makeAutoObservable, runInAction } from 'mobx'
 
 import { fitsImportLimit, Refusal, safeFileName, writeDocument } from '../domain/document'
-import { acceptMerge, copyDocument, describeMerge, mergeDocuments } from '../domain/merge'
+import { copyDocument, describeMerge, mergeDocuments } from '../domain/merge'
 
 const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
 const COPY = { value: 'copy', label: 'Import as copy' }
@@ -14,9 +14,9 @@ export class ExchangeStore {
   imports = new Mutex()
   shares = new Mutex()
 
-  constructor({ cooking, documents, navigator, picker, recipes, sharing, stamp, ui }) {
+  constructor({ cooking, documents, navigator, ownership, picker, recipes, sharing, stamp, ui }) {
     makeAutoObservable(this, { imports: false, shares: false }, { autoBind: true })
-    Object.assign(this, { cooking, documents, navigator, picker, recipes, sharing, stamp, ui })
+    Object.assign(this, { cooking, documents, navigator, ownership, picker, recipes, sharing, stamp, ui })
   }
 
   pickAndImport() {
@@ -49,10 +49,11 @@ export class ExchangeStore {
 
   async takeIn(incoming) {
     const local = await this.documents.open(incoming.id)
-    const question = local ? questionAbout(local, incoming) : await this.addOrExplain(incoming)
+    const accepted = this.ownership.acceptImport(incoming, local)
+    const question = local ? questionAbout(local, incoming) : await this.addOrExplain(accepted)
     const choice = question && (await this.ui.ask(question))
-    if (choice === MERGE.value) await this.showWork(this.merge(incoming))
-    if (choice === COPY.value) await this.add(copyDocument(incoming, this.stamp(), { withSessions: true }))
+    if (choice === MERGE.value) await this.askAndMerge(incoming)
+    if (choice === COPY.value) await this.add(copyDocument(accepted, this.stamp(), { withSessions: true }))
   }
 
   // The store refuses to replace a file that it can't read, which a copy doesn't need to.
@@ -69,13 +70,21 @@ export class ExchangeStore {
     this.show(document, `Imported “${document.title}”.`)
   }
 
-  async merge(incoming) {
+  async askAndMerge(incoming) {
+    const local = await this.documents.open(incoming.id)
+    const answers = await this.ownership.askAboutLosses(local, local ? mergeDocuments(local, incoming).losses : [])
+    if (answers) await this.showWork(this.merge(incoming, answers))
+  }
+
+  async merge(incoming, answers) {
     let brought
     // The recipe may have changed while the question was open, so the merge is made again under its lock.
     await this.documents.update(incoming.id, stored => {
       const result = mergeDocuments(stored, incoming)
-      brought = describeMerge(stored, result)
-      return acceptMerge(result, this.stamp().authorLabel)
+      const merged = this.ownership.acceptMerge(result, answers)
+      // What the cook turned down wasn't brought.
+      brought = describeMerge(stored, result.losses.length ? mergeDocuments(stored, merged) : result)
+      return merged
     })
     this.show(incoming, brought ? `Merged: ${brought}.` : 'There was nothing new to merge.')
   }
@@ -95,6 +104,7 @@ export class ExchangeStore {
     const document = await documents.open(recipeId)
     const text = writeDocument(cooking.withOpenTicks(document))
     if (!fitsImportLimit(text) && !(await ui.ask(TOO_LARGE))) return
+    await this.ownership.noteSent(document)
     const file = { name: safeFileName(document.title, 'json'), text, mimeType: 'application/json' }
     if (!(await sharing.shareFile(file))) ui.fail('Sharing isn’t available on this device.')
   }

@@ -8,6 +8,7 @@ import { ExchangeStore } from './ExchangeStore'
 import { HistoryStore } from './HistoryStore'
 import { LibraryStore } from './LibraryStore'
 import { NotesStore } from './NotesStore'
+import { OwnershipStore } from './OwnershipStore'
 import { PresetStore } from './PresetStore'
 import { PrintStore } from './PrintStore'
 import { ReminderStore } from './ReminderStore'
@@ -32,14 +33,15 @@ export class RootStore {
     const batches = new BatchStore({ stored, ui })
     const cooking = new CookStore({ device, documents, haptics, navigator, reminders, stamp, stored, ui })
     const presets = new PresetStore({ device, newId, stored, ui })
+    const ownership = new OwnershipStore({ device, documents, stamp, stored, ui })
     Object.assign(this, { services, navigator, stamp, stored, ui, settings })
-    Object.assign(this, { library, documents, drafts, reminders, batches, cooking, presets })
+    Object.assign(this, { library, documents, drafts, reminders, batches, cooking, presets, ownership })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
     this.compare = new ComparePreferencesStore()
     this.history = new HistoryStore({ documents, drafts, navigator, stamp, stored, ui })
     this.notes = new NotesStore({ documents, drafts, navigator, stamp, stored, ui })
-    this.exchange = new ExchangeStore({ cooking, documents, navigator, picker, recipes, sharing, stamp, ui })
+    this.exchange = new ExchangeStore({ cooking, documents, navigator, ownership, picker, recipes, sharing, stamp, ui })
     this.printing = new PrintStore({ device, presets, printer: services.printing, settings, ui })
   }
 

@@ -56,12 +56,15 @@ export class UiStore {
     this.message = null
   }
 
-  /** Resolves to the chosen value, or to null when cancelled. With no choices it only informs. */
-  ask({ title, message, choices = [], cancelLabel = choices.length ? 'Cancel' : 'OK' }) {
+  /**
+   * Resolves to the chosen value, or to null when cancelled. With no choices it only informs. `quotes` are notes to
+   * choose between, as `{ label, rating, notes }`.
+   */
+  ask({ title, message, quotes = [], choices = [], cancelLabel = choices.length ? 'Cancel' : 'OK' }) {
     // A double tap asks twice.
     if (this.questions.some(open => open.title === title && open.message === message)) return Promise.resolve(null)
     return new Promise(resolve => {
-      this.questions = [...this.questions, { key: this.asked++, title, message, choices, cancelLabel, resolve }]
+      this.questions = [...this.questions, { key: this.asked++, title, message, quotes, choices, cancelLabel, resolve }]
     })
   }
 

@@ -34,6 +34,8 @@ export const STORED_KEYS = {
   cookScales: { prefix: 'batch/', read: checkedBy(isScale), byRecipe: true },
   percentages: { prefix: 'percentages/', read: checkedBy(value => value === true), byRecipe: true },
   notesDrafts: { prefix: 'notes/', read: checkedBy(isNotesDraft), byRecipe: true },
+  // The ids of your cooks in each recipe that you have shared. They outlive it, for when its file comes back.
+  sentCooks: { prefix: 'sentCooks/', read: checkedBy(value => v.is(v.array(v.string()), value)) },
   combineChoices: { prefix: 'combine/', read: checkedBy(value => v.is(sideByCollision, value)), byRecipe: true },
   dismissedBranches: { prefix: 'dismissedBranch/', read: checkedBy(value => value === true), byRecipe: true },
 }

@@ -1,8 +1,12 @@
 import { observer } from 'mobx-react-lite'
+import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { layout } from '../../style/layout'
 import Button from './Button'
+import Card from './Card'
 import Sheet from './Sheet'
+import Stars from './Stars'
 import Text from './Text'
 
 /** Shows the question of `ui.ask`. */
@@ -14,6 +18,17 @@ export default observer(function Prompt() {
   return (
     <Sheet key={question.key} visible title={question.title} onClose={cancel}>
       {question.message && <Text>{question.message}</Text>}
+      {question.quotes.map(({ label, rating, notes }) => (
+        <Card key={label}>
+          <View style={layout.wrap}>
+            <Text variant='label' tone='muted'>
+              {label}
+            </Text>
+            {rating ? <Stars rating={rating} /> : null}
+          </View>
+          {notes ? <Text selectable>{notes}</Text> : null}
+        </Card>
+      ))}
       {question.choices.map(({ value, label, variant }) => (
         <Button key={label} title={label} variant={variant} onPress={() => ui.answer(question, value)} />
       ))}

@@ -1,10 +1,13 @@
-import { deviceOf, withDevice } from '../document/index.js'
+import { deviceOf, isYours, withDevice } from '../document/index.js'
 import { authorsIn } from '../marks/index.js'
 
 const idsOf = items => items.map(({ id }) => id)
 
-const withTheirs = (document, ids) =>
+export const withTheirs = (document, ids) =>
   ids.length ? withDevice(document, { theirIds: [...new Set([...deviceOf(document).theirIds, ...ids])] }) : document
+
+/** The ids of your cooks and tastings. */
+export const yourIdsIn = document => idsOf(authorsIn(document)).filter(id => isYours(document, id))
 
 /** "This was me": the cooks and tastings with these ids become yours. */
 export function claim(document, ids) {

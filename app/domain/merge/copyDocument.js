@@ -1,6 +1,7 @@
 import { LIMITS } from '../content/index.js'
-import { withoutDevice } from '../document/index.js'
-import { withNewIds } from '../marks/index.js'
+import { isYours, withoutDevice } from '../document/index.js'
+import { authorsIn, withNewIds } from '../marks/index.js'
+import { withTheirs } from './acceptMerge.js'
 
 const SUFFIX = ' (copy)'
 const LINKS = ['parentRevisionId', 'mergedRevisionId', 'restoredFromId']
@@ -28,7 +29,7 @@ export function copyDocument({ deletedSessions, ...original }, { now, newId }, {
     recipeId,
     revisionId: ids.get(session.revisionId),
   })
-  return {
+  const copy = {
     ...withNewIds(withoutDevice(original), ids),
     id: recipeId,
     title: asCopy(original.title),
@@ -37,4 +38,12 @@ export function copyDocument({ deletedSessions, ...original }, { now, newId }, {
     revisions: original.revisions.map(copyRevision),
     sessions: withSessions ? original.sessions.map(copySession) : [],
   }
+  if (!withSessions) return copy
+  // Cooks and tastings keep their order, and stay whose they were.
+  const sources = authorsIn(original)
+  const theirs = authorsIn(copy).filter((_, at) => !isYours(original, sources[at].id))
+  return withTheirs(
+    copy,
+    theirs.map(({ id }) => id),
+  )
 }

@@ -1,5 +1,5 @@
-export { acceptImport, acceptMerge, claim, claimByName } from './acceptMerge.js'
+export { acceptImport, acceptMerge, claim, claimByName, yourIdsIn } from './acceptMerge.js'
 export { copyDocument } from './copyDocument.js'
 export { describeMerge } from './describeMerge.js'
-export { keepYours } from './losses.js'
+export { keepYours, settleLosses } from './losses.js'
 export { mergeDocuments } from './mergeDocuments.js'

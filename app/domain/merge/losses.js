@@ -1,5 +1,9 @@
+import { deepEqual } from 'fast-equals'
+
 import { isYours } from '../document/index.js'
+import { cookedAt } from '../history/index.js'
 import { allSessionsOf, markOf, opinionsOf, paragraphsOf, setMark, withSessions } from '../marks/index.js'
+import { withTheirs } from './acceptMerge.js'
 
 function keepsText(yours, theirs) {
   const kept = new Set(paragraphsOf(theirs?.notes ?? '').map(paragraph => paragraph.trim()))
@@ -33,10 +37,41 @@ function restore(session, { tastingId, yours, theirs }, stamp) {
   return setMark(session, { kind: tastingId ? 'tasting' : 'notes', on: tastingId, value }, stamp)
 }
 
-/** A merged recipe with these of its `losses` written again. That is a new edit, so they stay at the next swap too. */
-export function keepYours(document, losses, stamp) {
+/** What the file says beyond yours, as a tasting of its own. */
+function addTheirs(session, { yours, theirs }, newTastingId, { now }) {
+  const known = new Set(paragraphsOf(yours.notes).map(paragraph => paragraph.trim()))
+  const added = paragraphsOf(theirs.notes).filter(paragraph => !known.has(paragraph.trim()))
+  const tasting = { name: '', tastedAt: cookedAt(session), ...theirs, notes: added.join('\n\n') }
+  if (!tasting.notes && !tasting.rating) return session
+  return setMark(session, { kind: 'tasting', on: newTastingId, value: tasting }, { now })
+}
+
+/**
+ * A merged recipe with each of its `losses` settled by the `answers`, which are `{ loss, keep }` with `keep` as "yours",
+ * "theirs" or "both". A loss that nobody was asked about keeps both. What is kept is a new edit, so it stays at the
+ * next swap too.
+ */
+export function settleLosses(document, losses, answers, stamp) {
   if (!losses.length) return document
   const byId = new Map(allSessionsOf(document).map(session => [session.id, session]))
-  for (const loss of losses) byId.set(loss.sessionId, restore(byId.get(loss.sessionId), loss, stamp))
-  return withSessions(document, [...byId.values()])
+  const addedIds = []
+  for (const loss of losses) {
+    const keep = answers.find(answer => deepEqual(answer.loss, loss))?.keep ?? 'both'
+    let session = byId.get(loss.sessionId)
+    if (keep === 'both' && loss.theirs) {
+      addedIds.push(stamp.newId())
+      session = addTheirs(restore(session, { ...loss, theirs: null }, stamp), loss, addedIds.at(-1), stamp)
+    } else if (keep !== 'theirs') session = restore(session, loss, stamp)
+    byId.set(session.id, session)
+  }
+  return withTheirs(withSessions(document, [...byId.values()]), addedIds)
 }
+
+/** A merged recipe with these of its `losses` written again. */
+export const keepYours = (document, losses, stamp) =>
+  settleLosses(
+    document,
+    losses,
+    losses.map(loss => ({ loss, keep: 'yours' })),
+    stamp,
+  )

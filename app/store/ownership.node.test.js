@@ -1,0 +1,95 @@
+import { when } from 'mobx'
+
+import { bread, cooked } from '../../test/builders'
+import { answering, memoryDevice } from '../../test/memoryApp'
+import { deleteCook, draftNotes, noteCook, openSessionOf } from '../domain/cooking'
+import { isYours, readDocument, writeDocument } from '../domain/document'
+import { tastingsOf } from '../domain/history'
+import { summarizeDocument } from '../domain/library'
+
+async function launch(recipes = []) {
+  const sent = []
+  const sharing = { clearTemporaryFiles() {}, shareFile: async ({ text }) => sent.push(readDocument(text)) }
+  const root = await memoryDevice().launch({ recipes, services: { sharing } })
+  const share = async id => {
+    await root.exchange.share(id)
+    return sent.at(-1)
+  }
+  return Object.assign(root, { share })
+}
+
+async function take(root, file, ...labels) {
+  root.services.recipes.importFile = async () => readDocument(writeDocument(file))
+  const taking = root.exchange.importUri('file')
+  for (const label of labels) await answering(root, label)
+  await taking
+  return root.documents.open(root.navigator.moves.at(-1)?.params.recipeId ?? file.id)
+}
+
+const underWay = () => cooked(cooked(bread(), { state: 'awaiting_notes' }), { state: 'cooking', finishedAt: null })
+const owned = document => [Boolean(openSessionOf(document)), summarizeDocument(document).awaitingNotes.length]
+
+test('a first import, and a copy of it, bring no badge and no cook to resume', async () => {
+  const [friend, file] = [await launch(), underWay()]
+  expect(owned(await take(friend, file))).toEqual([false, 0])
+  expect(owned(await take(friend, file, 'Import as copy'))).toEqual([false, 0])
+})
+
+test('your own cooks stay yours in a copy, and when you share, delete and import again without a name', async () => {
+  const recipe = underWay()
+  const home = await launch([recipe])
+  expect(owned(await take(home, recipe, 'Import as copy'))).toEqual([true, 1])
+  const file = await home.share(recipe.id)
+  await home.documents.remove(recipe.id)
+  const back = await take(home, cooked(file, { state: 'awaiting_notes' }))
+  expect(owned(back)).toEqual([true, 1])
+})
+
+describe('a file that types over your notes', () => {
+  const said = ({ sessions }) => sessions.flatMap(tastingsOf).map(({ rating, notes }) => [rating, notes])
+  const [MINE, THEIRS] = [
+    [5, 'Open crumb.'],
+    [2, 'Too sour.'],
+  ]
+  let home, recipe, file
+  const typeOver = (document, session) =>
+    noteCook(document, session.id, { ...draftNotes(session), rating: 2, notes: 'Too sour.' }, home.stamp())
+
+  beforeEach(async () => {
+    recipe = cooked(bread(), { rating: 5, notes: 'Open crumb.' })
+    home = await launch([recipe])
+    file = typeOver(recipe, recipe.sessions[0])
+  })
+
+  test.each([
+    ['Keep mine', [MINE]],
+    ['Keep both', [MINE, THEIRS]],
+    ['Take the file’s', [THEIRS]],
+  ])('asks once, and “%s” holds when it is merged again', async (label, expected) => {
+    expect(said(await take(home, file, 'Merge revisions', label))).toEqual(expected)
+    const again = await take(home, file, 'Merge revisions')
+    expect(said(again)).toEqual(expected)
+    expect(tastingsOf(again.sessions[0]).filter(({ id }) => isYours(again, id))).toHaveLength(1)
+  })
+
+  test('changes nothing if the merge is stopped', async () => {
+    expect(await take(home, cooked(file), 'Merge revisions', 'Don’t merge')).toEqual(recipe)
+  })
+
+  test('a deleted cook can be kept, and isn’t reported as gone', async () => {
+    const without = deleteCook(recipe, recipe.sessions[0].id, home.stamp())
+    expect(said(await take(home, without, 'Merge revisions', 'Keep mine'))).toEqual([MINE])
+    expect(home.ui.message.text).not.toMatch(/deletion/)
+  })
+
+  test('a rating given while the question is open is not lost unasked', async () => {
+    const taking = take(home, file, 'Merge revisions')
+    await when(() => home.ui.question?.quotes.length > 0)
+    const [session] = recipe.sessions
+    const early = { ...home.stamp(), now: new Date(0) }
+    await home.documents.update(recipe.id, stored =>
+      noteCook(stored, session.id, { ...draftNotes(session), rating: 4 }, early),
+    )
+    expect(said(await answering(home, 'Take the file’s', taking))).toEqual([[4, 'Open crumb.'], THEIRS])
+  })
+})
