@@ -3,7 +3,7 @@ import { recipeFolder } from '../test/builders/recipeFolder.js'
 import { hardRecipes, weeknightSoup } from '../test/print/samples.js'
 import { expectAccessible } from './support/accessibility.js'
 import { button, libraryCard, openApp } from './support/app.js'
-import { previewSheets, savePdf } from './support/pdf.js'
+import { expectPreviewOf, previewSheets, savePdf } from './support/pdf.js'
 import { expect, test } from './support/test.js'
 
 const tab = (page, name) => page.getByRole('tab', { name, exact: true })
@@ -59,10 +59,7 @@ test('the preview shows what is printed, page for page', async ({ page }) => {
       await radio(page, preset).click()
       const { pages } = await savePdf(page, 'Print')
       await expect(page.getByText(new RegExp(`^${pages.length} pages?$`))).toBeVisible()
-      const squeezed = texts => texts.map(text => text.replace(/\s/g, ''))
-      await expect
-        .poll(async () => squeezed(await previewSheets(page).allTextContents()))
-        .toEqual(squeezed(pages.map(({ text }) => text)))
+      await expectPreviewOf(page, pages)
     }
   }
 })

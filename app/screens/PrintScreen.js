@@ -1,14 +1,52 @@
+import { useMemo, useState } from 'react'
+
 import RecipeLoader from '../components/core/RecipeLoader'
+import PageSettings, { IngredientSettings } from '../components/print/PageSettings'
+import PresetSettings from '../components/print/PresetSettings'
 import PrintView from '../components/print/PrintView'
-import { currentRevision, revisionOf } from '../domain/history'
+import ScaleSettings from '../components/print/ScaleSettings'
+import ShowSettings, { hintsFor } from '../components/print/ShowSettings'
+import TextSettings from '../components/print/TextSettings'
+import { useStore } from '../context/StoreContext'
+import { currentRevision, revisionLabel, revisionOf } from '../domain/history'
+import { layOutPrint } from '../domain/print'
 
 export default function PrintScreen({ route }) {
   const { recipeId, revisionId } = route.params
   return (
     <RecipeLoader recipeId={recipeId}>
       {document => (
-        <PrintView document={document} revision={revisionOf(document, revisionId) ?? currentRevision(document)} />
+        <RecipePrint document={document} revision={revisionOf(document, revisionId) ?? currentRevision(document)} />
       )}
     </RecipeLoader>
+  )
+}
+
+function RecipePrint({ document, revision }) {
+  const { batches, printing } = useStore()
+  const [scale, setScale] = useState(() => batches.scaleOf(document.id))
+  // Only the preview reads this as it renders, so a changed setting redraws nothing else.
+  const pages = useMemo(
+    () => printing.pagesOf((layout, options) => layOutPrint(document, revision.id, layout, { ...options, scale })),
+    [printing, document, revision, scale],
+  )
+  const tabs = {
+    Presets: <PresetSettings printing={printing} />,
+    Page: (
+      <PageSettings printing={printing}>
+        <IngredientSettings printing={printing} pages={pages} />
+      </PageSettings>
+    ),
+    Text: <TextSettings printing={printing} canFit />,
+    Show: <ShowSettings printing={printing} hints={hintsFor(document, revision)} />,
+    Scale: <ScaleSettings printing={printing} revision={revision} scale={scale} onScale={setScale} />,
+  }
+  return (
+    <PrintView
+      subtitle={`${revisionLabel(revision)} · ${revision.title}`}
+      printing={printing}
+      pages={pages}
+      tabs={tabs}
+    />
   )
 }

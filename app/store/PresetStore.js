@@ -17,7 +17,7 @@ export class PresetStore {
   }
 
   get all() {
-    return [...this.builtIn, ...this.own]
+    return [...this.own, ...this.builtIn]
   }
 
   /** `id` is the preset being renamed, if any. */

@@ -1,11 +1,11 @@
 import { deepEqual } from 'fast-equals'
-import { computed, makeAutoObservable, observableShallow } from 'mobx'
+import { computed, makeAutoObservable, observable, observableShallow } from 'mobx'
 
 import { safeFileName } from '../domain/document'
-import { layoutOf, renderPrint } from '../domain/print'
+import { drawPrint, layoutOf } from '../domain/print'
 
 const JOBS = {
-  print: { failure: 'The recipe couldn’t be printed.', unavailable: 'This device can’t print. Save a PDF instead.' },
+  print: { failure: 'The pages couldn’t be printed.', unavailable: 'This device can’t print. Save a PDF instead.' },
   savePdf: { failure: 'The PDF couldn’t be made.', unavailable: 'Sharing isn’t available on this device.' },
 }
 
@@ -48,15 +48,37 @@ export class PrintStore {
     return this.printer.mayPrint && !this.hasFailedToOpen
   }
 
-  /** A box whose `get()` gives the revision's pages under the settings of the moment. */
-  pagesOf(document, revisionId, scale) {
-    return computed(() => renderPrint(document, revisionId, this.layout, { ...this.options, scale }))
+  /** A box whose `get()` gives what `layOut(layout, options)` does under the settings of the moment. */
+  pagesOf(layOut) {
+    return computed(() => layOut(this.layout, this.options))
+  }
+
+  /** Settings in hand for something that keeps its own, such as a book. They leave the last preset chosen alone. */
+  apart({ presetId, layout }) {
+    const { device, presets, printer, settings: shared, ui } = this
+    const settings = observable({
+      lastPresetId: presetId,
+      get unitDisplay() {
+        return shared.unitDisplay
+      },
+      set(fields) {
+        Object.assign(this, fields)
+      },
+    })
+    const printing = new PrintStore({ device, presets, printer, settings, ui })
+    if (layout) printing.change(layout)
+    return printing
   }
 
   // Kept as asked for, so a margin that a small paper narrows comes back on a larger one.
   change(fields) {
     const before = this.changed ?? this.layout
     this.changes.set(this.preset.id, { ...before, ...fields, show: { ...before.show, ...fields.show } })
+  }
+
+  /** The `value` and `onChange` that tie a control to one of the settings. */
+  bind(name) {
+    return { value: this.layout[name], onChange: value => this.change({ [name]: value }) }
   }
 
   reset() {
@@ -85,13 +107,13 @@ export class PrintStore {
     return saved
   }
 
-  /** `job` is 'print' or 'savePdf', and `pages` what `renderPrint` returned. */
+  /** `job` is 'print' or 'savePdf', and `pages` any laid-out print. */
   async send(job, pages) {
     if (this.job) return
     this.job = job
     let isAvailable = true
     await this.ui.attempt(JOBS[job].failure, async () => {
-      isAvailable = await this.printer[job](pages, safeFileName(pages.title, 'pdf', pages.label))
+      isAvailable = await this.printer[job](drawPrint(pages), safeFileName(pages.title, 'pdf', pages.label))
       if (!isAvailable) this.ui.fail(JOBS[job].unavailable)
     })
     this.finish(isAvailable)

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs'
 
 import { button } from './app.js'
@@ -62,3 +63,14 @@ export async function savePdf(page, buttonName = 'Save PDF') {
 
 /** The sheets of paper in the preview. */
 export const previewSheets = page => page.frameLocator('iframe[title="Page preview"]').getByRole('region')
+
+/** Scrolls through the preview, and finds each of a PDF's `pages` on its sheet. */
+export async function expectPreviewOf(page, pages) {
+  const squeezed = text => text.replace(/\s/g, '')
+  await expect(previewSheets(page)).toHaveCount(pages.length)
+  for (const [index, { text }] of pages.entries()) {
+    const sheet = previewSheets(page).nth(index)
+    await sheet.evaluate(section => section.scrollIntoView())
+    await expect.poll(async () => squeezed(await sheet.textContent())).toBe(squeezed(text))
+  }
+}

@@ -1,5 +1,5 @@
 import { layoutOf } from '../../app/domain/print/index.js'
-import { rowTexts } from '../../test/print/rowTexts.js'
+import { isTable, rowTexts } from '../../test/print/rowTexts.js'
 
 // In points. Engines round the paper's size to their own pixels.
 const SLACK = 1
@@ -14,8 +14,18 @@ const RIGHT_TO_LEFT = /[\u0590-\u06ff]/
 
 function readable(text, isReordered) {
   const hasFonts = process.env.CI || process.env.RECIPES_DIR
-  const kept = (hasFonts ? text : text.replace(EAST_ASIAN, '')).replace(SHAPED, '').normalize('NFKC').replace(/\s/g, '')
+  const kept = (hasFonts ? text : text.replace(EAST_ASIAN, ''))
+    .replace(SHAPED, '')
+    .normalize('NFKC')
+    .replace(/[\s\u00ad-]/g, '')
   return isReordered ? [...kept.replace(/[()]/g, '')].sort().join('') : kept
+}
+
+/** A table's figures come between the lines of a name. */
+function holdsInOrder(printed, wanted) {
+  let at = 0
+  for (const letter of printed.split('')) if (letter === wanted[at] || letter.match(RADICAL)) at++
+  return at >= wanted.length
 }
 
 const inkOf = ({ x, y, width, size, text }) => ({
@@ -51,15 +61,20 @@ function faultsOfPage(page, blocks, { widthPt, heightPt }, margin) {
   return faults
 }
 
-/** Where a real PDF differs from the pages that `renderPrint` promised, or from the revision itself. */
-export function pdfFaults(pdf, print, revision, preset) {
+/** Where a real PDF differs from the pages that were laid out, for any kind of print. */
+export function pdfPageFaults(pdf, print, preset) {
   if (pdf.pages.length !== print.pageCount) return [`${pdf.pages.length} pages, not ${print.pageCount}`]
-  const layout = layoutOf(preset)
-  const margin = (layout.marginMm * 72) / 25.4
-  const faults = pdf.pages.flatMap((page, index) =>
+  const margin = (layoutOf(preset).marginMm * 72) / 25.4
+  return pdf.pages.flatMap((page, index) =>
     faultsOfPage(page, print.pages[index], print, margin).map(fault => `page ${index + 1} ${fault}`),
   )
+}
 
+/** Where a real PDF of one recipe differs from the pages that were laid out, or from the revision itself. */
+export function pdfFaults(pdf, print, revision, preset) {
+  const faults = pdfPageFaults(pdf, print, preset)
+  if (pdf.pages.length !== print.pageCount) return faults
+  const layout = layoutOf(preset)
   const found = new Map()
   pdf.pages.forEach((page, index) => {
     for (const item of page.items) {
@@ -70,7 +85,9 @@ export function pdfFaults(pdf, print, revision, preset) {
   })
   for (const [id, text] of rowTexts(revision, layout)) {
     const isReordered = RIGHT_TO_LEFT.test(text)
+    const isAmongFigures = isTable(layout) && revision.ingredients.some(row => row.id === id)
     const [wanted, printed] = [text, found.get(id) ?? ''].map(side => readable(side, isReordered))
+    if (isAmongFigures && holdsInOrder(printed, wanted)) continue
     // A change mark adds its remark after the row's own words.
     const own = layout.show.changes && !isReordered ? printed.slice(0, wanted.length) : printed
     if (own.replace(RADICAL, (_, at) => wanted[at]) !== wanted) faults.push(`“${wanted}” reads “${printed}”`)

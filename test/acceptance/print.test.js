@@ -125,7 +125,7 @@ onIos('a failed print job is shown', async () => {
   printer.dialog = 'jammed'
   await openPrint()
   await press('Print')
-  expect(await screen.findByText(/The recipe couldn’t be printed\.\s.*jam/)).toBeOnTheScreen()
+  expect(await screen.findByText(/The pages couldn’t be printed\.\s.*jam/)).toBeOnTheScreen()
 })
 
 onAndroid('without a print service, only Save PDF is offered', async () => {

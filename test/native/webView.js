@@ -5,6 +5,7 @@
  *   webView.messages        what the loaded page has been posted, parsed
  *   webView.loads           how many times a page has loaded
  *   webView.navigate(url)   → whether the page would be let go there
+ *   webView.say(text)       the page posts to the app
  *   webView.endProcess()    the system ends the page's process
  */
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react'
@@ -26,6 +27,7 @@ export function WebView({ ref, ...props }) {
 
   useEffect(() => {
     webView.navigate = url => mayLoad(url, props)
+    webView.say = data => props.onMessage({ nativeEvent: { data } })
     webView.endProcess = () => {
       isLoaded.current = false
       props[Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone']?.({ nativeEvent: {} })

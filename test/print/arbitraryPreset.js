@@ -6,6 +6,8 @@ const SWITCHES = 'stepNumbers tags notes revisionLabel headerFooter cookNotes ch
   ' ',
 )
 
+const seldom = fc.nat(4).map(chance => chance === 4)
+
 /** Any settings that the app can hold. */
 export const arbitraryPreset = fc.record({
   paper: fc.constantFrom(...Object.keys(PAPERS)),
@@ -17,6 +19,7 @@ export const arbitraryPreset = fc.record({
   typeface: fc.constantFrom('serif', 'sans'),
   lineSpacing: fc.constantFrom(1.15, 1.35, 1.6, 2),
   sideWidthPercent: fc.integer({ min: 25, max: 60 }),
-  fitToOnePage: fc.nat(4).map(chance => chance === 0),
-  show: fc.record(Object.fromEntries(SWITCHES.map(name => [name, fc.boolean()]))),
+  fitToOnePage: seldom,
+  batches: fc.constantFrom([], [], [], [], [], [1, 1 / 3, 12]),
+  show: fc.record({ ...Object.fromEntries(SWITCHES.map(name => [name, fc.boolean()])), percentages: seldom }),
 })

@@ -3,12 +3,15 @@ import { formatAmount } from '../../app/domain/quantity/index.js'
 /** Text with nothing left that wrapping may add or take away. */
 export const squeezed = text => text.normalize().replace(/[\s\u00ad]/g, '')
 
+/** Whether the amounts stand in columns of their own, apart from the names. */
+export const isTable = ({ show, batches }) => show.percentages || batches.length > 0
+
 /** What each ingredient and step should say in print, by id, in order. */
-export const rowTexts = ({ ingredients, steps }, { show }) =>
+export const rowTexts = ({ ingredients, steps }, layout) =>
   new Map([
     ...ingredients.map(row => {
-      const note = show.notes && row.note.trim() ? `, ${row.note}` : ''
-      return [row.id, squeezed(formatAmount(row) + row.name + note)]
+      const note = layout.show.notes && row.note.trim() ? `, ${row.note}` : ''
+      return [row.id, `${isTable(layout) ? '' : formatAmount(row)} ${row.name}${note}`]
     }),
-    ...steps.map((row, index) => [row.id, squeezed((show.stepNumbers ? index + 1 : '') + row.text)]),
+    ...steps.map((row, index) => [row.id, `${layout.show.stepNumbers ? index + 1 : ''} ${row.text}`]),
   ])

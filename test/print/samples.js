@@ -73,6 +73,15 @@ export const hardRecipes = () => ({
   '60 steps': recipe({ ingredients: pantry(45), steps: times(60, index => step(prose(30 + ((index * 37) % 260)))) }),
   'no steps': recipe({ ingredients: pantry(7) }),
   'no ingredients': recipe({ steps: [step(prose(200))] }),
+  'long German words': recipe({
+    title: 'Rindergeschnetzeltes mit Champignonrahmsauce',
+    ingredients: [
+      ingredient(2, 'Esslöffel', 'Tomatenmark'),
+      ingredient(1, 'Messerspitze', 'Worcestershiresauce', { note: 'geschmacksverstärkerfrei' }),
+      ingredient(1, '', 'Knoblauchzehe', { group: 'Champignonrahmsaucengrundlage' }),
+    ],
+    steps: [step('Im Schnellkochtopfdämpfeinsatz garen.')],
+  }),
   'a 120-letter word': recipe({
     title: 'W'.repeat(120),
     ingredients: [ingredient(1, 'm'.repeat(60), 'W'.repeat(120), { group: 'G'.repeat(60) })],

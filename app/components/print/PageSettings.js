@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { useStore } from '../../context/StoreContext'
 import { PAPERS, PRINT_RANGES, widestMarginMm } from '../../domain/print'
 import { layout } from '../../style/layout'
 import Segmented from '../core/Segmented'
@@ -9,7 +8,6 @@ import Select from '../core/Select'
 import Stepper from '../core/Stepper'
 import Text from '../core/Text'
 import { useLargeText } from '../core/useLargeText'
-import { bindSetting } from './bindSetting'
 
 const PAPER_OPTIONS = Object.entries(PAPERS).map(([value, { name }]) => ({ value, label: name }))
 const ORIENTATIONS = [
@@ -21,11 +19,10 @@ const PLACEMENTS = [
   { value: 'top', label: 'On top' },
 ]
 
-export default observer(function PageSettings() {
-  const { printing } = useStore()
-  const { paper, ingredientPlacement } = printing.layout
+/** The paper and its margins. Its children are the settings that only some printed things have. */
+export default observer(function PageSettings({ printing, children }) {
+  const { bind, layout: settings } = printing
   const isLarge = useLargeText()
-  const bind = name => bindSetting(printing, name)
   return (
     <>
       <View style={layout.wrap}>
@@ -40,10 +37,46 @@ export default observer(function PageSettings() {
       <Stepper
         label='Margins'
         {...PRINT_RANGES.marginMm}
-        max={widestMarginMm(paper)}
+        max={widestMarginMm(settings.paper)}
         format={mm => `${mm} mm`}
         {...bind('marginMm')}
       />
+      {children}
+    </>
+  )
+})
+
+/** Steps through the widths that these ingredients can really have, so that every press shows. */
+const SideWidth = observer(function SideWidth({ printing, pages }) {
+  const range = PRINT_RANGES.sideWidthPercent
+  const { value, onChange } = printing.bind('sideWidthPercent')
+  const { percent, min, max } = pages.get().sideWidth ?? { ...range, percent: value }
+  return (
+    <Stepper
+      label='Side width'
+      value={percent}
+      min={Math.max(min, range.min)}
+      max={Math.min(max, range.max)}
+      step={range.step}
+      format={shown => `${shown}%`}
+      onChange={wanted => onChange(Math.min(range.max, Math.max(range.min, wanted)))}
+    />
+  )
+})
+
+/** Where a recipe's ingredients go. */
+export const IngredientSettings = observer(function IngredientSettings({ printing, pages }) {
+  const { bind, layout: settings } = printing
+  const isLarge = useLargeText()
+  if (settings.show.percentages || settings.batches.length) {
+    return (
+      <Text variant='small' tone='muted'>
+        With percentages or batch columns, the ingredients are one table on top.
+      </Text>
+    )
+  }
+  return (
+    <>
       <View style={layout.wrap}>
         <Text aria-hidden style={styles.grow}>
           Ingredients
@@ -56,14 +89,7 @@ export default observer(function PageSettings() {
         />
       </View>
       <Stepper label='Columns' {...PRINT_RANGES.ingredientColumns} {...bind('ingredientColumns')} />
-      {ingredientPlacement === 'side' && (
-        <Stepper
-          label='Side width'
-          {...PRINT_RANGES.sideWidthPercent}
-          format={percent => `${percent}%`}
-          {...bind('sideWidthPercent')}
-        />
-      )}
+      {settings.ingredientPlacement === 'side' && <SideWidth printing={printing} pages={pages} />}
     </>
   )
 })

@@ -13,8 +13,8 @@ import { useLargeText } from '../core/useLargeText'
 import PresetNameSheet from './PresetNameSheet'
 import PresetThumbnail from './PresetThumbnail'
 
-export default observer(function PresetSettings() {
-  const { presets, printing, navigator } = useStore()
+export default observer(function PresetSettings({ printing }) {
+  const { presets, navigator } = useStore()
   const [isNaming, setNaming] = useState(false)
   const isLarge = useLargeText()
   const { preset: current, isModified } = printing

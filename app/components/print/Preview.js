@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { colors, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
@@ -9,18 +9,21 @@ import PreviewFrame from './PreviewFrame'
 
 // The first shows a whole page, and the second about fills the width.
 const ZOOMS = [0, 1, 1.5, 2.25, 3.4]
+const ROOM_FOR_WARNINGS = 720
 
 /** The pages, what there is to say about them, and the controls for looking closer. */
-export default function Preview({ pages, isFullScreen, onFullScreen, style }) {
+export default function Preview({ printing, pages, isFullScreen, onFullScreen, style }) {
   const [level, setLevel] = useState(0)
+  const isShort = useWindowDimensions().height < ROOM_FOR_WARNINGS && !isFullScreen
   return (
     <View style={style}>
       <View style={styles.desk}>
         <PreviewFrame pages={pages} zoom={ZOOMS[level]} />
       </View>
-      <Adjustments pages={pages} />
+      {!isShort && <Adjustments pages={pages} />}
       <View style={styles.bar}>
-        <PageCount pages={pages} />
+        <PageCount printing={printing} pages={pages} />
+        {isShort && <Adjustments pages={pages} isButton />}
         <IconButton
           icon='magnify-minus-outline'
           label='Zoom out'

@@ -15,7 +15,7 @@ const isOwnPage = ({ url }) => url === 'about:blank'
 
 export default function PreviewFrame({ pages, zoom }) {
   const webView = useRef(null)
-  const connect = usePreviewFeed(pages, zoom)
+  const { connect, follow } = usePreviewFeed(pages, zoom)
   // The system may end a web view's process to free memory, and Android's can't be used again.
   const [restarts, setRestarts] = useState(0)
   const restart = () => setRestarts(restarts + 1)
@@ -27,6 +27,7 @@ export default function PreviewFrame({ pages, zoom }) {
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={isOwnPage}
       onLoad={() => connect(message => webView.current.postMessage(message))}
+      onMessage={({ nativeEvent }) => follow(nativeEvent.data)}
       onContentProcessDidTerminate={restart}
       onRenderProcessGone={restart}
       setSupportMultipleWindows={false}

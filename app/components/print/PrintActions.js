@@ -1,13 +1,15 @@
+import { computed } from 'mobx'
 import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
-import { useStore } from '../../context/StoreContext'
 import Button from '../core/Button'
 
-export default observer(function PrintActions({ pages }) {
-  const { printing } = useStore()
+export default observer(function PrintActions({ printing, pages }) {
+  // So that a changed setting doesn't redraw the buttons.
+  const isUnfinished = computed(() => pages.get().progress !== undefined).get()
   const action = job => ({
     busy: printing.job === job,
+    disabled: isUnfinished,
     onPress: () => printing.send(job, pages.get()),
     style: styles.action,
   })

@@ -4,28 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { colors, space } from '../../style/tokens'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
-import PageSettings from './PageSettings'
-import PresetSettings from './PresetSettings'
-import ScaleSettings from './ScaleSettings'
-import ShowSettings from './ShowSettings'
-import TextSettings from './TextSettings'
 
-const TABS = {
-  Presets: PresetSettings,
-  Page: PageSettings,
-  Text: TextSettings,
-  Show: ShowSettings,
-  Scale: ScaleSettings,
-}
-
-/** The settings in tabs, each short enough to use with the preview in sight. Other props reach the open tab. */
-export default function SettingsPanel({ style, ...props }) {
-  const [open, setOpen] = useState('Presets')
-  const Settings = TABS[open]
+/** The settings in `tabs`, by name, each short enough to use with the preview in sight. */
+export default function SettingsPanel({ tabs, style }) {
+  const [open, setOpen] = useState(Object.keys(tabs)[0])
   return (
     <View style={style}>
       <View role='tablist' style={styles.tabs}>
-        {Object.keys(TABS).map(name => (
+        {Object.keys(tabs).map(name => (
           <Touchable
             key={name}
             role='tab'
@@ -45,7 +31,7 @@ export default function SettingsPanel({ style, ...props }) {
         ))}
       </View>
       <ScrollView key={open} role='tabpanel' aria-label={open} contentContainerStyle={styles.settings}>
-        <Settings {...props} />
+        {tabs[open]}
       </ScrollView>
     </View>
   )

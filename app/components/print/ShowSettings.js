@@ -1,47 +1,40 @@
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
-import { useStore } from '../../context/StoreContext'
 import { EXTRAS, valueOf } from '../../domain/content'
 import { cooksOf } from '../../domain/history'
 import SwitchRow from '../core/SwitchRow'
 
-const switchesFor = (document, revision) => [
+const SWITCHES = [
   { name: 'stepNumbers', label: 'Step numbers' },
-  ...EXTRAS.map(field => ({
-    name: field.key,
-    label: field.label,
-    hint: valueOf(field, revision) ? undefined : 'This revision has none',
-  })),
+  ...EXTRAS.map(field => ({ name: field.key, label: field.label })),
   { name: 'tags', label: 'Tags' },
   { name: 'notes', label: 'Ingredient notes' },
   { name: 'revisionLabel', label: 'Revision label', hint: 'Number, date, author and summary' },
   { name: 'headerFooter', label: 'Header and footer', hint: 'Title, revision and page number' },
   { name: 'checkboxes', label: 'Tick boxes' },
-  {
-    name: 'changes',
-    label: 'Change marks',
-    hint: revision.parentRevisionId ? 'What changed since the revision before' : 'A first revision has none',
-  },
-  {
-    name: 'cookNotes',
-    label: 'Tasting notes',
-    hint: cooksOf(document, revision.id).sessions.length
-      ? 'Ratings and notes on this revision'
-      : 'This revision hasn’t been cooked yet',
-  },
+  { name: 'percentages', label: 'Baker’s percentages', hint: 'Each amount as a share of the flour' },
+  { name: 'changes', label: 'Change marks', hint: 'What changed since the revision before' },
+  { name: 'cookNotes', label: 'Tasting notes', hint: 'Ratings and notes on this revision' },
   { name: 'writingLines', label: 'Lines for notes', hint: 'To fill in by hand' },
 ]
 
-export default observer(function ShowSettings({ document, revision }) {
-  const { printing } = useStore()
+/** Says which switches have nothing to show in this revision. */
+export const hintsFor = (document, revision) => ({
+  ...Object.fromEntries(EXTRAS.map(field => [field.key, !valueOf(field, revision) && 'This revision has none'])),
+  changes: !revision.parentRevisionId && 'A first revision has none',
+  cookNotes: !cooksOf(document, revision.id).sessions.length && 'This revision hasn’t been cooked yet',
+})
+
+/** The switches, but for those named in `without`. `hints` replace the usual ones, by name. */
+export default observer(function ShowSettings({ printing, hints = {}, without = [] }) {
   return (
     <View>
-      {switchesFor(document, revision).map(({ name, label, hint }) => (
+      {SWITCHES.filter(({ name }) => !without.includes(name)).map(({ name, label, hint }) => (
         <SwitchRow
           key={name}
           label={label}
-          hint={hint}
+          hint={hints[name] || hint}
           value={printing.layout.show[name]}
           onChange={value => printing.change({ show: { [name]: value } })}
         />

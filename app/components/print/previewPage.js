@@ -20,17 +20,27 @@ section {
 // A string, because Hermes keeps no source for its functions. Messages come from `usePreviewFeed`.
 const SCRIPT = `
 const desk = document.querySelector('main')
-const wanted = { pages: [] }
-let shown = []
+const wanted = { count: 0, first: 0, pages: [] }
+const shown = new Map()
 
-function swapPages(pages) {
-  while (desk.children.length > pages.length) desk.lastChild.remove()
-  pages.forEach((html, index) => {
-    const sheet = desk.children[index] || desk.appendChild(document.createElement('section'))
-    sheet.setAttribute('aria-label', 'Page ' + (index + 1) + ' of ' + pages.length)
-    if (shown[index] !== html) sheet.innerHTML = html
-  })
-  shown = pages
+// Every page has its sheet, but only those near the view are drawn on.
+function swapPages({ count, first, pages }) {
+  if (desk.children.length !== count) {
+    while (desk.children.length > count) desk.lastChild.remove()
+    while (desk.children.length < count) desk.appendChild(document.createElement('section'))
+    Array.from(desk.children).forEach((sheet, index) => sheet.setAttribute('aria-label', 'Page ' + (index + 1) + ' of ' + count))
+  }
+  const kept = new Map(pages.map((html, index) => [desk.children[first + index], html]))
+  for (const sheet of shown.keys()) if (!kept.has(sheet) && shown.delete(sheet)) sheet.innerHTML = ''
+  for (const [sheet, html] of kept) if (shown.get(sheet) !== html && shown.set(sheet, html)) sheet.innerHTML = html
+}
+
+let told = 0
+function tellTopPage(index) {
+  if (index === told) return
+  told = index
+  if (window.ReactNativeWebView) ReactNativeWebView.postMessage(String(index))
+  else parent.postMessage(String(index), '*')
 }
 
 // Zooming or turning the paper keeps the view's top left corner on the same part of the same sheet.
@@ -38,6 +48,7 @@ const stride = () => desk.firstChild.getBoundingClientRect().height + ${GAP}
 const place = { stride: 0, x: 0, y: 0 }
 addEventListener('scroll', () => {
   if (stride() === place.stride) Object.assign(place, { x: scrollX / place.stride, y: scrollY / place.stride })
+  tellTopPage(Math.max(0, Math.floor(scrollY / stride())))
 })
 new ResizeObserver(() => {
   if (!desk.firstChild || stride() === place.stride) return
@@ -55,13 +66,13 @@ addEventListener('message', async ({ data, source }) => {
   await Promise.allSettled(Array.from(document.fonts, font => font.load()))
   desk.style.setProperty('--shape', wanted.shape)
   desk.style.setProperty('--zoom', wanted.zoom)
-  swapPages(wanted.pages)
+  swapPages(wanted)
 }, true)`
 
 const POLICY =
   "default-src 'none'; base-uri 'none'; form-action 'none'; style-src 'unsafe-inline'; font-src data:; script-src 'nonce-desk'"
 
-/** An empty desk that is loaded once and then handed the printed pages. It may load nothing and run nothing else. */
+/** An empty desk that is loaded once and then handed the printed pages, a few at a time. It may load nothing and run nothing else. */
 export const previewPage = `<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">

@@ -1,22 +1,42 @@
-import { autorun } from 'mobx'
+import { action, autorun, observable } from 'mobx'
 import { useEffect, useState } from 'react'
+
+import { drawPages } from '../../domain/print'
+
+// The preview holds one run of pages and the runs on either side of it.
+const RUN = 5
 
 /** Sends a preview page what it doesn't hold yet. Fonts are most of the weight, and go only once. */
 function createFeed(post) {
   const heldStyles = new Set()
-  let heldPages = null
-  return ({ styles, pagesHtml, widthPt, heightPt }, zoom) => {
+  const run = observable.box(0)
+  let held = null
+
+  function send(print, zoom) {
+    const { pageCount: count, progress } = print
+    const at = Math.min(run.get(), Math.floor((count - 1) / RUN))
+    // While a book is made again, the old pages stay until the new ones reach the view.
+    if (!count || (progress !== undefined && run.get() > 0 && count < (run.get() + 2) * RUN)) return
+    const first = Math.max(0, at - 1) * RUN
+    const isHeld = held?.print === print && held.first === first
+    held = { print, first }
+    const { styles = {}, pagesHtml } = isHeld ? {} : drawPages(print, first, Math.min(count, (at + 2) * RUN))
     const newStyles = Object.keys(styles).filter(name => !heldStyles.has(name))
     newStyles.forEach(name => heldStyles.add(name))
-    const pages = pagesHtml === heldPages ? undefined : (heldPages = pagesHtml)
-    post(JSON.stringify({ styles: newStyles.map(name => styles[name]), pages, shape: widthPt / heightPt, zoom }))
+    const shape = print.widthPt / print.heightPt
+    post(JSON.stringify({ styles: newStyles.map(name => styles[name]), count, first, pages: pagesHtml, shape, zoom }))
   }
+
+  return { send, follow: action(topPage => run.set(Math.floor(Number(topPage) / RUN) || 0)) }
 }
 
-/** Keeps a preview page up to date. Returns the function to call, with a way to post to it, each time it has loaded. */
+/**
+ * Keeps a preview page up to date. Call `connect` with a way to post to it each time it has loaded, and `follow` with
+ * what it posts back: the index of the page at the top of its view.
+ */
 export function usePreviewFeed(pages, zoom) {
   const [feed, setFeed] = useState(null)
   // Not by way of a render, so that the page is already drawing while React updates the controls.
-  useEffect(() => autorun(() => feed?.(pages.get(), zoom)), [feed, pages, zoom])
-  return post => setFeed(() => createFeed(post))
+  useEffect(() => autorun(() => feed?.send(pages.get(), zoom)), [feed, pages, zoom])
+  return { connect: post => setFeed(createFeed(post)), follow: topPage => feed?.follow(topPage) }
 }

@@ -1,24 +1,103 @@
-import { escapeHtml } from './html/escapeHtml.js'
-import { pageHtml } from './html/pageHtml.js'
-import { stylesOf } from './html/stylesOf.js'
-import { layOutPrint } from './layOutPrint.js'
+import { countOf } from '../text/index.js'
+import { describeRecipe } from './content/describeRecipe.js'
+import { drawPrint } from './html/drawPrint.js'
+import { layOutAtSize, layOutRecipe } from './layout/layOutRecipe.js'
+import { addRunningText } from './layout/runningBlocks.js'
+import { layoutOf, PRINT_RANGES } from './presets/layoutSchema.js'
+import { pageSizeOf, PAPERS } from './presets/papers.js'
+
+const SMALLEST = PRINT_RANGES.fontPt.min
+const MOST_SUGGESTIONS = 2
+
+const hiding = name => layout => ({ show: { ...layout.show, [name]: false } })
+const REMEDIES = [
+  ['no lines for notes', hiding('writingLines')],
+  ['no tasting notes', hiding('cookNotes')],
+  ['no description', hiding('description')],
+  ['the narrowest margins', () => ({ marginMm: PRINT_RANGES.marginMm.min })],
+  ['the tightest line spacing', () => ({ lineSpacing: PRINT_RANGES.lineSpacing.min })],
+  ['the ingredients on top in 3 columns', () => ({ ingredientPlacement: 'top', ingredientColumns: 3 })],
+  ['the ingredients at the side', () => ({ ingredientPlacement: 'side' })],
+  ['no ingredient notes', hiding('notes')],
+]
+const LARGER_PAPERS = ['A5', 'A4', 'Legal'].map(paper => [`${PAPERS[paper].name} paper`, () => ({ paper })])
+
+/** Names only changes that have been tried and do bring it to one page. */
+function suggestion(layout, describe) {
+  const fits = ([, change]) => {
+    const changed = { ...layout, ...change(layout) }
+    return layOutAtSize(describe(changed), changed, { size: SMALLEST, pageLimit: 1 })
+  }
+  const found = [...REMEDIES.filter(fits).slice(0, MOST_SUGGESTIONS), LARGER_PAPERS.find(fits)].filter(Boolean)
+  return found.length
+    ? `It would fit with ${found.map(([words]) => words).join(', or ')}.`
+    : 'No one setting would make it fit: try a larger paper with narrower margins.'
+}
+
+/** The side's width as it came out, and the narrowest and widest that it could be, in percent of the text's. */
+function sideWidthOf({ placement, width, least, most }, textWidth) {
+  const [percent, min, max] = [width, least, most].map(points => Math.round((points / textWidth) * 100))
+  return placement === 'side' ? { percent, min, max } : null
+}
+
+function columnAdjustments(layout, content, plan, side) {
+  if (!content.groups.length || content.batches) return []
+  const strays = side && Math.abs(side.percent - layout.sideWidthPercent) >= PRINT_RANGES.sideWidthPercent.step
+  const held = plan.columns > 1 ? `${plan.columns} columns` : 'its longest words'
+  return [
+    layout.ingredientPlacement !== plan.placement &&
+      content.steps.length > 0 &&
+      'There is no room beside the steps, so the ingredients are on top.',
+    plan.columns < layout.ingredientColumns &&
+      `There is room for ${countOf(plan.columns, 'column')} of ingredients, not ${layout.ingredientColumns}.`,
+    strays &&
+      (side.percent > layout.sideWidthPercent
+        ? `The side is widened to ${side.percent}% to hold ${held}.`
+        : `The side is narrowed to ${side.percent}% to leave room for the steps.`),
+  ]
+}
+
+/** The pages as placed blocks of marks, in points, and `adjustments`: sentences on where the settings had to give. */
+export function layOutPrint(document, revisionId, preset, options) {
+  const layout = layoutOf(preset)
+  const describe = settings => describeRecipe(document, revisionId, settings, options)
+  const content = describe(layout)
+  // Cards come apart, so each says whose it is.
+  const hasHeader = layout.show.headerFooter || layout.paper === 'Card4x6'
+  const { flow, plan, pageCount } = layOutRecipe(content, layout, { hasHeader })
+  addRunningText(flow, content)
+
+  const fontPt = flow.style.size
+  const sideWidth = sideWidthOf(plan, flow.sheets.width)
+  const { unscaledCount } = content
+  const { width, height } = pageSizeOf(layout)
+  return {
+    title: content.title,
+    label: content.label,
+    pages: flow.sheets.pages,
+    pageCount,
+    widthPt: width,
+    heightPt: height,
+    fontPt,
+    ingredientColumns: plan.columns,
+    ingredientPlacement: plan.placement,
+    sideWidth,
+    unscaledCount,
+    adjustments: [
+      unscaledCount > 0 &&
+        `${countOf(unscaledCount, 'ingredient isn’t', 'ingredients aren’t')} scaled, since the amount is in the name. ${unscaledCount > 1 ? 'Each' : 'It'} is marked on the page.`,
+      layout.fitToOnePage &&
+        pageCount > 1 &&
+        `This doesn’t fit one page even at ${SMALLEST} pt, so it takes ${pageCount} at ${fontPt} pt. ${suggestion(layout, describe)}`,
+      pageCount === 1 && fontPt < layout.fontPt && `Set in ${fontPt} pt to fit one page.`,
+      ...columnAdjustments(layout, content, plan, sideWidth),
+    ].filter(Boolean),
+  }
+}
 
 /**
- * A revision as printed pages. `html` is a whole document that runs no script and loads nothing; `styles` and
- * `pagesHtml` are its parts, for a preview that swaps only those that changed. The rest is `layOutPrint`'s.
+ * A revision as printed pages: what `layOutPrint` gives, with its `html`.
  * `options` is `{ scale, units, locale, region, decimalMark }`, all optional.
  */
-export function renderPrint(document, revisionId, preset, options) {
-  const print = layOutPrint(document, revisionId, preset, options)
-  const styles = stylesOf(print.pages)
-  const pagesHtml = print.pages.map(blocks => pageHtml(blocks, print))
-  const html = `<!DOCTYPE html>
-<html><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src data:">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(`${print.title} ${print.label}`)}</title>
-<style>@page{size:${print.widthPt}pt ${print.heightPt}pt;margin:0}
-${Object.values(styles).join('\n')}</style>
-</head><body>${pagesHtml.join('')}</body></html>`
-  return { ...print, html, styles, pagesHtml }
-}
+export const renderPrint = (document, revisionId, preset, options) =>
+  drawPrint(layOutPrint(document, revisionId, preset, options))

@@ -125,7 +125,7 @@ describe('ingredients', () => {
 
   test('cramped settings give up columns first, then the side, and say so', () => {
     const at = (fontPt, marginMm) => render(weeknightSoup(), { fontPt, marginMm, ingredientColumns: 3 })
-    expect(at(9, 10)).toMatchObject({ ingredientColumns: 3, ingredientPlacement: 'side', adjustments: [] })
+    expect(at(9, 10)).toMatchObject({ ingredientColumns: 3, ingredientPlacement: 'side' })
     expect(at(16, 15)).toMatchObject({ ingredientColumns: 1, ingredientPlacement: 'side' })
     expect(at(20, 40).adjustments).toEqual([
       'There is no room beside the steps, so the ingredients are on top.',
@@ -133,9 +133,22 @@ describe('ingredients', () => {
     ])
   })
 
+  test('says when the side can’t have the width asked for, and what it can have', () => {
+    const print = render(weeknightSoup(), { ingredientColumns: 2, sideWidthPercent: 25 })
+    expect(print.adjustments).toEqual(['The side is widened to 50% to hold 2 columns.'])
+    expect(print.sideWidth).toEqual({ percent: 50, min: 50, max: 59 })
+  })
+
+  test.each([{ ingredientColumns: 2 }, { paper: 'A5' }])('a long name runs on after its amount in %j', settings => {
+    const ingredients = [ingredient(2, 'Esslöffel', 'Tomatenmark'), ingredient(250, 'ml', 'Worcestershiresauce')]
+    const print = render(recipe({ ingredients, steps: sentences(2) }), { marginMm: 18, ...settings })
+    expect(textsOf(print, 'ingredient')).toEqual(['2 Esslöffel Tomatenmark', '250 ml Worcestershiresauce'])
+    expect(print).toMatchObject({ ingredientPlacement: 'side', ingredientColumns: settings.ingredientColumns ?? 1 })
+  })
+
   test('the side column takes its share of the width', () => {
     const widthAt = sideWidthPercent => blocksOf(render(weeknightSoup(), { sideWidthPercent }), 'ingredient')[0].width
-    expect(widthAt(50) / widthAt(25)).toBeCloseTo(2)
+    expect(widthAt(54) / widthAt(27)).toBeCloseTo(2)
   })
 })
 
@@ -177,6 +190,16 @@ describe('switches', () => {
     expect(textsOf(print, 'footer')).toEqual(['Bread r1 · Page 1 of 3', 'Page 2 of 3', 'Page 3 of 3'])
   })
 
+  test.each([
+    ['a hidden note', { note: 'cold' }, 'its note changed'],
+    ['punctuation alone', { name: 'water' }, 'reworded'],
+  ])('a bar for %s has its reason', (_, change, reason) => {
+    const first = recipe({ ingredients: [ingredient(1, 'l', 'water!', { note: 'warm' })] })
+    const second = revise(first, ({ ingredients: [water] }) => ({ ingredients: [{ ...water, ...change }] }))
+    const print = render(second, { show: { changes: true, notes: false } })
+    expect(linesOf(blocksOf(print, 'ingredient')[0]).at(-1)).toBe(reason)
+  })
+
   test('changes are told by bars, underlining and words, not by colour', () => {
     const print = render(loaf, { show: { changes: true } })
     const isBarred = block => block.marks.some(mark => mark.kind === 'bar' && mark.ink === 'ink')
@@ -207,6 +230,15 @@ describe('scaling', () => {
     expect(textsOf(render(weeknightSoup(), {}, { scale: 2 }), 'ingredient')[2]).toBe('4–7 potatoes')
   })
 
+  test('marks and counts the rows whose amount is in the name', () => {
+    const names = ['pasta: 800g', 'salt', '00 flour, to dust']
+    const document = recipe({ servings: 4, ingredients: names.map(name => ingredient(null, '', name)) })
+    const print = render(document, {}, { scale: 1.5 })
+    expect(textsOf(print, 'ingredient')).toEqual(['pasta: 800g not scaled', 'salt', '00 flour, to dust'])
+    expect(print.adjustments).toEqual([expect.stringMatching(/^1 ingredient isn’t scaled/)])
+    expect(textsOf(render(document), 'ingredient')).toEqual(names)
+  })
+
   test('gives grams to a tenth, with the device’s decimal mark', () => {
     const print = render(revisedLoaf(), {}, { scale: 9 / 8, decimalMark: ',' })
     expect(textsOf(print, 'ingredient')[3]).toMatch(/^≈ 421,9 g .*\(375\sg\s×1⅛\)$/)
@@ -215,6 +247,63 @@ describe('scaling', () => {
   test('keeps the written amount beside a converted one', () => {
     const print = render(weeknightSoup(), {}, { units: 'metric' })
     expect(textsOf(print, 'ingredient')[1]).toMatch(/^≈ 160 ml cream \(⅔\scup\)$/)
+  })
+})
+
+describe('the baker’s sheet', () => {
+  const sheet = builtInPresets('A4').find(preset => preset.name === 'Baker’s sheet')
+  const dough = (...more) =>
+    recipe({
+      ingredients: [
+        ingredient(0.4, 'kg', 'bread flour'),
+        ingredient(100, 'g', 'rye flour'),
+        ingredient(360, 'ml', 'water'),
+        ...more,
+      ],
+    })
+
+  test('has a percentage, three batches, their weights, and what those leave out', () => {
+    const print = render(dough(ingredient(2, '', 'eggs'), ingredient(null, '', 'seeds: 30g')), sheet)
+    expect(textsOf(print, 'columnHeads')).toEqual(['Baker’s % ×1 ×2 ×3'])
+    expect(textsOf(print, 'ingredient')).toEqual([
+      'bread flour 80% 0.4 kg 800 g 1.2 kg',
+      'rye flour 20% 100 g 200 g 300 g',
+      'water 72% 360 ml 720 ml 1080 ml',
+      'eggs 2 4 6',
+      'seeds: 30g not scaled',
+    ])
+    expect(textsOf(print, 'total')).toEqual(['Total weight 172% 860 g 1720 g 2580 g'])
+    expect(textsOf(print, 'footnote')).toEqual([
+      'Percentages are of bread flour + rye flour.',
+      'The total leaves out what isn’t weighed: eggs, seeds: 30g.',
+    ])
+  })
+
+  test('says why there are no percentages where the flours don’t add up', () => {
+    const print = render(dough(ingredient(1, 'cup', 'spelt flour')), sheet)
+    expect(textsOf(print, 'ingredient').join()).not.toContain('%')
+    expect(textsOf(print, 'footnote')[0]).toMatch(/^There are no percentages, since .*spelt flour can’t be added up/)
+  })
+
+  test('gives no total that would leave out the flour', () => {
+    const cups = recipe({ ingredients: [ingredient(3, 'cups', 'flour'), ingredient(1, 'cup', 'water')] })
+    const print = render(cups, sheet)
+    expect(blocksOf(print, 'total')).toEqual([])
+    expect(textsOf(print, 'footnote')).toEqual([
+      'Percentages are by volume, of flour.',
+      'There is no total weight, since these aren’t weighed: flour.',
+    ])
+  })
+
+  test('keeps the written amount in sight where every column is rounded', () => {
+    const print = render(dough(), { batches: [1 / 3] })
+    expect(textsOf(print, 'ingredient')[1]).toBe('rye flour (100 g at ×1) ≈ 33.3 g')
+  })
+
+  test('repeats its heads on each page', () => {
+    const print = render(dough(...spices(60)), sheet)
+    expect(print.pageCount).toBe(2)
+    expect(blocksOf(print, 'columnHeads')).toHaveLength(2)
   })
 })
 
@@ -228,11 +317,23 @@ describe('Fit to one page', () => {
     expect(render(weeknightSoup(), { fontPt: 10, fitToOnePage: true }).fontPt).toBe(10)
   })
 
-  test('says when even 8 pt is too large, and keeps the chosen size', () => {
+  test('where even 8 pt is too large, takes the largest size that gives the fewest pages', () => {
     const long = hardRecipes()['60 steps']
+    const counts = [12, 11, 10, 9, 8].map(fontPt => render(long, { fontPt }).pageCount)
+    const fewest = Math.min(...counts)
+    expect(counts[0]).toBeGreaterThan(fewest)
     const print = render(long, { fitToOnePage: true })
-    expect(print.adjustments).toEqual(['This doesn’t fit one page even at 8 pt, so it stays at 12 pt.'])
-    expect(print.pagesHtml).toEqual(render(long).pagesHtml)
+    expect(print).toMatchObject({ pageCount: fewest, fontPt: 12 - counts.indexOf(fewest) })
+    expect(print.adjustments[0]).toContain(`even at 8 pt, so it takes ${fewest} at ${print.fontPt} pt.`)
+  })
+
+  test('each further card names its recipe, and what is suggested does fit', () => {
+    const card = builtInPresets('A4')[2]
+    const long = recipe({ ingredients: spices(6), steps: sentences(19) })
+    const print = render(long, card)
+    expect(textsOf(print, 'header')).toEqual(['Bread 2 of 2'])
+    expect(print.adjustments[0]).toMatch(/It would fit with A5 paper\.$/)
+    expect(render(long, { ...card, paper: 'A5' }).pageCount).toBe(1)
   })
 })
 

@@ -1,4 +1,4 @@
-import { layOutPrint } from './layOutPrint.js'
+import { layOutPrint } from './renderPrint.js'
 
 const INGREDIENTS = 'bread flour,warm water,fine sea salt,yeast,olive oil,honey,rolled oats,butter'.split(',')
 const SENTENCE = 'Stir it all together, then cover the bowl and leave it somewhere warm. '

@@ -7,10 +7,11 @@ import { markedWords } from './describeRows.js'
 
 const SEPARATOR = '\u00a0· '
 
-function describeScale({ scale, decimalMark }, servings, unit) {
+function describeScale({ scale, decimalMark }, servings, unit, unscaledCount) {
   const factor = formatQuantity({ quantity: scale, unit: '' }, { decimalMark })
   const from = servings ? ` from ${servings} ${unit || (servings === '1' ? 'serving' : 'servings')}` : ''
-  return `Amounts are scaled ×${factor}${from}. Numbers inside the steps, notes and ingredient names are as written.`
+  const but = unscaledCount ? `, except in ${countOf(unscaledCount, 'row')} marked “not scaled”` : ''
+  return `Amounts are scaled ×${factor}${from}${but}. Numbers inside the steps, notes and ingredient names are as written.`
 }
 
 function describeHeading({ status, left, right }) {
@@ -63,7 +64,7 @@ export function describeHeadnote(source) {
 
 /** The title and the lines under it: `facts` at the text's size, then `remarks` in smaller type. */
 export function describeMasthead(source) {
-  const { revision, show, options, voices, changes } = source
+  const { revision, show, options, voices, changes, unscaled } = source
   const written = revision.servings && formatQuantity({ quantity: revision.servings, unit: '' }, options)
   const makes = yieldText(revision, options)
   const tags = show.tags ? revision.tags.filter(tag => tag.trim()) : []
@@ -81,7 +82,7 @@ export function describeMasthead(source) {
       voices.quiet([`Revision ${revision.number}`, ...label].join(SEPARATOR)),
       revision.changeSummary && voices.aside(SEPARATOR + revision.changeSummary),
     ],
-    options.scale !== 1 && [voices.strong(describeScale(options, written, yieldUnitOf(revision)))],
+    options.scale !== 1 && [voices.strong(describeScale(options, written, yieldUnitOf(revision), unscaled.size))],
     changes && [voices.quiet(describeChanges(changes, options))],
   ]
   return {

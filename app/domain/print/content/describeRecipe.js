@@ -1,7 +1,9 @@
 import { compareRevisions } from '../../compare/index.js'
 import { cooksOf, revisionLabel, revisionOf, tastingsOf } from '../../history/index.js'
+import { hasAmountInName } from '../../quantity/index.js'
 import { formatDate, isRightToLeft } from '../../text/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
+import { describeBatches } from './describeBatches.js'
 import { describeHeadnote, describeMasthead } from './describeMasthead.js'
 import { describeIngredients, describeRemoved, describeSteps } from './describeRows.js'
 import { voicesOf } from './voices.js'
@@ -35,11 +37,22 @@ function readsRightToLeft({ title, ingredients, steps }) {
   return texts.filter(isRightToLeft).length > texts.length / 2
 }
 
-/** Everything that the pages will say, measured but not yet sized, wrapped or placed. */
-export function describeRecipe(document, revision, { show, typeface }, options) {
-  const voices = voicesOf(typeface)
+/** Everything that a revision's pages will say, measured but not yet sized, wrapped or placed. */
+export function describeRecipe(document, revisionId, layout, given = {}) {
+  const { scale = 1, units = 'asWritten', locale, region, decimalMark = '.' } = given
+  const written = revisionOf(document, revisionId)
+  if (!written) throw new Error('This recipe has no such revision.')
+  if (!(scale > 0 && Number.isFinite(scale))) throw new Error('The scale is not a number above 0.')
+
+  const { show } = layout
+  const revision = { ...written, title: written.title ?? document.title, tags: written.tags ?? document.tags }
+  const voices = voicesOf(layout.typeface)
   const changes = show.changes ? changesSinceParent(document, revision) : null
-  const source = { revision, show, options, voices, changes }
+  const source = { revision, show, options: { scale, units, locale, region, decimalMark }, voices, changes }
+  source.batches = describeBatches(document, source, layout.batches)
+  source.unscaled = new Set(
+    (source.batches?.isScaled ?? scale !== 1) ? revision.ingredients.filter(hasAmountInName) : [],
+  )
   return {
     voices,
     rtl: readsRightToLeft(revision),
@@ -47,6 +60,8 @@ export function describeRecipe(document, revision, { show, typeface }, options) 
     label: revisionLabel(revision),
     parentNumber: changes?.parent.number,
     hasMarks: changes?.comparison.changeCount > 0,
+    unscaledCount: source.unscaled.size,
+    batches: source.batches,
     masthead: describeMasthead(source),
     headnote: describeHeadnote(source),
     groups: describeIngredients(source),

@@ -26,10 +26,17 @@ function lostWords(...diffs) {
   return lost.length > QUOTED_PIECES ? [...lost.slice(0, QUOTED_PIECES), '…'] : lost
 }
 
-function marksOf(change, was, voices) {
-  if (!change || !isChange(change)) return { isMarked: false, remark: null }
-  const phrases = [change.status === 'added' && 'new', change.moved && 'moved', was.length && `was ${was.join(', ')}`]
-  return { isMarked: true, remark: measureParagraph([voices.aside(phrases.filter(Boolean).join('; '))]) }
+const hasUnderline = runs => runs.some(run => run.underline && run.text.trim())
+
+/** Whether a row has a bar, and the words under it. A barred row always shows why. */
+function marksOf(change, { was, runs, hidden, warning }, voices) {
+  const isMarked = Boolean(change && isChange(change))
+  const phrases = isMarked
+    ? [change.status === 'added' && 'new', change.moved && 'moved', was.length && `was ${was.join(', ')}`, hidden]
+    : []
+  const reason = phrases.filter(Boolean).join('; ') || (isMarked && !hasUnderline(runs) ? 'reworded' : '')
+  const remark = [warning && voices.warning(reason ? `${warning}; ` : warning), voices.aside(reason)]
+  return { isMarked, remark: reason || warning ? measureParagraph(remark) : null }
 }
 
 function formerAmount({ left, right }, options) {
@@ -46,11 +53,11 @@ function formerHeading(list, change) {
   return heading ? `under “${heading}”` : 'under no heading'
 }
 
-function describeIngredient(ingredient, { show, options, voices, changes }) {
+function describeIngredient(ingredient, { show, options, voices, changes, batches, unscaled }) {
   const change = changes?.ingredients.get(ingredient.id)
   const fields = change?.status === 'changed' ? change.fields : []
   const hasNewAmount = fields.includes('quantity') || fields.includes('unit')
-  const { text, written } = showAmount(ingredient, options)
+  const { text = '', written, cells } = batches ? batches.cellsOf(ingredient) : showAmount(ingredient, options)
   const amount = { ...voices.strong(text), underline: hasNewAmount }
   const hasNote = show.notes && ingredient.note.trim()
   const name = [
@@ -63,12 +70,15 @@ function describeIngredient(ingredient, { show, options, voices, changes }) {
     ...lostWords(change?.nameWords, show.notes ? change?.noteWords : null),
     formerHeading('ingredients', change),
   ]
+  const hidden = !show.notes && fields.includes('note') && 'its note changed'
+  const warning = unscaled.has(ingredient) && 'not scaled'
   return {
     id: ingredient.id,
     amount: measureParagraph([amount]),
     name: measureParagraph(name),
     runIn: () => measureParagraph([amount, voices.plain(' '), ...name]),
-    ...marksOf(change, was.filter(Boolean), voices),
+    cells,
+    ...marksOf(change, { was: was.filter(Boolean), runs: [amount, ...name], hidden, warning }, voices),
   }
 }
 
@@ -86,11 +96,13 @@ export function describeSteps(source) {
   let count = 0
   return describeGroups('steps', source, step => {
     const change = changes?.steps.get(step.id)
+    const runs = markedWords(step.text, change?.words, voices.plain)
+    const was = [...lostWords(change?.words), formerHeading('steps', change)].filter(Boolean)
     return {
       id: step.id,
       number: show.stepNumbers ? measureParagraph([voices.heading(String(++count))]) : null,
-      text: measureParagraph(markedWords(step.text, change?.words, voices.plain)),
-      ...marksOf(change, [...lostWords(change?.words), formerHeading('steps', change)].filter(Boolean), voices),
+      text: measureParagraph(runs),
+      ...marksOf(change, { was, runs }, voices),
     }
   })
 }

@@ -12,10 +12,13 @@ export function voicesOf(typeface) {
   const { regular, italic, bold } = TEXT_FACES[typeface]
   return {
     title: voice('serifBold', 'ink'),
+    display: voice('serif', 'ink'),
+    dedication: voice('serifItalic', 'muted'),
     heading: voice('serifBold', 'accent'),
     subheading: voice('serifItalic', 'accent'),
     plain: voice(regular, 'ink'),
     strong: voice(bold, 'ink'),
+    warning: voice(bold, 'accent'),
     quiet: voice(regular, 'muted'),
     aside: voice(italic, 'muted'),
   }

@@ -1,4 +1,8 @@
-import { escapeHtml } from './escapeHtml.js'
+import { ANCHORS } from '../layout/lines.js'
+
+const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' }
+
+export const escapeHtml = text => text.replace(/[&<>"]/g, character => ENTITIES[character])
 
 // A drawing as tall as its paper can spill a sliver on to a blank page. The strip left off is margin.
 const FOOT_SLACK = 4
@@ -16,11 +20,11 @@ const boundsOf = ({ x, y, width, height }) =>
 const spanHtml = ({ text, style }) => `<tspan class="${classOf(style)}">${escapeHtml(text)}</tspan>`
 
 function textHtml({ x, y, width, size, anchor, runs, rtl }) {
-  const isRight = anchor === 'right'
   const [first] = runs
-  const classes = [runs.length === 1 && classOf(first.style), rtl && 'rtl', isRight !== rtl && 'end'].filter(Boolean)
+  const alignment = anchor === 'middle' ? 'middle' : (anchor === 'right') !== rtl && 'end'
+  const classes = [runs.length === 1 && classOf(first.style), rtl && 'rtl', alignment].filter(Boolean)
   const innerHtml = runs.length === 1 ? escapeHtml(first.text) : runs.map(spanHtml).join('')
-  const place = `x="${units(isRight ? x + width : x)}" y="${units(y)}" font-size="${units(size)}"`
+  const place = `x="${units(x + width * ANCHORS[anchor])}" y="${units(y)}" font-size="${units(size)}"`
   return `<text ${place} class="${classes.join(' ')}">${innerHtml}</text>`
 }
 
@@ -28,6 +32,10 @@ const MARKS = {
   text: textHtml,
   bar: mark => `<rect ${boundsOf(mark)} class="${mark.ink}"/>`,
   box: mark => `<rect ${boundsOf(mark)} rx="${units(mark.width / 6)}" class="box"/>`,
+  dots: ({ x, y, width }) => `<path d="M${units(x + width)} ${units(y)}H${units(x)}" class="dots"/>`,
+  // `d` is SVG path data in a square of side 1, which is scaled to the mark's width.
+  shape: ({ d, x, y, width, ink }) =>
+    `<path d="${d}" transform="translate(${units(x)} ${units(y)}) scale(${units(width)})" class="${ink}"/>`,
   star: ({ x, y, width, isFilled }) =>
     `<path d="${STAR}" transform="translate(${units(x)} ${units(y)}) scale(${units(width)})" class="star${isFilled ? ' accent' : ''}"/>`,
 }

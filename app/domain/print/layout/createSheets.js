@@ -5,17 +5,23 @@ import { runningHeight } from './runningBlocks.js'
 // Letters may stand a little outside their line, and italics outside their width. In ems.
 const OVERSHOOT = 0.15
 
-const OTHER_SIDE = { left: 'right', right: 'left' }
+const OTHER_SIDE = { left: 'right', right: 'left', middle: 'middle' }
 
-/** The pages being filled. Positions given to it are from the text area's left edge and the page's top. */
-export function createSheets(layout, style, pageLimit) {
+/**
+ * The pages being filled. Positions given to it are from the text area's left edge and the page's top. The `binding`, in
+ * points, is left free at the right. The first page has no header.
+ */
+export function createSheets(layout, style, setup) {
+  const { headerFooter } = layout.show
+  const { hasHeader = headerFooter, hasFooter = headerFooter, binding = 0, pageLimit = Infinity } = setup
   const paper = pageSizeOf(layout)
   const margin = layout.marginMm * POINTS_PER_MM + style.size * OVERSHOOT
-  const running = layout.show.headerFooter ? runningHeight(style) : 0
+  const running = runningHeight(style)
   const firstTop = margin + style.size * OVERSHOOT * 2
-  const topOf = page => (page ? Math.max(firstTop, margin + running) : firstTop)
-  const bottom = paper.height - margin - running
-  const across = (x, width) => (style.rtl ? paper.width - margin - x - width : margin + x)
+  const topOf = page => (page && hasHeader ? Math.max(firstTop, margin + running) : firstTop)
+  const bottom = paper.height - margin - (hasFooter ? running : 0)
+  const textWidth = paper.width - margin * 2 - binding
+  const across = (x, width) => margin + (style.rtl ? textWidth - x - width : x)
   const pages = []
 
   function place(page, { role, id }, lines, { x, y, width }) {
@@ -35,10 +41,12 @@ export function createSheets(layout, style, pageLimit) {
   return {
     pages,
     pageLimit,
+    hasHeader,
+    hasFooter,
     place,
     topOf,
     bottom,
-    width: paper.width - margin * 2,
+    width: textWidth,
     emptyHeight: bottom - topOf(1),
     headerTop: margin,
     footerBottom: paper.height - margin,

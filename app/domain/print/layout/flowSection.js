@@ -25,13 +25,18 @@ function isTallerThan(height, blocks, index) {
 
 /**
  * Pours a section on to the sheets from `start`, which is `{ page, y }`, and returns where it ends.
- * `frameOn(page)` gives the `{ x, width, columns?, columnGap? }` that it may use there.
+ * `blocksAt(width)` gives a function for each block, to make it. A table's `columnHeads` are a block to repeat on each
+ * page, as the `heading` is. `frameOn(page)` gives the `{ x, width, columns?, columnGap? }` that it may use there.
  */
-export function flowSection({ heading, blocksAt, frameOn }, start, sheets, style) {
-  const blocksOf = blocksByWidth(blocksAt)
+export function flowSection({ heading, columnHeads, blocksAt, frameOn }, start, sheets, style) {
   let { page, y } = start
   let cursor = { index: 0, line: 0 }
   let splitRow = null
+  // Heads that would take most of a page can't be on every one.
+  const repeatsHeads = columnHeads?.height < sheets.emptyHeight / 3
+  const headsHeight = repeatsHeads ? columnHeads.height + style.rowSpace : 0
+  const once = columnHeads && !repeatsHeads ? [() => columnHeads] : []
+  const blocksOf = blocksByWidth(width => [...once, ...blocksAt(width)])
   for (let hasBegun = false; ; y = sheets.topOf(++page)) {
     if (page >= sheets.pageLimit) return { page, y }
     const frame = frameOn(page)
@@ -42,25 +47,27 @@ export function flowSection({ heading, blocksAt, frameOn }, start, sheets, style
       count: blocks.count,
       // The rest of a split row keeps the lines that it had, even on a wider page.
       at: index => (index === cursor.index && splitRow) || blocks.at(index),
-      splits: index => isTallerThan(sheets.emptyHeight, blocksOf(columnWidthOf(frameOn(page + 1))), index),
+      splits: index =>
+        isTallerThan(sheets.emptyHeight - headsHeight, blocksOf(columnWidthOf(frameOn(page + 1))), index),
     }
     const fill = (top, mustAdvance) =>
       fillColumns(rows, cursor, { count: frame.columns ?? 1, height: sheets.bottom - top, mustAdvance })
 
     const wording = hasBegun ? `${rows.at(cursor.index).group ?? heading}, continued` : heading
     let title = heading && headingBlock(wording, frame.width, style)
-    let top = title ? y + title.height + style.headingSpace : y
+    let top = y + (title ? title.height + style.headingSpace : 0) + headsHeight
     let filled = fill(top, false)
     if (!filled.columns.length && y === sheets.topOf(page)) {
       // Better a page without the section's heading than a row cut in two to make room for it.
       const wouldFitNext = page > 0 && frameOn(page + 1).width > frame.width && !rows.splits(cursor.index)
       title = null
-      top = y
+      top = y + headsHeight
       filled = fill(top, !wouldFitNext)
     }
     if (!filled.columns.length) continue
 
     if (title) sheets.place(page, title, title.lines, { x: frame.x, y, width: frame.width })
+    if (repeatsHeads) sheets.place(page, columnHeads, columnHeads.lines, { ...frame, y: top - headsHeight })
     filled.columns.forEach(({ pieces }, column) => {
       const x = frame.x + column * (width + (frame.columnGap ?? 0))
       for (const piece of pieces) sheets.place(page, piece.block, piece.lines, { x, y: top + piece.y, width })

@@ -1,24 +1,28 @@
-import { wrapParagraph } from '../type/wrapParagraph.js'
+import { widestWord, wrapParagraph } from '../type/wrapParagraph.js'
 
 // A block is lines that stay together, a line is `{ height, marks }`, and a mark is a thing drawn: text, a filled
-// `bar`, a tick `box` or a `star`. Marks are placed from the line's top left corner, in points.
+// `bar`, a tick `box`, a `star`, `dots` or a `shape`.
+// Marks are placed from the line's top left corner, in points.
 
 // Arabic, Thai and emoji reach higher and lower than Latin letters.
 const FALLBACK_SPACING = 1.45
 
+/** How far along a line of text each anchor lies. */
+export const ANCHORS = { left: 0, middle: 0.5, right: 1 }
+
 export const baselineOf = (height, size) => height / 2 + size * 0.3
 
 /** `x` and `width` bound the ink. `anchor` is the edge that holds still, since the text may come out narrower. */
-const textMark = (paragraph, { runs, width }, { x, y, size, anchor = 'left' }) => ({
+const textMark = (paragraph, { runs, width, fonts = paragraph.fonts }, { x, y, size, anchor = 'left' }) => ({
   kind: 'text',
-  x: anchor === 'right' ? x - width * size : x,
+  x: x - width * size * ANCHORS[anchor],
   y,
   width: width * size,
   size,
   anchor,
   runs,
   rtl: paragraph.rtl,
-  fonts: paragraph.fonts,
+  fonts,
 })
 
 /** A mark for a paragraph that is known to fit on one line. */
@@ -27,14 +31,28 @@ export const labelMarks = (paragraph, place) =>
 
 export const bar = (x, y, width, height, ink) => ({ kind: 'bar', x, y, width, height, ink })
 
-export function textLines(paragraph, style, { x = 0, width, size = style.size, spacing = style.spacing }) {
+/**
+ * A paragraph as lines within a box, at its `align`ed edge or 'middle'. Where the box is too narrow for a word that the
+ * page's text could hold, the type gets smaller, so only a word wider than the page is ever broken.
+ */
+export function textLines(paragraph, style, { x = 0, width, size = style.size, spacing = style.spacing, align }) {
+  const word = widestWord(paragraph, style.textWidth / Math.min(size, style.size), width / size)
   // Sizes go by half points, which the page's drawing can state exactly.
-  size = Math.floor(size * 2) / 2
+  size = Math.floor(Math.min(size, width / word + 1e-9) * 2) / 2
   const height = size * (paragraph.hasFallback ? Math.max(spacing, FALLBACK_SPACING) : spacing)
   // A right-to-left page is laid out from the left and mirrored when done.
-  const start = paragraph.rtl && !style.rtl ? { x: x + width, anchor: 'right' } : { x }
-  const place = { ...start, y: baselineOf(height, size), size }
+  const anchor = align ?? (paragraph.rtl && !style.rtl ? 'right' : 'left')
+  const place = { x: x + width * ANCHORS[anchor], anchor, y: baselineOf(height, size), size }
   return wrapParagraph(paragraph, width / size).map(line => ({ height, marks: [textMark(paragraph, line, place)] }))
+}
+
+/** The cells of a table's row, each a list of lines at its own `x`, as one list of lines. */
+export function sideBySide(cells) {
+  const count = Math.max(0, ...cells.map(lines => lines.length))
+  return Array.from({ length: count }, (_, at) => {
+    const lines = cells.map(cell => cell[at]).filter(Boolean)
+    return { height: Math.max(...lines.map(line => line.height)), marks: lines.flatMap(line => line.marks) }
+  })
 }
 
 /** Draws a rule under the last line, `space` below it. */

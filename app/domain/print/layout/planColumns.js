@@ -1,3 +1,5 @@
+import { ingredientNeeds, stepsNeed } from './rowBlocks.js'
+
 // In ems.
 const NARROWEST_COLUMN = 8.5
 const EASY_COLUMN = 11
@@ -7,21 +9,30 @@ const COLUMN_GAP = 1.5
 const SIDE_GAP = 2.2
 
 /**
- * Where the ingredients go on a page this wide: `{ placement, columns, width, columnGap, stepsX }`.
- * What can't hold its text is given up: first columns, then the side placement.
+ * Where the ingredients go: `{ placement, columns, width, columnGap }`, and at the side also `stepsX` and the `least`
+ * and `most` that the width could be. Every column holds the longest word. For that the side widens first; then
+ * columns are given up, and last the side placement.
  */
-export function planColumns(layout, pageWidth, size, canStandBeside) {
+export function planColumns(layout, { groups, steps, batches }, style) {
+  const { size, textWidth } = style
+  const columnGap = size * COLUMN_GAP
+  const onTop = columns => ({ placement: 'top', columns, width: textWidth, columnGap })
+  if (batches) return onTop(1)
+
+  const needs = ingredientNeeds(groups, style)
+  const narrowest = Math.max(NARROWEST_COLUMN, needs.runIn)
   const spanOf = (columns, ems) => size * (columns * ems + (columns - 1) * COLUMN_GAP)
   const counts = [3, 2, 1].filter(columns => columns <= layout.ingredientColumns)
-  const mostWithin = width => counts.find(columns => spanOf(columns, NARROWEST_COLUMN) <= width)
-  const leaving = steps => pageWidth - size * (SIDE_GAP + steps)
-  const columnGap = size * COLUMN_GAP
+  const mostWithin = width => counts.find(columns => spanOf(columns, narrowest) <= width)
+  const leaving = ems => textWidth - size * (SIDE_GAP + ems)
 
-  const columns = layout.ingredientPlacement === 'side' && canStandBeside && mostWithin(leaving(NARROWEST_STEPS))
-  if (!columns) return { placement: 'top', columns: mostWithin(pageWidth) ?? 1, width: pageWidth, columnGap }
+  const wantsSide = layout.ingredientPlacement === 'side' && groups.length > 0 && steps.length > 0
+  const most = wantsSide ? leaving(stepsNeed(steps, NARROWEST_STEPS, style)) : 0
+  const columns = mostWithin(most)
+  if (!columns) return onTop(mostWithin(textWidth) ?? 1)
 
-  const asked = (pageWidth * layout.sideWidthPercent) / 100
-  const easy = columns > 1 ? Math.min(spanOf(columns, EASY_COLUMN), leaving(EASY_STEPS)) : 0
-  const width = Math.min(Math.max(asked, easy, spanOf(columns, NARROWEST_COLUMN)), leaving(NARROWEST_STEPS))
-  return { placement: 'side', columns, width, columnGap, stepsX: width + size * SIDE_GAP }
+  const easy = spanOf(columns, Math.max(columns > 1 ? EASY_COLUMN : 0, needs.aligned))
+  const least = Math.max(Math.min(easy, leaving(EASY_STEPS), most), spanOf(columns, narrowest))
+  const width = Math.min(Math.max((textWidth * layout.sideWidthPercent) / 100, least), most)
+  return { placement: 'side', columns, width, least, most, columnGap, stepsX: width + size * SIDE_GAP }
 }

@@ -1,14 +1,14 @@
 import { measureParagraph } from '../type/measureParagraph.js'
 import { cutWithin } from '../type/wrapParagraph.js'
-import { bar, baselineOf, block, labelMarks } from './lines.js'
+import { bar, baselineOf, labelMarks } from './lines.js'
 
 const LINE_SPACING = 1.45
 
 /** The room that a header or a footer takes, with the space that parts it from the text. */
-export const runningHeight = ({ runningSize }) => runningSize * (LINE_SPACING + 1.3)
+export const runningHeight = ({ runningSize, runningSpace }) => runningSize * (LINE_SPACING + runningSpace)
 
 // Only here is a title ever shortened: the first page has it whole.
-function runningTitle(title, room, voice) {
+export function runningTitle(title, room, voice) {
   const whole = measureParagraph([voice(title.replace(/\s+/g, ' ').trim())])
   if (whole.width <= room) return whole
   const kept = room > 3 ? `${whole.text.slice(0, cutWithin(whole, 0, room - 1.2)).trimEnd()}…` : ''
@@ -24,14 +24,26 @@ function runningLine(title, ending, width, { runningSize: size, voices }) {
   return { height, marks }
 }
 
-export function headerBlock({ title, label }, width, style) {
-  const { height, marks } = runningLine(title, label, width, style)
-  return block('header', [{ height: height + 2, marks: [...marks, bar(0, height + 1.5, width, 0.5, 'line')] }])
+/** Puts a ruled line with a title at one end and a few words at the other over a page's text. */
+export function addHeader({ sheets, style }, page, title, ending) {
+  const { width } = sheets
+  const { height, marks } = runningLine(title, ending, width, style)
+  const lines = [{ height: height + 2, marks: [...marks, bar(0, height + 1.5, width, 0.5, 'line')] }]
+  sheets.place(page, { role: 'header' }, lines, { x: 0, y: sheets.headerTop, width })
+  sheets.pages[page].unshift(sheets.pages[page].pop())
 }
 
-/** The first page has no header, so its footer names the recipe and the revision. */
-export function footerBlock({ title, label }, { page, pageCount }, width, style) {
-  const count = `Page ${page + 1} of ${pageCount}`
-  const line = page ? runningLine('', count, width, style) : runningLine(title, `${label} · ${count}`, width, style)
-  return block('footer', [line])
+export function addFooter({ sheets }, page, line) {
+  sheets.place(page, { role: 'footer' }, [line], { x: 0, y: sheets.footerBottom - line.height, width: sheets.width })
+}
+
+/** Names and numbers the pages of a finished flow. The first has no header, so its footer carries the title. */
+export function addRunningText(flow, { title, label }) {
+  const { pages, width, hasHeader, hasFooter } = flow.sheets
+  pages.forEach((_, page) => {
+    const count = `${page + 1} of ${pages.length}`
+    const ending = [!page && label, `Page ${count}`].filter(Boolean).join(' · ')
+    if (hasFooter) addFooter(flow, page, runningLine(page ? '' : title, ending, width, flow.style))
+    if (hasHeader && page) addHeader(flow, page, title, hasFooter ? label : count)
+  })
 }

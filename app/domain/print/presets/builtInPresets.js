@@ -1,5 +1,8 @@
 import { layoutOf } from './layoutSchema.js'
 
+/** The preset that a new book starts from. */
+export const BOOK_PRESET_ID = '6f1d2c4e-8a0b-4c57-9e31-5b7a00000006'
+
 const builtIn = (id, name, layout) => ({ id, name, isBuiltIn: true, ...layoutOf(layout) })
 
 /** The presets that every device has, the default first. `paper` is the device's everyday paper. */
@@ -41,5 +44,23 @@ export const builtInPresets = paper => [
     typeface: 'sans',
     sideWidthPercent: 40,
     show: { tags: false, cookNotes: true, checkboxes: true, changes: true, writingLines: true },
+  }),
+  builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000005', 'Baker’s sheet', {
+    paper,
+    marginMm: 16,
+    fontPt: 11,
+    ingredientColumns: 1,
+    ingredientPlacement: 'top',
+    typeface: 'sans',
+    batches: [1, 2, 3],
+    show: { description: false, tags: false, percentages: true },
+  }),
+  builtIn(BOOK_PRESET_ID, 'Cookbook', {
+    paper,
+    marginMm: 20,
+    fontPt: 12,
+    ingredientColumns: 1,
+    ingredientPlacement: 'side',
+    show: { revisionLabel: false },
   }),
 ]

@@ -11,6 +11,8 @@ export const PRINT_RANGES = {
   sideWidthPercent: { min: 25, max: 60, step: 5 },
 }
 
+export const MOST_BATCHES = 3
+
 /** Small papers keep half of their shorter side for the text. */
 export const widestMarginMm = paper =>
   Math.min(PRINT_RANGES.marginMm.max, Math.floor(PAPERS[paper].width / POINTS_PER_MM / 4))
@@ -25,6 +27,11 @@ function inRange(name) {
 const oneOf = values => v.picklist(values, `is not one of ${values.join(', ')}`)
 const flag = fallback => v.nullish(v.boolean('is not true or false'), fallback)
 
+const areBatches = list =>
+  Array.isArray(list) &&
+  list.length <= MOST_BATCHES &&
+  list.every(factor => typeof factor === 'number' && factor >= 0.01 && factor <= 1000)
+
 const layoutEntries = {
   paper: oneOf(Object.keys(PAPERS)),
   landscape: flag(false),
@@ -36,6 +43,10 @@ const layoutEntries = {
   lineSpacing: v.nullish(inRange('lineSpacing'), 1.35),
   sideWidthPercent: v.nullish(inRange('sideWidthPercent'), 35),
   fitToOnePage: flag(false),
+  batches: v.nullish(
+    v.custom(areBatches, `is not a list of up to ${MOST_BATCHES} numbers from 0.01 to 1000`),
+    () => [],
+  ),
   show: v.nullish(
     v.object(
       {
@@ -49,6 +60,7 @@ const layoutEntries = {
         checkboxes: flag(false),
         changes: flag(false),
         writingLines: flag(false),
+        percentages: flag(false),
       },
       'is not a set of switches',
     ),
@@ -64,6 +76,8 @@ export function layoutOf(preset) {
   if (!success) throw new Error(`The print setting ${v.getDotPath(issues[0]) ?? 'list'} ${issues[0].message}.`)
   return { ...output, marginMm: Math.min(output.marginMm, widestMarginMm(output.paper)) }
 }
+
+export const isLayout = stored => v.is(layoutSchema, stored)
 
 const presetSchema = v.looseObject({ id: v.string(), name: v.pipe(v.string(), v.regex(/\S/)), ...layoutEntries })
 

@@ -13,6 +13,7 @@ const printable = text =>
 /**
  * Measures runs of `{ text, face, ink?, underline? }` once, in ems, so that they can be wrapped at any size and width.
  * `edges[i]` is the width of the text before index `i`, and `fonts` names the embedded fonts that it needs.
+ * No word is wider than `widestStretch`, the most that stands between two spaces.
  */
 export function measureParagraph(writtenRuns) {
   const runs = []
@@ -21,6 +22,8 @@ export function measureParagraph(writtenRuns) {
   let text = ''
   let hasFallback = false
   let width = 0
+  let lastSpace = 0
+  let widestStretch = 0
   for (const written of writtenRuns) {
     const runText = written ? printable(written.text) : ''
     if (!runText) continue
@@ -38,11 +41,13 @@ export function measureParagraph(writtenRuns) {
         else if (glyph.font !== font) fonts.add((font = glyph.font))
       }
       edges.push(width)
+      if (codePoint === 32) lastSpace = width
+      else if (width - lastSpace > widestStretch) widestStretch = width - lastSpace
       if (codePoint > 0xffff) {
         edges.push(width)
         index++
       }
     }
   }
-  return { text, runs, edges, width, fonts, hasFallback, rtl: hasFallback && isRightToLeft(text) }
+  return { text, runs, edges, width, widestStretch, fonts, hasFallback, rtl: hasFallback && isRightToLeft(text) }
 }

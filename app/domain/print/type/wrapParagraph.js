@@ -1,6 +1,12 @@
 import { LineBreaker } from 'linebreak'
 
+import { glyphsOf } from './glyphsOf.js'
+
 const CONTINUES_CHARACTER = /^[\p{M}\u0e33\u0eb3\u200d\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u
+// Thai, Lao, Burmese and Khmer leave no space between words, and take no hyphen.
+const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]/
+// In ems: the most that a hyphen takes in any face, with the letter before it leaning over.
+const HYPHEN_ROOM = 0.5
 const EPSILON = 1e-6
 
 const knownBreaks = new WeakMap()
@@ -16,11 +22,30 @@ function breaksOf(paragraph) {
 }
 
 const isSpace = character => character === ' ' || character === '\n'
+const partsWords = character => isSpace(character) || character === '\u00a0'
 const isInsideSurrogatePair = (text, index) => text.codePointAt(index - 1) > 0xffff
 const isInsideCharacter = (text, index) =>
   isInsideSurrogatePair(text, index) ||
   text[index - 1] === '\u200d' ||
   CONTINUES_CHARACTER.test(text.slice(index, index + 2))
+
+/** The width in ems of the widest word that is no wider than `limit`, or `atLeast` if that is more. */
+export function widestWord(paragraph, limit, atLeast = 0) {
+  if (paragraph.widestStretch <= atLeast) return atLeast
+  const { text, edges } = paragraph
+  let widest = atLeast
+  let start = 0
+  const endWord = (end, next) => {
+    const width = edges[end] - edges[start]
+    if (width > widest && width <= limit + EPSILON && !UNSPACED.test(text.slice(start, end))) widest = width
+    start = next
+  }
+  for (const { position } of breaksOf(paragraph)) {
+    for (let at = start; at < position; at++) if (partsWords(text[at])) endWord(at, at + 1)
+    endWord(position, position)
+  }
+  return widest
+}
 
 /** Where to cut text that has no place to break within `width`: after the last whole character that fits. */
 export function cutWithin({ text, edges }, start, width) {
@@ -38,7 +63,19 @@ const runsBetween = ({ text, runs }, from, to) =>
     .filter(run => run.end > from && run.start < to)
     .map(run => ({ style: run.style, text: text.slice(Math.max(from, run.start), Math.min(to, run.end)) }))
 
-/** Breaks a measured paragraph into lines of `{ runs, width }`, none wider than `width` ems. */
+function hyphenated(line, fonts) {
+  const { style } = line.runs.at(-1)
+  return {
+    runs: [...line.runs, { style, text: '-', isAdded: true }],
+    width: line.width + HYPHEN_ROOM,
+    fonts: new Set([...fonts, glyphsOf(style.face)(45).font]),
+  }
+}
+
+/**
+ * Breaks a measured paragraph into lines of `{ runs, width }`, none wider than `width` ems. A word that is wider than
+ * that by itself is broken with a hyphen.
+ */
 export function wrapParagraph(paragraph, width) {
   const { text, edges } = paragraph
   const lines = []
@@ -57,13 +94,26 @@ export function wrapParagraph(paragraph, width) {
     start = Math.max(start, at)
     skipSpaces()
   }
+  const forceBreak = () => {
+    const limit = cutWithin(paragraph, start, width)
+    let space = limit
+    while (space > start && !partsWords(text[space])) space--
+    if (space > start) {
+      endLine(space)
+      start = space + 1
+      return skipSpaces()
+    }
+    if (UNSPACED.test(text[limit - 1])) return endLine(limit)
+    endLine(cutWithin(paragraph, start, width - HYPHEN_ROOM))
+    lines.push(hyphenated(lines.pop(), paragraph.fonts))
+  }
 
   skipSpaces()
   if (paragraph.width > width || text.includes('\n')) {
     let lastBreak = 0
     for (const { position, required } of breaksOf(paragraph)) {
       if (lastBreak > start && overflows(position)) endLine(lastBreak)
-      while (start < position && overflows(position)) endLine(cutWithin(paragraph, start, width))
+      while (start < position && overflows(position)) forceBreak()
       if (required) endLine(position)
       lastBreak = position
     }

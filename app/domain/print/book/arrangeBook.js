@@ -1,0 +1,58 @@
+import { fold } from '../../text/index.js'
+
+const REST = 'More recipes'
+
+const capitalised = text => text.replace(/^\p{Ll}/u, letter => letter.toUpperCase())
+
+/**
+ * Items in their order, as `[{ title, items }]`. Each goes in the first of the `chapters` that it has as a tag, and the
+ * rest come last. Where no item has such a tag, there is one chapter with no title.
+ */
+export function intoChapters(items, chapters, tagsOf) {
+  const keys = chapters.map(fold)
+  const found = [...chapters.map(capitalised), REST].map(title => ({ title, items: [] }))
+  for (const item of items) {
+    const tags = tagsOf(item).map(fold)
+    found.at(keys.findIndex(key => tags.includes(key))).items.push(item)
+  }
+  if (found.at(-1).items.length === items.length) return [{ title: null, items }]
+  return found.filter(chapter => chapter.items.length)
+}
+
+/** The tags of some items as `[{ tag, items }]`, the commonest first. Spellings that a search takes as one are one. */
+export function byTag(items, tagsOf) {
+  const found = new Map()
+  for (const item of items) {
+    for (const tag of tagsOf(item)) {
+      const key = fold(tag)
+      if (!found.has(key)) found.set(key, { tag, items: [] })
+      if (found.get(key).items.at(-1) !== item) found.get(key).items.push(item)
+    }
+  }
+  return [...found.values()].sort((a, b) => b.items.length - a.items.length)
+}
+
+const LEADING_SIGNS = /^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u
+const ALPHABETIC = /^[\p{Lu}\p{Ll}]/u
+
+/** Items with a `name` in alphabetical order, as `[{ letter, items }]`. Scripts with no capitals go under “Other”. */
+export function byLetter(items, locale) {
+  const { compare } = new Intl.Collator(locale, { numeric: true, sensitivity: 'base' })
+  const letters = new Map()
+  // Ä goes under A in German, and is a letter of its own in Swedish.
+  const letterFor = initial => {
+    if (!ALPHABETIC.test(initial)) return /\d/.test(initial) ? '0–9' : 'Other'
+    const [plain] = fold(initial)
+    return (compare(initial + 'a', plain + 'zzz') < 0 ? plain : initial).toUpperCase()
+  }
+  const groups = []
+  const keyed = items.map(item => ({ item, key: item.name.normalize().replace(LEADING_SIGNS, '') }))
+  for (const { item, key } of keyed.sort((a, b) => compare(a.key, b.key))) {
+    const [initial = ''] = key
+    if (!letters.has(initial)) letters.set(initial, letterFor(initial))
+    const letter = letters.get(initial)
+    if (groups.at(-1)?.letter !== letter) groups.push({ letter, items: [] })
+    groups.at(-1).items.push(item)
+  }
+  return groups
+}

@@ -1,0 +1,56 @@
+import * as v from 'valibot'
+
+import { isLayout } from '../presets/layoutSchema.js'
+
+export const BOOK_LIMITS = { title: 100, subtitle: 200, author: 100, bindingMm: { min: 0, max: 20, step: 2 } }
+
+// Each message finishes a sentence that starts with the option's name.
+const text = (limit, fallback) =>
+  v.nullish(v.pipe(v.string('is not text'), v.maxLength(limit, `is longer than ${limit} characters`)), fallback)
+const flag = fallback => v.nullish(v.boolean('is not true or false'), fallback)
+const { min, max } = BOOK_LIMITS.bindingMm
+const outOfRange = `is not a number from ${min} to ${max}`
+
+const optionEntries = {
+  title: text(BOOK_LIMITS.title, ''),
+  subtitle: text(BOOK_LIMITS.subtitle, ''),
+  author: text(BOOK_LIMITS.author, ''),
+  titlePage: flag(true),
+  contents: flag(true),
+  index: flag(true),
+  chapters: v.nullish(v.array(v.string('is not a tag'), 'is not a list of tags'), () => []),
+  bindingMm: v.nullish(v.pipe(v.number(outOfRange), v.minValue(min, outOfRange), v.maxValue(max, outOfRange)), 0),
+  facingPages: flag(false),
+  savesPages: flag(true),
+  notes: flag(false),
+}
+
+/** A book's own options, with what is left out filled in. Throws on a bad value. */
+export function bookOptionsOf(given = {}) {
+  const { success, output, issues } = v.safeParse(v.object(optionEntries), given)
+  if (!success) throw new Error(`The book option ${v.getDotPath(issues[0]) ?? 'list'} ${issues[0].message}.`)
+  return output
+}
+
+// An entry keeps its recipe's title, to name it once the recipe has been deleted.
+const entry = v.looseObject({
+  recipeId: v.string(),
+  title: v.string(),
+  revisionId: v.optional(v.string()),
+  variantId: v.optional(v.string()),
+  choiceLabel: v.optional(v.string()),
+})
+
+const savedBook = v.looseObject({
+  id: v.string(),
+  ...optionEntries,
+  entries: v.array(entry),
+  presetId: v.optional(v.string()),
+  layout: v.fallback(v.optional(v.custom(isLayout)), undefined),
+})
+
+/** A saved book made complete, or null when it is damaged. */
+export function readBook(stored) {
+  const { success, output } = v.safeParse(savedBook, stored)
+  return success ? output : null
+}

@@ -1,0 +1,110 @@
+import { block, labelMarks, textLines } from '../layout/lines.js'
+import { sectionOf } from '../layout/openFlow.js'
+import { measureParagraph } from '../type/measureParagraph.js'
+import { widestWord } from '../type/wrapParagraph.js'
+import { byLetter, byTag } from './arrangeBook.js'
+import { openingBlock } from './displayPages.js'
+
+// In ems. The room for a number doesn't depend on it, so the contents keep their length when the numbers arrive.
+const NUMBER_ROOM = 3
+const EASY_LIST = 30
+const NARROWEST_INDEX_COLUMN = 12
+const COLUMN_GAP = 2
+
+/** A name, and dots that lead from its last line to its page's number, if that is known yet. */
+function entryBlock(role, name, number, width, style, { size = style.size, ...fields }) {
+  const lines = textLines(name, style, { width: width - style.size * NUMBER_ROOM, size, spacing: 1.25 })
+  const last = lines.at(-1)
+  if (last && number) {
+    const [{ x, y, width: inkWidth }] = last.marks
+    const numeral = measureParagraph([style.voices.plain(String(number))])
+    const [mark] = labelMarks(numeral, { x: width, y, size: Math.min(size, style.size), anchor: 'right' })
+    const from = x + inkWidth + size * 0.5
+    const length = mark.x - size * 0.4 - from
+    if (length > size / 2) last.marks.push({ kind: 'dots', x: from, y: y - 0.5, width: length, height: 0.5 })
+    last.marks.push(mark)
+  }
+  return block(role, lines, { gap: style.stepSpace * 0.7, ...fields })
+}
+
+const recipeEntries = (recipes, role, width, style) =>
+  recipes.map(recipe => () => entryBlock(role, recipe.line, recipe.page, width, style, {}))
+
+/** A list that the eye can cross, in the middle of the page. */
+function listFrame({ sheets, style }, recipes, ems) {
+  const { size, textWidth } = style
+  const word = recipes.reduce((most, { line }) => widestWord(line, textWidth / size, most), ems - NUMBER_ROOM)
+  const width = Math.min(sheets.width, (word + NUMBER_ROOM) * size)
+  return () => ({ x: (sheets.width - width) / 2, width })
+}
+
+/** `chapters` are `{ title, page, items }`, and each item `{ line, page }`. */
+export function pourContents(flow, chapters) {
+  const { style } = flow
+  const chapterEntry = ({ title, page }, width) =>
+    entryBlock('contentsChapter', measureParagraph([style.voices.heading(title)]), page, width, style, {
+      size: style.headingSize,
+      gap: style.sectionSpace,
+      keepsWithNext: true,
+    })
+  flow.pour(sectionOf([openingBlock(flow, 'Contents')]))
+  flow.pour({
+    frameOn: listFrame(
+      flow,
+      chapters.flatMap(chapter => chapter.items),
+      EASY_LIST,
+    ),
+    blocksAt: width =>
+      chapters.flatMap(chapter => [
+        ...(chapter.title ? [() => chapterEntry(chapter, width)] : []),
+        ...recipeEntries(chapter.items, 'contents', width, style),
+      ]),
+  })
+}
+
+export function pourChapterOpening(flow, { title, items }) {
+  flow.pour(sectionOf([openingBlock(flow, title, true)]))
+  flow.pour({
+    frameOn: listFrame(flow, items, EASY_LIST * 0.8),
+    blocksAt: width => recipeEntries(items, 'chapterContents', width, flow.style),
+  })
+}
+
+/** Titles under their letters, and among them each tag, in italic, with the pages of its recipes. */
+export function pourIndex(flow, recipes, { showsTags, locale }) {
+  const { style, sheets } = flow
+  const { voices, size } = style
+  const tagLine = ({ tag, items }) => ({
+    name: tag,
+    isTag: true,
+    line: measureParagraph([voices.aside(`${tag}, `), voices.plain(items.map(item => item.page).join(', '))]),
+  })
+  const entries = [...recipes, ...(showsTags ? byTag(recipes, recipe => recipe.tags).map(tagLine) : [])]
+  const narrowest = entries.reduce(
+    (most, { line }) => widestWord(line, sheets.width / size, most),
+    NARROWEST_INDEX_COLUMN - NUMBER_ROOM,
+  )
+  const columns = ((narrowest + NUMBER_ROOM) * 2 + COLUMN_GAP) * size <= sheets.width ? 2 : 1
+  const gap = style.rowSpace * 1.5
+
+  const letterBlock = (letter, width) =>
+    block('letter', textLines(measureParagraph([voices.heading(letter)]), style, { width, size: style.headingSize }), {
+      gap: style.stepSpace * 1.4,
+      keepsWithNext: true,
+    })
+  const lineBlock = ({ line, page, isTag }, width) =>
+    isTag
+      ? block('indexTag', textLines(line, style, { width, spacing: 1.25 }), { gap })
+      : entryBlock('index', line, page, width, style, { gap })
+
+  const groups = byLetter(entries, locale)
+  flow.pour(sectionOf([openingBlock(flow, 'Index')]))
+  flow.pour({
+    frameOn: () => ({ x: 0, width: sheets.width, columns, columnGap: size * COLUMN_GAP }),
+    blocksAt: width =>
+      groups.flatMap(({ letter, items }) => [
+        () => letterBlock(letter, width),
+        ...items.map(item => () => lineBlock(item, width)),
+      ]),
+  })
+}

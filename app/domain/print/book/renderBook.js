@@ -1,0 +1,159 @@
+import { countOf } from '../../text/index.js'
+import { describeRecipe } from '../content/describeRecipe.js'
+import { voicesOf } from '../content/voices.js'
+import { drawPrint } from '../html/drawPrint.js'
+import { layOutRecipe } from '../layout/layOutRecipe.js'
+import { openFlow } from '../layout/openFlow.js'
+import { ruleForWriting } from '../layout/pourRecipe.js'
+import { addHeader } from '../layout/runningBlocks.js'
+import { layoutOf } from '../presets/layoutSchema.js'
+import { pageSizeOf, POINTS_PER_MM } from '../presets/papers.js'
+import { measureParagraph } from '../type/measureParagraph.js'
+import { intoChapters } from './arrangeBook.js'
+import { bookOptionsOf } from './bookSchema.js'
+import { chosenRevision } from './chosenRevision.js'
+import { createBinder, liesOnRight } from './createBinder.js'
+import { pourTitlePage } from './displayPages.js'
+import { pourChapterOpening, pourContents, pourIndex } from './listPages.js'
+
+const MOST_NAMED = 3
+
+/** "“Soup”, “Stew” and 4 more". */
+export function someTitles(titles) {
+  const named = titles.slice(0, MOST_NAMED).map(title => `“${title}”`)
+  const last = titles.length > MOST_NAMED ? `${titles.length - MOST_NAMED} more` : named.pop()
+  return [named.join(', '), last].filter(Boolean).join(' and ')
+}
+
+function adjustmentsOf(recipes, layout, fillerCount) {
+  const about = (isAffected, words) => {
+    const titles = recipes.filter(isAffected).map(recipe => recipe.name)
+    return titles.length > 0 && `${words} ${someTitles(titles)}.`
+  }
+  return [
+    layout.fitToOnePage && about(({ pageCount }) => pageCount > 1, 'One page is too small, even at 8 pt, for'),
+    about(recipe => recipe.lostSide, 'There is no room for ingredients at the side in'),
+    about(recipe => recipe.lostColumns, `There is no room for ${layout.ingredientColumns} columns in`),
+    fillerCount > 0 && `Lying open takes ${countOf(fillerCount, 'more page')}, ruled for writing on.`,
+  ].filter(Boolean)
+}
+
+function listRecipes(entries, voices) {
+  return entries.map(entry => {
+    const { document } = entry
+    const revision = chosenRevision(entry)
+    if (!revision) throw new Error(`“${document.title}” has no such revision.`)
+    const name = revision.title ?? document.title
+    return { document, revision, name, tags: document.tags, line: measureParagraph([voices.plain(name)]) }
+  })
+}
+
+/** Lays a recipe out on pages of its own, and notes on it what the book will have to say. */
+function pagesOfRecipe(recipe, layout, setup, options) {
+  const content = describeRecipe(recipe.document, recipe.revision.id, layout, options)
+  const { flow, plan, pageCount } = layOutRecipe(content, layout, { ...setup, hasHeader: true })
+  for (let page = 1; page < pageCount; page++) addHeader(flow, page, recipe.name, '')
+  const hasColumns = content.groups.length > 0 && !content.batches
+  Object.assign(recipe, {
+    pageCount,
+    lostSide: hasColumns && content.steps.length > 0 && plan.placement !== layout.ingredientPlacement,
+    lostColumns: hasColumns && plan.columns < layout.ingredientColumns,
+  })
+  return flow.sheets.pages
+}
+
+/**
+ * Lays a book out a part at a time. It yields the pages so far, as a print with a `progress` from 0 to 1, and returns the
+ * finished print. `entries` isn't read until the title page has been yielded.
+ */
+export function* layOutBook(entries, preset, options = {}) {
+  const book = bookOptionsOf(options)
+  const title = book.title.trim() || 'Recipes'
+  const settings = layoutOf(preset)
+  const isCards = settings.paper === 'Card4x6'
+  const show = { ...settings.show, cookNotes: book.notes }
+  const layout = { ...settings, show, fitToOnePage: isCards || settings.fitToOnePage }
+  const facingPages = book.facingPages && !isCards
+  const setup = {
+    savesPages: book.savesPages,
+    hasHeader: false,
+    hasFooter: !isCards || book.contents || book.index || show.headerFooter,
+    binding: isCards ? 0 : book.bindingMm * POINTS_PER_MM,
+  }
+  const content = { voices: voicesOf(layout.typeface) }
+  const binder = createBinder(content, layout, setup, { title, isTwoSided: setup.binding > 0 || facingPages })
+  const { pages } = binder
+  const { width: widthPt, height: heightPt } = pageSizeOf(layout)
+  const soFar = fields => ({ title, label: '', pages, pageCount: pages.length, widthPt, heightPt, ...fields })
+  const pagesOf = pour => {
+    const flow = openFlow(content, layout, setup)
+    pour(flow)
+    return flow.sheets.pages
+  }
+  // Lists take their pages at once, and are laid out again when the numbers in them are known.
+  const lists = []
+  const addList = (pour, words) => {
+    const start = pages.length
+    lists.push(() => binder.putAt(start, pagesOf(pour), words))
+    lists.at(-1)()
+  }
+
+  if (book.titlePage) {
+    binder.add(
+      pagesOf(flow => pourTitlePage(flow, { ...book, title })),
+      null,
+    )
+  }
+  yield soFar({ progress: 0, adjustments: [] })
+
+  if (!entries.length) throw new Error('A book needs at least one recipe.')
+  const chapters = intoChapters(listRecipes(entries, content.voices), book.chapters, recipe => recipe.tags)
+  const recipes = chapters.flatMap(chapter => chapter.items)
+  if (book.contents) addList(flow => pourContents(flow, chapters), 'Contents')
+
+  let done = 0
+  let fillerCount = 0
+  for (const chapter of chapters) {
+    chapter.page = pages.length + 1
+    if (chapter.title) addList(flow => pourChapterOpening(flow, chapter), '')
+    for (const recipe of chapter.items) {
+      const own = pagesOfRecipe(recipe, layout, setup, { ...options, scale: 1 })
+      if (facingPages && own.length === 2 && liesOnRight(pages.length + 1)) {
+        binder.add(pagesOf(ruleForWriting), chapter.title ?? '')
+        fillerCount++
+      }
+      recipe.page = pages.length + 1
+      binder.add(own, chapter.title ?? '')
+      yield soFar({ progress: ++done / (recipes.length + 1), adjustments: [] })
+    }
+  }
+
+  lists.forEach(layOutAgain => layOutAgain())
+  if (book.index) {
+    binder.add(
+      pagesOf(flow => pourIndex(flow, recipes, { showsTags: show.tags, locale: options.locale })),
+      'Index',
+    )
+  }
+  return soFar({
+    recipes: recipes.map(({ document, revision, name, page, pageCount }) => ({
+      recipeId: document.id,
+      revisionId: revision.id,
+      title: name,
+      page,
+      pageCount,
+    })),
+    adjustments: adjustmentsOf(recipes, layout, fillerCount),
+  })
+}
+
+/**
+ * Recipes as one book, as `renderPrint` gives one. An entry is `{ document, revisionId? }`. `options` are those of
+ * `renderPrint`, but for `scale`, and of `bookOptionsOf`.
+ */
+export function renderBook(entries, preset, options) {
+  const steps = layOutBook(entries, preset, options)
+  let step = steps.next()
+  while (!step.done) step = steps.next()
+  return drawPrint(step.value)
+}

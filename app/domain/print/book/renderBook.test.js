@@ -1,0 +1,166 @@
+import fc from 'fast-check'
+
+import { caseCount, generateRecipe } from '../../../../test/builders/generate.js'
+import { cooked, ingredient, recipe, step } from '../../../../test/builders/index.js'
+import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
+import { areaOf, blocksOf, pageFaults, textFaults, textOf } from '../../../../test/print/pageFaults.js'
+import { squeezed } from '../../../../test/print/rowTexts.js'
+import { hardRecipes, plainPreset, revisedLoaf, weeknightSoup } from '../../../../test/print/samples.js'
+import { currentRevision } from '../../history/index.js'
+import { builtInPresets } from '../presets/builtInPresets.js'
+import { byLetter } from './arrangeBook.js'
+import { readBook } from './bookSchema.js'
+import { layOutBook, renderBook } from './renderBook.js'
+
+const [everyday, , card, testSheet] = builtInPresets('A4')
+const entriesOf = documents => documents.map(document => ({ document }))
+const textsOf = (print, role) => blocksOf(print, role).map(textOf)
+const titled = (title, tags = [], stepCount = 1) =>
+  recipe({
+    title,
+    tags,
+    ingredients: [ingredient(1, 'g', 'salt')],
+    steps: Array.from({ length: stepCount }, () => step('Stir slowly until the sauce coats a spoon.')),
+  })
+/** The number of the page that each title stands on, found by looking. */
+const pagesOfTitles = print =>
+  print.pages.flatMap((blocks, page) =>
+    blocks.filter(block => block.role === 'title').map(block => `${textOf(block)} ${page + 1}`),
+  )
+const BARE = { titlePage: false, contents: false, index: false }
+
+test('a book has a title page, contents, its recipes in order, an index and running numbers', () => {
+  const documents = [titled('Stew', [], 40), titled('Éclair'), titled('apple pie')]
+  const book = renderBook(entriesOf(documents), everyday, { title: 'Ours', subtitle: 'For you', author: 'Cook A' })
+  expect(textsOf(book, 'bookTitle')).toEqual(['Ours For you Cook A'])
+  expect(pagesOfTitles(book)).toEqual(['Stew 3', 'Éclair 5', 'apple pie 6'])
+  expect(textsOf(book, 'contents')).toEqual(['Stew 3', 'Éclair 5', 'apple pie 6'])
+  expect(textsOf(book, 'index')).toEqual(['apple pie 6', 'Éclair 5', 'Stew 3'])
+  expect(textsOf(book, 'footer')).toEqual(['Contents 2', 'Ours 3', 'Ours 4', 'Ours 5', 'Ours 6', 'Index 7'])
+  expect(textsOf(book, 'header')).toEqual(['Stew'])
+  expect(book).toMatchObject({ pageCount: 7, widthPt: 595, heightPt: 842 })
+  expect(book.html.match(/<svg/g)).toHaveLength(7)
+})
+
+test('a recipe goes in the first chapter that it has the tag of, and the index lists each tag’s pages', () => {
+  const documents = [
+    titled('Tea'),
+    titled('Pie', ['Sweet', 'baked']),
+    titled('Loaf', ['baked']),
+    titled('Jam', ['sweet']),
+  ]
+  const book = renderBook(entriesOf(documents), everyday, { chapters: ['baked', 'soup', 'sweet'] })
+  expect(textsOf(book, 'contentsChapter')).toEqual(['Baked 3', 'Sweet 6', 'More recipes 8'])
+  expect(pagesOfTitles(book)).toEqual(['Pie 4', 'Loaf 5', 'Jam 7', 'Tea 9'])
+  expect(textsOf(book, 'chapterContents')).toEqual(pagesOfTitles(book))
+  expect(textsOf(book, 'indexTag')).toEqual(['baked, 4, 5', 'Sweet, 4, 7'])
+})
+
+test('the index follows the language’s alphabet, and looks past quotes', () => {
+  const names = ['Zimt', 'Äpple', '“Best” buns', '10 eggs', '2 eggs', 'Anis', '豆腐'].map(name => ({ name }))
+  const index = locale =>
+    byLetter(names, locale).map(({ letter, items }) => [letter, ...items.map(item => item.name)].join())
+  expect(index('de')).toEqual(['0–9,2 eggs,10 eggs', 'A,Anis,Äpple', 'B,“Best” buns', 'Z,Zimt', 'Other,豆腐'])
+  expect(index('sv').slice(3, 5)).toEqual(['Z,Zimt', 'Ä,Äpple'])
+})
+
+test('only a two-page recipe that would start on the right is moved, by a page ruled for notes', () => {
+  const documents = [titled('Long', [], 40), titled('Short'), titled('Longer', [], 40), titled('Last', [], 40)]
+  const book = renderBook(entriesOf(documents), everyday, { facingPages: true })
+  expect(pagesOfTitles(book)).toEqual(['Long 4', 'Short 6', 'Longer 8', 'Last 10'])
+  expect(blocksOf(book, 'writing')).toHaveLength(2)
+  expect(book.adjustments).toEqual(['Lying open takes 2 more pages, ruled for writing on.'])
+})
+
+test('the binding margin and the page’s number change sides', () => {
+  const book = renderBook(entriesOf([titled('A'), titled('B')]), everyday, { ...BARE, bindingMm: 10 })
+  const [right, left] = blocksOf(book, 'title')
+  expect(right.x - left.x).toBeCloseTo(28.35, 1)
+  expect(blocksOf(book, 'footer').map(footer => footer.marks.at(-1).x > 300)).toEqual([true, false])
+})
+
+test('a recipe is set a little smaller only to save a nearly empty page', () => {
+  const pageCount = (stepCount, options) =>
+    renderBook(entriesOf([titled('A', [], stepCount)]), everyday, { ...BARE, ...options }).pageCount
+  expect([pageCount(26, { savesPages: false }), pageCount(26), pageCount(45)]).toEqual([2, 1, 2])
+})
+
+test('cards hold one recipe each, with no binding or filler', () => {
+  const documents = [weeknightSoup(), revisedLoaf(), titled('Long', [], 40)]
+  const deck = renderBook(entriesOf(documents), card, { ...BARE, facingPages: true, bindingMm: 10 })
+  expect(pagesOfTitles(deck)).toEqual(['Leek Soup 1', 'Country Loaf 2', 'Long 3'])
+  expect(new Set(textsOf(deck, 'header'))).toEqual(new Set(['Long']))
+  expect(deck.adjustments).toEqual(['One page is too small, even at 8 pt, for “Long”.'])
+})
+
+test('tasting notes print only when the book says so, whatever the preset', () => {
+  const entries = entriesOf([cooked(weeknightSoup(), { rating: 2, notes: 'Too salty for Gran' })])
+  expect(renderBook(entries, testSheet).html).not.toContain('salty')
+  expect(renderBook(entries, everyday, { notes: true }).html).toContain('Too salty for Gran')
+})
+
+test('an entry prints the revision that it names', () => {
+  const document = revisedLoaf()
+  expect(renderBook([{ document, revisionId: document.revisions[0].id }], everyday).html).toContain('350 g')
+  expect(renderBook([{ document }], everyday).html).toContain('375 g')
+})
+
+test('the cook’s words stay text', () => {
+  const words = '</title><script>alert(1)</script>'
+  const book = renderBook(entriesOf([titled(words, [words])]), everyday, {
+    title: words,
+    author: words,
+    chapters: [words],
+  })
+  expect(book.html).not.toContain('<script')
+})
+
+test('what can’t be a book is refused, with the cause', () => {
+  const document = weeknightSoup()
+  expect(() => renderBook([], everyday)).toThrow('at least one recipe')
+  expect(() => renderBook([{ document, revisionId: 'gone' }], everyday)).toThrow('“Leek Soup” has no such revision.')
+  expect(() => renderBook([{ document }], everyday, { bindingMm: 90 })).toThrow(
+    'bindingMm is not a number from 0 to 20',
+  )
+  expect(readBook({ id: 'a', entries: [{}] })).toBeNull()
+  expect(readBook({ id: 'a', entries: [], layout: { paper: 'A0' } })).toMatchObject({ notes: false, layout: undefined })
+})
+
+test('the title page comes before any recipe is read, and progress only grows', () => {
+  const entries = []
+  const steps = layOutBook(entries, everyday)
+  expect(steps.next().value).toMatchObject({ pageCount: 1, progress: 0 })
+  entries.push(...entriesOf([titled('A'), titled('B'), titled('C')]))
+  expect([...steps].map(print => print.progress)).toEqual([0.25, 0.5, 0.75])
+})
+
+const POOL = [...Object.values(hardRecipes()), ...[1, 2, 3].map(seed => generateRecipe({ seed, steps: seed * 9 }))]
+const arbitraryOptions = fc.record({
+  title: fc.constantFrom('', 'Sunday', 'Donaudampfschifffahrtskapitäns Kochbuch '.repeat(2), 'شوربة'),
+  subtitle: fc.constantFrom('', 'with love '.repeat(20)),
+  titlePage: fc.boolean(),
+  chapters: fc.subarray(['bread', 'weeknight']),
+  bindingMm: fc.constantFrom(0, 8, 20),
+  facingPages: fc.boolean(),
+  notes: fc.boolean(),
+})
+
+test('any book keeps the page rules, and every number in its contents and index is right', () => {
+  const arbitraryDocuments = fc.shuffledSubarray(POOL, { minLength: 1, maxLength: 4 })
+  const property = fc.property(arbitraryDocuments, arbitraryPreset, arbitraryOptions, (documents, preset, options) => {
+    const book = renderBook(entriesOf(documents), plainPreset(preset), options)
+    const bindingMm = preset.paper === 'Card4x6' ? 0 : options.bindingMm
+    expect(pageFaults(book, preset, { bindingMm })).toEqual([])
+    for (const { recipeId, page, pageCount } of book.recipes) {
+      const revision = currentRevision(documents.find(document => document.id === recipeId))
+      const pages = book.pages.slice(page - 1, page - 1 + pageCount)
+      expect(pages[0][0].role).toBe('title')
+      expect(textFaults(pages, revision, preset, areaOf(book, preset, 0, bindingMm))).toEqual([])
+      for (const list of ['contents', 'index']) {
+        expect(squeezed(textsOf(book, list).join(''))).toContain(squeezed(revision.title) + page)
+      }
+    }
+    expect(book.recipes).toHaveLength(documents.length)
+  })
+  fc.assert(property, { seed: 5, numRuns: caseCount(60) * Number(process.env.FUZZ ?? 1) })
+})

@@ -1,3 +1,0 @@
-const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' }
-
-export const escapeHtml = text => text.replace(/[&<>"]/g, character => ENTITIES[character])

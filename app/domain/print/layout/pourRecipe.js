@@ -1,0 +1,58 @@
+import { batchSection } from './batchTable.js'
+import { headingBlock, headnoteBlocks, mastheadBlocks } from './headingBlocks.js'
+import { cookBlocks, removedBlocks, WRITING_LINE, writingBlock } from './noteBlocks.js'
+import { sectionOf } from './openFlow.js'
+import { planColumns } from './planColumns.js'
+import { ingredientBlocks, stepBlocks } from './rowBlocks.js'
+
+const FEWEST_WRITING_LINES = 2
+
+/** Ruled lines fill what is left of the last page, or a page of their own where too few would fit. */
+export function ruleForWriting(flow) {
+  const { sheets, style } = flow
+  const heading = headingBlock('Notes', sheets.width, style)
+  const top = () => flow.end.y + (flow.end.isTop ? 0 : style.sectionSpace)
+  const count = () => Math.floor((sheets.bottom - top() - heading.height) / WRITING_LINE)
+  if (count() < FEWEST_WRITING_LINES) flow.turnPage()
+  const { page } = flow.end
+  const lines = writingBlock(count(), sheets.width)
+  sheets.place(page, heading, heading.lines, { x: 0, y: top(), width: sheets.width })
+  sheets.place(page, lines, lines.lines, { x: 0, y: top() + heading.height, width: sheets.width })
+  flow.end = { page, y: sheets.bottom }
+}
+
+/** Pours what `describeRecipe` gave, and returns the plan of columns that it followed. */
+export function pourRecipe(flow, content, layout) {
+  const { sheets, style } = flow
+  const plan = planColumns(layout, content, style)
+
+  flow.pour(sectionOf(mastheadBlocks(content.masthead, { width: sheets.width, height: sheets.emptyHeight }, style)))
+  const headnote = flow.pour({ blocksAt: width => headnoteBlocks(content.headnote, width, style) })
+  const ingredients = flow.pour(
+    content.batches
+      ? batchSection(content, style)
+      : {
+          heading: 'Ingredients',
+          blocksAt: width => ingredientBlocks(content.groups, width, style),
+          frameOn: () => ({ ...plan, x: 0 }),
+        },
+  )
+  const isSide = plan.placement === 'side'
+  const xOn = page => (isSide && page <= ingredients.page ? plan.stepsX : 0)
+  flow.pour(
+    {
+      heading: 'Method',
+      blocksAt: width => stepBlocks(content.steps, width, style),
+      frameOn: page => ({ x: xOn(page), width: sheets.width - xOn(page) }),
+    },
+    { after: isSide ? headnote : ingredients },
+  )
+
+  flow.pour({
+    heading: `Removed since revision ${content.parentNumber}`,
+    blocksAt: width => removedBlocks(content.removed, width, style),
+  })
+  flow.pour({ heading: 'Tasting notes', blocksAt: width => cookBlocks(content.cooks, width, style) })
+  if (layout.show.writingLines) ruleForWriting(flow)
+  return plan
+}
