@@ -3,14 +3,14 @@ import { getStateFromPath } from '@react-navigation/native'
 import { linking } from './screens'
 
 /** Acts on tapped reminders and on files opened with the app, until the returned function is called. */
-export function followOutsideLinks({ services, navigator, exchange }) {
+export function followOutsideLinks({ services, navigator, importing }) {
   const stops = [
     services.reminders.onTap(link => {
       // Going only to the link's last screen keeps those already open, such as an Editor with a draft.
       const { name, params } = getStateFromPath(link, linking.config).routes.at(-1)
       navigator.navigate(name, params)
     }),
-    services.onFileOpened(uri => exchange.importUri(uri)),
+    services.onFileOpened(uri => importing.importUri(uri)),
   ]
   return () => stops.forEach(stop => stop())
 }

@@ -21,7 +21,7 @@ test('a file that launches the app is imported, once', async () => {
   expect(await screen.findByText('Imported “Bread”.')).toBeOnTheScreen()
 
   const relaunched = await renderApp()
-  await act(() => relaunched.exchange.imports.waitForUnlock())
+  await act(() => relaunched.importing.imports.waitForUnlock())
   expect(relaunched.ui.message).toBeNull()
   expect(relaunched.ui.question).toBeUndefined()
 })

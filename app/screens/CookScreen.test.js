@@ -103,11 +103,11 @@ test('a tick that can’t be stored says so, and still counts at the finish', as
 test('Share carries the open ticks, and a cook imported with them goes on from there', async () => {
   const { root, recipe } = await startCooking()
   await press('10 g salt', 'checkbox')
-  await act(() => root.exchange.share(recipe.id))
+  await act(() => root.sharing.share(recipe.id))
   await act(() => root.documents.remove(recipe.id))
   expect(await storedTicks(root)).toEqual([])
 
-  await act(() => root.exchange.importUri(device.receive(device.shared[0].text)))
+  await act(() => root.importing.importUri(device.receive(device.shared[0].text)))
   await press('Cook')
   await press('Resume r1')
   await waitFor(() => expect(ticked()).toHaveLength(1))

@@ -11,12 +11,12 @@ import { useStore } from '../context/StoreContext'
 import { colors } from '../style/tokens'
 
 export default observer(function LibraryScreen() {
-  const { library, exchange, navigator } = useStore()
+  const { library, importing, navigator } = useStore()
   const empty = library.summaries.length === 0
   const actions = (
     <>
-      {exchange.isWorking && <ActivityIndicator aria-label='Importing the file' color={colors.accent} />}
-      {!empty && <IconButton icon='tray-arrow-down' label='Import File' onPress={() => exchange.pickAndImport()} />}
+      {importing.isWorking && <ActivityIndicator aria-label='Importing the file' color={colors.accent} />}
+      {!empty && <IconButton icon='tray-arrow-down' label='Import File' onPress={() => importing.pickAndImport()} />}
       <IconButton icon='cog-outline' label='Settings' onPress={() => navigator.navigate('Settings')} />
     </>
   )

@@ -96,7 +96,7 @@ test('beyond 64 reminders the soonest are held, and the next takes a freed place
 
 test('an imported cook sets no reminder', async () => {
   const root = await launch()
-  await root.exchange.importUri(device.receive(JSON.stringify(withReminder(bread()))))
+  await root.importing.importUri(device.receive(JSON.stringify(withReminder(bread()))))
   await root.reminders.turns.waitForUnlock()
   expect(root.library.summaries[0].awaitingNotes).toHaveLength(1)
   expect(pendingIds()).toEqual([])

@@ -4,8 +4,8 @@ import { CookStore } from './CookStore'
 import { DeviceStorage } from './DeviceStorage'
 import { DocumentStore } from './DocumentStore'
 import { DraftStore } from './DraftStore'
-import { ExchangeStore } from './ExchangeStore'
 import { HistoryStore } from './HistoryStore'
+import { ImportStore } from './ImportStore'
 import { LibraryStore } from './LibraryStore'
 import { NotesStore } from './NotesStore'
 import { OwnershipStore } from './OwnershipStore'
@@ -13,6 +13,7 @@ import { PresetStore } from './PresetStore'
 import { PrintStore } from './PrintStore'
 import { ReminderStore } from './ReminderStore'
 import { SettingsStore } from './SettingsStore'
+import { ShareStore } from './ShareStore'
 import { ShelfStore } from './ShelfStore'
 import { UiStore } from './UiStore'
 
@@ -41,7 +42,8 @@ export class RootStore {
     this.compare = new ComparePreferencesStore()
     this.history = new HistoryStore({ documents, drafts, navigator, stamp, stored, ui })
     this.notes = new NotesStore({ documents, drafts, navigator, stamp, stored, ui })
-    this.exchange = new ExchangeStore({ cooking, documents, navigator, ownership, picker, recipes, sharing, stamp, ui })
+    this.importing = new ImportStore({ documents, navigator, ownership, picker, recipes, stamp, ui })
+    this.sharing = new ShareStore({ cooking, documents, ownership, sharing, ui })
     this.printing = new PrintStore({ device, presets, printer: services.printing, settings, ui })
   }
 

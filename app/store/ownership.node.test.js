@@ -12,7 +12,7 @@ async function launch(recipes = []) {
   const sharing = { clearTemporaryFiles() {}, shareFile: async ({ text }) => sent.push(readDocument(text)) }
   const root = await memoryDevice().launch({ recipes, services: { sharing } })
   const share = async id => {
-    await root.exchange.share(id)
+    await root.sharing.share(id)
     return sent.at(-1)
   }
   return Object.assign(root, { share })
@@ -20,7 +20,7 @@ async function launch(recipes = []) {
 
 async function take(root, file, ...labels) {
   root.services.recipes.importFile = async () => readDocument(writeDocument(file))
-  const taking = root.exchange.importUri('file')
+  const taking = root.importing.importUri('file')
   for (const label of labels) await answering(root, label)
   await taking
   return root.documents.open(root.navigator.moves.at(-1)?.params.recipeId ?? file.id)

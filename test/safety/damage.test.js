@@ -53,7 +53,7 @@ test('a rendering error shows a way back', async () => {
 test('a shared file is cleared at the next launch', async () => {
   const document = bread()
   const root = await renderApp({ recipes: [document] })
-  await act(() => root.exchange.share(document.id))
+  await act(() => root.sharing.share(document.id))
   expect(fs.readdirSync(device.path('cache'))).toEqual(['shared'])
   await renderApp()
   expect(fs.readdirSync(device.path('cache'))).toEqual([])

@@ -24,7 +24,7 @@ async function prepare(root) {
   draft.form.type(draft.form.ingredients[0], 'quantity', '520')
   await root.drafts.submit(draft)
 
-  const importing = root.exchange.importUri(device.receive(writeDocument(theirs)))
+  const importing = root.importing.importUri(device.receive(writeDocument(theirs)))
   await when(() => Boolean(root.ui.question))
 
   return {

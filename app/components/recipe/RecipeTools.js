@@ -8,7 +8,7 @@ import Touchable from '../core/Touchable'
 import { useLargeText } from '../core/useLargeText'
 
 export default function RecipeTools({ document, revision }) {
-  const { navigator, exchange } = useStore()
+  const { navigator, sharing } = useStore()
   const isLarge = useLargeText()
   const recipeId = document.id
   const tools = [
@@ -18,7 +18,7 @@ export default function RecipeTools({ document, revision }) {
       onPress: () => navigator.navigate('Compare', { recipeId, rightId: revision.id }),
     },
     { label: 'Notes', icon: 'note-text-outline', onPress: () => navigator.navigate('Notes', { recipeId }) },
-    { label: 'Share', icon: 'share-variant-outline', onPress: () => exchange.share(recipeId) },
+    { label: 'Share', icon: 'share-variant-outline', onPress: () => sharing.share(recipeId) },
     {
       label: 'Print/PDF',
       icon: 'printer-outline',

@@ -1,22 +1,21 @@
 import { Mutex } from 'async-mutex'
 import { makeAutoObservable, runInAction } from 'mobx'
 
-import { fitsImportLimit, Refusal, safeFileName, writeDocument } from '../domain/document'
+import { Refusal } from '../domain/document'
 import { copyDocument, describeMerge, mergeDocuments } from '../domain/merge'
 
 const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
 const COPY = { value: 'copy', label: 'Import as copy' }
 
-/** Recipe files coming in and going out. */
-export class ExchangeStore {
+/** Recipe files coming in. */
+export class ImportStore {
   isWorking = false
   // Two files for one recipe must not both find it missing.
   imports = new Mutex()
-  shares = new Mutex()
 
-  constructor({ cooking, documents, navigator, ownership, picker, recipes, sharing, stamp, ui }) {
-    makeAutoObservable(this, { imports: false, shares: false }, { autoBind: true })
-    Object.assign(this, { cooking, documents, navigator, ownership, picker, recipes, sharing, stamp, ui })
+  constructor({ documents, navigator, ownership, picker, recipes, stamp, ui }) {
+    makeAutoObservable(this, { imports: false }, { autoBind: true })
+    Object.assign(this, { documents, navigator, ownership, picker, recipes, stamp, ui })
   }
 
   pickAndImport() {
@@ -93,28 +92,6 @@ export class ExchangeStore {
     this.navigator.navigate('Recipe', { recipeId: id })
     this.ui.toast(message)
   }
-
-  async share(recipeId) {
-    if (this.shares.isLocked()) return
-    await this.ui.attempt('The recipe couldn’t be shared.', () => this.shares.runExclusive(() => this.send(recipeId)))
-  }
-
-  async send(recipeId) {
-    const { cooking, documents, sharing, ui } = this
-    const document = await documents.open(recipeId)
-    const text = writeDocument(cooking.withOpenTicks(document))
-    if (!fitsImportLimit(text) && !(await ui.ask(TOO_LARGE))) return
-    await this.ownership.noteSent(document)
-    const file = { name: safeFileName(document.title, 'json'), text, mimeType: 'application/json' }
-    if (!(await sharing.shareFile(file))) ui.fail('Sharing isn’t available on this device.')
-  }
-}
-
-const TOO_LARGE = {
-  title: 'This file can’t be imported',
-  message:
-    'With all its history the recipe is over 5 MB, the most that the app imports. You can still send or keep it.',
-  choices: [{ value: true, label: 'Share anyway' }],
 }
 
 function questionAbout(local, incoming) {
