@@ -100,6 +100,7 @@ test('a dismissed branch stays dismissed, and can still be combined from the tim
   await open(page, twoBranches())
   await expect(page.getByText('This recipe has 2 branches')).toBeVisible()
   await expectAccessible(page)
+  await button(page, 'More for these branches').click()
   await button(page, 'Dismiss').click()
   await expect(page.getByText(/^The branches stay in the timeline/)).toBeVisible()
   await page.reload()

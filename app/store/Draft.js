@@ -16,12 +16,15 @@ export class Draft {
   /** The checked content, while the save sheet shows it. */
   reviewed = null
   isSaving = false
+  /** Set, even to '', while the draft is to start a variant. */
+  variantName = undefined
   /** Saved or thrown away: nothing more is written for it. */
   isClosed = false
 
   constructor({ backUp, device, documents, newId }, document, form, origin) {
     const { draftId, storedKey, parentRevisionId, mergedRevisionId, sessionId, changeSummary, summarized } = origin
     Object.assign(this, { documents, mergedRevisionId, sessionId, summarized, writtenSummary: changeSummary })
+    this.variantName = origin.variantName
     /** Lasts as long as the draft, so that an Editor's address finds it again. */
     this.id = draftId ?? newId()
     /** New at each opening, so that two tabs with one draft back it up apart. */
@@ -79,8 +82,8 @@ export class Draft {
   }
 
   get origin() {
-    const { parent, mergedRevisionId, summary } = this
-    return { parentRevisionId: parent.id, mergedRevisionId, changeSummary: summary.trim() }
+    const { parent, mergedRevisionId, summary, variantName } = this
+    return { parentRevisionId: parent.id, mergedRevisionId, changeSummary: summary.trim(), variantName }
   }
 
   get plan() {
@@ -103,6 +106,7 @@ export class Draft {
       sessionId,
       changeSummary: writtenSummary,
       summarized,
+      variantName: this.variantName,
       title: this.title,
       form: packForm(form.toPlain(), parent),
     }
@@ -116,6 +120,11 @@ export class Draft {
   typeSummary(text) {
     this.writtenSummary = text
     this.summarized = this.digest
+    this.touch()
+  }
+
+  nameVariant(name) {
+    this.variantName = name
     this.touch()
   }
 

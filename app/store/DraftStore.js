@@ -1,7 +1,14 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
 import { formOf, parentOfDraft, saveDraft, unpackForm } from '../domain/draft'
-import { createDocument, currentRevision, revisionLabel, revisionOf } from '../domain/history'
+import {
+  createDocument,
+  currentRevision,
+  homeLineOf,
+  linkedRevisionId,
+  revisionLabel,
+  revisionOf,
+} from '../domain/history'
 import { ascending } from '../domain/text'
 import { Draft, draftsKeyOf } from './Draft'
 
@@ -228,12 +235,13 @@ export class DraftStore {
     if (draft.isSaving || draft.isClosed) return
     draft.setSaving(true)
     const save = async () => {
-      const before = draft.document?.currentRevisionId
+      const before = draft.document?.revisions.length
       const document = await write()
-      const label = revisionLabel(currentRevision(document))
-      this.ui.toast(document.currentRevisionId === before ? 'Nothing had changed.' : `Saved as ${label}.`)
+      const isNew = document.revisions.length !== before
+      const shown = isNew ? document.revisions.at(-1) : homeLineOf(document, draft.parent.id).current
+      this.ui.toast(isNew ? `Saved as ${revisionLabel(shown)}.` : 'Nothing had changed.')
       await this.drop(draft)
-      this.navigator.popTo('Recipe', { recipeId: document.id })
+      this.navigator.popTo('Recipe', { recipeId: document.id, revisionId: linkedRevisionId(document, shown.id) })
     }
     await this.ui.attempt('That couldn’t be saved. Your draft is still here.', save, { about: draft.key })
     draft.setSaving(false)

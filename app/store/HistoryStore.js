@@ -1,17 +1,28 @@
 import { openBranchesOf } from '../domain/combine'
 import {
+  bringBack,
   combinedSummary,
   currentRevision,
+  homeLineOf,
+  isCurrent,
+  keepAsVariant,
   keepBranch,
   linkedRevisionId,
+  makeMain,
+  pinKeeper,
+  putAway,
+  relabelRevision,
+  renameVariant,
   restoreRevision,
   revisionLabel,
+  startVariant,
+  unpinKeeper,
 } from '../domain/history'
 
 const combineKey = (document, [left, right]) => `${document.id}/${left.id}/${right.id}`
 const NO_CHOICES = {}
 
-/** What a cook does with saved revisions: open, compare, restore, and settle branches. */
+/** What a cook does with saved revisions: open, compare, restore, pin and name them, settle branches and keep variants. */
 export class HistoryStore {
   constructor({ documents, drafts, navigator, stamp, stored, ui }) {
     Object.assign(this, { documents, drafts, navigator, stamp, ui })
@@ -19,15 +30,15 @@ export class HistoryStore {
     this.choices = stored.combineChoices
   }
 
-  /** The open branches that the banner still reports. */
-  branchesToReport(document) {
-    return openBranchesOf(document).filter(({ id }) => !this.dismissed.get(`${document.id}/${id}`))
+  /** The open branches of this revision's line that the banner still reports. */
+  branchesToReport(document, revision) {
+    return openBranchesOf(document, revision.id).filter(({ id }) => !this.dismissed.get(`${document.id}/${id}`))
   }
 
-  dismissBranches(document) {
+  dismissBranches(document, revision) {
     return this.ui.attempt('The banner may come back.', async () => {
       await Promise.all(
-        this.branchesToReport(document).map(({ id }) => this.dismissed.set(`${document.id}/${id}`, true)),
+        this.branchesToReport(document, revision).map(({ id }) => this.dismissed.set(`${document.id}/${id}`, true)),
       )
       this.ui.toast('The branches stay in the timeline, where you can combine them later.')
     })
@@ -44,12 +55,8 @@ export class HistoryStore {
     this.navigator.navigate('Compare', { recipeId: document.id, leftId: left.id, rightId: right.id })
   }
 
-  beginCombine(document, branch) {
-    this.navigator.navigate('Combine', {
-      recipeId: document.id,
-      leftId: document.currentRevisionId,
-      rightId: branch.id,
-    })
+  beginCombine(document, branch, into = homeLineOf(document, branch.id).current) {
+    this.navigator.navigate('Combine', { recipeId: document.id, leftId: into.id, rightId: branch.id })
   }
 
   /** The side picked for each collision so far, by its key. */
@@ -59,7 +66,8 @@ export class HistoryStore {
 
   chooseSide(document, sides, collisionKey, side) {
     // Choices against a revision that is no longer current can't be used.
-    for (const [key] of this.choices.under(document.id)) if (!key.includes(`/${sides[0].id}/`)) this.choices.remove(key)
+    for (const [key] of this.choices.under(document.id))
+      if (!isCurrent(document, key.split('/')[1])) this.choices.remove(key)
     const choices = { ...this.choicesFor(document, sides), [collisionKey]: side }
     return this.ui.attempt('Your choices won’t be kept if the app closes.', () =>
       this.choices.set(combineKey(document, sides), choices),
@@ -67,7 +75,7 @@ export class HistoryStore {
   }
 
   reviewCombined(document, [left, right], content) {
-    const changeSummary = combinedSummary(left, right)
+    const changeSummary = combinedSummary(document, left, right)
     return this.drafts.open({
       recipeId: document.id,
       parentRevisionId: left.id,
@@ -91,19 +99,86 @@ export class HistoryStore {
   async keep(document, kept, other) {
     const [keptLabel, otherLabel] = [kept, other].map(revisionLabel)
     const confirmed = await this.ui.ask({
-      title: `Keep ${keptLabel}?`,
-      message: `A new revision will take ${keptLabel} whole and leave out the changes in ${otherLabel}. Both stay in the history.`,
-      choices: [{ value: true, label: `Keep ${keptLabel}`, variant: 'primary' }],
+      title: `Go on with ${keptLabel} only?`,
+      message: `The recipe will go on as it is in ${keptLabel}, without what ${otherLabel} did differently. Both stay in the history.`,
+      choices: [{ value: true, label: `Go on with ${keptLabel}`, variant: 'primary' }],
     })
     if (confirmed)
-      await this.save(document, `Kept ${keptLabel}`, stored => keepBranch(stored, kept.id, other.id, this.stamp()))
+      await this.save(document, `Saved ${keptLabel}`, stored => keepBranch(stored, kept.id, other.id, this.stamp()))
   }
 
+  setKeeper(document, revision, isPinned) {
+    const label = revisionLabel(revision)
+    return this.mark(
+      document,
+      stored => (isPinned ? pinKeeper : unpinKeeper)(stored, revision.id, this.stamp()),
+      () => this.ui.toast(isPinned ? `${label} is the keeper.` : `${label} is no longer the keeper.`),
+    )
+  }
+
+  /** `typed` has a `name`, a `summary`, both or neither. */
+  relabel(document, revision, typed) {
+    return this.mark(document, stored => relabelRevision(stored, revision.id, typed, this.stamp()))
+  }
+
+  startVariant(document, revision, name) {
+    return this.save(document, `Started “${name.trim()}”`, stored =>
+      startVariant(stored, revision.id, name, this.stamp()),
+    )
+  }
+
+  keepAsVariant(document, head, name) {
+    return this.mark(
+      document,
+      stored => keepAsVariant(stored, head.id, name, this.stamp()),
+      saved => {
+        this.show(saved, head)
+        this.ui.toast(`Kept ${revisionLabel(head)} as “${name.trim()}”.`)
+      },
+    )
+  }
+
+  renameVariant(document, line, name) {
+    return this.mark(document, stored => renameVariant(stored, line.id, name, this.stamp()))
+  }
+
+  /** With no `formerName`, what was the main recipe stays only in the history. */
+  makeMain(document, line, formerName) {
+    return this.save(document, `“${line.name}” is now the main recipe,`, stored =>
+      makeMain(stored, line.id, { formerName }, this.stamp()),
+    )
+  }
+
+  putAway(document, line) {
+    return this.mark(
+      document,
+      stored => putAway(stored, line.id, this.stamp()),
+      saved => {
+        this.show(saved, currentRevision(saved))
+        const action = { label: 'Undo', onPress: () => this.bringBack(saved, line) }
+        this.ui.toast(`“${line.name}” is put away. It stays in the timeline.`, { action })
+      },
+    )
+  }
+
+  bringBack(document, line) {
+    return this.mark(document, stored => bringBack(stored, line.id, this.stamp()))
+  }
+
+  /** Stores a change that makes no revision, and resolves to whether it could. */
+  mark({ id }, change, then) {
+    return this.ui.attempt('That couldn’t be saved.', async () => {
+      const saved = await this.documents.update(id, change)
+      then?.(saved)
+    })
+  }
+
+  /** Stores a change that ends in a new revision, and shows that. */
   save({ id }, done, change) {
     return this.ui.attempt('The revision couldn’t be saved.', async () => {
       const saved = await this.documents.update(id, change)
-      this.show(saved, currentRevision(saved))
-      this.ui.toast(`${done} as ${revisionLabel(currentRevision(saved))}.`)
+      this.show(saved, saved.revisions.at(-1))
+      this.ui.toast(`${done} as ${revisionLabel(saved.revisions.at(-1))}.`)
     })
   }
 }

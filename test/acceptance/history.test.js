@@ -40,7 +40,7 @@ test('a restore that can’t be written says so', async () => {
   expect(screen.getByText('r4 is read-only')).toBeOnTheScreen()
 })
 
-test('editing an older revision starts a branch, and Keep this one closes it', async () => {
+test('editing an older revision starts a branch, and going on with one side closes it', async () => {
   const load = await open(fiveTries())
   await pickRevision('r3')
   await press('Edit from this revision')
@@ -49,9 +49,10 @@ test('editing an older revision starts a branch, and Keep this one closes it', a
   expect(await screen.findByText('This recipe has 2 branches')).toBeOnTheScreen()
 
   await press(/^r5,/, 'radio')
-  await press('Keep this one')
-  await press('Keep r5')
-  await screen.findByText('Kept r5 as r7.')
+  await press('More for these branches')
+  await press('Go on with r5 only')
+  await press('Go on with r5')
+  await screen.findByText('Saved r5 as r7.')
   const { revisions } = await load()
   expect(headsOf(revisions)).toEqual([revisions[6]])
   expect(contentOf(revisions[6])).toEqual(contentOf(revisions[4]))

@@ -1,28 +1,64 @@
 import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain/history'
+import { homeLineOf, revisionLabel } from '../../domain/history'
 import ChangeList from '../compare/ChangeList'
 import Button from '../core/Button'
+import Field from '../core/Field'
 import Notice from '../core/Notice'
 import Sheet from '../core/Sheet'
+import SwitchRow from '../core/SwitchRow'
 import Text from '../core/Text'
 import SubmittingField from './SubmittingField'
 
 // The field comes first, clear of any keyboard. On a shorter screen the changes come last, so that the button is in sight.
-const ROOM_FOR_ALL = 740
+const ROOM_FOR_ALL = 790
+
+const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }) {
+  const { variantName } = draft
+  const line = homeLineOf(draft.document, draft.parent.id)
+  return (
+    <>
+      <SwitchRow
+        label='Save as a new variant'
+        hint={line.kind === 'variant' ? `Otherwise it goes into “${line.name}”.` : undefined}
+        value={variantName !== undefined}
+        onChange={isOn => draft.nameVariant(isOn ? '' : undefined)}
+      />
+      {variantName !== undefined && (
+        <Field
+          label='Variant name'
+          placeholder='Gluten-free'
+          value={variantName}
+          error={error}
+          hint='The main recipe stays as it is.'
+          autoFocus={!variantName}
+          returnKeyType='done'
+          submitBehavior='submit'
+          onChangeText={draft.nameVariant}
+          onSubmitEditing={onSubmit}
+        />
+      )}
+    </>
+  )
+})
 
 const Review = observer(function Review({ draft }) {
   const { drafts } = useStore()
   const { height, fontScale } = useWindowDimensions()
   const isShort = height < ROOM_FOR_ALL * fontScale
+  const [wasTried, setTried] = useState(false)
   // The sheet leaves its portal a render after the review ends.
   if (!draft.reviewed) return null
-  const { makesRevision, branchesFrom, problem } = draft.plan
+  const { makesRevision, branchesFrom, problem, nameProblem } = draft.plan
   const parent = revisionLabel(draft.parent)
   const datedHint = draft.isSummaryDated ? 'You have changed the recipe since you wrote this.' : null
-  const save = () => problem || drafts.save(draft)
+  const save = () => {
+    setTried(Boolean(nameProblem))
+    if (!problem && !nameProblem) drafts.save(draft)
+  }
   const changes =
     draft.comparison.changeCount > 0 ? (
       <ChangeList comparison={draft.comparison} />
@@ -48,6 +84,7 @@ const Review = observer(function Review({ draft }) {
         selectTextOnFocus={draft.typedSummary === undefined}
         enterKeyHint='done'
       />
+      {!draft.mergedRevisionId && <VariantChoice draft={draft} error={wasTried ? nameProblem : null} onSubmit={save} />}
       {!isShort && changes}
       <Button
         title={makesRevision ? 'Save revision' : 'Close the Editor'}

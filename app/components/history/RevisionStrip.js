@@ -3,29 +3,48 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf, revisionLabel, revisionOf } from '../../domain/history'
+import {
+  cooksOf,
+  homeLineOf,
+  isCurrent,
+  isKeeper,
+  isSummaryEdited,
+  lineOf,
+  revisionLabel,
+  revisionName,
+  revisionOf,
+  summaryOf,
+} from '../../domain/history'
 import { countOf, formatDate } from '../../domain/text'
 import { describeChanges } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
+import Icon from '../core/Icon'
 import Stars, { ratingLabel } from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
-const CARD_WIDTH = 140
+const CARD_WIDTH = 148
 
 function StripCard({ document, revision, isShown, width, onPick }) {
   const { device } = useStore().services
   const { average } = cooksOf(document, revision.id)
   const parent = revisionOf(document, revision.parentRevisionId)
-  const isCurrent = revision.id === document.currentRevisionId
+  const standing = isCurrent(document, revision.id)
+    ? 'Current'
+    : lineOf(document, revision.id).kind === 'try' && 'One-off'
+  const isPinned = isKeeper(document, revision.id)
+  const name = revisionName(document, revision)
+  const summary = summaryOf(document, revision) + (isSummaryEdited(document, revision) ? ' (edited)' : '')
   const date = formatDate(revision.createdAt, device.locale)
   const label = [
     revisionLabel(revision),
-    isCurrent && 'current',
-    revision.changeSummary,
+    standing && standing.toLowerCase(),
+    isPinned && 'keeper',
+    name,
+    summary,
     date,
     average && ratingLabel(average),
   ]
@@ -37,12 +56,22 @@ function StripCard({ document, revision, isShown, width, onPick }) {
       onPress={() => onPick(revision.id)}
       style={[styles.card, isShown && styles.shown, { width }]}
     >
-      <View style={layout.row}>
+      <View style={[layout.wrap, styles.top]}>
         <Text variant='heading'>{revisionLabel(revision)}</Text>
-        {isCurrent && <Tag title='Current' highlighted />}
+        {isPinned && <Icon name='pin' size={16} tone='accent' />}
+        {standing ? (
+          <Tag title={standing} highlighted={standing === 'Current'} />
+        ) : (
+          isPinned && (
+            <Text variant='caption' tone='accent'>
+              Keeper
+            </Text>
+          )
+        )}
       </View>
       <Text variant='small' numberOfLines={2} style={styles.summary}>
-        {revision.changeSummary || (parent ? describeChanges(parent, revision, device) : 'First revision')}
+        {name !== '' && <Text variant='label'>{`${name} `}</Text>}
+        {summary || (parent ? describeChanges(parent, revision, device) : 'First revision')}
       </Text>
       {average !== null && <Stars rating={average} />}
       <Text variant='caption' tone='muted'>
@@ -52,10 +81,17 @@ function StripCard({ document, revision, isShown, width, onPick }) {
   )
 }
 
-/** The revisions, newest first, under the Recipe's header. `revision` is the one shown. */
+/** The revisions of one line and its one-off tries, newest first, under the Recipe's header. `revision` is the one shown. */
 export default function RevisionStrip({ document, revision, onPick }) {
-  const { navigator } = useStore()
-  const newestFirst = useMemo(() => [...document.revisions].reverse(), [document.revisions])
+  const { history, navigator } = useStore()
+  const line = homeLineOf(document, revision.id)
+  const newestFirst = useMemo(
+    () => document.revisions.filter(({ id }) => homeLineOf(document, id) === line).reverse(),
+    [document, line],
+  )
+  const isPinned = line.keepers.includes(revision)
+  const label = revisionLabel(revision)
+  const total = document.revisions.length
   const place = newestFirst.indexOf(revision)
   const width = CARD_WIDTH * useWindowDimensions().fontScale
   const pitch = width + 2 * space.xs
@@ -87,9 +123,16 @@ export default function RevisionStrip({ document, revision, onPick }) {
         />
       </View>
       <View style={[layout.wrap, styles.foot]}>
-        <Text variant='small' tone='muted' maxFontSizeMultiplier={1.3}>
-          {countOf(newestFirst.length, 'revision')}
+        <Text variant='small' tone='muted' maxFontSizeMultiplier={1.3} style={styles.count}>
+          {newestFirst.length < total ? `${newestFirst.length} of ${total}` : countOf(total, 'revision')}
         </Text>
+        <Button
+          title={isPinned ? 'Unpin' : 'Pin'}
+          label={isPinned ? `Unpin ${label}` : `Pin ${label} as the keeper`}
+          icon={isPinned ? 'pin-off-outline' : 'pin-outline'}
+          variant='quiet'
+          onPress={() => history.setKeeper(document, revision, !isPinned)}
+        />
         <Button
           title='Full timeline'
           icon='timeline-text-outline'
@@ -115,5 +158,7 @@ const styles = StyleSheet.create({
   },
   shown: { borderColor: colors.accent },
   summary: { flexGrow: 1 },
-  foot: { justifyContent: 'space-between', paddingLeft: space.lg, paddingRight: space.sm },
+  top: { columnGap: space.xs, rowGap: 0 },
+  count: { flexGrow: 1 },
+  foot: { gap: 0, paddingLeft: space.lg, paddingRight: space.sm },
 })

@@ -1,10 +1,11 @@
 import { useStore } from '../../context/StoreContext'
 import MenuButton from '../core/MenuButton'
 
-/** `recipe` is a summary or a document. */
-export default function RecipeMenu({ recipe, style }) {
+/** `recipe` is a summary or a document. `firstItems` come before the recipe's own. */
+export default function RecipeMenu({ recipe, firstItems = [], style }) {
   const { shelf } = useStore()
   const items = [
+    ...firstItems,
     { label: 'Duplicate', icon: 'content-copy', onPress: () => shelf.duplicate(recipe) },
     { label: 'Delete', icon: 'trash-can-outline', danger: true, onPress: () => shelf.remove(recipe) },
   ]

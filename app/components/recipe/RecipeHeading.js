@@ -2,8 +2,17 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { yieldText } from '../../domain/content'
-import { cooksOf } from '../../domain/history'
+import {
+  cooksOf,
+  isCurrent,
+  isKeeper,
+  isSummaryEdited,
+  revisionName,
+  revisionOf,
+  summaryOf,
+} from '../../domain/history'
 import { countOf } from '../../domain/text'
+import { spanRevisions } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Stars from '../core/Stars'
@@ -14,39 +23,63 @@ import Headnote from './Headnote'
 // Beyond this, a title at full size would fill a small screen.
 const LONG_TITLE = 80
 
-export default function RecipeHeading({ document, revision }) {
+function describeCooks(document, revision, sessions) {
+  const ids = new Set(sessions.map(({ revisionId }) => revisionId))
+  const cookedAs = [...ids].map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
+  const from = cookedAs.some(other => other !== revision) ? ` as ${spanRevisions(cookedAs)}` : ''
+  return `Cooked ${sessions.length === 1 ? 'once' : countOf(sessions.length, 'time')}${from}`
+}
+
+/** With `isBrief`, as under the open strip, only the title and one line of facts: the room is the ingredients'. */
+export default function RecipeHeading({ document, revision, isBrief }) {
   const { device } = useStore().services
   const { sessions, average } = cooksOf(document, revision.id)
   const facts = [
     yieldText(revision, device),
-    sessions.length > 0 && `Cooked ${sessions.length === 1 ? 'once' : countOf(sessions.length, 'time')}`,
+    sessions.length > 0 && describeCooks(document, revision, sessions),
   ].filter(Boolean)
+  const name = revisionName(document, revision)
+  const summary = summaryOf(document, revision)
+  // Elsewhere the line above the title says so.
+  const showsKeeper = isKeeper(document, revision.id) && isCurrent(document, revision.id)
 
   return (
     <View style={styles.heading}>
       <Text
-        variant={revision.title.length > LONG_TITLE ? 'heading' : 'display'}
+        variant={isBrief || revision.title.length > LONG_TITLE ? 'heading' : 'display'}
         role='heading'
         aria-level={2}
+        numberOfLines={isBrief ? 2 : undefined}
         maxFontSizeMultiplier={1.5}
       >
         {revision.title}
       </Text>
-      {revision.changeSummary !== '' && <Text tone='muted'>{`“${revision.changeSummary}”`}</Text>}
-      {facts.length > 0 && (
+      {!isBrief && Boolean(name || summary) && (
+        <Text tone='muted' numberOfLines={3}>
+          {name !== '' && <Text variant='strong'>{`${name} `}</Text>}
+          {summary && `“${summary}”`}
+          {isSummaryEdited(document, revision) && (
+            <Text variant='caption' tone='muted'>
+              {' (edited)'}
+            </Text>
+          )}
+        </Text>
+      )}
+      {(facts.length > 0 || showsKeeper) && (
         <View style={layout.wrap}>
-          <Text variant='small'>{facts.join(' · ')}</Text>
+          {showsKeeper && <Tag title='Keeper' icon='pin' highlighted />}
+          {facts.length > 0 && <Text variant='small'>{facts.join(' · ')}</Text>}
           {average !== null && <Stars rating={average} />}
         </View>
       )}
-      {revision.tags.length > 0 && (
+      {!isBrief && revision.tags.length > 0 && (
         <View style={styles.tags}>
           {revision.tags.map((tag, index) => (
             <Tag key={index} title={tag} />
           ))}
         </View>
       )}
-      <Headnote revision={revision} style={styles.headnote} />
+      {!isBrief && <Headnote revision={revision} style={styles.headnote} />}
     </View>
   )
 }

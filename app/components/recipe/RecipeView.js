@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain/history'
+import { homeLineOf, revisionLabel } from '../../domain/history'
 import { formatDate } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -13,10 +13,11 @@ import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
 import { useLargeText } from '../core/useLargeText'
 import DraftOffers from '../editor/DraftOffers'
-import BranchBanner from '../history/BranchBanner'
-import OlderRevisionNotice from '../history/OlderRevisionNotice'
 import RevisionStrip from '../history/RevisionStrip'
-import RecipeMenu from '../library/RecipeMenu'
+import BranchBanner from '../lines/BranchBanner'
+import LineSwitch from '../lines/LineSwitch'
+import RevisionMenu from '../lines/RevisionMenu'
+import WhereLine from '../lines/WhereLine'
 import RecipeHeading from './RecipeHeading'
 import RecipeTools from './RecipeTools'
 
@@ -26,17 +27,21 @@ export default function RecipeView({ document, revision, onPick }) {
   const { locale } = useStore().services.device
   const [isStripOpen, setStripOpen] = useState(false)
   const recipeId = document.id
-  const isCurrent = revision.id === document.currentRevisionId
+  const line = homeLineOf(document, revision.id)
+  const isCurrent = revision === line.current
   const isLarge = useLargeText()
   const editLabel = isCurrent ? 'Edit' : 'Edit from this revision'
   const openStory = row => navigator.navigate('Story', { recipeId, revisionId: revision.id, rowId: row.id })
 
   const header = (
     <View style={styles.header}>
-      <DraftOffers recipeId={recipeId} />
-      <OlderRevisionNotice document={document} revision={revision} onPick={onPick} />
-      <RecipeHeading document={document} revision={revision} />
-      <BranchBanner document={document} revision={revision} />
+      <View style={styles.lines}>
+        <LineSwitch document={document} revision={revision} onPick={onPick} />
+        <WhereLine document={document} revision={revision} onPick={onPick} />
+        <BranchBanner document={document} revision={revision} />
+        <DraftOffers recipeId={recipeId} />
+      </View>
+      <RecipeHeading document={document} revision={revision} isBrief={isStripOpen} />
       <RecipeTools document={document} revision={revision} />
     </View>
   )
@@ -49,7 +54,7 @@ export default function RecipeView({ document, revision, onPick }) {
         aria-expanded={isStripOpen}
         onPress={() => setStripOpen(!isStripOpen)}
       />
-      <RecipeMenu recipe={document} />
+      <RevisionMenu document={document} revision={revision} />
     </>
   )
   const footer = (
@@ -74,7 +79,7 @@ export default function RecipeView({ document, revision, onPick }) {
       wide
       footer={footer}
     >
-      {isStripOpen && <RevisionStrip document={document} revision={revision} onPick={onPick} />}
+      {isStripOpen && <RevisionStrip key={line.id} document={document} revision={revision} onPick={onPick} />}
       <View style={[layout.fill, layout.column]}>
         <BatchRows document={document} revision={revision} header={header} onPressRow={openStory} />
       </View>
@@ -84,6 +89,7 @@ export default function RecipeView({ document, revision, onPick }) {
 
 const styles = StyleSheet.create({
   header: { gap: space.md, marginBottom: space.sm },
+  lines: { marginTop: -space.md, marginBottom: -space.sm, minHeight: space.sm },
   main: { flexGrow: 1, flexBasis: 120 },
   longer: { flexGrow: 3, flexShrink: 1, flexBasis: 150 },
 })

@@ -1,22 +1,43 @@
 import { contentKey, LISTS } from '../content/index.js'
-import { ancestryOf, homeLineOf, isCurrent, parentIdsOf, revisionOf } from '../history/index.js'
+import {
+  ancestryOf,
+  homeLineOf,
+  isCurrent,
+  mainLineOf,
+  nearestCommonAncestors,
+  parentIdsOf,
+  revisionOf,
+} from '../history/index.js'
 
 const familyOf = revision => parentIdsOf(revision).sort().join()
 
 // Equal for revisions between which a comparison finds no change.
 const keyOf = revision => contentKey(revision) + JSON.stringify(LISTS.map(list => revision[list].map(row => row.id)))
 
-function findOpenBranches({ revisions, current, heads: allHeads }) {
+/** For each revision, the last one that it shares with `current`. None past a join, which may have undone the other side. */
+function forksFrom(document, current) {
+  const shared = ancestryOf(document, current.id)
+  const forks = new Map()
+  for (const revision of document.revisions) {
+    const inherited = revision.mergedRevisionId ? undefined : forks.get(revision.parentRevisionId)
+    forks.set(revision.id, shared.has(revision.id) ? revision : inherited)
+  }
+  return forks
+}
+
+function findOpenBranches(document, { revisions, current, heads: allHeads }) {
   const heads = new Set(allHeads)
   const others = allHeads.filter(head => head !== current)
   if (!others.length) return []
   const builtOn = new Map(others.map(head => [familyOf(head), new Set()]))
   for (const revision of revisions) if (!heads.has(revision)) builtOn.get(familyOf(revision))?.add(keyOf(revision))
   const seen = new Set([keyOf(current)])
+  const forks = forksFrom(document, current)
   const open = []
   for (const head of others.reverse()) {
     const key = keyOf(head)
-    if (seen.has(key) || builtOn.get(familyOf(head)).has(key)) continue
+    const isUnchanged = forks.get(head.id) && keyOf(forks.get(head.id)) === key
+    if (isUnchanged || seen.has(key) || builtOn.get(familyOf(head)).has(key)) continue
     seen.add(key)
     open.push(head)
   }
@@ -26,17 +47,24 @@ function findOpenBranches({ revisions, current, heads: allHeads }) {
 const found = new WeakMap()
 
 /**
- * The heads of one line, the main one unless a revision of another is given, that differ from its current revision
- * and from each other, newest first. When two cooks made the same
- * revision from the same parents and work went on from one, its twin holds nothing to combine and doesn't count.
+ * The heads of a revision's line, by default the main one, that differ from its current revision and from each other,
+ * newest first. A head holds nothing to combine, and doesn't count, if it reads as the revision where the two parted, or
+ * if work went on from its twin, as when two cooks made the same revision from the same parents.
  * Callers share the list, so none may change it.
  */
 export function openBranchesOf(document, revisionId) {
   const line = homeLineOf(document, revisionId)
-  if (!found.has(line)) found.set(line, findOpenBranches(line))
+  if (!found.has(line)) found.set(line, findOpenBranches(document, line))
   return found.get(line)
 }
 
 /** Whether the left is current in its line and the right is still outside it. A kept address may name a pair combined since. */
 export const canCombine = (document, leftId, rightId) =>
   isCurrent(document, leftId) && Boolean(revisionOf(document, rightId)) && !ancestryOf(document, leftId).has(rightId)
+
+/** The main line's current revision, if it has changes that this variant has yet to be offered; otherwise null. */
+export function mainChangesFor(document, variant) {
+  const { current } = mainLineOf(document)
+  const ancestors = nearestCommonAncestors(document, variant.current.id, current.id)
+  return [variant.current, ...ancestors].some(known => keyOf(known) === keyOf(current)) ? null : current
+}

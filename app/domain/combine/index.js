@@ -1,3 +1,3 @@
-export { canCombine, openBranchesOf } from './branches.js'
+export { canCombine, mainChangesFor, openBranchesOf } from './branches.js'
 export { combineRevisions } from './combineRevisions.js'
 export { describeCollision } from './describeCollision.js'

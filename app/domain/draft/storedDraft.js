@@ -20,6 +20,7 @@ const storedDraft = v.object({
   mergedRevisionId: v.optional(v.string()),
   sessionId: v.optional(v.string()),
   changeSummary: v.optional(v.string()),
+  variantName: v.optional(v.string()),
   title: v.string(),
   form: v.object({ details: row, ingredients: v.array(row), steps: v.array(row) }),
 })

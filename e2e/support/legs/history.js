@@ -5,8 +5,10 @@ export const name = 'a recipe and its history'
 export async function walk(page, document, stop) {
   await openRecipe(page, document)
   await stop('Recipe', 'Revision 6')
-  await press(page, 'Keep this one')
-  await stop('keep question', 'Keep r6?')
+  await press(page, 'More for these branches')
+  await stop('branch menu', 'r6 and r5 went different ways')
+  await press(page, 'Go on with r6 only')
+  await stop('keep question', 'Go on with r6 only?')
   await press(page, 'Cancel', 'History')
   await choose(page, 'radio', /^r5/)
   await stop('revision strip', 'Revision 5')

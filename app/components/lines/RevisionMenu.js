@@ -1,0 +1,104 @@
+import { useState } from 'react'
+
+import { useStore } from '../../context/StoreContext'
+import { LIMITS } from '../../domain/content'
+import {
+  checkVariantName,
+  isCurrent,
+  isKeeper,
+  isSummaryEdited,
+  revisionLabel,
+  revisionName,
+  summaryOf,
+} from '../../domain/history'
+import { MARK_LIMITS } from '../../domain/marks'
+import Button from '../core/Button'
+import Field from '../core/Field'
+import Sheet from '../core/Sheet'
+import SubmittingField from '../editor/SubmittingField'
+import RecipeMenu from '../library/RecipeMenu'
+import { useSubmit } from './useSubmit'
+import VariantNameSheet from './VariantNameSheet'
+
+const tooLong = (text, limit) => ([...text.trim()].length > limit ? `This can have up to ${limit} characters.` : null)
+
+function LabelForm({ document, revision, onClose }) {
+  const { history } = useStore()
+  // Only what was typed in is saved, so that the other field can't undo what a merge brings meanwhile.
+  const [typed, setTyped] = useState({})
+  const problems = {
+    name: tooLong(typed.name ?? '', MARK_LIMITS.name),
+    summary: tooLong(typed.summary ?? '', LIMITS.changeSummary),
+  }
+  const save = () => history.relabel(document, revision, typed)
+  const { submit, isSaving } = useSubmit(problems.name || problems.summary, save, onClose)
+  return (
+    <>
+      <Field
+        label='Name'
+        placeholder='Christmas loaf'
+        value={typed.name ?? revisionName(document, revision)}
+        error={problems.name}
+        returnKeyType='done'
+        submitBehavior='submit'
+        onChangeText={name => setTyped({ ...typed, name })}
+        onSubmitEditing={submit}
+      />
+      <SubmittingField
+        multiline
+        label='Change summary'
+        value={typed.summary ?? summaryOf(document, revision)}
+        error={problems.summary}
+        hint={
+          isSummaryEdited(document, revision)
+            ? `First saved as “${revision.changeSummary}”`
+            : 'A corrected summary shows as edited.'
+        }
+        enterKeyHint='done'
+        onChangeText={summary => setTyped({ ...typed, summary })}
+        onSubmitEditing={submit}
+      />
+      <Button title='Save' variant='primary' busy={isSaving} onPress={submit} />
+    </>
+  )
+}
+
+/** The Recipe screen's menu: what can be done with the revision shown, then with the whole recipe. */
+export default function RevisionMenu({ document, revision }) {
+  const { history } = useStore()
+  const [sheet, setSheet] = useState(null)
+  const close = () => setSheet(null)
+  const label = revisionLabel(revision)
+  const isPinned = isKeeper(document, revision.id)
+  const items = [
+    {
+      label: isPinned ? `Unpin ${label}` : `Pin ${label} as the keeper`,
+      icon: isPinned ? 'pin-off-outline' : 'pin-outline',
+      onPress: () => history.setKeeper(document, revision, !isPinned),
+    },
+    { label: `Name ${label} or correct its summary`, icon: 'tag-outline', onPress: () => setSheet('labels') },
+    { label: `Start a variant from ${label}`, icon: 'source-branch', onPress: () => setSheet('variant') },
+    !isCurrent(document, revision.id) && {
+      label: `Restore ${label}`,
+      icon: 'restore',
+      onPress: () => history.restore(document, revision),
+    },
+  ]
+  return (
+    <>
+      <RecipeMenu recipe={document} firstItems={items.filter(Boolean)} />
+      <Sheet visible={sheet === 'labels'} title={`Name and summary of ${label}`} onClose={close}>
+        <LabelForm document={document} revision={revision} onClose={close} />
+      </Sheet>
+      <VariantNameSheet
+        visible={sheet === 'variant'}
+        title='Start a variant'
+        message={`It starts as ${label} and has revisions of its own. The main recipe stays as it is.`}
+        action='Start the variant'
+        check={name => checkVariantName(document, name)}
+        onSave={name => history.startVariant(document, revision, name)}
+        onClose={close}
+      />
+    </>
+  )
+}
