@@ -75,10 +75,10 @@ test('saving above another recipe’s Editor leaves that Editor open, unasked', 
 
 test('back in the Library, a new recipe isn’t hidden by the search from before', async () => {
   await renderApp({ recipes: [bread()] })
-  await type('Search titles and tags', 'rye')
+  await type('Search recipes', 'rye')
   await screen.findByText('No match')
   await writeRecipe({ title: 'Soup', steps: ['Simmer.'] })
   await press('Back')
   expect(await screen.findByRole('button', { name: /^Soup, 1 revision/ })).toBeOnTheScreen()
-  expect(screen.getByLabelText('Search titles and tags')).toHaveDisplayValue('')
+  expect(screen.getByLabelText('Search recipes')).toHaveDisplayValue('')
 })

@@ -13,7 +13,7 @@ test('Acceptance check 1: a fresh install shows the empty Library', async () => 
 
 test('a search narrows the list', async () => {
   await renderApp({ recipes: [bread(), bread({ title: 'Crème brûlée' })] })
-  await type('Search titles and tags', 'creme')
+  await type('Search recipes', 'creme')
   await waitFor(() => expect(screen.queryByText('Bread')).not.toBeOnTheScreen())
   expect(screen.getByText('Crème brûlée')).toBeOnTheScreen()
 })

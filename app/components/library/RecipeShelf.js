@@ -20,7 +20,9 @@ const KEEP_NO_POSITION = { disabled: true }
 
 const renderCard = ({ item }) => <RecipeCard summary={item} />
 const idOf = summary => summary.id
-const NoMatch = () => <EmptyState icon='magnify' title='No match' message='Try another word from a title or a tag.' />
+const NoMatch = () => (
+  <EmptyState icon='magnify' title='No match' message='Try a word from a title, a tag or an ingredient.' />
+)
 
 /** The search box, the sort order and the cards. */
 export default observer(function RecipeShelf() {
@@ -36,7 +38,7 @@ export default observer(function RecipeShelf() {
       <View style={styles.controls}>
         <SearchBox
           key={library.searchesEnded}
-          label='Search titles and tags'
+          label='Search recipes'
           initialText={library.query}
           onSearch={library.search}
         />

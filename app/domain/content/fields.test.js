@@ -90,7 +90,9 @@ describe.each(ALL)('%s: %s', (owner, key, field) => {
   test('is found by a search', () => {
     const entries = after.revisions.map(revision => ({ revision }))
     expect(searchTimeline(after, entries, { query: 'walnut' })).toEqual([{ revision: right }])
-    expect(searchRecipes([after].map(summarizeDocument), 'walnut')).toHaveLength(owner === 'recipe' ? 1 : 0)
+    expect(searchRecipes([after].map(summarizeDocument), 'walnut')).toHaveLength(
+      owner === 'recipe' || field.key === 'name' ? 1 : 0,
+    )
   })
 
   if (field.type === 'tags') return

@@ -1,4 +1,4 @@
-import { searchRecipes } from './searchRecipes.js'
+import { searchHits, searchRecipes } from './searchRecipes.js'
 import { sortRecipes } from './sortRecipes.js'
 
 const summaries = [
@@ -23,3 +23,26 @@ test.each([
   ['title', ['Éclairs', 'loaf 9', 'Loaf 10', '红烧肉']],
   ['cooked', ['loaf 9', 'Éclairs', '红烧肉', 'Loaf 10']],
 ])('sorting by %s', (order, expected) => expect(titles(sortRecipes(summaries, order))).toEqual(expected))
+
+describe('ingredients and umlauts', () => {
+  const shelf = [
+    { title: 'Spätzle', tags: ['Schwäbisch'], ingredientNames: ['Mehl', 'Bergkäse', 'Butter'] },
+    { title: 'Kaesekuchen', tags: [], ingredientNames: ['Quark', 'Butter'] },
+    { title: 'Butter chicken', tags: [], ingredientNames: ['chicken'] },
+    { title: 'Paella', tags: [], ingredientNames: ['rice'] },
+  ]
+
+  test.each([
+    ['kase', ['Spätzle']],
+    ['kaese', ['Kaesekuchen', 'Spätzle']],
+    ['Ka\u0308se', ['Kaesekuchen', 'Spätzle']],
+    ['spaetzle mehl', ['Spätzle']],
+    ['butter', ['Butter chicken', 'Spätzle', 'Kaesekuchen']],
+    ['palla', []],
+  ])('searching for "%s"', (query, expected) => expect(titles(searchRecipes(shelf, query))).toEqual(expected))
+
+  test('a hit is named only where the title has none', () => {
+    expect(searchHits(shelf[0], 'spatzle kaese schwab')).toEqual({ tags: ['Schwäbisch'], ingredients: ['Bergkäse'] })
+    expect(searchHits(shelf[2], 'chicken')).toEqual({ tags: [], ingredients: [] })
+  })
+})

@@ -1,15 +1,50 @@
 import { fold } from '../text/index.js'
 
+const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' }
+
+/** A text folded and, if that differs, as a keyboard without its letters spells it: "kase" and "kaese". */
+function spellingsOf(text) {
+  const lower = text.normalize().toLowerCase()
+  const spelledOut = lower.replace(/[äöüåø]/g, letter => SPELLED_OUT[letter])
+  return spelledOut === lower ? [fold(text)] : [fold(text), fold(spelledOut)]
+}
+
+const searchable = texts => spellingsOf(texts.join('\n')).join('\n')
+const wordsOf = query => query.split(/\s+/).filter(Boolean).map(spellingsOf)
+const holds = (text, spellings) => spellings.some(spelling => text.includes(spelling))
+
 const searchTexts = new WeakMap()
 
-function searchTextOf(summary) {
-  if (!searchTexts.has(summary))
-    searchTexts.set(summary, fold([summary.title, ...summary.tags, summary.otherWords].join('\n')))
+function searchTextsOf(summary) {
+  if (!searchTexts.has(summary)) {
+    const { title, tags, ingredientNames = [], otherWords } = summary
+    const named = searchable([title, ...tags])
+    searchTexts.set(summary, { named, all: `${named}\n${searchable([...ingredientNames, otherWords])}` })
+  }
   return searchTexts.get(summary)
 }
 
-/** The summaries whose title, tags or other details hold every word of the query. */
+/**
+ * The summaries whose title, tags, ingredients or other details hold every word of the query. Those found by title and
+ * tags alone come first, or "butter" would bury the butter chicken.
+ */
 export function searchRecipes(summaries, query) {
-  const words = fold(query).split(/\s+/).filter(Boolean)
-  return words.reduce((found, word) => found.filter(summary => searchTextOf(summary).includes(word)), summaries)
+  const words = wordsOf(query)
+  if (!words.length) return summaries
+  const [first, then] = [[], []]
+  for (const summary of summaries) {
+    const { named, all } = searchTextsOf(summary)
+    if (!words.every(word => holds(all, word))) continue
+    if (words.every(word => holds(named, word))) first.push(summary)
+    else then.push(summary)
+  }
+  return first.concat(then)
+}
+
+/** Why a search found this recipe, where its title doesn't say: the `tags`, or else the `ingredients`, with each word. */
+export function searchHits({ title, tags, ingredientNames = [] }, query) {
+  const missingFrom = (texts, words) => words.filter(word => !holds(searchable(texts), word))
+  const holding = (texts, words) => texts.filter(text => words.some(word => holds(searchable([text]), word)))
+  const beyondTitle = missingFrom([title], wordsOf(query))
+  return { tags: holding(tags, beyondTitle), ingredients: holding(ingredientNames, missingFrom(tags, beyondTitle)) }
 }

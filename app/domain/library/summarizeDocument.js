@@ -14,11 +14,13 @@ export function summarizeDocument(document) {
   const { id, title, tags, updatedAt, revisions, sessions } = document
   const { notificationIds } = deviceOf(document)
   const cookedDates = sessions.filter(isFinished).map(cookedAt)
-  const otherWords = otherWordsOf(currentRevision(document))
+  const current = currentRevision(document)
+  const otherWords = otherWordsOf(current)
   return {
     id,
     title,
     tags,
+    ingredientNames: [...new Set(current.ingredients.map(({ name }) => name))],
     ...(otherWords && { otherWords }),
     revisionCount: revisions.length,
     updatedAt,

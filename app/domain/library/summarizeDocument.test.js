@@ -8,6 +8,7 @@ test('a new recipe has one revision and was never cooked', () => {
     id: document.id,
     title: 'Bread',
     tags: ['baking'],
+    ingredientNames: ['flour', 'water', 'salt'],
     revisionCount: 1,
     updatedAt: document.updatedAt,
     lastCookedAt: null,
