@@ -4,11 +4,11 @@ import EmptyState from '../components/core/EmptyState'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Story from '../components/history/Story'
-import { revisionLabel } from '../domain/history'
-import { storyOf } from '../domain/timeline'
+import { headingOf } from '../domain/content'
+import { storyLinkOf, storyOf } from '../domain/timeline'
 
-function RowStory({ document, revisionId, rowId }) {
-  const story = useMemo(() => storyOf(document, revisionId, rowId), [document, revisionId, rowId])
+function RowStory({ document, revisionId, rowId, at, navigation }) {
+  const story = useMemo(() => storyOf(document, revisionId, rowId, at), [document, revisionId, rowId, at])
   if (!story) {
     return (
       <Screen title='Story'>
@@ -16,18 +16,20 @@ function RowStory({ document, revisionId, rowId }) {
       </Screen>
     )
   }
-  const { revision } = story.line.at(-1)
-  const title = story.list === 'steps' ? `Step ${revision.steps.indexOf(story.row) + 1}` : story.row.name
-  const subtitle = [story.row.group, `Its story up to ${revisionLabel(revision)}`, document.title].filter(Boolean)
+  const { list, row, place, revision } = story
+  const follow = variable => navigation.setParams({ at: storyLinkOf(document, variable, revision).at })
+  const subtitle = [headingOf(list, row), 'Its story', document.title].filter(Boolean)
   return (
-    <Screen title={title} subtitle={subtitle.join(' · ')}>
-      <Story key={`${revisionId}/${rowId}`} document={document} story={story} />
+    <Screen title={list === 'steps' ? `Step ${place + 1}` : row.name} subtitle={subtitle.join(' · ')}>
+      <Story key={`${revisionId}/${rowId}`} document={document} story={story} onFollow={follow} />
     </Screen>
   )
 }
 
-export default function StoryScreen({ route: { params } }) {
+export default function StoryScreen({ route: { params }, navigation }) {
   return (
-    <RecipeLoader recipeId={params.recipeId}>{document => <RowStory document={document} {...params} />}</RecipeLoader>
+    <RecipeLoader recipeId={params.recipeId}>
+      {document => <RowStory document={document} navigation={navigation} {...params} />}
+    </RecipeLoader>
   )
 }

@@ -24,16 +24,29 @@ const Marks = ({ of, shape, tone, ...props }) => (
   <Path d={of.map(shape).join('')} fill='none' stroke={colors[tone]} {...props} />
 )
 
-function Plot({ chart, best, spell, width }) {
-  const { height, ratings, left, step, ticks, columns, hasRoomForAmounts, line } = plotAmounts(
-    chart,
-    best,
-    width,
-    spell,
-  )
-  const measured = columns.filter(({ amount }) => amount)
+const OUTLINE = 2
+
+/** Marks of this `size`, of which those on other branches are hollow. `shape` also takes how far in to draw. */
+const SolidOrHollow = ({ of, shape, tone, size, ...props }) => (
+  <>
+    <Marks of={of} shape={column => shape(column, 0)} tone={tone} strokeWidth={size} {...props} />
+    <Marks
+      of={of.filter(({ isElsewhere }) => isElsewhere)}
+      shape={column => shape(column, OUTLINE)}
+      tone='surface'
+      strokeWidth={Math.max(size - 2 * OUTLINE, size / 2)}
+      {...props}
+    />
+  </>
+)
+
+function Plot({ tries, spell, width }) {
+  const { height, ratings, left, step, ticks, columns, hasRoomForAmounts, line } = plotAmounts(tries, width, spell)
+  const measured = columns.filter(({ isDrawn }) => isDrawn)
   const rated = columns.filter(({ barTop }) => barTop)
-  const lit = new Set(best?.revisions)
+  const { levels, best } = tries
+  const isContest = levels.filter(({ cooks }) => cooks.average).length > best.length
+  const lit = new Set(isContest ? best.flatMap(({ revisions }) => revisions) : [])
   const rules = [...ticks.map(({ y }) => y), ratings.top, ratings.bottom]
   return (
     <Svg width={width} height={height}>
@@ -56,23 +69,23 @@ function Plot({ chart, best, spell, width }) {
       </Label>
       <Path d={`M${left - 11} ${ratings.top - 6}${STAR}`} fill={colors.muted} />
       <Path d={line} fill='none' stroke={colors.ink} strokeWidth={step < 4 ? 1.5 : 2} strokeLinejoin='round' />
-      <Marks
+      <SolidOrHollow
         of={measured}
         shape={({ x, y, yHigh }) => `M${x} ${y + 0.01}V${yHigh}`}
         tone='ink'
-        strokeWidth={Math.min(step * 0.6, 9)}
+        size={Math.min(step * 0.6, 10)}
         strokeLinecap='round'
       />
-      <Marks
+      <SolidOrHollow
         of={rated}
-        shape={({ x, barTop }) => `M${x} ${ratings.bottom}V${barTop}`}
+        shape={({ x, barTop }, inset) => `M${x} ${ratings.bottom - inset}V${barTop + inset}`}
         tone='accent'
-        strokeWidth={Math.min(Math.max(step * 0.6, 1), 18)}
+        size={Math.min(Math.max(step * 0.6, 1), 18)}
       />
       {hasRoomForAmounts &&
-        measured.map(({ x, yHigh, amount }) => (
+        measured.map(({ x, yHigh, value }) => (
           <Label key={x} x={x} y={yHigh - 11} tone='ink'>
-            {spell(amount)}
+            {spell(value)}
           </Label>
         ))}
       {step >= 20 &&
@@ -97,7 +110,7 @@ function Plot({ chart, best, spell, width }) {
   )
 }
 
-/** An amount over the revisions, with each revision's rating under it. Those with the `best` amount are lit. */
+/** A value over the revisions, with each revision's rating under it. Those with the best value are lit. */
 export default function AmountChart({ label, ...plot }) {
   const [width, setWidth] = useState(240)
   return (

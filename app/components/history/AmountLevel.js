@@ -1,36 +1,38 @@
 import { StyleSheet, View } from 'react-native'
 
-import { useStore } from '../../context/StoreContext'
-import { amountText } from '../../domain/describe'
 import { countOf } from '../../domain/text'
-import { spanRevisions } from '../../domain/timeline'
+import { spanRevisions, spellValue } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
 
-/** One line of the chart's text equivalent: an amount, the revisions that had it, and how they were rated. */
-export default function AmountLevel({ level: { amount, revisions, cooks } }) {
-  const { device } = useStore().services
+/** One line of the chart's text equivalent: a value, the revisions that had it, and how they were rated. */
+export default function AmountLevel({ level: { value, revisions, cooks, isElsewhere }, display }) {
+  const { sessions, ratings, average } = cooks
+  const count = ratings.length || sessions.length
+  const score = average === null ? 'Not rated, ' : `${Number(average.toFixed(1))} from `
   return (
     <View accessible style={[layout.wrap, styles.level]}>
-      <Text variant='strong' style={styles.amount}>
-        {amountText(amount, device)}
-      </Text>
-      <Text variant='small' tone='muted' style={styles.revisions}>
-        {spanRevisions(revisions)}
-      </Text>
-      {cooks.average !== null && <Stars rating={cooks.average} />}
-      <Text variant='caption' tone='muted' style={styles.count}>
-        {cooks.sessions.length ? countOf(cooks.sessions.length, 'cook') : 'Not cooked'}
-      </Text>
+      <View style={styles.what}>
+        <Text variant='strong'>{spellValue(value, display)}</Text>
+        <Text variant='caption' tone='muted'>
+          {spanRevisions(revisions)}
+          {isElsewhere && ' · another branch'}
+        </Text>
+      </View>
+      <View style={styles.rating}>
+        {average !== null && <Stars rating={average} />}
+        <Text variant='caption' tone='muted'>
+          {count ? score + countOf(count, 'cook') : 'Not cooked'}
+        </Text>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   level: { rowGap: 0, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
-  amount: { minWidth: 60 },
-  count: { minWidth: 52, textAlign: 'right' },
-  revisions: { flex: 1, minWidth: 56 },
+  what: { flex: 1, minWidth: 120 },
+  rating: { alignItems: 'flex-end', gap: 2 },
 })

@@ -1,54 +1,61 @@
 import { StyleSheet } from 'react-native'
 
-import { useStore } from '../../context/StoreContext'
-import { amountText } from '../../domain/describe'
 import { revisionLabel } from '../../domain/history'
-import { countOf } from '../../domain/text'
+import { isolate } from '../../domain/text'
+import { showValue, spanRevisions, verdictOf } from '../../domain/timeline'
 import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
 import Segmented from '../core/Segmented'
-import { ratingLabel } from '../core/Stars'
 import Text from '../core/Text'
 import AmountChart from './AmountChart'
 
-const MEASURE_NAMES = { amount: 'Amount', serving: 'Per serving', percent: 'Percent' }
+const BASIS_NAMES = { amount: 'Amount', serving: 'Per serving', percent: 'Percent' }
+const WHY_UNKNOWN = {
+  amount: 'this number isn’t there, or can’t be told from another',
+  serving: 'there are no servings',
+  percent: 'the base is missing or doesn’t add up',
+}
 
-/** The chart of an ingredient's story, under the choice of measure and what the ratings say. */
-export default function AmountPanel({ name, chart, measures, measure, onMeasure }) {
-  const { device } = useStore().services
-  const { points, levels, baseNames } = chart
-  const spell = amount => amountText(amount, device)
-  const per = { amount: '', serving: ' a serving', percent: ` of the ${baseNames?.join(' and ')}` }[measure]
-  const [best, runnerUp] = levels.filter(({ cooks }) => cooks.average)
+/** What the chart and the verdict take in or leave out, where that isn't plain. */
+function caveatsOf({ points, unknown, names, basis }) {
+  const spanOf = test => spanRevisions(points.filter(test).map(({ revision }) => revision))
+  const elsewhere = spanOf(({ isElsewhere }) => isElsewhere)
+  const undrawn = spanOf(({ value, isDrawn }) => value?.key && !isDrawn)
+  return [
+    elsewhere && `Hollow marks are on other branches: ${elsewhere}.`,
+    undrawn && `Counted but not drawn: ${undrawn}, with no amount in these units.`,
+    unknown.length > 0 && `Not counted: ${spanRevisions(unknown)}, where ${WHY_UNKNOWN[basis]}.`,
+    names.length > 1 && `Counted as one: ${names.map(name => `“${isolate(name)}”`).join(', ')}.`,
+  ].filter(Boolean)
+}
+
+/** The chart of a story, under the choice of basis and what the ratings say. */
+export default function AmountPanel({ name, tries, bases, onBasis, display }) {
+  const { points, basis } = tries
   const span = [...new Set([points[0], points.at(-1)])].map(({ revision }) => revisionLabel(revision)).join(' to ')
-  const gaps = points.filter(({ amount }) => !amount).length
+  const caveats = caveatsOf(tries)
   return (
     <Card style={styles.panel}>
-      {measures.length > 1 && (
+      {bases.length > 1 && (
         <Segmented
           label='Measure'
-          options={measures.map(value => ({ value, label: MEASURE_NAMES[value] }))}
-          value={measure}
-          onChange={onMeasure}
-          style={styles.measures}
+          options={bases.map(value => ({ value, label: BASIS_NAMES[value] }))}
+          value={basis}
+          onChange={onBasis}
+          style={styles.bases}
         />
       )}
-      <Text variant='strong'>
-        {best
-          ? `${spell(best.amount)}${per} ${runnerUp ? 'rated best:' : 'got'} ${ratingLabel(best.cooks.average)}`
-          : `No amount${per} is rated yet`}
-      </Text>
-      {levels.length > 0 && (
+      <Text variant='strong'>{verdictOf(tries, display)}</Text>
+      {points.some(({ isDrawn }) => isDrawn) && (
         <AmountChart
-          label={`Chart of ${name} and ratings, ${span}. The amounts are listed below.`}
-          chart={chart}
-          best={runnerUp && best}
-          spell={spell}
+          label={`Chart of ${name} and ratings, ${span}. What was tried is listed below.`}
+          tries={tries}
+          spell={value => showValue(value, display).text}
         />
       )}
-      {gaps > 0 && (
+      {caveats.length > 0 && (
         <Text variant='caption' tone='muted'>
-          Not drawn: {countOf(gaps, 'revision')} with no amount, or one that doesn’t convert.
+          {caveats.join('\n')}
         </Text>
       )}
     </Card>
@@ -57,5 +64,5 @@ export default function AmountPanel({ name, chart, measures, measure, onMeasure 
 
 const styles = StyleSheet.create({
   panel: { gap: space.md, padding: space.md },
-  measures: { backgroundColor: colors.page },
+  bases: { backgroundColor: colors.page },
 })

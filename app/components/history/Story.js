@@ -1,9 +1,14 @@
+import { observer } from 'mobx-react-lite'
 import { useMemo, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { chartAmounts, measuresOf } from '../../domain/timeline'
+import { useStore } from '../../context/StoreContext'
+import { revisionLabel } from '../../domain/history'
+import { basesOf, nameOf, triesOf } from '../../domain/timeline'
+import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
+import Chip from '../core/Chip'
 import RecycledList from '../core/RecycledList'
 import Text from '../core/Text'
 import AmountLevel from './AmountLevel'
@@ -14,42 +19,64 @@ const MOST_LEVELS = 5
 
 const heading = title => ({ kind: 'heading', key: title, title })
 
-function levelItems(levels, showAll) {
+function levelItems({ variable }, levels, showAll) {
   const items = levels.map((level, at) => ({ kind: 'level', key: `level ${at}`, level }))
   const isFolded = !showAll && items.length > MOST_LEVELS + 1
   return [
-    heading('Amounts tried'),
+    heading(variable.kind === 'number' ? 'Tried' : 'Amounts tried'),
     ...(isFolded ? [...items.slice(0, MOST_LEVELS), { kind: 'more', key: 'more' }] : items),
   ]
 }
 
-/** The chart, the amounts tried and each change, as one virtualised list. */
-export default function Story({ document, story }) {
-  const [measure, setMeasure] = useState('amount')
-  const [showAll, setShowAll] = useState(false)
-  const measures = useMemo(() => measuresOf(document, story), [document, story])
-  const chart = useMemo(
-    () => measures.length > 0 && chartAmounts(document, story, measure),
-    [document, story, measures, measure],
+const chapterItems = ({ chapters, revision }) => [
+  heading(`${chapters.length > 1 ? 'Changes' : 'Unchanged'} up to ${revisionLabel(revision)}`),
+  ...chapters.map(chapter => ({ kind: 'chapter', key: chapter.revision.id, chapter })),
+]
+
+/** The choice between a step's words and each of its numbers. */
+function NumberChips({ document, story: { revision, variable, numbers }, onFollow }) {
+  const chip = (key, title, choice) => (
+    <Chip key={key} role='radio' title={title} selected={choice === variable} onPress={() => onFollow(choice)} />
   )
-  const items = [
-    ...(chart ? levelItems(chart.levels, showAll) : []),
-    heading(story.chapters.length > 1 ? 'Changes' : 'Never changed'),
-    ...story.chapters.map(chapter => ({ kind: 'chapter', key: chapter.revision.id, chapter })),
-  ]
+  return (
+    <View role='radiogroup' aria-label='Follow' style={[layout.wrap, styles.chips]}>
+      {chip('step', 'Whole step', numbers[0].step)}
+      {numbers.map(number => chip(number.id, nameOf(document, number, revision), number))}
+    </View>
+  )
+}
+
+/** The chart, what was tried and each change, as one virtualised list. */
+export default observer(function Story({ document, story, onFollow }) {
+  const { settings, services } = useStore()
+  const display = { ...services.device, units: settings.unitDisplay }
+  const { region } = display
+  const [basis, setBasis] = useState('amount')
+  const [showAll, setShowAll] = useState(false)
+  const bases = useMemo(() => basesOf(document, story, region), [document, story, region])
+  const tries = useMemo(
+    () => bases.length > 0 && triesOf(document, story, { basis, region }),
+    [document, story, bases, basis, region],
+  )
+  const items = [...(tries ? levelItems(story, tries.levels, showAll) : []), ...chapterItems(story)]
   function renderItem({ item: { kind, title, level, chapter } }) {
     if (kind === 'chapter') return <StoryChapter document={document} list={story.list} chapter={chapter} />
-    if (kind === 'level') return <AmountLevel level={level} />
+    if (kind === 'level') return <AmountLevel level={level} display={display} />
     if (kind === 'more')
-      return (
-        <Button title={`Show all ${chart.levels.length} amounts`} variant='quiet' onPress={() => setShowAll(true)} />
-      )
+      return <Button title={`Show all ${tries.levels.length}`} variant='quiet' onPress={() => setShowAll(true)} />
     return (
       <Text variant='heading' role='heading' aria-level={2} style={styles.heading}>
         {title}
       </Text>
     )
   }
+  const name = nameOf(document, story.variable, story.revision)
+  const header = (
+    <View style={[styles.header, (tries || story.numbers.length > 0) && styles.filled]}>
+      {story.numbers.length > 0 && <NumberChips document={document} story={story} onFollow={onFollow} />}
+      {tries && <AmountPanel name={name} tries={tries} bases={bases} onBasis={setBasis} display={display} />}
+    </View>
+  )
   return (
     <RecycledList
       data={items}
@@ -57,24 +84,16 @@ export default function Story({ document, story }) {
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={chart ? styles.charted : styles.list}
-      ListHeaderComponent={
-        chart && (
-          <AmountPanel
-            name={story.row.name}
-            chart={chart}
-            measures={measures}
-            measure={measure}
-            onMeasure={setMeasure}
-          />
-        )
-      }
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={header}
     />
   )
-}
+})
 
 const styles = StyleSheet.create({
-  charted: { padding: space.lg },
-  list: { paddingHorizontal: space.lg },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  header: { gap: space.sm },
+  filled: { paddingTop: space.md },
+  chips: { rowGap: 0 },
   heading: { paddingTop: space.lg, paddingBottom: space.sm },
 })

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { describeRow, speakRow } from '../../domain/describe'
-import { revisionLabel } from '../../domain/history'
+import { amountText, describeRow, speakRow } from '../../domain/describe'
+import { revisionLabel, summaryOf } from '../../domain/history'
+import { isolate } from '../../domain/text'
 import { compareChapter } from '../../domain/timeline'
 import { space } from '../../style/tokens'
 import RowCard from '../compare/RowCard'
@@ -15,9 +16,13 @@ import RevisionHeading from './RevisionHeading'
 /** One revision's change to the row, and the cooks made while it stayed that way. */
 export default function StoryChapter({ document, list, chapter }) {
   const { history, services } = useStore()
-  const { revision, cooks } = chapter
+  const { revision, cooks, replaced } = chapter
   const change = compareChapter(list, chapter)
-  const speech = [revisionLabel(revision), revision.changeSummary, speakRow(list, change, services.device)]
+  const summary = summaryOf(document, revision)
+  const line = describeRow(list, change, services.device)
+  const former = replaced && `${amountText(replaced, services.device)} ${replaced.name}`.trim()
+  const remarks = former ? [`In place of ${isolate(former)}`] : []
+  const speech = [revisionLabel(revision), summary, speakRow(list, change, services.device), ...remarks]
   return (
     <Card style={styles.card}>
       <Touchable
@@ -27,8 +32,8 @@ export default function StoryChapter({ document, list, chapter }) {
         style={styles.words}
       >
         <RevisionHeading revision={revision} />
-        {revision.changeSummary !== '' && <Text variant='small'>{revision.changeSummary}</Text>}
-        <RowCard line={describeRow(list, change, services.device)} />
+        {summary !== '' && <Text variant='small'>{summary}</Text>}
+        <RowCard line={{ ...line, remarks: [...line.remarks, ...remarks] }} />
       </Touchable>
       <CookNotes sessions={cooks.sessions} document={document} />
     </Card>

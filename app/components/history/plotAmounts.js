@@ -8,8 +8,6 @@ const FOOT = 22
 const LINE_HEIGHT = 13
 const LETTER_WIDTH = 6.5
 
-const highOf = amount => amount.quantityMax ?? amount.quantity
-
 /** The amount stays level until a revision changes it, and the line breaks where there is none. */
 const stepsThrough = columns =>
   columns
@@ -20,34 +18,35 @@ const stepsThrough = columns =>
     })
     .join('')
 
-/** Where everything goes in a chart of this `width`. `spell` turns an amount into its label. */
-export function plotAmounts({ points, levels }, best, width, spell) {
-  const low = Math.min(...levels.map(({ amount }) => amount.quantity))
-  const high = Math.max(...levels.map(({ amount }) => highOf(amount)))
-  const rise = high === low ? 0 : AMOUNTS_HEIGHT
-  const yOf = value => TOP + (rise && (rise * (high - value)) / (high - low))
+const widthOf = labels => labels.reduce((most, label) => Math.max(most, label.length), 0) * LETTER_WIDTH + 8
+
+/** Where everything goes in a chart of this `width`. `spell` turns a value into its label. */
+export function plotAmounts({ points, best }, width, spell) {
+  const drawn = points.filter(({ isDrawn }) => isDrawn).map(({ value }) => value)
+  const lowest = drawn.reduce((a, b) => (b.low <= a.low ? b : a))
+  const highest = drawn.reduce((a, b) => (b.high >= a.high ? b : a))
+  const span = highest.high - lowest.low
+  const rise = span ? AMOUNTS_HEIGHT : 0
+  // Dividing first keeps the largest number that a file can hold finite.
+  const yOf = size => TOP + (rise && rise * ((highest.high - size) / span))
   const ratings = { top: TOP + rise + GAP, bottom: TOP + rise + GAP + RATINGS_HEIGHT }
-  const { unit } = levels[0].amount
-  const isClear = value => [high, low].every(end => Math.abs(yOf(value) - yOf(end)) >= LINE_HEIGHT)
-  const middle = best && isClear(best.amount.quantity) ? [best.amount.quantity] : []
-  const ticks = [...new Set([high, ...middle, low])].map(quantity => ({
-    y: yOf(quantity),
-    label: spell({ quantity, unit }),
-  }))
-  const widthOf = labels => Math.max(...labels.map(label => label.length)) * LETTER_WIDTH + 8
-  const left = Math.min(Math.max(widthOf(ticks.map(({ label }) => label)), 30), width / 3)
+  const ticks = []
+  for (const value of [highest, lowest, ...best.flatMap(({ value }) => (value?.axis === lowest.axis ? value : []))]) {
+    const y = (yOf(value.low) + yOf(value.high)) / 2
+    if (ticks.every(tick => Math.abs(tick.y - y) >= LINE_HEIGHT)) ticks.push({ y, label: spell(value) })
+  }
+  const left = Math.min(Math.max(widthOf(ticks.map(({ label }) => label)), 30), width / 2.5)
   const step = (width - left - 8) / points.length
-  const labelEvery = Math.ceil((widthOf([revisionLabel(points.at(-1).revision)]) + 14) / step)
+  const labelEvery = Math.ceil((widthOf([revisionLabel(points.at(-1).revision)]) + 6) / step)
 
   const columns = points.map((point, at) => ({
     ...point,
     x: left + step * (at + 0.5),
-    y: point.amount && yOf(point.amount.quantity),
-    yHigh: point.amount && yOf(highOf(point.amount)),
+    y: point.isDrawn ? yOf(point.value.low) : null,
+    yHigh: point.isDrawn ? yOf(point.value.high) : null,
     barTop: point.cooks.average && ratings.bottom - (RATINGS_HEIGHT * point.cooks.average) / 5,
     isNamed: (points.length - 1 - at) % labelEvery === 0,
   }))
-  const hasRoomForAmounts = step >= widthOf(levels.map(({ amount }) => spell(amount)))
   return {
     height: ratings.bottom + FOOT,
     ratings,
@@ -55,7 +54,7 @@ export function plotAmounts({ points, levels }, best, width, spell) {
     step,
     ticks,
     columns,
-    hasRoomForAmounts,
-    line: stepsThrough(columns),
+    hasRoomForAmounts: step >= 20 && step >= widthOf(drawn.map(spell)) - 6,
+    line: stepsThrough(columns.filter(({ isElsewhere }) => !isElsewhere)),
   }
 }

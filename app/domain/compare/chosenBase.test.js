@@ -2,7 +2,7 @@ import { bread, ingredient, revise, stamp } from '../../../test/builders/index.j
 import { readDocument, writeDocument } from '../document/index.js'
 import { currentRevision } from '../history/index.js'
 import { acceptMerge, mergeDocuments } from '../merge/index.js'
-import { chartAmounts, storyOf } from '../timeline/index.js'
+import { storyOf, triesOf } from '../timeline/index.js'
 import { baseIdsOf, countInBase, hasOwnBase, resetBase } from './chosenBase.js'
 
 const [flour, oats, salt] = [ingredient(400, 'g', 'flour'), ingredient(100, 'g', 'oats'), ingredient(10, 'g', 'salt')]
@@ -19,8 +19,8 @@ test('the cook’s base makes no revision, and travels with the file', () => {
 
 test('it serves the story too, and takes in a flour added later', () => {
   const later = revise(withOats, ({ ingredients }) => ({ ingredients: [...ingredients, rye] }))
-  const { points } = chartAmounts(later, storyOf(later, later.currentRevisionId, salt.id), 'percent')
-  expect(points.map(({ amount }) => amount.quantity)).toEqual([2, 1])
+  const { points } = triesOf(later, storyOf(later, later.currentRevisionId, salt.id), { basis: 'percent' })
+  expect(points.map(({ value }) => value.amount.quantity)).toEqual([2, 1])
 })
 
 test('it can be given up', () => {

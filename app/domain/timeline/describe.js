@@ -4,6 +4,7 @@ import { revisionLabel } from '../history/index.js'
 import { countOf } from '../text/index.js'
 
 const LONGEST = 200
+const MOST_SPANS = 8
 
 /** One line on what `revision` changed since `earlier`, or on what it holds if nothing came before it. */
 export function describeChanges(earlier, revision, options) {
@@ -19,5 +20,7 @@ export function spanRevisions(revisions) {
     if (runs.at(-1)?.at(-1).number === revision.number - 1) runs.at(-1)[1] = revision
     else runs.push([revision])
   }
-  return runs.map(ends => ends.map(revisionLabel).join('–')).join(', ')
+  const spans = runs.map(ends => ends.map(revisionLabel).join('–'))
+  if (spans.length <= MOST_SPANS) return spans.join(', ')
+  return `${countOf(revisions.length, 'revision')} from ${revisionLabel(revisions[0])} to ${revisionLabel(revisions.at(-1))}`
 }

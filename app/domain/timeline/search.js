@@ -3,7 +3,7 @@ import { cooksMadeFrom, revisionLabel, revisionOf, tastingsOf } from '../history
 import { formatAmount } from '../quantity/index.js'
 import { fold } from '../text/index.js'
 import { excerptOf } from '../words/index.js'
-import { sameRow } from './oneRow.js'
+import { sameRow } from './story.js'
 
 const MOST_PASSAGES = 3
 const CONTEXT = 40

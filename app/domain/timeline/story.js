@@ -1,41 +1,81 @@
+import { compareRevisions, sameContent } from '../compare/index.js'
+import { LISTS } from '../content/index.js'
 import { ancestryOf, cooksOf, parentIdsOf, revisionOf, tallyOf } from '../history/index.js'
-import { sameRow } from './oneRow.js'
+import { valueIn } from './values.js'
+import { findIn, numbersOf, variablesIn } from './variables.js'
 
-/**
- * What became of one ingredient or step on the way to a revision; null if that revision has no such row.
- * `line` is every revision on the way, oldest first, as `{ revision, row }`. `chapters` are those that changed the row,
- * newest first, each with the row `before`, its `place` in the list, and the `cooks` of all the revisions that kept it that way.
- */
-export function storyOf(document, revisionId, rowId) {
-  const shown = revisionOf(document, revisionId)
-  const list = ['ingredients', 'steps'].find(name => shown?.[name].some(({ id }) => id === rowId))
-  if (!list) return null
-  const ancestry = ancestryOf(document, revisionId)
-  const line = document.revisions
-    .filter(({ id }) => ancestry.has(id))
-    .map(revision => ({
-      revision,
-      row: revision[list].find(({ id }) => id === rowId),
-    }))
+// A row that came back under another id is still the same row.
+const alone = (list, row) => ({ ingredients: [], steps: [], [list]: row ? [{ ...row, id: list }] : [] })
+
+/** Compare's verdict on two versions of one row of `list`, either of which may be missing. */
+export const sameRow = (list, before, after) => before === after || sameContent(alone(list, before), alone(list, after))
+
+/** A chapter of a story as a row of a comparison. Word diffs cost time, so ask only for the chapters in sight. */
+export function compareChapter(list, { before, row, place }) {
+  const [change] = compareRevisions(alone(list, before), alone(list, row))[list]
+  return { ...change, leftIndex: place, rightIndex: place }
+}
+
+function chaptersOf(document, variable, line) {
+  const { list, step } = variable
+  const stateIn = revision =>
+    step ? valueIn(document, variable, revision)?.key : findIn(document, variable, revision)?.row
+  const isSame = (a, b) => (step ? a === b : sameRow(list, a, b))
+  const rowIn = revision => revision && findIn(document, step ?? variable, revision)
 
   const chapters = []
   const chapterAt = new Map()
-  for (const { revision, row } of line) {
-    const inherited = parentIdsOf(revision).map(id => chapterAt.get(id))
-    const kept = inherited.filter(chapter => sameRow(list, chapter?.row, row))
+  for (const revision of line) {
+    const state = stateIn(revision)
+    const parentIds = parentIdsOf(revision)
+    const inherited = parentIds.map(id => chapterAt.get(id))
+    const kept = inherited.filter(chapter => isSame(chapter?.state, state))
     const latest = chapters.at(-1)
     // A Combine that overrules the latest chapter is a chapter too, though one of its parents had the row that way.
     const overrules = inherited.length > 1 && inherited.includes(latest) && !kept.includes(latest)
     let chapter = kept.includes(latest) ? latest : kept[0]
-    if (overrules || (!kept.length && (row || inherited.length))) {
-      const previous = overrules ? latest : inherited[0]
-      const place = row ? revision[list].indexOf(row) : previous.place
-      chapter = { revision, row, place, before: previous?.row, sessions: [] }
+    if (overrules || (!kept.length && (state || inherited.length))) {
+      const parent = revisionOf(document, parentIds[overrules ? inherited.indexOf(latest) : 0])
+      const [now, then] = [revision, parent].map(rowIn)
+      const replaced = now && !then && parent?.[list].find(({ id }) => id === now.row.id)
+      chapter = {
+        revision,
+        state,
+        row: now?.row,
+        place: (now ?? then).place,
+        before: then?.row,
+        replaced,
+        tallies: new Set(),
+      }
       chapters.push(chapter)
     }
     chapterAt.set(revision.id, chapter)
-    chapter?.sessions.push(...cooksOf(document, revision.id).sessions)
+    chapter?.tallies.add(cooksOf(document, revision.id))
   }
-  const told = chapters.reverse().map(({ sessions, ...chapter }) => ({ ...chapter, cooks: tallyOf(sessions) }))
-  return { list, row: line.at(-1).row, line, chapters: told }
+  return chapters.reverse().map(({ state, tallies, ...chapter }) => ({ ...chapter, cooks: joinTallies(tallies) }))
+}
+
+export const joinTallies = tallies => tallyOf([...tallies].flatMap(({ sessions }) => sessions))
+
+/**
+ * What became of an ingredient, a step, or the number that starts `at` a place in that step, on the way to a revision;
+ * null if that revision has no such row. `chapters` are the revisions that changed it, newest first, each with the
+ * `row`, the row `before` or the other one that it `replaced`, its `place` in the list, and the `cooks` of all the
+ * revisions that kept it that way. `numbers` are those that the step has in that revision.
+ */
+export function storyOf(document, revisionId, rowId, at) {
+  const revision = revisionOf(document, revisionId)
+  const list = LISTS.find(name => revision?.[name].some(({ id }) => id === rowId))
+  if (!list) return null
+  const place = revision[list].findIndex(({ id }) => id === rowId)
+  const whole = variablesIn(document, revision, list)[place]
+  const startOf = number => findIn(document, number, revision)?.measure.start
+  const numbers = (list === 'steps' ? numbersOf(document, whole) : [])
+    .filter(number => startOf(number) !== undefined)
+    .sort((a, b) => startOf(a) - startOf(b))
+  const variable = numbers.find(number => String(startOf(number)) === at) ?? whole
+  const ancestry = ancestryOf(document, revisionId)
+  const line = document.revisions.filter(({ id }) => ancestry.has(id))
+  const chapters = chaptersOf(document, variable, line)
+  return { list, revision, row: revision[list][place], place, variable, numbers, chapters }
 }
