@@ -24,6 +24,7 @@ export const screens = {
   Print: { load: () => require('../screens/PrintScreen') },
   Presets: { load: () => require('../screens/PresetsScreen') },
   Cook: { load: () => require('../screens/CookScreen') },
+  Changes: { load: () => require('../screens/ChangesScreen') },
   Notes: { load: () => require('../screens/NotesScreen') },
   Settings: { load: () => require('../screens/SettingsScreen') },
   About: { load: () => require('../screens/AboutScreen') },

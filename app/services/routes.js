@@ -12,6 +12,7 @@ export const ROUTES = {
   Print: { path: 'recipe/:recipeId/print/:revisionId?' },
   Presets: { path: 'presets' },
   Cook: { path: 'recipe/:recipeId/cook' },
+  Changes: { path: 'recipe/:recipeId/changes/:sessionId' },
   Notes: { path: 'recipe/:recipeId/notes/:sessionId?' },
   Settings: { path: 'settings' },
   About: { path: 'about' },

@@ -2,16 +2,19 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import {
   abandonCook,
+  applyChanges,
   finishCook,
   hasTick,
   openSessionOf,
+  recordCooked,
   recordTicks,
   reminderTime,
   startCook,
   ticksOf,
 } from '../domain/cooking'
-import { linkedRevisionId, revisionLabel, revisionOf } from '../domain/history'
+import { homeLineOf, linkedRevisionId, revisionLabel, revisionOf, scaleOf } from '../domain/history'
 import { formatDateTime } from '../domain/text'
+import { cookedLabel } from './ChangeStore'
 
 export const NOTIFICATIONS_OFF = 'Notifications are off, so the Library shows a badge until you add notes.'
 
@@ -26,9 +29,10 @@ export class CookStore {
   // The cook being finished or abandoned, which the screen goes on showing until it has left.
   closing = null
 
-  constructor({ device, documents, haptics, navigator, reminders, stamp, stored, ui }) {
+  constructor({ batches, changes, device, documents, haptics, navigator, reminders, stamp, stored, ui }) {
     makeAutoObservable(this, { closing: observableRef }, { autoBind: true })
-    Object.assign(this, { device, documents, haptics, navigator, reminders, stamp, ticks: stored.ticks, ui })
+    Object.assign(this, { batches, changes, device, documents, haptics, navigator, reminders, stamp, ui })
+    this.ticks = stored.ticks
   }
 
   /** The session that Cook Mode shows for this recipe. */
@@ -45,10 +49,16 @@ export class CookStore {
     return ticksOf(revision, (section, rowId) => this.isTicked(session, section, rowId))
   }
 
+  /** The document with the open cook's ticks and batch, as Share sends it. Its changes stay here until Finish. */
   withOpenTicks(document) {
     const session = openSessionOf(document)
-    if (!session) return document
-    return recordTicks(document, session.id, this.ticksOf(revisionOf(document, session.revisionId), session))
+    return session ? this.withProgress(document, session, revisionOf(document, session.revisionId)) : document
+  }
+
+  withProgress(document, session, content) {
+    const ticked = recordTicks(document, session.id, this.ticksOf(content, session))
+    const scale = this.changes.scaleOf(session)
+    return scale === scaleOf(session) ? ticked : recordCooked(ticked, session.id, { scale })
   }
 
   toggle(session, section, rowId) {
@@ -62,16 +72,31 @@ export class CookStore {
       const document = await this.documents.open(recipeId)
       const choice = openSessionOf(document) ? await this.askToResume(document, revisionId) : 'start'
       if (!choice || this.isStarting) return
-      await (choice === 'resume' ? this.ticks.load() : this.startAfresh(document, revisionId))
+      await (choice === 'resume' ? this.reload() : this.startAfresh(document, revisionId))
       this.navigator.navigate('Cook', { recipeId })
     })
+  }
+
+  /** Goes back to the cook that is under way, with no question. */
+  resume(recipeId) {
+    return this.ui.attempt('Cooking couldn’t be resumed.', async () => {
+      await this.reload()
+      this.navigator.navigate('Cook', { recipeId })
+    })
+  }
+
+  reload() {
+    return Promise.all([this.ticks.load(), this.changes.reload()])
   }
 
   async startAfresh(document, revisionId) {
     this.isStarting = true
     try {
-      await this.documents.update(document.id, stored => startCook(stored, revisionId, this.stamp()))
+      const batch = { scale: this.batches.scaleOf(document.id) }
+      await this.documents.update(document.id, stored => startCook(stored, revisionId, this.stamp(), batch))
       this.ticks.clear(document.id)
+      const earlier = openSessionOf(document)
+      if (earlier) this.changes.forget(earlier)
     } finally {
       runInAction(() => (this.isStarting = false))
     }
@@ -83,7 +108,7 @@ export class CookStore {
     const started = formatDateTime(startedAt, this.device.locale)
     return this.ui.ask({
       title: 'Resume cooking?',
-      message: `You started cooking ${open} on ${started}. Starting over throws those ticks away.`,
+      message: `You started cooking ${open} on ${started}. Starting over throws those ${this.atStake(document)} away.`,
       choices: [
         { value: 'resume', label: `Resume ${open}`, variant: 'primary' },
         { value: 'start', label: `Start over with ${asked}` },
@@ -91,52 +116,69 @@ export class CookStore {
     })
   }
 
+  atStake(document) {
+    const session = openSessionOf(document)
+    return session && this.changes.of(session).length ? 'ticks and changes' : 'ticks'
+  }
+
   async abandon(document) {
     const confirmed = await this.ui.ask({
       title: 'Abandon this cook?',
-      message: 'Its ticks will be thrown away, and it won’t count as cooked.',
+      message: `Its ${this.atStake(document)} will be thrown away, and it won’t count as cooked.`,
       choices: [{ value: true, label: 'Abandon cook', variant: 'danger' }],
       cancelLabel: 'Keep cooking',
     })
     if (!confirmed) return
-    await this.close(document, 'The cook couldn’t be abandoned.', ({ id }) =>
-      this.documents.update(document.id, stored => abandonCook(stored, id)),
-    )
-  }
-
-  /** Resolves to the finished session, or to nothing if it couldn't be saved. */
-  finish(document, delay) {
-    const { device, documents, reminders, ui } = this
-    return this.close(document, 'The cook couldn’t be saved.', async ({ id }) => {
-      const notify = delay !== 'none' && (await reminders.askPermission())
-      await this.ticks.load()
-      const stamp = this.stamp()
-      const reminderAt = reminderTime(delay, stamp.now)
-      await documents.update(document.id, stored =>
-        finishCook(this.withOpenTicks(stored), id, { reminderAt, notify }, stamp),
-      )
-      if (notify) ui.toast(`Reminder set for ${formatDateTime(reminderAt, device.locale)}.`)
-      else if (reminderAt && reminders.isAvailable) ui.toast(`Cook saved. ${NOTIFICATIONS_OFF}`)
-      else ui.toast('Cook saved. Add your notes any time.')
+    await this.close(document, 'The cook couldn’t be abandoned.', async ({ id, revisionId }) => {
+      await this.documents.update(document.id, stored => abandonCook(stored, id))
+      return linkedRevisionId(document, revisionId)
     })
   }
 
-  async finishWithNotes(document) {
-    const session = await this.finish(document, 'none')
+  /**
+   * Resolves to the finished session, or to nothing if it couldn't be saved. Any changes become a one-off try, or with
+   * `asCurrent` the current recipe. It is all one write, so an interrupted Finish leaves the cook under way, whole.
+   */
+  finish(document, delay, { asCurrent } = {}) {
+    const { changes, device, documents, reminders, ui } = this
+    return this.close(document, 'The cook couldn’t be saved.', async session => {
+      const notify = delay !== 'none' && (await reminders.askPermission())
+      await this.reload()
+      const stamp = this.stamp()
+      const reminderAt = reminderTime(delay, stamp.now)
+      const cooked = applyChanges(revisionOf(document, session.revisionId), changes.of(session))
+      const saved = await documents.update(document.id, stored => {
+        const kept = changes.keptIn(this.withProgress(stored, session, cooked), session, asCurrent, stamp)
+        return finishCook(kept, session.id, { reminderAt, notify }, stamp)
+      })
+      const isChanged = changes.of(session).length > 0
+      const done = isChanged ? `Cook saved for ${cookedLabel(saved, session)}.` : 'Cook saved.'
+      if (notify)
+        ui.toast(`${isChanged ? `${done} ` : ''}Reminder set for ${formatDateTime(reminderAt, device.locale)}.`)
+      else if (reminderAt && reminders.isAvailable) ui.toast(`${done} ${NOTIFICATIONS_OFF}`)
+      else ui.toast(`${done} Add your notes any time.`)
+      const shownId = asCurrent ? homeLineOf(saved, session.revisionId).current.id : session.revisionId
+      return linkedRevisionId(saved, shownId)
+    })
+  }
+
+  async finishWithNotes(document, options) {
+    const session = await this.finish(document, 'none', options)
     if (!session) return
     this.ui.dismissMessage()
     this.navigator.navigate('Notes', { recipeId: document.id, sessionId: session.id })
   }
 
+  /** `save` resolves to the id that the Recipe screen is then to show. */
   async close(document, whatFailed, save) {
     const session = openSessionOf(document)
     if (this.closing || !session) return
     this.closing = session
     const isClosed = await this.ui.attempt(whatFailed, async () => {
-      await save(session)
-      const revisionId = linkedRevisionId(document, session.revisionId)
+      const revisionId = await save(session)
       this.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
       this.ticks.clear(document.id)
+      this.changes.forget(session)
     })
     runInAction(() => (this.closing = null))
     return isClosed ? session : undefined

@@ -1,4 +1,5 @@
 import { BatchStore } from './BatchStore'
+import { ChangeStore } from './ChangeStore'
 import { ComparePreferencesStore } from './ComparePreferencesStore'
 import { CookStore } from './CookStore'
 import { DeviceStorage } from './DeviceStorage'
@@ -32,11 +33,23 @@ export class RootStore {
     const drafts = new DraftStore({ device, documents, navigator, newId, now, stamp, stored, ui })
     const reminders = new ReminderStore({ library, notifications: services.reminders, now, ui })
     const batches = new BatchStore({ stored, ui })
-    const cooking = new CookStore({ device, documents, haptics, navigator, reminders, stamp, stored, ui })
+    const changes = new ChangeStore({ device, documents, navigator, stamp, stored, ui })
+    const cooking = new CookStore({
+      batches,
+      changes,
+      device,
+      documents,
+      haptics,
+      navigator,
+      reminders,
+      stamp,
+      stored,
+      ui,
+    })
     const presets = new PresetStore({ device, newId, stored, ui })
     const ownership = new OwnershipStore({ device, documents, stamp, stored, ui })
     Object.assign(this, { services, navigator, stamp, stored, ui, settings })
-    Object.assign(this, { library, documents, drafts, reminders, batches, cooking, presets, ownership })
+    Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
     this.compare = new ComparePreferencesStore()

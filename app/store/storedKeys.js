@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import { isNotesDraft, readSettings } from '../domain/cooking'
+import { areChanges, isNotesDraft, readSettings } from '../domain/cooking'
 import { isStoredDraft } from '../domain/draft'
 import { SORT_ORDERS } from '../domain/library'
 import { isScale } from '../domain/marks'
@@ -31,7 +31,8 @@ export const STORED_KEYS = {
   presets: { prefix: 'preset:', read: (stored, id) => (stored.id === id ? readPreset(stored) : null) },
   drafts: { prefix: 'drafts/', read: checkedBy(isBackup), byRecipe: true },
   ticks: { prefix: 'tick/', read: checkedBy(value => typeof value === 'boolean'), byRecipe: true },
-  cookScales: { prefix: 'batch/', read: checkedBy(isScale), byRecipe: true },
+  cookScales: { prefix: 'batch/', read: checkedBy(value => isScale(value?.scale)), byRecipe: true },
+  cookChanges: { prefix: 'changes/', read: checkedBy(areChanges), byRecipe: true },
   percentages: { prefix: 'percentages/', read: checkedBy(value => value === true), byRecipe: true },
   notesDrafts: { prefix: 'notes/', read: checkedBy(isNotesDraft), byRecipe: true },
   // The ids of your cooks in each recipe that you have shared. They outlive it, for when its file comes back.

@@ -2,13 +2,16 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { applyChanges } from '../../domain/cooking'
 import { colors, space } from '../../style/tokens'
 import ProgressBar from '../core/ProgressBar'
 
 export default observer(function CookProgress({ revision, session }) {
-  const { checkedIngredientIds, checkedStepIds } = useStore().cooking.ticksOf(revision, session)
+  const { changes, cooking } = useStore()
+  const cooked = applyChanges(revision, changes.of(session))
+  const { checkedIngredientIds, checkedStepIds } = cooking.ticksOf(cooked, session)
   const done = checkedIngredientIds.length + checkedStepIds.length
-  const total = revision.ingredients.length + revision.steps.length
+  const total = cooked.ingredients.length + cooked.steps.length
   const words = `${done} of ${total} done`
   return <ProgressBar label='Progress' done={done} total={total} words={words} style={styles.progress} />
 })

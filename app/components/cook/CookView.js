@@ -1,48 +1,80 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useState } from 'react'
+import { observer } from 'mobx-react-lite'
+import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { yieldText, yieldUnitOf } from '../../domain/content'
+import { lastTimeOf } from '../../domain/cooking'
 import { revisionLabel, revisionOf } from '../../domain/history'
+import { formatFactor } from '../../domain/quantity'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
+import IconButton from '../core/IconButton'
+import { useBackButton } from '../core/LeaveModeButton'
 import Screen from '../core/Screen'
 import Sheet from '../core/Sheet'
+import { useTapGuard } from '../core/TapGuard'
 import Headnote from '../recipe/Headnote'
-import RecipeRows from '../recipe/RecipeRows'
 import CookProgress from './CookProgress'
+import CookRows from './CookRows'
 import FinishForm from './FinishForm'
-import TickableRow from './TickableRow'
+import LastTime from './LastTime'
 
-export default function CookView({ document, session }) {
-  const { cooking, services } = useStore()
+export default observer(function CookView({ document, session }) {
+  const { changes, cooking, services } = useStore()
+  const { decimalMark } = services.device
   const [finishing, setFinishing] = useState(false)
+  const [isChanging, setChanging] = useState(false)
   const revision = revisionOf(document, session.revisionId)
+  const scale = changes.scaleOf(session)
+  const lastTime = useMemo(() => lastTimeOf(document, revision), [document, revision])
+  const stopChanging = () => setChanging(false)
   useFocusEffect(services.keepAwake)
+  useTapGuard(isChanging)
+  useBackButton(isChanging && stopChanging)
 
-  const subtitle = [`Cooking ${revisionLabel(revision)}`, yieldUnitOf(revision) && yieldText(revision, services.device)]
-  const renderRow = (row, number) => <TickableRow session={session} row={row} number={number} />
-  const footer = (
+  const subtitle = [
+    `Cooking ${revisionLabel(revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`,
+    yieldUnitOf(revision) && yieldText(revision, { scale, decimalMark }),
+  ]
+  const changeButton = (
+    <IconButton
+      icon='pencil-outline'
+      label='Change something'
+      active={isChanging}
+      aria-expanded={isChanging}
+      onPress={() => setChanging(!isChanging)}
+    />
+  )
+  const header = (
+    <>
+      <Headnote revision={revision} style={styles.headnote} />
+      {lastTime && <LastTime lastTime={lastTime} scale={scale} />}
+    </>
+  )
+  const footer = isChanging ? (
+    <Button title='Back to cooking' onPress={stopChanging} style={styles.action} />
+  ) : (
     <>
       <Button title='Abandon' onPress={() => cooking.abandon(document)} style={styles.action} />
       <Button title='Finish' icon='check' variant='primary' onPress={() => setFinishing(true)} style={styles.action} />
     </>
   )
   return (
-    <Screen title={revision.title} subtitle={subtitle.filter(Boolean).join(' · ')} footer={footer}>
-      <CookProgress revision={revision} session={session} />
-      <RecipeRows
-        revision={revision}
-        header={<Headnote revision={revision} style={styles.headnote} />}
-        renderIngredient={renderRow}
-        renderStep={renderRow}
-      />
+    <Screen
+      title={revision.title}
+      subtitle={subtitle.filter(Boolean).join(' · ')}
+      actions={changeButton}
+      footer={footer}
+    >
+      {!isChanging && <CookProgress revision={revision} session={session} />}
+      <CookRows {...{ revision, session, lastTime, header, isChanging }} onChanged={stopChanging} />
       <Sheet visible={finishing} title='Done cooking?' onClose={() => setFinishing(false)}>
-        <FinishForm document={document} />
+        <FinishForm document={document} session={session} />
       </Sheet>
     </Screen>
   )
-}
+})
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 120 }, headnote: { marginBottom: space.md } })

@@ -20,6 +20,15 @@ export default function TickMark({ ticked, number }) {
   )
 }
 
+/** Stands in a checkbox's place on a row that is a button. */
+export function RowIcon({ name }) {
+  return (
+    <View style={[styles.mark, styles.bare]}>
+      <Icon name={name} tone='accent' />
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
   mark: {
     minWidth: DIAMETER,
@@ -32,6 +41,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.field,
   },
+  bare: { borderColor: 'transparent', backgroundColor: 'transparent' },
   // What is done recedes, so that the eye finds what is left.
   ticked: { borderColor: colors.muted, backgroundColor: colors.muted },
 })

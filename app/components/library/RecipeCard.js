@@ -11,7 +11,7 @@ import RecipeMenu from './RecipeMenu'
 import SwipeToDelete from './SwipeToDelete'
 
 export default memo(function RecipeCard({ summary }) {
-  const { navigator, services, shelf } = useStore()
+  const { cooking, navigator, services, shelf } = useStore()
   const { locale } = services.device
   const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, awaitingNotes } = summary
   const revised = `${countOf(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
@@ -43,6 +43,16 @@ export default memo(function RecipeCard({ summary }) {
               </Touchable>
               <RecipeMenu recipe={summary} style={styles.menu} />
             </View>
+            {summary.cookingSince && (
+              <Button
+                variant='quiet'
+                icon='pot-steam-outline'
+                title='Cooking now'
+                label={`Cooking now: go back to ${title}`}
+                onPress={() => cooking.resume(recipeId)}
+                style={styles.badge}
+              />
+            )}
             {waiting > 0 && (
               <Button
                 variant='quiet'

@@ -8,6 +8,7 @@ import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import BatchRows from '../batch/BatchRows'
 import CookButton from '../cook/CookButton'
+import UnderWay from '../cook/UnderWay'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
@@ -41,6 +42,7 @@ export default function RecipeView({ document, revision, onPick }) {
         <BranchBanner document={document} revision={revision} />
         <DraftOffers recipeId={recipeId} />
       </View>
+      <UnderWay document={document} />
       <RecipeHeading document={document} revision={revision} isBrief={isStripOpen} />
       <RecipeTools document={document} revision={revision} />
     </View>

@@ -1,3 +1,5 @@
+export { applyChanges, areChanges, changeOf, withoutChange, writtenRow } from './changes.js'
+export { keepChanges, planChanges } from './keepChanges.js'
 export { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 export {
   areNotesEdited,
@@ -10,6 +12,7 @@ export {
   saveTasting,
 } from './notes.js'
 export { planReminders } from './planReminders.js'
+export { againstWritten, lastTimeOf, sinceLastTime } from './remarks.js'
 export { reminderTime } from './reminderTime.js'
 export {
   abandonCook,
@@ -23,4 +26,4 @@ export {
 } from './sessions.js'
 export { readSettings } from './settings.js'
 export { hasTick, ticksOf } from './ticks.js'
-export { readBatch, scalableRows } from './typing.js'
+export { readBatch, readChange, rowTexts, scalableRows, skipRow, typedAt } from './typing.js'

@@ -1,6 +1,7 @@
 import { deviceOf, isYours, withDevice } from '../document/index.js'
 import { cookedAt, isFinished, revisionOf } from '../history/index.js'
 import { isScale, MARK_LIMITS } from '../marks/index.js'
+import { hasTick, ticksOf } from './ticks.js'
 
 const NO_TICKS = { checkedIngredientIds: [], checkedStepIds: [] }
 
@@ -65,6 +66,13 @@ export function newSession(document, revisionId, scale, { now, newId, authorLabe
 /** `ticks` is `{ checkedIngredientIds, checkedStepIds }`. */
 export const recordTicks = (document, sessionId, { checkedIngredientIds, checkedStepIds }) =>
   changeOpenSession(document, sessionId, session => ({ ...session, checkedIngredientIds, checkedStepIds }))
+
+/** Moves the ticks of a cook under way between two contents that read alike, whose rows may have other ids. */
+export const withTicksMoved = (document, sessionId, from, to) =>
+  changeOpenSession(document, sessionId, session => ({
+    ...session,
+    ...ticksOf(to, (list, _, at) => hasTick(session, list, from[list][at].id)),
+  }))
 
 /** Sets the `scale`, the `revisionId` or both of a cook that is under way. */
 export const recordCooked = (document, sessionId, cooked) =>

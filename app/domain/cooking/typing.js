@@ -1,5 +1,15 @@
 import { isScale, MARK_LIMITS } from '../marks/index.js'
-import { endsOf, parseQuantity, scaleForAmount } from '../quantity/index.js'
+import {
+  atOwnBatch,
+  convertQuantity,
+  endsOf,
+  formatQuantity,
+  parseQuantity,
+  scaleAmount,
+  scaleForAmount,
+  showAmount,
+} from '../quantity/index.js'
+import { changeOf, problemWith, withChange, writtenRow } from './changes.js'
 
 // What a cook types at the counter: a batch, or what they really used.
 
@@ -23,4 +33,73 @@ export function readBatch(row, typed, { decimalMark, region } = {}) {
   const scale = row ? scaleForAmount([row], { ...amount, unit }, region) : amount.quantity
   if (scale === null) return { problem: `Give it ${row.unit ? `in ${row.unit}` : 'with no unit'}, as the recipe does.` }
   return isScale(scale) ? { scale } : { problem: `A batch can be up to ${MARK_LIMITS.scale} times smaller or larger.` }
+}
+
+/** The amount that the cook typed for a change, if they typed it at this batch. */
+export const typedAt = (change, scale) => (change?.typed?.scale === scale ? change.typed.amount : undefined)
+
+const ONE_MEASURE = /^(?:≈ )?([\p{N}.,–⁄/]+)(?: ([^\p{N}]+))?$/u
+
+/** An amount at a batch as the two texts of a form. A measure in two parts ("2 tbsp + 2 tsp") takes the smaller unit. */
+function amountTexts(amount, scale, { decimalMark }) {
+  const written = shown => ({ quantity: formatQuantity(shown, { decimalMark }), unit: shown.unit })
+  if (scale === 1 || !endsOf(amount)[1]) return written(amount)
+  const { text } = showAmount(amount, { scale, decimalMark })
+  const [, quantity, unit = ''] = text.match(ONE_MEASURE) ?? []
+  if (quantity) return { quantity, unit }
+  const scaled = scaleAmount(amount, scale)
+  const smaller = text.split(' ').at(-1)
+  const [low, high] = endsOf(scaled).map(end => convertQuantity(end, scaled.unit, smaller))
+  return written(low === null ? scaled : { quantity: low, quantityMax: high > low ? high : null, unit: smaller })
+}
+
+/** What the form for changing a row starts with: its texts, with the amount as it stands at this batch. */
+export function rowTexts({ list, row, typed }, scale, device = {}) {
+  if (list === 'steps') return { text: row.text }
+  const amount = typedAt({ typed }, scale)
+  return { ...amountTexts(amount ?? row, amount ? 1 : scale, device), name: row.name, note: row.note }
+}
+
+function readAmount(texts, known, written, scale, device) {
+  // An amount that reads as it did is not worked out again from its own rounded text.
+  const same = known.find(change => {
+    const { quantity, unit } = rowTexts(change, scale, device)
+    return quantity === texts.quantity && unit === texts.unit
+  })
+  if (same) return { own: same.row, typed: same.typed }
+  const { amount: quantities, problem } = parseTyped(texts.quantity, device.decimalMark)
+  if (problem) return { problem }
+  const amount = { ...quantities, unit: texts.unit }
+  return { own: atOwnBatch(amount, scale, written, device.region), typed: { amount, scale } }
+}
+
+/**
+ * Takes in the `texts` typed for a `row` of a `list` at a batch of `scale`. The row is the revision's, or a new one.
+ * Gives the new `changes`, or a `problem` as `{ field, message }`.
+ */
+export function readChange(revision, changes, { list, row, texts: untrimmed, scale }, device = {}) {
+  const texts = Object.fromEntries(Object.entries(untrimmed).map(([key, text]) => [key, text.trim()]))
+  let change = { list, row: { ...row, text: texts.text } }
+  if (list === 'ingredients') {
+    const written = writtenRow(revision, list, row.id)
+    const known = [changeOf(changes, list, row.id), written && { list, row: written }].filter(Boolean)
+    const { own, typed, problem } = readAmount(texts, known, written, scale, device)
+    if (problem) return { problem: { field: 'quantity', message: problem } }
+    const { quantityMax, ...rest } = row
+    const amount = { quantity: own.quantity, ...(own.quantityMax && { quantityMax: own.quantityMax }), unit: own.unit }
+    change = { list, row: { ...rest, ...amount, name: texts.name, note: texts.note }, ...(typed && { typed }) }
+  }
+  return checked(revision, withChange(revision, changes, change))
+}
+
+/** Leaves a row out, with the same result as `readChange`. */
+export const skipRow = (revision, changes, list, row) =>
+  checked(
+    revision,
+    withChange(revision, changes, { list, row: writtenRow(revision, list, row.id) ?? row, isSkipped: true }),
+  )
+
+function checked(revision, changes) {
+  const problem = problemWith(revision, changes)
+  return problem ? { problem } : { changes }
 }

@@ -1,0 +1,115 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { groupRows, headingOf, underHeading } from '../../domain/content'
+import { changeOf, rowTexts, writtenRow } from '../../domain/cooking'
+import { formatFactor } from '../../domain/quantity'
+import { layout } from '../../style/layout'
+import { space } from '../../style/tokens'
+import Button from '../core/Button'
+import Field from '../core/Field'
+import Select from '../core/Select'
+import Text from '../core/Text'
+import { amountKeypad } from '../editor/amountKeypad'
+
+const headingsOf = (revision, list) => [...new Set(groupRows(list, revision[list]).map(({ group }) => group))]
+
+/** What the cook really used or did for one row, which may be a new one. Amounts are typed at the batch being cooked. */
+export default observer(function ChangeForm({ revision, session, list, row, onDone }) {
+  const { changes, services } = useStore()
+  const { device } = services
+  const scale = changes.scaleOf(session)
+  const change = changeOf(changes.of(session), list, row.id)
+  const isWritten = Boolean(writtenRow(revision, list, row.id))
+  const headings = isWritten ? [] : headingsOf(revision, list)
+  const [texts, setTexts] = useState(() => rowTexts(change ?? { list, row }, scale, device))
+  const [heading, setHeading] = useState(change ? headingOf(list, row) : headings.at(-1))
+  const [problem, setProblem] = useState()
+
+  const settle = found => (found ? setProblem(found) : onDone())
+  const placed = isWritten ? row : underHeading(list, row, heading ?? '')
+  const save = () => settle(changes.type(revision, session, list, placed, texts))
+  const undo = () => settle(changes.undo(session, list, row.id))
+  const field = (key, label, props) => (
+    <Field
+      label={label}
+      autoCapitalize='none'
+      value={texts[key]}
+      error={problem?.field === key ? problem.message : undefined}
+      onChangeText={text => {
+        setTexts({ ...texts, [key]: text })
+        setProblem(undefined)
+      }}
+      onSubmitEditing={save}
+      {...props}
+    />
+  )
+  const isStep = list === 'steps'
+  const batch = formatFactor(scale, device.decimalMark)
+  return (
+    <>
+      {isStep ? (
+        field('text', 'Step', {
+          multiline: true,
+          autoCapitalize: 'sentences',
+          onSubmitEditing: undefined,
+          inputStyle: styles.step,
+        })
+      ) : (
+        <>
+          <View style={styles.amount}>
+            {field('quantity', 'Quantity', { ...amountKeypad, autoFocus: !change?.isSkipped, style: styles.quantity })}
+            {field('unit', 'Unit', { autoCorrect: false, style: styles.unit })}
+          </View>
+          {field('name', 'Ingredient')}
+          {(row.note !== '' || !isWritten) && field('note', 'Note')}
+        </>
+      )}
+      {headings.length > 1 && (
+        <Select
+          label='Under the heading'
+          options={headings.map(each => ({ value: each, label: each ? `Under “${each}”` : 'Under no heading' }))}
+          value={heading}
+          onChange={setHeading}
+        />
+      )}
+      {scale !== 1 && (
+        <Text variant='small' tone='muted'>
+          {isStep ? `Numbers in a step aren’t scaled: give them for ×1.` : `The amount for this batch, ${batch}.`}
+        </Text>
+      )}
+      {problem && !(problem.field in texts) && (
+        <Text role='alert' variant='small' tone='error'>
+          {problem.message}
+        </Text>
+      )}
+      <View style={layout.wrap}>
+        {isWritten && !change?.isSkipped && (
+          <Button
+            title='Leave it out'
+            onPress={() => settle(changes.skip(revision, session, list, row))}
+            style={styles.action}
+          />
+        )}
+        {change && <Button title={isWritten ? 'As written' : 'Remove'} onPress={undo} style={styles.action} />}
+        <Button
+          title={isWritten || change ? 'Use this' : 'Add'}
+          variant='primary'
+          onPress={save}
+          style={styles.action}
+        />
+      </View>
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  amount: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  quantity: { flex: 3 },
+  unit: { flex: 2 },
+  // The text scrolls inside the field, so that the line being typed stays above the keyboard.
+  step: { height: 136 },
+  action: { flexGrow: 1 },
+})

@@ -1,0 +1,50 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { againstWritten, changeOf, sinceLastTime, typedAt } from '../../domain/cooking'
+import { colors } from '../../style/tokens'
+import IngredientRow from '../recipe/IngredientRow'
+import StepRow from '../recipe/StepRow'
+import TickMark, { RowIcon } from './TickMark'
+
+/**
+ * An ingredient, or with a `number` a step, as it is being cooked. It is a checkbox, and alone observes its tick. While
+ * the cook `isChanging` things, or if it was left out, it is a button that calls `onChange`, as holding it always does.
+ */
+export default observer(function CookRow({ revision, session, lastTime, row, number, isChanging, onChange }) {
+  const { changes, cooking, services, settings } = useStore()
+  const list = number ? 'steps' : 'ingredients'
+  const scale = changes.scaleOf(session)
+  const change = changeOf(changes.of(session), list, row.id)
+  const ticked = !change?.isSkipped && cooking.isTicked(session, list, row.id)
+  const options = { ...services.device, scale, units: settings.unitDisplay }
+  const open = () => onChange(list, row)
+
+  const asButton = {
+    mark: <RowIcon name={isChanging ? 'pencil-outline' : 'minus'} />,
+    'aria-haspopup': 'dialog',
+    onPress: open,
+  }
+  const asCheckbox = {
+    role: 'checkbox',
+    'aria-checked': ticked,
+    mark: <TickMark ticked={ticked} number={number} />,
+    onPress: () => cooking.toggle(session, list, row.id),
+    onLongPress: open,
+  }
+  const props = {
+    ...(isChanging || change?.isSkipped ? asButton : asCheckbox),
+    remark: change ? againstWritten(revision, change, options) : sinceLastTime(lastTime, list, row, options),
+    textStyle: change?.isSkipped ? styles.skipped : ticked && !isChanging && styles.done,
+  }
+  if (number) return <StepRow step={row} number={number} {...props} />
+  const typed = typedAt(change, scale)
+  const ingredient = typed ? { ...row, quantityMax: undefined, ...typed } : row
+  return <IngredientRow ingredient={ingredient} scale={typed?.quantity ? 1 : scale} {...props} />
+})
+
+const styles = StyleSheet.create({
+  done: { color: colors.muted },
+  skipped: { color: colors.muted, textDecorationLine: 'line-through' },
+})

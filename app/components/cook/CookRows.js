@@ -1,0 +1,83 @@
+import { observer } from 'mobx-react-lite'
+import { useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { blanksOf } from '../../domain/content'
+import { applyChanges } from '../../domain/cooking'
+import { layout } from '../../style/layout'
+import { colors, space } from '../../style/tokens'
+import BatchButton from '../batch/BatchButton'
+import BatchNote from '../batch/BatchNote'
+import Button from '../core/Button'
+import Sheet from '../core/Sheet'
+import Text from '../core/Text'
+import RecipeRows from '../recipe/RecipeRows'
+import ChangeForm from './ChangeForm'
+import CookRow from './CookRow'
+
+const titleOf = ({ list, isNew }) =>
+  isNew ? `Add ${list === 'steps' ? 'a step' : 'an ingredient'}` : `What did you ${list === 'steps' ? 'do' : 'use'}?`
+
+/**
+ * A cook's rows at its batch and with its changes. While it `isChanging`, a tap opens a row's form, and rows can be
+ * added; `onChanged` follows each change.
+ */
+export default observer(function CookRows({ revision, session, lastTime, header, isChanging, onChanged }) {
+  const { changes, services } = useStore()
+  const [opened, setOpened] = useState(null)
+  const [made, scale] = [changes.of(session), changes.scaleOf(session)]
+  const shown = useMemo(() => applyChanges(revision, made, { keepsSkipped: true }), [revision, made])
+
+  const open = (list, row, isNew) => setOpened({ list, row, isNew })
+  const add = list => open(list, { id: services.newId(), ...blanksOf(list) }, true)
+  const finishChange = () => {
+    setOpened(null)
+    onChanged?.()
+  }
+  const renderRow = (row, number) => (
+    <CookRow {...{ revision, session, lastTime, row, number, isChanging }} onChange={open} />
+  )
+  const batchButton = session.state === 'cooking' && (
+    <BatchButton revision={shown} scale={scale} onScale={chosen => changes.setScale(session, chosen)} />
+  )
+  return (
+    <>
+      {isChanging && (
+        <View style={styles.bar}>
+          <Text variant='small' role='status'>
+            Tap what you did differently, or add:
+          </Text>
+          <View style={[layout.wrap, styles.adding]}>
+            <Button
+              title='Ingredient'
+              label='Add an ingredient'
+              icon='plus'
+              variant='quiet'
+              onPress={() => add('ingredients')}
+            />
+            <Button title='Step' label='Add a step' icon='plus' variant='quiet' onPress={() => add('steps')} />
+          </View>
+        </View>
+      )}
+      <RecipeRows
+        revision={shown}
+        header={header}
+        panelAction={batchButton}
+        panelNote={<BatchNote revision={revision} scale={scale} />}
+        renderIngredient={renderRow}
+        renderStep={renderRow}
+      />
+      {opened && (
+        <Sheet visible title={titleOf(opened)} onClose={() => setOpened(null)}>
+          <ChangeForm revision={revision} session={session} list={opened.list} row={opened.row} onDone={finishChange} />
+        </Sheet>
+      )}
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.lg, paddingTop: space.gap, borderBottomWidth: 1, borderColor: colors.rule },
+  adding: { marginLeft: -space.sm },
+})

@@ -1,0 +1,68 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { cookedAt, revisionLabel, scaleOf, scoreOf, tastingsOf } from '../../domain/history'
+import { formatFactor } from '../../domain/quantity'
+import { formatDate } from '../../domain/text'
+import { clip } from '../../domain/words'
+import { layout } from '../../style/layout'
+import { colors, space } from '../../style/tokens'
+import Button from '../core/Button'
+import Stars from '../core/Stars'
+import Text from '../core/Text'
+
+// Folded, the notes leave the first ingredients in sight.
+const FOLDED_LENGTH = 130
+
+/** What was said of the last cook, and what has gone since. Nothing, if it left no note and nothing is different. */
+export default function LastTime({ lastTime: { session, revision, earlier, dropped }, scale }) {
+  const { locale, decimalMark } = useStore().services.device
+  const [isOpen, setOpen] = useState(false)
+  const said = tastingsOf(session)
+    .filter(({ notes }) => notes.trim())
+    .map(({ id, name, notes }) => `${id !== session.id && name ? `${name}: ` : ''}${notes.trim()}`)
+    .join('\n')
+  const isDifferent = dropped.length + earlier.ingredients.size + earlier.steps.size > 0
+  if (!said && !isDifferent) return null
+  const folds = said.length > FOLDED_LENGTH * 1.5 || said.split('\n', 5).length > 4
+  const isOtherBatch = scaleOf(session) !== scale
+  const about = [revisionLabel(revision), isOtherBatch && formatFactor(scaleOf(session), decimalMark)]
+  return (
+    <View style={styles.lastTime}>
+      <View style={[layout.wrap, styles.about]}>
+        <Text variant='label' tone='muted'>
+          Last time: {about.filter(Boolean).join(' ')}, {formatDate(cookedAt(session), locale)}
+        </Text>
+        {scoreOf(session) !== null && <Stars rating={scoreOf(session)} size={14} />}
+      </View>
+      {said !== '' && <Text variant='small'>{folds && !isOpen ? clip(said, FOLDED_LENGTH) : said}</Text>}
+      {folds && (
+        <Button
+          title={isOpen ? 'Show less' : 'Read more'}
+          label={`${isOpen ? 'Show less' : 'Read more'} of the notes`}
+          variant='quiet'
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+          style={styles.toggle}
+        />
+      )}
+      {dropped.length > 0 && (
+        <Text variant='small' tone='muted'>
+          Not this time: {clip(dropped.join(', '), FOLDED_LENGTH)}
+        </Text>
+      )}
+      {isOtherBatch && earlier.ingredients.size > 0 && (
+        <Text variant='small' tone='muted'>
+          Its amounts below are scaled to this batch.
+        </Text>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  lastTime: { gap: 2, marginBottom: space.md, paddingLeft: space.gap, borderLeftWidth: 3, borderColor: colors.brand },
+  about: { rowGap: 0 },
+  toggle: { alignSelf: 'flex-start', marginLeft: -space.sm, marginVertical: -space.xs },
+})

@@ -1,0 +1,205 @@
+import { bread, cooked, ingredient, newId, recipe, revise, setIngredient, stamp } from '../../../test/builders/index.js'
+import { openBranchesOf } from '../combine/index.js'
+import { blanksOf } from '../content/index.js'
+import { readDocument, writeDocument } from '../document/index.js'
+import { addVariant, bestRevisionsOf, currentRevision, lineOf, revisionOf } from '../history/index.js'
+import {
+  againstWritten,
+  applyChanges,
+  areChanges,
+  keepChanges,
+  lastTimeOf,
+  planChanges,
+  readBatch,
+  readChange,
+  recordTicks,
+  rowTexts,
+  sinceLastTime,
+  skipRow,
+  startCook,
+} from './index.js'
+
+const rowNamed = (content, name) => content.ingredients.find(row => row.name === name)
+const amounts = content => content.ingredients.map(({ quantity, unit, name }) => `${quantity} ${unit} ${name}`)
+
+/** Opens a row's form at a batch, types over some of its fields, and saves. An unknown name is a new row. */
+function typing(revision, name, texts, { scale = 1, changes = [] } = {}) {
+  const row = rowNamed(applyChanges(revision, changes), name) ?? { id: newId(), ...blanksOf('ingredients'), name }
+  const opened = changes.find(change => change.row.id === row.id) ?? { list: 'ingredients', row }
+  const typed = { list: 'ingredients', row, scale, texts: { ...rowTexts(opened, scale), ...texts } }
+  return readChange(revision, changes, typed)
+}
+
+/** Cooks a revision with more water, and keeps that. */
+function cookWetter(document, revision, asCurrent, quantity = '370') {
+  const open = startCook(document, revision.id, stamp())
+  const { changes } = typing(revision, 'water', { quantity })
+  const kept = keepChanges(open, open.sessions.at(-1).id, { revisionId: revision.id, changes, asCurrent }, stamp())
+  expect(readDocument(writeDocument(kept)).revisions).toHaveLength(kept.revisions.length)
+  return [kept, revisionOf(kept, kept.sessions.at(-1).revisionId)]
+}
+
+describe('typing a change', () => {
+  const loaf = currentRevision(bread())
+  const cake = currentRevision(
+    recipe({
+      ingredients: [ingredient(1, 'cup', 'sugar'), ingredient(0.5, 'cup', 'milk'), ingredient(0.333, 'cup', 'oil')],
+    }),
+  )
+
+  test.each([
+    [0.5, '185', 370],
+    [0.76, '281', 370],
+    [3, '1110', 370],
+  ])('at ×%d, %s g of water is %d g in the recipe', (scale, quantity, own) => {
+    const { changes } = typing(loaf, 'water', { quantity }, { scale })
+    expect(rowNamed(applyChanges(loaf, changes), 'water').quantity).toBe(own)
+    expect(rowTexts(changes[0], scale).quantity).toBe(quantity)
+  })
+
+  test('cups at a third of a batch open as something to measure, and come back as cups', () => {
+    const opened = name => rowTexts({ list: 'ingredients', row: rowNamed(cake, name) }, 1 / 3)
+    expect(opened('sugar')).toMatchObject({ quantity: '⅓', unit: 'cup' })
+    expect(opened('milk')).toMatchObject({ quantity: '8', unit: 'tsp' })
+    const own = (name, texts) => rowNamed(applyChanges(cake, typing(cake, name, texts, { scale: 1 / 3 }).changes), name)
+    expect(own('sugar', { quantity: '1/4' })).toMatchObject({ quantity: 0.75, unit: 'cup' })
+    expect(own('milk', { quantity: '4', unit: 'tbsp' })).toMatchObject({ quantity: 0.75, unit: 'cup' })
+  })
+
+  test.each([1, 1 / 3, 0.76, 2.5])('at ×%d a swap leaves the amount exactly as written', scale => {
+    for (const row of cake.ingredients) {
+      expect(typing(cake, row.name, {}, { scale }).changes).toEqual([])
+      expect(typing(cake, row.name, { name: 'other' }, { scale }).changes[0].row).toEqual({ ...row, name: 'other' })
+    }
+  })
+
+  test('typing the written amount again, or removing what was added, leaves no change', () => {
+    const { changes } = typing(loaf, 'water', { quantity: '185' }, { scale: 0.5 })
+    expect(typing(loaf, 'water', { quantity: '175.0' }, { scale: 0.5, changes }).changes).toEqual([])
+    const added = typing(loaf, 'honey', { quantity: '5', unit: 'g' }).changes
+    expect(skipRow(loaf, added, 'ingredients', added[0].row).changes).toEqual([])
+  })
+
+  test('an added row goes last under its heading, and a skipped one stays only on the checklist', () => {
+    const rows = [ingredient(1, 'g', 'a', { group: 'Dough' }), ingredient(2, 'g', 'b', { group: 'Top' })]
+    const pie = currentRevision(recipe({ ingredients: rows }))
+    const added = [{ list: 'ingredients', row: ingredient(3, 'g', 'c', { group: 'Dough' }) }]
+    const { changes } = skipRow(pie, added, 'ingredients', rows[0])
+    expect(amounts(applyChanges(pie, changes))).toEqual(['3 g c', '2 g b'])
+    expect(amounts(applyChanges(pie, changes, { keepsSkipped: true }))).toEqual(['1 g a', '3 g c', '2 g b'])
+  })
+
+  test('what couldn’t be saved is refused as it is typed', () => {
+    expect(typing(loaf, 'water', { quantity: 'lots' }).problem.field).toBe('quantity')
+    expect(typing(loaf, 'water', { quantity: '999999999' }, { scale: 0.01 }).problem.field).toBe('quantity')
+    expect(typing(loaf, 'water', { name: ' ' }).problem.field).toBe('name')
+    const one = currentRevision(recipe({ ingredients: [ingredient(1, '', 'egg')] }))
+    expect(skipRow(one, [], 'ingredients', one.ingredients[0]).problem.message).toMatch(/at least one/)
+  })
+
+  test('stored changes are checked', () => {
+    const { changes } = typing(loaf, 'water', { quantity: '1-2' }, { scale: 2 })
+    expect(areChanges(JSON.parse(JSON.stringify(changes)))).toBe(true)
+    expect(areChanges([{ list: 'ingredients', row: { id: newId(), name: 7 } }])).toBe(false)
+  })
+
+  test('a batch is read from what the cook has', () => {
+    const flour = rowNamed(loaf, 'flour')
+    expect(readBatch(flour, { quantity: '380', unit: 'g' })).toEqual({ scale: 0.76 })
+    expect(readBatch(flour, { quantity: '1,5', unit: 'kg' }, { decimalMark: ',' })).toEqual({ scale: 3 })
+    expect(readBatch(flour, { quantity: '2', unit: 'cups' }).problem).toBe('Give it in g, as the recipe does.')
+    for (const quantity of ['', '0', '1-2', '99999']) expect(readBatch(null, { quantity }).scale).toBeUndefined()
+  })
+})
+
+describe('keeping changes', () => {
+  const first = bread()
+  const r1 = currentRevision(first)
+  const saltier = revise(first, setIngredient('salt', { quantity: 12 }))
+
+  test('a one-off try takes the cook, and leaves the recipe as it was', () => {
+    const [kept, tried] = cookWetter(first, r1, false)
+    expect(tried).toMatchObject({ number: 2, parentRevisionId: r1.id, changeSummary: 'water 350→370 g' })
+    expect(lineOf(kept, tried.id).kind).toBe('try')
+    expect(kept.currentRevisionId).toBe(r1.id)
+  })
+
+  test('as the current recipe they are one revision', () => {
+    const [kept, made] = cookWetter(first, r1, true)
+    expect(kept.revisions).toHaveLength(2)
+    expect(currentRevision(kept)).toBe(made)
+  })
+
+  test.each([true, false])('on an older revision nothing of the current one is lost (current: %s)', asCurrent => {
+    const [kept, tried] = cookWetter(saltier, r1, asCurrent)
+    expect(amounts(tried)).toEqual(['500 g flour', '370 g water', '10 g salt'])
+    expect(amounts(currentRevision(kept))).toEqual(['500 g flour', `${asCurrent ? 370 : 350} g water`, '12 g salt'])
+    expect(openBranchesOf(kept)).toEqual(openBranchesOf(first))
+  })
+
+  test('an ingredient that the current revision has gained too isn’t carried over twice', () => {
+    const sweeter = revise(saltier, ({ ingredients }) => ({
+      ingredients: [...ingredients, ingredient(5, 'g', 'honey')],
+    }))
+    const { changes } = typing(r1, 'honey', { quantity: '8', unit: 'g' })
+    expect(amounts(planChanges(sweeter, r1.id, changes).next).slice(2)).toEqual(['12 g salt', '8 g honey'])
+  })
+
+  test('a variant’s changes stay in the variant', () => {
+    const varied = addVariant(first, { ...r1, title: 'Rye' }, { parentRevisionId: r1.id, variantName: 'Rye' }, stamp())
+    const [kept, made] = cookWetter(varied, varied.revisions[1], true)
+    expect(lineOf(kept, made.id)).toMatchObject({ name: 'Rye', current: made, heads: [made] })
+    expect(kept.currentRevisionId).toBe(r1.id)
+  })
+
+  test('changes to a one-off try bring the try’s own into the recipe', () => {
+    const [withTry, tried] = cookWetter(first, r1, false)
+    const open = startCook(withTry, tried.id, stamp())
+    const { changes } = typing(tried, 'salt', { quantity: '9' })
+    const kept = keepChanges(open, open.sessions.at(-1).id, { revisionId: tried.id, changes, asCurrent: true }, stamp())
+    expect(kept.revisions).toHaveLength(3)
+    expect(amounts(currentRevision(kept))).toEqual(['500 g flour', '370 g water', '9 g salt'])
+  })
+
+  test('changes that a revision already has make no new one, and the ticks follow its rows', () => {
+    const sweeter = revise(first, ({ ingredients }) => ({ ingredients: [...ingredients, ingredient(5, 'g', 'honey')] }))
+    const { changes } = typing(r1, 'honey', { quantity: '5', unit: 'g' })
+    const open = startCook(sweeter, r1.id, stamp())
+    const { id } = open.sessions[0]
+    const ticked = recordTicks(open, id, { checkedIngredientIds: [changes[0].row.id], checkedStepIds: [] })
+    const kept = keepChanges(ticked, id, { revisionId: r1.id, changes, asCurrent: true }, stamp())
+    const r2 = currentRevision(sweeter)
+    expect(kept.revisions).toBe(sweeter.revisions)
+    expect(kept.sessions[0]).toMatchObject({ revisionId: r2.id, checkedIngredientIds: [rowNamed(r2, 'honey').id] })
+  })
+
+  test('afterwards the rating moves with the cook, and only once', () => {
+    const rated = cooked(cooked(first, { rating: 3 }), { rating: 5 })
+    const keep = document =>
+      keepChanges(
+        document,
+        rated.sessions[1].id,
+        { revisionId: r1.id, changes: typing(r1, 'water', { quantity: '370' }).changes },
+        stamp(),
+      )
+    const kept = keep(rated)
+    expect(bestRevisionsOf(kept).map(best => rowNamed(best, 'water').quantity)).toEqual([370])
+    expect(keep(kept)).toBe(kept)
+  })
+})
+
+test('rows say how they differ from last time and from the recipe, at the batch in hand', () => {
+  const before = cooked(bread())
+  const document = revise(before, ({ ingredients: [flour, water], steps: [mix, bake] }) => ({
+    ingredients: [{ ...flour, name: 'spelt' }, { ...water, quantity: 370 }, ingredient(5, 'g', 'honey')],
+    steps: [mix, { ...bake, text: bake.text.replace('40', '45') }],
+  }))
+  const now = currentRevision(document)
+  const lastTime = lastTimeOf(document, now)
+  const remarks = list => now[list].map(row => sinceLastTime(lastTime, list, row, { scale: 0.5 }))
+  expect(remarks('ingredients')).toEqual(['was flour', 'was 175 g', 'new this time'])
+  expect(remarks('steps')).toEqual([undefined, 'was “40”'])
+  expect(lastTime.dropped).toEqual(['salt'])
+  const [change] = typing(now, 'water', { quantity: '200' }, { scale: 0.5 }).changes
+  expect(againstWritten(now, change, { scale: 0.5 })).toBe('Changed from 185 g')
+})

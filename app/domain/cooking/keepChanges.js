@@ -1,0 +1,98 @@
+import { combineRevisions } from '../combine/index.js'
+import { compareRevisions } from '../compare/index.js'
+import { contentOf, cookingKey, headingOf, LIMITS, LISTS } from '../content/index.js'
+import { digestOf, fitDigest } from '../describe/index.js'
+import { addRevision, addTry, homeLineOf, revisionOf } from '../history/index.js'
+import { fold } from '../text/index.js'
+import { applyChanges, writtenRow } from './changes.js'
+import { correctCook } from './log.js'
+import { recordCooked, sessionOf, withTicksMoved } from './sessions.js'
+
+// Turns what a cook did differently into a revision, so that the cook and its rating belong to what was really cooked.
+
+const cooksAlike = (left, right) => cookingKey(left) === cookingKey(right)
+
+const UNSAVED = { now: new Date(0), newId: () => '00000000-0000-4000-8000-000000000000' }
+
+/** The content with each ingredient that the cook added under the id of its namesake, if `current` has gained one. */
+function withGainedIds(base, cooked, current) {
+  const isNew = ({ id }) => !writtenRow(base, 'ingredients', id)
+  const nameOf = row => fold(`${headingOf('ingredients', row)}\n${row.name}`)
+  const gained = new Map(current.ingredients.filter(isNew).map(row => [nameOf(row), row.id]))
+  const ingredients = cooked.ingredients.map(row => {
+    const id = isNew(row) && gained.get(nameOf(row))
+    if (id) gained.delete(nameOf(row))
+    return id ? { ...row, id } : row
+  })
+  return { ...cooked, ingredients }
+}
+
+/** The line's current revision with the changes made to an older one carried over. Where both changed, the cook wins. */
+function carriedOver(document, base, cooked, current) {
+  if (base === current) return cooked
+  const tried = addTry(document, withGainedIds(base, cooked, current), { parentRevisionId: base.id }, UNSAVED)
+  const combine = choices => combineRevisions(tried, UNSAVED.newId(), current.id, choices)
+  const { content } = combine(Object.fromEntries(combine().collisions.map(({ key }) => [key, 'left'])))
+  return { ...contentOf(current), ...Object.fromEntries(LISTS.map(list => [list, content[list]])) }
+}
+
+/**
+ * What keeping a cook's changes to a revision would do; null if they come to nothing.
+ *
+ * - `cooked` is what was really cooked, and `phrases` says how it differs.
+ * - `twin` is a revision that says the same already, if there is one.
+ * - `current` is the current revision of the `line`. `next` is what would follow it, should the cook so choose, with
+ *   `nextPhrases` for how it differs; or null if `current` has it all. It `isCarried` if it isn't what was cooked.
+ */
+export function planChanges(document, revisionId, changes, options) {
+  const base = revisionOf(document, revisionId)
+  const cooked = applyChanges(base, changes)
+  if (cooksAlike(base, cooked)) return null
+  const line = homeLineOf(document, revisionId)
+  const { current } = line
+  const twin = [[current], line.revisions, document.revisions]
+    .map(revisions => revisions.findLast(revision => cooksAlike(revision, cooked)))
+    .find(Boolean)
+  const carried = twin === current ? current : carriedOver(document, base, cooked, current)
+  const next = cooksAlike(carried, current) ? null : carried
+  const phrasesOf = (from, to) => digestOf(compareRevisions(from, to), options)
+  return {
+    cooked,
+    phrases: phrasesOf(base, cooked),
+    twin,
+    line,
+    current,
+    next,
+    nextPhrases: next ? phrasesOf(current, next) : [],
+    isCarried: Boolean(next) && !cooksAlike(next, cooked),
+  }
+}
+
+function addRevisions(document, baseId, plan, asCurrent, stamp) {
+  const { cooked, twin, current, next, isCarried } = plan
+  const origin = (parentRevisionId, phrases) => ({
+    parentRevisionId,
+    changeSummary: fitDigest(phrases, LIMITS.changeSummary),
+  })
+  const goOn = from => addRevision(from, next, origin(current.id, plan.nextPhrases), stamp)
+  const goesOn = asCurrent && next
+  if (goesOn && !isCarried) {
+    const revised = goOn(document)
+    return [revised, revised.revisions.at(-1)]
+  }
+  const tried = twin ? document : addTry(document, cooked, origin(baseId, plan.phrases), stamp)
+  return [goesOn ? goOn(tried) : tried, twin ?? tried.revisions.at(-1)]
+}
+
+/**
+ * Moves a cook, under way or finished, to a revision that has its `changes`: a one-off try, or with `asCurrent` the next
+ * revision of its line. The changes are those made to `revisionId`, so a cook that has left it stays as it is.
+ */
+export function keepChanges(document, sessionId, { revisionId, changes, asCurrent }, stamp, options) {
+  const session = sessionOf(document, sessionId)
+  const plan = session?.revisionId === revisionId && planChanges(document, revisionId, changes, options)
+  if (!plan || session.state === 'abandoned') return document
+  const [revised, revision] = addRevisions(document, revisionId, plan, asCurrent, stamp)
+  if (session.state !== 'cooking') return correctCook(revised, sessionId, { revisionId: revision.id }, stamp)
+  return withTicksMoved(recordCooked(revised, sessionId, { revisionId: revision.id }), sessionId, plan.cooked, revision)
+}

@@ -1,0 +1,76 @@
+import { compareRevisions } from '../compare/index.js'
+import { LISTS } from '../content/index.js'
+import { mainTextOf } from '../describe/index.js'
+import { isYours } from '../document/index.js'
+import { revisionOf } from '../history/index.js'
+import { formatAmount, showAmount } from '../quantity/index.js'
+import { clip, diffText, readableWords } from '../words/index.js'
+import { writtenRow } from './changes.js'
+import { finishedSessionsOf } from './sessions.js'
+
+// The words that Cook Mode puts under a row: how it differs from last time, or from the recipe.
+
+const LONGEST_QUOTE = 60
+const quote = text => `“${clip(text.trim(), LONGEST_QUOTE)}”`
+
+/**
+ * Your latest finished cook, as `{ session, revision, earlier, dropped }`, or null. `earlier[list]` maps the id of each
+ * row that is different in `now` to what it was, or to null if it is new. `dropped` names the rows that have gone.
+ */
+export function lastTimeOf(document, now) {
+  const session = finishedSessionsOf(document).find(({ id }) => isYours(document, id))
+  if (!session) return null
+  const revision = revisionOf(document, session.revisionId)
+  const comparison = compareRevisions(revision, now)
+  const differs = ({ status, fields }) => status === 'added' || fields.some(key => key !== 'group')
+  const earlierIn = list => new Map(comparison[list].filter(differs).map(({ id, left }) => [id, left]))
+  const droppedFrom = list =>
+    comparison[list].flatMap(({ status, left }) => {
+      if (status !== 'removed') return []
+      return list === 'steps' ? quote(left.text) : clip(mainTextOf(list, left))
+    })
+  return {
+    session,
+    revision,
+    earlier: Object.fromEntries(LISTS.map(list => [list, earlierIn(list)])),
+    dropped: LISTS.flatMap(droppedFrom),
+  }
+}
+
+function formerWords(before, after) {
+  const gone = readableWords(diffText(before, after)).filter(({ status, text }) => status === 'removed' && text.trim())
+  return gone.length ? quote(gone.map(({ text }) => text.trim()).join(' … ')) : ''
+}
+
+function formerAmount(before, after, options) {
+  const { text, written } = showAmount(before, options)
+  // Two amounts can round to the same measure.
+  return text === showAmount(after, options).text && written ? `${text} (${written})` : text || 'no amount'
+}
+
+/** What a row had that it no longer has, such as "750 g", at the batch and in the units of `options`; or ''. */
+function formerOf(list, before, after, options) {
+  if (list === 'steps') return formerWords(before.text, after.text)
+  const [was, is] = [before, after].map(row => formatAmount(row, { exact: true }))
+  const parts = [was !== is && formerAmount(before, after, options), before.name !== after.name && clip(before.name)]
+  const noted = before.note && before.note !== after.note && quote(before.note)
+  return [parts.filter(Boolean).join(' '), noted].filter(Boolean).join(', ')
+}
+
+/** How a row differs from the last one cooked, or undefined. `options` are those of `showAmount`. */
+export function sinceLastTime(lastTime, list, row, options) {
+  const before = lastTime?.earlier[list].get(row.id)
+  if (before === undefined) return undefined
+  if (before === null) return 'new this time'
+  const former = formerOf(list, before, row, options)
+  return former ? `was ${former}` : 'says more this time'
+}
+
+/** How a change differs from the revision. `options` are those of `showAmount`. */
+export function againstWritten(revision, { list, row, isSkipped }, options) {
+  const written = writtenRow(revision, list, row.id)
+  if (isSkipped) return 'Left out'
+  if (!written) return 'Added'
+  const former = formerOf(list, written, row, options)
+  return former ? `Changed from ${former}` : 'Changed'
+}
