@@ -4,6 +4,8 @@ import { amountText, quantityText } from './labels.js'
 
 // Converting between units leaves noise in a float's last digits.
 const NOISE = 1e-9
+// Past this, as from nothing at all, a percentage says nothing.
+const LARGEST_RISE = 1e6
 
 /** Both ends of two amounts in the right one's unit, as `[from, to]` pairs; null where they can't be set side by side. */
 export function pairedEnds(left, right, region) {
@@ -24,7 +26,8 @@ function formatRise(from, to, decimalMark) {
 function differenceOf(left, right, { decimalMark, region }) {
   const ends = pairedEnds(left, right, region)
   // "72→75%" beside "+4%" would be two meanings of one sign.
-  if (!ends || right.unit === PERCENT || ends.some(([from, to]) => from === 0 && to !== 0)) return ''
+  if (!ends || right.unit === PERCENT || ends.some(([from, to]) => !(to <= from * LARGEST_RISE && from < Infinity)))
+    return ''
   const [low, high] = ends.map(([from, to]) => formatRise(from, to, decimalMark))
   if (low !== high) return `${low} to ${high}`
   return low === '0%' ? 'same amount' : low

@@ -34,7 +34,7 @@ describe('the digest', () => {
           { ...bake, text: bake.text.replace('40', '45') },
         ],
       },
-      ['step 1 reworded', 'step 2: 40→45'],
+      ['bake 40→45 minutes', 'step 1 reworded'],
     ],
     [
       { title: 'Rye', servings: 6, tags: ['rye'] },

@@ -1,12 +1,17 @@
 import { EXTRAS, headingOf, ROW_NAMES } from '../content/index.js'
-import { formatFactor } from '../quantity/index.js'
+import { measureChange, pairMeasures } from '../measures/index.js'
+import { formatFactor, scaleAmount } from '../quantity/index.js'
+import { kinshipOf } from '../recognise/index.js'
 import { countOf, fromTo, isolate } from '../text/index.js'
 import { clip, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
-import { commonFactor, isScaledBy } from './commonFactor.js'
-import { formatServings, ingredientNamer, latestOf } from './labels.js'
+import { batchOf, followsBatch } from './batchOf.js'
+import { isScaledBy } from './commonFactor.js'
+import { amountText, formatServings, ingredientNamer, latestOf } from './labels.js'
 
 const LONGEST_QUOTED_EDIT = 36
+// Naming a step's numbers takes a phone about a millisecond, and a digest has room for no more than these.
+const MOST_STEPS_READ = 12
 
 function headPhrases(comparison, factor, decimalMark) {
   const { title, servings, yieldUnit, tags } = comparison
@@ -26,16 +31,27 @@ function headPhrases(comparison, factor, decimalMark) {
   return phrases
 }
 
-function changePhrases(row, name, factor, decimalMark) {
+/** A row's amount, which in a scaled batch is told against the rest: "+10%". Nothing if it has only followed them. */
+function amountPhrase(row, batch, options) {
+  const { left, right } = row
+  if (batch?.rows.has(row)) return ''
+  if (!hasAmountChange(row)) return batch && right.quantity ? `still ${isolate(amountText(right, options))}` : ''
+  const { text, to } = amountChange(row, options)
+  const against = batch && amountChange({ ...row, left: scaleAmount(left, batch.factor) }, options).difference
+  return against || (left.quantity === null && !left.unit ? `now ${isolate(to)}` : text)
+}
+
+function changePhrases(row, name, batch, options) {
   const { left, right, fields } = row
-  const phrases = []
+  const amount = amountPhrase(row, batch, options)
+  const phrases = amount ? [`${name} ${amount}`] : []
   if (fields.includes('name')) {
     const isShort = left.name.length + right.name.length <= LONGEST_QUOTED_EDIT
-    phrases.push(isShort ? fromTo(left.name, right.name) : `${name} reworded`)
-  }
-  if (hasAmountChange(row) && !(factor && right.quantity)) {
-    const { text, to } = amountChange(row, { decimalMark })
-    phrases.push(`${name} ${left.quantity === null && !left.unit ? `now ${isolate(to)}` : text}`)
+    const isSwap = kinshipOf('ingredients', left, right) === 'other'
+    const side = ({ name, ...rest }) => `${amount ? amountText(rest, options) : ''} ${clip(name)}`.trim()
+    // The honey was never 100 g: that was the sugar.
+    if (isSwap) phrases[0] = fromTo(side(left), side(right))
+    else phrases.unshift(isShort ? fromTo(left.name, right.name) : `${name} reworded`)
   }
   if (fields.includes('note')) phrases.push(`${name} note ${!left.note ? 'added' : right.note ? 'changed' : 'removed'}`)
   return phrases
@@ -60,12 +76,12 @@ function groupPhrases(list, rows) {
   })
 }
 
-function ingredientPhrases(rows, factor, decimalMark) {
-  const changed = rows.filter(row => row.status !== 'same')
+function ingredientPhrases(rows, batch, options) {
+  const changed = rows.filter(row => row.status !== 'same' || (batch && row.right.quantity))
   const nameOf = ingredientNamer(changed.some(row => latestOf(row).group) ? rows.map(latestOf) : [])
   const phrases = changed.flatMap(row => {
     const name = isolate(nameOf(latestOf(row), clip(latestOf(row).name)))
-    return row.status === 'changed' ? changePhrases(row, name, factor, decimalMark) : `${name} ${row.status}`
+    return row.left && row.right ? changePhrases(row, name, batch, options) : `${name} ${row.status}`
   })
   const isReordered = rows.some(row => row.moved && !row.fields.includes('group'))
   return [...phrases, ...groupPhrases('ingredients', changed), ...(isReordered ? ['ingredients reordered'] : [])]
@@ -83,17 +99,45 @@ function quotedEdit(row) {
   return isQuotable ? fromTo(from, to) : null
 }
 
-function stepPhrases(rows) {
+const wordingOf = (text, measures) =>
+  [...measures, { start: text.length }].map(({ start }, at) => text.slice(measures[at - 1]?.end, start)).join('#')
+
+const isScaledMeasure = (batch, { left, right }) =>
+  batch && ['mass', 'volume', 'pieces'].includes(right.kind) && followsBatch(batch.factor, left.value, right.value)
+
+/** A reworded step's changed numbers as `phrases`, and whether it `isReworded` apart from those. */
+function numberPhrases({ left, right, rightIndex }, batch) {
+  const changed = pairMeasures(left.text, right.text).pairs.filter(({ isChanged }) => isChanged)
+  const byName = new Map()
+  for (const pair of changed.filter(pair => !isScaledMeasure(batch, pair))) {
+    const name = isolate(pair.right.name) || `step ${rightIndex + 1}:`
+    byName.set(name, [...(byName.get(name) ?? []), measureChange(pair)])
+  }
+  const inOrder = side => changed.map(pair => pair[side]).sort((a, b) => a.start - b.start)
+  return {
+    phrases: [...byName].map(([name, changes]) => `${name} ${changes.join(', ')}`),
+    hasNumbers: changed.length > 0,
+    isReworded: wordingOf(left.text, inOrder('left')) !== wordingOf(right.text, inOrder('right')),
+  }
+}
+
+function stepPhrases(rows, batch) {
   const having = status => rows.filter(row => row.status === status)
   const counted = (count, verb) => (count ? [`${countOf(count, 'step')} ${verb}`] : [])
-  const reworded = rows.filter(row => row.words)
+  const edited = rows.filter(row => row.words)
+  const read = edited.map((row, at) => ({
+    row,
+    ...(at < MOST_STEPS_READ ? numberPhrases(row, batch) : { phrases: [], isReworded: true }),
+  }))
+  const reworded = read.filter(({ isReworded }) => isReworded)
   const named = reworded.length <= 2 ? reworded : []
   return [
+    ...read.flatMap(({ phrases }) => phrases),
     ...counted(having('added').length, 'added'),
     ...counted(having('removed').length, 'removed'),
     ...counted(reworded.length - named.length, 'reworded'),
-    ...named.map(row => {
-      const edit = quotedEdit(row)
+    ...named.map(({ row, hasNumbers }) => {
+      const edit = !hasNumbers && quotedEdit(row)
       return `step ${row.rightIndex + 1}${edit ? `: ${edit}` : ' reworded'}`
     }),
     ...groupPhrases('steps', rows),
@@ -101,15 +145,18 @@ function stepPhrases(rows) {
   ]
 }
 
-/** What changed, as short phrases: "flour 500→520 g", "1 step added". A batch scaled as a whole is one phrase, "×2". */
-export function digestOf(comparison, { decimalMark = '.' } = {}) {
-  const factor = commonFactor(comparison)
+/**
+ * What changed, as short phrases: "flour 500→520 g", "bake 245→260 °C", "1 step added". A scaled batch is one phrase,
+ * and what didn't follow it is told against it: "×½", "salt +10%".
+ */
+export function digestOf(comparison, { decimalMark = '.', region } = {}) {
+  const batch = batchOf(comparison)
   return [
-    ...(factor ? [formatFactor(factor, decimalMark)] : []),
-    ...ingredientPhrases(comparison.ingredients, factor, decimalMark),
-    ...stepPhrases(comparison.steps),
+    ...(batch ? [formatFactor(batch.factor, decimalMark)] : []),
+    ...ingredientPhrases(comparison.ingredients, batch, { decimalMark, region }),
+    ...stepPhrases(comparison.steps, batch),
     ...comparison.headings.map(headingPhrase),
-    ...headPhrases(comparison, factor, decimalMark),
+    ...headPhrases(comparison, batch?.factor, decimalMark),
   ]
 }
 

@@ -18,6 +18,7 @@ test('its rows keep their ids from try to try', () => {
   expect(digestOf(compareRevisions(first, second))).toEqual([
     expect.stringMatching(/water.*220→250 g/),
     'fine salt 12→7 g',
-    expect.stringMatching(/step/),
+    'rise 2→1 hour',
+    'step 3 reworded',
   ])
 })
