@@ -11,7 +11,7 @@ const backwardImports = LAYERS.slice(1).map((layer, index) => ({
 
 // Each folder of the domain may import only from those before it.
 const DOMAIN_FOLDERS = `text words quantity measures content recognise marks history document compare describe combine
-  merge cooking draft timeline tries library reading collection print sample`.split(/\s+/)
+  merge cooking draft timeline tries library reading share collection print sample`.split(/\s+/)
 const domainFolder = name => `./app/domain/${name}`
 const outOfOrder = DOMAIN_FOLDERS.slice(0, -1).map((name, index) => ({
   target: domainFolder(name),

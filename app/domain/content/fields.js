@@ -68,8 +68,10 @@ export const REVISION_FACTS = [
   'restoredFromId',
   'variantId',
   'authorLabel',
+  'signedAt',
   'createdAt',
   'changeSummary',
+  'withheld',
 ]
 
 /** `owner` is 'recipe' or a list's name. */

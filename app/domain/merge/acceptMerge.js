@@ -6,8 +6,13 @@ const idsOf = items => items.map(({ id }) => id)
 export const withTheirs = (document, ids) =>
   ids.length ? withDevice(document, { theirIds: [...new Set([...deviceOf(document).theirIds, ...ids])] }) : document
 
-/** The ids of your cooks and tastings. */
-export const yourIdsIn = document => idsOf(authorsIn(document)).filter(id => isYours(document, id))
+/** Whose these revisions are is on record, so that nobody is offered to sign another's. */
+export const namelessIn = revisions => revisions.filter(({ authorLabel }) => !authorLabel)
+
+const ownableIdsIn = document => idsOf([...authorsIn(document), ...namelessIn(document.revisions)])
+
+/** The ids of your cooks and tastings, and of your revisions that carry no name. */
+export const yourIdsIn = document => ownableIdsIn(document).filter(id => isYours(document, id))
 
 /** "This was me": the cooks and tastings with these ids become yours. */
 export function claim(document, ids) {
@@ -28,8 +33,8 @@ export function claimByName(document, authorLabel) {
 
 /** The document to store for a recipe from elsewhere: its cooks are someone else's, unless they carry this name. */
 export const acceptImport = (document, authorLabel) =>
-  claimByName(withTheirs(document, idsOf(authorsIn(document))), authorLabel)
+  claimByName(withTheirs(document, ownableIdsIn(document)), authorLabel)
 
 /** The document to store after a merge, by the same rule for the cooks and tastings that arrived. */
-export const acceptMerge = ({ document, arrivedIds }, authorLabel) =>
-  claimByName(withTheirs(document, arrivedIds), authorLabel)
+export const acceptMerge = ({ document, arrivedIds, newRevisions }, authorLabel) =>
+  claimByName(withTheirs(document, [...arrivedIds, ...idsOf(namelessIn(newRevisions))]), authorLabel)

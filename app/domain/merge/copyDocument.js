@@ -38,10 +38,10 @@ export function copyDocument({ deletedSessions, ...original }, { now, newId }, {
     revisions: original.revisions.map(copyRevision),
     sessions: withSessions ? original.sessions.map(copySession) : [],
   }
-  if (!withSessions) return copy
-  // Cooks and tastings keep their order, and stay whose they were.
-  const sources = authorsIn(original)
-  const theirs = authorsIn(copy).filter((_, at) => !isYours(original, sources[at].id))
+  // Revisions, cooks and tastings keep their order, and stay whose they were.
+  const ownedIn = document => [...document.revisions, ...authorsIn(document)]
+  const sources = ownedIn(original)
+  const theirs = ownedIn(copy).filter((_, at) => !isYours(original, sources[at].id))
   return withTheirs(
     copy,
     theirs.map(({ id }) => id),

@@ -3,13 +3,15 @@ import { changedMarks } from '../marks/index.js'
 import { countOf } from '../text/index.js'
 
 /** What a merge into `local` brings, such as "2 new revisions, 1 cook"; empty when it changes nothing. */
-export function describeMerge(local, { document, newRevisions, newCooks, updatedCooks, deletedCooks, newTastings }) {
+export function describeMerge(local, result) {
+  const { document, newRevisions, newCooks, updatedCooks, deletedCooks, newTastings } = result
   if (document === local) return ''
   const held = new Map(local.sessions.map(session => [session.id, session]))
   const changes = updatedCooks.map(cook => changedMarks(held.get(cook.id), cook))
   const cooksWith = isMeant => changes.filter(marks => marks.some(isMeant)).length
   const noted = cooksWith(({ kind, before }) => kind === 'notes' || (kind === 'tasting' && before))
   const corrected = cooksWith(({ kind }) => ['date', 'revision', 'scale'].includes(kind))
+  const hasMark = (...kinds) => result.changedMarks.some(({ kind }) => kinds.includes(kind))
   const parts = [
     newRevisions.length && countOf(newRevisions.length, 'new revision'),
     newCooks.length && countOf(newCooks.length, 'cook'),
@@ -17,6 +19,9 @@ export function describeMerge(local, { document, newRevisions, newCooks, updated
     noted && `new notes on ${countOf(noted, 'cook')}`,
     corrected && `corrections to ${countOf(corrected, 'cook')}`,
     deletedCooks.length && `the deletion of ${countOf(deletedCooks.length, 'cook')}`,
+    hasMark('keeper') && 'a change of keeper',
+    hasMark('variantName', 'putAway', 'line') && 'a change of variants',
+    hasMark('revisionName', 'summary') && 'a change of names or summaries',
   ].filter(Boolean)
   if (parts.length) return parts.join(', ')
   return document.currentRevisionId === local.currentRevisionId

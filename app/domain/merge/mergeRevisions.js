@@ -7,7 +7,7 @@ import { uniteFields } from './uniteFields.js'
 // An app that knows no lines may have left `variantId` out, so it is taken from whichever file has it.
 const OWN_FACTS = REVISION_FACTS.filter(key => key !== 'variantId')
 // The number is each device's own, and a reader may have filled in the rest.
-const FROZEN_FACTS = OWN_FACTS.filter(key => key !== 'number' && key !== 'recipeId')
+const FROZEN_FACTS = OWN_FACTS.filter(key => !['number', 'recipeId', 'signedAt', 'withheld'].includes(key))
 const FROZEN_DETAILS = FIELDS.recipe.filter(field => !field.inherited)
 
 // An app that doesn't know a late field may have left it out.
@@ -31,6 +31,30 @@ const keysOf = (owner, holder) => FIELDS[owner].map(({ key }) => key).filter(key
 
 // An imported revision has an id made from its content (a UUID of version 5), and may be dated by each import.
 const isImported = ({ id, changeSummary }) => id[14] === '5' && changeSummary.startsWith('Imported')
+
+const withheldIn = ({ withheld }) =>
+  Array.isArray(withheld) ? ['changeSummary', 'description'].filter(key => withheld.includes(key)) : []
+
+/** A revision from a file without notes, with the texts that it left out, as far as `other` has them. */
+function withTextsOf(other, revision) {
+  const known = withheldIn(revision).filter(key => !withheldIn(other).includes(key) && key in other)
+  if (!known.length) return revision
+  const { withheld, ...whole } = { ...revision, ...Object.fromEntries(known.map(key => [key, other[key]])) }
+  const missing = withheld.filter(key => !known.includes(key))
+  return missing.length ? { ...whole, withheld: missing } : whole
+}
+
+const signatureOf = ({ signedAt, authorLabel }) =>
+  typeof signedAt === 'string' && authorLabel ? signedAt + authorLabel : null
+
+/** A revision that was saved without a name, with the first name that anyone put on it afterwards. */
+function withSignatureOf(other, revision) {
+  const [theirs, own] = [other, revision].map(signatureOf)
+  const yields = theirs && (own ? theirs < own : !revision.authorLabel)
+  return yields ? { ...revision, authorLabel: other.authorLabel, signedAt: other.signedAt } : revision
+}
+
+const completedBy = (other, revision) => withSignatureOf(other, withTextsOf(other, revision))
 
 function reconcile(held, sent) {
   if (deepEqual(held, sent)) return held
@@ -58,7 +82,7 @@ function reconcile(held, sent) {
 export function mergeRevisions(local, incoming) {
   const held = local.revisions.map(revision => {
     const sent = revisionOf(incoming, revision.id)
-    return sent ? reconcile(revision, sent) : revision
+    return sent ? reconcile(completedBy(sent, revision), completedBy(revision, sent)) : revision
   })
   const unknown = incoming.revisions.filter(({ id }) => !revisionOf(local, id))
   const nextNumber = held.at(-1).number + 1

@@ -25,6 +25,11 @@ const indented = text => text.replace(/\n(?=.)/g, '\n   ')
 function writeIngredient(row, options) {
   const [unit, name, note] = [oneLine(row.unit), oneLine(row.name), textOf(row.note).replace(/\n{3,}/g, '\n\n')]
   const number = formatQuantity(row, options)
+  const measured = options.measure?.(row)
+  if (measured && measured.text !== `${number} ${unit}`.trim()) {
+    const line = [`${measured.text} ${name}`, note].filter(Boolean).join(', ')
+    return `- ${indented(line)}${measured.written ? ` (${measured.written})` : ''}`
+  }
   const plain = [number, unit, name].filter(Boolean).join(' ')
   const amount = number ? `${number} ${escaped(unit)}`.trim() : unit && `(${escaped(unit)})`
   const apart = [amount, escapeMarkup(name), ...(note ? [escaped(note)] : [])].join(' · ').trim()
@@ -84,10 +89,11 @@ function writeDetails(content, options) {
 
 /**
  * A revision's content as text for someone without the app, which `readRecipeText` reads back the same. Amounts are
- * written in full, unless `exact` is false, which suits a batch that was scaled.
+ * written in full, unless `exact` is false, which suits a batch that was scaled. `measure(row)` may word an amount
+ * for the kitchen instead, as `showAmount` does; such a line is for people, and needn't read back.
  */
-export function writeRecipeText(content, { exact = true } = {}) {
-  const options = { exact }
+export function writeRecipeText(content, { exact = true, measure } = {}) {
+  const options = { exact, measure }
   const [title, description] = [oneLine(content.title), textOf(content.description)]
   const details = writeDetails(content, options)
   const lists = [
