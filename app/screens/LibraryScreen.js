@@ -11,12 +11,14 @@ import { useStore } from '../context/StoreContext'
 import { colors } from '../style/tokens'
 
 export default observer(function LibraryScreen() {
-  const { library, importing, navigator } = useStore()
+  const { library, importing, navigator, stored } = useStore()
   const empty = library.summaries.length === 0
+  const hasBooks = library.summaries.length > 1 || stored.books.entries.size > 0
   const actions = (
     <>
       {importing.isWorking && <ActivityIndicator aria-label='Importing the file' color={colors.accent} />}
       {!empty && <IconButton icon='tray-arrow-down' label='Import File' onPress={() => importing.pickAndImport()} />}
+      {hasBooks && <IconButton icon='book-open-variant' label='Books' onPress={() => navigator.navigate('Books')} />}
       <IconButton icon='cog-outline' label='Settings' onPress={() => navigator.navigate('Settings')} />
     </>
   )

@@ -1,4 +1,5 @@
 import { BatchStore } from './BatchStore'
+import { BookStore } from './BookStore'
 import { ChangeStore } from './ChangeStore'
 import { ComparePreferencesStore } from './ComparePreferencesStore'
 import { CookStore } from './CookStore'
@@ -58,6 +59,13 @@ export class RootStore {
     this.importing = new ImportStore({ documents, navigator, ownership, picker, recipes, stamp, ui })
     this.sharing = new ShareStore({ cooking, documents, ownership, sharing, ui })
     this.printing = new PrintStore({ device, presets, printer: services.printing, settings, ui })
+  }
+
+  /** Made when first used, so that no code for books runs at start-up. */
+  get books() {
+    const { library, navigator, printing, stored, ui } = this
+    const { newId, recipes } = this.services
+    return (this.madeBooks ??= new BookStore({ library, navigator, newId, printing, recipes, stored, ui }))
   }
 
   /** All that runs before the first screen. */

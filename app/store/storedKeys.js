@@ -4,7 +4,7 @@ import { areChanges, isNotesDraft, readSettings } from '../domain/cooking'
 import { isStoredDraft } from '../domain/draft'
 import { SORT_ORDERS } from '../domain/library'
 import { isScale } from '../domain/marks'
-import { readPreset } from '../domain/print'
+import { readBook, readPreset } from '../domain/print'
 
 const checkedBy = isValid => stored => (isValid(stored) ? stored : null)
 
@@ -29,6 +29,7 @@ export const STORED_KEYS = {
   settings: { key: 'settings', read: readSettings },
   libraryView: { key: 'library', read: stored => v.parse(libraryView, stored) },
   presets: { prefix: 'preset:', read: (stored, id) => (stored.id === id ? readPreset(stored) : null) },
+  books: { prefix: 'book/', read: (stored, id) => (stored.id === id ? readBook(stored) : null) },
   drafts: { prefix: 'drafts/', read: checkedBy(isBackup), byRecipe: true },
   ticks: { prefix: 'tick/', read: checkedBy(value => typeof value === 'boolean'), byRecipe: true },
   cookScales: { prefix: 'batch/', read: checkedBy(value => isScale(value?.scale)), byRecipe: true },

@@ -14,7 +14,7 @@ const onStep = (next, current, step) =>
   (next > current ? Math.floor(next / step + 1e-6) : Math.ceil(next / step - 1e-6)) * step
 
 /** A column of amounts for each of a few batch sizes. They are kept with the preset. */
-const BatchSettings = observer(function BatchSettings({ printing }) {
+export const BatchSettings = observer(function BatchSettings({ printing }) {
   const { value: batches, onChange } = printing.bind('batches')
   const resize = count =>
     count < batches.length ? batches.slice(0, count) : [...batches, Math.floor(batches.at(-1) ?? 0) + 1]

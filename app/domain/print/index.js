@@ -1,4 +1,14 @@
-export { byTag, intoChapters } from './book/arrangeBook.js'
+export { byTag } from './book/arrangeBook.js'
+export {
+  bookRows,
+  chosenRevision,
+  entriesByTitle,
+  keeperOrCurrent,
+  withMoved,
+  withoutRecipes,
+  withRecipes,
+  withRestored,
+} from './book/bookEntries.js'
 export { BOOK_LIMITS, bookOptionsOf, readBook } from './book/bookSchema.js'
 export { layOutBook, renderBook, someTitles } from './book/renderBook.js'
 export { drawPages, drawPrint } from './html/drawPrint.js'

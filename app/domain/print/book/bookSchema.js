@@ -34,6 +34,7 @@ export function bookOptionsOf(given = {}) {
 
 // An entry keeps its recipe's title, to name it once the recipe has been deleted.
 const entry = v.looseObject({
+  id: v.string(),
   recipeId: v.string(),
   title: v.string(),
   revisionId: v.optional(v.string()),

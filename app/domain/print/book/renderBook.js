@@ -10,8 +10,8 @@ import { layoutOf } from '../presets/layoutSchema.js'
 import { pageSizeOf, POINTS_PER_MM } from '../presets/papers.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { intoChapters } from './arrangeBook.js'
+import { chosenRevision, listedName } from './bookEntries.js'
 import { bookOptionsOf } from './bookSchema.js'
-import { chosenRevision } from './chosenRevision.js'
 import { createBinder, liesOnRight } from './createBinder.js'
 import { pourTitlePage } from './displayPages.js'
 import { pourChapterOpening, pourContents, pourIndex } from './listPages.js'
@@ -43,7 +43,7 @@ function listRecipes(entries, voices) {
     const { document } = entry
     const revision = chosenRevision(entry)
     if (!revision) throw new Error(`“${document.title}” has no such revision.`)
-    const name = revision.title ?? document.title
+    const name = listedName(document, revision)
     return { document, revision, name, tags: document.tags, line: measureParagraph([voices.plain(name)]) }
   })
 }
@@ -148,7 +148,7 @@ export function* layOutBook(entries, preset, options = {}) {
 }
 
 /**
- * Recipes as one book, as `renderPrint` gives one. An entry is `{ document, revisionId? }`. `options` are those of
+ * Recipes as one book, as `renderPrint` gives one. An entry is `{ document, revisionId?, variantId? }`. `options` are those of
  * `renderPrint`, but for `scale`, and of `bookOptionsOf`.
  */
 export function renderBook(entries, preset, options) {

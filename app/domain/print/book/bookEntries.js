@@ -1,0 +1,63 @@
+import { lineOf, linesOf, mainLineOf, revisionOf } from '../../history/index.js'
+import { sortRecipes } from '../../library/index.js'
+import { fold } from '../../text/index.js'
+import { intoChapters } from './arrangeBook.js'
+
+export const keeperOrCurrent = line => line.keepers[0] ?? line.current
+
+/** The revision that an entry names, or else the keeper or current one of its variant or the main line. May be missing. */
+export function chosenRevision({ document, revisionId, variantId }) {
+  if (revisionId) return revisionOf(document, revisionId)
+  const line = variantId ? linesOf(document).find(({ id }) => id === variantId) : mainLineOf(document)
+  return line && keeperOrCurrent(line)
+}
+
+/** What the contents call a revision. A variant's name tells it from the main recipe. */
+export function listedName(document, revision) {
+  const title = revision.title ?? document.title
+  const { name } = lineOf(document, revision.id)
+  return fold(title).includes(fold(name)) ? title : `${title} (${name})`
+}
+
+/**
+ * A saved book's entries in the order that they print, as `{ entry, title, tags, chapter, isGone }`, with the
+ * entries `before` and `after` it in its chapter. `summaries` are the Library's: a deleted recipe isn't among them.
+ */
+export function bookRows({ entries, chapters }, summaries) {
+  const byId = new Map(summaries.map(summary => [summary.id, summary]))
+  const rows = entries.map(entry => {
+    const { title = entry.title, tags = [] } = byId.get(entry.recipeId) ?? {}
+    return { entry, title, tags, isGone: !byId.has(entry.recipeId) }
+  })
+  return intoChapters(rows, chapters, row => row.tags).flatMap(({ title, items }) =>
+    items.map((row, at) => ({ ...row, chapter: title, before: items[at - 1]?.entry, after: items[at + 1]?.entry })),
+  )
+}
+
+/** The entries with these recipes at the end, but for those already there. */
+export function withRecipes(entries, summaries, newId) {
+  const held = new Set(entries.map(entry => entry.recipeId))
+  const added = summaries.filter(({ id }) => !held.has(id))
+  return [...entries, ...added.map(({ id, title }) => ({ id: newId(), recipeId: id, title }))]
+}
+
+export function withoutRecipes(entries, summaries) {
+  const ids = new Set(summaries.map(summary => summary.id))
+  return entries.filter(entry => !ids.has(entry.recipeId))
+}
+
+/** The entries with one moved to where another is. */
+export function withMoved(entries, id, targetId) {
+  const [from, to] = [id, targetId].map(wanted => entries.findIndex(entry => entry.id === wanted))
+  const moved = [...entries]
+  moved.splice(to, 0, ...moved.splice(from, 1))
+  return moved
+}
+
+/** The `former` entries in their order, keeping what has been chosen or added since. */
+export function withRestored(entries, former) {
+  const byId = new Map([...former, ...entries].map(entry => [entry.id, entry]))
+  return [...byId.values()]
+}
+
+export const entriesByTitle = rows => sortRecipes(rows, 'title').map(row => row.entry)
