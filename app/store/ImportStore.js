@@ -97,11 +97,12 @@ export class ImportStore {
 function questionAbout(local, incoming) {
   const title = 'You already have this recipe'
   try {
-    const brings = describeMerge(local, mergeDocuments(local, incoming))
+    const result = mergeDocuments(local, incoming)
+    const brings = describeMerge(local, result)
     const message = brings
       ? `The file brings ${brings} to “${local.title}”.`
       : `The file has nothing new for “${local.title}”.`
-    return { title, message, choices: [MERGE, COPY] }
+    return { title, message, merge: brings ? { local, result } : undefined, choices: [MERGE, COPY] }
   } catch (refusal) {
     return { title, message: refusal.message, choices: [COPY] }
   }

@@ -58,13 +58,16 @@ export class UiStore {
 
   /**
    * Resolves to the chosen value, or to null when cancelled. With no choices it only informs. `quotes` are notes to
-   * choose between, as `{ label, rating, notes }`.
+   * choose between, as `{ label, rating, notes }`. `merge` is a merge to look through first, as `{ local, result }`.
    */
-  ask({ title, message, quotes = [], choices = [], cancelLabel = choices.length ? 'Cancel' : 'OK' }) {
+  ask({ title, message, quotes = [], merge, choices = [], cancelLabel = choices.length ? 'Cancel' : 'OK' }) {
     // A double tap asks twice.
     if (this.questions.some(open => open.title === title && open.message === message)) return Promise.resolve(null)
     return new Promise(resolve => {
-      this.questions = [...this.questions, { key: this.asked++, title, message, quotes, choices, cancelLabel, resolve }]
+      this.questions = [
+        ...this.questions,
+        { key: this.asked++, title, message, quotes, merge, choices, cancelLabel, resolve },
+      ]
     })
   }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { layout } from '../../style/layout'
+import MergePreview from '../merge/MergePreview'
 import Button from './Button'
 import Card from './Card'
 import Sheet from './Sheet'
@@ -15,6 +16,9 @@ export default observer(function Prompt() {
   const { question } = ui
   if (!question) return null
   const cancel = () => ui.answer(question, null)
+  const choices = question.choices.map(({ value, label, variant }) => (
+    <Button key={label} title={label} variant={variant} onPress={() => ui.answer(question, value)} />
+  ))
   return (
     <Sheet key={question.key} visible title={question.title} onClose={cancel}>
       {question.message && <Text>{question.message}</Text>}
@@ -29,9 +33,7 @@ export default observer(function Prompt() {
           {notes ? <Text selectable>{notes}</Text> : null}
         </Card>
       ))}
-      {question.choices.map(({ value, label, variant }) => (
-        <Button key={label} title={label} variant={variant} onPress={() => ui.answer(question, value)} />
-      ))}
+      {question.merge ? <MergePreview {...question.merge}>{choices}</MergePreview> : choices}
       <Button title={question.cancelLabel} variant={question.choices.length ? 'quiet' : 'primary'} onPress={cancel} />
     </Sheet>
   )

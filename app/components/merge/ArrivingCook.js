@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { cookedAt, revisionLabel, revisionOf, scaleOf } from '../../domain/history'
+import { formatFactor } from '../../domain/quantity'
+import { clip } from '../../domain/words'
+import { layout } from '../../style/layout'
+import { space } from '../../style/tokens'
+import Card from '../core/Card'
+import PagedList from '../core/PagedList'
+import Stars from '../core/Stars'
+import Text from '../core/Text'
+import { byline } from '../history/byline'
+
+const LONGEST_NOTES = 600
+
+/** A cook that a merge would bring, or one that is here, with what is newly `said` of it. */
+export default function ArrivingCook({ document, session, isNew, said }) {
+  const { locale, decimalMark } = useStore().services.device
+  const label = revisionLabel(revisionOf(document, session.revisionId))
+  const batch = scaleOf(session) === 1 ? '' : ` ${formatFactor(scaleOf(session), decimalMark)}`
+  const renderTasting = ({ id, name, tastedAt, rating, notes }) => (
+    <View key={id}>
+      <View style={layout.wrap}>
+        {rating ? <Stars rating={rating} /> : null}
+        {id !== session.id && <Text variant='caption' tone='muted'>{`Tasted ${byline(tastedAt, name, locale)}`}</Text>}
+      </View>
+      {notes ? <Text variant='small'>{clip(notes, LONGEST_NOTES)}</Text> : null}
+    </View>
+  )
+  return (
+    <Card style={styles.card}>
+      <View style={[layout.wrap, styles.heading]}>
+        <Text variant='strong'>{`${isNew ? 'New cook' : 'More on a cook'} of ${label}${batch}`}</Text>
+        <Text variant='caption' tone='muted'>
+          {byline(cookedAt(session), session.authorLabel, locale)}
+        </Text>
+      </View>
+      <PagedList items={said} noun='tasting' renderItem={renderTasting} style={styles.said} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  heading: { rowGap: 0 },
+  said: { gap: space.xs },
+})
