@@ -5,7 +5,7 @@ import Screen from '../components/core/Screen'
 import PickedPair from '../components/history/PickedPair'
 import TimelineList from '../components/history/TimelineList'
 import TimelineTools from '../components/history/TimelineTools'
-import { bestRevisionsOf, revisionOf } from '../domain/history'
+import { bestRevisionsOf, homeLineOf, linesOf, revisionOf } from '../domain/history'
 import { countOf } from '../domain/text'
 import { layOutTimeline, searchTimeline } from '../domain/timeline'
 
@@ -15,13 +15,22 @@ function Timeline({ document }) {
   const [query, setQuery] = useState('')
   const [cookedOnly, setCookedOnly] = useState(false)
   const [bestOnly, setBestOnly] = useState(false)
+  const [lineId, setLineId] = useState(undefined)
   const [pickedIds, setPickedIds] = useState([])
   const pick = useCallback(id => setPickedIds(ids => togglePick(ids, id)), [])
   const { entries, laneCount } = useMemo(() => layOutTimeline(document), [document])
-  const best = useMemo(() => bestRevisionsOf(document), [document])
+  const line = linesOf(document).find(({ id }) => id === lineId)
+  const inLine = useMemo(
+    () => (line ? entries.filter(({ revision }) => homeLineOf(document, revision.id) === line) : entries),
+    [document, entries, line],
+  )
+  const best = useMemo(
+    () => bestRevisionsOf(document, inLine.map(({ revision }) => revision).reverse()),
+    [document, inLine],
+  )
   const found = useMemo(
-    () => searchTimeline(document, entries, { query, cookedOnly, among: bestOnly && best }),
-    [document, entries, query, cookedOnly, bestOnly, best],
+    () => searchTimeline(document, inLine, { query, cookedOnly, among: bestOnly && best }),
+    [document, inLine, query, cookedOnly, bestOnly, best],
   )
   const isWhole = found.length === entries.length
   const picked = pickedIds.map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
@@ -36,6 +45,8 @@ function Timeline({ document }) {
         <TimelineTools
           document={document}
           best={best}
+          line={line}
+          onLine={setLineId}
           cookedOnly={cookedOnly}
           onCookedOnly={setCookedOnly}
           bestOnly={bestOnly}
@@ -45,7 +56,7 @@ function Timeline({ document }) {
       )}
       <TimelineList
         // Other results start from the top.
-        key={`${cookedOnly} ${bestOnly} ${query}`}
+        key={`${lineId} ${cookedOnly} ${bestOnly} ${query}`}
         document={document}
         entries={found}
         // With entries left out, the lines would join the wrong ones.

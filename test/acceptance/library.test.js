@@ -50,5 +50,5 @@ test('the sample recipe opens with its history', async () => {
   await press('Try a sample recipe')
   expect(await screen.findByRole('heading', { name: 'Revision 6' })).toBeOnTheScreen()
   await press('Back')
-  expect(await screen.findByLabelText(/^Weekend loaf, 6 revisions .*Last cooked/)).toBeOnTheScreen()
+  expect(await screen.findByLabelText(/^Weekend loaf, 7 revisions .*Last cooked/)).toBeOnTheScreen()
 })

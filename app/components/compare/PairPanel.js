@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { neighbouringPairs } from '../../domain/compare'
-import { revisionLabel } from '../../domain/history'
+import { isCurrent, isKeeper, lineName, lineOf, revisionLabel, revisionName, summaryOf } from '../../domain/history'
 import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
@@ -17,8 +17,16 @@ const SIDES = [
 ]
 
 function optionOf(revision, document) {
-  const about = revision.id === document.currentRevisionId ? 'current' : revision.changeSummary
-  return { value: revision.id, label: [revisionLabel(revision), about].filter(Boolean).join(' · ') }
+  const { id } = revision
+  const line = lineOf(document, id)
+  const parts = [
+    revisionLabel(revision),
+    isKeeper(document, id) && 'keeper',
+    line.kind !== 'main' && lineName(line),
+    revisionName(document, revision),
+    isCurrent(document, id) ? 'current' : summaryOf(document, revision),
+  ]
+  return { value: id, label: parts.filter(Boolean).join(' · ') }
 }
 
 /** The two revisions, and every way of choosing two others. */

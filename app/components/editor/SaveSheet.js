@@ -30,7 +30,7 @@ const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }
       {variantName !== undefined && (
         <Field
           label='Variant name'
-          placeholder='Gluten-free'
+          placeholder='Such as “Gluten-free”'
           value={variantName}
           error={error}
           hint='The main recipe stays as it is.'

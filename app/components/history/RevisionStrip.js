@@ -91,7 +91,6 @@ export default function RevisionStrip({ document, revision, onPick }) {
   )
   const isPinned = line.keepers.includes(revision)
   const label = revisionLabel(revision)
-  const total = document.revisions.length
   const place = newestFirst.indexOf(revision)
   const width = CARD_WIDTH * useWindowDimensions().fontScale
   const pitch = width + 2 * space.xs
@@ -124,7 +123,7 @@ export default function RevisionStrip({ document, revision, onPick }) {
       </View>
       <View style={[layout.wrap, styles.foot]}>
         <Text variant='small' tone='muted' maxFontSizeMultiplier={1.3} style={styles.count}>
-          {newestFirst.length < total ? `${newestFirst.length} of ${total}` : countOf(total, 'revision')}
+          {countOf(newestFirst.length, 'revision')}
         </Text>
         <Button
           title={isPinned ? 'Unpin' : 'Pin'}

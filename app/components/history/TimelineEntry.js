@@ -2,7 +2,19 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksMadeFrom, revisionLabel, revisionOf } from '../../domain/history'
+import {
+  cooksMadeFrom,
+  homeLineOf,
+  isKeeper,
+  isSummaryEdited,
+  lineName,
+  lineOf,
+  linesOf,
+  revisionLabel,
+  revisionName,
+  revisionOf,
+  summaryOf,
+} from '../../domain/history'
 import { describeChanges, markMatches, matchesIn } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -29,6 +41,13 @@ function Origin({ document, revision }) {
   return <Tag icon='source-branch' title={`From ${labelOf(parentRevisionId)}`} />
 }
 
+/** The main line is named only beside a variant. */
+function LineTag({ document, revision }) {
+  const line = lineOf(document, revision.id)
+  if (line.kind === 'main' && !linesOf(document).some(({ kind }) => kind === 'variant')) return null
+  return <Tag icon={line.kind === 'try' ? 'flask-outline' : undefined} title={lineName(line)} />
+}
+
 /** One revision in the timeline. Its digest is worked out here, so only for the entries in sight. */
 export default memo(function TimelineEntry({
   document,
@@ -43,9 +62,10 @@ export default memo(function TimelineEntry({
   const { history, services } = useStore()
   const { revision } = entry
   const label = revisionLabel(revision)
-  const isCurrent = revision.id === document.currentRevisionId
+  const isCurrent = revision === homeLineOf(document, revision.id).current
+  const name = revisionName(document, revision)
   const digest = describeChanges(revisionOf(document, revision.parentRevisionId), revision, services.device)
-  const summary = revision.changeSummary || (revision.parentRevisionId ? '' : 'First revision')
+  const summary = summaryOf(document, revision) || (revision.parentRevisionId ? '' : 'First revision')
   return (
     <View role='group' aria-label={label} style={styles.entry}>
       {laneCount > 0 && <BranchLines entry={entry} laneCount={laneCount} isCurrent={isCurrent} />}
@@ -56,10 +76,18 @@ export default memo(function TimelineEntry({
           style={styles.words}
         >
           <RevisionHeading revision={revision} style={styles.heading}>
+            <LineTag document={document} revision={revision} />
             {isCurrent && <Tag title='Current' highlighted />}
+            {isKeeper(document, revision.id) && <Tag title='Keeper' icon='pin' highlighted />}
             {standing && <Tag title={standing} icon='trophy-outline' highlighted />}
             <Origin document={document} revision={revision} />
+            {isSummaryEdited(document, revision) && <Tag title='Summary edited' icon='pencil-outline' />}
           </RevisionHeading>
+          {name !== '' && (
+            <Text variant='heading'>
+              <Marked runs={markMatches(name, query)} variant='heading' />
+            </Text>
+          )}
           {summary !== '' && summary !== digest && (
             <Text variant='strong'>
               <Marked runs={markMatches(summary, query)} variant='strong' />

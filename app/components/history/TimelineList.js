@@ -2,6 +2,7 @@ import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { openBranchesOf } from '../../domain/combine'
+import { linesOf } from '../../domain/history'
 import { space } from '../../style/tokens'
 import EmptyState from '../core/EmptyState'
 import RecycledList from '../core/RecycledList'
@@ -14,7 +15,13 @@ const FIRST_HINT =
 
 /** With a `laneCount` of 0 no lines are drawn. */
 export default function TimelineList({ document, entries, laneCount, best, query, pickedIds, onPick }) {
-  const branches = useMemo(() => openBranchesOf(document), [document])
+  const branches = useMemo(
+    () =>
+      new Set(
+        linesOf(document).flatMap(({ kind, current }) => (kind === 'try' ? [] : openBranchesOf(document, current.id))),
+      ),
+    [document],
+  )
   const isOnly = document.revisions.length === 1
   const renderEntry = ({ item }) => (
     <TimelineEntry
@@ -23,7 +30,7 @@ export default function TimelineList({ document, entries, laneCount, best, query
       laneCount={laneCount}
       standing={best.includes(item.revision) && (best.length > 1 ? 'Tied for best' : 'Best rated')}
       query={query}
-      isOpenBranch={branches.includes(item.revision)}
+      isOpenBranch={branches.has(item.revision)}
       isPicked={pickedIds.includes(item.revision.id)}
       onPick={isOnly ? undefined : onPick}
     />

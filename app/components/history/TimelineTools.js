@@ -1,19 +1,42 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf, currentRevision, revisionLabel } from '../../domain/history'
+import { cooksOf, currentRevision, lineName, linesOf, revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Chip from '../core/Chip'
 import SearchBox from '../core/SearchBox'
+import LineChips from '../lines/LineChips'
 
-export default function TimelineTools({ document, best, cookedOnly, onCookedOnly, bestOnly, onBestOnly, onSearch }) {
+const optionOf = line => ({ value: line.id, label: lineName(line) + (line.isPutAway ? ' (put away)' : '') })
+
+/** `line` is the one that the timeline keeps to, if any. */
+export default function TimelineTools({
+  document,
+  best,
+  line,
+  onLine,
+  cookedOnly,
+  onCookedOnly,
+  bestOnly,
+  onBestOnly,
+  onSearch,
+}) {
   const { history } = useStore()
-  const current = currentRevision(document)
+  const current = line?.current ?? currentRevision(document)
+  const lines = linesOf(document).filter(({ kind }) => kind !== 'try')
   const rival = best.find(revision => cooksOf(document, revision.id) !== cooksOf(document, current.id))
   return (
     <View style={styles.tools}>
       <SearchBox label='Search changes and notes' onSearch={onSearch} />
+      {lines.length > 1 && (
+        <LineChips
+          label='Show'
+          options={[{ label: 'All' }, ...lines.map(optionOf)]}
+          value={line?.id}
+          onChange={onLine}
+        />
+      )}
       <View style={[layout.wrap, styles.chips]}>
         <Chip
           title='Cooked'

@@ -2,20 +2,53 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { searchHits } from '../../domain/library'
 import { countOf, formatDate } from '../../domain/text'
+import { clip } from '../../domain/words'
+import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
+import Stars, { ratingLabel } from '../core/Stars'
+import Tag from '../core/Tag'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import RecipeMenu from './RecipeMenu'
 import SwipeToDelete from './SwipeToDelete'
 
-export default memo(function RecipeCard({ summary }) {
+const MOST_HITS = 3
+const LONGEST_HIT = 40
+
+const tagsFor = ({ tags, variants, ingredients }) =>
+  [
+    ...tags.map(tag => ({ title: tag, icon: 'tag-outline' })),
+    ...variants.map(({ name }) => ({ title: name, icon: 'source-branch' })),
+    ...ingredients.map(name => ({ title: name })),
+  ]
+    .slice(0, MOST_HITS)
+    .map(hit => ({ ...hit, title: clip(hit.title, LONGEST_HIT) }))
+
+/** A recipe that the search found by one variant's name opens on that variant. */
+export default memo(function RecipeCard({ summary, query }) {
   const { cooking, navigator, services, shelf } = useStore()
   const { locale } = services.device
-  const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, awaitingNotes } = summary
+  const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, rating, awaitingNotes } = summary
   const revised = `${countOf(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
   const cooked = lastCookedAt ? `Last cooked ${formatDate(lastCookedAt, locale)}` : 'Not cooked yet'
+  const ratedAs = rating?.isKeeper ? 'Keeper' : 'Best'
+  const hits = searchHits(summary, query)
+  const found = tagsFor(hits)
+  const label = [
+    title,
+    revised,
+    cooked,
+    rating && `${ratedAs} ${ratingLabel(rating.average)}`,
+    ...found.map(hit => hit.title),
+  ]
+  const open = () =>
+    navigator.navigate('Recipe', {
+      recipeId,
+      ...(hits.variants.length === 1 && { revisionId: hits.variants[0].revisionId }),
+    })
   const waiting = awaitingNotes.length
   const openNotes = () =>
     navigator.navigate('Notes', { recipeId, ...(waiting === 1 && { sessionId: awaitingNotes[0].sessionId }) })
@@ -27,8 +60,8 @@ export default memo(function RecipeCard({ summary }) {
           <View style={styles.card}>
             <View style={styles.top}>
               <Touchable
-                label={`${title}, ${revised}, ${cooked}`}
-                onPress={() => swiping || navigator.navigate('Recipe', { recipeId })}
+                label={label.filter(Boolean).join(', ')}
+                onPress={() => swiping || open()}
                 style={styles.words}
               >
                 <Text variant='heading' numberOfLines={3} style={styles.title}>
@@ -40,6 +73,19 @@ export default memo(function RecipeCard({ summary }) {
                 <Text variant='small' tone='muted'>
                   {cooked}
                 </Text>
+                {(rating || found.length > 0) && (
+                  <View style={[layout.wrap, styles.marks]}>
+                    {rating && <Stars rating={rating.average} size={14} />}
+                    {rating && (
+                      <Text variant='caption' tone='muted'>
+                        {ratedAs}
+                      </Text>
+                    )}
+                    {found.map((hit, index) => (
+                      <Tag key={index} {...hit} />
+                    ))}
+                  </View>
+                )}
               </Touchable>
               <RecipeMenu recipe={summary} style={styles.menu} />
             </View>
@@ -76,6 +122,7 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { flex: 1, paddingLeft: space.lg, paddingVertical: space.md },
   title: { marginBottom: 2 },
+  marks: { gap: 6, marginTop: space.xs },
   menu: { margin: space.xs },
   badge: {
     justifyContent: 'flex-start',

@@ -6,7 +6,12 @@ export default function RecipeMenu({ recipe, firstItems = [], style }) {
   const { shelf } = useStore()
   const items = [
     ...firstItems,
-    { label: 'Duplicate', icon: 'content-copy', onPress: () => shelf.duplicate(recipe) },
+    {
+      heading: firstItems.length ? 'The whole recipe' : null,
+      label: 'Duplicate',
+      icon: 'content-copy',
+      onPress: () => shelf.duplicate(recipe),
+    },
     { label: 'Delete', icon: 'trash-can-outline', danger: true, onPress: () => shelf.remove(recipe) },
   ]
   return <MenuButton label={`More for ${recipe.title}`} title={recipe.title} items={items} style={style} />

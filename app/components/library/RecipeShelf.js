@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useEffect, useRef } from 'react'
+import { useCallback, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -15,10 +15,10 @@ const ORDERS = [
   { value: 'updated', label: 'Updated' },
   { value: 'title', label: 'Title' },
   { value: 'cooked', label: 'Last cooked' },
+  { value: 'rating', label: 'Rating' },
 ]
 const KEEP_NO_POSITION = { disabled: true }
 
-const renderCard = ({ item }) => <RecipeCard summary={item} />
 const idOf = summary => summary.id
 const NoMatch = () => (
   <EmptyState icon='magnify' title='No match' message='Try a word from a title, a tag or an ingredient.' />
@@ -28,6 +28,9 @@ const NoMatch = () => (
 export default observer(function RecipeShelf() {
   const { library } = useStore()
   const list = useRef(null)
+
+  const { query } = library
+  const renderCard = useCallback(({ item }) => <RecipeCard summary={item} query={query} />, [query])
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false })

@@ -33,7 +33,7 @@ export default function LineChips({ label, options, value, onChange }) {
     >
       {options.map(option => (
         <Chip
-          key={option.value}
+          key={String(option.value)}
           role='radio'
           title={clip(option.label, LONGEST_NAME)}
           label={option.label}

@@ -36,7 +36,7 @@ function LabelForm({ document, revision, onClose }) {
     <>
       <Field
         label='Name'
-        placeholder='Christmas loaf'
+        placeholder='Such as “Christmas loaf”'
         value={typed.name ?? revisionName(document, revision)}
         error={problems.name}
         returnKeyType='done'

@@ -19,7 +19,7 @@ function NameForm({ message, option, action, initialName = '', check, onSave, on
       {isWanted && (
         <Field
           label='Variant name'
-          placeholder='Gluten-free'
+          placeholder='Such as “Gluten-free”'
           value={name}
           error={wasTried ? problem : null}
           autoFocus={!option}

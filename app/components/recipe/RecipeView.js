@@ -41,8 +41,8 @@ export default function RecipeView({ document, revision, onPick }) {
         <WhereLine document={document} revision={revision} onPick={onPick} />
         <BranchBanner document={document} revision={revision} />
         <DraftOffers recipeId={recipeId} />
+        <UnderWay document={document} />
       </View>
-      <UnderWay document={document} />
       <RecipeHeading document={document} revision={revision} isBrief={isStripOpen} />
       <RecipeTools document={document} revision={revision} />
     </View>
@@ -74,7 +74,7 @@ export default function RecipeView({ document, revision, onPick }) {
   return (
     <Screen
       title={`Revision ${revision.number}`}
-      subtitle={[isCurrent && 'Current', formatDate(revision.createdAt, locale), revision.authorLabel]
+      subtitle={[line.name, isCurrent && 'Current', formatDate(revision.createdAt, locale), revision.authorLabel]
         .filter(Boolean)
         .join(' · ')}
       actions={actions}

@@ -1,5 +1,6 @@
 import { cookingKey } from '../content/index.js'
 import { furtherTastingsOf, isScale } from '../marks/index.js'
+import { lineOf } from './lines.js'
 import { revisionOf } from './lookup.js'
 
 export const isFinished = session => session.state === 'awaiting_notes' || session.state === 'noted'
@@ -76,9 +77,13 @@ export function bestOf(items, tallyFor) {
   return rated.filter(item => levelOf(tallyFor(item)) === levelOf(tallyFor(rated[0])))
 }
 
-/** The best of these revisions. Those with the same ingredients and steps don't tie: the newest stands for them. */
+/**
+ * The best of these revisions. Those with the same ingredients and steps don't tie: the newest stands for them, and the
+ * main line's before any other's, since a variant starts as a twin.
+ */
 export function bestRevisionsOf(document, revisions = document.revisions) {
-  const newest = new Map(revisions.map(revision => [cooksOf(document, revision.id), revision]))
+  const onMain = revisions.filter(({ id }) => lineOf(document, id).kind === 'main')
+  const newest = new Map([...revisions, ...onMain].map(revision => [cooksOf(document, revision.id), revision]))
   const newestFirst = [...newest.values()].sort((a, b) => b.number - a.number)
   return bestOf(newestFirst, ({ id }) => cooksOf(document, id))
 }

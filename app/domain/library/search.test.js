@@ -42,7 +42,11 @@ describe('ingredients and umlauts', () => {
   ])('searching for "%s"', (query, expected) => expect(titles(searchRecipes(shelf, query))).toEqual(expected))
 
   test('a hit is named only where the title has none', () => {
-    expect(searchHits(shelf[0], 'spatzle kaese schwab')).toEqual({ tags: ['Schwäbisch'], ingredients: ['Bergkäse'] })
-    expect(searchHits(shelf[2], 'chicken')).toEqual({ tags: [], ingredients: [] })
+    expect(searchHits(shelf[0], 'spatzle kaese schwab')).toEqual({
+      tags: ['Schwäbisch'],
+      variants: [],
+      ingredients: ['Bergkäse'],
+    })
+    expect(searchHits(shelf[2], 'chicken')).toEqual({ tags: [], variants: [], ingredients: [] })
   })
 })

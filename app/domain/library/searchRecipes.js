@@ -12,21 +12,22 @@ function spellingsOf(text) {
 const searchable = texts => spellingsOf(texts.join('\n')).join('\n')
 const wordsOf = query => query.split(/\s+/).filter(Boolean).map(spellingsOf)
 const holds = (text, spellings) => spellings.some(spelling => text.includes(spelling))
+const namesOf = variants => variants.map(({ name }) => name)
 
 const searchTexts = new WeakMap()
 
 function searchTextsOf(summary) {
   if (!searchTexts.has(summary)) {
-    const { title, tags, ingredientNames = [], otherWords } = summary
-    const named = searchable([title, ...tags])
+    const { title, tags, variants = [], ingredientNames = [], otherWords } = summary
+    const named = searchable([title, ...tags, ...namesOf(variants)])
     searchTexts.set(summary, { named, all: `${named}\n${searchable([...ingredientNames, otherWords])}` })
   }
   return searchTexts.get(summary)
 }
 
 /**
- * The summaries whose title, tags, ingredients or other details hold every word of the query. Those found by title and
- * tags alone come first, or "butter" would bury the butter chicken.
+ * The summaries whose title, tags, variants' names, ingredients or other details hold every word of the query. Those
+ * found by the first three alone come first, or "butter" would bury the butter chicken.
  */
 export function searchRecipes(summaries, query) {
   const words = wordsOf(query)
@@ -41,10 +42,16 @@ export function searchRecipes(summaries, query) {
   return first.concat(then)
 }
 
-/** Why a search found this recipe, where its title doesn't say: the `tags`, or else the `ingredients`, with each word. */
-export function searchHits({ title, tags, ingredientNames = [] }, query) {
+/** Why a search found this recipe, where its title doesn't say: the `tags`, else the `variants`, else the `ingredients`. */
+export function searchHits({ title, tags, variants = [], ingredientNames = [] }, query) {
   const missingFrom = (texts, words) => words.filter(word => !holds(searchable(texts), word))
   const holding = (texts, words) => texts.filter(text => words.some(word => holds(searchable([text]), word)))
   const beyondTitle = missingFrom([title], wordsOf(query))
-  return { tags: holding(tags, beyondTitle), ingredients: holding(ingredientNames, missingFrom(tags, beyondTitle)) }
+  const beyondTags = missingFrom(tags, beyondTitle)
+  const names = holding(namesOf(variants), beyondTags)
+  return {
+    tags: holding(tags, beyondTitle),
+    variants: variants.filter(({ name }) => names.includes(name)),
+    ingredients: holding(ingredientNames, missingFrom(names, beyondTags)),
+  }
 }

@@ -1,13 +1,29 @@
 import { textsOf } from '../content/index.js'
 import { openSessionOf } from '../cooking/index.js'
 import { deviceOf, isYours } from '../document/index.js'
-import { cookedAt, currentRevision, isFinished } from '../history/index.js'
+import { bestOf, cookedAt, cooksOf, currentRevision, isFinished, mainLineOf, variantsOf } from '../history/index.js'
 
 const later = (a, b) => (a > b ? a : b)
 
 /** The words of the description, the source and their like, once each. */
 const otherWordsOf = ({ title, tags, ...rest }) =>
   [...new Set(textsOf('recipe', rest).join(' ').match(/\S+/g))].join(' ')
+
+/** The rating of the main line's keeper, or else the best that any revision has. Null until a cook is rated. */
+function ratingOf(document) {
+  const tallyFor = revisionId => cooksOf(document, revisionId)
+  const [keeperId] = bestOf(
+    mainLineOf(document).keepers.map(({ id }) => id),
+    tallyFor,
+  )
+  const bestId =
+    keeperId ??
+    bestOf(
+      document.sessions.map(({ revisionId }) => revisionId),
+      tallyFor,
+    )[0]
+  return bestId ? { average: tallyFor(bestId).average, isKeeper: Boolean(keeperId) } : null
+}
 
 /** All that the Library shows of a recipe, small enough to index. */
 export function summarizeDocument(document) {
@@ -16,12 +32,16 @@ export function summarizeDocument(document) {
   const cookedDates = sessions.filter(isFinished).map(cookedAt)
   const current = currentRevision(document)
   const otherWords = otherWordsOf(current)
+  const variants = variantsOf(document).map(({ name, current }) => ({ name, revisionId: current.id }))
+  const rating = ratingOf(document)
   return {
     id,
     title,
     tags,
     ingredientNames: [...new Set(current.ingredients.map(({ name }) => name))],
     ...(otherWords && { otherWords }),
+    ...(variants.length > 0 && { variants }),
+    ...(rating && { rating }),
     revisionCount: revisions.length,
     updatedAt,
     lastCookedAt: cookedDates.reduce(later, null),

@@ -1,5 +1,5 @@
-import { draftNotes, finishCook, noteCook, startCook } from '../cooking/index.js'
-import { addRevision, createDocument } from '../history/index.js'
+import { draftNotes, draftTasting, finishCook, noteCook, saveTasting, startCook } from '../cooking/index.js'
+import { addRevision, addTry, addVariant, createDocument, pinKeeper } from '../history/index.js'
 import { ROW_ORDER, TRIES, WEEKEND_LOAF } from './weekendLoaf.js'
 
 const DAY_MS = 24 * 60 * 60 * 1000
@@ -18,25 +18,29 @@ function contentFrom(rows) {
   return { ...WEEKEND_LOAF, ingredients, steps: listed(ROW_ORDER.steps) }
 }
 
-function addCook(document, written, stamp) {
-  const started = startCook(document, document.currentRevisionId, stamp)
+function addCook(document, { twoDaysOn, ...written }, stamp) {
+  const started = startCook(document, document.revisions.at(-1).id, stamp)
   const session = started.sessions.at(-1)
   const finished = finishCook(started, session.id, { reminderAt: null }, stamp)
-  return noteCook(finished, session.id, { ...draftNotes(session), ...written }, stamp)
+  const noted = noteCook(finished, session.id, { ...draftNotes(session), ...written }, stamp)
+  if (!twoDaysOn) return noted
+  const later = { ...stamp, now: new Date(stamp.now.getTime() + 2 * DAY_MS) }
+  return saveTasting(noted, session.id, { ...draftTasting(session, null, later), ...twoDaysOn }, later)
 }
 
-/** A recipe with a history to explore: six tries over the last two months, their ratings, and an open branch. */
+/** A recipe with a history to explore: two months of rated tries, with a keeper, a variant and an improvised cook. */
 export function createSample({ now, newId }) {
   const stampAt = daysAgo => ({ now: new Date(now - daysAgo * DAY_MS), newId })
   const rowsOfTries = []
   let document
-  for (const { daysAgo, fromNumber = rowsOfTries.length, changeSummary, rows, cooks } of TRIES) {
+  for (const { daysAgo, fromNumber = rowsOfTries.length, changeSummary, variantName, rows, cooks, ...flags } of TRIES) {
     rowsOfTries.push(applyTry(rowsOfTries[fromNumber - 1] ?? {}, rows, newId))
     const content = contentFrom(rowsOfTries.at(-1))
-    const origin = { parentRevisionId: document?.revisions[fromNumber - 1].id, changeSummary }
-    document = document
-      ? addRevision(document, content, origin, stampAt(daysAgo))
-      : createDocument(content, changeSummary, stampAt(daysAgo))
+    const origin = { parentRevisionId: document?.revisions[fromNumber - 1].id, changeSummary, variantName }
+    const add = variantName ? addVariant : flags.isImprovised ? addTry : addRevision
+    const stamp = stampAt(daysAgo)
+    document = document ? add(document, content, origin, stamp) : createDocument(content, changeSummary, stamp)
+    if (flags.isKeeper) document = pinKeeper(document, document.revisions.at(-1).id, stamp)
     for (const [index, written] of cooks.entries())
       document = addCook(document, written, stampAt(daysAgo - 1 - 7 * index))
   }

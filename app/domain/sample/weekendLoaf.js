@@ -2,7 +2,19 @@
 export const WEEKEND_LOAF = { title: 'Weekend loaf', tags: ['bread', 'sample'], servings: 10 }
 
 export const ROW_ORDER = {
-  ingredients: ['spongeFlour', 'spongeWater', 'yeast', 'flour', 'rye', 'water', 'salt', 'sugar', 'honey', 'seeds'],
+  ingredients: [
+    'spongeFlour',
+    'spongeWater',
+    'yeast',
+    'flour',
+    'rye',
+    'spelt',
+    'water',
+    'salt',
+    'sugar',
+    'honey',
+    'seeds',
+  ],
   steps: ['sponge', 'toast', 'mix', 'knead', 'shape', 'bake', 'cool'],
 }
 
@@ -52,6 +64,7 @@ export const TRIES = [
   {
     daysAgo: 27,
     changeSummary: 'A little rye for flavour',
+    isKeeper: true,
     rows: {
       flour: { quantity: 350 },
       rye: { group: 'Dough', quantity: 50, unit: 'g', name: 'wholemeal rye flour' },
@@ -59,13 +72,14 @@ export const TRIES = [
       salt: { quantity: 10 },
     },
     cooks: [
-      { rating: 5, notes: 'This is the one. Still good on the third day.' },
+      { rating: 5, notes: 'This is the one.', twoDaysOn: { rating: 5, notes: 'Still good on the third day.' } },
       { rating: 5, notes: 'Just as good the second time.' },
     ],
   },
   {
-    daysAgo: 12,
-    changeSummary: 'Seeded, with honey',
+    daysAgo: 16,
+    variantName: 'Seeded',
+    changeSummary: 'Sunflower seeds and honey',
     rows: {
       honey: { group: 'Dough', quantity: 2, unit: 'tsp', name: 'honey' },
       seeds: { group: 'Dough', quantity: 60, unit: 'g', name: 'sunflower seeds' },
@@ -75,7 +89,7 @@ export const TRIES = [
     cooks: [{ rating: 4, notes: 'Lovely with cheese. The honey browns the crust fast.' }],
   },
   {
-    daysAgo: 5,
+    daysAgo: 9,
     fromNumber: 4,
     changeSummary: 'Wetter still, proved in the fridge',
     rows: {
@@ -83,5 +97,12 @@ export const TRIES = [
       shape: { text: 'Shape into a tight round and prove in a floured basket in the fridge overnight.' },
     },
     cooks: [{ rating: 4, notes: 'Deeper flavour, but hard to shape and it spread a little.' }],
+  },
+  {
+    daysAgo: 2,
+    isImprovised: true,
+    changeSummary: 'Out of rye, so spelt',
+    rows: { rye: null, spelt: { group: 'Dough', quantity: 50, unit: 'g', name: 'spelt flour' } },
+    cooks: [{ rating: 3, notes: 'Softer and sweeter. Fine in a pinch, but buy rye.' }],
   },
 ]

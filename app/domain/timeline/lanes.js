@@ -3,7 +3,7 @@ import { revisionOf } from '../history/index.js'
 // More wouldn't fit beside the entries, so further branches share the last lane.
 const SHARED_LANE = 5
 
-function mainLineOf(document) {
+function trunkOf(document) {
   const ids = new Set([document.currentRevisionId])
   for (const id of ids) if (id) ids.add(revisionOf(document, id).parentRevisionId)
   return ids
@@ -15,7 +15,7 @@ function mainLineOf(document) {
  * Lane 0 is kept for the current revision and the revisions it was edited from.
  */
 export function layOutTimeline(document) {
-  const mainLine = mainLineOf(document)
+  const trunk = trunkOf(document)
   // The ids of the revisions that each lane is running to. Only the shared lane holds more than one.
   const lanes = Array.from({ length: SHARED_LANE + 1 }, () => new Set())
   const lanesWhere = test => [...lanes.keys()].filter(lane => test(lanes[lane]))
@@ -29,7 +29,7 @@ export function layOutTimeline(document) {
   function place(revision) {
     const { id, parentRevisionId: parentId, mergedRevisionId: mergedId } = revision
     const down = lanesWhere(ids => ids.has(id))
-    const lane = mainLine.has(id) ? 0 : (down[0] ?? freeLane())
+    const lane = trunk.has(id) ? 0 : (down[0] ?? freeLane())
     for (const ended of down) lanes[ended].delete(id)
     const passing = lanesWhere(ids => ids.size)
     const on = new Set()

@@ -1,5 +1,13 @@
 import { LISTS, textsOf } from '../content/index.js'
-import { cooksMadeFrom, revisionLabel, revisionOf, tastingsOf } from '../history/index.js'
+import {
+  cooksMadeFrom,
+  lineOf,
+  revisionLabel,
+  revisionName,
+  revisionOf,
+  summaryOf,
+  tastingsOf,
+} from '../history/index.js'
 import { formatAmount } from '../quantity/index.js'
 import { fold } from '../text/index.js'
 import { excerptOf } from '../words/index.js'
@@ -59,10 +67,22 @@ function foldedOf(item, read) {
   return folded.get(item)
 }
 
-const headOf = ({ changeSummary, authorLabel = '' }) => [changeSummary, authorLabel].map(text => ({ text }))
+// These can be edited, so they are read afresh for each state of the recipe.
+const heads = new WeakMap()
+
+function headOf(document, revision) {
+  if (!heads.has(document)) heads.set(document, new Map())
+  const known = heads.get(document)
+  if (!known.has(revision)) {
+    const texts = [summaryOf(document, revision), revisionName(document, revision), lineOf(document, revision.id).name]
+    known.set(revision, fold([...texts, revision.authorLabel].join('\n')))
+  }
+  return known.get(revision)
+}
 
 const searchedIn = (document, revision) => [
-  foldedOf(revision, () => [...headOf(revision), ...changedPassages(document, revision)]),
+  headOf(document, revision),
+  foldedOf(revision, () => changedPassages(document, revision)),
   ...cooksMadeFrom(document, revision.id).sessions.map(session => foldedOf(session, () => notePassages(session))),
 ]
 
@@ -73,7 +93,7 @@ const wordsOf = query =>
     .filter(Boolean)
 
 /**
- * The timeline entries that have every word of `query` in their summary, author, changed rows or cooks' notes.
+ * The timeline entries that have every word of `query` in their summary, name, variant, author, changed rows or cooks' notes.
  * A label such as "r12" finds that revision. `among` keeps to some revisions, such as the best.
  */
 export function searchTimeline(document, entries, { query, cookedOnly, among }) {
