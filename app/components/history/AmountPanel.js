@@ -10,30 +10,32 @@ import Text from '../core/Text'
 import AmountChart from './AmountChart'
 
 const BASIS_NAMES = { amount: 'Amount', serving: 'Per serving', percent: 'Percent' }
+const NUMBER_MISSING = 'this number is missing or can’t be told from another'
 const WHY_UNKNOWN = {
-  amount: 'this number isn’t there, or can’t be told from another',
   serving: 'there are no servings',
   percent: 'the base is missing or doesn’t add up',
 }
 
 /** What the chart and the verdict take in or leave out, where that isn't plain. */
-function caveatsOf({ points, unknown, names, basis }) {
+function caveatsOf({ points, unknown, names, basis }, isBatchMixed) {
   const spanOf = test => spanRevisions(points.filter(test).map(({ revision }) => revision))
   const elsewhere = spanOf(({ isElsewhere }) => isElsewhere)
   const undrawn = spanOf(({ value, isDrawn }) => value?.key && !isDrawn)
+  const reasons = [!names.length && NUMBER_MISSING, WHY_UNKNOWN[basis]].filter(Boolean)
   return [
+    isBatchMixed && basis === 'amount' && 'These amounts are for batches of different sizes.',
     elsewhere && `Hollow marks are on other branches: ${elsewhere}.`,
     undrawn && `Counted but not drawn: ${undrawn}, with no amount in these units.`,
-    unknown.length > 0 && `Not counted: ${spanRevisions(unknown)}, where ${WHY_UNKNOWN[basis]}.`,
+    unknown.length > 0 && `Not counted: ${spanRevisions(unknown)}, where ${reasons.join(', or ')}.`,
     names.length > 1 && `Counted as one: ${names.map(name => `“${isolate(name)}”`).join(', ')}.`,
   ].filter(Boolean)
 }
 
 /** The chart of a story, under the choice of basis and what the ratings say. */
-export default function AmountPanel({ name, tries, bases, onBasis, display }) {
+export default function AmountPanel({ name, tries, bases, isBatchMixed, onBasis, display }) {
   const { points, basis } = tries
   const span = [...new Set([points[0], points.at(-1)])].map(({ revision }) => revisionLabel(revision)).join(' to ')
-  const caveats = caveatsOf(tries)
+  const caveats = caveatsOf(tries, isBatchMixed)
   return (
     <Card style={styles.panel}>
       {bases.length > 1 && (

@@ -51,9 +51,10 @@ export default observer(function Story({ document, story, onFollow }) {
   const { settings, services } = useStore()
   const display = { ...services.device, units: settings.unitDisplay }
   const { region } = display
-  const [basis, setBasis] = useState('amount')
+  const [chosen, setBasis] = useState(null)
   const [showAll, setShowAll] = useState(false)
-  const bases = useMemo(() => basesOf(document, story, region), [document, story, region])
+  const { bases, fairest, isBatchMixed } = useMemo(() => basesOf(document, story, region), [document, story, region])
+  const basis = bases.includes(chosen) ? chosen : fairest
   const tries = useMemo(
     () => bases.length > 0 && triesOf(document, story, { basis, region }),
     [document, story, bases, basis, region],
@@ -74,7 +75,16 @@ export default observer(function Story({ document, story, onFollow }) {
   const header = (
     <View style={[styles.header, (tries || story.numbers.length > 0) && styles.filled]}>
       {story.numbers.length > 0 && <NumberChips document={document} story={story} onFollow={onFollow} />}
-      {tries && <AmountPanel name={name} tries={tries} bases={bases} onBasis={setBasis} display={display} />}
+      {tries && (
+        <AmountPanel
+          name={name}
+          tries={tries}
+          bases={bases}
+          isBatchMixed={isBatchMixed}
+          onBasis={setBasis}
+          display={display}
+        />
+      )}
     </View>
   )
   return (

@@ -165,9 +165,17 @@ describe('a story', () => {
 
     test('per serving and as a percentage of the flour', () => {
       const document = historyOf([flour(1000)], [() => ({ servings: 4 })])
-      expect(basesOf(document, saltStory(document))).toEqual(['amount', 'serving', 'percent'])
+      expect(basesOf(document, saltStory(document)).bases).toEqual(['amount', 'serving', 'percent'])
       expect(drawn(document, 'serving')).toEqual([1.25, 1.25, 2.5])
       expect(drawn(document, 'percent')).toEqual([2, 1, 1])
+    })
+
+    test('first as a share, where the rated revisions are of different batches', () => {
+      const fairest = grams => {
+        const document = rated(bread(), [salt(9), 4], [flour(grams), 5])
+        return basesOf(document, saltStory(document)).fairest
+      }
+      expect([520, 1000].map(fairest)).toEqual(['amount', 'percent'])
     })
 
     test('with no dent from a cook who made half a batch', () => {
@@ -183,8 +191,8 @@ describe('a story', () => {
     test('never for a whole step, and not as a percentage of itself', () => {
       const document = bread({ servings: null })
       const [{ id, ingredients, steps }] = document.revisions
-      expect(basesOf(document, storyOf(document, id, steps[0].id))).toEqual([])
-      expect(basesOf(document, storyOf(document, id, ingredients[0].id))).toEqual(['amount'])
+      expect(basesOf(document, storyOf(document, id, steps[0].id)).bases).toEqual([])
+      expect(basesOf(document, storyOf(document, id, ingredients[0].id)).bases).toEqual(['amount'])
     })
   })
 

@@ -1,20 +1,44 @@
 import { baseNameOf } from '../describe/index.js'
 import { ancestryOf, bestFirst, bestOf, cooksOf, homeLineOf } from '../history/index.js'
-import { isolate } from '../text/index.js'
+import { baseTotal, isFlour, REFERENCE_UNITS } from '../quantity/index.js'
+import { fold, isolate } from '../text/index.js'
+import { clip } from '../words/index.js'
 import { joinTallies } from './story.js'
 import { baseRowsIn, showValue, valueIn } from './values.js'
 import { findIn } from './variables.js'
 
-/** The bases on which a story can be charted: none for a whole step, or for an ingredient that never had a quantity. */
+// A little more flour is a change to the recipe. This much more is a larger batch.
+const OTHER_BATCH = 1.25
+
+/** Whether the revisions that were rated were written for batches of different sizes. */
+function mixesBatches(document, region) {
+  const sizes = new Map()
+  for (const revision of document.revisions.filter(({ id }) => cooksOf(document, id).average)) {
+    const baseIds = baseRowsIn(document, revision).map(({ id }) => id)
+    const { quantity = revision.servings, unit } = baseTotal(revision, baseIds, region) ?? {}
+    const [least = quantity, most = quantity] = sizes.get(unit) ?? []
+    if (quantity) sizes.set(unit, [Math.min(least, quantity), Math.max(most, quantity)])
+  }
+  return [...sizes.values()].some(([least, most]) => most >= least * OTHER_BATCH)
+}
+
+/**
+ * The bases on which a story can be charted, as `{ bases, fairest, isBatchMixed }`: none for a whole step, or for an
+ * ingredient that never had a quantity. Plain amounts mislead where batches are mixed, so then a share is `fairest`.
+ */
 export function basesOf(document, { variable, revision }, region) {
   const valueOn = (basis, from) => valueIn(document, variable, from, { basis, region })
-  if (variable.kind !== 'ingredient') return variable.kind === 'number' ? ['amount'] : []
-  const hasQuantity = from => findIn(document, variable, from)?.row.quantity != null
-  const measured = hasQuantity(revision) ? revision : document.revisions.findLast(hasQuantity)
-  if (!measured) return []
-  const { row } = findIn(document, variable, measured)
-  const isShare = baseRowsIn(document, measured).some(other => other !== row) && valueOn('percent', measured).key
-  return ['amount', ...(measured.servings ? ['serving'] : []), ...(isShare ? ['percent'] : [])]
+  const isMeasured = from => valueOn('amount', from)?.axis !== undefined
+  const measured = isMeasured(revision) ? revision : variable.kind !== 'step' && document.revisions.findLast(isMeasured)
+  if (!measured) return { bases: [] }
+  const { row, measure } = findIn(document, variable, measured)
+  if (measure && !REFERENCE_UNITS[measure.kind]) return { bases: ['amount'], fairest: 'amount' }
+  const base = baseRowsIn(document, measured)
+  const percent = base.some(other => other !== row) && valueOn('percent', measured).key ? ['percent'] : []
+  const serving = measured.servings ? ['serving'] : []
+  const isBatchMixed = mixesBatches(document, region)
+  const [share] = base.some(isFlour) ? [...percent, ...serving] : [...serving, ...percent]
+  return { bases: ['amount', ...serving, ...percent], fairest: (isBatchMixed && share) || 'amount', isBatchMixed }
 }
 
 /** The ids of a revision, of those before it, and of those that went on from it to the current one of its line. */
@@ -39,6 +63,8 @@ function levelsOf(points) {
   const sizeOf = ({ value }) => value?.low ?? -Number.MAX_VALUE
   return levels.sort((a, b) => bestFirst(a.cooks, b.cooks) || sizeOf(b) - sizeOf(a))
 }
+
+const isNewName = (name, at, names) => names.findIndex(other => fold(other) === fold(name)) === at
 
 function baseNameIn(document, revision) {
   const rows = baseRowsIn(document, revision)
@@ -77,7 +103,7 @@ export function triesOf(document, { variable, revision: shown }, options = {}) {
     levels,
     best: bestOf(levels, ({ cooks }) => cooks),
     unknown: all.filter(point => !isKnown(point)).map(({ revision }) => revision),
-    names: [...new Set(all.flatMap(({ value }) => value?.row.name ?? []))],
+    names: [...new Set(all.flatMap(({ value }) => value?.row.name ?? []))].filter(isNewName),
     basis: options.basis,
     baseName: options.basis === 'percent' && lead ? baseNameIn(document, lead.revision) : '',
   }
@@ -94,12 +120,16 @@ const MOST_TIED = 3
 /** What the ratings say of `triesOf`: "8 g rated best: 4.7 of 5 stars". */
 export function verdictOf({ levels, best, basis, baseName }, options) {
   if (!best.length) return 'Not rated yet'
-  const per = { serving: ' a serving', percent: ` of the ${isolate(baseName)}` }[basis] ?? ''
-  const spell = ({ value }) =>
-    value ? spellValue(value, options) + (value.axis === undefined ? '' : per) : 'leaving it out'
   const stars = `${Number(best[0].cooks.average.toFixed(1))} of 5 stars`
-  const names = best.length > MOST_TIED ? [`${best.length} values`] : best.map(spell)
-  const subject = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
+  const values = best.flatMap(({ value }) => value ?? [])
+  const last = values.findLast(({ axis }) => axis !== undefined)
+  const per = { serving: ' a serving', percent: ` of the ${isolate(baseName)}` }[basis] ?? ''
+  // A bare count needs its noun: "6 carrots".
+  const noun = last?.axis === '' ? ` ${isolate(clip(last.row.name))}` : ''
+  const spelled = values.map(value => spellValue(value, options) + (value === last ? noun + per : ''))
+  const names = values.length < best.length ? [...spelled, 'leaving it out'] : spelled
+  const listed = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
+  const subject = best.length > MOST_TIED ? `${best.length} of those tried` : listed
   const hasRival = levels.some(level => level !== best[0] && level.cooks.average)
   const verb = best.length > 1 ? 'tie for best:' : hasRival ? 'rated best:' : 'got'
   return `${subject.replace(/^leaving/, 'Leaving')} ${verb} ${stars}`
