@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
 import ReminderChoice from '../components/cook/ReminderChoice'
-import Field from '../components/core/Field'
 import Screen from '../components/core/Screen'
 import Segmented from '../components/core/Segmented'
+import AuthorField from '../components/settings/AuthorField'
 import SettingsLink from '../components/settings/SettingsLink'
 import SettingsSection from '../components/settings/SettingsSection'
 import { useStore } from '../context/StoreContext'
@@ -14,7 +14,6 @@ const UNIT_DISPLAYS = [
   { value: 'metric', label: 'Metric' },
   { value: 'us', label: 'US' },
 ]
-const LONGEST_NAME = 60
 
 export default observer(function SettingsScreen() {
   const { settings } = useStore()
@@ -49,16 +48,7 @@ export default observer(function SettingsScreen() {
         title='Author name'
         text='Optional. It goes on your new revisions and cooks, and travels in the files you share.'
       >
-        <Field
-          label='Author name'
-          hideLabel
-          autoCapitalize='words'
-          autoCorrect={false}
-          returnKeyType='done'
-          maxLength={LONGEST_NAME}
-          value={values.authorLabel}
-          onChangeText={authorLabel => settings.set({ authorLabel })}
-        />
+        <AuthorField hideLabel value={values.authorLabel} onChangeText={authorLabel => settings.set({ authorLabel })} />
       </SettingsSection>
       <View>
         <SettingsLink

@@ -57,8 +57,9 @@ export class RootStore {
     this.history = new HistoryStore({ documents, drafts, navigator, stamp, stored, ui })
     this.notes = new NotesStore({ documents, drafts, navigator, stamp, stored, ui })
     this.importing = new ImportStore({ documents, navigator, ownership, picker, recipes, stamp, ui })
-    this.sharing = new ShareStore({ cooking, documents, ownership, sharing, ui })
     this.printing = new PrintStore({ device, presets, printer: services.printing, settings, ui })
+    const outgoing = { batches, cooking, device, documents, ownership, printing: this.printing, settings, sharing }
+    this.sharing = new ShareStore({ ...outgoing, stamp, ui })
   }
 
   /** Made when first used, so that no code for books runs at start-up. */

@@ -1,34 +1,80 @@
 import { Mutex } from 'async-mutex'
 
 import { fitsImportLimit, safeFileName, writeDocument } from '../domain/document'
+import { revisionLabel } from '../domain/history'
+import { layOutPrint } from '../domain/print'
+import { importProblemOf, sign, withoutNotes, writeBatchText } from '../domain/share'
 
-/** Recipes going out. */
+const FAILED = 'The recipe couldn’t be shared.'
+const UNAVAILABLE = 'Sharing isn’t available on this device.'
+const TOO_LARGE = 'With all its history the recipe is over 5 MB, the most that the app imports.'
+
+/** Recipes going out, and the name that goes on them. */
 export class ShareStore {
   shares = new Mutex()
 
-  constructor({ cooking, documents, ownership, sharing, ui }) {
-    Object.assign(this, { cooking, documents, ownership, sharing, ui })
+  constructor({ batches, cooking, device, documents, ownership, printing, settings, sharing, stamp, ui }) {
+    Object.assign(this, { batches, cooking, device, documents, ownership, printing, settings, sharing, stamp, ui })
   }
 
-  async share(recipeId) {
-    if (this.shares.isLocked()) return
-    await this.ui.attempt('The recipe couldn’t be shared.', () => this.shares.runExclusive(() => this.send(recipeId)))
+  /** Sends the recipe's file. */
+  share(recipeId, { withNotes = true } = {}) {
+    return this.once(() => this.send(recipeId, withNotes))
   }
 
-  async send(recipeId) {
+  /** Sends one revision as text, as the Recipe screen shows it. */
+  shareText({ id }, revision) {
+    const options = { scale: this.batches.scaleOf(id), units: this.settings.unitDisplay, region: this.device.region }
+    const name = safeFileName(revision.title, 'txt', revisionLabel(revision))
+    return this.once(async () => {
+      if (!(await this.sharing.shareText(writeBatchText(revision, options), name))) this.ui.fail(UNAVAILABLE)
+    })
+  }
+
+  /** Sends the PDF that Print Layout would make now. */
+  sharePdf(document, revision) {
+    const { batches, printing } = this
+    const options = { ...printing.options, scale: batches.scaleOf(document.id) }
+    return this.once(() => printing.send('savePdf', layOutPrint(document, revision.id, printing.layout, options)))
+  }
+
+  async once(work) {
+    if (!this.shares.isLocked()) await this.ui.attempt(FAILED, () => this.shares.runExclusive(work))
+  }
+
+  async send(recipeId, withNotes) {
     const { cooking, documents, sharing, ui } = this
-    const document = await documents.open(recipeId)
-    const text = writeDocument(cooking.withOpenTicks(document))
-    if (!fitsImportLimit(text) && !(await ui.ask(TOO_LARGE))) return
+    const document = cooking.withOpenTicks(await documents.open(recipeId))
+    const text = writeDocument(withNotes ? document : withoutNotes(document))
+    const problem = fitsImportLimit(text) ? importProblemOf(text) : TOO_LARGE
+    if (problem && !(await this.askToSendAnyway(problem))) return
     await this.ownership.noteSent(document)
-    const file = { name: safeFileName(document.title, 'json'), text, mimeType: 'application/json' }
-    if (!(await sharing.shareFile(file))) ui.fail('Sharing isn’t available on this device.')
+    const name = safeFileName(document.title, 'json', withNotes ? undefined : 'without notes')
+    if (!(await sharing.shareFile({ name, text, mimeType: 'application/json' }))) ui.fail(UNAVAILABLE)
   }
-}
 
-const TOO_LARGE = {
-  title: 'This file can’t be imported',
-  message:
-    'With all its history the recipe is over 5 MB, the most that the app imports. You can still send or keep it.',
-  choices: [{ value: true, label: 'Share anyway' }],
+  askToSendAnyway(problem) {
+    return this.ui.ask({
+      title: 'This file can’t be imported',
+      message: `${problem}\nIt stays whole here, and you can still send or keep the file. Plain text and PDF open anywhere.`,
+      choices: [{ value: true, label: 'Share anyway' }],
+    })
+  }
+
+  get asksForName() {
+    return !this.settings.authorLabel && !this.settings.values.wasAskedForName
+  }
+
+  /** The answer to the one question for a name, which is blank if it was skipped. Resolves to whether to go on. */
+  async giveName(recipeId, name, { signsEarlier } = {}) {
+    await this.settings.set({ authorLabel: name.trim(), wasAskedForName: true })
+    return name.trim() && signsEarlier ? this.sign(recipeId) : true
+  }
+
+  /** Puts the author name on your revisions and cooks of this recipe that have none. */
+  sign(recipeId) {
+    return this.ui.attempt('Your name couldn’t be added.', () =>
+      this.documents.update(recipeId, stored => sign(stored, this.stamp())),
+    )
+  }
 }

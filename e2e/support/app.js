@@ -68,10 +68,12 @@ export const storedRecipe = (page, recipeId) =>
     `${recipeId}.json`,
   )
 
-/** Presses Share and returns the downloaded file as `{ name, text }`. */
-export async function shareFile(page) {
+/** Makes a `choice` in Share, skips the name if it is asked for, and returns the download as `{ name, text }`. */
+export async function shareFile(page, choice = 'Whole recipe') {
   const downloading = page.waitForEvent('download')
-  await button(page, 'Share').click()
+  await press(page, 'Share', choice)
+  await Promise.race([downloading, button(page, 'Skip').waitFor()])
+  if (await button(page, 'Skip').isVisible()) await press(page, 'Skip')
   const download = await downloading
   return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') }
 }

@@ -17,6 +17,10 @@ const stored = async (root, { id }) => {
 }
 const onRecipe = document => renderApp({ recipes: [document], route: ['Recipe', { recipeId: document.id }] })
 
+async function share() {
+  for (const name of ['Share', 'Whole recipe', 'Skip']) await press(name)
+}
+
 async function importFile(file) {
   device.pickNext(typeof file === 'string' ? file : writeDocument(file))
   await press('Import File')
@@ -27,7 +31,7 @@ test('Acceptance check 9: a shared file brings a deleted recipe back with its re
   const document = cooked(revise(rated, salt(8), { authorLabel: 'Home' }), { state: 'awaiting_notes' })
   const root = await onRecipe(document)
 
-  await press('Share')
+  await share()
   expect(device.shared).toMatchObject([{ name: 'Bread.json', mimeType: 'application/json' }])
   await press('More for Bread')
   await press('Delete')
@@ -143,7 +147,7 @@ test('notes that arrive by Merge cancel the reminder here', async () => {
   await act(() => root.reminders.keepInStep())
   expect(await root.services.reminders.list()).toHaveLength(1)
 
-  await press('Share')
+  await share()
   const sent = readDocument(device.shared[0].text)
   await press('Back')
   await importFile({ ...sent, sessions: [{ ...sent.sessions[0], state: 'noted', rating: 5 }] })
@@ -156,13 +160,13 @@ test('notes that arrive by Merge cancel the reminder here', async () => {
 test('Share says when it is unavailable', async () => {
   await onRecipe(bread())
   device.canShare = false
-  await press('Share')
+  await share()
   expect(await screen.findByText('Sharing isn’t available on this device.')).toBeOnTheScreen()
 })
 
 test('Share says when the file is too large to import, and sends it if asked', async () => {
   await onRecipe(cooked(bread(), { notes: 'x'.repeat(LIMITS.importBytes) }))
-  await press('Share')
+  await share()
   expect(device.shared).toEqual([])
   await press('Share anyway')
   expect(device.shared).toHaveLength(1)

@@ -50,7 +50,7 @@ test('Acceptance check 12: checks 2 to 11 pass in one sitting with no network', 
   await press('Back')
 
   await press(/^Bread, 2 revisions/)
-  for (const name of ['Share', 'More for Bread', 'Delete', 'Delete recipe']) await press(name)
+  for (const name of ['Share', 'Whole recipe', 'Skip', 'More for Bread', 'Delete', 'Delete recipe']) await press(name)
   await shows('No recipes yet')
   const [{ text }] = device.shared
   device.pickNext(text)

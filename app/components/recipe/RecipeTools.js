@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -6,9 +7,11 @@ import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import { useLargeText } from '../core/useLargeText'
+import ShareSheet from '../share/ShareSheet'
 
 export default function RecipeTools({ document, revision }) {
-  const { navigator, sharing } = useStore()
+  const { navigator } = useStore()
+  const [isSharing, setSharing] = useState(false)
   const isLarge = useLargeText()
   const recipeId = document.id
   const tools = [
@@ -18,7 +21,7 @@ export default function RecipeTools({ document, revision }) {
       onPress: () => navigator.navigate('Compare', { recipeId, rightId: revision.id }),
     },
     { label: 'Notes', icon: 'note-text-outline', onPress: () => navigator.navigate('Notes', { recipeId }) },
-    { label: 'Share', icon: 'share-variant-outline', onPress: () => sharing.share(recipeId) },
+    { label: 'Share', icon: 'share-variant-outline', onPress: () => setSharing(true) },
     {
       label: 'Print/PDF',
       icon: 'printer-outline',
@@ -33,6 +36,7 @@ export default function RecipeTools({ document, revision }) {
           <Text variant='small'>{label}</Text>
         </Touchable>
       ))}
+      {isSharing && <ShareSheet document={document} revision={revision} onClose={() => setSharing(false)} />}
     </View>
   )
 }

@@ -1,4 +1,4 @@
 export { describeFile, explainOpening, importProblemOf } from './describeFile.js'
-export { sign, unsignedIn } from './sign.js'
+export { describeUnsigned, sign, unsignedIn } from './sign.js'
 export { withoutNotes } from './withoutNotes.js'
 export { writeBatchText } from './writeBatchText.js'

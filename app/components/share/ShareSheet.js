@@ -1,0 +1,118 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { revisionLabel } from '../../domain/history'
+import { formatFactor } from '../../domain/quantity'
+import { describeFile, describeUnsigned, explainOpening } from '../../domain/share'
+import { layout } from '../../style/layout'
+import { space } from '../../style/tokens'
+import Button from '../core/Button'
+import Card from '../core/Card'
+import Icon from '../core/Icon'
+import Notice from '../core/Notice'
+import Sheet from '../core/Sheet'
+import Text from '../core/Text'
+import NameForm from './NameForm'
+
+function Choice({ icon, title, sends, onPress }) {
+  return (
+    <Card label={title} accessibilityHint={sends} aria-description={sends} onPress={onPress} style={styles.choice}>
+      <Icon name={icon} size={24} tone='accent' />
+      <View style={layout.fill}>
+        <Text variant='strong'>{title}</Text>
+        <Text variant='small' tone='muted'>
+          {sends}
+        </Text>
+      </View>
+    </Card>
+  )
+}
+
+const Heading = props => <Text variant='label' tone='muted' role='heading' aria-level={3} {...props} />
+
+const Choices = observer(function Choices({ document, revision, onFile, onDone }) {
+  const { batches, printing, services, settings, sharing } = useStore()
+  const scale = batches.scaleOf(document.id)
+  const batch = scale === 1 ? '' : ` at ${formatFactor(scale, services.device.decimalMark)}`
+  const shown = `${revisionLabel(revision)}${batch}`
+  const opening = explainOpening(document, revision)
+  const unsigned = settings.authorLabel && describeUnsigned(document)
+  const printed = printing.layout.show.cookNotes ? 'with its tasting notes and ratings' : 'without tasting notes'
+  const closing = send => () => {
+    onDone()
+    send()
+  }
+  return (
+    <>
+      <Heading>A file that opens in Proofbook, and merges back</Heading>
+      <Choice
+        icon='book-open-page-variant-outline'
+        title='Whole recipe'
+        sends={describeFile(document)}
+        onPress={() => onFile({ withNotes: true })}
+      />
+      <Choice
+        icon='shield-check-outline'
+        title='Without notes and ratings'
+        sends='The same file. Summaries that quote a note stay here too.'
+        onPress={() => onFile({ withNotes: false })}
+      />
+      {opening && <Notice message={opening} />}
+      <Heading>For someone without the app</Heading>
+      <Choice
+        icon='text'
+        title='Plain text'
+        sends={`Only ${shown}, to paste into a message`}
+        onPress={closing(() => sharing.shareText(document, revision))}
+      />
+      <Choice
+        icon='printer-outline'
+        title='PDF'
+        sends={`Only ${shown}, in the layout “${printing.preset.name}”, ${printed}`}
+        onPress={closing(() => sharing.sharePdf(document, revision))}
+      />
+      {unsigned ? (
+        <Button
+          title={`Put “${settings.authorLabel}” on ${unsigned}`}
+          icon='account-outline'
+          variant='quiet'
+          onPress={() => sharing.sign(document.id)}
+        />
+      ) : null}
+    </>
+  )
+})
+
+/** The ways to send a recipe, each saying what goes out. The first file is preceded by the question for a name. */
+export default function ShareSheet({ document, revision, onClose }) {
+  const { sharing } = useStore()
+  const [waiting, setWaiting] = useState(null)
+  const sendFile = file => {
+    onClose()
+    sharing.share(document.id, file)
+  }
+  const answer = async (name, options) => {
+    onClose()
+    if (await sharing.giveName(document.id, name, options)) sharing.share(document.id, waiting)
+  }
+  return waiting ? (
+    <Sheet key='name' visible title='Who is it from?' onClose={onClose}>
+      <NameForm unsigned={describeUnsigned(document)} onAnswer={answer} />
+    </Sheet>
+  ) : (
+    <Sheet key='choices' visible title='Share' onClose={onClose}>
+      <Choices
+        document={document}
+        revision={revision}
+        onFile={file => (sharing.asksForName ? setWaiting(file) : sendFile(file))}
+        onDone={onClose}
+      />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+})

@@ -1,0 +1,38 @@
+import { salt } from '../test/builders/histories.js'
+import { bread, cooked, revise } from '../test/builders/index.js'
+import { button, importFile, openApp, openRecipe, press, shareFile, storedRecipe } from './support/app.js'
+import { changeQuantity, saveRevision } from './support/editor.js'
+import { expect, test } from './support/test.js'
+
+test('a file without notes goes to a friend, and comes back showing what it brings', async ({
+  page: home,
+  otherCook: friend,
+}) => {
+  const rated = cooked(bread(), { rating: 2, notes: 'Far too salty for Gran.' })
+  const document = revise(rated, salt(8), { changeSummary: 'Too salty for Gran' })
+  await openRecipe(home, document)
+  const sent = await shareFile(home, 'Without notes and ratings')
+  expect(sent.text).not.toMatch(/Gran|"rating": \d/)
+
+  await openApp(friend)
+  await importFile(friend, sent)
+  await press(friend, 'Edit')
+  await changeQuantity(friend, 'water', '375')
+  await saveRevision(friend)
+  await press(friend, 'Share', 'Whole recipe')
+  await expect(friend.getByRole('switch', { name: 'Also put it on r3', exact: true })).toBeChecked()
+  await friend.getByRole('textbox', { name: 'Author name' }).fill('Friend')
+  const downloading = friend.waitForEvent('download')
+  await press(friend, 'Share with this name')
+
+  await press(home, 'Back')
+  await importFile(home, await (await downloading).path())
+  await expect(home.getByText('r3 by Friend will be current, in place of r2.')).toBeVisible()
+  await home.getByRole('button', { name: /^r3, .* Friend, .*water 350→375 g/ }).click()
+  await expect(home.getByRole('group', { name: /water.*350.*375/ })).toBeVisible()
+  await press(home, 'Merge revisions')
+  await expect(button(home, '375 g water')).toBeVisible()
+  const end = await storedRecipe(home, document.id)
+  expect(end.revisions.slice(0, 2)).toEqual(document.revisions)
+  expect(end.sessions).toEqual(document.sessions)
+})
