@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableShallow } from 'mobx'
 
-import { acceptMerge, mergeDocuments } from '../domain/merge'
+import { acceptMerge, copyDocument, mergeDocuments } from '../domain/merge'
 
 const MOST_HELD = 8
 
@@ -45,6 +45,11 @@ export class DocumentStore {
       await this.library.load()
     })
     if (!document) this.navigator.popTo('Library')
+  }
+
+  /** A copy to add, under a title that no recipe here has. */
+  copyOf(document, stamp, options) {
+    return copyDocument(document, stamp, { ...options, takenTitles: this.library.summaries.map(({ title }) => title) })
   }
 
   async add(document) {

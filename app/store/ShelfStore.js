@@ -1,4 +1,3 @@
-import { copyDocument } from '../domain/merge'
 import { createSample } from '../domain/sample'
 
 /** What a cook does with a whole recipe: add the sample, duplicate and delete. */
@@ -17,7 +16,8 @@ export class ShelfStore {
   duplicate({ id }) {
     const { documents, navigator, ui } = this
     return ui.attempt('The recipe couldn’t be duplicated.', async () => {
-      const copy = await documents.add(copyDocument(await documents.open(id), this.stamp(), { withSessions: false }))
+      const original = await documents.open(id)
+      const copy = await documents.add(documents.copyOf(original, this.stamp(), { withSessions: false }))
       const action = { label: 'Open', onPress: () => navigator.navigate('Recipe', { recipeId: copy.id }) }
       ui.toast(`Made “${copy.title}”.`, { action })
     })

@@ -17,7 +17,7 @@ export default function Average({ document, revision }) {
     <View style={layout.wrap}>
       <Stars rating={average} />
       <Text variant='small' tone='muted'>
-        {`${Number(average.toFixed(1))} from ${countOf(ratings.length, 'cook')}`}
+        {`${ratings.length > 1 ? 'Average ' : ''}${Number(average.toFixed(1))} from ${countOf(ratings.length, 'cook')}`}
         {others.length > 0 && `, counting ${spanRevisions(others)} (the same recipe)`}
       </Text>
     </View>

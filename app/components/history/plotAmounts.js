@@ -9,12 +9,12 @@ const LINE_HEIGHT = 13
 const LETTER_WIDTH = 6.5
 
 /** The amount stays level until a revision changes it, and the line breaks where there is none. */
-const stepsThrough = columns =>
+const stepsThrough = (columns, step) =>
   columns
     .map(({ x, y }, at) => {
       const before = columns[at - 1]
       if (y === null) return ''
-      return before?.y == null ? `M${x} ${y}` : `H${(before.x + x) / 2}V${y}H${x}`
+      return before?.y == null ? `M${x} ${y}` : `H${x - step / 2}V${y}H${x}`
     })
     .join('')
 
@@ -55,6 +55,9 @@ export function plotAmounts({ points, best }, width, spell) {
     ticks,
     columns,
     hasRoomForAmounts: step >= 20 && step >= widthOf(drawn.map(spell)) - 6,
-    line: stepsThrough(columns.filter(({ isElsewhere }) => !isElsewhere)),
+    line: stepsThrough(
+      columns.filter(({ isElsewhere }) => !isElsewhere),
+      step,
+    ),
   }
 }

@@ -10,6 +10,7 @@ import {
   revisionName,
   revisionOf,
   summaryOf,
+  titleAt,
 } from '../../domain/history'
 import { countOf } from '../../domain/text'
 import { spanRevisions } from '../../domain/timeline'
@@ -52,7 +53,7 @@ export default function RecipeHeading({ document, revision, isBrief }) {
         numberOfLines={isBrief ? 2 : undefined}
         maxFontSizeMultiplier={1.5}
       >
-        {revision.title}
+        {titleAt(document, revision)}
       </Text>
       {!isBrief && Boolean(name || summary) && (
         <Text tone='muted' numberOfLines={3}>

@@ -1,5 +1,5 @@
 import { FORMAT_VERSION, LIMITS, STORED_LIMITS } from '../content/index.js'
-import { withMainCurrent } from '../history/index.js'
+import { titleAt, withMainCurrent } from '../history/index.js'
 import { allSessionsOf } from '../marks/index.js'
 import { checkLinks, checkRows } from './checkLinks.js'
 import { setApart, withDevice } from './device.js'
@@ -60,8 +60,8 @@ function toDocument(fields, limits) {
   for (const session of allSessionsOf(document)) session.recipeId = document.id
   checkLinks(document)
   checkRows(document)
-  const { title, tags } = document.revisions.find(({ id }) => id === document.currentRevisionId)
-  return withMainCurrent(Object.assign(document, { title, tags }))
+  const current = document.revisions.find(({ id }) => id === document.currentRevisionId)
+  return withMainCurrent(Object.assign(document, { title: titleAt(document, current), tags: current.tags }))
 }
 
 /** Reads a file that this device wrote: of any size, and with what belongs to this device. */

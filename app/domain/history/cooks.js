@@ -87,6 +87,3 @@ export function bestRevisionsOf(document, revisions = document.revisions) {
   const newestFirst = [...newest.values()].sort((a, b) => b.number - a.number)
   return bestOf(newestFirst, ({ id }) => cooksOf(document, id))
 }
-
-/** The first of the best, for a place to jump to. Anything that says "best" must mind a tie. */
-export const bestRevisionOf = document => bestRevisionsOf(document)[0]

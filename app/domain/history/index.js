@@ -3,7 +3,6 @@ export { ancestryOf, headsOf, nearestCommonAncestors, parentIdsOf } from './ance
 export {
   bestFirst,
   bestOf,
-  bestRevisionOf,
   bestRevisionsOf,
   cookedAt,
   cooksMadeFrom,
@@ -35,7 +34,7 @@ export {
   withMainCurrent,
   withNewestCurrent,
 } from './lines.js'
-export { currentRevision, linkedRevisionId, revisionLabel, revisionOf } from './lookup.js'
+export { currentRevision, linkedRevisionId, revisionLabel, revisionOf, titleAt } from './lookup.js'
 export { byCreation, parentsFirst } from './order.js'
 export { combinedSummary, keepBranch, restoreRevision } from './reuse.js'
 export {

@@ -1,6 +1,6 @@
 import { isId, markOf, marksOf } from '../marks/index.js'
 import { ancestryOf, headsOf } from './ancestry.js'
-import { revisionOf } from './lookup.js'
+import { revisionOf, titleAt } from './lookup.js'
 import { byCreation } from './order.js'
 
 // Another app may have kept something else under that name.
@@ -90,9 +90,9 @@ export const isCurrent = (document, revisionId) => homeLineOf(document, revision
 export const lineName = ({ kind, name }) => ({ main: 'Main recipe', try: 'One-off try', variant: name })[kind]
 
 /** The document with this revision as its current one, which gives the recipe its title and tags. */
-export const withCurrent = (document, { id, title = document.title, tags = document.tags }) => ({
+export const withCurrent = (document, { id, title, tags = document.tags }) => ({
   ...document,
-  title,
+  title: titleAt(document, { title }),
   tags,
   currentRevisionId: id,
 })

@@ -1,3 +1,5 @@
+import { LIMITS } from '../content/index.js'
+
 const indexes = new WeakMap()
 
 // Documents are never changed in place, so an index holds for as long as its list lives.
@@ -14,3 +16,9 @@ export const currentRevision = document => revisionOf(document, document.current
 export const linkedRevisionId = (document, id) => (id === document.currentRevisionId ? undefined : id)
 
 export const revisionLabel = revision => `r${revision.number}`
+
+/** What the recipe is called at a revision. A copy has a title of its own for as long as it isn't renamed. */
+export function titleAt({ title: recipeTitle, titleAsCopy }, { title = recipeTitle }) {
+  const { of, title: own } = titleAsCopy ?? {}
+  return of === title && typeof own === 'string' && own.trim() && [...own].length <= LIMITS.title ? own : title
+}

@@ -1,25 +1,37 @@
 import { LIMITS } from '../content/index.js'
 import { isYours, withoutDevice } from '../document/index.js'
+import { currentRevision } from '../history/index.js'
 import { authorsIn, withNewIds } from '../marks/index.js'
 import { withTheirs } from './acceptMerge.js'
 
-const SUFFIX = ' (copy)'
+const SUFFIX = / \(copy(?: \d+)?\)$/
 const LINKS = ['parentRevisionId', 'mergedRevisionId', 'restoredFromId']
 
-const asCopy = title =>
-  [...title]
-    .slice(0, LIMITS.title - SUFFIX.length)
-    .join('')
-    .trimEnd() + SUFFIX
+/** "Bread (copy)", or "Bread (copy 2)" and so on where that is `taken`. */
+function freeTitle(title, taken) {
+  const letters = [...title.replace(SUFFIX, '')]
+  for (let count = 1; ; count++) {
+    const suffix = count > 1 ? ` (copy ${count})` : ' (copy)'
+    const free =
+      letters
+        .slice(0, LIMITS.title - suffix.length)
+        .join('')
+        .trimEnd() + suffix
+    if (!taken.has(free)) return free
+  }
+}
 
-/** A recipe of its own with the same history and marks. Rows keep their ids, which only ever match within one recipe. */
-export function copyDocument({ deletedSessions, ...original }, { now, newId }, { withSessions }) {
+/**
+ * A recipe of its own with the same history and marks, under a title that none of `takenTitles` has. Rows keep their
+ * ids, which only ever match within one recipe.
+ */
+export function copyDocument({ deletedSessions, ...original }, { now, newId }, { withSessions, takenTitles = [] }) {
+  const title = freeTitle(original.title, new Set([original.title, ...takenTitles]))
   const recipeId = newId()
   const ids = new Map(original.revisions.map(({ id }) => [id, newId()]))
   const copyRevision = revision => ({
     ...revision,
     ...Object.fromEntries(LINKS.filter(link => ids.has(revision[link])).map(link => [link, ids.get(revision[link])])),
-    ...(revision.id === original.currentRevisionId && { title: asCopy(revision.title) }),
     id: ids.get(revision.id),
     recipeId,
   })
@@ -32,7 +44,8 @@ export function copyDocument({ deletedSessions, ...original }, { now, newId }, {
   const copy = {
     ...withNewIds(withoutDevice(original), ids),
     id: recipeId,
-    title: asCopy(original.title),
+    title,
+    titleAsCopy: { of: currentRevision(original).title, title },
     updatedAt: now.toISOString(),
     currentRevisionId: ids.get(original.currentRevisionId),
     revisions: original.revisions.map(copyRevision),

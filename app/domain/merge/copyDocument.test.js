@@ -1,6 +1,7 @@
 import { bread, cooked, revise, setIngredient, stamp } from '../../../test/builders/index.js'
 import { LIMITS } from '../content/index.js'
 import { deviceOf, readDocument, writeDocument } from '../document/index.js'
+import { restoreRevision } from '../history/index.js'
 import { copyDocument } from './copyDocument.js'
 
 const idsOf = ({ id, revisions, sessions }) => [id, ...[...revisions, ...sessions].map(item => item.id)]
@@ -18,15 +19,26 @@ test('a copy has new ids, the same shape of history and its own title', () => {
   const [first, second, third] = copy.revisions
   expect(idsOf(original).filter(id => JSON.stringify(copy).includes(id))).toEqual([])
   expect(third).toMatchObject({ id: copy.currentRevisionId, parentRevisionId: first.id, mergedRevisionId: second.id })
-  expect([copy, ...copy.revisions].map(({ title }) => title)).toEqual([
-    'Bread (copy)',
-    'Bread',
-    'Bread',
-    'Bread (copy)',
-  ])
+  expect([copy, ...copy.revisions].map(({ title }) => title)).toEqual(['Bread (copy)', 'Bread', 'Bread', 'Bread'])
   expect(copy.sessions).toMatchObject([{ revisionId: first.id, recipeId: copy.id, rating: 4, notificationId: null }])
   expect(copy.shelf).toBe(2)
   expect(deviceOf(copy).notificationIds).toEqual({})
+})
+
+test('a copy keeps its title through a save, a Restore and a file, until it is renamed', () => {
+  const copy = copyDocument(revise(bread(), setIngredient('salt', { quantity: 8 })), stamp(), {})
+  const restored = restoreRevision(copy, copy.revisions[0].id, stamp())
+  const later = [revise(copy, () => ({ servings: 2 })), restored, revise(copy, () => ({ title: 'Rye' }))]
+  for (const documents of [later, later.map(document => readDocument(writeDocument(document)))]) {
+    expect(documents.map(({ title }) => title)).toEqual(['Bread (copy)', 'Bread (copy)', 'Rye'])
+  }
+})
+
+test('no two copies have one title, nor a copy of a copy', () => {
+  const first = copyDocument(bread(), stamp(), {})
+  const second = copyDocument(bread(), stamp(), { takenTitles: [first.title] })
+  const third = copyDocument(second, stamp(), { takenTitles: [first.title, second.title] })
+  expect([second.title, third.title]).toEqual(['Bread (copy 2)', 'Bread (copy 3)'])
 })
 
 test('a duplicate leaves the sessions behind', () => {

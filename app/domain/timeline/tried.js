@@ -1,6 +1,6 @@
 import { baseNameOf } from '../describe/index.js'
 import { ancestryOf, bestFirst, bestOf, cooksOf, homeLineOf } from '../history/index.js'
-import { baseTotal, isFlour, REFERENCE_UNITS } from '../quantity/index.js'
+import { baseTotal, isFlour, PERCENT, REFERENCE_UNITS } from '../quantity/index.js'
 import { fold, isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
 import { joinTallies } from './story.js'
@@ -37,7 +37,10 @@ export function basesOf(document, { variable, revision }, region) {
   const percent = base.some(other => other !== row) && valueOn('percent', measured).key ? ['percent'] : []
   const serving = measured.servings ? ['serving'] : []
   const isBatchMixed = mixesBatches(document, region)
-  const [share] = base.some(isFlour) ? [...percent, ...serving] : [...serving, ...percent]
+  const [share] =
+    base.some(isFlour) && valueOn('percent', measured).axis === PERCENT
+      ? [...percent, ...serving]
+      : [...serving, ...percent]
   return { bases: ['amount', ...serving, ...percent], fairest: (isBatchMixed && share) || 'amount', isBatchMixed }
 }
 
@@ -46,6 +49,9 @@ function wayThrough(document, { id }) {
   const toCurrent = ancestryOf(document, homeLineOf(document, id).current.id)
   return toCurrent.has(id) ? toCurrent : ancestryOf(document, id)
 }
+
+// The chart of something that came late shows how this many revisions did without it.
+const LEAD_IN = 5
 
 function levelsOf(points) {
   const byKey = new Map()
@@ -78,7 +84,7 @@ function baseNameIn(document, revision) {
 /**
  * Every value that a story's variable was tried at, on any branch. `options` are as for `valueIn`.
  *
- * - `points`: `{ revision, value, cooks, isElsewhere, isDrawn }` for each revision from the first that has it. One that
+ * - `points`: `{ revision, value, cooks, isElsewhere, isDrawn }` for each revision from a little before it came. One that
  *   `isElsewhere` lies on another branch, and one that `isDrawn` on the chart's axis.
  * - `levels`: `{ value, revisions, cooks, isElsewhere }` for each different value, best rated first. Leaving an
  *   ingredient out is one of them, with a null value. `best` has more than one if they tie.
@@ -99,7 +105,7 @@ export function triesOf(document, { variable, revision: shown }, options = {}) {
   const isKnown = ({ value }) => (value ? value.key !== null : variable.kind === 'ingredient')
   const levels = levelsOf(all.filter(isKnown))
   return {
-    points: all.slice(all.findIndex(({ value }) => value)),
+    points: all.slice(Math.max(all.findIndex(({ value }) => value) - LEAD_IN, 0)),
     levels,
     best: bestOf(levels, ({ cooks }) => cooks),
     unknown: all.filter(point => !isKnown(point)).map(({ revision }) => revision),
