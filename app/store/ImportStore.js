@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex'
 import { makeAutoObservable, runInAction } from 'mobx'
 
 import { Refusal } from '../domain/document'
-import { describeMerge, mergeDocuments } from '../domain/merge'
+import { copyDocument, describeMerge, mergeDocuments } from '../domain/merge'
 
 const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
 const COPY = { value: 'copy', label: 'Import as copy' }
@@ -52,7 +52,7 @@ export class ImportStore {
     const question = local ? questionAbout(local, incoming) : await this.addOrExplain(accepted)
     const choice = question && (await this.ui.ask(question))
     if (choice === MERGE.value) await this.askAndMerge(incoming)
-    if (choice === COPY.value) await this.add(this.documents.copyOf(accepted, this.stamp(), { withSessions: true }))
+    if (choice === COPY.value) await this.add(copyDocument(accepted, this.stamp(), { withSessions: true }))
   }
 
   // The store refuses to replace a file that it can't read, which a copy doesn't need to.
