@@ -1,10 +1,9 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { yieldUnitOf } from '../../domain/content'
-import { readBatch, scalableRows } from '../../domain/cooking'
-import { ingredientNamer } from '../../domain/describe'
+import { pantryOf, readBatch } from '../../domain/cooking'
 import { formatFactor, formatQuantity } from '../../domain/quantity'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -27,17 +26,18 @@ const onStep = (next, current, step) =>
 /** A batch typed as the amount of an ingredient that the cook has, or as a bare factor. */
 function TypedBatch({ revision, onScale }) {
   const { device } = useStore().services
-  const rows = scalableRows(revision)
-  const [typed, setTyped] = useState({ rowId: rows[0]?.id ?? FACTOR, quantity: '', unit: rows[0]?.unit })
+  const pantry = useMemo(() => pantryOf(revision, device.region), [revision, device])
+  const rowsOf = itemId => pantry.find(({ id }) => id === itemId)?.rows ?? []
+  const picking = itemId => ({ itemId, unit: rowsOf(itemId)[0]?.unit })
+  const [typed, setTyped] = useState({ ...picking(pantry[0]?.id ?? FACTOR), quantity: '' })
   const [error, setError] = useState()
-  const row = rows.find(({ id }) => id === typed.rowId)
-  const nameOf = ingredientNamer(rows)
+  const rows = rowsOf(typed.itemId)
   const type = fields => {
     setTyped({ ...typed, ...fields })
     setError(undefined)
   }
   const apply = () => {
-    const { scale, problem } = readBatch(row, typed, device)
+    const { scale, problem } = readBatch(rows, typed, device)
     setError(problem)
     if (scale) onScale(scale)
   }
@@ -45,16 +45,13 @@ function TypedBatch({ revision, onScale }) {
     <>
       <Select
         label='Scale by'
-        options={[
-          ...rows.map(each => ({ value: each.id, label: nameOf(each) })),
-          { value: FACTOR, label: 'Any multiplier' },
-        ]}
-        value={typed.rowId}
-        onChange={rowId => type({ rowId, unit: rows.find(({ id }) => id === rowId)?.unit })}
+        options={[...pantry.map(({ id, label }) => ({ value: id, label })), { value: FACTOR, label: 'Any multiplier' }]}
+        value={typed.itemId}
+        onChange={itemId => type(picking(itemId))}
       />
       <View style={styles.fields}>
         <Field
-          label={row ? 'I have' : 'Times'}
+          label={rows.length ? 'I have' : 'Times'}
           {...amountKeypad}
           value={typed.quantity}
           error={error}
@@ -62,7 +59,7 @@ function TypedBatch({ revision, onScale }) {
           onSubmitEditing={apply}
           style={styles.quantity}
         />
-        {row && (
+        {rows.length > 0 && (
           <Field
             label='Unit'
             autoCapitalize='none'

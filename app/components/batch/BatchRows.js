@@ -14,7 +14,7 @@ import BatchButton from './BatchButton'
 import BatchNote from './BatchNote'
 
 const LONGEST_NAMES = 120
-const namesOf = (rows, joint) => clip(rows.map(row => row.name).join(joint), LONGEST_NAMES)
+const namesOf = (rows, joint) => clip([...new Set(rows.map(row => row.name))].join(joint), LONGEST_NAMES)
 
 function explainPercentages(revision, shares, baseIds, options) {
   if (!shares) {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { groupRows, headingOf, underHeading } from '../../domain/content'
 import { changeOf, rowTexts, writtenRow } from '../../domain/cooking'
-import { formatFactor } from '../../domain/quantity'
+import { formatFactor, hasAmountInName } from '../../domain/quantity'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -16,15 +16,18 @@ import { amountKeypad } from '../editor/amountKeypad'
 
 const headingsOf = (revision, list) => [...new Set(groupRows(list, revision[list]).map(({ group }) => group))]
 
-/** What the cook really used or did for one row, which may be a new one. Amounts are typed at the batch being cooked. */
-export default observer(function ChangeForm({ revision, session, list, row, onDone }) {
+/**
+ * What the cook really used or did for one row, which may be a new one. Amounts are typed at the batch being cooked.
+ * `onTyped` hears of each keystroke, and what it heard can be handed back as `unsaved`.
+ */
+export default observer(function ChangeForm({ revision, session, list, row, unsaved, onTyped, onDone }) {
   const { changes, services } = useStore()
   const { device } = services
   const scale = changes.scaleOf(session)
   const change = changeOf(changes.of(session), list, row.id)
   const isWritten = Boolean(writtenRow(revision, list, row.id))
   const headings = isWritten ? [] : headingsOf(revision, list)
-  const [texts, setTexts] = useState(() => rowTexts(change ?? { list, row }, scale, device))
+  const [texts, setTexts] = useState(() => unsaved ?? rowTexts(change ?? { list, row }, scale, device))
   const [heading, setHeading] = useState(change ? headingOf(list, row) : headings.at(-1))
   const [problem, setProblem] = useState()
 
@@ -39,7 +42,9 @@ export default observer(function ChangeForm({ revision, session, list, row, onDo
       value={texts[key]}
       error={problem?.field === key ? problem.message : undefined}
       onChangeText={text => {
-        setTexts({ ...texts, [key]: text })
+        const typed = { ...texts, [key]: text }
+        setTexts(typed)
+        onTyped(typed)
         setProblem(undefined)
       }}
       onSubmitEditing={save}
@@ -77,7 +82,9 @@ export default observer(function ChangeForm({ revision, session, list, row, onDo
       )}
       {scale !== 1 && (
         <Text variant='small' tone='muted'>
-          {isStep ? `Numbers in a step aren’t scaled: give them for ×1.` : `The amount for this batch, ${batch}.`}
+          {isStep || hasAmountInName(row)
+            ? 'Numbers among the words are for the recipe’s own batch.'
+            : `The amount for this batch, ${batch}.`}
         </Text>
       )}
       {problem && !(problem.field in texts) && (

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useMemo, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -16,6 +16,12 @@ import RecipeRows from '../recipe/RecipeRows'
 import ChangeForm from './ChangeForm'
 import CookRow from './CookRow'
 
+const DISCARD = {
+  title: 'Discard what you typed?',
+  choices: [{ value: true, label: 'Discard', variant: 'danger' }],
+  cancelLabel: 'Keep editing',
+}
+
 const titleOf = ({ list, isNew }) =>
   isNew ? `Add ${list === 'steps' ? 'a step' : 'an ingredient'}` : `What did you ${list === 'steps' ? 'do' : 'use'}?`
 
@@ -24,14 +30,24 @@ const titleOf = ({ list, isNew }) =>
  * added; `onChanged` follows each change.
  */
 export default observer(function CookRows({ revision, session, lastTime, header, isChanging, onChanged }) {
-  const { changes, services } = useStore()
+  const { changes, services, ui } = useStore()
   const [opened, setOpened] = useState(null)
+  const typed = useRef(null)
   const [made, scale] = [changes.of(session), changes.scaleOf(session)]
   const shown = useMemo(() => applyChanges(revision, made, { keepsSkipped: true }), [revision, made])
 
-  const open = (list, row, isNew) => setOpened({ list, row, isNew })
+  const open = (list, row, isNew) => {
+    typed.current = null
+    setOpened({ list, row, isNew })
+  }
+  const close = async () => {
+    const unsaved = typed.current
+    setOpened(null)
+    if (unsaved && !(await ui.ask(DISCARD))) setOpened({ ...opened, unsaved })
+  }
   const add = list => open(list, { id: services.newId(), ...blanksOf(list) }, true)
   const finishChange = () => {
+    typed.current = null
     setOpened(null)
     onChanged?.()
   }
@@ -69,8 +85,16 @@ export default observer(function CookRows({ revision, session, lastTime, header,
         renderStep={renderRow}
       />
       {opened && (
-        <Sheet visible title={titleOf(opened)} onClose={() => setOpened(null)}>
-          <ChangeForm revision={revision} session={session} list={opened.list} row={opened.row} onDone={finishChange} />
+        <Sheet visible title={titleOf(opened)} onClose={close}>
+          <ChangeForm
+            revision={revision}
+            session={session}
+            list={opened.list}
+            row={opened.row}
+            unsaved={opened.unsaved}
+            onTyped={texts => (typed.current = texts)}
+            onDone={finishChange}
+          />
         </Sheet>
       )}
     </>

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native'
+import { useFocusEffect, useIsFocused } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -32,7 +32,7 @@ export default observer(function CookView({ document, session }) {
   const stopChanging = () => setChanging(false)
   useFocusEffect(services.keepAwake)
   useTapGuard(isChanging)
-  useBackButton(isChanging && stopChanging)
+  useBackButton(useIsFocused() && isChanging && stopChanging)
 
   const subtitle = [
     `Cooking ${revisionLabel(revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`,

@@ -1,34 +1,45 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { openSessionOf } from '../../domain/cooking'
 import { revisionLabel, revisionOf } from '../../domain/history'
 import { formatDateTime } from '../../domain/text'
+import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
-import Button from '../core/Button'
+import Icon from '../core/Icon'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
 
 /** On the Recipe screen, says that a cook is under way and leads back to it. Nothing, if none is. */
 export default function UnderWay({ document }) {
   const { cooking, services } = useStore()
   const session = openSessionOf(document)
   if (!session) return null
-  const label = revisionLabel(revisionOf(document, session.revisionId))
-  const title = `Cooking ${label} since ${formatDateTime(session.startedAt, services.device.locale)}`
+  const title = `Cooking ${revisionLabel(revisionOf(document, session.revisionId))} now`
+  const since = `Since ${formatDateTime(session.startedAt, services.device.locale)}`
   return (
-    <Button
-      title={title}
-      label={`${title}. Go back to it`}
-      icon='pot-steam-outline'
-      variant='quiet'
+    <Touchable
+      label={`${title}. ${since}`}
       onPress={() => cooking.resume(document.id)}
-      style={styles.underWay}
-    />
+      style={[layout.row, styles.underWay]}
+    >
+      <Icon name='pot-steam-outline' tone='accent' />
+      <View style={layout.fill}>
+        <Text variant='strong' tone='accent'>
+          {title}
+        </Text>
+        <Text variant='caption' tone='muted'>
+          {since}
+        </Text>
+      </View>
+      <Icon name='chevron-right' />
+    </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
   underWay: {
-    justifyContent: 'flex-start',
+    paddingVertical: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.card,
     backgroundColor: colors.surface,

@@ -9,6 +9,7 @@ import {
   areChanges,
   keepChanges,
   lastTimeOf,
+  pantryOf,
   planChanges,
   readBatch,
   readChange,
@@ -104,11 +105,30 @@ describe('typing a change', () => {
   })
 
   test('a batch is read from what the cook has', () => {
-    const flour = rowNamed(loaf, 'flour')
+    const flour = [rowNamed(loaf, 'flour')]
     expect(readBatch(flour, { quantity: '380', unit: 'g' })).toEqual({ scale: 0.76 })
     expect(readBatch(flour, { quantity: '1,5', unit: 'kg' }, { decimalMark: ',' })).toEqual({ scale: 3 })
     expect(readBatch(flour, { quantity: '2', unit: 'cups' }).problem).toBe('Give it in g, as the recipe does.')
-    for (const quantity of ['', '0', '1-2', '99999']) expect(readBatch(null, { quantity }).scale).toBeUndefined()
+    for (const quantity of ['', '0', '1-2', '99999']) expect(readBatch([], { quantity }).scale).toBeUndefined()
+  })
+
+  test('what the cook has must do for every row that uses it', () => {
+    const rows = [
+      [100, 'g', 'Bread flour'],
+      [1, 'cup', 'water'],
+      [0.3, 'kg', 'bread flour'],
+      [100, 'g', 'rye flour'],
+      [50, 'g', 'water'],
+    ]
+    const pantry = pantryOf({ ingredients: rows.map(row => ingredient(...row)) })
+    const scales = pantry.map(({ label, rows }) => [label, readBatch(rows, { quantity: '200', unit: 'g' }).scale])
+    expect(scales).toEqual([
+      ['Bread flour', 0.5],
+      ['water (1 cup)', undefined],
+      ['water (50 g)', 4],
+      ['rye flour', 2],
+      ['All the flour', 0.4],
+    ])
   })
 })
 

@@ -26,4 +26,4 @@ export {
 } from './sessions.js'
 export { readSettings } from './settings.js'
 export { hasTick, ticksOf } from './ticks.js'
-export { readBatch, readChange, rowTexts, scalableRows, skipRow, typedAt } from './typing.js'
+export { pantryOf, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'

@@ -3,18 +3,37 @@ import {
   atOwnBatch,
   convertQuantity,
   endsOf,
+  formatAmount,
   formatQuantity,
+  isFlour,
   parseQuantity,
   scaleAmount,
   scaleForAmount,
   showAmount,
 } from '../quantity/index.js'
+import { fold } from '../text/index.js'
 import { changeOf, problemWith, withChange, writtenRow } from './changes.js'
 
 // What a cook types at the counter: a batch, or what they really used.
 
-/** The ingredients that a batch can be worked out from. */
-export const scalableRows = content => content.ingredients.filter(row => endsOf(row)[1] > 0)
+/**
+ * What a batch can be worked out from, as `{ id, label, rows }`. The flour in the cupboard has to do for the sponge and
+ * the dough, so rows of one name come together, as do all the flours, where their units add up.
+ */
+export function pantryOf(content, region) {
+  const rows = content.ingredients.filter(row => endsOf(row)[1] > 0)
+  const addUp = some => some.every(({ unit }) => convertQuantity(1, unit, some[0].unit, region) !== null)
+  const byName = new Map()
+  for (const row of rows) byName.set(fold(row.name), [...(byName.get(fold(row.name)) ?? []), row])
+  const items = [...byName.values()].flatMap(named =>
+    addUp(named)
+      ? { id: named[0].id, label: named[0].name, rows: named }
+      : named.map(row => ({ id: row.id, label: `${row.name} (${formatAmount(row)})`, rows: [row] })),
+  )
+  const flours = items.filter(item => isFlour(item.rows[0]))
+  const allFlour = { id: 'flour', label: 'All the flour', rows: flours.flatMap(item => item.rows) }
+  return flours.length > 1 && addUp(allFlour.rows) ? [...items, allFlour] : items
+}
 
 function parseTyped(text, decimalMark) {
   try {
@@ -24,13 +43,14 @@ function parseTyped(text, decimalMark) {
   }
 }
 
-/** `{ scale }` for the typed `quantity` and `unit` of an ingredient, or with no `row` for a factor; else `{ problem }`. */
-export function readBatch(row, typed, { decimalMark, region } = {}) {
+/** `{ scale }` for a typed `quantity` and `unit` of these rows together, or with none for a factor; or a `problem`. */
+export function readBatch(rows, typed, { decimalMark, region } = {}) {
   const { amount, problem } = parseTyped(typed.quantity, decimalMark)
   if (problem) return { problem }
   if (!amount.quantity || amount.quantityMax) return { problem: 'Use one number above 0.' }
   const unit = typed.unit?.trim()
-  const scale = row ? scaleForAmount([row], { ...amount, unit }, region) : amount.quantity
+  const [row] = rows
+  const scale = row ? scaleForAmount(rows, { ...amount, unit }, region) : amount.quantity
   if (scale === null) return { problem: `Give it ${row.unit ? `in ${row.unit}` : 'with no unit'}, as the recipe does.` }
   return isScale(scale) ? { scale } : { problem: `A batch can be up to ${MARK_LIMITS.scale} times smaller or larger.` }
 }

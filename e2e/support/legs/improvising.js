@@ -1,0 +1,35 @@
+import { choose, openRecipe, press } from '../app.js'
+
+export const name = 'the batch, and changes while cooking'
+
+export async function walk(page, document, stop) {
+  await openRecipe(page, document)
+  await press(page, 'Batch ×1')
+  await choose(page, 'radio', '×½')
+  await choose(page, 'switch', 'Baker’s percentages')
+  await press(page, 'Scale to what I have')
+  await stop('batch sheet', 'How much?')
+  await press(page, 'Done')
+  await stop('half a batch')
+  await press(page, 'Cook', 'Change something')
+  await stop('changing')
+  await press(page, /^50 g/)
+  await stop('change sheet', 'What did you use?')
+  await press(page, 'Leave it out', 'Change something', 'Add a step')
+  await page.getByRole('textbox', { name: 'Step' }).fill('Let it cool.')
+  await stop('added step', 'Add a step')
+  await press(page, 'Add')
+  await stop('Cook Mode with changes')
+  await press(page, 'Back')
+  await stop('recipe under way')
+  await press(page, 'Back')
+  await stop('Library with a cook under way', 'Library')
+  await press(page, /^Cooking now/, 'Finish')
+  await stop('finish sheet with changes', 'Done cooking?')
+  await openRecipe(page, document, `/changes/${document.sessions[0].id}`)
+  await press(page, /^100 g/, 'Leave it out')
+  await stop('changes afterwards', 'What was different?')
+  await press(page, 'Save changes')
+  await choose(page, 'radio', 'Current recipe')
+  await stop('keep sheet', 'Keep the changes')
+}
