@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -8,24 +7,21 @@ import { formatDate } from '../../domain/text'
 import { clip } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
-import Button from '../core/Button'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
+import { FoldedText } from '../recipe/Headnote'
 
-// Folded, the notes leave the first ingredients in sight.
-const FOLDED_LENGTH = 130
+const LONGEST_LIST = 130
 
 /** What was said of the last cook, and what has gone since. Nothing, if it left no note and nothing is different. */
 export default function LastTime({ lastTime: { session, revision, earlier, dropped }, scale }) {
   const { locale, decimalMark } = useStore().services.device
-  const [isOpen, setOpen] = useState(false)
   const said = tastingsOf(session)
     .filter(({ notes }) => notes.trim())
     .map(({ id, name, notes }) => `${id !== session.id && name ? `${name}: ` : ''}${notes.trim()}`)
     .join('\n')
   const isDifferent = dropped.length + earlier.ingredients.size + earlier.steps.size > 0
   if (!said && !isDifferent) return null
-  const folds = said.length > FOLDED_LENGTH * 1.5 || said.split('\n', 5).length > 4
   const isOtherBatch = scaleOf(session) !== scale
   const about = [revisionLabel(revision), isOtherBatch && formatFactor(scaleOf(session), decimalMark)]
   return (
@@ -36,20 +32,10 @@ export default function LastTime({ lastTime: { session, revision, earlier, dropp
         </Text>
         {scoreOf(session) !== null && <Stars rating={scoreOf(session)} size={14} />}
       </View>
-      {said !== '' && <Text variant='small'>{folds && !isOpen ? clip(said, FOLDED_LENGTH) : said}</Text>}
-      {folds && (
-        <Button
-          title={isOpen ? 'Show less' : 'Read more'}
-          label={`${isOpen ? 'Show less' : 'Read more'} of the notes`}
-          variant='quiet'
-          aria-expanded={isOpen}
-          onPress={() => setOpen(!isOpen)}
-          style={styles.toggle}
-        />
-      )}
+      {said !== '' && <FoldedText text={said} named='notes' variant='small' />}
       {dropped.length > 0 && (
         <Text variant='small' tone='muted'>
-          Not this time: {clip(dropped.join(', '), FOLDED_LENGTH)}
+          Not this time: {clip(dropped.join(', '), LONGEST_LIST)}
         </Text>
       )}
       {isOtherBatch && earlier.ingredients.size > 0 && (
@@ -64,5 +50,4 @@ export default function LastTime({ lastTime: { session, revision, earlier, dropp
 const styles = StyleSheet.create({
   lastTime: { gap: 2, marginBottom: space.md, paddingLeft: space.gap, borderLeftWidth: 3, borderColor: colors.brand },
   about: { rowGap: 0 },
-  toggle: { alignSelf: 'flex-start', marginLeft: -space.sm, marginVertical: -space.xs },
 })

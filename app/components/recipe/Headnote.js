@@ -11,19 +11,20 @@ import Text from '../core/Text'
 const FOLDED_LENGTH = 130
 const isLong = text => text.length > FOLDED_LENGTH * 1.5 || text.split('\n', 5).length > 4
 
-function Extra({ field, text }) {
+/** A text that is cut short if it is long, with a button to read all of what it is `named`. Other props reach the Text. */
+export function FoldedText({ lead = '', text, named, ...props }) {
   const [isOpen, setOpen] = useState(false)
   const folds = isLong(text)
-  const shown = folds && !isOpen ? clip(text, FOLDED_LENGTH) : text
+  const title = isOpen ? 'Show less' : 'Read more'
   return (
     <View>
-      <Text selectable variant={field.prose ? 'body' : 'small'} tone={field.prose ? 'ink' : 'muted'}>
-        {field.prose ? shown : `${field.label}: ${shown}`}
+      <Text selectable {...props}>
+        {lead + (folds && !isOpen ? clip(text, FOLDED_LENGTH) : text)}
       </Text>
       {folds && (
         <Button
-          title={isOpen ? 'Show less' : 'Read more'}
-          label={`${isOpen ? 'Show less' : 'Read more'} of the ${field.label.toLowerCase()}`}
+          title={title}
+          label={`${title} of the ${named}`}
           variant='quiet'
           aria-expanded={isOpen}
           onPress={() => setOpen(!isOpen)}
@@ -40,8 +41,13 @@ export default function Headnote({ revision, style }) {
   if (!extras.length) return null
   return (
     <View style={[styles.headnote, style]}>
-      {extras.map(extra => (
-        <Extra key={extra.field.key} {...extra} />
+      {extras.map(({ field, text }) => (
+        <FoldedText
+          key={field.key}
+          text={text}
+          named={field.label.toLowerCase()}
+          {...(!field.prose && { lead: `${field.label}: `, variant: 'small', tone: 'muted' })}
+        />
       ))}
     </View>
   )

@@ -165,6 +165,15 @@ describe('keeping changes', () => {
     expect(amounts(planChanges(sweeter, r1.id, changes).next).slice(2)).toEqual(['12 g salt', '8 g honey'])
   })
 
+  test('changes follow a recipe that has been doubled since', () => {
+    const doubled = revise(first, ({ ingredients }) => ({
+      ingredients: ingredients.map(row => ({ ...row, quantity: row.name === 'salt' ? 22 : row.quantity * 2 })),
+    }))
+    const [kept, tried] = cookWetter(doubled, r1, true)
+    expect(amounts(tried)).toEqual(['500 g flour', '370 g water', '10 g salt'])
+    expect(amounts(currentRevision(kept))).toEqual(['1000 g flour', '740 g water', '22 g salt'])
+  })
+
   test('a variant’s changes stay in the variant', () => {
     const varied = addVariant(first, { ...r1, title: 'Rye' }, { parentRevisionId: r1.id, variantName: 'Rye' }, stamp())
     const [kept, made] = cookWetter(varied, varied.revisions[1], true)

@@ -3,6 +3,7 @@ import { compareRevisions } from '../compare/index.js'
 import { contentOf, cookingKey, headingOf, LIMITS, LISTS } from '../content/index.js'
 import { digestOf, fitDigest } from '../describe/index.js'
 import { addRevision, addTry, homeLineOf, revisionOf } from '../history/index.js'
+import { atOwnBatch, endsOf, formatAmount, scaleForAmount } from '../quantity/index.js'
 import { fold } from '../text/index.js'
 import { applyChanges, writtenRow } from './changes.js'
 import { correctCook } from './log.js'
@@ -27,10 +28,38 @@ function withGainedIds(base, cooked, current) {
   return { ...cooked, ingredients }
 }
 
+// Other apps write a third as 0.333.
+const SAME_FACTOR = 0.005
+
+/** The factor by which most amounts, and at least two, have grown since `base`; or 1. */
+function growthSince(base, current) {
+  const factors = base.ingredients
+    .map(row => [row, writtenRow(current, 'ingredients', row.id)])
+    .filter(([then, now]) => then.quantity && now?.quantity)
+    .map(([then, now]) => scaleForAmount([then], { quantity: endsOf(now)[1], unit: now.unit }))
+  const isShared = factor => {
+    const count = factors.filter(other => Math.abs(other / factor - 1) < SAME_FACTOR).length
+    return count > 1 && count * 2 > factors.length
+  }
+  return factors.find(factor => factor && isShared(factor)) ?? 1
+}
+
+/** The content with the amounts that the cook gave made to fit `current`, in case the whole recipe has been resized. */
+function atSizeOf(base, cooked, current) {
+  const growth = growthSince(base, current)
+  const ingredients = cooked.ingredients.map(row => {
+    const written = writtenRow(base, 'ingredients', row.id)
+    const isTheirs = !written || formatAmount(written, { exact: true }) !== formatAmount(row, { exact: true })
+    return isTheirs ? atOwnBatch(row, 1 / growth) : row
+  })
+  return { ...cooked, ingredients }
+}
+
 /** The line's current revision with the changes made to an older one carried over. Where both changed, the cook wins. */
 function carriedOver(document, base, cooked, current) {
   if (base === current) return cooked
-  const tried = addTry(document, withGainedIds(base, cooked, current), { parentRevisionId: base.id }, UNSAVED)
+  const fitted = withGainedIds(base, atSizeOf(base, cooked, current), current)
+  const tried = addTry(document, fitted, { parentRevisionId: base.id }, UNSAVED)
   const combine = choices => combineRevisions(tried, UNSAVED.newId(), current.id, choices)
   const { content } = combine(Object.fromEntries(combine().collisions.map(({ key }) => [key, 'left'])))
   return { ...contentOf(current), ...Object.fromEntries(LISTS.map(list => [list, content[list]])) }
