@@ -2,50 +2,82 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf } from '../../domain/history'
+import { cooksOf, revisionLabel, summaryOf, tastingsOf } from '../../domain/history'
 import { countOf, formatDate, isolate } from '../../domain/text'
 import { layout } from '../../style/layout'
-import Stars from '../core/Stars'
+import { space } from '../../style/tokens'
+import Icon from '../core/Icon'
+import Stars, { ratingLabel } from '../core/Stars'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import CookNotes from '../history/CookNotes'
+import { describeOrigin } from '../notes/describeCook'
 
 // Longer summaries are cut to two lines until pressed, so that the changes stay in sight.
 const SHORT_SUMMARY = 32
 
-/** A revision's summary, date, author and ratings. */
+/** A revision's rating, which unfolds into what was said of its cooks. */
+function Verdict({ document, revision }) {
+  const [isOpen, setOpen] = useState(false)
+  const { sessions, ratings, average } = cooksOf(document, revision.id)
+  if (!sessions.some(session => tastingsOf(session).length)) return null
+  const count = [average ? countOf(ratings.length, 'rating') : 'Not rated', describeOrigin(document, revision)]
+  const caption = count.filter(Boolean).join(', ')
+  return (
+    <>
+      <Touchable
+        label={[`Notes on ${revisionLabel(revision)}`, average && ratingLabel(average), caption]
+          .filter(Boolean)
+          .join(', ')}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+      >
+        <View style={styles.line}>
+          {average && <Stars rating={average} size={14} />}
+          <Text variant='caption' tone='muted' style={styles.facts}>
+            {caption}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant='label' tone='accent'>
+            Notes
+          </Text>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} tone='accent' />
+        </View>
+      </Touchable>
+      {isOpen && <CookNotes sessions={sessions} document={document} revisionId={revision.id} />}
+    </>
+  )
+}
+
+/** A revision's summary, date, author, rating and notes. */
 export default function RevisionFacts({ document, revision }) {
   const { locale } = useStore().services.device
-  const { ratings, average } = cooksOf(document, revision.id)
   const [isWhole, setWhole] = useState(false)
-  const summary = revision.changeSummary
+  const summary = summaryOf(document, revision)
   const isLong = summary.length > SHORT_SUMMARY
   const Frame = isLong ? Touchable : View
   return (
-    <Frame {...(isLong && { 'aria-expanded': isWhole, onPress: () => setWhole(!isWhole) })} style={styles.facts}>
-      <Text
-        variant={summary ? 'label' : 'small'}
-        tone={summary ? 'ink' : 'muted'}
-        numberOfLines={isLong && !isWhole ? 2 : undefined}
-      >
-        {summary || 'No summary'}
-      </Text>
-      <Text variant='caption' tone='muted'>
-        {formatDate(revision.createdAt, locale)}
-        {revision.authorLabel ? ` · ${isolate(revision.authorLabel)}` : ''}
-      </Text>
-      {average !== null && (
-        <View style={styles.ratings}>
-          <Stars rating={average} size={14} />
-          <Text variant='caption' tone='muted'>
-            {countOf(ratings.length, 'rating')}
-          </Text>
-        </View>
-      )}
-    </Frame>
+    <View style={styles.facts}>
+      <Frame {...(isLong && { 'aria-expanded': isWhole, onPress: () => setWhole(!isWhole) })}>
+        <Text
+          variant={summary ? 'label' : 'small'}
+          tone={summary ? 'ink' : 'muted'}
+          numberOfLines={isLong && !isWhole ? 2 : undefined}
+        >
+          {summary || 'No summary'}
+        </Text>
+        <Text variant='caption' tone='muted'>
+          {formatDate(revision.createdAt, locale)}
+          {revision.authorLabel ? ` · ${isolate(revision.authorLabel)}` : ''}
+        </Text>
+      </Frame>
+      <Verdict document={document} revision={revision} />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   facts: { flexShrink: 1 },
-  ratings: { ...layout.wrap, rowGap: 0, columnGap: 4 },
+  line: { ...layout.wrap, rowGap: 0, columnGap: space.xs },
 })

@@ -2,23 +2,30 @@ import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
-import { revisionLabel, revisionOf } from '../../domain/history'
+import { useStore } from '../../context/StoreContext'
+import { revisionLabel, revisionOf, scoreOf, tastingsOf } from '../../domain/history'
+import { furtherTastingsOf } from '../../domain/marks'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Stars, { ratingLabel } from '../core/Stars'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import { describeTasting } from '../notes/describeCook'
+import Tasting from '../notes/Tasting'
 
-/** A cook's notes, kept in sight while editing: `beside` the form, or pinned above it. */
+/** A cook's notes and tastings, kept in sight while editing: `beside` the form, or pinned above it. */
 export default function NotesAlongside({ document, session, beside }) {
+  const { device } = useStore().services
   const [open, setOpen] = useState(true)
   const typing = useKeyboardState(keyboard => keyboard.isVisible)
   const title = `Notes on ${revisionLabel(revisionOf(document, session.revisionId))}`
+  const score = scoreOf(session)
+  const further = furtherTastingsOf(session)
   return (
     <View style={[styles.panel, beside ? styles.beside : open && (typing ? styles.aboveKeyboard : styles.above)]}>
       <Touchable
-        label={session.rating ? `${title}, ${ratingLabel(session.rating)}` : title}
+        label={score ? `${title}, ${ratingLabel(score)}` : title}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         style={layout.row}
@@ -26,14 +33,20 @@ export default function NotesAlongside({ document, session, beside }) {
         <Text variant='label' style={layout.fill}>
           {title}
         </Text>
-        {session.rating && <Stars rating={session.rating} />}
+        {score && <Stars rating={score} />}
         <Icon name={open ? 'chevron-up' : 'chevron-down'} tone='ink' />
       </Touchable>
       {open && (
         <ScrollView tabIndex={0} contentContainerStyle={styles.notes}>
-          <Text variant='small' selectable>
-            {session.notes || 'Nothing was written down.'}
-          </Text>
+          {further.length > 0 ? (
+            tastingsOf(session).map(tasting => (
+              <Tasting key={tasting.id} tasting={tasting} caption={describeTasting(tasting, device)} selectable />
+            ))
+          ) : (
+            <Text variant='small' selectable>
+              {session.notes || 'Nothing was written down.'}
+            </Text>
+          )}
         </ScrollView>
       )}
     </View>
@@ -45,5 +58,5 @@ const styles = StyleSheet.create({
   above: { maxHeight: '28%' },
   aboveKeyboard: { maxHeight: '17%' },
   beside: { alignSelf: 'flex-start', width: 260, maxHeight: '90%', margin: space.lg, borderRadius: radius.card },
-  notes: { paddingBottom: space.md },
+  notes: { gap: space.sm, paddingBottom: space.md },
 })

@@ -4,19 +4,24 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { cookedAt, revisionLabel, revisionOf } from '../../domain/history'
+import { furtherTastingsOf } from '../../domain/marks'
 import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Button from '../core/Button'
-import Stars from '../core/Stars'
-import Text from '../core/Text'
+import { describeBatch, describeTasting } from '../notes/describeCook'
+import Tasting from '../notes/Tasting'
 import { byline } from './byline'
 
 const FOLDED_COOKS = 2
 const COOKS_AT_A_TIME = 20
-// More than fills four lines. `numberOfLines` alone would hide the rest only after laying it out.
-const FOLDED_LENGTH = 600
+const FOLDED_TASTINGS = 2
 const isLong = ({ notes }) => notes.length > 200 || notes.split('\n').length > 4
+
+function hasMore(session) {
+  const further = furtherTastingsOf(session)
+  return further.length > FOLDED_TASTINGS || [session, ...further].some(isLong)
+}
 
 const sortLatestFirst = sessions =>
   sessions
@@ -24,35 +29,48 @@ const sortLatestFirst = sessions =>
     .sort(([a], [b]) => b - a)
     .map(([, session]) => session)
 
-/** Cooks' ratings and notes, latest first, folded if many or long. Given the `document`, each names its revision. */
-export default function CookNotes({ sessions, document }) {
-  const { locale } = useStore().services.device
+function Cook({ session, origin, isOpen }) {
+  const { device } = useStore().services
+  const facts = [origin, describeBatch(session, device), byline(cookedAt(session), session.authorLabel, device.locale)]
+  const linesOf = tasting => (isLong(tasting) && !isOpen ? 4 : undefined)
+  const further = furtherTastingsOf(session).slice(0, isOpen ? undefined : FOLDED_TASTINGS)
+  return (
+    <View style={styles.cook}>
+      <Tasting tasting={session} caption={`Cooked ${facts.filter(Boolean).join(', ')}`} lines={linesOf(session)} />
+      {further.map((tasting, at) => (
+        <Tasting
+          key={at}
+          tasting={tasting}
+          caption={describeTasting(tasting, device)}
+          lines={linesOf(tasting)}
+          style={styles.further}
+        />
+      ))}
+    </View>
+  )
+}
+
+/**
+ * Cooks' ratings, notes and tastings, latest first, folded if many or long. Given the `document`, each names its
+ * revision, unless that is `revisionId`.
+ */
+export default function CookNotes({ sessions, document, revisionId }) {
   const [unfoldings, setUnfoldings] = useRecyclingState(0, [sessions[0]?.id])
   const latestFirst = useMemo(() => sortLatestFirst(sessions), [sessions])
   if (!sessions.length) return null
   const isOpen = unfoldings > 0
   const shown = latestFirst.slice(0, FOLDED_COOKS + unfoldings * COOKS_AT_A_TIME)
   const next = Math.min(sessions.length - shown.length, COOKS_AT_A_TIME)
-  const more = next > 0 ? `Show ${countOf(next, 'more cook')}` : !isOpen && shown.some(isLong) && 'Show the whole notes'
+  const more =
+    next > 0 ? `Show ${countOf(next, 'more cook')}` : !isOpen && shown.some(hasMore) && 'Show the whole notes'
+  const originOf = session =>
+    document && session.revisionId !== revisionId && revisionLabel(revisionOf(document, session.revisionId))
   const unfold = () => setUnfoldings(unfoldings + 1)
   const fold = () => setUnfoldings(0)
   return (
     <View style={styles.cooks}>
       {shown.map((session, at) => (
-        <View key={at}>
-          <View style={layout.wrap}>
-            {session.rating !== null && <Stars rating={session.rating} />}
-            <Text variant='caption' tone='muted'>
-              Cooked {document && `${revisionLabel(revisionOf(document, session.revisionId))}, `}
-              {byline(cookedAt(session), session.authorLabel, locale)}
-            </Text>
-          </View>
-          {session.notes !== '' && (
-            <Text variant='small' numberOfLines={isLong(session) && !isOpen ? 4 : undefined}>
-              {isOpen ? session.notes : session.notes.slice(0, FOLDED_LENGTH)}
-            </Text>
-          )}
-        </View>
+        <Cook key={at} session={session} origin={originOf(session)} isOpen={isOpen} />
       ))}
       {(more || isOpen) && (
         <View style={[layout.wrap, styles.more]}>
@@ -67,5 +85,7 @@ export default function CookNotes({ sessions, document }) {
 
 const styles = StyleSheet.create({
   cooks: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.rule },
+  cook: { gap: space.xs },
+  further: { paddingLeft: space.sm, borderLeftWidth: 2, borderColor: colors.rule },
   more: { marginLeft: -space.sm, marginVertical: -space.sm },
 })

@@ -19,7 +19,7 @@ export default observer(function NotesForm({ document, session, onSaved }) {
     <>
       <View style={[layout.row, styles.about]}>
         <Text variant='small' tone='muted' style={layout.fill}>
-          {describeCook(document, session, services.device.locale).join(' · ')}
+          {describeCook(document, session, services.device).join(' · ')}
         </Text>
         {notes.hasDraft(session) && (
           <Button title='Discard' label='Discard changes' variant='quiet' onPress={() => notes.askToDiscard(session)} />

@@ -15,7 +15,7 @@ const EXCERPT = 400
 
 export default observer(function SessionCard({ document, session, onOpen }) {
   const { notes, services } = useStore()
-  const [when, ...facts] = describeCook(document, session, services.device.locale)
+  const [when, ...facts] = describeCook(document, session, services.device)
   const status = notes.hasDraft(session) ? 'Unsaved changes' : session.state === 'awaiting_notes' && 'Awaiting notes'
   const excerpt = session.notes.trim().slice(0, EXCERPT)
   const label = [when, ...facts, session.rating && ratingLabel(session.rating), status, excerpt]

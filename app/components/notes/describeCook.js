@@ -1,10 +1,32 @@
-import { cookedAt, revisionLabel, revisionOf } from '../../domain/history'
-import { formatDateTime } from '../../domain/text'
+import { cookedAt, cooksOf, revisionLabel, revisionOf, scaleOf } from '../../domain/history'
+import { formatFactor } from '../../domain/quantity'
+import { formatDate, formatDateTime } from '../../domain/text'
+import { spanRevisions } from '../../domain/timeline'
 
-/** The phrases that tell one cook from another: when, from which revision and, if known, by whom. */
-export const describeCook = (document, session, locale) =>
-  [
-    formatDateTime(cookedAt(session), locale),
+/** "×½ batch", or nothing for the recipe's own. */
+export const describeBatch = (session, { decimalMark }) =>
+  scaleOf(session) !== 1 && `${formatFactor(scaleOf(session), decimalMark)} batch`
+
+/** The phrases that tell one cook from another: when, from which revision, how much and, if known, by whom. */
+export function describeCook(document, session, device) {
+  // Of a cook that was logged or moved later, only the day is known.
+  const isTimed = session.startedAt !== session.finishedAt && !session.firstFinishedAt
+  return [
+    (isTimed ? formatDateTime : formatDate)(cookedAt(session), device.locale),
     revisionLabel(revisionOf(document, session.revisionId)),
+    describeBatch(session, device),
     session.authorLabel,
   ].filter(Boolean)
+}
+
+/** "Tasted 3 Mar 2025 · Ana" */
+export const describeTasting = ({ tastedAt, name }, { locale }) =>
+  [`Tasted ${formatDate(tastedAt, locale)}`, name].filter(Boolean).join(' · ')
+
+/** Where a revision's cooks came from: "from r7" if all are other revisions', "counting r7" if some are, or nothing. */
+export function describeOrigin(document, revision) {
+  const ids = new Set(cooksOf(document, revision.id).sessions.map(({ revisionId }) => revisionId))
+  const hasOwn = ids.delete(revision.id)
+  const others = [...ids].map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
+  return others.length ? `${hasOwn ? 'counting' : 'from'} ${spanRevisions(others)}` : ''
+}

@@ -3,13 +3,17 @@ export { keepChanges, planChanges } from './keepChanges.js'
 export { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 export {
   areNotesEdited,
+  checkTasting,
   deleteTasting,
   draftNotes,
   draftTasting,
   isBlankOpinion,
   isNotesDraft,
+  isTastingDraft,
   noteCook,
+  readDay,
   saveTasting,
+  skipNotes,
 } from './notes.js'
 export { planReminders } from './planReminders.js'
 export { againstWritten, lastTimeOf, sinceLastTime } from './remarks.js'

@@ -1,6 +1,8 @@
+import { parseISO } from 'date-fns/parseISO'
 import * as v from 'valibot'
 
 import { furtherTastingsOf, seenOf, setMark } from '../marks/index.js'
+import { dayOf } from '../text/index.js'
 import { changeFinishedSession } from './sessions.js'
 
 const written = { notes: v.string(), rating: v.nullable(v.picklist([1, 2, 3, 4, 5])) }
@@ -10,7 +12,31 @@ const draftSchema = v.object({
   basis: v.object({ ...written, notedAt: v.nullable(date), supersedes: v.array(date) }),
 })
 
+const tastingDraftSchema = v.object({
+  ...written,
+  id: v.pipe(v.string(), v.uuid()),
+  name: v.string(),
+  tastedAt: date,
+  day: v.string(),
+  seen: v.array(date),
+})
+
 export const isNotesDraft = stored => v.is(draftSchema, stored)
+export const isTastingDraft = stored => v.is(tastingDraftSchema, stored)
+
+const FIRST_DAY = '1900-01-01'
+
+/** The time `at`, moved to a chosen `day` such as "2025-03-01" but never past `now`: `{ date }` or `{ problem }`. */
+export function readDay(day, at, now) {
+  const date = new Date(at)
+  if (day === dayOf(date)) return { date }
+  const chosen = parseISO(day)
+  if (Number.isNaN(chosen.getTime()) || day < FIRST_DAY)
+    return { problem: 'Give a day, a month and a four-digit year.' }
+  if (chosen > now) return { problem: 'That day hasn’t come yet.' }
+  date.setFullYear(chosen.getFullYear(), chosen.getMonth(), chosen.getDate())
+  return { date: date > now ? now : date }
+}
 
 /** What the notes form edits. Its `basis` is the session's notes as the cook first saw them. */
 export function draftNotes(session) {
@@ -37,6 +63,12 @@ export const noteCook = (document, sessionId, { notes, rating, basis }, stamp) =
     return value && saved.state !== 'noted' ? { ...saved, state: 'noted' } : saved
   })
 
+/** "Nothing to say": the cook awaits no notes any more, and can still be given some. */
+export const skipNotes = (document, sessionId) =>
+  changeFinishedSession(document, sessionId, session =>
+    session.state === 'noted' ? session : { ...session, state: 'noted' },
+  )
+
 /**
  * What the form of a further tasting edits: `{ id, name, tastedAt, rating, notes, seen }`. Without `tastingId` it is a
  * new one, dated now and under the author's name.
@@ -45,6 +77,15 @@ export function draftTasting(session, tastingId, { now, newId, authorLabel = '' 
   const tasting = furtherTastingsOf(session).find(({ id }) => id === tastingId)
   if (tasting) return { ...tasting, seen: seenOf(session, 'tasting', tastingId) }
   return { id: newId(), name: authorLabel, tastedAt: now.toISOString(), rating: null, notes: '', seen: [] }
+}
+
+/** A drafted tasting with its chosen `day`, as `{ problems }` by field and, if there are none, the `tasting` to save. */
+export function checkTasting({ day, ...draft }, now) {
+  const { date, problem } = readDay(day, draft.tastedAt, now)
+  const problems = { day: problem, notes: isBlankOpinion(draft) ? 'Give a rating or write a note.' : undefined }
+  return problems.day || problems.notes
+    ? { problems }
+    : { problems, tasting: { ...draft, tastedAt: date.toISOString() } }
 }
 
 /** Adds or edits a tasting. One with neither notes nor a rating is no tasting. */

@@ -1,3 +1,5 @@
+import { formatISO } from 'date-fns/formatISO'
+
 function formatter(options) {
   // Making an Intl formatter is slow on phones.
   const byLocale = new Map()
@@ -12,3 +14,6 @@ const DAY = { day: 'numeric', month: 'short', year: 'numeric' }
 /** Without a locale, both use the device's. */
 export const formatDate = formatter(DAY)
 export const formatDateTime = formatter({ ...DAY, hour: 'numeric', minute: '2-digit' })
+
+/** The day on the device's calendar, as "2025-03-01". */
+export const dayOf = when => formatISO(new Date(when), { representation: 'date' })

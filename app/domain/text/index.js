@@ -1,4 +1,4 @@
 export { countOf } from './countOf.js'
-export { formatDate, formatDateTime } from './dates.js'
+export { dayOf, formatDate, formatDateTime } from './dates.js'
 export { fromTo, isolate, isRightToLeft } from './direction.js'
 export { ascending, fold } from './fold.js'
