@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
 import { EXTRAS, ROW_NAMES } from '../domain/content'
-import { blankRow, checkForm, excessOf, isBlankRow, ROW_FIELDS, tagsOf } from '../domain/draft'
+import { blankRow, checkForm, excessOf, isBlankRow, ROW_FIELDS, splitUnit, tagsOf } from '../domain/draft'
 import { DraftRow } from './DraftRow'
 
 const keysOf = fields => fields.map(({ key }) => key)
@@ -22,14 +22,25 @@ export class DraftForm {
   target = null
   listProblems = {}
 
-  constructor({ details, ingredients, steps }, { decimalMark, newId, onChange }) {
+  constructor(form, { decimalMark, newId, onChange }) {
     Object.assign(this, { decimalMark, newId, onChange })
+    this.fill(form)
+    const lists = { ingredients: observableRef, steps: observableRef, hiddenDetails: observableRef }
+    makeAutoObservable(this, { ...lists, target: observableRef, listProblems: observableRef }, { autoBind: true })
+  }
+
+  fill({ details, ingredients, steps }) {
     this.details = new DraftRow(this, 'ingredients', details)
     this.ingredients = ingredients.map(row => new DraftRow(this, 'ingredients', row))
     this.steps = steps.map(row => new DraftRow(this, 'steps', row))
     this.hiddenDetails = keysOf(ROW_FIELDS.details.filter(({ key, sparse }) => sparse && !this.details.text(key)))
-    const lists = { ingredients: observableRef, steps: observableRef, hiddenDetails: observableRef }
-    makeAutoObservable(this, { ...lists, target: observableRef, listProblems: observableRef }, { autoBind: true })
+  }
+
+  /** Shows another form in this one's place, as after a paste or its Undo. */
+  replace(form) {
+    this.fill(form)
+    this.activeRow = null
+    this.changed()
   }
 
   get numbers() {
@@ -72,6 +83,13 @@ export class DraftForm {
     if (excess || row.problems[field]) row.showProblems({ ...row.problems, [field]: excess })
   }
 
+  /** "200g" typed as a quantity fills the unit. */
+  settleQuantity(row) {
+    const parts = row.typed.quantity && splitUnit(row.typed.quantity, this.decimalMark)
+    if (parts) row.type(parts)
+    return Boolean(parts)
+  }
+
   showAllDetails() {
     const [first] = this.hiddenDetails
     this.hiddenDetails = []
@@ -104,6 +122,7 @@ export class DraftForm {
   /** Return goes to the next field, the next row, and then a new one. A blank last ingredient leads to the steps. */
   advance(row, field) {
     if (field === 'newTags' && row.text(field).trim()) return this.addTypedTags()
+    if (field === 'quantity' && this.settleQuantity(row)) return this.focus(row, 'name')
     const fields = this.fieldsOf(row)
     const nextField = fields[fields.indexOf(field) + 1]
     if (nextField) return this.focus(row, nextField)
@@ -160,6 +179,7 @@ export class DraftForm {
 
   /** The content, if it can be saved. Otherwise null, with each problem shown and the first in focus. */
   check() {
+    this.ingredients.forEach(this.settleQuantity)
     const { content, problems } = checkForm(this.toPlain(), this.decimalMark)
     const byRowId = messagesByRow(problems)
     const rows = [this.details, ...this.ingredients, ...this.steps]

@@ -182,7 +182,7 @@ export class DraftStore {
     const parent = document && (revisionOf(document, parentRevisionId) ?? currentRevision(document))
     const form = formOf(content ?? parent, this.newId)
     const draft = this.makeDraft(document, form, { ...origin, parentRevisionId: parent?.id })
-    if (!parent) draft.form.focus(draft.form.details)
+    if (!parent && !content?.title) draft.form.focus(draft.form.details)
     return draft
   }
 

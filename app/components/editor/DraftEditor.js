@@ -6,9 +6,11 @@ import { revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
+import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
 import NotesAlongside from './NotesAlongside'
 import LeaveGuard from './LeaveGuard'
+import PasteSheet from './PasteSheet'
 import RowList from './RowList'
 import SaveSheet from './SaveSheet'
 
@@ -25,7 +27,12 @@ export default observer(function DraftEditor({ draft }) {
     <Screen
       title={parent ? 'Edit recipe' : 'New recipe'}
       subtitle={parent && `From ${revisionLabel(parent)}`}
-      actions={<Button title='Save' variant='primary' onPress={submit} style={styles.save} />}
+      actions={
+        <>
+          <PasteSheet draft={draft}>{button => <IconButton icon='content-paste' {...button} />}</PasteSheet>
+          <Button title='Save' variant='primary' onPress={submit} style={styles.save} />
+        </>
+      }
       wide={notesBeside}
     >
       <View style={[layout.fill, notesBeside && styles.sideBySide]}>

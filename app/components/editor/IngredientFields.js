@@ -26,8 +26,8 @@ export default observer(function IngredientFields({ row }) {
   return (
     <>
       <IngredientColumns
-        quantity={field('quantity', amountKeypad)}
-        unit={field('unit', { autoCorrect: false })}
+        quantity={field('quantity', { ...amountKeypad, takesLines: true, onBlur: () => row.form.settleQuantity(row) })}
+        unit={field('unit', { autoCorrect: false, takesLines: true })}
         name={field('name', { multiline: true })}
         texts={{ quantity: row.text('quantity'), unit: row.text('unit') }}
       />

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react'
+import { useEffect, useImperativeHandle, useRef } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 
 import Field from '../core/Field'
@@ -10,10 +10,27 @@ const selectAll = Platform.select({
   web: input => input.select(),
 })
 
-/** A Field that Return submits with the keyboard left up, even a `multiline` one, which grows with its text. */
-export default function SubmittingField({ ref, multiline = false, selectTextOnFocus, onFocus, inputStyle, ...props }) {
+/**
+ * A Field that Return submits with the keyboard left up, even a `multiline` one, which grows with its text. A one-line
+ * field that `takesLines` passes pasted lines to `onChangeText` with their breaks.
+ */
+export default function SubmittingField({ ref, takesLines, multiline = false, selectTextOnFocus, onFocus, inputStyle, ...props }) {
   const input = useRef(null)
   useImperativeHandle(ref, () => input.current)
+  const { onChangeText } = props
+  // A browser's one-line box would run pasted lines together.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || multiline || !takesLines) return undefined
+    const box = input.current
+    const keepLines = event => {
+      const text = event.clipboardData.getData('text').trim()
+      if (!text.includes('\n')) return
+      event.preventDefault()
+      onChangeText(text)
+    }
+    box.addEventListener('paste', keepLines)
+    return () => box.removeEventListener('paste', keepLines)
+  }, [multiline, onChangeText, takesLines])
   const handleFocus = () => {
     if (selectTextOnFocus) selectAll?.(input.current, props.value)
     onFocus?.()
@@ -21,7 +38,8 @@ export default function SubmittingField({ ref, multiline = false, selectTextOnFo
   return (
     <Field
       ref={input}
-      multiline={multiline}
+      // So would iOS's.
+      multiline={multiline || Boolean(takesLines && Platform.OS === 'ios')}
       selectTextOnFocus={selectTextOnFocus && !selectAll}
       onFocus={handleFocus}
       submitBehavior='submit'

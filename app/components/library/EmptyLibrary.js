@@ -1,8 +1,23 @@
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
 import EmptyState from '../core/EmptyState'
+import Icon from '../core/Icon'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import PasteSheet from '../editor/PasteSheet'
+
+const Tile = ({ icon, label, onPress }) => (
+  <Touchable label={label} onPress={onPress} style={styles.tile}>
+    <Icon name={icon} size={20} tone='ink' />
+    <Text variant='label' style={styles.label}>
+      {label}
+    </Text>
+  </Touchable>
+)
 
 export default function EmptyLibrary() {
   const { drafts, importing, shelf } = useStore()
@@ -18,8 +33,17 @@ export default function EmptyLibrary() {
       message='Write one down, cook it, change it. Every try is kept, so you can see what made it better.'
     >
       <Button title='New Recipe' icon='plus' variant='primary' onPress={() => drafts.open({})} />
-      <Button title='Import File' icon='tray-arrow-down' onPress={() => importing.pickAndImport()} />
+      <View style={styles.tiles}>
+        <PasteSheet>{button => <Tile icon='content-paste' {...button} />}</PasteSheet>
+        <Tile icon='tray-arrow-down' label='Import File' onPress={() => importing.pickAndImport()} />
+      </View>
       <Button title='Try a sample recipe' variant='quiet' busy={adding} onPress={addSample} />
     </EmptyState>
   )
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: space.gap },
+  tile: { flex: 1, alignItems: 'center', gap: space.xs, padding: space.md, borderRadius: radius.button, backgroundColor: colors.surface },
+  label: { textAlign: 'center' },
+})

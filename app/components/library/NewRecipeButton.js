@@ -1,30 +1,42 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { colors, radius, shadow, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
+import PasteSheet from '../editor/PasteSheet'
 
+/** The round +, with pasting beside it so that neither costs a tap on a menu. */
 export default function NewRecipeButton() {
   const { drafts } = useStore()
   return (
-    <Touchable label='New Recipe' onPress={() => drafts.open({})} style={styles.button}>
-      <Icon name='plus' size={30} tone='onAccent' />
-    </Touchable>
+    <View style={styles.buttons}>
+      <Touchable label='New Recipe' onPress={() => drafts.open({})} style={[styles.round, styles.plus]}>
+        <Icon name='plus' size={30} tone='onAccent' />
+      </Touchable>
+      <PasteSheet>
+        {button => (
+          <Touchable {...button} style={[styles.round, styles.paste]}>
+            <Icon name='content-paste' tone='ink' />
+          </Touchable>
+        )}
+      </PasteSheet>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  button: {
+  buttons: {
     position: 'absolute',
     zIndex: 1,
     right: space.lg,
     bottom: space.lg,
-    width: 56,
-    height: 56,
+    flexDirection: 'row-reverse',
     alignItems: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.brand,
-    boxShadow: shadow,
+    gap: space.md,
+    pointerEvents: 'box-none',
   },
+  round: { alignItems: 'center', borderRadius: radius.round, boxShadow: shadow },
+  plus: { width: 56, height: 56, backgroundColor: colors.brand },
+  paste: { width: 48, height: 48, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.page },
 })

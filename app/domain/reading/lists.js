@@ -1,11 +1,19 @@
 import { DIGIT } from './amounts.js'
 import { endsSentence, groupOf, markLines } from './lines.js'
-import { restoreEscapes } from './markup.js'
+import { anyOf, restoreEscapes } from './markup.js'
 import { readPlainIngredient } from './readIngredientLine.js'
 
 const isItem = line => line.mark === 'bullet' || line.mark === 'number'
 const isCapitals = text => text.length < 40 && /\p{Lu}{3}/u.test(text) && !/[\p{Ll}\d.!]/u.test(text)
 const join = (first, line) => `${first}${line.afterGap ? '\n\n' : '\n'}${line.written}`
+
+// Alone on a line, these name a part of a dish, and nothing that could be bought.
+const PART = new RegExp(
+  `^(?:the )?${anyOf(`dry wet dough batter filling toppings? sauce dressing marinade glaze frosting icing crust base streusel
+    crumble garnish coating cake levain soaker final_dough main_dough assembly teig vorteig hauptteig füllung belag soße guss
+    glasur boden außerdem`)}(?: ingredients| mix| mixture)?$`,
+  'i',
+)
 
 /** Gives `take` each line that is no heading, with its group. Returns the headings under which it added no `rows`. */
 function underHeadings(lines, headingOf, rows, take) {
@@ -43,6 +51,13 @@ export function ingredientsIn(allLines) {
   const isBulleted = lines.filter(isItem).length > lines.length / 3
   const isShouted = lines.every(line => !/\p{Ll}/u.test(line.text))
   const hasAmount = line => readPlainIngredient(line.text).quantity !== null
+  const mayHead = (line, next) =>
+    !line.mark && next && /^\p{Lu}[\p{L} -]{2,30}$/u.test(line.text) && !hasAmount(line) && hasAmount(next)
+  // Any word can be a heading where each of several paragraphs opens with one.
+  const openings = lines.flatMap((line, at) => (!at || line.afterGap ? [[line, lines[at + 1]]] : []))
+  const isInParts = openings.length > 1 && openings.every(([line, next]) => mayHead(line, next) && !next.afterGap)
+  const isBareHeading = line =>
+    !isBulleted && !line.mark && (PART.test(line.text) || (isInParts && (line.afterGap || line === lines[0])))
   const headingOf = (line, next) => {
     const named = groupOf(line)
     // A bold line with an amount is still an ingredient, and so is "Salt:" above "5 g".
@@ -52,6 +67,7 @@ export function ingredientsIn(allLines) {
         ? undefined
         : named
     if (!next || line.text.length > 40 || endsSentence(line.text)) return undefined
+    if (isBareHeading(line)) return line.text
     const standsOver = isItem(line) ? isItem(next) && next.indent > line.indent + 1 : isBulleted && isItem(next)
     return (standsOver || (!line.mark && !isShouted && isCapitals(line.text))) && !hasAmount(line)
       ? line.text

@@ -166,9 +166,15 @@ function amountLast(text) {
   return { amount, rest: name, notes, lastNote: after.replace(/^\./, '') }
 }
 
+/** A word joiner, which can't be seen. In shared text it marks where a name and a note start. */
+export const STARTS_PART = '\u2060'
+
+const MARKED = /^([^\u2060]*?) ?\u2060([^\u2060]+?)(?:, \u2060([^\u2060]+))?$/
+const DOTTED = /^([^·]*?) ?· ([^·]+?)(?: · ([^]+))?$/
+
 // "2 glugs · oil, good · for frying" sets the amount, name and note apart, so that nothing needs guessing.
-function setApart(text) {
-  const [, amountText, name, note = ''] = /^([^·]*?) ?· ([^·]+?)(?: · ([^]+))?$/.exec(text) ?? []
+function setApart(text, pattern) {
+  const [, amountText, name, note = ''] = pattern.exec(text) ?? []
   if (!name) return null
   const [, number = '', unit] = /^([\d¼-¾⅐-⅞](?:[\d¼-¾⅐-⅞./–]| 1\/16)*(?= |$))? ?([^]*)$/.exec(amountText)
   if (!number) return /^$|^\([^]*\)$/.test(unit) && { amount: { quantity: null }, unit: unit.slice(1, -1), name, note }
@@ -177,8 +183,9 @@ function setApart(text) {
   return amount && { amount, unit, name, note }
 }
 
-function partsOf(line) {
-  const apart = line.includes('· ') && setApart(line)
+function partsOf(written) {
+  const line = written.replaceAll(STARTS_PART, '')
+  const apart = (line !== written && setApart(written, MARKED)) || (line.includes('· ') && setApart(line, DOTTED))
   if (apart) return apart
   const text = line.replace(/\s+/g, ' ')
   const read = amountFirst(text) ?? unitFirst(text) ?? amountLast(line.replace(/\t+/g, ': ').replace(/\s+/g, ' '))

@@ -6,6 +6,7 @@ import { fieldOfLine, isFact, sectionOf, undecorated, yieldOf } from './labels.j
 import { endsSentence, groupOf, markLines } from './lines.js'
 import { ingredientsIn, stepsIn } from './lists.js'
 import { restoreEscapes } from './markup.js'
+import { inlineItems, unfolded } from './paragraph.js'
 import { readPlainIngredient } from './readIngredientLine.js'
 
 const MEASURES_TIME =
@@ -50,13 +51,6 @@ function takeDetail(read, line) {
   Object.assign(read, amount)
   return isWhole && parts.length === 1
 }
-
-// "Ingredients: 2 eggs, 200 g flour, milk"
-const inlineItems = text =>
-  text
-    .split(/[;、]|,(?!\d)(?![^()]{0,200}\))/)
-    .map(item => item.trim())
-    .filter(Boolean)
 
 /** Sets each line's `section` by the headings above it, and takes the details. The first section is 'top'. */
 function underSections(lines, read) {
@@ -192,7 +186,7 @@ const paragraphsOf = lines =>
 /** What a text says, before it is fitted to the limits. `isHeaded` tells whether a heading announced a list. */
 export function readParts(text) {
   const read = {}
-  const lines = underSections(markLines(text), read)
+  const lines = underSections(markLines(unfolded(text)), read)
   const of = section => lines.filter(line => line.section === section)
   const isHeaded = of('ingredients').length + of('steps').length > 0
   if (!read.title) takeTitle(lines, read)

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { contentIssues } from '../document/index.js'
-import { readRecipeText, writeRecipeText } from './index.js'
+import { pasteOver, readRecipeText, writeRecipeText } from './index.js'
 
 const SEEDED = { seed: 17, numRuns: 400 }
 
@@ -210,5 +210,65 @@ describe('as text to share', () => {
       }),
       SEEDED,
     )
+  })
+})
+
+test.each([
+  ['Dry\n200 g flour\nsalt\nWet\n2 eggs', ['Dry > 200|g|flour|', 'Dry > ||salt|', 'Wet > 2||eggs|']],
+  ['Sponge\n200 g flour\n\nCustard\n2 eggs', ['Sponge > 200|g|flour|', 'Custard > 2||eggs|']],
+  ['Salt\n200 g flour\nSoy sauce\n2 eggs', ['||Salt|', '200|g|flour|', '||Soy sauce|', '2||eggs|']],
+])('a bare heading is told from an ingredient in %j', (list, rows) => {
+  expect(outline(`Cake\n\n${list}\n\nMix it all and bake it for an hour.`).ingredients).toEqual(rows)
+})
+
+describe('a recipe in one paragraph', () => {
+  const STEPS = `${RUB} ${BAKE}`
+  test.each([
+    `Oat scones: 200 g oat flour, 2 eggs, beaten, salt. ${STEPS}`,
+    `Oat scones. You need 200 g oat flour, 2 eggs, beaten, and salt. ${STEPS}`,
+    `Oat scones\n200 g oat flour, 2 eggs, beaten, salt. ${STEPS}`,
+    `Oat scones Ingredients: 200 g oat flour, 2 eggs, beaten, salt Method: 1. ${RUB} 2. ${BAKE}`,
+  ])('%s', text => expect(outline(text)).toMatchObject(SCONES))
+
+  test('with its amounts in the sentences becomes steps, and no partial list', () => {
+    const steps = ['Rub 50 g butter into 200 g flour, then stir in an egg.', 'Leave it somewhere cold.', BAKE]
+    expect(outline(`Oat scones\n${steps.join(' ')}`)).toMatchObject({ title: 'Oat scones', ingredients: [], steps })
+  })
+})
+
+describe('pasted over a recipe', () => {
+  const row = (id, quantity, unit, name) => ({ id, quantity, unit, name, note: '' })
+  const parent = {
+    title: 'Soup',
+    tags: ['winter'],
+    servings: 4,
+    description: 'From the blue notebook.',
+    ingredients: [row('a', 2, '', 'onions (large)'), row('b', null, '', '3-4 garlic cloves'), row('c', 1 / 3, 'cup', 'rice')],
+    steps: [{ id: 'd', text: 'Simmer for 20 minutes, until soft.', timer: 20 }],
+  }
+  const shared = writeRecipeText(parent)
+  const visible = shared.replaceAll('\u2060', '')
+  const over = text => pasteOver(parent, readRecipeText(text))
+
+  test('shared lines are plain, however a name is worded', () => {
+    expect(visible).toContain('- 2 onions (large)\n- 3-4 garlic cloves\n- ⅓ cup rice')
+  })
+
+  test.each([shared, visible])('its own text changes nothing', text => expect(over(text)).toEqual(parent))
+
+  test.each([shared, visible])('an edit changes only what was edited', text => {
+    const [onions, ...others] = parent.ingredients
+    expect(over(text.replace('- 2 ', '- 3 ').replace('20', '25'))).toEqual({
+      ...parent,
+      ingredients: [{ ...onions, quantity: 3 }, ...others],
+      steps: [{ id: 'd', text: 'Simmer for 25 minutes, until soft.', timer: 20 }],
+    })
+  })
+
+  test('a greeting is no title, and what the text leaves out stays', () => {
+    expect(over('Hi love\nSoup\n\nMethod\nSimmer for 20 minutes, until soft.')).toEqual({
+      ...parent,
+      description: 'From the blue notebook.\n\nHi love',
+    })
   })
 })

@@ -1,5 +1,6 @@
 import { formatQuantity } from '../quantity/index.js'
 import { escapeMarkup, linesOf } from './markup.js'
+import { STARTS_PART } from './readIngredientLine.js'
 import { readParts } from './readRecipeText.js'
 
 // Each part is written in the plainest of its forms that reads back as it is. The last form always does.
@@ -33,7 +34,9 @@ function writeIngredient(row, options) {
   const plain = [number, unit, name].filter(Boolean).join(' ')
   const amount = number ? `${number} ${escaped(unit)}`.trim() : unit && `(${escaped(unit)})`
   const apart = [amount, escapeMarkup(name), ...(note ? [escaped(note)] : [])].join(' · ').trim()
-  const forms = note ? [`${plain}, ${note}`, `${plain} (${note})`, apart] : [plain, apart]
+  const words = [name, note].flatMap(text => (text ? STARTS_PART + text : [])).join(', ')
+  const marked = [number, unit, words].filter(Boolean).join(' ')
+  const forms = [...(note ? [`${plain}, ${note}`, `${plain} (${note})`] : [plain]), marked, apart]
   const readsBack = ({ ingredients: [read, more] }) =>
     !more && read?.unit === unit && read.name === name && read.note === note && formatQuantity(read, options) === number
   return within(

@@ -1,0 +1,2 @@
+export const loadReading = () => import('../domain/reading')
+export const loadCollection = () => import('../domain/collection')
