@@ -93,10 +93,11 @@ describe('the Android project', () => {
     expect(activity).toMatch(/fun onCreate.*LAUNCHED_FROM_HISTORY.*intent\.setData\(null\).*super\.onCreate/s)
   })
 
-  test('offers to open .json files', () => {
+  test('offers to open recipe files and collections', () => {
     expect(manifest('main')).toContain(
       '<action android:name="android.intent.action.VIEW"/><data android:scheme="content" android:mimeType="application/json"/>',
     )
+    expect(manifest('main')).toContain('android:mimeType="application/zip"')
   })
 })
 
@@ -124,9 +125,12 @@ describeIos('the iOS project', () => {
     expect(declared).toContain('<key>NSPrivacyTrackingDomains</key><array/>')
   })
 
-  test('opens .json files as copies', () => {
+  test('opens recipe files and collections as copies', () => {
     const info = xml('ios/Proofbook/Info.plist')
-    expect(info).toContain('<key>LSItemContentTypes</key><array><string>public.json</string></array>')
+    expect(info).toContain(
+      '<key>LSItemContentTypes</key><array><string>public.json</string><string>public.zip-archive</string>',
+    )
+    expect(info).toContain('<string>paprikarecipes</string>')
     expect(info).toContain('<key>LSSupportsOpeningDocumentsInPlace</key><false/>')
   })
 })

@@ -39,7 +39,8 @@ function recordingNavigator() {
  * restart or another tab would. `recipes` are stored first, and `services` replace the usual ones by name.
  */
 export function memoryDevice() {
-  const [folder, keys, reminders] = [memoryFolder(), new Map(), new Map()]
+  const external = new Map()
+  const [folder, keys, reminders] = [memoryFolder(external), new Map(), new Map()]
   async function launch({ recipes = [], services } = {}) {
     const root = new RootStore({
       recipes: new RecipeStore(folder),
@@ -57,7 +58,12 @@ export function memoryDevice() {
     await root.start()
     return root
   }
-  return { keys, reminders, launch }
+  /** A file as the picker gives it. */
+  function offer(name, ...pieces) {
+    external.set(`file:${name}`, new Blob(pieces))
+    return { uri: `file:${name}`, name }
+  }
+  return { keys, reminders, launch, offer }
 }
 
 /** Presses the button with this label on the question that `action` raises, and resolves as `action` does. */

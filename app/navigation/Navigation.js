@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 
 import CrashGuard from '../components/core/CrashGuard'
 import Overlays from '../components/core/Overlays'
+import MovingSheets from '../components/moving/MovingSheets'
 import { useStore } from '../context/StoreContext'
 import { navigationTheme } from '../style/themes'
 import { followOutsideLinks } from './followOutsideLinks'
@@ -38,6 +39,7 @@ export default function Navigation() {
             />
           ))}
         </Stack.Navigator>
+        <MovingSheets />
       </Overlays>
     </NavigationContainer>
   )

@@ -5,6 +5,7 @@ import ReminderChoice from '../components/cook/ReminderChoice'
 import Screen from '../components/core/Screen'
 import Segmented from '../components/core/Segmented'
 import AuthorField from '../components/settings/AuthorField'
+import BackupSection from '../components/settings/BackupSection'
 import SettingsLink from '../components/settings/SettingsLink'
 import SettingsSection from '../components/settings/SettingsSection'
 import { useStore } from '../context/StoreContext'
@@ -50,6 +51,7 @@ export default observer(function SettingsScreen() {
       >
         <AuthorField hideLabel value={values.authorLabel} onChangeText={authorLabel => settings.set({ authorLabel })} />
       </SettingsSection>
+      <BackupSection />
       <View>
         <SettingsLink
           icon='printer-outline'

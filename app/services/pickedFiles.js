@@ -13,3 +13,11 @@ export function takePickedFile(uri) {
   URL.revokeObjectURL(uri)
   return file
 }
+
+/** A Blob in the shape of `openExternal`. */
+export const externalBlob = blob => ({
+  name: blob.name,
+  size: blob.size,
+  slice: (start, end) => blob.slice(start, end),
+  close() {},
+})

@@ -2,10 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { Platform } from 'react-native'
 
 export const createPicker = () => ({
-  /** The chosen file's URI, or null. Any type is offered, since messengers and mail change them. */
+  /** The chosen files as `{ uri, name }`; none if it was cancelled. Any type is offered, since messengers change them. */
   async pick() {
-    // Android reads the original in place; a copy would take in a whole video before its size could be refused.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS === 'ios' })
-    return assets?.[0].uri ?? null
+    // Android's are copied one at a time, once their size is known.
+    const copyToCacheDirectory = Platform.OS === 'ios'
+    const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, copyToCacheDirectory })
+    return (assets ?? []).map(({ uri, name }) => ({ uri, name }))
   },
 })

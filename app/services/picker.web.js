@@ -4,7 +4,7 @@ import { holdPickedFile } from './pickedFiles'
 
 export const createPicker = () => ({
   async pick() {
-    const { assets } = await getDocumentAsync({ type: '*/*', base64: false })
-    return assets?.length ? holdPickedFile(assets[0]) : null
+    const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, base64: false })
+    return (assets ?? []).map(asset => ({ uri: holdPickedFile(asset), name: asset.name }))
   },
 })

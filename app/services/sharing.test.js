@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url'
 import { Share } from 'react-native'
 
 import { bread } from '../../test/builders'
+import { importOne } from '../../test/builders/otherApps'
 import { device } from '../../test/native/device'
 import { printer } from '../../test/native/print'
 import { safeFileName, writeDocument } from '../domain/document'
@@ -22,12 +23,12 @@ test('a shared recipe can be picked, imported and saved', async () => {
 
   device.pickNext(device.shared[0].text, 'DOC-2025.bin')
   const recipes = createRecipeStore()
-  await recipes.save(await recipes.importFile(await createPicker().pick()))
+  await recipes.save(await importOne(recipes, (await createPicker().pick())[0].uri))
   expect(await createRecipeStore().load(document.id)).toMatchObject(document)
 })
 
-test('a cancelled picker gives null', async () => {
-  expect(await createPicker().pick()).toBeNull()
+test('a cancelled picker gives no files', async () => {
+  expect(await createPicker().pick()).toEqual([])
 })
 
 test.each(['../../Bread', 'Rye [50%] #2 ^ {best}?', '🍞'.repeat(300), 'é'.repeat(300), '..', 'a\\b `c` %2F'])(

@@ -1,5 +1,8 @@
-async function shareFile({ name, text, mimeType }) {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
+async function shareFile({ name, text, pieces = [text], mimeType }) {
+  const parts = []
+  // A browser can keep a Blob's bytes on disk.
+  for await (const piece of pieces) parts.push(new Blob([piece]))
+  const href = URL.createObjectURL(new Blob(parts, { type: mimeType }))
   Object.assign(document.createElement('a'), { href, download: name }).click()
   // Safari reads the URL only once the cook has allowed the download.
   setTimeout(() => URL.revokeObjectURL(href), 300000)

@@ -3,6 +3,8 @@ import { action, makeObservable, observableRef, observableShallow, runInAction }
 
 import { STORED_KEYS } from './storedKeys'
 
+const IN_BACKUP = Object.keys(STORED_KEYS).filter(name => STORED_KEYS[name].inBackup)
+
 /** An observable object whose changes show at once and outlive the app. */
 class StoredValue {
   writes = new Mutex()
@@ -15,6 +17,17 @@ class StoredValue {
   async load() {
     const value = this.read(await this.keyValue.get(this.key))
     runInAction(() => (this.value = value))
+  }
+
+  toBackup() {
+    return this.value
+  }
+
+  /** Takes each backed-up field that hasn't been set here. */
+  restore(saved) {
+    const [usual, given] = [this.read(null), this.read(saved)]
+    const unset = Object.keys(usual).filter(field => this.value[field] === usual[field])
+    return this.change(Object.fromEntries(unset.map(field => [field, given[field]])))
   }
 
   change(fields) {
@@ -52,6 +65,18 @@ class StoredMap {
 
   get(key) {
     return this.entries.get(key)
+  }
+
+  toBackup() {
+    return Object.fromEntries(this.entries)
+  }
+
+  /** Adds each sound backed-up entry that isn't here. */
+  async restore(saved) {
+    for (const [key, stored] of Object.entries(saved)) {
+      const value = stored === null ? null : this.read(stored, key)
+      if (value !== null && !this.entries.has(key)) await this.commit(key, value)
+    }
   }
 
   /** The `[key, value]` pairs at `path` or under it, where "/" divides a key. */
@@ -106,6 +131,17 @@ export class DeviceStorage {
     const outcomes = await Promise.allSettled(Object.values(this).map(stored => stored.load()))
     const failure = outcomes.find(({ status }) => status === 'rejected')
     if (failure) throw failure.reason
+  }
+
+  /** What is declared `inBackup`, by name. */
+  toBackup() {
+    return Object.fromEntries(IN_BACKUP.map(name => [name, this[name].toBackup()]))
+  }
+
+  /** Adds from a backup's unchecked `saved` what is missing here, and changes nothing else. */
+  async restore(saved) {
+    for (const name of IN_BACKUP)
+      if (saved[name] && typeof saved[name] === 'object') await this[name].restore(saved[name])
   }
 
   /** Clears what is kept for a recipe, other tabs' entries too, and resolves to the function that puts it back. */

@@ -1,39 +1,104 @@
 import { Mutex } from 'async-mutex'
-import { makeAutoObservable, runInAction } from 'mobx'
+import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { Refusal } from '../domain/document'
 import { copyDocument, describeMerge, mergeDocuments } from '../domain/merge'
+import { BulkImport } from './BulkImport'
+import { Job } from './Job'
 
 const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
 const COPY = { value: 'copy', label: 'Import as copy' }
 
+async function firstTwo(results) {
+  const { value } = await results.next()
+  return [value, (await results.next()).value]
+}
+
+async function* chain(first, rest) {
+  try {
+    yield* first
+    yield* rest
+  } finally {
+    // Closes the file, if the import stops early.
+    await rest.return()
+  }
+}
+
 /** Recipe files coming in. */
 export class ImportStore {
   isWorking = false
+  /** While many recipes come in. */
+  job = null
+  /** What became of them, until it is closed. */
+  report = null
   // Two files for one recipe must not both find it missing.
   imports = new Mutex()
 
-  constructor({ documents, navigator, ownership, picker, recipes, stamp, ui }) {
-    makeAutoObservable(this, { imports: false }, { autoBind: true })
-    Object.assign(this, { documents, navigator, ownership, picker, recipes, stamp, ui })
+  constructor({ backup, device, documents, library, navigator, ownership, picker, recipes, stamp, ui }) {
+    makeAutoObservable(
+      this,
+      { imports: false, job: observableRef, report: observableRef, readAll: false },
+      { autoBind: true },
+    )
+    Object.assign(this, { backup, device, documents, library, navigator, ownership, picker, recipes, stamp, ui })
   }
 
   pickAndImport() {
     return this.ui.attempt('A file couldn’t be picked.', async () => {
-      const uri = await this.picker.pick()
-      if (uri) await this.importUri(uri)
+      const files = await this.picker.pick()
+      if (files.length) await this.importFiles(files)
     })
   }
 
   importUri(uri) {
-    return this.ui.attempt('The file couldn’t be imported.', async () => {
+    return this.importFiles([{ uri }])
+  }
+
+  /** One recipe opens, after any question about it. More than one come in with progress and a summary. */
+  importFiles(files) {
+    const take = async () => {
+      const results = this.readAll(files)
+      const [first, second] = await this.showWork(firstTwo(results))
+      if (second || first.device) await this.takeMany(chain([first, second].filter(Boolean), results))
+      else if (!first.refusal) await this.takeIn(first)
+      else if (!(first.refusal instanceof Refusal)) throw first.refusal
+      else await this.ui.ask({ title: 'Nothing was imported', message: first.refusal.message })
+    }
+    return this.ui.attempt('The file couldn’t be imported.', () => this.imports.runExclusive(take))
+  }
+
+  /** What `readRecipes` gives for each file in turn, after a `{ device }` for a backup. A failing file costs only itself. */
+  async *readAll(files) {
+    for (const [at, { uri, name }] of files.entries()) {
+      const overall = progress => (at + progress) / files.length
+      const devices = []
+      const onDevice = device => devices.push({ name, device: Object(device), progress: overall(0) })
       try {
-        await this.imports.runExclusive(async () => this.takeIn(await this.showWork(this.recipes.importFile(uri))))
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error
-        await this.ui.ask({ title: 'Nothing was imported', message: error.message })
+        for await (const result of this.recipes.importFile(uri, { name, now: this.stamp().now, onDevice })) {
+          yield* devices.splice(0)
+          yield { ...result, progress: overall(result.progress) }
+        }
+        yield* devices
+      } catch (refusal) {
+        yield { name, refusal, progress: overall(1) }
       }
-    })
+    }
+  }
+
+  async takeMany(results) {
+    this.job = new Job('Importing')
+    let report = null
+    try {
+      report = await new BulkImport(this, this.job).run(results)
+      // Once for all, since showing each recipe as it came would cost the whole list each time.
+      await this.library.load()
+    } finally {
+      runInAction(() => Object.assign(this, { job: null, report }))
+    }
+  }
+
+  closeReport() {
+    this.report = null
   }
 
   /** The Library shows a spinner until `work` settles. */
@@ -46,27 +111,27 @@ export class ImportStore {
     }
   }
 
-  async takeIn(incoming) {
+  async takeIn({ document: incoming, isForeign, hadPictures }) {
     const local = await this.documents.open(incoming.id)
-    const accepted = this.ownership.acceptImport(incoming, local)
-    const question = local ? questionAbout(local, incoming) : await this.addOrExplain(accepted)
+    const accepted = isForeign ? incoming : this.ownership.acceptImport(incoming, local)
+    const question = local ? questionAbout(local, incoming) : await this.addOrExplain(accepted, hadPictures)
     const choice = question && (await this.ui.ask(question))
     if (choice === MERGE.value) await this.askAndMerge(incoming)
     if (choice === COPY.value) await this.add(copyDocument(accepted, this.stamp(), { withSessions: true }))
   }
 
   // The store refuses to replace a file that it can't read, which a copy doesn't need to.
-  addOrExplain(incoming) {
-    return this.add(incoming).catch(error => ({
+  addOrExplain(incoming, hadPictures) {
+    return this.add(incoming, hadPictures).catch(error => ({
       title: 'This recipe couldn’t be added',
       message: error.message,
       choices: [COPY],
     }))
   }
 
-  async add(document) {
+  async add(document, hadPictures) {
     await this.showWork(this.documents.add(document))
-    this.show(document, `Imported “${document.title}”.`)
+    this.show(document, `Imported “${document.title}”${hadPictures ? ', without its pictures' : ''}.`)
   }
 
   async askAndMerge(incoming) {

@@ -66,7 +66,8 @@ export class PasteStore {
       const pasted = readPaste(lines.text, { newId: this.newId, list: isWhole ? undefined : row.list })
       const plain = form.toPlain()
       // The first pasted step is this one, rewritten.
-      const [first, ...steps] = field === 'text' && lines.replaces && before.trim() ? pasted.steps : [null, ...pasted.steps]
+      const [first, ...steps] =
+        field === 'text' && lines.replaces && before.trim() ? pasted.steps : [null, ...pasted.steps]
       const rewritten = each => (first && each.id === row.id ? { ...each, typed: { text: first.text } } : each)
       const base = { ...plain, steps: plain.steps.map(rewritten) }
       this.show(form, insertRows(base, row.id, { ...pasted, steps }, form), pasted)

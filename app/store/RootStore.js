@@ -1,3 +1,4 @@
+import { BackupStore } from './BackupStore'
 import { BatchStore } from './BatchStore'
 import { BookStore } from './BookStore'
 import { ChangeStore } from './ChangeStore'
@@ -11,6 +12,7 @@ import { ImportStore } from './ImportStore'
 import { LibraryStore } from './LibraryStore'
 import { NotesStore } from './NotesStore'
 import { OwnershipStore } from './OwnershipStore'
+import { PasteStore } from './PasteStore'
 import { PresetStore } from './PresetStore'
 import { PrintStore } from './PrintStore'
 import { ReminderStore } from './ReminderStore'
@@ -56,7 +58,20 @@ export class RootStore {
     this.compare = new ComparePreferencesStore()
     this.history = new HistoryStore({ documents, drafts, navigator, stamp, stored, ui })
     this.notes = new NotesStore({ documents, drafts, navigator, stamp, stored, ui })
-    this.importing = new ImportStore({ documents, navigator, ownership, picker, recipes, stamp, ui })
+    this.pasting = new PasteStore({ drafts, newId, ui })
+    this.backup = new BackupStore({ cooking, now, presets, recipes, sharing, stored, ui })
+    this.importing = new ImportStore({
+      backup: this.backup,
+      device,
+      library,
+      documents,
+      navigator,
+      ownership,
+      picker,
+      recipes,
+      stamp,
+      ui,
+    })
     this.printing = new PrintStore({ device, presets, printer: services.printing, settings, ui })
     const outgoing = { batches, cooking, device, documents, ownership, printing: this.printing, settings, sharing }
     this.sharing = new ShareStore({ ...outgoing, stamp, ui })

@@ -19,7 +19,9 @@ async function launch(recipes = []) {
 }
 
 async function take(root, file, ...labels) {
-  root.services.recipes.importFile = async () => readDocument(writeDocument(file))
+  root.services.recipes.importFile = async function* () {
+    yield { document: readDocument(writeDocument(file)) }
+  }
   const taking = root.importing.importUri('file')
   for (const label of labels) await answering(root, label)
   await taking

@@ -39,7 +39,11 @@ test('steps pasted over a step rewrite it, and a typed line break stays in the s
 
 test('a whole recipe pasted as a new one’s title fills the form', async () => {
   const { form, pasting } = await editor()
-  await pasting.type(form.details, 'title', 'Toast\nServes 2\nGood hot.\n\nIngredients\n2 slices bread\n\nMethod\nToast it.')
+  await pasting.type(
+    form.details,
+    'title',
+    'Toast\nServes 2\nGood hot.\n\nIngredients\n2 slices bread\n\nMethod\nToast it.',
+  )
   expect(form.check()).toMatchObject({
     title: 'Toast',
     servings: 2,

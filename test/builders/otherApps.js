@@ -28,3 +28,11 @@ export function paprikaFile(recipes) {
   const packed = recipe => gzipSync(strToU8(JSON.stringify(recipe)), { level: 1 })
   return zipSync(Object.fromEntries(recipes.map((recipe, at) => [`${at}.paprikarecipe`, packed(recipe)])), { level: 1 })
 }
+
+/** The first recipe that a RecipeStore reads from a file. Rejects with its refusal. */
+export async function importOne(store, uri) {
+  for await (const { document, refusal } of store.importFile(uri)) {
+    if (refusal) throw refusal
+    return document
+  }
+}

@@ -74,13 +74,22 @@ class FileSystemFile extends FileSystemPath {
     fs.writeFileSync(begin('write', this.uri, writeHalf), bytes)
   }
 
-  open() {
+  open(mode) {
     const { uri, size } = this
+    if (uri.startsWith('content:')) throw new Error(`File handle is not supported for ${uri}`)
     if (size === null) throw new Error('Unable to open a file handle: no such file')
     return {
       size,
       offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(Math.max(0, Math.min(length, size - this.offset)))
+        const descriptor = fs.openSync(begin('readPart', uri), 'r')
+        this.offset += fs.readSync(descriptor, bytes, 0, bytes.length, this.offset)
+        fs.closeSync(descriptor)
+        return bytes
+      },
       writeBytes(bytes) {
+        if (mode === 'r') throw new Error('File opened read-only')
         const put = (target, part) => {
           const descriptor = fs.openSync(target, 'r+')
           this.offset += fs.writeSync(descriptor, part, 0, part.length, this.offset)

@@ -14,7 +14,15 @@ const selectAll = Platform.select({
  * A Field that Return submits with the keyboard left up, even a `multiline` one, which grows with its text. A one-line
  * field that `takesLines` passes pasted lines to `onChangeText` with their breaks.
  */
-export default function SubmittingField({ ref, takesLines, multiline = false, selectTextOnFocus, onFocus, inputStyle, ...props }) {
+export default function SubmittingField({
+  ref,
+  takesLines,
+  multiline = false,
+  selectTextOnFocus,
+  onFocus,
+  inputStyle,
+  ...props
+}) {
   const input = useRef(null)
   useImperativeHandle(ref, () => input.current)
   const { onChangeText } = props

@@ -44,6 +44,13 @@ export default function EmptyLibrary() {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: space.gap },
-  tile: { flex: 1, alignItems: 'center', gap: space.xs, padding: space.md, borderRadius: radius.button, backgroundColor: colors.surface },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.surface,
+  },
   label: { textAlign: 'center' },
 })

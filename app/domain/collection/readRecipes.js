@@ -1,9 +1,27 @@
-import { decodeText, isId, readCollectedDocument, readFileBytes, Refusal, withDevice } from '../document/index.js'
+import {
+  decodeText,
+  isId,
+  readBackedUpDocument,
+  readCollectedDocument,
+  readFileBytes,
+  Refusal,
+  withDevice,
+} from '../document/index.js'
 import { fromOtherApp, fromText } from './foreignDocument.js'
 import { recipesIn } from './formats.js'
 import { dataInPage } from './html.js'
 import { DEVICE_ENTRY, DEVICE_KEY } from './writeCollection.js'
-import { bytesOf, COLLECTION_LIMITS, gunzip, isGzip, isZip, largerThan, listEntries, readEntry } from './zip.js'
+import {
+  bytesOf,
+  checkCollectionSize,
+  COLLECTION_LIMITS,
+  gunzip,
+  isGzip,
+  isZip,
+  largerThan,
+  listEntries,
+  readEntry,
+} from './zip.js'
 
 // Whatever has these is a recipe document, whole or broken, and is never read as anything else.
 const OWN_FIELDS = /"(?:formatVersion|currentRevisionId|parentRevisionId)"\s*:/
@@ -48,7 +66,7 @@ function* foreignRecipes(name, recipes, options) {
   for (const recipe of recipes) {
     const itsName = recipes.length > 1 && recipe.title ? `${name}: ${recipe.title}` : name
     try {
-      yield { name: itsName, document: fromOtherApp(recipe, options), hadPictures: recipe.hasPictures }
+      yield { name: itsName, document: fromOtherApp(recipe, options), isForeign: true, hadPictures: recipe.hasPictures }
     } catch (error) {
       yield orRefusal(itsName, error)
     }
@@ -58,7 +76,7 @@ function* foreignRecipes(name, recipes, options) {
 const tooMany = () => new Refusal('It holds more than 10,000 recipes.')
 
 /** The recipes in one file or entry that is no zip. */
-function* recipesInBytes(name, packed, { now, onDevice }) {
+function* recipesInBytes(name, packed, { now, onDevice, isBackup }) {
   const bytes = isGzip(packed) ? gunzip(packed) : packed
   if (isZip(bytes)) throw new Refusal('It is a zip file inside another. Unpack the outer one first.')
   if (signatureOf(bytes).startsWith('%PDF')) throw new Refusal('It is a PDF. Copy the recipe’s text and paste it.')
@@ -69,9 +87,9 @@ function* recipesInBytes(name, packed, { now, onDevice }) {
   if (onDevice && DEVICE_START.test(text)) onDevice(parseJson(text))
   else if (isPage) yield* foreignRecipes(name, recipesInPage(text), options)
   else if (OWN_FIELDS.test(text) || !/\S/.test(text) || text.includes('\0'))
-    yield { name, document: readCollectedDocument(text) }
+    yield { name, document: (isBackup ? readBackedUpDocument : readCollectedDocument)(text) }
   else if (JSON_START.test(text)) yield* foreignRecipes(name, recipesInJson(text), options)
-  else yield { name, document: fromText(text, options), hadPictures: false }
+  else yield { name, document: fromText(text, options), isForeign: true, hadPictures: false }
 }
 
 function recipesInJson(text) {
@@ -82,7 +100,7 @@ function recipesInJson(text) {
 }
 
 async function entriesOf(file) {
-  if (file.size > COLLECTION_LIMITS.bytes) throw new Refusal(`It ${largerThan(COLLECTION_LIMITS.bytes)}`)
+  checkCollectionSize(file.size)
   const entries = (await listEntries(file)).filter(({ name }) => LEAVES_ZIP.test(name) || !NO_ENTRY.test(name))
   if (entries.some(({ name }) => OFFICE_PART.test(name))) {
     throw new Refusal('It is a word processor’s file or the like. Copy the recipe’s text and paste it.')
@@ -116,7 +134,11 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
       if (LEAVES_ZIP.test(entry.name)) throw new Refusal('Its name points outside the zip file.')
       const bytes = await readEntry(file, entry)
       if (isPicture(bytes)) continue
-      for (const result of recipesInBytes(entry.name, bytes, { now, onDevice: takeDevice })) {
+      for (const result of recipesInBytes(entry.name, bytes, {
+        now,
+        onDevice: takeDevice,
+        isBackup: Boolean(backup),
+      })) {
         isEmpty = false
         yield { ...(backup && result.document ? restored(result, backup) : result), progress }
       }
@@ -129,8 +151,8 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
 }
 
 /**
- * The recipes in any file that Import takes, one at a time, as `{ name, document, hadPictures, progress }` or
- * `{ name, refusal, progress }`. `progress` runs up to 1. It throws only if the file itself can't be read from.
+ * The recipes in any file that Import takes, one at a time, as `{ name, document, isForeign, hadPictures, progress }`
+ * or `{ name, refusal, progress }`. `progress` runs up to 1. It throws only if the file itself can't be read from.
  *
  * `file` is a Blob, or any `{ name, size, slice(start, end) }` whose slices have `arrayBuffer()`. `onDevice` is given
  * what a backup holds for the device, unchecked, ahead of the recipes, which are then marked `isBackup`.

@@ -8,6 +8,11 @@ export const COLLECTION_LIMITS = { bytes: 500 * MB, recipes: 10000, entryBytes: 
 
 export const largerThan = (bytes, when = '') => `is larger than ${bytes / MB} MB${when}.`
 
+/** Refuses a file that is too large for anything that Import takes. */
+export function checkCollectionSize(size) {
+  if (size > COLLECTION_LIMITS.bytes) throw new Refusal(`It ${largerThan(COLLECTION_LIMITS.bytes)}`)
+}
+
 const cutShort = () => new Refusal('It is a zip file that is cut short or damaged.')
 const damaged = () => new Refusal('It is damaged, and can’t be unpacked.')
 const tooLarge = () => new Refusal(`It ${largerThan(COLLECTION_LIMITS.entryBytes, ' once unpacked')}`)

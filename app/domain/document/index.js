@@ -1,9 +1,9 @@
 export { deviceOf, isYours, setApart, withDevice, withoutDevice } from './device.js'
 export {
   decodeText,
+  readBackedUpDocument,
   readCollectedDocument,
   readDocument,
-  readDocumentFile,
   readFileBytes,
   readStoredDocument,
 } from './readDocument.js'

@@ -73,6 +73,13 @@ export function readStoredDocument(text) {
 /** `readDocument` for an entry of a collection, which may be larger than a file. */
 export const readCollectedDocument = text => toDocument(setApart(parseFields(text)).shared, LIMITS)
 
+// A backup's revisions carry their own titles, so one that relies on inheriting them is held to that limit.
+const BACKUP_LIMITS = { ...STORED_LIMITS, inherited: LIMITS.inherited }
+
+/** `readCollectedDocument` for a backup, which holds whatever a device could store. */
+export const readBackedUpDocument = text =>
+  withNumbersInRange(toDocument(setApart(parseFields(text)).shared, BACKUP_LIMITS))
+
 /** Reads a file from elsewhere, or throws a Refusal. */
 export function readDocument(text) {
   if (!fitsImportLimit(text)) throw tooLarge()
@@ -94,5 +101,3 @@ export async function readFileBytes(file) {
   if (bytes.length > LIMITS.importBytes) throw tooLarge()
   return bytes
 }
-
-export const readDocumentFile = async file => readDocument(decodeText(await readFileBytes(file)))

@@ -1,6 +1,6 @@
 import { bread, cooked, ingredient, newId, revise, setIngredient, step } from '../../../test/builders/index.js'
 import { LIMITS } from '../content/index.js'
-import { readDocument, readDocumentFile, readStoredDocument } from './readDocument.js'
+import { decodeText, readDocument, readFileBytes, readStoredDocument } from './readDocument.js'
 import { writeDocument } from './writeDocument.js'
 
 const REFUSAL = "This file isn't a recipe document this app can read."
@@ -203,12 +203,12 @@ describe('refuses', () => {
     ['Latin-1', Buffer.from(cleanText, 'latin1')],
     ['UTF-16', Buffer.from(`\ufeff${cleanText}`, 'utf16le')],
     ['UTF-16 without a mark', Buffer.from('{"formatVersion":1}', 'utf16le')],
-  ])('bytes in %s', async (_, bytes) => {
-    await expect(readDocumentFile(new Blob([bytes]))).rejects.toThrow(`${REFUSAL}\nIt isn't UTF-8 text.`)
+  ])('bytes in %s', (_, bytes) => {
+    expect(() => readDocument(decodeText(bytes))).toThrow(`${REFUSAL}\nIt isn't UTF-8 text.`)
   })
 
   test('a large file whose size was unknown', async () => {
     const file = { size: null, arrayBuffer: async () => new Uint8Array(LIMITS.importBytes + 1).fill(0xff).buffer }
-    await expect(readDocumentFile(file)).rejects.toThrow('larger than 5 MB')
+    await expect(readFileBytes(file)).rejects.toThrow('larger than 5 MB')
   })
 })

@@ -33,7 +33,10 @@ function listIn(sentence) {
   const list = rest.replace(LEAD_IN, '')
   const items = itemsOf(list)
   const counted = items.filter(item => takeAmount(item))
-  return counted.length >= 2 && counted.length * 2 >= items.length && items[0].split(' ').length < 7 && takeAmount(items[0])
+  return counted.length >= 2 &&
+    counted.length * 2 >= items.length &&
+    items[0].split(' ').length < 7 &&
+    takeAmount(items[0])
     ? { name, list }
     : null
 }

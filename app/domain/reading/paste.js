@@ -90,6 +90,9 @@ function detailsOver(content, pasted) {
  * comparison shows only what was changed. A detail or a whole list that the paste leaves out stays as it is.
  */
 export function pasteOver(content, pasted, parent = content) {
-  const lists = LISTS.filter(list => pasted[list].length).map(list => [list, rowsOver(list, parent[list], pasted[list])])
+  const lists = LISTS.filter(list => pasted[list].length).map(list => [
+    list,
+    rowsOver(list, parent[list], pasted[list]),
+  ])
   return { ...detailsOver(content, pasted), ...Object.fromEntries(lists) }
 }

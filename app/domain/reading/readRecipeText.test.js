@@ -243,7 +243,11 @@ describe('pasted over a recipe', () => {
     tags: ['winter'],
     servings: 4,
     description: 'From the blue notebook.',
-    ingredients: [row('a', 2, '', 'onions (large)'), row('b', null, '', '3-4 garlic cloves'), row('c', 1 / 3, 'cup', 'rice')],
+    ingredients: [
+      row('a', 2, '', 'onions (large)'),
+      row('b', null, '', '3-4 garlic cloves'),
+      row('c', 1 / 3, 'cup', 'rice'),
+    ],
     steps: [{ id: 'd', text: 'Simmer for 20 minutes, until soft.', timer: 20 }],
   }
   const shared = writeRecipeText(parent)

@@ -1,4 +1,4 @@
-import { readDocumentFile } from '../../domain/document'
+import { loadCollection } from '../readers'
 import { LibraryIndex } from './LibraryIndex'
 import { RecipeFiles } from './RecipeFiles'
 
@@ -10,7 +10,7 @@ import { RecipeFiles } from './RecipeFiles'
  * - `weigh(names)` → a number to which each of those files that exists adds; without `names`, all files do.
  * - `readIndex()`, `writeIndex(text)`, `appendIndex(text)` and `removeIndex()`, for one text kept outside the folder.
  * - `exclusively(work)` runs `work` while nobody else, in any tab, uses the folder.
- * - `withExternal(uri, work)` gives `work` a `{ size, arrayBuffer() }` for a file that the cook chose.
+ * - `openExternal(uri, checkSize)` → `{ name, size, slice(start, end), close() }` for a file that the cook chose.
  * - Where several tabs share the folder, `announce(id)` and `onAnnounced(listener)`.
  */
 export class RecipeStore {
@@ -57,9 +57,15 @@ export class RecipeStore {
     })
   }
 
-  /** The document in a file from elsewhere, checked but not saved. */
-  importFile(uri) {
-    return this.folder.withExternal(uri, readDocumentFile)
+  /** The recipes in a file from elsewhere as `readRecipes` gives them: checked, but not saved. */
+  async *importFile(uri, { name, ...options } = {}) {
+    const { checkCollectionSize, readRecipes } = await loadCollection()
+    const file = await this.folder.openExternal(uri, checkCollectionSize)
+    try {
+      yield* readRecipes({ ...file, name: name ?? file.name }, options)
+    } finally {
+      file.close()
+    }
   }
 
   /** Calls `listener(id)` when another tab has changed that recipe. Returns the way to stop. */

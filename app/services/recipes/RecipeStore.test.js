@@ -6,6 +6,7 @@ import { Mutex } from 'async-mutex'
 import { IDBFactory } from 'fake-indexeddb'
 
 import { bread, cooked, newId, revise, setIngredient } from '../../../test/builders'
+import { importOne } from '../../../test/builders/otherApps'
 import { device } from '../../../test/native/device'
 import { LIMITS } from '../../domain/content'
 import { writeDocument, withDevice } from '../../domain/document'
@@ -134,7 +135,7 @@ describe.each(Object.entries({ phone, browser, memory }))('RecipeStore on the %s
   describe('importing', () => {
     test('gives the document and saves nothing', async () => {
       const other = bread({ title: 'Crème brûlée' })
-      expect(await store.importFile(platform.offer(`\ufeff${writeDocument(other)}`))).toEqual(other)
+      expect(await importOne(store, platform.offer(`\ufeff${writeDocument(other)}`))).toEqual(other)
       expect(await titles(store)).toEqual(['Brot 🍞'])
     })
 
@@ -143,7 +144,7 @@ describe.each(Object.entries({ phone, browser, memory }))('RecipeStore on the %s
       ['over 5 MB', Buffer.alloc(LIMITS.importBytes + 1, ' '), 'It is larger than 5 MB.'],
       ['empty', '', 'It is empty.'],
     ])('refuses a file that is %s', async (_, content, reason) => {
-      await expect(store.importFile(platform.offer(content))).rejects.toThrow(
+      await expect(importOne(store, platform.offer(content))).rejects.toThrow(
         `This file isn't a recipe document this app can read.\n${reason}`,
       )
     })

@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex'
 import { Directory, File, Paths } from 'expo-file-system'
 
+import { openExternal } from './externalFile'
+
 async function textOf(file) {
   if (!file.exists) return null
   // iOS throws on a file cut inside a character, which has to read as damage and not as failing storage.
@@ -20,15 +22,6 @@ async function append(file, text) {
     handle.writeBytes(new TextEncoder().encode(text))
   } finally {
     handle.close()
-  }
-}
-
-// iOS hands over "Open with" as a copy in the app's own Inbox, and leaves it there for good.
-function dropInboxCopy(file) {
-  try {
-    if (file.uri.includes('/Inbox/')) new File(Paths.document, 'Inbox', file.name).delete()
-  } catch {
-    // It was another app's Inbox, or the copy stays; the import is unaffected.
   }
 }
 
@@ -63,13 +56,6 @@ export function openFolder() {
     appendIndex: text => append(index, text),
     removeIndex: () => discard(index),
     exclusively: work => mutex.runExclusive(work),
-    async withExternal(uri, work) {
-      const file = new File(uri)
-      try {
-        return await work(file)
-      } finally {
-        dropInboxCopy(file)
-      }
-    },
+    openExternal,
   }
 }

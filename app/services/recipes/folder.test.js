@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url'
 import { Platform } from 'react-native'
 
 import { bread, cooked, revise, setIngredient } from '../../../test/builders'
+import { importOne } from '../../../test/builders/otherApps'
 import { device } from '../../../test/native/device'
 import { LIMITS } from '../../domain/content'
 import { writeDocument } from '../../domain/document'
@@ -12,21 +13,21 @@ import { createRecipeStore } from './'
 test('a file over 5 MB is refused without being read', async () => {
   const uri = device.receive(Buffer.alloc(LIMITS.importBytes + 1))
   device.onOperation = jest.fn()
-  await expect(createRecipeStore().importFile(uri)).rejects.toThrow('larger than 5 MB')
+  await expect(importOne(createRecipeStore(), uri)).rejects.toThrow('larger than 5 MB')
   expect(device.onOperation).not.toHaveBeenCalledWith('read', expect.anything())
 })
 
 test('"Open with" reads a file of any name, and leaves no copy of it in the app', async () => {
   const document = bread()
   const uri = device.receive(writeDocument(document), "Nan's pain d'épices #2 (100%).json")
-  expect(await createRecipeStore().importFile(uri)).toEqual(document)
+  expect(await importOne(createRecipeStore(), uri)).toEqual(document)
   const [folder, left] = Platform.OS === 'ios' ? [['documents', 'Inbox'], 0] : [['other-app'], 1]
   expect(fs.readdirSync(device.path(...folder))).toHaveLength(left)
 })
 
 test("a file in another app's Inbox is left alone", async () => {
   const uri = device.put(['mail', 'Inbox', 'Bread.json'], writeDocument(bread()))
-  await createRecipeStore().importFile(uri)
+  await importOne(createRecipeStore(), uri)
   expect(fs.existsSync(fileURLToPath(uri))).toBe(true)
 })
 

@@ -1,6 +1,6 @@
 import { createStore, get, keys, promisifyRequest } from 'idb-keyval'
 
-import { takePickedFile } from '../pickedFiles'
+import { externalBlob, takePickedFile } from '../pickedFiles'
 
 const NAME = 'proofbook-recipes'
 // The index is a run of records, `.index` and then numbered ones, so that adding to it rewrites nothing.
@@ -69,7 +69,7 @@ export function openFolder() {
       }),
     removeIndex: () => change(files => files.delete(indexRecords())),
     exclusively: work => navigator.locks.request(NAME, work),
-    withExternal: async (uri, work) => work(takePickedFile(uri)),
+    openExternal: async uri => externalBlob(takePickedFile(uri)),
     announce: id => channel.postMessage(id),
     onAnnounced(listener) {
       const hear = ({ data }) => listener(data)

@@ -1,6 +1,7 @@
 import fs from 'node:fs'
 
 import { bread, cooked, revise, setIngredient } from '../../../test/builders'
+import { importOne } from '../../../test/builders/otherApps'
 import { device } from '../../../test/native/device'
 import { writeDocument } from '../../domain/document'
 import { summarizeDocument } from '../../domain/library'
@@ -25,7 +26,7 @@ const WRITING_FAULTS = {
   'by half, then for good': since => (since === 0 ? 'half' : since > 0 && 'fail'),
 }
 
-const importing = (store, document) => store.importFile(device.receive(writeDocument(document)))
+const importing = (store, document) => importOne(store, device.receive(writeDocument(document)))
 
 const ACTIONS = {
   'a first save': { before: null, after: original, run: store => store.save(original) },

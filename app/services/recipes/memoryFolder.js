@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex'
 
+import { externalBlob } from '../pickedFiles'
+
 /** A folder for RecipeStore that lives in memory. `external` maps a URI to the Blob that can be imported from it. */
 export function memoryFolder(external = new Map()) {
   const files = new Map()
@@ -33,6 +35,6 @@ export function memoryFolder(external = new Map()) {
       index = null
     },
     exclusively: work => mutex.runExclusive(work),
-    withExternal: async (uri, work) => work(external.get(uri)),
+    openExternal: async uri => externalBlob(external.get(uri)),
   }
 }

@@ -1,0 +1,97 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { countOf } from '../../domain/text'
+import { layout } from '../../style/layout'
+import { colors, radius, space } from '../../style/tokens'
+import Button from '../core/Button'
+import ProgressBar from '../core/ProgressBar'
+import Sheet from '../core/Sheet'
+import Text from '../core/Text'
+
+const Progress = observer(function Progress({ job }) {
+  const words = countOf(job.count, 'recipe')
+  return (
+    <>
+      <ProgressBar label={job.title} done={Math.round(job.progress * 100)} total={100} words={words} />
+      <Button title='Cancel' onPress={job.cancel} />
+    </>
+  )
+})
+
+const COUNTS = { added: 'Added', merged: 'Merged', copied: 'Added as copies', alreadyHere: 'Already here' }
+
+function byCause(skipped) {
+  const names = new Map(skipped.map(({ cause }) => [cause, []]))
+  for (const { name, cause } of skipped) names.get(cause).push(name)
+  return [...names]
+}
+
+function titleOf({ added, merged, copied, isRestored, isStopped }) {
+  if (isStopped) return 'Import stopped'
+  if (isRestored) return 'Backup restored'
+  return added + merged + copied ? 'Import finished' : 'Nothing was imported'
+}
+
+const remarksOn = ({ isRestored, isStopped, notesKept, withPictures }) =>
+  [
+    isStopped && 'What came in is whole. Import the same files again to finish.',
+    isRestored && 'Presets and books are back, and so is each setting that you hadn’t changed here.',
+    withPictures > 0 && `The pictures of ${countOf(withPictures, 'recipe')} were left behind.`,
+    notesKept.length > 0 &&
+      `Your notes differ from the file’s in ${notesKept.map(title => `“${title}”`).join(', ')}. Yours were kept, and what the file says was added as another tasting.`,
+  ].filter(Boolean)
+
+function Report({ report, onClose }) {
+  const counts = [
+    ...Object.entries(COUNTS).map(([key, label]) => [label, report[key]]),
+    ['Skipped', report.skipped.length],
+  ]
+  return (
+    <Sheet visible title={titleOf(report)} onClose={onClose}>
+      <View style={styles.counts}>
+        {counts
+          .filter(([label, count]) => count > 0 || label === COUNTS.added)
+          .map(([label, count]) => (
+            <View key={label} role='group' accessible aria-label={`${label}: ${count}`} style={layout.row}>
+              <Text style={layout.fill}>{label}</Text>
+              <Text variant='strong'>{count}</Text>
+            </View>
+          ))}
+      </View>
+      {remarksOn(report).map(remark => (
+        <Text key={remark} variant='small' tone='muted'>
+          {remark}
+        </Text>
+      ))}
+      {byCause(report.skipped).map(([cause, names]) => (
+        <View key={cause}>
+          <Text variant='label'>Skipped: {names.join(', ')}</Text>
+          <Text variant='small' tone='muted'>
+            {cause}
+          </Text>
+        </View>
+      ))}
+      <Button title='Done' variant='primary' onPress={onClose} />
+    </Sheet>
+  )
+}
+
+/** An import's or a backup's progress, and an import's summary. A file can be opened over any screen. */
+export default observer(function MovingSheets() {
+  const { backup, importing, ui } = useStore()
+  const job = importing.job ?? backup.job
+  if (job) {
+    return (
+      <Sheet visible={!ui.question && !job.isCancelled} title={job.title} onClose={job.cancel}>
+        <Progress job={job} />
+      </Sheet>
+    )
+  }
+  return importing.report && <Report report={importing.report} onClose={importing.closeReport} />
+})
+
+const styles = StyleSheet.create({
+  counts: { gap: space.sm, padding: space.lg, borderRadius: radius.card, backgroundColor: colors.surface },
+})
