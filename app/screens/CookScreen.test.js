@@ -19,7 +19,7 @@ test('a tick touches no file, renders only its row and the progress bar, and sur
   device.onOperation = jest.fn()
   await press('10 g salt', 'checkbox')
   stop()
-  expect(rendered.sort()).toEqual(['observerCookProgress', 'observerIngredientRow', 'observerTickableRow'])
+  expect(rendered.sort()).toEqual(['observerCookProgress', 'observerCookRow', 'observerIngredientRow'])
   expect(device.onOperation).not.toHaveBeenCalled()
 
   await renderApp({ route: ['Recipe', { recipeId: recipe.id }] })
