@@ -109,7 +109,7 @@ export class HistoryStore {
 
   setKeeper(document, revision, isPinned) {
     const label = revisionLabel(revision)
-    return this.mark(
+    return this.store(
       document,
       stored => (isPinned ? pinKeeper : unpinKeeper)(stored, revision.id, this.stamp()),
       () => this.ui.toast(isPinned ? `${label} is the keeper.` : `${label} is no longer the keeper.`),
@@ -118,7 +118,7 @@ export class HistoryStore {
 
   /** `typed` has a `name`, a `summary`, both or neither. */
   relabel(document, revision, typed) {
-    return this.mark(document, stored => relabelRevision(stored, revision.id, typed, this.stamp()))
+    return this.store(document, stored => relabelRevision(stored, revision.id, typed, this.stamp()))
   }
 
   startVariant(document, revision, name) {
@@ -128,7 +128,7 @@ export class HistoryStore {
   }
 
   keepAsVariant(document, head, name) {
-    return this.mark(
+    return this.store(
       document,
       stored => keepAsVariant(stored, head.id, name, this.stamp()),
       saved => {
@@ -139,18 +139,23 @@ export class HistoryStore {
   }
 
   renameVariant(document, line, name) {
-    return this.mark(document, stored => renameVariant(stored, line.id, name, this.stamp()))
+    return this.store(document, stored => renameVariant(stored, line.id, name, this.stamp()))
   }
 
   /** With no `formerName`, what was the main recipe stays only in the history. */
   makeMain(document, line, formerName) {
-    return this.save(document, `“${line.name}” is now the main recipe,`, stored =>
-      makeMain(stored, line.id, { formerName }, this.stamp()),
+    return this.store(
+      document,
+      stored => makeMain(stored, line.id, { formerName }, this.stamp()),
+      saved => {
+        this.show(saved, currentRevision(saved))
+        this.ui.toast(`“${line.name}” is now the main recipe.`)
+      },
     )
   }
 
   putAway(document, line) {
-    return this.mark(
+    return this.store(
       document,
       stored => putAway(stored, line.id, this.stamp()),
       saved => {
@@ -162,11 +167,11 @@ export class HistoryStore {
   }
 
   bringBack(document, line) {
-    return this.mark(document, stored => bringBack(stored, line.id, this.stamp()))
+    return this.store(document, stored => bringBack(stored, line.id, this.stamp()))
   }
 
-  /** Stores a change that makes no revision, and resolves to whether it could. */
-  mark({ id }, change, then) {
+  /** Stores a change, calls `then` with the result, and resolves to whether it could. */
+  store({ id }, change, then) {
     return this.ui.attempt('That couldn’t be saved.', async () => {
       const saved = await this.documents.update(id, change)
       then?.(saved)

@@ -8,9 +8,9 @@ export function headsOf(revisions) {
   return revisions.filter(revision => !parents.has(revision.id))
 }
 
-/** The ids of these revisions and of all that they descend from, through either parent. */
-export function ancestryOf(document, ...revisionIds) {
-  const found = new Set(revisionIds)
+/** The ids of a revision, or of a list of them, and of all that they descend from, through either parent. */
+export function ancestryOf(document, revisionIds) {
+  const found = new Set([revisionIds].flat())
   for (const id of found) parentIdsOf(revisionOf(document, id)).forEach(parentId => found.add(parentId))
   return found
 }

@@ -1,5 +1,5 @@
 import { isId, markOf, marksOf } from '../marks/index.js'
-import { ancestryOf, headsOf } from './ancestry.js'
+import { ancestryOf, headsOf, parentIdsOf } from './ancestry.js'
 import { revisionOf, titleAt } from './lookup.js'
 import { byCreation } from './order.js'
 
@@ -7,26 +7,33 @@ import { byCreation } from './order.js'
 const savedIn = ({ variantId }) =>
   typeof variantId === 'string' && isId(variantId.toLowerCase()) ? variantId.toLowerCase() : null
 
+/** Whether a revision goes along when its parent moves to a variant, even if it was saved elsewhere meanwhile. */
+export const followsParent = (revision, parent) =>
+  Boolean(parent) && !revision.mergedRevisionId && savedIn(revision) === savedIn(parent)
+
 /** Revisions by the id of their line, which is null for the main line. That one is first, and never empty. */
-function groupByLine({ revisions }, moved) {
+function groupByLine(document, marked) {
+  const { revisions } = document
   const [first] = revisions.filter(({ parentRevisionId }) => !parentRevisionId).sort(byCreation)
   const mainId = savedIn(first)
+  const moved = new Map(marked)
   const groups = new Map([[null, []]])
   for (const revision of revisions) {
+    const parent = moved.has(revision.parentRevisionId) && revisionOf(document, revision.parentRevisionId)
+    if (followsParent(revision, parent) && !moved.has(revision.id)) moved.set(revision.id, moved.get(parent.id))
     const savedId = savedIn(revision)
     const id = moved.get(revision.id) ?? (savedId === mainId ? null : savedId)
     if (!groups.has(id)) groups.set(id, [])
     groups.get(id).push(revision)
   }
-  return groups.get(null).length ? groups : groupByLine({ revisions }, new Map())
+  return groups.get(null).length ? groups : groupByLine(document, [])
 }
 
 // A line can go on by way of another, as in a file from an app that knows no lines. What it went on from is no head.
 function headsWithin(document, revisions) {
   const heads = headsOf(revisions)
   if (heads.length < 2) return heads
-  const parentIds = heads.flatMap(({ parentRevisionId, mergedRevisionId }) => [parentRevisionId, mergedRevisionId])
-  const behind = ancestryOf(document, ...parentIds.filter(Boolean))
+  const behind = ancestryOf(document, heads.flatMap(parentIdsOf))
   return heads.filter(({ id }) => !behind.has(id)).sort(byCreation)
 }
 

@@ -1,12 +1,15 @@
-import { MARK_LIMITS, setMark } from '../marks/index.js'
+import { MARK_LIMITS, markOf, setMark } from '../marks/index.js'
 import { fold } from '../text/index.js'
+import { clip } from '../words/index.js'
 import { addRevision } from './addRevision.js'
 import { ancestryOf } from './ancestry.js'
 import { isKeeper, pinKeeper } from './labels.js'
-import { lineName, lineOf, linesOf, mainLineOf, withMainCurrent } from './lines.js'
+import { followsParent, lineName, lineOf, linesOf, mainLineOf, withMainCurrent } from './lines.js'
 import { revisionOf } from './lookup.js'
 
 const tidy = name => name.trim().replace(/\s+/g, ' ')
+// A name can be longer than a summary.
+const quoted = name => `“${clip(tidy(name), 80)}”`
 
 /** Why a variant can't have this name, or null. `variantId` is the one that is being renamed. */
 export function checkVariantName(document, name, variantId) {
@@ -30,24 +33,32 @@ export function addVariant(document, content, origin, stamp) {
   return addRevision(named, content, { ...origin, variantId }, stamp)
 }
 
+const startOf = (parentRevisionId, variantName) => ({
+  parentRevisionId,
+  variantName,
+  changeSummary: `Started ${quoted(variantName)}`,
+})
+
 /** Starts a variant whose first revision reads as this one does. */
-export function startVariant(document, revisionId, variantName, stamp) {
-  const origin = { parentRevisionId: revisionId, variantName, changeSummary: `Started “${tidy(variantName)}”` }
-  return addVariant(document, revisionOf(document, revisionId), origin, stamp)
-}
+export const startVariant = (document, revisionId, name, stamp) =>
+  addVariant(document, revisionOf(document, revisionId), startOf(revisionId, name), stamp)
 
 /**
  * Moves a head, with the revisions that lead only to it, out of its line and into a new variant. Closing the branch
  * with a revision instead would record its changes as undone, and the next Combine would take them out of the variant.
  */
 export function keepAsVariant(document, headId, name, stamp) {
-  const { heads, revisions } = lineOf(document, headId)
-  const otherIds = heads.map(({ id }) => id).filter(id => id !== headId)
-  if (!otherIds.length || otherIds.length === heads.length) throw new Error('That branch is no longer open.')
-  const [own, shared] = [ancestryOf(document, headId), ancestryOf(document, ...otherIds)]
+  const { heads, current, revisions } = lineOf(document, headId)
+  const otherIds = [current, ...heads].map(({ id }) => id).filter(id => id !== headId)
+  const [own, shared] = [ancestryOf(document, headId), ancestryOf(document, otherIds)]
+  if (!otherIds.length || shared.has(headId)) throw new Error('That branch is no longer open.')
   const variantId = stamp.newId()
-  const moved = revisions
-    .filter(({ id }) => own.has(id) && !shared.has(id))
+  const leaving = new Map(revisions.filter(({ id }) => own.has(id) && !shared.has(id)).map(each => [each.id, each]))
+  // The others follow their parents.
+  const needsMark = revision =>
+    !followsParent(revision, leaving.get(revision.parentRevisionId)) || markOf(document, 'line', revision.id)
+  const moved = [...leaving.values()]
+    .filter(needsMark)
     .reduce(
       (held, { id }) => setMark(held, { kind: 'line', on: id, value: variantId }, stamp),
       renameVariant(document, variantId, name, stamp),
@@ -77,9 +88,11 @@ const withPinOf = (document, { id }, stamp) =>
 export function makeMain(document, variantId, { formerName }, stamp) {
   const { name, current: taken } = variantOf(document, variantId)
   const former = mainLineOf(document).current
-  let held = putAway(document, variantId, stamp)
-  if (formerName !== undefined) held = withPinOf(startVariant(held, former.id, formerName, stamp), former, stamp)
-  const changeSummary = `Made “${name}” the main recipe`
-  held = addRevision(held, taken, { parentRevisionId: former.id, mergedRevisionId: taken.id, changeSummary }, stamp)
-  return withPinOf(held, taken, stamp)
+  const changeSummary = `Made ${quoted(name)} the main recipe`
+  const origin = { parentRevisionId: former.id, mergedRevisionId: taken.id, changeSummary }
+  const made = withPinOf(addRevision(putAway(document, variantId, stamp), taken, origin, stamp), taken, stamp)
+  if (formerName === undefined) return made
+  // With the new main recipe as its second parent, it is later offered only what changes from here on.
+  const start = { ...startOf(former.id, formerName), mergedRevisionId: made.currentRevisionId }
+  return withPinOf(addVariant(made, former, start, stamp), former, stamp)
 }
