@@ -34,6 +34,9 @@ test('the timeline shows what each try changed, and searches and filters them', 
   await expect(entry(page, 'r3')).toContainText(/Home.*Best rated.*salt 6→8 g.*This is the one\./)
   await expectAccessible(page)
 
+  await page.getByRole('checkbox', { name: 'Best rated only' }).click()
+  await expect(entries(page)).toHaveText([/^r3/])
+  await page.getByRole('checkbox', { name: 'Best rated only' }).click()
   await page.getByRole('checkbox', { name: 'Cooked only' }).click()
   await expect(page.getByText('4 of 5 revisions')).toBeVisible()
   await page.getByRole('searchbox').fill('bland')
@@ -93,6 +96,8 @@ test('an ingredient’s story shows which amount got five stars, and a step’s 
   await button(page, 'Back').click()
   await page.getByRole('button', { name: /Mix everything/ }).click()
   await expect(page.getByRole('button', { name: /^r4.*an hour.*two hours/ })).toBeVisible()
+  await page.getByRole('radio', { name: 'rest, hours' }).click()
+  await expect(page.getByRole('img', { name: /^Chart of rest, hours and ratings, r1 to r5/ })).toBeVisible()
   await expectAccessible(page)
 })
 

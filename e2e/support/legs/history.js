@@ -1,3 +1,4 @@
+import { revise } from '../../../test/builders/index.js'
 import { choose, openRecipe, press } from '../app.js'
 
 export const name = 'a recipe and its history'
@@ -23,6 +24,10 @@ export async function walk(page, document, stop) {
   await stop('ingredient Story')
   await openRecipe(page, document, `/story/${id}/${steps.at(-2).id}`)
   await stop('step Story')
+  const timed = revise(document, () => ({ steps: [{ ...steps[0], text: 'Bake at 350°F (175°C) for 20–30 minutes.' }] }))
+  await openRecipe(page, timed, `/story/${timed.currentRevisionId}/${steps[0].id}`)
+  await choose(page, 'radio', /minutes$/)
+  await stop('number Story', 'Tried')
   await openRecipe(page, document, `/story/${id}/gone`)
   await stop('no Story', 'No such ingredient or step')
 }
