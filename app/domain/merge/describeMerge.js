@@ -12,6 +12,7 @@ export function describeMerge(local, result) {
   const noted = cooksWith(({ kind, before }) => kind === 'notes' || (kind === 'tasting' && before))
   const corrected = cooksWith(({ kind }) => ['date', 'revision', 'scale'].includes(kind))
   const hasMark = (...kinds) => result.changedMarks.some(({ kind }) => kinds.includes(kind))
+  const isPinned = result.changedMarks.some(({ kind, after }) => kind === 'keeper' && after)
   const parts = [
     newRevisions.length && countOf(newRevisions.length, 'new revision'),
     newCooks.length && countOf(newCooks.length, 'cook'),
@@ -19,9 +20,9 @@ export function describeMerge(local, result) {
     noted && `new notes on ${countOf(noted, 'cook')}`,
     corrected && `corrections to ${countOf(corrected, 'cook')}`,
     deletedCooks.length && `the deletion of ${countOf(deletedCooks.length, 'cook')}`,
-    hasMark('keeper') && 'a change of keeper',
-    hasMark('variantName', 'putAway', 'line') && 'a change of variants',
-    hasMark('revisionName', 'summary') && 'a change of names or summaries',
+    hasMark('keeper') && (isPinned ? 'a new keeper' : 'an unpinned keeper'),
+    hasMark('variantName', 'putAway', 'line') && 'changed variants',
+    hasMark('revisionName', 'summary') && 'edited names or summaries',
   ].filter(Boolean)
   if (parts.length) return parts.join(', ')
   return document.currentRevisionId === local.currentRevisionId

@@ -12,7 +12,7 @@ import {
 } from '../history/index.js'
 import { changedMarks } from '../marks/index.js'
 import { formatFactor } from '../quantity/index.js'
-import { formatDate } from '../text/index.js'
+import { countOf, formatDate } from '../text/index.js'
 
 const by = authorLabel => (authorLabel ? ` by ${authorLabel}` : '')
 
@@ -57,6 +57,18 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
   return kind === 'line' ? `${label} moves to “${lineName(lines.get(after) ?? lines.get(null))}”` : null
 }
 
+/** The names that were put on revisions afterwards. */
+function signatures(local, document) {
+  const counts = new Map()
+  for (const { id, authorLabel } of local.revisions) {
+    const name = revisionOf(document, id).authorLabel
+    if (name !== authorLabel) counts.set(name, (counts.get(name) ?? 0) + 1)
+  }
+  return [...counts].map(([name, count]) => ({
+    text: `The name ${name} goes on ${countOf(count, 'earlier revision')}`,
+  }))
+}
+
 function recipeChanges(local, { document, changedMarks }) {
   let rows
   const names = {
@@ -67,7 +79,11 @@ function recipeChanges(local, { document, changedMarks }) {
     },
   }
   const renamed = local.title !== document.title ? [{ text: `The recipe is renamed “${document.title}”` }] : []
-  return [...renamed, ...changedMarks.map(mark => ({ text: wordMark(document, mark, names), by: mark.authorLabel }))]
+  return [
+    ...renamed,
+    ...signatures(local, document),
+    ...changedMarks.map(mark => ({ text: wordMark(document, mark, names), by: mark.authorLabel })),
+  ]
 }
 
 const CORRECTIONS = {

@@ -2,6 +2,7 @@ import { salt } from '../../../test/builders/histories.js'
 import { bread, cooked, revise, stamp } from '../../../test/builders/index.js'
 import { correctCook, deleteCook, draftTasting, saveTasting } from '../cooking/index.js'
 import { lineOf, pinKeeper, relabelRevision, renameVariant, startVariant } from '../history/index.js'
+import { sign } from '../share/index.js'
 import { describeMerge, mergeDocuments, previewMerge } from './index.js'
 
 const preview = (local, file) => previewMerge(local, mergeDocuments(local, file), { locale: 'en-GB' })
@@ -43,5 +44,12 @@ test('words each changed mark, with who changed it', () => {
     { text: 'The cook of 1 Apr 2025 was a batch of ×2', by: 'Friend' },
     { text: 'The cook of 2 Apr 2025 is deleted' },
   ])
-  expect(describeMerge(local, mergeDocuments(local, pinKeeper(local, r2, friend())))).toBe('a change of keeper')
+  expect(describeMerge(local, mergeDocuments(local, pinKeeper(local, r2, friend())))).toBe('a new keeper')
+})
+
+test('says that a name was put on earlier revisions', () => {
+  const local = revise(bread(), salt(8))
+  expect(preview(local, sign(local, friend())).changes).toEqual([
+    { text: 'The name Friend goes on 2 earlier revisions' },
+  ])
 })

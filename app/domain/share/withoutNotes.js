@@ -8,7 +8,12 @@ const COOK_KEYS = `id recipeId revisionId authorLabel startedAt finishedAt first
   checkedStepIds state reminderAt notificationId notes rating`.split(/\s+/)
 const VERSION_KEYS = 'kind on at supersedes authorLabel value'.split(' ')
 
-const only = (holder, keys) => Object.fromEntries(keys.filter(key => key in holder).map(key => [key, holder[key]]))
+function only(holder, keys) {
+  const kept = {}
+  for (const key of keys) if (key in holder) kept[key] = holder[key]
+  return kept
+}
+
 const writtenKeys = (owner, holder) =>
   FIELDS[owner].filter(field => !field.late || valueOf(field, holder)).map(({ key }) => key)
 
