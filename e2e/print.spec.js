@@ -141,8 +141,11 @@ test('without a print dialog, only Save PDF is offered', async ({ page }) => {
   await expect(button(page, 'Print')).toHaveCount(0)
 })
 
-test('print fonts and layout code first run when Print Layout opens', async ({ page }) => {
+test('print fonts and layout code first run when Print Layout opens, and code for books not even then', async ({
+  page,
+}) => {
   const MARKERS = ['woff2:', 'nextBreak()', ', continued', 'font-variant-ligatures:none']
+  const BOOK_MARKERS = ['The book option', 'Give the book a name', 'A book needs at least one recipe']
   // A module has run if the outermost function round its marker has.
   const markersRun = async visit => {
     await page.coverage.startJSCoverage()
@@ -150,7 +153,7 @@ test('print fonts and layout code first run when Print Layout opens', async ({ p
     const scripts = await page.coverage.stopJSCoverage()
     const { source, functions } = scripts.find(script => script.source.includes(MARKERS[0]))
     const ranges = functions.slice(1).map(({ ranges: [whole] }) => whole)
-    return MARKERS.filter(marker => {
+    return [...MARKERS, ...BOOK_MARKERS].filter(marker => {
       const at = source.indexOf(marker)
       expect(at).toBeGreaterThan(0)
       return ranges.find(({ startOffset, endOffset }) => startOffset < at && at < endOffset)?.count > 0

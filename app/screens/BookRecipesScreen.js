@@ -65,7 +65,7 @@ const RecipeChoices = observer(function RecipeChoices({ book }) {
       footer={<Button title='Done' variant='primary' onPress={done} style={layout.fill} />}
     >
       <View style={styles.controls}>
-        <SearchBox label='Search titles and tags' initialText={query} onSearch={setQuery} />
+        <SearchBox label='Search recipes' initialText={query} onSearch={setQuery} />
         {found.length > 1 && (
           <Button
             variant='quiet'

@@ -82,7 +82,9 @@ export class BookStore {
   }
 
   removeRecipes(id, summaries) {
-    return this.changeEntries(id, entries => withoutRecipes(entries, summaries))
+    const without = entries => withoutRecipes(entries, summaries)
+    if (summaries.length === 1) return this.changeEntries(id, without)
+    return this.changeWithUndo(id, without, `Took ${summaries.length} recipes out of the book.`)
   }
 
   move(id, entry, target) {

@@ -12,7 +12,7 @@ const EAST_ASIAN = /[\u2e80-\u9fff\uff00-\uffef]/g
 const RADICAL = /[\u2e80-\u2eff\u3400-\u4dbf]/g
 const RIGHT_TO_LEFT = /[\u0590-\u06ff]/
 
-function readable(text, isReordered) {
+export function readable(text, isReordered) {
   const hasFonts = process.env.CI || process.env.RECIPES_DIR
   const kept = (hasFonts ? text : text.replace(EAST_ASIAN, ''))
     .replace(SHAPED, '')

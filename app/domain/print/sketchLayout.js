@@ -4,11 +4,13 @@ const INGREDIENTS = 'bread flour,warm water,fine sea salt,yeast,olive oil,honey,
 const SENTENCE = 'Stir it all together, then cover the bowl and leave it somewhere warm. '
 
 const SPECIMEN = {
+  currentRevisionId: 'specimen',
   sessions: [],
   revisions: [
     {
       id: 'specimen',
       number: 1,
+      changeSummary: '',
       createdAt: '2025-01-01T12:00:00Z',
       title: 'Oat and Honey Loaf',
       tags: ['bread', 'breakfast'],

@@ -1,3 +1,4 @@
+import { revisionLabel } from '../../history/index.js'
 import { countOf } from '../../text/index.js'
 import { describeRecipe } from '../content/describeRecipe.js'
 import { voicesOf } from '../content/voices.js'
@@ -32,6 +33,7 @@ function adjustmentsOf(recipes, layout, fillerCount) {
   }
   return [
     layout.fitToOnePage && about(({ pageCount }) => pageCount > 1, 'One page is too small, even at 8 pt, for'),
+    about(recipe => recipe.hasUnscaled, 'Amounts written in a name aren’t scaled, and are marked, in'),
     about(recipe => recipe.lostSide, 'There is no room for ingredients at the side in'),
     about(recipe => recipe.lostColumns, `There is no room for ${layout.ingredientColumns} columns in`),
     fillerCount > 0 && `Lying open takes ${countOf(fillerCount, 'more page')}, ruled for writing on.`,
@@ -39,12 +41,19 @@ function adjustmentsOf(recipes, layout, fillerCount) {
 }
 
 function listRecipes(entries, voices) {
-  return entries.map(entry => {
+  const recipes = entries.map(entry => {
     const { document } = entry
     const revision = chosenRevision(entry)
     if (!revision) throw new Error(`“${document.title}” has no such revision.`)
     const name = listedName(document, revision)
-    return { document, revision, name, tags: document.tags, line: measureParagraph([voices.plain(name)]) }
+    return { document, revision, name, key: document.id + name, tags: document.tags }
+  })
+  // Two revisions of one recipe are told apart by their numbers.
+  const counts = new Map()
+  for (const { key } of recipes) counts.set(key, (counts.get(key) ?? 0) + 1)
+  return recipes.map(recipe => {
+    const name = counts.get(recipe.key) > 1 ? `${recipe.name} (${revisionLabel(recipe.revision)})` : recipe.name
+    return { ...recipe, name, line: measureParagraph([voices.plain(name)]) }
   })
 }
 
@@ -56,6 +65,7 @@ function pagesOfRecipe(recipe, layout, setup, options) {
   const hasColumns = content.groups.length > 0 && !content.batches
   Object.assign(recipe, {
     pageCount,
+    hasUnscaled: content.unscaledCount > 0,
     lostSide: hasColumns && content.steps.length > 0 && plan.placement !== layout.ingredientPlacement,
     lostColumns: hasColumns && plan.columns < layout.ingredientColumns,
   })

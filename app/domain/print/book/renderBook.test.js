@@ -1,12 +1,12 @@
 import fc from 'fast-check'
 
 import { caseCount, generateRecipe } from '../../../../test/builders/generate.js'
-import { cooked, ingredient, recipe, step } from '../../../../test/builders/index.js'
+import { cooked, ingredient, recipe, stamp, step } from '../../../../test/builders/index.js'
 import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
 import { areaOf, blocksOf, pageFaults, textFaults, textOf } from '../../../../test/print/pageFaults.js'
 import { squeezed } from '../../../../test/print/rowTexts.js'
 import { hardRecipes, plainPreset, revisedLoaf, weeknightSoup } from '../../../../test/print/samples.js'
-import { currentRevision } from '../../history/index.js'
+import { currentRevision, pinKeeper, startVariant, variantsOf } from '../../history/index.js'
 import { builtInPresets } from '../presets/builtInPresets.js'
 import { byLetter } from './arrangeBook.js'
 import { readBook } from './bookSchema.js'
@@ -103,6 +103,18 @@ test('an entry prints the revision that it names', () => {
   const document = revisedLoaf()
   expect(renderBook([{ document, revisionId: document.revisions[0].id }], everyday).html).toContain('350 g')
   expect(renderBook([{ document }], everyday).html).toContain('375 g')
+})
+
+test('otherwise it prints the keeper of the main recipe, or of the variant that it names', () => {
+  const loaf = revisedLoaf()
+  const [first, second] = loaf.revisions
+  const document = startVariant(pinKeeper(loaf, first.id, stamp()), second.id, 'Seeded', stamp())
+  const [variant] = variantsOf(document)
+  const entries = [{ document }, { document, variantId: variant.id }, { document, revisionId: second.id }]
+  const book = renderBook(entries, everyday)
+  expect(book.recipes.map(({ revisionId }) => revisionId)).toEqual([first.id, variant.current.id, second.id])
+  expect(textsOf(book, 'contents')).toEqual(['Country Loaf (r1) 3', 'Country Loaf (Seeded) 4', 'Country Loaf (r2) 5'])
+  expect(textsOf(book, 'facts')[1]).toMatch(/^Seeded\s· Serves 8/)
 })
 
 test('the cook’s words stay text', () => {

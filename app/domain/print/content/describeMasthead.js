@@ -64,23 +64,26 @@ export function describeHeadnote(source) {
 
 /** The title and the lines under it: `facts` at the text's size, then `remarks` in smaller type. */
 export function describeMasthead(source) {
-  const { revision, show, options, voices, changes, unscaled } = source
+  const { revision, show, options, voices, changes, unscaled, variant, summary } = source
   const written = revision.servings && formatQuantity({ quantity: revision.servings, unit: '' }, options)
   const makes = yieldText(revision, options)
   const tags = show.tags ? revision.tags.filter(tag => tag.trim()) : []
   const label = [formatDate(revision.createdAt, options.locale), revision.authorLabel].filter(Boolean)
 
   const facts = [
+    variant && voices.emphatic(variant),
     makes && voices.strong(makes),
-    tags.length && voices.aside((makes ? SEPARATOR : '') + tags.join(SEPARATOR)),
+    tags.length && voices.aside(tags.join(SEPARATOR)),
   ]
+    .filter(Boolean)
+    .flatMap((run, at) => (at ? [voices.aside(SEPARATOR), run] : [run]))
   const remarks = [
     ...shownExtras(source)
       .filter(({ field }) => !field.prose)
       .map(({ field, text }) => [voices.quiet(`${field.label}: ${text}`)]),
     show.revisionLabel && [
       voices.quiet([`Revision ${revision.number}`, ...label].join(SEPARATOR)),
-      revision.changeSummary && voices.aside(SEPARATOR + revision.changeSummary),
+      summary && voices.aside(SEPARATOR + summary),
     ],
     options.scale !== 1 && [voices.strong(describeScale(options, written, yieldUnitOf(revision), unscaled.size))],
     changes && [voices.quiet(describeChanges(changes, options))],

@@ -1,5 +1,5 @@
 import { compareRevisions } from '../../compare/index.js'
-import { cooksOf, revisionLabel, revisionOf, tastingsOf } from '../../history/index.js'
+import { cooksOf, lineOf, revisionLabel, revisionOf, summaryOf, tastingsOf } from '../../history/index.js'
 import { hasAmountInName } from '../../quantity/index.js'
 import { formatDate, isRightToLeft } from '../../text/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -49,6 +49,8 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   const voices = voicesOf(layout.typeface)
   const changes = show.changes ? changesSinceParent(document, revision) : null
   const source = { revision, show, options: { scale, units, locale, region, decimalMark }, voices, changes }
+  source.variant = lineOf(document, revisionId).name
+  source.summary = summaryOf(document, revision)
   source.batches = describeBatches(document, source, layout.batches)
   source.unscaled = new Set(
     (source.batches?.isScaled ?? scale !== 1) ? revision.ingredients.filter(hasAmountInName) : [],

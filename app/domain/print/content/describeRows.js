@@ -35,7 +35,7 @@ function marksOf(change, { was, runs, hidden, warning }, voices) {
     ? [change.status === 'added' && 'new', change.moved && 'moved', was.length && `was ${was.join(', ')}`, hidden]
     : []
   const reason = phrases.filter(Boolean).join('; ') || (isMarked && !hasUnderline(runs) ? 'reworded' : '')
-  const remark = [warning && voices.warning(reason ? `${warning}; ` : warning), voices.aside(reason)]
+  const remark = [warning && voices.emphatic(reason ? `${warning}; ` : warning), voices.aside(reason)]
   return { isMarked, remark: reason || warning ? measureParagraph(remark) : null }
 }
 

@@ -18,7 +18,7 @@ export function voicesOf(typeface) {
     subheading: voice('serifItalic', 'accent'),
     plain: voice(regular, 'ink'),
     strong: voice(bold, 'ink'),
-    warning: voice(bold, 'accent'),
+    emphatic: voice(bold, 'accent'),
     quiet: voice(regular, 'muted'),
     aside: voice(italic, 'muted'),
   }
