@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex'
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { Refusal } from '../domain/document'
-import { copyDocument, describeMerge, mergeDocuments } from '../domain/merge'
+import { describeMerge, mergeDocuments } from '../domain/merge'
 import { BulkImport } from './BulkImport'
 import { Job } from './Job'
 
@@ -117,7 +117,7 @@ export class ImportStore {
     const question = local ? questionAbout(local, incoming) : await this.addOrExplain(accepted, hadPictures)
     const choice = question && (await this.ui.ask(question))
     if (choice === MERGE.value) await this.askAndMerge(incoming)
-    if (choice === COPY.value) await this.add(copyDocument(accepted, this.stamp(), { withSessions: true }))
+    if (choice === COPY.value) await this.add(this.documents.copyOf(accepted, this.stamp(), { withSessions: true }))
   }
 
   // The store refuses to replace a file that it can't read, which a copy doesn't need to.
