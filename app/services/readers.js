@@ -1,7 +1,7 @@
-import * as collection from '../domain/collection'
-import * as reading from '../domain/reading'
+import * as readers from '../domain/collection'
 
-// The code that reads text and other apps' files stays out of start-up. A phone runs a module only when it is first
-// used; a browser would still download it, so its twin keeps these in files of their own.
-export const loadReading = async () => reading
-export const loadCollection = async () => collection
+/**
+ * The code that reads and writes text and other apps' files, which stays out of start-up. A phone runs a module only
+ * when it is first used; a browser would still download it, so the twin keeps it in a file of its own.
+ */
+export const loadReaders = async () => readers

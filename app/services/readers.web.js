@@ -1,2 +1,1 @@
-export const loadReading = () => import('../domain/reading')
-export const loadCollection = () => import('../domain/collection')
+export const loadReaders = () => import('../domain/collection')

@@ -2,7 +2,7 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { presetCopyName } from '../domain/print'
 import { countOf } from '../domain/text'
-import { loadCollection } from '../services/readers'
+import { loadReaders } from '../services/readers'
 import { Job } from './Job'
 
 const dayOf = date =>
@@ -46,7 +46,7 @@ export class BackupStore {
 
   /** Resolves to how many recipes went in, and adds a line to `leftOut` for each that didn't. */
   async write(job, leftOut) {
-    const { writeCollection } = await loadCollection()
+    const { writeCollection } = await loadReaders()
     // Other tabs may have added to either.
     const [{ recipes: summaries, unreadableCount }] = await Promise.all([this.recipes.list(), this.stored.load()])
     const onLeftOut = ({ title }, cause) => leftOut.push(`“${title}”: ${cause}`)

@@ -16,10 +16,10 @@ const ALREADY_HERE = {
 
 const whoseBackup = made => ({
   title: 'Restore this backup?',
-  message: `${made ? `It was made on ${made}. ` : ''}Its recipes, presets and settings join what is here. Nothing is removed.`,
+  message: `${made ? `It was made on ${made}. ` : ''}Its recipes, presets and settings join what is here. Nothing is removed.\nIf it is someone else’s, add only its recipes, and their cooks stay theirs.`,
   choices: [
     { value: 'yours', label: 'Restore my backup', variant: 'primary' },
-    { value: 'theirs', label: 'It’s someone else’s: just add the recipes' },
+    { value: 'theirs', label: 'Add only its recipes' },
   ],
 })
 

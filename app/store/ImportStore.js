@@ -92,6 +92,7 @@ export class ImportStore {
       report = await new BulkImport(this, this.job).run(results)
       // Once for all, since showing each recipe as it came would cost the whole list each time.
       await this.library.load()
+      if (report?.added && this.library.query) this.library.endSearch()
     } finally {
       runInAction(() => Object.assign(this, { job: null, report }))
     }

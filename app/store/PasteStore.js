@@ -2,7 +2,7 @@ import { makeAutoObservable, runInAction } from 'mobx'
 
 import { checkForm, formOf, insertRows, isBlankRow, pastedLines } from '../domain/draft'
 import { countOf } from '../domain/text'
-import { loadReading } from '../services/readers'
+import { loadReaders } from '../services/readers'
 
 // A note, a heading or a description that is pasted stays one text.
 const TAKES_LINES = ['quantity', 'unit', 'name', 'text']
@@ -33,7 +33,7 @@ export class PasteStore {
     if (this.isReading) return false
     this.isReading = true
     try {
-      const { readPaste, pasteOver } = await loadReading()
+      const { readPaste, pasteOver } = await loadReaders()
       const pasted = readPaste(this.text, this)
       if (draft) this.layOver(draft, pasted, pasteOver)
       else if (!(await this.drafts.open({ content: pasted }))) return false
@@ -62,7 +62,7 @@ export class PasteStore {
     const lines = (isWhole || TAKES_LINES.includes(field)) && pastedLines(before, text)
     if (!lines) return form.type(row, field, text)
     await this.ui.attempt('That couldn’t be pasted.', async () => {
-      const { readPaste } = await loadReading()
+      const { readPaste } = await loadReaders()
       const pasted = readPaste(lines.text, { newId: this.newId, list: isWhole ? undefined : row.list })
       const plain = form.toPlain()
       // The first pasted step is this one, rewritten.
@@ -79,6 +79,10 @@ export class PasteStore {
     form.replace(changed)
     const after = JSON.stringify(form.toPlain())
     const undo = async () => {
+      const draft = [...this.drafts.opened.values()].find(open => open.form === form)
+      if (!draft) return
+      // The save sheet would otherwise go on showing the paste.
+      draft.review(null)
       const isUntouched = JSON.stringify(form.toPlain()) === after
       if (isUntouched || (await this.ui.ask(UNDO_MORE))) form.replace(before)
     }

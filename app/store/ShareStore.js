@@ -3,11 +3,11 @@ import { Mutex } from 'async-mutex'
 import { fitsImportLimit, safeFileName, writeDocument } from '../domain/document'
 import { revisionLabel } from '../domain/history'
 import { layOutPrint } from '../domain/print'
-import { importProblemOf, sign, withoutNotes, writeBatchText } from '../domain/share'
+import { importProblemOf, sign, withoutNotes } from '../domain/share'
+import { loadReaders } from '../services/readers'
 
 const FAILED = 'The recipe couldn’t be shared.'
 const UNAVAILABLE = 'Sharing isn’t available on this device.'
-const TOO_LARGE = 'With all its history the recipe is over 5 MB, the most that the app imports.'
 
 /** Recipes going out, and the name that goes on them. */
 export class ShareStore {
@@ -27,6 +27,7 @@ export class ShareStore {
     const options = { scale: this.batches.scaleOf(id), units: this.settings.unitDisplay, region: this.device.region }
     const name = safeFileName(revision.title, 'txt', revisionLabel(revision))
     return this.once(async () => {
+      const { writeBatchText } = await loadReaders()
       if (!(await this.sharing.shareText(writeBatchText(revision, options), name))) this.ui.fail(UNAVAILABLE)
     })
   }
@@ -45,12 +46,21 @@ export class ShareStore {
   async send(recipeId, withNotes) {
     const { cooking, documents, sharing, ui } = this
     const document = cooking.withOpenTicks(await documents.open(recipeId))
-    const text = writeDocument(withNotes ? document : withoutNotes(document))
-    const problem = fitsImportLimit(text) ? importProblemOf(text) : TOO_LARGE
+    const sent = withNotes ? document : withoutNotes(document)
+    const text = writeDocument(sent)
+    const problem = importProblemOf(text)
     if (problem && !(await this.askToSendAnyway(problem))) return
     await this.ownership.noteSent(document)
-    const name = safeFileName(document.title, 'json', withNotes ? undefined : 'without notes')
-    if (!(await sharing.shareFile({ name, text, mimeType: 'application/json' }))) ui.fail(UNAVAILABLE)
+    const named = extension => safeFileName(document.title, extension, withNotes ? undefined : 'without notes')
+    // Import takes a recipe past 5 MB only as a collection of one.
+    const file = fitsImportLimit(text)
+      ? { name: named('json'), text, mimeType: 'application/json' }
+      : {
+          name: named('zip'),
+          pieces: (await loadReaders()).writeCollection([sent], this.stamp()),
+          mimeType: 'application/zip',
+        }
+    if (!(await sharing.shareFile(file))) ui.fail(UNAVAILABLE)
   }
 
   askToSendAnyway(problem) {

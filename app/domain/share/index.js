@@ -1,4 +1,3 @@
 export { describeFile, explainOpening, importProblemOf } from './describeFile.js'
 export { describeUnsigned, sign, unsignedIn } from './sign.js'
 export { withoutNotes } from './withoutNotes.js'
-export { writeBatchText } from './writeBatchText.js'

@@ -8,16 +8,8 @@ import { deleteCook, draftNotes, draftTasting, noteCook, saveTasting } from '../
 import { readDocument, writeDocument } from '../document/index.js'
 import { currentRevision, pinKeeper, relabelRevision, startVariant, tastingsOf } from '../history/index.js'
 import { acceptImport, acceptMerge, copyDocument, mergeDocuments } from '../merge/index.js'
-import { readRecipeText } from '../reading/index.js'
-import {
-  describeFile,
-  explainOpening,
-  importProblemOf,
-  sign,
-  unsignedIn,
-  withoutNotes,
-  writeBatchText,
-} from './index.js'
+import { readRecipeText, writeBatchText } from '../reading/index.js'
+import { describeFile, explainOpening, importProblemOf, sign, unsignedIn, withoutNotes } from './index.js'
 
 const send = document => readDocument(writeDocument(document))
 const merge = (local, sent) => mergeDocuments(local, send(sent)).document

@@ -1,4 +1,4 @@
-import { loadCollection } from '../readers'
+import { loadReaders } from '../readers'
 import { LibraryIndex } from './LibraryIndex'
 import { RecipeFiles } from './RecipeFiles'
 
@@ -59,7 +59,7 @@ export class RecipeStore {
 
   /** The recipes in a file from elsewhere as `readRecipes` gives them: checked, but not saved. */
   async *importFile(uri, { name, ...options } = {}) {
-    const { checkCollectionSize, readRecipes } = await loadCollection()
+    const { checkCollectionSize, readRecipes } = await loadReaders()
     const file = await this.folder.openExternal(uri, checkCollectionSize)
     try {
       yield* readRecipes({ ...file, name: name ?? file.name }, options)

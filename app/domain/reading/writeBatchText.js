@@ -1,6 +1,6 @@
 import { fieldOf, valueOf } from '../content/index.js'
 import { formatFactor, showAmount } from '../quantity/index.js'
-import { writeRecipeText } from '../reading/index.js'
+import { writeRecipeText } from './writeRecipeText.js'
 
 /** A revision as plain text, with its amounts as the Recipe screen shows them at this `scale` and in these `units`. */
 export function writeBatchText(revision, { scale = 1, units, region } = {}) {
