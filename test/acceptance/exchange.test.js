@@ -1,8 +1,6 @@
 import { randomBytes } from 'node:crypto'
-import { readFileSync } from 'node:fs'
-import { fileURLToPath } from 'node:url'
-
 import fs from 'node:fs'
+import { fileURLToPath } from 'node:url'
 
 import { act, screen, waitFor } from '@testing-library/react-native'
 
@@ -176,7 +174,7 @@ test('a recipe past 5 MB is shared as a zip, which Import takes', async () => {
   await onRecipe(large)
   await share()
   await waitFor(() => expect(device.shared).toMatchObject([{ name: 'Bread.zip', mimeType: 'application/zip' }]))
-  const uri = device.receive(readFileSync(fileURLToPath(device.shared[0].uri)), 'Bread.zip')
+  const uri = device.receive(fs.readFileSync(fileURLToPath(device.shared[0].uri)), 'Bread.zip')
   device.onOperation = jest.fn()
   expect((await importOne(createRecipeStore(), uri)).sessions).toEqual(large.sessions)
   expect(device.onOperation).not.toHaveBeenCalledWith('read', expect.anything())
