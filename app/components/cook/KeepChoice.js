@@ -30,7 +30,8 @@ function outcomeOf({ twin, line, current, next, nextPhrases, isCarried }, asCurr
   if (!next) return twin === current ? counts : `${tried} ${revisionLabel(current)} has these changes already.`
   if (!asCurrent) return `${tried} ${revisionLabel(current)} stays current.`
   if (!isCarried) return `Saved as the next revision of ${recipe}, which gets this cook’s rating.`
-  return `${tried} The next revision of ${recipe} is ${revisionLabel(current)} with: ${nextPhrases.join(' · ')}.`
+  const rated = counts || 'What you cooked is saved too, and gets this cook’s rating.'
+  return `The next revision of ${recipe} will be ${revisionLabel(current)} with: ${nextPhrases.join(' · ')}. ${rated}`
 }
 
 /** Shows a cook's changes, and asks whether they become the current recipe. `plan` is from `useChangePlan`. */

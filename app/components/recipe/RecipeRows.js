@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 import { groupRows } from '../../domain/content'
-import { colors, radius, space } from '../../style/tokens'
+import { colors, radius, size, space } from '../../style/tokens'
 import Text from '../core/Text'
 
 const HEADING = { 'aria-level': 2, variant: 'title' }
@@ -77,14 +77,18 @@ const styles = StyleSheet.create({
   list: { padding: space.lg },
   panelTop: {
     ...panel,
-    paddingTop: space.lg,
-    paddingBottom: space.xs,
+    paddingTop: space.gap,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  panelHeading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  // Its target is larger than its words, and takes no more room than they do.
-  panelAction: { maxWidth: '100%', marginHorizontal: -space.sm, marginVertical: -space.sm },
+  panelHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: size.target,
+  },
+  panelAction: { maxWidth: '100%', marginHorizontal: -space.sm },
   group: { ...panel, paddingTop: space.gap },
   ingredient: panel,
   panelFoot: {
