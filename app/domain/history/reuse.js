@@ -5,14 +5,21 @@ import { revisionName, summaryOf } from './labels.js'
 import { homeLineOf } from './lines.js'
 import { revisionOf } from './lookup.js'
 
-const QUOTED = 80
+// A short summary that the cook wrote, rather than one that itself names a revision.
+const QUOTABLE = /^(?!Restored |Kept |Combined |Brought in )[^“”]{1,48}$/
+
+const whose = ({ authorLabel }) => `${clip(authorLabel)}’s`
 
 // A summary travels with the file and a number doesn't, so summaries name revisions in other ways.
 function mention(document, revision) {
-  const { parentRevisionId, createdAt } = revision
-  const changeSummary = revisionName(document, revision) || summaryOf(document, revision)
-  if (!parentRevisionId) return 'the first revision'
-  return changeSummary.trim() ? `“${clip(changeSummary, QUOTED)}”` : `the revision of ${formatDate(createdAt)}`
+  let origin = revision
+  while (revisionOf(document, origin.restoredFromId)?.number < origin.number) {
+    origin = revisionOf(document, origin.restoredFromId)
+  }
+  if (!origin.parentRevisionId) return 'the first revision'
+  const summary = revisionName(document, origin) || summaryOf(document, origin).trim()
+  if (QUOTABLE.test(summary)) return `“${summary}”`
+  return `${origin.authorLabel ? whose(origin) : 'the'} revision of ${formatDate(origin.createdAt)}`
 }
 
 /** Brings an older revision's content back, row ids included, as a child of its line's current one. */
@@ -25,12 +32,15 @@ export function restoreRevision(document, revisionId, stamp) {
 
 /** Closes two branches with a revision that takes one of them whole. */
 export function keepBranch(document, keptId, otherId, stamp) {
-  const [kept, other] = [keptId, otherId].map(id => revisionOf(document, id))
-  const changeSummary = `Kept ${mention(document, kept)} over ${mention(document, other)}`
+  const kept = revisionOf(document, keptId)
+  const changeSummary = `Kept ${mention(document, kept)}`
   return addRevision(document, kept, { parentRevisionId: keptId, mergedRevisionId: otherId, changeSummary }, stamp)
 }
 
-export const combinedSummary = (document, left, right) =>
-  homeLineOf(document, left.id).id && !homeLineOf(document, right.id).id
-    ? 'Brought in the main recipe’s changes'
-    : `Combined ${mention(document, left)} with ${mention(document, right)}`
+/** It quotes neither side's summary, since the cook may have turned down what that one speaks of. */
+export function combinedSummary(document, left, right) {
+  if (homeLineOf(document, left.id).id && !homeLineOf(document, right.id).id)
+    return 'Brought in the main recipe’s changes'
+  const areTwoCooks = left.authorLabel && right.authorLabel && left.authorLabel !== right.authorLabel
+  return areTwoCooks ? `Combined ${whose(left)} and ${whose(right)} changes` : 'Combined two branches'
+}

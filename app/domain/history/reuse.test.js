@@ -2,7 +2,7 @@ import { bread, cooked, revise, setIngredient, stamp } from '../../../test/build
 import { contentOf, LIMITS } from '../content/index.js'
 import { headsOf } from './ancestry.js'
 import { currentRevision, revisionOf } from './lookup.js'
-import { keepBranch, restoreRevision } from './reuse.js'
+import { combinedSummary, keepBranch, restoreRevision } from './reuse.js'
 
 const salt = quantity => setIngredient('salt', { quantity })
 
@@ -35,4 +35,23 @@ test('keeping one branch closes both, with a summary that fits', () => {
   expect(headsOf(kept.revisions)).toEqual([currentRevision(kept)])
   expect(contentOf(currentRevision(kept))).toEqual(contentOf(currentRevision(mine)))
   expect([...currentRevision(kept).changeSummary].length).toBeLessThanOrEqual(LIMITS.changeSummary)
+})
+
+test('summaries never nest, and don’t quote the side that was turned down', () => {
+  const start = bread()
+  const mine = revise(start, salt(8), { changeSummary: 'Milder', authorLabel: 'Ana' })
+  const both = revise(mine, salt(12), { from: start.currentRevisionId, changeSummary: 'Saltier', authorLabel: 'Ben' })
+  const [, milder, saltier] = both.revisions
+  const kept = keepBranch(both, milder.id, saltier.id, stamp())
+  const restored = restoreRevision(kept, saltier.id, stamp())
+  const again = restoreRevision(restored, restored.currentRevisionId, stamp())
+  const back = restoreRevision(again, kept.currentRevisionId, stamp())
+
+  expect(back.revisions.slice(3).map(({ changeSummary }) => changeSummary)).toEqual([
+    'Kept “Milder”',
+    'Restored “Saltier”',
+    'Restored “Saltier”',
+    expect.stringMatching(/^Restored the revision of [^“]+$/),
+  ])
+  expect(combinedSummary(both, milder, saltier)).toBe('Combined Ana’s and Ben’s changes')
 })
