@@ -94,7 +94,9 @@ export class OpenComparison {
 
   // While picking, each row shows what would be undone in the right-hand revision, whichever side made the change.
   get editsOf() {
-    return this.ancestor && !this.isPicking ? attributeChanges(this.ancestor, this.pair, this.basis) : NO_EDITS
+    return this.ancestor && !this.isPicking
+      ? attributeChanges(this.document, this.ancestor, this.pair, this.basis)
+      : NO_EDITS
   }
 
   get wording() {

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { hasOwnBase } from '../../domain/compare'
-import { baseChoicesOf } from '../../domain/describe'
+import { baseChoicesOf, portionOf } from '../../domain/describe'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Chip from '../core/Chip'
@@ -11,9 +11,9 @@ import Segmented from '../core/Segmented'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 
-const BASES = [
+const basesFor = portion => [
   { value: 'written', label: 'As written', hint: 'Each amount as it stands in the recipe.' },
-  { value: 'serving', label: 'Per serving', hint: 'Each amount divided by its revision’s servings.' },
+  { value: 'serving', label: `Per ${portion}`, hint: `Each amount for one ${portion} of its revision.` },
   {
     value: 'base',
     label: 'Percentages',
@@ -21,7 +21,8 @@ const BASES = [
   },
 ]
 
-const basisOf = store => BASES.find(({ value }) => value === store.chosenBasis.kind)
+const basesOf = store => basesFor(portionOf(store.pair.right))
+const basisOf = store => basesOf(store).find(({ value }) => value === store.chosenBasis.kind)
 
 export const BasisButton = observer(function BasisButton({ store, onPress }) {
   const { label } = basisOf(store)
@@ -42,7 +43,7 @@ export default observer(function BasisSheet({ store, onClose }) {
   const { kind, baseIds } = store.chosenBasis
   return (
     <Sheet visible title='Compare amounts' onClose={onClose}>
-      <Segmented label='Amounts' options={BASES} value={kind} onChange={store.setBasisKind} />
+      <Segmented label='Amounts' options={basesOf(store)} value={kind} onChange={store.setBasisKind} />
       <Text variant='small' tone='muted'>
         {basisOf(store).hint}
       </Text>

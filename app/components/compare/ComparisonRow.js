@@ -4,7 +4,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { isChange } from '../../domain/compare'
-import { creditOf, describeRow, speakRow } from '../../domain/describe'
+import { creditText, describeRow, speakRow } from '../../domain/describe'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -14,11 +14,12 @@ import RowCard from './RowCard'
 const SIDES = ['left', 'right']
 
 /** The cards of a row on which two branches differ: what each side did, and beside it the other side as it stands. */
-function branchCards({ section, row }, edits, { pair, wording, display }, sideBySide) {
+function branchCards({ section, row }, edits, { wording, display }, sideBySide) {
   const cards = edits.map(edit => {
     const line = describeRow(section, edit.row, display)
-    const credit = creditOf(line.mark, pair[edit.side])
-    return { column: edit.side, line, credit, speech: `${credit}: ${speakRow(section, edit.row, wording)}` }
+    const credit = creditText(edit.credits) || null
+    const speech = [credit, speakRow(section, edit.row, wording)].filter(Boolean).join(': ')
+    return { column: edit.side, line, credit, speech }
   })
   const idle = sideBySide && SIDES.find(side => !edits.some(edit => edit.side === side) && row[side] !== null)
   return idle ? [...cards, { column: idle, line: describeRow(section, asItStands(row, idle), wording) }] : cards

@@ -122,8 +122,8 @@ describe('with two branches', () => {
   document = revise(document, dropWater, { from: loaf.id, authorLabel: 'Cook A' })
   const [r1, r2, r3, r4] = document.revisions
   const pair = { left: r3, right: r4 }
-  const editsBetween = (left, right) => {
-    const editsOf = attributeChanges(r1, { left, right }, { kind: 'written' })
+  const editsBetween = (left, right, history = document) => {
+    const editsOf = attributeChanges(history, r1, { left, right }, { kind: 'written' })
     return changesOf(compareRevisions(left, right)).map(change =>
       editsOf(change).map(({ side, row }) => `${side} ${row.moved ? 'moved' : row.status}`),
     )
@@ -169,12 +169,16 @@ describe('with two branches', () => {
   })
 
   test('two rows changing places are put down to the side that reordered them', () => {
-    const reordered = { ...r1, steps: [bake, mix] }
-    expect([editsBetween(reordered, r1), editsBetween(r1, reordered)]).toEqual([[['left moved']], [['right moved']]])
+    const wider = revise(document, () => ({ steps: [bake, mix] }), { from: r1.id })
+    const reordered = wider.revisions.at(-1)
+    expect([editsBetween(reordered, r1, wider), editsBetween(r1, reordered, wider)]).toEqual([
+      [['left moved']],
+      [['right moved']],
+    ])
   })
 
   test('the comparison can be written out as text', () => {
-    const editsOf = attributeChanges(r1, pair, { kind: 'written' })
+    const editsOf = attributeChanges(document, r1, pair, { kind: 'written' })
     const view = { pair, comparison: compareRevisions(r3, r4), editsOf, notes: ['A note.'] }
     expect(writeComparison(view, { locale: 'en-GB' }).replace(/\d+ Mar 2025/g, 'date')).toBe(`Bread: r3→r4, 5 changes
 r3, date
@@ -189,11 +193,11 @@ Ingredients
 − 350 g water
   Removed in r4 by Cook A
 ~ 10→8 g salt (−20%)
-  Changed in r3
+  Changed in r2
 ~ 10→12 g salt (+20%)
   Changed in r4 by Cook A
 + 1 tbsp honey
-  Added in r3
+  Added in r2
 
 Steps
 ~ Step 2

@@ -1,7 +1,8 @@
 import { measuredBy } from '../compare/index.js'
+import { yieldUnitOf } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
 import { baseTotal, formatFactor, hasAmountInName, haveLikeBases, isFlour, unitInfo } from '../quantity/index.js'
-import { isolate } from '../text/index.js'
+import { fold, isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
 import { commonFactor } from './commonFactor.js'
 import { ingredientNamer, latestOf } from './labels.js'
@@ -40,12 +41,41 @@ function howMeasured({ base: { unit, isByVolume } }) {
   return isByVolume && unitInfo(unit) ? 'by volume' : `in ${isolate(unit || 'pieces')}`
 }
 
+const IRREGULAR = {
+  loaves: 'loaf',
+  halves: 'half',
+  patties: 'patty',
+  pastries: 'pastry',
+  quiches: 'quiche',
+  brioches: 'brioche',
+}
+
+/** One of what a recipe makes: "serving", "cookie", "small loaf". Where there is no English plural to undo, "piece". */
+export function portionOf(content) {
+  const unit = yieldUnitOf(content)
+  if (!unit) return 'serving'
+  if (content.servings <= 1 || unitInfo(unit)) return unitInfo(unit)?.name ?? unit
+  const [, before, plural] = /^((?:[a-z-]+ )*?)([a-z-]*[^\ss]s)$/i.exec(unit) ?? []
+  if (!plural || /\b(?:of|with|for)\b/i.test(before)) return 'piece'
+  return before + (IRREGULAR[plural.toLowerCase()] ?? plural.replace(/(?:(ch|sh|ss|x)e)?s$/i, '$1'))
+}
+
+// Twelve muffins and two loaves have no portion in common.
+function yieldProblem(left, right) {
+  const units = [left, right].map(yieldUnitOf)
+  const isAlike = read => fold(read(left)) === fold(read(right))
+  if (isAlike(yieldUnitOf) || (portionOf(left) !== 'piece' && isAlike(portionOf))) return null
+  const [from, to] = units.map(unit => isolate(unit || 'servings'))
+  return `${revisionLabel(left)} counts ${from} and ${revisionLabel(right)} ${to}, ${AS_WRITTEN}`
+}
+
 /** Why a pair can't be compared in this basis, or null if it can. */
 export function basisProblem(basis, { left, right }) {
   const sides = [left, right].map(revision => measuredBy(basis, revision))
   const lacking = [left, right][sides.indexOf(null)]
   if (lacking && basis.kind === 'serving') return `${revisionLabel(lacking)} has no servings, ${AS_WRITTEN}`
   if (lacking) return baseProblem(lacking, basis.baseIds)
+  if (basis.kind === 'serving') return yieldProblem(left, right)
   if (haveLikeBases(...sides)) return null
   const [from, to] = sides.map(howMeasured)
   return `${revisionLabel(left)} measures the base ${from} and ${revisionLabel(right)} ${to}, ${AS_WRITTEN}`
@@ -53,7 +83,7 @@ export function basisProblem(basis, { left, right }) {
 
 export function explainBasis(basis, written) {
   if (basis.kind === 'written') return null
-  if (basis.kind === 'serving') return 'Amounts are for one serving.'
+  if (basis.kind === 'serving') return `Amounts are for one ${isolate(portionOf(written.right))}.`
   const names = baseChoicesOf(written).flatMap(({ id, name }) => (basis.baseIds.includes(id) ? isolate(name) : []))
   const ingredients = written.ingredients.flatMap(row => row.right ?? [])
   const isByVolume = baseTotal({ ingredients }, basis.baseIds, basis.region)?.isByVolume

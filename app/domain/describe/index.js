@@ -1,8 +1,18 @@
+export { pairedEnds } from './amountChange.js'
 export { attributeChanges, forkOf } from './branches.js'
+export { creditText } from './credits.js'
 export { describeRow, spell, wordsOn } from './describeRow.js'
 export { digestOf, fitDigest } from './digest.js'
-export { baseChoicesOf, baseNameOf, basisProblem, explainBasis, explainFork, explainScale } from './explain.js'
+export {
+  baseChoicesOf,
+  baseNameOf,
+  basisProblem,
+  explainBasis,
+  explainFork,
+  explainScale,
+  portionOf,
+} from './explain.js'
 export { amountText, formatServings, ingredientNamer, mainTextOf } from './labels.js'
 export { changesOf, outlineOf } from './outline.js'
 export { speakRow } from './speakRow.js'
-export { creditOf, writeComparison } from './writeComparison.js'
+export { writeComparison } from './writeComparison.js'

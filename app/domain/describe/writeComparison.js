@@ -2,16 +2,12 @@ import { SECTION_NAMES } from '../compare/index.js'
 import { fieldOf, headingOf, LISTS } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
 import { countOf, formatDate, fromTo, isolate } from '../text/index.js'
+import { creditText } from './credits.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
 import { latestOf } from './labels.js'
 import { changesOf } from './outline.js'
 
 const SIGNS = { added: '+', removed: '−', changed: '~', moved: '↕' }
-const VERBS = { added: 'Added', removed: 'Removed', changed: 'Changed', moved: 'Moved' }
-
-/** "Added in r4 by Cook A". */
-export const creditOf = (mark, revision) =>
-  `${VERBS[mark]} in ${revisionLabel(revision)}${revision.authorLabel ? ` by ${isolate(revision.authorLabel)}` : ''}`
 
 const hasEdits = words => words.some(word => word.status !== 'same')
 const textOn = (side, words) => spell(wordsOn(side, words))
@@ -37,9 +33,9 @@ function rowLines(section, { numbers, amount, words, noteWords, isList }) {
   ]
 }
 
-function writeRow(section, row, revision, options) {
+function writeRow(section, { row, credits = [] }, options) {
   const line = describeRow(section, row, options)
-  const lines = [...rowLines(section, line), ...line.remarks, revision && creditOf(line.mark, revision)].filter(Boolean)
+  const lines = [...rowLines(section, line), ...line.remarks, creditText(credits)].filter(Boolean)
   return `${SIGNS[line.mark]} ${lines.join('\n').replaceAll('\n', '\n  ')}`
 }
 
@@ -72,8 +68,7 @@ export function writeComparison({ pair, comparison, editsOf, notes }, options) {
     const ownHeading = placeOf(change).filter(Boolean).join(': ')
     if (ownHeading !== heading) lines.push('', (heading = ownHeading))
     const edits = editsOf(change)
-    for (const edit of edits.length ? edits : [{ row }])
-      lines.push(writeRow(section, edit.row, pair[edit.side], options))
+    for (const edit of edits.length ? edits : [{ row }]) lines.push(writeRow(section, edit, options))
   }
   return lines.join('\n')
 }
