@@ -11,7 +11,7 @@ import Text from '../components/core/Text'
 import CollisionCard from '../components/history/CollisionCard'
 import CombineSides from '../components/history/CombineSides'
 import { useStore } from '../context/StoreContext'
-import { canCombine, combineRevisions } from '../domain/combine'
+import { canCombine, choicesOf, combineRevisions } from '../domain/combine'
 import { revisionOf } from '../domain/history'
 import { countOf } from '../domain/text'
 import { space } from '../style/tokens'
@@ -20,11 +20,11 @@ const Combine = observer(function Combine({ document, leftId, rightId }) {
   const { history } = useStore()
   const sides = [leftId, rightId].map(id => revisionOf(document, id))
   const choices = history.choicesFor(document, sides)
-  const { ancestors, collisions, content } = useMemo(
+  const { ancestors, batch, collisions, content } = useMemo(
     () => combineRevisions(document, leftId, rightId, choices),
     [document, leftId, rightId, choices],
   )
-  const undecided = collisions.filter(({ key }) => !choices[key]).length
+  const undecided = collisions.filter(collision => !choicesOf(collision).includes(choices[collision.key])).length
   return (
     <Screen
       title='Combine'
@@ -57,7 +57,9 @@ const Combine = observer(function Combine({ document, leftId, rightId }) {
             onChoose={side => history.chooseSide(document, sides, item.key, side)}
           />
         )}
-        ListHeaderComponent={<CombineSides sides={sides} ancestors={ancestors} collisionCount={collisions.length} />}
+        ListHeaderComponent={
+          <CombineSides sides={sides} ancestors={ancestors} batch={batch} collisionCount={collisions.length} />
+        }
         contentContainerStyle={styles.list}
       />
     </Screen>

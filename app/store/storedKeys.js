@@ -17,7 +17,7 @@ const backupFields = v.object({
   keptAt: v.optional(v.pipe(v.string(), v.isoTimestamp())),
 })
 const isBackup = value => isStoredDraft(value) && v.is(backupFields, value)
-const sideByCollision = v.record(v.string(), v.picklist(['left', 'right']))
+const sideByCollision = v.record(v.string(), v.picklist(['left', 'right', 'written', 'both']))
 
 /**
  * Everything that this device keeps outside the recipe files. None of it goes into a shared recipe.

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { describeCollision } from '../../domain/combine'
+import { choicesOf, describeCollision } from '../../domain/combine'
 import { diffText } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
@@ -11,16 +11,48 @@ import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import { credit } from './byline'
 
-const SIDES = [
-  { side: 'left', own: 'removed' },
-  { side: 'right', own: 'added' },
-]
+// Of the words in which the two sides differ, each option marks its own.
+const OWN_WORDS = { left: 'removed', right: 'added' }
+// Two orders have the same words, and an amount is read whole, so marks would only confuse.
+const UNMARKED = ['order', 'batch', 'amount', 'twice']
 
-/** One collision, with both options in full. The words in which they differ are marked. */
+function Option({ caption, text, words, own, isChosen, onPress }) {
+  return (
+    <Touchable
+      role='radio'
+      label={caption ? `${caption}: ${text}` : text}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[layout.row, styles.option, isChosen && styles.chosen]}
+    >
+      <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} tone={isChosen ? 'accent' : 'muted'} />
+      <View style={layout.fill}>
+        {caption && (
+          <Text variant='caption' tone='muted'>
+            {caption}
+          </Text>
+        )}
+        <Text>
+          {words && own
+            ? words.map((word, place) => {
+                if (word.status !== own) return word.status === 'same' ? word.text : null
+                return (
+                  <Text key={place} variant='strong' style={styles.differs}>
+                    {word.text}
+                  </Text>
+                )
+              })
+            : text}
+        </Text>
+      </View>
+    </Touchable>
+  )
+}
+
+/** One collision, with each option in full. The words in which the sides differ are marked. */
 export default function CollisionCard({ collision, sides, choice, onChoose }) {
-  const { subject, was, ...texts } = describeCollision(collision, sides, useStore().services.device)
-  // Two orders have the same words, so marks would only confuse.
-  const words = collision.field === 'order' ? null : diffText(texts.left, texts.right)
+  const { subject, was, captions, ...texts } = describeCollision(collision, sides, useStore().services.device)
+  const words = UNMARKED.includes(collision.field) ? null : diffText(texts.left, texts.right)
   return (
     <Card role='radiogroup' aria-label={subject} style={styles.card}>
       <View>
@@ -31,36 +63,16 @@ export default function CollisionCard({ collision, sides, choice, onChoose }) {
           </Text>
         )}
       </View>
-      {SIDES.map(({ side, own }, at) => (
-        <Touchable
-          key={side}
-          role='radio'
-          label={`${credit(sides[at])}: ${texts[side]}`}
-          aria-checked={choice === side}
-          onPress={() => onChoose(side)}
-          style={[layout.row, styles.option, choice === side && styles.chosen]}
-        >
-          <Icon
-            name={choice === side ? 'radiobox-marked' : 'radiobox-blank'}
-            tone={choice === side ? 'accent' : 'muted'}
-          />
-          <View style={layout.fill}>
-            <Text variant='caption' tone='muted'>
-              {credit(sides[at])}
-            </Text>
-            <Text>
-              {!words && texts[side]}
-              {words?.map(({ status, text }, place) => {
-                if (status !== own) return status === 'same' ? text : null
-                return (
-                  <Text key={place} variant='strong' style={styles.differs}>
-                    {text}
-                  </Text>
-                )
-              })}
-            </Text>
-          </View>
-        </Touchable>
+      {choicesOf(collision).map((name, at) => (
+        <Option
+          key={name}
+          caption={captions?.[name] ?? (sides[at] && credit(sides[at]))}
+          text={texts[name]}
+          words={words}
+          own={OWN_WORDS[name]}
+          isChosen={choice === name}
+          onPress={() => onChoose(name)}
+        />
       ))}
     </Card>
   )

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain/history'
+import { formatFactor } from '../../domain/quantity'
 import { countOf } from '../../domain/text'
 import { describeChanges } from '../../domain/timeline'
 import { layout } from '../../style/layout'
@@ -17,8 +18,14 @@ function originOf(ancestors) {
   return labels ? `Both branches grew from ${labels}.` : 'These branches share no revision.'
 }
 
+function batchNote({ kept, factor }, [left, right], decimalMark) {
+  const [own, other] = (kept === 'left' ? [left, right] : [right, left]).map(revisionLabel)
+  const size = `The result has ${own}’s batch, which is ${formatFactor(factor, decimalMark)} that of ${other}.`
+  return `${size} Amounts inside a step or a name are not scaled.`
+}
+
 /** The top of Combine: what each of the two `sides` changed, and what is left to do. */
-export default function CombineSides({ sides, ancestors, collisionCount }) {
+export default function CombineSides({ sides, ancestors, batch, collisionCount }) {
   const { device } = useStore().services
   return (
     <View style={layout.stack}>
@@ -42,6 +49,11 @@ export default function CombineSides({ sides, ancestors, collisionCount }) {
         <Text variant='small' tone='muted'>
           Every {collisionCount ? 'other ' : ''}change is taken from both. You can adjust the result before you save it.
         </Text>
+        {batch && (
+          <Text variant='small' tone='muted'>
+            {batchNote(batch, sides, device.decimalMark)}
+          </Text>
+        )}
       </View>
     </View>
   )

@@ -1,4 +1,4 @@
-import { contentKey, LISTS } from '../content/index.js'
+import { contentKey } from '../content/index.js'
 import {
   ancestryOf,
   homeLineOf,
@@ -10,9 +10,6 @@ import {
 } from '../history/index.js'
 
 const familyOf = revision => parentIdsOf(revision).sort().join()
-
-// Equal for revisions between which a comparison finds no change.
-const keyOf = revision => contentKey(revision) + JSON.stringify(LISTS.map(list => revision[list].map(row => row.id)))
 
 /** For each revision, the last one that it shares with `current`. None past a join, which may have undone the other side. */
 function forksFrom(document, current) {
@@ -30,13 +27,13 @@ function findOpenBranches(document, { revisions, current, heads: allHeads }) {
   const others = allHeads.filter(head => head !== current)
   if (!others.length) return []
   const builtOn = new Map(others.map(head => [familyOf(head), new Set()]))
-  for (const revision of revisions) if (!heads.has(revision)) builtOn.get(familyOf(revision))?.add(keyOf(revision))
-  const seen = new Set([keyOf(current)])
+  for (const revision of revisions) if (!heads.has(revision)) builtOn.get(familyOf(revision))?.add(contentKey(revision))
+  const seen = new Set([contentKey(current)])
   const forks = forksFrom(document, current)
   const open = []
   for (const head of others.reverse()) {
-    const key = keyOf(head)
-    const isUnchanged = forks.get(head.id) && keyOf(forks.get(head.id)) === key
+    const key = contentKey(head)
+    const isUnchanged = forks.get(head.id) && contentKey(forks.get(head.id)) === key
     if (isUnchanged || seen.has(key) || builtOn.get(familyOf(head)).has(key)) continue
     seen.add(key)
     open.push(head)
@@ -66,5 +63,5 @@ export const canCombine = (document, leftId, rightId) =>
 export function mainChangesFor(document, variant) {
   const { current } = mainLineOf(document)
   const ancestors = nearestCommonAncestors(document, variant.current.id, current.id)
-  return [variant.current, ...ancestors].some(known => keyOf(known) === keyOf(current)) ? null : current
+  return [variant.current, ...ancestors].some(known => contentKey(known) === contentKey(current)) ? null : current
 }

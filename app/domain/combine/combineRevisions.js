@@ -1,8 +1,10 @@
 import { detailsOf, LISTS, tagKey } from '../content/index.js'
 import { byCreation, nearestCommonAncestors, revisionOf } from '../history/index.js'
+import { chooseBatch, settleAmounts } from './batches.js'
 import { combineFields } from './combineFields.js'
 import { combineList } from './combineList.js'
-import { partOf, sideToTake } from './threeWay.js'
+import { partOf, SIDES, sideToTake } from './threeWay.js'
+import { settleDoubles, uniteAdded, uniteRetyped } from './twins.js'
 
 function combineDetails(revisions, ask) {
   return combineFields('recipe', partOf(revisions, detailsOf), (field, versions) => {
@@ -26,23 +28,41 @@ function combineTags(revisions, sideOrder, ask) {
   })
 }
 
+/** The choices that a collision offers. */
+export const choicesOf = collision => [...SIDES, ...['written', 'both'].filter(choice => collision[choice])]
+
 /**
- * Merges two revisions three ways, by row id and field, against their nearest common `ancestors`.
- * Each of the `collisions` has a `key`, a `field` and the two values on offer, `left` and `right`. `choices` maps keys
- * to 'left' or 'right'. There is no `content` until every collision has its choice.
+ * Merges two revisions three ways, by row and field, against their nearest common `ancestors`.
+ * Each of the `collisions` has a `key`, a `field` and the two values on offer, `left` and `right`. Some also offer an
+ * amount as `written` before it was scaled, or to keep `both` rows. `choices` maps keys to those four words. There is no
+ * `content` until every collision has its choice, and a choice can raise or end a later collision.
+ * Where the sides' batches differ, `batch` has the side whose batch is `kept`, and its `factor` against the other's.
  */
 export function combineRevisions(document, leftId, rightId, choices = {}) {
   const [left, right] = [leftId, rightId].map(id => revisionOf(document, id))
   const ancestors = nearestCommonAncestors(document, leftId, rightId)
-  const revisions = { left, right, bases: ancestors }
   // By age rather than by side, so that two cooks who choose alike get the same recipe.
   const sideOrder = byCreation(left, right) < 0 ? ['left', 'right'] : ['right', 'left']
   const collisions = []
+  let isDecided = true
   const ask = collision => {
     collisions.push(collision)
-    return choices[collision.key] ?? 'left'
+    const isChosen = choicesOf(collision).includes(choices[collision.key])
+    isDecided &&= isChosen
+    return isChosen ? choices[collision.key] : 'left'
   }
-  const content = { ...combineDetails(revisions, ask), tags: combineTags(revisions, sideOrder, ask) }
-  for (const list of LISTS) content[list] = combineList(list, revisions, sideOrder, ask)
-  return { ancestors, collisions, content: collisions.every(({ key }) => choices[key]) ? content : null }
+  const written = LISTS.reduce((held, list) => uniteRetyped(list, held), { left, right, bases: ancestors })
+  const batch = chooseBatch(written, ask)
+  const [ingredients, steps] = LISTS.map(list => uniteAdded(list, written, { batch, sideOrder }, ask))
+  const revisions = settleAmounts(ingredients.revisions, batch, ingredients.settled, ask)
+  const rowsOf = (list, sides, { apart }) =>
+    settleDoubles(list, combineList(list, sides, sideOrder, ask), written, apart, ask)
+  const content = {
+    ...combineDetails(revisions, ask),
+    tags: combineTags(revisions, sideOrder, ask),
+    ingredients: rowsOf('ingredients', revisions, ingredients),
+    steps: rowsOf('steps', steps.revisions, steps),
+  }
+  const scaled = batch.kept ? { kept: batch.kept, factor: batch.factor } : null
+  return { ancestors, collisions, batch: scaled, content: isDecided ? content : null }
 }

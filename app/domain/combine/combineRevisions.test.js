@@ -208,12 +208,15 @@ describe('a collision in words', () => {
   })
 })
 
-test('histories with no common ancestor keep the rows of both', () => {
+test('histories with no common ancestor keep the rows of both, each once', () => {
   const mine = bread({ steps: [] })
   const document = addRevision(mine, currentRevision(bread({ title: 'Loaf' })), {}, stamp())
   const ids = [mine.currentRevisionId, document.currentRevisionId]
   expect(combineRevisions(document, ...ids).collisions).toMatchObject([{ field: 'title' }])
-  expect(combineRevisions(document, ...ids, { title: 'left' }).content.ingredients).toHaveLength(6)
+  expect(combineRevisions(document, ...ids, { title: 'left' }).content).toMatchObject({
+    ingredients: { length: 3 },
+    steps: { length: 2 },
+  })
 })
 
 test('open branches are the other heads that differ, newest first', () => {

@@ -1,8 +1,12 @@
 import { fieldOf, headingOf, valueOf, yieldText, yieldUnitOf } from '../content/index.js'
 import { formatServings, ingredientNamer, mainTextOf } from '../describe/index.js'
-import { formatAmount } from '../quantity/index.js'
+import { revisionLabel } from '../history/index.js'
+import { formatAmount, formatFactor } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
+import { SIDES } from './threeWay.js'
+
+const LONGEST_LINE = 60
 
 function spellRow(list, row, options) {
   const line =
@@ -22,23 +26,28 @@ function wordsFor({ field, list, tag, isHeading }, options) {
       yieldUnitOf(details) ? yieldText(details, options) : formatServings(details.servings, options.decimalMark),
     tag: kept => `${kept ? 'Tagged' : 'Not tagged'} “${tag}”`,
     row: row => (row ? spellRow(list, row, options) : 'Removed'),
+    twin: row => spellRow(list, row, options),
+    twice: row => spellRow(list, row, options),
+    batch: factor => formatFactor(factor, options.decimalMark),
     amount: amount => formatAmount(amount, options) || 'No amount',
     group: isHeading ? text : row => `Under ${headingOf(list, row) || 'no heading'}`,
   }
   return own[field] ?? text
 }
 
-function subjectOf({ field, list, row, isHeading }, sides) {
+function subjectOf({ field, list, row, isHeading, sentence }, sides) {
+  if (field === 'batch') return 'Batch size'
+  if (sentence) return `Which step says “${isolate(clip(sentence.trim(), LONGEST_LINE))}”`
   if (!row) return field === 'tag' ? 'Tag' : fieldOf('recipe', field).label
   const rows = sides.map(side => side[list]).find(rows => rows.some(({ id }) => id === row.id))
   const number = rows.findIndex(({ id }) => id === row.id) + 1
   const name = list === 'steps' ? `Step ${number}` : ingredientNamer(rows)(row)
   if (isHeading) return `Heading over ${list === 'steps' ? name.toLowerCase() : isolate(row.name)}`
+  if (field === 'twin') return `${isolate(name)}: added by both`
+  if (field === 'twice') return `${isolate(name)}: there twice`
   if (field === 'row' || field === 'text') return name
   return `${isolate(name)}: ${fieldOf(list, field)?.label.toLowerCase() ?? field}`
 }
-
-const LONGEST_LINE = 60
 
 /** Only the stretch of the list that the two orders have differently, a line a row. */
 function describeOrders({ list, left, right }) {
@@ -52,10 +61,23 @@ function describeOrders({ list, left, right }) {
   return { subject: `Order of the ${list}`, was: null, left: spell(left), right: spell(right) }
 }
 
-/** A collision between the two revisions in `sides`, in words: its `subject`, what it `was` if known, and both options. */
+/** Captions for the options that aren't simply one side's. */
+function scalingCaptions({ option, side, factor, from }, sides, decimalMark) {
+  const label = revisionLabel(sides[SIDES.indexOf(side)])
+  const amount = isolate(formatAmount(from, { decimalMark }))
+  return {
+    [option]: `${label}’s ${amount}, scaled ${formatFactor(factor, decimalMark)}`,
+    [option === side ? 'written' : side]: `As written in ${label}, not scaled`,
+  }
+}
+
+/**
+ * A collision between the two revisions in `sides`, in words: its `subject`, what it `was` if known, and a text under
+ * the name of each choice. A scaled amount also has `captions`, by choice.
+ */
 export function describeCollision(collision, sides, { decimalMark }) {
   if (collision.field === 'order') return describeOrders(collision)
-  const { base, left, right } = collision.versions ?? collision
+  const { base, left, right, written, both, scaling } = collision.versions ?? collision
   const rough = wordsFor(collision, { decimalMark })
   const spell = rough(left) === rough(right) ? wordsFor(collision, { decimalMark, exact: true }) : rough
   return {
@@ -63,5 +85,8 @@ export function describeCollision(collision, sides, { decimalMark }) {
     was: base === undefined ? null : spell(base),
     left: spell(left),
     right: spell(right),
+    ...(written && { written: spell(written) }),
+    ...(both && { both: 'Keep both' }),
+    ...(scaling && { captions: scalingCaptions(scaling, sides, decimalMark) }),
   }
 }

@@ -1,3 +1,3 @@
 export { canCombine, mainChangesFor, openBranchesOf } from './branches.js'
-export { combineRevisions } from './combineRevisions.js'
+export { choicesOf, combineRevisions } from './combineRevisions.js'
 export { describeCollision } from './describeCollision.js'

@@ -1,5 +1,8 @@
 import { deepEqual } from 'fast-equals'
 
+export const SIDES = ['left', 'right']
+export const OPPOSITE = { left: 'right', right: 'left' }
+
 const comparable = value => (typeof value === 'string' ? value.normalize() : (value ?? ''))
 
 /** Blank and absent are the same, and so is text in any Unicode normal form. */

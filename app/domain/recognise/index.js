@@ -1,2 +1,2 @@
-export { kinshipOf } from './kinship.js'
+export { kinshipOf, wordingKeyOf } from './kinship.js'
 export { recogniseRows } from './recogniseRows.js'

@@ -23,14 +23,17 @@ const withoutAmounts = name =>
 
 const ASIDE = /[(（][^)）]*[)）]?|[,:，：*].*/g
 
-/** What is compared of a row. Rows with one `key` are the same. */
-export function profileOf(list, row) {
-  if (list === 'steps') return { row, key: wordingOf(row.text), terms: termsOf(row.text) }
-  const terms = termsOf(row.name)
+/** A text that is equal for rows whose kinship is `same`. */
+export function wordingKeyOf(list, { name, text }) {
+  if (list === 'steps') return wordingOf(text)
   // Each character of an unspaced script is a term, so there the order matters too.
-  const key = /[\u0e00-\uffff]/.test(row.name)
-    ? wordingOf(row.name)
-    : [...terms].sort().join(' ') || wordingOf(row.name)
+  return (!/[\u0e00-\uffff]/.test(name) && [...termsOf(name)].sort().join(' ')) || wordingOf(name)
+}
+
+/** What is compared of a row. */
+export function profileOf(list, row) {
+  const key = wordingKeyOf(list, row)
+  if (list === 'steps') return { row, key, terms: termsOf(row.text) }
   const name = withoutAmounts(row.name)
   const head = name.replace(ASIDE, ' ')
   return { row, key, terms: withoutPreparation(termsOf(name)), head: withoutPreparation(termsOf(head)) }

@@ -1,0 +1,115 @@
+import { FIELDS, sameValue, valueOf, withValue } from '../content/index.js'
+import { pairedEnds } from '../describe/index.js'
+import { atOwnBatch } from '../quantity/index.js'
+import { kinshipOf } from '../recognise/index.js'
+import { OPPOSITE, partOf, SIDES } from './threeWay.js'
+
+const AMOUNT = FIELDS.ingredients.filter(({ part }) => part === 'amount')
+const WHOLE_ROW = FIELDS.ingredients.filter(({ key }) => key !== 'group')
+
+// Cooks round as they scale: a third of 500 g is written 165 g.
+const ROUNDING = 0.015
+const isNear = (a, b, leeway = ROUNDING) => Math.abs(a - b) <= leeway * b
+
+/** Whether the amount of `to` is that of `from` times `factor`, in whatever unit. */
+export function isMultiple(from, to, factor = 1) {
+  const ends = pairedEnds(from, to)
+  if (!ends) return AMOUNT.every(field => sameValue(field, from, to))
+  return ends.every(([before, after]) => isNear(before * factor, after, factor === 1 ? 1e-9 : ROUNDING))
+}
+
+/** The factor by which most amounts grew or shrank, with the servings as one more if they changed. Else 1. */
+function factorOf(baseRows, base, side) {
+  const ends = side.ingredients.flatMap(row => {
+    const paired = baseRows.has(row.id) && pairedEnds(baseRows.get(row.id), row)
+    return paired && paired[0].every(Boolean) ? [paired[0]] : []
+  })
+  if (base.servings && side.servings && base.servings !== side.servings) ends.push([base.servings, side.servings])
+  const ratios = ends.map(([from, to]) => to / from).sort((a, b) => a - b)
+  const alike = ratios.filter(ratio => isNear(ratio, ratios[ratios.length >> 1]))
+  if (alike.length < 2 || alike.length * 2 <= ratios.length) return 1
+  const factor = alike[alike.length >> 1]
+  return isNear(factor, 1) ? 1 : factor
+}
+
+/** The ingredients whose amount all the ancestors agree on, by id. */
+function agreedRows([first, ...others]) {
+  const rest = others.map(({ ingredients }) => new Map(ingredients.map(row => [row.id, row])))
+  const isAgreed = row => rest.every(rows => rows.has(row.id) && isMultiple(row, rows.get(row.id)))
+  return new Map(first?.ingredients.filter(isAgreed).map(row => [row.id, row]))
+}
+
+/**
+ * Each side's batch as `factors` of the ancestor's. Where they differ, the result is at the batch of the side `kept`,
+ * and the amounts of the side `scaled` need multiplying by `factor`.
+ */
+export function chooseBatch(revisions, ask) {
+  const baseRows = agreedRows(revisions.bases)
+  const [left, right] = SIDES.map(side => (baseRows.size ? factorOf(baseRows, revisions.bases[0], revisions[side]) : 1))
+  const factors = { left, right }
+  if (isNear(left, right)) return { baseRows, factors }
+  const kept = right === 1 ? 'left' : left === 1 ? 'right' : ask({ key: 'batch', field: 'batch', left, right })
+  return { baseRows, factors, kept, scaled: OPPOSITE[kept], factor: factors[kept] / factors[OPPOSITE[kept]] }
+}
+
+/**
+ * An ingredient's `left` and `right` as options at the result's batch, with the scaled one also on offer as `written`.
+ * Where only the side to be scaled has the row, the other side's option is the scaled amount.
+ */
+export function atBatch(rows, { kept, scaled: side, factor }) {
+  const written = rows[side]
+  if (!written?.quantity) return rows
+  const option = rows[kept] ? side : kept
+  const scaling = { option, side, factor, from: written }
+  return { ...rows, [option]: atOwnBatch(written, 1 / factor), ...(rows[kept] && { written }), scaling }
+}
+
+const adopt = (row, fields, source) =>
+  fields.reduce((changed, field) => withValue(field, changed, valueOf(field, source)), row)
+
+/** What both sides should hold of one ingredient for the rest of Combine to come out right: `[fields, source]` or null. */
+function settleRow(rows, batch, ask) {
+  const { baseRows, factors, kept, scaled } = batch
+  const row = rows.left ?? rows.right
+  const base = baseRows.get(row.id)
+  const hasOwnAmount = side => Boolean(rows[side]) && !(base && isMultiple(base, rows[side], factors[side]))
+  const choose = (field, fields) => {
+    const options = atBatch(rows, batch)
+    const collision = { key: `ingredients/${row.id}/batch`, field, list: 'ingredients', row, base, ...options }
+    return [fields, options[ask(collision)]]
+  }
+  const needsScaling = Boolean(rows[scaled]?.quantity) && hasOwnAmount(scaled)
+  if (!rows.left || !rows.right) {
+    // Scaling a row is no reason to keep it when the other side removed it.
+    if (base && !SIDES.some(hasOwnAmount)) return [AMOUNT, base]
+    return needsScaling ? choose('amount', AMOUNT) : null
+  }
+  // An amount meant for sugar says nothing about the honey that took its place.
+  const isReplaced = side => kinshipOf('ingredients', base, rows[side]) === 'other'
+  const replacers = base && rows.left.name !== rows.right.name ? SIDES.filter(isReplaced) : []
+  if (replacers.some(side => needsScaling || hasOwnAmount(OPPOSITE[side]))) return choose('row', WHOLE_ROW)
+  if (!kept || !rows[scaled].quantity) return null
+  const isSettled = !needsScaling || isMultiple(rows[scaled], rows[kept], batch.factor)
+  return isSettled ? [AMOUNT, rows[kept]] : choose('amount', AMOUNT)
+}
+
+/**
+ * The revisions with each amount settled that can't just be taken from the side that changed it: one written for
+ * another batch, or for another ingredient. Rows whose ids are in `settled` are left alone.
+ */
+export function settleAmounts(revisions, batch, settled, ask) {
+  const { left, right } = partOf(revisions, ({ ingredients }) => new Map(ingredients.map(row => [row.id, row])))
+  const outcomes = new Map()
+  for (const id of new Set([...left.keys(), ...right.keys()])) {
+    const rows = { left: left.get(id), right: right.get(id) }
+    if (!settled.has(id) && (batch.kept || rows.left !== rows.right)) outcomes.set(id, settleRow(rows, batch, ask))
+  }
+  const settle = row => (outcomes.get(row.id) ? adopt(row, ...outcomes.get(row.id)) : row)
+  const result = { ...revisions }
+  for (const side of SIDES) result[side] = { ...revisions[side], ingredients: revisions[side].ingredients.map(settle) }
+  const { kept, scaled, factors } = batch
+  if (kept && isNear(revisions[scaled].servings, revisions.bases[0].servings * factors[scaled])) {
+    result[scaled].servings = revisions[kept].servings
+  }
+  return result
+}

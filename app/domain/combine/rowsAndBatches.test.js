@@ -1,0 +1,148 @@
+import fc from 'fast-check'
+
+import { caseCount } from '../../../test/builders/generate.js'
+import { bread, ingredient, newId, revise, setIngredient, step } from '../../../test/builders/index.js'
+import { formatAmount } from '../quantity/index.js'
+import { choicesOf, combineRevisions, describeCollision, openBranchesOf } from './index.js'
+
+const inTurn = changes => revision => changes.reduce((held, change) => ({ ...held, ...change(held) }), revision)
+const add =
+  (...row) =>
+  ({ ingredients }) => ({ ingredients: [...ingredients, ingredient(...row)] })
+const addStep =
+  (text, at) =>
+  ({ steps }) => ({ steps: steps.toSpliced(at, 0, step(text)) })
+const times =
+  factor =>
+  ({ ingredients, servings }) => ({
+    servings: servings * factor,
+    ingredients: ingredients.map(row => ({ ...row, quantity: row.quantity * factor })),
+  })
+const remove = name => revision => ({ ingredients: revision.ingredients.filter(row => row.name !== name) })
+const salt = quantity => setIngredient('salt', { quantity })
+const lineOf = row => `${formatAmount(row)} ${row.name}`
+const lines = ({ ingredients }) => ingredients.map(lineOf).join(', ')
+
+function fork(mine, theirs, start = bread()) {
+  const document = revise(revise(start, inTurn(mine)), inTurn(theirs), { from: start.currentRevisionId })
+  const sides = document.revisions.slice(1)
+  const combine = choices => combineRevisions(document, sides[0].id, sides[1].id, choices)
+  const { collisions, content } = combine()
+  const questions = collisions.map(collision => {
+    const words = describeCollision(collision, sides, {})
+    return `${words.subject}: ${choicesOf(collision)
+      .map(choice => words[choice])
+      .join(' | ')}`
+  })
+  const taking = choice => combine(Object.fromEntries(collisions.map(({ key }) => [key, choice]))).content
+  return { document, sides, combine, questions, content, taking }
+}
+
+describe('a row that both sides added', () => {
+  test('is there once, with the other new rows in order round it', () => {
+    const { content } = fork(
+      [add(7, 'g', 'yeast'), addStep('Shape.', 1), addStep('Score it.', 2)],
+      [add(7, 'g', 'Yeast', { note: 'dried' }), addStep('Fold twice.', 1), addStep('Shape', 2)],
+    )
+    expect(lines(content)).toBe('500 g flour, 350 g water, 10 g salt, 7 g Yeast')
+    expect(content.steps.slice(1, -1).map(({ text }) => text)).toEqual(['Fold twice.', 'Shape.', 'Score it.'])
+  })
+
+  test('is a question if the amounts differ, and both can stay', () => {
+    const { questions, taking } = fork([add(7, 'g', 'yeast')], [add(5, 'g', 'yeast')])
+    expect(questions).toEqual(['yeast: added by both: 7 g yeast | 5 g yeast | Keep both'])
+    expect(lines(taking('right'))).toMatch(/salt, 5 g yeast$/)
+    expect(lines(taking('both'))).toMatch(/salt, 7 g yeast, 5 g yeast$/)
+  })
+
+  test('leaves no branch to report, if that is all', () => {
+    expect(openBranchesOf(fork([add(7, 'g', 'yeast')], [add(7, 'g', 'yeast')]).document)).toEqual([])
+  })
+})
+
+test('a row that was deleted and typed again is the row that the other side changed', () => {
+  const { questions, taking } = fork([remove('salt'), add(12, 'g', 'salt')], [salt(8)])
+  expect(questions).toEqual(['salt: amount: 12 g | 8 g'])
+  expect(lines(taking('right'))).toBe('500 g flour, 350 g water, 8 g salt')
+})
+
+test('one side’s amount is never put with the ingredient that the other put in its place', () => {
+  const { questions, taking } = fork([salt(8)], [setIngredient('salt', { name: 'miso' })])
+  expect(questions).toEqual(['salt: 8 g salt | 10 g miso'])
+  expect(lines(taking('left'))).toMatch(/8 g salt$/)
+})
+
+test('a sentence that each put in a different step is a question', () => {
+  const oil =
+    at =>
+    ({ steps }) => ({ steps: steps.with(at, { ...steps[at], text: `${steps[at].text} Oil the tin.` }) })
+  const { questions, taking } = fork([oil(0)], [oil(1)])
+  expect(questions).toEqual([expect.stringMatching(/^Which step says “Oil the tin.”/)])
+  expect(taking('right').steps.map(({ text }) => text.includes('Oil'))).toEqual([false, true])
+})
+
+describe('against a doubled batch', () => {
+  test('an addition is offered scaled', () => {
+    const { questions, taking } = fork([times(2)], [add(7, 'g', 'yeast')])
+    expect(questions).toEqual(['yeast: amount: 14 g | 7 g'])
+    expect(lines(taking('left'))).toBe('1000 g flour, 700 g water, 20 g salt, 14 g yeast')
+  })
+
+  test('so is a changed amount, also when the batch was adjusted as it was doubled', () => {
+    const { questions, taking } = fork([times(2), setIngredient('water', { quantity: 720 })], [salt(12)])
+    expect(questions).toEqual(['salt: amount: 20 g | 24 g | 12 g'])
+    expect(lines(taking('right'))).toBe('1000 g flour, 720 g water, 24 g salt')
+  })
+
+  test('a removal, and an addition or a change in the same proportion, need no question', () => {
+    const { content } = fork([times(2), add(14, 'g', 'yeast')], [remove('salt'), add(7, 'g', 'yeast')])
+    expect(lines(content)).toBe('1000 g flour, 700 g water, 14 g yeast')
+    expect(fork([times(2), salt(24)], [salt(12)]).questions).toEqual([])
+  })
+
+  test('a tripled one is a single question', () => {
+    const { questions, taking } = fork([times(2)], [times(3)])
+    expect(questions).toEqual(['Batch size: ×2 | ×3'])
+    expect([lines(taking('right')), taking('right').servings]).toEqual(['1500 g flour, 1050 g water, 30 g salt', 24])
+  })
+})
+
+test('with no question, each amount is one side’s, at one batch, and no row or sentence is there more often', () => {
+  const NAMES = ['flour', 'water', 'salt', 'yeast', 'honey', 'butter']
+  const SENTENCES = ['Oil the tin.', 'Fold 3 times.', 'Fold 4 times.', 'Cool on a rack.']
+  const replace = (list, at, change) => revision => ({
+    [list]: revision[list].map((row, place, rows) => (place === at % rows.length ? { ...row, ...change(row) } : row)),
+  })
+  const EDITS = [
+    (a, b) => add(5 + (b % 2), 'g', NAMES[a]),
+    (a, b) => replace('ingredients', a, () => ({ quantity: 101 + 17 * b })),
+    (a, b) => replace('ingredients', a, () => ({ name: NAMES[b] })),
+    a => replace('ingredients', a, () => ({ id: newId() })),
+    a => remove(NAMES[a]),
+    (a, b) => addStep(SENTENCES[b % 4], a % 3),
+    (a, b) => replace('steps', a, ({ text }) => ({ text: `${text} ${SENTENCES[b % 4]}` })),
+  ]
+  const edits = fc.array(fc.tuple(fc.nat(EDITS.length - 1), fc.nat(5), fc.nat(5)), { minLength: 1, maxLength: 2 })
+  const changes = list => list.map(([kind, a, b]) => EDITS[kind](a, b))
+  const piecesOf = ({ ingredients, steps }) => [
+    ...ingredients.map(({ name }) => name),
+    ...steps.flatMap(({ text }) => text.split(/(?<=\.) /)),
+  ]
+  const count = (content, piece) => piecesOf(content).filter(other => other === piece).length
+  const start = revise(bread(), inTurn([add(20, 'g', 'oil'), add(30, 'g', 'seeds')]))
+  const root = bread({ ingredients: start.revisions[1].ingredients })
+  let settled = 0
+  const holds = (mine, theirs, factor) => {
+    const { sides, content } = fork([...changes(mine), times(factor)], changes(theirs), root)
+    if (!content) return
+    settled++
+    const written = [sides[0], times(factor)(sides[1])].flatMap(({ ingredients }) => ingredients.map(lineOf))
+    for (const row of content.ingredients) expect(written).toContain(lineOf(row))
+    for (const piece of piecesOf(content)) {
+      expect(count(content, piece)).toBeLessThanOrEqual(Math.max(...sides.map(side => count(side, piece))))
+    }
+  }
+  const numRuns = caseCount(2000)
+  fc.assert(fc.property(edits, edits, fc.constantFrom(1, 1, 2), holds), { seed: 13, numRuns })
+  expect(settled).toBeGreaterThan(numRuns / 3)
+})
