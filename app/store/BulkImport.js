@@ -1,6 +1,6 @@
 import { undoDeleteCook } from '../domain/cooking'
 import { withoutDevice } from '../domain/document'
-import { claim, copyDocument, mergeDocuments, yourIdsIn } from '../domain/merge'
+import { claim, mergeDocuments, yourIdsIn } from '../domain/merge'
 import { formatDate } from '../domain/text'
 
 const ALREADY_HERE = {
@@ -76,7 +76,8 @@ export class BulkImport {
     const accepted = () => (isRestored || isForeign ? incoming : this.ownership.acceptImport(incoming, local))
     const outcome = local ? await this.reconcile(local, incoming, isRestored) : 'added'
     if (outcome === 'added') await this.recipes.save(accepted())
-    if (outcome === 'copied') await this.recipes.save(copyDocument(accepted(), this.stamp(), { withSessions: true }))
+    if (outcome === 'copied')
+      await this.recipes.save(this.documents.copyOf(accepted(), this.stamp(), { withSessions: true }))
     if (outcome === 'merged') await this.merge(incoming, isRestored)
     if (outcome) this.report[outcome]++
     if (hadPictures && outcome && outcome !== 'alreadyHere') this.report.withPictures++

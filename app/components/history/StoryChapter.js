@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { amountText, describeRow, speakRow } from '../../domain/describe'
+import { describeRow, speakRow } from '../../domain/describe'
 import { revisionLabel, summaryOf } from '../../domain/history'
-import { isolate } from '../../domain/text'
-import { compareChapter } from '../../domain/timeline'
+import { compareChapter, remarksOn } from '../../domain/timeline'
 import { space } from '../../style/tokens'
 import RowCard from '../compare/RowCard'
 import Card from '../core/Card'
@@ -16,12 +15,11 @@ import RevisionHeading from './RevisionHeading'
 /** One revision's change to the row, and the cooks made while it stayed that way. */
 export default function StoryChapter({ document, list, chapter }) {
   const { history, services } = useStore()
-  const { revision, cooks, replaced } = chapter
+  const { revision, cooks } = chapter
   const change = compareChapter(list, chapter)
   const summary = summaryOf(document, revision)
   const line = describeRow(list, change, services.device)
-  const former = replaced && `${amountText(replaced, services.device)} ${replaced.name}`.trim()
-  const remarks = former ? [`In place of ${isolate(former)}`] : []
+  const remarks = remarksOn(list, chapter, services.device)
   const speech = [revisionLabel(revision), summary, speakRow(list, change, services.device), ...remarks]
   return (
     <Card style={styles.card}>

@@ -1,4 +1,5 @@
 export { pairedEnds } from './amountChange.js'
+export { batchOf } from './batchOf.js'
 export { attributeChanges, forkOf } from './branches.js'
 export { creditText } from './credits.js'
 export { describeRow, spell, wordsOn } from './describeRow.js'

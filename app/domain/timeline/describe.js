@@ -1,7 +1,8 @@
 import { compareRevisions } from '../compare/index.js'
-import { digestOf, fitDigest } from '../describe/index.js'
+import { amountText, batchOf, digestOf, fitDigest } from '../describe/index.js'
 import { revisionLabel } from '../history/index.js'
-import { countOf } from '../text/index.js'
+import { formatFactor } from '../quantity/index.js'
+import { countOf, isolate } from '../text/index.js'
 
 const LONGEST = 200
 const MOST_SPANS = 8
@@ -11,6 +12,13 @@ export function describeChanges(earlier, revision, options) {
   if (!earlier)
     return `${countOf(revision.ingredients.length, 'ingredient')} · ${countOf(revision.steps.length, 'step')}`
   return fitDigest(digestOf(compareRevisions(earlier, revision), options), LONGEST) || 'No change to the recipe'
+}
+
+/** What a chapter's row doesn't show alone: that it took another's place, or changed with the whole batch. */
+export function remarksOn(list, { revision, parent, row, before, replaced }, options = {}) {
+  if (replaced) return [`In place of ${isolate(`${amountText(replaced, options)} ${replaced.name}`.trim())}`]
+  const batch = list === 'ingredients' && row && before && batchOf(compareRevisions(parent, revision))
+  return batch ? [`The batch was scaled ${formatFactor(batch.factor, options.decimalMark)}`] : []
 }
 
 /** "r1–r3, r7", for revisions in number order. */

@@ -1,4 +1,4 @@
-export { describeChanges, spanRevisions } from './describe.js'
+export { describeChanges, remarksOn, spanRevisions } from './describe.js'
 export { layOutTimeline } from './lanes.js'
 export { markMatches, matchesIn, searchTimeline } from './search.js'
 export { compareChapter, storyOf } from './story.js'

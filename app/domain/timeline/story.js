@@ -45,6 +45,7 @@ function chaptersOf(document, variable, line) {
         place: (now ?? then).place,
         before: then?.row,
         replaced,
+        parent,
         tallies: new Set(),
       }
       chapters.push(chapter)
@@ -60,7 +61,7 @@ export const joinTallies = tallies => tallyOf([...tallies].flatMap(({ sessions }
 /**
  * What became of an ingredient, a step, or the number that starts `at` a place in that step, on the way to a revision;
  * null if that revision has no such row. `chapters` are the revisions that changed it, newest first, each with the
- * `row`, the row `before` or the other one that it `replaced`, its `place` in the list, and the `cooks` of all the
+ * `row`, the row `before` in its `parent` or the one it `replaced`, its `place` in the list, and the `cooks` of all the
  * revisions that kept it that way. `numbers` are those that the step has in that revision.
  */
 export function storyOf(document, revisionId, rowId, at) {

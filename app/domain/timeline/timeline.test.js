@@ -1,6 +1,7 @@
 import { manyBranches } from '../../../test/builders/histories.js'
 import { bread, cooked, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
 import { bestRevisionsOf } from '../history/index.js'
+import { remarksOn } from './describe.js'
 import { layOutTimeline } from './lanes.js'
 import { markMatches, matchesIn, searchTimeline } from './search.js'
 import { compareChapter, storyOf } from './story.js'
@@ -152,6 +153,17 @@ describe('a story', () => {
     ])
     const honey = lastStory(historyOf([setIngredient('salt', { name: 'honey', quantity: 60 })]))
     expect(honey.chapters).toMatchObject([{ row: { name: 'honey' }, before: undefined, replaced: { name: 'salt' } }])
+  })
+
+  test('says when a change came with the whole batch, or in place of another ingredient', () => {
+    const double = ({ ingredients }) => ({
+      ingredients: ingredients.map(row => ({ ...row, quantity: row.quantity * 2 })),
+    })
+    const { chapters } = lastStory(historyOf([setIngredient('salt', { name: 'miso' })], [double]))
+    expect(chapters.map(chapter => remarksOn('ingredients', chapter))).toEqual([
+      ['The batch was scaled ×2'],
+      ['In place of 10 g salt'],
+    ])
   })
 
   describe('is charted', () => {
