@@ -1,0 +1,129 @@
+import { readDocument } from '../app/domain/document/index.js'
+import { linesOf, revisionName, startVariant, summaryOf } from '../app/domain/history/index.js'
+import { salt } from '../test/builders/histories.js'
+import { bread, revise, stamp } from '../test/builders/index.js'
+import { button, choose, importFile, libraryCard, openApp, openRecipe, press, shareFile } from './support/app.js'
+import { changeQuantity, field, saveRevision } from './support/editor.js'
+import { expect, test } from './support/test.js'
+
+const expectNoBanner = page => expect(page.getByText(/has \d branches/)).toBeHidden()
+
+async function edit(page, name, quantity, summary) {
+  await press(page, 'Edit')
+  await changeQuantity(page, name, quantity)
+  await saveRevision(page, summary)
+}
+
+/** Each cook takes the file that the other had before the swap. */
+async function swap(pages) {
+  const files = [await shareFile(pages[1]), await shareFile(pages[0])]
+  for (const [at, page] of pages.entries()) {
+    await press(page, 'Back')
+    await importFile(page, files[at])
+    await press(page, 'Merge revisions')
+    await expect(page.getByRole('radio', { name: 'Main recipe', exact: true })).toBeChecked()
+    await expectNoBanner(page)
+  }
+}
+
+async function linesIn(page) {
+  const document = readDocument((await shareFile(page)).text)
+  const labelOf = revision => revisionName(document, revision) || summaryOf(document, revision)
+  return linesOf(document).map(({ name, current, keepers }) => ({
+    name,
+    amounts: current.ingredients.map(({ quantity }) => quantity),
+    keepers: keepers.map(labelOf),
+  }))
+}
+
+test('two cooks keep a main line and a variant through three swaps', async ({ page: home, otherCook: friend }) => {
+  test.slow()
+  await openRecipe(home, bread())
+  await openApp(friend)
+  await importFile(friend, await shareFile(home))
+
+  await edit(home, 'salt', '8', 'Les salt')
+  await press(home, 'More for Bread', 'Pin r2 as the keeper')
+  await press(friend, 'Edit')
+  await changeQuantity(friend, 'water', '400')
+  await press(friend, 'Save')
+  await choose(friend, 'switch', 'Save as a new variant')
+  await field(friend, 'Variant name').fill('Wet')
+  await press(friend, 'Save revision')
+  await expect(friend.getByRole('radio', { name: 'Wet' })).toBeChecked()
+  await swap([home, friend])
+
+  await press(home, 'More for Bread', 'Name r2 or correct its summary')
+  await field(home, 'Change summary').fill('Less salt')
+  await press(home, 'Save')
+  await expect(home.getByText('“Less salt” (edited)')).toBeVisible()
+  await edit(home, 'flour', '520')
+  await choose(friend, 'radio', 'Wet')
+  await press(friend, 'More for the variant Wet', 'Bring in the main recipe’s changes', 'Review and save')
+  await saveRevision(friend)
+  await press(friend, 'More for Bread', 'Name r4 or correct its summary')
+  await field(friend, 'Name').fill('Sunday loaf')
+  await press(friend, 'Save', 'More for Bread', 'Pin r4 as the keeper')
+  await swap([home, friend])
+
+  await choose(home, 'radio', 'Wet')
+  await press(home, 'More for the variant Wet', 'Rename')
+  await field(home, 'Variant name').fill('Ciabatta')
+  await press(home, 'Rename')
+  await choose(friend, 'radio', 'Wet')
+  await press(friend, 'More for the variant Wet', 'Bring in the main recipe’s changes', 'Review and save')
+  await saveRevision(friend)
+  await edit(friend, 'water', '420')
+  await swap([home, friend])
+
+  for (const page of [home, friend]) {
+    await choose(page, 'radio', 'Ciabatta')
+    await expectNoBanner(page)
+    await press(page, /^Open the keeper.*Sunday loaf$/, 'Compare with current')
+    await expect(page.getByText('2 changes', { exact: true })).toBeVisible()
+    await press(page, 'Back')
+    expect(await linesIn(page)).toEqual([
+      { name: '', amounts: [520, 350, 8], keepers: ['Less salt'] },
+      { name: 'Ciabatta', amounts: [520, 420, 8], keepers: ['Sunday loaf'] },
+    ])
+  }
+})
+
+test('a crowded recipe keeps its ingredients in sight, and a branch goes on as the main recipe by way of a variant', async ({
+  page,
+}) => {
+  let document = bread({
+    title: 'Overnight country sourdough with toasted seeds',
+    description: 'A good loaf. '.repeat(40),
+  })
+  const from = document.currentRevisionId
+  for (const name of ['Rye', 'Spelt']) document = startVariant(document, from, name, stamp())
+  await page.setViewportSize({ width: 390, height: 844 })
+  await openRecipe(page, revise(revise(document, salt(6)), salt(8), { from }))
+  await expect(button(page, '350 g water')).toBeInViewport({ ratio: 1 })
+  await press(page, 'History')
+  await choose(page, 'radio', /^r4/)
+  await expect(page.getByText('r4 is read-only')).toBeVisible()
+  await expect(button(page, '350 g water')).toBeInViewport({ ratio: 1 })
+
+  await press(page, 'More for these branches', 'Keep r4 as a variant')
+  await field(page, 'Variant name').fill('Mild')
+  await press(page, 'Keep as a variant', 'More for the variant Mild', 'Make it the main recipe')
+  await expect(field(page, 'Variant name')).toHaveValue('Original')
+  await press(page, 'Make it the main recipe')
+  await expect(page.getByRole('radio', { name: 'Main recipe', exact: true })).toBeChecked()
+  await expect(button(page, '6 g salt')).toBeVisible()
+  await expectNoBanner(page)
+
+  await choose(page, 'radio', 'Rye')
+  await press(page, 'More for the variant Rye', 'Put away')
+  await expect(page.getByRole('radiogroup', { name: 'Variants' }).getByRole('radio')).toHaveText([
+    /Main recipe/,
+    'Spelt',
+    'Original',
+  ])
+  await press(page, 'Back')
+  await page.getByRole('searchbox').fill('original')
+  await libraryCard(page, 'Original').click()
+  await expect(button(page, '8 g salt')).toBeVisible()
+})
