@@ -1,14 +1,19 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 
+import Button from '../components/core/Button'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Sheet from '../components/core/Sheet'
+import CookFactsForm from '../components/notes/CookFactsForm'
 import NotesForm from '../components/notes/NotesForm'
 import SessionList from '../components/notes/SessionList'
+import TheirCook from '../components/notes/TheirCook'
 import { useStore } from '../context/StoreContext'
 import { sessionOf } from '../domain/cooking'
+import { isYours } from '../domain/document'
 import { isFinished } from '../domain/history'
+import { layout } from '../style/layout'
 
 export default function NotesScreen({ route: { params } }) {
   return (
@@ -19,23 +24,46 @@ export default function NotesScreen({ route: { params } }) {
 }
 
 function Notes({ document, sessionId }) {
-  const { notes } = useStore()
+  const { notes, ownership } = useStore()
   const navigation = useNavigation()
+  const [isLogging, setLogging] = useState(false)
   const session = sessionOf(document, sessionId)
   const found = Boolean(session) && isFinished(session)
+  const isOwn = isYours(document, sessionId)
   const lost = useIsFocused() && Boolean(sessionId) && !found
   const open = id => navigation.setParams({ sessionId: id })
   const close = () => open(undefined)
+  const log = async facts => {
+    const loggedId = await notes.log(document.id, facts)
+    if (!loggedId) return
+    setLogging(false)
+    open(loggedId)
+  }
 
   useEffect(() => {
     if (lost) notes.leaveLostCook()
   }, [notes, lost])
+  useEffect(() => void ownership.claimNamed(document), [ownership, document])
 
   return (
-    <Screen title='Notes' subtitle={document.title}>
+    <Screen
+      title='Notes'
+      subtitle={document.title}
+      footer={<Button title='Log a past cook' icon='plus' onPress={() => setLogging(true)} style={layout.fill} />}
+    >
       <SessionList document={document} onOpen={open} />
-      <Sheet visible={found} title='How did it turn out?' onClose={close}>
-        <NotesForm document={document} session={session} onSaved={close} />
+      <Sheet visible={found && isOwn} title='How did it turn out?' onClose={close}>
+        <NotesForm key={sessionId} document={document} session={session} onSaved={close} />
+      </Sheet>
+      <Sheet
+        visible={found && !isOwn}
+        title={session?.authorLabel ? `Cooked by ${session.authorLabel}` : 'Someone else’s cook'}
+        onClose={close}
+      >
+        <TheirCook key={sessionId} document={document} session={session} onLeave={close} />
+      </Sheet>
+      <Sheet visible={isLogging} title='Log a past cook' onClose={() => setLogging(false)}>
+        <CookFactsForm document={document} action='Log cook' onSubmit={log} />
       </Sheet>
     </Screen>
   )

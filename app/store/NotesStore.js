@@ -1,12 +1,24 @@
-import { areNotesEdited, draftNotes, noteCook } from '../domain/cooking'
+import {
+  areNotesEdited,
+  correctCook,
+  deleteCook,
+  draftNotes,
+  logCook,
+  noteCook,
+  sessionOf,
+  skipNotes,
+  undoDeleteCook,
+} from '../domain/cooking'
+import { isYours } from '../domain/document'
 import { currentRevision, revisionLabel, revisionOf } from '../domain/history'
 
 const draftKey = session => `${session.recipeId}/${session.id}`
 
-/** The notes form. Whatever is typed is kept as a draft until it is saved or discarded. */
+/** The log of cooks and its notes form. Whatever is typed is kept as a draft until it is saved or discarded. */
 export class NotesStore {
   constructor({ documents, drafts, navigator, stamp, stored, ui }) {
-    Object.assign(this, { documents, drafts, navigator, stamp, typed: stored.notesDrafts, ui })
+    Object.assign(this, { documents, drafts, navigator, stamp, ui })
+    Object.assign(this, { typed: stored.notesDrafts, typedTastings: stored.tastingDrafts })
   }
 
   /** For a link to a cook that the recipe doesn't have. */
@@ -51,16 +63,72 @@ export class NotesStore {
   save(session) {
     const draft = this.draftOf(session)
     const save = async () => {
-      await this.documents.update(session.recipeId, stored => noteCook(stored, session.id, draft, this.stamp()))
+      await this.changeOwn(session, stored => noteCook(stored, session.id, draft, this.stamp()))
       // Anything typed during the save stays a draft.
       if (this.draftOf(session) === draft) this.discard(session)
     }
     return this.ui.attempt('The notes couldn’t be saved.', save, { about: draftKey(session) })
   }
 
+  changeOwn({ id, recipeId }, change) {
+    return this.documents.update(recipeId, stored => {
+      if (!isYours(stored, id)) throw new Error('This is someone else’s cook.')
+      return change(stored)
+    })
+  }
+
+  skip(session) {
+    return this.ui.attempt('That couldn’t be saved.', () =>
+      this.changeOwn(session, stored => skipNotes(stored, session.id)),
+    )
+  }
+
+  /** `facts` are `{ date, revisionId, scale }`. Resolves to the new cook's id, unless it failed. */
+  async log(recipeId, facts) {
+    let loggedId
+    await this.ui.attempt('The cook couldn’t be logged.', async () => {
+      const logged = await this.documents.update(recipeId, stored => logCook(stored, facts, this.stamp()))
+      loggedId = logged.sessions.at(-1).id
+    })
+    return loggedId
+  }
+
+  correct(session, facts) {
+    return this.ui.attempt('The cook couldn’t be changed.', () =>
+      this.changeOwn(session, stored => correctCook(stored, session.id, facts, this.stamp())),
+    )
+  }
+
+  /** The form closes first, since one that is open on a deleted cook counts as lost. */
+  remove(session, closeForm) {
+    closeForm()
+    return this.ui.attempt('The cook couldn’t be deleted.', async () => {
+      let original
+      await this.changeOwn(session, stored => {
+        original = sessionOf(stored, session.id)
+        return deleteCook(stored, session.id, this.stamp())
+      })
+      const drafts = [this.typed, this.typedTastings].flatMap(map =>
+        map.under(draftKey(session)).map(entry => [map, entry]),
+      )
+      await Promise.all(drafts.map(([map, [key]]) => map.remove(key)))
+      if (original)
+        this.ui.toast('Cook deleted.', { action: { label: 'Undo', onPress: () => this.bringBack(original, drafts) } })
+    })
+  }
+
+  bringBack(original, drafts) {
+    const undo = async () => {
+      await this.documents.update(original.recipeId, stored => undoDeleteCook(stored, original, this.stamp()))
+      await Promise.all(drafts.map(([map, entry]) => map.set(...entry)))
+    }
+    const action = { label: 'Try again', onPress: () => this.bringBack(original, drafts) }
+    return this.ui.attempt('The cook couldn’t be brought back.', undo, { action })
+  }
+
   /** Opens the Editor with these notes alongside, saving them first. `closeForm` keeps Back from leading to it again. */
   async apply(document, session, closeForm) {
-    if (this.hasDraft(session) && !(await this.save(session))) return
+    if (isYours(document, session.id) && this.hasDraft(session) && !(await this.save(session))) return
     const parentRevisionId = await this.chooseParent(document, session)
     if (!parentRevisionId) return
     closeForm()

@@ -1,6 +1,7 @@
-import { sessionOf } from '../domain/cooking'
+import { finishedSessionsOf, sessionOf } from '../domain/cooking'
+import { isYours } from '../domain/document'
 import { cookedAt, revisionLabel, revisionOf } from '../domain/history'
-import { acceptImport, acceptMerge, claim, claimByName, settleLosses, yourIdsIn } from '../domain/merge'
+import { acceptImport, acceptMerge, claim, claimByName, settleLosses, withTheirs, yourIdsIn } from '../domain/merge'
 import { formatDate } from '../domain/text'
 
 const KEEP = { value: 'yours', label: 'Keep mine', variant: 'primary' }
@@ -49,11 +50,33 @@ export class OwnershipStore {
     return answers
   }
 
-  /** "This was me", for a cook or a tasting. */
-  claim(recipeId, id) {
-    return this.ui.attempt('That couldn’t be saved.', () =>
-      this.documents.update(recipeId, stored => claim(stored, [id])),
-    )
+  /** "This was me", for cooks or tastings. */
+  async claim(recipeId, ids) {
+    const change = how =>
+      this.ui.attempt('That couldn’t be saved.', () => this.documents.update(recipeId, stored => how(stored, ids)))
+    if (await change(claim))
+      this.ui.toast('Marked as yours.', { action: { label: 'Undo', onPress: () => change(withTheirs) } })
+  }
+
+  /** Offers to claim the other cooks under the same name too, as on a new phone. */
+  async claimCook(document, session) {
+    const isAlike = ({ id, authorLabel }) => authorLabel === session.authorLabel && !isYours(document, id)
+    const alike = finishedSessionsOf(document)
+      .filter(isAlike)
+      .map(({ id }) => id)
+    const who = session.authorLabel ? `by ${session.authorLabel}` : 'with no name'
+    const ids =
+      alike.length < 2
+        ? [session.id]
+        : await this.ui.ask({
+            title: 'Were the others you too?',
+            message: `This recipe has ${alike.length} cooks ${who}.`,
+            choices: [
+              { value: [session.id], label: 'Only this one' },
+              { value: alike, label: `All ${alike.length}` },
+            ],
+          })
+    if (ids) await this.claim(document.id, ids)
   }
 
   /** For a name that was set after the recipe arrived. */

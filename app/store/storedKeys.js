@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import { areChanges, isNotesDraft, readSettings } from '../domain/cooking'
+import { areChanges, isNotesDraft, isTastingDraft, readSettings } from '../domain/cooking'
 import { isStoredDraft } from '../domain/draft'
 import { SORT_ORDERS } from '../domain/library'
 import { isScale } from '../domain/marks'
@@ -39,6 +39,7 @@ export const STORED_KEYS = {
   cookChanges: { prefix: 'changes/', read: checkedBy(areChanges), byRecipe: true },
   percentages: { prefix: 'percentages/', read: checkedBy(value => value === true), byRecipe: true, inBackup: true },
   notesDrafts: { prefix: 'notes/', read: checkedBy(isNotesDraft), byRecipe: true },
+  tastingDrafts: { prefix: 'tasting/', read: checkedBy(isTastingDraft), byRecipe: true },
   // The ids of your cooks in each recipe that you have shared. They outlive it, for when its file comes back.
   sentCooks: { prefix: 'sentCooks/', read: checkedBy(value => v.is(v.array(v.string()), value)), inBackup: true },
   combineChoices: { prefix: 'combine/', read: checkedBy(value => v.is(sideByCollision, value)), byRecipe: true },

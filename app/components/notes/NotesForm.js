@@ -1,54 +1,72 @@
 import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { LIMITS } from '../../domain/content'
 import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
-import Field from '../core/Field'
+import MenuButton from '../core/MenuButton'
+import Sheet from '../core/Sheet'
 import Text from '../core/Text'
+import CookFactsForm from './CookFactsForm'
 import { describeCook } from './describeCook'
-import RatingInput from './RatingInput'
+import OpinionFields from './OpinionFields'
+import Tastings from './Tastings'
 
+/** One of your own cooks: its stars and notes first, and all that is rarer below them or in its menu. */
 export default observer(function NotesForm({ document, session, onSaved }) {
   const { notes, services } = useStore()
+  const [isCorrecting, setCorrecting] = useState(false)
   const draft = notes.draftOf(session)
+  const hasDraft = notes.hasDraft(session)
   const save = async () => (await notes.save(session)) && onSaved()
+  const correct = async facts => (await notes.correct(session, facts)) && setCorrecting(false)
+  const menu = [
+    { label: 'Change date, revision or batch', icon: 'calendar-outline', onPress: () => setCorrecting(true) },
+    { label: 'Delete cook', icon: 'trash-can-outline', danger: true, onPress: () => notes.remove(session, onSaved) },
+  ]
   return (
     <>
-      <View style={[layout.row, styles.about]}>
+      <View style={styles.about}>
         <Text variant='small' tone='muted' style={layout.fill}>
           {describeCook(document, session, services.device).join(' · ')}
         </Text>
-        {notes.hasDraft(session) && (
+        {hasDraft && (
           <Button title='Discard' label='Discard changes' variant='quiet' onPress={() => notes.askToDiscard(session)} />
         )}
+        <MenuButton label='More for this cook' title='This cook' items={menu} />
       </View>
-      <RatingInput value={draft.rating} onChange={rating => notes.edit(session, { rating })} />
-      <Field
-        label='Notes'
-        placeholder='Taste, texture, what to change next time'
-        multiline
-        // A file may hold longer notes than can be typed, and Android would cut them to the limit.
-        maxLength={Math.max(LIMITS.typedSessionNotes, draft.basis.notes.length)}
-        value={draft.notes}
-        onChangeText={text => notes.edit(session, { notes: text })}
-        inputStyle={styles.notes}
-      />
+      <OpinionFields draft={draft} savedNotes={draft.basis.notes} onChange={changes => notes.edit(session, changes)} />
       <Button title='Save notes' variant='primary' onPress={save} />
       <Button
         title='Apply to new revision'
         icon='pencil-outline'
         onPress={() => notes.apply(document, session, onSaved)}
       />
+      <Tastings document={document} session={session}>
+        {session.state === 'awaiting_notes' && (
+          <Button
+            title='Nothing to say'
+            variant='quiet'
+            disabled={hasDraft}
+            onPress={async () => (await notes.skip(session)) && onSaved()}
+          />
+        )}
+      </Tastings>
+      <Sheet visible={isCorrecting} title='What was cooked?' onClose={() => setCorrecting(false)}>
+        <CookFactsForm document={document} session={session} action='Save changes' onSubmit={correct} />
+      </Sheet>
     </>
   )
 })
 
 const styles = StyleSheet.create({
-  // Has room for its button, so that the sheet doesn't jump at the first keystroke.
-  about: { minHeight: size.target, marginVertical: -space.gap },
-  // The text scrolls inside the field, so that the line being typed stays above the keyboard.
-  notes: { height: 136 },
+  about: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.target,
+    marginVertical: -space.gap,
+    marginRight: -space.sm,
+  },
 })

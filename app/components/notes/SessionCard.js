@@ -2,25 +2,39 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { isYours } from '../../domain/document'
+import { furtherTastingsOf } from '../../domain/marks'
+import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
-import { space } from '../../style/tokens'
+import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
 import Stars, { ratingLabel } from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
-import { describeCook } from './describeCook'
+import { describeCook, describeTasting } from './describeCook'
+import Tasting from './Tasting'
 
 // More than three lines can show; a screen reader gets the rest in the form.
 const EXCERPT = 400
+const TASTINGS_SHOWN = 2
+
+const excerptOf = ({ notes }) => notes.trim().slice(0, EXCERPT)
+const starsOf = ({ rating }) => rating && ratingLabel(rating)
 
 export default observer(function SessionCard({ document, session, onOpen }) {
-  const { notes, services } = useStore()
-  const [when, ...facts] = describeCook(document, session, services.device)
-  const status = notes.hasDraft(session) ? 'Unsaved changes' : session.state === 'awaiting_notes' && 'Awaiting notes'
-  const excerpt = session.notes.trim().slice(0, EXCERPT)
-  const label = [when, ...facts, session.rating && ratingLabel(session.rating), status, excerpt]
-    .filter(Boolean)
-    .join(', ')
+  const { notes, services, tastings } = useStore()
+  const { device } = services
+  const isOwn = isYours(document, session.id)
+  const [when, ...facts] = describeCook(document, session, device)
+  if (!isOwn && !session.authorLabel) facts.push('Someone else')
+  const isUnsaved = notes.hasDraft(session) || tastings.hasAnyDraft(session)
+  const status = isUnsaved ? 'Unsaved changes' : isOwn && session.state === 'awaiting_notes' && 'Awaiting notes'
+  const further = furtherTastingsOf(session)
+  const shown = further.slice(0, TASTINGS_SHOWN)
+  const more = further.length > shown.length && countOf(further.length - shown.length, 'more tasting')
+  const excerpt = excerptOf(session)
+  const spoken = shown.flatMap(tasting => [describeTasting(tasting, device), starsOf(tasting), excerptOf(tasting)])
+  const label = [when, ...facts, starsOf(session), status, excerpt, ...spoken, more].filter(Boolean).join(', ')
   return (
     <Card label={label} onPress={() => onOpen(session.id)} style={styles.card}>
       <Text variant='heading'>{when}</Text>
@@ -32,8 +46,25 @@ export default observer(function SessionCard({ document, session, onOpen }) {
         {status && <Tag title={status} icon='pencil-outline' highlighted />}
       </View>
       {excerpt ? <Text numberOfLines={3}>{excerpt}</Text> : null}
+      {shown.map((tasting, at) => (
+        <Tasting
+          key={at}
+          tasting={tasting}
+          caption={describeTasting(tasting, device)}
+          lines={2}
+          style={styles.tasting}
+        />
+      ))}
+      {more && (
+        <Text variant='caption' tone='muted'>
+          {more}
+        </Text>
+      )}
     </Card>
   )
 })
 
-const styles = StyleSheet.create({ card: { gap: space.sm, marginBottom: space.gap } })
+const styles = StyleSheet.create({
+  card: { gap: space.sm, marginBottom: space.gap },
+  tasting: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.rule },
+})

@@ -1,0 +1,21 @@
+import { StyleSheet, unstable_createElement as createElement } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { dayOf } from '../../domain/text'
+import Field, { InputContext } from './Field'
+
+// react-native-web's TextInput has no date type.
+const DateInput = ({ accessibilityHint, placeholderTextColor, selectionColor, ...props }) =>
+  createElement('input', { ...props, type: 'date' })
+
+/** The browser's own date box. While it is half filled in, the day is "". */
+export default function DateField({ onChange, ...props }) {
+  const { now } = useStore().services
+  return (
+    <InputContext value={DateInput}>
+      <Field {...props} max={dayOf(now())} onChange={event => onChange(event.target.value)} inputStyle={styles.input} />
+    </InputContext>
+  )
+}
+
+const styles = StyleSheet.create({ input: { boxSizing: 'border-box', borderStyle: 'solid', width: '100%' } })

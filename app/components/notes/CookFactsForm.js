@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { readDay } from '../../domain/cooking'
+import { cookedAt, isCurrent, revisionOf, revisionTitle, scaleOf, summaryOf } from '../../domain/history'
+import { dayOf } from '../../domain/text'
+import { space } from '../../style/tokens'
+import BatchButton from '../batch/BatchButton'
+import Button from '../core/Button'
+import DateField from '../core/DateField'
+import Select from '../core/Select'
+import Text from '../core/Text'
+
+function optionOf(document, revision) {
+  const parts = [revisionTitle(document, revision), isCurrent(document, revision.id) && 'current']
+  return { value: revision.id, label: [...parts, summaryOf(document, revision)].filter(Boolean).join(' · ') }
+}
+
+/** When a cook was, of which revision and how much. Without a `session`, it starts on today and the current revision. */
+export default function CookFactsForm({ document, session, action, onSubmit }) {
+  const { now } = useStore().services
+  const [first] = useState(() => ({
+    at: session ? cookedAt(session) : now().toISOString(),
+    revisionId: session?.revisionId ?? document.currentRevisionId,
+    scale: session ? scaleOf(session) : 1,
+  }))
+  const [day, setDay] = useState(dayOf(first.at))
+  const [revisionId, setRevisionId] = useState(first.revisionId)
+  const [scale, setScale] = useState(first.scale)
+  const [problem, setProblem] = useState()
+  const [isSaving, setSaving] = useState(false)
+  const options = useMemo(() => document.revisions.map(revision => optionOf(document, revision)).reverse(), [document])
+
+  const chooseDay = chosen => {
+    setDay(chosen)
+    setProblem(undefined)
+  }
+  const submit = async () => {
+    const read = readDay(day, first.at, now())
+    setProblem(read.problem)
+    if (read.problem) return
+    setSaving(true)
+    await onSubmit({ date: read.date, revisionId, scale })
+    setSaving(false)
+  }
+  return (
+    <>
+      <DateField label='Cooked on' value={day} error={problem} onChange={chooseDay} />
+      <View style={styles.field}>
+        <Text variant='label' tone='muted' aria-hidden>
+          Revision
+        </Text>
+        <Select label='Revision' options={options} value={revisionId} onChange={setRevisionId} />
+      </View>
+      <BatchButton
+        revision={revisionOf(document, revisionId)}
+        scale={scale}
+        onScale={setScale}
+        variant='secondary'
+        icon='scale'
+      />
+      <Button title={action} variant='primary' busy={isSaving} onPress={submit} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } })

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native'
+
+import { LIMITS } from '../../domain/content'
+import { countOf } from '../../domain/text'
+import { layout } from '../../style/layout'
+import Button from '../core/Button'
+import Field from '../core/Field'
+import Icon from '../core/Icon'
+import Touchable from '../core/Touchable'
+
+/** The stars and notes of a form. `savedNotes` are those that it opened with. */
+export default function OpinionFields({ draft: { rating, notes }, savedNotes, error, onChange }) {
+  return (
+    <>
+      <View style={styles.rating}>
+        <View role='radiogroup' aria-label='Rating' style={styles.stars}>
+          {[1, 2, 3, 4, 5].map(stars => (
+            <Touchable
+              key={stars}
+              role='radio'
+              label={countOf(stars, 'star')}
+              aria-checked={stars === rating}
+              onPress={() => onChange({ rating: stars })}
+            >
+              <Icon name={stars <= rating ? 'star' : 'star-outline'} size={40} tone='accent' />
+            </Touchable>
+          ))}
+        </View>
+        {rating && (
+          <Button title='Clear' label='Clear rating' variant='quiet' onPress={() => onChange({ rating: null })} />
+        )}
+      </View>
+      <Field
+        label='Notes'
+        placeholder='Taste, texture, what to change next time'
+        multiline
+        // A file may hold longer notes than can be typed, and Android would cut them to the limit.
+        maxLength={Math.max(LIMITS.typedSessionNotes, savedNotes.length)}
+        value={notes}
+        error={error}
+        onChangeText={text => onChange({ notes: text })}
+        inputStyle={styles.notes}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  rating: { ...layout.wrap, justifyContent: 'space-between', gap: 0 },
+  stars: { flexDirection: 'row' },
+  // The text scrolls inside the field, so that the line being typed stays above the keyboard.
+  notes: { height: 136 },
+})

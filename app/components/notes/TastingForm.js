@@ -1,0 +1,53 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+
+import { useStore } from '../../context/StoreContext'
+import { checkTasting } from '../../domain/cooking'
+import { MARK_LIMITS } from '../../domain/marks'
+import Button from '../core/Button'
+import DateField from '../core/DateField'
+import Field from '../core/Field'
+import OpinionFields from './OpinionFields'
+
+/** A further tasting of a cook: a new one, unless `tastingId` names it. */
+export default observer(function TastingForm({ session, tastingId, onDone }) {
+  const { services, tastings } = useStore()
+  const [untouched] = useState(() => tastings.begin(session, tastingId))
+  const [wasTried, setTried] = useState(false)
+  const draft = tastings.draftOf(session, tastingId) ?? untouched
+  const problems = wasTried ? checkTasting(draft, services.now()).problems : {}
+  const edit = changes => tastings.edit(session, tastingId, { ...draft, ...changes })
+  const save = async () => {
+    setTried(true)
+    if (await tastings.save(session, tastingId, draft)) onDone()
+  }
+  return (
+    <>
+      <Field
+        label='Who tasted it'
+        autoCapitalize='words'
+        maxLength={MARK_LIMITS.name}
+        value={draft.name}
+        onChangeText={name => edit({ name })}
+      />
+      <DateField label='Tasted on' value={draft.day} error={problems.day} onChange={day => edit({ day })} />
+      <OpinionFields draft={draft} savedNotes={untouched.notes} error={problems.notes} onChange={edit} />
+      <Button title='Save tasting' variant='primary' onPress={save} />
+      {tastings.hasDraft(session, tastingId) && (
+        <Button
+          title='Discard'
+          label='Discard changes'
+          variant='quiet'
+          onPress={async () => (await tastings.askToDiscard(session, tastingId)) && onDone()}
+        />
+      )}
+      {tastingId && (
+        <Button
+          title='Delete tasting'
+          variant='quiet'
+          onPress={async () => (await tastings.remove(session, tastingId)) && onDone()}
+        />
+      )}
+    </>
+  )
+})

@@ -1,0 +1,76 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { isYours } from '../../domain/document'
+import { furtherTastingsOf } from '../../domain/marks'
+import { layout } from '../../style/layout'
+import { space } from '../../style/tokens'
+import Button from '../core/Button'
+import Card from '../core/Card'
+import Sheet from '../core/Sheet'
+import Tag from '../core/Tag'
+import { describeTasting } from './describeCook'
+import Tasting from './Tasting'
+import TastingForm from './TastingForm'
+
+const AT_A_TIME = 20
+
+/** A cook's further tastings, and the way to add one. `children` are buttons to stand beside that. */
+export default observer(function Tastings({ document, session, isTheirCook, children }) {
+  const { ownership, services, tastings } = useStore()
+  // Holds no `tastingId` for a new tasting.
+  const [form, setForm] = useState(null)
+  const [shownCount, setShownCount] = useState(AT_A_TIME)
+  const all = furtherTastingsOf(session)
+  const close = () => setForm(null)
+  const addLabel = isTheirCook ? 'Add your tasting' : 'Add a tasting'
+  const add = (
+    <Button
+      title={tastings.hasDraft(session) ? 'Finish your tasting' : addLabel}
+      icon='plus'
+      variant={isTheirCook ? 'primary' : 'quiet'}
+      onPress={() => setForm({})}
+    />
+  )
+  return (
+    <>
+      {all.slice(0, shownCount).map(tasting => {
+        const caption = describeTasting(tasting, services.device)
+        const [title, onPress] = isYours(document, tasting.id)
+          ? ['Edit', () => setForm({ tastingId: tasting.id })]
+          : ['This was me', () => ownership.claim(document.id, [tasting.id])]
+        return (
+          <Card key={tasting.id} style={styles.card}>
+            <Tasting tasting={tasting} caption={caption} selectable />
+            <View style={styles.actions}>
+              {tastings.hasDraft(session, tasting.id) && <Tag title='Unsaved changes' highlighted />}
+              <Button title={title} label={`${title}: ${caption}`} variant='quiet' onPress={onPress} />
+            </View>
+          </Card>
+        )
+      })}
+      {all.length > shownCount && (
+        <Button title='Show more tastings' variant='quiet' onPress={() => setShownCount(shownCount + AT_A_TIME)} />
+      )}
+      {isTheirCook ? (
+        add
+      ) : (
+        <View style={styles.more}>
+          {add}
+          {children}
+        </View>
+      )}
+      <Sheet visible={Boolean(form)} title={form?.tastingId ? 'Edit tasting' : 'New tasting'} onClose={close}>
+        <TastingForm session={session} tastingId={form?.tastingId} onDone={close} />
+      </Sheet>
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, paddingBottom: 0 },
+  actions: { ...layout.wrap, justifyContent: 'flex-end', marginTop: -space.sm, marginRight: -space.sm },
+  more: { ...layout.wrap, justifyContent: 'space-between', gap: 0, marginHorizontal: -space.sm },
+})

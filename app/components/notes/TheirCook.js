@@ -1,0 +1,29 @@
+import { useStore } from '../../context/StoreContext'
+import { isBlankOpinion } from '../../domain/cooking'
+import Button from '../core/Button'
+import Stars from '../core/Stars'
+import Text from '../core/Text'
+import { describeCook } from './describeCook'
+import Tastings from './Tastings'
+
+/** Someone else's cook, which can be read and tasted but not changed. */
+export default function TheirCook({ document, session, onLeave }) {
+  const { notes, ownership, services } = useStore()
+  return (
+    <>
+      <Text variant='small' tone='muted'>
+        {describeCook(document, session, services.device).join(' · ')}
+      </Text>
+      {session.rating && <Stars rating={session.rating} size={24} />}
+      {session.notes.trim() !== '' && <Text selectable>{session.notes}</Text>}
+      {isBlankOpinion(session) && <Text tone='muted'>They wrote no notes and gave no rating.</Text>}
+      <Tastings document={document} session={session} isTheirCook />
+      <Button
+        title='Apply to new revision'
+        icon='pencil-outline'
+        onPress={() => notes.apply(document, session, onLeave)}
+      />
+      <Button title='This was me' variant='quiet' onPress={() => ownership.claimCook(document, session)} />
+    </>
+  )
+}
