@@ -2,9 +2,10 @@ import { countOf } from '../text/index.js'
 import { describeRecipe } from './content/describeRecipe.js'
 import { drawPrint } from './html/drawPrint.js'
 import { layOutAtSize, layOutRecipe } from './layout/layOutRecipe.js'
+import { printOf } from './layout/openFlow.js'
 import { addRunningText } from './layout/runningBlocks.js'
 import { layoutOf, PRINT_RANGES } from './presets/layoutSchema.js'
-import { pageSizeOf, PAPERS } from './presets/papers.js'
+import { PAPERS } from './presets/papers.js'
 
 const SMALLEST = PRINT_RANGES.fontPt.min
 const MOST_SUGGESTIONS = 2
@@ -70,14 +71,9 @@ export function layOutPrint(document, revisionId, preset, options) {
   const fontPt = flow.style.size
   const sideWidth = sideWidthOf(plan, flow.sheets.width)
   const { unscaledCount } = content
-  const { width, height } = pageSizeOf(layout)
-  return {
+  return printOf(flow, {
     title: content.title,
     label: content.label,
-    pages: flow.sheets.pages,
-    pageCount,
-    widthPt: width,
-    heightPt: height,
     fontPt,
     ingredientColumns: plan.columns,
     ingredientPlacement: plan.placement,
@@ -92,7 +88,7 @@ export function layOutPrint(document, revisionId, preset, options) {
       pageCount === 1 && fontPt < layout.fontPt && `Set in ${fontPt} pt to fit one page.`,
       ...columnAdjustments(layout, content, plan, sideWidth),
     ].filter(Boolean),
-  }
+  })
 }
 
 /**

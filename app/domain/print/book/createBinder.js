@@ -1,5 +1,5 @@
 import { baselineOf, labelMarks } from '../layout/lines.js'
-import { openFlow } from '../layout/openFlow.js'
+import { openFlow, printOf } from '../layout/openFlow.js'
 import { addFooter, runningTitle } from '../layout/runningBlocks.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
@@ -46,5 +46,10 @@ export function createBinder(content, layout, setup, { title, isTwoSided }) {
     })
   }
 
-  return { pages, putAt, add: (part, words) => putAt(pages.length, part, words) }
+  return {
+    pages,
+    putAt,
+    soFar: fields => printOf(book, { title, label: '', ...fields }),
+    add: (part, words) => putAt(pages.length, part, words),
+  }
 }

@@ -8,7 +8,7 @@ import { openFlow } from '../layout/openFlow.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
 import { addHeader } from '../layout/runningBlocks.js'
 import { layoutOf } from '../presets/layoutSchema.js'
-import { pageSizeOf, POINTS_PER_MM } from '../presets/papers.js'
+import { POINTS_PER_MM } from '../presets/papers.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { intoChapters } from './arrangeBook.js'
 import { chosenRevision, listedName } from './bookEntries.js'
@@ -92,9 +92,7 @@ export function* layOutBook(entries, preset, options = {}) {
   }
   const content = { voices: voicesOf(layout.typeface) }
   const binder = createBinder(content, layout, setup, { title, isTwoSided: setup.binding > 0 || facingPages })
-  const { pages } = binder
-  const { width: widthPt, height: heightPt } = pageSizeOf(layout)
-  const soFar = fields => ({ title, label: '', pages, pageCount: pages.length, widthPt, heightPt, ...fields })
+  const { pages, soFar } = binder
   const pagesOf = pour => {
     const flow = openFlow(content, layout, setup)
     pour(flow)
@@ -114,7 +112,7 @@ export function* layOutBook(entries, preset, options = {}) {
       null,
     )
   }
-  yield soFar({ progress: 0, adjustments: [] })
+  yield soFar({ progress: 0 })
 
   if (!entries.length) throw new Error('A book needs at least one recipe.')
   const chapters = intoChapters(listRecipes(entries, content.voices), book.chapters, recipe => recipe.tags)
@@ -134,7 +132,7 @@ export function* layOutBook(entries, preset, options = {}) {
       }
       recipe.page = pages.length + 1
       binder.add(own, chapter.title ?? '')
-      yield soFar({ progress: ++done / (recipes.length + 1), adjustments: [] })
+      yield soFar({ progress: ++done / (recipes.length + 1) })
     }
   }
 

@@ -40,6 +40,7 @@ export function createSheets(layout, style, setup) {
 
   return {
     pages,
+    paper,
     pageLimit,
     hasHeader,
     hasFooter,
