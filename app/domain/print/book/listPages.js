@@ -6,14 +6,22 @@ import { byLetter, byTag } from './arrangeBook.js'
 import { openingBlock } from './displayPages.js'
 
 // In ems. The room for a number doesn't depend on it, so the contents keep their length when the numbers arrive.
-const NUMBER_ROOM = 3
+const NUMBER_ROOM = 3.6
+const HANGING = 0.9
 const EASY_LIST = 30
 const NARROWEST_INDEX_COLUMN = 12
 const COLUMN_GAP = 2
 
+/** Lines that leave room for a number, all but the first indented. */
+function hangingLines(text, width, style, size = style.size) {
+  const lines = textLines(text, style, { width: width - style.size * NUMBER_ROOM, size, spacing: 1.25, align: 'left' })
+  for (const { marks } of lines.slice(1)) marks[0].x += style.size * HANGING
+  return lines
+}
+
 /** A name, and dots that lead from its last line to its page's number, if that is known yet. */
 function entryBlock(role, name, number, width, style, { size = style.size, ...fields }) {
-  const lines = textLines(name, style, { width: width - style.size * NUMBER_ROOM, size, spacing: 1.25 })
+  const lines = hangingLines(name, width, style, size)
   const last = lines.at(-1)
   if (last && number) {
     const [{ x, y, width: inkWidth }] = last.marks
@@ -70,41 +78,43 @@ export function pourChapterOpening(flow, { title, items }) {
   })
 }
 
-/** Titles under their letters, and among them each tag, in italic, with the pages of its recipes. */
+/** Titles under their letters, and then each tag with the pages of its recipes. */
 export function pourIndex(flow, recipes, { showsTags, locale }) {
   const { style, sheets } = flow
   const { voices, size } = style
-  const tagLine = ({ tag, items }) => ({
+  const tags = (showsTags ? byTag(recipes, recipe => recipe.tags) : []).map(({ tag, items }) => ({
     name: tag,
-    isTag: true,
     line: measureParagraph([voices.aside(`${tag}, `), voices.plain(items.map(item => item.page).join(', '))]),
-  })
-  const entries = [...recipes, ...(showsTags ? byTag(recipes, recipe => recipe.tags).map(tagLine) : [])]
-  const narrowest = entries.reduce(
+  }))
+  const narrowest = [...recipes, ...tags].reduce(
     (most, { line }) => widestWord(line, sheets.width / size, most),
     NARROWEST_INDEX_COLUMN - NUMBER_ROOM,
   )
   const columns = ((narrowest + NUMBER_ROOM) * 2 + COLUMN_GAP) * size <= sheets.width ? 2 : 1
+  const frameOn = () => ({ x: 0, width: sheets.width, columns, columnGap: size * COLUMN_GAP })
   const gap = style.rowSpace * 1.5
-
   const letterBlock = (letter, width) =>
     block('letter', textLines(measureParagraph([voices.heading(letter)]), style, { width, size: style.headingSize }), {
       gap: style.stepSpace * 1.4,
       keepsWithNext: true,
     })
-  const lineBlock = ({ line, page, isTag }, width) =>
-    isTag
-      ? block('indexTag', textLines(line, style, { width, spacing: 1.25 }), { gap })
-      : entryBlock('index', line, page, width, style, { gap })
 
-  const groups = byLetter(entries, locale)
   flow.pour(sectionOf([openingBlock(flow, 'Index')]))
   flow.pour({
-    frameOn: () => ({ x: 0, width: sheets.width, columns, columnGap: size * COLUMN_GAP }),
+    frameOn,
     blocksAt: width =>
-      groups.flatMap(({ letter, items }) => [
+      byLetter(recipes, locale).flatMap(({ letter, items }) => [
         () => letterBlock(letter, width),
-        ...items.map(item => () => lineBlock(item, width)),
+        ...items.map(item => () => entryBlock('index', item.line, item.page, width, style, { gap })),
       ]),
   })
+  const tagsInOrder = byLetter(tags, locale).flatMap(group => group.items)
+  flow.pour(
+    {
+      heading: 'By tag',
+      frameOn,
+      blocksAt: width => tagsInOrder.map(tag => () => block('indexTag', hangingLines(tag.line, width, style), { gap })),
+    },
+    { gap: style.sectionSpace * 1.6 },
+  )
 }
