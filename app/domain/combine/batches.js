@@ -1,10 +1,11 @@
 import { FIELDS, sameValue, valueOf, withValue } from '../content/index.js'
-import { pairedEnds } from '../describe/index.js'
+import { pairedEnds, portionOf } from '../describe/index.js'
 import { atOwnBatch } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
 import { OPPOSITE, partOf, SIDES } from './threeWay.js'
 
 const AMOUNT = FIELDS.ingredients.filter(({ part }) => part === 'amount')
+const YIELD = FIELDS.recipe.filter(({ part }) => part === 'servings')
 const WHOLE_ROW = FIELDS.ingredients.filter(({ key }) => key !== 'group')
 
 // Cooks round as they scale: a third of 500 g is written 165 g.
@@ -60,7 +61,7 @@ export function atBatch(rows, { kept, scaled: side, factor }) {
   const written = rows[side]
   if (!written?.quantity) return rows
   const option = rows[kept] ? side : kept
-  const scaling = { option, side, factor, from: written }
+  const scaling = { option, side, factor }
   return { ...rows, [option]: atOwnBatch(written, 1 / factor), ...(rows[kept] && { written }), scaling }
 }
 
@@ -93,6 +94,12 @@ function settleRow(rows, batch, ask) {
   return isSettled ? [AMOUNT, rows[kept]] : choose('amount', AMOUNT)
 }
 
+/** Whether the side to be scaled changed its yield only along with its batch. */
+const hasYieldOfBatch = (revisions, { kept, scaled, factors }) =>
+  isNear(revisions[scaled].servings, revisions.bases[0].servings * factors[scaled]) &&
+  factors[scaled] !== 1 &&
+  portionOf(revisions[scaled]) === portionOf(revisions[kept])
+
 /**
  * The revisions with each amount settled that can't just be taken from the side that changed it: one written for
  * another batch, or for another ingredient. Rows whose ids are in `settled` are left alone.
@@ -107,9 +114,8 @@ export function settleAmounts(revisions, batch, settled, ask) {
   const settle = row => (outcomes.get(row.id) ? adopt(row, ...outcomes.get(row.id)) : row)
   const result = { ...revisions }
   for (const side of SIDES) result[side] = { ...revisions[side], ingredients: revisions[side].ingredients.map(settle) }
-  const { kept, scaled, factors } = batch
-  if (kept && isNear(revisions[scaled].servings, revisions.bases[0].servings * factors[scaled])) {
-    result[scaled].servings = revisions[kept].servings
+  if (batch.kept && hasYieldOfBatch(revisions, batch)) {
+    result[batch.scaled] = adopt(result[batch.scaled], YIELD, revisions[batch.kept])
   }
   return result
 }

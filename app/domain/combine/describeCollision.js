@@ -62,11 +62,10 @@ function describeOrders({ list, left, right }) {
 }
 
 /** Captions for the options that aren't simply one side's. */
-function scalingCaptions({ option, side, factor, from }, sides, decimalMark) {
+function scalingCaptions({ option, side, factor }, sides, decimalMark) {
   const label = revisionLabel(sides[SIDES.indexOf(side)])
-  const amount = isolate(formatAmount(from, { decimalMark }))
   return {
-    [option]: `${label}’s ${amount}, scaled ${formatFactor(factor, decimalMark)}`,
+    [option]: `From ${label}, scaled ${formatFactor(factor, decimalMark)}`,
     [option === side ? 'written' : side]: `As written in ${label}, not scaled`,
   }
 }

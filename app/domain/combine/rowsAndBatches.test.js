@@ -100,6 +100,15 @@ describe('against a doubled batch', () => {
     expect(fork([times(2), salt(24)], [salt(12)]).questions).toEqual([])
   })
 
+  test('the yield follows the batch', () => {
+    const loaves = () => ({ yieldUnit: 'loaves' })
+    const start = bread({ servings: 1, yieldUnit: 'loaf' })
+    expect(fork([times(2), loaves], [remove('salt')], start).content).toMatchObject({
+      servings: 2,
+      yieldUnit: 'loaves',
+    })
+  })
+
   test('a tripled one is a single question', () => {
     const { questions, taking } = fork([times(2)], [times(3)])
     expect(questions).toEqual(['Batch size: ×2 | ×3'])
