@@ -69,5 +69,5 @@ test('the drafts are offered, and one saves as it was typed', async () => {
 test('unsaved notes and a dismissed branch are remembered', () => {
   expect(root.notes.draftOf(document.sessions[2])).toMatchObject({ notes: 'Half written', rating: 5 })
   expect(openBranchesOf(document)).toHaveLength(1)
-  expect(root.history.branchesToReport(document)).toEqual([])
+  expect(root.history.branchesToReport(document, document.revisions.at(-1))).toEqual([])
 })

@@ -6,7 +6,7 @@ const fields = {
   defaultReminder: v.fallback(v.picklist(REMINDER_DELAYS), '1h'),
   unitDisplay: v.fallback(v.picklist(['asWritten', 'metric', 'us']), 'asWritten'),
   authorLabel: v.fallback(v.string(), ''),
-  wasAskedForName: v.fallback(v.optional(v.boolean()), undefined),
+  wasAskedForName: v.fallback(v.boolean(), false),
   lastPresetId: v.fallback(v.nullable(v.string()), null),
 }
 const settingsSchema = v.fallback(v.looseObject(fields), v.getFallbacks(v.object(fields)))

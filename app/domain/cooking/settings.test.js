@@ -1,6 +1,12 @@
 import { readSettings } from './settings.js'
 
-const DEFAULTS = { defaultReminder: '1h', unitDisplay: 'asWritten', authorLabel: '', lastPresetId: null }
+const DEFAULTS = {
+  defaultReminder: '1h',
+  unitDisplay: 'asWritten',
+  authorLabel: '',
+  wasAskedForName: false,
+  lastPresetId: null,
+}
 
 test.each([null, undefined, 7, 'metric', {}])('%p reads as the defaults', stored => {
   expect(readSettings(stored)).toEqual(DEFAULTS)
