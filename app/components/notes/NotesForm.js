@@ -16,7 +16,7 @@ import Tastings from './Tastings'
 
 /** One of your own cooks: its stars and notes first, and all that is rarer below them or in its menu. */
 export default observer(function NotesForm({ document, session, onSaved }) {
-  const { notes, services } = useStore()
+  const { changes, notes, services } = useStore()
   const [isCorrecting, setCorrecting] = useState(false)
   const draft = notes.draftOf(session)
   const hasDraft = notes.hasDraft(session)
@@ -37,7 +37,7 @@ export default observer(function NotesForm({ document, session, onSaved }) {
         )}
         <MenuButton label='More for this cook' title='This cook' items={menu} />
       </View>
-      <OpinionFields draft={draft} savedNotes={draft.basis.notes} onChange={changes => notes.edit(session, changes)} />
+      <OpinionFields draft={draft} savedNotes={draft.basis.notes} onChange={edits => notes.edit(session, edits)} />
       <Button title='Save notes' variant='primary' onPress={save} />
       <Button
         title='Apply to new revision'
@@ -45,6 +45,7 @@ export default observer(function NotesForm({ document, session, onSaved }) {
         onPress={() => notes.apply(document, session, onSaved)}
       />
       <Tastings document={document} session={session}>
+        <Button title='I changed something' variant='quiet' onPress={() => changes.recall(session)} />
         {session.state === 'awaiting_notes' && (
           <Button
             title='Nothing to say'
