@@ -27,10 +27,11 @@ function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, markChange
   const order = []
   let isReordered = false
   for (let index = start; index < rightEnd; index++) {
-    const origin = unmatched.get(right[index].id)
+    const { id } = right[index]
+    const origin = unmatched.get(id)
     origins.push(origin)
     if (origin === undefined) continue
-    unmatched.delete(right[index].id)
+    unmatched.delete(id)
     if (order.length && origin < order[order.length - 1]) isReordered = true
     order.push(origin)
   }
@@ -53,7 +54,7 @@ function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, markChange
     rows.push(row)
     if (origin === stayed[nextStayed]) {
       nextStayed++
-      addRemovedFrom(origin + 1)
+      if (stayed[nextStayed] !== origin + 1) addRemovedFrom(origin + 1)
       continue
     }
     row.moved = true
@@ -71,8 +72,11 @@ export function alignRows(left, right, markChanges) {
   let leftEnd = left.length
   let rightEnd = right.length
   let start = 0
-  for (; start < leftEnd && start < rightEnd && left[start].id === right[start].id; start++) {
-    rows.push(pairedRow(left[start], right[start], start, start, markChanges))
+  for (const most = Math.min(leftEnd, rightEnd); start < most; start++) {
+    const before = left[start]
+    const after = right[start]
+    if (before !== after && before.id !== after.id) break
+    rows[start] = pairedRow(before, after, start, start, markChanges)
   }
   if (start === leftEnd && start === rightEnd) return rows
   while (leftEnd > start && rightEnd > start && left[leftEnd - 1].id === right[rightEnd - 1].id) {

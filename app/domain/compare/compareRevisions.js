@@ -9,9 +9,10 @@ function markChanges(row, fields) {
   const changed = []
   for (let at = 0; at < fields.length; at++) {
     const field = fields[at]
-    if (left[field.key] === right[field.key] || sameValue(field, left, right)) continue
-    const key = field.key === 'quantityMax' ? 'quantity' : field.key
-    if (changed[0] !== key) changed.push(key)
+    const { key } = field
+    if (left[key] === right[key] || sameValue(field, left, right)) continue
+    if (key !== 'quantityMax') changed.push(key)
+    else if (!changed.length) changed.push('quantity')
     if (field.words) row[field.words] = diffText(valueOf(field, left), valueOf(field, right))
   }
   if (!changed.length) return
@@ -86,10 +87,10 @@ function compareList(comparison, list) {
   let count = 0
   let isRegrouped = false
   for (let at = 0; at < rows.length; at++) {
-    const { status, moved } = rows[at]
-    if (status === 'same' && !moved) continue
+    const row = rows[at]
+    if (row.status === 'same' && !row.moved) continue
     count++
-    isRegrouped ||= rows[at].fields.includes('group')
+    isRegrouped ||= row.fields.includes('group')
   }
   if (isRegrouped) {
     const headings = liftHeadings(list, rows, left, right)

@@ -112,7 +112,8 @@ const EQUALS = {
 
 export function sameValue(field, left, right) {
   if (left[field.key] === right[field.key]) return true
-  const [a, b] = [valueOf(field, left), valueOf(field, right)]
+  const a = valueOf(field, left)
+  const b = valueOf(field, right)
   return a === b || EQUALS[field.type](a, b)
 }
 

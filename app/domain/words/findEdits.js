@@ -25,17 +25,23 @@ function addUnmatched(edits, left, leftAt, leftEnd, right, rightAt, rightEnd) {
     keptAfter = left[--leftEnd]
     rightEnd--
   }
-  const removed = left.slice(leftAt, leftEnd).join('')
-  const added = right.slice(rightAt, rightEnd).join('')
+  let removed = ''
+  let added = ''
+  while (leftAt < leftEnd) removed += left[leftAt++]
+  while (rightAt < rightEnd) added += right[rightAt++]
   if (removed || added) addChange(edits, removed, added, keptAfter)
 }
 
+// Text in nothing but precomposed Latin, Chinese and their punctuation is normal,
+// and this test is quicker than normalizing.
+const MAY_HAVE_FORMS = /[^\0-\u02ff\u2010-\u2027\u3001\u3002\u4e00-\u9fff\uff01-\uff5e]/
+const isNormalText = text => !MAY_HAVE_FORMS.test(text) || text === text.normalize()
 const normalized = pieces => pieces.map(piece => piece.normalize())
 
 function addByTokens(edits, leftText, rightText) {
   const left = splitAtTokens(leftText)
   const right = splitAtTokens(rightText)
-  const isNormal = leftText === leftText.normalize() && rightText === rightText.normalize()
+  const isNormal = isNormalText(leftText) && isNormalText(rightText)
   const matches = isNormal ? matchTokens(left, right) : matchTokens(normalized(left), normalized(right))
   let leftAt = 0
   let rightAt = 0
@@ -56,6 +62,9 @@ function addByTokens(edits, leftText, rightText) {
   addUnmatched(edits, left, leftAt, left.length, right, rightAt, right.length)
 }
 
+const ONE_WORD = /^[a-zA-Z0-9]+$/
+const areUnlikeWords = (left, right) => left !== right && ONE_WORD.test(left) && ONE_WORD.test(right)
+
 // Most edits are small, so most of a text is passed over without being split into tokens.
 function addTexts(edits, leftText, rightText) {
   const start = sharedStart(leftText, rightText)
@@ -63,11 +72,11 @@ function addTexts(edits, leftText, rightText) {
   const left = leftText.slice(start, leftText.length - end)
   const right = rightText.slice(start, rightText.length - end)
   edits[edits.length - 1].kept += leftText.slice(0, start)
-  const cut = sharedPassage(left, right)
+  const cut = left && right && sharedPassage(left, right)
   if (cut) {
     addTexts(edits, left.slice(0, cut[0]), right.slice(0, cut[1]))
     addTexts(edits, left.slice(cut[0]), right.slice(cut[1]))
-  } else if (left && right) addByTokens(edits, left, right)
+  } else if (left && right && !areUnlikeWords(left, right)) addByTokens(edits, left, right)
   else if (left || right) addChange(edits, left, right, '')
   edits[edits.length - 1].kept += leftText.slice(leftText.length - end)
 }

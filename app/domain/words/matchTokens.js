@@ -13,10 +13,11 @@ function candidates(pieces, others) {
   const known = new Set(others)
   const tokens = []
   const places = []
-  for (let at = 1; at < pieces.length; at += 2) {
-    if (!known.has(pieces[at])) continue
-    tokens.push(pieces[at])
-    places.push(at)
+  for (let at = 1, count = 0, end = pieces.length; at < end; at += 2) {
+    const token = pieces[at]
+    if (!known.has(token)) continue
+    tokens[count] = token
+    places[count++] = at
   }
   return { tokens, places }
 }
@@ -26,12 +27,14 @@ function matchExactly(left, right, { leftAt, leftEnd, rightAt, rightEnd }, maxEd
   if (leftAt === leftEnd || rightAt === rightEnd) return true
   if (Math.abs(leftEnd - leftAt - (rightEnd - rightAt)) > maxEditLength) return false
   const parts = diffArrays(left.slice(leftAt, leftEnd), right.slice(rightAt, rightEnd), { maxEditLength })
-  for (const { added, removed, count } of parts ?? []) {
+  if (!parts) return false
+  for (let at = 0; at < parts.length; at++) {
+    const { added, removed, count } = parts[at]
     if (added) rightAt += count
     else if (removed) leftAt += count
     else for (let step = 0; step < count; step++) match(leftAt++, rightAt++)
   }
-  return parts !== undefined
+  return true
 }
 
 /** Where each run of three tokens starts, or -1 for one that occurs twice. */
