@@ -58,7 +58,13 @@ const Combine = observer(function Combine({ document, leftId, rightId }) {
           />
         )}
         ListHeaderComponent={
-          <CombineSides sides={sides} ancestors={ancestors} batch={batch} collisionCount={collisions.length} />
+          <CombineSides
+            document={document}
+            sides={sides}
+            ancestors={ancestors}
+            batch={batch}
+            collisionCount={collisions.length}
+          />
         }
         contentContainerStyle={styles.list}
       />

@@ -10,7 +10,7 @@ import {
   undoDeleteCook,
 } from '../domain/cooking'
 import { isYours } from '../domain/document'
-import { currentRevision, revisionLabel, revisionOf } from '../domain/history'
+import { homeLineOf, placeOf, revisionLabel, revisionOf } from '../domain/history'
 
 const draftKey = session => `${session.recipeId}/${session.id}`
 
@@ -136,11 +136,15 @@ export class NotesStore {
   }
 
   chooseParent(document, session) {
-    const [cooked, current] = [revisionOf(document, session.revisionId), currentRevision(document)]
+    const cooked = revisionOf(document, session.revisionId)
+    const { current } = homeLineOf(document, cooked.id)
     if (cooked === current) return current.id
+    // An edit of a one-off try goes on from where the try began.
+    const branches = placeOf(document, { parentRevisionId: cooked.id }).parentRevisionId !== current.id
+    const warning = branches ? ` Starting from ${revisionLabel(cooked)} makes a branch.` : ''
     return this.ui.ask({
       title: 'Start from which revision?',
-      message: `You cooked ${revisionLabel(cooked)}, but ${revisionLabel(current)} is current now. Starting from ${revisionLabel(cooked)} makes a branch.`,
+      message: `You cooked ${revisionLabel(cooked)}, but ${revisionLabel(current)} is current now.${warning}`,
       choices: [
         { value: current.id, label: `${revisionLabel(current)}, the current one`, variant: 'primary' },
         { value: cooked.id, label: `${revisionLabel(cooked)}, the one you cooked` },

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf, revisionLabel, summaryOf, tastingsOf } from '../../domain/history'
+import { cooksOf, isSummaryEdited, revisionLabel, summaryOf, tastingsOf } from '../../domain/history'
 import { countOf, formatDate, isolate } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -70,6 +70,7 @@ export default function RevisionFacts({ document, revision }) {
         <Text variant='caption' tone='muted'>
           {formatDate(revision.createdAt, locale)}
           {revision.authorLabel ? ` · ${isolate(revision.authorLabel)}` : ''}
+          {isSummaryEdited(document, revision) && ' · summary edited'}
         </Text>
       </Frame>
       <Verdict document={document} revision={revision} />

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain/history'
+import { homeLineOf, lineName, revisionLabel, summaryOf } from '../../domain/history'
 import { formatFactor } from '../../domain/quantity'
 import { countOf } from '../../domain/text'
 import { describeChanges } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Card from '../core/Card'
+import Tag from '../core/Tag'
 import Text from '../core/Text'
 import RevisionHeading from './RevisionHeading'
 
@@ -25,18 +26,25 @@ function batchNote({ kept, factor }, [left, right], decimalMark) {
 }
 
 /** The top of Combine: what each of the two `sides` changed, and what is left to do. */
-export default function CombineSides({ sides, ancestors, batch, collisionCount }) {
+export default function CombineSides({ document, sides, ancestors, batch, collisionCount }) {
   const { device } = useStore().services
+  const lines = sides.map(({ id }) => homeLineOf(document, id))
+  const crossesLines = lines[0] !== lines[1]
   return (
     <View style={layout.stack}>
-      <Text tone='muted'>{originOf(ancestors)}</Text>
+      <Text tone='muted'>
+        {crossesLines ? `The result is saved in “${lineName(lines[0])}” only.` : originOf(ancestors)}
+      </Text>
       <View style={[layout.wrap, styles.sides]}>
-        {sides.map(revision => {
+        {sides.map((revision, at) => {
+          const summary = summaryOf(document, revision)
           const digest = ancestors.length === 1 ? describeChanges(ancestors[0], revision, device) : ''
           return (
             <Card key={revision.id} style={styles.side}>
-              <RevisionHeading revision={revision} />
-              {!['', digest].includes(revision.changeSummary) && <Text variant='strong'>{revision.changeSummary}</Text>}
+              <RevisionHeading revision={revision}>
+                {crossesLines && <Tag title={lineName(lines[at])} />}
+              </RevisionHeading>
+              {!['', digest].includes(summary) && <Text variant='strong'>{summary}</Text>}
               {digest !== '' && <Text variant='small'>{digest}</Text>}
             </Card>
           )

@@ -179,7 +179,7 @@ describe('with two branches', () => {
 
   test('the comparison can be written out as text', () => {
     const editsOf = attributeChanges(document, r1, pair, { kind: 'written' })
-    const view = { pair, comparison: compareRevisions(r3, r4), editsOf, notes: ['A note.'] }
+    const view = { document, pair, comparison: compareRevisions(r3, r4), editsOf, notes: ['A note.'] }
     expect(writeComparison(view, { locale: 'en-GB' }).replace(/\d+ Mar 2025/g, 'date')).toBe(`Bread: r3→r4, 5 changes
 r3, date
 r4, date, Cook A

@@ -1,6 +1,6 @@
 import { SECTION_NAMES } from '../compare/index.js'
 import { fieldOf, headingOf, LISTS } from '../content/index.js'
-import { revisionLabel } from '../history/index.js'
+import { revisionLabel, summaryOf } from '../history/index.js'
 import { countOf, formatDate, fromTo, isolate } from '../text/index.js'
 import { creditText } from './credits.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
@@ -44,22 +44,22 @@ function placeOf({ section, row }) {
   return [SECTION_NAMES[section], LISTS.includes(section) && headingOf(section, latestOf(row))]
 }
 
-function writeRevision(revision, locale) {
+function writeRevision(document, revision, locale) {
   const origin = [revisionLabel(revision), formatDate(revision.createdAt, locale), revision.authorLabel]
-  return [origin.filter(Boolean).join(', '), revision.changeSummary].filter(Boolean).join(': ')
+  return [origin.filter(Boolean).join(', '), summaryOf(document, revision)].filter(Boolean).join(': ')
 }
 
 /**
  * The changes of a comparison as plain text, for a message. `editsOf` is what `attributeChanges` returns, `notes` are
  * sentences to stand under the heading, and `options` are `{ locale, decimalMark, baseName }`.
  */
-export function writeComparison({ pair, comparison, editsOf, notes }, options) {
+export function writeComparison({ document, pair, comparison, editsOf, notes }, options) {
   const { left, right } = pair
   const changes = changesOf(comparison)
   const span = fromTo(revisionLabel(left), revisionLabel(right))
   const lines = [
     `${isolate(right.title)}: ${span}, ${countOf(changes.length, 'change')}`,
-    ...[left, right].map(revision => writeRevision(revision, options.locale)),
+    ...[left, right].map(revision => writeRevision(document, revision, options.locale)),
     ...notes,
   ]
   let heading = ''
