@@ -72,12 +72,11 @@ export class BulkImport {
   async takeRecipe({ document, isBackup, isForeign, hadPictures }) {
     const isRestored = isBackup && this.isOwnBackup
     const incoming = isRestored ? document : withoutDevice(document)
-    const local = await this.recipes.load(document.id)
-    const accepted = () => (isRestored || isForeign ? incoming : this.ownership.acceptImport(incoming, local))
+    const accepted = held => (isRestored || isForeign ? incoming : this.ownership.acceptImport(incoming, held))
+    const local = await this.recipes.saveIfNew(accepted())
     const outcome = local ? await this.reconcile(local, incoming, isRestored) : 'added'
-    if (outcome === 'added') await this.recipes.save(accepted())
     if (outcome === 'copied')
-      await this.recipes.save(this.documents.copyOf(accepted(), this.stamp(), { withSessions: true }))
+      await this.recipes.save(this.documents.copyOf(accepted(local), this.stamp(), { withSessions: true }))
     if (outcome === 'merged') await this.merge(incoming, isRestored)
     if (outcome) this.report[outcome]++
     if (hadPictures && outcome && outcome !== 'alreadyHere') this.report.withPictures++

@@ -64,8 +64,8 @@ describe('many at once', () => {
   test('are finished by a second run, after Cancel or a failed save', async () => {
     const root = await phone()
     const { recipes } = root.services
-    const save = recipes.save.bind(recipes)
-    failOnce(recipes, 'save')
+    const save = recipes.saveIfNew.bind(recipes)
+    failOnce(recipes, 'saveIfNew')
       .mockImplementation(save)
       .mockImplementationOnce(document => {
         root.importing.job.cancel()

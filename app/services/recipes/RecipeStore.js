@@ -39,6 +39,15 @@ export class RecipeStore {
     return this.folder.exclusively(async () => this.write(document, await this.files.read(document.id)))
   }
 
+  /** Saves a recipe unless one with its id is here. Resolves to that one, or to null once it is saved. */
+  saveIfNew(document) {
+    return this.folder.exclusively(async () => {
+      const found = await this.files.read(document.id)
+      if (!found.document) await this.write(document, found)
+      return found.document ?? null
+    })
+  }
+
   /** Saves what `change` makes of the stored document. Nothing is written if it returns its argument. */
   update(id, change) {
     return this.folder.exclusively(async () => {
