@@ -22,7 +22,7 @@ export default function AboutScreen() {
       <SettingsSection
         icon='share-variant-outline'
         title='Keeping a copy'
-        text='Open a recipe, choose Share and save the file somewhere safe. It holds every revision and note, and importing it brings them all back.'
+        text='In Settings, choose Back up everything and save the file somewhere safe. It holds every revision and note, and Restore brings them all back.'
       />
     </Screen>
   )
