@@ -64,6 +64,7 @@ function readableUnit({ quantity, unit }) {
   const info = unitInfo(unit)
   if (info?.system === 'metric') return quantity < 1 && info.size > 1 ? REFERENCE_UNITS[info.kind] : unit
   if (info?.id === 'lb') return quantity < 1 ? 'oz' : unit
+  if (info?.id === 'tbsp') return quantity < 1 / 2 ? info.spoons.tsp : unit
   if (info?.id !== 'cup' || quantity >= 1 / 4) return unit
   return settle(quantity * 16) % 1 === 0 || quantity >= 1 / 8 ? 'tbsp' : 'tsp'
 }

@@ -63,6 +63,11 @@ describe('an ingredient', () => {
     expect(tableOf(document, [water], { basis: 'serving' })).toEqual([['water', '43.8 g', '43.8 g', '43.8 g']])
   })
 
+  test('has a share of a spoon that a kitchen can measure', () => {
+    const document = recipe({ servings: 12, ingredients: [ingredient(1, 'tbsp', 'honey'), ingredient(2, 'EL', 'Öl')] })
+    expect(ingredientsOf(document, { basis: 'serving' }).map(([, share]) => share)).toEqual(['¼ tsp', '½ TL'])
+  })
+
   test('says where a percentage is by volume, is per kilogram, or can’t be had', () => {
     const [flour, milk, eggs] = [
       ingredient(4, 'cups', 'flour'),
