@@ -34,3 +34,15 @@ jest.mock('../node_modules/expo-print/build/ExponentPrint', () => require('./nat
 jest.mock('expo-sharing', () => require('./native/sharing'))
 
 jest.mock('expo-document-picker', () => require('./native/documentPicker'))
+
+// Android's date dialog. Its three unused sisters are looked up on import too.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  async open({ maximumDate }) {
+    const { nextDate } = require('./native/device').device
+    if (!nextDate || nextDate > maximumDate) return { action: 'dismissedAction' }
+    return { action: 'dateSetAction', timestamp: nextDate.getTime(), utcOffset: 0 }
+  },
+}))
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}))
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}))
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}))

@@ -1,11 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 
-import { bread, cooked, revise, setIngredient } from '../../test/builders'
+import { bread, cooked, revise, setIngredient, stamp } from '../../test/builders'
 import { device } from '../../test/native/device'
 import { renderApp } from '../../test/renderApp'
 import { press, type } from '../../test/steps/controls'
 import { storedSessions } from '../../test/steps/cooking'
 import { changeQuantity, saveRevision } from '../../test/steps/editor'
+import { draftTasting, saveTasting } from '../domain/cooking'
 
 const awaiting = () => cooked(bread(), { state: 'awaiting_notes' })
 const formOf = recipe => ['Notes', { recipeId: recipe.id, sessionId: recipe.sessions[0].id }]
@@ -88,4 +90,37 @@ test.each([
   await changeQuantity('salt', '12')
   await saveRevision()
   expect(root.documents.get(recipe.id).revisions[2].parentRevisionId).toBe(recipe.revisions[parentIndex].id)
+})
+
+async function pickDate(label, date) {
+  if (Platform.OS === 'android') {
+    device.nextDate = date
+    return press(new RegExp(`^${label}, `))
+  }
+  const picker = await screen.findByLabelText(label)
+  await act(async () => picker.props.onChange({ nativeEvent: { timestamp: date.getTime() } }))
+}
+
+test('a past cook takes its day from the phone’s picker, and needs no notes', async () => {
+  const recipe = bread()
+  const root = await renderApp({ recipes: [recipe], route: ['Notes', { recipeId: recipe.id }] })
+  await press('Log a past cook')
+  await pickDate('Cooked on', new Date(2024, 1, 29, 12))
+  await press('Log cook')
+  await press('Nothing to say')
+  expect(await screen.findByRole('button', { name: 'Feb 29, 2024, r1' })).toBeOnTheScreen()
+  expect(await storedSessions(root, recipe)).toMatchObject([{ state: 'noted', rating: null }])
+})
+
+test('Compare folds a side’s notes and tastings under its rating, and says which revision they came from', async () => {
+  const rated = cooked(bread(), { rating: 5, notes: 'Open crumb.' })
+  const [cook] = rated.sessions
+  const tasting = { ...draftTasting(cook, null, stamp()), name: 'Ben', rating: 2, notes: 'Dry by day two.' }
+  const recipe = revise(saveTasting(rated, cook.id, tasting, stamp()), () => ({ title: 'Loaf' }))
+  await renderApp({ recipes: [recipe], route: ['Compare', { recipeId: recipe.id }] })
+  await screen.findByRole('button', { name: 'Notes on r1, 3.5 of 5 stars, 1 rating' })
+  expect(screen.queryByText('Open crumb.')).toBeNull()
+  await press('Notes on r2, 3.5 of 5 stars, 1 rating, from r1')
+  for (const text of [/^Cooked r1, /, 'Open crumb.', 'Dry by day two.'])
+    expect(screen.getByText(text)).toBeOnTheScreen()
 })

@@ -8,7 +8,7 @@ const draftKey = (session, tastingId = 'new') => `${pathOf(session)}/${tastingId
 /** The form of a further tasting, which is new where no `tastingId` is given. What is typed is kept, as notes are. */
 export class TastingStore {
   constructor({ documents, stamp, stored, ui }) {
-    Object.assign(this, { documents, stamp, typed: stored.tastingDrafts, ui })
+    Object.assign(this, { documents, stamp, typed: stored.tastingDrafts, typedNotes: stored.notesDrafts, ui })
   }
 
   /** What the form opens with, when nothing was left in it. */
@@ -34,6 +34,14 @@ export class TastingStore {
     return this.ui.attempt('This tasting won’t be kept if the app closes.', () => this.typed.set(key, draft), {
       about: key,
     })
+  }
+
+  /** Notes left unsaved on what is someone else's cook can still become your tasting of it. */
+  async adoptNotes(session) {
+    const left = this.typedNotes.get(pathOf(session))
+    if (!left || this.hasDraft(session)) return
+    const draft = { ...this.begin(session), notes: left.notes, rating: left.rating }
+    if (await this.edit(session, undefined, draft)) await this.typedNotes.remove(pathOf(session))
   }
 
   discard(session, tastingId) {

@@ -81,6 +81,17 @@ describe('someone else’s cook', () => {
     expect(root.cooks()).toEqual(recipe.sessions)
   })
 
+  test('turns notes left unsaved on it into your tasting', async () => {
+    const root = await launch(theirs())
+    const [cook] = root.cooks()
+    await root.notes.edit(cook, { notes: 'Sour.', rating: 2 })
+    await root.tastings.adoptNotes(cook)
+    expect([root.notes.hasDraft(cook), root.tastings.draftOf(cook)]).toMatchObject([
+      false,
+      { notes: 'Sour.', rating: 2 },
+    ])
+  })
+
   test('is claimed with the others of its name, by “This was me” or by setting that name', async () => {
     const recipe = theirs()
     const root = await launch(recipe)

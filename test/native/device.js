@@ -4,6 +4,7 @@
  *
  *   device.pickNext(textOrBytes, name?)   the picker's next answer; without one, the picker is cancelled
  *   device.receive(textOrBytes, name?)    → the URI with which "Open with" hands that file over
+ *   device.nextDate = date                what Android's date dialog answers; without one, it is dismissed
  *   device.shared                         [{ uri, name, mimeType, text }] given to the share sheet
  *   device.canShare = false               sharing is unavailable
  *   device.inExpoGo = true                the app runs inside Expo Go, not as a build of its own
@@ -25,6 +26,7 @@ export const device = {
     root = null
     Object.assign(this, {
       picks: [],
+      nextDate: null,
       shared: [],
       canShare: true,
       inExpoGo: false,

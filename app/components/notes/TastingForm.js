@@ -1,9 +1,11 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { checkTasting } from '../../domain/cooking'
 import { MARK_LIMITS } from '../../domain/marks'
+import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import DateField from '../core/DateField'
 import Field from '../core/Field'
@@ -33,21 +35,25 @@ export default observer(function TastingForm({ session, tastingId, onDone }) {
       <DateField label='Tasted on' value={draft.day} error={problems.day} onChange={day => edit({ day })} />
       <OpinionFields draft={draft} savedNotes={untouched.notes} error={problems.notes} onChange={edit} />
       <Button title='Save tasting' variant='primary' onPress={save} />
-      {tastings.hasDraft(session, tastingId) && (
+      {/* Always there, so that the sheet doesn't jump at the first keystroke. */}
+      <View style={styles.lesser}>
         <Button
           title='Discard'
           label='Discard changes'
           variant='quiet'
+          disabled={!tastings.hasDraft(session, tastingId)}
           onPress={async () => (await tastings.askToDiscard(session, tastingId)) && onDone()}
         />
-      )}
-      {tastingId && (
-        <Button
-          title='Delete tasting'
-          variant='quiet'
-          onPress={async () => (await tastings.remove(session, tastingId)) && onDone()}
-        />
-      )}
+        {tastingId && (
+          <Button
+            title='Delete tasting'
+            variant='quiet'
+            onPress={async () => (await tastings.remove(session, tastingId)) && onDone()}
+          />
+        )}
+      </View>
     </>
   )
 })
+
+const styles = StyleSheet.create({ lesser: { ...layout.wrap, justifyContent: 'space-around' } })

@@ -1,3 +1,5 @@
+import { useEffect } from 'react'
+
 import { useStore } from '../../context/StoreContext'
 import { isBlankOpinion } from '../../domain/cooking'
 import Button from '../core/Button'
@@ -8,7 +10,8 @@ import Tastings from './Tastings'
 
 /** Someone else's cook, which can be read and tasted but not changed. */
 export default function TheirCook({ document, session, onLeave }) {
-  const { notes, ownership, services } = useStore()
+  const { notes, ownership, services, tastings } = useStore()
+  useEffect(() => void tastings.adoptNotes(session), [tastings, session])
   return (
     <>
       <Text variant='small' tone='muted'>

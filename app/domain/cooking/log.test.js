@@ -10,8 +10,8 @@ import {
   claimByName,
   copyDocument,
   describeMerge,
-  keepYours,
   mergeDocuments,
+  settleLosses,
 } from '../merge/index.js'
 import { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 import { deleteTasting, draftNotes, draftTasting, noteCook, saveTasting } from './notes.js'
@@ -174,7 +174,8 @@ describe('someone else’s cook', () => {
 describe('a merge that would take what was written here', () => {
   const keeping = (local, sent) => {
     const result = merging(local, sent)
-    return keepYours(acceptMerge(result), result.losses, stamp())
+    const answers = result.losses.map(loss => ({ loss, keep: 'yours' }))
+    return settleLosses(acceptMerge(result), result.losses, answers, stamp())
   }
 
   test('shows both, and what you keep holds at the next swap', () => {

@@ -4,7 +4,7 @@ import { bread, cooked, newId, revise, setIngredient } from '../../../test/build
 import { isYours, readDocument, writeDocument } from '../document/index.js'
 import { tastingsOf } from '../history/index.js'
 import { withoutOpinions } from '../marks/index.js'
-import { acceptMerge, keepYours, mergeDocuments } from '../merge/index.js'
+import { acceptMerge, mergeDocuments, settleLosses } from '../merge/index.js'
 import { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 import { deleteTasting, draftNotes, draftTasting, noteCook, saveTasting } from './notes.js'
 
@@ -59,7 +59,11 @@ function live(actions, onMerge = () => {}) {
     } else {
       const sent = pick % 3 ? nth(devices, pick) : nth(files, pick)
       const result = mergeDocuments(before, does === 'takeBare' ? withoutOpinions(sent) : sent)
-      devices[device] = keepYours(acceptMerge(result), does === 'keep' ? result.losses : [], stamp)
+      const answers = result.losses.map(loss => ({
+        loss,
+        keep: does === 'keep' ? nth(['yours', 'both'], hour) : 'theirs',
+      }))
+      devices[device] = settleLosses(acceptMerge(result), result.losses, answers, stamp)
       onMerge({ does, before, after: devices[device], losses: result.losses })
     }
     files.push(devices[device])

@@ -1,6 +1,6 @@
 export { acceptImport, acceptMerge, claim, claimByName, namelessIn, withTheirs, yourIdsIn } from './acceptMerge.js'
 export { copyDocument } from './copyDocument.js'
 export { describeMerge } from './describeMerge.js'
-export { keepYours, settleLosses } from './losses.js'
+export { settleLosses } from './losses.js'
 export { mergeDocuments } from './mergeDocuments.js'
 export { previewMerge } from './previewMerge.js'

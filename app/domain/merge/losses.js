@@ -41,7 +41,7 @@ function restore(session, { tastingId, yours, theirs }, stamp) {
 function addTheirs(session, { yours, theirs }, newTastingId, { now }) {
   const known = new Set(paragraphsOf(yours.notes).map(paragraph => paragraph.trim()))
   const added = paragraphsOf(theirs.notes).filter(paragraph => !known.has(paragraph.trim()))
-  const tasting = { name: '', tastedAt: cookedAt(session), ...theirs, notes: added.join('\n\n') }
+  const tasting = { name: 'From a merged file', tastedAt: cookedAt(session), ...theirs, notes: added.join('\n\n') }
   if (!tasting.notes && !tasting.rating) return session
   return setMark(session, { kind: 'tasting', on: newTastingId, value: tasting }, { now })
 }
@@ -66,12 +66,3 @@ export function settleLosses(document, losses, answers, stamp) {
   }
   return withTheirs(withSessions(document, [...byId.values()]), addedIds)
 }
-
-/** A merged recipe with these of its `losses` written again. */
-export const keepYours = (document, losses, stamp) =>
-  settleLosses(
-    document,
-    losses,
-    losses.map(loss => ({ loss, keep: 'yours' })),
-    stamp,
-  )
