@@ -9,7 +9,7 @@ export default function BatchNote({ revision, scale }) {
   const makes = revision.servings ? `${yieldText(revision, { scale, decimalMark })} at this batch. ` : ''
   return (
     <Text variant='small' tone='muted'>
-      {makes}Only the amounts in bold are scaled.
+      {makes}Numbers in notes and steps aren’t scaled.
     </Text>
   )
 }
