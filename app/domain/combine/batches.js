@@ -19,6 +19,8 @@ export function isMultiple(from, to, factor = 1) {
   return ends.every(([before, after]) => isNear(before * factor, after, factor === 1 ? 1e-9 : ROUNDING))
 }
 
+const hasOneAmount = rows => [...rows.values()].filter(({ quantity }) => quantity).length === 1
+
 /** The factor by which most amounts grew or shrank, with the servings as one more if they changed. Else 1. */
 function factorOf(baseRows, base, side) {
   const ends = side.ingredients.flatMap(row => {
@@ -28,9 +30,11 @@ function factorOf(baseRows, base, side) {
   if (base.servings && side.servings && base.servings !== side.servings) ends.push([base.servings, side.servings])
   const ratios = ends.map(([from, to]) => to / from).sort((a, b) => a - b)
   const alike = ratios.filter(ratio => isNear(ratio, ratios[ratios.length >> 1]))
-  if (alike.length < 2 || alike.length * 2 <= ratios.length) return 1
+  if (alike.length * 2 <= ratios.length) return 1
   const factor = alike[alike.length >> 1]
-  return isNear(factor, 1) ? 1 : factor
+  if (alike.length > 1) return isNear(factor, 1) ? 1 : factor
+  // A recipe with a single amount has been scaled if that changed by more than anyone adjusts one.
+  return hasOneAmount(baseRows) && Math.max(factor, 1 / factor) >= 1.5 ? factor : 1
 }
 
 /** The ingredients whose amount all the ancestors agree on, by id. */
@@ -81,8 +85,8 @@ function settleRow(rows, batch, ask) {
   }
   const needsScaling = Boolean(rows[scaled]?.quantity) && hasOwnAmount(scaled)
   if (!rows.left || !rows.right) {
-    // Scaling a row is no reason to keep it when the other side removed it.
-    if (base && !SIDES.some(hasOwnAmount)) return [AMOUNT, base]
+    // Scaling a row is no reason to keep it when the other side removed it. A lone amount may only have been changed.
+    if (base && !SIDES.some(hasOwnAmount)) return hasOneAmount(baseRows) ? null : [AMOUNT, base]
     return needsScaling ? choose('amount', AMOUNT) : null
   }
   // An amount meant for sugar says nothing about the honey that took its place.

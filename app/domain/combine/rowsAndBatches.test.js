@@ -88,6 +88,12 @@ describe('against a doubled batch', () => {
     expect(lines(taking('left'))).toBe('1000 g flour, 700 g water, 20 g salt, 14 g yeast')
   })
 
+  test('also where the recipe has a single amount', () => {
+    const start = bread({ servings: null, ingredients: [ingredient(500, 'g', 'flour')] })
+    const against = quantity => fork([setIngredient('flour', { quantity })], [add(7, 'g', 'yeast')], start).questions
+    expect([against(1000), against(520)]).toEqual([['yeast: amount: 14 g | 7 g'], []])
+  })
+
   test('so is a changed amount, also when the batch was adjusted as it was doubled', () => {
     const { questions, taking } = fork([times(2), setIngredient('water', { quantity: 720 })], [salt(12)])
     expect(questions).toEqual(['salt: amount: 20 g | 24 g | 12 g'])
