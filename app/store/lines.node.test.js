@@ -6,10 +6,15 @@ const plain = bread()
 const started = startVariant(plain, plain.currentRevisionId, 'Rye', stamp())
 const recipe = cooked(started, { revisionId: started.revisions[1].id, notes: 'Dense.' })
 
-async function saveOpenDraft(root) {
+async function review(root) {
   const draft = root.drafts.get(recipe.id)
   await root.drafts.submit(draft)
-  await root.drafts.save(draft)
+  draft.typeSummary('Longer proof')
+  return draft
+}
+
+async function saveOpenDraft(root) {
+  await root.drafts.save(await review(root))
   const saved = await root.services.recipes.load(recipe.id)
   return linesOf(saved).map(line => `${lineName(line)} at r${line.current.number}`)
 }
@@ -17,7 +22,6 @@ async function saveOpenDraft(root) {
 test('notes on a variant are applied to that variant, with no question', async () => {
   const root = await memoryDevice().launch({ recipes: [recipe] })
   await root.notes.apply(await root.documents.open(recipe.id), recipe.sessions[0], () => {})
-  root.drafts.get(recipe.id).typeSummary('Longer proof')
   expect(await saveOpenDraft(root)).toEqual(['Main recipe at r1', 'Rye at r3'])
 })
 
@@ -25,8 +29,8 @@ test('a draft that was to start a variant still does after a restart', async () 
   const device = memoryDevice()
   const first = await device.launch({ recipes: [recipe] })
   await first.drafts.open({ recipeId: recipe.id })
-  first.drafts.get(recipe.id).typeSummary('Softer')
-  first.drafts.get(recipe.id).nameVariant('Rolls')
+  const draft = await review(first)
+  draft.nameVariant('Rolls')
   await first.drafts.putAway(recipe.id)
   const second = await device.launch()
   await second.drafts.resume(second.drafts.offers[0])
