@@ -21,7 +21,7 @@ function Verdict({ document, revision }) {
   const [isOpen, setOpen] = useState(false)
   const { sessions, ratings, average } = cooksOf(document, revision.id)
   if (!sessions.some(session => tastingsOf(session).length)) return null
-  const count = [average ? countOf(ratings.length, 'rating') : 'Not rated', describeOrigin(document, revision)]
+  const count = [average ? countOf(ratings.length, 'cook') : 'Not rated', describeOrigin(document, revision)]
   const caption = count.filter(Boolean).join(', ')
   return (
     <>
