@@ -1,0 +1,172 @@
+import { compareRevisions } from '../compare/index.js'
+import { cookingKey } from '../content/index.js'
+import { batchOf, digestOf } from '../describe/index.js'
+import { revisionOf } from '../history/index.js'
+import { measureChange } from '../measures/index.js'
+import { countOf, fold, isolate } from '../text/index.js'
+import { clip } from '../words/index.js'
+import { groupBy, scoreText } from './columns.js'
+import { rowsOf } from './rows.js'
+
+const overlap = (a, b) => Boolean(a && b) && (fold(a).includes(fold(b)) || fold(b).includes(fold(a)))
+
+/** Whether a number only repeats an earlier row: "add 10 g salt" beside the salt, or the bake beside the preheating. */
+function repeats(row, other) {
+  const isAlike = (cell, at) => {
+    const [value, twin] = [cell?.value, other.cells[at]?.value]
+    if (!value || !twin || value.low !== twin.low || value.high !== twin.high) return false
+    const { kind, topic, name } = value.measure
+    if (!twin.measure) return ['mass', 'volume'].includes(kind) && overlap(name, twin.row.name)
+    return kind === 'temperature' && twin.measure.kind === kind && topic === 'bake' && twin.measure.topic === topic
+  }
+  return row.kind === 'number' && row.cells.every(isAlike)
+}
+
+/** The rows that can change how a dish turns out. How many it serves can't. */
+const decidingRows = (document, revisions, options) =>
+  rowsOf(document, revisions, { ...options, basis: 'amount' }).filter(
+    (row, at, rows) => row.kind !== 'batch' && !rows.some((other, before) => before < at && repeats(row, other)),
+  )
+
+/** What was overwritten in place, as sugar with honey, has two rows and one id. */
+const placeOf = ({ id, kind, variable, cells }) =>
+  kind === 'ingredient' ? cells.find(Boolean).value.row.id : (variable?.step?.id ?? id)
+
+const onlyIngredients = rows => ({ ingredients: rows, steps: [] })
+const ungrouped = ({ group, ...row }) => row
+
+function ingredientPhrase(rows, options) {
+  const sides = [0, 1].map(side => rows.flatMap(({ cells }) => cells[side]?.value.row ?? []))
+  const [left, right] = sides.map(side => onlyIngredients(side.map(row => ({ ...ungrouped(row), id: 'one' }))))
+  const phrase = digestOf(compareRevisions(left, right), options).join(', ')
+  return rows[0].detail ? `${phrase} (${isolate(clip(rows[0].detail))})` : phrase
+}
+
+const PHRASES = {
+  number({ cells }) {
+    const [left, right] = cells.map(({ value }) => value.measure)
+    return `${isolate(right.name) || `step ${cells[1].value.place + 1}:`} ${measureChange({ left, right })}`
+  },
+  step: ({ name, cells: [left, right] }) =>
+    left && right
+      ? `${name.toLowerCase()} reworded`
+      : `step “${isolate(clip((left ?? right).text))}” ${right ? 'added' : 'removed'}`,
+  order: () => 'steps in another order',
+  headings: () => 'headings changed',
+}
+
+function followsBatch({ factor }, { kind, cells }) {
+  if (kind !== 'number') return false
+  const [left, right] = cells.map(({ value }) => value.measure)
+  return ['mass', 'volume', 'pieces'].includes(right.kind) && Math.abs(right.value / left.value / factor - 1) < 0.01
+}
+
+/** A larger or smaller batch is one thing, and what didn't follow it is told against it. Null if it is no batch. */
+function batchThings(from, to, options) {
+  const [left, right] = [from, to].map(({ servings, ingredients }) => ({
+    servings,
+    ...onlyIngredients(ingredients.map(ungrouped)),
+  }))
+  const comparison = compareRevisions(left, right)
+  const batch = batchOf(comparison)
+  if (!batch) return null
+  const ingredients = comparison.ingredients.map(row => ({ ...row, moved: false }))
+  const [size, ...rest] = digestOf({ ...comparison, ingredients }, options)
+  const phrases = [`batch ${size}`, ...rest.filter(phrase => !phrase.startsWith('servings '))]
+  return { ...batch, things: phrases.map(phrase => ({ phrase })) }
+}
+
+/** The things that differ between two revisions, as `{ phrase, variable? }`: "salt 9→11 g", "bake 230→245 °C". */
+export function thingsBetween(document, from, to, options = {}) {
+  const rows = decidingRows(document, [from, to], options)
+  const isIngredient = ({ kind }) => kind === 'ingredient'
+  const places = [...groupBy(rows.filter(isIngredient), placeOf).values()]
+  const batch = places.length > 1 && batchThings(from, to, options)
+  const others = rows.filter(row => !isIngredient(row) && !(batch && followsBatch(batch, row)))
+  return [
+    ...(batch?.things ?? places.map(rows => ({ phrase: ingredientPhrase(rows, options), variable: rows[0].variable }))),
+    ...others.map(row => ({ phrase: PHRASES[row.kind](row), variable: row.variable })),
+  ]
+}
+
+// Six tries that differ in the same one thing make 15 pairs. A longer series is told from each try to the next.
+const LONGEST_SERIES = 6
+
+// Any well-spread whole number will do, as every pair that the sums suggest is checked afterwards.
+const scatter = count => Math.floor(Math.abs(Math.sin(count)) * 2 ** 40)
+
+/** Calls `found(i, j)` for the tries that agree in all rows but one, or all but one step's, without trying every pair. */
+function findNearPairs(rows, count, found) {
+  let made = 0
+  const codes = new Map()
+  for (const row of rows.filter(({ variable }) => variable)) {
+    const known = new Map()
+    const codeOf = cell => known.get(cell?.key) ?? known.set(cell?.key, scatter(++made)).get(cell?.key)
+    codes.set(row, row.cells.map(codeOf))
+  }
+  const places = Array.from({ length: count }, (_, at) => at)
+  const sumOf = (some, at) => some.reduce((sum, row) => sum + codes.get(row)[at], 0)
+  const coded = [...codes.keys()]
+  const totals = places.map(at => sumOf(coded, at))
+  const families = [...groupBy(coded, placeOf).values()].filter(family => family.length > 1)
+  for (const free of [[], ...coded.map(row => [row]), ...families]) {
+    for (const series of groupBy(places, at => totals[at] - sumOf(free, at)).values()) {
+      const reach = series.length > LONGEST_SERIES ? 1 : series.length
+      series.forEach((first, at) => series.slice(at + 1, at + 1 + reach).forEach(second => found(first, second)))
+    }
+  }
+}
+
+/** For each try, the place of the one that it was made from, or else of the one before it. */
+function forerunnersOf(document, tries) {
+  const places = new Map(tries.map(({ revision }, at) => [cookingKey(revision), at]))
+  const nearest = new Map()
+  for (const revision of document.revisions) {
+    nearest.set(revision.id, places.get(cookingKey(revision)) ?? nearest.get(revision.parentRevisionId))
+  }
+  return tries.map(({ revision }, at) => {
+    let first = revision
+    while (nearest.get(first.parentRevisionId) === at) first = revisionOf(document, first.parentRevisionId)
+    return nearest.get(first.parentRevisionId) ?? at - 1
+  })
+}
+
+/**
+ * What the rated ones among a table's `columns` show, as `{ single, several }`. Each is a list of
+ * `{ from, to, things }`, from the earlier column to the later, with the largest change in rating first. `single` has
+ * the pairs that differ in one thing only, and `several` the tries that changed more at once.
+ */
+export function findingsOf(document, columns, options) {
+  const tries = columns.filter(({ cooks }) => cooks.average).sort((a, b) => a.at - b.at)
+  const pairs = new Map()
+  const pairOf = (first, second) => {
+    const [from, to] = [tries[Math.min(first, second)], tries[Math.max(first, second)]]
+    const id = `${from.id} ${to.id}`
+    if (!pairs.has(id))
+      pairs.set(id, { id, from, to, things: thingsBetween(document, from.revision, to.revision, options) })
+    return pairs.get(id)
+  }
+  const steps = forerunnersOf(document, tries).flatMap((first, second) => (first < 0 ? [] : pairOf(first, second)))
+  const revisions = tries.map(({ revision }) => revision)
+  findNearPairs(decidingRows(document, revisions, options), tries.length, pairOf)
+
+  const sizeOf = ({ from, to }) => Math.round(Math.abs(to.cooks.average - from.cooks.average) * 1e6)
+  const ranked = list => list.sort((a, b) => sizeOf(b) - sizeOf(a) || a.to.at - b.to.at || a.from.at - b.from.at)
+  return {
+    single: ranked([...pairs.values()].filter(({ things }) => things.length === 1)),
+    several: ranked([...new Set(steps)].filter(({ things }) => things.length > 1)),
+  }
+}
+
+/** "3 to 4.5 stars, 1 and 2 cooks" */
+export function outcomeText({ from, to }, decimalMark) {
+  const [before, after] = [from, to].map(({ cooks }) => scoreText(cooks.average, decimalMark))
+  const [few, more] = [from, to].map(({ cooks }) => cooks.ratings.length)
+  const stars = after === '1' ? 'star' : 'stars'
+  const scores = before === after ? `${after} ${stars} both times` : `${before} to ${after} ${stars}`
+  return `${scores}, ${few === more ? `${countOf(few, 'cook')} each` : `${few} and ${more} cooks`}`
+}
+
+/** "salt 9→11 g: 3 to 4.5 stars, 1 and 2 cooks" */
+export const findingText = (finding, decimalMark) =>
+  `${finding.things.map(({ phrase }) => phrase).join(', ')}: ${outcomeText(finding, decimalMark)}`

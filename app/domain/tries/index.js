@@ -1,0 +1,14 @@
+export {
+  cookedRevisionsOf,
+  labelOf,
+  notesOf,
+  orderColumns,
+  ratingText,
+  referenceOf,
+  repeatOf,
+  scoreText,
+  triedRevisionsOf,
+} from './columns.js'
+export { findingsOf, findingText, outcomeText, thingsBetween } from './findings.js'
+export { markCell, showCell, tableBasesOf, tableOf, wordingChange } from './table.js'
+export { writeTriesCsv } from './writeTriesCsv.js'

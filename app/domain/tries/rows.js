@@ -1,0 +1,229 @@
+import { headingOf, LISTS, yieldText } from '../content/index.js'
+import { baseTotal, formatAmount } from '../quantity/index.js'
+import { fold } from '../text/index.js'
+import { baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
+import { groupBy } from './columns.js'
+
+// A row is `{ id, kind, name, detail, variable?, cells }`, with a cell for each revision. A cell is null where the try
+// has no such thing. Two cells are the same exactly when their `key`s are, and a null key says nothing.
+
+const plain = text => text.normalize().toLowerCase().replace(/\s+/g, ' ').trim()
+
+function varies(cells, keyOf = cell => cell?.key) {
+  const first = keyOf(cells[0])
+  return cells.some(cell => keyOf(cell) !== first)
+}
+
+const layoutsOf = (document, revisions, list) => revisions.map(revision => variablesIn(document, revision, list))
+
+/** The variables of any of the revisions, in the last one's order. One that it lacks follows its old neighbour. */
+function variablesAcross(document, revisions, list) {
+  const next = new Map([[null, null]])
+  for (const layout of [...new Set(layoutsOf(document, revisions, list))].reverse()) {
+    layout.forEach((variable, at) => {
+      const before = layout[at - 1] ?? null
+      if (!next.has(variable)) next.set(variable, next.get(before)).set(before, variable)
+    })
+  }
+  const variables = []
+  for (let variable = next.get(null); variable; variable = next.get(variable)) variables.push(variable)
+  return variables
+}
+
+/** Most of a recipe is the same from try to try, so a value is worked out again only when its row changes. */
+function valuesOf(document, variable, revisions, options) {
+  let last = null
+  return revisions.map(revision => {
+    const row = options.basis === 'amount' && findIn(document, variable, revision)?.row
+    if (!row || row !== last?.row) last = valueIn(document, variable, revision, options)
+    return last
+  })
+}
+
+const lastHaving = (revisions, cells) => revisions[cells.findLastIndex(Boolean)]
+
+/** Cells that the basis can't be worked out for differ only if what is written does. */
+function variesOn(cells, writtenCells) {
+  const known = cells.filter(cell => cell?.key !== null)
+  return varies(known) || (known.length < cells.length && varies(writtenCells()))
+}
+
+function ingredientCells(document, variable, revisions, options) {
+  const values = valuesOf(document, variable, revisions, options)
+  const rows = [...new Set(values.flatMap(value => value?.row ?? []))]
+  const fields = ['name', 'note'].filter(field => varies(rows, row => plain(row[field] ?? '')))
+  return values.map(value => {
+    if (!value) return null
+    const detail = fields.flatMap(field => value.row[field] || []).join(', ')
+    return { key: value.key && `${value.key}\n${plain(detail)}`, value, detail }
+  })
+}
+
+function ingredientRows(document, revisions, options) {
+  const variables = variablesAcross(document, revisions, 'ingredients')
+  const namesakes = groupBy(variables, variable => fold(nameOf(document, variable)))
+  return variables.flatMap(variable => {
+    const cellsOn = basis => ingredientCells(document, variable, revisions, { ...options, basis })
+    const cells = cellsOn(options.basis)
+    if (!variesOn(cells, () => cellsOn('amount'))) return []
+    const { row } = cells.findLast(Boolean).value
+    const isShared = namesakes.get(fold(nameOf(document, variable))).length > 1
+    const detail = isShared ? headingOf('ingredients', row) || row.note : ''
+    return { id: variable.id, kind: 'ingredient', name: row.name, detail, variable, cells }
+  })
+}
+
+/** A step's text with each of these numbers replaced. */
+function withNumbers(text, numbers, replace) {
+  const inOrder = [...numbers].sort((a, b) => a.measure.start - b.measure.start)
+  const parts = inOrder.map(
+    ({ number, measure }, at) => text.slice(inOrder[at - 1]?.measure.end, measure.start) + replace(number, measure),
+  )
+  return parts.join('') + text.slice(inOrder.at(-1)?.measure.end)
+}
+
+const NOT_FOLLOWED = Object.freeze({ key: null })
+
+/** A row for each number that took two values, and one for the step if it came, went or was reworded around them. */
+function rowsOfStep(document, step, revisions, options) {
+  const found = revisions.map(revision => findIn(document, step, revision))
+  const present = found.filter(Boolean)
+  const isEdited = varies(present, ({ row }) => row.text)
+  if (!isEdited && present.length === found.length) return []
+  const stepName = nameOf(document, step, lastHaving(revisions, found))
+  const numbers = isEdited ? numbersOf(document, step) : []
+
+  const numberRows = numbers.flatMap(variable => {
+    const cellsOn = basis =>
+      valuesOf(document, variable, revisions, { ...options, basis }).map(value => value && { key: value.key, value })
+    const cells = cellsOn(options.basis)
+    const written = (options.basis === 'amount' ? cells : cellsOn('amount')).filter(Boolean)
+    if (!varies(written) || !variesOn(cells.filter(Boolean), () => written)) return []
+    const last = lastHaving(revisions, cells)
+    return {
+      id: variable.id,
+      kind: 'number',
+      name: nameOf(document, variable, last),
+      detail: findIn(document, variable, last).measure.name ? stepName : '',
+      variable,
+      cells: cells.map((cell, at) => cell ?? (found[at] && NOT_FOLLOWED)),
+    }
+  })
+
+  const apart = new Set(numberRows.map(({ variable }) => variable))
+  const wordings = new Map()
+  const cells = found.map((place, at) => {
+    if (!place) return null
+    const { text } = place.row
+    if (!wordings.has(text)) {
+      const own = numbers
+        .map(number => ({ number, measure: findIn(document, number, revisions[at])?.measure }))
+        .filter(({ measure }) => measure)
+      const key = withNumbers(text, own, ({ id }) => `\0${id}\0`).normalize()
+      wordings.set(text, {
+        key,
+        text,
+        words: withNumbers(text, own, (number, { text }) => (apart.has(number) ? '…' : text)),
+      })
+    }
+    return wordings.get(text)
+  })
+  const wording = {
+    id: step.id,
+    kind: 'step',
+    name: stepName,
+    detail: cells.findLast(Boolean).text,
+    variable: step,
+    cells,
+  }
+  return varies(cells) ? [...numberRows, wording] : numberRows
+}
+
+function factRow(id, kind, name, texts) {
+  const cells = texts.map(text => (typeof text === 'string' ? { key: text, text } : text))
+  return varies(cells) ? [{ id, kind, name, detail: '', cells }] : []
+}
+
+/** Each try's steps against the order in which two steps were first seen together. */
+function orderRow(document, revisions) {
+  const layouts = layoutsOf(document, revisions, 'steps')
+  const distinct = [...new Set(layouts)]
+  if (distinct.length < 2) return []
+  const followers = new Map(distinct.flat().map(step => [step, new Set()]))
+  const cellOf = layout => {
+    const swaps = []
+    layout.forEach((step, at) => {
+      for (let later = at + 1; later < layout.length; later++) {
+        if (!followers.get(layout[later]).has(step)) followers.get(step).add(layout[later])
+        else swaps.push({ key: step.id + layout[later].id, text: `Steps ${at + 1} and ${later + 1} swapped` })
+      }
+    })
+    const text = swaps.length > 1 ? 'Another order' : (swaps[0]?.text ?? 'First order')
+    return { key: swaps.map(({ key }) => key).join(), text }
+  }
+  const cells = new Map(distinct.map(layout => [layout, cellOf(layout)]))
+  return factRow(
+    'order',
+    'order',
+    'Order of steps',
+    layouts.map(layout => cells.get(layout)),
+  )
+}
+
+/** The rows that stand under another heading than they first did. */
+function headingsRow(document, revisions) {
+  const first = new Map()
+  const cells = revisions.map(revision => {
+    const moved = []
+    for (const list of LISTS) {
+      variablesIn(document, revision, list).forEach((variable, at) => {
+        const heading = headingOf(list, revision[list][at])
+        if (!first.has(variable)) first.set(variable, heading)
+        if (first.get(variable) !== heading) moved.push({ variable, heading })
+      })
+    }
+    const subject = moved.length === 1 ? nameOf(document, moved[0].variable, revision) : ''
+    const headings = [...new Set(moved.map(({ heading }) => heading || 'no heading'))].join(', ')
+    return {
+      key: moved
+        .map(({ variable, heading }) => variable.id + heading)
+        .sort()
+        .join(),
+      text: moved.length ? [subject, headings].filter(Boolean).join(': ') : 'As at first',
+    }
+  })
+  return factRow('headings', 'headings', 'Headings', cells)
+}
+
+/** How much each try makes, and in percentages what 100% is, since the shares no longer show it. */
+function batchRows(document, revisions, { basis, region, decimalMark }) {
+  const baseText = revision => {
+    const total = baseTotal(
+      revision,
+      baseRowsIn(document, revision).map(({ id }) => id),
+      region,
+    )
+    return total ? formatAmount(total, { decimalMark }) : 'Not known'
+  }
+  const yields = revisions.map(revision => yieldText(revision, { decimalMark }) || 'Not set')
+  return [
+    ...factRow('yield', 'batch', 'Yield', yields),
+    ...(basis === 'percent' ? factRow('base', 'batch', '100% is', revisions.map(baseText)) : []),
+  ]
+}
+
+/**
+ * What varied among some revisions, in the recipe's order. `kind` is 'batch', 'ingredient', 'number', 'step', 'order' or
+ * 'headings'. `options` are `{ basis: 'amount' | 'serving' | 'percent', region, decimalMark }`.
+ */
+export function rowsOf(document, revisions, { basis = 'amount', ...rest } = {}) {
+  if (revisions.length < 2) return []
+  const options = { basis, ...rest }
+  return [
+    ...batchRows(document, revisions, options),
+    ...ingredientRows(document, revisions, options),
+    ...variablesAcross(document, revisions, 'steps').flatMap(step => rowsOfStep(document, step, revisions, options)),
+    ...orderRow(document, revisions),
+    ...headingsRow(document, revisions),
+  ]
+}

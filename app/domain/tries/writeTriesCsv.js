@@ -1,0 +1,76 @@
+import Papa from 'papaparse'
+
+import { revisionLabel } from '../history/index.js'
+import { inUnitOf } from '../measures/index.js'
+import { formatFactor } from '../quantity/index.js'
+import { countOf, dayOf } from '../text/index.js'
+import { notesOf } from './columns.js'
+import { showCell, tableOf } from './table.js'
+
+// Without it, Excel reads the file in the computer's own code page.
+const BYTE_ORDER_MARK = '\ufeff'
+// Papa's own pattern misses a text of several lines. A plain negative number is no formula.
+const FORMULA = /^(?!-\d+(?:[.,]\d+)?$)(?:\s*[=+\-@＝＋－＠]|[\t\r])/
+
+/** A value as a number and the unit that it is written in, or null for a range or an amount with no quantity. */
+function figureOf({ amount, measure, low, high }, lead) {
+  if (low === undefined || low !== high) return null
+  if (amount) {
+    const unit = [amount.unit, amount.per && `per ${amount.per}`, amount.isByVolume && 'by volume']
+    return { number: amount.quantity, unit: unit.filter(Boolean).join(' ') }
+  }
+  return measure.kind === lead.measure.kind ? { number: inUnitOf(lead.measure, low), unit: '' } : null
+}
+
+/** A row in one unit holds plain numbers, which a spreadsheet can chart, and its name says the unit. */
+function writeRow({ kind, name, detail, cells }, columns, writeNumber, options) {
+  const lead = cells.findLast(cell => cell?.value)?.value
+  const figures = cells.map(cell => cell?.value && !cell.detail && figureOf(cell.value, lead))
+  const units = new Set(figures.filter((_, at) => cells[at]?.value).map(figure => (figure ? figure.unit : null)))
+  const [unit] = units
+  const isNumeric = units.size === 1 && unit !== null
+  const write = ({ at }) => {
+    if (isNumeric && figures[at]) return writeNumber(figures[at].number)
+    const shown = showCell(cells[at], options)
+    return [shown.text, shown.detail].filter(Boolean).join(', ')
+  }
+  const title = kind !== 'step' && detail ? `${name} (${detail})` : name
+  return [isNumeric && unit ? `${title}, ${unit}` : title, ...columns.map(write)]
+}
+
+// Each note opens with its date, so that a spreadsheet can't take "3/4" for one.
+function writeNote({ tastedAt, name, scale, rating, notes }, decimalMark) {
+  const facts = [
+    dayOf(tastedAt),
+    name,
+    scale !== 1 && formatFactor(scale, decimalMark),
+    rating && countOf(rating, 'star'),
+  ]
+  return `${facts.filter(Boolean).join(', ')}: ${notes.trim()}`
+}
+
+/**
+ * The table of tries as CSV text. `options` are those of `tableOf`. With a `decimalMark` of ',' the cells are parted by
+ * semicolons, as spreadsheets in those countries expect.
+ */
+export function writeTriesCsv(document, options = {}) {
+  const { decimalMark = '.' } = options
+  const { columns, rows } = tableOf(document, options)
+  const writeNumber = number => String(Number(number.toPrecision(10))).replace('.', decimalMark)
+  const line = (name, write) => [name, ...columns.map(write)]
+  const title = ({ revision, twins, name, line }) =>
+    [[revision, ...twins].map(revisionLabel).join(' = '), name, line].filter(Boolean).join(' · ')
+  const lines = [
+    line('Try', title),
+    line('Date', ({ date }) => dayOf(date)),
+    ...rows.map(row => writeRow(row, columns, writeNumber, { decimalMark })),
+    line('Score', ({ cooks }) => (cooks.average ? writeNumber(Number(cooks.average.toFixed(2))) : '')),
+    line('Cooks', ({ cooks }) => cooks.sessions.length),
+    line('Notes', column =>
+      notesOf(column)
+        .map(note => writeNote(note, decimalMark))
+        .join('\n'),
+    ),
+  ]
+  return BYTE_ORDER_MARK + Papa.unparse(lines, { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: FORMULA })
+}
