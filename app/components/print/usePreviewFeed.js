@@ -18,9 +18,12 @@ function createFeed(post) {
     // While a book is made again, the old pages stay until the new ones reach the view.
     if (!count || (progress !== undefined && run.get() > 0 && count < (run.get() + 2) * RUN)) return
     const first = Math.max(0, at - 1) * RUN
-    const isHeld = held?.print === print && held.first === first
-    held = { print, first }
-    const { styles = {}, pagesHtml } = isHeld ? {} : drawPages(print, first, Math.min(count, (at + 2) * RUN))
+    const end = Math.min(count, (at + 2) * RUN)
+    // Progress alone changes no page.
+    const isSame = held?.print === print || (progress !== undefined && held?.print.pages === print.pages)
+    const isHeld = isSame && held.first === first && held.end === end
+    held = { print, first, end }
+    const { styles = {}, pagesHtml } = isHeld ? {} : drawPages(print, first, end)
     const newStyles = Object.keys(styles).filter(name => !heldStyles.has(name))
     newStyles.forEach(name => heldStyles.add(name))
     const shape = print.widthPt / print.heightPt

@@ -43,7 +43,6 @@ function sideWidthOf({ placement, width, least, most }, textWidth) {
 
 function columnAdjustments(layout, content, plan, side) {
   if (!content.groups.length || content.batches) return []
-  const strays = side && Math.abs(side.percent - layout.sideWidthPercent) >= PRINT_RANGES.sideWidthPercent.step
   const held = plan.columns > 1 ? `${plan.columns} columns` : 'its longest words'
   return [
     layout.ingredientPlacement !== plan.placement &&
@@ -51,7 +50,7 @@ function columnAdjustments(layout, content, plan, side) {
       'There is no room beside the steps, so the ingredients are on top.',
     plan.columns < layout.ingredientColumns &&
       `There is room for ${countOf(plan.columns, 'column')} of ingredients, not ${layout.ingredientColumns}.`,
-    strays &&
+    plan.strays &&
       (side.percent > layout.sideWidthPercent
         ? `The side is widened to ${side.percent}% to hold ${held}.`
         : `The side is narrowed to ${side.percent}% to leave room for the steps.`),

@@ -36,6 +36,7 @@ function adjustmentsOf(recipes, layout, fillerCount) {
     about(recipe => recipe.hasUnscaled, 'Amounts written in a name aren’t scaled, and are marked, in'),
     about(recipe => recipe.lostSide, 'There is no room for ingredients at the side in'),
     about(recipe => recipe.lostColumns, `There is no room for ${layout.ingredientColumns} columns in`),
+    about(recipe => recipe.sideStrays, `The text needs a side width other than ${layout.sideWidthPercent}% in`),
     fillerCount > 0 && `Lying open takes ${countOf(fillerCount, 'more page')}, ruled for writing on.`,
   ].filter(Boolean)
 }
@@ -65,6 +66,7 @@ function pagesOfRecipe(recipe, layout, setup, options) {
   const hasColumns = content.groups.length > 0 && !content.batches
   Object.assign(recipe, {
     pageCount,
+    sideStrays: plan.strays,
     hasUnscaled: content.unscaledCount > 0,
     lostSide: hasColumns && content.steps.length > 0 && plan.placement !== layout.ingredientPlacement,
     lostColumns: hasColumns && plan.columns < layout.ingredientColumns,

@@ -7,11 +7,13 @@ const NARROWEST_STEPS = 15
 const EASY_STEPS = 19
 const COLUMN_GAP = 1.5
 const SIDE_GAP = 2.2
+// A share of the text's width: about one press of Side width.
+const NOTICEABLE = 0.045
 
 /**
- * Where the ingredients go: `{ placement, columns, width, columnGap }`, and at the side also `stepsX` and the `least`
- * and `most` that the width could be. Every column holds the longest word. For that the side widens first; then
- * columns are given up, and last the side placement.
+ * Where the ingredients go: `{ placement, columns, width, columnGap }`, and at the side also `stepsX`, the `least`
+ * and `most` that the width could be, and whether it `strays` from the one asked for. Every column holds the longest
+ * word. For that the side widens first; then columns are given up, and last the side placement.
  */
 export function planColumns(layout, { groups, steps, batches }, style) {
   const { size, textWidth } = style
@@ -33,6 +35,8 @@ export function planColumns(layout, { groups, steps, batches }, style) {
 
   const easy = spanOf(columns, Math.max(columns > 1 ? EASY_COLUMN : 0, needs.aligned))
   const least = Math.max(Math.min(easy, leaving(EASY_STEPS), most), spanOf(columns, narrowest))
-  const width = Math.min(Math.max((textWidth * layout.sideWidthPercent) / 100, least), most)
-  return { placement: 'side', columns, width, least, most, columnGap, stepsX: width + size * SIDE_GAP }
+  const asked = (textWidth * layout.sideWidthPercent) / 100
+  const width = Math.min(Math.max(asked, least), most)
+  const strays = Math.abs(width - asked) >= textWidth * NOTICEABLE
+  return { placement: 'side', columns, width, least, most, strays, columnGap, stepsX: width + size * SIDE_GAP }
 }
