@@ -4,6 +4,8 @@ import { button, importFile, libraryCard, openApp, openRecipe, press, storedReci
 import { field } from './support/editor.js'
 import { expect, test } from './support/test.js'
 
+test.use({ serviceWorkers: 'allow' })
+
 test('start-up loads no reader, and a paste opens as rows with the network off', async ({ page, context }) => {
   const scripts = []
   page.on('response', response => response.url().endsWith('.js') && scripts.push(response))
