@@ -1,5 +1,5 @@
-import { compareRevisions, sameContent } from '../compare/index.js'
-import { LISTS } from '../content/index.js'
+import { compareRevisions, idsUnderChangedHeadings, sameContent } from '../compare/index.js'
+import { headingOf, LISTS, underHeading } from '../content/index.js'
 import { ancestryOf, cooksOf, parentIdsOf, revisionOf, tallyOf } from '../history/index.js'
 import { valueIn } from './values.js'
 import { findIn, numbersOf, variablesIn } from './variables.js'
@@ -16,20 +16,32 @@ export function compareChapter(list, { before, row, place }) {
   return { ...change, leftIndex: place, rightIndex: place }
 }
 
+/** Whether all that befell a row is that its heading was renamed, added or removed. Moving to another is more. */
+const isOnlyReheaded = (list, parent, revision, before, after) =>
+  Boolean(before && after) &&
+  sameRow(list, underHeading(list, before, headingOf(list, after)), after) &&
+  idsUnderChangedHeadings(list, parent[list], revision[list]).has(after.id)
+
 function chaptersOf(document, variable, line) {
   const { list, step } = variable
   const stateIn = revision =>
     step ? valueIn(document, variable, revision)?.key : findIn(document, variable, revision)?.row
-  const isSame = (a, b) => (step ? a === b : sameRow(list, a, b))
+  const stateAt = new Map(line.map(revision => [revision.id, stateIn(revision)]))
+  const isKept = (parent, revision) => {
+    const [before, after] = [stateAt.get(parent?.id), stateAt.get(revision.id)]
+    return step
+      ? before === after
+      : sameRow(list, before, after) || isOnlyReheaded(list, parent, revision, before, after)
+  }
   const rowIn = revision => revision && findIn(document, step ?? variable, revision)
 
   const chapters = []
   const chapterAt = new Map()
   for (const revision of line) {
-    const state = stateIn(revision)
+    const state = stateAt.get(revision.id)
     const parentIds = parentIdsOf(revision)
     const inherited = parentIds.map(id => chapterAt.get(id))
-    const kept = inherited.filter(chapter => isSame(chapter?.state, state))
+    const kept = inherited.filter((_, at) => isKept(revisionOf(document, parentIds[at]), revision))
     const latest = chapters.at(-1)
     // A Combine that overrules the latest chapter is a chapter too, though one of its parents had the row that way.
     const overrules = inherited.length > 1 && inherited.includes(latest) && !kept.includes(latest)
@@ -40,7 +52,6 @@ function chaptersOf(document, variable, line) {
       const replaced = now && !then && parent?.[list].find(({ id }) => id === now.row.id)
       chapter = {
         revision,
-        state,
         row: now?.row,
         place: (now ?? then).place,
         before: then?.row,
@@ -53,7 +64,7 @@ function chaptersOf(document, variable, line) {
     chapterAt.set(revision.id, chapter)
     chapter?.tallies.add(cooksOf(document, revision.id))
   }
-  return chapters.reverse().map(({ state, tallies, ...chapter }) => ({ ...chapter, cooks: joinTallies(tallies) }))
+  return chapters.reverse().map(({ tallies, ...chapter }) => ({ ...chapter, cooks: joinTallies(tallies) }))
 }
 
 export const joinTallies = tallies => tallyOf([...tallies].flatMap(({ sessions }) => sessions))

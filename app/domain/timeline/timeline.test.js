@@ -122,6 +122,17 @@ describe('a story', () => {
     expect(told(saltStory(document)).map(([number]) => number)).toEqual([5, 1])
   })
 
+  test('a renamed heading is no chapter, but a move to another heading is', () => {
+    const under =
+      (...groups) =>
+      ({ ingredients }) => ({ ingredients: ingredients.map((row, at) => ({ ...row, group: groups[at] })) })
+    const renamed = [[under('Sponge', 'Dough', 'Dough')], [under('Sponge', 'Teig', 'Teig')], [flour(520)]]
+    const document = historyOf(...renamed, [under('Sponge', 'Sponge', 'Teig')], [salt(8)])
+    const numbers = ({ chapters }) => chapters.map(({ revision }) => revision.number)
+    expect(numbers(saltStory(document))).toEqual([6, 1])
+    expect(numbers(storyOf(document, idOf(document, 6), document.revisions[0].ingredients[1].id))).toEqual([5, 1])
+  })
+
   test('gives a change the ratings of every revision that kept it', () => {
     const document = cooked(revise(cooked(historyOf([salt(8)]), { rating: 5 }), flour(520)), { rating: 4 })
     expect(saltStory(document).chapters.map(({ cooks }) => cooks.average)).toEqual([4.5, null])
