@@ -26,7 +26,7 @@ function questionAboutDraft({ recipeId, content }) {
   const found = recipeId ? 'This recipe has changes that were never saved.' : 'A new recipe was never saved.'
   return {
     title: 'You have an unsaved draft',
-    message: content ? `${found} What you have just picked goes only into a new draft, and will wait here.` : found,
+    message: content ? `${found} What you have just prepared becomes a draft of its own, whichever you choose.` : found,
     choices: [{ ...first, variant: 'primary' }, second, { value: 'replace', label: 'Discard it and start again' }],
   }
 }
@@ -64,23 +64,34 @@ export class DraftStore {
   /**
    * Opens the Editor, first asking about any draft in the way. With no `recipeId` it starts a new recipe.
    * `content` replaces the parent revision's as the starting point, and `sessionId` shows a cook's notes alongside.
-   * Resolves to whether the draft that was asked for was started.
+   * Resolves to "started", to "kept" if `content` waits as a draft while another is continued, or else to null.
    */
   async open(request = {}) {
     const { recipeId, sessionId } = request
     const shown = this.get(recipeId)?.holdsWork() ? this.get(recipeId) : null
     const [offer] = shown ? [] : await this.storedFor(recipeId)
     const choice = shown || offer ? await this.ui.ask(questionAboutDraft(request)) : 'keep'
-    if (!choice) return false
+    if (!choice) return null
     if (choice === 'continue') {
+      const isKept = request.content && (await this.keepForLater(request))
       await this.show(recipeId, async () => (shown ?? (await this.reopen(offer))).withNotes(sessionId))
-      return false
+      return isKept ? 'kept' : null
     }
-    return this.show(recipeId, async () => {
+    const isShown = await this.show(recipeId, async () => {
       const draft = await this.create(request)
       if (choice === 'replace') await (shown ? this.drop(shown) : this.backups.remove(offer.storedKey))
       return draft
     })
+    return isShown ? 'started' : null
+  }
+
+  async keepForLater(request) {
+    let isSafe = false
+    await this.ui.attempt('The new draft couldn’t be made.', async () => {
+      isSafe = await this.backUp(await this.create(request))
+    })
+    if (isSafe) this.ui.toast('The other draft waits in the Library.')
+    return isSafe
   }
 
   resume(offer) {

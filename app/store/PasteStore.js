@@ -36,8 +36,11 @@ export class PasteStore {
       const { readPaste, pasteOver } = await loadReaders()
       const pasted = readPaste(this.text, this)
       if (draft) this.layOver(draft, pasted, pasteOver)
-      else if (!(await this.drafts.open({ content: pasted }))) return false
-      else this.report(pasted)
+      else {
+        const outcome = await this.drafts.open({ content: pasted })
+        if (!outcome) return false
+        if (outcome === 'started') this.report(pasted)
+      }
       this.setText('')
       return true
     } catch ({ message }) {

@@ -89,11 +89,12 @@ describe.each([
 })
 
 describe('one recipe', () => {
-  let root, recipe
+  let device, root, recipe
 
   beforeEach(async () => {
     recipe = revise(bread(), setIngredient('salt', { quantity: 12 }))
-    root = await memoryDevice().launch({ recipes: [recipe] })
+    device = memoryDevice()
+    root = await device.launch({ recipes: [recipe] })
   })
 
   async function summarize(draft, flour, write) {
@@ -131,7 +132,7 @@ describe('one recipe', () => {
     expect(currentRevision(root.documents.get(recipe.id))).toMatchObject({ number: 3, changeSummary: 'A new oven' })
   })
 
-  test('changes picked to take back wait while a draft is continued, and then go into a new one', async () => {
+  test('changes picked to take back wait as a draft while another is continued, even through a restart', async () => {
     const kept = await edit(root, recipe.id)
     typeFlour(kept, '520')
     await keep(root, kept)
@@ -140,12 +141,14 @@ describe('one recipe', () => {
     compare().startPicking()
     compare().toggleAllPicked()
     await answering(root, 'Continue the draft', compare().takeBackPicked())
-    expect([flourOf(root.drafts.get(recipe.id)), compare().picked.size]).toEqual(['520', 1])
+    expect([flourOf(root.drafts.get(recipe.id)), compare().isPicking]).toEqual(['520', false])
+    await save(root, root.drafts.get(recipe.id))
 
-    await answering(root, 'Keep it and start another', compare().takeBackPicked())
-    const draft = root.drafts.get(recipe.id)
+    const { drafts } = await device.launch()
+    expect(drafts.offers).toHaveLength(1)
+    await drafts.resume(drafts.offers[0])
+    const draft = drafts.get(recipe.id)
     expect([flourOf(draft), draft.form.ingredients[2].text('quantity')]).toEqual(['500', '10'])
-    expect([compare().isPicking, offered(root)]).toEqual([false, ['Bread']])
   })
 
   test('“The name is missing” goes when its row is emptied, and other problems stay', async () => {
