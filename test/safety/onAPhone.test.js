@@ -41,7 +41,7 @@ test('the summary field stands above the changes, clear of the keyboard', async 
   expect(inOrder[0]).toHaveTextContent('Change summary')
 })
 
-test('the Editor keeps the rows within ten screens, and with them the focused field', async () => {
+test('the Editor keeps the rows within ten screens', async () => {
   await openEditor()
   const rows = screen
     .UNSAFE_getAllByType(FlatList)

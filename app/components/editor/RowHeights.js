@@ -14,6 +14,11 @@ export class RowHeights {
     this.items = null
   }
 
+  /** How far apart two items begin. */
+  between(items, a, b) {
+    return Math.abs(this.layoutOf(items, a).offset - this.layoutOf(items, b).offset)
+  }
+
   layoutOf = (items, index) => {
     if (this.items !== items) {
       this.items = items

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect, useMemo, useRef, useState } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import ReorderableList from 'react-native-reorderable-list'
 
@@ -13,9 +13,28 @@ import { useRemeasure } from './useRemeasure'
 
 const BETWEEN = { id: 'steps', kind: 'between' }
 
-// A phone's list would keep the focused row wherever it is, but the reorderable cell doesn't tell it of the focus. So
-// it keeps ten screens each way, lest scrolling take the field and the keyboard away.
 const SCREENS_KEPT = Platform.OS === 'web' ? 3 : 21
+// Scrolling runs ahead of the news of it.
+const SPARE_SCREENS = 2
+
+/**
+ * A list would keep the focused row wherever it is, but the reorderable cell doesn't tell it of the focus. So its window
+ * grows to reach the row in use, lest scrolling take the field and the keyboard away. Call it in an observer.
+ */
+function useWindowToActiveRow(form, items, heights) {
+  const [firstInSight, setFirstInSight] = useState(0)
+  const [onViewableItemsChanged] = useState(
+    () =>
+      ({ viewableItems: [first] }) =>
+        first && setFirstInSight(first.index),
+  )
+  const { height } = useWindowDimensions()
+  const active = items.indexOf(form.activeRow)
+  if (active < 0) return { windowSize: SCREENS_KEPT, onViewableItemsChanged }
+  // With a keyboard open, the list may have only half of the screen.
+  const screens = heights.between(items, active, Math.min(firstInSight, items.length - 1)) / (height / 2)
+  return { windowSize: Math.max(SCREENS_KEPT, 2 * (Math.floor(screens) + SPARE_SCREENS) + 1), onViewableItemsChanged }
+}
 
 // The offset leaves room for the note or the buttons under the field in use. The default mode would wrap the scroll
 // view, and the drag gesture would attach to the wrapper.
@@ -29,6 +48,7 @@ export default observer(function RowList({ form, onDiscard }) {
   const items = useMemo(() => [...ingredients, BETWEEN, ...steps], [ingredients, steps])
   const list = useRef(null)
   const [heights] = useState(() => new RowHeights())
+  const reach = useWindowToActiveRow(form, items, heights)
   const { gesture, isHeld, isPanning } = useHoldToDrag()
   const { nudge, remeasure } = useRemeasure()
   const dragging = useMemo(() => ({ isHeld, isPanning, remeasure }), [isHeld, isPanning, remeasure])
@@ -60,7 +80,7 @@ export default observer(function RowList({ form, onDiscard }) {
         getItemLayout={heights.layoutOf}
         initialNumToRender={12}
         maxToRenderPerBatch={5}
-        windowSize={SCREENS_KEPT}
+        {...reach}
         onReorder={drop}
         panGesture={gesture}
         renderScrollComponent={aboveKeyboard}
