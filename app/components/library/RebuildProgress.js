@@ -14,9 +14,11 @@ export default observer(function RebuildProgress({ onShown }) {
   const { done, total } = library.rebuild
   const words = [done, total].map(count => count.toLocaleString(services.device.locale)).join(' of ')
   return (
-    <View style={styles.page} onLayout={onShown}>
+    <View role='main' style={styles.page} onLayout={onShown}>
       <View style={[layout.column, styles.progress]}>
-        <Text variant='title'>Listing your recipes</Text>
+        <Text variant='title' role='heading' aria-level={1}>
+          Listing your recipes
+        </Text>
         <ProgressBar label='Listing your recipes' done={done} total={total} words={words} />
       </View>
     </View>

@@ -1,7 +1,16 @@
 import { writeDocument } from '../../../app/domain/document/index.js'
-import { choose, importFile, openApp, press } from '../app.js'
+import { bread } from '../../../test/builders/index.js'
+import { choose, importFile, openApp, press, putFiles } from '../app.js'
 
 export const name = 'the Library and Settings'
+
+/** Runs in the page. After `count` reads the storage answers no more, which holds the app on its progress. */
+function stallReading(count) {
+  const { get } = IDBObjectStore.prototype
+  IDBObjectStore.prototype.get = function (key) {
+    return this.name === 'files' && count-- <= 0 ? {} : get.call(this, key)
+  }
+}
 
 export async function walk(page, document, stop) {
   await openApp(page)
@@ -31,4 +40,13 @@ export async function walk(page, document, stop) {
   await stop('Settings', 'Settings')
   await press(page, 'About')
   await stop('About', 'About Proofbook')
+
+  const many = Array.from({ length: 80 }, () => bread())
+  await putFiles(
+    page,
+    many.map(recipe => [`${recipe.id}.json`, JSON.stringify(recipe)]),
+  )
+  await page.addInitScript(stallReading, 60)
+  await page.goto(process.env.APP_URL)
+  await stop('making the index', 'Listing your recipes')
 }
