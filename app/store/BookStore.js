@@ -2,6 +2,7 @@ import { makeAutoObservable } from 'mobx'
 
 import { sortRecipes } from '../domain/library'
 import {
+  BOOK_LIMITS,
   BOOK_PRESET_ID,
   bookOptionsOf,
   bookRows,
@@ -11,7 +12,7 @@ import {
   withRecipes,
   withRestored,
 } from '../domain/print'
-import { fold } from '../domain/text'
+import { copyName, fold } from '../domain/text'
 import { BookPrint } from './BookPrint'
 
 /** The saved books. A book names its recipes and holds none of them, so it prints them as they are by then. */
@@ -60,9 +61,16 @@ export class BookStore {
   remove(book) {
     return this.ui.attempt('The book couldn’t be deleted.', async () => {
       await this.saved.commit(book.id, undefined)
-      const onPress = () => this.change(book.id, book)
-      this.ui.toast(`Deleted the book “${book.title}”. Its recipes stay.`, { action: { label: 'Undo', onPress } })
+      const words = `Deleted the book “${book.title}”. Its recipes stay.`
+      this.ui.offerUndo(words, 'The book couldn’t be brought back.', () => this.putBack(book))
     })
+  }
+
+  async putBack(book) {
+    const taken = this.all.map(({ title }) => title)
+    const title = this.titleError(book.title, book.id) ? copyName(book.title, taken, BOOK_LIMITS.title) : book.title
+    await this.saved.commit(book.id, { ...book, title })
+    if (title !== book.title) this.ui.toast(`It is back as “${title}”, since its name was taken.`)
   }
 
   changeEntries(id, change) {

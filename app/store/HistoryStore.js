@@ -65,10 +65,10 @@ export class HistoryStore {
   }
 
   chooseSide(document, sides, collisionKey, side) {
+    const choices = { ...this.choicesFor(document, sides), [collisionKey]: side }
     // Choices against a revision that is no longer current can't be used.
     for (const [key] of this.choices.under(document.id))
       if (!isCurrent(document, key.split('/')[1])) this.choices.remove(key)
-    const choices = { ...this.choicesFor(document, sides), [collisionKey]: side }
     return this.ui.attempt('Your choices won’t be kept if the app closes.', () =>
       this.choices.set(combineKey(document, sides), choices),
     )

@@ -112,18 +112,12 @@ export class NotesStore {
         map.under(draftKey(session)).map(entry => [map, entry]),
       )
       await Promise.all(drafts.map(([map, [key]]) => map.remove(key)))
-      if (original)
-        this.ui.toast('Cook deleted.', { action: { label: 'Undo', onPress: () => this.bringBack(original, drafts) } })
+      if (!original) return
+      this.ui.offerUndo('Cook deleted.', 'The cook couldn’t be brought back.', async () => {
+        await this.documents.update(original.recipeId, stored => undoDeleteCook(stored, original, this.stamp()))
+        await Promise.all(drafts.map(([map, entry]) => map.set(...entry)))
+      })
     })
-  }
-
-  bringBack(original, drafts) {
-    const undo = async () => {
-      await this.documents.update(original.recipeId, stored => undoDeleteCook(stored, original, this.stamp()))
-      await Promise.all(drafts.map(([map, entry]) => map.set(...entry)))
-    }
-    const action = { label: 'Try again', onPress: () => this.bringBack(original, drafts) }
-    return this.ui.attempt('The cook couldn’t be brought back.', undo, { action })
   }
 
   /** Opens the Editor with these notes alongside, saving them first. `closeForm` keeps Back from leading to it again. */

@@ -49,13 +49,13 @@ export class PresetStore {
   remove(preset) {
     return this.ui.attempt('The preset couldn’t be deleted.', async () => {
       await this.saved.commit(preset.id, undefined)
-      this.ui.toast(`Deleted “${preset.name}”.`, { action: { label: 'Undo', onPress: () => this.putBack(preset) } })
+      this.ui.offerUndo(`Deleted “${preset.name}”.`, 'The preset couldn’t be brought back.', () => this.putBack(preset))
     })
   }
 
   async putBack(preset) {
-    if (!this.nameError(preset.name, preset.id)) return this.save(preset)
-    const renamed = await this.rename(preset, presetCopyName(preset.name, this.all))
-    if (renamed) this.ui.toast(`It is back as “${renamed.name}”, since its name was taken.`)
+    const name = this.nameError(preset.name, preset.id) ? presetCopyName(preset.name, this.all) : preset.name
+    await this.saved.commit(preset.id, { ...preset, name })
+    if (name !== preset.name) this.ui.toast(`It is back as “${name}”, since its name was taken.`)
   }
 }

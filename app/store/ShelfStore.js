@@ -35,16 +35,11 @@ export class ShelfStore {
       await drafts.putAway(id)
       navigator.leave(id)
       const putBack = await documents.remove(id)
-      ui.toast(`Deleted “${title}”.`, {
-        action: putBack && { label: 'Undo', onPress: () => this.undo(title, putBack) },
+      if (!putBack) return ui.toast(`Deleted “${title}”.`)
+      ui.offerUndo(`Deleted “${title}”.`, `“${title}” couldn’t be put back.`, async () => {
+        await putBack()
+        ui.toast(`“${title}” is back.`)
       })
     })
-  }
-
-  async undo(title, putBack) {
-    // Only `putBack` holds the recipe now, so a failure must offer it again.
-    const action = { label: 'Try again', onPress: () => this.undo(title, putBack) }
-    if (await this.ui.attempt(`“${title}” couldn’t be put back.`, putBack, { action }))
-      this.ui.toast(`“${title}” is back.`)
   }
 }

@@ -78,19 +78,13 @@ export class TastingStore {
   /** Resolves to whether it was deleted. */
   remove(session, tastingId) {
     const tasting = furtherTastingsOf(session).find(({ id }) => id === tastingId)
-    const undo = {
-      label: 'Undo',
-      onPress: () =>
-        this.ui.attempt('The tasting couldn’t be brought back.', () => this.write(session, tasting), {
-          action: { ...undo, label: 'Try again' },
-        }),
-    }
     return this.ui.attempt('The tasting couldn’t be deleted.', async () => {
       await this.documents.update(session.recipeId, stored =>
         deleteTasting(stored, session.id, tastingId, this.stamp()),
       )
       this.discard(session, tastingId)
-      if (tasting) this.ui.toast('Tasting deleted.', { action: undo })
+      if (!tasting) return
+      this.ui.offerUndo('Tasting deleted.', 'The tasting couldn’t be brought back.', () => this.write(session, tasting))
     })
   }
 }

@@ -3,31 +3,53 @@ import { makeAutoObservable, observableRef } from 'mobx'
 /** Toasts, questions and the stack of open sheets. */
 export class UiStore {
   message = null
+  /** Earlier messages whose action is the only way back, oldest first. A later message doesn't replace them. */
+  lasting = []
   questions = []
   sheetIds = []
   asked = 0
+  said = 0
 
   constructor() {
     makeAutoObservable(
       this,
-      { message: observableRef, questions: observableRef, sheetIds: observableRef },
+      { message: observableRef, lasting: observableRef, questions: observableRef, sheetIds: observableRef },
       { autoBind: true },
     )
   }
 
   toast(text, { action } = {}) {
-    this.message = { text, action }
+    this.say({ text, action })
+  }
+
+  /** Says what was deleted, with its Undo. `bringBack` may throw, and is then offered again. */
+  offerUndo(text, whatFailed, bringBack) {
+    const action = label => ({
+      label,
+      lasts: true,
+      onPress: () => this.attempt(whatFailed, bringBack, { about: bringBack, action: action('Try again') }),
+    })
+    this.toast(text, { action: action('Undo') })
+  }
+
+  say(message) {
+    if (this.message?.action?.lasts) this.lasting = [...this.lasting, this.message]
+    this.message = { ...message, key: this.said++ }
+  }
+
+  get messages() {
+    return this.message ? [...this.lasting, this.message] : this.lasting
   }
 
   /** `whatFailed` is a sentence; the error's own message follows it as the cause. */
   fail(whatFailed, error, { about, action } = {}) {
-    this.message = {
+    this.say({
       text: [whatFailed, error?.message].filter(Boolean).join('\n'),
       about,
       action,
       whatFailed,
       failed: true,
-    }
+    })
   }
 
   /**
@@ -52,8 +74,9 @@ export class UiStore {
     if (this.message?.failed && this.message.about === about) this.dismissMessage()
   }
 
-  dismissMessage() {
-    this.message = null
+  dismissMessage(message = this.message) {
+    this.lasting = this.lasting.filter(other => other !== message)
+    if (message === this.message) this.message = null
   }
 
   /**

@@ -74,6 +74,20 @@ describe('deleting a recipe', () => {
     expect(await everything()).toEqual(before)
   })
 
+  test('each Undo outlasts later messages, until it is taken down itself', async () => {
+    const recipes = [bread(), bread({ title: 'Rolls' })]
+    const root = await device.launch({ recipes })
+    for (const recipe of recipes) await remove(root, recipe)
+    root.ui.toast('Soon replaced.')
+    root.ui.fail('Something else failed.')
+    const [first, ...others] = root.ui.messages
+    expect(others.map(({ text }) => text)).toEqual(['Deleted “Rolls”.', 'Something else failed.'])
+    root.ui.dismissMessage(first)
+    await first.action.onPress()
+    expect(titles(root)).toEqual(['Bread'])
+    expect(root.ui.messages.map(({ text }) => text)).toEqual(['Deleted “Rolls”.', '“Bread” is back.'])
+  })
+
   test('an Undo that fails can be tried again', async () => {
     const recipe = bread()
     const root = await device.launch({ recipes: [recipe] })
@@ -142,6 +156,15 @@ test('Combine’s choices outlast its screen and a restart', async () => {
   await history.chooseSide(document, sides, 'first', 'left')
   await history.chooseSide(document, sides, 'second', 'right')
   expect((await device.launch()).history.choicesFor(document, sides)).toEqual({ first: 'left', second: 'right' })
+})
+
+test('a deleted book whose name has been taken since comes back under another', async () => {
+  const root = await device.launch()
+  await root.books.create({ title: 'Ours' })
+  await root.books.remove(root.books.all[0])
+  await root.books.create({ title: 'ours' })
+  await pressToast(root)
+  expect(root.books.all.map(({ title }) => title)).toEqual(['ours', 'Ours copy'])
 })
 
 describe('print presets', () => {

@@ -1,6 +1,6 @@
-import { countOf } from './countOf.js'
 import { formatDate } from './dates.js'
 import { fold } from './fold.js'
+import { countOf } from './wording.js'
 
 test.each([
   ['Crème Brûlée', 'creme brulee'],

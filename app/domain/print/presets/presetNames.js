@@ -1,4 +1,4 @@
-import { fold } from '../../text/index.js'
+import { copyName, fold } from '../../text/index.js'
 
 export const PRESET_NAME_LIMIT = 40
 
@@ -10,12 +10,9 @@ export function presetNameError(name, others) {
   return isTaken(name.trim(), others) ? 'Another preset has this name.' : null
 }
 
-/** "Card copy", then "Card copy 2". */
-export function presetCopyName(name, presets) {
-  const stem = Array.from(name.replace(/ copy( \d+)?$/, ''))
-  for (let count = 1; ; count++) {
-    const suffix = count > 1 ? ` copy ${count}` : ' copy'
-    const copy = stem.slice(0, PRESET_NAME_LIMIT - suffix.length).join('') + suffix
-    if (!isTaken(copy, presets)) return copy
-  }
-}
+export const presetCopyName = (name, presets) =>
+  copyName(
+    name,
+    presets.map(preset => preset.name),
+    PRESET_NAME_LIMIT,
+  )

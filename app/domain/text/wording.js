@@ -1,3 +1,18 @@
+import { fold } from './fold.js'
+
+/** "1 step", "2 steps". */
+export const countOf = (count, singular, plural = `${singular}s`) => `${count} ${count === 1 ? singular : plural}`
+
+/** "Card copy", then "Card copy 2": the first that isn't `taken`, in at most `limit` characters. */
+export function copyName(name, taken, limit) {
+  const stem = Array.from(name.replace(/ copy( \d+)?$/, ''))
+  for (let count = 1; ; count++) {
+    const suffix = count > 1 ? ` copy ${count}` : ' copy'
+    const copy = stem.slice(0, limit - suffix.length).join('') + suffix
+    if (!taken.some(other => fold(other) === fold(copy))) return copy
+  }
+}
+
 const LETTER = /\p{L}/u
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u
 
