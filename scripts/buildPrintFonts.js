@@ -20,7 +20,7 @@ const garamond = style => `eb-garamond/${style}/EBGaramond_${style}`
 const atkinson = style => `atkinson-hyperlegible/${style}/AtkinsonHyperlegible_${style}`
 const noto = style => `noto-sans/${style}/NotoSans_${style}`
 
-// A face comes in two parts, and most pages embed only the first. Noto Sans supplies what Atkinson lacks.
+// A face comes in parts, and most pages embed only the first. Noto Sans supplies what Atkinson lacks, but has no arrows.
 const serif = style => [
   [garamond(style), COMMON],
   [garamond(style), EVERYTHING],
@@ -28,6 +28,7 @@ const serif = style => [
 const sans = style => [
   [atkinson(style), COMMON + LATIN],
   [noto(style), EVERYTHING],
+  [garamond(style), SIGNS],
 ]
 const SOURCES = {
   serif: serif('400Regular'),

@@ -4,7 +4,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { isChange } from '../../domain/compare'
-import { creditText, describeRow, speakRow } from '../../domain/describe'
+import { cardsOf } from '../../domain/describe'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -13,40 +13,6 @@ import RowCard from './RowCard'
 
 const SIDES = ['left', 'right']
 
-/** The cards of a row on which two branches differ: what each side did, and beside it the other side as it stands. */
-function branchCards({ section, row }, edits, { wording, display }, sideBySide) {
-  const cards = edits.map(edit => {
-    const line = describeRow(section, edit.row, display)
-    const credit = creditText(edit.credits) || null
-    const speech = [credit, speakRow(section, edit.row, wording)].filter(Boolean).join(': ')
-    return { column: edit.side, line, credit, speech }
-  })
-  const idle = sideBySide && SIDES.find(side => !edits.some(edit => edit.side === side) && row[side] !== null)
-  return idle ? [...cards, { column: idle, line: describeRow(section, asItStands(row, idle), wording) }] : cards
-}
-
-const asItStands = (row, side) => ({
-  status: 'same',
-  fields: [],
-  added: [],
-  removed: [],
-  left: row[side],
-  right: row[side],
-  rightIndex: row[`${side}Index`],
-})
-
-function pairCards({ section, row }, { wording, display }, sideBySide) {
-  const line = describeRow(section, row, display)
-  const speech = speakRow(section, row, wording)
-  if (!sideBySide) return [{ column: 'right', line, speech }]
-  return SIDES.filter(side => row[side] !== null).map((side, at) => ({
-    column: side,
-    side,
-    line,
-    speech: !at && speech,
-  }))
-}
-
 /** One entry of the outline, in one column or two. While changes are being picked, it is their checkbox. */
 export default observer(function ComparisonRow({ store, entry, sideBySide }) {
   const { key, row } = entry
@@ -54,8 +20,7 @@ export default observer(function ComparisonRow({ store, entry, sideBySide }) {
   const isCurrent = useMemo(() => computed(() => store.currentKey === key), [store, key]).get()
   const isPicked = useMemo(() => computed(() => store.picked?.has(key) ?? false), [store, key]).get()
 
-  const edits = isChange(row) ? store.editsOf(entry) : []
-  const cards = edits.length ? branchCards(entry, edits, store, sideBySide) : pairCards(entry, store, sideBySide)
+  const cards = cardsOf(entry, store, sideBySide)
   const speech = cards.flatMap(card => card.speech || []).join('. ')
   const columns = (sideBySide ? SIDES.map(side => cards.filter(card => card.column === side)) : [cards]).map(
     (own, column) => (

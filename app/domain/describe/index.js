@@ -1,6 +1,7 @@
 export { pairedEnds } from './amountChange.js'
 export { batchOf } from './batchOf.js'
 export { attributeChanges, forkOf } from './branches.js'
+export { cardsOf } from './cards.js'
 export { creditText } from './credits.js'
 export { describeRow, spell, wordsOn } from './describeRow.js'
 export { digestOf, fitDigest } from './digest.js'

@@ -11,6 +11,7 @@ export {
 } from './book/bookEntries.js'
 export { BOOK_LIMITS, bookOptionsOf, readBook } from './book/bookSchema.js'
 export { layOutBook, renderBook, someTitles } from './book/renderBook.js'
+export { layOutComparison } from './compared/layOutComparison.js'
 export { drawPages, drawPrint } from './html/drawPrint.js'
 export { BOOK_PRESET_ID, builtInPresets } from './presets/builtInPresets.js'
 export { layoutOf, MOST_BATCHES, PRINT_RANGES, readPreset, widestMarginMm } from './presets/layoutSchema.js'

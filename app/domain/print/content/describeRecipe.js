@@ -32,7 +32,7 @@ function describeCooks(document, { revision, options, voices }) {
   })
 }
 
-function readsRightToLeft({ title, ingredients, steps }) {
+export function readsRightToLeft({ title, ingredients, steps }) {
   const texts = [title, ...ingredients.map(row => row.name), ...steps.map(row => row.text)]
   return texts.filter(isRightToLeft).length > texts.length / 2
 }

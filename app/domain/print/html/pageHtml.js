@@ -13,7 +13,7 @@ const STAR = 'M.5.03.62.37.98.38.69.6.8.94.5.74.2.94.31.6.02.38.38.37Z'
 // stretch a line of small type by a tenth.
 const units = points => Math.round(points * 20)
 
-const classOf = ({ face, ink, underline }) => `${face} ${ink}${underline ? ' new' : ''}`
+const classOf = ({ face, ink, underline, struck }) => `${face} ${ink}${underline ? ' new' : ''}${struck ? ' old' : ''}`
 const boundsOf = ({ x, y, width, height }) =>
   `x="${units(x)}" y="${units(y)}" width="${units(width)}" height="${units(height)}"`
 

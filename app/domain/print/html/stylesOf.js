@@ -1,7 +1,15 @@
 import { FACES } from '../type/faces.generated.js'
 
 // No ink is lighter than a black-and-white printer renders solidly, except the rules.
-const INKS = { ink: '#1d1a17', muted: '#4f4a3c', accent: '#a84624', line: '#a39e8c', rule: '#cdc8b8' }
+const INKS = {
+  ink: '#1d1a17',
+  muted: '#4f4a3c',
+  accent: '#a84624',
+  added: '#1f5c2e',
+  removed: '#9b2318',
+  line: '#a39e8c',
+  rule: '#cdc8b8',
+}
 
 function faceCss(face) {
   const families = FACES[face].map((_, part) => `${face}-${part}`)
@@ -15,7 +23,8 @@ const PAGE_CSS = [
   '.page{display:block;width:100%;height:auto;break-inside:avoid}',
   '.page+.page{break-before:page;page-break-before:always}',
   'text{font-variant-ligatures:none;text-rendering:geometricPrecision;text-spacing-trim:space-all}',
-  '.end{text-anchor:end}.middle{text-anchor:middle}.rtl{direction:rtl;unicode-bidi:embed}.new{text-decoration:underline}',
+  '.end{text-anchor:end}.middle{text-anchor:middle}.rtl{direction:rtl;unicode-bidi:embed}',
+  '.new{text-decoration:underline}.old{text-decoration:line-through}',
   `.box{fill:none;stroke:${INKS.muted};stroke-width:14}`,
   `.dots{fill:none;stroke:${INKS.line};stroke-width:16;stroke-linecap:round;stroke-dasharray:1 79}`,
   `.star{fill:none;stroke:${INKS.accent};stroke-width:.06;stroke-linejoin:round}`,

@@ -55,6 +55,10 @@ export function sideBySide(cells) {
   })
 }
 
+/** Lines that were made from the left edge, moved to a column's. */
+export const movedTo = (x, lines) =>
+  lines.map(line => ({ ...line, marks: line.marks.map(mark => ({ ...mark, x: mark.x + x })) }))
+
 /** Draws a rule under the last line, `space` below it. */
 export function ruledOff(lines, { x = 0, width, space, weight, ink }) {
   const last = lines.at(-1)

@@ -19,7 +19,8 @@ function stars(rating, x, baseline, size) {
   }))
 }
 
-function bylineLines({ byline, rating }, width, style) {
+/** A few words, with a rating's stars after them or, failing room, under them. */
+export function bylineLines({ byline, rating }, width, style) {
   const { size } = style
   const lines = textLines(byline, style, { width })
   if (!rating) return lines

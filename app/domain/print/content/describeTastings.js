@@ -1,0 +1,34 @@
+import { cookedAt, revisionLabel, revisionOf, scaleOf, tastingsOf } from '../../history/index.js'
+import { formatFactor } from '../../quantity/index.js'
+import { formatDate, isolate } from '../../text/index.js'
+import { measureParagraph } from '../type/measureParagraph.js'
+
+export const SEPARATOR = '\u00a0· '
+
+/** Those of the phrases that there are, on one line. */
+export const dotted = phrases => phrases.filter(Boolean).map(isolate).join(SEPARATOR)
+
+/**
+ * Each cook and its further tastings, oldest first, as `{ id, rating, byline, notes }`. A cook of another revision than
+ * `revision` says which.
+ */
+export function describeTastings(document, revision, sessions, { voices, locale, decimalMark, hasNotes }) {
+  const describe = ({ id, rating, notes }, facts) => ({
+    id,
+    rating,
+    byline: measureParagraph([voices.quiet(dotted(facts))]),
+    notes: measureParagraph([hasNotes && voices.plain(notes)]),
+  })
+  const inOrder = [...sessions].sort((a, b) => Date.parse(cookedAt(a)) - Date.parse(cookedAt(b)))
+  return inOrder.flatMap(session => [
+    describe(session, [
+      `Cooked ${formatDate(cookedAt(session), locale)}`,
+      session.authorLabel,
+      scaleOf(session) !== 1 && `${formatFactor(scaleOf(session), decimalMark)} batch`,
+      session.revisionId !== revision.id && `from ${revisionLabel(revisionOf(document, session.revisionId))}`,
+    ]),
+    ...tastingsOf(session)
+      .filter(({ id }) => id !== session.id)
+      .map(tasting => describe(tasting, [`Tasted ${formatDate(tasting.tastedAt, locale)}`, tasting.name])),
+  ])
+}
