@@ -19,6 +19,7 @@ export const screens = {
     options: { animation: 'slide_from_bottom' },
   },
   Timeline: { load: () => require('../screens/TimelineScreen') },
+  Tries: { load: () => require('../screens/TriesScreen') },
   Story: { load: () => require('../screens/StoryScreen') },
   Combine: { load: () => require('../screens/CombineScreen') },
   Print: { load: () => require('../screens/PrintScreen') },

@@ -2,14 +2,14 @@ import { useCallback, useMemo, useState } from 'react'
 
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
-import PickedPair from '../components/history/PickedPair'
+import PickedRevisions from '../components/history/PickedRevisions'
 import TimelineList from '../components/history/TimelineList'
 import TimelineTools from '../components/history/TimelineTools'
 import { bestRevisionsOf, homeLineOf, linesOf, revisionOf } from '../domain/history'
 import { countOf } from '../domain/text'
 import { layOutTimeline, searchTimeline } from '../domain/timeline'
 
-const togglePick = (ids, id) => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids.slice(-1), id])
+const togglePick = (ids, id) => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])
 
 function Timeline({ document }) {
   const [query, setQuery] = useState('')
@@ -39,7 +39,9 @@ function Timeline({ document }) {
     <Screen
       title='Timeline'
       subtitle={`${count} · ${document.title}`}
-      footer={picked.length > 0 && <PickedPair document={document} picked={picked} onClear={() => setPickedIds([])} />}
+      footer={
+        picked.length > 0 && <PickedRevisions document={document} picked={picked} onClear={() => setPickedIds([])} />
+      }
     >
       {entries.length > 1 && (
         <TimelineTools

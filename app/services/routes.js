@@ -7,6 +7,7 @@ export const ROUTES = {
   Recipe: { path: 'recipe/:recipeId', query: ['revisionId'] },
   Compare: { path: 'recipe/:recipeId/compare', query: ['leftId', 'rightId'] },
   Timeline: { path: 'recipe/:recipeId/timeline' },
+  Tries: { path: 'recipe/:recipeId/tries', query: ['revisionIds'] },
   Story: { path: 'recipe/:recipeId/story/:revisionId/:rowId', query: ['at'] },
   Combine: { path: 'recipe/:recipeId/combine/:leftId/:rightId' },
   Print: { path: 'recipe/:recipeId/print/:revisionId?' },

@@ -20,6 +20,7 @@ import { SettingsStore } from './SettingsStore'
 import { ShareStore } from './ShareStore'
 import { ShelfStore } from './ShelfStore'
 import { TastingStore } from './TastingStore'
+import { TriesStore } from './TriesStore'
 import { UiStore } from './UiStore'
 
 /** Wires the stores. Each is handed only stores made before it, so no two can call each other. */
@@ -58,6 +59,7 @@ export class RootStore {
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
     this.compare = new ComparePreferencesStore()
     this.history = new HistoryStore({ documents, drafts, navigator, stamp, stored, ui })
+    this.tries = new TriesStore({ device, navigator, sharing, ui })
     this.tastings = new TastingStore({ documents, stamp, stored, ui })
     this.notes = new NotesStore({ documents, drafts, navigator, stamp, stored, ui })
     this.pasting = new PasteStore({ drafts, newId, ui })

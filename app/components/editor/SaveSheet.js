@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { homeLineOf, revisionLabel } from '../../domain/history'
+import { ratingText, repeatOf } from '../../domain/tries'
 import ChangeList from '../compare/ChangeList'
 import Button from '../core/Button'
 import Field from '../core/Field'
@@ -46,7 +47,7 @@ const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }
 })
 
 const Review = observer(function Review({ draft }) {
-  const { drafts } = useStore()
+  const { drafts, services } = useStore()
   const { height, fontScale } = useWindowDimensions()
   const isShort = height < ROOM_FOR_ALL * fontScale
   const [wasTried, setTried] = useState(false)
@@ -55,6 +56,7 @@ const Review = observer(function Review({ draft }) {
   const { makesRevision, branchesFrom, problem, nameProblem } = draft.plan
   const parent = revisionLabel(draft.parent)
   const datedHint = draft.isSummaryDated ? 'You have changed the recipe since you wrote this.' : null
+  const repeat = repeatOf(draft.document, draft.reviewed, draft.parent)
   const save = () => {
     setTried(Boolean(nameProblem))
     if (!problem && !nameProblem) drafts.save(draft)
@@ -71,6 +73,12 @@ const Review = observer(function Review({ draft }) {
         <Notice
           icon='source-branch'
           message={`This starts a branch from ${parent} and becomes current. ${revisionLabel(branchesFrom)} stays in the history.`}
+        />
+      )}
+      {repeat && (
+        <Notice
+          icon='history'
+          message={`Same ingredients and steps as ${revisionLabel(repeat.revision)}: ${ratingText(repeat.cooks, services.device.decimalMark)}.`}
         />
       )}
       <SubmittingField

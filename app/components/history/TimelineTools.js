@@ -22,7 +22,7 @@ export default function TimelineTools({
   onBestOnly,
   onSearch,
 }) {
-  const { history } = useStore()
+  const { history, tries } = useStore()
   const current = line?.current ?? currentRevision(document)
   const lines = linesOf(document).filter(({ kind }) => kind !== 'try')
   const rival = best.find(revision => cooksOf(document, revision.id) !== cooksOf(document, current.id))
@@ -54,6 +54,7 @@ export default function TimelineTools({
             onPress={() => onBestOnly(!bestOnly)}
           />
         )}
+        <Chip title='Table' label='Table of tries' icon='table' onPress={() => tries.open(document)} />
         {rival && (
           <Chip
             title='Compare with best'

@@ -10,10 +10,10 @@ import { findIn } from './variables.js'
 // A little more flour is a change to the recipe. This much more is a larger batch.
 const OTHER_BATCH = 1.25
 
-/** Whether the revisions that were rated were written for batches of different sizes. */
-function mixesBatches(document, region) {
+/** Whether these revisions were written for batches of different sizes. */
+export function mixesBatches(document, revisions, region) {
   const sizes = new Map()
-  for (const revision of document.revisions.filter(({ id }) => cooksOf(document, id).average)) {
+  for (const revision of revisions) {
     const baseIds = baseRowsIn(document, revision).map(({ id }) => id)
     const { quantity = revision.servings, unit } = baseTotal(revision, baseIds, region) ?? {}
     const [least = quantity, most = quantity] = sizes.get(unit) ?? []
@@ -36,7 +36,8 @@ export function basesOf(document, { variable, revision }, region) {
   const base = baseRowsIn(document, measured)
   const percent = base.some(other => other !== row) && valueOn('percent', measured).key ? ['percent'] : []
   const serving = measured.servings ? ['serving'] : []
-  const isBatchMixed = mixesBatches(document, region)
+  const rated = document.revisions.filter(({ id }) => cooksOf(document, id).average)
+  const isBatchMixed = mixesBatches(document, rated, region)
   const [share] =
     base.some(isFlour) && valueOn('percent', measured).axis === PERCENT
       ? [...percent, ...serving]
@@ -72,7 +73,8 @@ function levelsOf(points) {
 
 const isNewName = (name, at, names) => names.findIndex(other => fold(other) === fold(name)) === at
 
-function baseNameIn(document, revision) {
+/** What a revision's percentages are of: "flour". */
+export function baseNameIn(document, revision) {
   const rows = baseRowsIn(document, revision)
   const ingredients = rows.map(row => ({ id: row.id, right: row }))
   return baseNameOf(

@@ -170,3 +170,13 @@ export function outcomeText({ from, to }, decimalMark) {
 /** "salt 9→11 g: 3 to 4.5 stars, 1 and 2 cooks" */
 export const findingText = (finding, decimalMark) =>
   `${finding.things.map(({ phrase }) => phrase).join(', ')}: ${outcomeText(finding, decimalMark)}`
+
+/** The try whose own cooks were rated furthest apart, as `{ column, range }`; null if they all agree. */
+export function widestSpreadOf(columns) {
+  const spreads = columns.map(column => ({
+    column,
+    range: [Math.min(...column.cooks.ratings), Math.max(...column.cooks.ratings)],
+  }))
+  const widthOf = spread => (spread ? spread.range[1] - spread.range[0] : 0.1)
+  return spreads.reduce((widest, spread) => (widthOf(spread) > widthOf(widest) ? spread : widest), null)
+}

@@ -73,15 +73,16 @@ function ingredientRows(document, revisions, options) {
   })
 }
 
-/** A step's text with each of these numbers replaced. */
-function withNumbers(text, numbers, replace) {
-  const inOrder = [...numbers].sort((a, b) => a.measure.start - b.measure.start)
+/** A step's text with its `numbers`, a map from variables to measures, replaced by what `write` gives for each. */
+export function withNumbers({ text, numbers }, write) {
+  const inOrder = [...numbers].sort(([, a], [, b]) => a.start - b.start)
   const parts = inOrder.map(
-    ({ number, measure }, at) => text.slice(inOrder[at - 1]?.measure.end, measure.start) + replace(number, measure),
+    ([number, measure], at) => text.slice(inOrder[at - 1]?.[1].end, measure.start) + write(number, measure),
   )
-  return parts.join('') + text.slice(inOrder.at(-1)?.measure.end)
+  return parts.join('') + text.slice(inOrder.at(-1)?.[1].end)
 }
 
+const KIND_NAMES = { degrees: 'temperature', mass: 'weight', 'regional volume': 'volume', length: 'size' }
 const NOT_FOLLOWED = Object.freeze({ key: null })
 
 /** A row for each number that took two values, and one for the step if it came, went or was reworded around them. */
@@ -100,31 +101,28 @@ function rowsOfStep(document, step, revisions, options) {
     const written = (options.basis === 'amount' ? cells : cellsOn('amount')).filter(Boolean)
     if (!varies(written) || !variesOn(cells.filter(Boolean), () => written)) return []
     const last = lastHaving(revisions, cells)
+    const { name, kind } = findIn(document, variable, last).measure
     return {
       id: variable.id,
       kind: 'number',
-      name: nameOf(document, variable, last),
-      detail: findIn(document, variable, last).measure.name ? stepName : '',
+      // A row that holds both "90 minutes" and "2 hours" can't be called either.
+      name: varies(written, ({ value }) => value.measure.unitId)
+        ? `${name || stepName.toLowerCase()}, ${KIND_NAMES[kind] ?? kind}`
+        : nameOf(document, variable, last),
+      detail: name ? stepName : '',
       variable,
       cells: cells.map((cell, at) => cell ?? (found[at] && NOT_FOLLOWED)),
     }
   })
 
-  const apart = new Set(numberRows.map(({ variable }) => variable))
   const wordings = new Map()
   const cells = found.map((place, at) => {
     if (!place) return null
     const { text } = place.row
     if (!wordings.has(text)) {
-      const own = numbers
-        .map(number => ({ number, measure: findIn(document, number, revisions[at])?.measure }))
-        .filter(({ measure }) => measure)
-      const key = withNumbers(text, own, ({ id }) => `\0${id}\0`).normalize()
-      wordings.set(text, {
-        key,
-        text,
-        words: withNumbers(text, own, (number, { text }) => (apart.has(number) ? '…' : text)),
-      })
+      const measures = numbers.map(number => [number, findIn(document, number, revisions[at])?.measure])
+      const wording = { text, numbers: new Map(measures.filter(([, measure]) => measure)) }
+      wordings.set(text, { ...wording, key: withNumbers(wording, ({ id }) => `\0${id}\0`).normalize() })
     }
     return wordings.get(text)
   })
@@ -220,10 +218,10 @@ export function rowsOf(document, revisions, { basis = 'amount', ...rest } = {}) 
   if (revisions.length < 2) return []
   const options = { basis, ...rest }
   return [
-    ...batchRows(document, revisions, options),
     ...ingredientRows(document, revisions, options),
     ...variablesAcross(document, revisions, 'steps').flatMap(step => rowsOfStep(document, step, revisions, options)),
     ...orderRow(document, revisions),
     ...headingsRow(document, revisions),
+    ...batchRows(document, revisions, options),
   ]
 }

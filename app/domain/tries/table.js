@@ -1,7 +1,8 @@
-import { basesOf, showValue, variablesIn } from '../timeline/index.js'
+import { baseTotal, isFlour } from '../quantity/index.js'
+import { baseRowsIn, mixesBatches, showValue } from '../timeline/index.js'
 import { diffText, readableWords } from '../words/index.js'
 import { columnsOf, orderColumns, triedRevisionsOf } from './columns.js'
-import { rowsOf } from './rows.js'
+import { rowsOf, withNumbers } from './rows.js'
 
 /**
  * The table of tries, as `{ columns, rows }`: see `columnsOf` and `rowsOf`. A row's cell for a column is
@@ -17,17 +18,24 @@ export function tableOf(document, { revisions = triedRevisionsOf(document), orde
   return { columns: orderColumns(columns, order), rows }
 }
 
-/** The bases that a table ending in `revision` can show, and the `fairest`, which is a share where batches are mixed. */
-export function tableBasesOf(document, revision, region) {
-  // The base itself has no percentage worth showing, and the first rows are enough to find one that has.
-  const offers = variablesIn(document, revision, 'ingredients')
-    .filter((_, at) => revision.ingredients[at].quantity)
-    .slice(0, 4)
-    .map(variable => basesOf(document, { variable, revision }, region))
-  return offers.reduce((most, offer) => (offer.bases.length > most.bases.length ? offer : most), {
-    bases: [],
-    fairest: 'amount',
-  })
+/** The `bases` that a table of these revisions can show, and the `fairest`, which is a share where batches are mixed. */
+export function tableBasesOf(document, revisions, region) {
+  const baseOf = revision => baseRowsIn(document, revision)
+  const hasTotal = revision =>
+    baseTotal(
+      revision,
+      baseOf(revision).map(({ id }) => id),
+      region,
+    )
+  const hasServings = ({ servings }) => servings
+  const shares = { serving: hasServings, percent: hasTotal }
+  const bases = ['amount', ...Object.keys(shares).filter(basis => revisions.some(shares[basis]))]
+  if (!mixesBatches(document, revisions, region)) return { bases, fairest: 'amount' }
+  const isDough = baseOf(revisions.at(-1)).some(isFlour)
+  // More of the main ingredient for as many people is a change to the dish, unless it is the flour of a dough.
+  const suits = { percent: isDough, serving: new Set(revisions.map(hasServings)).size > 1 }
+  const fairest = Object.keys(suits).find(basis => suits[basis] && revisions.every(shares[basis]))
+  return { bases, fairest: fairest ?? 'amount' }
 }
 
 /** A cell against the reference's: 'same', 'more', 'less', 'changed', 'added', 'removed' or 'unknown'. */
@@ -49,5 +57,8 @@ export function showCell(cell, options) {
   return { text, detail: [written, cell.detail].filter(Boolean).join(', ') }
 }
 
-/** How a step's wording differs from the reference's, as runs of words. Numbers that have rows are left out. */
-export const wordingChange = (cell, reference) => readableWords(diffText(reference.words, cell.words))
+/** How a step's wording differs from the reference's, as runs of words. Its numbers have rows, and aren't marked. */
+export function wordingChange(cell, reference) {
+  const before = withNumbers(reference, (number, measure) => (cell.numbers.get(number) ?? measure).text)
+  return readableWords(diffText(before, cell.text))
+}

@@ -4,17 +4,17 @@ import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Text from '../core/Text'
 
-/** The timeline's footer while one or two revisions are `picked`. */
-export default function PickedPair({ document, picked, onClear }) {
-  const { history } = useStore()
-  const [first, second] = picked.map(revisionLabel)
+/** The timeline's footer while revisions are `picked`: two go to Compare, and more to the table of tries. */
+export default function PickedRevisions({ document, picked, onClear }) {
+  const { history, tries } = useStore()
+  const [first, second, third] = picked.map(revisionLabel)
   return (
     <>
       {second ? (
         <Button
-          title={`Compare ${first} and ${second}`}
+          title={third ? `Compare ${picked.length} in a table` : `Compare ${first} and ${second}`}
           variant='primary'
-          onPress={() => history.compare(document, picked)}
+          onPress={() => (third ? tries.open(document, picked) : history.compare(document, picked))}
           style={layout.fill}
         />
       ) : (

@@ -1,0 +1,129 @@
+import { useMemo } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { revisionLabel } from '../../domain/history'
+import { countOf } from '../../domain/text'
+import { findingsOf, findingText, scoreText, widestSpreadOf } from '../../domain/tries'
+import { layout } from '../../style/layout'
+import { colors, space } from '../../style/tokens'
+import Card from '../core/Card'
+import EmptyState from '../core/EmptyState'
+import Icon from '../core/Icon'
+import RecycledList from '../core/RecycledList'
+import Stars from '../core/Stars'
+import Text from '../core/Text'
+
+const MOST_THINGS = 5
+
+const Side = ({ column: { revision, cooks }, decimalMark }) => (
+  <View style={layout.fill}>
+    <View style={styles.score}>
+      <Text variant='strong'>{scoreText(cooks.average, decimalMark)}</Text>
+      <Stars rating={cooks.average} size={14} />
+    </View>
+    <Text variant='caption' tone='muted'>
+      {revisionLabel(revision)} · {countOf(cooks.ratings.length, 'cook')}
+    </Text>
+  </View>
+)
+
+function Finding({ document, finding, decimalMark }) {
+  const { history } = useStore()
+  const { from, to, things } = finding
+  const pair = [from.revision, to.revision]
+  const shown = things.length > MOST_THINGS + 1 ? things.slice(0, MOST_THINGS) : things
+  return (
+    <Card
+      label={`${findingText(finding, decimalMark)}. Compare ${pair.map(revisionLabel).join(' and ')}`}
+      onPress={() => history.compare(document, pair)}
+      style={styles.card}
+    >
+      <View>
+        {shown.map(({ phrase }, at) => (
+          <Text key={at} variant={things.length > 1 ? 'body' : 'strong'}>
+            {phrase}
+          </Text>
+        ))}
+        {shown !== things && <Text tone='muted'>and {things.length - shown.length} more</Text>}
+      </View>
+      <View style={[layout.row, styles.sides]}>
+        <Side column={from} decimalMark={decimalMark} />
+        <Icon name='arrow-right' size={18} style={styles.arrow} />
+        <Side column={to} decimalMark={decimalMark} />
+      </View>
+    </Card>
+  )
+}
+
+const Part = ({ title, message }) => (
+  <View style={styles.part}>
+    <Text variant='heading' role='heading' aria-level={2}>
+      {title}
+    </Text>
+    <Text variant='small' tone='muted'>
+      {message}
+    </Text>
+  </View>
+)
+
+function itemsOf(document, columns, display) {
+  const { single, several } = findingsOf(document, columns, display)
+  if (!single.length && !several.length) return []
+  const spread = widestSpreadOf(columns)
+  const [low, high] = (spread?.range ?? []).map(score => scoreText(score, display.decimalMark))
+  const caution = spread
+    ? `Cooks vary anyway: ${revisionLabel(spread.column.revision)} alone got from ${low} to ${high} stars.`
+    : 'A few cooks are a hint, not proof.'
+  const none = 'No two rated tries differ in one thing only. Change just one next time, and it will show here.'
+  const apart = 'These changed together, so the ratings can’t tell them apart.'
+  return [
+    { id: 'single', title: 'One thing changed', message: single.length ? caution : none },
+    ...single,
+    ...(several.length ? [{ id: 'several', title: 'Several things changed', message: apart }] : []),
+    ...several,
+  ]
+}
+
+/** What made a difference among a table's `columns`. */
+export default function Findings({ document, columns, display }) {
+  const items = useMemo(() => itemsOf(document, columns, display), [document, columns, display])
+  if (!items.length) {
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+        <EmptyState
+          icon='star-outline'
+          title='Nothing to weigh up yet'
+          message='Cook and rate two different tries. What changed between them will show here, beside their ratings.'
+        />
+      </ScrollView>
+    )
+  }
+  return (
+    <View style={[layout.fill, layout.column]}>
+      <RecycledList
+        data={items}
+        keyExtractor={({ id }) => id}
+        getItemType={({ title }) => (title ? 'part' : 'finding')}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) =>
+          item.title ? (
+            <Part {...item} />
+          ) : (
+            <Finding document={document} finding={item} decimalMark={display.decimalMark} />
+          )
+        }
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  part: { paddingVertical: space.sm },
+  card: { gap: space.sm, marginBottom: space.gap, paddingVertical: space.md },
+  sides: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.rule },
+  score: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  arrow: { marginRight: space.xs },
+})

@@ -1,0 +1,32 @@
+import { createContext, use, useState } from 'react'
+import { Animated, ScrollView, View } from 'react-native'
+
+const ScrollContext = createContext(null)
+
+/** Keeps its children in sight while the grid scrolls sideways. Put no control in it: taps don't follow the move. */
+export function PinnedLeft({ style, ...props }) {
+  return <Animated.View style={[style, { transform: [{ translateX: use(ScrollContext) }] }]} {...props} />
+}
+
+/**
+ * Scrolls both ways over content that is `width` wide. The `top` scrolls away, the `head` stays in sight, and
+ * `onScrollX` hears how far it has moved sideways.
+ */
+export default function PinnedGrid({ width, top, head, onScrollX, children }) {
+  const [scrollX] = useState(() => new Animated.Value(0))
+  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+    useNativeDriver: true,
+    listener: ({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x),
+  })
+  return (
+    <ScrollContext value={scrollX}>
+      <Animated.ScrollView horizontal bounces={false} scrollEventThrottle={1} onScroll={onScroll}>
+        <ScrollView nestedScrollEnabled stickyHeaderIndices={[1]} style={{ width }}>
+          <View>{top}</View>
+          <View>{head}</View>
+          <View>{children}</View>
+        </ScrollView>
+      </Animated.ScrollView>
+    </ScrollContext>
+  )
+}

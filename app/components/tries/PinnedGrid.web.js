@@ -1,0 +1,26 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+// A browser pins things itself, with no lag, as long as one element scrolls both ways.
+
+export const PinnedLeft = ({ style, ...props }) => <View style={[style, styles.left]} {...props} />
+
+export default function PinnedGrid({ width, top, head, onScrollX, children }) {
+  return (
+    <ScrollView
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)}
+      style={styles.grid}
+      contentContainerStyle={{ width }}
+    >
+      {top}
+      <View style={styles.head}>{head}</View>
+      {children}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { overflowX: 'auto', overflowAnchor: 'none' },
+  left: { position: 'sticky', left: 0 },
+  head: { position: 'sticky', top: 0, zIndex: 1 },
+})

@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { revisionLabel } from '../../domain/history'
+import { formatFactor } from '../../domain/quantity'
+import { formatDate } from '../../domain/text'
+import { spanRevisions } from '../../domain/timeline'
+import { differencesOf, notesOf, ratingText, wordingChange } from '../../domain/tries'
+import { layout } from '../../style/layout'
+import { space } from '../../style/tokens'
+import WordDiff from '../compare/WordDiff'
+import Button from '../core/Button'
+import Sheet from '../core/Sheet'
+import Stars from '../core/Stars'
+import Tag from '../core/Tag'
+import Text from '../core/Text'
+import { Marked } from './cells'
+
+function Differences({ column, reference, rows, display }) {
+  const differences = differencesOf(column, rows, reference, display)
+  return (
+    <View style={styles.list}>
+      <Text variant='label' tone='muted'>
+        {differences.length ? 'Against' : 'Nothing here differs from'} {revisionLabel(reference.revision)}
+      </Text>
+      {differences.map(({ row, mark, text }) => (
+        <View key={row.id} style={styles.difference}>
+          <Marked mark={mark}>
+            <Text variant='small'>{text}</Text>
+          </Marked>
+          {row.kind === 'step' && mark === 'changed' && (
+            <WordDiff variant='small' words={wordingChange(row.cells[column.at], row.cells[reference.at])} />
+          )}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const Note = ({ tastedAt, name, scale, rating, notes, decimalMark }) => (
+  <View>
+    <View style={layout.wrap}>
+      {rating && <Stars rating={rating} size={14} />}
+      <Text variant='caption' tone='muted'>
+        {[formatDate(tastedAt), name, scale !== 1 && formatFactor(scale, decimalMark)].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+    <Text>{notes}</Text>
+  </View>
+)
+
+/** One try in full, and what can be done with its column. */
+export default function TrySheet({ document, column, table, reference, display, onReference, onPick, onClose }) {
+  const { history } = useStore()
+  const { revision, twins, cooks, name, line, date, isKeeper, isBest } = column
+  const label = revisionLabel(revision)
+  const isReference = column === reference
+  const isTie = table.columns.filter(other => other.isBest).length > 1
+  const closeThen = action => () => {
+    onClose()
+    action()
+  }
+  return (
+    <Sheet visible title={[label, name].filter(Boolean).join(' · ')} onClose={onClose}>
+      <View style={layout.wrap}>
+        {isKeeper && <Tag title='Keeper' icon='pin' highlighted />}
+        {isBest && <Tag title={isTie ? 'Tied for best here' : 'Best here'} icon='trophy-outline' highlighted />}
+        {line ? <Tag title={line} icon='source-branch' /> : null}
+        <Text variant='small' tone='muted'>
+          {formatDate(date)} · {ratingText(cooks, display.decimalMark)}
+          {twins.length > 0 && `. The same recipe as ${spanRevisions(twins)}.`}
+        </Text>
+      </View>
+      {!isReference && <Differences rows={table.rows} {...{ column, reference, display }} />}
+      {notesOf(column).map(note => (
+        <Note key={note.id} {...note} decimalMark={display.decimalMark} />
+      ))}
+      {!isReference && (
+        <>
+          <Button
+            title={`Compare with ${revisionLabel(reference.revision)}`}
+            variant='primary'
+            onPress={closeThen(() => history.compare(document, [revision, reference.revision]))}
+          />
+          <Button title={`Mark the others against ${label}`} onPress={closeThen(onReference)} />
+        </>
+      )}
+      {table.columns.length > (isReference ? 1 : 2) && (
+        <Button title='Compare with another try' onPress={closeThen(onPick)} />
+      )}
+      <Button title={`Open ${label}`} variant='quiet' onPress={closeThen(() => history.show(document, revision))} />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.xs },
+  difference: { alignItems: 'flex-start', gap: space.xs },
+})

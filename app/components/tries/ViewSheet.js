@@ -1,0 +1,57 @@
+import { View } from 'react-native'
+
+import { labelOf, ratingText } from '../../domain/tries'
+import { layout } from '../../style/layout'
+import Button from '../core/Button'
+import Segmented from '../core/Segmented'
+import Select from '../core/Select'
+import Sheet from '../core/Sheet'
+import Text from '../core/Text'
+
+const BASIS_NAMES = { amount: 'As written', serving: 'Per serving', percent: 'Percent' }
+const SCOPE_NAMES = { picked: 'Ticked', cooked: 'Cooked', all: 'All revisions' }
+const ORDER_NAMES = { date: 'By date', rating: 'By rating' }
+
+const optionsOf = (names, values) => values.map(value => ({ value, label: names[value] }))
+
+const Choice = ({ Control = Segmented, ...props }) =>
+  props.options.length > 1 && (
+    <View style={layout.stack}>
+      <Text variant='label' tone='muted' aria-hidden>
+        {props.label}
+      </Text>
+      <Control {...props} />
+    </View>
+  )
+
+/** Which tries the table has, and how it shows them. `view` is from `useTriesView`. */
+export default function ViewSheet({ view, onClose }) {
+  const { scopes, scope, bases, basis, order, table, reference, display, choose } = view
+  const references = table.columns.map(column => ({
+    value: column.id,
+    label: [labelOf(column), column.name, column.isKeeper && 'keeper', ratingText(column.cooks, display.decimalMark)]
+      .filter(Boolean)
+      .join(' · '),
+  }))
+  const choice = key => value => choose({ [key]: value })
+  return (
+    <Sheet visible title='Table options' onClose={onClose}>
+      <Choice label='Tries' options={optionsOf(SCOPE_NAMES, scopes)} value={scope} onChange={choice('scope')} />
+      <Choice label='Amounts' options={optionsOf(BASIS_NAMES, bases)} value={basis} onChange={choice('basis')} />
+      <Choice
+        label='Order'
+        options={optionsOf(ORDER_NAMES, ['date', 'rating'])}
+        value={order}
+        onChange={choice('order')}
+      />
+      <Choice
+        Control={Select}
+        label='Marked against'
+        options={references}
+        value={reference.id}
+        onChange={choice('referenceId')}
+      />
+      <Button title='Done' variant='primary' onPress={onClose} />
+    </Sheet>
+  )
+}

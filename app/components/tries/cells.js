@@ -1,0 +1,111 @@
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { countOf } from '../../domain/text'
+import { markCell, notesOf, showCell, wordingChange } from '../../domain/tries'
+import { excerptOf } from '../../domain/words'
+import { colors, radius, space } from '../../style/tokens'
+import WordDiff from '../compare/WordDiff'
+import Icon from '../core/Icon'
+import Stars from '../core/Stars'
+import Text from '../core/Text'
+
+/** How a cell is marked against the reference's: by a sign as well as a colour. */
+export const CELL_MARKS = {
+  more: { icon: 'arrow-up', label: 'more', tone: 'ink', ground: 'changed' },
+  less: { icon: 'arrow-down', label: 'less', tone: 'ink', ground: 'changed' },
+  changed: { icon: 'tilde', label: 'different', tone: 'ink', ground: 'changed' },
+  added: { icon: 'plus', label: 'added', tone: 'added', ground: 'added' },
+  removed: { icon: 'minus', label: 'left out', tone: 'removed', ground: 'removed' },
+}
+
+const CONTEXT = 10
+const STEP_LINES = 5
+const NOTE_LINES = 8
+
+export function Marked({ mark, children }) {
+  const { icon, tone, ground } = CELL_MARKS[mark] ?? {}
+  return (
+    <View style={[styles.mark, styles[ground]]}>
+      {icon && <Icon name={icon} size={13} tone={tone} style={styles.sign} />}
+      <View style={styles.words}>{children}</View>
+    </View>
+  )
+}
+
+function Wording({ cell, against, mark, isReference }) {
+  if (mark === 'changed') {
+    const words = excerptOf(wordingChange(cell, against), CONTEXT)
+    return <WordDiff words={words} variant='caption' numberOfLines={STEP_LINES} style={styles.edit} />
+  }
+  const text = mark === 'added' ? 'Added' : isReference ? 'As above' : 'Same'
+  return (
+    <Marked mark={mark}>
+      <Text variant={mark === 'added' ? 'label' : 'small'} tone={mark === 'added' ? 'added' : 'muted'}>
+        {text}
+      </Text>
+    </Marked>
+  )
+}
+
+export const ValueCell = memo(function ValueCell({ row, column, reference, display }) {
+  const [cell, against] = [column, reference].map(({ at }) => row.cells[at])
+  const mark = markCell(cell, against)
+  const isReference = column === reference
+  if (cell && row.kind === 'step') return <Wording {...{ cell, against, mark, isReference }} />
+  const { text, detail } = showCell(cell, display)
+  const marked = CELL_MARKS[mark]
+  return (
+    <Marked mark={mark}>
+      <Text variant={marked ? 'label' : 'small'} tone={marked?.tone ?? (isReference && cell ? 'ink' : 'muted')}>
+        {cell || marked ? text : '–'}
+      </Text>
+      {detail ? (
+        <Text variant='caption' tone={marked ? 'ink' : 'muted'} numberOfLines={4}>
+          {detail}
+        </Text>
+      ) : null}
+    </Marked>
+  )
+})
+
+export const ScoreCell = memo(function ScoreCell({ column: { cooks } }) {
+  const [count, rated] = [cooks.sessions.length, cooks.ratings.length]
+  return (
+    <Marked>
+      {rated > 0 && <Stars rating={cooks.average} size={14} />}
+      <Text variant='caption' tone='muted'>
+        {count ? countOf(count, 'cook') : 'Not cooked'}
+        {rated < count && `, ${rated || 'not'} rated`}
+      </Text>
+    </Marked>
+  )
+})
+
+export const NotesCell = memo(function NotesCell({ column }) {
+  const notes = notesOf(column).map(({ notes }) => notes.trim())
+  return (
+    <Marked>
+      <Text variant='caption' numberOfLines={NOTE_LINES}>
+        {notes.join('\n\n')}
+      </Text>
+    </Marked>
+  )
+})
+
+const styles = StyleSheet.create({
+  mark: {
+    flexDirection: 'row',
+    maxWidth: '100%',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: radius.button,
+  },
+  sign: { marginTop: 3 },
+  words: { flexShrink: 1, gap: 2 },
+  edit: { paddingHorizontal: space.xs, paddingTop: 3 },
+  changed: { backgroundColor: colors.changedTint },
+  added: { backgroundColor: colors.addedTint },
+  removed: { backgroundColor: colors.removedTint },
+})

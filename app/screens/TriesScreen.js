@@ -1,0 +1,121 @@
+import { observer } from 'mobx-react-lite'
+import { useCallback, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import Button from '../components/core/Button'
+import IconButton from '../components/core/IconButton'
+import RecipeLoader from '../components/core/RecipeLoader'
+import Screen from '../components/core/Screen'
+import Segmented from '../components/core/Segmented'
+import Text from '../components/core/Text'
+import Findings from '../components/tries/Findings'
+import TriesTable from '../components/tries/TriesTable'
+import TrySheet from '../components/tries/TrySheet'
+import { useTriesView } from '../components/tries/useTriesView'
+import ViewSheet from '../components/tries/ViewSheet'
+import { useStore } from '../context/StoreContext'
+import { revisionLabel } from '../domain/history'
+import { countOf } from '../domain/text'
+import { captionOf, remarkOf } from '../domain/tries'
+import { layout } from '../style/layout'
+import { space } from '../style/tokens'
+
+const PARTS = [
+  { value: 'table', label: 'Table' },
+  { value: 'findings', label: 'What made a difference' },
+]
+
+const Tries = observer(function Tries({ document, pickedIds }) {
+  const { history, tries } = useStore()
+  const view = useTriesView(document, pickedIds)
+  const { table, reference, display, revisions, basis, order, scope, choose } = view
+  const [part, setPart] = useState('table')
+  const [isChoosing, setChoosing] = useState(false)
+  const [openId, setOpenId] = useState(null)
+  const [pickedId, setPickedId] = useState(null)
+  const [open, picked] = [openId, pickedId].map(wanted => table.columns.find(({ id }) => id === wanted))
+  const pressTry = useCallback(
+    column => {
+      if (!picked) return setOpenId(column.id)
+      setPickedId(null)
+      if (column !== picked) history.compare(document, [picked.revision, column.revision])
+    },
+    [document, history, picked],
+  )
+
+  const isAlone = table.columns.length === 1
+  const actions = (
+    <>
+      {document.revisions.length > 1 && (
+        <IconButton icon='tune' label='Table options' onPress={() => setChoosing(true)} />
+      )}
+      <IconButton
+        icon='tray-arrow-down'
+        label='Export as CSV'
+        onPress={() => tries.exportCsv(document, { revisions, basis, order })}
+      />
+    </>
+  )
+  const footer = picked ? (
+    <>
+      <Text role='status' style={layout.fill}>
+        Tap the try to compare with {revisionLabel(picked.revision)}
+      </Text>
+      <Button title='Cancel' variant='quiet' onPress={() => setPickedId(null)} />
+    </>
+  ) : (
+    isAlone &&
+    scope !== 'all' && (
+      <Button title='Show all revisions' onPress={() => choose({ scope: 'all' })} style={layout.fill} />
+    )
+  )
+  return (
+    <Screen
+      wide
+      title='Tries'
+      subtitle={`${countOf(table.columns.length, 'try', 'tries')} · ${document.title}`}
+      actions={actions}
+      footer={part === 'table' && footer}
+    >
+      <View style={[styles.parts, layout.column]}>
+        <Segmented label='Show' options={PARTS} value={part} onChange={setPart} />
+      </View>
+      {part === 'table' ? (
+        <TriesTable
+          // Other columns start from the left, and other cells from their own height.
+          key={`${scope} ${order} ${basis}`}
+          {...table}
+          reference={reference}
+          display={display}
+          caption={captionOf(document, view)}
+          remark={remarkOf(table)}
+          picked={picked}
+          onTry={pressTry}
+          onStory={row => tries.openStory(document, table, row)}
+        />
+      ) : (
+        <Findings document={document} columns={table.columns} display={display} />
+      )}
+      {isChoosing && <ViewSheet view={view} onClose={() => setChoosing(false)} />}
+      {open && (
+        <TrySheet
+          {...{ document, table, reference, display }}
+          column={open}
+          onReference={() => choose({ referenceId: open.id })}
+          onPick={() => setPickedId(open.id)}
+          onClose={() => setOpenId(null)}
+        />
+      )}
+    </Screen>
+  )
+})
+
+export default function TriesScreen({ route: { params } }) {
+  return (
+    <RecipeLoader recipeId={params.recipeId}>
+      {document => <Tries document={document} pickedIds={params.revisionIds} />}
+    </RecipeLoader>
+  )
+}
+
+const styles = StyleSheet.create({ parts: { paddingHorizontal: space.lg, paddingVertical: space.sm } })

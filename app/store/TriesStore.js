@@ -1,0 +1,33 @@
+import { safeFileName } from '../domain/document'
+import { storyLinkOf } from '../domain/timeline'
+import { writeTriesCsv } from '../domain/tries'
+
+/** The ways into the table of tries and out of it. */
+export class TriesStore {
+  constructor({ device, navigator, sharing, ui }) {
+    Object.assign(this, { device, navigator, sharing, ui })
+  }
+
+  /** On these `revisions`, or else on those that were cooked. */
+  open(document, revisions) {
+    const picked = revisions && { revisionIds: revisions.map(({ id }) => id).join() }
+    this.navigator.navigate('Tries', { recipeId: document.id, ...picked })
+  }
+
+  /** A row's story, up to the newest try that has it. */
+  openStory(document, { columns }, { variable, cells }) {
+    const having = columns.filter(({ at }) => cells[at]?.value || cells[at]?.text).map(({ revision }) => revision)
+    const newest = having.reduce((a, b) => (b.number > a.number ? b : a))
+    this.navigator.navigate('Story', storyLinkOf(document, variable, newest))
+  }
+
+  /** `options` are those of `tableOf`. */
+  exportCsv(document, options) {
+    return this.ui.attempt('The table couldn’t be exported.', async () => {
+      const text = writeTriesCsv(document, { ...this.device, ...options })
+      const name = safeFileName(document.title, 'csv', 'tries')
+      const isShared = await this.sharing.shareFile({ name, text, mimeType: 'text/csv' })
+      if (!isShared) this.ui.fail('Sharing isn’t available on this device.')
+    })
+  }
+}
