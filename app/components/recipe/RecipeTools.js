@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { cookedRevisionsOf } from '../../domain/tries'
 import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
@@ -10,16 +11,18 @@ import { useLargeText } from '../core/useLargeText'
 import ShareSheet from '../share/ShareSheet'
 
 export default function RecipeTools({ document, revision }) {
-  const { navigator } = useStore()
+  const { navigator, tries } = useStore()
   const [isSharing, setSharing] = useState(false)
   const isLarge = useLargeText()
   const recipeId = document.id
+  const hasTries = cookedRevisionsOf(document).length > 1
   const tools = [
     {
       label: 'Compare',
       icon: 'file-compare',
       onPress: () => navigator.navigate('Compare', { recipeId, rightId: revision.id }),
     },
+    ...(hasTries ? [{ label: 'Tries', icon: 'table', onPress: () => tries.open(document) }] : []),
     { label: 'Notes', icon: 'note-text-outline', onPress: () => navigator.navigate('Notes', { recipeId }) },
     { label: 'Share', icon: 'share-variant-outline', onPress: () => setSharing(true) },
     {
