@@ -1,7 +1,7 @@
 import { generateRecipe } from '../test/builders/generate.js'
 import { bread, cooked, ingredient, step } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
-import { button, libraryCard, openApp } from './support/app.js'
+import { button, libraryCard, openApp, press } from './support/app.js'
 import { changeQuantity, field, ingredientNames, saveRevision, writeRecipe } from './support/editor.js'
 import { expect, test } from './support/test.js'
 
@@ -241,4 +241,36 @@ test('in 1,000 rows, Save goes straight to a problem far out of sight', async ({
   await expect(field(page, 'Step 490')).toBeFocused()
   await expect(field(page, 'Step 490')).toBeInViewport()
   await expect(field(page, 'Step 490')).toHaveAccessibleDescription('The step is longer than 2000 characters.')
+})
+
+test('the field in use keeps the focus however far the list is scrolled', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await edit(page, bread({ steps: Array.from({ length: 70 }, (_, at) => step(`Stir, round ${at + 1}.`)) }))
+  const scrollTo = async name => {
+    await page.mouse.move(160, 300)
+    await expect(async () => {
+      await page.mouse.wheel(0, 250)
+      await expect(field(page, name)).toBeAttached({ timeout: 100 })
+    }).toPass({ intervals: [0] })
+  }
+  // The first dozen rows are never taken away.
+  await scrollTo('Step 14')
+  await field(page, 'Step 14').click()
+  await scrollTo('Step 70')
+  await expect(field(page, 'Step 14')).toBeFocused()
+})
+
+test('a heading goes straight over a row, and two drafts of one title can be told apart', async ({ page }) => {
+  await edit(page)
+  for (const number of [1, 2]) {
+    await field(page, `Step ${number}`).click()
+    await button(page, `Add a heading over step ${number}`).click()
+    await page.keyboard.type(`Day ${number}`)
+    await press(page, 'Back', 'Keep the draft for later')
+    if (number === 1) await press(page, 'Edit', 'Keep it and start another')
+  }
+  await expect(button(page, 'Discard the draft of Bread, number 1 of 2')).toBeVisible()
+  await press(page, 'Continue the draft of Bread, number 2 of 2')
+  await saveRevision(page)
+  await expect(page.getByRole('main').last()).toContainText(/Mix everything.*Day 2.*Bake/)
 })

@@ -151,6 +151,12 @@ export class DraftForm {
     this.focus(row)
   }
 
+  addHeadingOver(below) {
+    const heading = new DraftRow(this, below.list, blankRow('heading', this.newId()))
+    this.place(heading, this[below.list].indexOf(below))
+    this.focus(heading)
+  }
+
   /** Puts a row at an index of its own list, or as near to it as the list goes. */
   place(row, index) {
     const rows = this[row.list].filter(other => other !== row)

@@ -23,6 +23,9 @@ export default observer(function RowActions({ row, name }) {
         onPress={() => form.move(row, 1)}
       />
       <IconButton icon='plus' label={`Insert below ${name}`} onPress={() => form.add(row.list, { above: row })} />
+      {row.kind !== 'heading' && (
+        <IconButton icon='format-title' label={`Add a heading over ${name}`} onPress={() => form.addHeadingOver(row)} />
+      )}
       <IconButton
         icon='trash-can-outline'
         label={`Delete ${name}`}
