@@ -1,6 +1,7 @@
-import { FIELDS, sameValue, valueOf, withValue } from '../content/index.js'
+import { FIELDS, fits, LIMITS, sameValue, valueOf, withValue } from '../content/index.js'
 import { pairedEnds, portionOf } from '../describe/index.js'
-import { atOwnBatch } from '../quantity/index.js'
+import { findMeasures, inUnitOf } from '../measures/index.js'
+import { atOwnBatch, defaultBaseIds, formatAmount, REFERENCE_UNITS } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
 import { OPPOSITE, partOf, SIDES } from './threeWay.js'
 
@@ -21,16 +22,32 @@ export function isMultiple(from, to, factor = 1) {
 
 const hasOneAmount = rows => [...rows.values()].filter(({ quantity }) => quantity).length === 1
 
+// Amounts that all grew or shrank by this much are another batch, however roughly they were scaled.
+const OTHER_BATCH = 1.3
+
+/** The factor of the first of `leads` that is another batch, if most of the `ratios` are roughly that. Else 1. */
+function roughFactor(leads, ratios) {
+  const gapOf = (a, b) => Math.max(a / b, b / a)
+  const follows = (lead, ratio) => gapOf(ratio, lead) < OTHER_BATCH && gapOf(ratio, 1) >= OTHER_BATCH
+  const isFollowed = lead => ratios.filter(ratio => follows(lead, ratio)).length > Math.max(1, ratios.length / 2)
+  return leads.find(lead => follows(lead, lead) && isFollowed(lead)) ?? 1
+}
+
 /** The factor by which most amounts grew or shrank, with the servings as one more if they changed. Else 1. */
 function factorOf(baseRows, base, side) {
-  const ends = side.ingredients.flatMap(row => {
-    const paired = baseRows.has(row.id) && pairedEnds(baseRows.get(row.id), row)
-    return paired && paired[0].every(Boolean) ? [paired[0]] : []
-  })
-  if (base.servings && side.servings && base.servings !== side.servings) ends.push([base.servings, side.servings])
-  const ratios = ends.map(([from, to]) => to / from).sort((a, b) => a - b)
+  const ratiosOf = rows =>
+    rows.flatMap(row => {
+      const [from, to] = (baseRows.has(row.id) && pairedEnds(baseRows.get(row.id), row)?.[0]) || []
+      return from && to ? [to / from] : []
+    })
+  const servings =
+    base.servings && side.servings && base.servings !== side.servings ? [side.servings / base.servings] : []
+  const ratios = [...ratiosOf(side.ingredients), ...servings].sort((a, b) => a - b)
   const alike = ratios.filter(ratio => isNear(ratio, ratios[ratios.length >> 1]))
-  if (alike.length * 2 <= ratios.length) return 1
+  if (alike.length * 2 <= ratios.length) {
+    const mainIds = defaultBaseIds(base)
+    return roughFactor([...ratiosOf(side.ingredients.filter(({ id }) => mainIds.includes(id))), ...servings], ratios)
+  }
   const factor = alike[alike.length >> 1]
   if (alike.length > 1) return isNear(factor, 1) ? 1 : factor
   // A recipe with a single amount has been scaled if that changed by more than anyone adjusts one.
@@ -122,4 +139,35 @@ export function settleAmounts(revisions, batch, settled, ask) {
     result[batch.scaled] = adopt(result[batch.scaled], YIELD, revisions[batch.kept])
   }
   return result
+}
+
+const amountsIn = step =>
+  findMeasures(step?.text ?? '').flatMap(({ kind, forms }) => (REFERENCE_UNITS[kind] ? forms : []))
+
+function scaleInText(text, amount, factor) {
+  const [quantity, upper] = [amount.value, amount.valueMax].map(value => inUnitOf(amount, value))
+  const written = { quantity, ...(upper !== quantity && { quantityMax: upper }), unit: amount.unit }
+  const decimalMark = /\d,\d{1,2}(?!\d)/.test(text) ? ',' : '.'
+  return (
+    text.slice(0, amount.start) +
+    formatAmount(atOwnBatch(written, 1 / factor), { decimalMark }) +
+    text.slice(amount.end)
+  )
+}
+
+/** The combined `steps`, after offering to scale each weight or volume that was written into one for the other batch. */
+export function settleStepAmounts(steps, revisions, { kept, scaled: side, factor }, ask) {
+  if (!kept) return steps
+  const byId = partOf(revisions, revision => new Map(revision.steps.map(step => [step.id, step])))
+  return steps.map(row => {
+    const has = (rows, { text }) => amountsIn(rows.get(row.id)).some(other => other.text === text)
+    const isOwn = amount => has(byId[side], amount) && ![byId[kept], ...byId.bases].some(rows => has(rows, amount))
+    const text = amountsIn(row)
+      .filter(isOwn)
+      .reduceRight((rest, amount) => scaleInText(rest, amount, factor), row.text)
+    if (text === row.text || !fits(text, LIMITS.step)) return row
+    const options = { [kept]: { ...row, text }, [side]: row }
+    const scaling = { option: kept, side, factor }
+    return options[ask({ key: `steps/${row.id}/batch`, field: 'row', list: 'steps', row, ...options, scaling })]
+  })
 }

@@ -1,10 +1,10 @@
 import { detailsOf, LISTS, tagKey } from '../content/index.js'
 import { byCreation, nearestCommonAncestors, revisionOf } from '../history/index.js'
-import { chooseBatch, settleAmounts } from './batches.js'
+import { chooseBatch, settleAmounts, settleStepAmounts } from './batches.js'
 import { combineFields } from './combineFields.js'
 import { combineList } from './combineList.js'
 import { partOf, SIDES, sideToTake } from './threeWay.js'
-import { settleDoubles, uniteAdded, uniteRetyped } from './twins.js'
+import { settleDoubles, settleMoves, uniteAdded, uniteRetyped } from './twins.js'
 
 function combineDetails(revisions, ask) {
   return combineFields('recipe', partOf(revisions, detailsOf), (field, versions) => {
@@ -61,7 +61,12 @@ export function combineRevisions(document, leftId, rightId, choices = {}) {
     ...combineDetails(revisions, ask),
     tags: combineTags(revisions, sideOrder, ask),
     ingredients: rowsOf('ingredients', revisions, ingredients),
-    steps: rowsOf('steps', steps.revisions, steps),
+    steps: settleStepAmounts(
+      settleMoves(rowsOf('steps', steps.revisions, steps), written, choices, ask),
+      written,
+      batch,
+      ask,
+    ),
   }
   const scaled = batch.kept ? { kept: batch.kept, factor: batch.factor } : null
   return { ancestors, collisions, batch: scaled, content: isDecided ? content : null }

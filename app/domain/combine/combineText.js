@@ -17,14 +17,27 @@ const sentencesOf = text =>
     .map(sentence => sentence.trim())
     .filter(Boolean)
 
-// Any word can be a unit ("2 small cans"), so the two after a number count as its own.
-const COUNTED = /^(?: ?[\u3041-\u9fff]{1,2}|(?: ?[\p{L}°%]+){0,2})/u
+// Any word can be a unit ("2 very small cans"), and "100 g of sugar" says nothing of salt. So a number owns the words
+// after it, up to where its phrase ends, and the Japanese spoon that comes before it.
+const COUNTED = /^(?: ?[\u3041-\u9fff]{1,4}|(?: ?(?!(?:and|then|until|und|dann|bis)\b)[\p{L}°%'’-]+(?:\.(?= ))?){0,5})/u
+const LEADING_SPOON = /[大小]さじ[\u3041-\u9fff]{0,4} ?$/
 
-/** A sentence's numbers and units, as one value. */
+// Numbers in languages whose steps the app can't otherwise read.
+const FOREIGN_NUMBERS = `deux trois quatre cinq dix quinze vingt trente demie? dos tres cuatro cinco diez quince veinte
+  treinta medi[ao] due tre quattro cinque dieci venti trenta mezz[ao] dois duas três quatro twee drie vijf tien
+  одн[ау] один дв[ае] три четыре пять десять`
+const FOREIGN_NUMBER = new RegExp(`(?<!\\p{L})(?:${FOREIGN_NUMBERS.split(/\s+/).join('|')})(?!\\p{L})`, 'giu')
+
+/** A sentence's numbers, each with its unit and what it measures, as one value. */
 function figuresOf(sentence) {
-  const counted = numbersIn(sentence).map(
-    ({ start, end }) => sentence.slice(start, end) + COUNTED.exec(sentence.slice(end))[0],
-  )
+  const foreign = [...sentence.matchAll(FOREIGN_NUMBER)].map(({ 0: word, index }) => ({
+    start: index,
+    end: index + word.length,
+  }))
+  const counted = [...numbersIn(sentence), ...foreign].map(({ start, end }) => {
+    const spoon = LEADING_SPOON.exec(sentence.slice(Math.max(0, start - 8), start))?.[0] ?? ''
+    return spoon + sentence.slice(start, end) + COUNTED.exec(sentence.slice(end))[0].replace(/\.$/, '')
+  })
   return [...counted, ...findMeasures(sentence).map(({ text }) => text)].join('\n')
 }
 

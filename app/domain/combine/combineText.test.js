@@ -6,6 +6,13 @@ test.each([
   ['Add 2 heaped tsp salt.', 'Add 3 heaped tsp salt.', 'Add 2 heaped tbsp salt.'],
   ['Add 2 small cans of beans.', 'Add 3 small cans of beans.', 'Add 2 small jars of beans.'],
   ['Add two level cups.', 'Add three level cups.', 'Add two level tablespoons.'],
+  ['Add one large heaped pinch.', 'Add two large heaped pinch.', 'Add one large heaped handful.'],
+  ['Add 100 g of fine sugar.', 'Add 200 g of fine sugar.', 'Add 100 g of fine salt.'],
+  ['Add 2 lg. Tbsp. salt.', 'Add 3 lg. Tbsp. salt.', 'Add 2 lg. tsp. salt.'],
+  ['2 gr. gehäufte TL Salz.', '3 gr. gehäufte TL Salz.', '2 gr. gehäufte EL Salz.'],
+  ['塩を大さじ山盛り2入れる。', '塩を小さじ山盛り2入れる。', '塩を大さじ山盛り3入れる。'],
+  ['Añadir dos buenas tazas.', 'Añadir tres buenas tazas.', 'Añadir dos buenas cucharadas.'],
+  ['Добавить две полные ложки.', 'Добавить три полные ложки.', 'Добавить две полные чашки.'],
   ['Bake 20–30 minutes.', 'Bake 28–30 minutes.', 'Bake 20–25 minutes.'],
   ['Bake at 350°F (175°C).', 'Bake at 400°F (175°C).', 'Bake at 350°F (160°C).'],
   ['Bake at 230 °C for 40 minutes.', 'Bake at 250 °C for 40 minutes.', 'Bake at 230 °C for 50 minutes.'],
@@ -28,6 +35,7 @@ test.each([
     'Rest 1 hour. Bake 45 min.',
     'Rest 2 hours. Bake 45 min.',
   ],
+  ['Bake 9 min until pale.', 'Bake 12 min until pale.', 'Bake 9 min until set.', 'Bake 12 min until set.'],
   ['Mix. Rest. Bake.', 'Mix. Bake.', 'Mix. Rest. Bake. Cool.', 'Mix. Bake. Cool.'],
 ])('%s against %s and %s takes both', (base, left, right, both) => {
   expect(combineText(left, base, right)).toEqual({ left: both, right: both })

@@ -26,6 +26,7 @@ function wordsFor({ field, list, tag, isHeading }, options) {
       yieldUnitOf(details) ? yieldText(details, options) : formatServings(details.servings, options.decimalMark),
     tag: kept => `${kept ? 'Tagged' : 'Not tagged'} “${tag}”`,
     row: row => (row ? spellRow(list, row, options) : 'Removed'),
+    moved: row => (row ? spellRow(list, row, options) : 'Removed'),
     twin: row => spellRow(list, row, options),
     twice: row => spellRow(list, row, options),
     batch: factor => formatFactor(factor, options.decimalMark),
@@ -37,7 +38,8 @@ function wordsFor({ field, list, tag, isHeading }, options) {
 
 function subjectOf({ field, list, row, isHeading, sentence }, sides) {
   if (field === 'batch') return 'Batch size'
-  if (sentence) return `Which step says “${isolate(clip(sentence.trim(), LONGEST_LINE))}”`
+  const quoted = sentence && `“${isolate(clip(sentence.trim(), LONGEST_LINE))}”`
+  if (quoted) return field === 'moved' ? `${quoted}: moved by one, changed by the other` : `Which step says ${quoted}`
   if (!row) return field === 'tag' ? 'Tag' : fieldOf('recipe', field).label
   const rows = sides.map(side => side[list]).find(rows => rows.some(({ id }) => id === row.id))
   const number = rows.findIndex(({ id }) => id === row.id) + 1

@@ -161,3 +161,51 @@ test('with no question, each amount is one side’s, at one batch, and no row or
   fc.assert(fc.property(edits, edits, fc.constantFrom(1, 1, 2), holds), { seed: 13, numRuns })
   expect(settled).toBeGreaterThan(numRuns / 3)
 })
+
+const amounts =
+  (...quantities) =>
+  revision => ({
+    ingredients: revision.ingredients.map((row, at) => ({ ...row, quantity: quantities[at] })),
+  })
+const reword =
+  (...texts) =>
+  revision => ({
+    steps: revision.steps.map((row, at) => ({ ...row, text: texts[at] ?? row.text })),
+  })
+
+test.each([
+  [[1000, 720, 18], ['yeast: amount: 12 g | 6 g']],
+  [[250, 185, 6], ['yeast: amount: 3 g | 6 g']],
+  [[500, 480, 14], []],
+])('a batch that was scaled roughly, to %j, is still another batch', (quantities, questions) => {
+  expect(fork([amounts(...quantities)], [add(6, 'g', 'yeast')]).questions).toEqual(questions)
+})
+
+test('an amount that was written into a step for the other batch is offered scaled', () => {
+  const { questions, taking } = fork([times(2)], [addStep('Brush with 20 g butter and 1–2 tsp milk for 2 minutes.', 2)])
+  expect(questions).toHaveLength(1)
+  expect(taking('left').steps[2].text).toBe('Brush with 40 g butter and 2–4 tsp milk for 2 minutes.')
+  expect(taking('right').steps[2].text).toBe('Brush with 20 g butter and 1–2 tsp milk for 2 minutes.')
+})
+
+test.each([
+  ['instant yeast', 'dried yeast', 1],
+  ['Hefe', 'Trockenhefe', 1],
+  ['sea salt flakes', 'dried dill', 0],
+])('%s added by one and %s by the other raise %d questions', (mine, theirs, count) => {
+  const start = bread({ ingredients: [ingredient(500, 'g', 'flour')] })
+  expect(fork([add(7, 'g', mine)], [add(7, 'g', theirs)], start).questions).toHaveLength(count)
+})
+
+test('a sentence that one moved to another step and the other took out does not come back unasked', () => {
+  const start = bread({ steps: [step('Mix the dough. Add the salt.'), step('Knead well.')] })
+  const { questions, taking } = fork(
+    [reword('Mix the dough.', 'Add the salt. Knead well.')],
+    [reword('Mix the dough.')],
+    start,
+  )
+  expect(questions).toEqual([
+    '“Add the salt.”: moved by one, changed by the other: Add the salt. Knead well. | Knead well.',
+  ])
+  expect(taking('right').steps.map(({ text }) => text)).toEqual(['Mix the dough.', 'Knead well.'])
+})

@@ -17,6 +17,22 @@ function twinsIn(list, revisions, isWanted) {
   return recogniseRows(list, left, right)
 }
 
+// Two cooks who add "instant yeast" and "dried yeast" may well mean to add yeast once.
+const FORM =
+  /\b(?:instant|dried|dry|fresh|active|fast[- ]action|sea|kosher|table|flaky|(?:un)?salted|ground|caster|granulated) |\b(?:trocken|frisch|meer|speise)(?:e[rs]? )?/gi
+
+/** Pairs among the rows that the sides added, which also takes two forms of one ingredient to be related. */
+function addedTwinsIn(list, revisions, isNew) {
+  const pairs = twinsIn(list, revisions, isNew)
+  if (list === 'steps') return pairs
+  const paired = idsOf(pairs.flatMap(({ left, right }) => [left, right]))
+  const plain = partOf(revisions, revision =>
+    withRows(list, revision, row => ({ ...row, name: row.name.replace(FORM, ''), row })),
+  )
+  const forms = twinsIn(list, plain, id => isNew(id) && !paired.has(id))
+  return [...pairs, ...forms.map(({ left, right }) => ({ left: left.row, right: right.row, kinship: 'related' }))]
+}
+
 const withRows = (list, revision, change) => ({ ...revision, [list]: revision[list].flatMap(change) })
 
 /** The revisions with each row that was typed again under one id throughout: the new one, or of two the left's. */
@@ -61,7 +77,7 @@ export function uniteAdded(list, revisions, { batch, sideOrder }, ask) {
   const inherited = idsOf(revisions.bases.flatMap(base => base[list]))
   const [leftPlaces, rightPlaces] = SIDES.map(side => placesOf(revisions[side][list], revisions[OPPOSITE[side]][list]))
   const [outcomes, settled, apart] = [new Map(), new Set(), new Set()]
-  for (const pair of twinsIn(list, revisions, id => !inherited.has(id))) {
+  for (const pair of addedTwinsIn(list, revisions, id => !inherited.has(id))) {
     const { left, right } = pair
     const options = list === 'steps' ? { left, right } : atBatch({ left, right }, batch)
     const choice =
@@ -127,4 +143,22 @@ export function settleDoubles(list, rows, revisions, apart, ask) {
     const loser = { left: right, right: left }[ask({ ...question, row: left, left, right, both: true })]
     return result.flatMap(row => (row.id === loser?.id ? withoutPiece(list, row, key) : row))
   }, rows)
+}
+
+/**
+ * The combined `steps`, after asking about each sentence that one side moved to another step while the other took it
+ * out or reworded it. `choices` that already gave its old step to the side that moved it need no second question.
+ */
+export function settleMoves(steps, revisions, choices, ask) {
+  const held = partOf(revisions, revision => holdersOf('steps', revision.steps))
+  return [...(held.bases[0] ?? [])].reduce((result, [key, [home]]) => {
+    const mover = SIDES.find(side => held[side].has(key) && !held[OPPOSITE[side]].has(key))
+    if (!mover || held[mover].get(key).some(({ id }) => id === home.id)) return result
+    const row = result.find(({ id }) => id === held[mover].get(key)[0].id)
+    const sentence = row && PIECES.steps(row).find(piece => piece.key === key)?.text
+    if (!sentence || [choices[`steps/${home.id}`], choices[`steps/${home.id}/text`]].includes(mover)) return result
+    const options = { [mover]: row, [OPPOSITE[mover]]: [withoutPiece('steps', row, key)].flat()[0] }
+    const choice = ask({ key: `steps/${row.id}/${key}`, field: 'moved', list: 'steps', row, sentence, ...options })
+    return result.flatMap(step => (step === row ? (options[choice] ?? []) : step))
+  }, steps)
 }

@@ -1,12 +1,13 @@
 // A stop after one of these ends no sentence.
-const SHORTENED = 'approx|ca|bzw|evtl|ggf|etc|min|mins|sek|sec|std|hr|hrs|tsp|tbsp|oz|lb|lbs|fl|deg|geh|gestr|\\d'
+const LEADS_ON = 'approx|[Cc]a|bzw|[Ee]vtl|[Gg]gf|geh|gestr|gr|kl|lg|sm|med|Pck|Msp'
+const SHORTENED = `${LEADS_ON}|etc|[Mm]in|mins|[Ss]ek|sec|[Ss]td|hrs?|[Tt]b?sp|pkg|oz|lbs?|fl|deg|[A-Za-z\\d]`
 
 // A stop after a short form or a number still ends one before a capital, unless the word always leads on.
 const BOUNDARY = new RegExp(
   [
     '(?=\\n)(?<=[^\\n])',
     '(?<=[。！？।؟])(?![。！？」）)\\n])',
-    `(?= )(?<=[.!?][)"”]?)(?:(?<!\\b(?:${SHORTENED}|[A-Za-z]|Min|Std|Sek|Evtl|Ggf|Ca)\\.)|(?= +[A-ZÄÖÜ])(?<!\\b(?:approx|[Cc]a|bzw|[Ee]vtl|[Gg]gf|geh|gestr|z|e\\.g|i\\.e)\\.))`,
+    `(?= )(?<=[.!?][)"”]?)(?:(?<!\\b(?:${SHORTENED})\\.)|(?= +[A-ZÄÖÜ])(?<!\\b(?:${LEADS_ON}|z|e\\.g|i\\.e)\\.))`,
   ].join('|'),
 )
 
