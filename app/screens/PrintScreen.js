@@ -8,7 +8,7 @@ import ScaleSettings from '../components/print/ScaleSettings'
 import ShowSettings, { hintsFor } from '../components/print/ShowSettings'
 import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
-import { currentRevision, revisionLabel, revisionOf } from '../domain/history'
+import { currentRevision, revisionLabel, revisionOf, titleAt } from '../domain/history'
 import { layOutPrint } from '../domain/print'
 
 export default function PrintScreen({ route }) {
@@ -43,7 +43,7 @@ function RecipePrint({ document, revision }) {
   }
   return (
     <PrintView
-      subtitle={`${revisionLabel(revision)} · ${revision.title}`}
+      subtitle={`${revisionLabel(revision)} · ${titleAt(document, revision)}`}
       printing={printing}
       pages={pages}
       tabs={tabs}

@@ -49,7 +49,7 @@ export default observer(function BasisSheet({ store, onClose }) {
       </Text>
       {kind === 'base' && (
         <View role='group' aria-label='Base ingredients' style={styles.choices}>
-          {baseChoicesOf(store.written).map(({ id, name }) => (
+          {baseChoicesOf(store.written, baseIds).map(({ id, name }) => (
             <Chip key={id} title={name} selected={baseIds.includes(id)} onPress={() => store.toggleBase(id)} />
           ))}
         </View>

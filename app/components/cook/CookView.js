@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { yieldText, yieldUnitOf } from '../../domain/content'
 import { lastTimeOf } from '../../domain/cooking'
-import { revisionLabel, revisionOf } from '../../domain/history'
+import { revisionLabel, revisionOf, titleAt } from '../../domain/history'
 import { formatFactor } from '../../domain/quantity'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -63,7 +63,7 @@ export default observer(function CookView({ document, session }) {
   )
   return (
     <Screen
-      title={revision.title}
+      title={titleAt(document, revision)}
       subtitle={subtitle.filter(Boolean).join(' · ')}
       actions={changeButton}
       footer={footer}

@@ -61,7 +61,8 @@ export default observer(function Story({ document, story, onFollow }) {
   )
   const items = [...(tries ? levelItems(story, tries.levels, showAll) : []), ...chapterItems(story)]
   function renderItem({ item: { kind, title, level, chapter } }) {
-    if (kind === 'chapter') return <StoryChapter document={document} list={story.list} chapter={chapter} />
+    if (kind === 'chapter')
+      return <StoryChapter document={document} list={story.list} chapter={chapter} display={display} />
     if (kind === 'level') return <AmountLevel level={level} display={display} />
     if (kind === 'more')
       return <Button title={`Show all ${tries.levels.length}`} variant='quiet' onPress={() => setShowAll(true)} />

@@ -13,14 +13,14 @@ import CookNotes from './CookNotes'
 import RevisionHeading from './RevisionHeading'
 
 /** One revision's change to the row, and the cooks made while it stayed that way. */
-export default function StoryChapter({ document, list, chapter }) {
-  const { history, services } = useStore()
+export default function StoryChapter({ document, list, chapter, display }) {
+  const { history } = useStore()
   const { revision, cooks } = chapter
   const change = compareChapter(list, chapter)
   const summary = summaryOf(document, revision)
-  const line = describeRow(list, change, services.device)
-  const remarks = remarksOn(list, chapter, services.device)
-  const speech = [revisionLabel(revision), summary, speakRow(list, change, services.device), ...remarks]
+  const line = describeRow(list, change, display)
+  const remarks = remarksOn(list, chapter, display)
+  const speech = [revisionLabel(revision), summary, speakRow(list, change, display), ...remarks]
   return (
     <Card style={styles.card}>
       <Touchable

@@ -1,6 +1,6 @@
 import { FIELDS, fits, LIMITS, sameValue, valueOf, withValue } from '../content/index.js'
 import { pairedEnds, portionOf } from '../describe/index.js'
-import { findMeasures, inUnitOf } from '../measures/index.js'
+import { amountOf, findMeasures } from '../measures/index.js'
 import { atOwnBatch, defaultBaseIds, formatAmount, REFERENCE_UNITS } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
 import { OPPOSITE, partOf, SIDES } from './threeWay.js'
@@ -24,13 +24,15 @@ const hasOneAmount = rows => [...rows.values()].filter(({ quantity }) => quantit
 
 // Amounts that all grew or shrank by this much are another batch, however roughly they were scaled.
 const OTHER_BATCH = 1.3
+// Nobody scales this far by eye.
+const ROUGHEST = 12
 
 /** The factor of the first of `leads` that is another batch, if most of the `ratios` are roughly that. Else 1. */
 function roughFactor(leads, ratios) {
   const gapOf = (a, b) => Math.max(a / b, b / a)
   const follows = (lead, ratio) => gapOf(ratio, lead) < OTHER_BATCH && gapOf(ratio, 1) >= OTHER_BATCH
   const isFollowed = lead => ratios.filter(ratio => follows(lead, ratio)).length > Math.max(1, ratios.length / 2)
-  return leads.find(lead => follows(lead, lead) && isFollowed(lead)) ?? 1
+  return leads.find(lead => follows(lead, lead) && gapOf(lead, 1) <= ROUGHEST && isFollowed(lead)) ?? 1
 }
 
 /** The factor by which most amounts grew or shrank, with the servings as one more if they changed. Else 1. */
@@ -145,12 +147,10 @@ const amountsIn = step =>
   findMeasures(step?.text ?? '').flatMap(({ kind, forms }) => (REFERENCE_UNITS[kind] ? forms : []))
 
 function scaleInText(text, amount, factor) {
-  const [quantity, upper] = [amount.value, amount.valueMax].map(value => inUnitOf(amount, value))
-  const written = { quantity, ...(upper !== quantity && { quantityMax: upper }), unit: amount.unit }
   const decimalMark = /\d,\d{1,2}(?!\d)/.test(text) ? ',' : '.'
   return (
     text.slice(0, amount.start) +
-    formatAmount(atOwnBatch(written, 1 / factor), { decimalMark }) +
+    formatAmount(atOwnBatch(amountOf(amount), 1 / factor), { decimalMark }) +
     text.slice(amount.end)
   )
 }

@@ -220,3 +220,14 @@ describe('a scaled batch', () => {
     }
   })
 })
+
+test.each([
+  [[167, 117, 3.33], []],
+  [[1000, 706, 20], ['water']],
+  [[167, 117, 3], ['salt']],
+  [[500, 351, 10], ['water']],
+])('against 500, 350 and 10 g, the percentages of %j differ in %j', (grams, names) => {
+  const batch = having(loaf.ingredients.map((row, at) => ({ ...row, quantity: grams[at] })))
+  const { ingredients } = compareBy({ kind: 'base', baseIds: [flour.id] }, compareRevisions(loaf, batch), loaf, batch)
+  expect(ingredients.filter(({ status }) => status !== 'same').map(({ right }) => right.name)).toEqual(names)
+})

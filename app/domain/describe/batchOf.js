@@ -5,7 +5,8 @@ import { commonFactor, isScaledBy } from './commonFactor.js'
 // Half of 355 g is written 178 g, and that is no change to the recipe.
 const isRoundedFrom = (exact, to) => exact % 1 !== 0 && Math.abs(to - exact) <= Math.min(0.5, exact / 100)
 
-export const followsBatch = (factor, from, to) => isScaledBy(factor, from, to) || isRoundedFrom(from * factor, to)
+export const followsBatch = (factor, from, to) =>
+  isScaledBy(factor, from, to) || isRoundedFrom(from * factor, to) || isRoundedFrom(to / factor, from)
 
 /**
  * The batch that a revision was scaled to, as `{ factor, rows }`, or null. The `rows` that merely followed it must be

@@ -151,10 +151,12 @@ function stepPhrases(rows, batch) {
  */
 export function digestOf(comparison, { decimalMark = '.', region } = {}) {
   const batch = batchOf(comparison)
+  const ingredients = ingredientPhrases(comparison.ingredients, batch, { decimalMark, region })
   return [
     ...(batch ? [formatFactor(batch.factor, decimalMark)] : []),
-    ...ingredientPhrases(comparison.ingredients, batch, { decimalMark, region }),
-    ...stepPhrases(comparison.steps, batch),
+    ...ingredients,
+    // An amount that a step repeats was changed once.
+    ...stepPhrases(comparison.steps, batch).filter(phrase => !ingredients.includes(phrase)),
     ...comparison.headings.map(headingPhrase),
     ...headPhrases(comparison, batch?.factor, decimalMark),
   ]

@@ -52,3 +52,12 @@ test.each([
   const [left, right] = [ingredient(from, fromUnit, 'salt'), ingredient(to, toUnit, 'salt')]
   expect(amountChange({ left, right, fields: ['quantity'] }).difference).toBe('')
 })
+
+test('an amount that changed in its row and in a step is told once', () => {
+  const withButter = grams => ({
+    ...loaf,
+    ingredients: [{ ...loaf.ingredients[0], name: 'butter', quantity: grams }],
+    steps: [{ ...loaf.steps[0], text: `Melt ${grams} g butter.` }],
+  })
+  expect(digestOf(compareRevisions(withButter(200), withButter(250)))).toEqual(['butter 200→250 g'])
+})

@@ -9,9 +9,11 @@ import { ingredientNamer, latestOf } from './labels.js'
 
 const LONGEST_BASE_NAME = 20
 
-/** The ingredients that could serve as a base on either side, as `{ id, name }`. */
-export function baseChoicesOf({ ingredients }) {
-  const rows = ingredients.filter(({ left, right }) => left?.quantity || right?.quantity).map(latestOf)
+/** The ingredients that could serve as a base on either side, as `{ id, name }`, and any that is `inBase`. */
+export function baseChoicesOf({ ingredients }, inBase = []) {
+  const rows = ingredients
+    .filter(({ id, left, right }) => left?.quantity || right?.quantity || inBase.includes(id))
+    .map(latestOf)
   const nameOf = ingredientNamer(rows)
   return rows.map(row => ({ id: row.id, name: nameOf(row) }))
 }

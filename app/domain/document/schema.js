@@ -135,6 +135,8 @@ function sessionOf(limits) {
   )
 }
 
+const COPY_TITLE = 'On a copy, { of, title }: its title while a revision is titled `of`. Any other value is kept.'
+
 /** A recipe file within `limits`. `eachRow` wraps the schema of an ingredient and that of a step. */
 export const documentSchemaOf = (limits, eachRow = asItIs) =>
   v.pipe(
@@ -143,6 +145,7 @@ export const documentSchemaOf = (limits, eachRow = asItIs) =>
       id,
       title: valueSchema(fieldOf('recipe', 'title'), limits),
       tags: optional(valueSchema(fieldOf('recipe', 'tags'), limits), emptyList),
+      titleAsCopy: v.optional(v.pipe(anything(1), v.description(COPY_TITLE))),
       createdAt: date,
       updatedAt: date,
       currentRevisionId: id,

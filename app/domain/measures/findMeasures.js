@@ -19,6 +19,12 @@ const valueIn = (unit, quantity) => rounded(unit.id === '°F' ? ((quantity - 32)
 export const inUnitOf = (measure, value) =>
   rounded(measure.unitId === '°F' ? (value * 9) / 5 + 32 : value / measure.unitSize)
 
+/** A weight or volume as `{ quantity, quantityMax, unit }`, in the unit that it is written in. */
+export function amountOf(measure) {
+  const [quantity, upper] = [measure.value, measure.valueMax].map(value => inUnitOf(measure, value))
+  return { quantity, ...(upper !== quantity && { quantityMax: upper }), unit: measure.unit }
+}
+
 // Words for numbers have other uses: "a second bowl", "one time", "十分" for "very".
 function takesUnit({ word, mayBeDecimal }, { kind, id, written }) {
   if (mayBeDecimal) return ['g', 'ml', 'mg', 'W'].includes(id)

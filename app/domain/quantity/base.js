@@ -17,6 +17,15 @@ function roughGrams(row) {
   return kind === 'volume' && isFlour(row) ? grams * FLOUR_DENSITY : grams
 }
 
+const AMOUNT_IN_NAME = /(\d+(?:[.,]\d+)?)(?:\/([1-9]))? ?([a-zа-я]+|千克|公斤|毫升|[克斤])/gi
+
+/** The row with the first weight or volume in its name as its amount, if it has none: "about 1 kg potatoes". */
+function roughlyMeasured(row) {
+  const amounts = row.quantity == null ? [...row.name.matchAll(AMOUNT_IN_NAME)] : []
+  const [, figures, over = 1, unit] = amounts.find(([, , , word]) => unitInfo(word) || POUND.test(word)) ?? []
+  return unit ? { ...row, quantity: figures.replace(/,(?=\d{3})/, '').replace(',', '.') / over, unit } : row
+}
+
 function largestOf(rows) {
   const sizes = rows.map(roughGrams)
   return rows[sizes.indexOf(Math.max(...sizes))]
@@ -29,14 +38,16 @@ function floursOf(ingredients) {
   return dough.length ? dough : flours.filter(row => useOfFlour(row) === 'beside')
 }
 
-function findBase(ingredients) {
+function findBase(written) {
+  if (!written.some(row => row.quantity)) return []
+  const ingredients = written.map(roughlyMeasured)
   const measured = ingredients.filter(row => row.quantity)
-  if (!measured.length) return []
   const flours = floursOf(ingredients)
   const flourGrams = flours.reduce((sum, row) => sum + roughGrams(row), 0)
   if (flourGrams >= roughGrams(largestOf(measured)) * LEAST_SHARE) return flours
 
-  const foods = measured.filter(row => !isWater(row) && !isStock(row) && (unitInfo(row.unit) || CUP.test(row.unit)))
+  const isSized = unit => unitInfo(unit) || CUP.test(unit) || POUND.test(unit)
+  const foods = measured.filter(row => !isWater(row) && !isStock(row) && isSized(row.unit))
   const largest = largestOf(foods.length ? foods : measured)
   const heaviest = largestOf(foods.filter(row => unitInfo(row.unit)?.kind === 'mass'))
   return [heaviest && roughGrams(heaviest) >= roughGrams(largest) * LEAST_SHARE ? heaviest : largest]

@@ -17,7 +17,7 @@ test('flours are known by their usual names', () => {
     | flour for the starter | tipo 00 | Weizenmehl Type 550 | Roggenschrot | Dinkel 630 | Hartweizengrieß | Mehl (glatt)
     | Roggenmehl für den Sauerteig | farine de blé T55 | farine de seigle | épeautre | farina 00 | Manitoba
     | semola rimacinata | harina de fuerza | masa harina | 高筋面粉 | 低粉 | 全麦粉 | 糯米粉 | 玉米面 | 強力粉 | 薄力粉 | 全粒粉
-    | ライ麦粉 | そば粉 | мука пшеничная`)
+    | ライ麦粉 | そば粉 | мука пшеничная | mąka pszenna | hvedemel | tarwemeel | 강력분 | دقيق | קמח | Caputo 00 | Mehl405`)
   expect(names.filter(name => !isFlour({ name }))).toEqual([])
 })
 
@@ -29,7 +29,7 @@ test('what is made of flour, or only sounds like it, is not flour', () => {
     | whole-grain or Dijon mustard | bulgur wheat | vital wheat gluten | cauliflower | oatmeal | whole milk | bread
     | Paniermehl | Semmelmehl | mehligkochende Kartoffeln | Roggensauerteig | Sauerteig aus Roggenmehl | Guarkernmehl
     | pommes de terre farineuses | levain de seigle | chapelure | patate farinose | lievito madre | pan rallado
-    | masa madre de harina integral | 淀粉 | 泡打粉 | 胡椒粉 | 面包糠 | パン粉 | 片栗粉 | 粉砂糖`)
+    | masa madre de harina integral | 淀粉 | 泡打粉 | 胡椒粉 | 面包糠 | パン粉 | 片栗粉 | 粉砂糖 | paneermeel | caramel`)
   expect(names.filter(name => isFlour({ name }))).toEqual([])
 })
 
@@ -142,4 +142,14 @@ describe('a baker’s sheet', () => {
   test('has a total weight, and says what that leaves out', () => {
     expect(totalWeight(loaf)).toEqual({ quantity: 859, quantityMax: 861, unit: 'g', leftOut: [loaf.ingredients[4]] })
   })
+})
+
+test.each([
+  ['~ 1,5 kg Kartoffeln', row(4, 'TL', 'Öl')],
+  ['400 g 00 flour', row(250, 'g', 'ricotta')],
+  ['猪五花肉：1000g（约 2 斤）', row(30, 'g', '白砂糖')],
+])('“%s” is the base, though no share of it can be given', (name, minor) => {
+  const content = of(row(null, '', name), row(null, '', '1/2 cup parsley'), minor)
+  expect(defaultBaseIds(content)).toEqual([name])
+  expect(bakersPercentages(content, [name])).toBeNull()
 })

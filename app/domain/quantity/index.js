@@ -7,9 +7,11 @@ export {
   bakersPercentages,
   haveLikeBases,
   matchShares,
+  OTHER_BATCH,
   PERCENT,
   percentOfBase,
   perServing,
+  shareLeeway,
   totalWeight,
 } from './proportions.js'
 export { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'

@@ -17,9 +17,15 @@ export function percentOfBase(row, total, region) {
 
 const times = (row, factor) => mapAmount(row, value => settle(meantBy(value, row.unit) * factor))
 
+// A share of a metric amount remembers how many grams or millilitres were `weighed`, since those get rounded.
+function withWeighed(share, { quantity, unit }) {
+  const info = unitInfo(unit)
+  return info?.system === 'metric' ? { ...share, weighed: quantity * info.size } : share
+}
+
 const mapAmounts = (content, change) => ({
   ...content,
-  ingredients: content.ingredients.map(row => (row.quantity == null ? row : change(row))),
+  ingredients: content.ingredients.map(row => (row.quantity == null ? row : withWeighed(change(row), row))),
 })
 
 /** The content with its amounts for one serving, or null if it has no servings. */
@@ -71,6 +77,14 @@ function readableUnit({ quantity, unit }) {
 
 // Shares closer than this differ only by how someone rounded an amount.
 const SAME_SHARE = 0.001
+// A little more flour is a change to the recipe. This much more is a larger batch.
+export const OTHER_BATCH = 1.25
+
+/** How far apart two equal shares may lie. Between batches there is more room: a third of 400 g is written 133 g. */
+export function shareLeeway(left, right) {
+  const [least, most] = [Math.min(left.weighed, right.weighed), Math.max(left.weighed, right.weighed)]
+  return most >= least * OTHER_BATCH ? Math.max(SAME_SHARE, Math.min(0.01, 0.6 / least)) : SAME_SHARE
+}
 
 /**
  * One ingredient's shares on two sides, rounded for reading and in one unit where they convert. Equal shares come out
@@ -83,7 +97,7 @@ export function matchShares(left, right, region) {
   if (!converts) return [readable(left), to]
   const from = inUnit(left, to.unit, region)
   const exact = endsOf(inUnit(right, to.unit))
-  const isSame = endsOf(from).every((end, at) => errorOf(end, exact[at]) <= SAME_SHARE)
+  const isSame = endsOf(from).every((end, at) => errorOf(end, exact[at]) <= shareLeeway(left, right))
   const { quantity, quantityMax } = isSame ? to : roundShare(from)
   return [{ ...left, quantity, quantityMax, unit: to.unit }, to]
 }

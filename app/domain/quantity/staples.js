@@ -30,9 +30,10 @@ const headOf = name =>
 
 const FLOUR = new RegExp(
   `${wordsOf(`flours? meal cornmeal semolina semola semoule farine?s? farinas? farinhas? harinas? masa_harina atta maida
-    besan bloem`)}|mehl\\b|schrot\\b|griess\\b|mjol\\b|мука|` +
+    besan bloem maka mouka liszt faina`)}|(?:mehl|schrot|griess|mjol|meel|jauho|(?:hvede|hvete|rug|spelt)mel)(?![a-z])|мук[аи]|` +
     anyOf(
-      `面粉 麵粉 筋粉 [高中低]粉 [麦麥]粉 面包粉 麵包粉 蛋糕粉 自发粉 饺子粉 米粉 [米麦]面$ 力粉 全粒粉 そば粉 蕎麦粉`,
+      `面粉 麵粉 筋粉 [高中低]粉 [麦麥]粉 面包粉 麵包粉 蛋糕粉 自发粉 饺子粉 米粉 [米麦]面$ 力粉 全粒粉 そば粉 蕎麦粉
+      밀가루 [강중박]력분 دقيق طحين קמח`,
     ),
 )
 
@@ -42,7 +43,7 @@ const NAMED_LAST = /^[\w-]+(?:,| or) (?:[\w-]+ ){1,2}flour$/
 // Bakers leave the word "flour" out: "whole wheat", "dark rye", "T65". Any other word makes it something else.
 const GRAIN = new RegExp(
   wordsOf(`whole_?wheat whole_?meal whole_?grain wheat spelt rye einkorn emmer kamut khorasan durum buckwheat teff
-    all_purpose ap strong_white self_ra?ising high_gluten manitoba tipo t_?\\d{2,3} 00 (?:dinkel|roggen|weizen)(?:vollkorn)?
+    all_purpose ap strong_white self_ra?ising high_gluten manitoba caputo tipo t_?\\d{2,3} 00 (?:dinkel|roggen|weizen)(?:vollkorn)?
     vollkorn seigle epeautre sarrasin segale farro_spelta centeno espelta trigo`) + '|^(?:全[麦麥]|黑[麦麥]|ライ麦)$',
   'g',
 )
@@ -58,7 +59,9 @@ const UNMILLED = /berries|cooked|soaked|flakes|pearled|grains|korner/
 const NOT_FLOUR = new RegExp(
   `${wordsOf(`starter levain leaven sourdough$ poolish biga sponge preferment discard tortillas? wraps? noodles pasta
     crackers (?:bread_?)?crumbs matzoh? cracker lievito masa_madre`)}|` +
-    anyOf(`sauerteig anstellgut vorteig (?:panier|semmel|starke|kern)mehl starch 酵[种種头] 鲁邦 老面 サワー種`),
+    anyOf(
+      `sauerteig anstellgut vorteig (?:panier|semmel|starke|kern)mehl paneermeel strobrod korppujauho starch 酵[种種头] 鲁邦 老面 サワー種`,
+    ),
 )
 
 const DUSTING = new RegExp(
@@ -103,7 +106,8 @@ export function useOfFlour({ name, note, group }) {
   return said.some(text => BESIDE_THE_DOUGH.test(text)) ? 'beside' : 'dough'
 }
 
-const WATER = /\b(?:water|eau|acqua|agua)\b|wasser\b|вода|(?:^|[温溫冷热熱凉开開清冰净用沸])水$|^(?:お|ぬるま|熱)湯$/
+const WATER =
+  /\b(?:water|eau|acqua|agua|woda|voda|vatten|vand|vann|vesi)\b|wasser\b|вода|(?:^| )(?:물|ماء|מים)(?: |$)|(?:^|[温溫冷热熱凉开開清冰净用沸])水$|^(?:お|ぬるま|熱)湯$/
 const NOT_WATER = /chestnut|cress|melon|spinach|cracker|biscuit|\bin\b|\band\b|de vie|kirsch/
 
 const STOCK = /\b(?:stock|broth|bouillon|brodo|caldo)\b|bruhe|fond\b|高[汤湯]|だし/

@@ -1,5 +1,6 @@
 import { baseIdsOf, hasOwnBase } from '../compare/index.js'
 import { amountText } from '../describe/index.js'
+import { amountOf } from '../measures/index.js'
 import {
   againstBase,
   convertQuantity,
@@ -10,6 +11,7 @@ import {
   PERCENT,
   perServing,
   REFERENCE_UNITS,
+  shareLeeway,
   showAmount,
 } from '../quantity/index.js'
 import { findIn } from './variables.js'
@@ -89,13 +91,44 @@ export function valueIn(document, variable, revision, { basis = 'amount', region
   return { ...found, ...(amount ? amountValue(variable, amount, basis !== 'amount', region) : { key: null }) }
 }
 
+/**
+ * Shares from `valueIn`, made fit to stand side by side. All that lie on the axis of `lead` take its unit, and one that
+ * differs from another only by rounding in a smaller batch becomes that one. Returns a function from old value to new.
+ */
+export function alignShares(values, lead, region) {
+  const weighedOf = value => value?.amount.weighed ?? 0
+  const largest = new Map()
+  for (const value of values.filter(value => value?.amount && value.axis === lead.axis)) {
+    if (weighedOf(value) >= weighedOf(largest.get(value.key))) largest.set(value.key, value)
+  }
+  const rising = [...largest.values()].sort((a, b) => a.low - b.low)
+  const isRounded = (value, exact) =>
+    weighedOf(exact) > weighedOf(value) &&
+    ['low', 'high'].every(end => Math.abs(value[end] / exact[end] - 1) <= shareLeeway(value.amount, exact.amount))
+  const exacts = new Map(
+    rising.map((value, at) => [value.key, [rising[at - 1], rising[at + 1]].find(other => isRounded(value, other))]),
+  )
+  return value => {
+    if (!exacts.has(value?.key)) return value
+    const { key, low, high, amount } = exacts.get(value.key) ?? value
+    const inUnit = amount.unit === lead.amount.unit ? amount : matchShares(amount, lead.amount, region)[0]
+    return { ...value, key, low, high, amount: inUnit }
+  }
+}
+
+/** A number of a step, with a weight or volume in the chosen units. */
+function showMeasure(measure, options) {
+  const shown = measure.forms.length === 1 && asRow(measure) ? showAmount(amountOf(measure), options) : {}
+  return shown.written ? { text: shown.text, written: measure.text } : { text: measure.text, written: null }
+}
+
 /** A value in words, as `{ text, written }`. `options` and `written` are as for `showAmount`. */
 export function showValue(value, options) {
   const plain = text => ({ text, written: null })
   if (!value) return plain('None')
   const { key, amount, measure, row } = value
   if (key === null) return plain('Not known')
-  if (!amount) return plain(measure?.text ?? row.text)
+  if (!amount) return measure ? showMeasure(measure, options) : plain(row.text)
   if (amount.quantity == null) return plain(amount.unit || 'No amount')
   if (amount.unit === PERCENT) return plain(amountText(amount, options) + (amount.isByVolume ? ' by volume' : ''))
   const shown = showAmount(amount, options)

@@ -1,4 +1,4 @@
-import { lineOf, linesOf, mainLineOf, revisionOf } from '../../history/index.js'
+import { lineOf, linesOf, mainLineOf, revisionOf, titleAt } from '../../history/index.js'
 import { sortRecipes } from '../../library/index.js'
 import { fold } from '../../text/index.js'
 import { intoChapters } from './arrangeBook.js'
@@ -14,7 +14,7 @@ export function chosenRevision({ document, revisionId, variantId }) {
 
 /** What the contents call a revision. A variant's name tells it from the main recipe. */
 export function listedName(document, revision) {
-  const title = revision.title ?? document.title
+  const title = titleAt(document, revision)
   const { name } = lineOf(document, revision.id)
   return fold(title).includes(fold(name)) ? title : `${title} (${name})`
 }
