@@ -107,7 +107,7 @@ test('Tab follows the Library’s cards after sorting and through recycling, bot
   await tabTo(page, button(page, 'New Recipe'))
   await use(page, page.getByRole('radio', { name: 'Title' }), 'Space')
   await expect(button(page, 'More for Loaf 10')).toBeInViewport()
-  await page.keyboard.press('Tab')
+  await tabTo(page, page.getByRole('radio').last())
   const stops = titles.flatMap(name => [expect.stringMatching(`^${name},`), `More for ${name}`])
   expect(await namesOfStops(page, 'Tab', 80)).toEqual(stops)
   expect(await namesOfStops(page, 'Shift+Tab', 79)).toEqual(stops.reverse().slice(1))
