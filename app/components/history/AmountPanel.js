@@ -3,16 +3,17 @@ import { StyleSheet } from 'react-native'
 import { revisionLabel } from '../../domain/history'
 import { isolate } from '../../domain/text'
 import { showValue, spanRevisions, verdictOf } from '../../domain/timeline'
+import { clip } from '../../domain/words'
 import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
 import Segmented from '../core/Segmented'
 import Text from '../core/Text'
 import AmountChart from './AmountChart'
 
-const BASIS_NAMES = { amount: 'Amount', serving: 'Per serving', percent: 'Percent' }
+const LONGEST_PORTION = 12
 const NUMBER_MISSING = 'this number is missing or can’t be told from another'
 const WHY_UNKNOWN = {
-  serving: 'there are no servings',
+  serving: 'the servings are missing or count something else',
   percent: 'the base is missing or doesn’t add up',
 }
 
@@ -33,7 +34,8 @@ function caveatsOf({ points, unknown, names, basis }, isBatchMixed) {
 
 /** The chart of a story, under the choice of basis and what the ratings say. */
 export default function AmountPanel({ name, tries, bases, isBatchMixed, onBasis, display }) {
-  const { points, basis } = tries
+  const { points, basis, portion } = tries
+  const names = { amount: 'Amount', serving: `Per ${isolate(clip(portion, LONGEST_PORTION))}`, percent: 'Percent' }
   const span = [...new Set([points[0], points.at(-1)])].map(({ revision }) => revisionLabel(revision)).join(' to ')
   const caveats = caveatsOf(tries, isBatchMixed)
   return (
@@ -41,7 +43,7 @@ export default function AmountPanel({ name, tries, bases, isBatchMixed, onBasis,
       {bases.length > 1 && (
         <Segmented
           label='Measure'
-          options={bases.map(value => ({ value, label: BASIS_NAMES[value] }))}
+          options={bases.map(value => ({ value, label: names[value] }))}
           value={basis}
           onChange={onBasis}
           style={styles.bases}

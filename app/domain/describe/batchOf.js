@@ -8,6 +8,12 @@ const isRoundedFrom = (exact, to) => exact % 1 !== 0 && Math.abs(to - exact) <= 
 export const followsBatch = (factor, from, to) =>
   isScaledBy(factor, from, to) || isRoundedFrom(from * factor, to) || isRoundedFrom(to / factor, from)
 
+/** The factor between two amounts, as a plain fraction if rounding explains the rest: 400→133 g is a third. */
+function factorBetween([from, to]) {
+  const plain = Math.round((to / from) * 24) / 24
+  return plain && followsBatch(plain, from, to) ? plain : to / from
+}
+
 /**
  * The batch that a revision was scaled to, as `{ factor, rows }`, or null. The `rows` that merely followed it must be
  * most of the amounts, and the servings or the base must be among them: twice the salt and yeast is no double batch.
@@ -25,7 +31,7 @@ export function batchOf(comparison) {
     [left, right],
     ...measured.filter(({ id }) => baseIds.includes(id)).map(row => ends.get(row)?.[0] ?? []),
   ]
-  for (const factor of leads.map(([from, to]) => to / from)) {
+  for (const factor of leads.map(factorBetween)) {
     if (!(factor > 0 && factor < Infinity) || isScaledBy(factor, 1, 1)) continue
     const rows = measured.filter(row => ends.get(row)?.every(pair => followsBatch(factor, ...pair)))
     if (rows.length > 1 && rows.length * 2 > measured.length) return { factor, rows: new Set(rows) }

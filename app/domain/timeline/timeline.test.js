@@ -1,11 +1,11 @@
 import { manyBranches } from '../../../test/builders/histories.js'
 import { bread, cooked, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
 import { bestRevisionsOf } from '../history/index.js'
-import { remarksOn } from './describe.js'
+import { remarksOn, spanRevisions } from './describe.js'
 import { layOutTimeline } from './lanes.js'
 import { markMatches, matchesIn, searchTimeline } from './search.js'
 import { compareChapter, storyOf } from './story.js'
-import { basesOf, triesOf, verdictOf } from './tried.js'
+import { basesOf, spellValue, triesOf, verdictOf } from './tried.js'
 
 const salt = (quantity, unit = 'g') => setIngredient('salt', { quantity, unit })
 const flour = quantity => setIngredient('flour', { quantity })
@@ -299,4 +299,47 @@ describe('a story', () => {
     expect(story.chapters.map(({ revision }) => revision.number)).toEqual([3, 1])
     expect(verdictOf(triesOf(document, story))).toBe('30 minutes rated best: 4.5 of 5 stars')
   })
+})
+
+describe('shares in a story', () => {
+  const rated = (start, ...tries) =>
+    tries.reduce(
+      (document, [change, rating]) => cooked(revise(document, change), { rating }),
+      cooked(start, { rating: 3 }),
+    )
+  const tried = (document, place, basis) =>
+    triesOf(document, storyOf(document, idOf(document, 1), document.revisions[0].ingredients[place].id), { basis })
+  const levels = ({ levels }) => levels.map(({ value, revisions }) => [spellValue(value), spanRevisions(revisions)])
+  const grams =
+    (...amounts) =>
+    ({ ingredients }) => ({ ingredients: ingredients.map((row, at) => ({ ...row, quantity: amounts[at] })) })
+
+  test('a batch that was rounded to the gram is no other try', () => {
+    const document = rated(bread(), [grams(167, 117, 3), 5], [grams(500, 353, 10), 2])
+    expect(levels(tried(document, 1, 'percent'))).toEqual([
+      ['70%', 'r1–r2'],
+      ['70.6%', 'r3'],
+    ])
+  })
+
+  test('are for one of what the recipe makes, in one unit, and leave out another yield', () => {
+    const cookies = bread({ servings: 20, yieldUnit: 'cookies' })
+    const document = rated(cookies, [salt(2, 'oz'), 4], [() => ({ servings: 2, yieldUnit: 'trays' }), null])
+    const tries = tried(document, 2, 'serving')
+    expect(verdictOf(tries)).toBe('2.83 g per cookie rated best: 4 of 5 stars')
+    expect(spanRevisions(tries.unknown)).toBe('r3')
+  })
+})
+
+test('a change and a step’s number follow the chosen units', () => {
+  const pour =
+    text =>
+    ({ steps }) => ({ steps: [{ ...steps[0], text }] })
+  const document = historyOf([flour(1200)], [pour('Pour in 400 ml milk.')])
+  const { id, ingredients, steps } = document.revisions[2]
+  const us = { units: 'us' }
+  const [chapter] = storyOf(document, id, ingredients[0].id).chapters
+  expect(remarksOn('ingredients', chapter, us)).toEqual(['≈ 1 lb 1½ oz→≈ 2 lb 10 oz'])
+  const { levels } = triesOf(document, storyOf(document, id, steps[0].id, '8'))
+  expect(spellValue(levels[0].value, us)).toBe('≈ 1⅔ cups (400 ml)')
 })

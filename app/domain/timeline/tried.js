@@ -1,14 +1,11 @@
-import { baseNameOf } from '../describe/index.js'
+import { baseNameOf, portionOf } from '../describe/index.js'
 import { ancestryOf, bestFirst, bestOf, cooksOf, homeLineOf } from '../history/index.js'
-import { baseTotal, isFlour, PERCENT, REFERENCE_UNITS } from '../quantity/index.js'
+import { baseTotal, isFlour, OTHER_BATCH, PERCENT, REFERENCE_UNITS } from '../quantity/index.js'
 import { fold, isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
 import { joinTallies } from './story.js'
-import { baseRowsIn, showValue, valueIn } from './values.js'
+import { alignShares, baseRowsIn, showValue, valueIn } from './values.js'
 import { findIn } from './variables.js'
-
-// A little more flour is a change to the recipe. This much more is a larger batch.
-const OTHER_BATCH = 1.25
 
 /** Whether these revisions were written for batches of different sizes. */
 export function mixesBatches(document, revisions, region) {
@@ -91,19 +88,34 @@ export function baseNameIn(document, revision) {
  * - `levels`: `{ value, revisions, cooks, isElsewhere }` for each different value, best rated first. Leaving an
  *   ingredient out is one of them, with a null value. `best` has more than one if they tie.
  * - `unknown`: the revisions that say nothing of it, such as those without servings, or with the step in other words.
- * - `names`: all that an ingredient was called.
+ * - `names`: all that an ingredient was called. `portion` is one of what the recipe makes: "serving", "cookie".
  */
 export function triesOf(document, { variable, revision: shown }, options = {}) {
   const way = wayThrough(document, shown)
+  const portion = portionOf(shown)
+  const valueOf = revision => {
+    const value = valueIn(document, variable, revision, options)
+    // A muffin's share says nothing of a loaf's.
+    const isOtherPortion = options.basis === 'serving' && value?.amount && fold(portionOf(revision)) !== fold(portion)
+    return isOtherPortion ? { row: value.row, place: value.place, key: null } : value
+  }
   const all = document.revisions.map(revision => ({
     revision,
-    value: valueIn(document, variable, revision, options),
+    value: valueOf(revision),
     cooks: cooksOf(document, revision.id),
     isElsewhere: !way.has(revision.id),
   }))
   const charted = all.filter(({ value }) => value?.axis !== undefined)
   const lead = charted.find(({ revision }) => revision === shown) ?? charted.at(-1)
   for (const point of charted) point.isDrawn = point.value.axis === lead.value.axis
+  if (lead?.value.amount && ['serving', 'percent'].includes(options.basis)) {
+    const aligned = alignShares(
+      charted.map(({ value }) => value),
+      lead.value,
+      options.region,
+    )
+    for (const point of charted) point.value = aligned(point.value)
+  }
   const isKnown = ({ value }) => (value ? value.key !== null : variable.kind === 'ingredient')
   const levels = levelsOf(all.filter(isKnown))
   return {
@@ -113,6 +125,7 @@ export function triesOf(document, { variable, revision: shown }, options = {}) {
     unknown: all.filter(point => !isKnown(point)).map(({ revision }) => revision),
     names: [...new Set(all.flatMap(({ value }) => value?.row.name ?? []))].filter(isNewName),
     basis: options.basis,
+    portion,
     baseName: options.basis === 'percent' && lead ? baseNameIn(document, lead.revision) : '',
   }
 }
@@ -126,12 +139,16 @@ export function spellValue(value, options) {
 const MOST_TIED = 3
 
 /** What the ratings say of `triesOf`: "8 g rated best: 4.7 of 5 stars". */
-export function verdictOf({ levels, best, basis, baseName }, options) {
+export function verdictOf({ levels, best, basis, portion, baseName }, options) {
   if (!best.length) return 'Not rated yet'
   const stars = `${Number(best[0].cooks.average.toFixed(1))} of 5 stars`
   const values = best.flatMap(({ value }) => value ?? [])
   const last = values.findLast(({ axis }) => axis !== undefined)
-  const per = { serving: ' a serving', percent: ` of the ${isolate(baseName)}` }[basis] ?? ''
+  const per =
+    {
+      serving: portion === 'serving' ? ' a serving' : ` per ${isolate(portion)}`,
+      percent: ` of the ${isolate(baseName)}`,
+    }[basis] ?? ''
   // A bare count needs its noun: "6 carrots".
   const noun = last?.axis === '' ? ` ${isolate(clip(last.row.name))}` : ''
   const spelled = values.map(value => spellValue(value, options) + (value === last ? noun + per : ''))

@@ -1,5 +1,5 @@
 import { compareRevisions } from '../../compare/index.js'
-import { cooksOf, lineOf, revisionLabel, revisionOf, summaryOf, tastingsOf } from '../../history/index.js'
+import { cooksOf, lineOf, revisionLabel, revisionOf, summaryOf, tastingsOf, titleAt } from '../../history/index.js'
 import { hasAmountInName } from '../../quantity/index.js'
 import { formatDate, isRightToLeft } from '../../text/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -45,7 +45,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   if (!(scale > 0 && Number.isFinite(scale))) throw new Error('The scale is not a number above 0.')
 
   const { show } = layout
-  const revision = { ...written, title: written.title ?? document.title, tags: written.tags ?? document.tags }
+  const revision = { ...written, title: titleAt(document, written), tags: written.tags ?? document.tags }
   const voices = voicesOf(layout.typeface)
   const changes = show.changes ? changesSinceParent(document, revision) : null
   const source = { revision, show, options: { scale, units, locale, region, decimalMark }, voices, changes }
