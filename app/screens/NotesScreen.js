@@ -18,12 +18,12 @@ import { layout } from '../style/layout'
 export default function NotesScreen({ route: { params } }) {
   return (
     <RecipeLoader recipeId={params.recipeId}>
-      {document => <Notes document={document} sessionId={params.sessionId} />}
+      {document => <Notes document={document} sessionId={params.sessionId} shownId={params.revisionId} />}
     </RecipeLoader>
   )
 }
 
-function Notes({ document, sessionId }) {
+function Notes({ document, sessionId, shownId }) {
   const { notes, ownership } = useStore()
   const navigation = useNavigation()
   const [isLogging, setLogging] = useState(false)
@@ -63,7 +63,7 @@ function Notes({ document, sessionId }) {
         <TheirCook key={sessionId} document={document} session={session} onLeave={close} />
       </Sheet>
       <Sheet visible={isLogging} title='Log a past cook' onClose={() => setLogging(false)}>
-        <CookFactsForm document={document} action='Log cook' onSubmit={log} />
+        <CookFactsForm document={document} shownId={shownId} action='Log cook' onSubmit={log} />
       </Sheet>
     </Screen>
   )

@@ -5,7 +5,7 @@ import Screen from '../components/core/Screen'
 import PickedRevisions from '../components/history/PickedRevisions'
 import TimelineList from '../components/history/TimelineList'
 import TimelineTools from '../components/history/TimelineTools'
-import { bestRevisionsOf, homeLineOf, linesOf, revisionOf } from '../domain/history'
+import { bestRevisionsOf, linesOf, revisionOf } from '../domain/history'
 import { countOf } from '../domain/text'
 import { layOutTimeline, searchTimeline } from '../domain/timeline'
 
@@ -18,23 +18,20 @@ function Timeline({ document }) {
   const [lineId, setLineId] = useState(undefined)
   const [pickedIds, setPickedIds] = useState([])
   const pick = useCallback(id => setPickedIds(ids => togglePick(ids, id)), [])
-  const { entries, laneCount } = useMemo(() => layOutTimeline(document), [document])
   const line = linesOf(document).find(({ id }) => id === lineId)
-  const inLine = useMemo(
-    () => (line ? entries.filter(({ revision }) => homeLineOf(document, revision.id) === line) : entries),
-    [document, entries, line],
-  )
+  const { entries, laneCount } = useMemo(() => layOutTimeline(document, line), [document, line])
+  const total = document.revisions.length
   const best = useMemo(
-    () => bestRevisionsOf(document, inLine.map(({ revision }) => revision).reverse()),
-    [document, inLine],
+    () => bestRevisionsOf(document, entries.map(({ revision }) => revision).reverse()),
+    [document, entries],
   )
   const found = useMemo(
-    () => searchTimeline(document, inLine, { query, cookedOnly, among: bestOnly && best }),
-    [document, inLine, query, cookedOnly, bestOnly, best],
+    () => searchTimeline(document, entries, { query, cookedOnly, among: bestOnly && best }),
+    [document, entries, query, cookedOnly, bestOnly, best],
   )
   const isWhole = found.length === entries.length
   const picked = pickedIds.map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
-  const count = `${isWhole ? '' : `${found.length} of `}${countOf(entries.length, 'revision')}`
+  const count = `${found.length === total ? '' : `${found.length} of `}${countOf(total, 'revision')}`
   return (
     <Screen
       title='Timeline'
@@ -43,7 +40,7 @@ function Timeline({ document }) {
         picked.length > 0 && <PickedRevisions document={document} picked={picked} onClear={() => setPickedIds([])} />
       }
     >
-      {entries.length > 1 && (
+      {total > 1 && (
         <TimelineTools
           document={document}
           best={best}

@@ -18,7 +18,7 @@ export const ROUTES = {
   BookPrint: { path: 'book/:bookId/print' },
   Cook: { path: 'recipe/:recipeId/cook' },
   Changes: { path: 'recipe/:recipeId/changes/:sessionId' },
-  Notes: { path: 'recipe/:recipeId/notes/:sessionId?' },
+  Notes: { path: 'recipe/:recipeId/notes/:sessionId?', query: ['revisionId'] },
   Settings: { path: 'settings' },
   About: { path: 'about' },
   Editor: { path: 'edit/:recipeId?', query: ['parentRevisionId', 'sessionId', 'draftId'], holdsWork: true },

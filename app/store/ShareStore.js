@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex'
 
 import { fitsImportLimit, safeFileName, writeDocument } from '../domain/document'
-import { revisionLabel } from '../domain/history'
+import { homeLineOf, revisionLabel, titleAt } from '../domain/history'
 import { layOutPrint } from '../domain/print'
 import { importProblemOf, sign, withoutNotes } from '../domain/share'
 import { loadReaders } from '../services/readers'
@@ -23,12 +23,19 @@ export class ShareStore {
   }
 
   /** Sends one revision as text, as the Recipe screen shows it. */
-  shareText({ id }, revision) {
-    const options = { scale: this.batches.scaleOf(id), units: this.settings.unitDisplay, region: this.device.region }
-    const name = safeFileName(revision.title, 'txt', revisionLabel(revision))
+  shareText(document, revision) {
+    const variant = homeLineOf(document, revision.id).name
+    const title = titleAt(document, revision) + (variant && ` (${variant})`)
+    const options = {
+      scale: this.batches.scaleOf(document.id),
+      units: this.settings.unitDisplay,
+      region: this.device.region,
+    }
+    const name = safeFileName(title, 'txt', revisionLabel(revision))
     return this.once(async () => {
       const { writeBatchText } = await loadReaders()
-      if (!(await this.sharing.shareText(writeBatchText(revision, options), name))) this.ui.fail(UNAVAILABLE)
+      if (!(await this.sharing.shareText(writeBatchText({ ...revision, title }, options), name)))
+        this.ui.fail(UNAVAILABLE)
     })
   }
 

@@ -8,12 +8,20 @@ export class UiStore {
   questions = []
   sheetIds = []
   asked = 0
+  /** What was typed in sheets that closed unsaved, for `useKeptTyping`. */
+  typing = new Map()
   said = 0
 
   constructor() {
     makeAutoObservable(
       this,
-      { message: observableRef, lasting: observableRef, questions: observableRef, sheetIds: observableRef },
+      {
+        message: observableRef,
+        lasting: observableRef,
+        questions: observableRef,
+        sheetIds: observableRef,
+        typing: false,
+      },
       { autoBind: true },
     )
   }

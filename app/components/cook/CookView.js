@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { yieldText, yieldUnitOf } from '../../domain/content'
 import { lastTimeOf } from '../../domain/cooking'
-import { revisionLabel, revisionOf, titleAt } from '../../domain/history'
+import { labelInLine, revisionOf, titleAt } from '../../domain/history'
 import { formatFactor } from '../../domain/quantity'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -35,7 +35,7 @@ export default observer(function CookView({ document, session }) {
   useBackButton(useIsFocused() && isChanging && stopChanging)
 
   const subtitle = [
-    `Cooking ${revisionLabel(revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`,
+    `Cooking ${labelInLine(document, revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`,
     yieldUnitOf(revision) && yieldText(revision, { scale, decimalMark }),
   ]
   const changeButton = (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { openSessionOf } from '../../domain/cooking'
-import { revisionLabel, revisionOf } from '../../domain/history'
+import { homeLineOf, revisionLabel, revisionOf } from '../../domain/history'
 import { formatDateTime } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
@@ -16,7 +16,8 @@ export default function UnderWay({ document }) {
   const session = openSessionOf(document)
   if (!session) return null
   const title = `Cooking ${revisionLabel(revisionOf(document, session.revisionId))} now`
-  const since = `Since ${formatDateTime(session.startedAt, services.device.locale)}`
+  const started = `Since ${formatDateTime(session.startedAt, services.device.locale)}`
+  const since = [started, homeLineOf(document, session.revisionId).name].filter(Boolean).join(' · ')
   return (
     <Touchable
       label={`${title}. ${since}`}
@@ -28,7 +29,7 @@ export default function UnderWay({ document }) {
         <Text variant='strong' tone='accent'>
           {title}
         </Text>
-        <Text variant='caption' tone='muted'>
+        <Text variant='caption' tone='muted' numberOfLines={2}>
           {since}
         </Text>
       </View>

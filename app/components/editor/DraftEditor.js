@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain/history'
+import { labelInLine } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -26,7 +26,7 @@ export default observer(function DraftEditor({ draft }) {
   return (
     <Screen
       title={parent ? 'Edit recipe' : 'New recipe'}
-      subtitle={parent && `From ${revisionLabel(parent)}`}
+      subtitle={parent && `From ${labelInLine(draft.document, parent)}`}
       actions={
         <>
           <PasteSheet draft={draft}>{button => <IconButton icon='content-paste' {...button} />}</PasteSheet>

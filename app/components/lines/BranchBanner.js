@@ -56,6 +56,7 @@ export default observer(function BranchBanner({ document, revision }) {
       {leaving && (
         <VariantNameSheet
           visible
+          about={leaving.id}
           title={`Keep ${revisionLabel(leaving)} as a variant`}
           message={`It goes on under its own name, beside ${revisionLabel(leaving === other ? revision : other)}.`}
           action='Keep as a variant'

@@ -35,6 +35,7 @@ function VariantMenu({ document, line }) {
       />
       <VariantNameSheet
         visible={sheet === 'rename'}
+        about={line.id}
         title='Rename the variant'
         action='Rename'
         initialName={line.name}
@@ -44,6 +45,7 @@ function VariantMenu({ document, line }) {
       />
       <VariantNameSheet
         visible={sheet === 'main'}
+        about={line.id}
         title='Make it the main recipe'
         message={`The recipe will open on “${line.name}”, as a new revision. All the others stay in the history.`}
         option='Keep today’s main recipe as a variant'

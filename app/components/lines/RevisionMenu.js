@@ -17,21 +17,25 @@ import Field from '../core/Field'
 import Sheet from '../core/Sheet'
 import SubmittingField from '../editor/SubmittingField'
 import RecipeMenu from '../library/RecipeMenu'
-import { useSubmit } from './useSubmit'
+import { useSheetForm } from './useSheetForm'
 import VariantNameSheet from './VariantNameSheet'
 
 const tooLong = (text, limit) => ([...text.trim()].length > limit ? `This can have up to ${limit} characters.` : null)
 
+const problemsIn = ({ name = '', summary = '' }) => ({
+  name: tooLong(name, MARK_LIMITS.name),
+  summary: tooLong(summary, LIMITS.changeSummary),
+})
+
 function LabelForm({ document, revision, onClose }) {
   const { history } = useStore()
-  // Only what was typed in is saved, so that the other field can't undo what a merge brings meanwhile.
-  const [typed, setTyped] = useState({})
-  const problems = {
-    name: tooLong(typed.name ?? '', MARK_LIMITS.name),
-    summary: tooLong(typed.summary ?? '', LIMITS.changeSummary),
-  }
-  const save = () => history.relabel(document, revision, typed)
-  const { submit, isSaving } = useSubmit(problems.name || problems.summary, save, onClose)
+  const { typed, type, submit, isSaving } = useSheetForm(`labels/${revision.id}`, {
+    problemOf: fields => Object.values(problemsIn(fields)).find(Boolean),
+    // Only what was typed in is saved, so that the other field can't undo what a merge brings meanwhile.
+    save: fields => history.relabel(document, revision, fields),
+    close: onClose,
+  })
+  const problems = problemsIn(typed)
   return (
     <>
       <Field
@@ -41,7 +45,7 @@ function LabelForm({ document, revision, onClose }) {
         error={problems.name}
         returnKeyType='done'
         submitBehavior='submit'
-        onChangeText={name => setTyped({ ...typed, name })}
+        onChangeText={name => type({ name })}
         onSubmitEditing={submit}
       />
       <SubmittingField
@@ -55,7 +59,7 @@ function LabelForm({ document, revision, onClose }) {
             : 'A corrected summary shows as edited.'
         }
         enterKeyHint='done'
-        onChangeText={summary => setTyped({ ...typed, summary })}
+        onChangeText={summary => type({ summary })}
         onSubmitEditing={submit}
       />
       <Button title='Save' variant='primary' busy={isSaving} onPress={submit} />
@@ -92,6 +96,7 @@ export default function RevisionMenu({ document, revision }) {
       </Sheet>
       <VariantNameSheet
         visible={sheet === 'variant'}
+        about={revision.id}
         title='Start a variant'
         message={`It starts as ${label} and has revisions of its own. The main recipe stays as it is.`}
         action='Start the variant'

@@ -1,32 +1,32 @@
-import { useState } from 'react'
-
 import Button from '../core/Button'
 import Field from '../core/Field'
 import Sheet from '../core/Sheet'
 import SwitchRow from '../core/SwitchRow'
 import Text from '../core/Text'
-import { useSubmit } from './useSubmit'
+import { useSheetForm } from './useSheetForm'
 
-function NameForm({ message, option, action, initialName = '', check, onSave, onClose }) {
-  const [name, setName] = useState(initialName)
-  const [isWanted, setWanted] = useState(true)
-  const problem = isWanted ? check(name) : null
-  const { submit, isSaving, wasTried } = useSubmit(problem, () => onSave(isWanted ? name : undefined), onClose)
+function NameForm({ about, message, option, action, initialName = '', check, onSave, onClose }) {
+  const nameIn = ({ name = initialName, isWanted = true }) => (isWanted ? name : undefined)
+  const problemOf = fields => (nameIn(fields) === undefined ? null : check(nameIn(fields)))
+  const form = { problemOf, save: fields => onSave(nameIn(fields)), close: onClose }
+  const { typed, type, submit, isSaving, wasTried } = useSheetForm(`${action}/${about}`, form)
+  const name = nameIn(typed)
+  const isWanted = name !== undefined
   return (
     <>
       {message && <Text>{message}</Text>}
-      {option && <SwitchRow label={option} value={isWanted} onChange={setWanted} />}
+      {option && <SwitchRow label={option} value={isWanted} onChange={isOn => type({ isWanted: isOn })} />}
       {isWanted && (
         <Field
           label='Variant name'
           placeholder='Such as “Gluten-free”'
           value={name}
-          error={wasTried ? problem : null}
+          error={wasTried ? problemOf(typed) : null}
           autoFocus={!option}
           selectTextOnFocus
           returnKeyType='done'
           submitBehavior='submit'
-          onChangeText={setName}
+          onChangeText={text => type({ name: text })}
           onSubmitEditing={submit}
         />
       )}
@@ -37,7 +37,7 @@ function NameForm({ message, option, action, initialName = '', check, onSave, on
 
 /**
  * Asks for a variant's name, which `check` gives a problem or null for. With an `option`, a switch of that label lets
- * the cook do without. It stays open unless `onSave` resolves to true.
+ * the cook do without. It stays open unless `onSave` resolves to true. `about` is the id of what it acts on.
  */
 export default function VariantNameSheet({ visible, title, ...props }) {
   return (

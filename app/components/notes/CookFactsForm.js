@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { readDay } from '../../domain/cooking'
-import { cookedAt, isCurrent, revisionOf, revisionTitle, scaleOf, summaryOf } from '../../domain/history'
+import { cookedAt, isCurrent, labelInLine, revisionName, revisionOf, scaleOf, summaryOf } from '../../domain/history'
 import { dayOf } from '../../domain/text'
 import { space } from '../../style/tokens'
 import BatchButton from '../batch/BatchButton'
@@ -13,16 +13,20 @@ import Select from '../core/Select'
 import Text from '../core/Text'
 
 function optionOf(document, revision) {
-  const parts = [revisionTitle(document, revision), isCurrent(document, revision.id) && 'current']
+  const parts = [
+    labelInLine(document, revision),
+    revisionName(document, revision),
+    isCurrent(document, revision.id) && 'current',
+  ]
   return { value: revision.id, label: [...parts, summaryOf(document, revision)].filter(Boolean).join(' · ') }
 }
 
-/** When a cook was, of which revision and how much. Without a `session`, it starts on today and the current revision. */
-export default function CookFactsForm({ document, session, action, onSubmit }) {
+/** When a cook was, of which revision and how much. Without a `session`, it starts on today and on `shownId`. */
+export default function CookFactsForm({ document, session, shownId, action, onSubmit }) {
   const { now } = useStore().services
   const [first] = useState(() => ({
     at: session ? cookedAt(session) : now().toISOString(),
-    revisionId: session?.revisionId ?? document.currentRevisionId,
+    revisionId: session?.revisionId ?? revisionOf(document, shownId)?.id ?? document.currentRevisionId,
     scale: session ? scaleOf(session) : 1,
   }))
   const [day, setDay] = useState(dayOf(first.at))

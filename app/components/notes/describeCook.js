@@ -1,4 +1,4 @@
-import { cookedAt, cooksOf, revisionLabel, revisionOf, scaleOf } from '../../domain/history'
+import { cookedAt, cooksOf, labelInLine, revisionOf, scaleOf } from '../../domain/history'
 import { formatFactor } from '../../domain/quantity'
 import { formatDate, formatDateTime } from '../../domain/text'
 import { spanRevisions } from '../../domain/timeline'
@@ -13,7 +13,7 @@ export function describeCook(document, session, device) {
   const isTimed = session.startedAt !== session.finishedAt && !session.firstFinishedAt
   return [
     (isTimed ? formatDateTime : formatDate)(cookedAt(session), device.locale),
-    revisionLabel(revisionOf(document, session.revisionId)),
+    labelInLine(document, revisionOf(document, session.revisionId)),
     describeBatch(session, device),
     session.authorLabel,
   ].filter(Boolean)

@@ -2,7 +2,7 @@ import { compareRevisions } from '../compare/index.js'
 import { LISTS } from '../content/index.js'
 import { mainTextOf } from '../describe/index.js'
 import { isYours } from '../document/index.js'
-import { revisionOf } from '../history/index.js'
+import { homeLineOf, revisionOf } from '../history/index.js'
 import { formatAmount, showAmount } from '../quantity/index.js'
 import { clip, diffText, readableWords } from '../words/index.js'
 import { writtenRow } from './changes.js'
@@ -14,11 +14,14 @@ const LONGEST_QUOTE = 60
 const quote = text => `“${clip(text.trim(), LONGEST_QUOTE)}”`
 
 /**
- * Your latest finished cook, as `{ session, revision, earlier, dropped }`, or null. `earlier[list]` maps the id of each
- * row that is different in `now` to what it was, or to null if it is new. `dropped` names the rows that have gone.
+ * Your latest finished cook in the line of `now`, or else in any, as `{ session, revision, earlier, dropped }`; or null.
+ * `earlier[list]` maps the id of each row that is different in `now` to what it was, or to null if it is new. `dropped`
+ * names the rows that have gone.
  */
 export function lastTimeOf(document, now) {
-  const session = finishedSessionsOf(document).find(({ id }) => isYours(document, id))
+  const yours = finishedSessionsOf(document).filter(({ id }) => isYours(document, id))
+  const line = homeLineOf(document, now.id)
+  const session = yours.find(({ revisionId }) => homeLineOf(document, revisionId) === line) ?? yours[0]
   if (!session) return null
   const revision = revisionOf(document, session.revisionId)
   const comparison = compareRevisions(revision, now)

@@ -26,6 +26,7 @@ export {
 export {
   homeLineOf,
   isCurrent,
+  labelInLine,
   lineName,
   lineOf,
   linesOf,

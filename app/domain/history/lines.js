@@ -1,6 +1,7 @@
 import { isId, markOf, marksOf } from '../marks/index.js'
+import { fold } from '../text/index.js'
 import { ancestryOf, headsOf, parentIdsOf } from './ancestry.js'
-import { revisionOf, titleAt } from './lookup.js'
+import { revisionLabel, revisionOf, titleAt } from './lookup.js'
 import { byCreation } from './order.js'
 
 // Another app may have kept something else under that name.
@@ -48,6 +49,22 @@ function describeLine(document, id, revisions) {
   return { id, kind, name, isPutAway, revisions, heads, current, keepers: [] }
 }
 
+/** Two cooks can each choose one name, and a variant can come back to find its own taken. The later is "Rye 2". */
+function numberNamesakes(lines) {
+  const offered = lines.filter(({ kind, isPutAway }) => kind !== 'try' && !isPutAway)
+  const taken = new Set(offered.map(line => fold(lineName(line))))
+  const nextNumbers = new Map()
+  for (const line of offered) {
+    const given = fold(lineName(line))
+    let number = nextNumbers.get(given)
+    if (number) {
+      while (taken.has(`${given} ${number}`)) number++
+      line.name += ` ${number}`
+    }
+    nextNumbers.set(given, (number ?? 1) + 1)
+  }
+}
+
 function indexLines(document) {
   const groups = groupByLine(document, marksOf(document, 'line'))
   const [main, ...others] = [...groups].map(([id, revisions]) => describeLine(document, id, revisions))
@@ -64,7 +81,9 @@ function indexLines(document) {
   const startOf = line => line.revisions.reduce((a, b) => (byCreation(a, b) < 0 ? a : b))
   const starts = new Map(others.map(line => [line, startOf(line)]))
   others.sort((a, b) => byCreation(starts.get(a), starts.get(b)))
-  return { main, all: [main, ...others], own, homes }
+  const all = [main, ...others]
+  numberNamesakes(all)
+  return { main, all, own, homes }
 }
 
 const indexes = new WeakMap()
@@ -95,6 +114,10 @@ export const homeLineOf = (document, revisionId) => indexOf(document).homes.get(
 export const isCurrent = (document, revisionId) => homeLineOf(document, revisionId).current.id === revisionId
 
 export const lineName = ({ kind, name }) => ({ main: 'Main recipe', try: 'One-off try', variant: name })[kind]
+
+/** "r5", or "r5 · Seeded" for a revision of a variant or a try of one. */
+export const labelInLine = (document, revision) =>
+  [revisionLabel(revision), homeLineOf(document, revision.id).name].filter(Boolean).join(' · ')
 
 /** The document with this revision as its current one, which gives the recipe its title and tags. */
 export const withCurrent = (document, { id, title, tags = document.tags }) => ({

@@ -4,6 +4,7 @@ import { caseCount } from '../../../test/builders/generate.js'
 import { salt, twoBranches } from '../../../test/builders/histories.js'
 import { bread, cooked, newId, revise, setIngredient, stamp } from '../../../test/builders/index.js'
 import { canCombine, combineRevisions, mainChangesFor, openBranchesOf } from '../combine/index.js'
+import { lastTimeOf } from '../cooking/index.js'
 import { readDocument, writeDocument } from '../document/index.js'
 import { planSave, saveDraft } from '../draft/index.js'
 import {
@@ -31,7 +32,8 @@ import {
   variantsOf,
 } from '../history/index.js'
 import { searchHits, searchRecipes, sortRecipes, summarizeDocument } from '../library/index.js'
-import { copyDocument, mergeDocuments } from '../merge/index.js'
+import { copyDocument, mergeDocuments, previewMerge } from '../merge/index.js'
+import { layOutTimeline } from '../timeline/index.js'
 
 const last = document => document.revisions.at(-1)
 const numbers = revisions => revisions.map(({ number }) => number)
@@ -116,6 +118,42 @@ describe('a variant or a one-off try', () => {
   test('doesn’t take "best" from the revision that it starts as', () => {
     const start = cooked(bread(), { rating: 5 })
     expect(numbers(bestRevisionsOf(startVariant(start, start.currentRevisionId, 'Rye', stamp())))).toEqual([1])
+  })
+
+  test('is told from one of the same name, alike on both devices', () => {
+    const start = bread()
+    const named = (document, name) => startVariant(document, start.currentRevisionId, name, stamp())
+    const namesIn = document => variantsOf(document).map(({ name }) => name)
+    const [first, second] = [named(named(start, 'Rye'), 'Rye 2'), named(start, 'rye')]
+    for (const end of [merged(first, second), merged(second, first)]) {
+      expect(namesIn(end)).toEqual(['Rye', 'Rye 2', 'rye 3'])
+    }
+    expect(previewMerge(second, mergeDocuments(second, first)).changes).toContainEqual({
+      text: 'Your variant “rye” will show as “rye 3”',
+    })
+    const { id } = variantOf(second)
+    expect(namesIn(bringBack(named(putAway(second, id, stamp()), 'Rye'), id, stamp()))).toEqual(['rye', 'Rye 2'])
+  })
+
+  test('is cooked against its own last cook, or else the latest of any', () => {
+    const onMain = cooked(withVariant())
+    const [main, , wet] = onMain.revisions
+    expect(lastTimeOf(onMain, wet).revision).toBe(main)
+    const both = cooked(cooked(onMain, { revisionId: wet.id }))
+    expect([main, wet].map(revision => lastTimeOf(both, revision).revision)).toEqual([main, wet])
+  })
+
+  test('has a graph of its own in the timeline, with no lane that leads out of it', () => {
+    const varied = withVariant()
+    const document = tried(withMainChanges(revise(varied, salt(8))), salt(5), last(varied))
+    const { entries, laneCount } = layOutTimeline(document, variantOf(document))
+    expect(entries.map(({ revision, lane, on }) => [revision.number, lane, on])).toEqual([
+      [6, 1, [1]],
+      [5, 0, [0]],
+      [3, 0, [0]],
+      [2, 0, []],
+    ])
+    expect(laneCount).toBe(2)
   })
 
   test('stays put away until someone goes on with it', () => {

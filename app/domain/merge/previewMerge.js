@@ -9,6 +9,7 @@ import {
   revisionTitle,
   scaleOf,
   tastingsOf,
+  variantsOf,
 } from '../history/index.js'
 import { changedMarks } from '../marks/index.js'
 import { formatFactor } from '../quantity/index.js'
@@ -43,7 +44,7 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
   const line = lines.get(on)
   if (kind === 'variantName' && line) {
     if (!after) return `“${before}” is no longer a variant`
-    return before ? `The variant “${before}” is renamed “${after}”` : `New variant “${after}”`
+    return before ? `The variant “${before}” is renamed “${after}”` : `New variant “${line.name}”`
   }
   if (kind === 'putAway' && line) return `“${line.name}” is ${line.isPutAway ? 'put away' : 'in use again'}`
   if (kind === 'flour') {
@@ -69,6 +70,14 @@ function signatures(local, document) {
   }))
 }
 
+/** The variants of this device that take a number, since one of the same name arrives that was started before. */
+function numbered(local, lines, changedMarks) {
+  const renamedIds = new Set(changedMarks.map(({ kind, on }) => kind === 'variantName' && on))
+  return variantsOf(local)
+    .filter(({ id, name }) => lines.has(id) && !renamedIds.has(id) && lines.get(id).name !== name)
+    .map(({ id, name }) => ({ text: `Your variant “${name}” will show as “${lines.get(id).name}”` }))
+}
+
 function recipeChanges(local, { document, changedMarks }) {
   let rows
   const names = {
@@ -81,6 +90,7 @@ function recipeChanges(local, { document, changedMarks }) {
   const renamed = local.title !== document.title ? [{ text: `The recipe is renamed “${document.title}”` }] : []
   return [
     ...renamed,
+    ...numbered(local, names.lines, changedMarks),
     ...signatures(local, document),
     ...changedMarks.map(mark => ({ text: wordMark(document, mark, names), by: mark.authorLabel })),
   ]

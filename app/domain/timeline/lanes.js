@@ -1,10 +1,10 @@
-import { revisionOf } from '../history/index.js'
+import { homeLineOf, revisionOf } from '../history/index.js'
 
 // More wouldn't fit beside the entries, so further branches share the last lane.
 const SHARED_LANE = 5
 
-function trunkOf(document) {
-  const ids = new Set([document.currentRevisionId])
+function trunkOf(document, currentId) {
+  const ids = new Set([currentId])
   for (const id of ids) if (id) ids.add(revisionOf(document, id).parentRevisionId)
   return ids
 }
@@ -12,10 +12,12 @@ function trunkOf(document) {
 /**
  * The history as a graph, newest first. Each entry has its `revision`, the `lane` of its dot, the lanes that come
  * `down` into the dot from its children, those that go `on` from it to its parents, and those `passing` by.
- * Lane 0 is kept for the current revision and the revisions it was edited from.
+ * Lane 0 is kept for the current revision and the revisions it was edited from. With a `line`, the graph is of that
+ * one and its one-off tries alone.
  */
-export function layOutTimeline(document) {
-  const trunk = trunkOf(document)
+export function layOutTimeline(document, line) {
+  const trunk = trunkOf(document, line?.current.id ?? document.currentRevisionId)
+  const isShown = id => Boolean(id) && (!line || homeLineOf(document, id) === line)
   // The ids of the revisions that each lane is running to. Only the shared lane holds more than one.
   const lanes = Array.from({ length: SHARED_LANE + 1 }, () => new Set())
   const lanesWhere = test => [...lanes.keys()].filter(lane => test(lanes[lane]))
@@ -33,11 +35,14 @@ export function layOutTimeline(document) {
     for (const ended of down) lanes[ended].delete(id)
     const passing = lanesWhere(ids => ids.size)
     const on = new Set()
-    if (parentId) on.add(runTo(parentId, lane && (laneTo(parentId) ?? lane)))
-    if (mergedId) on.add(runTo(mergedId, laneTo(mergedId) ?? freeLane()))
+    if (isShown(parentId)) on.add(runTo(parentId, lane && (laneTo(parentId) ?? lane)))
+    if (isShown(mergedId)) on.add(runTo(mergedId, laneTo(mergedId) ?? freeLane()))
     return { revision, lane, down, passing, on: [...on] }
   }
 
-  const entries = [...document.revisions].reverse().map(place)
+  const entries = document.revisions
+    .filter(({ id }) => isShown(id))
+    .reverse()
+    .map(place)
   return { entries, laneCount: entries.reduce((most, { lane, on }) => Math.max(most, lane, ...on), 0) + 1 }
 }
