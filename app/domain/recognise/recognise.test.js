@@ -87,6 +87,11 @@ test('a match that could as well be another, or stands under another heading, is
   expect(sureness([row(1, 'onion')], [row(2, 'onion, diced'), row(3, 'onion, sliced')])).toEqual(['related'])
 })
 
+test.each([5, { id: 1 }, ['Dough']])('a step with another app’s %j as its group has no heading', group => {
+  const [left, right] = [step('Bake for 40 minutes.'), step('Bake for 45 minutes.')]
+  expect(placesOf('steps', [{ ...left, group }], [{ ...right, group: 'Oven' }])).toEqual([[0, 0, 'reworded']])
+})
+
 test('each of 500 reworded steps finds its own', () => {
   const lefts = Array.from({ length: 500 }, (_, at) => step(`Stir pot ${at} for ${at + 1000} seconds until thick.`))
   const rights = lefts.map(({ text }) => step(text.replace('thick', 'glossy'))).reverse()

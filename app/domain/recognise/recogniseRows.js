@@ -1,3 +1,4 @@
+import { headingOf } from '../content/index.js'
 import { fold } from '../text/index.js'
 import { compareProfiles, profileOf } from './kinship.js'
 
@@ -7,8 +8,8 @@ const COMMONEST = 30
 const CANDIDATES = 6
 const TOO_CLOSE = 0.04
 
-const headingOf = row => fold(row.group ?? '').trim()
-const amountOf = row => `${row.quantity} ${row.quantityMax} ${row.unit}`
+const placeOf = ({ heading }) => heading
+const amountOf = ({ row }) => `${row.quantity} ${row.quantityMax} ${row.unit}`
 
 function indexBy(profiles, keysOf) {
   const index = new Map()
@@ -21,14 +22,14 @@ function indexBy(profiles, keysOf) {
   return index
 }
 
-const noteOf = row => row.note
+const noteOf = ({ row }) => row.note
 
 // Rows with one name are told apart by all else that they share. A round that `guesses` then goes by their order.
 const EXACT_ROUNDS = [
-  { shared: [headingOf, amountOf, noteOf], guesses: true },
-  { shared: [headingOf, noteOf] },
-  { shared: [headingOf, amountOf] },
-  { shared: [headingOf], guesses: true },
+  { shared: [placeOf, amountOf, noteOf], guesses: true },
+  { shared: [placeOf, noteOf] },
+  { shared: [placeOf, amountOf] },
+  { shared: [placeOf], guesses: true },
   { shared: [amountOf] },
   { shared: [], guesses: true },
 ]
@@ -37,15 +38,14 @@ const unpaired = profiles => profiles.filter(profile => !profile.pair)
 
 function join(left, right, { kinship, score }, isInDoubt) {
   // The salt of the dough may not be the salt of the topping.
-  const [leftHeading, rightHeading] = [headingOf(left.row), headingOf(right.row)]
-  const isElsewhere = leftHeading && rightHeading && leftHeading !== rightHeading
+  const isElsewhere = left.heading && right.heading && left.heading !== right.heading
   const sureness = isInDoubt || isElsewhere ? 'related' : kinship
   left.pair = right.pair = { left: left.row, right: right.row, kinship: sureness, score }
 }
 
 function pairExactly(lefts, rights) {
   EXACT_ROUNDS.forEach(({ shared, guesses }, round) => {
-    const keyOf = ({ key, row }) => [key, ...shared.map(read => read(row))].join('\n')
+    const keyOf = profile => [profile.key, ...shared.map(read => read(profile))].join('\n')
     const [byLeft, byRight] = [lefts, rights].map(side => indexBy(unpaired(side), profile => [keyOf(profile)]))
     for (const [key, alike] of byLeft) {
       const others = byRight.get(key) ?? []
@@ -77,7 +77,7 @@ function pairNearly(list, lefts, rights) {
     .flatMap(left =>
       candidatesFor(cluesOf(list, left), index).map(right => {
         const found = compareProfiles(list, left, right)
-        const shares = [headingOf, amountOf].filter(read => read(left.row) === read(right.row)).length
+        const shares = [placeOf, amountOf].filter(read => read(left) === read(right)).length
         return { left, right, found, rank: found.score + 0.05 * shares }
       }),
     )
@@ -100,7 +100,8 @@ function pairNearly(list, lefts, rights) {
  */
 export function recogniseRows(list, leftRows, rightRows) {
   if (!leftRows.length || !rightRows.length) return []
-  const [lefts, rights] = [leftRows, rightRows].map(rows => rows.map(row => profileOf(list, row)))
+  const placed = row => ({ ...profileOf(list, row), heading: fold(headingOf(list, row)).trim() })
+  const [lefts, rights] = [leftRows, rightRows].map(rows => rows.map(placed))
   pairExactly(lefts, rights)
   pairNearly(list, unpaired(lefts), unpaired(rights))
   return rights.flatMap(({ pair }) => pair ?? [])

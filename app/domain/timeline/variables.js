@@ -11,8 +11,7 @@ const KINDS = { ingredients: 'ingredient', steps: 'step' }
 // A new row is looked for among this many of the rows that went last, and among those that read exactly like it.
 const RECENT = 20
 
-const textOf = row => row.name ?? row.text
-const keyOf = row => fold(textOf(row))
+const keyOf = (list, row) => fold(list === 'steps' ? row.text : row.name)
 
 function remember(cache, key, make) {
   if (!cache.has(key)) cache.set(key, make())
@@ -62,7 +61,7 @@ function followRows(revisions, list) {
     const dropped = parents.flatMap(({ id }) => layouts.get(id).inOrder).filter(variable => !places.has(variable))
     const strangers = unplaced()
     if (strangers.length) {
-      const namesakes = strangers.flatMap(row => byText.get(keyOf(row))?.slice(-RECENT) ?? [])
+      const namesakes = strangers.flatMap(row => byText.get(keyOf(list, row))?.slice(-RECENT) ?? [])
       const absent = [...new Set([...dropped, ...namesakes, ...gone.slice(-RECENT), ...variables.slice(-RECENT)])]
       const lefts = absent
         .filter(variable => !places.has(variable))
@@ -78,7 +77,7 @@ function followRows(revisions, list) {
         put(at, variables.at(-1))
       }
       remember(byId, row.id, () => []).push(inOrder[at])
-      remember(byText, keyOf(row), () => []).push(inOrder[at])
+      remember(byText, keyOf(list, row), () => []).push(inOrder[at])
     }
     gone.push(...dropped)
     return { inOrder, places }

@@ -138,3 +138,9 @@ describe('a number in a step', () => {
     ])
   })
 })
+
+test('a step that comes back is followed, whatever another app has put in its name and group', () => {
+  const foreign = () => ({ steps: [{ ...step('Bake.'), name: { de: 'Backen' }, group: 2 }] })
+  const document = edited(bread(foreign()), () => ({ steps: [] }), foreign)
+  expect(variablesOf(document, 'steps')).toHaveLength(1)
+})
