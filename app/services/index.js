@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 
-import { readDevice } from './device'
-import { haptics } from './haptics'
+import { haptics, readDevice } from './device'
 import { keepAwake } from './keepAwake'
 import { createKeyValue } from './keyValue'
 import { createNavigator } from './navigator'

@@ -1,12 +1,9 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { presetCopyName } from '../domain/print'
-import { countOf } from '../domain/text'
+import { countOf, dayOf } from '../domain/text'
 import { loadReaders } from '../services/readers'
 import { Job } from './Job'
-
-const dayOf = date =>
-  [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(part => String(part).padStart(2, '0')).join('-')
 
 /** Everything on this device as one zip, and the presets and settings out of one. */
 export class BackupStore {

@@ -40,7 +40,7 @@ export class OpenComparison {
   showsBetween = false
   currentKey = null
 
-  constructor({ compare, documents, drafts, services: { device, sharing }, stamp, ui }, document, pair) {
+  constructor({ compare, device, documents, drafts, sharing, stamp, ui }, document, pair) {
     this.document = document
     this.pair = pair
     this.written = compareRevisions(pair.left, pair.right)

@@ -11,6 +11,7 @@ import { HistoryStore } from './HistoryStore'
 import { ImportStore } from './ImportStore'
 import { LibraryStore } from './LibraryStore'
 import { NotesStore } from './NotesStore'
+import { OpenComparison } from './OpenComparison'
 import { OwnershipStore } from './OwnershipStore'
 import { PasteStore } from './PasteStore'
 import { PresetStore } from './PresetStore'
@@ -86,6 +87,13 @@ export class RootStore {
     const { library, navigator, printing, stored, ui } = this
     const { newId, recipes } = this.services
     return (this.madeBooks ??= new BookStore({ library, navigator, newId, printing, recipes, stored, ui }))
+  }
+
+  /** The state of one pair of revisions, for as long as Compare shows it. */
+  openComparison(document, pair) {
+    const { compare, documents, drafts, stamp, ui } = this
+    const { device, sharing } = this.services
+    return new OpenComparison({ compare, device, documents, drafts, sharing, stamp, ui }, document, pair)
   }
 
   /** All that runs before the first screen. */

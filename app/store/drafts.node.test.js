@@ -1,7 +1,6 @@
 import { bread, revise, setIngredient } from '../../test/builders'
 import { answering, failOnce, memoryDevice } from '../../test/memoryApp'
 import { currentRevision } from '../domain/history'
-import { OpenComparison } from './OpenComparison'
 
 const flourOf = draft => draft.form.ingredients[0].text('quantity')
 const typeFlour = (draft, text) => draft.form.type(draft.form.ingredients[0], 'quantity', text)
@@ -137,7 +136,7 @@ describe('one recipe', () => {
     typeFlour(kept, '520')
     await keep(root, kept)
     const [left, right] = recipe.revisions
-    const compare = () => new OpenComparison(root, recipe, { left, right })
+    const compare = () => root.openComparison(recipe, { left, right })
     compare().startPicking()
     compare().toggleAllPicked()
     await answering(root, 'Continue the draft', compare().takeBackPicked())

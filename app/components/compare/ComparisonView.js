@@ -3,7 +3,6 @@ import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { OpenComparison } from '../../store/OpenComparison'
 import { size, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import LeaveModeButton from '../core/LeaveModeButton'
@@ -28,7 +27,7 @@ const typeOf = item => item.section + item.type
 /** Two revisions of a document, compared. `onChoose` is given `{ leftId, rightId }`. */
 export default observer(function ComparisonView({ document, left, right, onChoose }) {
   const root = useStore()
-  const store = useMemo(() => new OpenComparison(root, document, { left, right }), [root, document, left, right])
+  const store = useMemo(() => root.openComparison(document, { left, right }), [root, document, left, right])
   const { width, fontScale } = useWindowDimensions()
   const hasRoomForTwo = width >= TWO_COLUMNS * fontScale
   const sideBySide = hasRoomForTwo && (root.compare.sideBySide ?? width >= size.tablet)

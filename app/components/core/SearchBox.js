@@ -7,7 +7,7 @@ import { colors, radius, space } from '../../style/tokens'
 import Field from './Field'
 import Icon from './Icon'
 import IconButton from './IconButton'
-import { useLargeText } from './useLargeText'
+import { useLargeText } from './Text'
 
 const PAUSE_MS = 120
 

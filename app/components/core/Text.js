@@ -1,7 +1,10 @@
-import { Text as NativeText, Platform, StyleSheet } from 'react-native'
+import { Text as NativeText, Platform, StyleSheet, useWindowDimensions } from 'react-native'
 
 import { colors, type } from '../../style/tokens'
 import LiveText from './LiveText'
+
+/** Whether the system's text size is so large that a phone's line holds only a few words. */
+export const useLargeText = () => useWindowDimensions().fontScale > 1.35
 
 /** `variant` names an entry of the type scale, and `tone` a colour. */
 export default function Text({ variant = 'body', tone = 'ink', style, ...props }) {

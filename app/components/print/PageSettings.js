@@ -6,8 +6,7 @@ import { layout } from '../../style/layout'
 import Segmented from '../core/Segmented'
 import Select from '../core/Select'
 import Stepper from '../core/Stepper'
-import Text from '../core/Text'
-import { useLargeText } from '../core/useLargeText'
+import Text, { useLargeText } from '../core/Text'
 
 const PAPER_OPTIONS = Object.entries(PAPERS).map(([value, { name }]) => ({ value, label: name }))
 const ORIENTATIONS = [

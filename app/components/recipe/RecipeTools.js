@@ -5,9 +5,8 @@ import { useStore } from '../../context/StoreContext'
 import { cookedRevisionsOf } from '../../domain/tries'
 import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
-import Text from '../core/Text'
+import Text, { useLargeText } from '../core/Text'
 import Touchable from '../core/Touchable'
-import { useLargeText } from '../core/useLargeText'
 import ShareSheet from '../share/ShareSheet'
 
 export default function RecipeTools({ document, revision }) {

@@ -22,12 +22,13 @@ export {
   abandonCook,
   finishCook,
   finishedSessionsOf,
+  hasTick,
   openSessionOf,
   recordCooked,
   recordTicks,
   sessionOf,
   startCook,
+  ticksOf,
 } from './sessions.js'
 export { readSettings } from './settings.js'
-export { hasTick, ticksOf } from './ticks.js'
 export { pantryOf, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'

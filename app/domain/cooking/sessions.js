@@ -1,9 +1,19 @@
 import { deviceOf, isYours, withDevice } from '../document/index.js'
 import { cookedAt, isFinished, revisionOf } from '../history/index.js'
 import { isScale, MARK_LIMITS } from '../marks/index.js'
-import { hasTick, ticksOf } from './ticks.js'
 
 const NO_TICKS = { checkedIngredientIds: [], checkedStepIds: [] }
+
+// A row is named by its section of the revision, "ingredients" or "steps", since ids are unique only within one.
+const TICKED_IDS = { ingredients: 'checkedIngredientIds', steps: 'checkedStepIds' }
+
+export const hasTick = (session, section, rowId) => session[TICKED_IDS[section]].includes(rowId)
+
+/** A session's two lists of ticked ids, for the rows of the revision where `isTicked(section, rowId, index)`. */
+export function ticksOf(revision, isTicked) {
+  const tickedIn = section => revision[section].map(({ id }) => id).filter((id, at) => isTicked(section, id, at))
+  return { checkedIngredientIds: tickedIn('ingredients'), checkedStepIds: tickedIn('steps') }
+}
 
 const isOpen = session => session.state === 'cooking'
 const isYoursAndOpen = (document, session) => isOpen(session) && isYours(document, session.id)

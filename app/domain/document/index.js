@@ -1,3 +1,4 @@
+export { isId } from '../marks/index.js'
 export { deviceOf, isYours, setApart, withDevice, withoutDevice } from './device.js'
 export {
   decodeText,
@@ -11,5 +12,4 @@ export { Refusal } from './Refusal.js'
 export { safeFileName } from './safeFileName.js'
 export { contentIssues, summarySchema } from './schema.js'
 export { fitsImportLimit } from './travel.js'
-export { isId } from './values.js'
 export { writeDocument, writeStoredDocument } from './writeDocument.js'

@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO'
 import * as v from 'valibot'
 
 import { fits, LIMITS } from '../content/index.js'
+import { UUID } from '../marks/index.js'
 
 // Each message finishes a sentence that starts with the field's name.
 export const MISSING = 'is missing'
@@ -25,11 +26,7 @@ export const text = (max, ...rules) =>
 
 export const requiredText = max => text(max, v.regex(/\S/, MISSING))
 
-const UUID = /^[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-[\da-f]{4}-[\da-f]{12}$/
 const UUID_IN_ANY_CASE = new RegExp(UUID.source.replaceAll('a-f', 'a-fA-F'))
-
-/** Whether this is an id as the app keeps them, and so safe in a path. */
-export const isId = value => typeof value === 'string' && UUID.test(value)
 
 export const id = v.pipe(string, v.regex(UUID_IN_ANY_CASE, 'is not a UUID'), v.toLowerCase())
 

@@ -10,7 +10,7 @@ export {
   withoutOpinions,
   withSessions,
 } from './cookMarks.js'
-export { isId, isScale, isSound, MARK_LIMITS, paragraphsOf } from './kinds.js'
+export { isId, isScale, isSound, MARK_LIMITS, paragraphsOf, UUID } from './kinds.js'
 export {
   changedMarks,
   joinMarks,

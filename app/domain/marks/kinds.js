@@ -3,7 +3,9 @@ export const MARK_LIMITS = { name: 300, summary: 2000, notes: 200000, scale: 100
 
 const text = max => value => typeof value === 'string' && (value.length <= max || [...value].length <= max)
 const isName = text(MARK_LIMITS.name)
-export const isId = value => typeof value === 'string' && /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(value)
+export const UUID = /^[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-[\da-f]{4}-[\da-f]{12}$/
+/** Whether this is an id as the app keeps them, and so safe in a path. */
+export const isId = value => typeof value === 'string' && UUID.test(value)
 const isFlag = value => value === true
 const isTime = value => typeof value === 'string' && value.length === 24 && new Date(value).toJSON() === value
 const isRating = value => value === null || [1, 2, 3, 4, 5].includes(value)
@@ -66,7 +68,7 @@ export const KINDS = {
 export const kindOf = name => (Object.hasOwn(KINDS, name) ? KINDS[name] : undefined)
 
 /** What a mark's standing versions come to: null unless one of them is an edit, since an edit beats a deletion. */
-export function valueOf(versions) {
+export function joinedValue(versions) {
   const values = versions.map(({ value }) => value).filter(value => value !== null)
   if (!values.length) return null
   return versions.length > 1 ? KINDS[versions[0].kind].join(values) : values[0]

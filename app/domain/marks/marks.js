@@ -1,6 +1,6 @@
 import { deepEqual } from 'fast-equals'
 
-import { isSound, kindOf, KINDS, valueOf } from './kinds.js'
+import { isSound, kindOf, KINDS, joinedValue } from './kinds.js'
 import { noteVersionsOf, withNoteVersions } from './noteFields.js'
 import { newVersion, standingOf, timesOf } from './versions.js'
 
@@ -47,14 +47,14 @@ export function withVersions({ markVersions, ...holder }, versions) {
 export const versionsOf = (holder, kind, on) => indexOf(holder).get(keyOf({ kind, on })) ?? []
 
 /** A mark's value, or null if it was never set or was deleted. */
-export const markOf = (holder, kind, on) => valueOf(versionsOf(holder, kind, on))
+export const markOf = (holder, kind, on) => joinedValue(versionsOf(holder, kind, on))
 
 /** The values of one kind that are set, by the id that each is on. */
 export const marksOf = (holder, kind) =>
   new Map(
     [...indexOf(holder).values()]
       .filter(([first]) => first.kind === kind)
-      .map(versions => [versions[0].on, valueOf(versions)])
+      .map(versions => [versions[0].on, joinedValue(versions)])
       .filter(([, value]) => value !== null),
   )
 
@@ -93,7 +93,7 @@ export function changedMarks(earlier, later) {
     .filter(([{ kind }]) => kindOf(kind))
     .map(versions => {
       const { kind, on, authorLabel } = versions.at(-1)
-      return { kind, on, before: markOf(earlier, kind, on), after: valueOf(versions), authorLabel }
+      return { kind, on, before: markOf(earlier, kind, on), after: joinedValue(versions), authorLabel }
     })
     .filter(({ before, after }) => !deepEqual(before, after))
 }

@@ -1,4 +1,4 @@
-import { valueOf } from './kinds.js'
+import { joinedValue } from './kinds.js'
 
 // A cook's notes are a mark that is written in the cook's plain fields, where any reader of the format finds them:
 // `notes` and `rating` are its value, `notedAt` and `supersedes` its version, and `noteVersions` lists several.
@@ -21,7 +21,11 @@ const toFields = ({ at, supersedes, value }) => ({
 function joinedFields(versions) {
   const { at } = versions.at(-1)
   const times = new Set(versions.flatMap(version => [version.at, ...(version.supersedes ?? [])]))
-  return toFields({ at, supersedes: [...times].filter(time => time && time !== at).sort(), value: valueOf(versions) })
+  return toFields({
+    at,
+    supersedes: [...times].filter(time => time && time !== at).sort(),
+    value: joinedValue(versions),
+  })
 }
 
 // Blank notes with no time were never written, or were left out of a shared file. They erase nothing.

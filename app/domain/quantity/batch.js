@@ -1,7 +1,7 @@
 import { fold } from '../text/index.js'
 import { endsOf, mapAmount, meantBy } from './amount.js'
 import { formatAmount } from './formatQuantity.js'
-import { bestOf } from './measures.js'
+import { handiestOf } from './measures.js'
 import { errorOf, tidy, toFigures } from './numbers.js'
 import { ownWay, showAmount } from './showAmount.js'
 import { convertQuantity, showsFractions, unitInfo } from './units.js'
@@ -45,7 +45,7 @@ function inOneMeasure(amount, former) {
   const [low, high] = endsOf(amount).map(end => {
     const size = convertQuantity(end, amount.unit, way.unit)
     const close = way.near(size).filter(one => one.parts.length === 1 && errorOf(one.size, size) <= TOLERANCE)
-    return size && close.length ? bestOf(close, size).parts[0] : null
+    return size && close.length ? handiestOf(close, size).parts[0] : null
   })
   if (!low || low.unit !== high?.unit) return null
   if (errorOf(convertQuantity(low.quantity, low.unit, amount.unit), former) === 0) return null

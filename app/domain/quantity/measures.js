@@ -2,7 +2,7 @@ import { errorOf, fractionNear, toFigures, toStep } from './numbers.js'
 import { convertQuantity, REFERENCE_UNITS, unitInfo } from './units.js'
 
 // A measure is what a cook reaches for: one or two `{ quantity, unit }` parts, with the `size` that they add up to, in
-// the unit that was asked for. Each function here gives the measures near a size; `bestOf` picks among them.
+// the unit that was asked for. Each function here gives the measures near a size; `handiestOf` picks among them.
 
 // Two scoops are worth the trouble only where one would be this much further off.
 const SECOND_SCOOP = 0.02
@@ -17,7 +17,7 @@ const single = (quantity, unit, size = quantity) => ({ parts: [{ quantity, unit 
 const costOf = (measure, size) => errorOf(measure.size, size) + measure.trouble
 
 /** The measure that is closest to `size` for the least trouble. Of equals, the first. */
-export const bestOf = (measures, size) =>
+export const handiestOf = (measures, size) =>
   measures.reduce((best, measure) => (costOf(measure, size) < costOf(best, size) ? measure : best))
 
 /** Cups and spoons for a size in teaspoons. `names` has the words for `tsp`, `tbsp` and, where cups are used, `cup`. */

@@ -1,6 +1,6 @@
 import { endsOf, scaleAmount } from './amount.js'
 import { formatAmount, formatFactor } from './formatQuantity.js'
-import { bestOf, countsNear, metricNear, poundsNear, scoopsNear, SMALLEST_SPOON, weighedNear } from './measures.js'
+import { handiestOf, countsNear, metricNear, poundsNear, scoopsNear, SMALLEST_SPOON, weighedNear } from './measures.js'
 import { errorOf, fractionNear } from './numbers.js'
 import { convertQuantity, REFERENCE_UNITS, unitFor, unitInfo } from './units.js'
 
@@ -43,7 +43,7 @@ export function ownWay(written, units) {
 /** The best measure for each end, in one unit if there is one that serves both. */
 function measureEnds(sizes, { near }) {
   const choices = sizes.map(near)
-  const best = choices.map((measures, end) => bestOf(measures, sizes[end]))
+  const best = choices.map((measures, end) => handiestOf(measures, sizes[end]))
   if (sizes.length === 1) return best
   const closeOn = (end, unit) =>
     [best[end], ...choices[end]].find(

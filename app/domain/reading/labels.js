@@ -26,7 +26,7 @@ export const undecorated = text =>
   text.replace(/^[^\p{L}\p{N}【[\u{f0000}-\u{fffff}]+/u, '').replace(/[\s\p{So}\ufe0f=*_-]{1,40}$/u, '')
 
 /** The part of a recipe that this line is the heading of, as `{ section, rest, aside }`, or null. */
-export function sectionOf(text) {
+export function sectionNamed(text) {
   const label = undecorated(text)
   for (const [section, pattern] of SECTIONS) {
     const match = pattern.exec(label)

@@ -1,6 +1,6 @@
 import { LIMITS } from '../content/index.js'
 import { isBareLabel } from './labels.js'
-import { linesOf, shelterEscapes, withoutMarkup } from './markup.js'
+import { splitLines, shelterEscapes, withoutMarkup } from './markup.js'
 
 const BULLET =
   /^(?:(?:[-*+–—] +|[-*](?=[\p{L}\d])(?!.*\*)|[•◦▪▫‣⁃●○■□▢☐☑✓✔✅・]\ufe0f? *)(?:\[[ xX]\] *|[▢☐] *)?|\[[ xX]\] *|[-*]$)/u
@@ -47,7 +47,7 @@ function leadsInto(above, line) {
 export function markLines(text) {
   const lines = []
   let afterGap = false
-  for (const raw of linesOf(shelterEscapes(text))) {
+  for (const raw of splitLines(shelterEscapes(text))) {
     const sender = SENDER.exec(raw)?.[0] ?? ''
     if (sender) lines.push({ text: sender.trim(), written: sender.trim(), mark: 'aside', indent: 0, afterGap })
     const isRule = raw.length < 200 && RULE.test(raw.trim())

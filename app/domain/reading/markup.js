@@ -37,7 +37,7 @@ const withPlainSpaces = line =>
     : line.replace(ODD_SPACE, ' ')
 
 /** The lines of a text, whatever breaks them, without the invisible signs that copying brings along. */
-export const linesOf = text =>
+export const splitLines = text =>
   text
     .replace(/[\ufeff\u200b\u00ad\ufffc]/g, '')
     .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)

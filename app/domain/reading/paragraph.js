@@ -1,7 +1,7 @@
 import { unitInfo } from '../quantity/index.js'
 import { splitSentences } from '../words/index.js'
 import { takeAmount } from './amounts.js'
-import { fieldOfLine, sectionOf, yieldOf } from './labels.js'
+import { fieldOfLine, sectionNamed, yieldOf } from './labels.js'
 import { markLines } from './lines.js'
 
 const MOST_LINES = 3
@@ -54,7 +54,7 @@ const hasMeasure = text =>
 /** A line cut before each label in it that names a part of a recipe. */
 function atLabels(line) {
   const cuts = [...line.matchAll(LABEL)].flatMap(({ 0: all, 1: words, index }) => {
-    const label = words.split(' ').find((_, at, each) => sectionOf(each.slice(at).join(' ')))
+    const label = words.split(' ').find((_, at, each) => sectionNamed(each.slice(at).join(' ')))
     return label ? index + all.indexOf(label) : []
   })
   return [0, ...cuts].map((start, at) => line.slice(start, cuts[at]).trim()).filter(Boolean)
@@ -68,12 +68,12 @@ export function unfolded(text) {
   if (lines.some(line => line.mark && line.mark !== 'heading') || !lines.some(runsOn)) return text
 
   const pieces = lines.flatMap(line => atLabels(line.written))
-  const hasList = pieces.some(piece => sectionOf(piece) || sentencesOf(piece).some(listIn))
+  const hasList = pieces.some(piece => sectionNamed(piece) || sentencesOf(piece).some(listIn))
   if (!hasList && !hasMeasure(text)) return text
   const laidOut = []
   let section = 'top'
   for (const piece of pieces) {
-    const label = sectionOf(piece)
+    const label = sectionNamed(piece)
     if (label?.section === 'description') {
       laidOut.push(piece)
       continue

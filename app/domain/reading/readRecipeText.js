@@ -2,7 +2,7 @@ import { LIMITS } from '../content/index.js'
 import { unitInfo } from '../quantity/index.js'
 import { takeAmount } from './amounts.js'
 import { contentFrom, idFrom } from './fit.js'
-import { fieldOfLine, isFact, sectionOf, undecorated, yieldOf } from './labels.js'
+import { fieldOfLine, isFact, sectionNamed, undecorated, yieldOf } from './labels.js'
 import { endsSentence, groupOf, markLines } from './lines.js'
 import { ingredientsIn, stepsIn } from './lists.js'
 import { restoreEscapes } from './markup.js'
@@ -59,7 +59,7 @@ function underSections(lines, read) {
   let startsList = false
   // A recipe in parts names each above its own "Ingredients" and "Method".
   const opensIngredients = ({ mark, text }) =>
-    (!mark || mark === 'heading') && sectionOf(text)?.section === 'ingredients'
+    (!mark || mark === 'heading') && sectionNamed(text)?.section === 'ingredients'
   const isInParts = lines.filter(opensIngredients).length > 1
   let part
   const place = (line, where = section) => {
@@ -75,7 +75,7 @@ function underSections(lines, read) {
         (line.indent > 1 && lines[at - 1].mark !== 'heading' && placed.at(-1)?.isContent))
     const isSetApart = !isContent && (line.mark === 'quote' || line.mark === 'aside')
     const isGroup = inList && /^\[.*\]:$/.test(line.text)
-    const heading = !isContent && !isSetApart && !isGroup && sectionOf(line.text)
+    const heading = !isContent && !isSetApart && !isGroup && sectionNamed(line.text)
     // "Preparation: 20 min"
     const isTimeAtTop = heading && section === 'top' && /^\d+ ?(?:min|h|std)/i.test(heading.rest)
     if (isContent || isGroup) place({ ...line, isContent })

@@ -1,5 +1,5 @@
 import { formatQuantity } from '../quantity/index.js'
-import { escapeMarkup, linesOf } from './markup.js'
+import { escapeMarkup, splitLines } from './markup.js'
 import { STARTS_PART } from './readIngredientLine.js'
 import { readParts } from './readRecipeText.js'
 
@@ -13,7 +13,7 @@ const within = (before, forms, readsBack) =>
 
 const textOf = value =>
   typeof value === 'string'
-    ? linesOf(value)
+    ? splitLines(value)
         .map(line => line.trim())
         .join('\n')
         .trim()
