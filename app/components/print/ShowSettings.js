@@ -26,11 +26,11 @@ export const hintsFor = (document, revision) => ({
   cookNotes: !cooksOf(document, revision.id).sessions.length && 'This revision hasn’t been cooked yet',
 })
 
-/** The switches, but for those named in `without`. `hints` replace the usual ones, by name. */
-export default observer(function ShowSettings({ printing, hints = {}, without = [] }) {
+/** The switches, but for those named in `without`, or `only` some. `hints` replace the usual ones, by name. */
+export default observer(function ShowSettings({ printing, hints = {}, without = [], only }) {
   return (
     <View>
-      {SWITCHES.filter(({ name }) => !without.includes(name)).map(({ name, label, hint }) => (
+      {SWITCHES.filter(({ name }) => only?.includes(name) ?? !without.includes(name)).map(({ name, label, hint }) => (
         <SwitchRow
           key={name}
           label={label}

@@ -3,7 +3,7 @@ import { describeRecipe } from './content/describeRecipe.js'
 import { drawPrint } from './html/drawPrint.js'
 import { layOutAtSize, layOutRecipe } from './layout/layOutRecipe.js'
 import { printOf } from './layout/openFlow.js'
-import { addRunningText } from './layout/runningBlocks.js'
+import { addRunningText, isHeaded } from './layout/runningBlocks.js'
 import { layoutOf, PRINT_RANGES } from './presets/layoutSchema.js'
 import { PAPERS } from './presets/papers.js'
 
@@ -62,9 +62,7 @@ export function layOutPrint(document, revisionId, preset, options) {
   const layout = layoutOf(preset)
   const describe = settings => describeRecipe(document, revisionId, settings, options)
   const content = describe(layout)
-  // Cards come apart, so each says whose it is.
-  const hasHeader = layout.show.headerFooter || layout.paper === 'Card4x6'
-  const { flow, plan, pageCount } = layOutRecipe(content, layout, { hasHeader })
+  const { flow, plan, pageCount } = layOutRecipe(content, layout, { hasHeader: isHeaded(layout) })
   addRunningText(flow, content)
 
   const fontPt = flow.style.size

@@ -1,3 +1,4 @@
+import { isChange } from '../../compare/index.js'
 import { cardsOf, changesOf, outlineOf } from '../../describe/index.js'
 import { cooksOf, isKeeper, lineName, lineOf, revisionLabel, revisionName, summaryOf } from '../../history/index.js'
 import { countOf, formatDate } from '../../text/index.js'
@@ -42,11 +43,17 @@ function describeCard({ line, side, credit }, section, voices) {
   }
 }
 
+/** Of the recipe's own fields, those that changed, and the servings, which the amounts are for and which need no name. */
+function isPrinted({ type, section }, comparison) {
+  if (!comparison[section]?.status) return true
+  return section === 'servings' ? type === 'row' : isChange(comparison[section])
+}
+
 /** The outline as sections of `{ heading, items }`. The recipe's own fields share the first, each under its name. */
 function describeSections(view, { voices, changesOnly, decimalMark }) {
   const wording = { decimalMark, ...view.wording }
   const sections = [{ heading: null, items: [] }]
-  for (const item of outlineOf(view.comparison, { changesOnly })) {
+  for (const item of outlineOf(view.comparison, { changesOnly }).filter(item => isPrinted(item, view.comparison))) {
     const { type, key, text } = item
     const { items } = sections.at(-1)
     if (item.isList) sections.push({ heading: text, items: [] })
@@ -57,11 +64,6 @@ function describeSections(view, { voices, changesOnly, decimalMark }) {
       items.push({ type, key, cells })
     } else items.push({ type, text: measureParagraph([voices[type === 'fold' ? 'aside' : 'subheading'](text)]) })
   }
-  // A title that didn't change stands above already.
-  sections[0].items = sections[0].items.filter((item, at, all) => {
-    const { key } = item.key ? item : all[at + 1]
-    return key !== 'title' || view.comparison.title.status !== 'same'
-  })
   return sections
 }
 

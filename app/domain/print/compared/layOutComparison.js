@@ -3,7 +3,7 @@ import { baselineOf, block, labelMarks, movedTo, ruledOff, sideBySide, textLines
 import { bylineLines } from '../layout/noteBlocks.js'
 import { openFlow, printOf, sectionOf } from '../layout/openFlow.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
-import { addRunningText } from '../layout/runningBlocks.js'
+import { addRunningText, isHeaded } from '../layout/runningBlocks.js'
 import { keyBlock, SIGN_ROOM, signMarks } from '../layout/signs.js'
 import { layoutOf, PRINT_RANGES } from '../presets/layoutSchema.js'
 import { describeComparison } from './describeComparison.js'
@@ -70,7 +70,7 @@ function tastingBlocks(sides, style) {
   const linesOf = tasting =>
     tasting
       ? movedTo(x, [
-          ...bylineLines(tasting, width - x, style),
+          ...bylineLines(tasting, width - x, { ...style, size: style.smallSize }),
           ...textLines(tasting.notes, style, { width: width - x }),
         ])
       : []
@@ -105,7 +105,7 @@ export function layOutComparison(view, preset, options = {}) {
   const content = describeComparison(view, layout, options)
   const room = openFlow(content, layout).sheets.width / (NARROWEST_COLUMN * 2 + COLUMN_GAP)
   const size = Math.min(layout.fontPt, Math.max(PRINT_RANGES.fontPt.min, Math.floor(room)))
-  const flow = openFlow(content, layout, { size })
+  const flow = openFlow(content, layout, { size, hasHeader: isHeaded(layout) })
   const { sheets, style } = flow
 
   const key = keyBlock(
@@ -118,7 +118,10 @@ export function layOutComparison(view, preset, options = {}) {
   flow.pour(sectionOf(sideBlocks(content.sides, style)))
   const columnHeads = headsBlock(content.sides, style)
   for (const { heading, items } of content.sections.filter(({ items }) => items.length)) {
-    flow.pour({ heading: heading ?? 'About', columnHeads, blocksAt: () => itemBlocks(items, style) })
+    const blocksAt = () => itemBlocks(items, style)
+    // The recipe's own fields stand right under the names of the two sides, and need no heads of their own.
+    if (heading) flow.pour({ heading, columnHeads, blocksAt })
+    else flow.pour({ blocksAt }, { gap: style.stepSpace })
   }
   if (content.sides.some(({ tastings }) => tastings.length)) {
     flow.pour({ heading: 'Tasting notes', columnHeads, blocksAt: () => tastingBlocks(content.sides, style) })

@@ -7,7 +7,7 @@ export const escapeHtml = text => text.replace(/[&<>"]/g, character => ENTITIES[
 // A drawing as tall as its paper can spill a sliver on to a blank page. The strip left off is margin.
 const FOOT_SLACK = 4
 
-const STAR = 'M.5.03.62.37.98.38.69.6.8.94.5.74.2.94.31.6.02.38.38.37Z'
+export const STAR = 'M.5.03.62.37.98.38.69.6.8.94.5.74.2.94.31.6.02.38.38.37Z'
 
 // Drawn in twentieths of a point. Some engines round each letter's width to a whole unit, which in points would
 // stretch a line of small type by a tenth.

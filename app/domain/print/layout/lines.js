@@ -69,5 +69,8 @@ export function ruledOff(lines, { x = 0, width, space, weight, ink }) {
 
 export const heightOf = lines => lines.reduce((sum, line) => sum + line.height, 0)
 
+/** The height of some blocks, with the space above each. */
+export const spanOf = blocks => blocks.reduce((sum, { height, gap }) => sum + height + gap, 0)
+
 /** `gap` is the space above it, unless it starts a column. */
 export const block = (role, lines, fields) => ({ role, gap: 0, lines, height: heightOf(lines), ...fields })

@@ -4,6 +4,9 @@ import { bar, baselineOf, labelMarks } from './lines.js'
 
 const LINE_SPACING = 1.45
 
+/** Cards come apart, so each says whose it is whatever the switch. */
+export const isHeaded = ({ show, paper }) => show.headerFooter || paper === 'Card4x6'
+
 /** The room that a header or a footer takes, with the space that parts it from the text. */
 export const runningHeight = ({ runningSize, runningSpace }) => runningSize * (LINE_SPACING + runningSpace)
 

@@ -1,12 +1,12 @@
 import { measureParagraph } from '../type/measureParagraph.js'
 import { baselineOf, block, labelMarks } from './lines.js'
 
-// Drawn rather than set, since neither typeface has them all. Each is a path in a square of side 1.
+// Drawn rather than set, since neither typeface has them all. Each is a path about a square of side 1.
 const PATHS = {
   added: 'M.4 0H.6V.4H1V.6H.6V1H.4V.6H0V.4H.4Z',
   removed: 'M0 .4H1V.6H0Z',
   changed: 'M.5.1.9.5.5.9.1.5Z',
-  moved: 'M.5 0 .9.4H.1ZM.5 1 .1.6H.9Z',
+  moved: 'M.5-.2.9.25H.58V.75H.9L.5 1.2.1.75H.42V.25H.1Z',
   more: 'M.5.1.95.9H.05Z',
   less: 'M.5.9.05.1H.95Z',
 }

@@ -1,0 +1,138 @@
+import { cookingKey } from '../../content/index.js'
+import { changesOf, describeRow, fitDigest } from '../../describe/index.js'
+import {
+  cookedAt,
+  cooksMadeFrom,
+  cooksOf,
+  isKeeper,
+  lineName,
+  lineOf,
+  revisionLabel,
+  revisionName,
+  summaryOf,
+} from '../../history/index.js'
+import { countOf, formatDate, isolate } from '../../text/index.js'
+import { spanRevisions } from '../../timeline/index.js'
+import { labelOf, outcomeText, ratingText, scoreText } from '../../tries/index.js'
+import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
+import { markedRuns } from '../content/markedRuns.js'
+import { measureParagraph } from '../type/measureParagraph.js'
+
+// The characters kept on each side of an edit in a long step.
+const CONTEXT = 40
+const MOST_TIED = 3
+const MOST_FINDINGS = 8
+
+function describeBest({ table, scope }, decimalMark) {
+  const best = table.columns.filter(({ isBest }) => isBest).sort((a, b) => a.at - b.at)
+  if (!best.length) return null
+  const among = scope.id === 'all' ? '' : ' of these'
+  const [{ cooks }] = best
+  if (best.length === 1) return `Rated best${among}: ${labelOf(best[0])}, ${ratingText(cooks, decimalMark)}.`
+  const tied = best.length > MOST_TIED ? `${best.length} tries` : best.map(labelOf).join(', ')
+  return `Tied for best${among}, at ${scoreText(cooks.average, decimalMark)} of 5 stars: ${tied}.`
+}
+
+export function describeLogMasthead(log, { voices, locale, decimalMark }) {
+  const { document, scope, closing } = log
+  const { revisions } = scope
+  const sessions = revisions.flatMap(({ id }) => cooksMadeFrom(document, id).sessions)
+  const times = [...revisions.map(({ createdAt }) => createdAt), ...sessions.map(cookedAt)].map(Date.parse)
+  const days = new Set(
+    [Math.min, Math.max].map(end =>
+      formatDate(
+        times.reduce((a, b) => end(a, b)),
+        locale,
+      ),
+    ),
+  )
+  const count = countOf(document.revisions.length, 'revision')
+  const facts = [
+    scope.id === 'all' ? count : `${revisions.length} of ${count}`,
+    sessions.length && countOf(sessions.length, 'cook'),
+    [...days].join(' to '),
+  ]
+  const keepers = closing.revisions.map(revisionLabel).join(', ')
+  const verdicts = [
+    closing.isKeeper && `${closing.revisions.length > 1 ? 'Keepers' : 'Keeper'}: ${keepers}.`,
+    describeBest(log, decimalMark),
+  ]
+  return {
+    title: measureParagraph([voices.title(document.title)]),
+    facts: measureParagraph([voices.emphatic('Development log'), voices.aside(SEPARATOR + dotted(facts))]),
+    remarks: [
+      scope.id !== 'all' && voices.quiet(`${isolate(scope.label)} only: ${spanRevisions(revisions)}.`),
+      voices.quiet(verdicts.filter(Boolean).join(' ')),
+    ].map(run => measureParagraph([run])),
+  }
+}
+
+/** The steps that came, went or were reworded, which a digest only counts. */
+function describeStepChanges(comparison, { voices, decimalMark }) {
+  return changesOf(comparison)
+    .filter(({ section, row }) => section === 'steps' && (row.words || row.status === 'added' || !row.right))
+    .map(({ section, row }) => {
+      const line = describeRow(section, row, { decimalMark, context: CONTEXT })
+      const number = voices.strong(`Step ${line.numbers.right ?? line.numbers.left} `)
+      return { mark: line.mark, text: measureParagraph([number, ...markedRuns(line, null, voices)]) }
+    })
+}
+
+/** Each try, as `{ id, label, headline, byline, changes, steps, tastings }`. */
+export function describeEntries(log, options) {
+  const { document, entries } = log
+  const { voices, locale, decimalMark, hasWords } = options
+  const firstAlike = new Map()
+  for (const revision of [...document.revisions].reverse()) firstAlike.set(cookingKey(revision), revision)
+
+  return entries.map(({ revision, earlier, comparison, phrases }, at) => {
+    const { id } = revision
+    const line = lineOf(document, id)
+    const twin = firstAlike.get(cookingKey(revision))
+    const cooks = cooksOf(document, id)
+    const own = cooksMadeFrom(document, id).sessions
+    const summary = summaryOf(document, revision)
+    const digest = dotted(phrases).replace(/^×/, 'batch ×')
+    // The save sheet offers the digest as the summary, and once is enough.
+    const isOwnWords = summary.trim() && summary !== fitDigest(phrases, summary.length)
+    const headline = dotted([revisionName(document, revision), isOwnWords && summary])
+    const since = earlier && earlier !== entries[at - 1]?.revision ? `Since ${revisionLabel(earlier)}: ` : ''
+    const standing = dotted([isKeeper(document, id) && 'Keeper', log.isBest(revision) && 'Best rated'])
+    const facts = dotted([
+      formatDate(revision.createdAt, locale),
+      revision.authorLabel,
+      line.kind !== 'main' && lineName(line),
+      twin !== revision && `ingredients and steps as in ${revisionLabel(twin)}`,
+      // One cook's stars say it all.
+      cooks.sessions.length > Math.min(own.length, 1) && ratingText(cooks, decimalMark),
+    ])
+    return {
+      id,
+      name: revisionLabel(revision),
+      label: measureParagraph([voices.heading(revisionLabel(revision))]),
+      byline: measureParagraph([standing && voices.emphatic(standing + SEPARATOR), voices.quiet(facts)]),
+      headline: measureParagraph(headline ? [voices.strong(headline)] : [voices.aside(since), voices.strong(digest)]),
+      changes: measureParagraph(headline ? [voices.aside(since), voices.plain(digest)] : []),
+      steps: hasWords && comparison ? describeStepChanges(comparison, options) : [],
+      tastings: describeTastings(document, revision, own, options),
+    }
+  })
+}
+
+/** The pairs of rated tries that differ in one thing only, the largest effect first, as `{ lead, items }`. */
+export function describeFindings({ findings }, { voices, decimalMark }) {
+  const some = findings.length > MOST_FINDINGS ? ` These ${MOST_FINDINGS} of ${findings.length} differ most.` : ''
+  return {
+    lead: measureParagraph([
+      voices.aside(`Rated tries that differ in one thing only.${some} A few cooks are a hint, not proof.`),
+    ]),
+    items: findings.slice(0, MOST_FINDINGS).map(finding => {
+      const pair = [finding.from, finding.to].map(({ revision }) => revisionLabel(revision)).join(' and ')
+      return measureParagraph([
+        voices.strong(`${finding.things[0].phrase}: `),
+        voices.plain(outcomeText(finding, decimalMark)),
+        voices.aside(` (${pair})`),
+      ])
+    }),
+  }
+}

@@ -1,0 +1,96 @@
+import { compareRevisions } from '../../compare/index.js'
+import { digestOf } from '../../describe/index.js'
+import { cooksOf, homeLineOf, lineName, linesOf, revisionOf } from '../../history/index.js'
+import { describeChanges } from '../../timeline/index.js'
+import { cookedRevisionsOf, findingsOf, referenceOf, tableBasesOf, tableOf } from '../../tries/index.js'
+
+const USUAL_CHARTS = 2
+const FEWEST_RATED = 3
+
+/**
+ * The sets of revisions that a log can keep to, as `{ id, label, revisions }`: all, those picked, those cooked, and each
+ * named line. One that would be empty or the same as all is left out.
+ */
+function scopesOf(document, revisionIds = []) {
+  const picked = new Set(revisionIds)
+  const lines = linesOf(document).filter(({ kind }) => kind !== 'try')
+  const some = [
+    { id: 'picked', label: 'Chosen revisions', revisions: document.revisions.filter(({ id }) => picked.has(id)) },
+    { id: 'cooked', label: 'Cooked revisions', revisions: cookedRevisionsOf(document) },
+    ...lines.map(line => ({ id: line.id ?? 'main', label: lineName(line), revisions: line.revisions })),
+  ]
+  const isPart = ({ revisions: { length } }) => length > 0 && length < document.revisions.length
+  return [{ id: 'all', label: 'All revisions', revisions: document.revisions }, ...some.filter(isPart)]
+}
+
+/** Each revision with what changed since the `earlier` one: the nearest in the log that it came from, or its parent. */
+function entriesOf(document, revisions, options) {
+  const shown = new Set(revisions)
+  const nearest = new Map()
+  for (const revision of document.revisions) {
+    nearest.set(revision.id, shown.has(revision) ? revision : nearest.get(revision.parentRevisionId))
+  }
+  return revisions.map(revision => {
+    const earlier = nearest.get(revision.parentRevisionId) ?? revisionOf(document, revision.parentRevisionId)
+    const comparison = earlier && compareRevisions(earlier, revision)
+    const phrases = comparison ? digestOf(comparison, options) : []
+    return {
+      revision,
+      earlier,
+      comparison,
+      phrases: phrases.length ? phrases : [describeChanges(earlier, revision, options)],
+    }
+  })
+}
+
+/** A row's values on the axis of its last measured one, a try at a time; null where it has none. */
+export function chartedValues({ cells }) {
+  const axis = cells.findLast(cell => cell?.value?.axis !== undefined)?.value.axis
+  return cells.map(cell => (axis !== undefined && cell?.value?.axis === axis ? cell.value : null))
+}
+
+const levelCount = row => new Set(chartedValues(row).flatMap(value => value?.key ?? [])).size
+
+/** What the log ends on: the keepers of its revisions' lines, the main line's first, or else the current revision. */
+function closingOf(document, revisions) {
+  const homes = new Set(revisions.map(({ id }) => homeLineOf(document, id)))
+  const lines = linesOf(document).filter(line => homes.has(line))
+  const keepers = lines.filter(line => !line.isPutAway || lines.length === 1).flatMap(line => line.keepers)
+  return keepers.length ? { revisions: keepers, isKeeper: true } : { revisions: [lines[0].current], isKeeper: false }
+}
+
+/**
+ * All that a log can tell, which no print setting changes. `scope` is the id of one of its `scopes`. `chartable` are
+ * the table's rows that took several values, and `usualCharts` the ids of those that took the most, once a
+ * few tries are rated.
+ */
+export function gatherLog(
+  document,
+  { revisionIds, scope: wanted = revisionIds ? 'picked' : 'all', region, decimalMark = '.' } = {},
+) {
+  const scopes = scopesOf(document, revisionIds)
+  const scope = scopes.find(({ id }) => id === wanted) ?? scopes[0]
+  const { revisions } = scope
+  const options = { region, decimalMark }
+  const { fairest: basis } = tableBasesOf(document, revisions, region)
+  const table = tableOf(document, { ...options, revisions, basis })
+  const levels = new Map(table.rows.filter(row => row.variable).map(row => [row, levelCount(row)]))
+  const chartable = [...levels.keys()].filter(row => levels.get(row) > 1)
+  const mostVaried = [...chartable].sort((a, b) => levels.get(b) - levels.get(a)).slice(0, USUAL_CHARTS)
+  const byTally = new Map(table.columns.map(column => [column.cooks, column]))
+  return {
+    document,
+    scopes,
+    scope,
+    entries: entriesOf(document, revisions, options),
+    table,
+    basis,
+    reference: referenceOf(document, table.columns),
+    isBest: ({ id }) => Boolean(byTally.get(cooksOf(document, id))?.isBest),
+    findings: findingsOf(document, table.columns, options).single,
+    chartable,
+    usualCharts:
+      table.columns.filter(({ cooks }) => cooks.average).length < FEWEST_RATED ? [] : mostVaried.map(({ id }) => id),
+    closing: closingOf(document, revisions),
+  }
+}

@@ -1,0 +1,113 @@
+import { captionOf } from '../../tries/index.js'
+import { describeRecipe } from '../content/describeRecipe.js'
+import { drawPrint } from '../html/drawPrint.js'
+import { mastheadBlocks } from '../layout/headingBlocks.js'
+import { block, spanOf, textLines } from '../layout/lines.js'
+import { openFlow, printOf, sectionOf } from '../layout/openFlow.js'
+import { pourRecipe } from '../layout/pourRecipe.js'
+import { addRunningText, isHeaded } from '../layout/runningBlocks.js'
+import { keyBlock } from '../layout/signs.js'
+import { layoutOf } from '../presets/layoutSchema.js'
+import { measureParagraph } from '../type/measureParagraph.js'
+import { chartBlocks } from './chartBlocks.js'
+import { describeEntries, describeFindings, describeLogMasthead } from './describeLog.js'
+import { describeTable } from './describeTable.js'
+import { entryBlocks } from './entryBlocks.js'
+import { gatherLog } from './gatherLog.js'
+import { tableParts } from './tableParts.js'
+
+/** What a log has unless told otherwise. */
+export const LOG_PARTS = { hasNotes: true, hasWords: true, hasTable: true, hasKeeper: true }
+
+const TABLE = 'Table of tries'
+const MOST_LEFT_EMPTY = 0.45
+const SIGN_WORDS = { more: 'more', less: 'less', changed: 'different', added: 'added', removed: 'left out' }
+// The log has told all this already.
+const NOT_IN_THE_KEEPER = { changes: false, cookNotes: false, revisionLabel: true }
+
+const proseBlock = (role, paragraph, style, { size, gap = style.rowSpace } = {}) =>
+  block(role, textLines(paragraph, style, { width: style.textWidth, size }), { gap })
+
+function pourTable(flow, log, options) {
+  const { style, sheets } = flow
+  const table = describeTable(log, options)
+  const letters = table.hasLetters ? ' A letter stands for one wording of a step.' : ''
+  const caption = measureParagraph([
+    style.voices.aside(captionOf(log.document, { ...log, fairest: log.basis }) + letters),
+  ])
+  const signs = Object.entries(SIGN_WORDS).filter(([sign]) => table.signs.has(sign))
+  const key = [
+    keyBlock(signs, sheets.width, style),
+    proseBlock('caption', caption, style, { size: style.smallSize, gap: 0 }),
+  ]
+
+  tableParts(table, style).forEach(({ columnHeads, rows }, at) => {
+    const blocks = [...rows, ...(at ? [] : key.filter(({ lines }) => lines.length))].map(one => ({
+      ...one,
+      group: TABLE,
+    }))
+    // A table is read down its columns, so one that isn't long is worth a new page to keep whole.
+    const height = style.headingSize * 2 + spanOf([columnHeads, ...blocks])
+    const rest = sheets.bottom - flow.end.y - style.sectionSpace
+    if (height > rest && height < sheets.emptyHeight && rest < sheets.emptyHeight * MOST_LEFT_EMPTY) flow.turnPage()
+    flow.pour({ ...sectionOf(blocks, at ? `${TABLE}, continued` : TABLE), columnHeads })
+  })
+}
+
+function pourFindings(flow, log, options) {
+  const { style } = flow
+  const { lead, items } = describeFindings(log, options)
+  const blocks = [
+    { ...proseBlock('caption', lead, style, { size: style.smallSize }), keepsWithNext: true },
+    ...items.map(item => proseBlock('finding', item, style)),
+  ]
+  flow.pour(sectionOf(blocks, 'What made a difference'))
+}
+
+function pourClosing(flow, recipes, layout, isKeeper) {
+  const { style } = flow
+  const words = isKeeper ? 'The keeper' : 'As it stands'
+  for (const recipe of recipes) {
+    flow.turnPage()
+    const kicker = proseBlock('kicker', measureParagraph([style.voices.subheading(words)]), style, {
+      size: style.headingSize,
+    })
+    flow.pour(sectionOf([kicker]))
+    flow.end = { ...flow.end, isTop: true }
+    pourRecipe(flow, recipe, layout)
+  }
+}
+
+/**
+ * What `gatherLog` gave, as a print. `options` are `{ charts, hasNotes, hasWords, hasTable, hasKeeper }`, with `units`,
+ * `locale`, `region` and `decimalMark`; `charts` are ids of the log's `chartable` rows.
+ */
+export function layOutLog(log, preset, given = {}) {
+  const { document, table, closing } = log
+  const { charts = log.usualCharts, hasNotes, hasWords, hasTable, hasKeeper } = { ...LOG_PARTS, ...given }
+  const { units, locale, region, decimalMark = '.' } = given
+  const chosen = layoutOf(preset)
+  const layout = { ...chosen, show: { ...chosen.show, ...NOT_IN_THE_KEEPER } }
+  const display = { units, locale, region, decimalMark }
+  const recipes = closing.revisions.map(({ id }) => describeRecipe(document, id, layout, display))
+  const options = { ...display, voices: recipes[0].voices, hasNotes, hasWords }
+  const flow = openFlow(recipes[0], layout, { hasHeader: isHeaded(layout) })
+  const { sheets, style } = flow
+
+  const area = { width: sheets.width, height: sheets.emptyHeight }
+  flow.pour(sectionOf(mastheadBlocks(describeLogMasthead(log, options), area, style)))
+  flow.pour({ heading: 'The tries', blocksAt: () => entryBlocks(describeEntries(log, options), flow) })
+  if (hasTable && log.findings.length) pourFindings(flow, log, options)
+  const charted = log.chartable.filter(({ id }) => charts.includes(id))
+  flow.pour({ heading: 'Try by try', blocksAt: () => charted.flatMap(row => chartBlocks(log, row, options, flow)) })
+  if (hasTable && table.rows.length) pourTable(flow, log, options)
+  if (hasKeeper) pourClosing(flow, recipes, layout, closing.isKeeper)
+
+  const names = { title: document.title, label: 'development log' }
+  addRunningText(flow, { ...names, label: 'Development log' })
+  return printOf(flow, { ...names, fontPt: style.size })
+}
+
+/** A recipe's development log: `layOutLog`'s print, with its `html`. `options` are also those of `gatherLog`. */
+export const renderLog = (document, preset, options) =>
+  drawPrint(layOutLog(gatherLog(document, options), preset, options))
