@@ -4,9 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain/history'
 import { countOf } from '../../domain/text'
-import { findingsOf, findingText, scoreText, widestSpreadOf } from '../../domain/tries'
+import { findingsOf, findingText, scoreText, widestSpreadOf, wordingChange } from '../../domain/tries'
+import { excerptOf } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
+import WordDiff from '../compare/WordDiff'
 import Card from '../core/Card'
 import EmptyState from '../core/EmptyState'
 import Icon from '../core/Icon'
@@ -15,6 +17,7 @@ import Stars from '../core/Stars'
 import Text from '../core/Text'
 
 const MOST_THINGS = 5
+const CONTEXT = 30
 
 const Side = ({ column: { revision, cooks }, decimalMark }) => (
   <View style={layout.fill}>
@@ -27,6 +30,11 @@ const Side = ({ column: { revision, cooks }, decimalMark }) => (
     </Text>
   </View>
 )
+
+function Rewording({ row }) {
+  const [before, after] = row?.kind === 'step' ? row.cells : []
+  return before && after && <WordDiff variant='small' words={excerptOf(wordingChange(after, before), CONTEXT)} />
+}
 
 function Finding({ document, finding, decimalMark }) {
   const { history } = useStore()
@@ -46,6 +54,7 @@ function Finding({ document, finding, decimalMark }) {
           </Text>
         ))}
         {shown !== things && <Text tone='muted'>and {things.length - shown.length} more</Text>}
+        {things.length === 1 && <Rewording row={things[0].row} />}
       </View>
       <View style={[layout.row, styles.sides]}>
         <Side column={from} decimalMark={decimalMark} />

@@ -97,13 +97,13 @@ const RowName = memo(function RowName({ name, place, detail, beside, leads, view
 function Row({ row, frame, reference, display, onStory }) {
   const against = row.cells[reference.at]
   const isStep = row.kind === 'step'
-  const name = row.detail && !isStep ? `${row.name} (${row.detail})` : row.name
+  const name = against?.value?.row.name ?? row.name
   // The reference's column may have scrolled out of sight.
   const recalls = !isStep && against?.key && frame.whole > frame.view
   const content = (
     <>
       <RowName
-        name={row.name}
+        name={name}
         place={!isStep && row.detail}
         detail={isStep && (against?.text ?? row.detail)}
         beside={recalls && `${revisionLabel(reference.revision)}: ${showCell(against, display).text}`}
@@ -115,7 +115,11 @@ function Row({ row, frame, reference, display, onStory }) {
   )
   if (!row.variable) return <View style={styles.row}>{content}</View>
   return (
-    <Touchable label={`The story of ${name}`} onPress={() => onStory(row)} style={styles.row}>
+    <Touchable
+      label={`The story of ${name}${row.detail && !isStep ? ` (${row.detail})` : ''}`}
+      onPress={() => onStory(row)}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   )

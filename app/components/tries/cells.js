@@ -20,7 +20,7 @@ export const CELL_MARKS = {
 }
 
 const CONTEXT = 10
-const STEP_LINES = 5
+const EDIT_LINES = 5
 const NOTE_LINES = 8
 
 export function Marked({ mark, children }) {
@@ -33,39 +33,40 @@ export function Marked({ mark, children }) {
   )
 }
 
-function Wording({ cell, against, mark, isReference }) {
-  if (mark === 'changed') {
-    const words = excerptOf(wordingChange(cell, against), CONTEXT)
-    return <WordDiff words={words} variant='caption' numberOfLines={STEP_LINES} style={styles.edit} />
-  }
-  const text = mark === 'added' ? 'Added' : isReference ? 'As above' : 'Same'
-  return (
-    <Marked mark={mark}>
-      <Text variant={mark === 'added' ? 'label' : 'small'} tone={mark === 'added' ? 'added' : 'muted'}>
-        {text}
-      </Text>
-    </Marked>
-  )
-}
+const Edit = ({ cell, against }) => (
+  <WordDiff
+    words={excerptOf(wordingChange(cell, against), CONTEXT)}
+    variant='caption'
+    numberOfLines={EDIT_LINES}
+    style={styles.edit}
+  />
+)
 
+// The reference's name for an ingredient, and its words for a step, stand over the row. A cell shows how it differs.
 export const ValueCell = memo(function ValueCell({ row, column, reference, display }) {
   const [cell, against] = [column, reference].map(({ at }) => row.cells[at])
   const mark = markCell(cell, against)
   const isReference = column === reference
-  if (cell && row.kind === 'step') return <Wording {...{ cell, against, mark, isReference }} />
-  const { text, detail } = showCell(cell, display)
+  const isStep = cell && row.kind === 'step'
+  if (isStep && mark === 'changed') return <Edit cell={cell} against={against} />
   const marked = CELL_MARKS[mark]
+  const stepText = marked ? 'Added' : isReference ? 'As above' : 'Same'
+  const own = cell && against ? { ...cell, detail: isReference && cell.wording ? cell.value.row.note : '' } : cell
+  const { text, detail } = isStep ? { text: stepText } : showCell(own, display)
   return (
-    <Marked mark={mark}>
-      <Text variant={marked ? 'label' : 'small'} tone={marked?.tone ?? (isReference && cell ? 'ink' : 'muted')}>
-        {cell || marked ? text : '–'}
-      </Text>
+    <>
+      <Marked mark={mark}>
+        <Text variant={marked ? 'label' : 'small'} tone={marked?.tone ?? (isReference && cell ? 'ink' : 'muted')}>
+          {cell || marked ? text : '–'}
+        </Text>
+      </Marked>
       {detail ? (
-        <Text variant='caption' tone={marked ? 'ink' : 'muted'} numberOfLines={4}>
+        <Text variant='caption' tone='muted' numberOfLines={EDIT_LINES} style={styles.edit}>
           {detail}
         </Text>
       ) : null}
-    </Marked>
+      {cell && against && cell.wording !== against.wording && <Edit cell={cell} against={against} />}
+    </>
   )
 })
 

@@ -29,8 +29,10 @@ const decidingRows = (document, revisions, options) =>
   )
 
 /** What was overwritten in place, as sugar with honey, has two rows and one id. */
-const placeOf = ({ id, kind, variable, cells }) =>
-  kind === 'ingredient' ? cells.find(Boolean).value.row.id : (variable?.step?.id ?? id)
+function placeOf({ id, kind, variable, cells }) {
+  if (kind === 'ingredient' && cells.includes(null)) return cells.find(Boolean).value.row.id
+  return variable?.step?.id ?? id
+}
 
 const onlyIngredients = rows => ({ ingredients: rows, steps: [] })
 const ungrouped = ({ group, ...row }) => row
@@ -76,7 +78,7 @@ function batchThings(from, to, options) {
   return { ...batch, things: phrases.map(phrase => ({ phrase })) }
 }
 
-/** The things that differ between two revisions, as `{ phrase, variable? }`: "salt 9→11 g", "bake 230→245 °C". */
+/** The things that differ between two revisions, as `{ phrase }`: "salt 9→11 g". A step's also has its `row`. */
 export function thingsBetween(document, from, to, options = {}) {
   const rows = decidingRows(document, [from, to], options)
   const isIngredient = ({ kind }) => kind === 'ingredient'
@@ -84,8 +86,8 @@ export function thingsBetween(document, from, to, options = {}) {
   const batch = places.length > 1 && batchThings(from, to, options)
   const others = rows.filter(row => !isIngredient(row) && !(batch && followsBatch(batch, row)))
   return [
-    ...(batch?.things ?? places.map(rows => ({ phrase: ingredientPhrase(rows, options), variable: rows[0].variable }))),
-    ...others.map(row => ({ phrase: PHRASES[row.kind](row), variable: row.variable })),
+    ...(batch?.things ?? places.map(rows => ({ phrase: ingredientPhrase(rows, options) }))),
+    ...others.map(row => ({ phrase: PHRASES[row.kind](row), row })),
   ]
 }
 

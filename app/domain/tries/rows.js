@@ -1,4 +1,6 @@
 import { headingOf, LISTS, yieldText } from '../content/index.js'
+import { revisionLabel } from '../history/index.js'
+import { sameMeasure } from '../measures/index.js'
 import { baseTotal, formatAmount } from '../quantity/index.js'
 import { fold } from '../text/index.js'
 import { baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
@@ -52,10 +54,14 @@ function ingredientCells(document, variable, revisions, options) {
   const values = valuesOf(document, variable, revisions, options)
   const rows = [...new Set(values.flatMap(value => value?.row ?? []))]
   const fields = ['name', 'note'].filter(field => varies(rows, row => plain(row[field] ?? '')))
+  const { name } = values.findLast(Boolean).row
   return values.map(value => {
     if (!value) return null
-    const detail = fields.flatMap(field => value.row[field] || []).join(', ')
-    return { key: value.key && `${value.key}\n${plain(detail)}`, value, detail }
+    const words = fields.flatMap(field => value.row[field] || [])
+    const wording = words.join(', ')
+    // The row's own name goes without saying.
+    const detail = words.filter(word => word !== name).join(', ')
+    return { key: value.key && `${value.key}\n${plain(wording)}`, value, wording, detail }
   })
 }
 
@@ -85,18 +91,31 @@ export function withNumbers({ text, numbers }, write) {
 const KIND_NAMES = { degrees: 'temperature', mass: 'weight', 'regional volume': 'volume', length: 'size' }
 const NOT_FOLLOWED = Object.freeze({ key: null })
 
+/** "375°F (190°C)" only restates "375°F", so it takes that one's value. */
+function numberCells(values) {
+  const isRestated = values.some(value => value?.measure.forms.length > 1)
+  const firsts = []
+  return values.map(value => {
+    if (!value || !isRestated || value.amount) return value && { key: value.key, value }
+    const { key, low, high } =
+      firsts.find(({ measure }) => sameMeasure(measure, value.measure)) ?? firsts[firsts.push(value) - 1]
+    return { key, value: { ...value, key, low, high } }
+  })
+}
+
 /** A row for each number that took two values, and one for the step if it came, went or was reworded around them. */
 function rowsOfStep(document, step, revisions, options) {
   const found = revisions.map(revision => findIn(document, step, revision))
   const present = found.filter(Boolean)
   const isEdited = varies(present, ({ row }) => row.text)
   if (!isEdited && present.length === found.length) return []
-  const stepName = nameOf(document, step, lastHaving(revisions, found))
+  const newest = lastHaving(revisions, found)
+  // Another step has its number by now.
+  const stepName = nameOf(document, step, newest) + (found.at(-1) ? '' : ` of ${revisionLabel(newest)}`)
   const numbers = isEdited ? numbersOf(document, step) : []
 
   const numberRows = numbers.flatMap(variable => {
-    const cellsOn = basis =>
-      valuesOf(document, variable, revisions, { ...options, basis }).map(value => value && { key: value.key, value })
+    const cellsOn = basis => numberCells(valuesOf(document, variable, revisions, { ...options, basis }))
     const cells = cellsOn(options.basis)
     const written = (options.basis === 'amount' ? cells : cellsOn('amount')).filter(Boolean)
     if (!varies(written) || !variesOn(cells.filter(Boolean), () => written)) return []
@@ -148,16 +167,18 @@ function orderRow(document, revisions) {
   const distinct = [...new Set(layouts)]
   if (distinct.length < 2) return []
   const followers = new Map(distinct.flat().map(step => [step, new Set()]))
+  const orders = new Map()
   const cellOf = layout => {
     const swaps = []
     layout.forEach((step, at) => {
       for (let later = at + 1; later < layout.length; later++) {
-        if (!followers.get(layout[later]).has(step)) followers.get(step).add(layout[later])
-        else swaps.push({ key: step.id + layout[later].id, text: `Steps ${at + 1} and ${later + 1} swapped` })
+        if (followers.get(layout[later]).has(step)) swaps.push(step.id + layout[later].id)
+        else followers.get(step).add(layout[later])
       }
     })
-    const text = swaps.length > 1 ? 'Another order' : (swaps[0]?.text ?? 'First order')
-    return { key: swaps.map(({ key }) => key).join(), text }
+    const key = swaps.join()
+    if (!orders.has(key)) orders.set(key, `Order ${orders.size + 1}`)
+    return orders.get(key)
   }
   const cells = new Map(distinct.map(layout => [layout, cellOf(layout)]))
   return factRow(

@@ -54,11 +54,17 @@ export function showCell(cell, options) {
   if (!cell) return { text: 'None', detail: '' }
   if (!cell.value) return { text: cell.text ?? 'See the step', detail: '' }
   const { text, written } = showValue(cell.value, options)
+  const { quantity, unit } = cell.value.row
+  if (quantity === null && !unit) return { text: 'Yes', detail: cell.detail }
   return { text, detail: [written, cell.detail].filter(Boolean).join(', ') }
 }
 
-/** How a step's wording differs from the reference's, as runs of words. Its numbers have rows, and aren't marked. */
+/**
+ * How a step's wording, or an ingredient's name and note, differs from the reference's, as runs of words. A step's
+ * numbers have rows of their own, and aren't marked.
+ */
 export function wordingChange(cell, reference) {
+  if (cell.value) return readableWords(diffText(reference.wording, cell.wording))
   const before = withNumbers(reference, (number, measure) => (cell.numbers.get(number) ?? measure).text)
   return readableWords(diffText(before, cell.text))
 }

@@ -19,7 +19,9 @@ function figureOf({ amount, measure, low, high }, lead) {
     const unit = [amount.unit, amount.per && `per ${amount.per}`, amount.isByVolume && 'by volume']
     return { number: amount.quantity, unit: unit.filter(Boolean).join(' ') }
   }
-  return measure.kind === lead.measure.kind ? { number: inUnitOf(lead.measure, low), unit: '' } : null
+  const { kind, unitId, forms } = lead.measure
+  const isPlain = measure.kind === kind && forms.length === 1 && measure.forms.length === 1
+  return isPlain ? { number: inUnitOf(lead.measure, low), unit: unitId } : null
 }
 
 /** A row in one unit holds plain numbers, which a spreadsheet can chart, and its name says the unit. */
@@ -34,8 +36,10 @@ function writeRow({ kind, name, detail, cells }, columns, writeNumber, options) 
     const shown = showCell(cells[at], options)
     return [shown.text, shown.detail].filter(Boolean).join(', ')
   }
-  const title = kind !== 'step' && detail ? `${name} (${detail})` : name
-  return [isNumeric && unit ? `${title}, ${unit}` : title, ...columns.map(write)]
+  // A number's name already ends in a unit, or in "time" where they are mixed.
+  const subject = kind === 'number' ? name.slice(0, name.lastIndexOf(', ')) : name
+  const title = isNumeric && unit ? `${subject}, ${unit}` : name
+  return [kind !== 'step' && detail ? `${title} (${detail})` : title, ...columns.map(write)]
 }
 
 // Each note opens with its date, so that a spreadsheet can't take "3/4" for one.

@@ -1,0 +1,247 @@
+import Papa from 'papaparse'
+
+import { caseCount, seeded } from '../../../test/builders/generate.js'
+import { bread, cooked, ingredient, recipe, revise, setIngredient, step } from '../../../test/builders/index.js'
+import { reword, twelveTries } from '../../../test/builders/twelveTries.js'
+import { compareRevisions } from '../compare/index.js'
+import { writeTriesCsv } from '../index.js'
+import {
+  findingsOf,
+  findingText,
+  labelOf,
+  markCell,
+  ratingText,
+  referenceOf,
+  repeatOf,
+  showCell,
+  speakTry,
+  tableBasesOf,
+  tableOf,
+  thingsBetween,
+} from './index.js'
+
+const texts = ({ columns, rows }) =>
+  Object.fromEntries(rows.map(({ name, cells }) => [name, columns.map(({ at }) => showCell(cells[at]).text)]))
+const history = (first, ...changes) => changes.reduce((document, change) => revise(document, change), first)
+const phrases = document =>
+  thingsBetween(document, document.revisions[0], document.revisions.at(-1)).map(({ phrase }) => phrase)
+const withSteps = (...wordings) =>
+  history(
+    recipe({ steps: [step(wordings[0])] }),
+    ...wordings.slice(1).map(text => ({ steps }) => ({ steps: [{ ...steps[0], text }] })),
+  )
+
+describe('random histories', () => {
+  // A try is a plain record of settings, from which both the recipe and what is expected of its table are made.
+  const CHOICES = {
+    flour: [500, 520],
+    salt: [9, 10, 11],
+    honey: [null, 20, 30],
+    'bake, °C': [220, 230, 245],
+    'rest, minutes': [20, 45],
+    shape: [null, 'round', 'long'],
+  }
+  const NAMES = Object.keys(CHOICES)
+
+  function randomHistory(seed) {
+    const below = seeded(seed)
+    const rows = ['flour', 'salt', 'honey'].map(name => ingredient(1, 'g', name))
+    const [rest, shape, bake] = [step(''), step(''), step('')]
+    const contentOf = settings => ({
+      ingredients: rows.filter(({ name }) => settings[name]).map(row => ({ ...row, quantity: settings[row.name] })),
+      steps: [
+        { ...rest, text: `Rest for ${settings['rest, minutes']} minutes.` },
+        ...(settings.shape ? [{ ...shape, text: `Make it ${settings.shape}.` }] : []),
+        { ...bake, text: `Bake at ${settings['bake, °C']} °C.` },
+      ],
+    })
+    const vary = (settings, name) => ({ ...settings, [name]: CHOICES[name][below(CHOICES[name].length)] })
+    const all = [NAMES.reduce(vary, {})]
+    let document = recipe(contentOf(all[0]))
+    for (let left = 2 + below(12); left > 0; left--) {
+      const parent = below(all.length)
+      all.push(Array.from({ length: 1 + below(2) }, () => NAMES[below(NAMES.length)]).reduce(vary, all[parent]))
+      document = revise(document, () => contentOf(all.at(-1)), { from: document.revisions[parent].id })
+    }
+    for (const { id } of document.revisions)
+      if (below(4)) document = cooked(document, { revisionId: id, rating: 1 + below(5) })
+    return { document, settingsOf: ({ revision }) => all[revision.number - 1] }
+  }
+  const histories = Array.from({ length: caseCount(200) }, (_, seed) => randomHistory(seed * 7919 + 1))
+  const spell = (name, value) => {
+    if (value === null) return 'None'
+    return name === 'shape' ? `Make it ${value}.` : `${value} ${name.split(', ')[1] ?? 'g'}`
+  }
+
+  test('a row is there exactly when it varies, and each cell is that try’s value', () => {
+    for (const { document, settingsOf } of histories) {
+      const table = tableOf(document, { order: 'rating' })
+      const expected = NAMES.map(name => [name, table.columns.map(column => spell(name, settingsOf(column)[name]))])
+      const found = Object.entries(texts(table)).map(([name, cells]) => [name.replace(/^Step 2.*/, 'shape'), cells])
+      expect(Object.fromEntries(found)).toEqual(
+        Object.fromEntries(expected.filter(([, cells]) => new Set(cells).size > 1)),
+      )
+    }
+  })
+
+  test('the pairs that differ in one thing are those in which Compare counts one change', () => {
+    let pairs = 0
+    for (const { document } of histories) {
+      const { columns } = tableOf(document)
+      const rated = columns.filter(({ cooks }) => cooks.average)
+      const countIn = (from, to) => compareRevisions(from.revision, to.revision).changeCount
+      const expected = rated.flatMap((to, at) =>
+        rated.slice(0, at).flatMap(from => (countIn(from, to) === 1 ? `${from.id} ${to.id}` : [])),
+      )
+      const { single, several } = findingsOf(document, columns)
+      expect(single.map(({ id }) => id).sort()).toEqual(expected.sort())
+      for (const { from, to, things } of several) expect(things).toHaveLength(countIn(from, to))
+      pairs += single.length
+    }
+    expect(pairs).toBeGreaterThan(histories.length)
+  })
+})
+
+describe('twelve tries at a loaf', () => {
+  const document = twelveTries()
+  const table = tableOf(document)
+  const { columns, rows } = table
+
+  test('twins share a column, and variants and one-offs say what they are', () => {
+    expect(columns.map(labelOf).join(', ')).toBe('r1, r2 = r4, r3, r5, r6, r7, r8, r9, r10, r11, r12, r13')
+    expect(columns.flatMap(({ line }) => line || [])).toEqual(['Seeded', 'One-off try'])
+  })
+
+  test('cells are marked against the keeper, or else the best', () => {
+    const reference = referenceOf(document, columns)
+    const marks = name => {
+      const { cells } = rows.find(row => row.name === name)
+      return cells.map(cell => markCell(cell, cells[reference.at])).join(' ')
+    }
+    expect(labelOf(reference)).toBe('r7')
+    expect(marks('water')).toBe('less less more less less same same same same same more more')
+    expect(marks('proof, time')).toBe('same same same same same same same same more more more more')
+    expect(labelOf(referenceOf(document, columns.slice(0, 4)))).toBe('r2 = r4')
+  })
+
+  test('a double batch makes percentages the fairest view, in which it changes no ingredient', () => {
+    expect(tableBasesOf(document, document.revisions).fairest).toBe('percent')
+    expect(tableBasesOf(document, document.revisions.slice(0, 11)).fairest).toBe('amount')
+    expect(texts(tableOf(document, { revisions: document.revisions.slice(10, 12), basis: 'percent' }))).toEqual({
+      Yield: ['Serves 8', 'Serves 16'],
+      '100% is': ['500 g', '1000 g'],
+    })
+  })
+
+  test('the findings give the change, the ratings and the cooks behind them', () => {
+    const { single, several } = findingsOf(document, columns)
+    expect(single.map(finding => findingText(finding))).toEqual([
+      'water 350→400 g: 4.5 to 2 stars, 2 and 1 cooks',
+      'whole wheat flour→rye flour: 5 to 3 stars, 2 and 1 cooks',
+      'salt 9→11 g: 3 to 4.5 stars, 1 and 2 cooks',
+      'water 350→370 g: 4 to 5 stars, 1 and 2 cooks',
+      'sunflower seeds added: 5 to 4 stars, 2 and 1 cooks',
+      'bulk ferment 4→5 hours: 4.5 to 4 stars, 2 and 1 cooks',
+      'step “Cool on a rack before slicing.” added: 4.5 to 4 stars, 2 and 1 cooks',
+      'batch ×2: 4 stars both times, 1 cook each',
+    ])
+    expect(several.map(({ things }) => things.map(({ phrase }) => phrase))).toEqual([
+      ['proof 1½→12 hours', 'step 4 reworded'],
+      ['bake 230→245 °C', 'bake 45→40 minutes'],
+    ])
+  })
+
+  test('a screen reader hears a whole try', () => {
+    expect(speakTry(columns[6], rows, columns[5], {})).toMatch(
+      /^r8, Seeded, .*, 4 stars from 1 cook\. Against r7\. sunflower seeds: 60 g, added\. Notes: Nutty\./,
+    )
+  })
+
+  test('a draft that repeats an earlier try is told how that was rated, unless it is its parent', () => {
+    const [, second, third, restored] = document.revisions
+    const repeat = repeatOf(document, { ...restored, title: 'Other' }, third)
+    expect([repeat.revision, ratingText(repeat.cooks)]).toEqual([second, '4.5 stars from 2 cooks'])
+    expect(repeatOf(document, restored, restored)).toBeNull()
+    expect(repeatOf(document, { ...third, steps: [] }, third)).toBeNull()
+  })
+})
+
+describe('what counts as a change', () => {
+  test.each([
+    ['Rise for 90 minutes.', 'Rise for 1½ hours.'],
+    ['Bake at 375°F.', 'Bake at 375°F (190°C).'],
+    ['Preheat oven to 400F', 'Preheat oven to 200°C/400F'],
+  ])('“%s” is “%s”', (...wordings) => expect(tableOf(withSteps(...wordings)).rows).toEqual([]))
+
+  test('a number that can’t be followed shows the step’s words', () => {
+    const wordings = ['Bake for 40 minutes.', 'Bake for 20 minutes, turn, and bake for 25 minutes.']
+    expect(texts(tableOf(withSteps(...wordings)))).toEqual({ 'Step 1': wordings })
+  })
+
+  test('a kilogram is a thousand grams, but a note or another flour is a change', () => {
+    expect(phrases(history(bread(), setIngredient('flour', { quantity: 0.5, unit: 'kg' })))).toEqual([])
+    expect(phrases(history(bread(), setIngredient('water', { note: 'iced' })))).toEqual(['water note added'])
+    expect(phrases(history(bread(), setIngredient('salt', { name: 'honey' })))).toEqual(['salt→honey'])
+  })
+
+  test('an amount that a step repeats, and an oven that is preheated, count once', () => {
+    const first = bread({ steps: ['Add 10 g salt.', 'Preheat the oven to 230 °C.', 'Bake at 230 °C.'].map(step) })
+    expect(phrases(history(first, setIngredient('salt', { quantity: 12 }), reword('10 g', '12 g')))).toEqual([
+      'salt 10→12 g',
+    ])
+    expect(phrases(history(first, reword('230', '245')))).toEqual(['oven 230→245 °C'])
+  })
+
+  test('a moved step, a new heading, and salt that didn’t follow the batch each count', () => {
+    const double = ({ ingredients }) => ({
+      ingredients: ingredients.map(row => ({ ...row, quantity: row.quantity * 2 })),
+    })
+    expect(phrases(history(bread(), ({ steps }) => ({ steps: [...steps].reverse() })))).toEqual([
+      'steps in another order',
+    ])
+    expect(phrases(history(bread(), setIngredient('salt', { group: 'Topping' })))).toEqual(['headings changed'])
+    expect(phrases(history(bread(), double, setIngredient('salt', { quantity: 22 })))).toEqual([
+      'batch ×2',
+      'salt +10%',
+    ])
+  })
+
+  test('a try with no servings has no amounts for one, and isn’t marked', () => {
+    const document = history(bread(), () => ({ servings: null }), setIngredient('salt', { quantity: 12 }))
+    const [salt] = tableOf(document, { basis: 'serving' }).rows
+    expect([salt.name, showCell(salt.cells[1]).text, markCell(...salt.cells)]).toEqual(['salt', 'Not known', 'unknown'])
+  })
+})
+
+describe('the CSV', () => {
+  const read = (text, delimiter = ',') => Papa.parse(text, { delimiter }).data
+
+  test('holds numbers that a spreadsheet can chart, with its own decimal mark', () => {
+    const text = writeTriesCsv(twelveTries())
+    const lines = Object.fromEntries(read(text).map(([name, ...cells]) => [name, cells.slice(0, 3)]))
+    expect(text[0]).toBe('\ufeff')
+    expect(lines).toMatchObject({
+      Try: ['r1', 'r2 = r4', 'r3'],
+      'salt, g': ['9', '11', '11'],
+      'proof, hours (Step 4)': ['1.5', '1.5', '1.5'],
+      Score: ['3', '4.5', '2'],
+      Cooks: ['1', '2', '1'],
+    })
+    const german = read(writeTriesCsv(twelveTries(), { decimalMark: ',', basis: 'percent' }), ';')
+    expect(german.find(([name]) => name === 'salt, %').slice(1, 3)).toEqual(['1,8', '2,2'])
+  })
+
+  test.each(['=1+1', '+A1', '-2+3', '@SUM(A1)', '=1+1\n"Crème", brûlée', ' =1', '＝1'])('%j stays text', text => {
+    const added = ({ ingredients, steps }) => ({
+      ingredients: [...ingredients, ingredient(1, '', text)],
+      steps: [...steps, step(text)],
+    })
+    const document = cooked(revise(cooked(bread()), added), { notes: text })
+    const cells = read(writeTriesCsv(document)).flat()
+    expect(cells.filter(cell => cell.includes(text.trim()))).toEqual([
+      `'${text}`,
+      `'${text}`,
+      expect.stringMatching(/^\d{4}-\d\d-\d\d: /),
+    ])
+  })
+})
