@@ -51,6 +51,7 @@ const Combine = observer(function Combine({ document, leftId, rightId }) {
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (
           <CollisionCard
+            document={document}
             collision={item}
             sides={sides}
             choice={choices[item.key]}

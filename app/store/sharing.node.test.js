@@ -4,6 +4,7 @@ import { bread, cooked } from '../../test/builders'
 import { answering, memoryDevice } from '../../test/memoryApp'
 import { LIMITS } from '../domain/content'
 import { readDocument } from '../domain/document'
+import { authorOf } from '../domain/history'
 
 async function launch(recipes, device = memoryDevice()) {
   const sent = []
@@ -37,8 +38,9 @@ test('a skipped name isn’t asked for again, and one given later can sign what 
   await root.settings.set({ authorLabel: 'Home' })
   await root.sharing.sign(recipe.id)
   await root.sharing.share(recipe.id)
-  const signed = [{ authorLabel: 'Home' }]
-  expect(readDocument(sent[0].text)).toMatchObject({ revisions: signed, sessions: signed })
+  const file = readDocument(sent[0].text)
+  expect(file.revisions).toEqual(recipe.revisions)
+  expect([authorOf(file, file.revisions[0]), file.sessions[0].authorLabel]).toEqual(['Home', 'Home'])
 })
 
 test('says why no other device could import what was stored before a limit', async () => {

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf, isSummaryEdited, revisionLabel, summaryOf, tastingsOf } from '../../domain/history'
+import { authorOf, cooksOf, isSummaryEdited, revisionLabel, summaryOf, tastingsOf } from '../../domain/history'
 import { countOf, formatDate, isolate } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -52,6 +52,7 @@ function Verdict({ document, revision }) {
 
 /** A revision's summary, date, author, rating and notes. */
 export default function RevisionFacts({ document, revision }) {
+  const author = authorOf(document, revision)
   const { locale } = useStore().services.device
   const [isWhole, setWhole] = useState(false)
   const summary = summaryOf(document, revision)
@@ -69,7 +70,7 @@ export default function RevisionFacts({ document, revision }) {
         </Text>
         <Text variant='caption' tone='muted'>
           {formatDate(revision.createdAt, locale)}
-          {revision.authorLabel ? ` · ${isolate(revision.authorLabel)}` : ''}
+          {author && ` · ${isolate(author)}`}
           {isSummaryEdited(document, revision) && ' · summary edited'}
         </Text>
       </Frame>

@@ -50,7 +50,7 @@ function Option({ caption, text, words, own, isChosen, onPress }) {
 }
 
 /** One collision, with each option in full. The words in which the sides differ are marked. */
-export default function CollisionCard({ collision, sides, choice, onChoose }) {
+export default function CollisionCard({ document, collision, sides, choice, onChoose }) {
   const { subject, was, captions, ...texts } = describeCollision(collision, sides, useStore().services.device)
   const words = UNMARKED.includes(collision.field) ? null : diffText(texts.left, texts.right)
   return (
@@ -66,7 +66,7 @@ export default function CollisionCard({ collision, sides, choice, onChoose }) {
       {choicesOf(collision).map((name, at) => (
         <Option
           key={name}
-          caption={captions?.[name] ?? (sides[at] && credit(sides[at]))}
+          caption={captions?.[name] ?? (sides[at] && credit(document, sides[at]))}
           text={texts[name]}
           words={words}
           own={OWN_WORDS[name]}

@@ -41,7 +41,7 @@ export default function CombineSides({ document, sides, ancestors, batch, collis
           const digest = ancestors.length === 1 ? describeChanges(ancestors[0], revision, device) : ''
           return (
             <Card key={revision.id} style={styles.side}>
-              <RevisionHeading revision={revision}>
+              <RevisionHeading document={document} revision={revision}>
                 {crossesLines && <Tag title={lineName(lines[at])} />}
               </RevisionHeading>
               {!['', digest].includes(summary) && <Text variant='strong'>{summary}</Text>}

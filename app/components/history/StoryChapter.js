@@ -29,7 +29,7 @@ export default function StoryChapter({ document, list, chapter, display }) {
         onPress={() => history.show(document, revision)}
         style={styles.words}
       >
-        <RevisionHeading revision={revision} />
+        <RevisionHeading document={document} revision={revision} />
         {summary !== '' && <Text variant='small'>{summary}</Text>}
         <RowCard line={{ ...line, remarks: [...line.remarks, ...remarks] }} />
       </Touchable>

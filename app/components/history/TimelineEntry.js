@@ -75,7 +75,7 @@ export default memo(function TimelineEntry({
           onPress={() => history.show(document, revision)}
           style={styles.words}
         >
-          <RevisionHeading revision={revision} style={styles.heading}>
+          <RevisionHeading document={document} revision={revision} style={styles.heading}>
             <LineTag document={document} revision={revision} />
             {isCurrent && <Tag title='Current' highlighted />}
             {isKeeper(document, revision.id) && <Tag title='Keeper' icon='pin' highlighted />}

@@ -1,8 +1,9 @@
-import { revisionLabel } from '../../domain/history'
+import { authorOf, revisionLabel } from '../../domain/history'
 import { formatDate } from '../../domain/text'
 
 /** "3 Mar 2025 · Home", for a revision or a cook. */
 export const byline = (when, authorLabel, locale) => [formatDate(when, locale), authorLabel].filter(Boolean).join(' · ')
 
 /** "r4 by Home", or "r4". */
-export const credit = revision => [revisionLabel(revision), revision.authorLabel].filter(Boolean).join(' by ')
+export const credit = (document, revision) =>
+  [revisionLabel(revision), authorOf(document, revision)].filter(Boolean).join(' by ')

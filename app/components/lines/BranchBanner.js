@@ -26,7 +26,7 @@ export default observer(function BranchBanner({ document, revision }) {
       onPress: () => history.compare(document, [current, branch]),
     },
     ...[other, revision].map(head => ({
-      label: `Keep ${credit(head)} as a variant`,
+      label: `Keep ${credit(document, head)} as a variant`,
       icon: 'source-branch',
       onPress: () => setLeaving(head),
     })),
@@ -44,7 +44,7 @@ export default observer(function BranchBanner({ document, revision }) {
     <QuietLine
       icon='source-branch'
       title={`This ${kind === 'main' ? 'recipe' : 'variant'} has ${branches.length + 1} branches`}
-      message={`${credit(other)} went another way`}
+      message={`${credit(document, other)} went another way`}
     >
       <LineAction title='Combine' onPress={() => history.beginCombine(document, branch)} />
       <MenuButton

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { compareRevisions } from '../../domain/compare'
 import { NO_CONTENT } from '../../domain/content'
-import { lineName, lineOf, revisionLabel, revisionOf, revisionTitle, summaryOf } from '../../domain/history'
+import { authorOf, lineName, lineOf, revisionLabel, revisionOf, revisionTitle, summaryOf } from '../../domain/history'
 import { describeChanges } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
@@ -23,7 +23,7 @@ export default memo(function ArrivingRevision({ document, revision }) {
   const line = lineOf(document, revision.id)
   const place = line.kind !== 'main' ? lineName(line) : revision.id === document.currentRevisionId && 'Will be current'
   const [title, summary] = [revisionTitle(document, revision), summaryOf(document, revision)]
-  const credit = byline(revision.createdAt, revision.authorLabel, device.locale)
+  const credit = byline(revision.createdAt, authorOf(document, revision), device.locale)
   const digest = describeChanges(parent, revision, device)
   const ownWords = summary !== digest && summary
   return (

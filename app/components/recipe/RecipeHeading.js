@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -16,6 +17,7 @@ import { countOf } from '../../domain/text'
 import { spanRevisions } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
+import Button from '../core/Button'
 import Stars from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
@@ -31,9 +33,18 @@ function describeCooks(document, revision, sessions) {
   return `Cooked ${sessions.length === 1 ? 'once' : countOf(sessions.length, 'time')}${from}`
 }
 
-/** With `isBrief`, as under the open strip, only the title and one line of facts: the room is the ingredients'. */
-export default function RecipeHeading({ document, revision, isBrief }) {
+/**
+ * With `isBrief`, as under the open strip, only the title and one line of facts: the space is the ingredients'. A
+ * heading that is taller than its `room` is as brief, until it is unfolded.
+ */
+export default function RecipeHeading({ document, revision, isBrief, room }) {
   const { device } = useStore().services
+  const [fullHeight, setFullHeight] = useState(0)
+  const [isUnfolded, setUnfolded] = useState(false)
+  const folds = !isBrief && fullHeight > room
+  const isFull = !isBrief && (!folds || isUnfolded)
+  // Only the first height counts, or else reading more of the description would fold it away.
+  const measure = ({ nativeEvent }) => isFull && !fullHeight && setFullHeight(nativeEvent.layout.height)
   const { sessions, average } = cooksOf(document, revision.id)
   const facts = [
     yieldText(revision, device),
@@ -45,20 +56,20 @@ export default function RecipeHeading({ document, revision, isBrief }) {
   const showsKeeper = isKeeper(document, revision.id) && isCurrent(document, revision.id)
 
   return (
-    <View style={styles.heading}>
+    <View style={styles.heading} onLayout={measure}>
       <Text
-        variant={isBrief || revision.title.length > LONG_TITLE ? 'heading' : 'display'}
+        variant={!isFull || revision.title.length > LONG_TITLE ? 'heading' : 'display'}
         role='heading'
         aria-level={2}
-        numberOfLines={isBrief ? 2 : undefined}
+        numberOfLines={isFull ? undefined : 2}
         maxFontSizeMultiplier={1.5}
       >
         {titleAt(document, revision)}
       </Text>
-      {!isBrief && Boolean(name || summary) && (
+      {isFull && Boolean(name || summary) && (
         <Text tone='muted' numberOfLines={3}>
           {name !== '' && <Text variant='strong'>{`${name} `}</Text>}
-          {summary && `“${summary}”`}
+          {!summary || summary.includes('“') ? summary : `“${summary}”`}
           {isSummaryEdited(document, revision) && (
             <Text variant='caption' tone='muted'>
               {' (edited)'}
@@ -73,14 +84,23 @@ export default function RecipeHeading({ document, revision, isBrief }) {
           {average !== null && <Stars rating={average} />}
         </View>
       )}
-      {!isBrief && revision.tags.length > 0 && (
+      {isFull && revision.tags.length > 0 && (
         <View style={styles.tags}>
           {revision.tags.map((tag, index) => (
             <Tag key={index} title={tag} />
           ))}
         </View>
       )}
-      {!isBrief && <Headnote revision={revision} style={styles.headnote} />}
+      {isFull && <Headnote revision={revision} style={styles.headnote} />}
+      {folds && (
+        <Button
+          title={isUnfolded ? 'Less about this recipe' : 'More about this recipe'}
+          variant='quiet'
+          aria-expanded={isUnfolded}
+          onPress={() => setUnfolded(!isUnfolded)}
+          style={styles.toggle}
+        />
+      )}
     </View>
   )
 }
@@ -88,5 +108,6 @@ export default function RecipeHeading({ document, revision, isBrief }) {
 const styles = StyleSheet.create({
   heading: { gap: 6 },
   headnote: { marginTop: space.xs },
+  toggle: { alignSelf: 'flex-start', marginLeft: -space.sm, marginVertical: -space.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
 })

@@ -22,7 +22,11 @@ export default function RecipeTools({ document, revision }) {
       onPress: () => navigator.navigate('Compare', { recipeId, rightId: revision.id }),
     },
     ...(hasTries ? [{ label: 'Tries', icon: 'table', onPress: () => tries.open(document) }] : []),
-    { label: 'Notes', icon: 'note-text-outline', onPress: () => navigator.navigate('Notes', { recipeId }) },
+    {
+      label: 'Notes',
+      icon: 'note-text-outline',
+      onPress: () => navigator.navigate('Notes', { recipeId, revisionId: revision.id }),
+    },
     { label: 'Share', icon: 'share-variant-outline', onPress: () => setSharing(true) },
     {
       label: 'Print/PDF',

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { homeLineOf, revisionLabel } from '../../domain/history'
+import { authorOf, homeLineOf, revisionLabel } from '../../domain/history'
 import { formatDate } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -22,11 +22,15 @@ import WhereLine from '../lines/WhereLine'
 import RecipeHeading from './RecipeHeading'
 import RecipeTools from './RecipeTools'
 
+// What the lines and the heading may take together, to leave a phone room for the tools and the first ingredients.
+const HEADING_ROOM = 430
+
 /** One revision of a recipe, with all that can be done from it. */
 export default function RecipeView({ document, revision, onPick }) {
   const { drafts, navigator } = useStore()
   const { locale } = useStore().services.device
   const [isStripOpen, setStripOpen] = useState(false)
+  const [linesHeight, setLinesHeight] = useState(0)
   const recipeId = document.id
   const line = homeLineOf(document, revision.id)
   const isCurrent = revision === line.current
@@ -36,14 +40,20 @@ export default function RecipeView({ document, revision, onPick }) {
 
   const header = (
     <View style={styles.header}>
-      <View style={styles.lines}>
+      <View style={styles.lines} onLayout={event => setLinesHeight(event.nativeEvent.layout.height)}>
         <LineSwitch document={document} revision={revision} onPick={onPick} />
         <WhereLine document={document} revision={revision} onPick={onPick} />
         <BranchBanner document={document} revision={revision} />
-        <DraftOffers recipeId={recipeId} />
-        <UnderWay document={document} />
+        {!isStripOpen && <DraftOffers recipeId={recipeId} />}
+        {!isStripOpen && <UnderWay document={document} />}
       </View>
-      <RecipeHeading document={document} revision={revision} isBrief={isStripOpen} />
+      <RecipeHeading
+        key={revision.id}
+        document={document}
+        revision={revision}
+        isBrief={isStripOpen}
+        room={isLarge ? Infinity : HEADING_ROOM - linesHeight}
+      />
       <RecipeTools document={document} revision={revision} />
     </View>
   )
@@ -74,7 +84,12 @@ export default function RecipeView({ document, revision, onPick }) {
   return (
     <Screen
       title={`Revision ${revision.number}`}
-      subtitle={[line.name, isCurrent && 'Current', formatDate(revision.createdAt, locale), revision.authorLabel]
+      subtitle={[
+        line.name,
+        isCurrent && 'Current',
+        formatDate(revision.createdAt, locale),
+        authorOf(document, revision),
+      ]
         .filter(Boolean)
         .join(' · ')}
       actions={actions}

@@ -68,7 +68,6 @@ export const REVISION_FACTS = [
   'restoredFromId',
   'variantId',
   'authorLabel',
-  'signedAt',
   'createdAt',
   'changeSummary',
   'withheld',

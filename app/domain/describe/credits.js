@@ -1,6 +1,6 @@
 import { measuredBy } from '../compare/index.js'
 import { fieldOf, FIELDS, headingOf, LISTS, sameValue } from '../content/index.js'
-import { ancestryOf, parentIdsOf, revisionLabel, revisionOf } from '../history/index.js'
+import { ancestryOf, authorOf, parentIdsOf, revisionLabel, revisionOf } from '../history/index.js'
 import { matchShares } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
 
@@ -67,8 +67,8 @@ function respectsOf({ section, row }, region) {
 
 /**
  * Returns a function that tells which revisions after `ancestor`, on the way to `tip`, made one of the changes between
- * the two, as `[{ verb, revisions }]`. In another `basis` it is the share that counts, and the answer is null if one of
- * those revisions can't be measured that way.
+ * the two, as `[{ verb, revisions, authors }]`. In another `basis` it is the share that counts, and the answer is null if
+ * one of those revisions can't be measured that way.
  */
 export function creditFinder(document, ancestor, tip, basis = WRITTEN) {
   const viewOf = memoized(id => {
@@ -93,7 +93,10 @@ export function creditFinder(document, ancestor, tip, basis = WRITTEN) {
       const more = (isOnce ? makers.slice(0, 1) : makers).filter(revision => !named.includes(revision))
       if (more.length) credits.set(verb, [...(credits.get(verb) ?? []), ...more])
     }
-    return [...credits].map(([verb, revisions]) => ({ verb, revisions: revisions.sort((a, b) => a.number - b.number) }))
+    return [...credits].map(([verb, revisions]) => {
+      revisions.sort((a, b) => a.number - b.number)
+      return { verb, revisions, authors: revisions.map(revision => authorOf(document, revision)) }
+    })
   }
 }
 
@@ -101,19 +104,18 @@ const MOST_LABELS = 3
 const listed = parts => (parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts[0])
 
 /** "in r2 and r3 by Ben and in r5 by Ana". */
-function whereAndWho(revisions) {
-  const authors = [...new Set(revisions.map(({ authorLabel }) => authorLabel || ''))]
+function whereAndWho({ revisions, authors }) {
   const partOf = author => {
-    const labels = revisions.filter(({ authorLabel }) => (authorLabel || '') === author).map(revisionLabel)
+    const labels = revisions.filter((_, at) => authors[at] === author).map(revisionLabel)
     const rest = `${labels.length - MOST_LABELS + 1} earlier revisions`
     const shown = labels.length > MOST_LABELS ? [...labels.slice(1 - MOST_LABELS), rest] : labels
     return `in ${listed(shown)}${author && ` by ${isolate(author)}`}`
   }
-  return listed(authors.map(partOf))
+  return listed([...new Set(authors)].map(partOf))
 }
 
 /** "Added in r2 by Ben, changed in r4 by Ana", or "" for no credits. */
 export function creditText(credits) {
-  const text = credits.map(({ verb, revisions }) => `${verb} ${whereAndWho(revisions)}`).join(', ')
+  const text = credits.map(credit => `${credit.verb} ${whereAndWho(credit)}`).join(', ')
   return text.charAt(0).toUpperCase() + text.slice(1)
 }

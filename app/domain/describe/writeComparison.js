@@ -1,6 +1,6 @@
 import { SECTION_NAMES } from '../compare/index.js'
 import { fieldOf, headingOf, LISTS } from '../content/index.js'
-import { revisionLabel, summaryOf } from '../history/index.js'
+import { authorOf, revisionLabel, summaryOf } from '../history/index.js'
 import { countOf, formatDate, fromTo, isolate } from '../text/index.js'
 import { creditText } from './credits.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
@@ -45,7 +45,7 @@ function placeOf({ section, row }) {
 }
 
 function writeRevision(document, revision, locale) {
-  const origin = [revisionLabel(revision), formatDate(revision.createdAt, locale), revision.authorLabel]
+  const origin = [revisionLabel(revision), formatDate(revision.createdAt, locale), authorOf(document, revision)]
   return [origin.filter(Boolean).join(', '), summaryOf(document, revision)].filter(Boolean).join(': ')
 }
 

@@ -14,6 +14,7 @@ export {
   tastingsOf,
 } from './cooks.js'
 export {
+  authorOf,
   isKeeper,
   isSummaryEdited,
   pinKeeper,

@@ -14,6 +14,9 @@ export function pinKeeper(document, revisionId, stamp) {
 export const unpinKeeper = (document, revisionId, stamp) =>
   setMark(document, { kind: 'keeper', on: revisionId, value: null }, stamp)
 
+/** The name that a revision was saved with, or else the one that was put on it afterwards, or ''. */
+export const authorOf = (document, revision) => revision.authorLabel || (markOf(document, 'author', revision.id) ?? '')
+
 /** The name that a cook gave a revision, or ''. */
 export const revisionName = (document, revision) => markOf(document, 'revisionName', revision.id) ?? ''
 

@@ -196,6 +196,25 @@ describe('making a variant the main recipe', () => {
     }
   })
 
+  test.each([
+    [[1], [[], [], [5]]],
+    [
+      [1, 3],
+      [[4], [], [5]],
+    ],
+  ])('takes the pins on %p along with their recipes', (pinned, keepers) => {
+    const before = pinned.reduce((held, number) => pinKeeper(held, start.revisions[number - 1].id, stamp()), start)
+    expect(linesOf(promote(before, 'Original')).map(line => numbers(line.keepers))).toEqual(keepers)
+  })
+
+  test('on both devices is foretold as no branch, and says whose keeper arrives', () => {
+    const pinned = pinKeeper(start, start.currentRevisionId, stamp())
+    const [here, there] = [promote(pinned), promote(pinned, 'Original')]
+    const { current, changes } = previewMerge(here, mergeDocuments(here, there))
+    expect(current).toBe('r5 will be current, in place of r4.')
+    expect(changes).toContainEqual({ text: 'r6 is pinned as the keeper of “Original”' })
+  })
+
   test('the former main recipe is offered only what changes afterwards', () => {
     const made = promote(start, 'Original')
     expect(mainChangesFor(made, variantOf(made))).toBeNull()

@@ -1,14 +1,14 @@
 import { formatDate } from '../text/index.js'
 import { clip } from '../words/index.js'
 import { addRevision } from './addRevision.js'
-import { revisionName, summaryOf } from './labels.js'
+import { authorOf, revisionName, summaryOf } from './labels.js'
 import { homeLineOf } from './lines.js'
 import { revisionOf } from './lookup.js'
 
 // A short summary that the cook wrote, rather than one that itself names a revision.
 const QUOTABLE = /^(?!Restored |Kept |Combined |Brought in )[^“”]{1,48}$/
 
-const whose = ({ authorLabel }) => `${clip(authorLabel)}’s`
+const whose = author => `${clip(author)}’s`
 
 // A summary travels with the file and a number doesn't, so summaries name revisions in other ways.
 function mention(document, revision) {
@@ -19,7 +19,8 @@ function mention(document, revision) {
   if (!origin.parentRevisionId) return 'the first revision'
   const summary = revisionName(document, origin) || summaryOf(document, origin).trim()
   if (QUOTABLE.test(summary)) return `“${summary}”`
-  return `${origin.authorLabel ? whose(origin) : 'the'} revision of ${formatDate(origin.createdAt)}`
+  const author = authorOf(document, origin)
+  return `${author ? whose(author) : 'the'} revision of ${formatDate(origin.createdAt)}`
 }
 
 /** Brings an older revision's content back, row ids included, as a child of its line's current one. */
@@ -41,6 +42,7 @@ export function keepBranch(document, keptId, otherId, stamp) {
 export function combinedSummary(document, left, right) {
   if (homeLineOf(document, left.id).id && !homeLineOf(document, right.id).id)
     return 'Brought in the main recipe’s changes'
-  const areTwoCooks = left.authorLabel && right.authorLabel && left.authorLabel !== right.authorLabel
-  return areTwoCooks ? `Combined ${whose(left)} and ${whose(right)} changes` : 'Combined two branches'
+  const [one, other] = [left, right].map(revision => authorOf(document, revision))
+  const areTwoCooks = one && other && one !== other
+  return areTwoCooks ? `Combined ${whose(one)} and ${whose(other)} changes` : 'Combined two branches'
 }

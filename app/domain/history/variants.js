@@ -3,7 +3,7 @@ import { fold } from '../text/index.js'
 import { clip } from '../words/index.js'
 import { addRevision } from './addRevision.js'
 import { ancestryOf } from './ancestry.js'
-import { isKeeper, pinKeeper } from './labels.js'
+import { isKeeper, pinKeeper, unpinKeeper } from './labels.js'
 import { followsParent, lineName, lineOf, linesOf, mainLineOf, withMainCurrent } from './lines.js'
 import { revisionOf } from './lookup.js'
 
@@ -78,9 +78,6 @@ export const putAway = (document, variantId, stamp) =>
 export const bringBack = (document, variantId, stamp) =>
   setMark(document, { kind: 'putAway', on: variantId, value: null }, stamp)
 
-const withPinOf = (document, { id }, stamp) =>
-  isKeeper(document, id) ? pinKeeper(document, document.revisions.at(-1).id, stamp) : document
-
 /**
  * The main line goes on with a variant's current content, and the variant is put away. With `formerName`, what was the
  * main recipe goes on as a variant of that name. Both are ordinary revisions, so they merge like any other.
@@ -90,9 +87,12 @@ export function makeMain(document, variantId, { formerName }, stamp) {
   const former = mainLineOf(document).current
   const changeSummary = `Made ${quoted(name)} the main recipe`
   const origin = { parentRevisionId: former.id, mergedRevisionId: taken.id, changeSummary }
-  const made = withPinOf(addRevision(putAway(document, variantId, stamp), taken, origin, stamp), taken, stamp)
+  // Read from the recipe as it was, since pinning the new main revision unpins the former.
+  const withPinMoved = (held, { id }) =>
+    isKeeper(document, id) ? pinKeeper(unpinKeeper(held, id, stamp), held.revisions.at(-1).id, stamp) : held
+  const made = withPinMoved(addRevision(putAway(document, variantId, stamp), taken, origin, stamp), taken)
   if (formerName === undefined) return made
   // With the new main recipe as its second parent, it is later offered only what changes from here on.
   const start = { ...startOf(former.id, formerName), mergedRevisionId: made.currentRevisionId }
-  return withPinOf(addVariant(made, former, start, stamp), former, stamp)
+  return withPinMoved(addVariant(made, former, start, stamp), former)
 }

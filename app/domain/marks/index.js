@@ -18,6 +18,7 @@ export {
   marksOf,
   seenOf,
   setMark,
+  setMarks,
   versionsOf,
   withMarksOf,
   withNewIds,

@@ -29,6 +29,7 @@ function everyParagraph(texts) {
 }
 
 // Each joins the values of edits that haven't seen each other, given oldest first.
+const earliest = values => values[0]
 const latest = values => values.at(-1)
 const everyName = names => [...new Set(names.filter(Boolean))].join(' / ')
 const allNotes = values => ({
@@ -50,6 +51,7 @@ export const KINDS = {
   keeper: { label: 'keeper', accepts: isFlag, join: latest },
   revisionName: { label: 'revision name', accepts: isName, join: everyName },
   summary: { label: 'corrected summary', accepts: text(MARK_LIMITS.summary), join: everyName },
+  author: { label: 'author', accepts: isName, join: earliest },
   variantName: { label: 'variant name', accepts: isName, join: everyName },
   putAway: { label: 'variant put away', accepts: isName, join: latest },
   line: { label: 'branch kept as a variant', accepts: isId, join: latest },

@@ -61,17 +61,26 @@ export const marksOf = (holder, kind) =>
 /** What an edit begun now has seen. A form keeps this, so that it can't replace what a merge brings meanwhile. */
 export const seenOf = (holder, kind, on) => timesOf(versionsOf(holder, kind, on))
 
-/** Edits a mark; a `value` of null deletes it. Returns the holder itself if the mark has that value already. */
-export function setMark(holder, { kind, on, value, seen = seenOf(holder, kind, on) }, { now, authorLabel }) {
+/** The version that records an edit, or none if the mark has that value already. */
+function versionFor(holder, { kind, on, value, seen = seenOf(holder, kind, on) }, { now, authorLabel }) {
   const isDisputed = value !== null && versionsOf(holder, kind, on).some(version => version.value === null)
-  if (!isDisputed && deepEqual(markOf(holder, kind, on), value)) return holder
+  if (!isDisputed && deepEqual(markOf(holder, kind, on), value)) return []
   const version = { kind, ...(on && { on }), ...newVersion(value, seen, now) }
   if (!isNote(version)) {
     if (!KINDS[kind] || !isSound(version)) throw new Error(`That ${KINDS[kind]?.label ?? 'mark'} can’t be saved.`)
     if (authorLabel) version.authorLabel = authorLabel
   }
-  return withVersions(holder, flatten(byMark([...allVersionsOf(holder), version])))
+  return [version]
 }
+
+/** As `setMark`, for many different marks in one pass. */
+export function setMarks(holder, edits, stamp) {
+  const versions = edits.flatMap(edit => versionFor(holder, edit, stamp))
+  return versions.length ? withVersions(holder, flatten(byMark([...allVersionsOf(holder), ...versions]))) : holder
+}
+
+/** Edits a mark; a `value` of null deletes it. Returns the holder itself if the mark has that value already. */
+export const setMark = (holder, edit, stamp) => setMarks(holder, [edit], stamp)
 
 /** `holder` with the marks of `source` in place of its own. */
 export const withMarksOf = (source, holder) => withVersions(holder, flatten(indexOf(source)))

@@ -7,7 +7,7 @@ export const withTheirs = (document, ids) =>
   ids.length ? withDevice(document, { theirIds: [...new Set([...deviceOf(document).theirIds, ...ids])] }) : document
 
 /** Whose these revisions are is on record, so that nobody is offered to sign another's. */
-export const namelessIn = revisions => revisions.filter(({ authorLabel }) => !authorLabel)
+const namelessIn = revisions => revisions.filter(({ authorLabel }) => !authorLabel)
 
 const ownableIdsIn = document => idsOf([...authorsIn(document), ...namelessIn(document.revisions)])
 

@@ -1,4 +1,4 @@
-export { acceptImport, acceptMerge, claim, claimByName, namelessIn, withTheirs, yourIdsIn } from './acceptMerge.js'
+export { acceptImport, acceptMerge, claim, claimByName, withTheirs, yourIdsIn } from './acceptMerge.js'
 export { copyDocument } from './copyDocument.js'
 export { describeMerge } from './describeMerge.js'
 export { settleLosses } from './losses.js'

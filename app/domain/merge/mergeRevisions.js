@@ -7,7 +7,7 @@ import { uniteFields } from './uniteFields.js'
 // An app that knows no lines may have left `variantId` out, so it is taken from whichever file has it.
 const OWN_FACTS = REVISION_FACTS.filter(key => key !== 'variantId')
 // The number is each device's own, and a reader may have filled in the rest.
-const FROZEN_FACTS = OWN_FACTS.filter(key => !['number', 'recipeId', 'signedAt', 'withheld'].includes(key))
+const FROZEN_FACTS = OWN_FACTS.filter(key => !['number', 'recipeId', 'withheld'].includes(key))
 const FROZEN_DETAILS = FIELDS.recipe.filter(field => !field.inherited)
 
 // An app that doesn't know a late field may have left it out.
@@ -44,18 +44,6 @@ function withTextsOf(other, revision) {
   return missing.length ? { ...whole, withheld: missing } : whole
 }
 
-const signatureOf = ({ signedAt, authorLabel }) =>
-  typeof signedAt === 'string' && authorLabel ? signedAt + authorLabel : null
-
-/** A revision that was saved without a name, with the first name that anyone put on it afterwards. */
-function withSignatureOf(other, revision) {
-  const [theirs, own] = [other, revision].map(signatureOf)
-  const yields = theirs && (own ? theirs < own : !revision.authorLabel)
-  return yields ? { ...revision, authorLabel: other.authorLabel, signedAt: other.signedAt } : revision
-}
-
-const completedBy = (other, revision) => withSignatureOf(other, withTextsOf(other, revision))
-
 function reconcile(held, sent) {
   if (deepEqual(held, sent)) return held
   if (isImported(held) && held.createdAt !== sent.createdAt) {
@@ -82,7 +70,7 @@ function reconcile(held, sent) {
 export function mergeRevisions(local, incoming) {
   const held = local.revisions.map(revision => {
     const sent = revisionOf(incoming, revision.id)
-    return sent ? reconcile(completedBy(sent, revision), completedBy(revision, sent)) : revision
+    return sent ? reconcile(withTextsOf(sent, revision), withTextsOf(revision, sent)) : revision
   })
   const unknown = incoming.revisions.filter(({ id }) => !revisionOf(local, id))
   const nextNumber = held.at(-1).number + 1

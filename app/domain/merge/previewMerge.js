@@ -1,9 +1,11 @@
+import { openBranchesOf } from '../combine/index.js'
 import {
+  authorOf,
   cookedAt,
   currentRevision,
+  homeLineOf,
   lineName,
   linesOf,
-  mainLineOf,
   revisionLabel,
   revisionOf,
   revisionTitle,
@@ -23,9 +25,9 @@ function explainCurrent(local, merged) {
   const sentences = [
     was.id === will.id
       ? `${revisionLabel(was)} stays current.`
-      : `${revisionLabel(will)}${by(will.authorLabel)} will be current, in place of ${revisionLabel(was)}.`,
+      : `${revisionLabel(will)}${by(authorOf(merged, will))} will be current, in place of ${revisionLabel(was)}.`,
   ]
-  const forks = document => mainLineOf(document).heads.length
+  const forks = document => openBranchesOf(document).length
   if (forks(merged) > forks(local))
     sentences.push('You both changed the recipe, and both changes are kept as branches.')
   const held = new Map(linesOf(local).map(line => [line.id, line.current.id]))
@@ -52,7 +54,10 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
     return `In percentages, ${ingredientName(on)} ${counts}`
   }
   if (!revision) return null
-  if (kind === 'keeper') return after ? `${label} is pinned as the keeper` : `${label} is no longer the keeper`
+  if (kind === 'keeper') {
+    const { name } = homeLineOf(document, on)
+    return `${label} is ${after ? 'pinned as' : 'no longer'} the keeper${name && ` of “${name}”`}`
+  }
   if (kind === 'revisionName') return after ? `${label} is named “${after}”` : `${label} is no longer named “${before}”`
   if (kind === 'summary') return `The summary of ${label} ${after === null ? 'is as it was saved' : `reads “${after}”`}`
   return kind === 'line' ? `${label} moves to “${lineName(lines.get(after) ?? lines.get(null))}”` : null
@@ -61,9 +66,9 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
 /** The names that were put on revisions afterwards. */
 function signatures(local, document) {
   const counts = new Map()
-  for (const { id, authorLabel } of local.revisions) {
-    const name = revisionOf(document, id).authorLabel
-    if (name !== authorLabel) counts.set(name, (counts.get(name) ?? 0) + 1)
+  for (const revision of local.revisions) {
+    const name = authorOf(document, revision)
+    if (name && name !== authorOf(local, revision)) counts.set(name, (counts.get(name) ?? 0) + 1)
   }
   return [...counts].map(([name, count]) => ({
     text: `The name ${name} goes on ${countOf(count, 'earlier revision')}`,

@@ -1,6 +1,6 @@
 import { isYours } from '../document/index.js'
-import { isFinished } from '../history/index.js'
-import { namelessIn } from '../merge/index.js'
+import { authorOf, isFinished } from '../history/index.js'
+import { setMarks } from '../marks/index.js'
 import { countOf } from '../text/index.js'
 import { spanRevisions } from '../timeline/index.js'
 
@@ -8,8 +8,10 @@ const LONGEST_SPAN = 30
 
 /** Your `revisions` and finished `cooks` that were made before you gave a name. */
 export function unsignedIn(document) {
-  const yours = items => namelessIn(items).filter(({ id }) => isYours(document, id))
-  return { revisions: yours(document.revisions), cooks: yours(document.sessions.filter(isFinished)) }
+  return {
+    revisions: document.revisions.filter(revision => !authorOf(document, revision) && isYours(document, revision.id)),
+    cooks: document.sessions.filter(cook => !cook.authorLabel && isFinished(cook) && isYours(document, cook.id)),
+  }
 }
 
 /** "r1–r3 and 2 cooks", or '' if there is nothing to sign. */
@@ -24,15 +26,12 @@ export function describeUnsigned(document) {
     .join(' and ')
 }
 
-/** Puts your name on them. `signedAt` tells a merge that the revision was signed afterwards, and not altered. */
+/** Puts your name on them. A revision never changes, so there the name is a mark beside it. */
 export function sign(document, { authorLabel, now }) {
   const { revisions, cooks } = unsignedIn(document)
-  const unsigned = new Set([...revisions, ...cooks])
-  if (!authorLabel || !unsigned.size) return document
-  const signed = (items, fields) => items.map(item => (unsigned.has(item) ? { ...item, ...fields } : item))
-  return {
-    ...document,
-    revisions: signed(document.revisions, { authorLabel, signedAt: now.toISOString() }),
-    sessions: signed(document.sessions, { authorLabel }),
-  }
+  if (!authorLabel || !(revisions.length + cooks.length)) return document
+  const unsigned = new Set(cooks)
+  const sessions = document.sessions.map(cook => (unsigned.has(cook) ? { ...cook, authorLabel } : cook))
+  const marks = revisions.map(({ id }) => ({ kind: 'author', on: id, value: authorLabel }))
+  return setMarks({ ...document, sessions }, marks, { now })
 }

@@ -1,5 +1,6 @@
 import { LISTS, textsOf } from '../content/index.js'
 import {
+  authorOf,
   cooksMadeFrom,
   lineOf,
   revisionLabel,
@@ -75,7 +76,7 @@ function headOf(document, revision) {
   const known = heads.get(document)
   if (!known.has(revision)) {
     const texts = [summaryOf(document, revision), revisionName(document, revision), lineOf(document, revision.id).name]
-    known.set(revision, fold([...texts, revision.authorLabel].join('\n')))
+    known.set(revision, fold([...texts, authorOf(document, revision)].join('\n')))
   }
   return known.get(revision)
 }

@@ -64,11 +64,11 @@ export function describeHeadnote(source) {
 
 /** The title and the lines under it: `facts` at the text's size, then `remarks` in smaller type. */
 export function describeMasthead(source) {
-  const { revision, show, options, voices, changes, unscaled, variant, summary } = source
+  const { revision, show, options, voices, changes, unscaled, variant, author, summary } = source
   const written = revision.servings && formatQuantity({ quantity: revision.servings, unit: '' }, options)
   const makes = yieldText(revision, options)
   const tags = show.tags ? revision.tags.filter(tag => tag.trim()) : []
-  const label = [formatDate(revision.createdAt, options.locale), revision.authorLabel].filter(Boolean)
+  const label = [formatDate(revision.createdAt, options.locale), author].filter(Boolean)
 
   const facts = [
     variant && voices.emphatic(variant),

@@ -1,5 +1,14 @@
 import { compareRevisions } from '../../compare/index.js'
-import { cooksOf, lineOf, revisionLabel, revisionOf, summaryOf, tastingsOf, titleAt } from '../../history/index.js'
+import {
+  authorOf,
+  cooksOf,
+  lineOf,
+  revisionLabel,
+  revisionOf,
+  summaryOf,
+  tastingsOf,
+  titleAt,
+} from '../../history/index.js'
 import { hasAmountInName } from '../../quantity/index.js'
 import { formatDate, isRightToLeft } from '../../text/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -50,6 +59,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   const changes = show.changes ? changesSinceParent(document, revision) : null
   const source = { revision, show, options: { scale, units, locale, region, decimalMark }, voices, changes }
   source.variant = lineOf(document, revisionId).name
+  source.author = authorOf(document, revision)
   source.summary = summaryOf(document, revision)
   source.batches = describeBatches(document, source, layout.batches)
   source.unscaled = new Set(
