@@ -2,12 +2,12 @@ import { loadAsync } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { ThemeProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import CrashGuard from './app/components/core/CrashGuard'
+import { KeyboardProvider } from './app/components/core/keyboard'
+import { GestureRoot } from './app/components/core/motion'
 import RebuildProgress from './app/components/library/RebuildProgress'
 import { StoreContext } from './app/context/StoreContext'
 import Navigation from './app/navigation/Navigation'
@@ -28,7 +28,7 @@ export default function App({ root }) {
   }, [root])
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <KeyboardProvider>
           <StoreContext value={root}>
@@ -41,6 +41,6 @@ export default function App({ root }) {
           </StoreContext>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

@@ -1,6 +1,15 @@
 import { getStateFromPath } from '@react-navigation/native'
 
-import { linking } from './screens'
+import { ROUTES } from '../services/routes'
+import { addressing } from './addressing'
+
+export const linking = {
+  ...addressing,
+  config: {
+    initialRouteName: 'Library',
+    screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
+  },
+}
 
 /** Acts on tapped reminders and on files opened with the app, until the returned function is called. */
 export function followOutsideLinks({ services, navigator, importing }) {

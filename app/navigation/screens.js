@@ -1,17 +1,7 @@
-import { ROUTES } from '../services/routes'
-import { addressing } from './addressing'
+export { default as SheetCard } from '../components/core/SheetCard'
 
-export const linking = {
-  ...addressing,
-  config: {
-    initialRouteName: 'Library',
-    screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
-  },
-}
-
-/** Each route's screen and options. A screen's code loads when it is first shown. */
+/** The screen and options of each route but the Library. A screen's code loads when it is first shown. */
 export const screens = {
-  Library: { load: () => require('../screens/LibraryScreen') },
   Recipe: { load: () => require('../screens/RecipeScreen') },
   Compare: { load: () => require('../screens/CompareScreen') },
   Editor: {

@@ -1,13 +1,14 @@
 import { DefaultTheme } from '@react-navigation/native'
-import { configureFonts, MD3LightTheme } from 'react-native-paper'
+// Paper's Babel plugin doesn't know `MD3LightTheme`, and for such a name it bundles the whole library.
+import { configureFonts, DefaultTheme as PaperTheme } from 'react-native-paper'
 
 import { colors, fonts } from './tokens'
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.sans, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperTheme.colors,
     primary: colors.accent,
     background: colors.page,
     surface: colors.page,

@@ -8,8 +8,8 @@ import { ROOT } from './run.js'
 const FOLDER = '/any/folder'
 
 /** Serves the exported web build as plain files from a subfolder, the hardest case for its links. */
-export async function serveWeb() {
-  const files = sirv(join(ROOT, 'dist'), { dev: true, etag: true })
+export async function serveWeb(folder = join(ROOT, 'dist')) {
+  const files = sirv(folder, { dev: true, etag: true })
   const server = createServer((request, response) => {
     // Browsers ask for this by themselves.
     if (request.url === '/favicon.ico') return response.writeHead(204).end()

@@ -1,9 +1,9 @@
 import { Platform, StyleSheet, View } from 'react-native'
 import Bar from 'react-native-progress/Bar'
-import { useReducedMotion } from 'react-native-reanimated'
 
 import { layout } from '../../style/layout'
 import { colors } from '../../style/tokens'
+import { useReducedMotion } from './motion'
 import Text from './Text'
 
 /** A bar for `done` of `total`, with the `words` that say so beside it. */

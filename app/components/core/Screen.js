@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Header from './Header'
+import { KeyboardAwareScrollView } from './keyboard'
 import { useTapGuard } from './TapGuard'
 import { useScreenFocus } from './useScreenFocus'
 

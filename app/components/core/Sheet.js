@@ -2,7 +2,7 @@ import { NavigationContext, useIsFocused } from '@react-navigation/native'
 import { use } from 'react'
 import { Portal } from 'react-native-paper'
 
-import SheetCard from './SheetCard'
+import { LaterCodeContext } from '../../context/StoreContext'
 
 /**
  * A bottom card with a `title`. `onClose` must hide it, since a swipe has already taken it off the screen.
@@ -14,11 +14,12 @@ export default function Sheet({ visible, ...props }) {
 
 function OpenSheet(props) {
   const navigation = use(NavigationContext)
-  if (!useIsFocused()) return null
+  const later = use(LaterCodeContext)
+  if (!useIsFocused() || !later) return null
   return (
     <Portal>
       <NavigationContext value={navigation}>
-        <SheetCard {...props} />
+        <later.SheetCard {...props} />
       </NavigationContext>
     </Portal>
   )

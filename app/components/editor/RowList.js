@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect, useMemo, useRef, useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import ReorderableList from 'react-native-reorderable-list'
 
 import { size, space } from '../../style/tokens'
+import { KeyboardAwareScrollView } from '../core/keyboard'
 import EditorRow from './EditorRow'
 import { AboveIngredients, BelowSteps, BetweenLists } from './ListParts'
 import { RowHeights } from './RowHeights'

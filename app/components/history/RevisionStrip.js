@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
 
 import { useStore } from '../../context/StoreContext'
 import {
@@ -23,6 +22,7 @@ import Button from '../core/Button'
 import Icon from '../core/Icon'
 import Stars, { ratingLabel } from '../core/Stars'
 import Tag from '../core/Tag'
+import { useReducedMotion } from '../core/motion'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 

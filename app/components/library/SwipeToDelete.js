@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 
 import { colors, radius } from '../../style/tokens'
 import Icon from '../core/Icon'
+import { Swipeable } from '../core/motion'
 
 const renderSign = () => (
   <View aria-hidden style={styles.sign}>
@@ -23,7 +23,7 @@ export default function SwipeToDelete({ onDelete, children }) {
     onDelete()
   }
   return (
-    <ReanimatedSwipeable
+    <Swipeable
       ref={swipeable}
       renderRightActions={renderSign}
       rightThreshold={72}
@@ -33,7 +33,7 @@ export default function SwipeToDelete({ onDelete, children }) {
       containerStyle={styles.track}
     >
       {children(swiping)}
-    </ReanimatedSwipeable>
+    </Swipeable>
   )
 }
 
