@@ -22,7 +22,7 @@ export function readable(text, isReordered) {
 }
 
 /** A table's figures come between the lines of a name. */
-function holdsInOrder(printed, wanted) {
+export function holdsInOrder(printed, wanted) {
   let at = 0
   for (const letter of printed.split('')) if (letter === wanted[at] || letter.match(RADICAL)) at++
   return at >= wanted.length

@@ -5,18 +5,18 @@ import { isTable, rowTexts, squeezed } from './rowTexts.js'
 const SLACK = 0.01
 const RUNNING = ['header', 'footer']
 
-const linesOf = block => block.marks.filter(mark => mark.kind === 'text')
+export const linesOf = block => block.marks.filter(mark => mark.kind === 'text')
 const lineText = ({ runs }) => runs.map(run => (run.isAdded ? '' : run.text)).join('')
 const isHyphenated = line => line.runs.at(-1).isAdded
 
 /** Lines as running text, with broken words joined again. */
-const joined = lines => lines.map(line => lineText(line) + (isHyphenated(line) ? '' : ' ')).join('')
+export const joined = lines => lines.map(line => lineText(line) + (isHyphenated(line) ? '' : ' ')).join('')
 
 export const textOf = block => joined(linesOf(block)).trim()
 
 export const blocksOf = (print, role) => print.pages.flat().filter(block => block.role === role)
 
-const wordsOf = text => text.normalize().match(/[\p{Lu}\p{Ll}]+/gu) ?? []
+export const wordsOf = text => text.normalize().match(/[\p{Lu}\p{Ll}]+/gu) ?? []
 
 /** Whether `printed` starts with the wanted text, or with `isWhole` is just that, with every word in one piece. */
 function reads(printed, wanted, isWhole) {
@@ -77,7 +77,7 @@ const isFigure = ({ runs }) =>
 const ownLines = block => linesOf(block).filter(line => !(block.isInTable && isFigure(line)))
 
 /** Words that were given a hyphen though the page's text is wide enough for them. */
-function needlessHyphens(lines, width, fontPt) {
+export function needlessHyphens(lines, width, fontPt) {
   return lines.flatMap((line, at) => {
     if (!isHyphenated(line) || (at && isHyphenated(lines[at - 1]) && !/\s/.test(lineText(line)))) return []
     const end = lines.findIndex((later, index) => index > at && !isHyphenated(later))

@@ -1,5 +1,5 @@
 import { mastheadBlocks } from '../layout/headingBlocks.js'
-import { baselineOf, block, labelMarks, movedTo, ruledOff, sideBySide, textLines } from '../layout/lines.js'
+import { block, labelMarks, movedTo, ruledOff, inColumns, textLines, withLead } from '../layout/lines.js'
 import { bylineLines } from '../layout/noteBlocks.js'
 import { openFlow, printOf, sectionOf } from '../layout/openFlow.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
@@ -16,7 +16,7 @@ const NUMBER_GAP = 0.55
 /** The two columns: their `width`, and `across`, which joins the lines of each into those of one row. */
 function columnsOf({ textWidth, size }) {
   const width = (textWidth - COLUMN_GAP * size) / 2
-  return { width, across: ([left, right]) => sideBySide([left, movedTo(textWidth - width, right)]) }
+  return { width, across: ([left, right]) => inColumns([left, movedTo(textWidth - width, right)]) }
 }
 
 function cardLines({ mark, number, text, remark }, { width, numberWidth }, style) {
@@ -24,11 +24,10 @@ function cardLines({ mark, number, text, remark }, { width, numberWidth }, style
   const signRoom = SIGN_ROOM * size
   const x = signRoom + (numberWidth && (numberWidth + NUMBER_GAP) * size)
   const box = { x, width: width - x }
-  const lines = textLines(text, style, box)
-  if (!lines.length) lines.push({ height: size * style.spacing, marks: [] })
-  const y = baselineOf(lines[0].height, size)
-  const numberMarks = number ? labelMarks(number, { x: signRoom + numberWidth * size, y, size, anchor: 'right' }) : []
-  lines[0].marks.unshift(...signMarks(mark, 0, y, size), ...numberMarks)
+  const lines = withLead(textLines(text, style, box), style, y => [
+    ...signMarks(mark, 0, y, size),
+    ...(number ? labelMarks(number, { x: signRoom + numberWidth * size, y, size, anchor: 'right' }) : []),
+  ])
   return [...lines, ...textLines(remark, style, { ...box, size: style.smallSize })]
 }
 
@@ -88,14 +87,6 @@ function headsBlock(sides, style) {
   return block('columnHeads', across(sides.map(({ label }) => ruledOff(textLines(label, style, box), rule))))
 }
 
-/** Puts each row's left side before its right, so that a PDF's text can be searched and copied a side at a time. */
-function readByColumn({ pages, paper }, rtl) {
-  const columnOf = ({ x, width }) => Number(x + width / 2 > paper.width / 2 !== rtl)
-  for (const { role, marks } of pages.flat()) {
-    if (['compared', 'side', 'cook'].includes(role)) marks.sort((a, b) => columnOf(a) - columnOf(b))
-  }
-}
-
 /**
  * Two revisions side by side, as a print. `view` is `{ document, pair, comparison, editsOf, notes }`, as for
  * `writeComparison`, with its `wording`. `options` are `{ changesOnly, hasNotes, locale, decimalMark }`.
@@ -127,7 +118,6 @@ export function layOutComparison(view, preset, options = {}) {
     flow.pour({ heading: 'Tasting notes', columnHeads, blocksAt: () => tastingBlocks(content.sides, style) })
   }
   if (layout.show.writingLines) ruleForWriting(flow)
-  readByColumn(sheets, style.rtl)
   addRunningText(flow, content)
 
   const adjustments = size < layout.fontPt ? [`Set in ${size} pt, so that two revisions fit side by side.`] : []

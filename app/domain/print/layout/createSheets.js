@@ -34,6 +34,7 @@ export function createSheets(layout, style, setup) {
       }
       top += line.height
     }
+    if (marks.some(({ column }) => column)) marks.sort((a, b) => (a.column ?? 0) - (b.column ?? 0))
     while (pages.length <= page) pages.push([])
     pages[page].push({ role, id, x: across(x, width), y, width, height: heightOf(lines), marks })
   }

@@ -46,6 +46,16 @@ export function textLines(paragraph, style, { x = 0, width, size = style.size, s
   return wrapParagraph(paragraph, width / size).map(line => ({ height, marks: [textMark(paragraph, line, place)] }))
 }
 
+/**
+ * Puts the marks that `lead` gives for a baseline before the first line. That is as tall as type of this `size` needs,
+ * even where the text is empty or had to be smaller.
+ */
+export function withLead([first = { height: 0, marks: [] }, ...rest], { size, spacing }, lead) {
+  const height = Math.max(first.height, size * spacing)
+  const y = baselineOf(height, size)
+  return [{ height, marks: [...lead(y), ...first.marks.map(mark => ({ ...mark, y }))] }, ...rest]
+}
+
 /** The cells of a table's row, each a list of lines at its own `x`, as one list of lines. */
 export function sideBySide(cells) {
   const count = Math.max(0, ...cells.map(lines => lines.length))
@@ -54,6 +64,14 @@ export function sideBySide(cells) {
     return { height: Math.max(...lines.map(line => line.height)), marks: lines.flatMap(line => line.marks) }
   })
 }
+
+/** As `sideBySide`, but drawn a cell at a time, so that a PDF's text can be searched and copied. */
+export const inColumns = cells =>
+  sideBySide(
+    cells.map((lines, column) =>
+      lines.map(line => ({ ...line, marks: line.marks.map(mark => ({ ...mark, column })) })),
+    ),
+  )
 
 /** Lines that were made from the left edge, moved to a column's. */
 export const movedTo = (x, lines) =>

@@ -5,7 +5,7 @@ import { baselineOf, block, labelMarks } from './lines.js'
 const PATHS = {
   added: 'M.4 0H.6V.4H1V.6H.6V1H.4V.6H0V.4H.4Z',
   removed: 'M0 .4H1V.6H0Z',
-  changed: 'M.5.1.9.5.5.9.1.5Z',
+  changed: 'M.05.5a.45.45 0 0 1 .9 0a.45.45 0 0 1-.9 0ZM.23.5a.27.27 0 0 0 .54 0a.27.27 0 0 0-.54 0Z',
   moved: 'M.5-.2.9.25H.58V.75H.9L.5 1.2.1.75H.42V.25H.1Z',
   more: 'M.5.1.95.9H.05Z',
   less: 'M.5.9.05.1H.95Z',

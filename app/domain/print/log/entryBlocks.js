@@ -1,4 +1,4 @@
-import { baselineOf, block, labelMarks, bar, movedTo, spanOf, textLines } from '../layout/lines.js'
+import { block, labelMarks, bar, movedTo, spanOf, textLines, withLead } from '../layout/lines.js'
 import { bylineLines } from '../layout/noteBlocks.js'
 import { SIGN_ROOM, signMarks } from '../layout/signs.js'
 
@@ -20,14 +20,14 @@ export function entryBlocks(entries, { style, sheets }) {
   const box = { x, width: textWidth - x }
 
   function tryBlock({ id, label, headline, byline, changes, steps, tastings }, at) {
+    const top = textLines(headline, style, box)
     const lines = [
-      ...(x ? [] : textLines(label, style, { ...box, size: headingSize })),
-      ...textLines(headline, style, box),
+      ...(x
+        ? withLead(top, style, y => labelMarks(label, { x: 0, y, size: headingSize }))
+        : [...textLines(label, style, { ...box, size: headingSize }), ...top]),
       ...textLines(byline, style, { ...box, size: smallSize }),
       ...textLines(changes, style, box),
     ]
-    const [first] = lines
-    if (x) first.marks.unshift(...labelMarks(label, { x: 0, y: baselineOf(first.height, size), size: headingSize }))
     const rule = { height: stepSpace * 1.1, marks: [bar(0, 0, textWidth, 0.4, 'line')] }
     const keepsWithNext = steps.length + tastings.length > 0
     return block('try', at ? [rule, ...lines] : lines, { id, gap: stepSpace * 1.1, keepsWithNext })
@@ -36,8 +36,8 @@ export function entryBlocks(entries, { style, sheets }) {
   function stepBlock({ mark, text }, group) {
     const room = SIGN_ROOM * smallSize
     const lines = textLines(text, style, { x: x + room, width: box.width - room, size: smallSize })
-    lines[0].marks.unshift(...signMarks(mark, x, baselineOf(lines[0].height, smallSize), smallSize))
-    return block('edit', lines, { gap: rowSpace, group })
+    const signed = withLead(lines, { ...style, size: smallSize }, y => signMarks(mark, x, y, smallSize))
+    return block('edit', signed, { gap: rowSpace, group })
   }
 
   function tastingBlock(tasting, group) {

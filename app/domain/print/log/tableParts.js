@@ -1,4 +1,4 @@
-import { baselineOf, block, ruledOff, sideBySide, textLines } from '../layout/lines.js'
+import { block, ruledOff, inColumns, textLines, withLead } from '../layout/lines.js'
 import { SIGN_ROOM, signMarks } from '../layout/signs.js'
 import { widestWord } from '../type/wrapParagraph.js'
 
@@ -9,8 +9,6 @@ const EASY_TOP = 4
 const CELL_GAP = 0.4
 const DETAIL_SCALE = 0.88
 const SMALLEST = 6.5
-// Turned, a table reads unlike the one on screen, so that has to save this much of its height.
-const WORTH_TURNING = 0.85
 
 const sum = numbers => numbers.reduce((a, b) => a + b, 0)
 
@@ -78,21 +76,21 @@ const turned = ({ tries, rows }) => ({
 })
 
 /**
- * What `describeTable` gave, as parts of `{ columnHeads, rows }`: the tries across the top, or down the side if that is
- * shorter. Columns that the page can't hold go on in a further part, beside the same rows.
+ * What `describeTable` gave, as parts of `{ columnHeads, rows }`: the tries across the top, or down the side if that
+ * takes fewer parts. Columns that the page can't hold go on in a further part, beside the same rows.
  */
 export function tableParts(table, style) {
   const { textWidth, rowSpace } = style
   const size = Math.min(Math.max(8, style.size * 0.78), Math.max(SMALLEST, textWidth / 24))
   const room = textWidth / size
   const [across, down] = [upright, turned].map(gridOf => plan(gridOf(table), room))
-  const turns = down.parts.length < across.parts.length && down.height < across.height * WORTH_TURNING
+  const turns = down.parts.length < across.parts.length && (down.parts.length === 1 || down.height < across.height)
   const { heads, rows, headWidth, widths, parts } = turns ? down : across
 
   function cellLines({ text, detail, sign }, x, width) {
     const box = { x: x * size, width: (width - CELL_GAP) * size, spacing: 1.3 }
-    const lines = textLines(text, style, { ...box, size })
-    lines[0]?.marks.unshift(...signMarks(sign, box.x - size * 0.75, baselineOf(lines[0].height, size), size))
+    const lead = y => signMarks(sign, box.x - size * 0.75, y, size)
+    const lines = withLead(textLines(text, style, { ...box, size }), { ...box, size }, lead)
     return [...lines, ...textLines(detail, style, { ...box, size: size * DETAIL_SCALE })]
   }
 
@@ -103,7 +101,7 @@ export function tableParts(table, style) {
     const boxes = part.map((at, place) => ({ at, x: sum(spans.slice(0, place + 1)), width: spans[place + 1] }))
     const rowLines = (head, cells, rule) => {
       const columns = boxes.map(({ at, x, width }) => cellLines(cells[at], x + SIGN_ROOM, width - SIGN_ROOM))
-      const lines = sideBySide([head ? cellLines(head, 0, spans[0]) : [], ...columns])
+      const lines = inColumns([head ? cellLines(head, 0, spans[0]) : [], ...columns])
       return ruledOff(lines, { width: textWidth, space: rowSpace, ...rule })
     }
     const rowBlock = ({ id, head, cells }) =>
