@@ -1,6 +1,6 @@
 import { bread, cooked, revise, setIngredient } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
-import { button, libraryCard, openApp } from './support/app.js'
+import { button, libraryCard, openApp, press } from './support/app.js'
 import { expect, test } from './support/test.js'
 
 const shelf = () => [
@@ -91,4 +91,13 @@ test('a long Library draws no more cards while a recipe covers it', async ({ pag
   await button(page, 'History').click()
   await button(page, 'Back').click()
   expect(await button(page, 'More for Bread').count()).toBeLessThan(40)
+})
+
+test('each of two deleted recipes keeps its Undo', async ({ page }) => {
+  await openApp(page, { recipes: shelf() })
+  for (const title of ['Rye loaf', 'Apple cake']) await press(page, `More for ${title}`, 'Delete', 'Delete recipe')
+  await expect(button(page, 'Undo')).toHaveCount(2)
+  await press(page, 'Undo')
+  await expect(libraryCard(page, 'Rye loaf')).toBeVisible()
+  await expect(libraryCard(page, 'Apple cake')).toBeHidden()
 })

@@ -16,62 +16,76 @@ const ABOVE_FOOTER = 80
 // A browser needs the region to be there before its message. On a phone the text announces itself.
 const LIVE = Platform.select({ web: 'polite' })
 
-/** Shows the message of `ui.toast` or `ui.fail`. A failure stays until it is dismissed or replaced. */
-export default observer(function Toast() {
+function Message({ message }) {
   const { ui } = useStore()
-  const { message } = ui
-  const insets = useSafeAreaInsets()
   const shieldTap = useTapShield()
+  const { action, failed, text } = message
 
   useLayoutEffect(() => {
-    if (message?.action || message?.failed) shieldTap()
-  }, [message, shieldTap])
+    if (action || failed) shieldTap()
+  }, [action, failed, shieldTap])
 
   useEffect(() => {
-    if (!message || message.failed) return
-    const timer = setTimeout(ui.dismissMessage, message.action ? 8000 : 4000)
+    if (failed) return
+    const timer = setTimeout(() => ui.dismissMessage(message), action ? 8000 : 4000)
     return () => clearTimeout(timer)
-  }, [ui, message])
+  }, [ui, message, action, failed])
 
   const dismiss = () => {
     shieldTap()
-    ui.dismissMessage()
+    ui.dismissMessage(message)
   }
   const act = () => {
     dismiss()
-    message.action.onPress()
+    action.onPress()
   }
+  return (
+    <View style={[styles.toast, failed && styles.failed]}>
+      {failed && <Icon name='alert-circle-outline' tone='onAccent' />}
+      <Text
+        role={failed ? 'alert' : 'status'}
+        tone='onAccent'
+        numberOfLines={failed ? undefined : 4}
+        style={styles.text}
+      >
+        {text}
+      </Text>
+      {action && (
+        <Touchable label={action.label} accessibilityHint={text} onPress={act}>
+          <Text variant='strong' tone='accentTint'>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      {failed && <IconButton icon='close' tone='onAccent' label='Dismiss message' onPress={dismiss} />}
+    </View>
+  )
+}
+
+/** Shows the messages of `ui`. A failure stays until it is dismissed or replaced. */
+export default observer(function Toast() {
+  const { ui } = useStore()
+  const insets = useSafeAreaInsets()
   // Over a sheet it moves to the top, clear of the sheet's buttons.
   const place = ui.hasSheet ? { top: insets.top + space.sm } : { bottom: insets.bottom + ABOVE_FOOTER }
   return (
     <KeyboardStickyView enabled={!ui.hasSheet} aria-live={LIVE} style={[styles.region, place]}>
-      {message && (
-        <View style={[styles.toast, message.failed && styles.failed]}>
-          {message.failed && <Icon name='alert-circle-outline' tone='onAccent' />}
-          <Text
-            role={message.failed ? 'alert' : 'status'}
-            tone='onAccent'
-            numberOfLines={message.failed ? undefined : 4}
-            style={styles.text}
-          >
-            {message.text}
-          </Text>
-          {message.action && (
-            <Touchable label={message.action.label} onPress={act}>
-              <Text variant='strong' tone='accentTint'>
-                {message.action.label}
-              </Text>
-            </Touchable>
-          )}
-          {message.failed && <IconButton icon='close' tone='onAccent' label='Dismiss message' onPress={dismiss} />}
-        </View>
-      )}
+      {ui.messages.map(message => (
+        <Message key={message.key} message={message} />
+      ))}
     </KeyboardStickyView>
   )
 })
 
 const styles = StyleSheet.create({
-  region: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  region: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
