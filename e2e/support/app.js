@@ -26,7 +26,9 @@ export async function openApp(page, { recipes = [], route } = {}) {
     )
   }
   await page.goto(process.env.APP_URL + (route ? `?${route}` : ''))
-  await page.getByRole('heading', { level: 1 }).waitFor()
+  // A route that opens a sheet hides its screen's title.
+  const title = page.getByRole('heading', { level: 1 }).filter({ hasNotText: 'Listing your recipes' })
+  await title.or(page.getByRole('dialog')).first().waitFor()
 }
 
 /** Opens the app on a stored recipe, or on one of its screens, such as `/print`. */
