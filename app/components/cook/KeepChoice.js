@@ -23,15 +23,17 @@ export function useChangePlan(document, session) {
   )
 }
 
-function outcomeOf({ twin, line, current, next, nextPhrases, isCarried }, asCurrent) {
+function outcomeOf({ twin, line, current, next, phrases, nextPhrases, isCarried }, asCurrent) {
   const recipe = line.kind === 'variant' ? `“${line.name}”` : 'the recipe'
   const counts = twin ? `That is just what ${revisionLabel(twin)} says, so this cook counts for it.` : ''
   const tried = counts || 'Saved in the history as a one-off try, which gets this cook’s rating.'
   if (!next) return twin === current ? counts : `${tried} ${revisionLabel(current)} has these changes already.`
   if (!asCurrent) return `${tried} ${revisionLabel(current)} stays current.`
-  if (!isCarried) return `Saved as the next revision of ${recipe}, which gets this cook’s rating.`
-  const rated = counts || 'What you cooked is saved too, and gets this cook’s rating.'
-  return `The next revision of ${recipe} will be ${revisionLabel(current)} with: ${nextPhrases.join(' · ')}. ${rated}`
+  const result = `The next revision of ${recipe} will be ${revisionLabel(current)} with: ${nextPhrases.join(' · ')}.`
+  if (isCarried) return `${result} ${counts || 'What you cooked is saved too, and gets this cook’s rating.'}`
+  // A one-off try brings its own changes along.
+  if (String(nextPhrases) !== String(phrases)) return `${result} It gets this cook’s rating.`
+  return `Saved as the next revision of ${recipe}, which gets this cook’s rating.`
 }
 
 /** Shows a cook's changes, and asks whether they become the current recipe. `plan` is from `useChangePlan`. */

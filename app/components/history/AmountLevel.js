@@ -8,7 +8,7 @@ import Stars from '../core/Stars'
 import Text from '../core/Text'
 
 /** One line of the chart's text equivalent: a value, the revisions that had it, and how they were rated. */
-export default function AmountLevel({ level: { value, revisions, cooks, isElsewhere }, display }) {
+export default function AmountLevel({ level: { value, revisions, cooks, isElsewhere, isOneOff }, display }) {
   const { sessions, ratings, average } = cooks
   const count = ratings.length || sessions.length
   const score = average === null ? 'Not rated, ' : `${Number(average.toFixed(1))} from `
@@ -18,7 +18,7 @@ export default function AmountLevel({ level: { value, revisions, cooks, isElsewh
         <Text variant='strong'>{spellValue(value, display)}</Text>
         <Text variant='caption' tone='muted'>
           {spanRevisions(revisions)}
-          {isElsewhere && ' · another branch'}
+          {isOneOff ? ' · one-off try' : isElsewhere && ' · another branch'}
         </Text>
       </View>
       <View style={styles.rating}>

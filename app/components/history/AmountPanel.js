@@ -20,12 +20,15 @@ const WHY_UNKNOWN = {
 /** What the chart and the verdict take in or leave out, where that isn't plain. */
 function caveatsOf({ points, unknown, names, basis }, isBatchMixed) {
   const spanOf = test => spanRevisions(points.filter(test).map(({ revision }) => revision))
-  const elsewhere = spanOf(({ isElsewhere }) => isElsewhere)
+  const hollow = [
+    ['one-off tries', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && isOneOff)],
+    ['other branches', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && !isOneOff)],
+  ].flatMap(([what, span]) => (span ? `${what} (${span})` : []))
   const undrawn = spanOf(({ value, isDrawn }) => value?.key && !isDrawn)
   const reasons = [!names.length && NUMBER_MISSING, WHY_UNKNOWN[basis]].filter(Boolean)
   return [
     isBatchMixed && basis === 'amount' && 'These amounts are for batches of different sizes.',
-    elsewhere && `Hollow marks are on other branches: ${elsewhere}.`,
+    hollow.length > 0 && `Hollow marks are ${hollow.join(' and ')}.`,
     undrawn && `Counted but not drawn: ${undrawn}, with no amount in these units.`,
     unknown.length > 0 && `Not counted: ${spanRevisions(unknown)}, where ${reasons.join(', or ')}.`,
     names.length > 1 && `Counted as one: ${names.map(name => `“${isolate(name)}”`).join(', ')}.`,

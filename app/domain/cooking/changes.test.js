@@ -215,6 +215,19 @@ describe('keeping changes', () => {
     expect(bestRevisionsOf(kept).map(best => rowNamed(best, 'water').quantity)).toEqual([370])
     expect(keep(kept)).toBe(kept)
   })
+
+  test('a cook that is amended twice has one try that says it all', () => {
+    const amend = (document, name, quantity) => {
+      const [{ id, revisionId }] = document.sessions
+      const { changes } = typing(revisionOf(document, revisionId), name, { quantity })
+      return keepChanges(document, id, { revisionId, changes }, stamp())
+    }
+    const kept = amend(amend(cooked(first, { rating: 5 }), 'water', '370'), 'salt', '9')
+    expect(revisionOf(kept, kept.sessions[0].revisionId)).toMatchObject({
+      parentRevisionId: r1.id,
+      changeSummary: 'water 350→370 g · salt 10→9 g',
+    })
+  })
 })
 
 test('rows say how they differ from last time and from the recipe, at the batch in hand', () => {

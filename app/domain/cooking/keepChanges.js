@@ -2,7 +2,7 @@ import { combineRevisions } from '../combine/index.js'
 import { compareRevisions } from '../compare/index.js'
 import { contentOf, cookingKey, headingOf, LIMITS, LISTS } from '../content/index.js'
 import { digestOf, fitDigest } from '../describe/index.js'
-import { addRevision, addTry, homeLineOf, revisionOf } from '../history/index.js'
+import { addRevision, addTry, cooksMadeFrom, homeLineOf, lineOf, revisionOf } from '../history/index.js'
 import { atOwnBatch, endsOf, formatAmount, scaleForAmount } from '../quantity/index.js'
 import { fold } from '../text/index.js'
 import { applyChanges, writtenRow } from './changes.js'
@@ -12,6 +12,7 @@ import { recordCooked, sessionOf, withTicksMoved } from './sessions.js'
 // Turns what a cook did differently into a revision, so that the cook and its rating belong to what was really cooked.
 
 const cooksAlike = (left, right) => cookingKey(left) === cookingKey(right)
+const phrasesOf = (from, to, options) => digestOf(compareRevisions(from, to), options)
 
 const UNSAVED = { now: new Date(0), newId: () => '00000000-0000-4000-8000-000000000000' }
 
@@ -84,20 +85,27 @@ export function planChanges(document, revisionId, changes, options) {
     .find(Boolean)
   const carried = twin === current ? current : carriedOver(document, base, cooked, current)
   const next = cooksAlike(carried, current) ? null : carried
-  const phrasesOf = (from, to) => digestOf(compareRevisions(from, to), options)
   return {
     cooked,
-    phrases: phrasesOf(base, cooked),
+    phrases: phrasesOf(base, cooked, options),
     twin,
     line,
     current,
     next,
-    nextPhrases: next ? phrasesOf(current, next) : [],
+    nextPhrases: next ? phrasesOf(current, next, options) : [],
     isCarried: Boolean(next) && !cooksAlike(next, cooked),
   }
 }
 
-function addRevisions(document, baseId, plan, asCurrent, stamp) {
+/** What a cook's new try starts from. One that corrects this cook's own try takes its place, beside it. */
+function startOfTry(document, session) {
+  const base = revisionOf(document, session.revisionId)
+  const [cook, another] = cooksMadeFrom(document, base.id).sessions
+  const isCorrected = lineOf(document, base.id).kind === 'try' && cook === session && !another
+  return (isCorrected && revisionOf(document, base.parentRevisionId)) || base
+}
+
+function addRevisions(document, session, plan, asCurrent, stamp, options) {
   const { cooked, twin, current, next, isCarried } = plan
   const origin = (parentRevisionId, phrases) => ({
     parentRevisionId,
@@ -109,7 +117,8 @@ function addRevisions(document, baseId, plan, asCurrent, stamp) {
     const revised = goOn(document)
     return [revised, revised.revisions.at(-1)]
   }
-  const tried = twin ? document : addTry(document, cooked, origin(baseId, plan.phrases), stamp)
+  const start = startOfTry(document, session)
+  const tried = twin ? document : addTry(document, cooked, origin(start.id, phrasesOf(start, cooked, options)), stamp)
   return [goesOn ? goOn(tried) : tried, twin ?? tried.revisions.at(-1)]
 }
 
@@ -121,7 +130,7 @@ export function keepChanges(document, sessionId, { revisionId, changes, asCurren
   const session = sessionOf(document, sessionId)
   const plan = session?.revisionId === revisionId && planChanges(document, revisionId, changes, options)
   if (!plan || session.state === 'abandoned') return document
-  const [revised, revision] = addRevisions(document, revisionId, plan, asCurrent, stamp)
+  const [revised, revision] = addRevisions(document, session, plan, asCurrent, stamp, options)
   if (session.state !== 'cooking') return correctCook(revised, sessionId, { revisionId: revision.id }, stamp)
   return withTicksMoved(recordCooked(revised, sessionId, { revisionId: revision.id }), sessionId, plan.cooked, revision)
 }

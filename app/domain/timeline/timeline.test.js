@@ -1,6 +1,6 @@
 import { manyBranches } from '../../../test/builders/histories.js'
-import { bread, cooked, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
-import { bestRevisionsOf } from '../history/index.js'
+import { bread, cooked, ingredient, revise, setIngredient, stamp } from '../../../test/builders/index.js'
+import { addTry, bestRevisionsOf } from '../history/index.js'
 import { remarksOn, spanRevisions } from './describe.js'
 import { layOutTimeline } from './lanes.js'
 import { markMatches, matchesIn, searchTimeline } from './search.js'
@@ -282,6 +282,21 @@ describe('a story', () => {
       expect(verdict(document)).toBe('12 g rated best: 4.5 of 5 stars')
       expect(points.map(({ isElsewhere }) => isElsewhere)).toEqual([false, true, true, false])
       expect(levels.map(({ value }) => value.low)).toEqual([12, 9, 11, 10])
+    })
+
+    test('from a one-off try, unless it has lost its cook', () => {
+      const plain = bread()
+      const [r1] = plain.revisions
+      const tried = [8, 9].reduce(
+        (held, grams) => addTry(held, { ...r1, ...salt(grams)(r1) }, { parentRevisionId: r1.id }, stamp()),
+        plain,
+      )
+      const document = cooked(tried, { revisionId: idOf(tried, 3), rating: 4 })
+      const { levels } = triesOf(document, storyOf(document, r1.id, r1.ingredients[2].id))
+      expect(levels).toMatchObject([
+        { value: { low: 9 }, isOneOff: true },
+        { value: { low: 10 }, isOneOff: false },
+      ])
     })
   })
 

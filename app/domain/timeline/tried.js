@@ -1,5 +1,5 @@
 import { baseNameOf, portionOf } from '../describe/index.js'
-import { ancestryOf, bestFirst, bestOf, cooksOf, homeLineOf } from '../history/index.js'
+import { ancestryOf, bestFirst, bestOf, cooksOf, homeLineOf, lineOf } from '../history/index.js'
 import { baseTotal, isFlour, OTHER_BATCH, PERCENT, REFERENCE_UNITS } from '../quantity/index.js'
 import { fold, isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
@@ -63,6 +63,7 @@ function levelsOf(points) {
     revisions: tries.map(({ revision }) => revision),
     cooks: joinTallies(new Set(tries.map(({ cooks }) => cooks))),
     isElsewhere: tries.every(({ isElsewhere }) => isElsewhere),
+    isOneOff: tries.every(({ isOneOff }) => isOneOff),
   }))
   const sizeOf = ({ value }) => value?.low ?? -Number.MAX_VALUE
   return levels.sort((a, b) => bestFirst(a.cooks, b.cooks) || sizeOf(b) - sizeOf(a))
@@ -81,11 +82,12 @@ export function baseNameIn(document, revision) {
 }
 
 /**
- * Every value that a story's variable was tried at, on any branch. `options` are as for `valueIn`.
+ * Every value that a story's variable was tried at, on any branch. `options` are as for `valueIn`. A one-off try whose
+ * cook has been deleted or corrected was never tried, and is left out.
  *
- * - `points`: `{ revision, value, cooks, isElsewhere, isDrawn }` for each revision from a little before it came. One that
+ * - `points`: `{ revision, value, cooks, isElsewhere, isOneOff, isDrawn }` for each revision from a little before it came. One that
  *   `isElsewhere` lies on another branch, and one that `isDrawn` on the chart's axis.
- * - `levels`: `{ value, revisions, cooks, isElsewhere }` for each different value, best rated first. Leaving an
+ * - `levels`: `{ value, revisions, cooks, isElsewhere, isOneOff }` for each different value, best rated first. Leaving an
  *   ingredient out is one of them, with a null value. `best` has more than one if they tie.
  * - `unknown`: the revisions that say nothing of it, such as those without servings, or with the step in other words.
  * - `names`: all that an ingredient was called. `portion` is one of what the recipe makes: "serving", "cookie".
@@ -99,12 +101,15 @@ export function triesOf(document, { variable, revision: shown }, options = {}) {
     const isOtherPortion = options.basis === 'serving' && value?.amount && fold(portionOf(revision)) !== fold(portion)
     return isOtherPortion ? { row: value.row, place: value.place, key: null } : value
   }
-  const all = document.revisions.map(revision => ({
-    revision,
-    value: valueOf(revision),
-    cooks: cooksOf(document, revision.id),
-    isElsewhere: !way.has(revision.id),
-  }))
+  const all = document.revisions
+    .map(revision => ({
+      revision,
+      value: valueOf(revision),
+      cooks: cooksOf(document, revision.id),
+      isElsewhere: !way.has(revision.id),
+      isOneOff: lineOf(document, revision.id).kind === 'try',
+    }))
+    .filter(({ cooks, isElsewhere, isOneOff }) => !isOneOff || !isElsewhere || cooks.sessions.length > 0)
   const charted = all.filter(({ value }) => value?.axis !== undefined)
   const lead = charted.find(({ revision }) => revision === shown) ?? charted.at(-1)
   for (const point of charted) point.isDrawn = point.value.axis === lead.value.axis
