@@ -24,7 +24,7 @@ export default function NotesScreen({ route: { params } }) {
 }
 
 function Notes({ document, sessionId, shownId }) {
-  const { notes, ownership } = useStore()
+  const { notes } = useStore()
   const navigation = useNavigation()
   const [isLogging, setLogging] = useState(false)
   const session = sessionOf(document, sessionId)
@@ -43,7 +43,6 @@ function Notes({ document, sessionId, shownId }) {
   useEffect(() => {
     if (lost) notes.leaveLostCook()
   }, [notes, lost])
-  useEffect(() => void ownership.claimNamed(document), [ownership, document])
 
   return (
     <Screen

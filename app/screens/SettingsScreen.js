@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { useEffect } from 'react'
 import { View } from 'react-native'
 
 import ReminderChoice from '../components/cook/ReminderChoice'
@@ -17,8 +18,14 @@ const UNIT_DISPLAYS = [
 ]
 
 export default observer(function SettingsScreen() {
-  const { settings } = useStore()
+  const { ownership, settings } = useStore()
   const { values } = settings
+  useEffect(() => {
+    const former = settings.authorLabel
+    return () => {
+      if (settings.authorLabel && settings.authorLabel !== former) ownership.claimAllNamed()
+    }
+  }, [ownership, settings])
   return (
     <Screen title='Settings' scroll>
       <SettingsSection

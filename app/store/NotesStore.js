@@ -28,11 +28,17 @@ export class NotesStore {
   }
 
   hasDraft(session) {
-    return Boolean(this.typed.get(draftKey(session)))
+    return Boolean(this.unsavedOf(session))
   }
 
   draftOf(session) {
-    return this.typed.get(draftKey(session)) ?? draftNotes(session)
+    return this.unsavedOf(session) ?? draftNotes(session)
+  }
+
+  // An app that closes in the middle of a save leaves a draft of what was saved.
+  unsavedOf(session) {
+    const draft = this.typed.get(draftKey(session))
+    return draft && areNotesEdited({ ...draft, basis: session }) ? draft : undefined
   }
 
   /** `changes` has `notes`, `rating` or both. */
@@ -65,7 +71,7 @@ export class NotesStore {
     const save = async () => {
       await this.changeOwn(session, stored => noteCook(stored, session.id, draft, this.stamp()))
       // Anything typed during the save stays a draft.
-      if (this.draftOf(session) === draft) this.discard(session)
+      if (this.typed.get(draftKey(session)) === draft) this.discard(session)
     }
     return this.ui.attempt('The notes couldn’t be saved.', save, { about: draftKey(session) })
   }

@@ -10,8 +10,8 @@ const BOTH = { value: 'both', label: 'Keep both' }
 
 /** Whose cooks and tastings are whose, as files come and go. */
 export class OwnershipStore {
-  constructor({ device, documents, stamp, stored, ui }) {
-    Object.assign(this, { device, documents, sent: stored.sentCooks, stamp, ui })
+  constructor({ device, documents, library, recipes, stamp, stored, ui }) {
+    Object.assign(this, { device, documents, library, recipes, sent: stored.sentCooks, stamp, ui })
   }
 
   /** The ids known to be yours in a recipe that has left this device, or is still `held` here. */
@@ -84,6 +84,14 @@ export class OwnershipStore {
     const named = stored => claimByName(stored, this.stamp().authorLabel)
     if (named(document) === document) return
     await this.ui.attempt('Your cooks couldn’t be marked as yours.', () => this.documents.update(document.id, named))
+  }
+
+  /** The same for every cooked recipe, once a new name is whole: half of "Benjamin" is someone else's. */
+  async claimAllNamed() {
+    for (const { id } of this.library.summaries.filter(({ lastCookedAt }) => lastCookedAt)) {
+      const document = await this.recipes.load(id).catch(() => null)
+      if (document) await this.claimNamed(document)
+    }
   }
 }
 

@@ -53,7 +53,7 @@ export class RootStore {
       ui,
     })
     const presets = new PresetStore({ device, newId, stored, ui })
-    const ownership = new OwnershipStore({ device, documents, stamp, stored, ui })
+    const ownership = new OwnershipStore({ device, documents, library, recipes, stamp, stored, ui })
     Object.assign(this, { services, navigator, stamp, stored, ui, settings })
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 

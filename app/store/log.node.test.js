@@ -35,6 +35,16 @@ test('“Nothing to say” clears the badge, which an empty form doesn’t', asy
   expect([badges(root), scoreOf(root.cooks()[0])]).toEqual([0, null])
 })
 
+test('notes that were saved just as the app closed don’t show as unsaved', async () => {
+  const root = await launch(cooked(bread()))
+  await root.notes.edit(root.cooks()[0], { notes: 'Sour.', rating: 2 })
+  jest.spyOn(root.services.keyValue, 'remove').mockResolvedValue()
+  await root.notes.save(root.cooks()[0])
+  const { notes } = await device.launch()
+  expect(notes.hasDraft(root.cooks()[0])).toBe(false)
+  expect(notes.draftOf(root.cooks()[0]).basis).toMatchObject({ notes: 'Sour.', rating: 2 })
+})
+
 test('a typed tasting outlasts a restart and a failed save, and its deletion can be undone', async () => {
   const recipe = cooked(bread(), { rating: 5 })
   const [cook] = recipe.sessions

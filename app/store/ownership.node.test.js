@@ -47,6 +47,17 @@ test('your own cooks stay yours in a copy, and when you share, delete and import
   expect(owned(back)).toEqual([true, 1])
 })
 
+test('a name given later makes its cooks yours throughout the Library, with no recipe opened', async () => {
+  const phone = await launch()
+  const by = authorLabel => cooked(bread(), { state: 'awaiting_notes', authorLabel })
+  const files = [by('Ana'), by('Ben'), by('ana')]
+  for (const file of files) await take(phone, file)
+  await phone.settings.set({ authorLabel: 'Ana' })
+  await phone.ownership.claimAllNamed()
+  const badges = files.map(file => phone.library.summaries.find(({ id }) => id === file.id).awaitingNotes.length)
+  expect(badges).toEqual([1, 0, 1])
+})
+
 describe('a file that types over your notes', () => {
   const said = ({ sessions }) => sessions.flatMap(tastingsOf).map(({ rating, notes }) => [rating, notes])
   const [MINE, THEIRS] = [
@@ -72,6 +83,15 @@ describe('a file that types over your notes', () => {
     const again = await take(home, file, 'Merge revisions')
     expect(said(again)).toEqual(expected)
     expect(tastingsOf(again.sessions[0]).filter(({ id }) => isYours(again, id))).toHaveLength(1)
+  })
+
+  test('“Keep mine in all the rest too” leaves the earlier answer, and asks no more', async () => {
+    const three = cooked(cooked(recipe, { rating: 5, notes: 'Open crumb.' }), { rating: 5, notes: 'Open crumb.' })
+    home = await launch([three])
+    const over = three.sessions.reduce(typeOver, three)
+    const merged = await take(home, over, 'Merge revisions', 'Take the file’s', 'Keep mine in all the rest too')
+    expect(said(merged)).toEqual([THEIRS, MINE, MINE])
+    expect(said(await take(home, over, 'Merge revisions'))).toEqual([THEIRS, MINE, MINE])
   })
 
   test('changes nothing if the merge is stopped', async () => {

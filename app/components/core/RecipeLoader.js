@@ -8,13 +8,16 @@ import Screen from './Screen'
 
 /** Calls `children` with the document once it is open, and again when it changes. A lost recipe leads to the Library. */
 export default observer(function RecipeLoader({ recipeId, children }) {
-  const { documents } = useStore()
+  const { documents, ownership } = useStore()
   const document = documents.get(recipeId)
   const needed = useIsFocused() && !document
 
   useEffect(() => {
     if (needed) documents.openOrLeave(recipeId)
   }, [documents, recipeId, needed])
+  useEffect(() => {
+    if (document) ownership.claimNamed(document)
+  }, [ownership, document])
 
   if (document) return children(document)
   return (
