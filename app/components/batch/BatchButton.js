@@ -6,6 +6,8 @@ import Button from '../core/Button'
 import Sheet from '../core/Sheet'
 import BatchChooser from './BatchChooser'
 
+export const NOT_SCALED = 'Numbers in notes and steps aren’t scaled.'
+
 /** Shows the batch, and opens its chooser in a sheet. `children` follow the chooser; other props reach the button. */
 export default function BatchButton({ revision, scale, onScale, children, ...props }) {
   const { decimalMark } = useStore().services.device
@@ -21,9 +23,9 @@ export default function BatchButton({ revision, scale, onScale, children, ...pro
         {...props}
       />
       <Sheet visible={isOpen} title='How much?' onClose={close}>
-        <BatchChooser revision={revision} scale={scale} onScale={onScale} />
-        {children}
-        <Button title='Done' variant='primary' onPress={close} />
+        <BatchChooser revision={revision} scale={scale} onScale={onScale} onDone={close}>
+          {children}
+        </BatchChooser>
       </Sheet>
     </>
   )

@@ -71,13 +71,16 @@ function TypedBatch({ revision, onScale }) {
           />
         )}
       </View>
-      <Button title='Scale to this' onPress={apply} />
+      <Button title='Scale to this' variant='primary' onPress={apply} />
     </>
   )
 }
 
-/** Chooses how much of a revision to make: by a factor, by servings, or by what the cook has. */
-export default function BatchChooser({ revision, scale, onScale }) {
+/**
+ * Chooses how much of a revision to make: by a factor, by servings, or by what the cook has. With `onDone` it ends in
+ * `children` and Done, which give way while an amount is typed, so that the one main button never drops that amount.
+ */
+export default function BatchChooser({ revision, scale, onScale, onDone, children }) {
   const { decimalMark } = useStore().services.device
   const [isTyping, setTyping] = useState(false)
   const { servings } = revision
@@ -85,6 +88,7 @@ export default function BatchChooser({ revision, scale, onScale }) {
   const takeTyped = typed => {
     setTyping(false)
     onScale(typed)
+    onDone?.()
   }
   return (
     <>
@@ -122,6 +126,8 @@ export default function BatchChooser({ revision, scale, onScale }) {
         style={styles.more}
       />
       {isTyping && <TypedBatch key={revision.id} revision={revision} onScale={takeTyped} />}
+      {!isTyping && children}
+      {!isTyping && onDone && <Button title='Done' variant='primary' onPress={onDone} />}
     </>
   )
 }

@@ -6,12 +6,10 @@ import { baseIdsOf } from '../../domain/compare'
 import { bakersPercentages, isFlour, showAmount, totalWeight } from '../../domain/quantity'
 import { clip } from '../../domain/words'
 import SwitchRow from '../core/SwitchRow'
-import Text from '../core/Text'
 import IngredientRow from '../recipe/IngredientRow'
 import RecipeRows from '../recipe/RecipeRows'
 import StepRow from '../recipe/StepRow'
-import BatchButton from './BatchButton'
-import BatchNote from './BatchNote'
+import BatchButton, { NOT_SCALED } from './BatchButton'
 
 const LONGEST_NAMES = 120
 const namesOf = (rows, joint) => clip([...new Set(rows.map(row => row.name))].join(joint), LONGEST_NAMES)
@@ -51,22 +49,14 @@ export default observer(function BatchRows({ document, revision, header, onPress
       />
     </BatchButton>
   )
-  const note = (
-    <>
-      <BatchNote revision={revision} scale={scale} />
-      {hasPercentages && (
-        <Text variant='small' tone='muted'>
-          {explainPercentages(revision, shares, baseIds, { ...device, scale, units: settings.unitDisplay })}
-        </Text>
-      )}
-    </>
-  )
+  const options = { ...device, scale, units: settings.unitDisplay }
+  const notes = [scale !== 1 && NOT_SCALED, hasPercentages && explainPercentages(revision, shares, baseIds, options)]
   return (
     <RecipeRows
       revision={revision}
       header={header}
       panelAction={button}
-      panelNote={note}
+      panelNote={notes.filter(Boolean).join('\n')}
       renderIngredient={row => (
         <IngredientRow
           ingredient={row}

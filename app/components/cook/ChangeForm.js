@@ -30,6 +30,7 @@ export default observer(function ChangeForm({ revision, session, list, row, unsa
   const [texts, setTexts] = useState(() => unsaved ?? rowTexts(change ?? { list, row }, scale, device))
   const [heading, setHeading] = useState(change ? headingOf(list, row) : headings.at(-1))
   const [problem, setProblem] = useState()
+  const [hasNote, setHasNote] = useState(Boolean(texts.note))
 
   const settle = found => (found ? setProblem(found) : onDone())
   const placed = isWritten ? row : underHeading(list, row, heading ?? '')
@@ -69,7 +70,17 @@ export default observer(function ChangeForm({ revision, session, list, row, unsa
             {field('unit', 'Unit', { autoCorrect: false, style: styles.unit })}
           </View>
           {field('name', 'Ingredient')}
-          {(row.note !== '' || !isWritten) && field('note', 'Note')}
+          {hasNote ? (
+            field('note', 'Note')
+          ) : (
+            <Button
+              title='Add a note'
+              icon='plus'
+              variant='quiet'
+              onPress={() => setHasNote(true)}
+              style={styles.more}
+            />
+          )}
         </>
       )}
       {headings.length > 1 && (
@@ -118,5 +129,6 @@ const styles = StyleSheet.create({
   unit: { flex: 2 },
   // The text scrolls inside the field, so that the line being typed stays above the keyboard.
   step: { height: 136 },
+  more: { alignSelf: 'flex-start', marginLeft: -space.sm, marginVertical: -space.sm },
   action: { flexGrow: 1 },
 })

@@ -7,8 +7,7 @@ import { blanksOf } from '../../domain/content'
 import { applyChanges } from '../../domain/cooking'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
-import BatchButton from '../batch/BatchButton'
-import BatchNote from '../batch/BatchNote'
+import BatchButton, { NOT_SCALED } from '../batch/BatchButton'
 import Button from '../core/Button'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
@@ -80,7 +79,7 @@ export default observer(function CookRows({ revision, session, lastTime, header,
         revision={shown}
         header={header}
         panelAction={batchButton}
-        panelNote={<BatchNote revision={revision} scale={scale} />}
+        panelNote={scale !== 1 && NOT_SCALED}
         renderIngredient={renderRow}
         renderStep={renderRow}
       />

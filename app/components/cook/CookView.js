@@ -36,7 +36,7 @@ export default observer(function CookView({ document, session }) {
 
   const subtitle = [
     `Cooking ${labelInLine(document, revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`,
-    yieldUnitOf(revision) && yieldText(revision, { scale, decimalMark }),
+    (scale !== 1 || yieldUnitOf(revision)) && yieldText(revision, { scale, decimalMark }),
   ]
   const changeButton = (
     <IconButton

@@ -40,6 +40,7 @@ export default function UnderWay({ document }) {
 
 const styles = StyleSheet.create({
   underWay: {
+    marginVertical: space.sm,
     paddingVertical: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.card,

@@ -45,7 +45,11 @@ export default observer(function NotesForm({ document, session, onSaved }) {
         onPress={() => notes.apply(document, session, onSaved)}
       />
       <Tastings document={document} session={session}>
-        <Button title='I changed something' variant='quiet' onPress={() => changes.recall(session)} />
+        <Button
+          title={changes.of(session).length ? 'Finish your changes' : 'I changed something'}
+          variant='quiet'
+          onPress={() => changes.recall(session)}
+        />
         {session.state === 'awaiting_notes' && (
           <Button
             title='Nothing to say'

@@ -11,7 +11,7 @@ import Card from '../core/Card'
 import Stars, { ratingLabel } from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
-import { describeCook, describeTasting } from './describeCook'
+import { describeCook, describeTasting, describeTry } from './describeCook'
 import Tasting from './Tasting'
 
 // More than three lines can show; a screen reader gets the rest in the form.
@@ -22,19 +22,20 @@ const excerptOf = ({ notes }) => notes.trim().slice(0, EXCERPT)
 const starsOf = ({ rating }) => rating && ratingLabel(rating)
 
 export default observer(function SessionCard({ document, session, onOpen }) {
-  const { notes, services, tastings } = useStore()
+  const { changes, notes, services, tastings } = useStore()
   const { device } = services
   const isOwn = isYours(document, session.id)
   const [when, ...facts] = describeCook(document, session, device)
   if (!isOwn && !session.authorLabel) facts.push('Someone else')
-  const isUnsaved = notes.hasDraft(session) || tastings.hasAnyDraft(session)
+  const isUnsaved = notes.hasDraft(session) || tastings.hasAnyDraft(session) || changes.of(session).length > 0
   const status = isUnsaved ? 'Unsaved changes' : isOwn && session.state === 'awaiting_notes' && 'Awaiting notes'
   const further = furtherTastingsOf(session)
   const shown = further.slice(0, TASTINGS_SHOWN)
   const more = further.length > shown.length && countOf(further.length - shown.length, 'more tasting')
   const excerpt = excerptOf(session)
   const spoken = shown.flatMap(tasting => [describeTasting(tasting, device), starsOf(tasting), excerptOf(tasting)])
-  const label = [when, ...facts, starsOf(session), status, excerpt, ...spoken, more].filter(Boolean).join(', ')
+  const tried = describeTry(document, session)
+  const label = [when, ...facts, starsOf(session), status, tried, excerpt, ...spoken, more].filter(Boolean).join(', ')
   return (
     <Card label={label} onPress={() => onOpen(session.id)} style={styles.card}>
       <Text variant='heading'>{when}</Text>
@@ -45,6 +46,11 @@ export default observer(function SessionCard({ document, session, onOpen }) {
         {session.rating && <Stars rating={session.rating} size={18} />}
         {status && <Tag title={status} icon='pencil-outline' highlighted />}
       </View>
+      {tried !== '' && (
+        <Text variant='small' tone='muted' numberOfLines={2}>
+          {tried}
+        </Text>
+      )}
       {excerpt ? <Text numberOfLines={3}>{excerpt}</Text> : null}
       {shown.map((tasting, at) => (
         <Tasting

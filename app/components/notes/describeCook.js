@@ -1,4 +1,4 @@
-import { cookedAt, cooksOf, labelInLine, revisionOf, scaleOf } from '../../domain/history'
+import { cookedAt, cooksOf, labelInLine, lineOf, revisionOf, scaleOf, summaryOf } from '../../domain/history'
 import { formatFactor } from '../../domain/quantity'
 import { formatDate, formatDateTime } from '../../domain/text'
 import { spanRevisions } from '../../domain/timeline'
@@ -17,6 +17,12 @@ export function describeCook(document, session, device) {
     describeBatch(session, device),
     session.authorLabel,
   ].filter(Boolean)
+}
+
+/** "One-off try: water 750→770 g", or nothing for a cook that followed a recipe. */
+export function describeTry(document, { revisionId }) {
+  if (lineOf(document, revisionId).kind !== 'try') return ''
+  return ['One-off try', summaryOf(document, revisionOf(document, revisionId))].filter(Boolean).join(': ')
 }
 
 /** "Tasted 3 Mar 2025 · Ana" */

@@ -37,7 +37,7 @@ function entriesOf({ ingredients, steps }) {
 
 /**
  * A revision's ingredients on their cream panel, then its steps, as one virtualised list. `panelAction` stands beside
- * the panel's heading, and `panelNote` under it.
+ * the panel's heading, and the text `panelNote` under it.
  */
 export default function RecipeRows({ revision, header, panelAction, panelNote, renderIngredient, renderStep }) {
   const entries = useMemo(() => entriesOf(revision), [revision])
@@ -48,7 +48,11 @@ export default function RecipeRows({ revision, header, panelAction, panelNote, r
         {heading}
         <View style={styles.panelAction}>{panelAction}</View>
       </View>
-      {panelNote}
+      {Boolean(panelNote) && (
+        <Text variant='small' tone='muted' style={styles.panelNote}>
+          {panelNote}
+        </Text>
+      )}
     </>
   )
   const renderEntry = ({ item: { kind, row, number, text } }) => (
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
   },
   panelAction: { maxWidth: '100%', marginHorizontal: -space.sm },
+  panelNote: { marginTop: -space.xs, marginBottom: space.sm },
   group: { ...panel, paddingTop: space.gap },
   ingredient: panel,
   panelFoot: {

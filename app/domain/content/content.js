@@ -1,4 +1,4 @@
-import { formatQuantity } from '../quantity/index.js'
+import { formatQuantity, showAmount } from '../quantity/index.js'
 import { blankOf, EXTRAS, fieldOf, FIELDS, LISTS, REVISION_FACTS, spellValues, valueOf, withValue } from './fields.js'
 
 /** The fields that are written even when blank, of 'recipe' or of a row of a list. */
@@ -28,9 +28,16 @@ const YIELD_UNIT = fieldOf('recipe', 'yieldUnit')
 /** What `servings` counts, or '' for servings. */
 export const yieldUnitOf = content => valueOf(YIELD_UNIT, content).trim()
 
+// Nobody serves 3.04.
+function countAt(servings, scale, decimalMark) {
+  const quantity = servings * scale
+  const isOdd = quantity > 2 && showAmount({ quantity: servings, unit: '' }, { scale }).written
+  return isOdd ? `≈ ${Math.round(quantity)}` : formatQuantity({ quantity, unit: '' }, { decimalMark })
+}
+
 /** "Serves 4", "Makes 24 cookies", or '' when the recipe doesn't say. */
 export function yieldText(content, { scale = 1, decimalMark } = {}) {
-  const count = content.servings && formatQuantity({ quantity: content.servings * scale, unit: '' }, { decimalMark })
+  const count = content.servings && countAt(content.servings, scale, decimalMark)
   const unit = yieldUnitOf(content)
   if (unit) return ['Makes', count, unit].filter(Boolean).join(' ')
   return count ? `Serves ${count}` : ''

@@ -204,3 +204,9 @@ test.each([
   [{ servings: null, yieldUnit: 'one pie' }, 'Makes one pie'],
   [{ servings: 0 }, ''],
 ])('%j, doubled, reads “%s”', (content, text) => expect(yieldText(content, { scale: 2 })).toBe(text))
+
+test.each([
+  [0.38, 'Serves ≈ 3'],
+  [0.76, 'Serves ≈ 6'],
+  [1 / 3, 'Serves 2⅔'],
+])('8 servings at ×%d read “%s”', (scale, text) => expect(yieldText({ servings: 8 }, { scale })).toBe(text))

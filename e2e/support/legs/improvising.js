@@ -9,7 +9,7 @@ export async function walk(page, document, stop) {
   await choose(page, 'switch', 'Baker’s percentages')
   await press(page, 'Scale to what I have')
   await stop('batch sheet', 'How much?')
-  await press(page, 'Done')
+  await press(page, 'Close')
   await stop('half a batch')
   await press(page, 'Cook', 'Change something')
   await stop('changing')
