@@ -172,6 +172,10 @@ describe('keeping changes', () => {
     const [kept, tried] = cookWetter(doubled, r1, true)
     expect(amounts(tried)).toEqual(['500 g flour', '370 g water', '10 g salt'])
     expect(amounts(currentRevision(kept))).toEqual(['1000 g flour', '740 g water', '22 g salt'])
+    const next = (name, texts) => amounts(planChanges(doubled, r1.id, typing(r1, name, texts).changes).next).slice(2)
+    expect(next('honey', { quantity: '5', unit: 'g' })).toEqual(['22 g salt', '10 g honey'])
+    expect(next('salt', { quantity: '8' })).toEqual(['16 g salt'])
+    expect(next('salt', { quantity: '30', name: 'miso' })).toEqual(['60 g miso'])
   })
 
   test('a variant’s changes stay in the variant', () => {

@@ -3,7 +3,6 @@ import { compareRevisions } from '../compare/index.js'
 import { contentOf, cookingKey, headingOf, LIMITS, LISTS } from '../content/index.js'
 import { digestOf, fitDigest } from '../describe/index.js'
 import { addRevision, addTry, cooksMadeFrom, homeLineOf, lineOf, revisionOf } from '../history/index.js'
-import { atOwnBatch, endsOf, formatAmount, scaleForAmount } from '../quantity/index.js'
 import { fold } from '../text/index.js'
 import { applyChanges, writtenRow } from './changes.js'
 import { correctCook } from './log.js'
@@ -29,40 +28,23 @@ function withGainedIds(base, cooked, current) {
   return { ...cooked, ingredients }
 }
 
-// Other apps write a third as 0.333.
-const SAME_FACTOR = 0.005
+/** The cook wins a collision, with any amount made to fit a recipe that has been resized since. */
+const cooksChoice = ({ scaling }) => (scaling?.side === 'left' ? scaling.option : 'left')
 
-/** The factor by which most amounts, and at least two, have grown since `base`; or 1. */
-function growthSince(base, current) {
-  const factors = base.ingredients
-    .map(row => [row, writtenRow(current, 'ingredients', row.id)])
-    .filter(([then, now]) => then.quantity && now?.quantity)
-    .map(([then, now]) => scaleForAmount([then], { quantity: endsOf(now)[1], unit: now.unit }))
-  const isShared = factor => {
-    const count = factors.filter(other => Math.abs(other / factor - 1) < SAME_FACTOR).length
-    return count > 1 && count * 2 > factors.length
-  }
-  return factors.find(factor => factor && isShared(factor)) ?? 1
+function combined(document, cookedId, currentId, choices = {}) {
+  const { content, collisions } = combineRevisions(document, cookedId, currentId, choices)
+  if (content) return content
+  // A choice can raise another collision.
+  const answers = Object.fromEntries(collisions.map(collision => [collision.key, cooksChoice(collision)]))
+  return combined(document, cookedId, currentId, { ...choices, ...answers })
 }
 
-/** The content with the amounts that the cook gave made to fit `current`, in case the whole recipe has been resized. */
-function atSizeOf(base, cooked, current) {
-  const growth = growthSince(base, current)
-  const ingredients = cooked.ingredients.map(row => {
-    const written = writtenRow(base, 'ingredients', row.id)
-    const isTheirs = !written || formatAmount(written, { exact: true }) !== formatAmount(row, { exact: true })
-    return isTheirs ? atOwnBatch(row, 1 / growth) : row
-  })
-  return { ...cooked, ingredients }
-}
-
-/** The line's current revision with the changes made to an older one carried over. Where both changed, the cook wins. */
+/** The line's current revision with the changes made to an older one carried over. */
 function carriedOver(document, base, cooked, current) {
   if (base === current) return cooked
-  const fitted = withGainedIds(base, atSizeOf(base, cooked, current), current)
+  const fitted = withGainedIds(base, cooked, current)
   const tried = addTry(document, fitted, { parentRevisionId: base.id }, UNSAVED)
-  const combine = choices => combineRevisions(tried, UNSAVED.newId(), current.id, choices)
-  const { content } = combine(Object.fromEntries(combine().collisions.map(({ key }) => [key, 'left'])))
+  const content = combined(tried, UNSAVED.newId(), current.id)
   return { ...contentOf(current), ...Object.fromEntries(LISTS.map(list => [list, content[list]])) }
 }
 
