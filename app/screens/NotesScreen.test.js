@@ -112,7 +112,7 @@ test('a past cook takes its day from the phone’s picker, and needs no notes', 
   expect(await storedSessions(root, recipe)).toMatchObject([{ state: 'noted', rating: null }])
 })
 
-test('Compare folds a side’s notes and tastings under its rating, and says which revision they came from', async () => {
+test('Compare opens a side’s notes and tastings from its rating, and says which revision they came from', async () => {
   const rated = cooked(bread(), { rating: 5, notes: 'Open crumb.' })
   const [cook] = rated.sessions
   const tasting = { ...draftTasting(cook, null, stamp()), name: 'Ben', rating: 2, notes: 'Dry by day two.' }

@@ -7,6 +7,7 @@ import { countOf, formatDate, isolate } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Icon from '../core/Icon'
+import Sheet from '../core/Sheet'
 import Stars, { ratingLabel } from '../core/Stars'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
@@ -16,21 +17,20 @@ import { describeOrigin } from '../notes/describeCook'
 // Longer summaries are cut to two lines until pressed, so that the changes stay in sight.
 const SHORT_SUMMARY = 32
 
-/** A revision's rating, which unfolds into what was said of its cooks. */
+/** A revision's rating, which opens what was said of its cooks: half a phone's width is too narrow to read in. */
 function Verdict({ document, revision }) {
   const [isOpen, setOpen] = useState(false)
   const { sessions, ratings, average } = cooksOf(document, revision.id)
   if (!sessions.some(session => tastingsOf(session).length)) return null
   const count = [average ? countOf(ratings.length, 'cook') : 'Not rated', describeOrigin(document, revision)]
   const caption = count.filter(Boolean).join(', ')
+  const title = `Notes on ${revisionLabel(revision)}`
   return (
     <>
       <Touchable
-        label={[`Notes on ${revisionLabel(revision)}`, average && ratingLabel(average), caption]
-          .filter(Boolean)
-          .join(', ')}
-        aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
+        label={[title, average && ratingLabel(average), caption].filter(Boolean).join(', ')}
+        aria-haspopup='dialog'
+        onPress={() => setOpen(true)}
       >
         <View style={styles.line}>
           {average && <Stars rating={average} size={14} />}
@@ -42,10 +42,12 @@ function Verdict({ document, revision }) {
           <Text variant='label' tone='accent'>
             Notes
           </Text>
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} tone='accent' />
+          <Icon name='chevron-right' size={16} tone='accent' />
         </View>
       </Touchable>
-      {isOpen && <CookNotes sessions={sessions} document={document} revisionId={revision.id} />}
+      <Sheet visible={isOpen} title={title} onClose={() => setOpen(false)}>
+        <CookNotes sessions={sessions} document={document} revisionId={revision.id} />
+      </Sheet>
     </>
   )
 }

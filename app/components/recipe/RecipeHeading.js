@@ -1,44 +1,37 @@
+import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { yieldText } from '../../domain/content'
-import {
-  cooksOf,
-  isCurrent,
-  isKeeper,
-  isSummaryEdited,
-  revisionName,
-  revisionOf,
-  summaryOf,
-  titleAt,
-} from '../../domain/history'
+import { cooksOf, isCurrent, isKeeper, isSummaryEdited, revisionName, summaryOf, titleAt } from '../../domain/history'
+import { formatFactor } from '../../domain/quantity'
 import { countOf } from '../../domain/text'
-import { spanRevisions } from '../../domain/timeline'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Stars from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
+import { describeOrigin } from '../notes/describeCook'
 import Headnote from './Headnote'
 
 // Beyond this, a title at full size would fill a small screen.
 const LONG_TITLE = 80
 
-function describeCooks(document, revision, sessions) {
-  const ids = new Set(sessions.map(({ revisionId }) => revisionId))
-  const cookedAs = [...ids].map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
-  const from = cookedAs.some(other => other !== revision) ? ` as ${spanRevisions(cookedAs)}` : ''
-  return `Cooked ${sessions.length === 1 ? 'once' : countOf(sessions.length, 'time')}${from}`
+function describeCooks(document, revision, { length }) {
+  const times = `Cooked ${length === 1 ? 'once' : countOf(length, 'time')}`
+  return [times, describeOrigin(document, revision)].filter(Boolean).join(', ')
 }
 
 /**
  * With `isBrief`, as under the open strip, only the title and one line of facts: the space is the ingredients'. A
  * heading that is taller than its `room` is as brief, until it is unfolded.
  */
-export default function RecipeHeading({ document, revision, isBrief, room }) {
-  const { device } = useStore().services
+export default observer(function RecipeHeading({ document, revision, isBrief, room }) {
+  const { batches, services } = useStore()
+  const { decimalMark } = services.device
+  const scale = batches.scaleOf(document.id)
   const [fullHeight, setFullHeight] = useState(0)
   const [isUnfolded, setUnfolded] = useState(false)
   const folds = !isBrief && fullHeight > room
@@ -47,7 +40,8 @@ export default function RecipeHeading({ document, revision, isBrief, room }) {
   const measure = ({ nativeEvent }) => isFull && !fullHeight && setFullHeight(nativeEvent.layout.height)
   const { sessions, average } = cooksOf(document, revision.id)
   const facts = [
-    yieldText(revision, device),
+    scale !== 1 && `Batch ${formatFactor(scale, decimalMark)}`,
+    yieldText(revision, { scale, decimalMark }),
     sessions.length > 0 && describeCooks(document, revision, sessions),
   ].filter(Boolean)
   const name = revisionName(document, revision)
@@ -103,7 +97,7 @@ export default function RecipeHeading({ document, revision, isBrief, room }) {
       )}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   heading: { gap: 6 },
