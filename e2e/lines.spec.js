@@ -1,5 +1,6 @@
+import { startCook } from '../app/domain/cooking/index.js'
 import { readDocument } from '../app/domain/document/index.js'
-import { linesOf, revisionName, startVariant, summaryOf } from '../app/domain/history/index.js'
+import { linesOf, pinKeeper, revisionName, startVariant, summaryOf } from '../app/domain/history/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, revise, stamp } from '../test/builders/index.js'
 import { button, choose, importFile, libraryCard, openApp, openRecipe, press, shareFile } from './support/app.js'
@@ -95,12 +96,22 @@ test('a crowded recipe keeps its ingredients in sight, and a branch goes on as t
   let document = bread({
     title: 'Overnight country sourdough with toasted seeds',
     description: 'A good loaf. '.repeat(40),
+    source: 'Grandmother’s notebook',
+    tags: ['bread', 'sourdough', 'weekend', 'overnight', 'seeded', 'favourite'],
   })
   const from = document.currentRevisionId
+  document = startCook(pinKeeper(document, from, stamp()), from, stamp())
   for (const name of ['Rye', 'Spelt']) document = startVariant(document, from, name, stamp())
   await page.setViewportSize({ width: 390, height: 844 })
   await openRecipe(page, revise(revise(document, salt(6)), salt(8), { from }))
+  await press(page, 'Edit')
+  await changeQuantity(page, 'flour', '510')
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/"510\\?"/)
+  await openApp(page, { route: `/recipe/${document.id}` })
+  await expect(page.getByText('Unsaved draft').last()).toBeVisible()
   await expect(button(page, '350 g water')).toBeInViewport({ ratio: 1 })
+  await press(page, 'More about this recipe', 'Read more of the description')
+  await expect(page.getByText('Source: Grandmother’s notebook')).toBeVisible()
   await press(page, 'History')
   await choose(page, 'radio', /^r4/)
   await expect(page.getByText('r4 is read-only')).toBeVisible()
@@ -108,6 +119,8 @@ test('a crowded recipe keeps its ingredients in sight, and a branch goes on as t
 
   await press(page, 'More for these branches', 'Keep r4 as a variant')
   await field(page, 'Variant name').fill('Mild')
+  await press(page, 'Close', 'More for these branches', 'Keep r4 as a variant')
+  await expect(field(page, 'Variant name')).toHaveValue('Mild')
   await press(page, 'Keep as a variant', 'More for the variant Mild', 'Make it the main recipe')
   await expect(field(page, 'Variant name')).toHaveValue('Original')
   await press(page, 'Make it the main recipe')

@@ -1,7 +1,9 @@
+import { startVariant } from '../app/domain/history/index.js'
 import { salt } from '../test/builders/histories.js'
-import { bread, cooked, revise } from '../test/builders/index.js'
-import { button, importFile, openApp, openRecipe, press, shareFile, storedRecipe } from './support/app.js'
+import { bread, cooked, revise, stamp } from '../test/builders/index.js'
+import { button, choose, importFile, openApp, openRecipe, press, shareFile, storedRecipe } from './support/app.js'
 import { changeQuantity, saveRevision } from './support/editor.js'
+import { savePdf } from './support/pdf.js'
 import { expect, test } from './support/test.js'
 
 test('a file without notes goes to a friend, and comes back showing what it brings', async ({
@@ -35,4 +37,21 @@ test('a file without notes goes to a friend, and comes back showing what it brin
   const end = await storedRecipe(home, document.id)
   expect(end.revisions.slice(0, 2)).toEqual(document.revisions)
   expect(end.sessions).toEqual(document.sessions)
+})
+
+test('text, PDF and a past cook are of the variant shown', async ({ page }) => {
+  const start = cooked(bread(), { rating: 2, notes: 'Far too salty for Gran.' })
+  const varied = startVariant(start, start.currentRevisionId, 'Mild', stamp())
+  await openRecipe(page, revise(varied, salt(6), { from: varied.revisions[1].id }))
+  await choose(page, 'radio', 'Mild')
+  const { name, text } = await shareFile(page, 'Plain text')
+  expect(name).toBe('Bread (Mild) r3.txt')
+  expect(text).toMatch(/^Bread \(Mild\)\n.*- 6 g salt/s)
+  await press(page, 'Share')
+  const pdf = await savePdf(page, 'PDF')
+  expect(pdf.text).toMatch(/Mild.*6\sg\s+salt/s)
+  expect(text + pdf.text).not.toContain('Gran')
+
+  await press(page, 'Notes', 'Log a past cook', 'Log cook')
+  await expect(page.getByRole('dialog', { name: 'How did it turn out?' })).toContainText('r3 · Mild')
 })
