@@ -8,7 +8,7 @@ export class UiStore {
   questions = []
   sheetIds = []
   asked = 0
-  /** What was typed in sheets that closed unsaved, for `useKeptTyping`. */
+  /** What was typed in sheets that closed unsaved, for `useTyping`. */
   typing = new Map()
   said = 0
 

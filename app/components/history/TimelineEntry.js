@@ -34,7 +34,9 @@ function Origin({ document, revision }) {
   const { number, parentRevisionId, mergedRevisionId, restoredFromId } = revision
   const labelOf = id => revisionLabel(revisionOf(document, id))
   if (!parentRevisionId) return null
-  if (mergedRevisionId)
+  // The former main recipe names its successor as a second parent, but takes nothing from it.
+  const startsLine = lineOf(document, revision.id).revisions[0] === revision
+  if (mergedRevisionId && !startsLine)
     return <Tag icon='source-merge' title={`Joins ${labelOf(parentRevisionId)} and ${labelOf(mergedRevisionId)}`} />
   if (restoredFromId) return <Tag icon='restore' title={`Restores ${labelOf(restoredFromId)}`} />
   if (revisionOf(document, parentRevisionId).number === number - 1) return null

@@ -15,9 +15,9 @@ import { MARK_LIMITS } from '../../domain/marks'
 import Button from '../core/Button'
 import Field from '../core/Field'
 import Sheet from '../core/Sheet'
+import { useSheetForm } from '../core/useSheetForm'
 import SubmittingField from '../editor/SubmittingField'
 import RecipeMenu from '../library/RecipeMenu'
-import { useSheetForm } from './useSheetForm'
 import VariantNameSheet from './VariantNameSheet'
 
 const tooLong = (text, limit) => ([...text.trim()].length > limit ? `This can have up to ${limit} characters.` : null)

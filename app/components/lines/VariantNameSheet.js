@@ -3,7 +3,7 @@ import Field from '../core/Field'
 import Sheet from '../core/Sheet'
 import SwitchRow from '../core/SwitchRow'
 import Text from '../core/Text'
-import { useSheetForm } from './useSheetForm'
+import { useSheetForm } from '../core/useSheetForm'
 
 function NameForm({ about, message, option, action, initialName = '', check, onSave, onClose }) {
   const nameIn = ({ name = initialName, isWanted = true }) => (isWanted ? name : undefined)

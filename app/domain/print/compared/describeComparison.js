@@ -1,6 +1,15 @@
 import { isChange } from '../../compare/index.js'
 import { cardsOf, changesOf, outlineOf } from '../../describe/index.js'
-import { cooksOf, isKeeper, lineName, lineOf, revisionLabel, revisionName, summaryOf } from '../../history/index.js'
+import {
+  authorOf,
+  cooksOf,
+  isKeeper,
+  lineName,
+  lineOf,
+  revisionLabel,
+  revisionName,
+  summaryOf,
+} from '../../history/index.js'
 import { countOf, formatDate } from '../../text/index.js'
 import { ratingText } from '../../tries/index.js'
 import { readsRightToLeft } from '../content/describeRecipe.js'
@@ -17,7 +26,7 @@ function describeSide(document, revision, options) {
   const line = lineOf(document, revision.id)
   const name = revisionName(document, revision)
   const standing = [line.kind !== 'main' && lineName(line), isKeeper(document, revision.id) && 'keeper']
-  const origin = dotted([formatDate(revision.createdAt, locale), revision.authorLabel, ...standing])
+  const origin = dotted([formatDate(revision.createdAt, locale), authorOf(document, revision), ...standing])
   return {
     label: measureParagraph([voices.strong(revisionLabel(revision))]),
     title: measureParagraph([voices.title(dotted([`Revision ${revision.number}`, name]))]),

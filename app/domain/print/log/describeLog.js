@@ -1,6 +1,7 @@
 import { cookingKey } from '../../content/index.js'
 import { changesOf, describeRow, fitDigest } from '../../describe/index.js'
 import {
+  authorOf,
   cookedAt,
   cooksMadeFrom,
   cooksOf,
@@ -100,7 +101,7 @@ export function describeEntries(log, options) {
     const standing = dotted([isKeeper(document, id) && 'Keeper', log.isBest(revision) && 'Best rated'])
     const facts = dotted([
       formatDate(revision.createdAt, locale),
-      revision.authorLabel,
+      authorOf(document, revision),
       line.kind !== 'main' && lineName(line),
       twin !== revision && `ingredients and steps as in ${revisionLabel(twin)}`,
       // One cook's stars say it all.
