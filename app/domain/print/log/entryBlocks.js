@@ -3,6 +3,7 @@ import { bylineLines } from '../layout/noteBlocks.js'
 import { SIGN_ROOM, signMarks } from '../layout/signs.js'
 
 // In ems.
+const LABEL_SCALE = 1.25
 const LABEL_GAP = 0.9
 const NARROWEST_TEXT = 12
 const NOTE_INDENT = 0.9
@@ -13,8 +14,10 @@ const spaced = ({ gap, lines }) => [{ height: gap, marks: [] }, ...lines]
 
 /** Makers of the blocks of each try: its label at the left, and beside that its changes, and then its cooks. */
 export function entryBlocks(entries, { style, sheets }) {
-  const { size, smallSize, headingSize, textWidth, stepSpace, rowSpace } = style
-  const labelRoom = entries.reduce((ems, { label }) => Math.max(ems, label.width), 1.4) * headingSize + LABEL_GAP * size
+  const { size, smallSize, textWidth, stepSpace, rowSpace } = style
+  const labelSize = size * LABEL_SCALE
+  const labelLine = { size, spacing: Math.max(style.spacing, LABEL_SCALE * 1.1) }
+  const labelRoom = entries.reduce((ems, { label }) => Math.max(ems, label.width), 1.4) * labelSize + LABEL_GAP * size
   // A narrow page has the label on a line of its own.
   const x = textWidth - labelRoom < NARROWEST_TEXT * size ? 0 : labelRoom
   const box = { x, width: textWidth - x }
@@ -23,8 +26,8 @@ export function entryBlocks(entries, { style, sheets }) {
     const top = textLines(headline, style, box)
     const lines = [
       ...(x
-        ? withLead(top, style, y => labelMarks(label, { x: 0, y, size: headingSize }))
-        : [...textLines(label, style, { ...box, size: headingSize }), ...top]),
+        ? withLead(top, labelLine, y => labelMarks(label, { x: 0, y, size: labelSize }))
+        : [...textLines(label, style, { ...box, size: labelSize }), ...top]),
       ...textLines(byline, style, { ...box, size: smallSize }),
       ...textLines(changes, style, box),
     ]
