@@ -1,11 +1,12 @@
 import { LIMITS } from '../content/index.js'
-import { isUnitWord, parseQuantity, unitInfo } from '../quantity/index.js'
+import { convertQuantity, isUnitWord, parseQuantity, unitInfo } from '../quantity/index.js'
 import { anyOf } from './markup.js'
 
 const D = '[0-9０-９٠-٩۰-۹]'
 const GLYPH = '[¼-¾⅐-⅞]'
 const FRACTION = `${D}+ ?[/⁄∕／] ?${D}+`
-const NUMBER = `(?:(?:${D}+(?: and | & | ?\\+ ?|[ -]))?${FRACTION}|(?:${D}+(?: and | & | ?\\+ ?|[ -])?)?${GLYPH}|[1-9]\\d? 000|${D}+(?:[.,．]${D}+)*|[.,]${D}+)`
+const AND = '(?: and | ?[&+] ?|[ -])'
+const NUMBER = `(?:(?:${D}+${AND})?${FRACTION}|(?:${D}+${AND}?)?${GLYPH}|[1-9]\\d? 000|${D}+(?:[.,．]${D}+)*|[.,]${D}+)`
 const THROUGH = ' ?(?:[-‐-―−~〜～]|to|or|bis|oder|à|ou) ?'
 const QUANTITY = new RegExp(`^(${NUMBER})(?:${THROUGH}(${NUMBER}))?`, 'i')
 export const DIGIT = new RegExp(`${D}|${GLYPH}`)
@@ -17,6 +18,8 @@ const SPELLED = new RegExp(
 )
 // Numbers that are part of a name, or measure something else than how much.
 const NO_AMOUNT = /^(?:[%°'"″”′:/]| [%°]|[-‐‑][\p{L}\d]| ?(?:spice|up|grain|percent|minutes?|mins?|hours?|days?)\b)/iu
+// The number goes on in a way that has no sure reading: "1, 5 kg" before its unit, "1kg200" and "1 l 1/2 de lait" after.
+const GOES_ON = /^(?:[.,_] ?\d| ?\p{L}{1,2}\d{2,3}(?: |$)| ?\p{L}+ (?:1\/2|½) (?:of |de |d['’]))/u
 const LENGTH = /^ ?(?:cm|mm|in\.|inch(?:es)?|in(?=[ /]))(?!\p{L})/iu
 
 const SIZE = new RegExp(
@@ -59,7 +62,7 @@ const isKitchenSized = value => value === 0 || (value >= 1 / LIMITS.fineness && 
 function quantityOf(ends, unit) {
   const plain = ends
     .filter(Boolean)
-    .map(end => withoutGrouping(end.replace(/ (?:and|&) | ?\+ ?/i, ' ').replace(/-(?=\D)/, ''), unit))
+    .map(end => withoutGrouping(end.replace(/ and | ?[&+] ?/i, ' ').replace(/-(?=\D)/, ''), unit))
   // "00" is a flour, and "11/2" is likely 1½ that lost its space.
   if (plain.includes(null) || /^(?:0\d|\d\d\/\d$)/.test(plain[0])) return null
   try {
@@ -81,13 +84,25 @@ function takeNumber(text) {
   return { ends: [String(value)], rest: text.slice(spelled[1].length) }
 }
 
-// "200g-250g" and "1 tsp to 2 tsp" name their unit twice.
-function withUpperEnd(ends, measure) {
+/** The upper end of "750 g - 1 kg" in its first unit. Nothing for "1 cup - 250 ml", which says one amount twice. */
+function inFirstUnit([low, unit], [high, highUnit]) {
+  const [from, to] = [quantityOf([low], unit), quantityOf([high], highUnit)]
+  const isOneSystem = from && to && unitInfo(unit) && unitInfo(unit).system === unitInfo(highUnit)?.system
+  const upper = isOneSystem && convertQuantity(to.quantity, highUnit, unit)
+  return upper > from?.quantity * 1.01 && upper ? String(Number(upper.toFixed(4))) : undefined
+}
+
+// "200g-250g" and "1 tsp to 2 tsp" name their unit twice, and "1 cup and a half" goes on after it.
+function withSecondNumber(ends, measure) {
+  const half = measure && /^\d+$/.test(ends[0]) && !ends[1] && /^(?:and a half|et demie?)\b ?/i.exec(measure.rest)
+  if (half) return [[`${ends[0]}½`], { ...measure, rest: measure.rest.slice(half[0].length) }]
   const through = measure && !ends[1] && /^(?:[-–~〜～]|to |bis ) ?/.exec(measure.rest)
   const upper = through && takeNumber(measure.rest.slice(through[0].length))
   const again = upper && !upper.ends[1] && takeUnit(upper.rest.trim())
   const isSame = again && (unitInfo(again.unit) ?? again.unit) === (unitInfo(measure.unit) ?? measure.unit)
-  return isSame ? [[ends[0], upper.ends[0]], again] : [ends, measure]
+  if (isSame) return [[ends[0], upper.ends[0]], again]
+  const converted = again && inFirstUnit([ends[0], measure.unit], [upper.ends[0], again.unit])
+  return converted ? [[ends[0], converted], { ...measure, rest: again.rest }] : [ends, measure]
 }
 
 /**
@@ -96,11 +111,11 @@ function withUpperEnd(ends, measure) {
  */
 export function takeAmount(text) {
   const number = takeNumber(text)
-  if (!number || NO_AMOUNT.test(number.rest)) return null
+  if (!number || NO_AMOUNT.test(number.rest) || GOES_ON.test(number.rest)) return null
   const length = LENGTH.exec(number.rest)?.[0]
   const [ends, measure] = length
     ? [number.ends, { unit: length.trim(), size: '', rest: number.rest.slice(length.length).trim() }]
-    : withUpperEnd(number.ends, takeUnit(number.rest.trim()))
+    : withSecondNumber(number.ends, takeUnit(number.rest.trim()))
   if (!measure && /^(?![x×])[a-z]|^x[a-z]/i.test(number.rest)) return null
   const quantity = quantityOf(ends, measure?.unit ?? '')
   return (

@@ -1,4 +1,5 @@
 import { anyOf } from './markup.js'
+import { namesColumns } from './tables.js'
 
 const SECTION_WORDS = {
   ingredients: `ingredients? ingredient_list what_you(?:['’]ll|_will)?_need you(?:['’]ll|_will)?_need shopping_list zutaten
@@ -10,13 +11,14 @@ const SECTION_WORDS = {
     步骤 操作`,
   description: `notes? (?:recipe|cook['’]s|chef['’]s)_(?:notes?|tips?) tips? nutrition(?:al)?(?:_(?:facts|info|information))?
     equipment description storage variations? comments reviews contribution contributors? tipps? hinweise? notizen
-    anmerkungen nährwerte 附加内容 小贴士 メモ`,
+    anmerkungen nährwerte (?:nutrition|nährwerte)_(?:per|pro|je)_\\w+ kommentare \\d+_(?:comments|kommentare)
+    leave_a_(?:reply|comment|review) reader_interactions did_you_(?:make|try)_this(?:_recipe)?\\? tried_this_recipe\\? 附加内容 小贴士 メモ`,
 }
 // A heading may go on, as in "Ingredients (serves 4)", "Zutaten für 4 Personen" and "Method: mix it all".
 const SECTIONS = Object.entries(SECTION_WORDS).map(([section, words]) => [
   section,
   new RegExp(
-    `^[【[]?${anyOf(words)}[】\\]]?(?:$| ?[:：] ?(.*)| ?[(（](.*)[)）]:?$| ((?:for|für|pour|para) \\d.*?):?$)`,
+    `^[【[]?${anyOf(words)}[】\\]]?(?:$| ?[:：] ?(.*)| ?[(（](.*)[)）]:?$| ((?:for|für|pour|para)(?: \\d.*?| portionen)?):?$)`,
     'i',
   ),
 ])
@@ -41,33 +43,46 @@ const FIELD_LABELS = Object.entries({
   tags: 'tags categories category keywords kategorien',
 }).map(([field, words]) => [field, new RegExp(`^${anyOf(words)} ?[:：] ?(.+)`, 'i')])
 
+export const HASHTAGS = /^#\p{L}[^\s#]*(?: +#[^\s#]+)+$/u
+
 /** `{ field, value }` for a line such as "Source: Grandma". */
 export function fieldOfLine(text) {
   for (const [field, pattern] of FIELD_LABELS) {
     const value = pattern.exec(text.replace(/^[\p{So}\ufe0f ]+/u, ''))?.[1]
-    if (value) return { field, value }
+    // Markdown's front matter has its labels in lower case, and may quote its texts.
+    if (value) return { field, value: /^[a-z]+: /.test(text) ? value.replace(/(^|[[,] ?)"([^"]+)"/g, '$1$2') : value }
   }
+  if (HASHTAGS.test(text)) return { field: 'tags', value: text }
   return /^(?:https?:\/\/|www\.)\S+$/.test(text) ? { field: 'source', value: text } : null
 }
 
 const TIMES = anyOf('prep preparation cook cooking bake baking total active rest resting chill additional')
 const FACTS = `(?:${TIMES} time|prep|total|ready in|(?:arbeits|back|gesamt|ruhe|zubereitungs|koch(?:-/back)?)zeit)`
 const BUTTONS =
-  anyOf(`(?:[½\\d.]{1,3}x_?){1,4} cook_mode.* prevent_your_screen.* us_customary.* metric jump_to_.* skip_to_.*
+  anyOf(`(?:[½\\d./]{1,3}x_?){1,4} original_recipe_.*yields.* portionen cook_mode.* prevent_your_screen.* us_customary.* metric jump_to_.* skip_to_.*
   (?:print|pin|save|rate)(?:_this)?_recipe.* print advertisement`)
 const FACT = new RegExp(
-  `^(?:${FACTS}|difficulty|calories|course|cuisine|author) ?[:：]|^${FACTS} (?:ca\\. |about )?\\d|^(?:time|cook): \\d|^${BUTTONS}$`,
+  `^(?:${FACTS}|difficulty|calories|course|cuisine|author) ?[:：]|^${FACTS} (?:ca\\. |about )?\\d|^(?:time:|cook:|calories) \\d|^${BUTTONS}$`,
   'i',
 )
 
-/** Whether a line states a time or the like, or is a button that was copied with the page. */
-export const isFact = text => text.length < 80 && FACT.test(undecorated(text))
+/** Whether a line states a time or the like, or is a button or a table's head that was copied with the page. */
+export const isFact = text => text.length < 120 && (FACT.test(undecorated(text)) || namesColumns(text))
 
-const BARE_LABEL = new RegExp(`^(?:${FACTS}|servings|serves|yield|makes|portionen):?$`, 'i')
+/** Whether a line shows that a web page was copied whole. */
+export const isOfPage = text => /^(?:skip to|jump to|zum (?:haupt)?inhalt|home ?[»›>/])/i.test(text)
 
-export const isBareLabel = text => BARE_LABEL.test(text)
+const BARE_LABEL = new RegExp(`^(?:${FACTS}|servings|serves|yield|makes|portionen|zutaten für):?$`, 'i')
 
 const PEOPLE = `${anyOf('servings? serves people persons? portions? portion\\(en\\) portionen personen personnes personas porciones 人分 人份')}`
+const PEOPLE_ALONE = new RegExp(`^${PEOPLE}$`, 'i')
+
+/** Whether a page has broken one label over these two lines, as "Servings" and "4", or "Zutaten für 4" and "Portionen". */
+export const isOneLabel = (first, second) =>
+  BARE_LABEL.test(first)
+    ? /^\d.{0,24}$/.test(second)
+    : PEOPLE_ALONE.test(second) && BARE_LABEL.test(first.replace(/ \d+$/, ''))
+
 const YIELD_LABEL = new RegExp(
   `^${anyOf('serves servings? yields? makes feeds portions portionen ergibt for für pour para')}(?: ?[:：] ?| )`,
   'i',

@@ -1,5 +1,5 @@
 import { LIMITS } from '../content/index.js'
-import { isBareLabel } from './labels.js'
+import { HASHTAGS, isOneLabel } from './labels.js'
 import { splitLines, shelterEscapes, withoutMarkup } from './markup.js'
 
 const BULLET =
@@ -13,13 +13,37 @@ const RULE = /^(?:[-=_*~—] ?){3,}$|^\|?(?: ?:?-{2,}:? ?\|)+(?: ?:?-{2,}:? ?)?$
 // What a messenger puts before each message that is copied.
 const SENDER = /^(?:\[[\d/.,: \u202fAPMapm-]{5,30}\]|[\d/.]{6,10}, [\d:]{4,8}(?:\s[APap][Mm])? -) [^:]{1,40}: /
 
+const COUNTED = /^(\d{1,3})(?:[.)]| ?[-–] ?)/
+const LIKELY_AMOUNT = /^\d(?:(?:\.(?:5|25|75)| ?[-–] ?\d) |\.\d\d? ?(?:k?g|m?l)\b)/
+
+/**
+ * The lines whose list number runs into an amount, as in "2.1 onion" or "1 - 200 g flour", by their index. They are known
+ * by the lines round them, which count up from 1.
+ */
+function numberedInRuns(raws) {
+  const runs = [[]]
+  for (const [at, raw] of raws.entries()) {
+    if (!raw.trim()) continue
+    const number = Number(COUNTED.exec(raw)?.[1])
+    if (number !== runs.at(-1).length + 1 && runs.at(-1).length) runs.push([])
+    if (number === runs.at(-1).length + 1) runs.at(-1).push(at)
+  }
+  const isDoubtful = raw => !NUMBERED.test(raw) && /^\d/.test(raw.replace(COUNTED, ''))
+  const isSure = run => {
+    const doubtful = run.map(at => raws[at]).filter(isDoubtful)
+    return run.length > 2 && doubtful.some(raw => run.length > 4 || !LIKELY_AMOUNT.test(raw))
+  }
+  return new Set(runs.filter(isSure).flat())
+}
+
 function headingIn(text) {
+  if (HASHTAGS.test(text)) return undefined
   const [, marked] =
     /^#{1,6}(?: +|(?=\p{Lu}))(.+)/u.exec(text) ?? /^(?:\*\*?|__)([^*_]+)(?:\*\*?|__):?$/.exec(text) ?? []
   return marked?.replace(/ #+$/, '')
 }
 
-function lineFrom(raw) {
+function lineFrom(raw, isInRun) {
   const indent = /^\s*/.exec(raw)[0].replaceAll('\t', '    ').length
   const written = raw.trim()
   if (written.startsWith('>')) return { indent, written, text: written.replace(/^> ?/, ''), mark: 'quote' }
@@ -28,7 +52,7 @@ function lineFrom(raw) {
     cells.replaceAll('|', '\t').trim(),
   )
   const [bullet] = BULLET.exec(bare) ?? []
-  const [number] = NUMBERED.exec(bare.slice(bullet?.length)) ?? []
+  const [number] = NUMBERED.exec(bare.slice(bullet?.length)) ?? (isInRun ? COUNTED.exec(bare) : null) ?? []
   const mark = number ? 'number' : heading ? 'heading' : bullet ? 'bullet' : undefined
   return { indent, written: bare, text: bare.slice((bullet?.length ?? 0) + (number?.length ?? 0)).trim(), mark }
 }
@@ -37,7 +61,7 @@ function lineFrom(raw) {
 function leadsInto(above, line) {
   if (above.mark === 'quote' || (line.mark && line.mark !== above.mark)) return false
   const isInList = above.mark === 'bullet' || above.mark === 'number' || above.indent > 1
-  return above.text === '' || (!isInList && isBareLabel(above.text) && /^\d.{0,24}$/.test(line.text))
+  return above.text === '' || (!isInList && isOneLabel(above.text, line.text))
 }
 
 /**
@@ -47,14 +71,16 @@ function leadsInto(above, line) {
 export function markLines(text) {
   const lines = []
   let afterGap = false
-  for (const raw of splitLines(shelterEscapes(text))) {
+  const raws = splitLines(shelterEscapes(text))
+  const numbered = numberedInRuns(raws)
+  for (const [at, raw] of raws.entries()) {
     const sender = SENDER.exec(raw)?.[0] ?? ''
     if (sender) lines.push({ text: sender.trim(), written: sender.trim(), mark: 'aside', indent: 0, afterGap })
     const isRule = raw.length < 200 && RULE.test(raw.trim())
     const above = lines.at(-1)
     if (isRule && /^[=-]/.test(raw) && above && !afterGap && !above.mark && !above.text.includes(': '))
       above.mark = 'heading'
-    const line = !isRule && lineFrom(raw.slice(sender.length))
+    const line = !isRule && lineFrom(raw.slice(sender.length), numbered.has(at))
     if (!line.written) afterGap = true
     else if (above && leadsInto(above, line)) {
       Object.assign(above, { text: `${above.text} ${line.text}`.trim(), written: `${above.written} ${line.written}` })

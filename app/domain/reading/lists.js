@@ -1,4 +1,4 @@
-import { DIGIT } from './amounts.js'
+import { DIGIT, takeAmount } from './amounts.js'
 import { endsSentence, groupOf, markLines } from './lines.js'
 import { anyOf, restoreEscapes } from './markup.js'
 import { readPlainIngredient } from './readIngredientLine.js'
@@ -77,6 +77,9 @@ export function ingredientsIn(allLines) {
   const rows = []
   const prose = []
   let amountAlone = ''
+  // Where a table was copied a cell to a line, "2 cloves" is an amount too, and the name comes next.
+  const isAmountCell = ({ text }) => takeAmount(text)?.rest === ''
+  const isInCells = lines.filter(isAmountCell).length > Math.max(1, lines.length / 4)
   const unused = underHeadings(lines, headingOf, rows, (line, group, next) => {
     const text = `${amountAlone} ${line.text}`.trim()
     const row = readPlainIngredient(text)
@@ -84,8 +87,12 @@ export function ingredientsIn(allLines) {
     amountAlone = ''
     if (!row.name && above?.quantity === null && above.endsOpen) {
       Object.assign(above, { ...row, name: above.name, note: above.note || row.note })
-    } else if (!row.name && next && !DIGIT.test(next.text[0] ?? '') && groupOf(next) === undefined) {
-      // Tables are copied a cell to a line.
+    } else if (
+      (!row.name || (isInCells && isAmountCell({ text }))) &&
+      next &&
+      !DIGIT.test(next.text[0] ?? '') &&
+      groupOf(next) === undefined
+    ) {
       amountAlone = text
     } else if (
       !isItem(line) &&

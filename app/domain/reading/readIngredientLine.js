@@ -1,6 +1,7 @@
 import { convertQuantity, unitInfo } from '../quantity/index.js'
 import { DIGIT, takeAmount, takeUnit } from './amounts.js'
 import { anyOf, restoreEscapes, shelterEscapes, withoutMarkup } from './markup.js'
+import { amountInCells } from './tables.js'
 
 // Longer than any line with an amount at its end, and short enough that looking for one stays quick.
 const LONGEST_SEARCHED = 300
@@ -113,8 +114,8 @@ function amountFirst(text) {
   amount = withSmallerUnit(amount)
   let rest = pastOtherMeasures(amount.unit ? amount.rest : pastPackSize(amount.rest, notes), notes)
   const late = !amount.unit && takeUnit(rest)
-  // "1 500 g" may be one of 500 g, or 1500 g.
-  if (!amount.unit && !late && /^\d{3}(?!\d)/.test(amount.rest)) return null
+  // "1 500 g" may be one of 500 g, or 1500 g, and "1 2 cup" has lost a sign.
+  if (!amount.unit && !late && /^(?:\d{3}(?!\d)|\d (?:cup|t[a-z]*sp))/i.test(amount.rest)) return null
   if (late) [amount, rest] = [{ ...amount, ...late }, pastOtherMeasures(late.rest, notes)]
   // In "4 cloves, ground" the unit is the name.
   if (amount.unit && !unitInfo(amount.unit) && /^(?:,|$)/.test(rest)) {
@@ -180,15 +181,26 @@ function setApart(text, pattern) {
   if (!number) return /^$|^\([^]*\)$/.test(unit) && { amount: { quantity: null }, unit: unit.slice(1, -1), name, note }
   // Read as litres, "1.125" is a decimal.
   const amount = takeAmount(`${number} l`)
-  return amount && { amount, unit, name, note }
+  // Someone may have made it "1 1/2 cups" or "2 to 3" since, and the line then reads as any other.
+  const typed = takeAmount(amountText) ?? amount
+  const isAsWritten = amount && typed.quantity === amount.quantity && typed.quantityMax === amount.quantityMax
+  return isAsWritten && { amount, unit, name, note }
 }
 
+// Posts put an emoji where others put a bullet. Before a word, only one that pictures nothing is taken for it.
+const EMOJI_BULLET = /^(?:[\p{So}\p{Sk}→\ufe0f\u200d]{1,12} *(?=[\d¼-¾⅐-⅞])|[🔸🔹🔺🔻▶►➡→👉➖◆✨⭐]\ufe0f? *(?=\p{L}))/u
+
 function partsOf(written) {
-  const line = written.replaceAll(STARTS_PART, '')
-  const apart = (line !== written && setApart(written, MARKED)) || (line.includes('· ') && setApart(line, DOTTED))
+  const whole = written.replaceAll(STARTS_PART, '')
+  const apart = (whole !== written && setApart(written, MARKED)) || (whole.includes('· ') && setApart(whole, DOTTED))
   if (apart) return apart
+  const line = whole.replace(EMOJI_BULLET, '')
   const text = line.replace(/\s+/g, ' ')
-  const read = amountFirst(text) ?? unitFirst(text) ?? amountLast(line.replace(/\t+/g, ': ').replace(/\s+/g, ' '))
+  const read =
+    amountInCells(line) ??
+    amountFirst(text) ??
+    unitFirst(text) ??
+    amountLast(line.replace(/\t+/g, ': ').replace(/\s+/g, ' '))
   const { amount = { quantity: null, unit: '' }, rest = text, notes = [], lastNote = '' } = read ?? {}
   const name = nameAndNotes(rest, notes)
   const note = [amount.size ?? '', ...notes, lastNote].map(tidy).filter(Boolean).join(', ')

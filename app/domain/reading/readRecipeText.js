@@ -2,7 +2,7 @@ import { LIMITS } from '../content/index.js'
 import { unitInfo } from '../quantity/index.js'
 import { takeAmount } from './amounts.js'
 import { contentFrom, idFrom } from './fit.js'
-import { fieldOfLine, isFact, sectionNamed, undecorated, yieldOf } from './labels.js'
+import { fieldOfLine, isFact, isOfPage, sectionNamed, undecorated, yieldOf } from './labels.js'
 import { endsSentence, groupOf, markLines } from './lines.js'
 import { ingredientsIn, stepsIn } from './lists.js'
 import { restoreEscapes } from './markup.js'
@@ -52,6 +52,28 @@ function takeDetail(read, line) {
   return isWhole && parts.length === 1
 }
 
+/**
+ * Where the recipe itself starts on a page that first talks it over, under headings such as "Ingredients" and "How to
+ * make it": at the first list with amounts, if a time or a button stands above it and a method follows. Otherwise 0.
+ */
+function cardStart(lines) {
+  const headings = lines.flatMap((line, at) => {
+    const section = (!line.mark || line.mark === 'heading') && sectionNamed(line.text)?.section
+    return section && section !== 'description' ? { at, section } : []
+  })
+  if (headings.length < 3) return 0
+  const under = index => lines.slice(headings[index].at + 1, headings[index + 1]?.at)
+  const card = headings.findIndex(
+    ({ section }, index) =>
+      section === 'ingredients' && under(index).filter(isMeasured).length > under(index).filter(isProse).length / 2,
+  )
+  const isCard =
+    card > 0 &&
+    under(card - 1).some(line => !line.mark && !line.indent && isFact(line.text)) &&
+    headings.slice(card).some(({ section }) => section === 'steps')
+  return isCard ? headings[card].at : 0
+}
+
 /** Sets each line's `section` by the headings above it, and takes the details. The first section is 'top'. */
 function underSections(lines, read) {
   const placed = []
@@ -60,7 +82,8 @@ function underSections(lines, read) {
   // A recipe in parts names each above its own "Ingredients" and "Method".
   const opensIngredients = ({ mark, text }) =>
     (!mark || mark === 'heading') && sectionNamed(text)?.section === 'ingredients'
-  const isInParts = lines.filter(opensIngredients).length > 1
+  const start = cardStart(lines)
+  const isInParts = lines.slice(start).filter(opensIngredients).length > 1
   let part
   const place = (line, where = section) => {
     placed.push({ ...line, section: where, startsList: where === section && startsList })
@@ -75,7 +98,7 @@ function underSections(lines, read) {
         (line.indent > 1 && lines[at - 1].mark !== 'heading' && placed.at(-1)?.isContent))
     const isSetApart = !isContent && (line.mark === 'quote' || line.mark === 'aside')
     const isGroup = inList && /^\[.*\]:$/.test(line.text)
-    const heading = !isContent && !isSetApart && !isGroup && sectionNamed(line.text)
+    const heading = at >= start && !isContent && !isSetApart && !isGroup && sectionNamed(line.text)
     // "Preparation: 20 min"
     const isTimeAtTop = heading && section === 'top' && /^\d+ ?(?:min|h|std)/i.test(heading.rest)
     if (isContent || isGroup) place({ ...line, isContent })
@@ -144,6 +167,18 @@ function guessSteps(lines) {
   if (first >= 0) for (const line of top.slice(first)) line.section = 'steps'
 }
 
+const BYLINE = /^(?:(?:recipe |written |posted )?by|von|published|updated)\b|^\d[.,]\d+ /i
+const NO_TITLE = /^(?:home|hi|hello|hey|dear|here(?:['’]s| is| you go)|hallo|hier ist)\b/i
+
+/** A whole page opens with its menus. Its title is said again above the recipe, or else stands over the author. */
+function titleOfPage(lines, names) {
+  if (names.length < 4 || !lines.some(line => isOfPage(line.text))) return undefined
+  const firstSaid = new Map(names.map(line => [line.text, line]).reverse())
+  const overByline = new Set(lines.filter((line, at) => BYLINE.test(lines[at + 1]?.text ?? '')))
+  const again = names.filter(line => firstSaid.get(line.text) !== line)
+  return again.findLast(line => line.text.includes(' ')) ?? names.find(line => overByline.has(line))
+}
+
 function takeTitle(lines, read) {
   const top = lines.filter(line => line.section === 'top')
   const fits = line => line.text.length <= LIMITS.title && line.mark !== 'number' && line.mark !== 'bullet'
@@ -156,12 +191,11 @@ function takeTitle(lines, read) {
     wordCount(line.text) < (endsSentence(line.text) ? 8 : 16)
   const marked = top.slice(0, 12).find(line => line.mark === 'heading' && fits(line) && !/[:：]$/.test(line.text))
   const isEarly = marked && !top.slice(0, top.indexOf(marked)).some(isMeasured)
-  const title =
-    top[0] && isName(top[0]) && !(isEarly && (endsSentence(top[0].text) || /^home\b/i.test(top[0].text)))
-      ? top[0]
-      : isEarly && marked
+  const opens = top[0] && isName(top[0]) && !(isEarly && (endsSentence(top[0].text) || NO_TITLE.test(top[0].text)))
+  const title = titleOfPage(lines, top.filter(isName)) ?? (opens ? top[0] : isEarly && marked)
   if (!title) return
   read.title = title.text.replace(/[:：]$/, '')
+  for (const line of top.slice(0, top.indexOf(title))) if (!isMeasured(line)) line.section = 'description'
   title.section = 'title'
 }
 

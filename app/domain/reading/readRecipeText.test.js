@@ -36,6 +36,16 @@ describe('the same recipe, copied from', () => {
       'a page with tick boxes': `Oat scones\nINGREDIENTS\n▢\n200 g oat flour\n▢ 2 eggs (beaten)\n▢salt\nINSTRUCTIONS\nStep 1\n${RUB}\n\nStep 2\n${BAKE}`,
       'a table, a cell to a line': `Oat scones\nZutaten\n200 g\noat flour\n2\neggs, beaten\nsalt\nZubereitung\n1\n${RUB}\n2\n${BAKE}`,
       'a message': `[06/03/2025, 18:02] Mum: *Oat scones*\n🛒 Ingredients: 200g oat flour, 2 eggs (beaten), salt\n1️⃣ ${RUB}\n2️⃣ ${BAKE}`,
+      'a message with a greeting': `Here’s the one you wanted\n*Oat scones*\n200g oat flour\n2 eggs, beaten\nsalt\n${RUB}\n${BAKE}`,
+      'a post': `Oat scones\n🔸200g oat flour\n🥚 2 eggs, beaten\n🔸salt\n\n${RUB}\n${BAKE}\n\n#Baking #oats`,
+      'a spreadsheet': `Oat scones\nIngredient\tAmount\tUnit\noat flour\t200\tg\neggs\t2\t\tbeaten\nsalt\t\t\n${RUB}\n${BAKE}`,
+      'a list numbered without spaces': `Oat scones\n1.200 g oat flour\n2.2 eggs, beaten\n3.salt\n\n1.${RUB}\n2.${BAKE}`,
+      'a list numbered with dashes': `Oat scones\n1 - 200 g oat flour\n2 - 2 eggs, beaten\n3 - salt\n\n${RUB}\n${BAKE}`,
+      'a German page': `Oat scones\n4,6 (31 Bewertungen)\nZutaten für\n4\nPortionen\n200 g\toat flour\n2\teggs, beaten\n \tsalt
+Nährwerte pro Portion\nkcal\n850\nZubereitung\nArbeitszeit ca. 30 Minuten Koch-/Backzeit ca. 20 Minuten Gesamtzeit ca. 50 Minuten\n${RUB}\n\n${BAKE}`,
+      'a blog’s whole page': `Skip to content\nHome About Shop\nOat scones\nBy Ann\nJump to Recipe\nUses 2 eggs\nIngredients
+Flour: any oat flour will do, but a fine one is best.\nHow to Make It\nIt is all done in one bowl.\nOat scones\nPrep Time 10 mins
+Ingredients\n1/2x\n▢ 200 g oat flour\n▢ 2 eggs, beaten\n▢ salt\nInstructions\n${RUB}\n${BAKE}\nLeave a Reply\nI used 3 eggs.`,
       'a list with amounts last': `Oat scones\n\noat flour: 200 g\neggs: 2 (beaten)\nsalt\n\nMethod: ${RUB}\n${BAKE}`,
     }),
   )('%s', (name, text) => expect(outline(text)).toMatchObject(SCONES))
@@ -107,6 +117,21 @@ test('takes no-break spaces for spaces, unless one is meant', () => {
 test('tells a title that starts with a number from a first ingredient', () => {
   expect(outline('3 Bean Chili\n\n400 g beans\n1 onion').title).toBe('3 Bean Chili')
   expect(outline('2 eggs\n400 g beans')).toMatchObject({ title: '', ingredients: ['2||eggs|', '400|g|beans|'] })
+})
+
+test.each([
+  ['1.2 kg flour\n2.5 g yeast\n3.5 g malt', [1.2, 2.5, 3.5]],
+  ['1 - 2 eggs\n2 - 3 leeks\n3 - 4 pears', [1, 2, 3]],
+  ['200 g\nflour\n2 cloves\ngarlic\n1 pinch\nsalt', [200, 2, 1]],
+  ['4 cloves\nsalt\n2 eggs', [4, null, 2]],
+])('keeps the amounts of %j', (list, amounts) => {
+  expect(readRecipeText(`Ingredients\n${list}`).ingredients.map(row => row.quantity)).toEqual(amounts)
+})
+
+test('takes quotes off front matter, and hashtags for tags', () => {
+  const read = { title: 'Dal', tags: ['vegan', 'quick'] }
+  expect(outline('---\ntitle: "Dal"\ntags: ["vegan", "quick"]\n---\n200 g lentils')).toMatchObject(read)
+  expect(outline('Dal\n200 g lentils\n#vegan #quick')).toMatchObject(read)
 })
 
 test('joins the lines that mail has broken', () => {
