@@ -14,7 +14,7 @@ import { countOf, formatDate } from '../../text/index.js'
 import { ratingText } from '../../tries/index.js'
 import { readsRightToLeft } from '../content/describeRecipe.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
-import { marked, markedRuns } from '../content/markedRuns.js'
+import { isRewritten, marked, markedRuns } from '../content/markedRuns.js'
 import { voicesOf } from '../content/voices.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
@@ -48,7 +48,9 @@ function describeCard({ line, side, credit }, section, voices) {
     mark,
     number: number && measureParagraph([voices.heading(String(number))]),
     text: measureParagraph([...runs, difference]),
-    remark: measureParagraph([voices.aside(dotted([credit, ...(isOld ? [] : remarks)]))]),
+    remark: measureParagraph([
+      voices.aside(dotted([credit, ...(isOld ? [] : [side && isRewritten(line) && 'Rewritten', ...remarks])])),
+    ]),
   }
 }
 

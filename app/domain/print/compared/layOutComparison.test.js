@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { twoBranches } from '../../../../test/builders/histories.js'
-import { bread } from '../../../../test/builders/index.js'
+import { bread, revise } from '../../../../test/builders/index.js'
 import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
 import {
   areaOf,
@@ -41,6 +41,15 @@ test('sets each row beside its like, with old words struck out and new ones unde
     ['3 Chill overnight.', '2 Chill overnight.'],
     ['4 Bake in a lidded pot.', '3 Bake in a lidded pot.'],
     ['2 Fold four times.', '4 Fold four times. Moved from step 2'],
+  ])
+})
+
+test('leaves a text that was rewritten whole readable, and says so', () => {
+  const text = 'Stir until shaggy, cover, then leave somewhere warm overnight.'
+  const document = revise(bread(), ({ steps: [first, last] }) => ({ steps: [{ ...first, text }, last] }))
+  expect(rowsOf(layOutComparison(viewOf(document), plainPreset()))).toContainEqual([
+    '1 Mix everything and rest for an hour.',
+    `1 ${text} Rewritten`,
   ])
 })
 

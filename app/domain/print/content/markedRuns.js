@@ -1,10 +1,15 @@
-import { wordsOn } from '../../describe/index.js'
+import { spell, wordsOn } from '../../describe/index.js'
 
 // Each mark has a line as well as a colour, for printers that have none.
 const MARKS = { added: { ink: 'added', underline: true }, removed: { ink: 'removed', struck: true } }
+const LONG = 80
 const BARE = /^(\s*)([^]*\S)(\s*)$/
 
 export const marked = (run, status) => ({ ...run, ...MARKS[status] })
+
+/** Whether a long text was replaced whole. Lines through all of it would mark nothing, and make it hard to read. */
+export const isRewritten = ({ words, isList }) =>
+  !isList && words.length === 2 && words.every(({ status }) => status !== 'same') && spell(words).length > LONG
 
 function runsOf(words, voice) {
   return words.flatMap(({ status, text }, at) => {
@@ -29,12 +34,13 @@ function amountRuns({ from, ...amount }, side, { strong }) {
  * A row of `describeRow` as runs, with removed words struck out and added ones underlined. With a `side`, it is that
  * side's half. A row that came or went whole takes only the colour, and needs a sign beside it.
  */
-export function markedRuns({ mark, amount, words, noteWords, isList }, side, voices, voice = voices.plain) {
+export function markedRuns(line, side, voices, voice = voices.plain) {
+  const { mark, amount, words, noteWords, isList } = line
   const [own, note] = [words, noteWords].map(all => wordsOn(side, all))
   const parted = isList ? own.flatMap((word, at) => (at ? [{ status: 'same', text: '\u00a0· ' }, word] : word)) : own
   const runs = [
     ...(amount ? amountRuns(amount, side, voices) : []),
-    ...runsOf(parted, voice),
+    ...(side && isRewritten(line) ? [{ ...voice(own[0].text), ink: own[0].status }] : runsOf(parted, voice)),
     ...(note.length ? [voices.aside(', '), ...runsOf(note, voices.aside)] : []),
   ]
   return MARKS[mark] ? runs.map(run => ({ ...run, ink: MARKS[mark].ink })) : runs
