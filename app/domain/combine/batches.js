@@ -1,5 +1,5 @@
 import { FIELDS, fits, LIMITS, sameValue, valueOf, withValue } from '../content/index.js'
-import { pairedEnds, portionOf } from '../describe/index.js'
+import { isRoughBatch, pairedEnds, portionOf } from '../describe/index.js'
 import { amountOf, findMeasures } from '../measures/index.js'
 import { atOwnBatch, defaultBaseIds, formatAmount, REFERENCE_UNITS } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
@@ -22,19 +22,6 @@ export function isMultiple(from, to, factor = 1) {
 
 const hasOneAmount = rows => [...rows.values()].filter(({ quantity }) => quantity).length === 1
 
-// Amounts that all grew or shrank by this much are another batch, however roughly they were scaled.
-const OTHER_BATCH = 1.3
-// Nobody scales this far by eye.
-const ROUGHEST = 12
-
-/** The factor of the first of `leads` that is another batch, if most of the `ratios` are roughly that. Else 1. */
-function roughFactor(leads, ratios) {
-  const gapOf = (a, b) => Math.max(a / b, b / a)
-  const follows = (lead, ratio) => gapOf(ratio, lead) < OTHER_BATCH && gapOf(ratio, 1) >= OTHER_BATCH
-  const isFollowed = lead => ratios.filter(ratio => follows(lead, ratio)).length > Math.max(1, ratios.length / 2)
-  return leads.find(lead => follows(lead, lead) && gapOf(lead, 1) <= ROUGHEST && isFollowed(lead)) ?? 1
-}
-
 /** The factor by which most amounts grew or shrank, with the servings as one more if they changed. Else 1. */
 function factorOf(baseRows, base, side) {
   const ratiosOf = rows =>
@@ -48,7 +35,8 @@ function factorOf(baseRows, base, side) {
   const alike = ratios.filter(ratio => isNear(ratio, ratios[ratios.length >> 1]))
   if (alike.length * 2 <= ratios.length) {
     const mainIds = defaultBaseIds(base)
-    return roughFactor([...ratiosOf(side.ingredients.filter(({ id }) => mainIds.includes(id))), ...servings], ratios)
+    const leads = [...ratiosOf(side.ingredients.filter(({ id }) => mainIds.includes(id))), ...servings]
+    return leads.find(lead => isRoughBatch(lead, ratios)) ?? 1
   }
   const factor = alike[alike.length >> 1]
   if (alike.length > 1) return isNear(factor, 1) ? 1 : factor
@@ -97,10 +85,11 @@ function settleRow(rows, batch, ask) {
   const row = rows.left ?? rows.right
   const base = baseRows.get(row.id)
   const hasOwnAmount = side => Boolean(rows[side]) && !(base && isMultiple(base, rows[side], factors[side]))
-  const choose = (field, fields) => {
-    const options = atBatch(rows, batch)
+  const choose = (field, fields, both) => {
+    const options = { ...atBatch(rows, batch), ...(both && { both }) }
     const collision = { key: `ingredients/${row.id}/batch`, field, list: 'ingredients', row, base, ...options }
-    return [fields, options[ask(collision)]]
+    const choice = ask(collision)
+    return [choice === 'both' ? AMOUNT : fields, options[choice]]
   }
   const needsScaling = Boolean(rows[scaled]?.quantity) && hasOwnAmount(scaled)
   if (!rows.left || !rows.right) {
@@ -108,10 +97,15 @@ function settleRow(rows, batch, ask) {
     if (base && !SIDES.some(hasOwnAmount)) return hasOneAmount(baseRows) ? null : [AMOUNT, base]
     return needsScaling ? choose('amount', AMOUNT) : null
   }
-  // An amount meant for sugar says nothing about the honey that took its place.
-  const isReplaced = side => kinshipOf('ingredients', base, rows[side]) === 'other'
-  const replacers = base && rows.left.name !== rows.right.name ? SIDES.filter(isReplaced) : []
-  if (replacers.some(side => needsScaling || hasOwnAmount(OPPOSITE[side]))) return choose('row', WHOLE_ROW)
+  // An amount meant for sugar says nothing about the honey that took its place, nor one for eggs about yolks.
+  const isRenamed = side => kinshipOf('ingredients', base, rows[side]) !== 'same'
+  const renamers = base && rows.left.name !== rows.right.name ? SIDES.filter(isRenamed) : []
+  if (renamers.some(side => needsScaling || hasOwnAmount(OPPOSITE[side]))) {
+    // It may still be the same thing by a better name.
+    const [side] = renamers
+    const isNameOnly = renamers.length === 1 && !hasOwnAmount(side)
+    return choose('row', WHOLE_ROW, isNameOnly && adopt(rows[side], AMOUNT, atBatch(rows, batch)[OPPOSITE[side]]))
+  }
   if (!kept || !rows[scaled].quantity) return null
   const isSettled = !needsScaling || isMultiple(rows[scaled], rows[kept], batch.factor)
   return isSettled ? [AMOUNT, rows[kept]] : choose('amount', AMOUNT)

@@ -1,8 +1,8 @@
 import { diff3Merge } from 'node-diff3'
 
-import { findMeasures, numbersIn } from '../measures/index.js'
+import { findMeasures, isReadable, numbersIn } from '../measures/index.js'
 import { recogniseRows } from '../recognise/index.js'
-import { splitSentences, tokenize } from '../words/index.js'
+import { splitSentences, splitSurely, tokenize } from '../words/index.js'
 
 // A space goes with the word after it. Standing alone it would match any other space, and splice unrelated phrases.
 // So does a degree sign, or it would stand between a temperature and its scale as an untouched word.
@@ -12,40 +12,30 @@ function wordsOf(text) {
   return words
 }
 
-const sentencesOf = text =>
-  splitSentences(text)
+const sentencesOf = (text, split = splitSentences) =>
+  split(text)
     .map(sentence => sentence.trim())
     .filter(Boolean)
 
 // Any word can be a unit ("2 very small cans"), and "100 g of sugar" says nothing of salt. So a number owns the words
-// after it, up to where its phrase ends, and the Japanese spoon that comes before it.
+// after it, up to where its phrase ends.
 const COUNTED = /^(?: ?[\u3041-\u9fff]{1,4}|(?: ?(?!(?:and|then|until|und|dann|bis)\b)[\p{L}°%'’-]+(?:\.(?= ))?){0,5})/u
-const LEADING_SPOON = /[大小]さじ[\u3041-\u9fff]{0,4} ?$/
 
-// Numbers in languages whose steps the app can't otherwise read.
-const FOREIGN_NUMBERS = `deux trois quatre cinq dix quinze vingt trente demie? dos tres cuatro cinco diez quince veinte
-  treinta medi[ao] due tre quattro cinque dieci venti trenta mezz[ao] dois duas três quatro twee drie vijf tien
-  одн[ау] один дв[ае] три четыре пять десять`
-const FOREIGN_NUMBER = new RegExp(`(?<!\\p{L})(?:${FOREIGN_NUMBERS.split(/\s+/).join('|')})(?!\\p{L})`, 'giu')
-
-/** A sentence's numbers, each with its unit and what it measures, as one value. */
+/** A sentence's numbers, each with its unit and what it measures, as one value. In other languages any word may be one. */
 function figuresOf(sentence) {
-  const foreign = [...sentence.matchAll(FOREIGN_NUMBER)].map(({ 0: word, index }) => ({
-    start: index,
-    end: index + word.length,
-  }))
-  const counted = [...numbersIn(sentence), ...foreign].map(({ start, end }) => {
-    const spoon = LEADING_SPOON.exec(sentence.slice(Math.max(0, start - 8), start))?.[0] ?? ''
-    return spoon + sentence.slice(start, end) + COUNTED.exec(sentence.slice(end))[0].replace(/\.$/, '')
-  })
+  if (!isReadable(sentence)) return sentence
+  const counted = numbersIn(sentence).map(
+    ({ start, end }) => sentence.slice(start, end) + COUNTED.exec(sentence.slice(end))[0].replace(/\.$/, ''),
+  )
   return [...counted, ...findMeasures(sentence).map(({ text }) => text)].join('\n')
 }
 
 /** Whether each sentence of `text` has only numbers and units that one side wrote together. */
 function keepsFigures(text, left, right) {
   if (text === left || text === right) return true
-  const written = new Set(['', ...[left, right].flatMap(sentencesOf).map(figuresOf)])
-  return sentencesOf(text).every(sentence => written.has(figuresOf(sentence)))
+  const figuresIn = whole => sentencesOf(whole, splitSurely).map(figuresOf)
+  const written = new Set(['', ...[left, right].flatMap(figuresIn)])
+  return figuresIn(text).every(figures => written.has(figures))
 }
 
 function tally(text) {

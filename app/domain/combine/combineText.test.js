@@ -13,6 +13,15 @@ test.each([
   ['塩を大さじ山盛り2入れる。', '塩を小さじ山盛り2入れる。', '塩を大さじ山盛り3入れる。'],
   ['Añadir dos buenas tazas.', 'Añadir tres buenas tazas.', 'Añadir dos buenas cucharadas.'],
   ['Добавить две полные ложки.', 'Добавить три полные ложки.', 'Добавить две полные чашки.'],
+  ['Dodaj dwie czubate łyżki.', 'Dodaj trzy czubate łyżki.', 'Dodaj dwie czubate szklanki.'],
+  ['İki tepeleme kaşık ekle.', 'Üç tepeleme kaşık ekle.', 'İki tepeleme bardak ekle.'],
+  ['Rör i två rågade matskedar.', 'Rör i tre rågade matskedar.', 'Rör i två rågade teskedar.'],
+  ['Cuire douze bonnes minutes.', 'Cuire seize bonnes minutes.', 'Cuire douze bonnes heures.'],
+  ['20 Min. Umluft backen.', '25 Min. Umluft backen.', '20 Min. Oberhitze backen.'],
+  ['Dann 20 Min. Umluft 180 °C.', 'Dann 25 Min. Umluft 180 °C.', 'Dann 20 Min. Umluft 200 °C.'],
+  ['Mit 2 Essl. Zucker süßen.', 'Mit 3 Essl. Zucker süßen.', 'Mit 2 Essl. Honig süßen.'],
+  ['Добавить 2 ст. л. соли.', 'Добавить 3 ст. л. соли.', 'Добавить 2 ст. л. сахара.'],
+  ['Add 2 dsp. golden syrup.', 'Add 3 dsp. golden syrup.', 'Add 2 dsp. golden sugar.'],
   ['Bake 20–30 minutes.', 'Bake 28–30 minutes.', 'Bake 20–25 minutes.'],
   ['Bake at 350°F (175°C).', 'Bake at 400°F (175°C).', 'Bake at 350°F (160°C).'],
   ['Bake at 230 °C for 40 minutes.', 'Bake at 250 °C for 40 minutes.', 'Bake at 230 °C for 50 minutes.'],
@@ -36,6 +45,7 @@ test.each([
     'Rest 2 hours. Bake 45 min.',
   ],
   ['Bake 9 min until pale.', 'Bake 12 min until pale.', 'Bake 9 min until set.', 'Bake 12 min until set.'],
+  ['Wymieszaj. Piecz długo.', 'Zagnieć. Piecz długo.', 'Wymieszaj. Piecz krótko.', 'Zagnieć. Piecz krótko.'],
   ['Mix. Rest. Bake.', 'Mix. Bake.', 'Mix. Rest. Bake. Cool.', 'Mix. Bake. Cool.'],
 ])('%s against %s and %s takes both', (base, left, right, both) => {
   expect(combineText(left, base, right)).toEqual({ left: both, right: both })

@@ -87,7 +87,7 @@ export function describeCollision(collision, sides, { decimalMark }) {
     left: spell(left),
     right: spell(right),
     ...(written && { written: spell(written) }),
-    ...(both && { both: 'Keep both' }),
+    ...(both && { both: both === true ? 'Keep both' : `Both changes: ${spell(both)}` }),
     ...(scaling && { captions: scalingCaptions(scaling, sides, decimalMark) }),
   }
 }

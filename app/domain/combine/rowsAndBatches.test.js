@@ -68,7 +68,7 @@ test('a row that was deleted and typed again is the row that the other side chan
 
 test('one side’s amount is never put with the ingredient that the other put in its place', () => {
   const { questions, taking } = fork([salt(8)], [setIngredient('salt', { name: 'miso' })])
-  expect(questions).toEqual(['salt: 8 g salt | 10 g miso'])
+  expect(questions).toEqual(['salt: 8 g salt | 10 g miso | Both changes: 8 g miso'])
   expect(lines(taking('left'))).toMatch(/8 g salt$/)
 })
 
@@ -119,6 +119,30 @@ describe('against a doubled batch', () => {
     const { questions, taking } = fork([times(2)], [times(3)])
     expect(questions).toEqual(['Batch size: ×2 | ×3'])
     expect([lines(taking('right')), taking('right').servings]).toEqual(['1500 g flour, 1050 g water, 30 g salt', 24])
+  })
+})
+
+describe('a new name against a new amount', () => {
+  const start = bread({ ingredients: [ingredient(500, 'g', 'flour'), ingredient(2, '', 'eggs')] })
+  const against = name => fork([setIngredient('eggs', { name })], [setIngredient('eggs', { quantity: 3 })], start)
+
+  test.each(['egg yolks', 'yolks', 'small eggs', 'eggs, whites only'])(
+    'asks about %s, and offers the two together',
+    name => {
+      const { questions, taking } = against(name)
+      expect(questions).toEqual([`${name}: 2 ${name} | 3 eggs | Both changes: 3 ${name}`])
+      expect(['left', 'right', 'both'].map(choice => lineOf(taking(choice).ingredients[1]))).toEqual([
+        `2 ${name}`,
+        '3 eggs',
+        `3 ${name}`,
+      ])
+    },
+  )
+
+  test('needs no question for a capital, or where the amount only followed the batch', () => {
+    expect(lines(against('Eggs').content)).toBe('500 g flour, 3 Eggs')
+    const { content } = fork([setIngredient('eggs', { name: 'yolks' })], [times(2)], start)
+    expect(lines(content)).toBe('1000 g flour, 4 yolks')
   })
 })
 

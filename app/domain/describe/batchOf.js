@@ -14,9 +14,25 @@ function factorBetween([from, to]) {
   return plain && followsBatch(plain, from, to) ? plain : to / from
 }
 
+// Amounts that all grew or shrank by this much are another batch, however roughly they were scaled.
+const ROUGHLY = 1.3
+// Nobody scales this far by eye.
+const ROUGHEST = 12
+
+const gapOf = (a, b) => Math.max(a / b, b / a)
+
+/** Whether `factor` is another batch, and most of the `ratios` by which amounts changed are roughly that. */
+export function isRoughBatch(factor, ratios) {
+  const follows = ratio => gapOf(ratio, factor) < ROUGHLY && gapOf(ratio, 1) >= ROUGHLY
+  return (
+    follows(factor) && gapOf(factor, 1) <= ROUGHEST && ratios.filter(follows).length > Math.max(1, ratios.length / 2)
+  )
+}
+
 /**
- * The batch that a revision was scaled to, as `{ factor, rows }`, or null. The `rows` that merely followed it must be
- * most of the amounts, and the servings or the base must be among them: twice the salt and yeast is no double batch.
+ * The batch that a revision was scaled to, as `{ factor, rows }`, or null. `rows` are those that merely followed it.
+ * Most amounts must have, if only roughly, and the servings or the base with them: twice the salt and yeast is no double
+ * batch.
  */
 export function batchOf(comparison) {
   const measured = comparison.ingredients.filter(({ left, right }) => left?.quantity && right?.quantity)
@@ -31,10 +47,14 @@ export function batchOf(comparison) {
     [left, right],
     ...measured.filter(({ id }) => baseIds.includes(id)).map(row => ends.get(row)?.[0] ?? []),
   ]
-  for (const factor of leads.map(factorBetween)) {
-    if (!(factor > 0 && factor < Infinity) || isScaledBy(factor, 1, 1)) continue
-    const rows = measured.filter(row => ends.get(row)?.every(pair => followsBatch(factor, ...pair)))
-    if (rows.length > 1 && rows.length * 2 > measured.length) return { factor, rows: new Set(rows) }
-  }
-  return null
+  const ratios = measured.map(row => ends.get(row)?.[0] ?? []).map(([from, to]) => to / from)
+  const batches = leads
+    .map(factorBetween)
+    .filter(factor => factor > 0 && factor < Infinity && !isScaledBy(factor, 1, 1))
+    .map(factor => ({
+      factor,
+      rows: new Set(measured.filter(row => ends.get(row)?.every(pair => followsBatch(factor, ...pair)))),
+    }))
+    .filter(({ factor, rows }) => rows.size > Math.max(1, measured.length / 2) || isRoughBatch(factor, ratios))
+  return batches.sort((a, b) => b.rows.size - a.rows.size)[0] ?? null
 }

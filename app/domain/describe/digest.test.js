@@ -34,6 +34,9 @@ test.each([
 test.each([
   [[500, 378, 100, 11], '×½ · salt +10%'],
   [[333, 252, 67, 6], '×⅓ · salt −10%'],
+  [[333, 270, 60, 7], '×⅓ · water +7% · starter −10% · salt +5%'],
+  [[500, 378, 110, 9], '×½ · starter +10% · salt −10%'],
+  [[1100, 800, 210, 21], 'flour 1000→1100 g · water 755→800 g · starter 200→210 g · salt 20→21 g'],
   [[2000, 1510, 400], '×2 · salt still 20 g'],
   [[2000, 1510, 400, { quantity: 2, unit: 'tbsp' }], '×2 · salt 20 g→2 tbsp'],
   [[null, 1510, 400, 40], 'water 755→1510 g · starter 200→400 g · salt 20→40 g'],

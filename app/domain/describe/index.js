@@ -1,5 +1,5 @@
 export { pairedEnds } from './amountChange.js'
-export { batchOf } from './batchOf.js'
+export { batchOf, isRoughBatch } from './batchOf.js'
 export { attributeChanges, forkOf } from './branches.js'
 export { cardsOf } from './cards.js'
 export { creditText } from './credits.js'

@@ -63,3 +63,12 @@ const findUnspaced = finder(ENTRIES.filter(isUnspaced), '', '(?![箱盘锅碗笼
 
 /** The actions that a text speaks of, in order, as `{ action, word, at }`. `word` is the plain form of what it says. */
 export const actionsIn = text => (/[\u3041-\u9fff]/.test(text) ? findUnspaced(text) : findSpaced(text))
+
+const ENGLISH_OR_GERMAN =
+  /(?<![\p{L}'’])(?:the|and|add|with|until|then|into|und|mit|bei|auf|dann|lassen|Minuten)(?!\p{L})/iu
+
+/** Whether a sentence is plainly in English, German or Chinese, whose numbers are found even when spelled out. */
+export function isReadable(sentence) {
+  if (/[\u3041-\u9fff]/.test(sentence)) return !/[\u3041-\u30ff]/.test(sentence)
+  return ENGLISH_OR_GERMAN.test(sentence) || findSpaced(sentence)[0]?.at === 0
+}

@@ -1,3 +1,4 @@
+export { isReadable } from './actions.js'
 export { amountOf, findMeasures, inUnitOf, sameMeasure } from './findMeasures.js'
 export { measuresIn } from './nameMeasures.js'
 export { measureChange, pairMeasures } from './pairMeasures.js'

@@ -13,3 +13,19 @@ const BOUNDARY = new RegExp(
 
 /** A text's sentences and lines, each with the space before it. Joined, they spell the text. */
 export const splitSentences = text => text.split(BOUNDARY)
+
+// A capitalised word of a few letters after a number may be a short form too, as "2 Essl." is.
+const MAY_BE_SHORT = new RegExp(`(?:\\b(?:${SHORTENED})|[\\d¼-¾] ?\\p{Lu}\\p{Ll}{0,4})\\.$`, 'u')
+const MAY_CARRY_ON = /^ +[\p{Ll}\p{N}]/u
+
+/** As `splitSentences`, but a stop that may only shorten a word ends nothing: "20 Min. Umluft" stays whole. */
+export function splitSurely(text) {
+  const parts = []
+  splitSentences(text).forEach((sentence, at, all) => {
+    const end = all[at - 1]?.slice(-12) ?? ''
+    const isDoubtful =
+      end.endsWith('.') && (MAY_CARRY_ON.test(sentence) || (sentence[0] === ' ' && MAY_BE_SHORT.test(end)))
+    parts.push(isDoubtful ? parts.pop() + sentence : sentence)
+  })
+  return parts
+}
