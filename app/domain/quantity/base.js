@@ -1,6 +1,6 @@
 import { meantBy, middleOf } from './amount.js'
 import { hasAmountInName } from './batch.js'
-import { isFlour, isStock, isWater, useOfFlour } from './staples.js'
+import { isFlour, isMeat, isStock, isWater, useOfFlour } from './staples.js'
 import { convertQuantity, REFERENCE_UNITS, unitInfo } from './units.js'
 
 // Cups whose size differs by kitchen.
@@ -38,19 +38,34 @@ function floursOf(ingredients) {
   return dough.length ? dough : flours.filter(row => useOfFlour(row) === 'beside')
 }
 
+const PIECES = /^(?:|whole|large|medium|small|pcs?|pieces?|stk\.?|stück|[只个個条羽])$/i
+
+/**
+ * The counted ingredient that may be the main one, as `{ row, grams }`. Its weight is unknown, so `grams` is what a
+ * measured one needs to outweigh it: much against meat or fish, and little against whatever is listed first.
+ */
+function countedMainOf(measured) {
+  const isCounted = row => PIECES.test(row.unit)
+  const meat = measured.find(row => isCounted(row) && isMeat(row))
+  if (meat) return { row: meat, grams: 750 }
+  return isCounted(measured[0]) ? { row: measured[0], grams: 100 } : { grams: 0 }
+}
+
 function findBase(written) {
   if (!written.some(row => row.quantity)) return []
   const ingredients = written.map(roughlyMeasured)
   const measured = ingredients.filter(row => row.quantity)
   const flours = floursOf(ingredients)
   const flourGrams = flours.reduce((sum, row) => sum + roughGrams(row), 0)
-  if (flourGrams >= roughGrams(largestOf(measured)) * LEAST_SHARE) return flours
+  const counted = countedMainOf(measured)
+  if (flourGrams >= Math.max(roughGrams(largestOf(measured)), counted.grams) * LEAST_SHARE) return flours
 
   const isSized = unit => unitInfo(unit) || CUP.test(unit) || POUND.test(unit)
   const foods = measured.filter(row => !isWater(row) && !isStock(row) && isSized(row.unit))
   const largest = largestOf(foods.length ? foods : measured)
   const heaviest = largestOf(foods.filter(row => unitInfo(row.unit)?.kind === 'mass'))
-  return [heaviest && roughGrams(heaviest) >= roughGrams(largest) * LEAST_SHARE ? heaviest : largest]
+  const main = heaviest && roughGrams(heaviest) >= roughGrams(largest) * LEAST_SHARE ? heaviest : largest
+  return [counted.row && (!foods.length || counted.grams > roughGrams(main)) ? counted.row : main]
 }
 
 const bases = new WeakMap()

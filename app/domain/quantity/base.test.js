@@ -77,6 +77,12 @@ describe('the default base', () => {
     ['beef', row(200, 'g', 'flour', { note: 'for dredging' }), row(500, 'g', 'beef'), row(750, 'ml', 'red wine')],
     ['rice', row(3, 'cups', 'rice'), row(50, 'g', 'butter'), row(6, 'cups', 'water')],
     ['flour', row(500, 'g', 'flour', { note: 'reserve a spoonful for dusting' }), water],
+    ['chicken', row(1, '', 'chicken'), row(30, 'g', 'butter'), row(2, 'tbsp', 'flour')],
+    ['whole chicken', row(2, '', 'onions'), row(1, '', 'whole chicken'), row(250, 'ml', 'wine'), row(2, 'l', 'water')],
+    ['Hähnchenschenkel', row(200, 'g', 'Sahne'), row(4, 'Stück', 'Hähnchenschenkel')],
+    ['cauliflower', row(1, '', 'cauliflower'), row(3, 'tbsp', 'oil'), row(50, 'g', 'parmesan')],
+    ['rice', row(1, '', 'onion'), row(200, 'g', 'rice'), row(1, '', 'chicken stock cube')],
+    ['flour', row(2, '', 'eggs'), row(100, 'g', 'flour')],
     ['eggs', row(3, '', 'eggs'), row(1, 'pinch', 'salt')],
   ])('is the %s: %#', (name, ...rows) => expect(defaultBaseIds(of(...rows))).toEqual([name]))
 

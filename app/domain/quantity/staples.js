@@ -112,9 +112,18 @@ const NOT_WATER = /chestnut|cress|melon|spinach|cracker|biscuit|\bin\b|\band\b|d
 
 const STOCK = /\b(?:stock|broth|bouillon|brodo|caldo)\b|bruhe|fond\b|高[汤湯]|だし/
 
+// The animal has to end the name, or nearly: "chicken thighs", but not "fish sauce".
+const MEAT = new RegExp(
+  `(?:${wordsOf(`chickens? ducks? turkeys? goose rabbits? fish trouts? salmon bass lamb pork beef steaks? poulets? canards?
+    pollo ente gans`)}|hahnchen|huhn|forellen?|[鸡雞鸭鴨鱼魚])(?: ?(?:${anyOf(`breast thigh leg drumstick wing fillet chop shank shoulder brust schenkel keule 腿 翅`)})[sn]?)?$`,
+)
+
+const namesMeat = remembering(name => MEAT.test(headOf(name)))
 const namesWater = remembering(name => WATER.test(headOf(name)) && !NOT_WATER.test(headOf(name)))
 const namesStock = remembering(name => STOCK.test(headOf(name)))
 
 export const isWater = ({ name }) => namesWater(name)
 
 export const isStock = ({ name }) => namesStock(name)
+
+export const isMeat = ({ name }) => namesMeat(name)
