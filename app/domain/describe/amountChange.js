@@ -1,4 +1,4 @@
-import { convertQuantity, endsOf, PERCENT } from '../quantity/index.js'
+import { convertQuantity, endsOf, isScoopShare, PERCENT } from '../quantity/index.js'
 import { fold, fromTo, isolate } from '../text/index.js'
 import { amountText, quantityText } from './labels.js'
 
@@ -41,9 +41,12 @@ export const hasAmountChange = row => row.fields.includes('quantity') || row.fie
  * `format` holds the options under which the two quantities don't look alike.
  */
 export function amountChange({ left, right, fields }, { decimalMark = '.', region } = {}) {
-  const exact = fields.includes('quantity') && quantityText(left) === quantityText(right)
+  // Each share of cups or spoons steps to the measure that fits it.
+  const isScooped = isScoopShare(left) || isScoopShare(right)
+  const spell = isScooped ? amountText : quantityText
+  const exact = fields.includes('quantity') && spell(left).replace('≈ ', '') === spell(right).replace('≈ ', '')
   const format = { decimalMark, exact }
-  const sharesUnit = !fields.includes('unit') && left.quantity != null && right.quantity != null
+  const sharesUnit = !isScooped && !fields.includes('unit') && left.quantity != null && right.quantity != null
   // "1→50 g" would read as 1 g.
   const lacksUnit = !sharesUnit && left.quantity != null && !left.unit && right.unit && right.quantity != null
   const aside = left.per && !right.per ? ` per ${left.per}` : lacksUnit ? ' (no unit)' : ''

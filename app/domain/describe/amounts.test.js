@@ -6,6 +6,7 @@ import { amountChange, shareOfText } from './amountChange.js'
 import { describeRow } from './describeRow.js'
 import { digestOf } from './digest.js'
 import { basisProblem, explainBasis, explainScale } from './explain.js'
+import { amountText } from './labels.js'
 import { speakRow } from './speakRow.js'
 
 const [loaf] = bread().revisions
@@ -104,6 +105,31 @@ describe('proportions', () => {
     )
     expect(basisProblem(byFlour, { left: cups, right })).toMatch(/^r1 measures the base by volume and r1 by weight/)
     expect(compareBy(byFlour, compareRevisions(cups, right), cups, right)).toBeNull()
+  })
+
+  test.each([
+    [[1.5, 'tsp', 8], [2, 'tsp', 8], '⅛ tsp + 1/16 tsp', '¼ tsp', '⅛ tsp + 1/16 tsp→¼ tsp'],
+    [[1.5, 'tsp', 7], [2, 'tsp', 8], '≈ ¼ tsp', '¼ tsp', '1½ tsp ÷ 7→¼ tsp'],
+    [[1, 'cup', 12], [1, 'cup', 8], '4 tsp', '2 tbsp', '4 tsp→2 tbsp'],
+    [[1, 'cup', 7], [1.5, 'cups', 7], '≈ 2 tbsp + ¾ tsp', '≈ 3½ tbsp', '≈ 2 tbsp + ¾ tsp→≈ 3½ tbsp'],
+    [[1, 'tsp', 48], [1.5, 'tsp', 48], 'under 1/16 tsp', 'under 1/16 tsp', '1 tsp ÷ 48→1½ tsp ÷ 48'],
+  ])('per serving, %j and %j are measures that never look alike', (from, to, fromText, toText, change) => {
+    const sides = [from, to].map(([quantity, unit, servings]) => having([sized(salt, quantity, unit)], { servings }))
+    const [row] = compareBy({ kind: 'serving' }, compareRevisions(...sides), ...sides).ingredients
+    expect([amountText(row.left), amountText(row.right), amountChange(row).text]).toEqual([fromText, toText, change])
+    expect(speakRow('ingredients', row, {})).not.toMatch(/\d\.\d+ (?:t|cup).*As written/)
+  })
+
+  test('a weight against cups of flour goes by the cup, also where the other side has millilitres', () => {
+    const butter = ingredient(60, 'g', 'butter')
+    const cups = having([sized(flour, 3, 'cups'), butter])
+    const litre = having([sized(flour, 1, 'l'), sized(butter, 100, 'g')])
+    const [, row] = compareBy(byFlour, compareRevisions(litre, cups), litre, cups).ingredients
+    expect(describeRow('ingredients', row, { baseName: 'flour' }).amount).toMatchObject({
+      from: '23.7',
+      to: '20 g',
+      difference: 'per cup of flour',
+    })
   })
 
   test('a share says what it is a share of', () => {

@@ -1,11 +1,15 @@
-import { formatAmount, formatQuantity, PERCENT } from '../quantity/index.js'
+import { formatAmount, formatQuantity, isScoopShare, PERCENT, showShare } from '../quantity/index.js'
 
 // Percentages read in decimals, as grams do.
 export const quantityText = (amount, options) =>
   formatQuantity(amount.unit === PERCENT ? { ...amount, unit: 'g' } : amount, options)
 
-export const amountText = (amount, options) =>
-  amount.unit === PERCENT ? `${quantityText(amount, options)}%` : formatAmount(amount, options)
+export function amountText(amount, options = {}) {
+  if (amount.unit === PERCENT) return `${quantityText(amount, options)}%`
+  if (!isScoopShare(amount)) return formatAmount(amount, options)
+  const { text, written } = showShare(amount, { decimalMark: options.decimalMark })
+  return (options.exact && written) || text
+}
 
 export const formatServings = (servings, decimalMark) =>
   servings === null ? 'not set' : formatQuantity({ quantity: servings, unit: '' }, { decimalMark, exact: true })

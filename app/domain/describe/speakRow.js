@@ -1,8 +1,8 @@
 import { SECTION_NAMES } from '../compare/index.js'
-import { PERCENT, unitInfo } from '../quantity/index.js'
+import { isScoopShare, PERCENT, unitInfo } from '../quantity/index.js'
 import { amountChange, hasAmountChange, shareOfText } from './amountChange.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
-import { formatServings, latestOf, quantityText } from './labels.js'
+import { amountText, formatServings, latestOf, quantityText } from './labels.js'
 
 const MARK_NAMES = {
   '.': 'full stop',
@@ -38,7 +38,10 @@ function speakAmount(amount, format, baseName) {
   const size = amount.quantityMax ?? amount.quantity
   const name = info?.[size > 0 && size <= 1 ? 'name' : 'pluralName'] ?? amount.unit
   const unit = amount.unit === PERCENT ? 'percent' : name
-  return [speakQuantity(amount, format), unit, shareOfText(amount, baseName)].filter(Boolean).join(' ')
+  const said = isScoopShare(amount)
+    ? [amountText(amount, format).replace('≈', 'about').replace('–', ' to ')]
+    : [speakQuantity(amount, format), unit]
+  return [...said, shareOfText(amount, baseName)].filter(Boolean).join(' ')
 }
 
 function speakAmountChange(row, options) {

@@ -12,9 +12,10 @@ export {
   percentOfBase,
   perServing,
   shareLeeway,
+  sharePer,
   totalWeight,
 } from './proportions.js'
 export { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'
 export { isFlour } from './staples.js'
-export { showAmount } from './showAmount.js'
+export { isScoopShare, showAmount, showShare } from './showAmount.js'
 export { convertQuantity, isUnitWord, REFERENCE_UNITS, unitInfo } from './units.js'

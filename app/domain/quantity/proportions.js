@@ -15,7 +15,11 @@ export function percentOfBase(row, total, region) {
   return mapAmount(row, value => settle((100 * sizeIn(total.unit, row, value, region)) / total.quantity), PERCENT)
 }
 
-const times = (row, factor) => mapAmount(row, value => settle(meantBy(value, row.unit) * factor))
+/** A share that remembers how it was `divided`, so that it can be shown as a kitchen measure. */
+const divide = (row, by) => ({
+  ...mapAmount(row, value => settle(meantBy(value, row.unit) / by)),
+  divided: { amount: row, by },
+})
 
 // A share of a metric amount remembers how many grams or millilitres were `weighed`, since those get rounded.
 function withWeighed(share, { quantity, unit }) {
@@ -30,22 +34,32 @@ const mapAmounts = (content, change) => ({
 
 /** The content with its amounts for one serving, or null if it has no servings. */
 export const perServing = content =>
-  content.servings ? mapAmounts(content, row => times(row, 1 / content.servings)) : null
+  content.servings ? mapAmounts(content, row => divide(row, content.servings)) : null
 
-const THOUSANDS = { g: 'kg', ml: 'litre' }
+const PER_METRIC = { g: 'kg', ml: 'litre' }
+const PER_US = { g: 'lb', ml: 'cup' }
+
+/** A share that is given per so much of the base, given `per` another amount of it. Any other comes back as it is. */
+export function sharePer(share, per) {
+  const size = share?.per && per && share.per !== per && convertQuantity(1, share.per, per)
+  if (!size) return share
+  const { amount, by } = share.divided
+  return { ...divide(share, size), divided: { amount, by: by * size }, per }
+}
 
 /**
  * The content with its amounts as percentages of its `base`, or null if it has no such base. What doesn't convert (eggs
- * against grams of flour) is given `per` kg, litre or unit of the base instead, so that it still follows the batch.
+ * against grams of flour) is given `per` kg, litre, cup or unit of the base instead, so that it still follows the batch.
  */
 export function againstBase(content, baseIds, region) {
   const base = baseTotal(content, baseIds, region)
   if (!base) return null
-  const per = THOUSANDS[base.unit] ?? (base.unit || 'piece')
-  const factor = (THOUSANDS[base.unit] ? 1000 : 1) / base.quantity
+  const lead = content.ingredients.find(row => row.quantity && baseIds.includes(row.id))
+  const per = (unitInfo(lead.unit)?.system === 'us' ? PER_US : PER_METRIC)[base.unit] ?? (base.unit || 'piece')
+  const count = convertQuantity(base.quantity, base.unit, per) ?? base.quantity
   const shareOf = row => {
     const percent = percentOfBase(row, base, region)
-    if (!percent) return { ...times(row, factor), per }
+    if (!percent) return { ...divide(row, count), per }
     return { ...percent, isBase: baseIds.includes(row.id), isByVolume: base.isByVolume }
   }
   return { ...mapAmounts(content, shareOf), base }
@@ -90,7 +104,8 @@ export function shareLeeway(left, right) {
  * One ingredient's shares on two sides, rounded for reading and in one unit where they convert. Equal shares come out
  * as the very same amount. Either side may be missing.
  */
-export function matchShares(left, right, region) {
+export function matchShares(leftShare, right, region) {
+  const left = sharePer(leftShare, right?.per)
   const readable = share => (share?.quantity == null ? share : roundShare(inUnit(share, readableUnit(share))))
   const to = readable(right)
   const converts = to?.quantity != null && left && convertQuantity(left.quantity, left.unit, to.unit, region) !== null
@@ -98,8 +113,8 @@ export function matchShares(left, right, region) {
   const from = inUnit(left, to.unit, region)
   const exact = endsOf(inUnit(right, to.unit))
   const isSame = endsOf(from).every((end, at) => errorOf(end, exact[at]) <= shareLeeway(left, right))
-  const { quantity, quantityMax } = isSame ? to : roundShare(from)
-  return [{ ...left, quantity, quantityMax, unit: to.unit }, to]
+  const { quantity, quantityMax, divided } = isSame ? to : roundShare(from)
+  return [{ ...left, quantity, quantityMax, divided, unit: to.unit }, to]
 }
 
 /**

@@ -1,5 +1,5 @@
 import { endsOf, scaleAmount } from './amount.js'
-import { formatAmount, formatFactor } from './formatQuantity.js'
+import { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 import { handiestOf, countsNear, metricNear, poundsNear, scoopsNear, SMALLEST_SPOON, weighedNear } from './measures.js'
 import { errorOf, fractionNear } from './numbers.js'
 import { convertQuantity, REFERENCE_UNITS, unitFor, unitInfo } from './units.js'
@@ -89,4 +89,21 @@ export function showAmount(amount, { scale = 1, units = 'asWritten', region, dec
     text: isTrace ? text : `≈ ${text}`,
     written: scale === 1 ? asWritten : `${asWritten} ${formatFactor(scale, decimalMark)}`,
   }
+}
+
+/** Whether an amount is a share in cups or spoons, which reads as a measure and never as a decimal. */
+export function isScoopShare({ divided, unit }) {
+  const info = divided && unitInfo(unit)
+  return Boolean(info?.spoons) || info?.id === 'cup'
+}
+
+/** As `showAmount`, for any amount or share. A rounded share of cups or spoons stands for its division: "1 tsp ÷ 7". */
+export function showShare(share, options = {}) {
+  if (!isScoopShare(share)) return showAmount(share, options)
+  const { amount, by } = share.divided
+  const { decimalMark } = options
+  const shown = showAmount(amount, { ...options, scale: 1 / by })
+  if (!shown.written || by === 1) return shown
+  const divisor = formatQuantity({ quantity: by, unit: 'g' }, { decimalMark })
+  return { ...shown, written: `${formatAmount(amount, { decimalMark })} ÷ ${divisor}` }
 }

@@ -12,7 +12,9 @@ import {
   perServing,
   REFERENCE_UNITS,
   shareLeeway,
+  sharePer,
   showAmount,
+  showShare,
 } from '../quantity/index.js'
 import { findIn } from './variables.js'
 
@@ -57,9 +59,11 @@ const sized = (axis, [low, high], isShare) => ({
 })
 
 function amountValue(variable, amount, isShare, region) {
-  const { unit, per, isByVolume } = amount
+  // So much per cup of flour and so much per litre lie on one axis.
+  const metric = ['kg', 'litre'].reduce((share, per) => sharePer(share, per), amount)
+  const { unit, per, isByVolume } = metric
   const common = commonUnit(variable, unit, region)
-  const sizes = endsOf(amount).map(end => convertQuantity(meantBy(end, unit), unit, common, region))
+  const sizes = endsOf(metric).map(end => convertQuantity(meantBy(end, unit), unit, common, region))
   const axis = [common, per && `per ${per}`, isByVolume && 'by volume'].filter(Boolean).join(' ')
   const isRounded = isShare && Number.isFinite(sizes[1])
   return { ...sized(axis, sizes, isShare), amount: isRounded ? matchShares(null, amount, region)[1] : amount }
@@ -111,7 +115,8 @@ export function alignShares(values, lead, region) {
   return value => {
     if (!exacts.has(value?.key)) return value
     const { key, low, high, amount } = exacts.get(value.key) ?? value
-    const inUnit = amount.unit === lead.amount.unit ? amount : matchShares(amount, lead.amount, region)[0]
+    const isAlike = amount.unit === lead.amount.unit && amount.per === lead.amount.per
+    const inUnit = isAlike ? amount : matchShares(amount, lead.amount, region)[0]
     return { ...value, key, low, high, amount: inUnit }
   }
 }
@@ -131,6 +136,6 @@ export function showValue(value, options) {
   if (!amount) return measure ? showMeasure(measure, options) : plain(row.text)
   if (amount.quantity == null) return plain(amount.unit || 'No amount')
   if (amount.unit === PERCENT) return plain(amountText(amount, options) + (amount.isByVolume ? ' by volume' : ''))
-  const shown = showAmount(amount, options)
+  const shown = showShare(amount, options)
   return amount.per ? { ...shown, text: `${shown.text} per ${amount.per}` } : shown
 }

@@ -81,7 +81,7 @@ describe('an ingredient', () => {
     )
     expect(ingredientsOf(document, { basis: 'percent' }).slice(1)).toEqual([
       ['milk', '25% by volume', '25%', 'Not known'],
-      ['eggs', '2.11 per litre', '4 per kg', 'Not known'],
+      ['eggs', '½ per cup', '4 per kg', 'Not known'],
     ])
   })
 
