@@ -7,7 +7,7 @@ import IconButton from '../components/core/IconButton'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Segmented from '../components/core/Segmented'
-import Text from '../components/core/Text'
+import Text, { useLargeText } from '../components/core/Text'
 import Findings from '../components/tries/Findings'
 import TriesTable from '../components/tries/TriesTable'
 import TrySheet from '../components/tries/TrySheet'
@@ -20,15 +20,16 @@ import { captionOf, remarkOf } from '../domain/tries'
 import { layout } from '../style/layout'
 import { space } from '../style/tokens'
 
-const PARTS = [
+const partsFor = isLarge => [
   { value: 'table', label: 'Table' },
-  { value: 'findings', label: 'What made a difference' },
+  { value: 'findings', label: isLarge ? 'Findings' : 'What made a difference' },
 ]
 
 const Tries = observer(function Tries({ document, pickedIds }) {
   const { history, tries } = useStore()
   const view = useTriesView(document, pickedIds)
   const { table, reference, display, revisions, basis, order, scope, choose } = view
+  const parts = partsFor(useLargeText())
   const [part, setPart] = useState('table')
   const [isChoosing, setChoosing] = useState(false)
   const [openId, setOpenId] = useState(null)
@@ -78,7 +79,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
       footer={part === 'table' && footer}
     >
       <View style={[styles.parts, layout.column]}>
-        <Segmented label='Show' options={PARTS} value={part} onChange={setPart} />
+        <Segmented label='Show' options={parts} value={part} onChange={setPart} />
       </View>
       {part === 'table' ? (
         <TriesTable

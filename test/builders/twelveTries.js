@@ -73,3 +73,11 @@ export function twelveTries() {
   next(together(grams('starter', 150), grams('salt', 20)), [null, 'Given away before I could taste it.'])
   return document
 }
+
+/** Adds a rated cook of each revision. */
+export const cookEveryRevision = document =>
+  document.revisions.reduce(
+    (held, { id, number }) =>
+      cooked(held, { revisionId: id, rating: 1 + ((number * 7) % 5), notes: `Loaf ${number}.` }),
+    document,
+  )

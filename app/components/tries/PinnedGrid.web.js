@@ -20,7 +20,8 @@ export default function PinnedGrid({ width, top, head, onScrollX, children }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { overflowX: 'auto', overflowAnchor: 'none' },
+  // The padding keeps a row that takes the focus from under the head.
+  grid: { overflowX: 'auto', overflowAnchor: 'none', scrollPaddingTop: 96 },
   left: { position: 'sticky', left: 0 },
   head: { position: 'sticky', top: 0, zIndex: 1 },
 })

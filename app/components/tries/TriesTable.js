@@ -15,7 +15,7 @@ import TryHead from './TryHead'
 
 const MARGIN = 10
 const NARROWEST = 92
-const WIDEST = 240
+const WIDEST = 300
 // Up to this many columns are all drawn. Of more, only those in sight are, and this many to either side.
 const FEW = 16
 const SPARE = 3
@@ -25,9 +25,9 @@ function useFrame(columns) {
   const { width: windowWidth, fontScale } = useWindowDimensions()
   const { left, right } = useSafeAreaInsets()
   const view = windowWidth - left - right
-  const narrowest = NARROWEST * Math.min(Math.max(fontScale, 1), 1.7)
+  const narrowest = NARROWEST * Math.min(Math.max(fontScale, 1), 1.46)
   const shared = (view - 2 * MARGIN) / columns.length
-  const peeking = (view - MARGIN) / (Math.max(Math.floor((view - MARGIN) / narrowest - 0.3), 1) + 0.3)
+  const peeking = (view - MARGIN) / (Math.max(Math.floor((view - MARGIN) / narrowest - 0.3), 2) + 0.3)
   const width = Math.floor(shared >= narrowest ? Math.min(shared, WIDEST * fontScale) : peeking)
   const [leftmost, setLeftmost] = useState(0)
   const first = columns.length > FEW ? Math.max(Math.min(leftmost, columns.length) - SPARE, 0) : 0
@@ -189,7 +189,7 @@ export default function TriesTable({ columns, rows, reference, display, caption,
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  heads: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
+  heads: { flexDirection: 'row', backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.outline}` },
   band: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.surface, opacity: 0.6 },
   row: { paddingVertical: 6, borderBottomWidth: 1, borderColor: colors.rule },
   name: { paddingHorizontal: space.lg, paddingBottom: 2 },

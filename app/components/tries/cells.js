@@ -14,7 +14,7 @@ import Text from '../core/Text'
 export const CELL_MARKS = {
   more: { icon: 'arrow-up', label: 'more', tone: 'ink', ground: 'changed' },
   less: { icon: 'arrow-down', label: 'less', tone: 'ink', ground: 'changed' },
-  changed: { icon: 'tilde', label: 'different', tone: 'ink', ground: 'changed' },
+  changed: { icon: 'not-equal-variant', label: 'different', tone: 'ink', ground: 'changed' },
   added: { icon: 'plus', label: 'added', tone: 'added', ground: 'added' },
   removed: { icon: 'minus', label: 'left out', tone: 'removed', ground: 'removed' },
 }
@@ -42,6 +42,12 @@ const Edit = ({ cell, against }) => (
   />
 )
 
+/** Under "bake, minutes", "45" says as much as "45 minutes", and keeps to one line. */
+function figuresOf({ name }, cell) {
+  const { kind, unitId, figures } = cell?.value?.measure ?? {}
+  return kind === 'time' && unitId === 'minutes' && name.endsWith(unitId) ? figures : null
+}
+
 // The reference's name for an ingredient, and its words for a step, stand over the row. A cell shows how it differs.
 export const ValueCell = memo(function ValueCell({ row, column, reference, display }) {
   const [cell, against] = [column, reference].map(({ at }) => row.cells[at])
@@ -57,7 +63,7 @@ export const ValueCell = memo(function ValueCell({ row, column, reference, displ
     <>
       <Marked mark={mark}>
         <Text variant={marked ? 'label' : 'small'} tone={marked?.tone ?? (isReference && cell ? 'ink' : 'muted')}>
-          {cell || marked ? text : '–'}
+          {cell || marked ? (figuresOf(row, cell) ?? text) : '–'}
         </Text>
       </Marked>
       {detail ? (

@@ -1,0 +1,42 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { twelveTries } from '../../test/builders/twelveTries'
+import { device } from '../../test/native/device'
+import { renderApp } from '../../test/renderApp'
+import { press } from '../../test/steps/controls'
+import { changeQuantity } from '../../test/steps/editor'
+
+const recipe = twelveTries()
+const head = label => new RegExp(`^${label},`)
+
+test('another try can be the reference, the table is exported as shown, and a row leads to its story', async () => {
+  const revisionIds = recipe.revisions
+    .slice(0, 3)
+    .map(({ id }) => id)
+    .join()
+  await renderApp({ recipes: [recipe], route: ['Tries', { recipeId: recipe.id, revisionIds }] })
+  await screen.findByText('Marked against r2, the best.')
+  await press(head('r1'))
+  await press('Mark the others against r1')
+  await screen.findByRole('button', {
+    name: /^r3,.*Against r1\. water: 400 g, instead of 350 g\. salt: 11 g, instead of 9 g/,
+  })
+
+  await press('Export as CSV')
+  await waitFor(() => expect(device.shared).toHaveLength(1))
+  expect(device.shared[0]).toMatchObject({
+    name: 'Country loaf tries.csv',
+    text: expect.stringContaining('"water, g",350,350,400\r\n'),
+  })
+
+  await press('The story of salt')
+  await screen.findByText('Its story · Country loaf')
+})
+
+test('the save sheet says when a draft repeats an earlier try', async () => {
+  const parentRevisionId = recipe.revisions[1].id
+  await renderApp({ recipes: [recipe], route: ['Editor', { recipeId: recipe.id, parentRevisionId }] })
+  await changeQuantity('salt', '9')
+  await press('Save')
+  await screen.findByText('Same ingredients and steps as r1: 3 stars from 1 cook.')
+})

@@ -1,0 +1,30 @@
+import { cookEveryRevision, twelveTries } from '../test/builders/twelveTries.js'
+import { generateRecipe } from '../test/builders/generate.js'
+import { button, choose, openRecipe, press } from './support/app.js'
+import { expect, test } from './support/test.js'
+
+const head = (page, label) => page.getByRole('button', { name: new RegExp(`^${label},`) })
+
+test('names and heads stay in sight at the far corner of 200 tries, of which few are drawn', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await openRecipe(page, cookEveryRevision(generateRecipe({ revisions: 200 })), '/tries')
+  await page.getByText('Marked against').hover()
+  await page.mouse.wheel(30000, 30000)
+  await expect(head(page, 'r200')).toBeInViewport({ ratio: 0.9 })
+  await expect(page.getByText('Notes', { exact: true })).toBeInViewport({ ratio: 1 })
+  expect(await head(page, 'r\\d+').count()).toBeLessThan(12)
+})
+
+test('three ticks open the table on those tries, and two columns lead to Compare', async ({ page }) => {
+  const document = twelveTries()
+  await openRecipe(page, document, '/timeline')
+  for (const label of ['r13', 'r12', 'r11']) await choose(page, 'checkbox', `Pick ${label}`)
+  await press(page, 'Compare 3 in a table')
+  await expect(page.getByText('3 tries · Country loaf')).toBeVisible()
+  await expect(button(page, 'The story of salt')).toContainText('2%')
+  await expect(button(page, 'The story of water')).toBeHidden()
+  await head(page, 'r13').click()
+  await press(page, 'Compare with another try')
+  await head(page, 'r11').click()
+  await expect(page).toHaveURL(new RegExp(`leftId=${document.revisions[10].id}&rightId=${document.revisions[12].id}`))
+})
