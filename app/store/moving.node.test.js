@@ -33,9 +33,9 @@ async function phone(recipes) {
 const filesOf = documents => Object.fromEntries(documents.map((document, at) => [at, writeDocument(document)]))
 const dumplings = count =>
   paprikaFile(Array.from({ length: count }, (_, at) => paprikaRecipe({ uid: `u${at}`, photo_data: 'AAAA' })))
-const renoted = (document, notes) => {
+const renoted = (document, notes, more) => {
   const [cook] = document.sessions
-  return noteCook(document, cook.id, { ...draftNotes(cook), notes }, stamp())
+  return noteCook(document, cook.id, { ...draftNotes(cook), notes, ...more }, stamp())
 }
 
 describe('many at once', () => {
@@ -121,6 +121,21 @@ describe('a backup', () => {
       'New name',
     ])
     expect(new Set(root.presets.own.map(({ name }) => name)).size).toBe(2)
+  })
+
+  test.each([
+    [5, 'Lovely.'],
+    [2, 'Lovely.\n\nRated 2 of 5 in the file.'],
+  ])('with your note rewritten and rated %i counts you once, however often it is restored', async (rating, told) => {
+    const recipe = cooked(bread(), { notes: 'Dense.', rating: 5 })
+    const [tablet, root] = [await phone([renoted(recipe, 'Lovely.', { rating })]), await phone([recipe])]
+    const backup = await tablet.backUp()
+    await root.take({ backup }, RESTORE)
+    expect(await root.take({ backup }, RESTORE)).toMatchObject({ alreadyHere: 1, notesKept: [] })
+    expect(tastingsOf((await root.load(recipe)).sessions[0])).toMatchObject([
+      { rating: 5, notes: 'Dense.' },
+      { rating: null, notes: told },
+    ])
   })
 
   test('of someone else’s brings neither their name nor their cooks as yours', async () => {

@@ -2,7 +2,7 @@ import { deepEqual } from 'fast-equals'
 
 import { isYours } from '../document/index.js'
 import { cookedAt } from '../history/index.js'
-import { allSessionsOf, markOf, opinionsOf, paragraphsOf, setMark, withSessions } from '../marks/index.js'
+import { allSessionsOf, MARK_LIMITS, markOf, opinionsOf, paragraphsOf, setMark, withSessions } from '../marks/index.js'
 import { withTheirs } from './acceptMerge.js'
 
 function keepsText(yours, theirs) {
@@ -37,13 +37,25 @@ function restore(session, { tastingId, yours, theirs }, stamp) {
   return setMark(session, { kind: tastingId ? 'tasting' : 'notes', on: tastingId, value }, stamp)
 }
 
-/** What the file says beyond yours, as a tasting of its own. */
-function addTheirs(session, { yours, theirs }, newTastingId, { now }) {
+/**
+ * What the file says beyond yours, as a tasting of its own. It may well be your own opinion, edited on another device, so
+ * beside a rating of yours it counts only if it differs and the cook was asked. Otherwise the other rating is told in words.
+ */
+function addTheirs(session, { yours, theirs }, { id, wasAsked }, { now }) {
   const known = new Set(paragraphsOf(yours.notes).map(paragraph => paragraph.trim()))
   const added = paragraphsOf(theirs.notes).filter(paragraph => !known.has(paragraph.trim()))
-  const tasting = { name: 'From a merged file', tastedAt: cookedAt(session), ...theirs, notes: added.join('\n\n') }
+  const other = theirs.rating === yours.rating ? null : theirs.rating
+  const rating = wasAsked || !yours.rating ? other : null
+  const notes = [...added, ...(other && !rating ? [`Rated ${other} of 5 in the file.`] : [])].join('\n\n')
+  const tasting = {
+    name: 'From a merged file',
+    tastedAt: cookedAt(session),
+    ...theirs,
+    rating,
+    notes: notes.length > MARK_LIMITS.notes ? added.join('\n\n') : notes,
+  }
   if (!tasting.notes && !tasting.rating) return session
-  return setMark(session, { kind: 'tasting', on: newTastingId, value: tasting }, { now })
+  return setMark(session, { kind: 'tasting', on: id, value: tasting }, { now })
 }
 
 /**
@@ -60,7 +72,12 @@ export function settleLosses(document, losses, answers, stamp) {
     let session = byId.get(loss.sessionId)
     if (keep === 'both' && loss.theirs) {
       addedIds.push(stamp.newId())
-      session = addTheirs(restore(session, { ...loss, theirs: null }, stamp), loss, addedIds.at(-1), stamp)
+      session = addTheirs(
+        restore(session, { ...loss, theirs: null }, stamp),
+        loss,
+        { id: addedIds.at(-1), wasAsked: answers.length > 0 },
+        stamp,
+      )
     } else if (keep !== 'theirs') session = restore(session, loss, stamp)
     byId.set(session.id, session)
   }
