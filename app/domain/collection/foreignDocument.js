@@ -82,8 +82,11 @@ export function fromOtherApp(recipe, options) {
     .join('\n\n')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
   const { title, tags, source } = recipe
+  // A recipe needs a row, and one that was kept as only a note or a link mustn't be left behind.
+  const lone = recipe.app && !ingredients.rows.length && !steps.rows.length && (description || source)
+  const body = lone ? { steps: [{ text: lone }] } : { description, steps: steps.rows }
   return documentFrom(
-    { title, tags, source, servings, yieldUnit, description, ingredients: ingredients.rows, steps: steps.rows },
+    { title, tags, source, servings, yieldUnit, ingredients: ingredients.rows, ...body },
     recipe,
     options,
   )

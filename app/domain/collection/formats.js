@@ -134,7 +134,8 @@ function ratingOf(rating) {
   return value > 0 && `${Number(value.toFixed(1))} of ${textOf(rating.bestRating) || 5}`
 }
 
-function fromSchemaOrg(data) {
+/** `names` holds those of the graph's other things by their ids, which is how a page may give the author. */
+function fromSchemaOrg(data, names) {
   const title = firstWordsOf(data.name) || firstWordsOf(data.headline)
   const addresses = [data.url, data.mainEntityOfPage?.['@id'], data.mainEntityOfPage, data['@id']]
     .flatMap(listOf)
@@ -153,7 +154,10 @@ function fromSchemaOrg(data) {
     steps: stepsOf(data.recipeInstructions),
     yields: listOf(data.recipeYield ?? data.yield).map(ingredientOf),
     tags: [...named(data.recipeCategory), ...named(data.recipeCuisine)],
-    source: sourceOf(allWordsOf(data.author).join(', '), address),
+    source: sourceOf(
+      allWordsOf(listOf(data.author).map(author => names.get(author['@id']) ?? author)).join(', '),
+      address,
+    ),
     paragraphs: [firstWordsOf(data.description), titled('Notes', linesOf(allWordsOf(data.notes ?? data.recipeNotes)))],
     facts: {
       'Prep time': durationOf(data.prepTime),
@@ -173,11 +177,12 @@ function fromSchemaOrg(data) {
 }
 
 /** The other apps' recipes in a JSON value, alone, in lists or in a schema.org graph. */
-export function recipesIn(data, depth = 0) {
+export function recipesIn(data, depth = 0, names = new Map()) {
   if (depth > 12 || typeof data !== 'object' || data === null) return []
-  if (Array.isArray(data)) return data.flatMap(item => recipesIn(item, depth + 1))
-  if (hasType(data, 'recipe') || 'recipeIngredient' in data) return [fromSchemaOrg(data)]
+  if (Array.isArray(data)) return data.flatMap(item => recipesIn(item, depth + 1, names))
+  if (hasType(data, 'recipe') || 'recipeIngredient' in data) return [fromSchemaOrg(data, names)]
   if (isPaprika(data)) return [fromPaprika(data)]
   if (isMela(data)) return [fromMela(data)]
-  return recipesIn([data['@graph'], data.mainEntity, data.itemListElement, data.item].flat(), depth + 1)
+  for (const thing of listOf(data['@graph'])) if (thing['@id'] && thing.name) names.set(thing['@id'], thing.name)
+  return recipesIn([data['@graph'], data.mainEntity, data.itemListElement, data.item].flat(), depth + 1, names)
 }

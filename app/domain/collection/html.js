@@ -24,6 +24,10 @@ function textUnder(root, keepsBreaks) {
   }
   const enter = node => {
     if (node.type === 'text') text += keepsBreaks ? node.data : node.data.replace(/\s+/g, ' ')
+    // Or "1<sup>1</sup>/<sub>2</sub>" would be eleven halves.
+    const startsWord =
+      (node.name === 'sup' && /\d$/.test(text.slice(-1))) || (node.name === 'span' && node.prev?.name === 'span')
+    if (startsWord) text += ' '
     mark(node)
     return !UNSEEN.has(node.name)
   }
@@ -60,8 +64,8 @@ function itemOf(scope, depth = 0) {
 
 function parsed(script) {
   try {
-    // Sites leave raw line breaks in their strings, which JSON forbids.
-    return JSON.parse(DomUtils.textContent(script).replace(/[\n\r\t]/g, ' '))
+    // Sites leave raw line breaks in their strings, which JSON forbids, and wrap it as CDATA.
+    return JSON.parse(DomUtils.textContent(script).replace(/[\n\r\t]|(?:\/\/ ?)?(?:<!\[CDATA\[|\]\]>)/g, ' '))
   } catch {
     return null
   }

@@ -73,6 +73,8 @@ function* foreignRecipes(name, recipes, options) {
   }
 }
 
+const fromWordProcessor = () =>
+  new Refusal('It is a word processor’s file or the like. Copy the recipe’s text and paste it.')
 const tooMany = () => new Refusal('It holds more than 10,000 recipes.')
 
 /** The recipes in one file or entry that is no zip. */
@@ -80,6 +82,7 @@ function* recipesInBytes(name, packed, { now, onDevice, isBackup }) {
   const bytes = isGzip(packed) ? gunzip(packed) : packed
   if (isZip(bytes)) throw new Refusal('It is a zip file inside another. Unpack the outer one first.')
   if (signatureOf(bytes).startsWith('%PDF')) throw new Refusal('It is a PDF. Copy the recipe’s text and paste it.')
+  if (signatureOf(bytes).startsWith('{\\rtf')) throw fromWordProcessor()
   const text = decodeText(bytes)
   const options = { now, untitled: name.replace(/^.*[/\\]|\.\w+$/g, '').trim() || 'Untitled' }
   // Markdown may start with a tag too.
@@ -102,9 +105,7 @@ function recipesInJson(text) {
 async function entriesOf(file) {
   checkCollectionSize(file.size)
   const entries = (await listEntries(file)).filter(({ name }) => LEAVES_ZIP.test(name) || !NO_ENTRY.test(name))
-  if (entries.some(({ name }) => OFFICE_PART.test(name))) {
-    throw new Refusal('It is a word processor’s file or the like. Copy the recipe’s text and paste it.')
-  }
+  if (entries.some(({ name }) => OFFICE_PART.test(name))) throw fromWordProcessor()
   // A backup has one entry beside its recipes.
   const isDevice = ({ name }) => name.endsWith(DEVICE_ENTRY)
   const recipes = entries.filter(entry => !isDevice(entry))

@@ -114,6 +114,37 @@ describe('other apps’ recipes', () => {
     expect(await read(bytes)).toHaveLength(1)
   })
 
+  test('a page’s typeset fractions, its wrapped script and its author elsewhere in the graph are read', async () => {
+    const recipeIngredient = [
+      '1<sup>1</sup>&frasl;<sub>2</sub> cups oats',
+      '<span>9</span><span>g</span><span>salt</span>',
+    ]
+    const graph = [
+      { ...PAGE_RECIPE, author: { '@id': '#ann' }, recipeIngredient },
+      { '@id': '#ann', name: 'Ann' },
+    ]
+    const script = JSON.stringify({ '@graph': graph }).replaceAll('</', '<\\/')
+    expect(await contentIn(`<script type="application/ld+json">//<![CDATA[\n${script}\n//]]></script>`)).toMatchObject({
+      source: 'Ann, https://example.com/pot',
+      ingredients: ['1.5|cups|oats|', '9|g|salt|'],
+    })
+  })
+
+  test('one that is only a note comes in as a step, and a tin’s size is no yield', async () => {
+    const recipe = {
+      uid: 'a',
+      name: 'Pie',
+      ingredients: null,
+      directions: null,
+      notes: 'Ask Gran.',
+      servings: '9 inch pie',
+    }
+    expect(await contentIn(paprikaFile([recipe]))).toMatchObject({
+      servings: null,
+      steps: ['Yield: 9 inch pie\n\nNotes\nAsk Gran.'],
+    })
+  })
+
   test('a page may mark its recipe in microdata', async () => {
     const page = `<div itemscope itemtype="https://schema.org/Recipe"><p itemprop="author" itemscope><i itemprop="name">Oma</i></p>
       <h1 itemprop="name">Dal</h1><p itemprop="recipeIngredient"><b>200 g</b>\n lentils</p><p itemprop="recipeIngredient">salt</p>
@@ -186,6 +217,7 @@ describe('a file that is refused', () => {
       [sound.replace('"formatVersion": 1', '"formatVersion": 2'), /format version 2/],
       [sound.replace('"formatVersion": 1,', ''), /no format version/],
       [NOTE.padEnd(5 * MB + 1), 'It is larger than 5 MB.'],
+      ['{\\rtf1\\ansi 200 g flour}', /word processor/],
       ['{"name": "a package"}', 'It is JSON, but not a recipe.'],
       ['Dear all,\n\nthe meeting is on Monday.\n1. Agenda\n2. Lunch', /no ingredients or steps were found/],
       ['id,total\n1,20\n2,35', /no ingredients or steps were found/],

@@ -64,7 +64,7 @@ function quantityOf(ends, unit) {
     .filter(Boolean)
     .map(end => withoutGrouping(end.replace(/ and | ?[&+] ?/i, ' ').replace(/-(?=\D)/, ''), unit))
   // "00" is a flour, and "11/2" is likely 1½ that lost its space.
-  if (plain.includes(null) || /^(?:0\d|\d\d\/\d$)/.test(plain[0])) return null
+  if (plain.includes(null) || /^(?:0\d|\d\d ?[/⁄∕／] ?\d$)/.test(plain[0])) return null
   try {
     const read = parseQuantity(plain.join(' to '))
     return Object.values(read).every(isKitchenSized) ? read : null
@@ -116,7 +116,8 @@ export function takeAmount(text) {
   const [ends, measure] = length
     ? [number.ends, { unit: length.trim(), size: '', rest: number.rest.slice(length.length).trim() }]
     : withSecondNumber(number.ends, takeUnit(number.rest.trim()))
-  if (!measure && /^(?![x×])[a-z]|^x[a-z]/i.test(number.rest)) return null
+  // "405er" and "7up" are names, but "2large eggs" has only lost a space in copying.
+  if (!measure && /^(?![x×])[a-z]|^x[a-z]/i.test(number.rest) && !/^[a-z]{4}/.test(number.rest)) return null
   const quantity = quantityOf(ends, measure?.unit ?? '')
   return (
     quantity && {

@@ -11,14 +11,14 @@ const SECTION_WORDS = {
     步骤 操作`,
   description: `notes? (?:recipe|cook['’]s|chef['’]s)_(?:notes?|tips?) tips? nutrition(?:al)?(?:_(?:facts|info|information))?
     equipment description storage variations? comments reviews contribution contributors? tipps? hinweise? notizen
-    anmerkungen nährwerte (?:nutrition|nährwerte)_(?:per|pro|je)_\\w+ kommentare \\d+_(?:comments|kommentare)
+    anmerkungen nährwerte (?:nutrition|nährwerte)_(?:per|pro|je)_\\w+ kommentare comments,_.{1,20} \\d+_(?:comments|kommentare)
     leave_a_(?:reply|comment|review) reader_interactions did_you_(?:make|try)_this(?:_recipe)?\\? tried_this_recipe\\? 附加内容 小贴士 メモ`,
 }
 // A heading may go on, as in "Ingredients (serves 4)", "Zutaten für 4 Personen" and "Method: mix it all".
 const SECTIONS = Object.entries(SECTION_WORDS).map(([section, words]) => [
   section,
   new RegExp(
-    `^[【[]?${anyOf(words)}[】\\]]?(?:$| ?[:：] ?(.*)| ?[(（](.*)[)）]:?$| ((?:for|für|pour|para)(?: \\d.*?| portionen)?):?$)`,
+    `^[【[]?${anyOf(words)}[】\\]]?(?:$| ?[:：] ?(.*)| ?[(（](.*)[)）]:?$| ((?:for|für|pour|para)(?: \\d.*?| portionen| (?:the|d(?:en|ie|as)|l[ae]s?) [^,.:]{1,30})?):?$)`,
     'i',
   ),
 ])
@@ -60,7 +60,7 @@ const TIMES = anyOf('prep preparation cook cooking bake baking total active rest
 const FACTS = `(?:${TIMES} time|prep|total|ready in|(?:arbeits|back|gesamt|ruhe|zubereitungs|koch(?:-/back)?)zeit)`
 const BUTTONS =
   anyOf(`(?:[½\\d./]{1,3}x_?){1,4} original_recipe_.*yields.* portionen cook_mode.* prevent_your_screen.* us_customary.* metric jump_to_.* skip_to_.*
-  (?:print|pin|save|rate)(?:_this)?_recipe.* print advertisement`)
+  (?:print|pin|save|rate)(?:_this)?_recipe.* print advertisement add_to_(?:your_)?(?:grocery|shopping)_list`)
 const FACT = new RegExp(
   `^(?:${FACTS}|difficulty|calories|course|cuisine|author) ?[:：]|^${FACTS} (?:ca\\. |about )?\\d|^(?:time:|cook:|calories) \\d|^${BUTTONS}$`,
   'i',

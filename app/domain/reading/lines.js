@@ -36,6 +36,13 @@ function numberedInRuns(raws) {
   return new Set(runs.filter(isSure).flat())
 }
 
+/** Whether a line opens with a number that ends a broken sentence, as "180. Then bake" does, and counts no list. */
+function strayIn(raws) {
+  const numberOf = raw => Number(/^\s*(\d{1,3})[.)]/.exec(raw)?.[1])
+  const numbers = new Set(raws.map(numberOf))
+  return raw => numberOf(raw) >= 15 && !numbers.has(numberOf(raw) - 1) && !numbers.has(numberOf(raw) + 1)
+}
+
 function headingIn(text) {
   if (HASHTAGS.test(text)) return undefined
   const [, marked] =
@@ -43,7 +50,7 @@ function headingIn(text) {
   return marked?.replace(/ #+$/, '')
 }
 
-function lineFrom(raw, isInRun) {
+function lineFrom(raw, { isInRun, isStray }) {
   const indent = /^\s*/.exec(raw)[0].replaceAll('\t', '    ').length
   const written = raw.trim()
   if (written.startsWith('>')) return { indent, written, text: written.replace(/^> ?/, ''), mark: 'quote' }
@@ -52,7 +59,7 @@ function lineFrom(raw, isInRun) {
     cells.replaceAll('|', '\t').trim(),
   )
   const [bullet] = BULLET.exec(bare) ?? []
-  const [number] = NUMBERED.exec(bare.slice(bullet?.length)) ?? (isInRun ? COUNTED.exec(bare) : null) ?? []
+  const [number] = (!isStray && NUMBERED.exec(bare.slice(bullet?.length))) || (isInRun && COUNTED.exec(bare)) || []
   const mark = number ? 'number' : heading ? 'heading' : bullet ? 'bullet' : undefined
   return { indent, written: bare, text: bare.slice((bullet?.length ?? 0) + (number?.length ?? 0)).trim(), mark }
 }
@@ -72,7 +79,7 @@ export function markLines(text) {
   const lines = []
   let afterGap = false
   const raws = splitLines(shelterEscapes(text))
-  const numbered = numberedInRuns(raws)
+  const [numbered, isStray] = [numberedInRuns(raws), strayIn(raws)]
   for (const [at, raw] of raws.entries()) {
     const sender = SENDER.exec(raw)?.[0] ?? ''
     if (sender) lines.push({ text: sender.trim(), written: sender.trim(), mark: 'aside', indent: 0, afterGap })
@@ -80,7 +87,7 @@ export function markLines(text) {
     const above = lines.at(-1)
     if (isRule && /^[=-]/.test(raw) && above && !afterGap && !above.mark && !above.text.includes(': '))
       above.mark = 'heading'
-    const line = !isRule && lineFrom(raw.slice(sender.length), numbered.has(at))
+    const line = !isRule && lineFrom(raw.slice(sender.length), { isInRun: numbered.has(at), isStray: isStray(raw) })
     if (!line.written) afterGap = true
     else if (above && leadsInto(above, line)) {
       Object.assign(above, { text: `${above.text} ${line.text}`.trim(), written: `${above.written} ${line.written}` })

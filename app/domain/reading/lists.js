@@ -69,9 +69,8 @@ export function ingredientsIn(allLines) {
     if (!next || line.text.length > 40 || endsSentence(line.text)) return undefined
     if (isBareHeading(line)) return line.text
     const standsOver = isItem(line) ? isItem(next) && next.indent > line.indent + 1 : isBulleted && isItem(next)
-    return (standsOver || (!line.mark && !isShouted && isCapitals(line.text))) && !hasAmount(line)
-      ? line.text
-      : undefined
+    const isLoud = !line.mark && !isShouted && isCapitals(line.text) && !isCapitals(next.text)
+    return (standsOver || isLoud) && !hasAmount(line) ? line.text : undefined
   }
 
   const rows = []

@@ -167,6 +167,15 @@ function amountLast(text) {
   return { amount, rest: name, notes, lastNote: after.replace(/^\./, '') }
 }
 
+// A baker's "Water 750 g 75%" or "Salt (2%) 20 g".
+const PERCENT = /(?: [-–|])? \(?(\d{1,3}(?:[.,]\d{1,2})? ?%)\)?(?= |$)/
+
+function amountLastWithPercent(text) {
+  const [all, percent] = PERCENT.exec(` ${text}`) ?? []
+  const read = all && amountLast(` ${text}`.replace(all, '').trim())
+  return read?.amount.unit ? { ...read, notes: [percent, ...read.notes] } : null
+}
+
 /** A word joiner, which can't be seen. In shared text it marks where a name and a note start. */
 export const STARTS_PART = '\u2060'
 
@@ -195,12 +204,13 @@ function partsOf(written) {
   const apart = (whole !== written && setApart(written, MARKED)) || (whole.includes('· ') && setApart(whole, DOTTED))
   if (apart) return apart
   const line = whole.replace(EMOJI_BULLET, '')
-  const text = line.replace(/\s+/g, ' ')
+  const [text, labelled] = [line, line.replace(/\t+/g, ': ')].map(one => one.replace(/\s+/g, ' '))
   const read =
     amountInCells(line) ??
     amountFirst(text) ??
     unitFirst(text) ??
-    amountLast(line.replace(/\t+/g, ': ').replace(/\s+/g, ' '))
+    amountLast(labelled) ??
+    amountLastWithPercent(labelled)
   const { amount = { quantity: null, unit: '' }, rest = text, notes = [], lastNote = '' } = read ?? {}
   const name = nameAndNotes(rest, notes)
   const note = [amount.size ?? '', ...notes, lastNote].map(tidy).filter(Boolean).join(', ')

@@ -33,7 +33,10 @@ const isProse = line =>
 /** `{ servings, yieldUnit, isWhole }` for a yield in words, or null. `isKnown` is as for `yieldOf`. */
 export function readYield(text, isKnown) {
   const said = text.length < 200 && yieldOf(text.startsWith('Makes ') ? text : undecorated(text), isKnown)
-  const servings = said && takeAmount(`${said.count} l`)?.quantity
+  // With its unit, "1.000 g" is a thousand, and "9 inch pie" is no count at all.
+  const measured = said && !text.includes(' · ') && takeAmount(`${said.count} ${said.unit}`)
+  if (!said || measured?.isLength) return null
+  const servings = (measured?.unit === said.unit ? measured : takeAmount(`${said.count} l`))?.quantity
   return servings ? { servings, yieldUnit: restoreEscapes(said.unit), isWhole: said.isWhole } : null
 }
 
@@ -74,6 +77,9 @@ function cardStart(lines) {
   return isCard ? headings[card].at : 0
 }
 
+// "Ingredients for the sauce"
+const namesGroup = ({ aside }) => aside !== '' && groupOf({ text: aside }) !== undefined
+
 /** Sets each line's `section` by the headings above it, and takes the details. The first section is 'top'. */
 function underSections(lines, read) {
   const placed = []
@@ -81,7 +87,7 @@ function underSections(lines, read) {
   let startsList = false
   // A recipe in parts names each above its own "Ingredients" and "Method".
   const opensIngredients = ({ mark, text }) =>
-    (!mark || mark === 'heading') && sectionNamed(text)?.section === 'ingredients'
+    (!mark || mark === 'heading') && sectionNamed(text)?.section === 'ingredients' && !namesGroup(sectionNamed(text))
   const start = cardStart(lines)
   const isInParts = lines.slice(start).filter(opensIngredients).length > 1
   let part
@@ -104,8 +110,8 @@ function underSections(lines, read) {
     if (isContent || isGroup) place({ ...line, isContent })
     else if (isSetApart) place(line, 'description')
     else if (heading?.section === 'description') {
-      // "Tip: …" is one remark, and the list goes on after it.
-      if (!heading.rest && (inList || section === 'description')) section = 'description'
+      // "Tip: …" is one remark, and the list goes on after it. So it does after a tab's name, straight under its own.
+      if (!heading.rest && !startsList && (inList || section === 'description')) section = 'description'
       place(line, 'description')
     } else if (heading && !isTimeAtTop) {
       ;[section, startsList] = [heading.section, true]
@@ -120,7 +126,8 @@ function underSections(lines, read) {
       if (isInParts && section === 'ingredients') part = namesPart ? placed.pop() : undefined
       if (part) place({ ...part, mark: 'heading' })
       const aside = { ...line, text: heading.aside, written: heading.aside }
-      if (aside.text && !takeDetail(read, aside)) place(aside, 'description')
+      if (namesGroup(heading)) place({ ...aside, mark: 'heading' })
+      else if (aside.text && !takeDetail(read, aside)) place(aside, 'description')
       const items = section === 'steps' ? [heading.rest].filter(Boolean) : inlineItems(heading.rest)
       for (const text of items) place({ text, written: text, indent: 0 })
     } else if (!takeDetail(read, line)) {
@@ -171,8 +178,9 @@ const BYLINE = /^(?:(?:recipe |written |posted )?by|von|published|updated)\b|^\d
 const NO_TITLE = /^(?:home|hi|hello|hey|dear|here(?:['’]s| is| you go)|hallo|hier ist)\b/i
 
 /** A whole page opens with its menus. Its title is said again above the recipe, or else stands over the author. */
-function titleOfPage(lines, names) {
-  if (names.length < 4 || !lines.some(line => isOfPage(line.text))) return undefined
+function titleOfPage(lines, isName) {
+  if (!lines.some(line => isOfPage(line.text))) return undefined
+  const names = lines.filter(line => line.section === 'top' && isName(line))
   const firstSaid = new Map(names.map(line => [line.text, line]).reverse())
   const overByline = new Set(lines.filter((line, at) => BYLINE.test(lines[at + 1]?.text ?? '')))
   const again = names.filter(line => firstSaid.get(line.text) !== line)
@@ -192,7 +200,8 @@ function takeTitle(lines, read) {
   const marked = top.slice(0, 12).find(line => line.mark === 'heading' && fits(line) && !/[:：]$/.test(line.text))
   const isEarly = marked && !top.slice(0, top.indexOf(marked)).some(isMeasured)
   const opens = top[0] && isName(top[0]) && !(isEarly && (endsSentence(top[0].text) || NO_TITLE.test(top[0].text)))
-  const title = titleOfPage(lines, top.filter(isName)) ?? (opens ? top[0] : isEarly && marked)
+  const isGreeted = top[1] && NO_TITLE.test(top[0].text) && /[,!:]$/.test(top[0].text) && isName(top[1])
+  const title = titleOfPage(lines, isName) ?? (opens ? top[isGreeted ? 1 : 0] : isEarly && marked)
   if (!title) return
   read.title = title.text.replace(/[:：]$/, '')
   for (const line of top.slice(0, top.indexOf(title))) if (!isMeasured(line)) line.section = 'description'
@@ -217,10 +226,19 @@ const paragraphsOf = lines =>
       .join('\n'),
   ).trim()
 
+/** A mail that was answered or passed on quotes the whole recipe. */
+function linesOf(text) {
+  const lines = markLines(unfolded(text))
+  const isQuoted =
+    lines.some(line => line.mark === 'quote' && isMeasured({ text: line.text })) &&
+    !lines.some(line => line.mark !== 'quote' && (sectionNamed(line.text) || isMeasured(line)))
+  return isQuoted ? markLines(text.replace(/^> ?/gm, '')) : lines
+}
+
 /** What a text says, before it is fitted to the limits. `isHeaded` tells whether a heading announced a list. */
 export function readParts(text) {
   const read = {}
-  const lines = underSections(markLines(unfolded(text)), read)
+  const lines = underSections(linesOf(text), read)
   const of = section => lines.filter(line => line.section === section)
   const isHeaded = of('ingredients').length + of('steps').length > 0
   if (!read.title) takeTitle(lines, read)

@@ -37,6 +37,8 @@ describe('the same recipe, copied from', () => {
       'a table, a cell to a line': `Oat scones\nZutaten\n200 g\noat flour\n2\neggs, beaten\nsalt\nZubereitung\n1\n${RUB}\n2\n${BAKE}`,
       'a message': `[06/03/2025, 18:02] Mum: *Oat scones*\n🛒 Ingredients: 200g oat flour, 2 eggs (beaten), salt\n1️⃣ ${RUB}\n2️⃣ ${BAKE}`,
       'a message with a greeting': `Here’s the one you wanted\n*Oat scones*\n200g oat flour\n2 eggs, beaten\nsalt\n${RUB}\n${BAKE}`,
+      'a quoted mail': `Hi Tom,\n\n${NOTE}`.replace(/^/gm, '> '),
+      'a page with tabs': NOTE.replace('\n\n', '\nIngredients\nNutrition\n'),
       'a post': `Oat scones\n🔸200g oat flour\n🥚 2 eggs, beaten\n🔸salt\n\n${RUB}\n${BAKE}\n\n#Baking #oats`,
       'a spreadsheet': `Oat scones\nIngredient\tAmount\tUnit\noat flour\t200\tg\neggs\t2\t\tbeaten\nsalt\t\t\n${RUB}\n${BAKE}`,
       'a list numbered without spaces': `Oat scones\n1.200 g oat flour\n2.2 eggs, beaten\n3.salt\n\n1.${RUB}\n2.${BAKE}`,
@@ -72,6 +74,7 @@ test.each([
   ['Servings\n4', { servings: 4 }],
   ['Zutaten für 2 Personen:', { servings: 2 }],
   ['Ingredients (serves 6)', { servings: 6 }],
+  ['Makes 1.000 g', { servings: 1000, yieldUnit: 'g' }],
   ['Serves 4-6', { servings: 4, description: 'Serves 4-6' }],
   ['Prep 10 min | Yield: 2 loaves', { servings: 2, yieldUnit: 'loaves', description: 'Prep 10 min | Yield: 2 loaves' }],
 ])('reads the yield in %j', (line, details) =>
@@ -100,6 +103,12 @@ test('reads a recipe in parts, each with its own lists', () => {
     ingredients: ['Dough > 500|g|flour|', 'Sauce > 4||tomatoes|'],
     steps: ['Dough > Knead.', 'Sauce > Stew.'],
   })
+})
+
+test('takes a group from a list’s own heading', () => {
+  const text = 'Pie\nIngredients for the dough:\n500 g flour\nsalt\nIngredients for the filling:\n3 apples'
+  const rows = ['for the dough > 500|g|flour|', 'for the dough > ||salt|', 'for the filling > 3||apples|']
+  expect(outline(text).ingredients).toEqual(rows)
 })
 
 test('reads a note with no amounts, and one with short steps', () => {
@@ -141,6 +150,15 @@ test('joins the lines that mail has broken', () => {
     'Sweat the onions in the butter over a low heat until they are soft and golden.',
     'Add the stock.',
   ])
+})
+
+test('keeps a number that a broken line starts with, and drops those of a long list', () => {
+  const first = 'Put a shelf in the middle of the oven and then heat it to'
+  expect(outline(`Method\n${first}\n180. Bake.`).steps).toEqual([`${first} 180. Bake.`])
+  const steps = Array.from({ length: 30 }, (_, at) => ({ text: 'Fold.', group: at < 20 ? 'Early' : 'Late' }))
+  const text = writeRecipeText({ title: 'Bread', ingredients: [], steps })
+  expect(text).toContain('\nLate:\n21. Fold.\n')
+  expect(readRecipeText(text).steps).toMatchObject(steps)
 })
 
 test('splits a step over the limit after a sentence, and moves a long name into its note', () => {

@@ -48,8 +48,8 @@ function writeIngredient(row, options) {
 
 function writeStep(step, at) {
   const text = textOf(step.text).replace(/\n{3,}/g, '\n\n')
-  const forms = [text, escaped(text)].map(form => `${at + 1}. ${indented(form)}`)
-  return within('Method\n', forms, ({ steps }) => steps.length === 1 && steps[0].text === text)
+  const forms = [text, escaped(text)].map(indented)
+  return `${at + 1}. ${within('Method\n1. ', forms, ({ steps }) => steps.length === 1 && steps[0].text === text)}`
 }
 
 const hasDetails = read =>
@@ -62,7 +62,7 @@ function writeList(heading, rows, writeRow) {
     const group = oneLine(row.group)
     const written = writeRow(row, at)
     if (group !== current) {
-      const forms = [`${group}:`, `[${escaped(group)}]:`].map(form => `${form}\n${written}`)
+      const forms = [`${group}:`, `[${escaped(group)}]:`].map(form => `${form}\n${written.replace(/^\d+/, '1')}`)
       const readsBack = read =>
         !hasDetails(read) && (heading === 'Method' ? read.steps : read.ingredients)[0]?.group === group
       // The list's own heading again ends a group.
