@@ -35,8 +35,15 @@ const TOLERANCE = 0.02
 /** The shortest decimal that is within half a percent of `value`, and not the amount that the cook changed. */
 function sensibleDecimal(value, former) {
   if (Number(value.toFixed(2)) === value) return value
-  const fewest = Math.max(3, String(Math.round(value)).length)
-  return [0, 1, 2].map(more => toFigures(value, fewest + more)).find(rounded => rounded !== former) ?? value
+  const fewest = Math.max(2, String(Math.round(value)).length)
+  const isGood = rounded => rounded !== former && errorOf(rounded, value) <= 0.005
+  return [0, 1, 2, 3].map(more => toFigures(value, fewest + more)).find(isGood) ?? value
+}
+
+/** A kitchen's fraction close to `value`, and not the amount that the cook changed; or undefined. */
+function sensibleFraction(value, former) {
+  const isGood = rounded => rounded !== former && errorOf(rounded, value) <= TOLERANCE
+  return [1, 2, 4, 3, 8, 6].map(parts => Math.round(value * parts) / parts).find(isGood)
 }
 
 /** The amount in a single cup, spoon or count, if one is close enough to both its ends. */
@@ -71,5 +78,6 @@ export function atOwnBatch(typed, scale, written, region) {
     return mapAmount(typed, end => endsOf(written)[end === typed.quantity ? 0 : 1], written.unit)
   }
   const isCounted = !isMetric(unit) && unitInfo(unit)?.id !== 'lb'
-  return (isCounted && inOneMeasure(exact, former[0])) || mapAmount(exact, end => sensibleDecimal(end, former[0]))
+  const round = end => (isCounted && sensibleFraction(end, former[0])) || sensibleDecimal(end, former[0])
+  return (isCounted && inOneMeasure(exact, former[0])) || mapAmount(exact, round)
 }
