@@ -1,5 +1,5 @@
 import { endsOf, scaleAmount } from './amount.js'
-import { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
+import { formatAmount, formatFactor } from './formatQuantity.js'
 import { handiestOf, countsNear, metricNear, poundsNear, scoopsNear, SMALLEST_SPOON, weighedNear } from './measures.js'
 import { errorOf, fractionNear } from './numbers.js'
 import { convertQuantity, REFERENCE_UNITS, unitFor, unitInfo } from './units.js'
@@ -97,13 +97,13 @@ export function isScoopShare({ divided, unit }) {
   return Boolean(info?.spoons) || info?.id === 'cup'
 }
 
-/** As `showAmount`, for any amount or share. A rounded share of cups or spoons stands for its division: "1 tsp ÷ 7". */
+/** As `showAmount`, for any amount or share. A rounded share of cups or spoons stands for its division: "1/7 of 1 tsp". */
 export function showShare(share, options = {}) {
   if (!isScoopShare(share)) return showAmount(share, options)
   const { amount, by } = share.divided
-  const { decimalMark } = options
   const shown = showAmount(amount, { ...options, scale: 1 / by })
-  if (!shown.written || by === 1) return shown
-  const divisor = formatQuantity({ quantity: by, unit: 'g' }, { decimalMark })
-  return { ...shown, written: `${formatAmount(amount, { decimalMark })} ÷ ${divisor}` }
+  const isPart = shown.written && by > 1 && Number.isInteger(by)
+  return isPart
+    ? { ...shown, written: `1/${by} of ${formatAmount(amount, { decimalMark: options.decimalMark })}` }
+    : shown
 }
