@@ -4,7 +4,6 @@ import { useEffect } from 'react'
 
 import { useStore } from '../../context/StoreContext'
 import Loading from './Loading'
-import Screen from './Screen'
 
 /** Calls `children` with the document once it is open, and again when it changes. A lost recipe leads to the Library. */
 export default observer(function RecipeLoader({ recipeId, children }) {
@@ -19,10 +18,5 @@ export default observer(function RecipeLoader({ recipeId, children }) {
     if (document) ownership.claimNamed(document)
   }, [ownership, document])
 
-  if (document) return children(document)
-  return (
-    <Screen title='Recipe'>
-      <Loading label='Opening the recipe' />
-    </Screen>
-  )
+  return document ? children(document) : <Loading label='Opening the recipe' />
 })
