@@ -1,4 +1,5 @@
-import { useSharedValue } from 'react-native-reanimated'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import Animated, { useAnimatedScrollHandler, useAnimatedStyle } from 'react-native-reanimated'
 import ReorderableList from 'react-native-reorderable-list'
 import Svg from 'react-native-svg'
 
@@ -26,7 +27,8 @@ function* rehearse({ now, newId }) {
   const revision = currentRevision(document)
   yield readStoredDocument(writeStoredDocument(document))
   yield RecipeView
-  yield useSharedValue
+  yield [useAnimatedStyle, useAnimatedScrollHandler, Animated.View]
+  yield [GestureDetector, Gesture.Pan()]
   yield [ReorderableList, DraftEditor]
   yield SheetCard
   yield [checkForm(formOf(revision, newId), '.'), compareRevisions(revision, revision)]

@@ -1,5 +1,5 @@
 const GUESSES = { step: 110, between: 110 }
-const USUAL = 52
+export const USUAL_HEIGHT = 52
 
 /** Where each item of the list lies, from measured heights and guesses, so that it can jump to one not yet drawn. */
 export class RowHeights {
@@ -24,7 +24,7 @@ export class RowHeights {
       this.items = items
       this.offsets = [this.measured.get('header') ?? 0]
       for (const { id, kind } of items) {
-        this.offsets.push(this.offsets.at(-1) + (this.measured.get(id) ?? GUESSES[kind] ?? USUAL))
+        this.offsets.push(this.offsets.at(-1) + (this.measured.get(id) ?? GUESSES[kind] ?? USUAL_HEIGHT))
       }
     }
     return { index, offset: this.offsets[index], length: this.offsets[index + 1] - this.offsets[index] }

@@ -1,5 +1,6 @@
+import { computed, observable, runInAction } from 'mobx'
 import { observer } from 'mobx-react-lite'
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import ReorderableList from 'react-native-reorderable-list'
 
@@ -7,13 +8,24 @@ import { size, space } from '../../style/tokens'
 import { KeyboardAwareScrollView } from '../core/keyboard'
 import EditorRow from './EditorRow'
 import { AboveIngredients, BelowSteps, BetweenLists } from './ListParts'
-import { RowHeights } from './RowHeights'
+import { RowHeights, USUAL_HEIGHT } from './RowHeights'
 import { DragContext, useHoldToDrag } from './useHoldToDrag'
 import { useRemeasure } from './useRemeasure'
 
+const ABOVE = { id: 'header' }
 const BETWEEN = { id: 'steps', kind: 'between' }
 
-const SCREENS_KEPT = Platform.OS === 'web' ? 3 : 21
+// The least that the header and the recipe's own fields take of the first screenful.
+const ABOVE_ROWS = 400
+
+// A browser's list draws every cell again to add one. So it keeps the whole of a usual recipe, which then scrolls with
+// nothing to add, and little of a long one, to which it adds seldom.
+const USUAL_ROWS = 60
+const screensKept = items => (Platform.OS === 'web' && items.length > USUAL_ROWS ? 3 : 21)
+const BATCHES = Platform.select({
+  web: { maxToRenderPerBatch: 10, updateCellsBatchingPeriod: 250 },
+  default: { maxToRenderPerBatch: 5 },
+})
 // Scrolling runs ahead of the news of it.
 const SPARE_SCREENS = 2
 
@@ -21,19 +33,22 @@ const SPARE_SCREENS = 2
  * A list would keep the focused row wherever it is, but the reorderable cell doesn't tell it of the focus. So its window
  * grows to reach the row in use, lest scrolling take the field and the keyboard away. Call it in an observer.
  */
-function useWindowToActiveRow(form, items, heights) {
-  const [firstInSight, setFirstInSight] = useState(0)
+function useWindowToActiveRow(form, items, heights, height) {
+  const [firstInSight] = useState(() => observable.box(0))
   const [onViewableItemsChanged] = useState(
     () =>
       ({ viewableItems: [first] }) =>
-        first && setFirstInSight(first.index),
+        first && runInAction(() => firstInSight.set(first.index)),
   )
-  const { height } = useWindowDimensions()
-  const active = items.indexOf(form.activeRow)
-  if (active < 0) return { windowSize: SCREENS_KEPT, onViewableItemsChanged }
-  // With a keyboard open, the list may have only half of the screen.
-  const screens = heights.between(items, active, Math.min(firstInSight, items.length - 1)) / (height / 2)
-  return { windowSize: Math.max(SCREENS_KEPT, 2 * (Math.floor(screens) + SPARE_SCREENS) + 1), onViewableItemsChanged }
+  // Computed, so that the list is drawn again only when the window changes, not as each row scrolls by.
+  const windowSize = computed(() => {
+    const active = items.indexOf(form.activeRow)
+    if (active < 0) return screensKept(items)
+    // With a keyboard open, the list may have only half of the screen.
+    const screens = heights.between(items, active, Math.min(firstInSight.get(), items.length - 1)) / (height / 2)
+    return Math.max(screensKept(items), 2 * (Math.floor(screens) + SPARE_SCREENS) + 1)
+  }).get()
+  return { windowSize, onViewableItemsChanged }
 }
 
 // The offset leaves room for the note or the buttons under the field in use. The default mode would wrap the scroll
@@ -42,13 +57,23 @@ const aboveKeyboard = props => (
   <KeyboardAwareScrollView mode='layout' bottomOffset={size.target + space.lg} {...props} />
 )
 
+const Item = memo(function Item({ item, form, heights }) {
+  const Part = (item === ABOVE && AboveIngredients) || (item === BETWEEN && BetweenLists)
+  return (
+    <View style={styles.item} onLayout={event => heights.measure(item.id, event.nativeEvent.layout.height)}>
+      {Part ? <Part form={form} /> : <EditorRow row={item} />}
+    </View>
+  )
+})
+
 /** The whole form as one virtualised list, in which a row can be dragged within its own section. */
 export default observer(function RowList({ form, onDiscard }) {
   const { ingredients, steps, target } = form
   const items = useMemo(() => [...ingredients, BETWEEN, ...steps], [ingredients, steps])
+  const { height } = useWindowDimensions()
   const list = useRef(null)
   const [heights] = useState(() => new RowHeights())
-  const reach = useWindowToActiveRow(form, items, heights)
+  const reach = useWindowToActiveRow(form, items, heights, height)
   const { gesture, isHeld, isPanning } = useHoldToDrag()
   const { nudge, remeasure } = useRemeasure()
   const dragging = useMemo(() => ({ isHeld, isPanning, remeasure }), [isHeld, isPanning, remeasure])
@@ -61,13 +86,7 @@ export default observer(function RowList({ form, onDiscard }) {
     form.reachedTarget()
   }, [form, items, target])
 
-  const measured = (id, children) => (
-    <View style={styles.item} onLayout={event => heights.measure(id, event.nativeEvent.layout.height)}>
-      {children}
-    </View>
-  )
-  const renderItem = ({ item }) =>
-    measured(item.id, item === BETWEEN ? <BetweenLists form={form} /> : <EditorRow row={item} />)
+  const renderItem = ({ item }) => <Item item={item} form={form} heights={heights} />
   const drop = ({ from, to }) => form.place(items[from], from < ingredients.length ? to : to - ingredients.length - 1)
 
   return (
@@ -78,14 +97,14 @@ export default observer(function RowList({ form, onDiscard }) {
         renderItem={renderItem}
         keyExtractor={item => `${item.kind} ${item.id}`}
         getItemLayout={heights.layoutOf}
-        initialNumToRender={12}
-        maxToRenderPerBatch={5}
+        initialNumToRender={Math.max(1, Math.ceil((height - ABOVE_ROWS) / USUAL_HEIGHT))}
+        {...BATCHES}
         {...reach}
         onReorder={drop}
         panGesture={gesture}
         renderScrollComponent={aboveKeyboard}
         keyboardShouldPersistTaps='handled'
-        ListHeaderComponent={measured('header', <AboveIngredients form={form} />)}
+        ListHeaderComponent={<Item item={ABOVE} form={form} heights={heights} />}
         ListFooterComponent={<BelowSteps form={form} onDiscard={onDiscard} />}
         contentContainerStyle={nudge}
         style={styles.list}

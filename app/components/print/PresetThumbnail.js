@@ -22,12 +22,12 @@ function Sketch({ preset }) {
   const { width, height, paths } = sketchLayout(preset)
   const scale = SIDE / (Math.max(width, height) * 0.75 + 1008 * 0.25)
   return (
-      <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
-        <Rect width={width} height={height} fill={colors.field} stroke={colors.outline} strokeWidth={1 / scale} />
-        <Path d={paths.soft} fill={colors.outline} opacity={0.7} />
-        <Path d={paths.strong} fill={colors.ink} />
-        <Path d={paths.accent} fill={colors.accent} />
-      </Svg>
+    <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+      <Rect width={width} height={height} fill={colors.field} stroke={colors.outline} strokeWidth={1 / scale} />
+      <Path d={paths.soft} fill={colors.outline} opacity={0.7} />
+      <Path d={paths.strong} fill={colors.ink} />
+      <Path d={paths.accent} fill={colors.accent} />
+    </Svg>
   )
 }
 

@@ -1,9 +1,12 @@
 import { useMemo } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { groupRows } from '../../domain/content'
 import { colors, radius, size, space } from '../../style/tokens'
 import Text from '../core/Text'
+
+// The least that the header, the title and the buttons take of the first screenful.
+const AROUND_ROWS = 280
 
 const HEADING = { 'aria-level': 2, variant: 'title' }
 const SUBHEADINGS = {
@@ -40,6 +43,7 @@ function entriesOf({ ingredients, steps }) {
  * the panel's heading, and the text `panelNote` under it.
  */
 export default function RecipeRows({ revision, header, panelAction, panelNote, renderIngredient, renderStep }) {
+  const { height } = useWindowDimensions()
   const entries = useMemo(() => entriesOf(revision), [revision])
 
   const panelTop = heading => (
@@ -67,7 +71,7 @@ export default function RecipeRows({ revision, header, panelAction, panelNote, r
       data={entries}
       renderItem={renderEntry}
       ListHeaderComponent={header}
-      initialNumToRender={24}
+      initialNumToRender={Math.max(1, Math.ceil((height - AROUND_ROWS) / size.target))}
       windowSize={5}
       contentContainerStyle={styles.list}
     />
