@@ -29,7 +29,7 @@ export function differencesOf(column, rows, reference, options) {
     const cells = [column, reference].map(({ at }) => row.cells[at])
     const mark = markCell(...cells)
     // A number that came or went with its step is told by the step.
-    const isTold = mark === 'same' || mark === 'unknown' || (row.kind === 'number' && cells.includes(null))
+    const isTold = mark === 'same' || (row.kind === 'number' && cells.some(cell => !cell?.value))
     return isTold ? [] : { row, mark, text: differenceText(row, mark, cells, options) }
   })
 }
