@@ -1,4 +1,4 @@
-import { fold, fromTo } from '../text/index.js'
+import { fold, fromTo, groupBy } from '../text/index.js'
 import { likeness, termsOf } from '../words/index.js'
 import { sameMeasure } from './findMeasures.js'
 import { measuresIn } from './nameMeasures.js'
@@ -9,16 +9,6 @@ const surroundings = ({ before, after }) => termsOf(`${before} ${after}`)
 // "Bake at 220 degrees" may gain its scale, and stays the same number to follow.
 const familyOf = ({ kind }) => (kind === 'degrees' ? 'temperature' : kind)
 const roleOf = ({ topic, isAside }) => `${topic}/${isAside}`
-
-function groupBy(items, keyOf) {
-  const groups = new Map()
-  for (const item of items) {
-    const key = keyOf(item)
-    if (!groups.has(key)) groups.set(key, [])
-    groups.get(key).push(item)
-  }
-  return groups
-}
 
 const isOpposite = (left, right) => left.manner && right.manner && left.manner !== right.manner
 

@@ -11,3 +11,14 @@ export const fold = text =>
 
 /** Orders texts by their code units: the same on every device, whatever its language. */
 export const ascending = (a, b) => (a < b ? -1 : a > b ? 1 : 0)
+
+/** `Map.groupBy`, which Hermes lacks. */
+export function groupBy(items, keyOf) {
+  const groups = new Map()
+  for (const item of items) {
+    const key = keyOf(item)
+    if (!groups.has(key)) groups.set(key, [])
+    groups.get(key).push(item)
+  }
+  return groups
+}

@@ -15,17 +15,7 @@ import {
   tastingsOf,
 } from '../history/index.js'
 import { formatQuantity } from '../quantity/index.js'
-import { countOf } from '../text/index.js'
-
-export function groupBy(items, keyOf) {
-  const groups = new Map()
-  for (const item of items) {
-    const key = keyOf(item)
-    if (!groups.has(key)) groups.set(key, [])
-    groups.get(key).push(item)
-  }
-  return groups
-}
+import { countOf, groupBy } from '../text/index.js'
 
 export const cookedRevisionsOf = document =>
   document.revisions.filter(({ id }) => cooksMadeFrom(document, id).sessions.length)

@@ -3,9 +3,9 @@ import { cookingKey } from '../content/index.js'
 import { batchOf, digestOf } from '../describe/index.js'
 import { revisionOf } from '../history/index.js'
 import { measureChange } from '../measures/index.js'
-import { countOf, fold, isolate } from '../text/index.js'
+import { countOf, fold, groupBy, isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
-import { groupBy, scoreText } from './columns.js'
+import { scoreText } from './columns.js'
 import { rowsOf } from './rows.js'
 
 const overlap = (a, b) => Boolean(a && b) && (fold(a).includes(fold(b)) || fold(b).includes(fold(a)))

@@ -2,9 +2,8 @@ import { headingOf, LISTS, yieldText } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
 import { sameMeasure } from '../measures/index.js'
 import { baseTotal, formatAmount } from '../quantity/index.js'
-import { fold } from '../text/index.js'
+import { fold, groupBy } from '../text/index.js'
 import { baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
-import { groupBy } from './columns.js'
 
 // A row is `{ id, kind, name, detail, variable?, cells }`, with a cell for each revision. A cell is null where the try
 // has no such thing. Two cells are the same exactly when their `key`s are, and a null key says nothing.
