@@ -1,6 +1,6 @@
-import { convertQuantity, endsOf, isScoopShare, PERCENT } from '../quantity/index.js'
+import { formatQuantity, convertQuantity, endsOf, isScoopShare, PERCENT } from '../quantity/index.js'
 import { fold, fromTo, isolate } from '../text/index.js'
-import { amountText, quantityText } from './labels.js'
+import { amountText } from './labels.js'
 
 // Converting between units leaves noise in a float's last digits.
 const NOISE = 1e-9
@@ -43,14 +43,14 @@ export const hasAmountChange = row => row.fields.includes('quantity') || row.fie
 export function amountChange({ left, right, fields }, { decimalMark = '.', region } = {}) {
   // Each share of cups or spoons steps to the measure that fits it.
   const isScooped = isScoopShare(left) || isScoopShare(right)
-  const spell = isScooped ? amountText : quantityText
+  const spell = isScooped ? amountText : formatQuantity
   const exact = fields.includes('quantity') && spell(left).replace('≈ ', '') === spell(right).replace('≈ ', '')
   const format = { decimalMark, exact }
   const sharesUnit = !isScooped && !fields.includes('unit') && left.quantity != null && right.quantity != null
   // "1→50 g" would read as 1 g.
   const lacksUnit = !sharesUnit && left.quantity != null && !left.unit && right.unit && right.quantity != null
   const aside = left.per && !right.per ? ` per ${left.per}` : lacksUnit ? ' (no unit)' : ''
-  const from = ((sharesUnit ? quantityText : amountText)(left, format) || 'no amount') + aside
+  const from = ((sharesUnit ? formatQuantity : amountText)(left, format) || 'no amount') + aside
   const to = amountText(right, format) || 'no amount'
   return {
     from,

@@ -1,11 +1,7 @@
 import { formatAmount, formatQuantity, isScoopShare, PERCENT, showShare } from '../quantity/index.js'
 
-// Percentages read in decimals, as grams do.
-export const quantityText = (amount, options) =>
-  formatQuantity(amount.unit === PERCENT ? { ...amount, unit: 'g' } : amount, options)
-
 export function amountText(amount, options = {}) {
-  if (amount.unit === PERCENT) return `${quantityText(amount, options)}%`
+  if (amount.unit === PERCENT) return `${formatQuantity(amount, options)}%`
   if (!isScoopShare(amount)) return formatAmount(amount, options)
   const { text, written } = showShare(amount, { decimalMark: options.decimalMark })
   return (options.exact && written) || text

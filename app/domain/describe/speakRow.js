@@ -1,8 +1,8 @@
 import { SECTION_NAMES } from '../compare/index.js'
-import { isScoopShare, PERCENT, unitInfo } from '../quantity/index.js'
+import { formatQuantity, isScoopShare, PERCENT, unitInfo } from '../quantity/index.js'
 import { amountChange, hasAmountChange, shareOfText } from './amountChange.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
-import { amountText, formatServings, latestOf, quantityText } from './labels.js'
+import { amountText, formatServings, latestOf } from './labels.js'
 
 const MARK_NAMES = {
   '.': 'full stop',
@@ -31,7 +31,7 @@ function speakEdits(words) {
   return phrases.join(', ')
 }
 
-const speakQuantity = (amount, format) => quantityText(amount, format).replace('–', ' to ')
+const speakQuantity = (amount, format) => formatQuantity(amount, format).replace('–', ' to ')
 
 function speakAmount(amount, format, baseName) {
   const info = unitInfo(amount.unit)

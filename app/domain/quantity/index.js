@@ -8,7 +8,6 @@ export {
   haveLikeBases,
   matchShares,
   OTHER_BATCH,
-  PERCENT,
   percentOfBase,
   perServing,
   shareLeeway,
@@ -18,4 +17,4 @@ export {
 export { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'
 export { isFlour } from './staples.js'
 export { isScoopShare, showAmount, showShare } from './showAmount.js'
-export { convertQuantity, isUnitWord, REFERENCE_UNITS, unitInfo } from './units.js'
+export { convertQuantity, isUnitWord, PERCENT, REFERENCE_UNITS, unitInfo } from './units.js'

@@ -2,9 +2,7 @@ import { endsOf, mapAmount, meantBy } from './amount.js'
 import { baseTotal, sizeIn } from './base.js'
 import { hasAmountInName } from './batch.js'
 import { errorOf, fractionNear, tidy, toFigures, toStep } from './numbers.js'
-import { convertQuantity, REFERENCE_UNITS, showsFractions, unitInfo } from './units.js'
-
-export const PERCENT = '%'
+import { convertQuantity, PERCENT, REFERENCE_UNITS, showsFractions, unitInfo } from './units.js'
 
 // Enough figures to show any change that a cook could make, and few enough to drop the noise of division.
 const settle = value => toFigures(value, 9)
@@ -71,7 +69,7 @@ export const haveLikeBases = ({ base: left }, { base: right }) =>
 
 /** A share as it is read: a kitchen fraction if it is one, else three figures or tenths. */
 function roundShare(share) {
-  const keepsFractions = share.unit !== PERCENT && showsFractions(share.unit)
+  const keepsFractions = showsFractions(share.unit)
   const round = value =>
     (keepsFractions && fractionNear(value)?.value) || (value >= 10 ? toStep(value, 0.1) : toFigures(value, 3))
   return mapAmount(share, round)

@@ -135,4 +135,7 @@ export function convertQuantity(quantity, fromUnit, toUnit, region) {
 /** "cup" or "cups", to go with the quantity. */
 export const unitFor = (quantity, unitText) => FORMS.get(unitText)?.[quantity > 1 ? 1 : 0] ?? unitText
 
-export const showsFractions = (unitText = '') => unitInfo(unitText)?.system !== 'metric'
+export const PERCENT = '%'
+
+/** Metric amounts and percentages read in decimals. */
+export const showsFractions = (unitText = '') => unitText !== PERCENT && unitInfo(unitText)?.system !== 'metric'
