@@ -1,12 +1,14 @@
 import { compareStructural, observable, reaction, runInAction } from 'mobx'
 
-import { bookOptionsOf, chosenRevision, layOutBook, someTitles } from '../domain/print'
+import { bookOptionsOf, bookRows, chosenRevision, layOutBook, someTitles } from '../domain/print'
 
 // In milliseconds: how long work may hold up a tap, and how often progress shows.
 const SLICE = 30
 const SHOW_EVERY = 150
 // The part of the progress that reading the recipes stands for.
 const READING = 0.5
+// How many recipes are shown before the others have been read.
+const OPENING = 3
 
 /** Returns a function to await between pieces of work. It lets the screen draw, and now and then calls `report`. */
 function pacer() {
@@ -23,7 +25,7 @@ function pacer() {
   }
 }
 
-/** One book on the Print Layout screen. `pages` holds its title page at once, and the rest as they are made. */
+/** One book on the Print Layout screen. `pages` holds its title page at once, then its opening, then the rest as it is made. */
 export class BookPrint {
   // Whatever runs for another `job` or `reading` has been overtaken, and stops.
   job = null
@@ -67,19 +69,19 @@ export class BookPrint {
   }
 
   /** The entries with their documents, and sentences on those that can't print as they were chosen. */
-  async read(reading) {
+  async read(entries, isWanted, onSome) {
     const pace = pacer()
     const [found, gone, changed] = [[], [], []]
-    for (const [at, entry] of reading.entries.entries()) {
+    for (const [at, entry] of entries.entries()) {
       const document = await this.recipes.load(entry.recipeId)
-      if (this.reading !== reading) break
+      if (!isWanted()) break
       if (!document) gone.push(entry.title)
       else if (chosenRevision({ ...entry, document })) found.push({ ...entry, document })
       else {
         found.push({ document })
         changed.push(document.title)
       }
-      await pace(() => this.show({ ...this.pages.get(), progress: (READING * at) / reading.entries.length }))
+      await pace(() => onSome?.(at / entries.length))
     }
     const remarks = [
       gone.length && `Left out, since no longer in the Library: ${someTitles(gone)}.`,
@@ -88,20 +90,47 @@ export class BookPrint {
     return { found, remarks: remarks.filter(Boolean) }
   }
 
+  /** Resolves to the print that `steps` end with, or to null once `job` is overtaken. `onSome` hears of those between. */
+  async run(steps, job, onSome) {
+    const pace = pacer()
+    while (this.job === job) {
+      const { value: print, done } = steps.next()
+      if (done) return print
+      await pace(() => onSome?.(print))
+    }
+    return null
+  }
+
+  /** The contents and the first recipes, so that a thick book has pages to look at while the rest is read. */
+  async showOpening(job) {
+    const book = this.kept.get()
+    const rows = book ? bookRows(book, this.library.summaries).filter(row => !row.isGone) : []
+    if (rows.length <= OPENING) return
+    const first = rows.slice(0, OPENING).map(row => row.entry)
+    const { found } = await this.read(first, () => this.job === job)
+    const unread = rows.slice(OPENING).map(row => ({ unread: row }))
+    const opening = await this.run(layOutBook([...found, ...unread], ...this.settings), job)
+    if (opening) this.show(opening)
+  }
+
   async layOut() {
     const job = (this.job = {})
     const { reading } = this
     const from = reading.isDone ? 0 : READING
     // The pages in sight are out of date, so they can't be sent.
     this.show({ ...this.pages.get(), progress: 0 })
-    const { found, remarks } = await (reading.result ??= this.read(reading))
+    if (!reading.isDone) await this.showOpening(job)
+    if (this.job !== job) return
+    reading.result ??= this.read(
+      reading.entries,
+      () => this.reading === reading,
+      share => this.show({ ...this.pages.get(), progress: READING * share }),
+    )
+    const { found, remarks } = await reading.result
     reading.isDone = true
-    const steps = layOutBook(found, ...this.settings)
-    const pace = pacer()
-    while (this.job === job) {
-      const { value: print, done } = steps.next()
-      if (done) return this.show({ ...print, adjustments: [...remarks, ...print.adjustments] })
-      await pace(() => this.show({ ...print, progress: from + (1 - from) * print.progress }))
-    }
+    const print = await this.run(layOutBook(found, ...this.settings), job, some =>
+      this.show({ ...some, progress: from + (1 - from) * some.progress }),
+    )
+    if (print) this.show({ ...print, adjustments: [...remarks, ...print.adjustments] })
   }
 }

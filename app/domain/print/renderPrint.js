@@ -1,39 +1,11 @@
 import { countOf } from '../text/index.js'
 import { describeRecipe } from './content/describeRecipe.js'
 import { drawPrint } from './html/drawPrint.js'
-import { layOutAtSize, layOutRecipe } from './layout/layOutRecipe.js'
+import { fitAdvice } from './layout/fitAdvice.js'
+import { layOutRecipe } from './layout/layOutRecipe.js'
 import { printOf } from './layout/openFlow.js'
 import { addRunningText, isHeaded } from './layout/runningBlocks.js'
 import { layoutOf, PRINT_RANGES } from './presets/layoutSchema.js'
-import { PAPERS } from './presets/papers.js'
-
-const SMALLEST = PRINT_RANGES.fontPt.min
-const MOST_SUGGESTIONS = 2
-
-const hiding = name => layout => ({ show: { ...layout.show, [name]: false } })
-const REMEDIES = [
-  ['no lines for notes', hiding('writingLines')],
-  ['no tasting notes', hiding('cookNotes')],
-  ['no description', hiding('description')],
-  ['the narrowest margins', () => ({ marginMm: PRINT_RANGES.marginMm.min })],
-  ['the tightest line spacing', () => ({ lineSpacing: PRINT_RANGES.lineSpacing.min })],
-  ['the ingredients on top in 3 columns', () => ({ ingredientPlacement: 'top', ingredientColumns: 3 })],
-  ['the ingredients at the side', () => ({ ingredientPlacement: 'side' })],
-  ['no ingredient notes', hiding('notes')],
-]
-const LARGER_PAPERS = ['A5', 'A4', 'Legal'].map(paper => [`${PAPERS[paper].name} paper`, () => ({ paper })])
-
-/** Names only changes that have been tried and do bring it to one page. */
-function suggestion(layout, describe) {
-  const fits = ([, change]) => {
-    const changed = { ...layout, ...change(layout) }
-    return layOutAtSize(describe(changed), changed, { size: SMALLEST, pageLimit: 1 })
-  }
-  const found = [...REMEDIES.filter(fits).slice(0, MOST_SUGGESTIONS), LARGER_PAPERS.find(fits)].filter(Boolean)
-  return found.length
-    ? `It would fit with ${found.map(([words]) => words).join(', or ')}.`
-    : 'No one setting would make it fit: try a larger paper with narrower margins.'
-}
 
 /** The side's width as it came out, and the narrowest and widest that it could be, in percent of the text's. */
 function sideWidthOf({ placement, width, least, most }, textWidth) {
@@ -81,7 +53,7 @@ export function layOutPrint(document, revisionId, preset, options) {
         `${countOf(unscaledCount, 'ingredient isn’t', 'ingredients aren’t')} scaled, since the amount is in the name. ${unscaledCount > 1 ? 'Each' : 'It'} is marked on the page.`,
       layout.fitToOnePage &&
         pageCount > 1 &&
-        `This doesn’t fit one page even at ${SMALLEST} pt, so it takes ${pageCount} at ${fontPt} pt. ${suggestion(layout, describe)}`,
+        `This doesn’t fit one page even at ${PRINT_RANGES.fontPt.min} pt, so it takes ${pageCount} at ${fontPt} pt. ${fitAdvice(layout, describe)}`,
       pageCount === 1 && fontPt < layout.fontPt && `Set in ${fontPt} pt to fit one page.`,
       ...columnAdjustments(layout, content, plan, sideWidth),
     ].filter(Boolean),

@@ -250,6 +250,12 @@ describe('scaling', () => {
   })
 })
 
+test.each(['180 °C', '120 g', '1½ tsp', '2 EL'])('no line ends inside “%s”', amount => {
+  const steps = Array.from({ length: 60 }, (_, count) => step(`${'i '.repeat(count + 30)}${amount}, then rest.`))
+  const lines = blocksOf(render(recipe({ steps })), 'step').flatMap(block => block.marks)
+  expect(lines.filter(mark => mark.runs?.some(run => run.text.includes(amount)))).toHaveLength(60)
+})
+
 describe('the baker’s sheet', () => {
   const sheet = builtInPresets('A4').find(preset => preset.name === 'Baker’s sheet')
   const dough = (...more) =>
@@ -277,6 +283,21 @@ describe('the baker’s sheet', () => {
       'Percentages are of bread flour + rye flour.',
       'The total leaves out what isn’t weighed: eggs, seeds: 30g.',
     ])
+  })
+
+  test('writes every percentage in decimals', () => {
+    const print = render(dough(ingredient(12.5, 'g', 'salt')), sheet)
+    expect(textsOf(print, 'ingredient').at(-1)).toMatch(/^salt 2\.5% /)
+    expect(textsOf(print, 'total')[0]).toMatch(/^Total weight 174\.5% /)
+  })
+
+  test('wraps its heads on narrow paper, rather than part an amount from its unit', () => {
+    const pancakes = recipe({
+      servings: 1,
+      ingredients: [ingredient(200, 'g', 'flour'), ingredient(200, 'ml', 'milk')],
+    })
+    const print = render(pancakes, { ...sheet, paper: 'A5' }, { scale: 1.5 })
+    expect(blocksOf(print, 'ingredient')[1].marks.filter(mark => mark.runs)).toHaveLength(4)
   })
 
   test('says why there are no percentages where the flours don’t add up', () => {

@@ -33,26 +33,27 @@ export function byTag(items, tagsOf) {
 }
 
 const LEADING_SIGNS = /^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u
+const OTHER = 'Other'
 const ALPHABETIC = /^[\p{Lu}\p{Ll}]/u
 
-/** Items with a `name` in alphabetical order, as `[{ letter, items }]`. Scripts with no capitals go under “Other”. */
+/** Items with a `name` in alphabetical order, as `[{ letter, items }]`. Scripts with no capitals come last, under “Other”. */
 export function byLetter(items, locale) {
   const { compare } = new Intl.Collator(locale, { numeric: true, sensitivity: 'base' })
   const letters = new Map()
   // Ä goes under A in German, and is a letter of its own in Swedish.
   const letterFor = initial => {
-    if (!ALPHABETIC.test(initial)) return /\d/.test(initial) ? '0–9' : 'Other'
+    if (!ALPHABETIC.test(initial)) return /\p{N}/u.test(initial) ? '0–9' : OTHER
     const [plain] = fold(initial)
     return (compare(initial + 'a', plain + 'zzz') < 0 ? plain : initial).toUpperCase()
   }
-  const groups = []
+  const groups = new Map()
   const keyed = items.map(item => ({ item, key: item.name.normalize().replace(LEADING_SIGNS, '') }))
   for (const { item, key } of keyed.sort((a, b) => compare(a.key, b.key))) {
     const [initial = ''] = key
     if (!letters.has(initial)) letters.set(initial, letterFor(initial))
     const letter = letters.get(initial)
-    if (groups.at(-1)?.letter !== letter) groups.push({ letter, items: [] })
-    groups.at(-1).items.push(item)
+    if (!groups.has(letter)) groups.set(letter, { letter, items: [] })
+    groups.get(letter).items.push(item)
   }
-  return groups
+  return [...groups.values()].sort((a, b) => (a.letter === OTHER) - (b.letter === OTHER))
 }

@@ -3,6 +3,7 @@ import { countOf } from '../../text/index.js'
 import { describeRecipe } from '../content/describeRecipe.js'
 import { voicesOf } from '../content/voices.js'
 import { drawPrint } from '../html/drawPrint.js'
+import { fitAdvice } from '../layout/fitAdvice.js'
 import { layOutRecipe } from '../layout/layOutRecipe.js'
 import { openFlow } from '../layout/openFlow.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
@@ -26,13 +27,20 @@ export function someTitles(titles) {
   return [named.join(', '), last].filter(Boolean).join(' and ')
 }
 
-function adjustmentsOf(recipes, layout, fillerCount) {
+const describerOf =
+  ({ document, revision }, options) =>
+  layout =>
+    describeRecipe(document, revision.id, layout, { ...options, scale: 1 })
+
+function adjustmentsOf(recipes, layout, fillerCount, adviceOn) {
+  const isLong = ({ pageCount }) => pageCount > 1
+  const firstLong = layout.fitToOnePage && recipes.find(isLong)
   const about = (isAffected, words) => {
     const titles = recipes.filter(isAffected).map(recipe => recipe.name)
     return titles.length > 0 && `${words} ${someTitles(titles)}.`
   }
   return [
-    layout.fitToOnePage && about(({ pageCount }) => pageCount > 1, 'One page is too small, even at 8 pt, for'),
+    firstLong && `${about(isLong, 'One page is too small, even at 8 pt, for')} ${adviceOn(firstLong)}`,
     about(recipe => recipe.hasUnscaled, 'Amounts written in a name aren’t scaled, and are marked, in'),
     about(recipe => recipe.lostSide, 'There is no room for ingredients at the side in'),
     about(recipe => recipe.lostColumns, `There is no room for ${layout.ingredientColumns} columns in`),
@@ -43,7 +51,8 @@ function adjustmentsOf(recipes, layout, fillerCount) {
 
 function listRecipes(entries, voices) {
   const recipes = entries.map(entry => {
-    const { document } = entry
+    const { document, unread } = entry
+    if (unread) return { name: unread.title, key: unread, tags: unread.tags }
     const revision = chosenRevision(entry)
     if (!revision) throw new Error(`“${document.title}” has no such revision.`)
     const name = listedName(document, revision)
@@ -60,9 +69,11 @@ function listRecipes(entries, voices) {
 
 /** Lays a recipe out on pages of its own, and notes on it what the book will have to say. */
 function pagesOfRecipe(recipe, layout, setup, options) {
-  const content = describeRecipe(recipe.document, recipe.revision.id, layout, options)
+  const content = describerOf(recipe, options)(layout)
   const { flow, plan, pageCount } = layOutRecipe(content, layout, { ...setup, hasHeader: true })
-  for (let page = 1; page < pageCount; page++) addHeader(flow, page, recipe.name, '')
+  // Cards come apart, so each says which of its recipe's it is.
+  const placeOf = page => (layout.paper === 'Card4x6' ? `${page + 1} of ${pageCount}` : '')
+  for (let page = 1; page < pageCount; page++) addHeader(flow, page, recipe.name, placeOf(page))
   const hasColumns = content.groups.length > 0 && !content.batches
   Object.assign(recipe, {
     pageCount,
@@ -76,7 +87,8 @@ function pagesOfRecipe(recipe, layout, setup, options) {
 
 /**
  * Lays a book out a part at a time. It yields the pages so far, as a print with a `progress` from 0 to 1, and returns the
- * finished print. `entries` isn't read until the title page has been yielded.
+ * finished print. `entries` isn't read until the title page has been yielded. An entry that is only `{ unread: { title, tags } }`
+ * takes its place in the contents, and the book stops short of it, unfinished.
  */
 export function* layOutBook(entries, preset, options = {}) {
   const book = bookOptionsOf(options)
@@ -127,7 +139,8 @@ export function* layOutBook(entries, preset, options = {}) {
     chapter.page = pages.length + 1
     if (chapter.title) addList(flow => pourChapterOpening(flow, chapter), '')
     for (const recipe of chapter.items) {
-      const own = pagesOfRecipe(recipe, layout, setup, { ...options, scale: 1 })
+      if (!recipe.document) return soFar({ progress: 0 })
+      const own = pagesOfRecipe(recipe, layout, setup, options)
       if (facingPages && own.length === 2 && liesOnRight(pages.length + 1)) {
         binder.add(pagesOf(ruleForWriting), chapter.title ?? '')
         fillerCount++
@@ -153,7 +166,9 @@ export function* layOutBook(entries, preset, options = {}) {
       page,
       pageCount,
     })),
-    adjustments: adjustmentsOf(recipes, layout, fillerCount),
+    adjustments: adjustmentsOf(recipes, layout, fillerCount, recipe =>
+      fitAdvice(layout, describerOf(recipe, options), { name: someTitles([recipe.name]), setup }),
+    ),
   })
 }
 

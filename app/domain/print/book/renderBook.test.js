@@ -64,6 +64,16 @@ test('the index follows the language’s alphabet, and looks past quotes', () =>
   expect(index('sv').slice(3, 5)).toEqual(['Z,Zimt', 'Ä,Äpple'])
 })
 
+test.each(['en', 'cs', 'da', 'ja', 'zh'])('the index has each heading once in %s, and “Other” last', locale => {
+  const names = ['🍕', '½ cake', '3 eggs', 'Aal', 'Apple', 'Chléb', 'Cake', 'Ham', 'だし', '豆腐', '김치', 'Икра']
+  const groups = byLetter(
+    names.map(name => ({ name })),
+    locale,
+  )
+  expect(groups.map(group => group.letter)).toEqual(['0–9', 'A', 'C', 'H', 'И', 'Other'])
+  expect(groups.map(group => group.items.length)).toEqual([2, 2, 2, 1, 1, 4])
+})
+
 test('only a two-page recipe that would start on the right is moved, by a page ruled for notes', () => {
   const documents = [titled('Long', [], 40), titled('Short'), titled('Longer', [], 40), titled('Last', [], 40)]
   const book = renderBook(entriesOf(documents), everyday, { facingPages: true })
@@ -89,8 +99,14 @@ test('cards hold one recipe each, with no binding or filler', () => {
   const documents = [weeknightSoup(), revisedLoaf(), titled('Long', [], 40)]
   const deck = renderBook(entriesOf(documents), card, { ...BARE, facingPages: true, bindingMm: 10 })
   expect(pagesOfTitles(deck)).toEqual(['Leek Soup 1', 'Country Loaf 2', 'Long 3'])
-  expect(new Set(textsOf(deck, 'header'))).toEqual(new Set(['Long']))
-  expect(deck.adjustments).toEqual(['One page is too small, even at 8 pt, for “Long”.'])
+  expect(textsOf(deck, 'header')).toEqual(['Long 2 of 3', 'Long 3 of 3'])
+})
+
+test('a recipe that is too long for its card is named, with a change that does make it fit', () => {
+  const entries = entriesOf([weeknightSoup(), titled('Long', [], 22)])
+  const [remark] = renderBook(entries, card, BARE).adjustments
+  expect(remark).toMatch(/^One page is too small, even at 8 pt, for “Long”\. “Long” would fit with .*A5 paper\.$/)
+  expect(renderBook(entries, { ...card, paper: 'A5' }, BARE).pageCount).toBe(2)
 })
 
 test('tasting notes print only when the book says so, whatever the preset', () => {

@@ -14,16 +14,24 @@ const EASY_CELL = 5.5
 function planTable({ groups, batches }, style) {
   const { size, textWidth } = style
   const rows = groups.flatMap(group => group.rows)
-  const table = [batches.heads, ...rows.map(row => row.cells), batches.total?.cells ?? []]
-  const measure = widthOf =>
+  const figures = [...rows.map(row => row.cells), batches.total?.cells ?? []]
+  const measure = (table, widthOf) =>
     batches.heads.map((_, at) => Math.max(...table.map(cells => (cells[at] ? widthOf(cells[at]) : 0))))
   const spanOf = ems => ems.reduce((sum, em) => sum + em + CELL_GAP, 0) * size
-  const words = measure(cell => widestWord(cell, textWidth / size))
-  const whole = measure(cell => Math.max(0, ...wrapParagraph(cell, Infinity).map(line => line.width)))
+  const unbroken = cell => Math.max(0, ...wrapParagraph(cell, Infinity).map(line => line.width))
+  const words = measure([batches.heads, ...figures], cell => widestWord(cell, textWidth / size))
+  const whole = measure([batches.heads, ...figures], unbroken)
+  const wholeFigures = measure(figures, unbroken).map((em, at) => Math.max(em, words[at]))
   const names = rows.reduce((ems, row) => widestWord(row.name, textWidth / size, ems), NARROWEST_NAMES)
   const room = textWidth - gutterOf(style)
 
-  const choices = [whole.map(em => Math.max(em, EASY_CELL)), whole, whole.map((em, at) => Math.max(words[at], em / 2))]
+  // The heads wrap before an amount is parted from its unit.
+  const choices = [
+    whole.map(em => Math.max(em, EASY_CELL)),
+    whole,
+    wholeFigures,
+    whole.map((em, at) => Math.max(words[at], em / 2)),
+  ]
   const beside = choices.find(ems => spanOf(ems) <= room - names * size)
   const ems = beside ?? [...choices.slice(1), words].find(choice => spanOf(choice) <= room)
   if (!ems) return { namesWidth: textWidth, columns: null }

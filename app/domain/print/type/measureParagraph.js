@@ -49,5 +49,6 @@ export function measureParagraph(writtenRuns) {
       }
     }
   }
-  return { text, runs, edges, width, widestStretch, fonts, hasFallback, rtl: hasFallback && isRightToLeft(text) }
+  const rtl = hasFallback && isRightToLeft(text)
+  return { text, runs, edges, width, widestStretch, fonts, hasFallback, rtl, breaks: null }
 }

@@ -5,20 +5,23 @@ import { glyphsOf } from './glyphsOf.js'
 const CONTINUES_CHARACTER = /^[\p{M}\u0e33\u0eb3\u200d\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u
 // Thai, Lao, Burmese and Khmer leave no space between words, and take no hyphen.
 const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]/
+const NUMBER_BEFORE_UNIT = /[\d¼-¾⅐-⅞] (?=[°%℃]|(?:[mk]?g|[mcd]?l|[cm]m|oz|lbs?|tb?sp|[et]l|min|h)(?!\p{L}))/giu
 // In ems: the most that a hyphen takes in any face, with the letter before it leaning over.
 const HYPHEN_ROOM = 0.5
 const EPSILON = 1e-6
 
-const knownBreaks = new WeakMap()
-
+/** Where a line may end, which is not between a number and a short unit. Found once, when first needed. */
 function breaksOf(paragraph) {
-  if (!knownBreaks.has(paragraph)) {
-    const breaker = new LineBreaker(paragraph.text)
-    const breaks = []
-    for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) breaks.push(next)
-    knownBreaks.set(paragraph, breaks)
+  if (!paragraph.breaks) {
+    const { text } = paragraph
+    const breaker = new LineBreaker(text)
+    const units = new Set(Array.from(text.matchAll(NUMBER_BEFORE_UNIT), ({ index }) => index + 2))
+    paragraph.breaks = []
+    for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
+      if (!units.has(next.position)) paragraph.breaks.push(next)
+    }
   }
-  return knownBreaks.get(paragraph)
+  return paragraph.breaks
 }
 
 const isSpace = character => character === ' ' || character === '\n'
