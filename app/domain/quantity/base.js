@@ -1,6 +1,6 @@
 import { meantBy, middleOf } from './amount.js'
 import { hasAmountInName } from './batch.js'
-import { isFlour, isMeat, isStock, isWater, useOfFlour } from './staples.js'
+import { isFlour, isMeat, isSeasoning, isStock, isWater, useOfFlour } from './staples.js'
 import { convertQuantity, REFERENCE_UNITS, unitInfo } from './units.js'
 
 // Cups whose size differs by kitchen.
@@ -42,13 +42,14 @@ const PIECES = /^(?:|whole|large|medium|small|pcs?|pieces?|stk\.?|stück|[只个
 
 /**
  * The counted ingredient that may be the main one, as `{ row, grams }`. Its weight is unknown, so `grams` is what a
- * measured one needs to outweigh it: much against meat or fish, and little against whatever is listed first.
+ * measured one needs to outweigh it: much against meat or fish, and little against a food that is listed first.
  */
 function countedMainOf(measured) {
   const isCounted = row => PIECES.test(row.unit)
   const meat = measured.find(row => isCounted(row) && isMeat(row))
   if (meat) return { row: meat, grams: 750 }
-  return isCounted(measured[0]) ? { row: measured[0], grams: 100 } : { grams: 0 }
+  const [first] = measured
+  return isCounted(first) && !isSeasoning(first) ? { row: first, grams: 100 } : { grams: 0 }
 }
 
 function findBase(written) {
@@ -65,7 +66,7 @@ function findBase(written) {
   const largest = largestOf(foods.length ? foods : measured)
   const heaviest = largestOf(foods.filter(row => unitInfo(row.unit)?.kind === 'mass'))
   const main = heaviest && roughGrams(heaviest) >= roughGrams(largest) * LEAST_SHARE ? heaviest : largest
-  return [counted.row && (!foods.length || counted.grams > roughGrams(main)) ? counted.row : main]
+  return [counted.grams > roughGrams(main) ? counted.row : main]
 }
 
 const bases = new WeakMap()

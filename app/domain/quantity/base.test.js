@@ -82,6 +82,7 @@ describe('the default base', () => {
     ['Hähnchenschenkel', row(200, 'g', 'Sahne'), row(4, 'Stück', 'Hähnchenschenkel')],
     ['cauliflower', row(1, '', 'cauliflower'), row(3, 'tbsp', 'oil'), row(50, 'g', 'parmesan')],
     ['rice', row(1, '', 'onion'), row(200, 'g', 'rice'), row(1, '', 'chicken stock cube')],
+    ['oil', row(3, '', 'garlic cloves'), row(4, 'tbsp', 'oil')],
     ['flour', row(2, '', 'eggs'), row(100, 'g', 'flour')],
     ['eggs', row(3, '', 'eggs'), row(1, 'pinch', 'salt')],
   ])('is the %s: %#', (name, ...rows) => expect(defaultBaseIds(of(...rows))).toEqual([name]))

@@ -118,6 +118,9 @@ const MEAT = new RegExp(
     pollo ente gans`)}|hahnchen|huhn|forellen?|[鸡雞鸭鴨鱼魚])(?: ?(?:${anyOf(`breast thigh leg drumstick wing fillet chop shank shoulder brust schenkel keule 腿 翅`)})[sn]?)?$`,
 )
 
+const SEASONING =
+  /garlic|onion|shallot|lemon|lime|chill?i|cloves?\b|leaf|leaves|knoblauch|zwiebel|zitrone|[蒜葱姜]|にんにく/
+
 const namesMeat = remembering(name => MEAT.test(headOf(name)))
 const namesWater = remembering(name => WATER.test(headOf(name)) && !NOT_WATER.test(headOf(name)))
 const namesStock = remembering(name => STOCK.test(headOf(name)))
@@ -127,3 +130,5 @@ export const isWater = ({ name }) => namesWater(name)
 export const isStock = ({ name }) => namesStock(name)
 
 export const isMeat = ({ name }) => namesMeat(name)
+
+export const isSeasoning = ({ name }) => SEASONING.test(plain(name))
