@@ -53,6 +53,19 @@ test('Acceptance check 10: Merge adds the file’s extra revision and makes it c
   await expect(page.getByRole('radio', { name: /^r3, current/ })).toBeChecked()
 })
 
+test('a copy goes by its own title in Cook Mode and in print', async ({ page }) => {
+  const document = bread()
+  await openApp(page, { recipes: [document] })
+  await importFile(page, { name: 'bread.json', text: JSON.stringify(document) })
+  await button(page, 'Import as copy').click()
+  await button(page, 'Print/PDF').click()
+  await expect(page.frameLocator('iframe[title="Page preview"]').locator('main')).toContainText('Bread (copy)')
+  await button(page, 'Back').click()
+  await button(page, 'Cook').click()
+  await page.getByRole('progressbar', { name: 'Progress' }).waitFor()
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Bread (copy)')
+})
+
 test('a refused file gets the cause and changes nothing', async ({ page }) => {
   const local = bread()
   await openApp(page, { recipes: [local] })
