@@ -67,12 +67,21 @@ function listRecipes(entries, voices) {
   })
 }
 
+const isOnCards = layout => layout.paper === 'Card4x6'
+
+const setupOf = (book, layout) => ({
+  savesPages: book.savesPages,
+  hasHeader: false,
+  hasFooter: !isOnCards(layout) || book.contents || book.index || layout.show.headerFooter,
+  binding: isOnCards(layout) ? 0 : book.bindingMm * POINTS_PER_MM,
+})
+
 /** Lays a recipe out on pages of its own, and notes on it what the book will have to say. */
 function pagesOfRecipe(recipe, layout, setup, options) {
   const content = describerOf(recipe, options)(layout)
   const { flow, plan, pageCount } = layOutRecipe(content, layout, { ...setup, hasHeader: true })
   // Cards come apart, so each says which of its recipe's it is.
-  const placeOf = page => (layout.paper === 'Card4x6' ? `${page + 1} of ${pageCount}` : '')
+  const placeOf = page => (isOnCards(layout) ? `${page + 1} of ${pageCount}` : '')
   for (let page = 1; page < pageCount; page++) addHeader(flow, page, recipe.name, placeOf(page))
   const hasColumns = content.groups.length > 0 && !content.batches
   Object.assign(recipe, {
@@ -94,16 +103,11 @@ export function* layOutBook(entries, preset, options = {}) {
   const book = bookOptionsOf(options)
   const title = book.title.trim() || 'Recipes'
   const settings = layoutOf(preset)
-  const isCards = settings.paper === 'Card4x6'
+  const isCards = isOnCards(settings)
   const show = { ...settings.show, cookNotes: book.notes }
   const layout = { ...settings, show, fitToOnePage: isCards || settings.fitToOnePage }
   const facingPages = book.facingPages && !isCards
-  const setup = {
-    savesPages: book.savesPages,
-    hasHeader: false,
-    hasFooter: !isCards || book.contents || book.index || show.headerFooter,
-    binding: isCards ? 0 : book.bindingMm * POINTS_PER_MM,
-  }
+  const setup = setupOf(book, layout)
   const content = { voices: voicesOf(layout.typeface) }
   const binder = createBinder(content, layout, setup, { title, isTwoSided: setup.binding > 0 || facingPages })
   const { pages, soFar } = binder
@@ -167,7 +171,10 @@ export function* layOutBook(entries, preset, options = {}) {
       pageCount,
     })),
     adjustments: adjustmentsOf(recipes, layout, fillerCount, recipe =>
-      fitAdvice(layout, describerOf(recipe, options), { name: someTitles([recipe.name]), setup }),
+      fitAdvice(layout, describerOf(recipe, options), {
+        name: someTitles([recipe.name]),
+        setupFor: changed => setupOf(book, changed),
+      }),
     ),
   })
 }

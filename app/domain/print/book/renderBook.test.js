@@ -105,8 +105,9 @@ test('cards hold one recipe each, with no binding or filler', () => {
 test('a recipe that is too long for its card is named, with a change that does make it fit', () => {
   const entries = entriesOf([weeknightSoup(), titled('Long', [], 22)])
   const [remark] = renderBook(entries, card, BARE).adjustments
-  expect(remark).toMatch(/^One page is too small, even at 8 pt, for “Long”\. “Long” would fit with .*A5 paper\.$/)
-  expect(renderBook(entries, { ...card, paper: 'A5' }, BARE).pageCount).toBe(2)
+  expect(remark).toMatch(/^One page is too small, even at 8 pt, for “Long”\. “Long” would fit with .*A4 paper\.$/)
+  const pagesOn = paper => renderBook(entries, { ...card, paper }, BARE).recipes[1].pageCount
+  expect([pagesOn('A5'), pagesOn('A4')]).toEqual([2, 1])
 })
 
 test('tasting notes print only when the book says so, whatever the preset', () => {

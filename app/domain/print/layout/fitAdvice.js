@@ -19,10 +19,10 @@ const REMEDIES = [
 const LARGER_PAPERS = ['A5', 'A4', 'Legal'].map(paper => [`${PAPERS[paper].name} paper`, () => ({ paper })])
 
 /** How to bring a recipe to one page. It names only changes that have been tried on what `describe(layout)` gives. */
-export function fitAdvice(layout, describe, { name, setup } = {}) {
+export function fitAdvice(layout, describe, { name, setupFor } = {}) {
   const fits = ([, change]) => {
     const changed = { ...layout, ...change(layout) }
-    return layOutAtSize(describe(changed), changed, { ...setup, size: SMALLEST, pageLimit: 1 })
+    return layOutAtSize(describe(changed), changed, { ...setupFor?.(changed), size: SMALLEST, pageLimit: 1 })
   }
   const found = [...REMEDIES.filter(fits).slice(0, MOST_SUGGESTIONS), LARGER_PAPERS.find(fits)].filter(Boolean)
   return found.length
