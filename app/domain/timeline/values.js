@@ -16,7 +16,7 @@ import {
   showAmount,
   showShare,
 } from '../quantity/index.js'
-import { findIn } from './variables.js'
+import { findIn, fullestFormOf } from './variables.js'
 
 const bases = new WeakMap()
 
@@ -86,8 +86,9 @@ const asRow = ({ kind, name, value, valueMax }) =>
 export function valueIn(document, variable, revision, { basis = 'amount', region } = {}) {
   const found = findIn(document, variable, revision)
   if (!found) return null
-  const { row, measure } = found
+  const { row } = found
   if (variable.kind === 'step') return { ...found, key: row.text.normalize() }
+  const measure = found.measure && fullestFormOf(document, variable, found.measure)
   const written = measure ? basis !== 'amount' && asRow(measure) : row
   if (!written) return { ...found, ...sized(measure.kind, [measure.value, measure.valueMax]) }
   if (written.quantity == null) return { ...found, key: `no amount ${row.unit}`, amount: row }

@@ -1,6 +1,6 @@
 import { LISTS } from '../content/index.js'
 import { parentIdsOf } from '../history/index.js'
-import { measuresIn, pairMeasures } from '../measures/index.js'
+import { measuresIn, pairMeasures, sameMeasure } from '../measures/index.js'
 import { kinshipOf, recogniseRows } from '../recognise/index.js'
 import { fold } from '../text/index.js'
 
@@ -108,6 +108,7 @@ function followNumbers(document, step) {
   const texts = new Map()
   const measures = new Map()
   const byName = new Map()
+  const restated = new Map()
   const read = text => remember(measures, text, () => measuresIn(text))
   const labelOf = ({ kind, name }) => name && `${kind} ${name}`
   let lastText = ''
@@ -125,6 +126,7 @@ function followNumbers(document, step) {
         const number = found.get(measure) ?? { id: `${step.id}/${numbers.length}`, kind: 'number', list: 'steps', step }
         if (!found.has(measure)) numbers.push(number)
         if (measure.name) byName.set(labelOf(measure), number)
+        if (measure.forms.length > 1) remember(restated, number, () => new Map()).set(measure.text, measure)
         return [number, measure]
       }),
     )
@@ -137,7 +139,7 @@ function followNumbers(document, step) {
     for (const number of remember(wordings, text, () => reword(before, text)).keys()) number.latest = revision
     texts.set(revision.id, (lastText = text))
   }
-  return { numbers, wordings }
+  return { numbers, wordings, restated }
 }
 
 const followedSteps = new WeakMap()
@@ -151,6 +153,12 @@ export const variablesIn = (document, revision, list) => rowsOf(document, list).
 
 /** Every number that a step ever had. The first call reads all its wordings, so ask only for the steps that matter. */
 export const numbersOf = (document, step) => numbersFor(document, step).numbers
+
+/** What stands for a number's `measure`: once it was written "375°F (190°C)", that is what either half alone means. */
+export function fullestFormOf(document, variable, measure) {
+  const restated = numbersFor(document, variable.step).restated.get(variable)?.values() ?? []
+  return [...restated].find(other => sameMeasure(other, measure)) ?? measure
+}
 
 /** Where a revision has a variable, as `{ row, place }` with a number's `measure`; null where it hasn't. */
 export function findIn(document, variable, revision) {

@@ -126,6 +126,15 @@ describe('a number in a step', () => {
     expect(new Set(keysOf(document, numbers[0])).size).toBe(2)
   })
 
+  test.each([
+    ['450 to 500 Fahrenheit', '450 to 500 Fahrenheit (230 to 260 Celsius)'],
+    ['375°F', '375°F (190°C)', '190°C'],
+  ])('is one value when %s is restated in other units', (...forms) => {
+    const [document, [heat]] = following(...[...forms, '300°F'].map(form => `Bake at ${form}.`))
+    const keys = keysOf(document, heat)
+    expect(keys.map(key => keys.indexOf(key))).toEqual([...forms.map(() => 0), forms.length])
+  })
+
   test('is not guessed at when one bake becomes two', () => {
     const [document, numbers] = following(
       'Bake 40 minutes.',

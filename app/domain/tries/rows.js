@@ -1,6 +1,5 @@
 import { headingOf, LISTS, yieldText } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
-import { sameMeasure } from '../measures/index.js'
 import { baseTotal, formatAmount } from '../quantity/index.js'
 import { fold, groupBy } from '../text/index.js'
 import { baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
@@ -90,18 +89,6 @@ export function withNumbers({ text, numbers }, write) {
 const KIND_NAMES = { degrees: 'temperature', mass: 'weight', 'regional volume': 'volume', length: 'size' }
 const NOT_FOLLOWED = Object.freeze({ key: null })
 
-/** "375°F (190°C)" only restates "375°F", so it takes that one's value. */
-function numberCells(values) {
-  const isRestated = values.some(value => value?.measure.forms.length > 1)
-  const firsts = []
-  return values.map(value => {
-    if (!value || !isRestated || value.amount) return value && { key: value.key, value }
-    const { key, low, high } =
-      firsts.find(({ measure }) => sameMeasure(measure, value.measure)) ?? firsts[firsts.push(value) - 1]
-    return { key, value: { ...value, key, low, high } }
-  })
-}
-
 /** A row for each number that took two values, and one for the step if it came, went or was reworded around them. */
 function rowsOfStep(document, step, revisions, options) {
   const found = revisions.map(revision => findIn(document, step, revision))
@@ -114,7 +101,8 @@ function rowsOfStep(document, step, revisions, options) {
   const numbers = isEdited ? numbersOf(document, step) : []
 
   const numberRows = numbers.flatMap(variable => {
-    const cellsOn = basis => numberCells(valuesOf(document, variable, revisions, { ...options, basis }))
+    const cellsOn = basis =>
+      valuesOf(document, variable, revisions, { ...options, basis }).map(value => value && { key: value.key, value })
     const cells = cellsOn(options.basis)
     const written = (options.basis === 'amount' ? cells : cellsOn('amount')).filter(Boolean)
     if (!varies(written) || !variesOn(cells.filter(Boolean), () => written)) return []

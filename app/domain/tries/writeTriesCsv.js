@@ -21,7 +21,7 @@ function figureOf({ amount, measure, low, high }, lead) {
   }
   const { kind, unitId, forms } = lead.measure
   const isPlain = measure.kind === kind && forms.length === 1 && measure.forms.length === 1
-  return isPlain ? { number: inUnitOf(lead.measure, low), unit: unitId } : null
+  return isPlain ? { number: inUnitOf(lead.measure, measure.value), unit: unitId } : null
 }
 
 /** A row in one unit holds plain numbers, which a spreadsheet can chart, and its name says the unit. */
