@@ -26,4 +26,7 @@ export async function walk(page, document, stop) {
   await stop('cook with a tasting', 'How did it turn out?')
   await page.goto(`${process.env.APP_URL}?/recipe/${document.id}/notes/${file.sessions.at(-1).id}`)
   await stop('someone else’s cook', 'Cooked by Ana')
+  await page.goto(`${process.env.APP_URL}?/recipe/${document.id}/compare`)
+  await press(page, /^Notes on r/)
+  await stop('notes from Compare')
 }
