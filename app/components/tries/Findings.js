@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain/history'
 import { countOf } from '../../domain/text'
-import { findingsOf, findingText, scoreText, widestSpreadOf, wordingChange } from '../../domain/tries'
+import { ABRIDGED, findingsOf, findingText, scoreText, widestSpreadOf, wordingChange } from '../../domain/tries'
 import { excerptOf } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -77,7 +77,7 @@ const Part = ({ title, message }) => (
 )
 
 function itemsOf(document, columns, display) {
-  const { single, several } = findingsOf(document, columns, display)
+  const { single, several, isAbridged } = findingsOf(document, columns, display)
   if (!single.length && !several.length) return []
   const spread = widestSpreadOf(columns)
   const [low, high] = (spread?.range ?? []).map(score => scoreText(score, display.decimalMark))
@@ -87,7 +87,11 @@ function itemsOf(document, columns, display) {
   const none = 'No two rated tries differ in one thing only. Change just one next time, and it will show here.'
   const apart = 'These changed together, so the ratings can’t tell them apart.'
   return [
-    { id: 'single', title: 'One thing changed', message: single.length ? caution : none },
+    {
+      id: 'single',
+      title: 'One thing changed',
+      message: single.length ? `${caution}${isAbridged ? ` ${ABRIDGED}` : ''}` : none,
+    },
     ...single,
     ...(several.length ? [{ id: 'several', title: 'Several things changed', message: apart }] : []),
     ...several,

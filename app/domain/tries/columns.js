@@ -94,15 +94,3 @@ export function ratingText({ sessions, ratings, average }, decimalMark) {
   const cooks = ratings.length < sessions.length ? `${ratings.length} of ${sessions.length} cooks` : ''
   return `${score} ${score === '1' ? 'star' : 'stars'} from ${cooks || countOf(ratings.length, 'cook')}`
 }
-
-/**
- * The earlier try that a draft's `content` repeats, as `{ revision, cooks }`, or null. Leaving the ingredients and
- * steps of its `parent` alone is no repeat.
- */
-export function repeatOf(document, content, parent) {
-  const key = cookingKey(content)
-  if (parent && cookingKey(parent) === key) return null
-  const twins = document.revisions.filter(revision => cookingKey(revision) === key)
-  const revision = twins.findLast(({ id }) => cooksMadeFrom(document, id).sessions.length) ?? twins.at(-1)
-  return revision ? { revision, cooks: cooksOf(document, revision.id) } : null
-}

@@ -2,7 +2,8 @@ import { compareRevisions } from '../compare/index.js'
 import { cookingKey } from '../content/index.js'
 import { batchOf, digestOf } from '../describe/index.js'
 import { revisionOf } from '../history/index.js'
-import { measureChange } from '../measures/index.js'
+import { measureChange, sameMeasure } from '../measures/index.js'
+import { kinshipOf } from '../recognise/index.js'
 import { countOf, fold, groupBy, isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
 import { scoreText } from './columns.js'
@@ -10,17 +11,16 @@ import { rowsOf } from './rows.js'
 
 const overlap = (a, b) => Boolean(a && b) && (fold(a).includes(fold(b)) || fold(b).includes(fold(a)))
 
-/** Whether a number only repeats an earlier row: "add 10 g salt" beside the salt, or the bake beside the preheating. */
-function repeats(row, other) {
-  const isAlike = (cell, at) => {
-    const [value, twin] = [cell?.value, other.cells[at]?.value]
-    if (!value || !twin || value.low !== twin.low || value.high !== twin.high) return false
-    const { kind, topic, name } = value.measure
-    if (!twin.measure) return ['mass', 'volume'].includes(kind) && overlap(name, twin.row.name)
-    return kind === 'temperature' && twin.measure.kind === kind && topic === 'bake' && twin.measure.topic === topic
-  }
-  return row.kind === 'number' && row.cells.every(isAlike)
+/** Whether a number only says what another cell does: "add 10 g salt" beside the salt, or the bake beside the preheating. */
+function echoes(cell, other) {
+  const [value, twin] = [cell?.value, other?.value]
+  if (!value?.measure || !twin || value.low !== twin.low || value.high !== twin.high) return false
+  const { kind, topic, name } = value.measure
+  if (!twin.measure) return ['mass', 'volume'].includes(kind) && overlap(name, twin.row.name)
+  return kind === 'temperature' && twin.measure.kind === kind && topic === 'bake' && twin.measure.topic === topic
 }
+
+const repeats = (row, other) => row.cells.every((cell, at) => echoes(cell, other.cells[at]))
 
 /** The rows that can change how a dish turns out. How many it serves can't. */
 const decidingRows = (document, revisions, options) =>
@@ -37,11 +37,33 @@ function placeOf({ id, kind, variable, cells }) {
 const onlyIngredients = rows => ({ ingredients: rows, steps: [] })
 const ungrouped = ({ group, ...row }) => row
 
-function ingredientPhrase(rows, options) {
-  const sides = [0, 1].map(side => rows.flatMap(({ cells }) => cells[side]?.value.row ?? []))
-  const [left, right] = sides.map(side => onlyIngredients(side.map(row => ({ ...ungrouped(row), id: 'one' }))))
-  const phrase = digestOf(compareRevisions(left, right), options).join(', ')
-  return rows[0].detail ? `${phrase} (${isolate(clip(rows[0].detail))})` : phrase
+/** Whether an ingredient became another kind, or got another note. "Egg" and "eggs" only follow the amount. */
+const isRespecified = (left, right) =>
+  kinshipOf('ingredients', left, right) !== 'same' || fold(left.note ?? '') !== fold(right.note ?? '')
+
+/** A swap is one thing, but less of another flour is two. */
+function ingredientThings(rows, options) {
+  const [left, right] = [0, 1].map(side => rows.map(({ cells }) => cells[side]?.value).find(Boolean))
+  const phraseOf = (...sides) => {
+    const contents = sides.map(row => onlyIngredients(row ? [{ ...ungrouped(row), id: 'one' }] : []))
+    const phrase = digestOf(compareRevisions(...contents), options).join(', ')
+    return { phrase: rows[0].detail ? `${phrase} (${isolate(clip(rows[0].detail))})` : phrase }
+  }
+  const isTwo = rows.length === 1 && left && right && left.key !== right.key && isRespecified(left.row, right.row)
+  if (!isTwo) return [phraseOf(left?.row, right?.row)]
+  const between = { ...left.row, name: right.row.name, note: right.row.note }
+  return [phraseOf(left.row, between), phraseOf(between, right.row)]
+}
+
+/** The numbers of a reworded step that couldn't be followed. One may be all that the rewording is, but more are not. */
+function strayNumbers({ kind, name, cells }) {
+  if (kind !== 'step' || cells.includes(null)) return []
+  const lone = cells.map(({ numbers }, side) =>
+    [...numbers].flatMap(([number, measure]) => (cells[1 - side].numbers.has(number) ? [] : measure)),
+  )
+  const strays = lone.map((own, side) => own.filter(one => !lone[1 - side].some(other => sameMeasure(one, other))))
+  const [before, after] = strays.map(own => isolate(own.map(({ text }) => text).join(' + ')) || 'none')
+  return strays.flat().length > 1 ? { phrase: `numbers in ${name.toLowerCase()}: ${before}→${after}` } : []
 }
 
 const PHRASES = {
@@ -57,10 +79,13 @@ const PHRASES = {
   headings: () => 'headings changed',
 }
 
-function followsBatch({ factor }, { kind, cells }) {
-  if (kind !== 'number') return false
-  const [left, right] = cells.map(({ value }) => value.measure)
-  return ['mass', 'volume', 'pieces'].includes(right.kind) && Math.abs(right.value / left.value / factor - 1) < 0.01
+const isAmount = ({ kind, cells }) =>
+  kind === 'ingredient' || cells.some(cell => ['mass', 'volume', 'pieces'].includes(cell?.value?.measure.kind))
+
+function followsBatch({ factor }, row) {
+  if (!isAmount(row)) return false
+  const [left, right] = row.cells.map(({ value }) => value.measure)
+  return Math.abs(right.value / left.value / factor - 1) < 0.01
 }
 
 /** A larger or smaller batch is one thing, and what didn't follow it is told against it. Null if it is no batch. */
@@ -86,19 +111,30 @@ export function thingsBetween(document, from, to, options = {}) {
   const batch = places.length > 1 && batchThings(from, to, options)
   const others = rows.filter(row => !isIngredient(row) && !(batch && followsBatch(batch, row)))
   return [
-    ...(batch?.things ?? places.map(rows => ({ phrase: ingredientPhrase(rows, options) }))),
+    ...(batch?.things ?? places.flatMap(rows => ingredientThings(rows, options))),
     ...others.map(row => ({ phrase: PHRASES[row.kind](row), row })),
+    ...others.flatMap(strayNumbers),
   ]
 }
 
-// Six tries that differ in the same one thing make 15 pairs. A longer series is told from each try to the next.
-const LONGEST_SERIES = 6
+// Twelve tries that differ in the same one thing make 66 pairs. A longer series is told from each try to the next.
+const LONGEST_SERIES = 12
+
+/** Says which pairs `findingsOf` left out, if it `isAbridged`. */
+export const ABRIDGED = `Where more than ${LONGEST_SERIES} tries differ in the same thing, each is paired only with the next and with the one it was made from.`
 
 // Any well-spread whole number will do, as every pair that the sums suggest is checked afterwards.
 const scatter = count => Math.floor(Math.abs(Math.sin(count)) * 2 ** 40)
 
-/** Calls `found(i, j)` for the tries that agree in all rows but one, or all but one step's, without trying every pair. */
-function findNearPairs(rows, count, found) {
+/** A try's ingredients against the first that has an amount, which is the same for a batch of any size. */
+function proportionsAt(rows, at) {
+  const values = rows.flatMap(({ kind, cells }) => (kind === 'ingredient' ? [cells[at]?.value] : []))
+  const unit = values.find(value => value?.low)?.low
+  return values.map(value => (value?.low ? (value.low / unit).toPrecision(3) : value?.key)).join()
+}
+
+/** The sets of tries, by place, that may differ in one thing only. They are found without trying every pair. */
+function seriesOf(rows, count) {
   let made = 0
   const codes = new Map()
   for (const row of rows.filter(({ variable }) => variable)) {
@@ -110,13 +146,17 @@ function findNearPairs(rows, count, found) {
   const sumOf = (some, at) => some.reduce((sum, row) => sum + codes.get(row)[at], 0)
   const coded = [...codes.keys()]
   const totals = places.map(at => sumOf(coded, at))
-  const families = [...groupBy(coded, placeOf).values()].filter(family => family.length > 1)
-  for (const free of [[], ...coded.map(row => [row]), ...families]) {
-    for (const series of groupBy(places, at => totals[at] - sumOf(free, at)).values()) {
-      const reach = series.length > LONGEST_SERIES ? 1 : series.length
-      series.forEach((first, at) => series.slice(at + 1, at + 1 + reach).forEach(second => found(first, second)))
-    }
-  }
+  const numbers = coded.filter(({ kind }) => kind === 'number')
+  const withEchoes = row => [
+    row,
+    ...numbers.filter(other => other !== row && other.cells.some((cell, at) => echoes(cell, row.cells[at]))),
+  ]
+  const families = [...groupBy(coded, placeOf).values(), ...coded.map(withEchoes)].filter(({ length }) => length > 1)
+  const amounts = coded.filter(isAmount)
+  return [
+    ...[[], ...coded.map(row => [row]), ...families].map(free => at => totals[at] - sumOf(free, at)),
+    at => `${totals[at] - sumOf(amounts, at)} ${proportionsAt(coded, at)}`,
+  ].flatMap(keyOf => [...groupBy(places, keyOf).values()].filter(({ length }) => length > 1))
 }
 
 /** For each try, the place of the one that it was made from, or else of the one before it. */
@@ -134,7 +174,7 @@ function forerunnersOf(document, tries) {
 }
 
 /**
- * What the rated ones among a table's `columns` show, as `{ single, several }`. Each is a list of
+ * What the rated ones among a table's `columns` show, as `{ single, several, isAbridged }`. Each list is of
  * `{ from, to, things }`, from the earlier column to the later, with the largest change in rating first. `single` has
  * the pairs that differ in one thing only, and `several` the tries that changed more at once.
  */
@@ -150,13 +190,18 @@ export function findingsOf(document, columns, options) {
   }
   const steps = forerunnersOf(document, tries).flatMap((first, second) => (first < 0 ? [] : pairOf(first, second)))
   const revisions = tries.map(({ revision }) => revision)
-  findNearPairs(decidingRows(document, revisions, options), tries.length, pairOf)
+  const allSeries = seriesOf(decidingRows(document, revisions, options), tries.length)
+  for (const series of allSeries) {
+    const reach = series.length > LONGEST_SERIES ? 1 : series.length
+    series.forEach((first, at) => series.slice(at + 1, at + 1 + reach).forEach(second => pairOf(first, second)))
+  }
 
   const sizeOf = ({ from, to }) => Math.round(Math.abs(to.cooks.average - from.cooks.average) * 1e6)
   const ranked = list => list.sort((a, b) => sizeOf(b) - sizeOf(a) || a.to.at - b.to.at || a.from.at - b.from.at)
   return {
     single: ranked([...pairs.values()].filter(({ things }) => things.length === 1)),
     several: ranked([...new Set(steps)].filter(({ things }) => things.length > 1)),
+    isAbridged: allSeries.some(({ length }) => length > LONGEST_SERIES),
   }
 }
 

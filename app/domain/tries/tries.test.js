@@ -2,7 +2,7 @@ import Papa from 'papaparse'
 
 import { caseCount, seeded } from '../../../test/builders/generate.js'
 import { bread, cooked, ingredient, recipe, revise, setIngredient, step } from '../../../test/builders/index.js'
-import { reword, twelveTries } from '../../../test/builders/twelveTries.js'
+import { cookEveryRevision, reword, twelveTries } from '../../../test/builders/twelveTries.js'
 import { compareRevisions } from '../compare/index.js'
 import { writeTriesCsv } from '../index.js'
 import {
@@ -184,6 +184,33 @@ describe('what counts as a change', () => {
     expect(phrases(history(bread(), setIngredient('salt', { name: 'honey' })))).toEqual(['salt→honey'])
   })
 
+  test('another kind and another amount of one ingredient are two things, but a plural is none', () => {
+    const changed = (name, fields, first = bread()) => phrases(history(first, setIngredient(name, fields)))
+    expect(changed('flour', { name: 'rye flour', quantity: 400 })).toEqual(['flour→rye flour', 'rye flour 500→400 g'])
+    expect(changed('salt', { note: 'coarse', quantity: 12 })).toEqual(['salt note added', 'salt 10→12 g'])
+    const omelette = recipe({ ingredients: [ingredient(1, '', 'egg')] })
+    expect(changed('egg', { name: 'eggs', quantity: 2 }, omelette)).toHaveLength(1)
+  })
+
+  test('numbers that can’t be followed don’t hide in a rewording', () => {
+    expect(phrases(withSteps('Bake for 40 minutes.', 'Bake for 20 minutes, turn, and bake for 35 minutes.'))).toEqual([
+      'step 1 reworded',
+      'numbers in step 1: 40 minutes→20 minutes + 35 minutes',
+    ])
+    expect(phrases(withSteps('Knead.', 'Knead for 10 minutes.'))).toEqual(['step 1 reworded'])
+  })
+
+  test('a draft repeats an earlier try in other units too', () => {
+    const document = history(bread({ steps: [step('Rise for 90 minutes.')] }), reword('90', '120'))
+    const [first, second] = document.revisions
+    const drafted = (...changes) => repeatOf(document, history(document, ...changes).revisions.at(-1), second)?.revision
+    const kilos = quantity => setIngredient('flour', { quantity, unit: 'kg' })
+    expect(drafted(reword('120 minutes', '1½ hours'), kilos(0.5))).toBe(first)
+    expect(drafted(reword('120 minutes', '1½ hours'), kilos(0.6))).toBeUndefined()
+    expect(drafted(reword('120 minutes', '1½ hours, covered'))).toBeUndefined()
+    expect(drafted(reword('120 minutes', '2 hours'))).toBeUndefined()
+  })
+
   test('an amount that a step repeats, and an oven that is preheated, count once', () => {
     const first = bread({ steps: ['Add 10 g salt.', 'Preheat the oven to 230 °C.', 'Bake at 230 °C.'].map(step) })
     expect(phrases(history(first, setIngredient('salt', { quantity: 12 }), reword('10 g', '12 g')))).toEqual([
@@ -213,6 +240,34 @@ describe('what counts as a change', () => {
   })
 })
 
+describe('which pairs are found', () => {
+  function pairsIn(...made) {
+    const document = cookEveryRevision(history(...made))
+    const { single, isAbridged } = findingsOf(document, tableOf(document).columns)
+    return { pairs: single.map(({ from, to }) => `${labelOf(from)} ${labelOf(to)}`).sort(), isAbridged }
+  }
+  const salt = quantity => setIngredient('salt', { quantity })
+
+  test('all those of a series, until it is so long that it says what is left out', () => {
+    const series = length => pairsIn(bread(), ...Array.from({ length: length - 1 }, (_, at) => salt(11 + at)))
+    expect(series(12)).toMatchObject({ pairs: { length: 66 }, isAbridged: false })
+    expect(series(13)).toMatchObject({ pairs: { length: 12 }, isAbridged: true })
+  })
+
+  test('batches of any two sizes', () => {
+    const double = ({ ingredients }) => ({
+      ingredients: ingredients.map(row => ({ ...row, quantity: row.quantity * 2 })),
+    })
+    expect(pairsIn(bread(), double, double).pairs).toEqual(['r1 r2', 'r1 r3', 'r2 r3'])
+  })
+
+  test('those in which a step repeats the amount, though another try forgot to', () => {
+    const both = (from, to) => revision => ({ ...salt(to)(revision), ...reword(`${from} g`, `${to} g`)(revision) })
+    const first = bread({ steps: [step('Add 10 g salt.')] })
+    expect(pairsIn(first, salt(11), both(10, 12)).pairs).toContain('r1 r3')
+  })
+})
+
 describe('the CSV', () => {
   const read = (text, delimiter = ',') => Papa.parse(text, { delimiter }).data
 
@@ -229,6 +284,11 @@ describe('the CSV', () => {
     })
     const german = read(writeTriesCsv(twelveTries(), { decimalMark: ',', basis: 'percent' }), ';')
     expect(german.find(([name]) => name === 'salt, %').slice(1, 3)).toEqual(['1,8', '2,2'])
+  })
+
+  test.each(['1/2', '1 1/2', '3-4', '1:2', '1e5', '007'])('%j is not left to become a date or a number', text => {
+    const lines = read(writeTriesCsv(withSteps('Rest.', text)))
+    expect(lines.find(([name]) => name === 'Step 1')).toEqual(['Step 1', 'Rest.', `'${text}`])
   })
 
   test.each(['=1+1', '+A1', '-2+3', '@SUM(A1)', '=1+1\n"Crème", brûlée', ' =1', '＝1'])('%j stays text', text => {

@@ -11,6 +11,9 @@ import { showCell, tableOf } from './table.js'
 const BYTE_ORDER_MARK = '\ufeff'
 // Papa's own pattern misses a text of several lines. A plain negative number is no formula.
 const FORMULA = /^(?!-\d+(?:[.,]\d+)?$)(?:\s*[=+\-@＝＋－＠]|[\t\r])/
+// A spreadsheet takes "1/2" and "3-4" for dates, "1:2" for a time, and "1e5" and "007" for other numbers.
+const MISREAD = /^\s*(?:\d[\d\s.,]*[/:\-e]\s*\d[\d\s.,/:-]*|0\d+\s*)$/i
+const asText = text => (MISREAD.test(text) ? `'${text}` : text)
 
 /** A value as a number and the unit that it is written in, or null for a range or an amount with no quantity. */
 function figureOf({ amount, measure, low, high }, lead) {
@@ -34,12 +37,12 @@ function writeRow({ kind, name, detail, cells }, columns, writeNumber, options) 
   const write = ({ at }) => {
     if (isNumeric && figures[at]) return writeNumber(figures[at].number)
     const shown = showCell(cells[at], options)
-    return [shown.text, shown.detail].filter(Boolean).join(', ')
+    return asText([shown.text, shown.detail].filter(Boolean).join(', '))
   }
   // A number's name already ends in a unit, or in "time" where they are mixed.
   const subject = kind === 'number' ? name.slice(0, name.lastIndexOf(', ')) : name
   const title = isNumeric && unit ? `${subject}, ${unit}` : name
-  return [kind !== 'step' && detail ? `${title} (${detail})` : title, ...columns.map(write)]
+  return [kind !== 'step' && detail ? `${title} (${detail})` : asText(title), ...columns.map(write)]
 }
 
 // Each note opens with its date, so that a spreadsheet can't take "3/4" for one.

@@ -1,0 +1,44 @@
+import { cookingKey, rowKey } from '../content/index.js'
+import { cooksMadeFrom, cooksOf } from '../history/index.js'
+import { findMeasures, sameMeasure } from '../measures/index.js'
+import { convertQuantity, endsOf } from '../quantity/index.js'
+import { withNumbers } from './rows.js'
+
+const inStep = (lefts, rights, isSame) =>
+  lefts.length === rights.length && lefts.every((left, at) => isSame(left, rights[at]))
+
+function isSameIngredient(left, right) {
+  if (rowKey('ingredients', left) === rowKey('ingredients', right)) return true
+  if (left.unit === right.unit || !left.quantity || !right.quantity) return false
+  const { quantity, quantityMax, unit } = left
+  const isEqual = (end, other) => Math.abs(convertQuantity(end, unit, right.unit) / other - 1) < 1e-6
+  return (
+    inStep(endsOf(left), endsOf(right), isEqual) &&
+    rowKey('ingredients', left) === rowKey('ingredients', { ...right, quantity, quantityMax, unit })
+  )
+}
+
+function isSameStep(left, right) {
+  if (rowKey('steps', left) === rowKey('steps', right)) return true
+  const [lefts, rights] = [left, right].map(({ text }) => findMeasures(text))
+  if (!inStep(lefts, rights, sameMeasure)) return false
+  const text = withNumbers({ text: right.text, numbers: rights.entries() }, at => lefts[at].text)
+  return rowKey('steps', left) === rowKey('steps', { ...right, text })
+}
+
+/** Whether two contents cook alike, though one says 0.5 kg for 500 g, or 1½ hours for 90 minutes. */
+const isSameTry = (left, right) =>
+  inStep(left.ingredients, right.ingredients, isSameIngredient) && inStep(left.steps, right.steps, isSameStep)
+
+/**
+ * The earlier try that a draft's `content` repeats, as `{ revision, cooks }`, or null. Leaving the ingredients and
+ * steps of its `parent` alone is no repeat.
+ */
+export function repeatOf(document, content, parent) {
+  if (parent && isSameTry(parent, content)) return null
+  const alike = document.revisions.filter(revision => isSameTry(revision, content))
+  const cooked = alike.filter(({ id }) => cooksMadeFrom(document, id).sessions.length)
+  const choices = cooked.length ? cooked : alike
+  const revision = choices.findLast(other => cookingKey(other) === cookingKey(content)) ?? choices.at(-1)
+  return revision ? { revision, cooks: cooksOf(document, revision.id) } : null
+}
