@@ -2,7 +2,7 @@ import { headingOf, LISTS, yieldText } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
 import { baseTotal, formatAmount } from '../quantity/index.js'
 import { fold, groupBy } from '../text/index.js'
-import { baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
+import { alignShares, baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
 
 // A row is `{ id, kind, name, detail, variable?, cells }`, with a cell for each revision. A cell is null where the try
 // has no such thing. Two cells are the same exactly when their `key`s are, and a null key says nothing.
@@ -33,11 +33,13 @@ function variablesAcross(document, revisions, list) {
 /** Most of a recipe is the same from try to try, so a value is worked out again only when its row changes. */
 function valuesOf(document, variable, revisions, options) {
   let last = null
-  return revisions.map(revision => {
+  const values = revisions.map(revision => {
     const row = options.basis === 'amount' && findIn(document, variable, revision)?.row
     if (!row || row !== last?.row) last = valueIn(document, variable, revision, options)
     return last
   })
+  const lead = options.basis !== 'amount' && values.findLast(value => value?.amount && value.axis !== undefined)
+  return lead ? values.map(alignShares(values, lead, options.region)) : values
 }
 
 const lastHaving = (revisions, cells) => revisions[cells.findLastIndex(Boolean)]
