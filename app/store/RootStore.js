@@ -1,3 +1,5 @@
+import { untracked } from 'mobx'
+
 import { BackupStore } from './BackupStore'
 import { BatchStore } from './BatchStore'
 import { BookStore } from './BookStore'
@@ -23,6 +25,14 @@ import { ShelfStore } from './ShelfStore'
 import { TastingStore } from './TastingStore'
 import { TriesStore } from './TriesStore'
 import { UiStore } from './UiStore'
+
+/** A store's module then runs at its first use, and not at start-up. */
+function makeWhenUsed(root, makers) {
+  for (const [name, make] of Object.entries(makers)) {
+    let store
+    Object.defineProperty(root, name, { enumerable: true, get: () => (store ??= untracked(make)) })
+  }
+}
 
 /** Wires the stores. Each is handed only stores made before it, so no two can call each other. */
 export class RootStore {
@@ -58,12 +68,6 @@ export class RootStore {
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
-    this.compare = new ComparePreferencesStore()
-    this.history = new HistoryStore({ documents, drafts, navigator, stamp, stored, ui })
-    this.tries = new TriesStore({ device, navigator, sharing, ui })
-    this.tastings = new TastingStore({ documents, stamp, stored, ui })
-    this.notes = new NotesStore({ documents, drafts, navigator, stamp, stored, ui })
-    this.pasting = new PasteStore({ drafts, newId, ui })
     this.backup = new BackupStore({ cooking, now, presets, recipes, sharing, stored, ui })
     this.importing = new ImportStore({
       backup: this.backup,
@@ -77,16 +81,20 @@ export class RootStore {
       stamp,
       ui,
     })
-    this.printing = new PrintStore({ device, presets, printer: services.printing, settings, ui })
-    const outgoing = { batches, cooking, device, documents, ownership, printing: this.printing, settings, sharing }
-    this.sharing = new ShareStore({ ...outgoing, stamp, ui })
-  }
 
-  /** Made when first used, so that no code for books runs at start-up. */
-  get books() {
-    const { library, navigator, printing, stored, ui } = this
-    const { newId, recipes } = this.services
-    return (this.madeBooks ??= new BookStore({ library, navigator, newId, printing, recipes, stored, ui }))
+    // The Library shows without these.
+    const outgoing = { batches, cooking, device, documents, ownership, settings, sharing }
+    makeWhenUsed(this, {
+      compare: () => new ComparePreferencesStore(),
+      history: () => new HistoryStore({ documents, drafts, navigator, stamp, stored, ui }),
+      tries: () => new TriesStore({ device, navigator, sharing, ui }),
+      tastings: () => new TastingStore({ documents, stamp, stored, ui }),
+      notes: () => new NotesStore({ documents, drafts, navigator, stamp, stored, ui }),
+      pasting: () => new PasteStore({ drafts, newId, ui }),
+      printing: () => new PrintStore({ device, presets, printer: services.printing, settings, ui }),
+      sharing: () => new ShareStore({ ...outgoing, printing: this.printing, stamp, ui }),
+      books: () => new BookStore({ library, navigator, newId, printing: this.printing, recipes, stored, ui }),
+    })
   }
 
   /** The state of one pair of revisions, for as long as Compare shows it. */
