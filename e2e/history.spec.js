@@ -90,7 +90,7 @@ test('an ingredient’s story shows which amount got five stars, and a step’s 
   await expect(page.getByRole('img', { name: /^Chart of salt and ratings, r1 to r5/ })).toBeVisible()
   await expect(page.getByText('8 g rated best: 4.7 of 5 stars')).toBeVisible()
   await expectAccessible(page)
-  await page.getByRole('radio', { name: 'Percent' }).click()
+  await page.getByRole('radio', { name: 'Percentages' }).click()
   await expect(page.getByText('1.6% of the flour rated best')).toBeVisible()
 
   await button(page, 'Back').click()

@@ -9,6 +9,7 @@ import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
+import { quoteTasting } from '../notes/describeCook'
 import { FoldedText } from '../recipe/Headnote'
 
 const LONGEST_LIST = 130
@@ -18,7 +19,7 @@ export default function LastTime({ lastTime: { session, revision, earlier, dropp
   const { locale, decimalMark } = useStore().services.device
   const said = tastingsOf(session)
     .filter(({ notes }) => notes.trim())
-    .map(({ id, name, notes }) => `${id !== session.id && name ? `${name}: ` : ''}${notes.trim()}`)
+    .map(tasting => quoteTasting(tasting, tasting.id === session.id))
     .join('\n')
   const isDifferent = dropped.length + earlier.ingredients.size + earlier.steps.size > 0
   if (!said && !isDifferent) return null

@@ -1,16 +1,15 @@
 import { StyleSheet } from 'react-native'
 
+import { basisNames } from '../../domain/describe'
 import { revisionLabel } from '../../domain/history'
 import { isolate } from '../../domain/text'
 import { showValue, spanRevisions, verdictOf } from '../../domain/timeline'
-import { clip } from '../../domain/words'
 import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
 import Segmented from '../core/Segmented'
 import Text from '../core/Text'
 import AmountChart from './AmountChart'
 
-const LONGEST_PORTION = 12
 const NUMBER_MISSING = 'this number is missing or can’t be told from another'
 const WHY_UNKNOWN = {
   serving: 'the servings are missing or count something else',
@@ -22,13 +21,13 @@ function caveatsOf({ points, unknown, names, basis }, isBatchMixed) {
   const spanOf = test => spanRevisions(points.filter(test).map(({ revision }) => revision))
   const hollow = [
     ['one-off tries', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && isOneOff)],
-    ['other branches', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && !isOneOff)],
+    ['variants or other branches', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && !isOneOff)],
   ].flatMap(([what, span]) => (span ? `${what} (${span})` : []))
   const undrawn = spanOf(({ value, isDrawn }) => value?.key && !isDrawn)
   const reasons = [!names.length && NUMBER_MISSING, WHY_UNKNOWN[basis]].filter(Boolean)
   return [
     isBatchMixed && basis === 'amount' && 'These amounts are for batches of different sizes.',
-    hollow.length > 0 && `Hollow marks are ${hollow.join(' and ')}.`,
+    hollow.length > 0 && `Hollow marks are ${hollow.join(', and ')}.`,
     undrawn && `Counted but not drawn: ${undrawn}, with no amount in these units.`,
     unknown.length > 0 && `Not counted: ${spanRevisions(unknown)}, where ${reasons.join(', or ')}.`,
     names.length > 1 && `Counted as one: ${names.map(name => `“${isolate(name)}”`).join(', ')}.`,
@@ -38,7 +37,7 @@ function caveatsOf({ points, unknown, names, basis }, isBatchMixed) {
 /** The chart of a story, under the choice of basis and what the ratings say. */
 export default function AmountPanel({ name, tries, bases, isBatchMixed, onBasis, display }) {
   const { points, basis, portion } = tries
-  const names = { amount: 'Amount', serving: `Per ${isolate(clip(portion, LONGEST_PORTION))}`, percent: 'Percent' }
+  const names = basisNames(portion)
   const span = [...new Set([points[0], points.at(-1)])].map(({ revision }) => revisionLabel(revision)).join(' to ')
   const caveats = caveatsOf(tries, isBatchMixed)
   return (

@@ -54,7 +54,7 @@ export default function TimelineTools({
             onPress={() => onBestOnly(!bestOnly)}
           />
         )}
-        <Chip title='Table' label='Table of tries' icon='table' onPress={() => tries.open(document)} />
+        <Chip title='Tries' label='Table of tries' icon='table' onPress={() => tries.open(document)} />
         {rival && (
           <Chip
             title='Compare with best'

@@ -36,3 +36,6 @@ export function describeOrigin(document, revision) {
   const others = [...ids].map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
   return others.length ? `${hasOwn ? 'counting' : 'from'} ${spanRevisions(others)}` : ''
 }
+
+/** "Sam: Best yet", where several opinions run on as one text. The cook's own need no name. */
+export const quoteTasting = ({ name, notes }, isCooksOwn) => `${name && !isCooksOwn ? `${name}: ` : ''}${notes.trim()}`

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { basisNames } from '../../domain/describe'
 import { labelOf, ratingText } from '../../domain/tries'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
@@ -8,7 +9,6 @@ import Select from '../core/Select'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 
-const BASIS_NAMES = { amount: 'As written', serving: 'Per serving', percent: 'Percent' }
 const SCOPE_NAMES = { picked: 'Ticked', cooked: 'Cooked', all: 'All revisions' }
 const ORDER_NAMES = { date: 'By date', rating: 'By rating' }
 
@@ -26,7 +26,7 @@ const Choice = ({ Control = Segmented, ...props }) =>
 
 /** Which tries the table has, and how it shows them. `view` is from `useTriesView`. */
 export default function ViewSheet({ view, onClose }) {
-  const { scopes, scope, bases, basis, order, table, reference, display, choose } = view
+  const { scopes, scope, bases, basis, portion, order, table, reference, display, choose } = view
   const references = table.columns.map(column => ({
     value: column.id,
     label: [labelOf(column), column.name, column.isKeeper && 'keeper', ratingText(column.cooks, display.decimalMark)]
@@ -37,7 +37,12 @@ export default function ViewSheet({ view, onClose }) {
   return (
     <Sheet visible title='Table options' onClose={onClose}>
       <Choice label='Tries' options={optionsOf(SCOPE_NAMES, scopes)} value={scope} onChange={choice('scope')} />
-      <Choice label='Amounts' options={optionsOf(BASIS_NAMES, bases)} value={basis} onChange={choice('basis')} />
+      <Choice
+        label='Amounts'
+        options={optionsOf(basisNames(portion), bases)}
+        value={basis}
+        onChange={choice('basis')}
+      />
       <Choice
         label='Order'
         options={optionsOf(ORDER_NAMES, ['date', 'rating'])}

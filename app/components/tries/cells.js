@@ -9,6 +9,7 @@ import WordDiff from '../compare/WordDiff'
 import Icon from '../core/Icon'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
+import { quoteTasting } from '../notes/describeCook'
 
 /** How a cell is marked against the reference's: by a sign as well as a colour. */
 export const CELL_MARKS = {
@@ -90,7 +91,8 @@ export const ScoreCell = memo(function ScoreCell({ column: { cooks } }) {
 })
 
 export const NotesCell = memo(function NotesCell({ column }) {
-  const notes = notesOf(column).map(({ notes }) => notes.trim())
+  const cookIds = new Set(column.cooks.sessions.map(({ id }) => id))
+  const notes = notesOf(column).map(tasting => quoteTasting(tasting, cookIds.has(tasting.id)))
   return (
     <Marked>
       <Text variant='caption' numberOfLines={NOTE_LINES}>

@@ -28,7 +28,7 @@ export function useTriesView(document, pickedIds) {
   const scopes = [...offered.keys()]
   const scope = offered.has(chosen.scope) ? chosen.scope : scopes[0]
   const revisions = offered.get(scope)
-  const { bases, fairest } = useMemo(
+  const { bases, fairest, portion } = useMemo(
     () => tableBasesOf(document, revisions, device.region),
     [document, revisions, device],
   )
@@ -39,5 +39,5 @@ export function useTriesView(document, pickedIds) {
   const reference = table.columns.find(({ id }) => id === chosen.referenceId) ?? usual
 
   const choose = changes => setChosen(before => ({ ...before, ...changes }))
-  return { table, revisions, reference, display, scopes, scope, bases, basis, fairest, order, choose }
+  return { table, revisions, reference, display, scopes, scope, bases, basis, fairest, portion, order, choose }
 }

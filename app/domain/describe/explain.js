@@ -62,6 +62,15 @@ export function portionOf(content) {
   return before + (IRREGULAR[plural.toLowerCase()] ?? plural.replace(/(?:(ch|sh|ss|x)e)?s$/i, '$1'))
 }
 
+const LONGEST_PORTION = 12
+
+/** What each way of showing amounts is called in a story and in the table of tries. */
+export const basisNames = portion => ({
+  amount: 'Amount',
+  serving: `Per ${isolate(clip(portion, LONGEST_PORTION))}`,
+  percent: 'Percentages',
+})
+
 // Twelve muffins and two loaves have no portion in common.
 function yieldProblem(left, right) {
   const units = [left, right].map(yieldUnitOf)

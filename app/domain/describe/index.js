@@ -8,6 +8,7 @@ export { digestOf, fitDigest } from './digest.js'
 export {
   baseChoicesOf,
   baseNameOf,
+  basisNames,
   basisProblem,
   explainBasis,
   explainFork,

@@ -66,7 +66,7 @@ export function speakTry(column, rows, reference, options) {
 }
 
 /** What the table shows: "Marked against r7, the keeper. In percent of the flour, as the batches differ." */
-export function captionOf(document, { table: { columns }, reference, basis, fairest }) {
+export function captionOf(document, { table: { columns }, reference, basis, fairest, portion = 'serving' }) {
   if (columns.length === 1) return 'One try so far.'
   const isOnlyBest = reference.isBest && columns.filter(({ isBest }) => isBest).length === 1
   const standing = reference.isKeeper
@@ -79,7 +79,7 @@ export function captionOf(document, { table: { columns }, reference, basis, fair
   const against = `Marked against ${revisionLabel(reference.revision)}${standing}.`
   if (basis === 'amount') return fairest === basis ? against : `${against} The batches differ in size.`
   const base = basis === 'percent' && baseNameIn(document, columns.at(-1).revision)
-  const share = basis === 'percent' ? `In percent of the ${isolate(base || 'base')}` : 'For one serving'
+  const share = basis === 'percent' ? `In percent of the ${isolate(base || 'base')}` : `For one ${isolate(portion)}`
   return `${against} ${share}${fairest === basis ? ', as the batches differ' : ''}.`
 }
 

@@ -1,4 +1,6 @@
+import { portionOf } from '../describe/index.js'
 import { baseTotal, isFlour } from '../quantity/index.js'
+import { fold } from '../text/index.js'
 import { baseRowsIn, mixesBatches, showValue } from '../timeline/index.js'
 import { diffText, readableWords } from '../words/index.js'
 import { columnsOf, orderColumns, triedRevisionsOf } from './columns.js'
@@ -18,7 +20,10 @@ export function tableOf(document, { revisions = triedRevisionsOf(document), orde
   return { columns: orderColumns(columns, order), rows }
 }
 
-/** The `bases` that a table of these revisions can show, and the `fairest`, which is a share where batches are mixed. */
+/**
+ * The `bases` that a table of these revisions can show, and the `fairest`, which is a share where batches are mixed.
+ * `portion` is one of what they all make: "serving", "cookie".
+ */
 export function tableBasesOf(document, revisions, region) {
   const baseOf = revision => baseRowsIn(document, revision)
   const hasTotal = revision =>
@@ -28,14 +33,18 @@ export function tableBasesOf(document, revisions, region) {
       region,
     )
   const hasServings = ({ servings }) => servings
-  const shares = { serving: hasServings, percent: hasTotal }
+  const portions = revisions.filter(hasServings).map(portionOf)
+  const portion = portions.at(-1) ?? 'serving'
+  // A cookie can't be set against a tray.
+  const isOnePortion = new Set(portions.map(fold)).size === 1
+  const shares = { serving: revision => isOnePortion && hasServings(revision), percent: hasTotal }
   const bases = ['amount', ...Object.keys(shares).filter(basis => revisions.some(shares[basis]))]
-  if (!mixesBatches(document, revisions, region)) return { bases, fairest: 'amount' }
+  if (!mixesBatches(document, revisions, region)) return { bases, portion, fairest: 'amount' }
   const isDough = baseOf(revisions.at(-1)).some(isFlour)
   // More of the main ingredient for as many people is a change to the dish, unless it is the flour of a dough.
   const suits = { percent: isDough, serving: new Set(revisions.map(hasServings)).size > 1 }
   const fairest = Object.keys(suits).find(basis => suits[basis] && revisions.every(shares[basis]))
-  return { bases, fairest: fairest ?? 'amount' }
+  return { bases, portion, fairest: fairest ?? 'amount' }
 }
 
 /** A cell against the reference's: 'same', 'more', 'less', 'changed', 'added', 'removed' or 'unknown'. */
