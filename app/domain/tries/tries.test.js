@@ -233,6 +233,16 @@ describe('what counts as a change', () => {
     ])
   })
 
+  test('amounts for one are offered only where the tries make the same thing', () => {
+    const cookies = bread({ servings: 24, yieldUnit: 'cookies' })
+    const basesWith = change => {
+      const document = revise(cookies, () => change)
+      return tableBasesOf(document, document.revisions)
+    }
+    expect(basesWith({ servings: 30 })).toMatchObject({ bases: ['amount', 'serving', 'percent'], portion: 'cookie' })
+    expect(basesWith({ servings: 1, yieldUnit: 'tray' }).bases).toEqual(['amount', 'percent'])
+  })
+
   test('a try with no servings has no amounts for one, and isn’t marked', () => {
     const document = history(bread(), () => ({ servings: null }), setIngredient('salt', { quantity: 12 }))
     const [salt] = tableOf(document, { basis: 'serving' }).rows
