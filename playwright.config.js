@@ -17,7 +17,7 @@ export default defineConfig({
   grepInvert: process.env.QUICK_TESTS ? /@full/ : undefined,
   forbidOnly: Boolean(process.env.CI),
   // A browser test spends much of its time waiting.
-  workers: '75%',
+  workers: '100%',
   timeout: 240000,
   expect: { timeout: 30000 },
   reporter: [['list'], ['json', { outputFile: 'build/playwright.json' }]],

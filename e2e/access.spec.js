@@ -82,6 +82,13 @@ test('large text is emulated as a phone draws it', async ({ page }) => {
   await expect(page.getByRole('radio').first()).toHaveCSS('width', '280px')
 })
 
+test('axe notices faint text, also on its second look at a page', async ({ page }) => {
+  await openApp(page)
+  await expectAccessible(page)
+  await page.getByText('New Recipe').evaluate(text => Object.assign(text.style, { color: '#999', background: '#aaa' }))
+  await expect(expectAccessible(page)).rejects.toThrow('color-contrast')
+})
+
 test('the inspection notices text that is cut off, spilt, overlaid or squeezed', async ({ page }) => {
   const spoilers = {
     Clipped: { height: '8px', overflow: 'hidden' },

@@ -1,7 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright'
+import { readFileSync } from 'node:fs'
 import { expect } from '@playwright/test'
 
 import { size } from '../../app/style/tokens.js'
+
+const AXE = new URL(import.meta.resolve('axe-core/axe.min.js'))
 
 const CONTROLS =
   'button, input, select, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]'
@@ -14,12 +16,18 @@ function smallControls(controls, target) {
     .map(({ name, width, height }) => `${name} is ${width}×${height}`)
 }
 
+async function seriousFaults() {
+  const options = { preload: false, iframes: false, resultTypes: ['violations'] }
+  const { violations } = await window.axe.run({ exclude: ['iframe'] }, options)
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`))
+}
+
 /** axe finds nothing serious, and every control is large enough for a thumb. */
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).exclude('iframe').options({ preload: false }).analyze()
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
-  expect(serious.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`))).toEqual(
-    [],
-  )
+  // Loading axe costs more than running it, so a page gets it once.
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(`${readFileSync(AXE)};undefined`)
+  expect(await page.evaluate(seriousFaults)).toEqual([])
   expect(await page.locator(CONTROLS).evaluateAll(smallControls, size.target)).toEqual([])
 }
