@@ -9,6 +9,7 @@ import { clip } from '../words/index.js'
 import { scoreText } from './columns.js'
 import { rowsOf } from './rows.js'
 
+const isIngredient = ({ kind }) => kind === 'ingredient'
 const overlap = (a, b) => Boolean(a && b) && (fold(a).includes(fold(b)) || fold(b).includes(fold(a)))
 
 /** Whether a number only says what another cell does: "add 10 g salt" beside the salt, or the bake beside the preheating. */
@@ -32,6 +33,19 @@ const decidingRows = (document, revisions, options) =>
 function placeOf({ id, kind, variable, cells }) {
   if (kind === 'ingredient' && cells.includes(null)) return cells.find(Boolean).value.row.id
   return variable?.step?.id ?? id
+}
+
+/** Where an ingredient that some tries lack stands, and how much of it. Two alike in this took each other's place. */
+function slotOf({ id, cells }) {
+  const { place, key } = cells.find(Boolean).value
+  return cells.includes(null) ? `${place} ${key}` : id
+}
+
+/** The ingredient rows between two tries, with each swap as one pair, whether it was typed over or put in anew. */
+function swapsJoined(rows) {
+  const places = [...groupBy(rows, placeOf).values()]
+  const slots = groupBy(places, place => (place.length > 1 ? place : slotOf(place[0])))
+  return [...slots.values()].map(slot => slot.flat())
 }
 
 const onlyIngredients = rows => ({ ingredients: rows, steps: [] })
@@ -106,8 +120,7 @@ function batchThings(from, to, options) {
 /** The things that differ between two revisions, as `{ phrase }`: "salt 9→11 g". A step's also has its `row`. */
 export function thingsBetween(document, from, to, options = {}) {
   const rows = decidingRows(document, [from, to], options)
-  const isIngredient = ({ kind }) => kind === 'ingredient'
-  const places = [...groupBy(rows.filter(isIngredient), placeOf).values()]
+  const places = swapsJoined(rows.filter(isIngredient))
   const batch = places.length > 1 && batchThings(from, to, options)
   const others = rows.filter(row => !isIngredient(row) && !(batch && followsBatch(batch, row)))
   return [
@@ -128,7 +141,7 @@ const scatter = count => Math.floor(Math.abs(Math.sin(count)) * 2 ** 40)
 
 /** A try's ingredients against the first that has an amount, which is the same for a batch of any size. */
 function proportionsAt(rows, at) {
-  const values = rows.flatMap(({ kind, cells }) => (kind === 'ingredient' ? [cells[at]?.value] : []))
+  const values = rows.filter(isIngredient).map(({ cells }) => cells[at]?.value)
   const unit = values.find(value => value?.low)?.low
   return values.map(value => (value?.low ? (value.low / unit).toPrecision(3) : value?.key)).join()
 }
@@ -151,7 +164,11 @@ function seriesOf(rows, count) {
     row,
     ...numbers.filter(other => other !== row && other.cells.some((cell, at) => echoes(cell, row.cells[at]))),
   ]
-  const families = [...groupBy(coded, placeOf).values(), ...coded.map(withEchoes)].filter(({ length }) => length > 1)
+  const families = [
+    ...groupBy(coded, placeOf).values(),
+    ...groupBy(coded.filter(isIngredient), slotOf).values(),
+    ...coded.map(withEchoes),
+  ].filter(({ length }) => length > 1)
   const amounts = coded.filter(isAmount)
   return [
     ...[[], ...coded.map(row => [row]), ...families].map(free => at => totals[at] - sumOf(free, at)),

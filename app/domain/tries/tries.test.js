@@ -271,6 +271,16 @@ describe('which pairs are found', () => {
     expect(pairsIn(bread(), double, double).pairs).toEqual(['r1 r2', 'r1 r3', 'r2 r3'])
   })
 
+  test('those in which as much of something else stands in an ingredient’s place', () => {
+    const last =
+      (...row) =>
+      ({ ingredients }) => ({ ingredients: [...ingredients.slice(0, -1), ingredient(...row)] })
+    const first = recipe({ ingredients: [ingredient(400, 'g', 'flour'), ingredient(50, 'g', 'rye')] })
+    const swaps = [last(50, 'g', 'spelt'), last(50, 'g', 'oats'), last(5, 'g', 'caraway')]
+    expect(pairsIn(first, ...swaps).pairs).toEqual(['r1 r2', 'r1 r3', 'r2 r3'])
+    expect(phrases(history(first, swaps[0]))).toEqual(['rye→spelt'])
+  })
+
   test('those in which a step repeats the amount, though another try forgot to', () => {
     const both = (from, to) => revision => ({ ...salt(to)(revision), ...reword(`${from} g`, `${to} g`)(revision) })
     const first = bread({ steps: [step('Add 10 g salt.')] })
