@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react'
+import { createContext, memo, startTransition, use, useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -42,8 +42,12 @@ function useFrame(columns) {
     }),
     [columns, count, first, view, width],
   )
-  return [frame, x => setLeftmost(columns.length > FEW ? Math.floor(x / width) : 0)]
+  // The spare columns give the next ones time to be drawn between frames.
+  return [frame, x => startTransition(() => setLeftmost(columns.length > FEW ? Math.floor(x / width) : 0))]
 }
+
+// Only the cells hear of a scroll, so that the rows around them aren't drawn again.
+const FrameContext = createContext(null)
 
 const Slot = memo(function Slot({ Cell, width, ...props }) {
   return (
@@ -53,7 +57,8 @@ const Slot = memo(function Slot({ Cell, width, ...props }) {
   )
 })
 
-function Cells({ frame, ...props }) {
+function Cells(props) {
+  const frame = use(FrameContext)
   // A row keeps the height of its tallest cell, so that the table doesn't jump as columns come and go.
   const [minHeight, setMinHeight] = useState(0)
   return (
@@ -94,12 +99,12 @@ const RowName = memo(function RowName({ name, place, detail, beside, leads, view
   )
 })
 
-function Row({ row, frame, reference, display, onStory }) {
+const Row = memo(function Row({ row, view, scrolls, reference, display, onStory }) {
   const against = row.cells[reference.at]
   const isStep = row.kind === 'step'
   const name = against?.value?.row.name ?? row.name
   // The reference's column may have scrolled out of sight.
-  const recalls = !isStep && against?.key && frame.whole > frame.view
+  const recalls = !isStep && against?.key && scrolls
   const content = (
     <>
       <RowName
@@ -108,9 +113,9 @@ function Row({ row, frame, reference, display, onStory }) {
         detail={isStep && (against?.text ?? row.detail)}
         beside={recalls && `${revisionLabel(reference.revision)}: ${showCell(against, display).text}`}
         leads={Boolean(row.variable)}
-        view={frame.view}
+        view={view}
       />
-      <Cells Cell={ValueCell} {...{ frame, row, reference, display }} />
+      <Cells Cell={ValueCell} {...{ row, reference, display }} />
     </>
   )
   if (!row.variable) return <View style={styles.row}>{content}</View>
@@ -123,19 +128,21 @@ function Row({ row, frame, reference, display, onStory }) {
       {content}
     </Touchable>
   )
-}
+})
 
-const Legend = () => (
-  <View aria-hidden style={layout.wrap}>
-    {Object.entries(CELL_MARKS).map(([mark, { label, tone }]) => (
-      <Marked key={mark} mark={mark}>
-        <Text variant='caption' tone={tone}>
-          {label}
-        </Text>
-      </Marked>
-    ))}
-  </View>
-)
+const Legend = memo(function Legend() {
+  return (
+    <View aria-hidden style={layout.wrap}>
+      {Object.entries(CELL_MARKS).map(([mark, { label, tone }]) => (
+        <Marked key={mark} mark={mark}>
+          <Text variant='caption' tone={tone}>
+            {label}
+          </Text>
+        </Marked>
+      ))}
+    </View>
+  )
+})
 
 /** A column for each try and a row for each thing that varied. `caption` says what is shown, and `remark` ends it. */
 export default function TriesTable({ columns, rows, reference, display, caption, remark, picked, onTry, onStory }) {
@@ -163,20 +170,22 @@ export default function TriesTable({ columns, rows, reference, display, caption,
   const result = (name, Cell) => (
     <View style={styles.row}>
       <RowName name={name} view={view} />
-      <Cells Cell={Cell} frame={frame} />
+      <Cells Cell={Cell} />
     </View>
   )
   const isCooked = columns.some(({ cooks }) => cooks.sessions.length)
   return (
     <PinnedGrid width={frame.whole} top={top} head={head} onScrollX={onScrollX}>
-      <View>
-        <View style={[styles.band, { left: MARGIN + columns.indexOf(reference) * width, width }]} />
-        {rows.map(row => (
-          <Row key={row.id} {...{ row, frame, reference, display, onStory }} />
-        ))}
-        {isCooked && result('Score', ScoreCell)}
-        {isCooked && result('Notes', NotesCell)}
-      </View>
+      <FrameContext value={frame}>
+        <View>
+          <View style={[styles.band, { left: MARGIN + columns.indexOf(reference) * width, width }]} />
+          {rows.map(row => (
+            <Row key={row.id} scrolls={frame.whole > view} {...{ row, view, reference, display, onStory }} />
+          ))}
+          {isCooked && result('Score', ScoreCell)}
+          {isCooked && result('Notes', NotesCell)}
+        </View>
+      </FrameContext>
       <PinnedLeft style={[styles.end, { width: view }]}>
         {rows.length > 0 && <Legend />}
         <Text variant='small' tone='muted'>
