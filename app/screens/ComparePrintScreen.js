@@ -12,7 +12,6 @@ import { useStore } from '../context/StoreContext'
 import { choosePair } from '../domain/compare'
 import { currentRevision, revisionLabel } from '../domain/history'
 import { layOutComparison } from '../domain/print'
-import { OpenComparison } from '../store/OpenComparison'
 
 // Any other switch could hide a change.
 const PRESET_SWITCHES = ['headerFooter', 'writingLines']
@@ -31,7 +30,7 @@ function ComparisonPrint({ document, left, right }) {
   const { printing } = root
   const [changesOnly, setChangesOnly] = useState(false)
   const [hasNotes, setNotes] = useState(false)
-  const view = useMemo(() => new OpenComparison(root, document, { left, right }), [root, document, left, right])
+  const view = useMemo(() => root.openComparison(document, { left, right }), [root, document, left, right])
   const pages = useMemo(
     () => printing.pagesOf((layout, options) => layOutComparison(view, layout, { ...options, changesOnly, hasNotes })),
     [printing, view, changesOnly, hasNotes],

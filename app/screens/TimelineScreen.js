@@ -5,6 +5,7 @@ import Screen from '../components/core/Screen'
 import PickedRevisions from '../components/history/PickedRevisions'
 import TimelineList from '../components/history/TimelineList'
 import TimelineTools from '../components/history/TimelineTools'
+import PrintLogButton from '../components/print/PrintLogButton'
 import { bestRevisionsOf, linesOf, revisionOf } from '../domain/history'
 import { countOf } from '../domain/text'
 import { layOutTimeline, searchTimeline } from '../domain/timeline'
@@ -36,6 +37,9 @@ function Timeline({ document }) {
     <Screen
       title='Timeline'
       subtitle={`${count} · ${document.title}`}
+      actions={
+        <PrintLogButton document={document} scope={line ? (line.id ?? 'main') : cookedOnly ? 'cooked' : 'all'} />
+      }
       footer={
         picked.length > 0 && <PickedRevisions document={document} picked={picked} onClear={() => setPickedIds([])} />
       }

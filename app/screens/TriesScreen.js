@@ -8,6 +8,7 @@ import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Segmented from '../components/core/Segmented'
 import Text, { useLargeText } from '../components/core/Text'
+import PrintLogButton from '../components/print/PrintLogButton'
 import Findings from '../components/tries/Findings'
 import TriesTable from '../components/tries/TriesTable'
 import TrySheet from '../components/tries/TrySheet'
@@ -50,6 +51,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
       {document.revisions.length > 1 && (
         <IconButton icon='tune' label='Table options' onPress={() => setChoosing(true)} />
       )}
+      <PrintLogButton document={document} scope={scope} revisionIds={pickedIds} />
       <IconButton
         icon='tray-arrow-down'
         label='Export as CSV'

@@ -47,6 +47,8 @@ export default observer(function ComparisonView({ document, left, right, onChoos
     list.current.scrollToOffset({ offset: 0, animated: false })
   }
 
+  const print = () =>
+    root.navigator.navigate('ComparePrint', { recipeId: document.id, leftId: left.id, rightId: right.id })
   const hasNoChanges = store.written.changeCount === 0
   const actions = (
     <>
@@ -66,6 +68,7 @@ export default observer(function ComparisonView({ document, left, right, onChoos
         items={[
           { label: 'Take back changes', icon: 'undo-variant', disabled: hasNoChanges, onPress: startPicking },
           { label: 'Share as text', icon: 'share-variant-outline', onPress: store.share },
+          { label: 'Print/PDF', icon: 'printer-outline', onPress: print },
         ]}
       />
     </>

@@ -9,15 +9,16 @@ const FEWEST_RATED = 3
 
 /**
  * The sets of revisions that a log can keep to, as `{ id, label, revisions }`: all, those picked, those cooked, and each
- * named line. One that would be empty or the same as all is left out.
+ * named line with its one-off tries. One that would be empty or the same as all is left out.
  */
 function scopesOf(document, revisionIds = []) {
   const picked = new Set(revisionIds)
   const lines = linesOf(document).filter(({ kind }) => kind !== 'try')
+  const revisionsIn = line => document.revisions.filter(({ id }) => homeLineOf(document, id) === line)
   const some = [
     { id: 'picked', label: 'Chosen revisions', revisions: document.revisions.filter(({ id }) => picked.has(id)) },
     { id: 'cooked', label: 'Cooked revisions', revisions: cookedRevisionsOf(document) },
-    ...lines.map(line => ({ id: line.id ?? 'main', label: lineName(line), revisions: line.revisions })),
+    ...lines.map(line => ({ id: line.id ?? 'main', label: lineName(line), revisions: revisionsIn(line) })),
   ]
   const isPart = ({ revisions: { length } }) => length > 0 && length < document.revisions.length
   return [{ id: 'all', label: 'All revisions', revisions: document.revisions }, ...some.filter(isPart)]
