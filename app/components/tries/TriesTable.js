@@ -18,7 +18,7 @@ const NARROWEST = 92
 const WIDEST = 300
 // Up to this many columns are all drawn. Of more, only those in sight are, and this many to either side.
 const FEW = 16
-const SPARE = 3
+const SPARE = 2
 
 /** Where the columns go, and which are drawn. A part of one shows at the edge whenever there are more. */
 function useFrame(columns) {
@@ -133,11 +133,9 @@ const Row = memo(function Row({ row, view, scrolls, reference, display, onStory 
 const Legend = memo(function Legend() {
   return (
     <View aria-hidden style={layout.wrap}>
-      {Object.entries(CELL_MARKS).map(([mark, { label, tone }]) => (
-        <Marked key={mark} mark={mark}>
-          <Text variant='caption' tone={tone}>
-            {label}
-          </Text>
+      {Object.entries(CELL_MARKS).map(([mark, { label }]) => (
+        <Marked key={mark} mark={mark} variant='caption'>
+          {label}
         </Marked>
       ))}
     </View>

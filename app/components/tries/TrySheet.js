@@ -25,8 +25,8 @@ function Differences({ column, reference, rows, display }) {
       </Text>
       {differences.map(({ row, mark, text }) => (
         <View key={row.id} style={styles.difference}>
-          <Marked mark={mark}>
-            <Text variant='small'>{text}</Text>
+          <Marked mark={mark} variant='small'>
+            {text}
           </Marked>
           {row.kind === 'step' && mark === 'changed' && (
             <WordDiff variant='small' words={wordingChange(row.cells[column.at], row.cells[reference.at])} />

@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 
 import { countOf } from '../../domain/text'
 import { markCell, notesOf, showCell, wordingChange } from '../../domain/tries'
@@ -24,12 +24,16 @@ const CONTEXT = 10
 const EDIT_LINES = 5
 const NOTE_LINES = 8
 
-export function Marked({ mark, children }) {
+/** Words with a mark's sign and colours. Other props reach the Text. There are many, so each has as few views as it can. */
+export function Marked({ mark, ...props }) {
   const { icon, tone, ground } = CELL_MARKS[mark] ?? {}
+  if (!icon) return <Text {...props} style={styles.inset} />
+  // The sign carries the meaning, so it grows with the words.
+  const fontScale = Math.min(PixelRatio.getFontScale(), 1.5)
   return (
-    <View style={[styles.mark, styles[ground]]}>
-      {icon && <Icon name={icon} size={13} tone={tone} style={styles.sign} />}
-      <View style={styles.words}>{children}</View>
+    <View style={[styles.inset, styles.mark, styles[ground]]}>
+      <Icon name={icon} size={13 * fontScale} tone={tone} style={{ marginTop: 3 * fontScale }} />
+      <Text {...props} tone={tone} style={styles.words} />
     </View>
   )
 }
@@ -62,10 +66,8 @@ export const ValueCell = memo(function ValueCell({ row, column, reference, displ
   const { text, detail } = isStep ? { text: stepText } : showCell(own, display)
   return (
     <>
-      <Marked mark={mark}>
-        <Text variant={marked ? 'label' : 'small'} tone={marked?.tone ?? (isReference && cell ? 'ink' : 'muted')}>
-          {cell || marked ? (figuresOf(row, cell) ?? text) : '–'}
-        </Text>
+      <Marked mark={mark} variant={marked ? 'label' : 'small'} tone={isReference && cell ? 'ink' : 'muted'}>
+        {cell || marked ? (figuresOf(row, cell) ?? text) : '–'}
       </Marked>
       {detail ? (
         <Text variant='caption' tone='muted' numberOfLines={EDIT_LINES} style={styles.edit}>
@@ -80,13 +82,13 @@ export const ValueCell = memo(function ValueCell({ row, column, reference, displ
 export const ScoreCell = memo(function ScoreCell({ column: { cooks } }) {
   const [count, rated] = [cooks.sessions.length, cooks.ratings.length]
   return (
-    <Marked>
+    <View style={[styles.inset, styles.score]}>
       {rated > 0 && <Stars rating={cooks.average} size={14} />}
       <Text variant='caption' tone='muted'>
         {count ? countOf(count, 'cook') : 'Not cooked'}
         {rated < count && `, ${rated || 'not'} rated`}
       </Text>
-    </Marked>
+    </View>
   )
 })
 
@@ -94,25 +96,17 @@ export const NotesCell = memo(function NotesCell({ column }) {
   const cookIds = new Set(column.cooks.sessions.map(({ id }) => id))
   const notes = notesOf(column).map(tasting => quoteTasting(tasting, cookIds.has(tasting.id)))
   return (
-    <Marked>
-      <Text variant='caption' numberOfLines={NOTE_LINES}>
-        {notes.join('\n\n')}
-      </Text>
+    <Marked variant='caption' numberOfLines={NOTE_LINES}>
+      {notes.join('\n\n')}
     </Marked>
   )
 })
 
 const styles = StyleSheet.create({
-  mark: {
-    flexDirection: 'row',
-    maxWidth: '100%',
-    gap: 2,
-    paddingHorizontal: space.xs,
-    paddingVertical: 2,
-    borderRadius: radius.button,
-  },
-  sign: { marginTop: 3 },
-  words: { flexShrink: 1, gap: 2 },
+  inset: { maxWidth: '100%', paddingHorizontal: space.xs, paddingVertical: 2 },
+  mark: { flexDirection: 'row', gap: 2, borderRadius: radius.button },
+  words: { flexShrink: 1 },
+  score: { gap: 2 },
   edit: { paddingHorizontal: space.xs, paddingTop: 3 },
   changed: { backgroundColor: colors.changedTint },
   added: { backgroundColor: colors.addedTint },
