@@ -14,7 +14,7 @@ import {
 } from '../../history/index.js'
 import { countOf, formatDate, isolate } from '../../text/index.js'
 import { spanRevisions } from '../../timeline/index.js'
-import { labelOf, outcomeText, ratingText, scoreText } from '../../tries/index.js'
+import { ABRIDGED, labelOf, outcomeText, ratingText, scoreText } from '../../tries/index.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
 import { markedRuns } from '../content/markedRuns.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -121,11 +121,12 @@ export function describeEntries(log, options) {
 }
 
 /** The pairs of rated tries that differ in one thing only, the largest effect first, as `{ lead, items }`. */
-export function describeFindings({ findings }, { voices, decimalMark }) {
+export function describeFindings({ findings: { single: findings, isAbridged } }, { voices, decimalMark }) {
   const some = findings.length > MOST_FINDINGS ? ` These ${MOST_FINDINGS} of ${findings.length} differ most.` : ''
+  const leftOut = isAbridged ? ` ${ABRIDGED}` : ''
   return {
     lead: measureParagraph([
-      voices.aside(`Rated tries that differ in one thing only.${some} A few cooks are a hint, not proof.`),
+      voices.aside(`Rated tries that differ in one thing only.${leftOut}${some} A few cooks are a hint, not proof.`),
     ]),
     items: findings.slice(0, MOST_FINDINGS).map(finding => {
       const pair = [finding.from, finding.to].map(({ revision }) => revisionLabel(revision)).join(' and ')

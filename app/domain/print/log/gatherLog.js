@@ -88,7 +88,7 @@ export function gatherLog(
     basis,
     reference: referenceOf(document, table.columns),
     isBest: ({ id }) => Boolean(byTally.get(cooksOf(document, id))?.isBest),
-    findings: findingsOf(document, table.columns, options).single,
+    findings: findingsOf(document, table.columns, options),
     chartable,
     usualCharts:
       table.columns.filter(({ cooks }) => cooks.average).length < FEWEST_RATED ? [] : mostVaried.map(({ id }) => id),

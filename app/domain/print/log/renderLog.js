@@ -97,7 +97,7 @@ export function layOutLog(log, preset, given = {}) {
   const area = { width: sheets.width, height: sheets.emptyHeight }
   flow.pour(sectionOf(mastheadBlocks(describeLogMasthead(log, options), area, style)))
   flow.pour({ heading: 'The tries', blocksAt: () => entryBlocks(describeEntries(log, options), flow) })
-  if (hasTable && log.findings.length) pourFindings(flow, log, options)
+  if (hasTable && log.findings.single.length) pourFindings(flow, log, options)
   const charted = log.chartable.filter(({ id }) => charts.includes(id))
   flow.pour({ heading: 'Try by try', blocksAt: () => charted.flatMap(row => chartBlocks(log, row, options, flow)) })
   if (hasTable && table.rows.length) pourTable(flow, log, options)

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { generateRecipe } from '../../../../test/builders/generate.js'
 import { salt } from '../../../../test/builders/histories.js'
 import { bread, cooked, revise } from '../../../../test/builders/index.js'
-import { twelveTries } from '../../../../test/builders/twelveTries.js'
+import { cookEveryRevision, twelveTries } from '../../../../test/builders/twelveTries.js'
 import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
 import {
   areaOf,
@@ -130,4 +130,11 @@ test.each(histories)('the log of %s keeps the page rules under any settings', (_
     for (const text of tellingsOf(document)) expect((at = letters.indexOf(squeezed(text), at))).not.toBe(-1)
   }
   fc.assert(fc.property(arbitraryPreset, check), { seed: 3, numRuns: 5 * Number(process.env.FUZZ ?? 1) })
+})
+
+test('a long series says which of its pairs are left out', () => {
+  const amounts = Array.from({ length: 13 }, (_, at) => 11 + at)
+  const series = cookEveryRevision(amounts.reduce((document, grams) => revise(document, salt(grams)), bread()))
+  expect(textsOf(logOf(series), 'caption').join(' ')).toContain('paired only with the next')
+  expect(textsOf(logOf(loaf), 'caption').join(' ')).not.toContain('paired only')
 })
