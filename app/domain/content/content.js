@@ -63,7 +63,7 @@ export function groupRows(list, rows) {
   return runs
 }
 
-function cached(make) {
+export function cached(make) {
   const known = new WeakMap()
   return holder => {
     if (!known.has(holder)) known.set(holder, make(holder))

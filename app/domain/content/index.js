@@ -1,4 +1,5 @@
 export {
+  cached,
   blanksOf,
   contentKey,
   contentOf,

@@ -1,4 +1,4 @@
-import { cookingKey, rowKey } from '../content/index.js'
+import { cached, cookingKey, rowKey } from '../content/index.js'
 import { cooksMadeFrom, cooksOf } from '../history/index.js'
 import { findMeasures, sameMeasure } from '../measures/index.js'
 import { convertQuantity, endsOf } from '../quantity/index.js'
@@ -18,9 +18,12 @@ function isSameIngredient(left, right) {
   )
 }
 
+// The save sheet asks again at each letter of the summary.
+const measuresOf = cached(({ text }) => findMeasures(text))
+
 function isSameStep(left, right) {
   if (rowKey('steps', left) === rowKey('steps', right)) return true
-  const [lefts, rights] = [left, right].map(({ text }) => findMeasures(text))
+  const [lefts, rights] = [left, right].map(measuresOf)
   if (!inStep(lefts, rights, sameMeasure)) return false
   const text = withNumbers({ text: right.text, numbers: rights.entries() }, at => lefts[at].text)
   return rowKey('steps', left) === rowKey('steps', { ...right, text })
