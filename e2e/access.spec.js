@@ -79,7 +79,7 @@ test('large text is emulated as a phone draws it', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Revision 6' })).toHaveCSS('font-size', '32.5px')
   await expect(button(page, 'History').locator('[dir]')).toHaveCSS('font-size', '24px')
   await button(page, 'History').click()
-  await expect(page.getByRole('radio').first()).toHaveCSS('width', '280px')
+  await expect(page.getByRole('radio').first()).toHaveCSS('width', '296px')
 })
 
 test('axe notices faint text, also on its second look at a page', async ({ page }) => {
