@@ -189,28 +189,31 @@ for (const viewport of [
   { width: 320, height: 568 },
   { width: 1024, height: 768 },
 ]) {
-  test(`every tab, sheet and the Presets screen are accessible at ${viewport.width} px, with the pages in sight`, async ({
-    page,
-  }) => {
-    await page.setViewportSize(viewport)
-    await openPrint(page)
-    await tab(page, 'Text').click()
-    await button(page, 'Increase Font size').click()
-    for (const name of ['Page', 'Text', 'Show', 'Scale', 'Presets']) {
-      await tab(page, name).click()
-      await expect(page.getByTitle('Page preview')).toBeInViewport({ ratio: 0.99 })
-      expect(await page.getByRole('tabpanel').evaluate(panel => panel.scrollWidth - panel.clientWidth)).toBe(0)
+  const tag = viewport.width > 320 ? '@full' : []
+  test(
+    `every tab, sheet and the Presets screen are accessible at ${viewport.width} px, with the pages in sight`,
+    { tag },
+    async ({ page }) => {
+      await page.setViewportSize(viewport)
+      await openPrint(page)
+      await tab(page, 'Text').click()
+      await button(page, 'Increase Font size').click()
+      for (const name of ['Page', 'Text', 'Show', 'Scale', 'Presets']) {
+        await tab(page, name).click()
+        await expect(page.getByTitle('Page preview')).toBeInViewport({ ratio: 0.99 })
+        expect(await page.getByRole('tabpanel').evaluate(panel => panel.scrollWidth - panel.clientWidth)).toBe(0)
+        await expectAccessible(page)
+      }
+      await button(page, 'Save as preset').click()
+      await button(page, 'Save preset').click()
+      await expect(page.getByText('Give the preset a name.')).toBeVisible()
       await expectAccessible(page)
-    }
-    await button(page, 'Save as preset').click()
-    await button(page, 'Save preset').click()
-    await expect(page.getByText('Give the preset a name.')).toBeVisible()
-    await expectAccessible(page)
-    await button(page, 'Close').click()
-    await button(page, 'Manage presets').click()
-    await button(page, 'More for Card').click()
-    await button(page, 'Duplicate').click()
-    await expect(page.getByText('Card copy').last()).toBeVisible()
-    await expectAccessible(page)
-  })
+      await button(page, 'Close').click()
+      await button(page, 'Manage presets').click()
+      await button(page, 'More for Card').click()
+      await button(page, 'Duplicate').click()
+      await expect(page.getByText('Card copy').last()).toBeVisible()
+      await expectAccessible(page)
+    },
+  )
 }
