@@ -31,6 +31,10 @@ await button(page, 'Compare').last().click()
 await shoot()
 await button(page, 'Back').click()
 
+await button(page, 'Tries').click()
+await shoot()
+await button(page, 'Back').click()
+
 await page.getByRole('radio', { name: /^r6/ }).click()
 await page.getByRole('button', { name: /fine salt/ }).click()
 await shoot()
