@@ -32,3 +32,4 @@ export {
   withValue,
 } from './fields.js'
 export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'
+export { ingredientKey, tryKey } from './tryKey.js'

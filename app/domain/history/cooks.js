@@ -1,4 +1,4 @@
-import { cookingKey } from '../content/index.js'
+import { tryKey } from '../content/index.js'
 import { furtherTastingsOf, isScale } from '../marks/index.js'
 import { lineOf } from './lines.js'
 import { revisionOf } from './lookup.js'
@@ -57,7 +57,7 @@ function talliesBy(keyOf) {
  * `(document, revisionId)` gives the tally of the cooks that count for a revision: those of any revision with the same
  * ingredients and steps. Such revisions share one tally, and each cook's `revisionId` says where it came from.
  */
-export const cooksOf = talliesBy((document, revisionId) => cookingKey(revisionOf(document, revisionId)))
+export const cooksOf = talliesBy((document, revisionId) => tryKey(revisionOf(document, revisionId)))
 
 /** The same, for only the cooks made from that very revision. */
 export const cooksMadeFrom = talliesBy((_, revisionId) => revisionId)

@@ -17,4 +17,4 @@ export {
 export { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'
 export { isFlour } from './staples.js'
 export { isScoopShare, showAmount, showShare } from './showAmount.js'
-export { convertQuantity, isUnitWord, PERCENT, REFERENCE_UNITS, unitInfo } from './units.js'
+export { convertQuantity, isUnitWord, PERCENT, REFERENCE_UNITS, unitFor, unitInfo } from './units.js'

@@ -1,4 +1,4 @@
-import { cookingKey } from '../content/index.js'
+import { tryKey } from '../content/index.js'
 import {
   bestFirst,
   bestOf,
@@ -32,8 +32,8 @@ export function triedRevisionsOf(document) {
  * ingredients and steps, and its `date` is that of its first cook, or else of its saving. `line` is '' on the main line.
  */
 export function columnsOf(document, revisions) {
-  const alike = groupBy(document.revisions, cookingKey)
-  const columns = [...groupBy(revisions, cookingKey)].map(([key, [revision]]) => {
+  const alike = groupBy(document.revisions, tryKey)
+  const columns = [...groupBy(revisions, tryKey)].map(([key, [revision]]) => {
     const twins = alike.get(key).filter(({ id }) => id !== revision.id)
     const all = [revision, ...twins]
     const cooks = cooksOf(document, revision.id)

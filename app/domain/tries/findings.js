@@ -1,5 +1,5 @@
 import { compareRevisions } from '../compare/index.js'
-import { cookingKey } from '../content/index.js'
+import { tryKey } from '../content/index.js'
 import { batchOf, digestOf } from '../describe/index.js'
 import { revisionOf } from '../history/index.js'
 import { measureChange, sameMeasure } from '../measures/index.js'
@@ -178,10 +178,10 @@ function seriesOf(rows, count) {
 
 /** For each try, the place of the one that it was made from, or else of the one before it. */
 function forerunnersOf(document, tries) {
-  const places = new Map(tries.map(({ revision }, at) => [cookingKey(revision), at]))
+  const places = new Map(tries.map(({ revision }, at) => [tryKey(revision), at]))
   const nearest = new Map()
   for (const revision of document.revisions) {
-    nearest.set(revision.id, places.get(cookingKey(revision)) ?? nearest.get(revision.parentRevisionId))
+    nearest.set(revision.id, places.get(tryKey(revision)) ?? nearest.get(revision.parentRevisionId))
   }
   return tries.map(({ revision }, at) => {
     let first = revision

@@ -1,22 +1,12 @@
-import { cached, cookingKey, rowKey } from '../content/index.js'
+import { cached, cookingKey, ingredientKey, rowKey } from '../content/index.js'
 import { cooksMadeFrom, cooksOf } from '../history/index.js'
 import { findMeasures, sameMeasure } from '../measures/index.js'
-import { convertQuantity, endsOf } from '../quantity/index.js'
 import { withNumbers } from './rows.js'
 
 const inStep = (lefts, rights, isSame) =>
   lefts.length === rights.length && lefts.every((left, at) => isSame(left, rights[at]))
 
-function isSameIngredient(left, right) {
-  if (rowKey('ingredients', left) === rowKey('ingredients', right)) return true
-  if (left.unit === right.unit || !left.quantity || !right.quantity) return false
-  const { quantity, quantityMax, unit } = left
-  const isEqual = (end, other) => Math.abs(convertQuantity(end, unit, right.unit) / other - 1) < 1e-6
-  return (
-    inStep(endsOf(left), endsOf(right), isEqual) &&
-    rowKey('ingredients', left) === rowKey('ingredients', { ...right, quantity, quantityMax, unit })
-  )
-}
+const isSameIngredient = (left, right) => ingredientKey(left) === ingredientKey(right)
 
 // The save sheet asks again at each letter of the summary.
 const measuresOf = cached(({ text }) => findMeasures(text))

@@ -264,6 +264,26 @@ describe('which pairs are found', () => {
     expect(series(13)).toMatchObject({ pairs: { length: 12 }, isAbridged: true })
   })
 
+  test.each([
+    ['0.5 kg for 500 g', setIngredient('flour', { quantity: 0.5, unit: 'kg' })],
+    ['“grams” for “g”', setIngredient('flour', { unit: 'grams' })],
+    ['1½ hours for 90 minutes', reword('90 minutes', '1½ hours')],
+  ])('one, with all its cooks, where a try only says %s', (_, respell) => {
+    const first = cooked(bread({ steps: [step('Rise for 90 minutes.')] }), { rating: 2 })
+    const respelt = cooked(revise(first, respell), { rating: 4 })
+    const document = cooked(revise(respelt, salt(12)), { rating: 5 })
+    const { columns } = tableOf(document)
+    expect(columns.map(labelOf)).toEqual(['r1 = r2', 'r3'])
+    expect(findingsOf(document, columns).single.map(finding => findingText(finding))).toEqual([
+      'salt 10→12 g: 3 to 5 stars, 2 and 1 cooks',
+    ])
+  })
+
+  test('as much in another kind of unit, or a range, is another try', () => {
+    const waters = [{ unit: 'ml' }, { unit: 'g', quantityMax: 400 }].map(fields => setIngredient('water', fields))
+    expect(pairsIn(bread(), ...waters).pairs).toEqual(['r1 r2', 'r1 r3', 'r2 r3'])
+  })
+
   test('batches of any two sizes', () => {
     const double = ({ ingredients }) => ({
       ingredients: ingredients.map(row => ({ ...row, quantity: row.quantity * 2 })),

@@ -1,4 +1,4 @@
-import { cookingKey } from '../../content/index.js'
+import { tryKey } from '../../content/index.js'
 import { changesOf, describeRow, fitDigest } from '../../describe/index.js'
 import {
   authorOf,
@@ -84,12 +84,12 @@ export function describeEntries(log, options) {
   const { document, entries } = log
   const { voices, locale, decimalMark, hasWords } = options
   const firstAlike = new Map()
-  for (const revision of [...document.revisions].reverse()) firstAlike.set(cookingKey(revision), revision)
+  for (const revision of [...document.revisions].reverse()) firstAlike.set(tryKey(revision), revision)
 
   return entries.map(({ revision, earlier, comparison, phrases }, at) => {
     const { id } = revision
     const line = lineOf(document, id)
-    const twin = firstAlike.get(cookingKey(revision))
+    const twin = firstAlike.get(tryKey(revision))
     const cooks = cooksOf(document, id)
     const own = cooksMadeFrom(document, id).sessions
     const summary = summaryOf(document, revision)
