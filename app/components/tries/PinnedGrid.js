@@ -10,18 +10,23 @@ export function PinnedLeft({ style, ...props }) {
 
 /**
  * Scrolls both ways over content that is `width` wide. The `top` scrolls away, the `head` stays in sight, and
- * `onScrollX` hears how far it has moved sideways.
+ * `onScroll` hears how far it has moved, as `{ x }`, `{ y }` or both.
  */
-export default function PinnedGrid({ width, top, head, onScrollX, children }) {
+export default function PinnedGrid({ width, top, head, onScroll, children }) {
   const [scrollX] = useState(() => new Animated.Value(0))
-  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+  const onScrollX = Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
     useNativeDriver: true,
-    listener: ({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x),
+    listener: ({ nativeEvent }) => onScroll({ x: nativeEvent.contentOffset.x }),
   })
   return (
     <ScrollContext value={scrollX}>
-      <Animated.ScrollView horizontal bounces={false} scrollEventThrottle={1} onScroll={onScroll}>
-        <ScrollView nestedScrollEnabled stickyHeaderIndices={[1]} style={{ width }}>
+      <Animated.ScrollView horizontal bounces={false} scrollEventThrottle={1} onScroll={onScrollX}>
+        <ScrollView
+          nestedScrollEnabled
+          stickyHeaderIndices={[1]}
+          onScroll={({ nativeEvent }) => onScroll({ y: nativeEvent.contentOffset.y })}
+          style={{ width }}
+        >
           <View>{top}</View>
           <View>{head}</View>
           <View>{children}</View>

@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 export const PinnedLeft = ({ style, ...props }) => <View style={[style, styles.left]} {...props} />
 
-export default function PinnedGrid({ width, top, head, onScrollX, children }) {
+export default function PinnedGrid({ width, top, head, onScroll, children }) {
   return (
     <ScrollView
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset)}
       style={styles.grid}
       contentContainerStyle={{ width }}
     >

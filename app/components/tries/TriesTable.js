@@ -1,6 +1,5 @@
-import { createContext, memo, startTransition, use, useMemo, useState } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createContext, memo, use, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { revisionLabel } from '../../domain/history'
 import { showCell } from '../../domain/tries'
@@ -12,42 +11,10 @@ import Touchable from '../core/Touchable'
 import { CELL_MARKS, Marked, NotesCell, ScoreCell, ValueCell } from './cells'
 import PinnedGrid, { PinnedLeft } from './PinnedGrid'
 import TryHead from './TryHead'
-
-const MARGIN = 10
-const NARROWEST = 92
-const WIDEST = 300
-// Up to this many columns are all drawn. Of more, only those in sight are, and this many to either side.
-const FEW = 16
-const SPARE = 2
-
-/** Where the columns go, and which are drawn. A part of one shows at the edge whenever there are more. */
-function useFrame(columns) {
-  const { width: windowWidth, fontScale } = useWindowDimensions()
-  const { left, right } = useSafeAreaInsets()
-  const view = windowWidth - left - right
-  const narrowest = NARROWEST * Math.min(Math.max(fontScale, 1), 1.46)
-  const shared = (view - 2 * MARGIN) / columns.length
-  const peeking = (view - MARGIN) / (Math.max(Math.floor((view - MARGIN) / narrowest - 0.3), 2) + 0.3)
-  const width = Math.floor(shared >= narrowest ? Math.min(shared, WIDEST * fontScale) : peeking)
-  const [leftmost, setLeftmost] = useState(0)
-  const first = columns.length > FEW ? Math.max(Math.min(leftmost, columns.length) - SPARE, 0) : 0
-  const count = columns.length > FEW ? Math.ceil(view / width) + 2 * SPARE : FEW
-  const frame = useMemo(
-    () => ({
-      view,
-      width,
-      whole: Math.max(view, columns.length * width + 2 * MARGIN),
-      indent: MARGIN + first * width,
-      drawn: columns.slice(first, first + count),
-    }),
-    [columns, count, first, view, width],
-  )
-  // The spare columns give the next ones time to be drawn between frames.
-  return [frame, x => startTransition(() => setLeftmost(columns.length > FEW ? Math.floor(x / width) : 0))]
-}
+import { drawnFrom, MARGIN, useFrame, useSight } from './useFrame'
 
 // Only the cells hear of a scroll, so that the rows around them aren't drawn again.
-const FrameContext = createContext(null)
+const SightContext = createContext(null)
 
 const Slot = memo(function Slot({ Cell, width, ...props }) {
   return (
@@ -57,21 +24,30 @@ const Slot = memo(function Slot({ Cell, width, ...props }) {
   )
 })
 
-function Cells(props) {
-  const frame = use(FrameContext)
+const Slots = memo(function Slots({ frame, first, ...props }) {
+  const { indent, drawn } = drawnFrom(frame, first)
   // A row keeps the height of its tallest cell, so that the table doesn't jump as columns come and go.
   const [minHeight, setMinHeight] = useState(0)
   return (
     <View
       aria-hidden
       onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
-      style={[styles.cells, { minHeight, paddingLeft: frame.indent }]}
+      style={[styles.cells, { minHeight, paddingLeft: indent }]}
     >
-      {frame.drawn.map(column => (
-        <Slot key={column.id} width={frame.width} column={column} {...props} />
+      {drawn.map((column, at) => (
+        // The column that comes takes over the views of the one that goes, which mostly say the same.
+        <Slot key={(first + at) % frame.count} width={frame.width} column={column} {...props} />
       ))}
     </View>
   )
+})
+
+/** A row's cells. Out of sight they stay as they are, and catch up when the row comes near. */
+function Cells({ id, ...props }) {
+  const sight = use(SightContext)
+  const [first, setFirst] = useState(sight.first)
+  if (first !== sight.first && sight.rowIds.includes(id)) setFirst(sight.first)
+  return <Slots first={first} {...props} />
 }
 
 // A name stands over its cells, not beside them, so that a long one takes no room from the tries.
@@ -99,12 +75,13 @@ const RowName = memo(function RowName({ name, place, detail, beside, leads, view
   )
 })
 
-const Row = memo(function Row({ row, view, scrolls, reference, display, onStory }) {
+const Row = memo(function Row({ row, frame, reference, display, onStory, onHeight }) {
+  const { view, whole } = frame
   const against = row.cells[reference.at]
   const isStep = row.kind === 'step'
   const name = against?.value?.row.name ?? row.name
   // The reference's column may have scrolled out of sight.
-  const recalls = !isStep && against?.key && scrolls
+  const recalls = !isStep && against?.key && whole > view
   const content = (
     <>
       <RowName
@@ -115,18 +92,36 @@ const Row = memo(function Row({ row, view, scrolls, reference, display, onStory 
         leads={Boolean(row.variable)}
         view={view}
       />
-      <Cells Cell={ValueCell} {...{ row, reference, display }} />
+      <Cells id={row.id} Cell={ValueCell} {...{ frame, row, reference, display }} />
     </>
   )
-  if (!row.variable) return <View style={styles.row}>{content}</View>
+  const onLayout = ({ nativeEvent }) => onHeight(row.id, nativeEvent.layout.height)
+  if (!row.variable)
+    return (
+      <View onLayout={onLayout} style={styles.row}>
+        {content}
+      </View>
+    )
   return (
     <Touchable
       label={`The story of ${name}${row.detail && !isStep ? ` (${row.detail})` : ''}`}
       onPress={() => onStory(row)}
+      onLayout={onLayout}
       style={styles.row}
     >
       {content}
     </Touchable>
+  )
+})
+
+const RESULTS = { Score: ScoreCell, Notes: NotesCell }
+
+const Result = memo(function Result({ name, frame }) {
+  return (
+    <View style={styles.row}>
+      <RowName name={name} view={frame.view} />
+      <Cells id={name} Cell={RESULTS[name]} frame={frame} />
+    </View>
   )
 })
 
@@ -144,8 +139,11 @@ const Legend = memo(function Legend() {
 
 /** A column for each try and a row for each thing that varied. `caption` says what is shown, and `remark` ends it. */
 export default function TriesTable({ columns, rows, reference, display, caption, remark, picked, onTry, onStory }) {
-  const [frame, onScrollX] = useFrame(columns)
-  const { view, width, indent, drawn } = frame
+  const frame = useFrame(columns)
+  const rowIds = useMemo(() => [...rows.map(({ id }) => id), ...Object.keys(RESULTS)], [rows])
+  const { sight, onScroll, onHeight } = useSight(frame, rowIds)
+  const { view, width } = frame
+  const { indent, drawn } = drawnFrom(frame, sight.first)
   const top = (
     <PinnedLeft style={[styles.caption, { width: view }]}>
       <Text variant='caption' tone='muted'>
@@ -165,25 +163,18 @@ export default function TriesTable({ columns, rows, reference, display, caption,
       ))}
     </View>
   )
-  const result = (name, Cell) => (
-    <View style={styles.row}>
-      <RowName name={name} view={view} />
-      <Cells Cell={Cell} />
-    </View>
-  )
   const isCooked = columns.some(({ cooks }) => cooks.sessions.length)
   return (
-    <PinnedGrid width={frame.whole} top={top} head={head} onScrollX={onScrollX}>
-      <FrameContext value={frame}>
+    <PinnedGrid width={frame.whole} top={top} head={head} onScroll={onScroll}>
+      <SightContext value={sight}>
         <View>
           <View style={[styles.band, { left: MARGIN + columns.indexOf(reference) * width, width }]} />
           {rows.map(row => (
-            <Row key={row.id} scrolls={frame.whole > view} {...{ row, view, reference, display, onStory }} />
+            <Row key={row.id} {...{ row, frame, reference, display, onStory, onHeight }} />
           ))}
-          {isCooked && result('Score', ScoreCell)}
-          {isCooked && result('Notes', NotesCell)}
+          {isCooked && Object.keys(RESULTS).map(name => <Result key={name} name={name} frame={frame} />)}
         </View>
-      </FrameContext>
+      </SightContext>
       <PinnedLeft style={[styles.end, { width: view }]}>
         {rows.length > 0 && <Legend />}
         <Text variant='small' tone='muted'>

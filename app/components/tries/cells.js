@@ -25,7 +25,7 @@ const EDIT_LINES = 5
 const NOTE_LINES = 8
 
 /** Words with a mark's sign and colours. Other props reach the Text. There are many, so each has as few views as it can. */
-export function Marked({ mark, ...props }) {
+export const Marked = memo(function Marked({ mark, ...props }) {
   const { icon, tone, ground } = CELL_MARKS[mark] ?? {}
   if (!icon) return <Text {...props} style={styles.inset} />
   // The sign carries the meaning, so it grows with the words.
@@ -36,16 +36,18 @@ export function Marked({ mark, ...props }) {
       <Text {...props} tone={tone} style={styles.words} />
     </View>
   )
-}
+})
 
-const Edit = ({ cell, against }) => (
-  <WordDiff
-    words={excerptOf(wordingChange(cell, against), CONTEXT)}
-    variant='caption'
-    numberOfLines={EDIT_LINES}
-    style={styles.edit}
-  />
-)
+const Edit = memo(function Edit({ cell, against }) {
+  return (
+    <WordDiff
+      words={excerptOf(wordingChange(cell, against), CONTEXT)}
+      variant='caption'
+      numberOfLines={EDIT_LINES}
+      style={styles.edit}
+    />
+  )
+})
 
 /** Under "bake, minutes", "45" says as much as "45 minutes", and keeps to one line. */
 function figuresOf({ name }, cell) {

@@ -1,0 +1,73 @@
+import { startTransition, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+export const MARGIN = 10
+const NARROWEST = 92
+const WIDEST = 300
+// Up to this many columns are all drawn. Of more, only those in sight are, and this many to either side.
+const FEW = 16
+const SPARE = 2
+
+/** Where the columns go, and the `count` of those drawn. A part of one shows at the edge whenever there are more. */
+export function useFrame(columns) {
+  const { width: windowWidth, height, fontScale } = useWindowDimensions()
+  const { left, right } = useSafeAreaInsets()
+  const view = windowWidth - left - right
+  return useMemo(() => {
+    const narrowest = NARROWEST * Math.min(Math.max(fontScale, 1), 1.46)
+    const shared = (view - 2 * MARGIN) / columns.length
+    const peeking = (view - MARGIN) / (Math.max(Math.floor((view - MARGIN) / narrowest - 0.3), 2) + 0.3)
+    const width = Math.floor(shared >= narrowest ? Math.min(shared, WIDEST * fontScale) : peeking)
+    const count = columns.length > FEW ? Math.ceil(view / width) + 2 * SPARE : FEW
+    return { columns, count, view, height, width, whole: Math.max(view, columns.length * width + 2 * MARGIN) }
+  }, [columns, fontScale, height, view])
+}
+
+export const drawnFrom = ({ columns, count, width }, first) => ({
+  indent: MARGIN + first * width,
+  drawn: columns.slice(first, first + count),
+})
+
+/** What is in sight at a scroll offset, or nearly: the window is taller than the grid. An unmeasured row has no height. */
+function sightAt({ columns, count, width, height }, rowIds, { x, y, heights }) {
+  if (columns.length <= count) return { first: 0, rowIds }
+  let bottom = 0
+  return {
+    first: Math.max(Math.min(Math.floor(x / width) - SPARE, columns.length - count), 0),
+    rowIds: rowIds.filter(id => {
+      const top = bottom
+      bottom += heights.get(id) ?? 0
+      return top < y + height && (bottom > y - height || !heights.has(id))
+    }),
+  }
+}
+
+/**
+ * The `sight` is `{ first, rowIds }`: the first column to draw, and the rows that must follow it. It changes only when
+ * one of them does. `onScroll` takes `{ x, y }` or either, and `onHeight` a row's id and height.
+ */
+export function useSight(frame, rowIds) {
+  const [sight, setSight] = useState({ first: 0, rowIds })
+  const known = useRef({ x: 0, y: 0, heights: new Map(), sight })
+  const onScroll = useCallback(
+    offset => {
+      const before = known.current.sight
+      const now = sightAt(frame, rowIds, Object.assign(known.current, offset))
+      if (now.first === before.first && String(now.rowIds) === String(before.rowIds)) return
+      known.current.sight = now
+      // The spare columns and rows give the next ones time to be drawn between frames.
+      startTransition(() => setSight(now))
+    },
+    [frame, rowIds],
+  )
+  const onHeight = useCallback(
+    (id, height) => {
+      known.current.heights.set(id, height)
+      onScroll()
+    },
+    [onScroll],
+  )
+  useEffect(() => onScroll(), [onScroll])
+  return { sight, onScroll, onHeight }
+}
