@@ -114,7 +114,7 @@ function batchThings(from, to, options) {
   const ingredients = comparison.ingredients.map(row => ({ ...row, moved: false }))
   const [size, ...rest] = digestOf({ ...comparison, ingredients }, options)
   const phrases = [`batch ${size}`, ...rest.filter(phrase => !phrase.startsWith('servings '))]
-  return { ...batch, things: phrases.map(phrase => ({ phrase })) }
+  return { ...batch, things: phrases.map((phrase, at) => ({ phrase, isBatch: at === 0 })) }
 }
 
 /** The things that differ between two revisions, as `{ phrase }`: "salt 9→11 g". A step's also has its `row`. */
@@ -146,8 +146,11 @@ function proportionsAt(rows, at) {
   return values.map(value => (value?.low ? (value.low / unit).toPrecision(3) : value?.key)).join()
 }
 
-/** The sets of tries, by place, that may differ in one thing only. They are found without trying every pair. */
-function seriesOf(rows, count) {
+/**
+ * The sets of tries, by place, that may differ in one thing only. They are found without trying every pair. `origins`
+ * has for each try the place of the one that it is a batch of, since rounding hides that from its proportions.
+ */
+function seriesOf(rows, origins) {
   let made = 0
   const codes = new Map()
   for (const row of rows.filter(({ variable }) => variable)) {
@@ -155,7 +158,7 @@ function seriesOf(rows, count) {
     const codeOf = cell => known.get(cell?.key) ?? known.set(cell?.key, scatter(++made)).get(cell?.key)
     codes.set(row, row.cells.map(codeOf))
   }
-  const places = Array.from({ length: count }, (_, at) => at)
+  const places = [...origins.keys()]
   const sumOf = (some, at) => some.reduce((sum, row) => sum + codes.get(row)[at], 0)
   const coded = [...codes.keys()]
   const totals = places.map(at => sumOf(coded, at))
@@ -170,9 +173,11 @@ function seriesOf(rows, count) {
     ...coded.map(withEchoes),
   ].filter(({ length }) => length > 1)
   const amounts = coded.filter(isAmount)
+  const shapes = places.map(at => `${totals[at] - sumOf(amounts, at)} ${proportionsAt(coded, at)}`)
   return [
     ...[[], ...coded.map(row => [row]), ...families].map(free => at => totals[at] - sumOf(free, at)),
-    at => `${totals[at] - sumOf(amounts, at)} ${proportionsAt(coded, at)}`,
+    at => shapes[at],
+    at => shapes[origins[at]],
   ].flatMap(keyOf => [...groupBy(places, keyOf).values()].filter(({ length }) => length > 1))
 }
 
@@ -205,9 +210,15 @@ export function findingsOf(document, columns, options) {
       pairs.set(id, { id, from, to, things: thingsBetween(document, from.revision, to.revision, options) })
     return pairs.get(id)
   }
-  const steps = forerunnersOf(document, tries).flatMap((first, second) => (first < 0 ? [] : pairOf(first, second)))
+  const origins = [...tries.keys()]
+  const steps = forerunnersOf(document, tries).flatMap((first, second) => {
+    if (first < 0) return []
+    const pair = pairOf(first, second)
+    if (pair.things.length === 1 && pair.things[0].isBatch) origins[second] = origins[first]
+    return pair
+  })
   const revisions = tries.map(({ revision }) => revision)
-  const allSeries = seriesOf(decidingRows(document, revisions, options), tries.length)
+  const allSeries = seriesOf(decidingRows(document, revisions, options), origins)
   for (const series of allSeries) {
     const reach = series.length > LONGEST_SERIES ? 1 : series.length
     series.forEach((first, at) => series.slice(at + 1, at + 1 + reach).forEach(second => pairOf(first, second)))

@@ -291,6 +291,15 @@ describe('which pairs are found', () => {
     expect(pairsIn(bread(), double, double).pairs).toEqual(['r1 r2', 'r1 r3', 'r2 r3'])
   })
 
+  test('a rounded batch, with the other sizes of the try that it came from', () => {
+    const scaled =
+      factor =>
+      ({ ingredients }) => ({
+        ingredients: ingredients.map(row => ({ ...row, quantity: Math.round(row.quantity * factor * 10) / 10 })),
+      })
+    expect(pairsIn(bread(), scaled(2), scaled(1 / 3)).pairs).toEqual(['r1 r2', 'r1 r3', 'r2 r3'])
+  })
+
   test('those in which as much of something else stands in an ingredient’s place', () => {
     const last =
       (...row) =>
