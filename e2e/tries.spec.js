@@ -9,10 +9,14 @@ test('names and heads stay in sight at the far corner of 200 tries, of which few
   await page.setViewportSize({ width: 320, height: 568 })
   await openRecipe(page, cookEveryRevision(generateRecipe({ revisions: 200 })), '/tries')
   await page.getByText('Marked against').hover()
-  await page.mouse.wheel(30000, 30000)
+  await page.mouse.wheel(30000, 0)
   await expect(head(page, 'r200')).toBeInViewport({ ratio: 0.9 })
+  // The notes were out of sight meanwhile, and must catch up.
+  await page.mouse.wheel(0, 30000)
   await expect(page.getByText('Notes', { exact: true })).toBeInViewport({ ratio: 1 })
   expect(await head(page, 'r\\d+').count()).toBeLessThan(12)
+  await expect(head(page, 'r200')).toBeInViewport({ ratio: 0.9 })
+  await expect(page.getByText('Loaf 200.')).toBeInViewport()
 })
 
 test('three ticks open the table on those tries, and two columns lead to Compare', async ({ page }) => {

@@ -25,18 +25,19 @@ const Slot = memo(function Slot({ Cell, width, ...props }) {
 })
 
 const Slots = memo(function Slots({ frame, first, ...props }) {
-  const { indent, drawn } = drawnFrom(frame, first)
+  const { start, indent, drawn } = drawnFrom(frame, first)
   // A row keeps the height of its tallest cell, so that the table doesn't jump as columns come and go.
   const [minHeight, setMinHeight] = useState(0)
   return (
     <View
       aria-hidden
       onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
-      style={[styles.cells, { minHeight, paddingLeft: indent }]}
+      // Moved, not padded: a change of layout would have each row measured again at every column.
+      style={[styles.cells, { minHeight, transform: [{ translateX: indent }] }]}
     >
       {drawn.map((column, at) => (
         // The column that comes takes over the views of the one that goes, which mostly say the same.
-        <Slot key={(first + at) % frame.count} width={frame.width} column={column} {...props} />
+        <Slot key={(start + at) % frame.count} width={frame.width} column={column} {...props} />
       ))}
     </View>
   )
@@ -194,7 +195,7 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   chevron: { marginLeft: -space.sm },
   beside: { flexShrink: 0, maxWidth: '40%', marginLeft: 'auto' },
-  cells: { flexDirection: 'row' },
+  cells: { flexDirection: 'row', alignSelf: 'flex-start' },
   slot: { alignItems: 'flex-start', paddingHorizontal: 2 },
   end: { gap: space.sm, padding: space.lg },
 })

@@ -24,17 +24,18 @@ export function useFrame(columns) {
   }, [columns, fontScale, height, view])
 }
 
-export const drawnFrom = ({ columns, count, width }, first) => ({
-  indent: MARGIN + first * width,
-  drawn: columns.slice(first, first + count),
-})
+/** The columns to draw from about `first` on. The table may have lost columns since that was chosen. */
+export function drawnFrom({ columns, count, width }, first) {
+  const start = Math.max(Math.min(first, columns.length - count), 0)
+  return { start, indent: MARGIN + start * width, drawn: columns.slice(start, start + count) }
+}
 
 /** What is in sight at a scroll offset, or nearly: the window is taller than the grid. An unmeasured row has no height. */
 function sightAt({ columns, count, width, height }, rowIds, { x, y, heights }) {
   if (columns.length <= count) return { first: 0, rowIds }
   let bottom = 0
   return {
-    first: Math.max(Math.min(Math.floor(x / width) - SPARE, columns.length - count), 0),
+    first: Math.max(Math.floor(x / width) - SPARE, 0),
     rowIds: rowIds.filter(id => {
       const top = bottom
       bottom += heights.get(id) ?? 0
