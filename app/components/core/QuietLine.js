@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { size, space } from '../../style/tokens'
 import Icon from './Icon'
@@ -16,9 +16,11 @@ export const LineAction = ({ title, label = title, onPress }) => (
 
 /** What a Notice says, in the height of one button and with no colour. Its children are its actions. */
 export default function QuietLine({ icon, title, message, children }) {
+  // With less room than this for the words, the actions go below them.
+  const flexBasis = 84 * useWindowDimensions().fontScale
   return (
     <View style={styles.line}>
-      <View style={styles.says}>
+      <View style={[styles.says, { flexBasis }]}>
         <Icon name={icon} size={18} />
         <View role='status' style={styles.words}>
           <Text variant='small'>{title}</Text>
@@ -36,7 +38,7 @@ export default function QuietLine({ icon, title, message, children }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: size.target },
-  says: { flexGrow: 1, flexShrink: 1, flexBasis: 84, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  says: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   words: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%', marginRight: -space.sm },
   action: { maxWidth: '100%', paddingHorizontal: space.sm },
