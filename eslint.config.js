@@ -43,7 +43,8 @@ export default defineConfig([
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // This takes longer than all the other rules together.
+      'import/no-cycle': [process.env.QUICK_TESTS ? 'off' : 'error', { ignoreExternal: true }],
       // These parse every dependency, which is slow, and a wrong name fails the tests anyway.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
