@@ -66,7 +66,7 @@ export function speakTry(column, rows, reference, options) {
 }
 
 /** What the table shows: "Marked against r7, the keeper. In percent of the flour, as the batches differ." */
-export function captionOf(document, { table: { columns }, reference, basis, fairest, portion = 'serving' }) {
+export function captionOf(document, { table: { columns }, reference, basis, fairest, portion }) {
   if (columns.length === 1) return 'One try so far.'
   const isOnlyBest = reference.isBest && columns.filter(({ isBest }) => isBest).length === 1
   const standing = reference.isKeeper

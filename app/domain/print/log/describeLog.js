@@ -98,7 +98,8 @@ export function describeEntries(log, options) {
     const isOwnWords = summary.trim() && summary !== fitDigest(phrases, summary.length)
     const headline = dotted([revisionName(document, revision), isOwnWords && summary])
     const since = earlier && earlier !== entries[at - 1]?.revision ? `Since ${revisionLabel(earlier)}: ` : ''
-    const standing = dotted([isKeeper(document, id) && 'Keeper', log.isBest(revision) && 'Best rated'])
+    const rank = log.isBest(revision) && (log.isBestTied ? 'Tied for best' : 'Best rated')
+    const standing = dotted([isKeeper(document, id) && 'Keeper', rank])
     const facts = dotted([
       formatDate(revision.createdAt, locale),
       authorOf(document, revision),

@@ -73,7 +73,7 @@ export function gatherLog(
   const scope = scopes.find(({ id }) => id === wanted) ?? scopes[0]
   const { revisions } = scope
   const options = { region, decimalMark }
-  const { fairest: basis } = tableBasesOf(document, revisions, region)
+  const { fairest: basis, portion } = tableBasesOf(document, revisions, region)
   const table = tableOf(document, { ...options, revisions, basis })
   const levels = new Map(table.rows.filter(row => row.variable).map(row => [row, levelCount(row)]))
   const chartable = [...levels.keys()].filter(row => levels.get(row) > 1)
@@ -86,8 +86,10 @@ export function gatherLog(
     entries: entriesOf(document, revisions, options),
     table,
     basis,
+    portion,
     reference: referenceOf(document, table.columns),
     isBest: ({ id }) => Boolean(byTally.get(cooksOf(document, id))?.isBest),
+    isBestTied: table.columns.filter(({ isBest }) => isBest).length > 1,
     findings: findingsOf(document, table.columns, options),
     chartable,
     usualCharts:

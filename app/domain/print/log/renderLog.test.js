@@ -66,6 +66,7 @@ test('keeps to the cooked revisions, one line or those chosen, and skips no chan
 test('calls a tie a tie', () => {
   const tied = cooked(revise(cooked(bread(), { rating: 4 }), salt(8)), { rating: 4 })
   expect(textsOf(logOf(tied), 'remark')).toContain('Tied for best, at 4 of 5 stars: r1, r2.')
+  expect(textsOf(logOf(tied), 'try')).toEqual(Array(2).fill(expect.stringContaining('Tied for best')))
 })
 
 test('continues the table with every try once, in shares where the batches differ', () => {
