@@ -4,21 +4,12 @@ import { createSample } from '../app/domain/sample/index.js'
 import { stamp } from '../test/builders/index.js'
 import { recipeFolder } from '../test/builders/recipeFolder.js'
 import { squeezed } from '../test/print/rowTexts.js'
-import { button, importFile, openApp, storedRecipe } from './support/app.js'
+import { button, importFile, openApp, scrollTo, storedRecipe } from './support/app.js'
 import { field, saveRevision } from './support/editor.js'
 import { savePdf } from './support/pdf.js'
 import { expect, test } from './support/test.js'
 
 const sample = { name: 'the sample', text: writeDocument(createSample(stamp())) }
-
-// The Editor draws only the rows near the screen.
-async function scrollTo(page, target) {
-  await field(page, 'Title').hover()
-  await expect(async () => {
-    await page.mouse.wheel(0, 200)
-    await expect(target).toBeAttached({ timeout: 300 })
-  }).toPass()
-}
 
 for (const [index, file] of [sample, ...recipeFolder()].entries()) {
   test(`import, edit, compare and print ${file.name}`, { tag: index % 16 ? '@full' : [] }, async ({ page }) => {
@@ -31,7 +22,7 @@ for (const [index, file] of [sample, ...recipeFolder()].entries()) {
     await openApp(page)
     await importFile(page, file)
     await button(page, 'Edit').click()
-    await scrollTo(page, field(page, label))
+    await scrollTo(field(page, label), field(page, 'Title'))
     await field(page, label).fill(`${written} Quickly.`)
     await saveRevision(page, 'Quicker')
 

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises'
+import { expect } from '@playwright/test'
 
 /** Puts files into the browser's recipe folder, as `[name, text]`, behind the app's back. */
 export const putFiles = (page, files) =>
@@ -44,6 +45,15 @@ export async function press(page, ...names) {
 }
 
 export const choose = (page, role, name) => page.getByRole(role, { name }).first().click()
+
+/** A long list draws only the rows near the screen. This scrolls down from `start` until it draws `target`. */
+export async function scrollTo(target, start) {
+  await start.hover()
+  await expect(async () => {
+    await start.page().mouse.wheel(0, 200)
+    await expect(target).toBeAttached({ timeout: 300 })
+  }).toPass()
+}
 
 export const libraryCard = (page, title) =>
   page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) })

@@ -1,5 +1,5 @@
 import { revise } from '../../../test/builders/index.js'
-import { choose, openRecipe, press } from '../app.js'
+import { choose, openRecipe, press, scrollTo } from '../app.js'
 
 export const name = 'a recipe and its history'
 
@@ -13,7 +13,10 @@ export async function walk(page, document, stop) {
   await stop('restore question', 'Restore r3?')
   await press(page, 'Cancel', 'Full timeline')
   await stop('Timeline', 'Timeline')
-  for (const label of ['r6', 'r5']) await choose(page, 'checkbox', `Pick ${label}`)
+  const [r6, r5] = ['r6', 'r5'].map(label => page.getByRole('checkbox', { name: `Pick ${label}` }))
+  await r6.click()
+  await scrollTo(r5, r6)
+  await r5.click()
   await stop('picked pair')
   await page.getByRole('searchbox').fill('soup')
   await stop('no revision', 'No revision matches')
