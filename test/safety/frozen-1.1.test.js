@@ -2,8 +2,6 @@
 import fs from 'node:fs'
 import path from 'node:path'
 
-import AsyncStorage from '@react-native-async-storage/async-storage'
-
 import { openBranchesOf } from '../../app/domain/combine'
 import { baseIdsOf } from '../../app/domain/compare'
 import { deviceOf, isYours, readDocument, writeDocument } from '../../app/domain/document'
@@ -11,7 +9,7 @@ import { authorOf, currentRevision, linesOf, revisionName, summaryOf, tastingsOf
 import { mergeDocuments } from '../../app/domain/merge'
 import { answering } from '../memoryApp'
 import { device } from '../native/device'
-import { launch } from './launch'
+import { launch, launchOnFrozen } from './launch'
 
 const frozen = (...parts) => path.join(__dirname, '../frozen/1.1', ...parts)
 const textOf = (...parts) => fs.readFileSync(frozen(...parts), 'utf8')
@@ -42,10 +40,7 @@ describe('on the phone that wrote it', () => {
   let root, document
 
   beforeEach(async () => {
-    fs.cpSync(frozen('documents'), device.path('documents'), { recursive: true })
-    const values = Object.entries(JSON.parse(textOf('key-value.json')))
-    await AsyncStorage.multiSet(values.map(([key, value]) => [key, JSON.stringify(value)]))
-    root = await launch()
+    root = await launchOnFrozen(frozen())
     document = await root.documents.open(stored.id)
   })
 

@@ -3,12 +3,9 @@
 import fs from 'node:fs'
 import path from 'node:path'
 
-import AsyncStorage from '@react-native-async-storage/async-storage'
-
 import { openBranchesOf } from '../../app/domain/combine'
 import { deviceOf, readDocument, writeDocument } from '../../app/domain/document'
-import { device } from '../native/device'
-import { launch } from './launch'
+import { launchOnFrozen } from './launch'
 
 const frozen = (...parts) => path.join(__dirname, '../frozen/1.0', ...parts)
 const textOf = (...parts) => fs.readFileSync(frozen(...parts), 'utf8')
@@ -17,10 +14,7 @@ const RECIPE_ID = '00000000-0000-4000-8000-000000000010'
 let root, document
 
 beforeEach(async () => {
-  fs.cpSync(frozen('documents'), device.path('documents'), { recursive: true })
-  const values = Object.entries(JSON.parse(textOf('key-value.json')))
-  await AsyncStorage.multiSet(values.map(([key, value]) => [key, JSON.stringify(value)]))
-  root = await launch()
+  root = await launchOnFrozen(frozen())
   document = await root.documents.open(RECIPE_ID)
 })
 
