@@ -54,15 +54,13 @@ const phone = platform => ({
   testPathIgnorePatterns: ['/node_modules/', ...plainTests],
 })
 
-// A quick run repeats on Android only the services' tests, and those that speak of a platform.
+// A quick run repeats on Android only the tests that speak of a platform.
 function platformTests() {
   const tests = ['app', 'test']
     .flatMap(folder => readdirSync(join(__dirname, folder), { recursive: true }).map(name => join(folder, name)))
     .filter(path => path.endsWith('.test.js'))
   return tests
-    .filter(
-      path => path.includes('services') || /\bPlatform\b|[aA]ndroid/.test(readFileSync(join(__dirname, path), 'utf8')),
-    )
+    .filter(path => /\bPlatform\b|[aA]ndroid/.test(readFileSync(join(__dirname, path), 'utf8')))
     .map(path => `<rootDir>/${path}`)
 }
 
