@@ -1,5 +1,5 @@
 import { createContext, memo, use, useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import { revisionLabel } from '../../domain/history'
 import { showCell } from '../../domain/tries'
@@ -190,7 +190,13 @@ const styles = StyleSheet.create({
   caption: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   heads: { flexDirection: 'row', backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.outline}` },
   band: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.surface, opacity: 0.6 },
-  row: { paddingVertical: 6, borderBottomWidth: 1, borderColor: colors.rule },
+  row: {
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+    // Spares a browser from painting the rows that a new column leaves as they are.
+    ...Platform.select({ web: { contain: 'content' } }),
+  },
   name: { paddingHorizontal: space.lg, paddingBottom: 2 },
   shrinks: { flexShrink: 1 },
   chevron: { marginLeft: -space.sm },
