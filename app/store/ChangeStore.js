@@ -1,9 +1,9 @@
 import { keepChanges, readChange, sessionOf, skipRow, withoutChange } from '../domain/cooking'
 import { revisionLabel, revisionOf, scaleOf } from '../domain/history'
+import { cookKey } from './storedKeys'
 
 const NONE = Object.freeze([])
 
-const cookKey = session => `${session.recipeId}/${session.id}`
 // Under the revision as well, so that changes which were saved just before the app was killed aren't made twice.
 const changesKey = session => `${cookKey(session)}/${session.revisionId}`
 

@@ -11,8 +11,7 @@ import {
 } from '../domain/cooking'
 import { isYours } from '../domain/document'
 import { homeLineOf, placeOf, revisionLabel, revisionOf } from '../domain/history'
-
-const draftKey = session => `${session.recipeId}/${session.id}`
+import { cookKey } from './storedKeys'
 
 /** The log of cooks and its notes form. Whatever is typed is kept as a draft until it is saved or discarded. */
 export class NotesStore {
@@ -37,7 +36,7 @@ export class NotesStore {
 
   // An app that closes in the middle of a save leaves a draft of what was saved.
   unsavedOf(session) {
-    const draft = this.typed.get(draftKey(session))
+    const draft = this.typed.get(cookKey(session))
     return draft && areNotesEdited({ ...draft, basis: session }) ? draft : undefined
   }
 
@@ -45,15 +44,15 @@ export class NotesStore {
   edit(session, changes) {
     const draft = { ...this.draftOf(session), ...changes }
     if (!areNotesEdited(draft)) return this.discard(session)
-    const key = draftKey(session)
+    const key = cookKey(session)
     return this.ui.attempt('These notes won’t be kept if the app closes.', () => this.typed.set(key, draft), {
       about: key,
     })
   }
 
   discard(session) {
-    this.ui.withdraw(draftKey(session))
-    return this.typed.remove(draftKey(session))
+    this.ui.withdraw(cookKey(session))
+    return this.typed.remove(cookKey(session))
   }
 
   async askToDiscard(session) {
@@ -71,9 +70,9 @@ export class NotesStore {
     const save = async () => {
       await this.changeOwn(session, stored => noteCook(stored, session.id, draft, this.stamp()))
       // Anything typed during the save stays a draft.
-      if (this.typed.get(draftKey(session)) === draft) this.discard(session)
+      if (this.typed.get(cookKey(session)) === draft) this.discard(session)
     }
-    return this.ui.attempt('The notes couldn’t be saved.', save, { about: draftKey(session) })
+    return this.ui.attempt('The notes couldn’t be saved.', save, { about: cookKey(session) })
   }
 
   changeOwn({ id, recipeId }, change) {
@@ -115,7 +114,7 @@ export class NotesStore {
         return deleteCook(stored, session.id, this.stamp())
       })
       const drafts = [this.typed, this.typedTastings].flatMap(map =>
-        map.under(draftKey(session)).map(entry => [map, entry]),
+        map.under(cookKey(session)).map(entry => [map, entry]),
       )
       await Promise.all(drafts.map(([map, [key]]) => map.remove(key)))
       if (!original) return

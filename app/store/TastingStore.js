@@ -1,9 +1,9 @@
 import { checkTasting, deleteTasting, draftTasting, saveTasting } from '../domain/cooking'
 import { furtherTastingsOf } from '../domain/marks'
 import { dayOf } from '../domain/text'
+import { cookKey } from './storedKeys'
 
-const pathOf = session => `${session.recipeId}/${session.id}`
-const draftKey = (session, tastingId = 'new') => `${pathOf(session)}/${tastingId}`
+const draftKey = (session, tastingId = 'new') => `${cookKey(session)}/${tastingId}`
 
 /** The form of a further tasting, which is new where no `tastingId` is given. What is typed is kept, as notes are. */
 export class TastingStore {
@@ -38,10 +38,10 @@ export class TastingStore {
 
   /** Notes left unsaved on what is someone else's cook can still become your tasting of it. */
   async adoptNotes(session) {
-    const left = this.typedNotes.get(pathOf(session))
+    const left = this.typedNotes.get(cookKey(session))
     if (!left || this.hasDraft(session)) return
     const draft = { ...this.begin(session), notes: left.notes, rating: left.rating }
-    if (await this.edit(session, undefined, draft)) await this.typedNotes.remove(pathOf(session))
+    if (await this.edit(session, undefined, draft)) await this.typedNotes.remove(cookKey(session))
   }
 
   discard(session, tastingId) {

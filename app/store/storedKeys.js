@@ -50,3 +50,6 @@ export const STORED_KEYS = {
     inBackup: true,
   },
 }
+
+/** Where a cook's entries stand in a map that is kept by recipe. */
+export const cookKey = session => `${session.recipeId}/${session.id}`

@@ -1,11 +1,10 @@
-import { FIELDS, fits, LIMITS, sameValue, valueOf, withValue } from '../content/index.js'
+import { AMOUNT_FIELDS, FIELDS, fits, LIMITS, sameValue, valueOf, withValue } from '../content/index.js'
 import { isRoughBatch, pairedEnds, portionOf } from '../describe/index.js'
 import { amountOf, findMeasures } from '../measures/index.js'
 import { atOwnBatch, defaultBaseIds, formatAmount, REFERENCE_UNITS } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
 import { OPPOSITE, partOf, SIDES } from './threeWay.js'
 
-const AMOUNT = FIELDS.ingredients.filter(({ part }) => part === 'amount')
 const YIELD = FIELDS.recipe.filter(({ part }) => part === 'servings')
 const WHOLE_ROW = FIELDS.ingredients.filter(({ key }) => key !== 'group')
 
@@ -16,7 +15,7 @@ const isNear = (a, b, leeway = ROUNDING) => Math.abs(a - b) <= leeway * b
 /** Whether the amount of `to` is that of `from` times `factor`, in whatever unit. */
 export function isMultiple(from, to, factor = 1) {
   const ends = pairedEnds(from, to)
-  if (!ends) return AMOUNT.every(field => sameValue(field, from, to))
+  if (!ends) return AMOUNT_FIELDS.every(field => sameValue(field, from, to))
   return ends.every(([before, after]) => isNear(before * factor, after, factor === 1 ? 1e-9 : ROUNDING))
 }
 
@@ -89,13 +88,13 @@ function settleRow(rows, batch, ask) {
     const options = { ...atBatch(rows, batch), ...(both && { both }) }
     const collision = { key: `ingredients/${row.id}/batch`, field, list: 'ingredients', row, base, ...options }
     const choice = ask(collision)
-    return [choice === 'both' ? AMOUNT : fields, options[choice]]
+    return [choice === 'both' ? AMOUNT_FIELDS : fields, options[choice]]
   }
   const needsScaling = Boolean(rows[scaled]?.quantity) && hasOwnAmount(scaled)
   if (!rows.left || !rows.right) {
     // Scaling a row is no reason to keep it when the other side removed it. A lone amount may only have been changed.
-    if (base && !SIDES.some(hasOwnAmount)) return hasOneAmount(baseRows) ? null : [AMOUNT, base]
-    return needsScaling ? choose('amount', AMOUNT) : null
+    if (base && !SIDES.some(hasOwnAmount)) return hasOneAmount(baseRows) ? null : [AMOUNT_FIELDS, base]
+    return needsScaling ? choose('amount', AMOUNT_FIELDS) : null
   }
   // An amount meant for sugar says nothing about the honey that took its place, nor one for eggs about yolks.
   const isRenamed = side => kinshipOf('ingredients', base, rows[side]) !== 'same'
@@ -104,11 +103,15 @@ function settleRow(rows, batch, ask) {
     // It may still be the same thing by a better name.
     const [side] = renamers
     const isNameOnly = renamers.length === 1 && !hasOwnAmount(side)
-    return choose('row', WHOLE_ROW, isNameOnly && adopt(rows[side], AMOUNT, atBatch(rows, batch)[OPPOSITE[side]]))
+    return choose(
+      'row',
+      WHOLE_ROW,
+      isNameOnly && adopt(rows[side], AMOUNT_FIELDS, atBatch(rows, batch)[OPPOSITE[side]]),
+    )
   }
   if (!kept || !rows[scaled].quantity) return null
   const isSettled = !needsScaling || isMultiple(rows[scaled], rows[kept], batch.factor)
-  return isSettled ? [AMOUNT, rows[kept]] : choose('amount', AMOUNT)
+  return isSettled ? [AMOUNT_FIELDS, rows[kept]] : choose('amount', AMOUNT_FIELDS)
 }
 
 /** Whether the side to be scaled changed its yield only along with its batch. */

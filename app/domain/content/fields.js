@@ -58,6 +58,9 @@ export const LISTS = Object.keys(ROW_NAMES)
 /** The recipe's optional texts that stand by themselves. Each is offered in the Editor, shown, searched and printed. */
 export const EXTRAS = FIELDS.recipe.filter(field => field.sparse && !field.part)
 
+/** The fields that together are an ingredient's amount. */
+export const AMOUNT_FIELDS = FIELDS.ingredients.filter(({ part }) => part === 'amount')
+
 /** What a revision says about its own making. All the rest of it is content, and passes to the next revision. */
 export const REVISION_FACTS = [
   'id',

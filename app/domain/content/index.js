@@ -16,6 +16,7 @@ export {
   yieldUnitOf,
 } from './content.js'
 export {
+  AMOUNT_FIELDS,
   blankOf,
   EXTRAS,
   fieldOf,

@@ -1,11 +1,10 @@
 import { measuredBy } from '../compare/index.js'
-import { fieldOf, FIELDS, headingOf, LISTS, sameValue } from '../content/index.js'
+import { AMOUNT_FIELDS, fieldOf, FIELDS, headingOf, LISTS, sameValue } from '../content/index.js'
 import { ancestryOf, authorOf, parentIdsOf, revisionLabel, revisionOf } from '../history/index.js'
 import { matchShares } from '../quantity/index.js'
 import { isolate } from '../text/index.js'
 
 const WRITTEN = { kind: 'written' }
-const AMOUNT = FIELDS.ingredients.filter(({ part }) => part === 'amount')
 
 function memoized(make) {
   const known = new Map()
@@ -52,7 +51,7 @@ function respectsOf({ section, row }, region) {
     return rows[0] && rows[1] ? test(...rows) : rows[0] === rows[1]
   }
   const sameField = field =>
-    region === null || !AMOUNT.includes(field)
+    region === null || !AMOUNT_FIELDS.includes(field)
       ? (a, b) => sameValue(field, a, b)
       : (a, b) => sameValue(field, ...matchShares(a, b, region))
   const isShown = ({ key }) =>

@@ -2,7 +2,7 @@ import { EXTRAS, headingOf, ROW_NAMES } from '../content/index.js'
 import { measureChange, pairMeasures } from '../measures/index.js'
 import { formatFactor, scaleAmount } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
-import { countOf, fromTo, isolate } from '../text/index.js'
+import { countOf, fromTo, groupBy, isolate } from '../text/index.js'
 import { clip, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange } from './amountChange.js'
 import { batchOf, followsBatch } from './batchOf.js'
@@ -64,14 +64,10 @@ function headingPhrase({ status, left, right }) {
 
 /** The rows that passed from one heading to another. */
 function groupPhrases(list, rows) {
-  const regrouped = new Map()
-  for (const row of rows.filter(({ fields }) => fields.includes('group'))) {
-    const group = headingOf(list, row.right)
-    if (!regrouped.has(group)) regrouped.set(group, [])
-    regrouped.get(group).push(list === 'steps' ? `step ${row.rightIndex + 1}` : isolate(clip(row.right.name)))
-  }
-  return [...regrouped].map(([group, names]) => {
-    const subject = names.length === 1 ? names[0] : countOf(names.length, ROW_NAMES[list])
+  const regrouped = rows.filter(({ fields }) => fields.includes('group'))
+  const nameOf = row => (list === 'steps' ? `step ${row.rightIndex + 1}` : isolate(clip(row.right.name)))
+  return [...groupBy(regrouped, row => headingOf(list, row.right))].map(([group, under]) => {
+    const subject = under.length === 1 ? nameOf(under[0]) : countOf(under.length, ROW_NAMES[list])
     return `${subject} ${group ? `now under ${isolate(group)}` : 'ungrouped'}`
   })
 }

@@ -1,5 +1,6 @@
 import { tryKey } from '../content/index.js'
 import { furtherTastingsOf, isScale } from '../marks/index.js'
+import { groupBy } from '../text/index.js'
 import { lineOf } from './lines.js'
 import { revisionOf } from './lookup.js'
 
@@ -40,12 +41,7 @@ function talliesBy(keyOf) {
   return (document, revisionId) => {
     const { sessions } = document
     if (!known.has(sessions)) {
-      const groups = new Map()
-      for (const session of sessions.filter(isFinished)) {
-        const key = keyOf(document, session.revisionId)
-        if (!groups.has(key)) groups.set(key, [])
-        groups.get(key).push(session)
-      }
+      const groups = groupBy(sessions.filter(isFinished), session => keyOf(document, session.revisionId))
       known.set(sessions, new Map([...groups].map(([key, cooks]) => [key, tallyOf(cooks)])))
     }
     const tallies = known.get(sessions)

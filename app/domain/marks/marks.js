@@ -1,5 +1,6 @@
 import { deepEqual } from 'fast-equals'
 
+import { groupBy } from '../text/index.js'
 import { isSound, kindOf, KINDS, joinedValue } from './kinds.js'
 import { noteVersionsOf, withNoteVersions } from './noteFields.js'
 import { newVersion, standingOf, timesOf } from './versions.js'
@@ -17,11 +18,7 @@ export const allVersionsOf = holder => [
 ]
 
 function byMark(versions) {
-  const marks = new Map()
-  for (const version of versions) {
-    if (!marks.has(keyOf(version))) marks.set(keyOf(version), [])
-    marks.get(keyOf(version)).push(version)
-  }
+  const marks = groupBy(versions, keyOf)
   return new Map([...marks.keys()].sort().map(key => [key, standingOf(marks.get(key))]))
 }
 

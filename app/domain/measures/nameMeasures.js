@@ -1,3 +1,4 @@
+import { groupBy } from '../text/index.js'
 import { splitSentences } from '../words/index.js'
 import { actionsIn } from './actions.js'
 import { findMeasures } from './findMeasures.js'
@@ -121,12 +122,7 @@ function describeSentence(sentence, measures) {
 
 /** Two times called "bake" become "bake covered" and "bake uncovered", or else "bake" and "bake (2)". */
 function tellApart(measures) {
-  const alike = new Map()
-  for (const measure of measures) {
-    const key = `${measure.kind} ${measure.name}`
-    if (!alike.has(key)) alike.set(key, [])
-    alike.get(key).push(measure)
-  }
+  const alike = groupBy(measures, ({ kind, name }) => `${kind} ${name}`)
   for (const group of alike.values()) {
     if (group.length < 2 || !group[0].name) continue
     const differInManner = new Set(group.map(({ manner }) => manner)).size === group.length

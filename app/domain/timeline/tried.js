@@ -1,7 +1,7 @@
 import { baseNameOf, portionOf } from '../describe/index.js'
 import { ancestryOf, bestFirst, bestOf, cooksOf, homeLineOf, lineOf } from '../history/index.js'
 import { baseTotal, isFlour, OTHER_BATCH, PERCENT, REFERENCE_UNITS } from '../quantity/index.js'
-import { fold, isolate } from '../text/index.js'
+import { fold, groupBy, isolate } from '../text/index.js'
 import { clip } from '../words/index.js'
 import { joinTallies } from './story.js'
 import { alignShares, baseRowsIn, showValue, valueIn } from './values.js'
@@ -52,12 +52,7 @@ function wayThrough(document, { id }) {
 const LEAD_IN = 5
 
 function levelsOf(points) {
-  const byKey = new Map()
-  for (const point of points) {
-    const key = point.value?.key
-    if (!byKey.has(key)) byKey.set(key, [])
-    byKey.get(key).push(point)
-  }
+  const byKey = groupBy(points, point => point.value?.key)
   const levels = [...byKey.values()].map(tries => ({
     value: tries.at(-1).value,
     revisions: tries.map(({ revision }) => revision),

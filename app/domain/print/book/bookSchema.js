@@ -1,13 +1,12 @@
 import * as v from 'valibot'
 
-import { isLayout } from '../presets/layoutSchema.js'
+import { flag, isLayout } from '../presets/layoutSchema.js'
 
 export const BOOK_LIMITS = { title: 100, subtitle: 200, author: 100, bindingMm: { min: 0, max: 20, step: 2 } }
 
 // Each message finishes a sentence that starts with the option's name.
 const text = (limit, fallback) =>
   v.nullish(v.pipe(v.string('is not text'), v.maxLength(limit, `is longer than ${limit} characters`)), fallback)
-const flag = fallback => v.nullish(v.boolean('is not true or false'), fallback)
 const { min, max } = BOOK_LIMITS.bindingMm
 const outOfRange = `is not a number from ${min} to ${max}`
 

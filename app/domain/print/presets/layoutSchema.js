@@ -25,7 +25,7 @@ function inRange(name) {
   return v.pipe(v.number(message), v.minValue(min, message), v.maxValue(max, message), v.check(isOnStep, message))
 }
 const oneOf = values => v.picklist(values, `is not one of ${values.join(', ')}`)
-const flag = fallback => v.nullish(v.boolean('is not true or false'), fallback)
+export const flag = fallback => v.nullish(v.boolean('is not true or false'), fallback)
 
 const areBatches = list =>
   Array.isArray(list) &&
