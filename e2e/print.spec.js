@@ -163,6 +163,8 @@ test('print fonts and layout code first run when Print Layout opens, and code fo
     await openApp(page, { recipes: [soup] })
     await libraryCard(page, 'Leek Soup').click()
     await button(page, 'Print/PDF').waitFor()
+    // Long enough for the app to finish getting its screens ready.
+    await page.waitForTimeout(2000)
   }
   const soup = weeknightSoup()
   expect(await markersRun(openRecipe)).toEqual([])

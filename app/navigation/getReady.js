@@ -10,7 +10,6 @@ import { compareRevisions } from '../domain/compare'
 import { readStoredDocument, writeStoredDocument } from '../domain/document'
 import { checkForm, formOf } from '../domain/draft'
 import { createDocument, currentRevision } from '../domain/history'
-import { builtInPresets, drawPages, layOutPrint } from '../domain/print'
 
 const PAUSE_MS = 16
 
@@ -33,7 +32,6 @@ function* rehearse({ now, newId }) {
   yield SheetCard
   yield [checkForm(formOf(revision, newId), '.'), compareRevisions(revision, revision)]
   yield Svg
-  yield drawPages(layOutPrint(document, revision.id, builtInPresets('A4')[0]))
 }
 
 /** Does the one-off work of the main screens while the cook looks at the first. Returns the way to stop. */
