@@ -17,7 +17,7 @@ async function makePdf({ html, widthPt, heightPt }, name) {
 }
 
 /**
- * Both calls take what `renderPrint` returns and a file name, and resolve to false where the device can't do it. Cancelling counts as
+ * Both calls take what `renderPrint` returns and a file name. `print` resolves to false where the device can't, and cancelling counts as
  * done. The PDFs stay in the cache until the next launch, since a print service or a share target reads them late.
  */
 export const createPrinting = sharing => ({

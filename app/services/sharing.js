@@ -39,17 +39,15 @@ export function writeTemporaryFile({ name, text, base64 }) {
   return file.uri
 }
 
-/** Each way of sharing resolves to false where it is unavailable. Names come from `safeFileName`. */
+/** Sharing a file is refused where the device can't. Names come from `safeFileName`. */
 export const createSharing = () => ({
   async shareFile(file) {
-    if (!(await isAvailableAsync())) return false
+    if (!(await isAvailableAsync())) throw new Error('Sharing isn’t available on this device.')
     const uri = file.pieces ? await writePieces(file) : writeTemporaryFile(file)
     await shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name })
-    return true
   },
   async shareText(text) {
     await Share.share({ message: text })
-    return true
   },
   async clearTemporaryFiles() {
     for (const name of TEMPORARY) {

@@ -59,13 +59,13 @@ describe('a PDF, in Expo Go too,', () => {
 
 test('says when sharing is unavailable, and writes nothing', async () => {
   device.canShare = false
-  expect(await createSharing().shareFile({ ...json, name: 'Bread.json' })).toBe(false)
+  await expect(createSharing().shareFile({ ...json, name: 'Bread.json' })).rejects.toThrow('Sharing isn’t available')
   expect(fs.readdirSync(device.path('cache'))).toEqual([])
 })
 
 test('text goes to the share sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })
-  expect(await createSharing().shareText('flour 500→520 g')).toBe(true)
+  await createSharing().shareText('flour 500→520 g')
   expect(share).toHaveBeenCalledWith({ message: 'flour 500→520 g' })
 })
 

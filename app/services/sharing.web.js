@@ -6,7 +6,6 @@ async function shareFile({ name, text, pieces = [text], mimeType }) {
   Object.assign(document.createElement('a'), { href, download: name }).click()
   // Safari reads the URL only once the cook has allowed the download.
   setTimeout(() => URL.revokeObjectURL(href), 300000)
-  return true
 }
 
 /** In a browser, sharing is a download. */

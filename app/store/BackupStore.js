@@ -51,7 +51,7 @@ export class BackupStore {
     const device = { ...this.stored.toBackup(), madeAt: now.toISOString() }
     const pieces = writeCollection(this.load(summaries, job, onLeftOut), { now, device, onLeftOut })
     const file = { name: `Proofbook backup ${dayOf(now)}.zip`, pieces, mimeType: 'application/zip' }
-    if (!(await this.sharing.shareFile(file))) throw new Error('Sharing isn’t available on this device.')
+    await this.sharing.shareFile(file)
     await this.stored.lastBackup.change({ madeAt: device.madeAt }).catch(() => {})
     const count = summaries.length - leftOut.length
     if (unreadableCount) leftOut.push(`${countOf(unreadableCount, 'damaged file')} that the Library doesn’t list.`)

@@ -4,10 +4,7 @@ import { computed, makeAutoObservable, observable, observableShallow } from 'mob
 import { safeFileName } from '../domain/document'
 import { drawPrint, layoutOf } from '../domain/print'
 
-const JOBS = {
-  print: { failure: 'The pages couldn’t be printed.', unavailable: 'This device can’t print. Save a PDF instead.' },
-  savePdf: { failure: 'The PDF couldn’t be made.', unavailable: 'Sharing isn’t available on this device.' },
-}
+const FAILURES = { print: 'The pages couldn’t be printed.', savePdf: 'The PDF couldn’t be saved.' }
 
 /** The print settings in hand, which are a preset and any changes made to it, and the sending of pages. */
 export class PrintStore {
@@ -111,16 +108,19 @@ export class PrintStore {
   async send(job, pages) {
     if (this.job) return
     this.job = job
-    let isAvailable = true
-    await this.ui.attempt(JOBS[job].failure, async () => {
-      isAvailable = await this.printer[job](drawPrint(pages), safeFileName(pages.title, 'pdf', pages.label))
-      if (!isAvailable) this.ui.fail(JOBS[job].unavailable)
+    await this.ui.attempt(FAILURES[job], async () => {
+      const hasOpened = await this.printer[job](drawPrint(pages), safeFileName(pages.title, 'pdf', pages.label))
+      if (hasOpened === false) this.giveUpPrinting()
     })
-    this.finish(isAvailable)
+    this.finish()
   }
 
-  finish(wasAvailable) {
-    if (this.job === 'print' && !wasAvailable) this.hasFailedToOpen = true
+  giveUpPrinting() {
+    this.hasFailedToOpen = true
+    this.ui.fail('This device can’t print. Save a PDF instead.')
+  }
+
+  finish() {
     this.job = null
   }
 }

@@ -7,7 +7,6 @@ import { importProblemOf, sign, withoutNotes } from '../domain/share'
 import { loadReaders } from '../services/readers'
 
 const FAILED = 'The recipe couldn’t be shared.'
-const UNAVAILABLE = 'Sharing isn’t available on this device.'
 
 /** Recipes going out, and the name that goes on them. */
 export class ShareStore {
@@ -34,8 +33,7 @@ export class ShareStore {
     const name = safeFileName(title, 'txt', revisionLabel(revision))
     return this.once(async () => {
       const { writeBatchText } = await loadReaders()
-      if (!(await this.sharing.shareText(writeBatchText({ ...revision, title }, options), name)))
-        this.ui.fail(UNAVAILABLE)
+      await this.sharing.shareText(writeBatchText({ ...revision, title }, options), name)
     })
   }
 
@@ -51,7 +49,7 @@ export class ShareStore {
   }
 
   async send(recipeId, withNotes) {
-    const { cooking, documents, sharing, ui } = this
+    const { cooking, documents, sharing } = this
     const document = cooking.withOpenTicks(await documents.open(recipeId))
     const sent = withNotes ? document : withoutNotes(document)
     const text = writeDocument(sent)
@@ -67,7 +65,7 @@ export class ShareStore {
           pieces: (await loadReaders()).writeCollection([sent], this.stamp()),
           mimeType: 'application/zip',
         }
-    if (!(await sharing.shareFile(file))) ui.fail(UNAVAILABLE)
+    await sharing.shareFile(file)
   }
 
   askToSendAnyway(problem) {

@@ -26,8 +26,7 @@ export class TriesStore {
     return this.ui.attempt('The table couldn’t be exported.', async () => {
       const text = writeTriesCsv(document, { ...this.device, ...options })
       const name = safeFileName(document.title, 'csv', 'tries')
-      const isShared = await this.sharing.shareFile({ name, text, mimeType: 'text/csv' })
-      if (!isShared) this.ui.fail('Sharing isn’t available on this device.')
+      await this.sharing.shareFile({ name, text, mimeType: 'text/csv' })
     })
   }
 }
