@@ -200,7 +200,7 @@ for (const viewport of [
       await openPrint(page)
       await tab(page, 'Text').click()
       await button(page, 'Increase Font size').click()
-      for (const name of ['Page', 'Text', 'Show', 'Scale', 'Presets']) {
+      for (const name of ['Page', 'Text', 'Show', 'Batch', 'Presets']) {
         await tab(page, name).click()
         await expect(page.getByTitle('Page preview')).toBeInViewport({ ratio: 0.99 })
         expect(await page.getByRole('tabpanel').evaluate(panel => panel.scrollWidth - panel.clientWidth)).toBe(0)

@@ -39,7 +39,7 @@ function RecipePrint({ document, revision }) {
     ),
     Text: <TextSettings printing={printing} canFit />,
     Show: <ShowSettings printing={printing} hints={hintsFor(document, revision)} />,
-    Scale: <ScaleSettings printing={printing} revision={revision} scale={scale} onScale={setScale} />,
+    Batch: <ScaleSettings printing={printing} revision={revision} scale={scale} onScale={setScale} />,
   }
   return (
     <PrintView

@@ -15,12 +15,12 @@ import Stepper from '../core/Stepper'
 import { amountKeypad } from '../editor/amountKeypad'
 
 const MULTIPLIERS = [1 / 3, 1 / 2, 1, 3 / 2, 2, 3]
-const FINE_STEP = 1 / 4
+export const FINE_STEP = 1 / 4
 const LARGEST = 20
 const FACTOR = 'factor'
 
 // From a value between two steps, a stepper goes to the nearer one in its direction.
-const onStep = (next, current, step) =>
+export const onStep = (next, current, step) =>
   (next > current ? Math.floor(next / step + 1e-6) : Math.ceil(next / step - 1e-6)) * step
 
 /** A batch typed as the amount of an ingredient that the cook has, or as a bare factor. */
@@ -93,7 +93,7 @@ export default function BatchChooser({ revision, scale, onScale, onDone, childre
   return (
     <>
       <Segmented
-        label='Scale'
+        label='Batch'
         options={MULTIPLIERS.map(value => ({ value, label: times(value) }))}
         value={MULTIPLIERS.find(value => Math.abs(value - scale) < 1e-6)}
         onChange={onScale}

@@ -2,16 +2,11 @@ import { observer } from 'mobx-react-lite'
 
 import { MOST_BATCHES } from '../../domain/print'
 import { formatFactor } from '../../domain/quantity'
-import BatchChooser from '../batch/BatchChooser'
+import BatchChooser, { FINE_STEP, onStep } from '../batch/BatchChooser'
 import Stepper from '../core/Stepper'
 import Text from '../core/Text'
 
-const FINE_STEP = 1 / 4
 const LARGEST_BATCH = 100
-
-// From a value between two steps, a stepper goes to the nearer one in its direction.
-const onStep = (next, current, step) =>
-  (next > current ? Math.floor(next / step + 1e-6) : Math.ceil(next / step - 1e-6)) * step
 
 /** A column of amounts for each of a few batch sizes. They are kept with the preset. */
 export const BatchSettings = observer(function BatchSettings({ printing }) {

@@ -8,9 +8,6 @@ import { convertQuantity, showsFractions, unitInfo } from './units.js'
 
 const asScale = factor => (factor > 0 && Number.isFinite(factor) ? tidy(factor) : null)
 
-/** The factor that makes `servings` of the content, or null if it has none. */
-export const scaleForServings = (content, servings) => asScale(servings / content.servings)
-
 /**
  * The factor at which these ingredients together come to the amount that the cook has: "I have 380 g of flour". A range
  * counts by its upper end, so that there is enough. Null where an ingredient has no amount in such a unit.

@@ -1,11 +1,6 @@
-import { atOwnBatch, hasAmountInName, scaleForAmount, scaleForServings } from './batch.js'
+import { atOwnBatch, hasAmountInName, scaleForAmount } from './batch.js'
 
 const amount = (quantity, unit, quantityMax) => ({ quantity, unit, ...(quantityMax && { quantityMax }) })
-
-test('a factor comes from servings', () => {
-  expect(scaleForServings({ servings: 4 }, 6)).toBe(1.5)
-  expect([scaleForServings({ servings: null }, 6), scaleForServings({ servings: 4 }, 0)]).toEqual([null, null])
-})
 
 test.each([
   [[amount(500, 'g')], amount(380, 'g'), 0.76],

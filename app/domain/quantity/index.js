@@ -1,5 +1,5 @@
 export { endsOf, meantBy, scaleAmount } from './amount.js'
-export { atOwnBatch, hasAmountInName, scaleForAmount, scaleForServings } from './batch.js'
+export { atOwnBatch, hasAmountInName, scaleForAmount } from './batch.js'
 export { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 export { parseQuantity } from './parseQuantity.js'
 export {

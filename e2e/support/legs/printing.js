@@ -6,7 +6,7 @@ export const name = 'printing'
 export async function walk(page, document, stop) {
   await openRecipe(page, document, '/print')
   await stop('Print Layout', 'Print Layout')
-  for (const tab of ['Page', 'Show', 'Scale', 'Text']) {
+  for (const tab of ['Page', 'Show', 'Batch', 'Text']) {
     await choose(page, 'tab', tab)
     await stop(`${tab} tab`)
   }
