@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { twelveTries } from '../../test/builders/twelveTries'
 import { device } from '../../test/native/device'
@@ -31,6 +31,19 @@ test('another try can be the reference, the table is exported as shown, and a ro
 
   await press('The story of salt')
   await screen.findByText('Its story · Country loaf')
+})
+
+test('the amounts and the order that were chosen are there on coming back', async () => {
+  const root = await renderApp({ recipes: [recipe], route: ['Tries', { recipeId: recipe.id }] })
+  await press('Table options')
+  await press('Per serving', 'radio')
+  await press('By rating', 'radio')
+  await press('Done')
+  await press('Back')
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Table options' })).toBeNull())
+  await act(() => root.tries.open(recipe))
+  await press('Table options')
+  for (const name of ['Per serving', 'By rating']) expect(await screen.findByRole('radio', { name })).toBeChecked()
 })
 
 test('the save sheet says when a draft repeats an earlier try', async () => {

@@ -1,11 +1,24 @@
+import { observable, runInAction } from 'mobx'
+
 import { safeFileName } from '../domain/document'
 import { storyLinkOf } from '../domain/timeline'
 import { writeTriesCsv } from '../domain/tries'
 
-/** The ways into the table of tries and out of it. */
+/** The ways into the table of tries and out of it, and how the cook likes to read it. */
 export class TriesStore {
+  /** Each recipe's `{ basis, order }`. As in Compare, they last until the app closes. */
+  views = observable.map({}, { deep: false })
+
   constructor({ device, navigator, sharing, ui }) {
     Object.assign(this, { device, navigator, sharing, ui })
+  }
+
+  viewOf(recipeId) {
+    return { order: 'date', ...this.views.get(recipeId) }
+  }
+
+  setView(recipeId, changes) {
+    runInAction(() => this.views.set(recipeId, { ...this.viewOf(recipeId), ...changes }))
   }
 
   /** On these `revisions`, or else on those that were cooked. */

@@ -15,18 +15,20 @@ function scopesOf(document, pickedIds = '') {
   return new Map(Object.entries(scopes).filter(([, revisions]) => revisions.length))
 }
 
-/** The table, and what the cook has chosen of it. `choose` takes any of `scope`, `basis`, `order` and `referenceId`. */
+/** The table, and what the cook has chosen of it. `choose` takes one of `scope`, `basis`, `order` and `referenceId`. */
 export function useTriesView(document, pickedIds) {
-  const { services, settings } = useStore()
+  const { services, settings, tries } = useStore()
   const { device } = services
   const units = settings.unitDisplay
   const display = useMemo(() => ({ ...device, units }), [device, units])
-  const [chosen, setChosen] = useState({ order: 'date' })
+  // These two depend on how the table was opened, so they go with it.
+  const [{ scope: chosenScope, referenceId }, setOwn] = useState({})
+  const chosen = tries.viewOf(document.id)
   const { order } = chosen
 
   const offered = useMemo(() => scopesOf(document, pickedIds), [document, pickedIds])
   const scopes = [...offered.keys()]
-  const scope = offered.has(chosen.scope) ? chosen.scope : scopes[0]
+  const scope = offered.has(chosenScope) ? chosenScope : scopes[0]
   const revisions = offered.get(scope)
   const { bases, fairest, portion } = useMemo(
     () => tableBasesOf(document, revisions, device.region),
@@ -36,8 +38,9 @@ export function useTriesView(document, pickedIds) {
   const byDate = useMemo(() => tableOf(document, { ...device, revisions, basis }), [document, device, revisions, basis])
   const table = useMemo(() => ({ ...byDate, columns: orderColumns(byDate.columns, order) }), [byDate, order])
   const usual = useMemo(() => referenceOf(document, byDate.columns), [document, byDate])
-  const reference = table.columns.find(({ id }) => id === chosen.referenceId) ?? usual
+  const reference = table.columns.find(({ id }) => id === referenceId) ?? usual
 
-  const choose = changes => setChosen(before => ({ ...before, ...changes }))
+  const choose = change =>
+    change.basis || change.order ? tries.setView(document.id, change) : setOwn(before => ({ ...before, ...change }))
   return { table, revisions, reference, display, scopes, scope, bases, basis, fairest, portion, order, choose }
 }
