@@ -39,12 +39,12 @@ const NEVER_COOKED = tallyOf([])
 function talliesBy(keyOf) {
   const known = new WeakMap()
   return (document, revisionId) => {
-    const { sessions } = document
-    if (!known.has(sessions)) {
+    const { revisions, sessions } = document
+    if (known.get(sessions)?.revisions !== revisions) {
       const groups = groupBy(sessions.filter(isFinished), session => keyOf(document, session.revisionId))
-      known.set(sessions, new Map([...groups].map(([key, cooks]) => [key, tallyOf(cooks)])))
+      known.set(sessions, { revisions, tallies: new Map([...groups].map(([key, cooks]) => [key, tallyOf(cooks)])) })
     }
-    const tallies = known.get(sessions)
+    const { tallies } = known.get(sessions)
     return (tallies.size > 0 && tallies.get(keyOf(document, revisionId))) || NEVER_COOKED
   }
 }
@@ -53,7 +53,7 @@ function talliesBy(keyOf) {
  * `(document, revisionId)` gives the tally of the cooks that count for a revision: those of any revision with the same
  * ingredients and steps. Such revisions share one tally, and each cook's `revisionId` says where it came from.
  */
-export const cooksOf = talliesBy((document, revisionId) => tryKey(revisionOf(document, revisionId)))
+export const cooksOf = talliesBy((document, revisionId) => tryKey(document, revisionOf(document, revisionId)))
 
 /** The same, for only the cooks made from that very revision. */
 export const cooksMadeFrom = talliesBy((_, revisionId) => revisionId)

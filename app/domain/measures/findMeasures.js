@@ -108,14 +108,24 @@ function readMeasure(text, number) {
 
 const METRIC = ['°C', 'mm', 'cm', 'g', 'kg', 'ml', 'l']
 
+/** Whether two are as near as a kitchen's conversions come. Within one system they are exact: 50 minutes is no hour. */
+function isRestatement(one, other) {
+  if (other.kind !== one.kind || other.unitId === one.unitId) return false
+  const gap = Math.abs(other.value - one.value)
+  if (one.kind === 'temperature') return gap <= 15
+  const isConverted = METRIC.includes(one.unitId) !== METRIC.includes(other.unitId)
+  return gap <= (isConverted ? 0.3 : 0.001) * Math.max(other.value, one.value)
+}
+
+const OTHER_FIGURE = new RegExp(`(?:${IN_OTHER_WORDS.source})[.\\d０-９¼-¾⅐-⅞]`, 'i')
+
+/** Whether a text might give a measure again in figures. It is far cheaper than reading it. */
+export const mayRestate = text => OTHER_FIGURE.test(text)
+
 /** "350°F (175°C)" is one measure in two `forms`. The metric one gives its value, whichever comes first. */
 function withOtherForm(text, measure) {
   const other = after(IN_OTHER_WORDS, text, measure.end, readMeasure)
-  const isRestated =
-    other?.kind === measure.kind &&
-    other.unitId !== measure.unitId &&
-    Math.abs(other.value - measure.value) <= 0.3 * Math.max(other.value, measure.value)
-  if (!isRestated) return { ...measure, forms: [measure] }
+  if (!other || !isRestatement(measure, other)) return { ...measure, forms: [measure] }
   const end = other.end + (/[)）]/.test(text.charAt(other.end)) && /[(（]/.test(text.slice(measure.end, other.start)))
   const { value, valueMax } = METRIC.includes(other.unitId) ? other : measure
   return { ...measure, end, text: text.slice(measure.start, end), value, valueMax, forms: [measure, other] }

@@ -1,5 +1,5 @@
 export { isReadable } from './actions.js'
-export { amountOf, findMeasures, inUnitOf, sameMeasure } from './findMeasures.js'
+export { amountOf, findMeasures, inUnitOf, mayRestate, sameMeasure } from './findMeasures.js'
 export { measuresIn } from './nameMeasures.js'
 export { measureChange, pairMeasures } from './pairMeasures.js'
 export { numbersIn } from './readNumber.js'

@@ -32,8 +32,9 @@ export function triedRevisionsOf(document) {
  * ingredients and steps, and its `date` is that of its first cook, or else of its saving. `line` is '' on the main line.
  */
 export function columnsOf(document, revisions) {
-  const alike = groupBy(document.revisions, tryKey)
-  const columns = [...groupBy(revisions, tryKey)].map(([key, [revision]]) => {
+  const keyOf = revision => tryKey(document, revision)
+  const alike = groupBy(document.revisions, keyOf)
+  const columns = [...groupBy(revisions, keyOf)].map(([key, [revision]]) => {
     const twins = alike.get(key).filter(({ id }) => id !== revision.id)
     const all = [revision, ...twins]
     const cooks = cooksOf(document, revision.id)

@@ -15,10 +15,14 @@ const overlap = (a, b) => Boolean(a && b) && (fold(a).includes(fold(b)) || fold(
 /** Whether a number only says what another cell does: "add 10 g salt" beside the salt, or the bake beside the preheating. */
 function echoes(cell, other) {
   const [value, twin] = [cell?.value, other?.value]
-  if (!value?.measure || !twin || value.low !== twin.low || value.high !== twin.high) return false
-  const { kind, topic, name } = value.measure
-  if (!twin.measure) return ['mass', 'volume'].includes(kind) && overlap(name, twin.row.name)
-  return kind === 'temperature' && twin.measure.kind === kind && topic === 'bake' && twin.measure.topic === topic
+  if (!value?.measure || !twin) return false
+  const { kind, topic, name, forms } = value.measure
+  if (twin.measure) {
+    const isOven = kind === 'temperature' && topic === 'bake' && twin.measure.topic === topic
+    return isOven && sameMeasure(value.measure, twin.measure)
+  }
+  const isAsMuch = form => form.value === twin.low && form.valueMax === twin.high
+  return ['mass', 'volume'].includes(kind) && forms.some(isAsMuch) && overlap(name, twin.row.name)
 }
 
 const repeats = (row, other) => row.cells.every((cell, at) => echoes(cell, other.cells[at]))
@@ -183,10 +187,10 @@ function seriesOf(rows, origins) {
 
 /** For each try, the place of the one that it was made from, or else of the one before it. */
 function forerunnersOf(document, tries) {
-  const places = new Map(tries.map(({ revision }, at) => [tryKey(revision), at]))
+  const places = new Map(tries.map(({ revision }, at) => [tryKey(document, revision), at]))
   const nearest = new Map()
   for (const revision of document.revisions) {
-    nearest.set(revision.id, places.get(tryKey(revision)) ?? nearest.get(revision.parentRevisionId))
+    nearest.set(revision.id, places.get(tryKey(document, revision)) ?? nearest.get(revision.parentRevisionId))
   }
   return tries.map(({ revision }, at) => {
     let first = revision

@@ -100,6 +100,25 @@ describe('random histories', () => {
     }
     expect(pairs).toBeGreaterThan(histories.length)
   })
+
+  test('giving some tries’ temperature in °F as well changes no column and no finding', () => {
+    const below = seeded(3)
+    const FAHRENHEIT = { 220: 425, 230: 450, 245: 475 }
+    const restate = (written, degrees) =>
+      [written, `${written} (${FAHRENHEIT[degrees]}°F)`, `${FAHRENHEIT[degrees]} F/${written}`][below(3)]
+    function conclusionsOf(document) {
+      const { columns } = tableOf(document)
+      const { single, several } = findingsOf(document, columns)
+      return [columns.map(labelOf), ...[single, several].map(list => list.map(({ id, things }) => [id, things.length]))]
+    }
+    for (const { document } of histories) {
+      const revisions = document.revisions.map(revision => ({
+        ...revision,
+        steps: revision.steps.map(row => ({ ...row, text: row.text.replace(/(\d+) °C/, restate) })),
+      }))
+      expect(conclusionsOf({ ...document, revisions })).toEqual(conclusionsOf(document))
+    }
+  })
 })
 
 describe('twelve tries at a loaf', () => {
@@ -173,6 +192,25 @@ describe('what counts as a change', () => {
     ['Preheat oven to 400F', 'Preheat oven to 200°C/400F'],
   ])('“%s” is “%s”', (...wordings) => expect(tableOf(withSteps(...wordings)).rows).toEqual([]))
 
+  test.each([
+    [['375°F', '375°F (190°C)', '190°C'], 'r1 = r2…'],
+    [['190°C', '375°F', '200°C', '375°F (190°C)'], 'r1 = r2…, r3'],
+    [['350°F', '350°F (175°C)', '350°F (180°C)', '175°C', '180°C'], 'r1 = r2…, r3 = r5'],
+    [['350°F', '180°C'], 'r1, r2'],
+    [['400°F', '400°F (180°C)', '180°C'], 'r1, r2, r3'],
+    [['50 minutes', '50 minutes (1 hour)', '1 hour'], 'r1, r2, r3'],
+  ])('a restated number joins only tries that say the same: %j', (numbers, labels) => {
+    const { columns } = tableOf(withSteps(...numbers.map(number => `Bake: ${number}.`)))
+    expect(columns.map(labelOf).join(', ')).toBe(labels)
+  })
+
+  test('cooks that were tallied apart count together once a revision says that their numbers are one', () => {
+    const apart = cookEveryRevision(withSteps('Bake at 375°F.', 'Bake at 190°C.'))
+    const counts = document => tableOf(document).columns.map(({ cooks }) => cooks.sessions.length)
+    const [first, second] = counts(apart)
+    expect(counts(revise(apart, reword('190°C', '190°C (375°F)')))).toEqual([first + second])
+  })
+
   test('a number that can’t be followed shows the step’s words', () => {
     const wordings = ['Bake for 40 minutes.', 'Bake for 20 minutes, turn, and bake for 25 minutes.']
     expect(texts(tableOf(withSteps(...wordings)))).toEqual({ 'Step 1': wordings })
@@ -217,6 +255,8 @@ describe('what counts as a change', () => {
       'salt 10→12 g',
     ])
     expect(phrases(history(first, reword('230', '245')))).toEqual(['oven 230→245 °C'])
+    const twoWays = bread({ steps: ['Preheat the oven to 375°F (190°C).', 'Bake at 375°F.'].map(step) })
+    expect(phrases(history(twoWays, reword('375', '400'), reword('190', '200')))).toEqual(['oven 375→400°F'])
   })
 
   test('a moved step, a new heading, and salt that didn’t follow the batch each count', () => {
@@ -268,8 +308,10 @@ describe('which pairs are found', () => {
     ['0.5 kg for 500 g', setIngredient('flour', { quantity: 0.5, unit: 'kg' })],
     ['“grams” for “g”', setIngredient('flour', { unit: 'grams' })],
     ['1½ hours for 90 minutes', reword('90 minutes', '1½ hours')],
+    ['°C beside °F', reword('375°F', '375°F (190°C)')],
+    ['°C before °F', reword('375°F', '190 °C/375 °F')],
   ])('one, with all its cooks, where a try only says %s', (_, respell) => {
-    const first = cooked(bread({ steps: [step('Rise for 90 minutes.')] }), { rating: 2 })
+    const first = cooked(bread({ steps: [step('Rise for 90 minutes. Bake at 375°F.')] }), { rating: 2 })
     const respelt = cooked(revise(first, respell), { rating: 4 })
     const document = cooked(revise(respelt, salt(12)), { rating: 5 })
     const { columns } = tableOf(document)

@@ -84,12 +84,12 @@ export function describeEntries(log, options) {
   const { document, entries } = log
   const { voices, locale, decimalMark, hasWords } = options
   const firstAlike = new Map()
-  for (const revision of [...document.revisions].reverse()) firstAlike.set(tryKey(revision), revision)
+  for (const revision of [...document.revisions].reverse()) firstAlike.set(tryKey(document, revision), revision)
 
   return entries.map(({ revision, earlier, comparison, phrases }, at) => {
     const { id } = revision
     const line = lineOf(document, id)
-    const twin = firstAlike.get(tryKey(revision))
+    const twin = firstAlike.get(tryKey(document, revision))
     const cooks = cooksOf(document, id)
     const own = cooksMadeFrom(document, id).sessions
     const summary = summaryOf(document, revision)
