@@ -1,7 +1,11 @@
 import * as v from 'valibot'
 
+import { LIMITS } from '../content/index.js'
 import { describeFault, Refusal } from './Refusal.js'
 import { documentSchemaOf } from './schema.js'
+
+// Enough for the longest lists of several branches. A file whose ids never repeat would otherwise be held twice.
+const MOST_REMEMBERED = 4 * LIMITS.rows
 
 function hasSameFields(row, { written, fieldCount }) {
   let count = 0
@@ -26,6 +30,7 @@ function onceForRepeats(schema) {
   const fresh = v.pipe(
     schema,
     v.transform(row => {
+      if (lastById.size > MOST_REMEMBERED) lastById.clear()
       lastById.set(written.id, { row, written, fieldCount: Object.keys(written).length })
       return row
     }),

@@ -193,9 +193,11 @@ describe('refuses', () => {
     expect(refusalOf(edited(edit))).toBe(`${REFUSAL}\n${reason}`)
   })
 
-  test('a file one byte over 5 MB, counting bytes', () => {
-    const atLimit = cleanText + ' '.repeat(LIMITS.importBytes - Buffer.byteLength(cleanText))
-    expect(readDocument(atLimit)).toEqual(clean)
+  test.each([' ', 'ä', '盐', '🍋', 'a🍋'])('a file one byte over 5 MB, counting the bytes of “%s”', filler => {
+    const extra = filler.repeat(1e6)
+    const text = JSON.stringify({ ...clean, extra })
+    const atLimit = text + ' '.repeat(LIMITS.importBytes - Buffer.byteLength(text))
+    expect(readDocument(atLimit)).toEqual({ ...clean, extra })
     expect(refusalOf(`${atLimit} `)).toBe(`${REFUSAL}\nIt is larger than 5 MB.`)
   })
 
