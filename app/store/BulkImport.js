@@ -1,6 +1,6 @@
 import { undoDeleteCook } from '../domain/cooking'
 import { withoutDevice } from '../domain/document'
-import { claim, mergeDocuments, yourIdsIn } from '../domain/merge'
+import { claim, mergerOf, yourIdsIn } from '../domain/merge'
 import { formatDate } from '../domain/text'
 
 const ALREADY_HERE = {
@@ -74,27 +74,28 @@ export class BulkImport {
     const incoming = isRestored ? document : withoutDevice(document)
     const accepted = held => (isRestored || isForeign ? incoming : this.ownership.acceptImport(incoming, held))
     const local = await this.recipes.saveIfNew(accepted())
-    const outcome = local ? await this.reconcile(local, incoming, isRestored) : 'added'
+    const arrival = { incoming, isRestored, mergeInto: mergerOf(incoming) }
+    const outcome = local ? await this.reconcile(local, arrival) : 'added'
     if (outcome === 'copied')
       await this.recipes.save(this.documents.copyOf(accepted(local), this.stamp(), { withSessions: true }))
-    if (outcome === 'merged') await this.merge(incoming, isRestored)
+    if (outcome === 'merged') await this.merge(arrival)
     if (outcome) this.report[outcome]++
     if (hadPictures && outcome && outcome !== 'alreadyHere') this.report.withPictures++
   }
 
   /** What becomes of a recipe that is here already, as a count of the report; nothing if it is left. */
-  async reconcile(local, incoming, isRestored) {
+  async reconcile(local, { incoming, isRestored, mergeInto }) {
     const isClaimed = !isRestored || claim(local, yourIdsIn(incoming)) === local
-    if (isClaimed && mergeDocuments(local, incoming).document === local) return 'alreadyHere'
+    if (isClaimed && mergeInto(local).document === local) return 'alreadyHere'
     const choice = isRestored ? 'merge' : (this.choice ??= await this.ask(ALREADY_HERE))
     if (choice === 'skip') this.skip(local.title, 'You chose to leave yours as it is.')
     return { merge: 'merged', copy: 'copied' }[choice]
   }
 
-  async merge(incoming, isRestored) {
+  async merge({ incoming, isRestored, mergeInto }) {
     let losses
     const { title } = await this.documents.update(incoming.id, stored => {
-      const result = mergeDocuments(stored, incoming)
+      const result = mergeInto(stored)
       losses = result.losses
       // With no answers, a note written here stays, and the file's comes beside it.
       const merged = this.ownership.acceptMerge(result, [])

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex'
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { Refusal } from '../domain/document'
-import { describeMerge, mergeDocuments } from '../domain/merge'
+import { describeMerge, mergeDocuments, mergerOf } from '../domain/merge'
 import { BulkImport } from './BulkImport'
 import { Job } from './Job'
 
@@ -115,9 +115,10 @@ export class ImportStore {
   async takeIn({ document: incoming, isForeign, hadPictures }) {
     const local = await this.documents.open(incoming.id)
     const accepted = isForeign ? incoming : this.ownership.acceptImport(incoming, local)
-    const question = local ? questionAbout(local, incoming) : await this.addOrExplain(accepted, hadPictures)
+    const mergeInto = mergerOf(incoming)
+    const question = local ? questionAbout(local, mergeInto) : await this.addOrExplain(accepted, hadPictures)
     const choice = question && (await this.ui.ask(question))
-    if (choice === MERGE.value) await this.askAndMerge(incoming)
+    if (choice === MERGE.value) await this.askAndMerge(incoming.id, mergeInto)
     if (choice === COPY.value) await this.add(this.documents.copyOf(accepted, this.stamp(), { withSessions: true }))
   }
 
@@ -132,38 +133,38 @@ export class ImportStore {
 
   async add(document, hadPictures) {
     await this.showWork(this.documents.add(document))
-    this.show(document, `Imported “${document.title}”${hadPictures ? ', without its pictures' : ''}.`)
+    this.show(document.id, `Imported “${document.title}”${hadPictures ? ', without its pictures' : ''}.`)
   }
 
-  async askAndMerge(incoming) {
-    const local = await this.documents.open(incoming.id)
-    const answers = await this.ownership.askAboutLosses(local, local ? mergeDocuments(local, incoming).losses : [])
-    if (answers) await this.showWork(this.merge(incoming, answers))
+  async askAndMerge(id, mergeInto) {
+    const local = await this.documents.open(id)
+    const answers = await this.ownership.askAboutLosses(local, local ? mergeInto(local).losses : [])
+    if (answers) await this.showWork(this.merge(id, mergeInto, answers))
   }
 
-  async merge(incoming, answers) {
+  async merge(id, mergeInto, answers) {
     let brought
-    // The recipe may have changed while the question was open, so the merge is made again under its lock.
-    await this.documents.update(incoming.id, stored => {
-      const result = mergeDocuments(stored, incoming)
+    // The recipe may have changed while the question was open, so the merge is into what is stored now.
+    await this.documents.update(id, stored => {
+      const result = mergeInto(stored)
       const merged = this.ownership.acceptMerge(result, answers)
       // What the cook turned down wasn't brought.
       brought = describeMerge(stored, result.losses.length ? mergeDocuments(stored, merged) : result)
       return merged
     })
-    this.show(incoming, brought ? `Merged: ${brought}.` : 'There was nothing new to merge.')
+    this.show(id, brought ? `Merged: ${brought}.` : 'There was nothing new to merge.')
   }
 
-  show({ id }, message) {
-    this.navigator.navigate('Recipe', { recipeId: id })
+  show(recipeId, message) {
+    this.navigator.navigate('Recipe', { recipeId })
     this.ui.toast(message)
   }
 }
 
-function questionAbout(local, incoming) {
+function questionAbout(local, mergeInto) {
   const title = 'You already have this recipe'
   try {
-    const result = mergeDocuments(local, incoming)
+    const result = mergeInto(local)
     const brings = describeMerge(local, result)
     const message = brings
       ? `The file brings ${brings} to “${local.title}”.`

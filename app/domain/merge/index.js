@@ -2,5 +2,5 @@ export { acceptImport, acceptMerge, claim, claimByName, withTheirs, yourIdsIn } 
 export { copyDocument } from './copyDocument.js'
 export { describeMerge } from './describeMerge.js'
 export { settleLosses } from './losses.js'
-export { mergeDocuments } from './mergeDocuments.js'
+export { mergeDocuments, mergerOf } from './mergeDocuments.js'
 export { previewMerge } from './previewMerge.js'

@@ -57,3 +57,9 @@ export function mergeDocuments(local, incoming) {
     losses: changes.flatMap(change => lossesIn(local, change)),
   }
 }
+
+/** Gives a function that merges `incoming` into a recipe, and works that out again only once the recipe has changed. */
+export function mergerOf(incoming) {
+  const results = new WeakMap()
+  return local => results.get(local) ?? results.set(local, mergeDocuments(local, incoming)).get(local)
+}
