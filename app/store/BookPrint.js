@@ -1,29 +1,14 @@
 import { compareStructural, observable, reaction, runInAction } from 'mobx'
 
 import { bookOptionsOf, bookRows, chosenRevision, layOutBook, someTitles } from '../domain/print'
+import { pacer } from './Job'
 
-// In milliseconds: how long work may hold up a tap, and how often progress shows.
-const SLICE = 30
+// How often progress shows, in milliseconds.
 const SHOW_EVERY = 150
 // The part of the progress that reading the recipes stands for.
 const READING = 0.5
 // How many recipes are shown before the others have been read.
 const OPENING = 3
-
-/** Returns a function to await between pieces of work. It lets the screen draw, and now and then calls `report`. */
-function pacer() {
-  let pausedAt = performance.now()
-  let reportedAt = pausedAt
-  return async report => {
-    if (performance.now() - pausedAt < SLICE) return
-    if (performance.now() - reportedAt >= SHOW_EVERY) {
-      report()
-      reportedAt = performance.now()
-    }
-    await new Promise(resolve => setTimeout(resolve))
-    pausedAt = performance.now()
-  }
-}
 
 /** One book on the Print Layout screen. `pages` holds its title page at once, then its opening, then the rest as it is made. */
 export class BookPrint {
@@ -70,7 +55,7 @@ export class BookPrint {
 
   /** The entries with their documents, and sentences on those that can't print as they were chosen. */
   async read(entries, isWanted, onSome) {
-    const pace = pacer()
+    const pace = pacer(SHOW_EVERY)
     const [found, gone, changed] = [[], [], []]
     for (const [at, entry] of entries.entries()) {
       const document = await this.recipes.load(entry.recipeId)
@@ -92,7 +77,7 @@ export class BookPrint {
 
   /** Resolves to the print that `steps` end with, or to null once `job` is overtaken. `onSome` hears of those between. */
   async run(steps, job, onSome) {
-    const pace = pacer()
+    const pace = pacer(SHOW_EVERY)
     while (this.job === job) {
       const { value: print, done } = steps.next()
       if (done) return print

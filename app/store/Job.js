@@ -1,7 +1,24 @@
 import { makeAutoObservable } from 'mobx'
 
-// How long the screen may go without answering.
-const LONGEST_TURN = 40
+// In milliseconds: how long work may hold up a tap.
+const SLICE = 30
+// Each showing moves a bar, which in a browser takes its time from the work.
+const SHOW_EVERY = 500
+
+/** Returns a function to await between pieces of work. It lets the screen draw, and calls `report` `every` so many ms. */
+export function pacer(every) {
+  let pausedAt = performance.now()
+  let reportedAt = pausedAt
+  return async report => {
+    if (performance.now() - pausedAt < SLICE) return
+    if (performance.now() - reportedAt >= every) {
+      report()
+      reportedAt = performance.now()
+    }
+    await new Promise(resolve => setTimeout(resolve))
+    pausedAt = performance.now()
+  }
+}
 
 /** Long work that shows its progress and can be cancelled. */
 export class Job {
@@ -12,15 +29,16 @@ export class Job {
 
   constructor(title) {
     makeAutoObservable(this, {}, { autoBind: true })
-    Object.assign(this, { title, drawnAt: Date.now() })
+    Object.assign(this, { title, pace: pacer(SHOW_EVERY) })
   }
 
   /** Call it after each recipe. Now and then it shows the progress, and lets the screen draw and hear a tap. */
-  async advance(count, progress) {
-    if (Date.now() - this.drawnAt < LONGEST_TURN) return
+  advance(count, progress) {
+    return this.pace(() => this.show(count, progress))
+  }
+
+  show(count, progress) {
     Object.assign(this, { count, progress })
-    await new Promise(resolve => setTimeout(resolve))
-    this.drawnAt = Date.now()
   }
 
   cancel() {

@@ -21,6 +21,7 @@ import {
   largerThan,
   listEntries,
   readEntry,
+  readerOf,
 } from './zip.js'
 
 // Whatever has these is a recipe document, whole or broken, and is never read as anything else.
@@ -123,6 +124,7 @@ function restored(result, backup) {
 
 async function* recipesInZip(file, { now, onDevice = () => {} }) {
   const entries = await entriesOf(file)
+  const read = readerOf(file)
   let isEmpty = true
   let backup
   const takeDevice = fields => {
@@ -133,7 +135,7 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
     const progress = (at + 1) / entries.length
     try {
       if (LEAVES_ZIP.test(entry.name)) throw new Refusal('Its name points outside the zip file.')
-      const bytes = await readEntry(file, entry)
+      const bytes = await readEntry(read, entry)
       if (isPicture(bytes)) continue
       for (const result of recipesInBytes(entry.name, bytes, {
         now,

@@ -116,13 +116,31 @@ export async function listEntries(file) {
   return entries
 }
 
-export async function readEntry(file, { size, packedSize, start, isLocked, method, crc }) {
+const READ_AHEAD = 256 * 1024
+
+/** Gives `read(start, end)` for a file's bytes. It reads ahead, since each trip to a file costs more than its bytes. */
+export function readerOf(file) {
+  let from = 0
+  let held = new Uint8Array()
+  return async (start, end) => {
+    if (start < from || end > from + held.length) {
+      held = await bytesOf(file, start, Math.max(end, start + READ_AHEAD))
+      from = start
+    }
+    return held.subarray(start - from, end - from)
+  }
+}
+
+/** An entry's bytes, through a `read` from `readerOf`. */
+export async function readEntry(read, { size, packedSize, start, isLocked, method, crc }) {
   if (isLocked) throw new Refusal('It is locked with a password.')
   if (method !== 0 && method !== 8) throw new Refusal('It is packed in a way that this app can’t unpack.')
   if (size > COLLECTION_LIMITS.entryBytes) throw tooLarge()
-  const header = viewOf(await bytesOf(file, start, start + 30))
+  const header = viewOf(await read(start, start + 30))
   if (header.byteLength < 30 || packedSize > size * 1.1 + 1024) throw damaged()
   const from = start + 30 + header.getUint16(26, true) + header.getUint16(28, true)
-  const packed = await bytesOf(file, from, from + packedSize)
-  return checked(method ? unpack(Inflate, packed, size) : packed, crc)
+  const packed = await read(from, from + packedSize)
+  const bytes = method ? unpack(Inflate, packed, size) : packed
+  // A gzip file has its own checksum, which `gunzip` checks.
+  return isGzip(bytes) ? bytes : checked(bytes, crc)
 }

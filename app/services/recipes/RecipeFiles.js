@@ -99,7 +99,7 @@ export class RecipeFiles {
   async settle(id, { name, refusal }) {
     const { main, aside } = namesOf(id)
     if (refusal?.isNewerFormat) throw new Error('A newer version of the app saved this recipe. Update to change it.')
-    if (name === main) return
+    if (name === main || (!name && !refusal)) return
     await this.keepAsDamaged(main)
     if (name !== aside) await this.keepAsDamaged(aside)
     if (name) await this.folder.move(name, main)
