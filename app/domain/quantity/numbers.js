@@ -14,7 +14,7 @@ const FRACTIONS = [
   [5, 8, '⅝'],
   [7, 8, '⅞'],
   [1, 16, ' 1/16'],
-]
+].map(([numerator, denominator, glyph]) => ({ numerator, denominator, glyph }))
 
 // Wide enough for 0.333 and 0.666, as other apps write thirds.
 const NEAR = 0.0007
@@ -22,7 +22,8 @@ const NEAR = 0.0007
 /** The kitchen fraction that a number stands for, as `{ value, text }`, or null. */
 export function fractionNear(number) {
   const whole = Math.floor(number)
-  for (const [numerator, denominator, glyph] of FRACTIONS) {
+  if (whole === number) return null
+  for (const { numerator, denominator, glyph } of FRACTIONS) {
     if (Math.abs(number - whole - numerator / denominator) > NEAR) continue
     return { value: (whole * denominator + numerator) / denominator, text: `${whole || ''}${glyph}`.trim() }
   }

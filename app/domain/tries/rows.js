@@ -1,3 +1,5 @@
+import { shallowEqual } from 'fast-equals'
+
 import { headingOf, LISTS, yieldText } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
 import { baseTotal, formatAmount } from '../quantity/index.js'
@@ -30,12 +32,20 @@ function variablesAcross(document, revisions, list) {
   return variables
 }
 
-/** Most of a recipe is the same from try to try, so a value is worked out again only when its row changes. */
+/** Whether one row has the same share in two revisions. */
+const SHARES_ALIKE = {
+  amount: () => true,
+  serving: (document, left, right) => left.servings === right.servings,
+  percent: (document, left, right) => shallowEqual(baseRowsIn(document, left), baseRowsIn(document, right)),
+}
+
+/** Most of a recipe is the same from try to try, so a value is worked out again only when its row or basis changes. */
 function valuesOf(document, variable, revisions, options) {
   let last = null
-  const values = revisions.map(revision => {
-    const row = options.basis === 'amount' && findIn(document, variable, revision)?.row
-    if (!row || row !== last?.row) last = valueIn(document, variable, revision, options)
+  const values = revisions.map((revision, at) => {
+    const row = findIn(document, variable, revision)?.row
+    const isSame = row && row === last?.row && SHARES_ALIKE[options.basis](document, revisions[at - 1], revision)
+    if (!isSame) last = valueIn(document, variable, revision, options)
     return last
   })
   const lead = options.basis !== 'amount' && values.findLast(value => value?.amount && value.axis !== undefined)
