@@ -1,7 +1,7 @@
 import { AMOUNT_FIELDS, FIELDS, fits, LIMITS, sameValue, valueOf, withValue } from '../content/index.js'
 import { isRoughBatch, pairedEnds, portionOf } from '../describe/index.js'
 import { amountOf, findMeasures } from '../measures/index.js'
-import { atOwnBatch, defaultBaseIds, formatAmount, REFERENCE_UNITS } from '../quantity/index.js'
+import { atOwnBatch, defaultBaseIds, formatAmount, REFERENCE_UNITS, unitInfo } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
 import { OPPOSITE, partOf, SIDES } from './threeWay.js'
 
@@ -78,6 +78,23 @@ export function atBatch(rows, { kept, scaled: side, factor }) {
 const adopt = (row, fields, source) =>
   fields.reduce((changed, field) => withValue(field, changed, valueOf(field, source)), row)
 
+// All that a note can say and leave the amount meaning what it did. How a thing is cut changes only what fills a cup.
+const WARMTH =
+  /\b(?:(?:luke|lau|zimmer)?warm|(?:ice[- ])?cold|iced|chilled|(?:at )?room temperature|soft(?:ened)?|kalt|weich)\b|[常室]温/g
+const CUT =
+  /\b(?:fine(?:ly)?|coarse(?:ly)?|roughly|thinly|sifted|chopped|diced|sliced|minced|grated|melted|beaten|fein|grob|gehackt|gerieben|gesiebt)\b|切[碎丁片丝]|みじん切り|薄切り/g
+
+/** Whether the notes of two rows leave the amounts of `measured` meaning the same. Any word not known may not. */
+function areNotesAlike(one, other, measured) {
+  if (one.note === other.note) return true
+  const isByVolume = measured.some(({ unit }) => unit && unitInfo(unit)?.kind !== 'mass')
+  const [left, right] = [one, other].map(({ note }) => {
+    const words = note.toLowerCase().replace(WARMTH, '')
+    return (isByVolume ? words : words.replace(CUT, '')).replace(/[\s,.，、。](?!\d)|\s/g, '')
+  })
+  return left === right
+}
+
 /** What both sides should hold of one ingredient for the rest of Combine to come out right: `[fields, source]` or null. */
 function settleRow(rows, batch, ask) {
   const { baseRows, factors, kept, scaled } = batch
@@ -96,17 +113,21 @@ function settleRow(rows, batch, ask) {
     if (base && !SIDES.some(hasOwnAmount)) return hasOneAmount(baseRows) ? null : [AMOUNT_FIELDS, base]
     return needsScaling ? choose('amount', AMOUNT_FIELDS) : null
   }
-  // An amount meant for sugar says nothing about the honey that took its place, nor one for eggs about yolks.
-  const isRenamed = side => kinshipOf('ingredients', base, rows[side]) !== 'same'
-  const renamers = base && rows.left.name !== rows.right.name ? SIDES.filter(isRenamed) : []
-  if (renamers.some(side => needsScaling || hasOwnAmount(OPPOSITE[side]))) {
-    // It may still be the same thing by a better name.
-    const [side] = renamers
-    const isNameOnly = renamers.length === 1 && !hasOwnAmount(side)
+  // An amount meant for sugar says nothing about the honey that took its place, nor one for eggs about "yolks only".
+  const changedBy = isSame =>
+    base && !isSame(rows.left, rows.right) ? SIDES.filter(side => !isSame(base, rows[side])) : []
+  const renamers = changedBy((one, other) => one.name === other.name || kinshipOf('ingredients', one, other) === 'same')
+  const noters = changedBy((one, other) => areNotesAlike(one, other, [rows.left, rows.right]))
+  const changers = SIDES.filter(side => renamers.includes(side) || noters.includes(side))
+  const isCrossed = renamers.some(side => noters.includes(OPPOSITE[side]))
+  if (isCrossed || changers.some(side => needsScaling || hasOwnAmount(OPPOSITE[side]))) {
+    // It may still be the same thing in better words.
+    const [side] = changers
+    const isWordsOnly = changers.length === 1 && !hasOwnAmount(side)
     return choose(
       'row',
       WHOLE_ROW,
-      isNameOnly && adopt(rows[side], AMOUNT_FIELDS, atBatch(rows, batch)[OPPOSITE[side]]),
+      isWordsOnly && adopt(rows[side], AMOUNT_FIELDS, atBatch(rows, batch)[OPPOSITE[side]]),
     )
   }
   if (!kept || !rows[scaled].quantity) return null

@@ -34,7 +34,7 @@ export const choicesOf = collision => [...SIDES, ...['written', 'both'].filter(c
 /**
  * Merges two revisions three ways, by row and field, against their nearest common `ancestors`.
  * Each of the `collisions` has a `key`, a `field` and the two values on offer, `left` and `right`. Some also offer an
- * amount as `written` before it was scaled, or `both`: two rows, or a new name with a new amount. `choices` maps keys to those four words. There is no
+ * amount as `written` before it was scaled, or `both`: two rows, or a new name or note with a new amount. `choices` maps keys to those four words. There is no
  * `content` until every collision has its choice, and a choice can raise or end a later collision.
  * Where the sides' batches differ, `batch` has the side whose batch is `kept`, and its `factor` against the other's.
  */

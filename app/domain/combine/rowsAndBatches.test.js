@@ -146,6 +146,58 @@ describe('a new name against a new amount', () => {
   })
 })
 
+describe('a new note', () => {
+  const start = bread({
+    ingredients: [
+      ingredient(2, 'cups', 'flour'),
+      ingredient(2, '', 'eggs'),
+      ingredient(400, 'g', 'beans', { note: 'tinned' }),
+    ],
+  })
+  const against = (name, mine, theirs = { quantity: 3 }) =>
+    fork([setIngredient(name, mine)], [setIngredient(name, theirs)], start)
+
+  test('against a new amount is a question, whose answers are either row or the two together', () => {
+    const { questions, taking } = against('eggs', { note: 'yolks only' })
+    expect(questions).toEqual(['eggs: 2 eggs, yolks only | 3 eggs | Both changes: 3 eggs, yolks only'])
+    expect(['left', 'right', 'both'].map(choice => taking(choice).ingredients[1])).toMatchObject([
+      { quantity: 2, note: 'yolks only' },
+      { quantity: 3, note: '' },
+      { quantity: 3, note: 'yolks only' },
+    ])
+  })
+
+  test.each([
+    ['eggs', 'nur Eigelb', 1],
+    ['eggs', '只用蛋黄', 1],
+    ['eggs', 'large', 1],
+    ['eggs', 'cold, whites only', 1],
+    ['flour', 'sifted', 1],
+    ['beans', 'dried', 1],
+    ['beans', '', 1],
+    ['beans', 'Tinned.', 0],
+    ['beans', 'tinned, roughly chopped', 0],
+    ['eggs', 'at room temperature, beaten', 0],
+    ['flour', 'chilled', 0],
+  ])('on %s, “%s” raises %i', (name, note, count) => expect(against(name, { note }).questions).toHaveLength(count))
+
+  test('stays with its own amount and its own ingredient', () => {
+    expect(against('eggs', { note: 'yolks only', quantity: 5 }).questions).toEqual([
+      'eggs: 5 eggs, yolks only | 3 eggs',
+    ])
+    expect(against('eggs', { note: 'yolks only' }, { name: 'bananas' }).questions).toEqual([
+      'eggs: 2 eggs, yolks only | 2 bananas',
+    ])
+  })
+
+  test('needs no question where both wrote it, or the amount only followed the batch', () => {
+    const note = 'yolks only'
+    expect(against('eggs', { note }, { note, quantity: 3 }).content.ingredients[1]).toMatchObject({ quantity: 3, note })
+    const { content } = fork([setIngredient('eggs', { note })], [times(2)], start)
+    expect(content.ingredients[1]).toMatchObject({ quantity: 4, note })
+  })
+})
+
 test('with no question, each amount is one side’s, at one batch, and no row or sentence is there more often', () => {
   const NAMES = ['flour', 'water', 'salt', 'yeast', 'honey', 'butter']
   const SENTENCES = ['Oil the tin.', 'Fold 3 times.', 'Fold 4 times.', 'Cool on a rack.']
