@@ -99,7 +99,10 @@ const wordingOf = (text, measures) =>
   [...measures, { start: text.length }].map(({ start }, at) => text.slice(measures[at - 1]?.end, start)).join('#')
 
 const isScaledMeasure = (batch, { left, right }) =>
-  batch && ['mass', 'volume', 'pieces'].includes(right.kind) && followsBatch(batch.factor, left.value, right.value)
+  batch &&
+  left.kind === right.kind &&
+  ['mass', 'volume', 'pieces'].includes(right.kind) &&
+  followsBatch(batch.factor, left.value, right.value)
 
 /** A reworded step's changed numbers as `phrases`, and whether it `isReworded` apart from those. */
 function numberPhrases({ left, right, rightIndex }, batch) {

@@ -7,7 +7,9 @@ const ACTIONS = {
   bake: 'bake, roast, grill, broil, toast, smoke, backen, rösten, grillen, 烤制, 烘烤, 烤, 焼く',
   fry: 'stir-fry, deep-fry, fry, sauté, saute, sear, brown, sweat, caramelize, caramelise, braten, dünsten, schwitzen, frittieren, 翻炒, 煸炒, 干煸, 爆香, 炒, 煎, 炸, 炒める, 揚げる',
   simmer:
-    'simmer, boil, stew, braise, poach, blanch, bubble, köcheln, kochen, schmoren, blanchieren, 炖煮, 焯水, 收汁, 炖, 煮, 焖, 闷, 熬, 煮る, 煮込む, 茹でる, ゆでる',
+    'simmer, boil, stew, braise, poach, bubble, köcheln, kochen, schmoren, 炖煮, 炖, 煮, 焖, 闷, 熬, 煮る, 煮込む, 茹でる, ゆでる',
+  blanch: 'blanch, blanchieren, 焯水',
+  reduce: '收汁',
   steam: 'steam, dämpfen, 蒸, 蒸す, 蒸らす',
   heat: 'preheat, heat, microwave, melt, heizen, erhitzen, erwärmen, 预热, 加热, 予熱, 加熱, 温める',
   mix: 'knead, mix, whisk, beat, whip, blend, stir, pulse, kneten, rühren, schlagen, mixen, 搅拌, 打发, 揉, こねる, 混ぜる',

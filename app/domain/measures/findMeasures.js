@@ -29,7 +29,7 @@ export function amountOf(measure) {
 function takesUnit({ word, mayBeDecimal }, { kind, id, written }) {
   if (mayBeDecimal) return ['g', 'ml', 'mg', 'W'].includes(id)
   if (!word) return true
-  if (word >= '\u4e00') return kind === 'time' && !['分', '日'].includes(written)
+  if (word >= '\u4e00') return kind === 'time' ? !['分', '日'].includes(written) : ['勺', '斤'].includes(id)
   if (written.length < 3) return false
   return !isArticle(word) || (kind === 'time' && id !== 'seconds')
 }

@@ -3,3 +3,4 @@ export { amountOf, findMeasures, inUnitOf, mayRestate, sameMeasure } from './fin
 export { measuresIn } from './nameMeasures.js'
 export { measureChange, pairMeasures } from './pairMeasures.js'
 export { numbersIn } from './readNumber.js'
+export { AMOUNTS } from './readUnit.js'

@@ -147,6 +147,19 @@ describe('pairing', () => {
     ['Fold every 30 minutes.', 'Fold for 2 minutes.', '?30 minutes · ?2 minutes'],
     ['Add 100 g sugar.', 'Add 60 g honey.', '?100 g · ?60 g'],
     ['Prove for 45 minutes.', 'Prove overnight.', '-45 minutes'],
+    ['放两勺香醋。', '放三勺香醋。', '香醋 两勺→三勺'],
+    ['放 1 勺香醋。', '放 15ml 香醋。', '香醋 1 勺→15ml'],
+    ['Mit 2 Tassen Brühe ablöschen.', '500 ml Brühe angießen.', 'Brühe 2 Tassen→500 ml'],
+    ['Add 1 cup flour.', 'Add 1 cup (120 g) flour.', '+120 g'],
+    ['Add 1 cup sugar.', 'Add 200 g honey.', '-1 cup · +200 g'],
+    ['Cook 12 min and leave 10 min.', 'Cook it 15 min, then leave it 5 min.', 'cook 12→15 min · leave 10→5 min'],
+    ['Bake the loaf for 40 min.', 'Bake the bread for 50 min.', 'bake 40→50 min'],
+    ['Simmer the sauce for 20 min.', 'Simmer for 30 min, until the sauce is thick.', 'simmer 20→30 min'],
+    ['Fry the onions for 10 min.', 'Fry the garlic for 1 min; the onions stay raw.', '?10 min · ?1 min'],
+    ['Die Nudeln 9 Min. kochen.', 'Die Soße 15 Min. kochen, die Nudeln nach Packung.', '?9 Min · ?15 Min'],
+    ['人参を10分煮る。', '大根を20分煮て、人参は最後に加える。', '?10分 · ?20分'],
+    ['鸡蛋炒 1 分钟。', '番茄炒 3 分钟，鸡蛋最后再放。', '?1 分钟 · ?3 分钟'],
+    ['排骨焯水 3 分钟。', '排骨直接炖 50 分钟。', '?3 分钟 · ?50 分钟'],
   ])('%s | %s', (left, right, expected) => {
     expect(told(left, right)).toBe(expected)
   })

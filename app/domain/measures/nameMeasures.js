@@ -2,6 +2,7 @@ import { groupBy } from '../text/index.js'
 import { splitSentences } from '../words/index.js'
 import { actionsIn } from './actions.js'
 import { findMeasures } from './findMeasures.js'
+import { AMOUNTS } from './readUnit.js'
 
 const CLAUSE_BREAK = /[,;](?!\d)|[，；、]|\b(?:then|dann|danach)\b|然后/gi
 const VERB_COMES_LAST = /[\u3041-\u3096äöüß]|\b(?:und|bei|im|auf|minuten|stunden?|grad|lassen|etwa|ca)\b/i
@@ -14,7 +15,7 @@ const LIQUID_BEFORE = /\b(water|milk|oil|wasser|milch) (?:at|mit|von) $/i
 const LIQUID_AFTER = /^ ?(?:warm(?:e[ms])? |的 ?)?(?:纯净|[温热清])?(water|milk|wasser|milch|水|牛奶)/i
 const OVEN = /\b(?:oven|fridge|(?:back)?ofen|kühlschrank)\b/i
 const OVEN_HEAT = /oven|ofen|烤箱|オーブン/i
-const COOKING = ['bake', 'fry', 'simmer', 'steam', 'rise', 'rest']
+const COOKING = ['bake', 'fry', 'simmer', 'blanch', 'steam', 'rise', 'rest']
 
 const EVERY = /(?:\b(every|alle)|(每隔|间隔|每)) ?$/i
 const MANNERS = [
@@ -27,7 +28,7 @@ const FAN_AFTER = /^ ?(?:\((?=\w+\)))?(fan|convection|umluft)\b/i
 const THING_AFTER = /^ ?(?:(?:of|the|more|de[rs]|vom) |[的の杯] ?)*(\p{L}[\p{L}-]*(?: \p{L}[\p{L}-]*){0,2})/u
 const THING_BEFORE = /((?:(?![和与及])[\p{L}/])+) ?[(（:：]? ?$/u
 const NO_THING =
-  /(?:^| )(?:and|or|to|in|into|with|for|at|on|over|until|per|each|if|as|about|around|add|a|the|und|oder|mit|zu|dazu\S*|hinzu\S*|ca)(?: .*|$)|^.*(?:加入|放入|倒入|放上|涂抹|烧开|将|的)|(?:放入|加入|倒入|[和与及或を]|[中里]\S|搅|翻|再|提前|混合).*$/gi
+  /(?:^| )(?:and|or|to|in|into|with|for|at|on|over|until|per|each|if|as|about|around|add|a|the|und|oder|mit|zu|dazu\S*|hinzu\S*|ca)(?: .*|$)|^.*(?:加入|放入|倒入|放上|涂抹|烧开|将|的)|(?:放入|加入|倒入|[和与及或を]|[中里]\S|搅|翻|抓|再|提前|混合).*$/gi
 
 const lastOf = items => items.at(-1)
 
@@ -69,8 +70,6 @@ function clauseAround(measure, breaks, length) {
   const start = lastOf(breaks.filter(at => at < measure.start)) ?? 0
   return { start, end: breaks.find(at => at >= measure.end) ?? length }
 }
-
-const AMOUNTS = ['mass', 'volume', 'regional volume']
 
 /** Whether a number of this kind can be named for this action. Nothing is roasted to a thickness. */
 function suits(action, kind) {

@@ -2,12 +2,14 @@ import { fold, fromTo, groupBy } from '../text/index.js'
 import { likeness, termsOf } from '../words/index.js'
 import { sameMeasure } from './findMeasures.js'
 import { measuresIn } from './nameMeasures.js'
+import { AMOUNTS } from './readUnit.js'
 
 const bare = text => fold(text).replace(/[^\p{L}]+/gu, '')
 const surroundings = ({ before, after }) => termsOf(`${before} ${after}`)
 
 // "Bake at 220 degrees" may gain its scale, and stays the same number to follow.
 const familyOf = ({ kind }) => (kind === 'degrees' ? 'temperature' : kind)
+const isAmount = ({ kind }) => AMOUNTS.includes(kind)
 const roleOf = ({ topic, isAside }) => `${topic}/${isAside}`
 
 const isOpposite = (left, right) => left.manner && right.manner && left.manner !== right.manner
@@ -21,6 +23,18 @@ function couldBeOne(left, right) {
   return shared >= 0.5
 }
 
+// What a clause does something to: "fry the onions", "die Nudeln kochen", "玉ねぎを炒める", "鸡蛋炒".
+const OBJECT =
+  /(?<!\b(?:in|into|on|over|with|auf|für) )\b(?:the|die|den|das) (?!oven|\S*ofen)(\p{L}+)|([^\sてで]+)を|^\P{L}?[将把]?(?!.火)([\u4e00-\u9fff]{2})[\u4e00-\u9fff]{1,2} ?$/iu
+
+/** Whether two are done to different things: one of them is in both texts, so the other is no new word for it. */
+function areOfTwoThings(left, right, texts) {
+  const [one, other] = [left, right].map(({ before }) => OBJECT.exec(before)?.slice(1).join('').toLowerCase())
+  if (!one || !other || right.before.toLowerCase().includes(one) || left.before.toLowerCase().includes(other))
+    return false
+  return [one, other].some(thing => texts.every(text => text.toLowerCase().includes(thing)))
+}
+
 // Each round pairs the measures that have the same key. The surest come first.
 const ROUNDS = [
   { keyOf: measure => `${roleOf(measure)} ${bare(measure.before)}#${bare(measure.after)}`, accepts: () => true },
@@ -28,11 +42,12 @@ const ROUNDS = [
   { keyOf: measure => `${roleOf(measure)} ${measure.value}`, accepts: (a, b) => !isOpposite(a, b) && couldBeOne(a, b) },
   { keyOf: roleOf, accepts: couldBeOne },
   { keyOf: measure => measure.value, accepts: (a, b) => !isOpposite(a, b) && couldBeOne(a, b) },
+  { keyOf: ({ name }) => name, accepts: ({ name, topic }) => name && !topic },
   { keyOf: () => '', accepts: couldBeOne },
 ]
 
 /** Fills `partners` for measures of one family. */
-function pairFamily(lefts, rights, partners) {
+function pairFamily(lefts, rights, partners, texts) {
   // One bake that became two may have been split, so its time didn't become either of theirs.
   const [leftRoles, rightRoles] = [lefts, rights].map(side => groupBy(side, roleOf))
   const countOf = (roles, measure) => roles.get(roleOf(measure))?.length ?? 0
@@ -48,11 +63,22 @@ function pairFamily(lefts, rights, partners) {
     for (const [key, alike] of byLeft) {
       const others = byRight.get(key)
       // Several with one key pair up in order only if none of them changed.
-      const fits = (left, right) => (alike.length > 1 ? sameMeasure(left, right) : !isSplit(left, right))
+      const fits = (left, right) =>
+        alike.length > 1 ? sameMeasure(left, right) : !isSplit(left, right) && !areOfTwoThings(left, right, texts)
       if (others?.length !== alike.length) continue
       if (!alike.every((left, at) => fits(left, others[at]) && accepts(left, others[at]))) continue
       alike.forEach((left, at) => partners.set(left, others[at]).set(others[at], left))
     }
+  }
+}
+
+/** Pairs what is left of the amounts where one became another kind: "2 cups flour", then "250 g flour". */
+function pairAmounts(lefts, rights, partners) {
+  const [byLeft, byRight] = [lefts, rights].map(side => groupBy(side.filter(isAmount), ({ topic }) => topic))
+  for (const [topic, [left, ...more]] of byLeft) {
+    const [right, ...others] = byRight.get(topic) ?? []
+    const isOnlyOne = topic && right && !more.length && !others.length
+    if (isOnlyOne && !partners.has(left) && !partners.has(right)) partners.set(left, right).set(right, left)
   }
 }
 
@@ -69,12 +95,15 @@ export function pairMeasures(leftText, rightText, read = measuresIn) {
   const partners = new Map()
   const onlyNumbersDiffer =
     lefts.length === rights.length &&
-    lefts.every((left, at) => familyOf(left) === familyOf(rights[at])) &&
+    lefts.every((left, at) => familyOf(left) === familyOf(rights[at]) || [left, rights[at]].every(isAmount)) &&
     wordsAround(leftText, lefts) === wordsAround(rightText, rights)
   if (onlyNumbersDiffer) lefts.forEach((left, at) => partners.set(left, rights[at]).set(rights[at], left))
   else {
     const families = groupBy(rights, familyOf)
-    groupBy(lefts, familyOf).forEach((family, key) => pairFamily(family, families.get(key) ?? [], partners))
+    groupBy(lefts, familyOf).forEach((family, key) =>
+      pairFamily(family, families.get(key) ?? [], partners, [leftText, rightText]),
+    )
+    pairAmounts(lefts, rights, partners)
   }
 
   const [loneLefts, loneRights] = [lefts, rights].map(side => side.filter(measure => !partners.has(measure)))

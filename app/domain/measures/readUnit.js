@@ -2,6 +2,12 @@ import { unitInfo } from '../quantity/index.js'
 
 const { raw } = String
 
+// These differ by kitchen, so each is a kind of its own.
+const UNSIZED = { 勺: '勺(?!子)', 斤: '斤', カップ: 'カップ', Tasse: 'tassen?', Pfund: 'pfund' }
+
+/** The kinds that say how much of an ingredient. */
+export const AMOUNTS = ['mass', 'volume', 'regional volume', ...Object.keys(UNSIZED)]
+
 // Units that only steps have, as [kind, id, size, spellings]. Weights and volumes come from the ingredients' table.
 // Sizes are in minutes and millimetres. "degrees" with no scale is a kind of its own, since it compares with neither.
 const UNITS = [
@@ -26,6 +32,7 @@ const UNITS = [
   ['count', 'times', 1, 'times|mal|sets?|rounds|folds|次|回(?!目)|遍'],
   ['pieces', 'pieces', 1, 'pieces|portions|balls|stücke?|portionen|等[分份]'],
   ['multiple', '×', 1, '倍'],
+  ...Object.entries(UNSIZED).map(([id, spellings]) => [id, id, 1, spellings]),
 ].map(([kind, id, size, spellings]) => ({ kind, id, size, spellings }))
 
 const WORD_GOES_ON = '(?<=[a-zß-ÿ])[a-zß-ÿ]'

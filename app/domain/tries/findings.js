@@ -103,7 +103,7 @@ const isAmount = ({ kind, cells }) =>
 function followsBatch({ factor }, row) {
   if (!isAmount(row)) return false
   const [left, right] = row.cells.map(({ value }) => value.measure)
-  return Math.abs(right.value / left.value / factor - 1) < 0.01
+  return left.kind === right.kind && Math.abs(right.value / left.value / factor - 1) < 0.01
 }
 
 /** A larger or smaller batch is one thing, and what didn't follow it is told against it. Null if it is no batch. */

@@ -2,6 +2,7 @@ import { shallowEqual } from 'fast-equals'
 
 import { headingOf, LISTS, yieldText } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
+import { AMOUNTS } from '../measures/index.js'
 import { baseTotal, formatAmount } from '../quantity/index.js'
 import { fold, groupBy } from '../text/index.js'
 import { alignShares, baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
@@ -120,12 +121,13 @@ function rowsOfStep(document, step, revisions, options) {
     if (!varies(written) || !variesOn(cells.filter(Boolean), () => written)) return []
     const last = lastHaving(revisions, cells)
     const { name, kind } = findIn(document, variable, last).measure
+    const isRemeasured = AMOUNTS.includes(kind) && varies(written, ({ value }) => value.measure.kind)
     return {
       id: variable.id,
       kind: 'number',
       // A row that holds both "90 minutes" and "2 hours" can't be called either.
       name: varies(written, ({ value }) => value.measure.unitId)
-        ? `${name || stepName.toLowerCase()}, ${KIND_NAMES[kind] ?? kind}`
+        ? `${name || stepName.toLowerCase()}, ${isRemeasured ? 'amount' : (KIND_NAMES[kind] ?? kind)}`
         : nameOf(document, variable, last),
       detail: name ? stepName : '',
       variable,

@@ -216,6 +216,14 @@ describe('what counts as a change', () => {
     expect(texts(tableOf(withSteps(...wordings)))).toEqual({ 'Step 1': wordings })
   })
 
+  test('an amount that became another kind is one row, marked neither more nor less', () => {
+    const document = withSteps('Add 1 cup flour.', 'Add 120 g flour.')
+    const table = tableOf(document)
+    expect(texts(table)).toEqual({ 'flour, amount': ['1 cup', '120 g'] })
+    expect([markCell(...table.rows[0].cells), ...phrases(document)]).toEqual(['changed', 'flour 1 cup→120 g'])
+    expect(writeTriesCsv(document)).toContain(',1 cup,120 g')
+  })
+
   test('a kilogram is a thousand grams, but a note or another flour is a change', () => {
     expect(phrases(history(bread(), setIngredient('flour', { quantity: 0.5, unit: 'kg' })))).toEqual([])
     expect(phrases(history(bread(), setIngredient('water', { note: 'iced' })))).toEqual(['water note added'])
