@@ -3,6 +3,7 @@ import { fiveTries, twoBranches } from '../test/builders/histories.js'
 import { expectAccessible } from './support/accessibility.js'
 import { button, openApp } from './support/app.js'
 import { changeQuantity, saveRevision } from './support/editor.js'
+import { enlargeText } from './support/largeText.js'
 import { expect, test } from './support/test.js'
 
 const open = (page, document, screen = '') =>
@@ -45,6 +46,23 @@ test('the timeline shows what each try changed, and searches and filters them', 
   await expect(revisionHeading(page, 2)).toBeVisible()
   await button(page, 'Back to current').click()
   await expect(revisionHeading(page, 5)).toBeVisible()
+})
+
+test('in large text on a small phone the timeline has the room, and its filters a sheet', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await enlargeText(page, 2)
+  await open(page, fiveTries(), '/timeline')
+  expect((await page.getByText('Tick two revisions').boundingBox()).y).toBeLessThan(568 * 0.3)
+  await button(page, 'Timeline options').click()
+  await page.getByRole('checkbox', { name: 'Best rated only' }).click()
+  await expectAccessible(page)
+  await button(page, 'Done').click()
+  await expect(entries(page)).toHaveCount(1)
+  await button(page, 'Timeline options, 1 filter on').click()
+  await button(page, 'Table of tries').click()
+  await button(page, 'Back').click()
+  await expect(entry(page, 'r3')).toBeVisible()
+  await expect(page.getByRole('dialog')).toBeHidden()
 })
 
 test('the timeline compares any two revisions, or the current one with the best', async ({ page }) => {

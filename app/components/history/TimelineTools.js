@@ -1,16 +1,22 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { cooksOf, currentRevision, lineName, linesOf, revisionLabel } from '../../domain/history'
+import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
+import Button from '../core/Button'
 import Chip from '../core/Chip'
+import IconButton from '../core/IconButton'
 import SearchBox from '../core/SearchBox'
+import Sheet from '../core/Sheet'
+import { useLargeText } from '../core/Text'
 import LineChips from '../lines/LineChips'
 
 const optionOf = line => ({ value: line.id, label: lineName(line) + (line.isPutAway ? ' (put away)' : '') })
 
-/** `line` is the one that the timeline keeps to, if any. */
+/** `line` is the one that the timeline keeps to, if any. In large text the filters wait in a sheet, to leave it room. */
 export default function TimelineTools({
   document,
   best,
@@ -23,12 +29,18 @@ export default function TimelineTools({
   onSearch,
 }) {
   const { history, tries } = useStore()
+  const isLarge = useLargeText()
+  const [isOpen, setOpen] = useState(false)
+  const close = () => setOpen(false)
   const current = line?.current ?? currentRevision(document)
   const lines = linesOf(document).filter(({ kind }) => kind !== 'try')
   const rival = best.find(revision => cooksOf(document, revision.id) !== cooksOf(document, current.id))
-  return (
-    <View style={styles.tools}>
-      <SearchBox label='Search changes and notes' onSearch={onSearch} />
+  const leaveFor = go => () => {
+    close()
+    go()
+  }
+  const filters = (
+    <>
       {lines.length > 1 && (
         <LineChips
           label='Show'
@@ -54,15 +66,40 @@ export default function TimelineTools({
             onPress={() => onBestOnly(!bestOnly)}
           />
         )}
-        <Chip title='Tries' label='Table of tries' icon='table' onPress={() => tries.open(document)} />
+        <Chip title='Tries' label='Table of tries' icon='table' onPress={leaveFor(() => tries.open(document))} />
         {rival && (
           <Chip
             title='Compare with best'
             label={`Compare with best (${revisionLabel(rival)})`}
-            onPress={() => history.compare(document, [rival, current])}
+            onPress={leaveFor(() => history.compare(document, [rival, current]))}
           />
         )}
       </View>
+    </>
+  )
+  const inUse = [line, cookedOnly, bestOnly].filter(Boolean).length
+  return (
+    <View style={styles.tools}>
+      <View style={layout.row}>
+        <SearchBox label='Search changes and notes' onSearch={onSearch} style={layout.fill} />
+        {isLarge && (
+          <IconButton
+            icon='tune'
+            label={inUse ? `Timeline options, ${countOf(inUse, 'filter')} on` : 'Timeline options'}
+            active={inUse > 0}
+            aria-haspopup='dialog'
+            onPress={() => setOpen(true)}
+          />
+        )}
+      </View>
+      {isLarge ? (
+        <Sheet visible={isOpen} title='Timeline options' onClose={close}>
+          {filters}
+          <Button title='Done' variant='primary' onPress={close} />
+        </Sheet>
+      ) : (
+        filters
+      )}
     </View>
   )
 }
