@@ -1,6 +1,6 @@
 import { when } from 'mobx'
 
-import { memoryFolder } from '../app/services/recipes/memoryFolder'
+import { memoryFolder } from './memoryFolder'
 import { RecipeStore } from '../app/services/recipes/RecipeStore'
 import { routeTo } from '../app/services/routes'
 import { RootStore } from '../app/store/RootStore'

@@ -4,7 +4,8 @@ import { caseCount } from '../../../test/builders/generate.js'
 import { bread, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
 import { compareBy, compareRevisions } from '../compare/index.js'
 import { ancestryOf, revisionOf } from '../history/index.js'
-import { attributeChanges, basisProblem, changesOf, creditText, forkOf, portionOf } from './index.js'
+import { creditText } from './credits.js'
+import { attributeChanges, basisProblem, changesOf, forkOf, portionOf } from './index.js'
 
 const salt = quantity => setIngredient('salt', { quantity })
 const seeds = ({ ingredients }) => ({ ingredients: [...ingredients, ingredient(30, 'g', 'seeds')] })

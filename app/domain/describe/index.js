@@ -2,7 +2,6 @@ export { pairedEnds } from './amountChange.js'
 export { batchOf, isRoughBatch } from './batchOf.js'
 export { attributeChanges, forkOf } from './branches.js'
 export { cardsOf } from './cards.js'
-export { creditText } from './credits.js'
 export { describeRow, spell, wordsOn } from './describeRow.js'
 export { digestOf, fitDigest } from './digest.js'
 export {

@@ -8,7 +8,7 @@ const NAMESPACE = '6f1d4c0e-52b7-4a53-9d0b-7c1e8a35f2c4'
 export const idFrom = text => v5(new TextEncoder().encode(text), NAMESPACE)
 
 /** Cuts a text into pieces within `limit`: after a sentence if one ends in the second half, or else after a word. */
-export function splitText(text, limit) {
+function splitText(text, limit) {
   const pieces = []
   let rest = text
   while (rest.length > limit) {
@@ -23,7 +23,7 @@ export function splitText(text, limit) {
 }
 
 /** The start of `text` that is within `limit`, and the rest. */
-export function cut(text, limit) {
+function cut(text, limit) {
   if ([...text.slice(0, 2 * limit + 1)].length <= limit) return [text, '']
   const [start] = splitText(text.slice(0, limit + 1), limit)
   return [start, text.slice(start.length).trim()]

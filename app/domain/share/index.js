@@ -1,3 +1,3 @@
 export { describeFile, explainOpening, importProblemOf } from './describeFile.js'
-export { describeUnsigned, sign, unsignedIn } from './sign.js'
+export { describeUnsigned, sign } from './sign.js'
 export { withoutNotes } from './withoutNotes.js'

@@ -10,7 +10,8 @@ import { authorOf, currentRevision, pinKeeper, relabelRevision, startVariant, ta
 import { setMark } from '../marks/index.js'
 import { acceptImport, acceptMerge, copyDocument, mergeDocuments } from '../merge/index.js'
 import { readRecipeText, writeBatchText } from '../reading/index.js'
-import { describeFile, explainOpening, importProblemOf, sign, unsignedIn, withoutNotes } from './index.js'
+import { describeFile, explainOpening, importProblemOf, sign, withoutNotes } from './index.js'
+import { unsignedIn } from './sign.js'
 
 const send = document => readDocument(writeDocument(document))
 const merge = (local, sent) => mergeDocuments(local, send(sent)).document

@@ -91,15 +91,15 @@ function followRows(revisions, list) {
     layouts.set(revision.id, layout)
     seen.set(revision.id, revision)
   }
-  return { variables, layouts }
+  return layouts
 }
 
 // Revisions never change in place, so what was followed holds for as long as their list lives.
 const followed = Object.fromEntries(LISTS.map(list => [list, new WeakMap()]))
-const rowsOf = ({ revisions }, list) => remember(followed[list], revisions, () => followRows(revisions, list))
+const layoutsOf = ({ revisions }, list) => remember(followed[list], revisions, () => followRows(revisions, list))
 
 const placeIn = (document, variable, revision) =>
-  rowsOf(document, variable.list).layouts.get(revision.id).places.get(variable)
+  layoutsOf(document, variable.list).get(revision.id).places.get(variable)
 
 /** Gives each wording of a step a map from its numbers to their measures there. */
 function followNumbers(document, step) {
@@ -145,11 +145,8 @@ function followNumbers(document, step) {
 const followedSteps = new WeakMap()
 const numbersFor = (document, step) => remember(followedSteps, step, () => followNumbers(document, step))
 
-/** Every ingredient or step (`list`) that the recipe ever had, in the order in which they came. */
-export const variablesOf = (document, list) => rowsOf(document, list).variables
-
 /** The variables of one revision's ingredients or steps, in its order. */
-export const variablesIn = (document, revision, list) => rowsOf(document, list).layouts.get(revision.id).inOrder
+export const variablesIn = (document, revision, list) => layoutsOf(document, list).get(revision.id).inOrder
 
 /** Every number that a step ever had. The first call reads all its wordings, so ask only for the steps that matter. */
 export const numbersOf = (document, step) => numbersFor(document, step).numbers

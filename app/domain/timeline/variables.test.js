@@ -2,13 +2,16 @@ import fc from 'fast-check'
 
 import { bread, ingredient, recipe, revise, setIngredient, step } from '../../../test/builders/index.js'
 import { showValue, valueIn } from './values.js'
-import { findIn, nameOf, numbersOf, variablesOf } from './variables.js'
+import { findIn, nameOf, numbersOf, variablesIn } from './variables.js'
 
 const edited = (start, ...changes) => changes.reduce((document, change) => revise(document, change), start)
 const holding =
   (...ingredients) =>
   () => ({ ingredients })
 
+const variablesOf = (document, list) => [
+  ...new Set(document.revisions.flatMap(revision => variablesIn(document, revision, list))),
+]
 const tableOf = (document, variables, options) =>
   variables.map(variable => [
     nameOf(document, variable),

@@ -1,15 +1,6 @@
-export {
-  cookedRevisionsOf,
-  labelOf,
-  notesOf,
-  orderColumns,
-  ratingText,
-  referenceOf,
-  scoreText,
-  triedRevisionsOf,
-} from './columns.js'
+export { cookedRevisionsOf, labelOf, notesOf, orderColumns, ratingText, referenceOf, scoreText } from './columns.js'
 export { captionOf, differencesOf, remarkOf, speakTry } from './describe.js'
-export { ABRIDGED, findingsOf, findingText, outcomeText, thingsBetween, widestSpreadOf } from './findings.js'
+export { ABRIDGED, findingsOf, findingText, outcomeText, widestSpreadOf } from './findings.js'
 export { repeatOf } from './repeats.js'
 export { markCell, showCell, tableBasesOf, tableOf, wordingChange } from './table.js'
 export { writeTriesCsv } from './writeTriesCsv.js'

@@ -5,6 +5,7 @@ import { bread, cooked, ingredient, recipe, revise, setIngredient, step } from '
 import { cookEveryRevision, reword, twelveTries } from '../../../test/builders/twelveTries.js'
 import { compareRevisions } from '../compare/index.js'
 import { writeTriesCsv } from '../index.js'
+import { thingsBetween } from './findings.js'
 import {
   findingsOf,
   findingText,
@@ -17,7 +18,6 @@ import {
   speakTry,
   tableBasesOf,
   tableOf,
-  thingsBetween,
 } from './index.js'
 
 const texts = ({ columns, rows }) =>

@@ -13,7 +13,7 @@ import { writeDocument, withDevice } from '../../domain/document'
 import { summarizeDocument } from '../../domain/library'
 import { holdPickedFile } from '../pickedFiles'
 import { openFolder as openPhoneFolder } from './folder'
-import { memoryFolder } from './memoryFolder'
+import { memoryFolder } from '../../../test/memoryFolder'
 import { RecipeStore } from './RecipeStore'
 
 // Required, since the linter takes a platform twin for a repeated import.

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex'
 
-import { externalBlob } from '../pickedFiles'
+import { externalBlob } from '../app/services/pickedFiles'
 
 /** A folder for RecipeStore that lives in memory. `external` maps a URI to the Blob that can be imported from it. */
 export function memoryFolder(external = new Map()) {
