@@ -69,8 +69,12 @@ export const bestFirst = (a, b) => levelOf(b) - levelOf(a) || b.ratings.length -
  * a tie, however often each was cooked. None until a cook is rated.
  */
 export function bestOf(items, tallyFor) {
-  const rated = items.filter(item => tallyFor(item).average).sort((a, b) => bestFirst(tallyFor(a), tallyFor(b)))
-  return rated.filter(item => levelOf(tallyFor(item)) === levelOf(tallyFor(rated[0])))
+  const rated = items.map(item => ({ item, tally: tallyFor(item) })).filter(({ tally }) => tally.average)
+  const top = rated.reduce((most, { tally }) => Math.max(most, levelOf(tally)), 0)
+  return rated
+    .filter(({ tally }) => levelOf(tally) === top)
+    .sort((a, b) => bestFirst(a.tally, b.tally))
+    .map(({ item }) => item)
 }
 
 /**

@@ -1,4 +1,4 @@
-import { fieldOf, FIELDS, LISTS, REVISION_FACTS, valueOf } from '../content/index.js'
+import { cached, fieldOf, FIELDS, LISTS, REVISION_FACTS, valueOf } from '../content/index.js'
 import { isScale, opinionsOf, withoutOpinions } from '../marks/index.js'
 import { fold } from '../text/index.js'
 
@@ -16,6 +16,11 @@ function only(holder, keys) {
 
 const writtenKeys = (owner, holder) =>
   FIELDS[owner].filter(field => !field.late || valueOf(field, holder)).map(({ key }) => key)
+
+// Most rows are shared by many revisions.
+const bareRows = Object.fromEntries(
+  LISTS.map(list => [list, cached(row => only(row, ['id', ...writtenKeys(list, row)]))]),
+)
 
 const RATING =
   /[★☆⭐]|\b[1-5](?:[.,]\d)? ?(?:(?:\/|of|out of) ?5\b(?![ -]?\p{L}*\d)|[ -]?(?:stars?|sterne?)\b)|\brat(?:ed|ing):? [1-5]\b/iu
@@ -60,7 +65,7 @@ function quoteFinder(notes) {
 function bareRevision(revision, isOpinion) {
   const facts = REVISION_FACTS.filter(key => typeof revision[key] !== 'object' || revision[key] === null)
   const bare = only(revision, [...facts, ...writtenKeys('recipe', revision)])
-  for (const list of LISTS) bare[list] = revision[list].map(row => only(row, ['id', ...writtenKeys(list, row)]))
+  for (const list of LISTS) bare[list] = revision[list].map(bareRows[list])
   const description = valueOf(fieldOf('recipe', 'description'), revision)
   const unrated = description.replace(RATING_LINE, '')
   const lacks = key => Array.isArray(revision.withheld) && revision.withheld.includes(key)
