@@ -1,5 +1,5 @@
-import { EXTRAS, headingOf, ROW_NAMES } from '../content/index.js'
-import { measureChange, pairMeasures } from '../measures/index.js'
+import { cached, EXTRAS, headingOf, ROW_NAMES } from '../content/index.js'
+import { measureChange, measuresIn, pairMeasures } from '../measures/index.js'
 import { formatFactor, scaleAmount } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
 import { countOf, fromTo, groupBy, isolate } from '../text/index.js'
@@ -104,9 +104,13 @@ const isScaledMeasure = (batch, { left, right }) =>
   ['mass', 'volume', 'pieces'].includes(right.kind) &&
   followsBatch(batch.factor, left.value, right.value)
 
+// Down a history, one comparison's right is the next one's left.
+const measuresOf = cached(step => measuresIn(step.text))
+
 /** A reworded step's changed numbers as `phrases`, and whether it `isReworded` apart from those. */
 function numberPhrases({ left, right, rightIndex }, batch) {
-  const changed = pairMeasures(left.text, right.text).pairs.filter(({ isChanged }) => isChanged)
+  const read = text => measuresOf(text === left.text ? left : right)
+  const changed = pairMeasures(left.text, right.text, read).pairs.filter(({ isChanged }) => isChanged)
   const byName = new Map()
   for (const pair of changed.filter(pair => !isScaledMeasure(batch, pair))) {
     const name = isolate(pair.right.name) || `step ${rightIndex + 1}:`

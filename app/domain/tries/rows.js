@@ -76,10 +76,18 @@ function ingredientCells(document, variable, revisions, options) {
   })
 }
 
+/** Whether the revisions all share one row for a variable, which then has nothing to show but as a share. */
+function isUntouched(document, variable, revisions) {
+  const rowIn = revision => findIn(document, variable, revision)?.row
+  const first = rowIn(revisions[0])
+  return revisions.every(revision => rowIn(revision) === first)
+}
+
 function ingredientRows(document, revisions, options) {
   const variables = variablesAcross(document, revisions, 'ingredients')
   const namesakes = groupBy(variables, variable => fold(nameOf(document, variable)))
   return variables.flatMap(variable => {
+    if (options.basis === 'amount' && isUntouched(document, variable, revisions)) return []
     const cellsOn = basis => ingredientCells(document, variable, revisions, { ...options, basis })
     const cells = cellsOn(options.basis)
     if (!variesOn(cells, () => cellsOn('amount'))) return []
