@@ -69,6 +69,33 @@ const FACT = new RegExp(
 /** Whether a line states a time or the like, or is a button or a table's head that was copied with the page. */
 export const isFact = text => text.length < 120 && (FACT.test(undecorated(text)) || namesColumns(text))
 
+const PICTURE =
+  anyOf(`photo(?:graph)?s? photograph(?:y|er) images? pictures? (?:food|prop)_styl(?:ing|ist) fotos? bild(?:er)?
+  (?:bild|foto)(?:quelle|nachweis) 图片(?:来源)? 摄影 写真 撮影`)
+const CREDIT = new RegExp(
+  `^[(（[]?(?:${PICTURE}(?: credits?)?(?: ?[:：©] ?| (?:by|courtesy|von) )|credits?: |(?:copyright )?© ?)\\S|\\b(?:getty images|shutterstock|unsplash|food studios)\\)?$`,
+  'i',
+)
+const NAME = `\\p{Lu}[\\p{L}.'’-]*`
+// "Daily Loaf / Ada Baker"
+const PAPER_AND_NAME = new RegExp(`^${NAME}(?: ${NAME}){1,3} / ${NAME}(?: ${NAME}){1,3}$`, 'u')
+
+/** Whether a line says whose a picture is. Two names with a slash could also be a choice of ingredients. */
+export const isCredit = (text, isAmongSteps) =>
+  text.length < 200 && (CREDIT.test(text) || (isAmongSteps && PAPER_AND_NAME.test(text)))
+
+const FAREWELLS =
+  anyOf(`(?:(?:best|kind|warm)_)?regards (?:best|warm)_wishes all_the_best (?:lots_of|much|with)_love sincerely
+  (?:love|best|cheers|thanks|thank_you|yours)(?=[,!]) xx+ xoxo (?:(?:liebe|viele|beste|herzliche|schöne)_)?grü(?:ß|ss)e
+  mit_freundlichen_grü(?:ß|ss)en gruß lg vg 此致 祝好 敬具`)
+const FAREWELL = new RegExp(`^${FAREWELLS}[,!.，！]?(?= |$)`, 'i')
+const SIGNED = new RegExp(`^(?: ${NAME}){0,3}(?: x+)?$`, 'u')
+const MAILER =
+  /^(?:--$|sent from (?:my |.*\b(?:mail|outlook)\b)|get outlook for |von mein\w+ .+ gesendet|gesendet (?:von|mit) |发自我的|(?:iphone|ipad)から送信)/i
+
+/** Whether a line opens a mail's signature: "Love, Mum", "--" or "Sent from my phone". */
+export const signsOff = text => MAILER.test(text) || (FAREWELL.test(text) && SIGNED.test(text.replace(FAREWELL, '')))
+
 /** Whether a line shows that a web page was copied whole. */
 export const isOfPage = text => /^(?:skip to|jump to|zum (?:haupt)?inhalt|home ?[»›>/])/i.test(text)
 

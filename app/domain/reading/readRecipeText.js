@@ -2,7 +2,7 @@ import { LIMITS } from '../content/index.js'
 import { unitInfo } from '../quantity/index.js'
 import { takeAmount } from './amounts.js'
 import { contentFrom, idFrom } from './fit.js'
-import { fieldOfLine, isFact, isOfPage, sectionNamed, undecorated, yieldOf } from './labels.js'
+import { fieldOfLine, isCredit, isFact, isOfPage, sectionNamed, signsOff, undecorated, yieldOf } from './labels.js'
 import { endsSentence, groupOf, markLines } from './lines.js'
 import { ingredientsIn, stepsIn } from './lists.js'
 import { restoreEscapes } from './markup.js'
@@ -102,7 +102,8 @@ function underSections(lines, read) {
       (line.mark === 'bullet' ||
         line.mark === 'number' ||
         (line.indent > 1 && lines[at - 1].mark !== 'heading' && placed.at(-1)?.isContent))
-    const isSetApart = !isContent && (line.mark === 'quote' || line.mark === 'aside')
+    const isSetApart =
+      !isContent && (line.mark === 'quote' || line.mark === 'aside' || isCredit(line.text, section === 'steps'))
     const isGroup = inList && /^\[.*\]:$/.test(line.text)
     const heading = at >= start && !isContent && !isSetApart && !isGroup && sectionNamed(line.text)
     // "Preparation: 20 min"
@@ -172,6 +173,13 @@ function guessSteps(lines) {
   const top = lines.filter(line => line.section === 'top')
   const first = top.findIndex(line => line.mark === 'number')
   if (first >= 0) for (const line of top.slice(first)) line.section = 'steps'
+}
+
+/** A mail's signature runs from its farewell to the end of the steps, unless a marked item shows that they go on. */
+function dropSignature(list) {
+  const lastItem = list.findLastIndex(line => line.isContent || line.mark === 'number' || line.mark === 'bullet')
+  const start = list.findIndex((line, at) => at > Math.max(0, lastItem) && signsOff(line.text))
+  if (start >= 0) for (const line of list.slice(start)) line.section = 'description'
 }
 
 const BYLINE = /^(?:(?:recipe |written |posted )?by|von|published|updated)\b|^\d[.,]\d+ /i
@@ -244,6 +252,7 @@ export function readParts(text) {
   if (!read.title) takeTitle(lines, read)
   if (!of('ingredients').length) guessIngredients(of('top'))
   if (!of('steps').length) guessSteps(lines)
+  dropSignature(of('steps'))
 
   const [named, measured, steps] = [
     ingredientsIn(of('ingredients')),

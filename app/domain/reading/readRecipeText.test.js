@@ -279,6 +279,56 @@ describe('a recipe in one paragraph', () => {
   })
 })
 
+describe('what stands round a recipe', () => {
+  const LIST = '200 g oat flour\n2 eggs, beaten\nsalt'
+  const FORMS = [
+    (between, end) => `Oat scones\n\n${LIST}\n\n${RUB}\n${between}${BAKE}\n${end}`,
+    (between, end) => `Oat scones\nIngredients\n${LIST}\nMethod\n1. ${RUB}\n${between}2. ${BAKE}\n${end}`,
+    (between, end) => `Oat scones\nIngredients\n${LIST}\nMethod\n${RUB}\n\n${between}\n${BAKE}\n\n${end}`,
+  ]
+
+  test.each([
+    'Photo: Ada Baker',
+    '(Photograph by Ada Baker, food styling by Bo Cook.)',
+    'Image credit: Ada Baker',
+    '© 2024 Daily Loaf. All rights reserved.',
+    'Foto: Ada Baker / Getty Images',
+    '图片来源：网络',
+  ])('the credit “%s” goes to the description', description => {
+    for (const form of FORMS) expect(outline(form(`${description}\n`, ''))).toMatchObject({ ...SCONES, description })
+  })
+
+  test.each([
+    'Sent from my iPhone',
+    'Love,\nMum',
+    'Love, Mum xx',
+    'Kind regards\nAda Baker\n12 Mill Lane\nThis message is meant only for the person to whom it was sent.',
+    '--\nAda Baker\nHead of pastry',
+    'Liebe Grüße\nOma\n\nVon meinem iPad gesendet',
+    '发自我的iPhone',
+  ])('the signature %j goes to the description', description => {
+    for (const form of FORMS) expect(outline(form('', description))).toMatchObject({ ...SCONES, description })
+  })
+
+  test('a farewell before the steps takes none of them', () => {
+    expect(outline(FORMS[0]('', '').replace(RUB, `Thanks!\n${RUB}`)).steps).toEqual(
+      expect.arrayContaining(SCONES.steps),
+    )
+  })
+
+  test.each([
+    'Best served warm.',
+    'Thanks to the oats, they keep.',
+    'Love, and a little jam.',
+    'Picture a golf ball, and shape them so.',
+  ])('“%s” is still a step', last => expect(outline(FORMS[2]('', last)).steps).toEqual([RUB, BAKE, last]))
+
+  test('two names with a slash are a credit among the steps, and a choice among the ingredients', () => {
+    const text = FORMS[1]('Daily Loaf / Ada Baker\n', '').replace('salt', 'Sea Salt / Table Salt')
+    expect(outline(text)).toMatchObject({ steps: SCONES.steps, ingredients: { length: 3 } })
+  })
+})
+
 describe('pasted over a recipe', () => {
   const row = (id, quantity, unit, name) => ({ id, quantity, unit, name, note: '' })
   const parent = {
