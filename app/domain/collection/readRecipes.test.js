@@ -259,7 +259,8 @@ describe('a zip', () => {
   })
 
   test('is refused wherever it is cut, and gives no altered recipe whichever byte is damaged', async () => {
-    const zip = zipSync({ 'a.txt': [good, { level: 0 }], 'b.txt': good })
+    const gzipped = gzipSync(good, { level: 0 })
+    const zip = zipSync({ 'a.txt': [good, { level: 0 }], 'b.txt': good, 'c.txt': [gzipped, { level: 0 }] })
     const [{ document }] = await read(zip)
     for (let at = 4; at < zip.length; at++) {
       expect(await outcomes(zip.slice(0, at))).toEqual([['Sent.bin', 'It is a zip file that is cut short or damaged.']])
@@ -293,6 +294,12 @@ describe('a zip', () => {
     expect(await outcomes(swollen)).toEqual([['Sent.bin', 'It is larger than 500 MB once unpacked.']])
     const huge = { size: 500 * MB + 1, slice: (start, end) => new Blob([swollen]).slice(start, end) }
     expect((await all(readRecipes(huge)))[0].refusal.reason).toBe('It is larger than 500 MB.')
+  })
+
+  test('gives entries that lie across, and are larger than, what is read at a time', async () => {
+    const padded = kilobytes => [strToU8(writeDocument(bread()) + ' '.repeat(kilobytes * 1024)), { level: 0 }]
+    const zip = zipSync({ a: padded(200), b: padded(200), c: padded(600), d: padded(0) })
+    expect(await outcomes(zip)).toEqual([...'abcd'].map(name => [name, 'Bread']))
   })
 
   test('is read only as far as the caller goes', async () => {

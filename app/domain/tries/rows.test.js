@@ -1,4 +1,4 @@
-import { bread, ingredient, revise } from '../../../test/builders/index.js'
+import { bread, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
 import { showCell, tableOf } from './index.js'
 
 const start = bread({ servings: 6, ingredients: [ingredient(500, 'g', 'flour'), ingredient(400, 'g', 'water')] })
@@ -27,4 +27,10 @@ test.each([
 
 test('a small change at the same batch is one', () => {
   expect(waterIn('percent', batch(6, 500, 402))).toEqual(['80%', '80.4%'])
+})
+
+test('an untouched row’s share follows the flour, or the servings', () => {
+  expect(waterIn('percent', setIngredient('flour', { quantity: 800 }))).toEqual(['80%', '50%'])
+  const forMore = revision => ({ ...setIngredient('flour', { quantity: 800 })(revision), servings: 8 })
+  expect(waterIn('serving', forMore)).toEqual(['66.7 g', '50 g'])
 })
