@@ -4,17 +4,23 @@ import ReorderableList from 'react-native-reorderable-list'
 import Svg from 'react-native-svg'
 
 import SheetCard from '../components/core/SheetCard'
+import CookView from '../components/cook/CookView'
+import ProgressBar from '../components/core/ProgressBar'
 import DraftEditor from '../components/editor/DraftEditor'
 import RecipeView from '../components/recipe/RecipeView'
 import { compareRevisions } from '../domain/compare'
+import { tryKey } from '../domain/content'
+import { startCook } from '../domain/cooking'
 import { readStoredDocument, writeStoredDocument } from '../domain/document'
 import { checkForm, formOf } from '../domain/draft'
 import { createDocument, currentRevision } from '../domain/history'
+import { showAmount } from '../domain/quantity'
+import { formatDateTime } from '../domain/text'
 
 const PAUSE_MS = 16
 
 /** Naming an import runs its module, and a first call builds its tables. Each `yield` lets a tap in. */
-function* rehearse({ now, newId }) {
+function* rehearse({ device, now, newId }) {
   const content = {
     title: 'Bread',
     tags: [],
@@ -25,13 +31,14 @@ function* rehearse({ now, newId }) {
   const document = createDocument(content, 'First version', { now: now(), newId })
   const revision = currentRevision(document)
   yield readStoredDocument(writeStoredDocument(document))
-  yield RecipeView
+  yield [RecipeView, tryKey(revision), showAmount(content.ingredients[0], device)]
   yield [useAnimatedStyle, useAnimatedScrollHandler, Animated.View]
   yield [GestureDetector, Gesture.Pan()]
   yield [ReorderableList, DraftEditor]
   yield SheetCard
   yield [checkForm(formOf(revision, newId), '.'), compareRevisions(revision, revision)]
-  yield Svg
+  yield [CookView, ProgressBar, Svg, formatDateTime(now(), device.locale)]
+  yield writeStoredDocument(startCook(document, revision.id, { now: now(), newId }))
 }
 
 /** Does the one-off work of the main screens while the cook looks at the first. Returns the way to stop. */

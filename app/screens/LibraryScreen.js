@@ -12,8 +12,8 @@ import { colors } from '../style/tokens'
 
 export default observer(function LibraryScreen() {
   const { library, importing, navigator, stored } = useStore()
-  const empty = library.summaries.length === 0
-  const hasBooks = library.summaries.length > 1 || stored.books.entries.size > 0
+  const empty = library.count === 0
+  const hasBooks = library.count > 1 || stored.books.entries.size > 0
   const actions = (
     <>
       {importing.isWorking && <ActivityIndicator aria-label='Importing the file' color={colors.accent} />}

@@ -45,6 +45,7 @@ export class DocumentStore {
       await this.library.load()
     })
     if (!document) this.navigator.popTo('Library')
+    return document
   }
 
   /** A copy to add, under a title that no recipe here has. */

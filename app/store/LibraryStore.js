@@ -30,6 +30,10 @@ export class LibraryStore {
     }
   }
 
+  get count() {
+    return this.summaries.length
+  }
+
   get order() {
     return this.view.value.order
   }

@@ -1,9 +1,14 @@
 import { createSample } from '../domain/sample'
 
-/** What a cook does with a whole recipe: add the sample, duplicate and delete. */
+/** What a cook does with a whole recipe: open it, add the sample, duplicate and delete. */
 export class ShelfStore {
   constructor({ documents, drafts, navigator, stamp, ui }) {
     Object.assign(this, { documents, drafts, navigator, stamp, ui })
+  }
+
+  /** Reads it first, so that the screen comes in whole and not as a spinner. */
+  async open(params) {
+    if (await this.documents.openOrLeave(params.recipeId)) this.navigator.navigate('Recipe', params)
   }
 
   addSample() {

@@ -4,7 +4,7 @@
  */
 [aria-hidden='true'][style*='display: none']:has([role='main'], main) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
   contain: strict;
 }
 

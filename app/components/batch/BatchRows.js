@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useMemo } from 'react'
+import { useCallback, useMemo } from 'react'
 
 import { useStore } from '../../context/StoreContext'
 import { baseIdsOf } from '../../domain/compare'
@@ -40,6 +40,20 @@ export default observer(function BatchRows({ document, revision, header, onPress
     return [ids, bakersPercentages(revision, ids, device.region)]
   }, [hasPercentages, document, revision, device])
 
+  const renderRow = useCallback(
+    (row, number) =>
+      number ? (
+        <StepRow step={row} number={number} onPress={() => onPressRow(row)} />
+      ) : (
+        <IngredientRow
+          ingredient={row}
+          scale={scale}
+          percent={shares?.percents.get(row.id)}
+          onPress={() => onPressRow(row)}
+        />
+      ),
+    [onPressRow, scale, shares],
+  )
   const button = (
     <BatchButton revision={revision} scale={scale} onScale={chosen => batches.setScale(document.id, chosen)}>
       <SwitchRow
@@ -57,15 +71,7 @@ export default observer(function BatchRows({ document, revision, header, onPress
       header={header}
       panelAction={button}
       panelNote={notes.filter(Boolean).join('\n')}
-      renderIngredient={row => (
-        <IngredientRow
-          ingredient={row}
-          scale={scale}
-          percent={shares?.percents.get(row.id)}
-          onPress={() => onPressRow(row)}
-        />
-      )}
-      renderStep={(row, number) => <StepRow step={row} number={number} onPress={() => onPressRow(row)} />}
+      renderRow={renderRow}
     />
   )
 })

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useMemo, useRef, useState } from 'react'
+import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -35,10 +35,10 @@ export default observer(function CookRows({ revision, session, lastTime, header,
   const [made, scale] = [changes.of(session), changes.scaleOf(session)]
   const shown = useMemo(() => applyChanges(revision, made, { keepsSkipped: true }), [revision, made])
 
-  const open = (list, row, isNew) => {
+  const open = useCallback((list, row, isNew) => {
     typed.current = null
     setOpened({ list, row, isNew })
-  }
+  }, [])
   const close = async () => {
     const unsaved = typed.current
     setOpened(null)
@@ -50,8 +50,9 @@ export default observer(function CookRows({ revision, session, lastTime, header,
     setOpened(null)
     onChanged?.()
   }
-  const renderRow = (row, number) => (
-    <CookRow {...{ revision, session, lastTime, row, number, isChanging }} onChange={open} />
+  const renderRow = useCallback(
+    (row, number) => <CookRow {...{ revision, session, lastTime, row, number, isChanging }} onChange={open} />,
+    [revision, session, lastTime, isChanging, open],
   )
   const batchButton = session.state === 'cooking' && (
     <BatchButton revision={shown} scale={scale} onScale={chosen => changes.setScale(session, chosen)} />
@@ -80,8 +81,7 @@ export default observer(function CookRows({ revision, session, lastTime, header,
         header={header}
         panelAction={batchButton}
         panelNote={scale !== 1 && NOT_SCALED}
-        renderIngredient={renderRow}
-        renderStep={renderRow}
+        renderRow={renderRow}
       />
       {opened && (
         <Sheet visible title={titleOf(opened)} onClose={close}>

@@ -5,6 +5,11 @@ import { useEffect } from 'react'
 import { useStore } from '../../context/StoreContext'
 import Loading from './Loading'
 
+// Apart from the loader, so that a screen isn't drawn again just for being covered or uncovered.
+const Loaded = observer(function Loaded({ document, children }) {
+  return children(document)
+})
+
 /** Calls `children` with the document once it is open, and again when it changes. A lost recipe leads to the Library. */
 export default observer(function RecipeLoader({ recipeId, children }) {
   const { documents, ownership } = useStore()
@@ -18,5 +23,5 @@ export default observer(function RecipeLoader({ recipeId, children }) {
     if (document) ownership.claimNamed(document)
   }, [ownership, document])
 
-  return document ? children(document) : <Loading label='Opening the recipe' />
+  return document ? <Loaded document={document}>{children}</Loaded> : <Loading label='Opening the recipe' />
 })

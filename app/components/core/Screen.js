@@ -9,6 +9,12 @@ import { KeyboardAwareScrollView } from './keyboard'
 import { useTapGuard } from './TapGuard'
 import { useScreenFocus } from './useScreenFocus'
 
+// Apart from the screen, which would otherwise be drawn again each time that it is covered.
+function GuardOnFocus() {
+  useTapGuard(useIsFocused())
+  return null
+}
+
 /**
  * Owns the header (`title`, `subtitle`, `leading`, `actions`), the safe area and the keyboard.
  * With `scroll` the children are padded and scroll; without, they fill the screen and bring their own list.
@@ -17,12 +23,12 @@ import { useScreenFocus } from './useScreenFocus'
  */
 export default function Screen({ scroll, textOnly, wide, footer, children, ...header }) {
   const { bottom, left, right } = useSafeAreaInsets()
-  useTapGuard(useIsFocused())
   return (
     <View
       ref={useScreenFocus()}
       style={[styles.screen, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
     >
+      <GuardOnFocus />
       <Header {...header} />
       <View role='main' style={[layout.fill, !wide && !scroll && layout.column]}>
         {scroll ? (

@@ -82,6 +82,5 @@ const styles = StyleSheet.create({
     fontFamily: type.body.fontFamily,
     fontSize: type.body.fontSize,
     ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
-    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
 })

@@ -45,10 +45,7 @@ export default memo(function RecipeCard({ summary, query }) {
     ...found.map(hit => hit.title),
   ]
   const open = () =>
-    navigator.navigate('Recipe', {
-      recipeId,
-      ...(hits.variants.length === 1 && { revisionId: hits.variants[0].revisionId }),
-    })
+    shelf.open({ recipeId, ...(hits.variants.length === 1 && { revisionId: hits.variants[0].revisionId }) })
   const waiting = awaitingNotes.length
   const openNotes = () =>
     navigator.navigate('Notes', { recipeId, ...(waiting === 1 && { sessionId: awaitingNotes[0].sessionId }) })

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useCallback, useEffect, useRef } from 'react'
+import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -24,18 +24,40 @@ const NoMatch = () => (
   <EmptyState icon='magnify' title='No match' message='Try a word from a title, a tag or an ingredient.' />
 )
 
-/** The search box, the sort order and the cards. */
-export default observer(function RecipeShelf() {
-  const { library } = useStore()
+const Cards = memo(function Cards({ summaries, query, order }) {
   const list = useRef(null)
-
-  const { query } = library
   const renderCard = useCallback(({ item }) => <RecipeCard summary={item} query={query} />, [query])
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [library.query, library.order])
+  }, [query, order])
 
+  return (
+    <RecycledList
+      ref={list}
+      data={summaries}
+      renderItem={renderCard}
+      keyExtractor={idOf}
+      ListHeaderComponent={<LibraryNotices />}
+      ListHeaderComponentStyle={styles.notices}
+      ListEmptyComponent={NoMatch}
+      maintainVisibleContentPosition={KEEP_NO_POSITION}
+      keyboardShouldPersistTaps='handled'
+      keyboardDismissMode='on-drag'
+      contentContainerStyle={styles.clearOfButton}
+    />
+  )
+})
+
+// Every save changes the Library, which lies under the screen that the cook is waiting for. So the cards come second.
+const DeferredCards = observer(function DeferredCards() {
+  const { visible, query, order } = useStore().library
+  return <Cards summaries={useDeferredValue(visible)} query={useDeferredValue(query)} order={useDeferredValue(order)} />
+})
+
+/** The search box, the sort order and the cards. */
+export default observer(function RecipeShelf() {
+  const { library } = useStore()
   return (
     <>
       <View style={styles.controls}>
@@ -47,19 +69,7 @@ export default observer(function RecipeShelf() {
         />
         <Segmented label='Sort by' options={ORDERS} value={library.order} onChange={library.sortBy} />
       </View>
-      <RecycledList
-        ref={list}
-        data={library.visible}
-        renderItem={renderCard}
-        keyExtractor={idOf}
-        ListHeaderComponent={<LibraryNotices />}
-        ListHeaderComponentStyle={styles.notices}
-        ListEmptyComponent={NoMatch}
-        maintainVisibleContentPosition={KEEP_NO_POSITION}
-        keyboardShouldPersistTaps='handled'
-        keyboardDismissMode='on-drag'
-        contentContainerStyle={styles.clearOfButton}
-      />
+      <DeferredCards />
     </>
   )
 })

@@ -6,6 +6,7 @@ import { colors, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import { usePagesSoon } from './usePreviewFeed'
 
 /**
  * Says where the pages couldn't follow the settings: in a few lines, or on a short screen as a button. Either opens the
@@ -13,7 +14,7 @@ import Touchable from '../core/Touchable'
  */
 export default observer(function Adjustments({ pages, isButton }) {
   const { ui } = useStore()
-  const { adjustments } = pages.get()
+  const { adjustments } = usePagesSoon(pages).get()
   const words = adjustments.join(' ')
   const control = {
     label: words,

@@ -5,10 +5,11 @@ import { PAPERS } from '../../domain/print'
 import { countOf } from '../../domain/text'
 import { layout } from '../../style/layout'
 import Text from '../core/Text'
+import { usePagesSoon } from './usePreviewFeed'
 
 /** How many pages, on what paper, from which preset. */
 export default observer(function PageCount({ printing, pages }) {
-  const { pageCount, progress } = pages.get()
+  const { pageCount, progress } = usePagesSoon(pages).get()
   return (
     <View style={layout.fill}>
       <Text variant='label' aria-live={progress === undefined ? 'polite' : 'off'} maxFontSizeMultiplier={1.4}>

@@ -3,10 +3,12 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import Button from '../core/Button'
+import { usePagesSoon } from './usePreviewFeed'
 
 export default observer(function PrintActions({ printing, pages }) {
+  const made = usePagesSoon(pages)
   // So that a changed setting doesn't redraw the buttons.
-  const isUnfinished = computed(() => pages.get().progress !== undefined).get()
+  const isUnfinished = computed(() => made.get().progress !== undefined).get()
   const action = job => ({
     busy: printing.job === job,
     disabled: isUnfinished,

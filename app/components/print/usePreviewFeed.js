@@ -1,5 +1,5 @@
 import { action, autorun, observable } from 'mobx'
-import { useEffect, useState } from 'react'
+import { useDeferredValue, useEffect, useState } from 'react'
 
 import { drawPages } from '../../domain/print'
 
@@ -38,8 +38,13 @@ function createFeed(post) {
  * what it posts back: the index of the page at the top of its view.
  */
 export function usePreviewFeed(pages, zoom) {
-  const [feed, setFeed] = useState(null)
+  const [feed] = useState(() => observable.box(null, { deep: false }))
   // Not by way of a render, so that the page is already drawing while React updates the controls.
-  useEffect(() => autorun(() => feed?.send(pages.get(), zoom)), [feed, pages, zoom])
-  return { connect: post => setFeed(createFeed(post)), follow: topPage => feed?.follow(topPage) }
+  useEffect(() => autorun(() => feed.get()?.send(pages.get(), zoom)), [feed, pages, zoom])
+  return { connect: action(post => feed.set(createFeed(post))), follow: topPage => feed.get()?.follow(topPage) }
 }
+
+const NO_PAGES_YET = { get: () => ({ pageCount: 0, progress: 0, adjustments: [] }) }
+
+/** `pages` for the controls round a preview: none at first, so that the screen shows while they are laid out. */
+export const usePagesSoon = pages => (useDeferredValue(true, false) ? pages : NO_PAGES_YET)

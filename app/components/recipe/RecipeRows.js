@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { groupRows } from '../../domain/content'
@@ -31,41 +31,45 @@ function entriesOf({ ingredients, steps }) {
     ...run.rows.map(row => ({ kind: 'step', key: `step ${row.id}`, row, number: ++number })),
   ])
   return [
-    ...(panel.length
-      ? [{ kind: 'panelTop', key: 'top', text: 'Ingredients' }, ...panel, { kind: 'panelFoot', key: 'foot' }]
-      : []),
+    ...(panel.length ? [{ kind: 'panelTop', key: 'top' }, ...panel, { kind: 'panelFoot', key: 'foot' }] : []),
     ...(method.length ? [{ kind: 'method', key: 'method', text: 'Steps' }, ...method] : []),
   ]
 }
 
+// The list draws all its cells again whenever it adds some, or its header changes.
+const Entry = memo(function Entry({ entry: { kind, row, number, text }, renderRow }) {
+  return <View style={styles[kind]}>{row ? renderRow(row, number) : text && headingOf(kind, text)}</View>
+})
+
+const PanelTop = ({ action, note }) => (
+  <View style={styles.panelTop}>
+    <View style={styles.panelHeading}>
+      {headingOf('panelTop', 'Ingredients')}
+      <View style={styles.panelAction}>{action}</View>
+    </View>
+    {Boolean(note) && (
+      <Text variant='small' tone='muted' style={styles.panelNote}>
+        {note}
+      </Text>
+    )}
+  </View>
+)
+
 /**
  * A revision's ingredients on their cream panel, then its steps, as one virtualised list. `panelAction` stands beside
- * the panel's heading, and the text `panelNote` under it.
+ * the panel's heading, and the text `panelNote` under it. `renderRow(row, number)` draws an ingredient, or with a `number`
+ * a step; rows are drawn again only when it changes.
  */
-export default function RecipeRows({ revision, header, panelAction, panelNote, renderIngredient, renderStep }) {
+export default function RecipeRows({ revision, header, panelAction, panelNote, renderRow }) {
   const { height } = useWindowDimensions()
   const entries = useMemo(() => entriesOf(revision), [revision])
 
-  const panelTop = heading => (
-    <>
-      <View style={styles.panelHeading}>
-        {heading}
-        <View style={styles.panelAction}>{panelAction}</View>
-      </View>
-      {Boolean(panelNote) && (
-        <Text variant='small' tone='muted' style={styles.panelNote}>
-          {panelNote}
-        </Text>
-      )}
-    </>
-  )
-  const renderEntry = ({ item: { kind, row, number, text } }) => (
-    <View style={styles[kind]}>
-      {kind === 'ingredient' && renderIngredient(row)}
-      {kind === 'step' && renderStep(row, number)}
-      {kind === 'panelTop' ? panelTop(headingOf(kind, text)) : text && headingOf(kind, text)}
-    </View>
-  )
+  const renderEntry = ({ item }) =>
+    item.kind === 'panelTop' ? (
+      <PanelTop action={panelAction} note={panelNote} />
+    ) : (
+      <Entry entry={item} renderRow={renderRow} />
+    )
   return (
     <FlatList
       data={entries}

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -25,26 +25,16 @@ import RecipeTools from './RecipeTools'
 // What the lines and the heading may take together, to leave a phone room for the tools and the first ingredients.
 const HEADING_ROOM = 430
 
-/** One revision of a recipe, with all that can be done from it. */
-export default function RecipeView({ document, revision, onPick }) {
-  const { drafts, navigator } = useStore()
-  const { locale } = useStore().services.device
-  const [isStripOpen, setStripOpen] = useState(false)
+function AboveRows({ document, revision, isStripOpen, onPick }) {
   const [linesHeight, setLinesHeight] = useState(0)
-  const recipeId = document.id
-  const line = homeLineOf(document, revision.id)
-  const isCurrent = revision === line.current
   const isLarge = useLargeText()
-  const editLabel = isCurrent ? 'Edit' : 'Edit from this revision'
-  const openStory = row => navigator.navigate('Story', { recipeId, revisionId: revision.id, rowId: row.id })
-
-  const header = (
+  return (
     <View style={styles.header}>
       <View style={styles.lines} onLayout={event => setLinesHeight(event.nativeEvent.layout.height)}>
         <LineSwitch document={document} revision={revision} onPick={onPick} />
         <WhereLine document={document} revision={revision} onPick={onPick} />
         <BranchBanner document={document} revision={revision} />
-        {!isStripOpen && <DraftOffers recipeId={recipeId} />}
+        {!isStripOpen && <DraftOffers recipeId={document.id} />}
         {!isStripOpen && <UnderWay document={document} />}
       </View>
       <RecipeHeading
@@ -57,6 +47,24 @@ export default function RecipeView({ document, revision, onPick }) {
       <RecipeTools document={document} revision={revision} />
     </View>
   )
+}
+
+/** One revision of a recipe, with all that can be done from it. */
+export default function RecipeView({ document, revision, onPick }) {
+  const { drafts, navigator } = useStore()
+  const { locale } = useStore().services.device
+  const [isStripOpen, setStripOpen] = useState(false)
+  const recipeId = document.id
+  const line = homeLineOf(document, revision.id)
+  const isCurrent = revision === line.current
+  const isLarge = useLargeText()
+  const editLabel = isCurrent ? 'Edit' : 'Edit from this revision'
+  const openStory = useCallback(
+    row => navigator.navigate('Story', { recipeId, revisionId: revision.id, rowId: row.id }),
+    [navigator, recipeId, revision.id],
+  )
+
+  const header = <AboveRows document={document} revision={revision} isStripOpen={isStripOpen} onPick={onPick} />
   const actions = (
     <>
       <IconButton
