@@ -7,6 +7,7 @@ import SheetCard from '../components/core/SheetCard'
 import CookView from '../components/cook/CookView'
 import ProgressBar from '../components/core/ProgressBar'
 import DraftEditor from '../components/editor/DraftEditor'
+import { AboveIngredients } from '../components/editor/ListParts'
 import RecipeView from '../components/recipe/RecipeView'
 import { compareRevisions } from '../domain/compare'
 import { tryKey } from '../domain/content'
@@ -16,6 +17,7 @@ import { checkForm, formOf } from '../domain/draft'
 import { createDocument, currentRevision } from '../domain/history'
 import { showAmount } from '../domain/quantity'
 import { formatDateTime } from '../domain/text'
+import { DraftForm } from '../store/DraftForm'
 
 const PAUSE_MS = 16
 
@@ -30,13 +32,15 @@ function* rehearse({ device, now, newId }) {
   }
   const document = createDocument(content, 'First version', { now: now(), newId })
   const revision = currentRevision(document)
+  const longer = { ...revision, steps: [{ ...revision.steps[0], text: 'Bake for 45 minutes.' }] }
   yield readStoredDocument(writeStoredDocument(document))
   yield [RecipeView, tryKey(revision), showAmount(content.ingredients[0], device)]
   yield [useAnimatedStyle, useAnimatedScrollHandler, Animated.View]
   yield [GestureDetector, Gesture.Pan()]
-  yield [ReorderableList, DraftEditor]
+  yield [ReorderableList, DraftEditor, AboveIngredients]
   yield SheetCard
-  yield [checkForm(formOf(revision, newId), '.'), compareRevisions(revision, revision)]
+  yield checkForm(new DraftForm(formOf(revision, newId), { ...device, newId }).toPlain(), device.decimalMark)
+  yield compareRevisions(revision, longer)
   yield [CookView, ProgressBar, Svg, formatDateTime(now(), device.locale)]
   yield writeStoredDocument(startCook(document, revision.id, { now: now(), newId }))
 }

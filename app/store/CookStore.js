@@ -15,29 +15,33 @@ import {
 import { homeLineOf, linkedRevisionId, revisionLabel, revisionOf, scaleOf } from '../domain/history'
 import { formatDateTime } from '../domain/text'
 import { cookedLabel } from './ChangeStore'
+import { cookKey } from './storedKeys'
 
 export const NOTIFICATIONS_OFF = 'Notifications are off, so the Library shows a badge until you add notes.'
 
-const tickKey = (session, section, rowId) => `${session.recipeId}/${session.id}/${section}/${rowId}`
+const tickKey = (session, section, rowId) => `${cookKey(session)}/${section}/${rowId}`
 
 /**
  * Cook Mode. Ticks are stored apart from the recipe, and join it only at Finish or Share. They are read again on
  * resuming and finishing, since another tab may have added some.
  */
 export class CookStore {
-  isStarting = false
+  // The cook that the screen shows while it is still being written down.
+  opening = null
   // The cook being finished or abandoned, which the screen goes on showing until it has left.
   closing = null
 
   constructor({ batches, changes, device, documents, haptics, navigator, reminders, stamp, stored, ui }) {
-    makeAutoObservable(this, { closing: observableRef }, { autoBind: true })
+    makeAutoObservable(this, { opening: observableRef, closing: observableRef }, { autoBind: true })
     Object.assign(this, { batches, changes, device, documents, haptics, navigator, reminders, stamp, ui })
     this.ticks = stored.ticks
   }
 
   /** The session that Cook Mode shows for this recipe. */
   sessionOf(document) {
-    return this.closing?.recipeId === document.id ? this.closing : openSessionOf(document)
+    const stored = openSessionOf(document)
+    const passing = this.closing ?? this.opening
+    return passing?.recipeId === document.id && passing.id !== stored?.id ? passing : stored
   }
 
   /** `section` is "ingredients" or "steps". A cook that came in a file starts from the ticks in it. */
@@ -70,10 +74,10 @@ export class CookStore {
   begin(recipeId, revisionId) {
     return this.ui.attempt('Cooking couldn’t be started.', async () => {
       const document = await this.documents.open(recipeId)
+      if (this.opening?.recipeId === recipeId) return this.navigator.navigate('Cook', { recipeId })
       const choice = openSessionOf(document) ? await this.askToResume(document, revisionId) : 'start'
-      if (!choice || this.isStarting) return
-      await (choice === 'resume' ? this.reload() : this.startAfresh(document, revisionId))
-      this.navigator.navigate('Cook', { recipeId })
+      if (choice === 'resume') await this.resume(recipeId)
+      if (choice === 'start') await this.startAfresh(document, revisionId)
     })
   }
 
@@ -89,17 +93,25 @@ export class CookStore {
     return Promise.all([this.ticks.load(), this.changes.reload()])
   }
 
+  /** Cook Mode opens at once, and is left again if the cook can't be written down. */
   async startAfresh(document, revisionId) {
-    this.isStarting = true
+    const { id: recipeId } = document
+    const stamp = this.stamp()
+    const sessionId = stamp.newId()
+    const batch = { scale: this.batches.scaleOf(recipeId) }
+    const start = from => startCook(from, revisionId, { ...stamp, newId: () => sessionId }, batch)
+    this.opening = openSessionOf(start(document))
+    this.navigator.navigate('Cook', { recipeId })
     try {
-      const batch = { scale: this.batches.scaleOf(document.id) }
-      await this.documents.update(document.id, stored => startCook(stored, revisionId, this.stamp(), batch))
-      this.ticks.clear(document.id)
-      const earlier = openSessionOf(document)
-      if (earlier) this.changes.forget(earlier)
+      await this.documents.update(recipeId, start)
+    } catch (error) {
+      this.navigator.popTo('Recipe', { recipeId, revisionId: linkedRevisionId(document, revisionId) })
+      throw error
     } finally {
-      runInAction(() => (this.isStarting = false))
+      runInAction(() => (this.opening = null))
     }
+    const earlier = openSessionOf(document)
+    if (earlier) await Promise.all([this.ticks.clear(cookKey(earlier)), this.changes.forget(earlier)])
   }
 
   askToResume(document, revisionId) {
@@ -117,7 +129,7 @@ export class CookStore {
   }
 
   atStake(document) {
-    const session = openSessionOf(document)
+    const session = this.sessionOf(document)
     return session && this.changes.of(session).length ? 'ticks and changes' : 'ticks'
   }
 
@@ -171,7 +183,7 @@ export class CookStore {
 
   /** `save` resolves to the id that the Recipe screen is then to show. */
   async close(document, whatFailed, save) {
-    const session = openSessionOf(document)
+    const session = this.sessionOf(document)
     if (this.closing || !session) return
     this.closing = session
     const isClosed = await this.ui.attempt(whatFailed, async () => {

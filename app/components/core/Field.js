@@ -14,6 +14,18 @@ export const InputContext = createContext(TextInput)
 export default function Field({ label, hideLabel, hint, error, errorId, style, inputStyle, ...props }) {
   const messageId = useId()
   const message = error || hint
+  const input = createElement(use(InputContext), {
+    'aria-label': label,
+    'aria-invalid': Boolean(error),
+    'aria-describedby': message ? (errorId ?? messageId) : undefined,
+    // Phones know neither of those two.
+    accessibilityHint: message || undefined,
+    placeholderTextColor: colors.muted,
+    selectionColor: colors.brand,
+    style: [styles.input, props.multiline && styles.multiline, error && styles.invalid, inputStyle],
+    ...props,
+  })
+  if (hideLabel && errorId && !style) return input
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (
@@ -21,17 +33,7 @@ export default function Field({ label, hideLabel, hint, error, errorId, style, i
           {label}
         </Text>
       )}
-      {createElement(use(InputContext), {
-        'aria-label': label,
-        'aria-invalid': Boolean(error),
-        'aria-describedby': message ? (errorId ?? messageId) : undefined,
-        // Phones know neither of those two.
-        accessibilityHint: message || undefined,
-        placeholderTextColor: colors.muted,
-        selectionColor: colors.brand,
-        style: [styles.input, props.multiline && styles.multiline, error && styles.invalid, inputStyle],
-        ...props,
-      })}
+      {input}
       {message && !errorId ? (
         <Text id={messageId} role={error ? 'alert' : undefined} variant='small' tone={error ? 'error' : 'muted'}>
           {message}
