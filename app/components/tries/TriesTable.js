@@ -16,28 +16,30 @@ import { drawnFrom, MARGIN, useFrame, useSight } from './useFrame'
 // Only the cells hear of a scroll, so that the rows around them aren't drawn again.
 const SightContext = createContext(null)
 
-const Slot = memo(function Slot({ Cell, width, ...props }) {
+// It takes no room across, so that moving one moves no other, yet it gives its row its height.
+const Slot = memo(function Slot({ Cell, left, width, ...props }) {
   return (
-    <View style={[styles.slot, { width }]}>
+    <View style={[styles.slot, { left, width, marginRight: -width }]}>
       <Cell {...props} />
     </View>
   )
 })
 
 const Slots = memo(function Slots({ frame, first, ...props }) {
-  const { start, indent, drawn } = drawnFrom(frame, first)
+  const { columns, count, width } = frame
+  const { start, drawn } = drawnFrom(frame, first)
+  // The column that comes takes over the views of the one that goes, which mostly say the same.
+  const places = drawn.map((_, at) => start + at).sort((a, b) => (a % count) - (b % count))
   // A row keeps the height of its tallest cell, so that the table doesn't jump as columns come and go.
   const [minHeight, setMinHeight] = useState(0)
   return (
     <View
       aria-hidden
       onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
-      // Moved, not padded: a change of layout would have each row measured again at every column.
-      style={[styles.cells, { minHeight, transform: [{ translateX: indent }] }]}
+      style={[styles.cells, { minHeight }]}
     >
-      {drawn.map((column, at) => (
-        // The column that comes takes over the views of the one that goes, which mostly say the same.
-        <Slot key={(start + at) % frame.count} width={frame.width} column={column} {...props} />
+      {places.map(at => (
+        <Slot key={at % count} left={MARGIN + at * width} width={width} column={columns[at]} {...props} />
       ))}
     </View>
   )
@@ -201,7 +203,12 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   chevron: { marginLeft: -space.sm },
   beside: { flexShrink: 0, maxWidth: '40%', marginLeft: 'auto' },
-  cells: { flexDirection: 'row', alignSelf: 'flex-start' },
+  cells: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    // A browser that looks for what is under the pointer passes over a transformed box whole.
+    ...Platform.select({ web: { transform: [{ translateX: 0 }] } }),
+  },
   slot: { alignItems: 'flex-start', paddingHorizontal: 2 },
   end: { gap: space.sm, padding: space.lg },
 })
