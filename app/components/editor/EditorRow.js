@@ -10,12 +10,20 @@ import IngredientFields from './IngredientFields'
 import RowActions from './RowActions'
 import RowField from './RowField'
 
-const HeadingField = ({ row, name }) => (
-  <RowField row={row} field='group' label={name} hideLabel placeholder='No heading' inputStyle={styles.heading} />
+const HeadingField = ({ row, name, style }) => (
+  <RowField
+    row={row}
+    field='group'
+    label={name}
+    hideLabel
+    placeholder='No heading'
+    style={style}
+    inputStyle={styles.heading}
+  />
 )
 
-const StepField = ({ row, name, number }) => (
-  <View style={styles.step}>
+const StepField = ({ row, name, number, style }) => (
+  <View style={[styles.step, style]}>
     <View aria-hidden style={styles.number}>
       <Text variant='label' tone='onAccent' maxFontSizeMultiplier={1.4}>
         {number}
@@ -37,22 +45,24 @@ export default observer(function EditorRow({ row }) {
   const name = `${noun} ${row.number}`
   return (
     <View style={[styles.row, row.isActive && styles.active]}>
-      <View style={styles.main}>
-        <View style={styles.fields}>
-          <Fields row={row} name={name} number={row.number} />
-        </View>
-        <DragHandle row={row} name={name.toLowerCase()} />
-      </View>
+      <Fields row={row} name={name} number={row.number} style={layout.fill} />
+      <DragHandle row={row} name={name.toLowerCase()} />
       {row.isActive && <RowActions row={row} name={name.toLowerCase()} />}
     </View>
   )
 })
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: space.xs, paddingLeft: space.sm, paddingVertical: space.xs, borderRadius: radius.card },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    marginHorizontal: space.xs,
+    paddingLeft: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
   active: { backgroundColor: colors.surface },
-  main: { flexDirection: 'row', alignItems: 'flex-start' },
-  fields: { flex: 1, gap: space.xs },
   heading: { fontFamily: fonts.bold, borderColor: colors.rule, backgroundColor: colors.surface },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   number: {

@@ -6,8 +6,8 @@ import { colors, size, space } from '../../style/tokens'
 import Button from '../core/Button'
 import Text from '../core/Text'
 import DetailsFields from './DetailsFields'
-import IngredientColumns from './IngredientColumns'
 import Problems from './Problems'
+import { useIngredientColumns } from './useIngredientColumns'
 
 const ListTitle = observer(function ListTitle({ form, list, title }) {
   return (
@@ -24,11 +24,18 @@ const AddButton = ({ form, list, kind, name = kind }) => (
   <Button title={`Add ${name}`} icon='plus' variant='quiet' onPress={() => form.add(list, { kind })} />
 )
 
-const columnLabel = text => (
-  <Text variant='caption' tone='muted'>
-    {text}
-  </Text>
-)
+function ColumnLabels() {
+  const columns = useIngredientColumns()
+  return (
+    <View aria-hidden style={[columns.row, styles.labels]}>
+      {Object.entries({ quantity: 'Quantity', unit: 'Unit', name: 'Name' }).map(([key, label]) => (
+        <Text key={key} variant='caption' tone='muted' style={columns[key]}>
+          {label}
+        </Text>
+      ))}
+    </View>
+  )
+}
 
 export const AboveIngredients = ({ form }) => (
   <>
@@ -36,9 +43,7 @@ export const AboveIngredients = ({ form }) => (
       <DetailsFields form={form} />
     </View>
     <ListTitle form={form} list='ingredients' title='Ingredients' />
-    <View aria-hidden style={styles.labels}>
-      <IngredientColumns quantity={columnLabel('Quantity')} unit={columnLabel('Unit')} name={columnLabel('Name')} />
-    </View>
+    <ColumnLabels />
   </>
 )
 

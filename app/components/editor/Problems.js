@@ -1,10 +1,10 @@
 import Text from '../core/Text'
 
-export default function Problems({ id, messages }) {
+export default function Problems({ messages, ...props }) {
   const text = messages.filter(Boolean).join('\n')
   if (!text) return null
   return (
-    <Text id={id} role='alert' variant='small' tone='error'>
+    <Text role='alert' variant='small' tone='error' {...props}>
       {text}
     </Text>
   )

@@ -37,6 +37,6 @@ export default observer(function RowActions({ row, name }) {
 })
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', width: '100%' },
   delete: { marginLeft: 'auto' },
 })
