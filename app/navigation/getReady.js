@@ -34,7 +34,7 @@ function* rehearse({ device, now, newId }) {
   const revision = currentRevision(document)
   const longer = { ...revision, steps: [{ ...revision.steps[0], text: 'Bake for 45 minutes.' }] }
   yield readStoredDocument(writeStoredDocument(document))
-  yield [RecipeView, tryKey(revision), showAmount(content.ingredients[0], device)]
+  yield [RecipeView, tryKey(document, revision), showAmount(content.ingredients[0], device)]
   yield [useAnimatedStyle, useAnimatedScrollHandler, Animated.View]
   yield [GestureDetector, Gesture.Pan()]
   yield [ReorderableList, DraftEditor, AboveIngredients]
