@@ -1,6 +1,6 @@
 import { computed, observable, runInAction } from 'mobx'
 import { observer } from 'mobx-react-lite'
-import { memo, useEffect, useMemo, useRef, useState } from 'react'
+import { Fragment, memo, useEffect, useMemo, useRef, useState } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import ReorderableList from 'react-native-reorderable-list'
 
@@ -57,11 +57,17 @@ const aboveKeyboard = props => (
   <KeyboardAwareScrollView mode='layout' bottomOffset={size.target + space.lg} {...props} />
 )
 
+// At each key, a browser's autofill looks through every field of the form, or of the page if there is none.
+const OwnForm = Platform.select({
+  web: ({ children }) => <form onSubmit={event => event.preventDefault()}>{children}</form>,
+  default: Fragment,
+})
+
 const Item = memo(function Item({ item, form, heights }) {
   const Part = (item === ABOVE && AboveIngredients) || (item === BETWEEN && BetweenLists)
   return (
     <View style={styles.item} onLayout={event => heights.measure(item.id, event.nativeEvent.layout.height)}>
-      {Part ? <Part form={form} /> : <EditorRow row={item} />}
+      <OwnForm>{Part ? <Part form={form} /> : <EditorRow row={item} />}</OwnForm>
     </View>
   )
 })

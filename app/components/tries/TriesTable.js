@@ -1,4 +1,4 @@
-import { createContext, memo, use, useMemo, useState } from 'react'
+import { createContext, memo, use, useDeferredValue, useMemo, useState } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 
 import { revisionLabel } from '../../domain/history'
@@ -12,6 +12,9 @@ import { CELL_MARKS, Marked, NotesCell, ScoreCell, ValueCell } from './cells'
 import PinnedGrid, { PinnedLeft } from './PinnedGrid'
 import TryHead from './TryHead'
 import { drawnFrom, MARGIN, useFrame, useSight } from './useFrame'
+
+// The least height of what stands over the rows, and of a row.
+const [ABOVE_ROWS, LEAST_ROW] = [200, 58]
 
 // Only the cells hear of a scroll, so that the rows around them aren't drawn again.
 const SightContext = createContext(null)
@@ -46,11 +49,13 @@ const Slots = memo(function Slots({ frame, first, ...props }) {
 })
 
 /** A row's cells. Out of sight they stay as they are, and catch up when the row comes near. */
-function Cells({ id, ...props }) {
+function Cells({ id, isOnTop, ...props }) {
   const sight = use(SightContext)
+  // Those below the first screenful are drawn once it shows.
+  const isDue = useDeferredValue(true, isOnTop)
   const [first, setFirst] = useState(sight.first)
   if (first !== sight.first && sight.rowIds.includes(id)) setFirst(sight.first)
-  return <Slots first={first} {...props} />
+  return isDue && <Slots first={first} {...props} />
 }
 
 // A name stands over its cells, not beside them, so that a long one takes no room from the tries.
@@ -78,7 +83,7 @@ const RowName = memo(function RowName({ name, place, detail, beside, leads, view
   )
 })
 
-const Row = memo(function Row({ row, frame, reference, display, onStory, onHeight }) {
+const Row = memo(function Row({ row, isOnTop, frame, reference, display, onStory, onHeight }) {
   const { view, whole } = frame
   const against = row.cells[reference.at]
   const isStep = row.kind === 'step'
@@ -95,7 +100,7 @@ const Row = memo(function Row({ row, frame, reference, display, onStory, onHeigh
         leads={Boolean(row.variable)}
         view={view}
       />
-      <Cells id={row.id} Cell={ValueCell} {...{ frame, row, reference, display }} />
+      <Cells id={row.id} Cell={ValueCell} {...{ isOnTop, frame, row, reference, display }} />
     </>
   )
   const onLayout = ({ nativeEvent }) => onHeight(row.id, nativeEvent.layout.height)
@@ -119,11 +124,11 @@ const Row = memo(function Row({ row, frame, reference, display, onStory, onHeigh
 
 const RESULTS = { Score: ScoreCell, Notes: NotesCell }
 
-const Result = memo(function Result({ name, frame }) {
+const Result = memo(function Result({ name, ...props }) {
   return (
     <View style={styles.row}>
-      <RowName name={name} view={frame.view} />
-      <Cells id={name} Cell={RESULTS[name]} frame={frame} />
+      <RowName name={name} view={props.frame.view} />
+      <Cells id={name} Cell={RESULTS[name]} {...props} />
     </View>
   )
 })
@@ -166,16 +171,20 @@ export default function TriesTable({ columns, rows, reference, display, caption,
       ))}
     </View>
   )
+  const screenful = (frame.height - ABOVE_ROWS) / LEAST_ROW
   const isCooked = columns.some(({ cooks }) => cooks.sessions.length)
   return (
     <PinnedGrid width={frame.whole} top={top} head={head} onScroll={onScroll}>
       <SightContext value={sight}>
         <View>
           <View style={[styles.band, { left: MARGIN + columns.indexOf(reference) * width, width }]} />
-          {rows.map(row => (
-            <Row key={row.id} {...{ row, frame, reference, display, onStory, onHeight }} />
+          {rows.map((row, at) => (
+            <Row key={row.id} isOnTop={at < screenful} {...{ row, frame, reference, display, onStory, onHeight }} />
           ))}
-          {isCooked && Object.keys(RESULTS).map(name => <Result key={name} name={name} frame={frame} />)}
+          {isCooked &&
+            Object.keys(RESULTS).map(name => (
+              <Result key={name} name={name} isOnTop={rows.length < screenful} frame={frame} />
+            ))}
         </View>
       </SightContext>
       <PinnedLeft style={[styles.end, { width: view }]}>

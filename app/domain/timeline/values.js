@@ -1,4 +1,5 @@
 import { baseIdsOf, hasOwnBase } from '../compare/index.js'
+import { cached } from '../content/index.js'
 import { amountText } from '../describe/index.js'
 import { amountOf } from '../measures/index.js'
 import {
@@ -18,17 +19,19 @@ import {
 } from '../quantity/index.js'
 import { findIn, fullestFormOf } from './variables.js'
 
-const bases = new WeakMap()
+const basesOf = cached(document => {
+  const ids = new Set(baseIdsOf(document, ...document.revisions))
+  const isOwn = hasOwnBase(document)
+  return cached(({ ingredients }) => {
+    const rows = ingredients.filter(({ id }) => ids.has(id))
+    // A row that was a flour in one revision may have been overwritten with seeds in the next.
+    const flours = rows.length > 1 && !isOwn ? rows.filter(isFlour) : []
+    return flours.length ? flours : rows
+  })
+})
 
 /** The rows of a revision that its percentages start from. One base serves the whole history. */
-export function baseRowsIn(document, revision) {
-  if (!bases.has(document)) bases.set(document, new Set(baseIdsOf(document, ...document.revisions)))
-  const ids = bases.get(document)
-  const rows = revision.ingredients.filter(({ id }) => ids.has(id))
-  // A row that was a flour in one revision may have been overwritten with seeds in the next.
-  const flours = rows.length > 1 && !hasOwnBase(document) ? rows.filter(isFlour) : []
-  return flours.length ? flours : rows
-}
+export const baseRowsIn = (document, revision) => basesOf(document)(revision)
 
 // Each gives a row's amount on that basis, or nothing where the revision has no servings, or no base that adds up.
 const SHARES = {
