@@ -4,6 +4,8 @@
  */
 [aria-hidden='true'][style*='display: none']:has([role='main'], main) {
   display: flex !important;
+  visibility: hidden;
+  /* Spares the browser from restyling all that is on it. */
   content-visibility: hidden;
   contain: strict;
 }

@@ -21,8 +21,9 @@ export default function ProgressBar({ label, done, total, words, style }) {
     >
       <Bar
         progress={total && done / total}
-        animated={!useReducedMotion()}
-        useNativeDriver={Platform.OS !== 'web'}
+        // A browser would animate it in JavaScript, which takes a third of a long import's time.
+        animated={!useReducedMotion() && Platform.OS !== 'web'}
+        useNativeDriver
         width={null}
         height={8}
         borderWidth={0}
