@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
+import { spy } from 'mobx'
 
 import { bread, cooked } from '../../test/builders'
 import { device } from '../../test/native/device'
@@ -81,4 +82,16 @@ test('back in the Library, a new recipe isn’t hidden by the search from before
   await press('Back')
   expect(await screen.findByRole('button', { name: /^Soup, 1 revision/ })).toBeOnTheScreen()
   expect(screen.getByLabelText('Search recipes')).toHaveDisplayValue('')
+})
+
+test('a screen that is covered and uncovered is not drawn again', async () => {
+  await onRecipe(bread())
+  await screen.findByText(/flour/)
+  const drawn = []
+  const stop = spy(({ type, name }) => type === 'reaction' && drawn.push(name))
+  await press('Notes')
+  await press('Back')
+  stop()
+  expect(drawn).toContain('observerRecipeLoader')
+  expect(drawn.filter(name => /RecipeHeading|BatchRows|IngredientRow/.test(name))).toEqual([])
 })

@@ -1,3 +1,5 @@
+import { when } from 'mobx'
+
 import { bread, cooked } from '../../test/builders'
 import { answering, failOnce, memoryDevice } from '../../test/memoryApp'
 import { openSessionOf } from '../domain/cooking'
@@ -93,4 +95,42 @@ test('afterwards, an amount is given at the batch that was cooked, and a double 
   expect(saved.revisions).toHaveLength(2)
   expect(currentRevision(saved).ingredients[1].quantity).toBe(370)
   expect(saved.sessions).toMatchObject([{ revisionId: saved.currentRevisionId, scale: 2, rating: 5 }])
+})
+
+describe('a cook that is still being written down', () => {
+  /** Holds the next write back until `release()`, which then fails if it is given an error. */
+  function holdNextWrite({ services: { recipes } }) {
+    const update = recipes.update.bind(recipes)
+    const held = {}
+    const gate = new Promise((resolve, reject) => (held.release = error => (error ? reject(error) : resolve())))
+    let last = gate
+    jest.spyOn(recipes, 'update').mockImplementation((...change) => (last = last.then(() => update(...change))))
+    return held
+  }
+  const untilShown = ({ cooking }) => when(() => Boolean(cooking.opening), { timeout: 2000 })
+
+  test('is on screen already, and keeps what is ticked and finished meanwhile', async () => {
+    const root = await device.launch({ recipes: [recipe] })
+    const { cooking, documents, navigator } = root
+    const write = holdNextWrite(root)
+    const beginning = cooking.begin(recipe.id, r1.id)
+    await untilShown(root)
+    expect(navigator.moves).toEqual([{ name: 'Cook', params: { recipeId: recipe.id } }])
+    cooking.toggle(cooking.sessionOf(documents.get(recipe.id)), 'ingredients', salt.id)
+    const finishing = cooking.finish(documents.get(recipe.id), 'none')
+    write.release()
+    await Promise.all([beginning, finishing])
+    const { sessions } = await root.services.recipes.load(recipe.id)
+    expect(sessions).toMatchObject([{ state: 'awaiting_notes', checkedIngredientIds: [salt.id] }])
+  })
+
+  test('is left if the write fails, and the cook that it was to replace is whole', async () => {
+    const root = await improvise()
+    const { cooking, navigator, ui } = root
+    failOnce(root.services.recipes, 'update')
+    await answering(root, 'Start over with r1', cooking.begin(recipe.id, r1.id))
+    expect(navigator.moves.at(-1).name).toBe('Recipe')
+    expect(ui.message.text).toMatch(/Cooking couldn’t be started/)
+    expectImprovised(await finish(root))
+  })
 })

@@ -9,10 +9,13 @@ import { usePagesSoon } from './usePreviewFeed'
 
 /** How many pages, on what paper, from which preset. */
 export default observer(function PageCount({ printing, pages }) {
-  const { pageCount, progress } = usePagesSoon(pages).get()
+  const made = usePagesSoon(pages)
+  const { pageCount, progress } = made.get()
+  // The first count isn't a change, and isn't spoken over the screen's title.
+  const key = String(made === pages)
   return (
     <View style={layout.fill}>
-      <Text variant='label' aria-live={progress === undefined ? 'polite' : 'off'} maxFontSizeMultiplier={1.4}>
+      <Text key={key} variant='label' aria-live={progress === undefined ? 'polite' : 'off'} maxFontSizeMultiplier={1.4}>
         {progress === undefined ? countOf(pageCount, 'page') : `Making pages: ${Math.round(progress * 100)}%`}
       </Text>
       <Text variant='caption' tone='muted' numberOfLines={1} maxFontSizeMultiplier={1.4}>
