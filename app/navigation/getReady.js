@@ -3,9 +3,9 @@ import Animated, { useAnimatedScrollHandler, useAnimatedStyle } from 'react-nati
 import ReorderableList from 'react-native-reorderable-list'
 import Svg from 'react-native-svg'
 
-import SheetCard from '../components/core/SheetCard'
 import CookView from '../components/cook/CookView'
 import ProgressBar from '../components/core/ProgressBar'
+import SheetCard from '../components/core/SheetCard'
 import DraftEditor from '../components/editor/DraftEditor'
 import { AboveIngredients } from '../components/editor/ListParts'
 import RecipeView from '../components/recipe/RecipeView'

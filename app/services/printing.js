@@ -17,8 +17,9 @@ async function makePdf({ html, widthPt, heightPt }, name) {
 }
 
 /**
- * Both calls take what `renderPrint` returns and a file name. `print` resolves to false where the device can't, and cancelling counts as
- * done. The PDFs stay in the cache until the next launch, since a print service or a share target reads them late.
+ * Both calls take what `renderPrint` returns and a file name. `print` resolves to false where the device can't, and
+ * cancelling counts as done. The PDFs stay in the cache until the next launch, since a print service or a share target
+ * reads them late.
  */
 export const createPrinting = sharing => ({
   mayPrint: true,

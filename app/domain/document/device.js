@@ -1,3 +1,5 @@
+import { cached } from '../content/index.js'
+
 import * as v from 'valibot'
 
 // What a recipe means on this device only. It rides under a symbol, so it follows a document through every pure change
@@ -26,14 +28,10 @@ export function withDevice(document, changes) {
   return isEmpty ? withoutDevice(document) : { ...document, [DEVICE]: device }
 }
 
-const theirs = new WeakMap()
+const setOf = cached(ids => new Set(ids))
 
 /** Whether the cook or tasting with this id is the own of whoever holds this device. */
-export function isYours(document, id) {
-  const { theirIds } = deviceOf(document)
-  if (!theirs.has(theirIds)) theirs.set(theirIds, new Set(theirIds))
-  return !theirs.get(theirIds).has(id)
-}
+export const isYours = (document, id) => !setOf(deviceOf(document).theirIds).has(id)
 
 /** The fields of the file that this device stores. */
 export const toStored = document => (document[DEVICE] ? { ...document, thisDevice: document[DEVICE] } : document)

@@ -1,3 +1,4 @@
+import { cached } from '../content/index.js'
 import { isId, markOf, marksOf } from '../marks/index.js'
 import { fold } from '../text/index.js'
 import { ancestryOf, headsOf, parentIdsOf } from './ancestry.js'
@@ -86,12 +87,7 @@ function indexLines(document) {
   return { main, all, own, homes }
 }
 
-const indexes = new WeakMap()
-
-function indexOf(document) {
-  if (!indexes.has(document)) indexes.set(document, indexLines(document))
-  return indexes.get(document)
-}
+const indexOf = cached(indexLines)
 
 /**
  * The main line, then the others from the oldest, as `{ id, kind, name, isPutAway, revisions, heads, current, keepers }`.

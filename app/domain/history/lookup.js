@@ -1,12 +1,7 @@
-import { LIMITS } from '../content/index.js'
-
-const indexes = new WeakMap()
+import { cached, LIMITS } from '../content/index.js'
 
 // Documents are never changed in place, so an index holds for as long as its list lives.
-function indexOf(revisions) {
-  if (!indexes.has(revisions)) indexes.set(revisions, new Map(revisions.map(revision => [revision.id, revision])))
-  return indexes.get(revisions)
-}
+const indexOf = cached(revisions => new Map(revisions.map(revision => [revision.id, revision])))
 
 export const revisionOf = (document, revisionId) => indexOf(document.revisions).get(revisionId)
 

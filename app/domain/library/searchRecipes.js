@@ -1,3 +1,4 @@
+import { cached } from '../content/index.js'
 import { fold } from '../text/index.js'
 
 const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' }
@@ -14,16 +15,10 @@ const wordsOf = query => query.split(/\s+/).filter(Boolean).map(spellingsOf)
 const holds = (text, spellings) => spellings.some(spelling => text.includes(spelling))
 const namesOf = variants => variants.map(({ name }) => name)
 
-const searchTexts = new WeakMap()
-
-function searchTextsOf(summary) {
-  if (!searchTexts.has(summary)) {
-    const { title, tags, variants = [], ingredientNames = [], otherWords } = summary
-    const named = searchable([title, ...tags, ...namesOf(variants)])
-    searchTexts.set(summary, { named, all: `${named}\n${searchable([...ingredientNames, otherWords])}` })
-  }
-  return searchTexts.get(summary)
-}
+const searchTextsOf = cached(({ title, tags, variants = [], ingredientNames = [], otherWords }) => {
+  const named = searchable([title, ...tags, ...namesOf(variants)])
+  return { named, all: `${named}\n${searchable([...ingredientNames, otherWords])}` }
+})
 
 /**
  * The summaries whose title, tags, variants' names, ingredients or other details hold every word of the query. Those

@@ -1,5 +1,6 @@
 import { deepEqual } from 'fast-equals'
 
+import { cached } from '../content/index.js'
 import { groupBy } from '../text/index.js'
 import { isSound, kindOf, KINDS, joinedValue } from './kinds.js'
 import { noteVersionsOf, withNoteVersions } from './noteFields.js'
@@ -22,12 +23,7 @@ function byMark(versions) {
   return new Map([...marks.keys()].sort().map(key => [key, standingOf(marks.get(key))]))
 }
 
-const indexes = new WeakMap()
-
-function indexOf(holder) {
-  if (!indexes.has(holder)) indexes.set(holder, byMark(allVersionsOf(holder)))
-  return indexes.get(holder)
-}
+const indexOf = cached(holder => byMark(allVersionsOf(holder)))
 
 const flatten = marks => [...marks.values()].flat()
 

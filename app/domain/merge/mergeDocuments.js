@@ -1,5 +1,6 @@
 import { deepEqual } from 'fast-equals'
 
+import { cached } from '../content/index.js'
 import { setApart } from '../document/index.js'
 import { withNewestCurrent } from '../history/index.js'
 import { allSessionsOf, authorsIn, changedMarks, furtherTastingsOf, joinMarks, withSessions } from '../marks/index.js'
@@ -59,7 +60,4 @@ export function mergeDocuments(local, incoming) {
 }
 
 /** Gives a function that merges `incoming` into a recipe, and works that out again only once the recipe has changed. */
-export function mergerOf(incoming) {
-  const results = new WeakMap()
-  return local => results.get(local) ?? results.set(local, mergeDocuments(local, incoming)).get(local)
-}
+export const mergerOf = incoming => cached(local => mergeDocuments(local, incoming))

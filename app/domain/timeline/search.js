@@ -1,4 +1,4 @@
-import { LISTS, textsOf } from '../content/index.js'
+import { cached, LISTS, textsOf } from '../content/index.js'
 import {
   authorOf,
   cooksMadeFrom,
@@ -69,20 +69,15 @@ function foldedOf(item, read) {
 }
 
 // These can be edited, so they are read afresh for each state of the recipe.
-const heads = new WeakMap()
-
-function headOf(document, revision) {
-  if (!heads.has(document)) heads.set(document, new Map())
-  const known = heads.get(document)
-  if (!known.has(revision)) {
+const headsOf = cached(document =>
+  cached(revision => {
     const texts = [summaryOf(document, revision), revisionName(document, revision), lineOf(document, revision.id).name]
-    known.set(revision, fold([...texts, authorOf(document, revision)].join('\n')))
-  }
-  return known.get(revision)
-}
+    return fold([...texts, authorOf(document, revision)].join('\n'))
+  }),
+)
 
 const searchedIn = (document, revision) => [
-  headOf(document, revision),
+  headsOf(document)(revision),
   foldedOf(revision, () => changedPassages(document, revision)),
   ...cooksMadeFrom(document, revision.id).sessions.map(session => foldedOf(session, () => notePassages(session))),
 ]
