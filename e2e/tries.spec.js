@@ -1,3 +1,4 @@
+import { bread, revise, setIngredient } from '../test/builders/index.js'
 import { cookEveryRevision, twelveTries } from '../test/builders/twelveTries.js'
 import { generateRecipe } from '../test/builders/generate.js'
 import { button, choose, openRecipe, press } from './support/app.js'
@@ -17,6 +18,25 @@ test('names and heads stay in sight at the far corner of 200 tries, of which few
   expect(await head(page, 'r\\d+').count()).toBeLessThan(12)
   await expect(head(page, 'r200')).toBeInViewport({ ratio: 0.9 })
   await expect(page.getByText('Loaf 200.')).toBeInViewport()
+})
+
+test('a row is as tall before its tallest cell comes as after, and only as tall as that needs', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  let document = bread()
+  for (let number = 2; number <= 20; number++) {
+    const note = number === 19 ? 'flaky, and crushed between the fingers' : ''
+    document = revise(document, setIngredient('salt', { quantity: 10 + number, note }))
+  }
+  await openRecipe(page, document, '/tries')
+  const salt = button(page, 'The story of salt')
+  const heightOf = async () => (await salt.boundingBox()).height
+  const atFirst = await heightOf()
+  await page.getByText('Marked against').hover()
+  await page.mouse.wheel(30000, 0)
+  await expect(salt.getByText('29 g').first()).toBeInViewport()
+  expect(await heightOf()).toBe(atFirst)
+  await page.setViewportSize({ width: 390, height: 568 })
+  await expect.poll(heightOf).toBeLessThan(atFirst)
 })
 
 test('three ticks open the table on those tries, and two columns lead to Compare', async ({ page }) => {

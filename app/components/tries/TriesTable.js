@@ -8,7 +8,7 @@ import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
-import { CELL_MARKS, Marked, NotesCell, ScoreCell, ValueCell } from './cells'
+import { CELL_MARKS, lettersInNotes, lettersInValue, Marked, NotesCell, ScoreCell, ValueCell } from './cells'
 import PinnedGrid, { PinnedLeft } from './PinnedGrid'
 import TryHead from './TryHead'
 import { drawnFrom, MARGIN, useFrame, useSight } from './useFrame'
@@ -28,12 +28,27 @@ const Slot = memo(function Slot({ Cell, left, width, ...props }) {
   )
 })
 
-const Slots = memo(function Slots({ frame, first, ...props }) {
+// A cell with no more letters than this keeps to one line.
+const ONE_LINE = 10
+
+/** The column whose cell is likely the tallest of its row, if any is taller than a line. */
+function wordiestOf(columns, lettersIn) {
+  const counts = columns.map(lettersIn)
+  return columns[counts.indexOf(counts.reduce((most, count) => Math.max(most, count), ONE_LINE + 1))]
+}
+
+const Slots = memo(function Slots({ frame, first, lettersIn, ...props }) {
   const { columns, count, width } = frame
+  const { row, reference } = props
   const { start, drawn } = drawnFrom(frame, first)
   // The column that comes takes over the views of the one that goes, which mostly say the same.
   const places = drawn.map((_, at) => start + at).sort((a, b) => (a % count) - (b % count))
-  // A row keeps the height of its tallest cell, so that the table doesn't jump as columns come and go.
+  // So that the table doesn't jump as columns come and go, a row holds its wordiest cell from the start, off to the
+  // left. Should another prove taller, it keeps that height.
+  const wordiest = useMemo(
+    () => lettersIn && columns.length > count && wordiestOf(columns, column => lettersIn(column, { row, reference })),
+    [columns, count, lettersIn, reference, row],
+  )
   const [minHeight, setMinHeight] = useState(0)
   return (
     <View
@@ -44,6 +59,7 @@ const Slots = memo(function Slots({ frame, first, ...props }) {
       {places.map(at => (
         <Slot key={at % count} left={MARGIN + at * width} width={width} column={columns[at]} {...props} />
       ))}
+      {wordiest && <Slot left={-width} width={width} column={wordiest} {...props} />}
     </View>
   )
 })
@@ -55,7 +71,8 @@ function Cells({ id, isOnTop, ...props }) {
   const isDue = useDeferredValue(true, isOnTop)
   const [first, setFirst] = useState(sight.first)
   if (first !== sight.first && sight.rowIds.includes(id)) setFirst(sight.first)
-  return isDue && <Slots first={first} {...props} />
+  // Another width or reference gives the cells other heights.
+  return isDue && <Slots key={`${props.frame.width} ${props.reference?.id}`} first={first} {...props} />
 }
 
 // A name stands over its cells, not beside them, so that a long one takes no room from the tries.
@@ -100,7 +117,7 @@ const Row = memo(function Row({ row, isOnTop, frame, reference, display, onStory
         leads={Boolean(row.variable)}
         view={view}
       />
-      <Cells id={row.id} Cell={ValueCell} {...{ isOnTop, frame, row, reference, display }} />
+      <Cells id={row.id} Cell={ValueCell} lettersIn={lettersInValue} {...{ isOnTop, frame, row, reference, display }} />
     </>
   )
   const onLayout = ({ nativeEvent }) => onHeight(row.id, nativeEvent.layout.height)
@@ -122,13 +139,13 @@ const Row = memo(function Row({ row, isOnTop, frame, reference, display, onStory
   )
 })
 
-const RESULTS = { Score: ScoreCell, Notes: NotesCell }
+const RESULTS = { Score: { Cell: ScoreCell }, Notes: { Cell: NotesCell, lettersIn: lettersInNotes } }
 
 const Result = memo(function Result({ name, ...props }) {
   return (
     <View style={styles.row}>
       <RowName name={name} view={props.frame.view} />
-      <Cells id={name} Cell={RESULTS[name]} {...props} />
+      <Cells id={name} {...RESULTS[name]} {...props} />
     </View>
   )
 })

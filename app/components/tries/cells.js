@@ -104,6 +104,27 @@ export const NotesCell = memo(function NotesCell({ column }) {
   )
 })
 
+/** The length of the stretch in which two texts differ, in both together. */
+function differingLength(one, other) {
+  const shorter = Math.min(one.length, other.length)
+  let [head, tail] = [0, 0]
+  while (head < shorter && one[head] === other[head]) head++
+  while (head + tail < shorter && one[one.length - 1 - tail] === other[other.length - 1 - tail]) tail++
+  return one.length + other.length - 2 * (head + tail)
+}
+
+/** Roughly how many letters a `ValueCell` holds besides an amount. It is far cheaper than drawing it. */
+export function lettersInValue({ at }, { row, reference }) {
+  const [cell, against] = [row.cells[at], row.cells[reference.at]]
+  if (!cell) return 0
+  const editOf = key => (cell[key] === against[key] ? 0 : CONTEXT + differingLength(cell[key], against[key]))
+  if (row.kind === 'step') return against && cell.key !== against.key ? editOf('text') : 0
+  if (row.kind === 'ingredient') return against && cell !== against ? editOf('wording') : cell.detail.length
+  return (cell.value?.measure.text ?? cell.text ?? '').length
+}
+
+export const lettersInNotes = column => notesOf(column).reduce((sum, { notes }) => sum + notes.length, 0)
+
 const styles = StyleSheet.create({
   inset: { maxWidth: '100%', paddingHorizontal: space.xs, paddingVertical: 2 },
   mark: { flexDirection: 'row', gap: 2, borderRadius: radius.button },
