@@ -33,4 +33,4 @@ export {
   withValue,
 } from './fields.js'
 export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'
-export { ingredientKey, tryKey } from './tryKey.js'
+export { ingredientsKey, plainWords, tryKey } from './tryKey.js'

@@ -1,12 +1,18 @@
-import { findMeasures, mayRestate } from '../measures/index.js'
+import { findMeasures, mayRestate, sizesOf, wordsAround } from '../measures/index.js'
 import { convertQuantity, endsOf, meantBy, REFERENCE_UNITS, unitFor } from '../quantity/index.js'
+import { groupBy } from '../text/index.js'
 import { cached, rowKey } from './content.js'
 
 // A pint's size depends on the country, so it converts only to quarts and gallons.
 const COMMON_UNITS = [...Object.values(REFERENCE_UNITS), 'pint']
 
-/** A text that is equal for two ingredients that differ at most in how the amount is written: 500 g and 0.5 kg. */
-export const ingredientKey = cached(row => {
+/** An ingredient's name or note, blind to capitals and spacing. */
+export const plainWords = text => text.normalize().toLowerCase().replace(/\s+/g, ' ').trim()
+
+const nameKey = cached(({ name }) => plainWords(name))
+
+const ingredientKey = cached(written => {
+  const row = { ...written, name: nameKey(written), note: plainWords(written.note ?? '') }
   if (!row.quantity) return rowKey('ingredients', row)
   const common = COMMON_UNITS.find(unit => convertQuantity(1, row.unit, unit) !== null)
   const sizeOf = end => (common ? convertQuantity(meantBy(end, row.unit), row.unit, common) : end)
@@ -14,14 +20,11 @@ export const ingredientKey = cached(row => {
   return rowKey('ingredients', { ...row, quantity, quantityMax, unit: common ?? unitFor(1, row.unit) })
 })
 
-const sizeOf = ({ value, valueMax }) => `${value}–${valueMax}`
-
 /** A step as its `words`, and for each of its numbers the `sizes` that it is given as: two in "375°F (190°C)". */
 const shapeOf = cached(({ text }) => {
   const measures = findMeasures(text)
-  const parts = measures.map(({ start, kind }, at) => `${text.slice(measures[at - 1]?.end, start)}\0${kind}\0`)
-  const sizes = measures.map(({ forms }) => [...new Set(forms.map(sizeOf))].sort())
-  return { words: (parts.join('') + text.slice(measures.at(-1)?.end)).normalize(), sizes }
+  const words = [...wordsAround(text, measures), ...measures.map(({ kind }) => kind)].join('\0')
+  return { words, sizes: measures.map(sizesOf) }
 })
 
 /** What a number alone stands for, where the same words have also been saved with that number in two units. */
@@ -43,7 +46,15 @@ function restatementsIn(revisions) {
   return restated
 }
 
-const ingredientsKey = cached(({ ingredients }) => ingredients.map(ingredientKey).join(''))
+/** A text that is equal for the same ingredients in any order, however they are written: 500 g or 0.5 kg. */
+export const ingredientsKey = cached(({ ingredients }) => {
+  // Two of one name keep their order, which is all that tells the dough's sugar from the topping's.
+  const namesakes = [...groupBy(ingredients, nameKey).values()]
+  return namesakes
+    .map(rows => rows.map(ingredientKey).join(''))
+    .sort()
+    .join('')
+})
 
 const keysAmong = cached(revisions => {
   const restated = restatementsIn(revisions)
@@ -57,6 +68,6 @@ const keysAmong = cached(revisions => {
 
 /**
  * Like `cookingKey`, but also equal where one of a recipe's revisions says 0.5 kg for 500 g, 1½ hours for 90 minutes, or
- * "375°F (190°C)" for either half of that.
+ * "375°F (190°C)" for either half of that, or lists the ingredients in another order.
  */
 export const tryKey = ({ revisions }, content) => keysAmong(revisions)(content)

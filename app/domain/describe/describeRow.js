@@ -1,4 +1,5 @@
 import { headingOf } from '../content/index.js'
+import { isRestated } from '../measures/index.js'
 import { isolate } from '../text/index.js'
 import { clip, excerptOf, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange, shareOfText } from './amountChange.js'
@@ -21,6 +22,10 @@ function groupRemarks(list, { fields, left }) {
   if (!fields.includes('group')) return []
   return [`Was under ${isolate(headingOf(list, left) || 'no heading')}`]
 }
+
+// The table of tries doesn't count this as a change, so Compare says why.
+const restatedRemarks = ({ words, left, right }) =>
+  words && isRestated(left, right) ? ['Same numbers, written another way'] : []
 
 function describeAmount(row, options) {
   const shareOf = shareOfText(latestOf(row), options.baseName)
@@ -77,7 +82,7 @@ const DESCRIBERS = {
   steps: (row, { context }) => ({
     numbers: { left: row.left && row.leftIndex + 1, right: row.right && row.rightIndex + 1 },
     words: wordsOr(row.words, latestOf(row).text, context),
-    remarks: [...groupRemarks('steps', row), ...moveRemarks('steps', row)],
+    remarks: [...restatedRemarks(row), ...groupRemarks('steps', row), ...moveRemarks('steps', row)],
   }),
 }
 

@@ -3,7 +3,8 @@ const ACTIONS = {
   rise: 'bulk ferment, bulk fermentation, bulk rise, bulk, final proof, cold proof, ferment, fermentation, rise, prove, proof, retard, gehen, gären, reifen, Stockgare, Stückgare, 发酵, 醒发, 発酵',
   rest: 'rest, autolyse, stand, sit, ruhen, stehen, liegen, ziehen, quellen, 静置, 放置, 醒面, 休ませる, 寝かせる, 置く',
   soak: 'soak, marinate, steep, brine, infuse, einweichen, marinieren, 浸泡, 腌制, 泡发, 腌, 泡, 漬ける, 浸す',
-  cool: 'cool, chill, refrigerate, freeze, kühlen, frieren, 冷藏, 冷却, 冷冻, 放凉, 冷ます, 冷やす',
+  cool: 'cool, chill, refrigerate, kühlen, 冷藏, 冷却, 放凉, 冷ます, 冷やす',
+  freeze: 'freeze, frieren, 冷冻',
   bake: 'bake, roast, grill, broil, toast, smoke, backen, rösten, grillen, 烤制, 烘烤, 烤, 焼く',
   fry: 'stir-fry, deep-fry, fry, sauté, saute, sear, brown, sweat, caramelize, caramelise, braten, dünsten, schwitzen, frittieren, 翻炒, 煸炒, 干煸, 爆香, 炒, 煎, 炸, 炒める, 揚げる',
   simmer:

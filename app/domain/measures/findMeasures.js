@@ -9,6 +9,7 @@ const AND = /(?: and| und)? ?/iy
 const GLUED_MINUTES = /(?:(?<=h) )?([0-5]\d)m?(?![\da-z]| ?[-–°℃])/iy
 const MINUS = /(?<=[a-z] |[(至到])(?:[-−]|minus )$|零下 ?$/i
 const IN_OTHER_WORDS = / ?[(（/|] ?(?:~|about |ca\. |约)?| or /iy
+const FAN = / (?:fan|convection|umluft)/iy
 
 // Enough to hide a float's noise, so that 0.1 hours is 6 minutes.
 const rounded = value => Number(value.toPrecision(12))
@@ -80,10 +81,11 @@ function measureOf(text, low, high = low, unit = high.unit) {
   const [start, end] = [unit.start ?? low.start, high.end]
   const written = text.slice(start, end)
   // What is left of "20–30 minutes" without its unit. Some can't do without it.
-  const standsAlone = !high.word && !high.isCompound && lowUnit.id === unit.id && end === unit.end
+  const { isGenerous = false } = unit
+  const standsAlone = !high.word && !high.isCompound && !isGenerous && lowUnit.id === unit.id && end === unit.end
   const figures = standsAlone ? written.slice(0, -unit.written.length).replace(/[^\d０-９¼-¾⅐-⅞]+$/, '') : null
   const units = { unit: unit.written, unitId: unit.id, unitSize: unit.size }
-  return { kind: unit.kind, start, end, text: written, figures, ...units, value, valueMax }
+  return { kind: unit.kind, start, end, text: written, figures, ...units, value, valueMax, isGenerous }
 }
 
 const canOpenRange = (low, high) =>
@@ -125,8 +127,10 @@ export const mayRestate = text => OTHER_FIGURE.test(text)
 /** "350°F (175°C)" is one measure in two `forms`. The metric one gives its value, whichever comes first. */
 function withOtherForm(text, measure) {
   const other = after(IN_OTHER_WORDS, text, measure.end, readMeasure)
-  if (!other || !isRestatement(measure, other)) return { ...measure, forms: [measure] }
-  const end = other.end + (/[)）]/.test(text.charAt(other.end)) && /[(（]/.test(text.slice(measure.end, other.start)))
+  const isBracketed = other && /[(（]/.test(text.slice(measure.end, other.start))
+  const isOtherOven = isBracketed && matchAt(FAN, text, other.end)
+  if (!other || isOtherOven || !isRestatement(measure, other)) return { ...measure, forms: [measure] }
+  const end = other.end + (isBracketed && /[)）]/.test(text.charAt(other.end)))
   const { value, valueMax } = METRIC.includes(other.unitId) ? other : measure
   return { ...measure, end, text: text.slice(measure.start, end), value, valueMax, forms: [measure, other] }
 }
@@ -143,7 +147,11 @@ export function findMeasures(text) {
   return measures
 }
 
-const isEqual = (a, b) => a.value === b.value && a.valueMax === b.valueMax
+const sizeOf = ({ value, valueMax, isGenerous }) => `${value}–${valueMax}${isGenerous ? '+' : ''}`
+const isEqual = (a, b) => sizeOf(a) === sizeOf(b)
+
+/** A text for each size that a measure is given as, whatever its units: two for "375°F (190°C)". */
+export const sizesOf = ({ forms }) => [...new Set(forms.map(sizeOf))].sort()
 
 /** Whether two measures say the same, however they are written. */
 export function sameMeasure(left, right) {
@@ -151,4 +159,24 @@ export function sameMeasure(left, right) {
   const pairs = left.forms.flatMap(a => right.forms.map(b => [a, b]))
   const inOneUnit = pairs.filter(([a, b]) => a.unitId === b.unitId)
   return inOneUnit.length ? inOneUnit.every(pair => isEqual(...pair)) : pairs.some(pair => isEqual(...pair))
+}
+
+// The full stop of "10 Min. anbraten" and the spaces of "炖 40 分钟" belong to how the number is written.
+const EDGES = /^(?:\.(?= \p{Ll}))? | $/gu
+
+/** The words before, between and after a text's `measures`, which must be in order. */
+export const wordsAround = (text, measures) =>
+  [...measures, { start: text.length }].map(({ start }, at) =>
+    text
+      .slice(measures[at - 1]?.end, start)
+      .replace(EDGES, '')
+      .normalize(),
+  )
+
+/** Whether two steps have numbers, and differ at most in how those are written. `read` gives a step's measures. */
+export function isRestated(left, right, read = ({ text }) => findMeasures(text)) {
+  const [lefts, rights] = [left, right].map(read)
+  if (!lefts.length || lefts.length !== rights.length) return false
+  const isEach = lefts.every((measure, at) => sameMeasure(measure, rights[at]))
+  return isEach && wordsAround(left.text, lefts).join('\0') === wordsAround(right.text, rights).join('\0')
 }

@@ -1,5 +1,14 @@
 export { isReadable } from './actions.js'
-export { amountOf, findMeasures, inUnitOf, mayRestate, sameMeasure } from './findMeasures.js'
+export {
+  amountOf,
+  findMeasures,
+  inUnitOf,
+  isRestated,
+  mayRestate,
+  sameMeasure,
+  sizesOf,
+  wordsAround,
+} from './findMeasures.js'
 export { measuresIn } from './nameMeasures.js'
 export { measureChange, pairMeasures } from './pairMeasures.js'
 export { numbersIn } from './readNumber.js'

@@ -59,7 +59,7 @@ function actionOf(measure, { start, end }, actions, verbComesLast) {
   const inClauseAfter = actions.filter(({ at }) => at >= measure.end && at < end)
   const near = verbComesLast ? [...inClauseAfter, ...inClauseBefore] : [...inClauseBefore, ...inClauseAfter]
   // "Wait 5 minutes and stir" is no time for stirring, but "leave 5 minutes to cool" is one for cooling.
-  if (near[0]?.action === 'any' && near[1]?.action !== 'cool' && near[1]?.action !== 'rise') return near[0]
+  if (near[0]?.action === 'any' && !['cool', 'freeze', 'rise'].includes(near[1]?.action)) return near[0]
   const [first] = near.filter(({ action }) => action !== 'any')
   // "Simmer, and stir now and then, for 5 minutes."
   const later = verbComesLast ? actions.find(({ at }) => at >= end) : undefined

@@ -1,6 +1,6 @@
 import { fold, fromTo, groupBy } from '../text/index.js'
-import { likeness, termsOf } from '../words/index.js'
-import { sameMeasure } from './findMeasures.js'
+import { likeness, sharedCount, termsOf } from '../words/index.js'
+import { sameMeasure, wordsAround } from './findMeasures.js'
 import { measuresIn } from './nameMeasures.js'
 import { AMOUNTS } from './readUnit.js'
 
@@ -14,25 +14,49 @@ const roleOf = ({ topic, isAside }) => `${topic}/${isAside}`
 
 const isOpposite = (left, right) => left.manner && right.manner && left.manner !== right.manner
 
+// A limit is no time to aim for, and the time for one side is half of the whole.
+const LIMIT = /(?:\b(?:up to|within|bis zu|innerhalb von)|最多|不超过) ?$/i
+const PER_SIDE = /\b(?:per|each|a|pro|je|jeder) (?:side|seite)\b|每面|片面/i
+const senseOf = ({ before, after }) => `${LIMIT.test(before)} ${PER_SIDE.test(`${before} ${after}`)}`
+
 /** Whether nothing says that the two measure different things. */
 function couldBeOne(left, right) {
   if (left.isAside !== right.isAside) return false
-  const shared = likeness(surroundings(left), surroundings(right))
+  const [lefts, rights] = [left, right].map(surroundings)
+  const shared = likeness(lefts, rights)
   if (sameMeasure(left, right)) return !left.topic || !right.topic || left.topic === right.topic || shared >= 0.4
+  if (senseOf(left) !== senseOf(right)) return false
   if (left.topic && right.topic) return left.topic === right.topic
-  return shared >= 0.5
+  // Where no verb is known, a word that took another's place may be the verb.
+  const isSwapped = !left.name && !right.name && sharedCount(lefts, rights) < Math.min(lefts.size, rights.size)
+  return shared >= 0.5 && !isSwapped
 }
 
 // What a clause does something to: "fry the onions", "die Nudeln kochen", "玉ねぎを炒める", "鸡蛋炒".
 const OBJECT =
   /(?<!\b(?:in|into|on|over|with|auf|für) )\b(?:the|die|den|das) (?!oven|\S*ofen)(\p{L}+)|([^\sてで]+)を|^\P{L}?[将把]?(?!.火)([\u4e00-\u9fff]{2})[\u4e00-\u9fff]{1,2} ?$/iu
+// The same with no article: "boil potatoes for", "Kartoffeln ca.".
+const BARE_OBJECT = /^\P{L}*(?:[a-z]+ ([a-z]+) for(?: about)?|([a-zß-ÿ]+)(?: ca\.| etwa)?) $/iu
 
-/** Whether two are done to different things: one of them is in both texts, so the other is no new word for it. */
+function objectOf({ before, name }) {
+  const thing = (OBJECT.exec(before) ?? BARE_OBJECT.exec(before))?.slice(1).join('').toLowerCase()
+  return thing && !name.toLowerCase().includes(thing) ? thing : ''
+}
+
+/**
+ * Whether two are of different actions, or done to different things. A word that is in both texts was not replaced, so
+ * the other is no new word for it. Where the verb and its object both changed, nothing is left to go by.
+ */
 function areOfTwoThings(left, right, texts) {
-  const [one, other] = [left, right].map(({ before }) => OBJECT.exec(before)?.slice(1).join('').toLowerCase())
+  const isInBoth = word => texts.every(text => text.toLowerCase().includes(word))
+  const [verb, otherVerb] = [left.name, right.name].map(name => name.toLowerCase())
+  const isOtherVerb = left.kind === 'time' && !verb.includes(otherVerb) && !otherVerb.includes(verb)
+  const isSame = sameMeasure(left, right)
+  if (isOtherVerb && !isSame && isInBoth(verb) !== isInBoth(otherVerb)) return true
+  const [one, other] = [left, right].map(objectOf)
   if (!one || !other || right.before.toLowerCase().includes(one) || left.before.toLowerCase().includes(other))
     return false
-  return [one, other].some(thing => texts.every(text => text.toLowerCase().includes(thing)))
+  return (isOtherVerb && !isSame) || [one, other].some(isInBoth)
 }
 
 // Each round pairs the measures that have the same key. The surest come first.
@@ -82,8 +106,7 @@ function pairAmounts(lefts, rights, partners) {
   }
 }
 
-const wordsAround = (text, measures) =>
-  [...measures, { start: text.length }].map(({ start }, at) => bare(text.slice(measures[at - 1]?.end, start))).join('#')
+const bareWords = (text, measures) => wordsAround(text, measures).map(bare).join('#')
 
 /**
  * Which number of a step became which when it was reworded. `pairs` are `{ left, right, isChanged }`, in the order of
@@ -96,7 +119,7 @@ export function pairMeasures(leftText, rightText, read = measuresIn) {
   const onlyNumbersDiffer =
     lefts.length === rights.length &&
     lefts.every((left, at) => familyOf(left) === familyOf(rights[at]) || [left, rights[at]].every(isAmount)) &&
-    wordsAround(leftText, lefts) === wordsAround(rightText, rights)
+    bareWords(leftText, lefts) === bareWords(rightText, rights)
   if (onlyNumbersDiffer) lefts.forEach((left, at) => partners.set(left, rights[at]).set(rights[at], left))
   else {
     const families = groupBy(rights, familyOf)

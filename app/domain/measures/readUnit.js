@@ -38,7 +38,8 @@ const UNITS = [
 const WORD_GOES_ON = '(?<=[a-zß-ÿ])[a-zß-ÿ]'
 const STEP_UNIT = new RegExp(`(?:${UNITS.map(unit => `(${unit.spellings})`).join('|')})(?!${WORD_GOES_ON})`, 'iy')
 const BETWEEN =
-  /[ \u00a0]?(?:-(?=[ a-z]) ?|\+ ?)?(?:(?:more|further|extra|additional|full|heap(?:ed|ing)|level|equal|weitere|geh(?:äufte|\.)) |[个個])?/iy
+  /[ \u00a0]?(?:-(?=[ a-z]) ?|\+ ?)?(?:(?:more|further|extra|additional|full|heap(?:ed|ing)|level|equal|weitere|geh(?:äufte[nr]?|\.)) |[个個])?/iy
+const GENEROUS = /\+|heap|geh/i
 const UNIT_WORD = /(?:fl\.? |fluid )?[a-zß-ÿа-я]+|[\u3041-\u30ff\u4e00-\u9fff]{1,6}/iy
 const LEADING = /(?:(gas mark|gas|speed|level|setting|stufe)|([大小]さじ)) ?$/i
 
@@ -74,11 +75,15 @@ function stepUnitAt(text, at, quantity) {
   return { ...UNITS[match.indexOf(match[0], 1) - 1], written: match[0] }
 }
 
-/** The unit after a number that ends `at` this place, as `{ kind, id, size, written, end }`, or null. */
+/**
+ * The unit after a number that ends `at` this place, as `{ kind, id, size, written, end }`, or null. It `isGenerous`
+ * where more is meant than the figure says: "1 heaped tsp", "20+ minutes".
+ */
 export function unitAfter(text, at, quantity) {
-  const start = at + matchAt(BETWEEN, text, at)[0].length
+  const [between] = matchAt(BETWEEN, text, at)
+  const start = at + between.length
   const unit = stepUnitAt(text, start, quantity) ?? ingredientUnitAt(text, start)
-  return unit && { ...unit, end: start + unit.written.length }
+  return unit && { ...unit, end: start + unit.written.length, isGenerous: GENEROUS.test(between) }
 }
 
 /** The unit before a number that starts `at` this place, as in "gas mark 4" and "小さじ1". It has a `start`. */

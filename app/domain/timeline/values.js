@@ -1,7 +1,7 @@
 import { baseIdsOf, hasOwnBase } from '../compare/index.js'
 import { cached } from '../content/index.js'
 import { amountText } from '../describe/index.js'
-import { amountOf } from '../measures/index.js'
+import { amountOf, sizesOf } from '../measures/index.js'
 import {
   againstBase,
   convertQuantity,
@@ -72,8 +72,16 @@ function amountValue(variable, amount, isShare, region) {
   return { ...sized(axis, sizes, isShare), amount: isRounded ? matchShares(null, amount, region)[1] : amount }
 }
 
-/** A weight or volume in a step, as if it were an ingredient: it too follows the batch. */
-const asRow = ({ kind, name, value, valueMax }) =>
+/** Its key tells apart what its value can't: a heaped spoon, or "375°F (180°C)" made from "350°F (180°C)". */
+function measureValue(measure) {
+  const value = sized(measure.kind, [measure.value, measure.valueMax])
+  const sizes = sizesOf(measure)
+  return sizes.length > 1 || measure.isGenerous ? { ...value, key: `${sizes} ${measure.kind}` } : value
+}
+
+/** A weight or volume in a step, as if it were an ingredient: it too follows the batch. A heaped spoon has no size. */
+const asRow = ({ kind, name, value, valueMax, isGenerous }) =>
+  !isGenerous &&
   REFERENCE_UNITS[kind] && {
     name,
     quantity: value,
@@ -93,7 +101,7 @@ export function valueIn(document, variable, revision, { basis = 'amount', region
   if (variable.kind === 'step') return { ...found, key: row.text.normalize() }
   const measure = found.measure && fullestFormOf(document, variable, found.measure)
   const written = measure ? basis !== 'amount' && asRow(measure) : row
-  if (!written) return { ...found, ...sized(measure.kind, [measure.value, measure.valueMax]) }
+  if (!written) return { ...found, ...measureValue(measure) }
   if (written.quantity == null) return { ...found, key: `no amount ${row.unit}`, amount: row }
   const amount = basis === 'amount' ? written : SHARES[basis](written, revision, document, region)
   return { ...found, ...(amount ? amountValue(variable, amount, basis !== 'amount', region) : { key: null }) }

@@ -1,27 +1,20 @@
-import { cached, cookingKey, ingredientKey, rowKey } from '../content/index.js'
+import { cached, cookingKey, ingredientsKey, rowKey } from '../content/index.js'
 import { cooksMadeFrom, cooksOf } from '../history/index.js'
-import { findMeasures, sameMeasure } from '../measures/index.js'
-import { withNumbers } from './rows.js'
-
-const inStep = (lefts, rights, isSame) =>
-  lefts.length === rights.length && lefts.every((left, at) => isSame(left, rights[at]))
-
-const isSameIngredient = (left, right) => ingredientKey(left) === ingredientKey(right)
+import { findMeasures, isRestated } from '../measures/index.js'
 
 // The save sheet asks again at each letter of the summary.
 const measuresOf = cached(({ text }) => findMeasures(text))
 
 function isSameStep(left, right) {
   if (rowKey('steps', left) === rowKey('steps', right)) return true
-  const [lefts, rights] = [left, right].map(measuresOf)
-  if (!inStep(lefts, rights, sameMeasure)) return false
-  const text = withNumbers({ text: right.text, numbers: rights.entries() }, at => lefts[at].text)
-  return rowKey('steps', left) === rowKey('steps', { ...right, text })
+  return isRestated(left, right, measuresOf) && rowKey('steps', left) === rowKey('steps', { ...right, text: left.text })
 }
 
 /** Whether two contents cook alike, though one says 0.5 kg for 500 g, or 1½ hours for 90 minutes. */
 const isSameTry = (left, right) =>
-  inStep(left.ingredients, right.ingredients, isSameIngredient) && inStep(left.steps, right.steps, isSameStep)
+  ingredientsKey(left) === ingredientsKey(right) &&
+  left.steps.length === right.steps.length &&
+  left.steps.every((row, at) => isSameStep(row, right.steps[at]))
 
 /**
  * The earlier try that a draft's `content` repeats, as `{ revision, cooks }`, or null. Leaving the ingredients and

@@ -1,16 +1,14 @@
 import { shallowEqual } from 'fast-equals'
 
-import { headingOf, LISTS, yieldText } from '../content/index.js'
+import { headingOf, LISTS, plainWords, yieldText } from '../content/index.js'
 import { revisionLabel } from '../history/index.js'
-import { AMOUNTS } from '../measures/index.js'
+import { AMOUNTS, wordsAround } from '../measures/index.js'
 import { baseTotal, formatAmount } from '../quantity/index.js'
 import { fold, groupBy } from '../text/index.js'
 import { alignShares, baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
 
 // A row is `{ id, kind, name, detail, variable?, cells }`, with a cell for each revision. A cell is null where the try
 // has no such thing. Two cells are the same exactly when their `key`s are, and a null key says nothing.
-
-const plain = text => text.normalize().toLowerCase().replace(/\s+/g, ' ').trim()
 
 function varies(cells, keyOf = cell => cell?.key) {
   const first = keyOf(cells[0])
@@ -64,7 +62,7 @@ function variesOn(cells, writtenCells) {
 function ingredientCells(document, variable, revisions, options) {
   const values = valuesOf(document, variable, revisions, options)
   const rows = [...new Set(values.flatMap(value => value?.row ?? []))]
-  const fields = ['name', 'note'].filter(field => varies(rows, row => plain(row[field] ?? '')))
+  const fields = ['name', 'note'].filter(field => varies(rows, row => plainWords(row[field] ?? '')))
   const { name } = values.findLast(Boolean).row
   return values.map(value => {
     if (!value) return null
@@ -72,7 +70,7 @@ function ingredientCells(document, variable, revisions, options) {
     const wording = words.join(', ')
     // The row's own name goes without saying.
     const detail = words.filter(word => word !== name).join(', ')
-    return { key: value.key && `${value.key}\n${plain(wording)}`, value, wording, detail }
+    return { key: value.key && `${value.key}\n${plainWords(wording)}`, value, wording, detail }
   })
 }
 
@@ -96,15 +94,6 @@ function ingredientRows(document, revisions, options) {
     const detail = isShared ? headingOf('ingredients', row) || row.note : ''
     return { id: variable.id, kind: 'ingredient', name: row.name, detail, variable, cells }
   })
-}
-
-/** A step's text with its `numbers`, a map from variables to measures, replaced by what `write` gives for each. */
-export function withNumbers({ text, numbers }, write) {
-  const inOrder = [...numbers].sort(([, a], [, b]) => a.start - b.start)
-  const parts = inOrder.map(
-    ([number, measure], at) => text.slice(inOrder[at - 1]?.[1].end, measure.start) + write(number, measure),
-  )
-  return parts.join('') + text.slice(inOrder.at(-1)?.[1].end)
 }
 
 const KIND_NAMES = { degrees: 'temperature', mass: 'weight', 'regional volume': 'volume', length: 'size' }
@@ -149,8 +138,9 @@ function rowsOfStep(document, step, revisions, options) {
     const { text } = place.row
     if (!wordings.has(text)) {
       const measures = numbers.map(number => [number, findIn(document, number, revisions[at])?.measure])
-      const wording = { text, numbers: new Map(measures.filter(([, measure]) => measure)) }
-      wordings.set(text, { ...wording, key: withNumbers(wording, ({ id }) => `\0${id}\0`).normalize() })
+      const own = new Map(measures.filter(([, measure]) => measure).sort(([, a], [, b]) => a.start - b.start))
+      const key = [...wordsAround(text, [...own.values()]), ...[...own.keys()].map(({ id }) => id)].join('\0')
+      wordings.set(text, { text, numbers: own, key })
     }
     return wordings.get(text)
   })

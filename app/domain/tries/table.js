@@ -4,7 +4,7 @@ import { fold } from '../text/index.js'
 import { baseRowsIn, mixesBatches, showValue } from '../timeline/index.js'
 import { diffText, readableWords } from '../words/index.js'
 import { columnsOf, orderColumns, triedRevisionsOf } from './columns.js'
-import { rowsOf, withNumbers } from './rows.js'
+import { rowsOf } from './rows.js'
 
 /**
  * The table of tries, as `{ columns, rows }`: see `columnsOf` and `rowsOf`. A row's cell for a column is
@@ -54,6 +54,7 @@ export function markCell(cell, reference) {
   if (cell.key === reference.key) return 'same'
   const [to, from] = [cell.value, reference.value]
   if (to?.axis === undefined || to.axis !== from.axis || to.key === from.key) return 'changed'
+  if (to.low === from.low && to.high === from.high) return 'changed'
   if (to.low >= from.low && to.high >= from.high) return 'more'
   return to.low <= from.low && to.high <= from.high ? 'less' : 'changed'
 }
@@ -74,6 +75,9 @@ export function showCell(cell, options) {
  */
 export function wordingChange(cell, reference) {
   if (cell.value) return readableWords(diffText(reference.wording, cell.wording))
-  const before = withNumbers(reference, (number, measure) => (cell.numbers.get(number) ?? measure).text)
+  const before = [...reference.numbers].reduceRight(
+    (text, [number, own]) => text.slice(0, own.start) + (cell.numbers.get(number) ?? own).text + text.slice(own.end),
+    reference.text,
+  )
   return readableWords(diffText(before, cell.text))
 }

@@ -4,6 +4,7 @@ import { caseCount, seeded } from '../../../test/builders/generate.js'
 import { bread, cooked, ingredient, recipe, revise, setIngredient, step } from '../../../test/builders/index.js'
 import { cookEveryRevision, reword, twelveTries } from '../../../test/builders/twelveTries.js'
 import { compareRevisions } from '../compare/index.js'
+import { describeRow } from '../describe/index.js'
 import { writeTriesCsv } from '../index.js'
 import { thingsBetween } from './findings.js'
 import {
@@ -204,6 +205,39 @@ describe('what counts as a change', () => {
     expect(columns.map(labelOf).join(', ')).toBe(labels)
   })
 
+  test.each([
+    ['Add 1 heaped tbsp cocoa.', 'Add 1 tbsp cocoa.', 'cocoa 1 heaped tbsp→1 tbsp'],
+    ['1 TL Salz zugeben.', '1 gehäufter TL Salz zugeben.', 'Salz 1 TL→1 gehäufter TL'],
+    ['Rest 20 minutes.', 'Rest 20+ minutes.', 'rest 20 minutes→20+ minutes'],
+    ['Bake at 350°F (180°C).', 'Bake at 375°F (180°C).', 'bake 350→375°F'],
+  ])('“%s” and “%s” are two tries, though their figures agree', (before, after, phrase) => {
+    const document = withSteps(before, after)
+    const { columns, rows } = tableOf(document)
+    expect([columns.length, rows.map(({ cells }) => markCell(...cells))]).toEqual([2, ['changed']])
+    expect(phrases(document)).toEqual([phrase])
+    expect(writeTriesCsv(document)).toContain(rows[0].cells.map(cell => showCell(cell).text).join())
+  })
+
+  test.each([
+    [['炖 60 分钟，收汁', '炖一个小时，收汁', '炖40分钟，收汁'], '炖 60→40分钟'],
+    [['Dann 60 Min. backen.', 'Dann 1 Stunde backen.', 'Dann 40 Minuten backen.'], 'backen 60→40 Minuten'],
+  ])('the spaces and the full stop of a number are no rewording: %j', (wordings, phrase) => {
+    const document = withSteps(...wordings)
+    expect(tableOf(document).columns.map(labelOf)).toEqual(['r1 = r2', 'r3'])
+    expect(phrases(document)).toEqual([phrase])
+  })
+
+  test.each([
+    ['Bake at 375°F (190°C) for 1½ hours.', ['Same numbers, written another way']],
+    ['Bake at 400°F (200°C) for 90 minutes.', []],
+    ['Bake, covered, at 375°F (190°C) for 90 minutes.', []],
+  ])('Compare says so of the change that the table passes over: %s', (text, remarks) => {
+    const document = withSteps('Bake at 375°F for 90 minutes.', text)
+    const [row] = compareRevisions(...document.revisions).steps
+    expect(describeRow('steps', row, {}).remarks).toEqual(remarks)
+    expect(phrases(document)).toHaveLength(1 - remarks.length)
+  })
+
   test('cooks that were tallied apart count together once a revision says that their numbers are one', () => {
     const apart = cookEveryRevision(withSteps('Bake at 375°F.', 'Bake at 190°C.'))
     const counts = document => tableOf(document).columns.map(({ cooks }) => cooks.sessions.length)
@@ -315,6 +349,8 @@ describe('which pairs are found', () => {
   test.each([
     ['0.5 kg for 500 g', setIngredient('flour', { quantity: 0.5, unit: 'kg' })],
     ['“grams” for “g”', setIngredient('flour', { unit: 'grams' })],
+    ['“Flour” for “flour”', setIngredient('flour', { name: 'Flour' })],
+    ['the ingredients in another order', ({ ingredients }) => ({ ingredients: [...ingredients].reverse() })],
     ['1½ hours for 90 minutes', reword('90 minutes', '1½ hours')],
     ['°C beside °F', reword('375°F', '375°F (190°C)')],
     ['°C before °F', reword('375°F', '190 °C/375 °F')],
@@ -332,6 +368,14 @@ describe('which pairs are found', () => {
   test('as much in another kind of unit, or a range, is another try', () => {
     const waters = [{ unit: 'ml' }, { unit: 'g', quantityMax: 400 }].map(fields => setIngredient('water', fields))
     expect(pairsIn(bread(), ...waters).pairs).toEqual(['r1 r2', 'r1 r3', 'r2 r3'])
+  })
+
+  test('two sugars that swapped their amounts are another try', () => {
+    const sugars = recipe({ ingredients: [ingredient(50, 'g', 'sugar'), ingredient(100, 'g', 'sugar')] })
+    const swap = ({ ingredients }) => ({
+      ingredients: ingredients.map(row => ({ ...row, quantity: 150 - row.quantity })),
+    })
+    expect(tableOf(revise(sugars, swap)).columns.map(labelOf)).toEqual(['r1', 'r2'])
   })
 
   test('batches of any two sizes', () => {
@@ -383,6 +427,14 @@ describe('the CSV', () => {
     })
     const german = read(writeTriesCsv(twelveTries(), { decimalMark: ',', basis: 'percent' }), ';')
     expect(german.find(([name]) => name === 'salt, %').slice(1, 3)).toEqual(['1,8', '2,2'])
+  })
+
+  test('says when its amounts are for one', () => {
+    const document = revise(bread({ servings: 20, yieldUnit: 'rolls' }), setIngredient('salt', { quantity: 12 }))
+    expect(read(writeTriesCsv(document, { basis: 'serving' })).slice(2, 4)).toEqual([
+      ['Amounts', 'for one roll', 'for one roll'],
+      ['salt, g', '0.5', '0.6'],
+    ])
   })
 
   test.each(['1/2', '1 1/2', '3-4', '1:2', '1e5', '007'])('%j is not left to become a date or a number', text => {

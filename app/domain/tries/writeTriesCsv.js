@@ -1,5 +1,6 @@
 import Papa from 'papaparse'
 
+import { portionOf } from '../describe/index.js'
 import { revisionLabel } from '../history/index.js'
 import { inUnitOf } from '../measures/index.js'
 import { formatFactor } from '../quantity/index.js'
@@ -23,7 +24,7 @@ function figureOf({ amount, measure, low, high }, lead) {
     return { number: amount.quantity, unit: unit.filter(Boolean).join(' ') }
   }
   const { kind, unitId, forms } = lead.measure
-  const isPlain = measure.kind === kind && forms.length === 1 && measure.forms.length === 1
+  const isPlain = measure.kind === kind && forms.length === 1 && measure.forms.length === 1 && !measure.isGenerous
   return isPlain ? { number: inUnitOf(lead.measure, measure.value), unit: unitId } : null
 }
 
@@ -70,6 +71,7 @@ export function writeTriesCsv(document, options = {}) {
   const lines = [
     line('Try', title),
     line('Date', ({ date }) => dayOf(date)),
+    ...(options.basis === 'serving' ? [line('Amounts', ({ revision }) => `for one ${portionOf(revision)}`)] : []),
     ...rows.map(row => writeRow(row, columns, writeNumber, { decimalMark })),
     line('Score', ({ cooks }) => (cooks.average ? writeNumber(Number(cooks.average.toFixed(2))) : '')),
     line('Cooks', ({ cooks }) => cooks.sessions.length),
