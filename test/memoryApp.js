@@ -31,7 +31,8 @@ function memoryReminders(pending) {
 function recordingNavigator() {
   const moves = []
   const move = (name, params) => void moves.push(routeTo(name, params))
-  return { moves, navigate: move, popTo: move, leave: () => move('Library'), goBack() {} }
+  const isShowing = name => (moves.at(-1)?.name ?? 'Library') === name
+  return { moves, navigate: move, popTo: move, leave: () => move('Library'), isShowing, goBack() {} }
 }
 
 /**

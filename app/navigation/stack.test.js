@@ -95,3 +95,14 @@ test('a screen that is covered and uncovered is not drawn again', async () => {
   expect(drawn).toContain('observerRecipeLoader')
   expect(drawn.filter(name => /RecipeHeading|BatchRows|IngredientRow/.test(name))).toEqual([])
 })
+
+test('a card that is slow to read doesn’t open over what was tapped meanwhile', async () => {
+  const [first, second] = [bread(), bread()]
+  const root = await renderApp({ recipes: [first, second] })
+  await act(() => Promise.all([first, second].map(({ id }) => root.shelf.open({ recipeId: id }))))
+  expect(namesOf(root)).toEqual(['Library', 'Recipe'])
+
+  await press('Back')
+  await act(() => Promise.all([root.shelf.open({ recipeId: second.id }), root.navigator.navigate('Editor')]))
+  expect(namesOf(root)).toEqual(['Library', 'Editor'])
+})

@@ -58,6 +58,8 @@ export function createNavigator() {
           state.routes.findLast(route => holdsWork(route) && recipeOf(route) !== recipeId) ?? state.routes[0],
         ),
       ),
+    /** Ask before a move that follows slow work, since the cook may have gone elsewhere meanwhile. */
+    isShowing: (name, params) => !ref.isReady() || isSamePlace(ref.getRootState().routes.at(-1), routeTo(name, params)),
     goBack: () => send(() => CommonActions.goBack()),
   }
 }

@@ -105,10 +105,11 @@ export class CookStore {
     try {
       await this.documents.update(recipeId, start)
     } catch (error) {
-      this.navigator.popTo('Recipe', { recipeId, revisionId: linkedRevisionId(document, revisionId) })
+      if (this.navigator.isShowing('Cook', { recipeId }))
+        this.navigator.popTo('Recipe', { recipeId, revisionId: linkedRevisionId(document, revisionId) })
       throw error
     } finally {
-      runInAction(() => (this.opening = null))
+      if (this.opening?.id === sessionId) runInAction(() => (this.opening = null))
     }
     const earlier = openSessionOf(document)
     if (earlier) await Promise.all([this.ticks.clear(cookKey(earlier)), this.changes.forget(earlier)])

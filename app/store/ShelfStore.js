@@ -8,7 +8,8 @@ export class ShelfStore {
 
   /** Reads it first, so that the screen comes in whole and not as a spinner. */
   async open(params) {
-    if (await this.documents.openOrLeave(params.recipeId)) this.navigator.navigate('Recipe', params)
+    const document = await this.documents.openOrLeave(params.recipeId)
+    if (document && this.navigator.isShowing('Library')) this.navigator.navigate('Recipe', params)
   }
 
   addSample() {

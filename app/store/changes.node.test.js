@@ -124,6 +124,18 @@ describe('a cook that is still being written down', () => {
     expect(sessions).toMatchObject([{ state: 'awaiting_notes', checkedIngredientIds: [salt.id] }])
   })
 
+  test('fails without taking the cook from a screen that they have gone on to', async () => {
+    const root = await device.launch({ recipes: [recipe] })
+    const write = holdNextWrite(root)
+    const beginning = root.cooking.begin(recipe.id, r1.id)
+    await untilShown(root)
+    root.navigator.navigate('Editor', { recipeId: recipe.id })
+    write.release(new Error('The disk is full.'))
+    await beginning
+    expect(root.navigator.moves.map(({ name }) => name)).toEqual(['Cook', 'Editor'])
+    expect(root.ui.message.text).toMatch(/Cooking couldn’t be started/)
+  })
+
   test('is left if the write fails, and the cook that it was to replace is whole', async () => {
     const root = await improvise()
     const { cooking, navigator, ui } = root
