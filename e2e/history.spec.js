@@ -48,6 +48,13 @@ test('the timeline shows what each try changed, and searches and filters them', 
   await expect(revisionHeading(page, 5)).toBeVisible()
 })
 
+test('on a small phone the timeline’s filters wait in a sheet in ordinary text too', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await open(page, fiveTries(), '/timeline')
+  await expect(button(page, 'Timeline options')).toBeVisible()
+  expect((await page.getByText('Tick two revisions').boundingBox()).y).toBeLessThan(568 * 0.3)
+})
+
 test('in large text on a small phone the timeline has the room, and its filters a sheet', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 })
   await enlargeText(page, 2)

@@ -1,6 +1,7 @@
 import { bread, cooked, revise, setIngredient } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
 import { button, libraryCard, openApp, press } from './support/app.js'
+import { enlargeText } from './support/largeText.js'
 import { expect, test } from './support/test.js'
 
 const shelf = () => [
@@ -25,6 +26,13 @@ test('Acceptance check 1: a fresh install shows the empty Library', async ({ pag
   await expect(button(page, 'New Recipe')).toBeVisible()
   await expect(button(page, 'Import File')).toBeVisible()
   await expectAccessible(page)
+})
+
+test('in large text the sort order is one list to pick from', async ({ page }) => {
+  await enlargeText(page, 2)
+  await openApp(page, { recipes: shelf() })
+  await page.getByRole('combobox', { name: 'Sort by' }).selectOption('Title')
+  await expect.poll(async () => (await titles(page))[0]).toBe('Apple cake')
 })
 
 test('the Library sorts three ways and searches titles and tags', async ({ page }) => {

@@ -12,9 +12,9 @@ import { useLargeText } from './Text'
 const PAUSE_MS = 120
 
 /** Keeps the typed text itself and reports it after a pause, so `onSearch` must be a stable function. */
-export default function SearchBox({ label, initialText = '', onSearch, style }) {
+export default function SearchBox({ label, isNarrow, initialText = '', onSearch, style }) {
   const [text, setText] = useState(initialText)
-  const placeholder = useLargeText() ? 'Search' : label
+  const placeholder = useLargeText() || isNarrow ? 'Search' : label
   const report = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch])
   useEffect(() => report.flush, [report])
 

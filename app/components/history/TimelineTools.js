@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { cooksOf, currentRevision, lineName, linesOf, revisionLabel } from '../../domain/history'
@@ -14,9 +14,11 @@ import Sheet from '../core/Sheet'
 import { useLargeText } from '../core/Text'
 import LineChips from '../lines/LineChips'
 
+const NARROW = 360
+
 const optionOf = line => ({ value: line.id, label: lineName(line) + (line.isPutAway ? ' (put away)' : '') })
 
-/** `line` is the one that the timeline keeps to, if any. In large text the filters wait in a sheet, to leave it room. */
+/** `line` is the one that the timeline keeps to, if any. Where they would crowd it, the filters wait in a sheet. */
 export default function TimelineTools({
   document,
   best,
@@ -29,7 +31,8 @@ export default function TimelineTools({
   onSearch,
 }) {
   const { history, tries } = useStore()
-  const isLarge = useLargeText()
+  const { width } = useWindowDimensions()
+  const isCramped = useLargeText() || width < NARROW
   const [isOpen, setOpen] = useState(false)
   const close = () => setOpen(false)
   const current = line?.current ?? currentRevision(document)
@@ -81,8 +84,8 @@ export default function TimelineTools({
   return (
     <View style={styles.tools}>
       <View style={layout.row}>
-        <SearchBox label='Search changes and notes' onSearch={onSearch} style={layout.fill} />
-        {isLarge && (
+        <SearchBox label='Search changes and notes' isNarrow={isCramped} onSearch={onSearch} style={layout.fill} />
+        {isCramped && (
           <IconButton
             icon='tune'
             label={inUse ? `Timeline options, ${countOf(inUse, 'filter')} on` : 'Timeline options'}
@@ -92,7 +95,7 @@ export default function TimelineTools({
           />
         )}
       </View>
-      {isLarge ? (
+      {isCramped ? (
         <Sheet visible={isOpen} title='Timeline options' onClose={close}>
           {filters}
           <Button title='Done' variant='primary' onPress={close} />

@@ -8,6 +8,8 @@ import EmptyState from '../core/EmptyState'
 import RecycledList from '../core/RecycledList'
 import SearchBox from '../core/SearchBox'
 import Segmented from '../core/Segmented'
+import Select from '../core/Select'
+import { useLargeText } from '../core/Text'
 import LibraryNotices from './LibraryNotices'
 import RecipeCard from './RecipeCard'
 
@@ -58,6 +60,7 @@ const DeferredCards = observer(function DeferredCards() {
 /** The search box, the sort order and the cards. */
 export default observer(function RecipeShelf() {
   const { library } = useStore()
+  const Choice = useLargeText() ? Select : Segmented
   return (
     <>
       <View style={styles.controls}>
@@ -67,7 +70,7 @@ export default observer(function RecipeShelf() {
           initialText={library.query}
           onSearch={library.search}
         />
-        <Segmented label='Sort by' options={ORDERS} value={library.order} onChange={library.sortBy} />
+        <Choice label='Sort by' options={ORDERS} value={library.order} onChange={library.sortBy} />
       </View>
       <DeferredCards />
     </>
