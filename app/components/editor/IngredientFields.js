@@ -42,6 +42,7 @@ export default observer(function IngredientFields({ row, style }) {
 
 const styles = StyleSheet.create({
   input: { paddingHorizontal: space.sm },
-  below: { width: '100%' },
+  // In a row that wraps, Yoga ignores a top margin unless the child stretches.
+  below: { width: '100%', alignSelf: 'stretch' },
   resting: { marginTop: -space.xs, borderColor: 'transparent', backgroundColor: 'transparent', color: colors.muted },
 })
