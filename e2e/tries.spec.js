@@ -1,4 +1,4 @@
-import { bread, revise, setIngredient } from '../test/builders/index.js'
+import { bread, cooked, revise, setIngredient } from '../test/builders/index.js'
 import { cookEveryRevision, twelveTries } from '../test/builders/twelveTries.js'
 import { generateRecipe } from '../test/builders/generate.js'
 import { button, choose, openRecipe, press } from './support/app.js'
@@ -37,6 +37,13 @@ test('a row is as tall before its tallest cell comes as after, and only as tall 
   expect(await heightOf()).toBe(atFirst)
   await page.setViewportSize({ width: 390, height: 568 })
   await expect.poll(heightOf).toBeLessThan(atFirst)
+})
+
+test('cooks that were only rated leave no empty row of notes', async ({ page }) => {
+  const salted = revise(cooked(bread(), { rating: 3 }), setIngredient('salt', { quantity: 12 }))
+  await openRecipe(page, cooked(salted, { rating: 4 }), '/tries')
+  await expect(page.getByText('Score', { exact: true })).toBeVisible()
+  await expect(page.getByText('Notes', { exact: true })).toBeHidden()
 })
 
 test('three ticks open the table on those tries, and two columns lead to Compare', async ({ page }) => {

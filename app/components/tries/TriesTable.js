@@ -139,13 +139,17 @@ const Row = memo(function Row({ row, isOnTop, frame, reference, display, onStory
   )
 })
 
-const RESULTS = { Score: { Cell: ScoreCell }, Notes: { Cell: NotesCell, lettersIn: lettersInNotes } }
+const RESULTS = {
+  Score: { isIn: ({ cooks }) => cooks.sessions.length, Cell: ScoreCell },
+  Notes: { isIn: lettersInNotes, Cell: NotesCell, lettersIn: lettersInNotes },
+}
 
 const Result = memo(function Result({ name, ...props }) {
+  const { Cell, lettersIn } = RESULTS[name]
   return (
     <View style={styles.row}>
       <RowName name={name} view={props.frame.view} />
-      <Cells id={name} {...RESULTS[name]} {...props} />
+      <Cells id={name} Cell={Cell} lettersIn={lettersIn} {...props} />
     </View>
   )
 })
@@ -189,7 +193,7 @@ export default function TriesTable({ columns, rows, reference, display, caption,
     </View>
   )
   const screenful = (frame.height - ABOVE_ROWS) / LEAST_ROW
-  const isCooked = columns.some(({ cooks }) => cooks.sessions.length)
+  const results = useMemo(() => Object.keys(RESULTS).filter(name => columns.some(RESULTS[name].isIn)), [columns])
   return (
     <PinnedGrid width={frame.whole} top={top} head={head} onScroll={onScroll}>
       <SightContext value={sight}>
@@ -198,10 +202,9 @@ export default function TriesTable({ columns, rows, reference, display, caption,
           {rows.map((row, at) => (
             <Row key={row.id} isOnTop={at < screenful} {...{ row, frame, reference, display, onStory, onHeight }} />
           ))}
-          {isCooked &&
-            Object.keys(RESULTS).map(name => (
-              <Result key={name} name={name} isOnTop={rows.length < screenful} frame={frame} />
-            ))}
+          {results.map(name => (
+            <Result key={name} name={name} isOnTop={rows.length < screenful} frame={frame} />
+          ))}
         </View>
       </SightContext>
       <PinnedLeft style={[styles.end, { width: view }]}>

@@ -72,11 +72,11 @@ function amountValue(variable, amount, isShare, region) {
   return { ...sized(axis, sizes, isShare), amount: isRounded ? matchShares(null, amount, region)[1] : amount }
 }
 
-/** Its key tells apart what its value can't: a heaped spoon, or "375°F (180°C)" made from "350°F (180°C)". */
+/** Heaped spoons have an axis of their own. The key also tells "375°F (180°C)" from the "350°F (180°C)" it was. */
 function measureValue(measure) {
-  const value = sized(measure.kind, [measure.value, measure.valueMax])
+  const value = sized(measure.kind + (measure.isGenerous ? ' or more' : ''), [measure.value, measure.valueMax])
   const sizes = sizesOf(measure)
-  return sizes.length > 1 || measure.isGenerous ? { ...value, key: `${sizes} ${measure.kind}` } : value
+  return sizes.length > 1 ? { ...value, key: `${sizes} ${measure.kind}` } : value
 }
 
 /** A weight or volume in a step, as if it were an ingredient: it too follows the batch. A heaped spoon has no size. */

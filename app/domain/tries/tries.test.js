@@ -238,6 +238,11 @@ describe('what counts as a change', () => {
     expect(phrases(document)).toHaveLength(1 - remarks.length)
   })
 
+  test('a heaped spoon is neither more nor less than some level ones', () => {
+    const [{ cells }] = tableOf(withSteps('Add 1 heaped tsp salt.', 'Add 1½ tsp salt.', 'Add 2 heaped tsp salt.')).rows
+    expect(cells.map(cell => markCell(cell, cells[0]))).toEqual(['same', 'changed', 'more'])
+  })
+
   test('cooks that were tallied apart count together once a revision says that their numbers are one', () => {
     const apart = cookEveryRevision(withSteps('Bake at 375°F.', 'Bake at 190°C.'))
     const counts = document => tableOf(document).columns.map(({ cooks }) => cooks.sessions.length)
