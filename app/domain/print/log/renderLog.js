@@ -21,6 +21,7 @@ export const LOG_PARTS = { hasNotes: true, hasWords: true, hasTable: true, hasKe
 
 const TABLE = 'Table of tries'
 const MOST_LEFT_EMPTY = 0.45
+const LEAST_CARRIED_OVER = 0.2
 const SIGN_WORDS = { more: 'more', less: 'less', changed: 'different', added: 'added', removed: 'left out' }
 // The log has told all this already.
 const NOT_IN_THE_KEEPER = { changes: false, cookNotes: false, revisionLabel: true }
@@ -41,7 +42,7 @@ function pourTable(flow, log, options) {
     proseBlock('caption', caption, style, { size: style.smallSize, gap: 0 }),
   ]
 
-  tableParts(table, style).forEach(({ columnHeads, rows }, at) => {
+  tableParts(table, style).forEach(({ columnHeads, rows }, at, parts) => {
     const blocks = [...rows, ...(at ? [] : key.filter(({ lines }) => lines.length))].map(one => ({
       ...one,
       group: TABLE,
@@ -49,7 +50,11 @@ function pourTable(flow, log, options) {
     // A table is read down its columns, so one that isn't long is worth a new page to keep whole.
     const height = style.headingSize * 2 + spanOf([columnHeads, ...blocks])
     const rest = sheets.bottom - flow.end.y - style.sectionSpace
-    if (height > rest && height < sheets.emptyHeight && rest < sheets.emptyHeight * MOST_LEFT_EMPTY) flow.turnPage()
+    const page = sheets.emptyHeight
+    // Nothing follows the last part on its page, so a short tail would stand there alone.
+    const hasLoneTail = at === parts.length - 1 && height - rest < page * LEAST_CARRIED_OVER
+    const isBadBreak = hasLoneTail || rest < page * MOST_LEFT_EMPTY
+    if (height > rest && height < page && isBadBreak) flow.turnPage()
     flow.pour({ ...sectionOf(blocks, at ? `${TABLE}, continued` : TABLE), columnHeads })
   })
 }

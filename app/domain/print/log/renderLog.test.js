@@ -2,7 +2,7 @@ import fc from 'fast-check'
 
 import { generateRecipe } from '../../../../test/builders/generate.js'
 import { salt } from '../../../../test/builders/histories.js'
-import { bread, cooked, revise } from '../../../../test/builders/index.js'
+import { bread, cooked, revise, setIngredient } from '../../../../test/builders/index.js'
 import { cookEveryRevision, twelveTries } from '../../../../test/builders/twelveTries.js'
 import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
 import {
@@ -138,4 +138,16 @@ test('a long series says which of its pairs are left out', () => {
   const series = cookEveryRevision(amounts.reduce((document, grams) => revise(document, salt(grams)), bread()))
   expect(textsOf(logOf(series), 'caption').join(' ')).toContain('paired only with the next')
   expect(textsOf(logOf(loaf), 'caption').join(' ')).not.toContain('paired only')
+})
+
+test('keeps a table whole that would run over by only a few rows', () => {
+  let salted = bread()
+  for (let grams = 11; grams < 27; grams++) {
+    salted = cooked(revise(salted, setIngredient('salt', { quantity: grams })), { rating: 1 + (grams % 5) })
+    for (const marginMm of [12, 18, 24]) {
+      const { pages } = logOf(salted, {}, { marginMm })
+      const rowCounts = pages.map(page => page.filter(({ role }) => role === 'tableRow').length).filter(Boolean)
+      expect(rowCounts.slice(1).filter(count => count < 5)).toEqual([])
+    }
+  }
 })
