@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { startTransition, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -14,14 +14,16 @@ export function useFrame(columns) {
   const { width: windowWidth, height, fontScale } = useWindowDimensions()
   const { left, right } = useSafeAreaInsets()
   const view = windowWidth - left - right
+  // The spare columns follow the first frame. Few columns come all at once, since any of them may set a row's height.
+  const spare = useDeferredValue(SPARE, columns.length > FEW ? 0 : SPARE)
   return useMemo(() => {
     const narrowest = NARROWEST * Math.min(Math.max(fontScale, 1), 1.46)
     const shared = (view - 2 * MARGIN) / columns.length
     const peeking = (view - MARGIN) / (Math.max(Math.floor((view - MARGIN) / narrowest - 0.3), 2) + 0.3)
     const width = Math.floor(shared >= narrowest ? Math.min(shared, WIDEST * fontScale) : peeking)
-    const count = columns.length > FEW ? Math.ceil(view / width) + 2 * SPARE : FEW
+    const count = columns.length > FEW ? Math.ceil(view / width) + 2 * spare : FEW
     return { columns, count, view, height, width, whole: Math.max(view, columns.length * width + 2 * MARGIN) }
-  }, [columns, fontScale, height, view])
+  }, [columns, fontScale, height, spare, view])
 }
 
 /** The columns to draw from about `first` on. The table may have lost columns since that was chosen. */

@@ -12,6 +12,7 @@ export {
   perServing,
   shareLeeway,
   sharePer,
+  sharesOfBase,
   totalWeight,
 } from './proportions.js'
 export { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'

@@ -25,14 +25,18 @@ function withWeighed(share, { quantity, unit }) {
   return info?.system === 'metric' ? { ...share, weighed: quantity * info.size } : share
 }
 
-const mapAmounts = (content, change) => ({
-  ...content,
-  ingredients: content.ingredients.map(row => (row.quantity == null ? row : withWeighed(change(row), row))),
-})
+const sharing = change => row => (row.quantity == null ? row : withWeighed(change(row), row))
+
+const mapAmounts = (content, shareOf) => ({ ...content, ingredients: content.ingredients.map(shareOf) })
 
 /** The content with its amounts for one serving, or null if it has no servings. */
 export const perServing = content =>
-  content.servings ? mapAmounts(content, row => divide(row, content.servings)) : null
+  content.servings
+    ? mapAmounts(
+        content,
+        sharing(row => divide(row, content.servings)),
+      )
+    : null
 
 const PER_METRIC = { g: 'kg', ml: 'litre' }
 const PER_US = { g: 'lb', ml: 'cup' }
@@ -46,10 +50,11 @@ export function sharePer(share, per) {
 }
 
 /**
- * The content with its amounts as percentages of its `base`, or null if it has no such base. What doesn't convert (eggs
- * against grams of flour) is given `per` kg, litre, cup or unit of the base instead, so that it still follows the batch.
+ * The content's `base`, and `shareOf(row)`, which gives an amount as a percentage of it; null if it has no such base.
+ * What doesn't convert (eggs against grams of flour) is given `per` kg, litre, cup or unit of the base instead, so that it
+ * still follows the batch.
  */
-export function againstBase(content, baseIds, region) {
+export function sharesOfBase(content, baseIds, region) {
   const base = baseTotal(content, baseIds, region)
   if (!base) return null
   const lead = content.ingredients.find(row => row.quantity && baseIds.includes(row.id))
@@ -60,7 +65,13 @@ export function againstBase(content, baseIds, region) {
     if (!percent) return { ...divide(row, count), per }
     return { ...percent, isBase: baseIds.includes(row.id), isByVolume: base.isByVolume }
   }
-  return { ...mapAmounts(content, shareOf), base }
+  return { base, shareOf: sharing(shareOf) }
+}
+
+/** The content with its amounts as `sharesOfBase` gives them, and its `base`; null if it has none. */
+export function againstBase(content, baseIds, region) {
+  const shares = sharesOfBase(content, baseIds, region)
+  return shares && { ...mapAmounts(content, shares.shareOf), base: shares.base }
 }
 
 /** Whether two measured contents can be set side by side: 70% by weight is not 70% by volume. */

@@ -3,7 +3,6 @@ import { cached } from '../content/index.js'
 import { amountText } from '../describe/index.js'
 import { amountOf, sizesOf } from '../measures/index.js'
 import {
-  againstBase,
   convertQuantity,
   endsOf,
   isFlour,
@@ -14,6 +13,7 @@ import {
   REFERENCE_UNITS,
   shareLeeway,
   sharePer,
+  sharesOfBase,
   showAmount,
   showShare,
 } from '../quantity/index.js'
@@ -33,15 +33,26 @@ const basesOf = cached(document => {
 /** The rows of a revision that its percentages start from. One base serves the whole history. */
 export const baseRowsIn = (document, revision) => basesOf(document)(revision)
 
+const sharesByRegion = cached(() => new Map())
+
+function sharesIn(ingredients, region) {
+  const known = sharesByRegion(ingredients)
+  if (!known.has(region))
+    known.set(
+      region,
+      sharesOfBase(
+        { ingredients },
+        ingredients.map(({ id }) => id),
+        region,
+      ),
+    )
+  return known.get(region)
+}
+
 // Each gives a row's amount on that basis, or nothing where the revision has no servings, or no base that adds up.
 const SHARES = {
   serving: (row, { servings }) => perServing({ servings, ingredients: [row] })?.ingredients[0],
-  percent(row, revision, document, region) {
-    const base = baseRowsIn(document, revision)
-    const ingredients = [...base.filter(other => other !== row), row]
-    const baseIds = base.map(({ id }) => id)
-    return againstBase({ ingredients }, baseIds, region)?.ingredients.at(-1)
-  },
+  percent: (row, revision, document, region) => sharesIn(baseRowsIn(document, revision), region)?.shareOf(row),
 }
 
 const unitsMet = new WeakMap()
