@@ -13,7 +13,7 @@ export default observer(function CookProgress({ revision, session }) {
   const done = checkedIngredientIds.length + checkedStepIds.length
   const total = cooked.ingredients.length + cooked.steps.length
   const words = `${done} of ${total} done`
-  return <ProgressBar label='Progress' done={done} total={total} words={words} style={styles.progress} />
+  return <ProgressBar glides label='Progress' done={done} total={total} words={words} style={styles.progress} />
 })
 
 const styles = StyleSheet.create({

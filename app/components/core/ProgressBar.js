@@ -6,8 +6,11 @@ import { colors } from '../../style/tokens'
 import { useReducedMotion } from './motion'
 import Text from './Text'
 
-/** A bar for `done` of `total`, with the `words` that say so beside it. */
-export default function ProgressBar({ label, done, total, words, style }) {
+/**
+ * A bar for `done` of `total`, with the `words` that say so beside it. One that follows long work never `glides`: in a
+ * browser that would take a third of the work's time.
+ */
+export default function ProgressBar({ label, done, total, words, glides = false, style }) {
   return (
     <View
       accessible
@@ -21,9 +24,8 @@ export default function ProgressBar({ label, done, total, words, style }) {
     >
       <Bar
         progress={total && done / total}
-        // A browser would animate it in JavaScript, which takes a third of a long import's time.
-        animated={!useReducedMotion() && Platform.OS !== 'web'}
-        useNativeDriver
+        animated={!useReducedMotion() && glides}
+        useNativeDriver={Platform.OS !== 'web'}
         width={null}
         height={8}
         borderWidth={0}
