@@ -43,11 +43,12 @@ const Slots = memo(function Slots({ frame, first, lettersIn, ...props }) {
   const { start, drawn } = drawnFrom(frame, first)
   // The column that comes takes over the views of the one that goes, which mostly say the same.
   const places = drawn.map((_, at) => start + at).sort((a, b) => (a % count) - (b % count))
+  const isWindowed = columns.length > count
   // So that the table doesn't jump as columns come and go, a row holds its wordiest cell from the start, off to the
   // left. Should another prove taller, it keeps that height.
   const wordiest = useMemo(
-    () => lettersIn && columns.length > count && wordiestOf(columns, column => lettersIn(column, { row, reference })),
-    [columns, count, lettersIn, reference, row],
+    () => lettersIn && isWindowed && wordiestOf(columns, column => lettersIn(column, { row, reference })),
+    [columns, isWindowed, lettersIn, reference, row],
   )
   const [minHeight, setMinHeight] = useState(0)
   return (

@@ -1,5 +1,5 @@
 import { cached, EXTRAS, headingOf, ROW_NAMES } from '../content/index.js'
-import { measureChange, measuresIn, pairMeasures } from '../measures/index.js'
+import { measureChange, measuresIn, pairMeasures, textsAround } from '../measures/index.js'
 import { formatFactor, scaleAmount } from '../quantity/index.js'
 import { kinshipOf } from '../recognise/index.js'
 import { countOf, fromTo, groupBy, isolate } from '../text/index.js'
@@ -95,8 +95,7 @@ function quotedEdit(row) {
   return isQuotable ? fromTo(from, to) : null
 }
 
-const wordingOf = (text, measures) =>
-  [...measures, { start: text.length }].map(({ start }, at) => text.slice(measures[at - 1]?.end, start)).join('#')
+const wordingOf = (text, measures) => textsAround(text, measures).join('#')
 
 const isScaledMeasure = (batch, { left, right }) =>
   batch &&

@@ -161,17 +161,16 @@ export function sameMeasure(left, right) {
   return inOneUnit.length ? inOneUnit.every(pair => isEqual(...pair)) : pairs.some(pair => isEqual(...pair))
 }
 
+/** The text before, between and after its `measures`, which must be in order. */
+export const textsAround = (text, measures) =>
+  [...measures, { start: text.length }].map(({ start }, at) => text.slice(measures[at - 1]?.end, start))
+
 // The full stop of "10 Min. anbraten" and the spaces of "炖 40 分钟" belong to how the number is written.
 const EDGES = /^(?:\.(?= \p{Ll}))? | $/gu
 
-/** The words before, between and after a text's `measures`, which must be in order. */
+/** `textsAround`, blind to how the numbers are written. */
 export const wordsAround = (text, measures) =>
-  [...measures, { start: text.length }].map(({ start }, at) =>
-    text
-      .slice(measures[at - 1]?.end, start)
-      .replace(EDGES, '')
-      .normalize(),
-  )
+  textsAround(text, measures).map(part => part.replace(EDGES, '').normalize())
 
 /** Whether two steps have numbers, and differ at most in how those are written. `read` gives a step's measures. */
 export function isRestated(left, right, read = ({ text }) => findMeasures(text)) {

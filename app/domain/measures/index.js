@@ -7,6 +7,7 @@ export {
   mayRestate,
   sameMeasure,
   sizesOf,
+  textsAround,
   wordsAround,
 } from './findMeasures.js'
 export { measuresIn } from './nameMeasures.js'

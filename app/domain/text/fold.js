@@ -22,3 +22,9 @@ export function groupBy(items, keyOf) {
   }
   return groups
 }
+
+/** What a map holds under `key`, which `make` gives the first time. */
+export function remember(cache, key, make) {
+  if (!cache.has(key)) cache.set(key, make())
+  return cache.get(key)
+}

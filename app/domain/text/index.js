@@ -1,3 +1,3 @@
 export { dayOf, formatDate, formatDateTime } from './dates.js'
-export { ascending, fold, groupBy } from './fold.js'
+export { ascending, fold, groupBy, remember } from './fold.js'
 export { copyName, countOf, fromTo, isolate, isRightToLeft } from './wording.js'

@@ -17,6 +17,7 @@ import {
   showAmount,
   showShare,
 } from '../quantity/index.js'
+import { remember } from '../text/index.js'
 import { findIn, fullestFormOf } from './variables.js'
 
 const basesOf = cached(document => {
@@ -36,17 +37,10 @@ export const baseRowsIn = (document, revision) => basesOf(document)(revision)
 const sharesByRegion = cached(() => new Map())
 
 function sharesIn(ingredients, region) {
-  const known = sharesByRegion(ingredients)
-  if (!known.has(region))
-    known.set(
-      region,
-      sharesOfBase(
-        { ingredients },
-        ingredients.map(({ id }) => id),
-        region,
-      ),
-    )
-  return known.get(region)
+  return remember(sharesByRegion(ingredients), region, () => {
+    const ids = ingredients.map(({ id }) => id)
+    return sharesOfBase({ ingredients }, ids, region)
+  })
 }
 
 // Each gives a row's amount on that basis, or nothing where the revision has no servings, or no base that adds up.

@@ -2,7 +2,7 @@ import { LISTS } from '../content/index.js'
 import { parentIdsOf } from '../history/index.js'
 import { measuresIn, pairMeasures, sameMeasure } from '../measures/index.js'
 import { kinshipOf, recogniseRows } from '../recognise/index.js'
-import { fold } from '../text/index.js'
+import { fold, remember } from '../text/index.js'
 
 // A variable is one thing followed through a whole history, on every branch: an ingredient, a step, or a number in a
 // step. It is `{ id, kind, list, latest }`, where `latest` is the newest revision that has it. A number has its `step`.
@@ -12,11 +12,6 @@ const KINDS = { ingredients: 'ingredient', steps: 'step' }
 const RECENT = 20
 
 const keyOf = (list, row) => fold(list === 'steps' ? row.text : row.name)
-
-function remember(cache, key, make) {
-  if (!cache.has(key)) cache.set(key, make())
-  return cache.get(key)
-}
 
 // A step is itself however it is rewritten, but sugar that is overwritten with honey has gone.
 const carriesOn = (list, old, row) => list === 'steps' || old.name === row.name || kinshipOf(list, old, row) !== 'other'

@@ -1,4 +1,4 @@
-import { fold } from '../../text/index.js'
+import { fold, groupBy, remember } from '../../text/index.js'
 
 const REST = 'More recipes'
 
@@ -46,14 +46,10 @@ export function byLetter(items, locale) {
     const [plain] = fold(initial)
     return (compare(initial + 'a', plain + 'zzz') < 0 ? plain : initial).toUpperCase()
   }
-  const groups = new Map()
   const keyed = items.map(item => ({ item, key: item.name.normalize().replace(LEADING_SIGNS, '') }))
-  for (const { item, key } of keyed.sort((a, b) => compare(a.key, b.key))) {
-    const [initial = ''] = key
-    if (!letters.has(initial)) letters.set(initial, letterFor(initial))
-    const letter = letters.get(initial)
-    if (!groups.has(letter)) groups.set(letter, { letter, items: [] })
-    groups.get(letter).items.push(item)
-  }
-  return [...groups.values()].sort((a, b) => (a.letter === OTHER) - (b.letter === OTHER))
+  const letterOf = ({ key: [initial = ''] }) => remember(letters, initial, () => letterFor(initial))
+  keyed.sort((a, b) => compare(a.key, b.key))
+  return [...groupBy(keyed, letterOf)]
+    .map(([letter, group]) => ({ letter, items: group.map(({ item }) => item) }))
+    .sort((a, b) => (a.letter === OTHER) - (b.letter === OTHER))
 }
