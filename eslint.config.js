@@ -9,20 +9,20 @@ const backwardImports = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1).map(above => `./app/${above}`),
 }))
 
-// Each folder of the domain may import only from those before it.
-const DOMAIN_FOLDERS = `text words quantity measures content recognise marks history document compare describe combine
-  merge cooking draft timeline tries library reading share collection print sample`.split(/\s+/)
+// Each room of the domain may import only from those before it.
+const ROOMS = `languages words amounts recipe history compare combine files editing cooking tries library importing
+  print`.split(/\s+/)
 const domainFolder = name => `./app/domain/${name}`
-const outOfOrder = DOMAIN_FOLDERS.slice(0, -1).map((name, index) => ({
+const outOfOrder = ROOMS.slice(0, -1).map((name, index) => ({
   target: domainFolder(name),
-  from: DOMAIN_FOLDERS.slice(index + 1).map(domainFolder),
-  message: 'That folder comes later in DOMAIN_FOLDERS.',
+  from: ROOMS.slice(index + 1).map(domainFolder),
+  message: 'That room comes later in ROOMS.',
 }))
 const pastTheFolders = {
   target: LAYERS.slice(0, -1).map(layer => `./app/${layer}`),
   from: './app/domain',
-  except: DOMAIN_FOLDERS.map(name => `./${name}/index.js`),
-  message: 'Import a part of the domain by its folder.',
+  except: ['./helpers.js', ...ROOMS.map(name => `./${name}/index.js`)],
+  message: 'Import a part of the domain by its room.',
 }
 
 // Node has these, so no test would notice that a phone doesn't.

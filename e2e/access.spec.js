@@ -1,4 +1,4 @@
-import { createSample } from '../app/domain/sample/index.js'
+import { createSample } from '../app/domain/library/index.js'
 import { size } from '../app/style/tokens.js'
 import { inAwkwardWords } from '../test/builders/awkward.js'
 import { stamp } from '../test/builders/index.js'

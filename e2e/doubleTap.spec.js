@@ -1,4 +1,4 @@
-import { createSample } from '../app/domain/sample/index.js'
+import { createSample } from '../app/domain/library/index.js'
 import { bread, stamp } from '../test/builders/index.js'
 import { button, choose, openApp, openRecipe, press } from './support/app.js'
 import { doubleEveryTap } from './support/doubleTaps.js'

@@ -1,6 +1,6 @@
-import { contentOf } from '../app/domain/content/index.js'
-import { readDocument, writeDocument } from '../app/domain/document/index.js'
-import { currentRevision, headsOf } from '../app/domain/history/index.js'
+import { readDocument, writeDocument } from '../app/domain/files/index.js'
+import { currentRevision, findHeads } from '../app/domain/history/index.js'
+import { revisionContent } from '../app/domain/recipe/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, cooked, revise } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
@@ -113,8 +113,8 @@ test('two cooks share, both edit, swap, combine and swap again', async ({ page: 
     await expect(revisionHeading(page, 4)).toBeVisible()
     await expect(page.getByText('This recipe has 2 branches')).toBeHidden()
     const end = readDocument((await shareFile(page)).text)
-    expect(headsOf(end.revisions)).toEqual([currentRevision(end)])
-    ends.push({ id: end.currentRevisionId, ...contentOf(currentRevision(end)) })
+    expect(findHeads(end.revisions)).toEqual([currentRevision(end)])
+    ends.push({ id: end.currentRevisionId, ...revisionContent(currentRevision(end)) })
   }
   expect(ends[1]).toEqual(ends[0])
   expect(ends[0].ingredients.map(({ quantity }) => quantity)).toEqual([520, 375, 8])

@@ -1,6 +1,6 @@
 import { startCook } from '../app/domain/cooking/index.js'
-import { readDocument } from '../app/domain/document/index.js'
-import { linesOf, pinKeeper, revisionName, startVariant, summaryOf } from '../app/domain/history/index.js'
+import { readDocument } from '../app/domain/files/index.js'
+import { listLines, pinKeeper, revisionName, revisionSummary, startVariant } from '../app/domain/history/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, revise, stamp } from '../test/builders/index.js'
 import { button, choose, importFile, libraryCard, openApp, openRecipe, press, shareFile } from './support/app.js'
@@ -29,8 +29,8 @@ async function swap(pages) {
 
 async function linesIn(page) {
   const document = readDocument((await shareFile(page)).text)
-  const labelOf = revision => revisionName(document, revision) || summaryOf(document, revision)
-  return linesOf(document).map(({ name, current, keepers }) => ({
+  const labelOf = revision => revisionName(document, revision) || revisionSummary(document, revision)
+  return listLines(document).map(({ name, current, keepers }) => ({
     name,
     amounts: current.ingredients.map(({ quantity }) => quantity),
     keepers: keepers.map(labelOf),

@@ -1,4 +1,4 @@
-import { writeDocument } from '../app/domain/document/index.js'
+import { writeDocument } from '../app/domain/files/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, cooked, revise } from '../test/builders/index.js'
 import {

@@ -1,6 +1,6 @@
-import { readDocument, writeDocument } from '../app/domain/document/index.js'
+import { readDocument, writeDocument } from '../app/domain/files/index.js'
 import { currentRevision } from '../app/domain/history/index.js'
-import { createSample } from '../app/domain/sample/index.js'
+import { createSample } from '../app/domain/library/index.js'
 import { stamp } from '../test/builders/index.js'
 import { recipeFolder } from '../test/builders/recipeFolder.js'
 import { squeezed } from '../test/print/rowTexts.js'

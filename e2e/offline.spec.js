@@ -1,4 +1,4 @@
-import { readDocument, writeDocument } from '../app/domain/document/index.js'
+import { readDocument, writeDocument } from '../app/domain/files/index.js'
 import { salt } from '../test/builders/histories.js'
 import { revise } from '../test/builders/index.js'
 import { button, importFile, libraryCard, openApp, shareFile } from './support/app.js'

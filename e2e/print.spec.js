@@ -1,4 +1,4 @@
-import { readDocument } from '../app/domain/document/index.js'
+import { readDocument } from '../app/domain/files/index.js'
 import { recipeFolder } from '../test/builders/recipeFolder.js'
 import { hardRecipes, weeknightSoup } from '../test/print/samples.js'
 import { expectAccessible } from './support/accessibility.js'

@@ -1,4 +1,4 @@
-import { readDocument } from '../app/domain/document/index.js'
+import { readDocument } from '../app/domain/files/index.js'
 import { currentRevision } from '../app/domain/history/index.js'
 import { builtInPresets, renderBook } from '../app/domain/print/index.js'
 import { generateRecipe } from '../test/builders/generate.js'

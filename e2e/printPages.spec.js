@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { readDocument } from '../app/domain/document/index.js'
+import { readDocument } from '../app/domain/files/index.js'
 import { currentRevision } from '../app/domain/history/index.js'
 import { builtInPresets, renderPrint } from '../app/domain/print/index.js'
 import { FACES } from '../app/domain/print/type/faces.generated.js'

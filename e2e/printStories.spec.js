@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { readDocument } from '../app/domain/document/index.js'
+import { readDocument } from '../app/domain/files/index.js'
 import { builtInPresets, drawPrint, gatherLog, layOutComparison, layOutLog } from '../app/domain/print/index.js'
 import { recipeFolder } from '../test/builders/recipeFolder.js'
 import { twelveTries } from '../test/builders/twelveTries.js'

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto'
 
-import { LIMITS } from '../app/domain/content/index.js'
-import { writeDocument } from '../app/domain/document/index.js'
+import { writeDocument } from '../app/domain/files/index.js'
+import { LIMITS } from '../app/domain/recipe/index.js'
 import { bread, newId } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
 import { button, importFile, libraryCard, openApp, putFiles } from './support/app.js'

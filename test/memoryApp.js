@@ -46,9 +46,9 @@ export function memoryDevice() {
     const root = new RootStore({
       recipes: new RecipeStore(folder),
       keyValue: memoryKeyValue(keys),
-      reminders: memoryReminders(reminders),
+      notifications: memoryReminders(reminders),
       navigator: recordingNavigator(),
-      sharing: { clearTemporaryFiles() {} },
+      shareSheet: { clearTemporaryFiles() {} },
       haptics: { tick() {} },
       device: { locale: 'en-GB', region: 'GB', decimalMark: '.' },
       now: () => stamp().now,

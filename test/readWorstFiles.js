@@ -1,6 +1,6 @@
 // Reads the costliest files that fit the import limit and prints each outcome. A test runs it in a small heap.
-import { LIMITS } from '../app/domain/content/index.js'
-import { readDocument } from '../app/domain/document/index.js'
+import { readDocument } from '../app/domain/files/index.js'
+import { LIMITS } from '../app/domain/recipe/index.js'
 import { bread, newId } from './builders/index.js'
 
 const ROOM = LIMITS.importBytes - 2000

@@ -1,10 +1,8 @@
 // The calls for outside programs, in plain Node. The app itself imports each part by its folder.
-export { readRecipes } from './collection/index.js'
+export { defaultBaseIds, parseQuantity } from './amounts/index.js'
 export { combineRevisions } from './combine/index.js'
 export { compareRevisions } from './compare/index.js'
-export { readDocument, writeDocument } from './document/index.js'
-export { mergeDocuments } from './merge/index.js'
+export { mergeDocuments, readDocument, writeDocument } from './files/index.js'
+export { readIngredientLine, readRecipes, readRecipeText } from './importing/index.js'
 export { renderBook, renderLog, renderPrint } from './print/index.js'
-export { defaultBaseIds, parseQuantity } from './quantity/index.js'
-export { readIngredientLine, readRecipeText } from './reading/index.js'
 export { writeTriesCsv } from './tries/index.js'

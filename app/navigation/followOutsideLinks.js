@@ -14,7 +14,7 @@ export const linking = {
 /** Acts on tapped reminders and on files opened with the app, until the returned function is called. */
 export function followOutsideLinks({ services, navigator, importing }) {
   const stops = [
-    services.reminders.onTap(link => {
+    services.notifications.onTap(link => {
       // Going only to the link's last screen keeps those already open, such as an Editor with a draft.
       const { name, params } = getStateFromPath(link, linking.config).routes.at(-1)
       navigator.navigate(name, params)

@@ -7,7 +7,7 @@ import { notifications } from '../../test/native/notifications'
 import { renderApp } from '../../test/renderApp'
 import { press, type } from '../../test/steps/controls'
 import { finishCooking, startCooking } from '../../test/steps/cooking'
-import { writeDocument } from '../domain/document'
+import { writeDocument } from '../domain/files'
 
 function tapReminder() {
   const [id] = notifications.pending.keys()

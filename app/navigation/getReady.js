@@ -9,15 +9,15 @@ import SheetCard from '../components/core/SheetCard'
 import DraftEditor from '../components/editor/DraftEditor'
 import { AboveIngredients } from '../components/editor/ListParts'
 import RecipeView from '../components/recipe/RecipeView'
+import { showAmount } from '../domain/amounts'
 import { compareRevisions } from '../domain/compare'
-import { tryKey } from '../domain/content'
 import { startCook } from '../domain/cooking'
-import { readStoredDocument, writeStoredDocument } from '../domain/document'
-import { checkForm, formOf } from '../domain/draft'
+import { checkForm, makeForm } from '../domain/editing'
+import { readStoredDocument, writeStoredDocument } from '../domain/files'
 import { createDocument, currentRevision } from '../domain/history'
-import { showAmount } from '../domain/quantity'
-import { formatDateTime } from '../domain/text'
-import { DraftForm } from '../store/DraftForm'
+import { tryKey } from '../domain/recipe'
+import { formatDateTime } from '../domain/words'
+import { DraftForm } from '../store/editing/DraftForm'
 
 const PAUSE_MS = 16
 
@@ -39,7 +39,7 @@ function* rehearse({ device, now, newId }) {
   yield [GestureDetector, Gesture.Pan()]
   yield [ReorderableList, DraftEditor, AboveIngredients]
   yield SheetCard
-  yield checkForm(new DraftForm(formOf(revision, newId), { ...device, newId }).toPlain(), device.decimalMark)
+  yield checkForm(new DraftForm(makeForm(revision, newId), { ...device, newId }).toPlain(), device.decimalMark)
   yield compareRevisions(revision, longer)
   yield [CookView, ProgressBar, Svg, formatDateTime(now(), device.locale)]
   yield writeStoredDocument(startCook(document, revision.id, { now: now(), newId }))

@@ -7,7 +7,7 @@ import { linking } from '../../test/native/linking'
 import { renderApp } from '../../test/renderApp'
 import { press, type } from '../../test/steps/controls'
 import { changeQuantity, saveRevision, writeRecipe } from '../../test/steps/editor'
-import { writeDocument } from '../domain/document'
+import { writeDocument } from '../domain/files'
 
 const stackOf = root => root.navigator.ref.getRootState().routes
 const namesOf = root => stackOf(root).map(({ name }) => name)

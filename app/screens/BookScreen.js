@@ -15,7 +15,7 @@ import RecycledList from '../components/core/RecycledList'
 import Screen from '../components/core/Screen'
 import Text from '../components/core/Text'
 import { useStore } from '../context/StoreContext'
-import { countOf } from '../domain/text'
+import { sayCount } from '../domain/words'
 import { layout } from '../style/layout'
 import { space } from '../style/tokens'
 
@@ -51,7 +51,7 @@ const BookOrder = observer(function BookOrder({ book }) {
   return (
     <Screen
       title={book.title}
-      subtitle={countOf(count, 'recipe')}
+      subtitle={sayCount(count, 'recipe')}
       actions={<IconButton icon='pencil-outline' label='Edit the title page' onPress={() => setSheet('details')} />}
       footer={
         <>

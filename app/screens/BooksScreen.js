@@ -11,13 +11,13 @@ import Screen from '../components/core/Screen'
 import Text from '../components/core/Text'
 import Touchable from '../components/core/Touchable'
 import { useStore } from '../context/StoreContext'
-import { countOf } from '../domain/text'
+import { sayCount } from '../domain/words'
 import { layout } from '../style/layout'
 import { space } from '../style/tokens'
 
 const BookCard = observer(function BookCard({ book }) {
   const { books, navigator } = useStore()
-  const count = countOf(books.rowsOf(book).filter(row => !row.isGone).length, 'recipe')
+  const count = sayCount(books.rowsOf(book).filter(row => !row.isGone).length, 'recipe')
   const items = [{ label: 'Delete book', icon: 'trash-can-outline', danger: true, onPress: () => books.remove(book) }]
   return (
     <Card style={styles.card}>

@@ -9,11 +9,11 @@ import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Sheet from '../components/core/Sheet'
 import { useStore } from '../context/StoreContext'
-import { sessionOf } from '../domain/cooking'
-import { isYours } from '../domain/document'
-import { cookedAt, isFinished, revisionLabel, revisionOf, scaleOf } from '../domain/history'
-import { formatFactor } from '../domain/quantity'
-import { formatDate } from '../domain/text'
+import { formatFactor } from '../domain/amounts'
+import { findSession } from '../domain/cooking'
+import { isYours } from '../domain/files'
+import { cookedAt, cookedScale, findRevision, isFinished, revisionLabel } from '../domain/history'
+import { formatDate } from '../domain/words'
 import { layout } from '../style/layout'
 
 /** Says afterwards what was done differently in a finished cook. */
@@ -22,7 +22,7 @@ export default function ChangesScreen({ route }) {
   return (
     <RecipeLoader recipeId={recipeId}>
       {document => {
-        const session = sessionOf(document, sessionId)
+        const session = findSession(document, sessionId)
         if (session && isFinished(session) && isYours(document, sessionId)) {
           return <Changes document={document} session={session} />
         }
@@ -46,8 +46,8 @@ const Changes = observer(function Changes({ document, session }) {
   const [isSaving, setSaving] = useState(false)
   const [asCurrent, setAsCurrent] = useState(false)
   const plan = useChangePlan(document, session)
-  const revision = revisionOf(document, session.revisionId)
-  const scale = scaleOf(session)
+  const revision = findRevision(document, session.revisionId)
+  const scale = cookedScale(session)
   const cooked = `${revisionLabel(revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`
   const footer = (
     <Button

@@ -11,20 +11,20 @@ import Text from '../components/core/Text'
 import CollisionCard from '../components/history/CollisionCard'
 import CombineSides from '../components/history/CombineSides'
 import { useStore } from '../context/StoreContext'
-import { canCombine, choicesOf, combineRevisions } from '../domain/combine'
-import { revisionOf } from '../domain/history'
-import { countOf } from '../domain/text'
+import { canCombine, collisionChoices, combineRevisions } from '../domain/combine'
+import { findRevision } from '../domain/history'
+import { sayCount } from '../domain/words'
 import { space } from '../style/tokens'
 
 const Combine = observer(function Combine({ document, leftId, rightId }) {
   const { history } = useStore()
-  const sides = [leftId, rightId].map(id => revisionOf(document, id))
+  const sides = [leftId, rightId].map(id => findRevision(document, id))
   const choices = history.choicesFor(document, sides)
   const { ancestors, batch, collisions, content } = useMemo(
     () => combineRevisions(document, leftId, rightId, choices),
     [document, leftId, rightId, choices],
   )
-  const undecided = collisions.filter(collision => !choicesOf(collision).includes(choices[collision.key])).length
+  const undecided = collisions.filter(collision => !collisionChoices(collision).includes(choices[collision.key])).length
   return (
     <Screen
       title='Combine'
@@ -33,7 +33,7 @@ const Combine = observer(function Combine({ document, leftId, rightId }) {
         <>
           {!content && (
             <Text role='status' style={styles.status}>
-              {countOf(undecided, 'choice')} to make
+              {sayCount(undecided, 'choice')} to make
             </Text>
           )}
           <Button

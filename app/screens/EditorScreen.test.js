@@ -9,8 +9,8 @@ import { renderApp } from '../../test/renderApp'
 import { press, type } from '../../test/steps/controls'
 import { changeQuantity, saveRevision } from '../../test/steps/editor'
 import * as field from '../components/core/Field'
-import { contentOf } from '../domain/content'
-import { currentRevision, headsOf } from '../domain/history'
+import { currentRevision, findHeads } from '../domain/history'
+import { revisionContent } from '../domain/recipe'
 
 const PATIENT = { timeout: 10000 }
 
@@ -192,7 +192,7 @@ describe('saving', () => {
     await screen.findByText('Saved as r3.')
     const saved = await stored()
     expect(currentRevision(saved)).toMatchObject({ number: 3, parentRevisionId: document.currentRevisionId })
-    expect(headsOf(saved.revisions)).toHaveLength(2)
+    expect(findHeads(saved.revisions)).toHaveLength(2)
   })
 
   test('a combination survives a kill untouched, and saves with both parents', async () => {
@@ -200,7 +200,7 @@ describe('saving', () => {
     const from = first.currentRevisionId
     const branched = revise(revise(first, setIngredient('salt', { quantity: 8 })), () => ({ servings: 2 }), { from })
     const [, r2, r3] = branched.revisions
-    const content = { ...contentOf(r2), servings: 2 }
+    const content = { ...revisionContent(r2), servings: 2 }
     const origin = { parentRevisionId: r3.id, mergedRevisionId: r2.id, changeSummary: 'Both' }
     const { stored } = await edit(branched, { content, ...origin })
     await backedUp()

@@ -10,8 +10,8 @@ import NotesForm from '../components/notes/NotesForm'
 import SessionList from '../components/notes/SessionList'
 import TheirCook from '../components/notes/TheirCook'
 import { useStore } from '../context/StoreContext'
-import { sessionOf } from '../domain/cooking'
-import { isYours } from '../domain/document'
+import { findSession } from '../domain/cooking'
+import { isYours } from '../domain/files'
 import { isFinished } from '../domain/history'
 import { layout } from '../style/layout'
 
@@ -27,7 +27,7 @@ function Notes({ document, sessionId, shownId }) {
   const { notes } = useStore()
   const navigation = useNavigation()
   const [isLogging, setLogging] = useState(false)
-  const session = sessionOf(document, sessionId)
+  const session = findSession(document, sessionId)
   const found = Boolean(session) && isFinished(session)
   const isOwn = isYours(document, sessionId)
   const lost = useIsFocused() && Boolean(sessionId) && !found

@@ -8,7 +8,7 @@ import ScaleSettings from '../components/print/ScaleSettings'
 import ShowSettings, { hintsFor } from '../components/print/ShowSettings'
 import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
-import { currentRevision, revisionLabel, revisionOf, titleAt } from '../domain/history'
+import { currentRevision, findRevision, revisionLabel, titleAt } from '../domain/history'
 import { layOutPrint } from '../domain/print'
 
 export default function PrintScreen({ route }) {
@@ -16,7 +16,7 @@ export default function PrintScreen({ route }) {
   return (
     <RecipeLoader recipeId={recipeId}>
       {document => (
-        <RecipePrint document={document} revision={revisionOf(document, revisionId) ?? currentRevision(document)} />
+        <RecipePrint document={document} revision={findRevision(document, revisionId) ?? currentRevision(document)} />
       )}
     </RecipeLoader>
   )

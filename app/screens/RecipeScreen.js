@@ -1,6 +1,6 @@
 import RecipeLoader from '../components/core/RecipeLoader'
 import RecipeView from '../components/recipe/RecipeView'
-import { currentRevision, linkedRevisionId, revisionOf } from '../domain/history'
+import { currentRevision, findRevision, linkedRevisionId } from '../domain/history'
 
 export default function RecipeScreen({ route, navigation }) {
   const { recipeId, revisionId } = route.params
@@ -9,7 +9,7 @@ export default function RecipeScreen({ route, navigation }) {
       {document => (
         <RecipeView
           document={document}
-          revision={revisionOf(document, revisionId) ?? currentRevision(document)}
+          revision={findRevision(document, revisionId) ?? currentRevision(document)}
           onPick={id => navigation.setParams({ revisionId: linkedRevisionId(document, id) })}
         />
       )}

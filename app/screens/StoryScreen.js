@@ -4,11 +4,11 @@ import EmptyState from '../components/core/EmptyState'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Story from '../components/history/Story'
-import { headingOf } from '../domain/content'
-import { storyLinkOf, storyOf } from '../domain/timeline'
+import { rowHeading } from '../domain/recipe'
+import { linkToStory, tellStory } from '../domain/tries'
 
 function RowStory({ document, revisionId, rowId, at, navigation }) {
-  const story = useMemo(() => storyOf(document, revisionId, rowId, at), [document, revisionId, rowId, at])
+  const story = useMemo(() => tellStory(document, revisionId, rowId, at), [document, revisionId, rowId, at])
   if (!story) {
     return (
       <Screen title='Story'>
@@ -17,8 +17,8 @@ function RowStory({ document, revisionId, rowId, at, navigation }) {
     )
   }
   const { list, row, place, revision } = story
-  const follow = variable => navigation.setParams({ at: storyLinkOf(document, variable, revision).at })
-  const subtitle = [headingOf(list, row), 'Its story', document.title].filter(Boolean)
+  const follow = variable => navigation.setParams({ at: linkToStory(document, variable, revision).at })
+  const subtitle = [rowHeading(list, row), 'Its story', document.title].filter(Boolean)
   return (
     <Screen title={list === 'steps' ? `Step ${place + 1}` : row.name} subtitle={subtitle.join(' · ')}>
       <Story key={`${revisionId}/${rowId}`} document={document} story={story} onFollow={follow} />

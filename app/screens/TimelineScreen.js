@@ -6,9 +6,9 @@ import PickedRevisions from '../components/history/PickedRevisions'
 import TimelineList from '../components/history/TimelineList'
 import TimelineTools from '../components/history/TimelineTools'
 import PrintLogButton from '../components/print/PrintLogButton'
-import { bestRevisionsOf, linesOf, revisionOf } from '../domain/history'
-import { countOf } from '../domain/text'
-import { layOutTimeline, searchTimeline } from '../domain/timeline'
+import { bestRatedRevisions, findRevision, layOutTimeline, listLines } from '../domain/history'
+import { searchTimeline } from '../domain/tries'
+import { sayCount } from '../domain/words'
 
 const togglePick = (ids, id) => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])
 
@@ -19,11 +19,11 @@ function Timeline({ document }) {
   const [lineId, setLineId] = useState(undefined)
   const [pickedIds, setPickedIds] = useState([])
   const pick = useCallback(id => setPickedIds(ids => togglePick(ids, id)), [])
-  const line = linesOf(document).find(({ id }) => id === lineId)
+  const line = listLines(document).find(({ id }) => id === lineId)
   const { entries, laneCount } = useMemo(() => layOutTimeline(document, line), [document, line])
   const total = document.revisions.length
   const best = useMemo(
-    () => bestRevisionsOf(document, entries.map(({ revision }) => revision).reverse()),
+    () => bestRatedRevisions(document, entries.map(({ revision }) => revision).reverse()),
     [document, entries],
   )
   const found = useMemo(
@@ -31,8 +31,8 @@ function Timeline({ document }) {
     [document, entries, query, cookedOnly, bestOnly, best],
   )
   const isWhole = found.length === entries.length
-  const picked = pickedIds.map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
-  const count = `${found.length === total ? '' : `${found.length} of `}${countOf(total, 'revision')}`
+  const picked = pickedIds.map(id => findRevision(document, id)).sort((a, b) => a.number - b.number)
+  const count = `${found.length === total ? '' : `${found.length} of `}${sayCount(total, 'revision')}`
   return (
     <Screen
       title='Timeline'

@@ -16,8 +16,8 @@ import { useTriesView } from '../components/tries/useTriesView'
 import ViewSheet from '../components/tries/ViewSheet'
 import { useStore } from '../context/StoreContext'
 import { revisionLabel } from '../domain/history'
-import { countOf } from '../domain/text'
-import { captionOf, remarkOf } from '../domain/tries'
+import { tableCaption, tableRemark } from '../domain/tries'
+import { sayCount } from '../domain/words'
 import { layout } from '../style/layout'
 import { space } from '../style/tokens'
 
@@ -76,7 +76,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
     <Screen
       wide
       title='Tries'
-      subtitle={`${countOf(table.columns.length, 'try', 'tries')} · ${document.title}`}
+      subtitle={`${sayCount(table.columns.length, 'try', 'tries')} · ${document.title}`}
       actions={actions}
       footer={part === 'table' && footer}
     >
@@ -90,8 +90,8 @@ const Tries = observer(function Tries({ document, pickedIds }) {
           {...table}
           reference={reference}
           display={display}
-          caption={captionOf(document, view)}
-          remark={remarkOf(table)}
+          caption={tableCaption(document, view)}
+          remark={tableRemark(table)}
           picked={picked}
           onTry={pressTry}
           onStory={row => tries.openStory(document, table, row)}

@@ -6,22 +6,22 @@ import { createKeyValue } from './keyValue'
 import { createNavigator } from './navigator'
 import { onFileOpened } from './openedFiles'
 import { createPicker } from './picker'
-import { createPrinting } from './printing'
+import { createPrinter } from './printer'
 import { createRecipeStore } from './recipes'
 import { reminders } from './reminders'
-import { createSharing } from './sharing'
+import { createShareSheet } from './shareSheet'
 
 /** Everything outside the app that the stores may touch. */
 export function createServices() {
-  const sharing = createSharing()
+  const shareSheet = createShareSheet()
   return {
     recipes: createRecipeStore(),
     keyValue: createKeyValue(),
-    sharing,
-    printing: createPrinting(sharing),
+    shareSheet,
+    printer: createPrinter(shareSheet),
     picker: createPicker(),
     onFileOpened,
-    reminders,
+    notifications: reminders,
     haptics,
     keepAwake,
     navigator: createNavigator(),

@@ -1,4 +1,4 @@
-import * as readers from '../domain/collection'
+import * as readers from '../domain/importing'
 
 /**
  * The code that reads and writes text and other apps' files, which stays out of start-up. A phone runs a module only

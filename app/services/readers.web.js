@@ -1,1 +1,1 @@
-export const loadReaders = () => import('../domain/collection')
+export const loadReaders = () => import('../domain/importing')

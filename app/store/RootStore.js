@@ -1,30 +1,30 @@
 import { untracked } from 'mobx'
 
-import { BackupStore } from './BackupStore'
-import { BatchStore } from './BatchStore'
-import { BookStore } from './BookStore'
-import { ChangeStore } from './ChangeStore'
-import { ComparePreferencesStore } from './ComparePreferencesStore'
-import { CookStore } from './CookStore'
-import { DeviceStorage } from './DeviceStorage'
-import { DocumentStore } from './DocumentStore'
-import { DraftStore } from './DraftStore'
-import { HistoryStore } from './HistoryStore'
-import { ImportStore } from './ImportStore'
-import { LibraryStore } from './LibraryStore'
-import { NotesStore } from './NotesStore'
-import { OpenComparison } from './OpenComparison'
-import { OwnershipStore } from './OwnershipStore'
-import { PasteStore } from './PasteStore'
-import { PresetStore } from './PresetStore'
-import { PrintStore } from './PrintStore'
-import { ReminderStore } from './ReminderStore'
-import { SettingsStore } from './SettingsStore'
-import { ShareStore } from './ShareStore'
-import { ShelfStore } from './ShelfStore'
-import { TastingStore } from './TastingStore'
-import { TriesStore } from './TriesStore'
-import { UiStore } from './UiStore'
+import { BackupStore } from './sharing/BackupStore'
+import { BatchStore } from './cooking/BatchStore'
+import { BookStore } from './print/BookStore'
+import { ChangeStore } from './cooking/ChangeStore'
+import { ComparePreferencesStore } from './history/ComparePreferencesStore'
+import { CookStore } from './cooking/CookStore'
+import { DeviceStorage } from './core/DeviceStorage'
+import { DocumentStore } from './core/DocumentStore'
+import { DraftStore } from './editing/DraftStore'
+import { HistoryStore } from './history/HistoryStore'
+import { ImportStore } from './sharing/ImportStore'
+import { LibraryStore } from './library/LibraryStore'
+import { NotesStore } from './cooking/NotesStore'
+import { OpenComparison } from './history/OpenComparison'
+import { OwnershipStore } from './sharing/OwnershipStore'
+import { PasteStore } from './editing/PasteStore'
+import { PresetStore } from './print/PresetStore'
+import { PrintStore } from './print/PrintStore'
+import { ReminderStore } from './cooking/ReminderStore'
+import { SettingsStore } from './core/SettingsStore'
+import { ShareStore } from './sharing/ShareStore'
+import { ShelfStore } from './library/ShelfStore'
+import { TastingStore } from './cooking/TastingStore'
+import { TriesStore } from './history/TriesStore'
+import { UiStore } from './core/UiStore'
 
 /** A store's module then runs at its first use, and not at start-up. */
 function makeWhenUsed(root, makers) {
@@ -37,7 +37,7 @@ function makeWhenUsed(root, makers) {
 /** Wires the stores. Each is handed only stores made before it, so no two can call each other. */
 export class RootStore {
   constructor(services) {
-    const { device, haptics, keyValue, navigator, newId, now, picker, recipes, sharing } = services
+    const { device, haptics, keyValue, navigator, newId, now, picker, recipes, shareSheet } = services
     const stored = new DeviceStorage(keyValue)
     const ui = new UiStore()
     const settings = new SettingsStore({ stored, ui })
@@ -47,7 +47,7 @@ export class RootStore {
     const library = new LibraryStore({ recipes, stored, ui })
     const documents = new DocumentStore({ library, navigator, recipes, stored, ui })
     const drafts = new DraftStore({ device, documents, navigator, newId, now, stamp, stored, ui })
-    const reminders = new ReminderStore({ library, notifications: services.reminders, now, ui })
+    const reminders = new ReminderStore({ library, notifications: services.notifications, now, ui })
     const batches = new BatchStore({ stored, ui })
     const changes = new ChangeStore({ device, documents, navigator, stamp, stored, ui })
     const cooking = new CookStore({
@@ -68,7 +68,7 @@ export class RootStore {
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
-    this.backup = new BackupStore({ cooking, now, presets, recipes, sharing, stored, ui })
+    this.backup = new BackupStore({ cooking, now, presets, recipes, shareSheet, stored, ui })
     this.importing = new ImportStore({
       backup: this.backup,
       device,
@@ -83,15 +83,15 @@ export class RootStore {
     })
 
     // The Library shows without these.
-    const outgoing = { batches, cooking, device, documents, ownership, settings, sharing }
+    const outgoing = { batches, cooking, device, documents, ownership, settings, shareSheet }
     makeWhenUsed(this, {
       compare: () => new ComparePreferencesStore(),
       history: () => new HistoryStore({ documents, drafts, navigator, stamp, stored, ui }),
-      tries: () => new TriesStore({ device, navigator, sharing, ui }),
+      tries: () => new TriesStore({ device, navigator, shareSheet, ui }),
       tastings: () => new TastingStore({ documents, stamp, stored, ui }),
       notes: () => new NotesStore({ documents, drafts, navigator, stamp, stored, ui }),
       pasting: () => new PasteStore({ drafts, newId, ui }),
-      printing: () => new PrintStore({ device, presets, printer: services.printing, settings, ui }),
+      printing: () => new PrintStore({ device, presets, printer: services.printer, settings, ui }),
       sharing: () => new ShareStore({ ...outgoing, printing: this.printing, stamp, ui }),
       books: () => new BookStore({ library, navigator, newId, printing: this.printing, recipes, stored, ui }),
     })
@@ -100,13 +100,13 @@ export class RootStore {
   /** The state of one pair of revisions, for as long as Compare shows it. */
   openComparison(document, pair) {
     const { compare, documents, drafts, stamp, ui } = this
-    const { device, sharing } = this.services
-    return new OpenComparison({ compare, device, documents, drafts, sharing, stamp, ui }, document, pair)
+    const { device, shareSheet } = this.services
+    return new OpenComparison({ compare, device, documents, drafts, shareSheet, stamp, ui }, document, pair)
   }
 
   /** All that runs before the first screen. */
   async start() {
-    this.services.sharing.clearTemporaryFiles()
+    this.services.shareSheet.clearTemporaryFiles()
     await Promise.all([
       this.library.load(),
       this.ui.attempt('Some saved data couldn’t be read.', () => this.stored.load()),

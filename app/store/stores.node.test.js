@@ -1,9 +1,9 @@
 import { bread, cooked } from '../../test/builders'
 import { twoBranches } from '../../test/builders/histories'
 import { answering, failOnce, memoryDevice } from '../../test/memoryApp'
-import { openSessionOf } from '../domain/cooking'
+import { findOpenSession } from '../domain/cooking'
 import { ROUTES, routeTo } from '../services/routes'
-import { STORED_KEYS } from './storedKeys'
+import { STORED_KEYS } from './core/storedKeys'
 
 let device
 beforeEach(() => void (device = memoryDevice()))
@@ -55,7 +55,7 @@ describe('deleting a recipe', () => {
     await cooking.begin(recipe.id, recipe.currentRevisionId)
     await notes.edit(await cooking.finish(documents.get(recipe.id), '3h'), { notes: 'Dense.' })
     await cooking.begin(recipe.id, recipe.currentRevisionId)
-    cooking.toggle(openSessionOf(documents.get(recipe.id)), 'steps', recipe.revisions[0].steps[0].id)
+    cooking.toggle(findOpenSession(documents.get(recipe.id)), 'steps', recipe.revisions[0].steps[0].id)
     await drafts.open({ recipeId: recipe.id })
     const { form } = drafts.get(recipe.id)
     form.type(form.details, 'title', 'Rye')

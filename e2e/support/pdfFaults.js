@@ -1,4 +1,4 @@
-import { layoutOf } from '../../app/domain/print/index.js'
+import { readLayout } from '../../app/domain/print/index.js'
 import { isTable, rowTexts } from '../../test/print/rowTexts.js'
 
 // In points. Engines round the paper's size to their own pixels.
@@ -64,7 +64,7 @@ function faultsOfPage(page, blocks, { widthPt, heightPt }, margin) {
 /** Where a real PDF differs from the pages that were laid out, for any kind of print. */
 export function pdfPageFaults(pdf, print, preset) {
   if (pdf.pages.length !== print.pageCount) return [`${pdf.pages.length} pages, not ${print.pageCount}`]
-  const margin = (layoutOf(preset).marginMm * 72) / 25.4
+  const margin = (readLayout(preset).marginMm * 72) / 25.4
   return pdf.pages.flatMap((page, index) =>
     faultsOfPage(page, print.pages[index], print, margin).map(fault => `page ${index + 1} ${fault}`),
   )
@@ -74,7 +74,7 @@ export function pdfPageFaults(pdf, print, preset) {
 export function pdfFaults(pdf, print, revision, preset) {
   const faults = pdfPageFaults(pdf, print, preset)
   if (pdf.pages.length !== print.pageCount) return faults
-  const layout = layoutOf(preset)
+  const layout = readLayout(preset)
   const found = new Map()
   pdf.pages.forEach((page, index) => {
     for (const item of page.items) {

@@ -3,13 +3,13 @@ import { toJsonSchema } from '@valibot/to-json-schema'
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { LIMITS } from '../../app/domain/content/index.js'
-import { documentSchemaOf } from '../../app/domain/document/schema.js'
+import { makeDocumentSchema } from '../../app/domain/files/schema.js'
+import { LIMITS } from '../../app/domain/recipe/index.js'
 
 export const recipeJsonSchema = () => ({
   title: 'Proofbook recipe',
   description: 'The shape of a recipe file. file-format.md adds the rules that JSON Schema cannot state.',
-  ...toJsonSchema(documentSchemaOf(LIMITS), {
+  ...toJsonSchema(makeDocumentSchema(LIMITS), {
     typeMode: 'input',
     ignoreActions: ['check', 'to_lower_case'],
   }),

@@ -1,6 +1,6 @@
 import Ajv from 'ajv'
 
-import { writeDocument } from '../../app/domain/document/index.js'
+import { writeDocument } from '../../app/domain/files/index.js'
 import bundled from '../../app/style/icons.generated.json'
 import published from '../../docs/recipe.schema.generated.json'
 import { generateRecipe } from '../../test/builders/generate.js'

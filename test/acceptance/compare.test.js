@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
-import { baseIdsOf } from '../../app/domain/compare'
+import { chosenBaseIds } from '../../app/domain/compare'
 import { bread, cooked, ingredient, revise, setIngredient } from '../builders'
 import { renderApp } from '../renderApp'
 import { press, select } from '../steps/controls'
@@ -64,7 +64,7 @@ test('percentages of the flour show the real change in a bigger batch', async ()
 test('the cook’s own base is kept with the recipe, until they give it up', async () => {
   const document = moreFlour()
   const root = await compare(document)
-  const storedBase = async () => baseIdsOf(await root.services.recipes.load(document.id), ...document.revisions)
+  const storedBase = async () => chosenBaseIds(await root.services.recipes.load(document.id), ...document.revisions)
   const [flour, water] = document.revisions[0].ingredients
   await press('Amounts: As written')
   await press('Percentages', 'radio')

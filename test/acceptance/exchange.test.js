@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url'
 
 import { act, screen, waitFor } from '@testing-library/react-native'
 
-import { readDocument, writeDocument } from '../../app/domain/document'
+import { readDocument, writeDocument } from '../../app/domain/files'
 import { summarizeDocument } from '../../app/domain/library'
 import { createRecipeStore } from '../../app/services/recipes'
 import { bread, cooked, revise } from '../builders'
@@ -148,7 +148,7 @@ test('notes that arrive by Merge cancel the reminder here', async () => {
   await screen.findByRole('button', { name: 'Finish' })
   await act(() => root.cooking.finish(root.documents.get(document.id), '1h'))
   await act(() => root.reminders.keepInStep())
-  expect(await root.services.reminders.list()).toHaveLength(1)
+  expect(await root.services.notifications.list()).toHaveLength(1)
 
   await share()
   const sent = readDocument(device.shared[0].text)
@@ -157,7 +157,7 @@ test('notes that arrive by Merge cancel the reminder here', async () => {
   await press('Merge revisions')
   await screen.findByText('Merged: new notes on 1 cook.')
 
-  await waitFor(async () => expect(await root.services.reminders.list()).toEqual([]))
+  await waitFor(async () => expect(await root.services.notifications.list()).toEqual([]))
 })
 
 test('Share says when it is unavailable', async () => {

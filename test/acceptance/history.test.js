@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { contentOf } from '../../app/domain/content'
-import { currentRevision, headsOf } from '../../app/domain/history'
+import { currentRevision, findHeads } from '../../app/domain/history'
+import { revisionContent } from '../../app/domain/recipe'
 import { bread, newId } from '../builders'
 import { fiveTries, twoBranches } from '../builders/histories'
 import { device } from '../native/device'
@@ -26,7 +26,7 @@ test('restoring r1 adds a revision equal to it, and its cook still belongs to r1
   await press('Restore r1')
   expect(await screen.findByText('Restored r1 as r6.')).toBeOnTheScreen()
   const { revisions, sessions } = await load()
-  expect(contentOf(revisions[5])).toEqual(contentOf(revisions[0]))
+  expect(revisionContent(revisions[5])).toEqual(revisionContent(revisions[0]))
   expect([revisions.slice(0, 5), sessions]).toEqual([document.revisions, document.sessions])
 })
 
@@ -54,8 +54,8 @@ test('editing an older revision starts a branch, and going on with one side clos
   await press('Go on with r5')
   await screen.findByText('Saved r5 as r7.')
   const { revisions } = await load()
-  expect(headsOf(revisions)).toEqual([revisions[6]])
-  expect(contentOf(revisions[6])).toEqual(contentOf(revisions[4]))
+  expect(findHeads(revisions)).toEqual([revisions[6]])
+  expect(revisionContent(revisions[6])).toEqual(revisionContent(revisions[4]))
 })
 
 test('Combine waits for each choice, then saves with both parents', async () => {

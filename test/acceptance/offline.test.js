@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
-import { readDocument, writeDocument } from '../../app/domain/document'
+import { readDocument, writeDocument } from '../../app/domain/files'
 import { revise } from '../builders'
 import { salt } from '../builders/histories'
 import { device } from '../native/device'

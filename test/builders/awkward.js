@@ -1,4 +1,4 @@
-import { LIMITS } from '../../app/domain/content/index.js'
+import { LIMITS } from '../../app/domain/recipe/index.js'
 
 const LONG_WORD = 'Donaudampfschifffahrt'.repeat(6).slice(0, 120)
 const RIGHT_TO_LEFT = ['קמח לחם מלא', 'اعجن العجين جيدًا ثم اتركه يرتاح']

@@ -1,5 +1,5 @@
-import { deviceOf, withDevice } from '../../app/domain/document/index.js'
-import { addRevision, createDocument, currentRevision, revisionOf } from '../../app/domain/history/index.js'
+import { deviceFacts, withDevice } from '../../app/domain/files/index.js'
+import { addRevision, createDocument, currentRevision, findRevision } from '../../app/domain/history/index.js'
 
 let idsMade = 0
 let clock = Date.UTC(2025, 2, 1, 9)
@@ -29,7 +29,7 @@ export const bread = content =>
 
 /** Saves a revision. `change` takes the parent revision and returns the fields that differ. */
 export function revise(document, change, { from, changeSummary, mergedRevisionId, ...stampFields } = {}) {
-  const parent = from ? revisionOf(document, from) : currentRevision(document)
+  const parent = from ? findRevision(document, from) : currentRevision(document)
   const origin = { parentRevisionId: parent.id, changeSummary, mergedRevisionId }
   return addRevision(document, { ...parent, ...change(parent) }, origin, stamp(stampFields))
 }
@@ -59,5 +59,7 @@ export function cooked(document, { notificationId, ...fields } = {}) {
   }
   const added = { ...document, sessions: [...document.sessions, session] }
   if (!notificationId) return added
-  return withDevice(added, { notificationIds: { ...deviceOf(document).notificationIds, [session.id]: notificationId } })
+  return withDevice(added, {
+    notificationIds: { ...deviceFacts(document).notificationIds, [session.id]: notificationId },
+  })
 }

@@ -1,4 +1,4 @@
-import { layoutOf } from '../../app/domain/print/index.js'
+import { readLayout } from '../../app/domain/print/index.js'
 import { measureParagraph } from '../../app/domain/print/type/measureParagraph.js'
 import { isTable, rowTexts, squeezed } from './rowTexts.js'
 
@@ -44,7 +44,7 @@ const isWithin = (inner, outer) =>
 
 /** Where a page's ink may be. The binding is at the left of the first page, and then alternates. */
 export function areaOf(print, preset, page = 0, bindingMm = 0) {
-  const [margin, binding] = [layoutOf(preset).marginMm, bindingMm].map(mm => (mm * 72) / 25.4)
+  const [margin, binding] = [readLayout(preset).marginMm, bindingMm].map(mm => (mm * 72) / 25.4)
   const [width, height] = [print.widthPt - margin * 2 - binding, print.heightPt - margin * 2]
   return { x: margin + (page % 2 ? 0 : binding), y: margin, width, height }
 }
@@ -96,7 +96,7 @@ export function pageFaults(print, preset, { bindingMm, groups = [] } = {}) {
 
 /** Where these pages lack, repeat, split or cut any of a revision's text. */
 export function textFaults(pages, revision, preset, area) {
-  const layout = layoutOf(preset)
+  const layout = readLayout(preset)
   const inTable = block => ({ ...block, isInTable: block.role === 'ingredient' && isTable(layout) })
   const blocks = pages.flat().map(inTable)
   const withRole = (...roles) => blocks.filter(block => roles.includes(block.role))

@@ -1,4 +1,4 @@
-import { formatAmount } from '../../app/domain/quantity/index.js'
+import { formatAmount } from '../../app/domain/amounts/index.js'
 
 /** Text with nothing left that wrapping may add or take away. */
 export const squeezed = text => text.normalize().replace(/[\s\u00ad]/g, '')

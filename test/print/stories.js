@@ -1,11 +1,10 @@
-import { compareRevisions } from '../../app/domain/compare/index.js'
-import { attributeChanges, explainFork, forkOf } from '../../app/domain/describe/index.js'
+import { attributeChanges, compareRevisions, explainFork, findFork } from '../../app/domain/compare/index.js'
 import { cooked, revise } from '../builders/index.js'
 
 /** Two revisions as Compare holds them, with amounts as written. */
 export function viewOf(document, left = document.revisions[0], right = document.revisions.at(-1)) {
   const pair = { left, right }
-  const ancestor = forkOf(document, pair)
+  const ancestor = findFork(document, pair)
   return {
     document,
     pair,

@@ -2,11 +2,17 @@
 import fs from 'node:fs'
 import path from 'node:path'
 
-import { openBranchesOf } from '../../app/domain/combine'
-import { baseIdsOf } from '../../app/domain/compare'
-import { deviceOf, isYours, readDocument, writeDocument } from '../../app/domain/document'
-import { authorOf, currentRevision, linesOf, revisionName, summaryOf, tastingsOf } from '../../app/domain/history'
-import { mergeDocuments } from '../../app/domain/merge'
+import { openBranches } from '../../app/domain/combine'
+import { chosenBaseIds } from '../../app/domain/compare'
+import { deviceFacts, isYours, mergeDocuments, readDocument, writeDocument } from '../../app/domain/files'
+import {
+  currentRevision,
+  listLines,
+  listTastings,
+  revisionAuthor,
+  revisionName,
+  revisionSummary,
+} from '../../app/domain/history'
 import { answering } from '../memoryApp'
 import { device } from '../native/device'
 import { launch, launchOnFrozen } from './launch'
@@ -32,7 +38,7 @@ async function expectBackedUp(root) {
   expect([root.library.order, root.batches.hasPercentages(stored.id)]).toEqual(['rating', true])
   expect(root.stored.sentCooks.get(stored.id)).toContain(halfBatch.id)
   expect(root.backup.lastMadeAt).toMatch(/^2026-03-01/)
-  expect(openBranchesOf(document)).toMatchObject([{ id: r2.id }])
+  expect(openBranches(document)).toMatchObject([{ id: r2.id }])
   expect(root.history.branchesToReport(document, currentRevision(document))).toEqual([])
 }
 
@@ -47,13 +53,13 @@ describe('on the phone that wrote it', () => {
   test('the recipes, settings, preset and book open with every field', async () => {
     await expectBackedUp(root)
     expect(document).toMatchObject(stored)
-    expect(deviceOf(document)).toMatchObject(thisDevice)
+    expect(deviceFacts(document)).toMatchObject(thisDevice)
     expect(document.revisions[0]).toMatchObject({ source: 'The blue notebook', yieldUnit: 'loaves' })
     expect(root.ui.message).toBeNull()
   })
 
   test('its marks mean what they meant', () => {
-    const lines = linesOf(document).map(line => [line.kind, line.name, line.current.number, line.isPutAway])
+    const lines = listLines(document).map(line => [line.kind, line.name, line.current.number, line.isPutAway])
     expect(lines.sort((a, b) => a[2] - b[2])).toEqual([
       ['try', '', 3, false],
       ['variant', 'Oaty', 4, false],
@@ -61,12 +67,12 @@ describe('on the phone that wrote it', () => {
       ['variant', 'Mild', 6, false],
       ['main', '', 7, false],
     ])
-    expect(linesOf(document).flatMap(({ keepers }) => keepers)).toMatchObject([{ id: r2.id }])
+    expect(listLines(document).flatMap(({ keepers }) => keepers)).toMatchObject([{ id: r2.id }])
     const [first, second] = document.revisions
-    const words = [authorOf(document, first), revisionName(document, second), summaryOf(document, second)]
+    const words = [revisionAuthor(document, first), revisionName(document, second), revisionSummary(document, second)]
     expect(words).toEqual(['Home', 'Sunday loaf', 'Wetter'])
-    expect([...baseIdsOf(document, first)].sort()).toEqual([r1.ingredients[0].id, r1.ingredients[1].id].sort())
-    expect(tastingsOf(document.sessions[1])).toMatchObject([
+    expect([...chosenBaseIds(document, first)].sort()).toEqual([r1.ingredients[0].id, r1.ingredients[1].id].sort())
+    expect(listTastings(document.sessions[1])).toMatchObject([
       { rating: 3, notes: 'The crumb is too tight.' },
       { name: 'Sam', rating: 5, notes: 'Better on day two.' },
     ])

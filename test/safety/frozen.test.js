@@ -3,8 +3,8 @@
 import fs from 'node:fs'
 import path from 'node:path'
 
-import { openBranchesOf } from '../../app/domain/combine'
-import { deviceOf, readDocument, writeDocument } from '../../app/domain/document'
+import { openBranches } from '../../app/domain/combine'
+import { deviceFacts, readDocument, writeDocument } from '../../app/domain/files'
 import { launchOnFrozen } from './launch'
 
 const frozen = (...parts) => path.join(__dirname, '../frozen/1.0', ...parts)
@@ -24,7 +24,7 @@ test('the recipe is listed, and opens with every field', () => {
   ])
   const { quietSessionIds, ...stored } = JSON.parse(textOf('documents', 'recipes', `${RECIPE_ID}.json`))
   expect(document).toMatchObject(stored)
-  expect(deviceOf(document).theirIds).toEqual(quietSessionIds)
+  expect(deviceFacts(document).theirIds).toEqual(quietSessionIds)
   expect(root.ui.message).toBeNull()
 })
 
@@ -62,6 +62,6 @@ test('the drafts are offered, and one saves as it was typed', async () => {
 
 test('unsaved notes and a dismissed branch are remembered', () => {
   expect(root.notes.draftOf(document.sessions[2])).toMatchObject({ notes: 'Half written', rating: 5 })
-  expect(openBranchesOf(document)).toHaveLength(1)
+  expect(openBranches(document)).toHaveLength(1)
   expect(root.history.branchesToReport(document, document.revisions.at(-1))).toEqual([])
 })

@@ -1,7 +1,7 @@
 import { when } from 'mobx'
 
-import { openSessionOf } from '../../app/domain/cooking'
-import { writeDocument } from '../../app/domain/document'
+import { findOpenSession } from '../../app/domain/cooking'
+import { writeDocument } from '../../app/domain/files'
 import { bread, cooked, revise, setIngredient } from '../builders'
 import { device } from '../native/device'
 import { launch } from './launch'
@@ -55,7 +55,7 @@ test.each(ordersOf(['tick', 'note', 'save', 'merge']))(
       'less salt',
     ])
     expect(document.sessions.map(session => session.notes).sort()).toEqual(['', 'Bland.', 'Dense.'])
-    expect(openSessionOf(relaunched.cooking.withOpenTicks(document)).checkedStepIds).toHaveLength(1)
+    expect(findOpenSession(relaunched.cooking.withOpenTicks(document)).checkedStepIds).toHaveLength(1)
     expect(root.documents.get(recipeId)).toEqual(document)
     expect(root.library.summaries).toEqual(relaunched.library.summaries)
   },

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
-import { formatFactor } from '../../domain/quantity'
+import { formatFactor } from '../../domain/amounts'
 import Button from '../core/Button'
 import Sheet from '../core/Sheet'
 import BatchChooser from './BatchChooser'

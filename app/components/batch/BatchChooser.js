@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { yieldUnitOf } from '../../domain/content'
-import { pantryOf, readBatch } from '../../domain/cooking'
-import { formatFactor, formatQuantity } from '../../domain/quantity'
+import { formatFactor, formatQuantity } from '../../domain/amounts'
+import { knownIngredients, readBatch } from '../../domain/cooking'
+import { readYieldUnit } from '../../domain/recipe'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -26,7 +26,7 @@ export const onStep = (next, current, step) =>
 /** A batch typed as the amount of an ingredient that the cook has, or as a bare factor. */
 function TypedBatch({ revision, onScale }) {
   const { device } = useStore().services
-  const pantry = useMemo(() => pantryOf(revision, device.region), [revision, device])
+  const pantry = useMemo(() => knownIngredients(revision, device.region), [revision, device])
   const rowsOf = itemId => pantry.find(({ id }) => id === itemId)?.rows ?? []
   const picking = itemId => ({ itemId, unit: rowsOf(itemId)[0]?.unit })
   const [typed, setTyped] = useState({ ...picking(pantry[0]?.id ?? FACTOR), quantity: '' })
@@ -100,7 +100,7 @@ export default function BatchChooser({ revision, scale, onScale, onDone, childre
       />
       {servings >= 1 && (
         <Stepper
-          label={yieldUnitOf(revision) ? `How many ${yieldUnitOf(revision)}` : 'Servings'}
+          label={readYieldUnit(revision) ? `How many ${readYieldUnit(revision)}` : 'Servings'}
           value={servings * scale}
           min={1}
           max={Math.max(LARGEST, scale) * servings}

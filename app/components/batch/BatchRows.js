@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite'
 import { useCallback, useMemo } from 'react'
 
 import { useStore } from '../../context/StoreContext'
-import { baseIdsOf } from '../../domain/compare'
-import { bakersPercentages, isFlour, showAmount, totalWeight } from '../../domain/quantity'
+import { bakersPercentages, isFlour, showAmount, totalWeight } from '../../domain/amounts'
+import { chosenBaseIds } from '../../domain/compare'
 import { clip } from '../../domain/words'
 import SwitchRow from '../core/SwitchRow'
 import IngredientRow from '../recipe/IngredientRow'
@@ -36,7 +36,7 @@ export default observer(function BatchRows({ document, revision, header, onPress
   const hasPercentages = batches.hasPercentages(document.id)
   const [baseIds, shares] = useMemo(() => {
     if (!hasPercentages) return []
-    const ids = baseIdsOf(document, revision)
+    const ids = chosenBaseIds(document, revision)
     return [ids, bakersPercentages(revision, ids, device.region)]
   }, [hasPercentages, document, revision, device])
 

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { byTag } from '../../domain/print'
-import { fold } from '../../domain/text'
+import { fold } from '../../domain/words'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Chip from '../core/Chip'

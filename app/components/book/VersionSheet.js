@@ -2,7 +2,15 @@ import { observer } from 'mobx-react-lite'
 import { useEffect, useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
-import { isKeeper, lineOf, mainLineOf, revisionLabel, revisionTitle, summaryOf, variantsOf } from '../../domain/history'
+import {
+  findLine,
+  isKeeper,
+  listVariants,
+  mainLine,
+  revisionLabel,
+  revisionSummary,
+  revisionTitle,
+} from '../../domain/history'
 import { keeperOrCurrent } from '../../domain/print'
 import { clip } from '../../domain/words'
 import Button from '../core/Button'
@@ -16,17 +24,17 @@ const MAIN = 'main'
 
 /** The main recipe and each variant, which follow their keepers, and then every revision by itself. */
 function versionsOf(document) {
-  const following = [mainLineOf(document), ...variantsOf(document)].map(line => {
+  const following = [mainLine(document), ...listVariants(document)].map(line => {
     const revision = keeperOrCurrent(line)
     const state = `${isKeeper(document, revision.id) ? 'keeper' : 'current'}, now ${revisionLabel(revision)}`
     const choice = line.id ? { variantId: line.id, choiceLabel: line.name } : {}
     return { value: line.id ?? MAIN, label: `${line.name || 'Main recipe'} (${state})`, choice }
   })
   const fixed = [...document.revisions].reverse().map(revision => {
-    const choiceLabel = [revisionTitle(document, revision), lineOf(document, revision.id).name]
+    const choiceLabel = [revisionTitle(document, revision), findLine(document, revision.id).name]
       .filter(Boolean)
       .join(' · ')
-    const label = [choiceLabel, clip(summaryOf(document, revision), SUMMARY_LENGTH)].filter(Boolean).join(' · ')
+    const label = [choiceLabel, clip(revisionSummary(document, revision), SUMMARY_LENGTH)].filter(Boolean).join(' · ')
     return { value: revision.id, label, choice: { revisionId: revision.id, choiceLabel } }
   })
   return [...following, ...fixed]

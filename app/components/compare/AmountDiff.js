@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 
-import { fromTo } from '../../domain/text'
+import { fromTo } from '../../domain/words'
 import { colors, space } from '../../style/tokens'
 import Text from '../core/Text'
 

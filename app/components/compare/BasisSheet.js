@@ -1,8 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { hasOwnBase } from '../../domain/compare'
-import { baseChoicesOf, portionOf } from '../../domain/describe'
+import { hasOwnBase, listBaseChoices, portionName } from '../../domain/compare'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Chip from '../core/Chip'
@@ -21,7 +20,7 @@ const basesFor = portion => [
   },
 ]
 
-const basesOf = store => basesFor(portionOf(store.pair.right))
+const basesOf = store => basesFor(portionName(store.pair.right))
 const basisOf = store => basesOf(store).find(({ value }) => value === store.chosenBasis.kind)
 
 export const BasisButton = observer(function BasisButton({ store, onPress }) {
@@ -49,7 +48,7 @@ export default observer(function BasisSheet({ store, onClose }) {
       </Text>
       {kind === 'base' && (
         <View role='group' aria-label='Base ingredients' style={styles.choices}>
-          {baseChoicesOf(store.written, baseIds).map(({ id, name }) => (
+          {listBaseChoices(store.written, baseIds).map(({ id, name }) => (
             <Chip key={id} title={name} selected={baseIds.includes(id)} onPress={() => store.toggleBase(id)} />
           ))}
         </View>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { FIELDS, headingOf, LISTS } from '../../domain/content'
-import { changesOf, describeRow, speakRow } from '../../domain/describe'
+import { describeRow, listChanges, speakRow } from '../../domain/compare'
+import { FIELDS, LISTS, rowHeading } from '../../domain/recipe'
 import { space } from '../../style/tokens'
 import PagedList from '../core/PagedList'
 import RowCard from './RowCard'
@@ -14,7 +14,7 @@ const HEADINGS = Object.fromEntries(
 )
 
 const headingFor = (section, { left, right }) =>
-  LISTS.includes(section) ? headingOf(section, right ?? left) || null : HEADINGS[section]
+  LISTS.includes(section) ? rowHeading(section, right ?? left) || null : HEADINGS[section]
 
 /**
  * The changes of a `comparison`, with long texts cut down to their edits. It doesn't scroll. Unless it `isWhole`, a
@@ -31,7 +31,7 @@ export default function ChangeList({ comparison, isWhole }) {
       />
     </View>
   )
-  return <PagedList items={changesOf(comparison)} noun='change' renderItem={renderChange} style={styles.list} />
+  return <PagedList items={listChanges(comparison)} noun='change' renderItem={renderChange} style={styles.list} />
 }
 
 const styles = StyleSheet.create({ list: { gap: space.xs } })

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { revisionLabel } from '../../domain/history'
-import { countOf } from '../../domain/text'
+import { sayCount } from '../../domain/words'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
@@ -33,7 +33,7 @@ export default observer(function ComparisonHeader({ store, onChoose }) {
       {notes.length > 0 && <Notice message={notes.join('\n')} />}
       {between.length > 0 && (
         <Button
-          title={`${countOf(between.length, 'revision')} in between`}
+          title={`${sayCount(between.length, 'revision')} in between`}
           icon={store.showsBetween ? 'chevron-up' : 'chevron-down'}
           variant='quiet'
           aria-expanded={store.showsBetween}

@@ -3,8 +3,7 @@ import { observer } from 'mobx-react-lite'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { isChange } from '../../domain/compare'
-import { cardsOf } from '../../domain/describe'
+import { isChange, makeCards } from '../../domain/compare'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -20,7 +19,7 @@ export default observer(function ComparisonRow({ store, entry, sideBySide }) {
   const isCurrent = useMemo(() => computed(() => store.currentKey === key), [store, key]).get()
   const isPicked = useMemo(() => computed(() => store.picked?.has(key) ?? false), [store, key]).get()
 
-  const cards = cardsOf(entry, store, sideBySide)
+  const cards = makeCards(entry, store, sideBySide)
   const speech = cards.flatMap(card => card.speech || []).join('. ')
   const columns = (sideBySide ? SIDES.map(side => cards.filter(card => card.column === side)) : [cards]).map(
     (own, column) => (

@@ -2,8 +2,16 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { neighbouringPairs } from '../../domain/compare'
-import { isCurrent, isKeeper, lineName, lineOf, revisionLabel, revisionName, summaryOf } from '../../domain/history'
-import { countOf } from '../../domain/text'
+import {
+  findLine,
+  isCurrent,
+  isKeeper,
+  lineName,
+  revisionLabel,
+  revisionName,
+  revisionSummary,
+} from '../../domain/history'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
@@ -18,13 +26,13 @@ const SIDES = [
 
 function optionOf(revision, document) {
   const { id } = revision
-  const line = lineOf(document, id)
+  const line = findLine(document, id)
   const parts = [
     revisionLabel(revision),
     isKeeper(document, id) && 'keeper',
     line.kind !== 'main' && lineName(line),
     revisionName(document, revision),
-    isCurrent(document, id) ? 'current' : summaryOf(document, revision),
+    isCurrent(document, id) ? 'current' : revisionSummary(document, revision),
   ]
   return { value: id, label: parts.filter(Boolean).join(' · ') }
 }
@@ -56,7 +64,7 @@ export default function PairPanel({ document, pair, changeCount, onChoose }) {
       </View>
       <View style={styles.moves}>
         <Text variant='strong' role='status' style={layout.fill}>
-          {changeCount ? countOf(changeCount, 'change') : 'No changes'}
+          {changeCount ? sayCount(changeCount, 'change') : 'No changes'}
         </Text>
         {moves.map(({ icon, label, to }) => (
           <IconButton key={label} icon={icon} tone='ink' label={label} disabled={!to} onPress={() => onChoose(to)} />

@@ -2,8 +2,15 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { authorOf, cooksOf, isSummaryEdited, revisionLabel, summaryOf, tastingsOf } from '../../domain/history'
-import { countOf, formatDate, isolate } from '../../domain/text'
+import {
+  isSummaryEdited,
+  listTastings,
+  revisionAuthor,
+  revisionLabel,
+  revisionSummary,
+  tallyForTry,
+} from '../../domain/history'
+import { formatDate, isolate, sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -20,9 +27,9 @@ const SHORT_SUMMARY = 32
 /** A revision's rating, which opens what was said of its cooks: half a phone's width is too narrow to read in. */
 function Verdict({ document, revision }) {
   const [isOpen, setOpen] = useState(false)
-  const { sessions, ratings, average } = cooksOf(document, revision.id)
-  if (!sessions.some(session => tastingsOf(session).length)) return null
-  const count = [average ? countOf(ratings.length, 'cook') : 'Not rated', describeOrigin(document, revision)]
+  const { sessions, ratings, average } = tallyForTry(document, revision.id)
+  if (!sessions.some(session => listTastings(session).length)) return null
+  const count = [average ? sayCount(ratings.length, 'cook') : 'Not rated', describeOrigin(document, revision)]
   const caption = count.filter(Boolean).join(', ')
   const title = `Notes on ${revisionLabel(revision)}`
   return (
@@ -54,10 +61,10 @@ function Verdict({ document, revision }) {
 
 /** A revision's summary, date, author, rating and notes. */
 export default function RevisionFacts({ document, revision }) {
-  const author = authorOf(document, revision)
+  const author = revisionAuthor(document, revision)
   const { locale } = useStore().services.device
   const [isWhole, setWhole] = useState(false)
-  const summary = summaryOf(document, revision)
+  const summary = revisionSummary(document, revision)
   const isLong = summary.length > SHORT_SUMMARY
   const Frame = isLong ? Touchable : View
   return (

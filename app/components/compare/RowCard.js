@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { spell, wordsOn } from '../../domain/describe'
-import { isRightToLeft } from '../../domain/text'
+import { spell, wordsOn } from '../../domain/compare'
+import { isRightToLeft } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { spell, wordsOn } from '../../domain/describe'
-import { isRightToLeft } from '../../domain/text'
-import { readableWords } from '../../domain/words'
+import { spell, wordsOn } from '../../domain/compare'
+import { isRightToLeft, readableWords } from '../../domain/words'
 import { colors, space } from '../../style/tokens'
 import Text from '../core/Text'
 

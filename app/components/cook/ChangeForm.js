@@ -3,9 +3,9 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { groupRows, headingOf, underHeading } from '../../domain/content'
-import { changeOf, rowTexts, writtenRow } from '../../domain/cooking'
-import { formatFactor, hasAmountInName } from '../../domain/quantity'
+import { formatFactor, hasAmountInName } from '../../domain/amounts'
+import { findChange, rowTexts, writtenRow } from '../../domain/cooking'
+import { groupRows, rowHeading, underHeading } from '../../domain/recipe'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -24,11 +24,11 @@ export default observer(function ChangeForm({ revision, session, list, row, unsa
   const { changes, services } = useStore()
   const { device } = services
   const scale = changes.scaleOf(session)
-  const change = changeOf(changes.of(session), list, row.id)
+  const change = findChange(changes.of(session), list, row.id)
   const isWritten = Boolean(writtenRow(revision, list, row.id))
   const headings = isWritten ? [] : headingsOf(revision, list)
   const [texts, setTexts] = useState(() => unsaved ?? rowTexts(change ?? { list, row }, scale, device))
-  const [heading, setHeading] = useState(change ? headingOf(list, row) : headings.at(-1))
+  const [heading, setHeading] = useState(change ? rowHeading(list, row) : headings.at(-1))
   const [problem, setProblem] = useState()
   const [hasNote, setHasNote] = useState(Boolean(texts.note))
 

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { againstWritten, changeOf, sinceLastTime, typedAt } from '../../domain/cooking'
+import { againstWritten, findChange, sinceLastTime, typedAt } from '../../domain/cooking'
 import { colors } from '../../style/tokens'
 import IngredientRow from '../recipe/IngredientRow'
 import StepRow from '../recipe/StepRow'
@@ -16,7 +16,7 @@ export default observer(function CookRow({ revision, session, lastTime, row, num
   const { changes, cooking, services, settings } = useStore()
   const list = number ? 'steps' : 'ingredients'
   const scale = changes.scaleOf(session)
-  const change = changeOf(changes.of(session), list, row.id)
+  const change = findChange(changes.of(session), list, row.id)
   const ticked = !change?.isSkipped && cooking.isTicked(session, list, row.id)
   const options = { ...services.device, scale, units: settings.unitDisplay }
   const open = () => onChange(list, row)

@@ -3,8 +3,8 @@ import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { blanksOf } from '../../domain/content'
 import { applyChanges } from '../../domain/cooking'
+import { blankFields } from '../../domain/recipe'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import BatchButton, { NOT_SCALED } from '../batch/BatchButton'
@@ -44,7 +44,7 @@ export default observer(function CookRows({ revision, session, lastTime, header,
     setOpened(null)
     if (unsaved && !(await ui.ask(DISCARD))) setOpened({ ...opened, unsaved })
   }
-  const add = list => open(list, { id: services.newId(), ...blanksOf(list) }, true)
+  const add = list => open(list, { id: services.newId(), ...blankFields(list) }, true)
   const finishChange = () => {
     typed.current = null
     setOpened(null)

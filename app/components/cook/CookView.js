@@ -4,10 +4,10 @@ import { useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { yieldText, yieldUnitOf } from '../../domain/content'
-import { lastTimeOf } from '../../domain/cooking'
-import { labelInLine, revisionOf, titleAt } from '../../domain/history'
-import { formatFactor } from '../../domain/quantity'
+import { formatFactor } from '../../domain/amounts'
+import { recallLastTime } from '../../domain/cooking'
+import { findRevision, labelInLine, titleAt } from '../../domain/history'
+import { readYieldUnit, yieldText } from '../../domain/recipe'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
@@ -26,9 +26,9 @@ export default observer(function CookView({ document, session }) {
   const { decimalMark } = services.device
   const [finishing, setFinishing] = useState(false)
   const [isChanging, setChanging] = useState(false)
-  const revision = revisionOf(document, session.revisionId)
+  const revision = findRevision(document, session.revisionId)
   const scale = changes.scaleOf(session)
-  const lastTime = useMemo(() => lastTimeOf(document, revision), [document, revision])
+  const lastTime = useMemo(() => recallLastTime(document, revision), [document, revision])
   const stopChanging = () => setChanging(false)
   useFocusEffect(services.keepAwake)
   useTapGuard(isChanging)
@@ -36,7 +36,7 @@ export default observer(function CookView({ document, session }) {
 
   const subtitle = [
     `Cooking ${labelInLine(document, revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`,
-    (scale !== 1 || yieldUnitOf(revision)) && yieldText(revision, { scale, decimalMark }),
+    (scale !== 1 || readYieldUnit(revision)) && yieldText(revision, { scale, decimalMark }),
   ]
   const changeButton = (
     <IconButton

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cookedAt, revisionLabel, scaleOf, scoreOf, tastingsOf } from '../../domain/history'
-import { formatFactor } from '../../domain/quantity'
-import { formatDate } from '../../domain/text'
-import { clip } from '../../domain/words'
+import { formatFactor } from '../../domain/amounts'
+import { cookedAt, cookedScale, cookScore, listTastings, revisionLabel } from '../../domain/history'
+import { clip, formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Stars from '../core/Stars'
@@ -17,21 +16,21 @@ const LONGEST_LIST = 130
 /** What was said of the last cook, and what has gone since. Nothing, if it left no note and nothing is different. */
 export default function LastTime({ lastTime: { session, revision, earlier, dropped }, scale }) {
   const { locale, decimalMark } = useStore().services.device
-  const said = tastingsOf(session)
+  const said = listTastings(session)
     .filter(({ notes }) => notes.trim())
     .map(tasting => quoteTasting(tasting, tasting.id === session.id))
     .join('\n')
   const isDifferent = dropped.length + earlier.ingredients.size + earlier.steps.size > 0
   if (!said && !isDifferent) return null
-  const isOtherBatch = scaleOf(session) !== scale
-  const about = [revisionLabel(revision), isOtherBatch && formatFactor(scaleOf(session), decimalMark)]
+  const isOtherBatch = cookedScale(session) !== scale
+  const about = [revisionLabel(revision), isOtherBatch && formatFactor(cookedScale(session), decimalMark)]
   return (
     <View style={styles.lastTime}>
       <View style={[layout.wrap, styles.about]}>
         <Text variant='label' tone='muted'>
           Last time: {about.filter(Boolean).join(' ')}, {formatDate(cookedAt(session), locale)}
         </Text>
-        {scoreOf(session) !== null && <Stars rating={scoreOf(session)} size={14} />}
+        {cookScore(session) !== null && <Stars rating={cookScore(session)} size={14} />}
       </View>
       {said !== '' && <FoldedText text={said} named='notes' variant='small' />}
       {dropped.length > 0 && (

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { openSessionOf } from '../../domain/cooking'
-import { homeLineOf, revisionLabel, revisionOf } from '../../domain/history'
-import { formatDateTime } from '../../domain/text'
+import { findOpenSession } from '../../domain/cooking'
+import { findHomeLine, findRevision, revisionLabel } from '../../domain/history'
+import { formatDateTime } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -13,11 +13,11 @@ import Touchable from '../core/Touchable'
 /** On the Recipe screen, says that a cook is under way and leads back to it. Nothing, if none is. */
 export default function UnderWay({ document }) {
   const { cooking, services } = useStore()
-  const session = openSessionOf(document)
+  const session = findOpenSession(document)
   if (!session) return null
-  const title = `Cooking ${revisionLabel(revisionOf(document, session.revisionId))} now`
+  const title = `Cooking ${revisionLabel(findRevision(document, session.revisionId))} now`
   const started = `Since ${formatDateTime(session.startedAt, services.device.locale)}`
-  const since = [started, homeLineOf(document, session.revisionId).name].filter(Boolean).join(' · ')
+  const since = [started, findHomeLine(document, session.revisionId).name].filter(Boolean).join(' · ')
   return (
     <Touchable
       label={`${title}. ${since}`}

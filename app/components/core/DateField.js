@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO'
 import { Platform, StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { dayOf, formatDate } from '../../domain/text'
+import { calendarDay, formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, size } from '../../style/tokens'
 import Button from './Button'
@@ -16,7 +16,7 @@ export default function DateField({ label, value, error, onChange }) {
     mode: 'date',
     value: parseISO(value),
     maximumDate: now(),
-    onValueChange: (_, date) => onChange(dayOf(date)),
+    onValueChange: (_, date) => onChange(calendarDay(date)),
   }
   const shown = formatDate(picker.value, device.locale)
   return (

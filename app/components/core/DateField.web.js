@@ -1,7 +1,7 @@
 import { StyleSheet, unstable_createElement as createElement } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { dayOf } from '../../domain/text'
+import { calendarDay } from '../../domain/words'
 import Field, { InputContext } from './Field'
 
 // react-native-web's TextInput has no date type.
@@ -13,7 +13,12 @@ export default function DateField({ onChange, ...props }) {
   const { now } = useStore().services
   return (
     <InputContext value={DateInput}>
-      <Field {...props} max={dayOf(now())} onChange={event => onChange(event.target.value)} inputStyle={styles.input} />
+      <Field
+        {...props}
+        max={calendarDay(now())}
+        onChange={event => onChange(event.target.value)}
+        inputStyle={styles.input}
+      />
     </InputContext>
   )
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 
-import { countOf } from '../../domain/text'
+import { sayCount } from '../../domain/words'
 import Button from './Button'
 
 const AT_FIRST = 5
@@ -16,7 +16,7 @@ export default function PagedList({ items, noun, renderItem, style }) {
       {items.slice(0, count).map(renderItem)}
       {next > 0 && (
         <Button
-          title={`Show ${countOf(next, `more ${noun}`)}`}
+          title={`Show ${sayCount(next, `more ${noun}`)}`}
           variant='quiet'
           onPress={() => setCount(count + next)}
         />

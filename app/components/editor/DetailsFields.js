@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { EXTRAS, fieldOf } from '../../domain/content'
+import { EXTRAS, findField } from '../../domain/recipe'
 import { layout } from '../../style/layout'
 import { space, type } from '../../style/tokens'
 import Button from '../core/Button'
@@ -16,7 +16,7 @@ const PARAGRAPHS = { submitBehavior: 'newline', blurOnSubmit: false, onSubmitEdi
 export default observer(function DetailsFields({ form }) {
   const { details, tags, hiddenDetails } = form
   const isShown = ({ key }) => !hiddenDetails.includes(key)
-  const yieldUnit = fieldOf('recipe', 'yieldUnit')
+  const yieldUnit = findField('recipe', 'yieldUnit')
   // With large text the narrow fields take a line each.
   const { fontScale } = useWindowDimensions()
   const share = parts => ({ flexGrow: parts, flexBasis: parts * 80 * fontScale })

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStore } from '../../context/StoreContext'
-import { formatDateTime } from '../../domain/text'
+import { formatDateTime } from '../../domain/words'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
 import QuietLine, { LineAction } from '../core/QuietLine'

@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel, revisionOf, scoreOf, tastingsOf } from '../../domain/history'
-import { furtherTastingsOf } from '../../domain/marks'
+import { cookScore, findRevision, furtherTastings, listTastings, revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -19,9 +18,9 @@ export default function NotesAlongside({ document, session, beside }) {
   const { device } = useStore().services
   const [open, setOpen] = useState(true)
   const typing = useKeyboardState(keyboard => keyboard.isVisible)
-  const title = `Notes on ${revisionLabel(revisionOf(document, session.revisionId))}`
-  const score = scoreOf(session)
-  const further = furtherTastingsOf(session)
+  const title = `Notes on ${revisionLabel(findRevision(document, session.revisionId))}`
+  const score = cookScore(session)
+  const further = furtherTastings(session)
   return (
     <View style={[styles.panel, beside ? styles.beside : open && (typing ? styles.aboveKeyboard : styles.above)]}>
       <Touchable
@@ -39,7 +38,7 @@ export default function NotesAlongside({ document, session, beside }) {
       {open && (
         <ScrollView tabIndex={0} contentContainerStyle={styles.notes}>
           {further.length > 0 ? (
-            tastingsOf(session).map(tasting => (
+            listTastings(session).map(tasting => (
               <Tasting key={tasting.id} tasting={tasting} caption={describeTasting(tasting, device)} selectable />
             ))
           ) : (

@@ -3,8 +3,8 @@ import { useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { homeLineOf, revisionLabel } from '../../domain/history'
-import { ratingText, repeatOf } from '../../domain/tries'
+import { findHomeLine, revisionLabel } from '../../domain/history'
+import { findRepeatedTry, ratingText } from '../../domain/tries'
 import ChangeList from '../compare/ChangeList'
 import Button from '../core/Button'
 import Field from '../core/Field'
@@ -19,7 +19,7 @@ const ROOM_FOR_ALL = 790
 
 const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }) {
   const { variantName } = draft
-  const line = homeLineOf(draft.document, draft.parent.id)
+  const line = findHomeLine(draft.document, draft.parent.id)
   return (
     <>
       <SwitchRow
@@ -56,7 +56,7 @@ const Review = observer(function Review({ draft }) {
   const { makesRevision, branchesFrom, problem, nameProblem } = draft.plan
   const parent = revisionLabel(draft.parent)
   const datedHint = draft.isSummaryDated ? 'You have changed the recipe since you wrote this.' : null
-  const repeat = repeatOf(draft.document, draft.reviewed, draft.parent)
+  const repeat = findRepeatedTry(draft.document, draft.reviewed, draft.parent)
   const save = () => {
     setTried(Boolean(nameProblem))
     if (!problem && !nameProblem) drafts.save(draft)

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
-import { countOf } from '../../domain/text'
-import { spanRevisions, spellValue } from '../../domain/timeline'
+import { spanRevisions } from '../../domain/history'
+import { spellValue } from '../../domain/tries'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Stars from '../core/Stars'
@@ -24,7 +25,7 @@ export default function AmountLevel({ level: { value, revisions, cooks, isElsewh
       <View style={styles.rating}>
         {average !== null && <Stars rating={average} />}
         <Text variant='caption' tone='muted'>
-          {count ? score + countOf(count, 'cook') : 'Not cooked'}
+          {count ? score + sayCount(count, 'cook') : 'Not cooked'}
         </Text>
       </View>
     </View>

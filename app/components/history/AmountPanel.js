@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native'
 
-import { basisNames } from '../../domain/describe'
-import { revisionLabel } from '../../domain/history'
-import { isolate } from '../../domain/text'
-import { showValue, spanRevisions, verdictOf } from '../../domain/timeline'
+import { basisNames } from '../../domain/compare'
+import { revisionLabel, spanRevisions } from '../../domain/history'
+import { sayVerdict, showValue } from '../../domain/tries'
+import { isolate } from '../../domain/words'
 import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
 import Segmented from '../core/Segmented'
@@ -51,7 +51,7 @@ export default function AmountPanel({ name, tries, bases, isBatchMixed, onBasis,
           style={styles.bases}
         />
       )}
-      <Text variant='strong'>{verdictOf(tries, display)}</Text>
+      <Text variant='strong'>{sayVerdict(tries, display)}</Text>
       {points.some(({ isDrawn }) => isDrawn) && (
         <AmountChart
           label={`Chart of ${name} and ratings, ${span}. What was tried is listed below.`}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { choicesOf, describeCollision } from '../../domain/combine'
+import { collisionChoices, describeCollision } from '../../domain/combine'
 import { diffText } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
@@ -63,7 +63,7 @@ export default function CollisionCard({ document, collision, sides, choice, onCh
           </Text>
         )}
       </View>
-      {choicesOf(collision).map((name, at) => (
+      {collisionChoices(collision).map((name, at) => (
         <Option
           key={name}
           caption={captions?.[name] ?? (sides[at] && credit(document, sides[at]))}

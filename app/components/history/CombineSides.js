@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { homeLineOf, lineName, revisionLabel, summaryOf } from '../../domain/history'
-import { formatFactor } from '../../domain/quantity'
-import { countOf } from '../../domain/text'
-import { describeChanges } from '../../domain/timeline'
+import { formatFactor } from '../../domain/amounts'
+import { describeChanges } from '../../domain/compare'
+import { findHomeLine, lineName, revisionLabel, revisionSummary } from '../../domain/history'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Card from '../core/Card'
@@ -28,7 +28,7 @@ function batchNote({ kept, factor }, [left, right], decimalMark) {
 /** The top of Combine: what each of the two `sides` changed, and what is left to do. */
 export default function CombineSides({ document, sides, ancestors, batch, collisionCount }) {
   const { device } = useStore().services
-  const lines = sides.map(({ id }) => homeLineOf(document, id))
+  const lines = sides.map(({ id }) => findHomeLine(document, id))
   const crossesLines = lines[0] !== lines[1]
   return (
     <View style={layout.stack}>
@@ -37,7 +37,7 @@ export default function CombineSides({ document, sides, ancestors, batch, collis
       </Text>
       <View style={[layout.wrap, styles.sides]}>
         {sides.map((revision, at) => {
-          const summary = summaryOf(document, revision)
+          const summary = revisionSummary(document, revision)
           const digest = ancestors.length === 1 ? describeChanges(ancestors[0], revision, device) : ''
           return (
             <Card key={revision.id} style={styles.side}>
@@ -52,7 +52,7 @@ export default function CombineSides({ document, sides, ancestors, batch, collis
       </View>
       <View style={styles.outcome}>
         <Text variant='heading' role='heading' aria-level={2}>
-          {collisionCount ? `${countOf(collisionCount, 'collision')} to settle` : 'Nothing collides'}
+          {collisionCount ? `${sayCount(collisionCount, 'collision')} to settle` : 'Nothing collides'}
         </Text>
         <Text variant='small' tone='muted'>
           Every {collisionCount ? 'other ' : ''}change is taken from both. You can adjust the result before you save it.

@@ -3,9 +3,8 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cookedAt, revisionLabel, revisionOf } from '../../domain/history'
-import { furtherTastingsOf } from '../../domain/marks'
-import { countOf } from '../../domain/text'
+import { cookedAt, findRevision, furtherTastings, revisionLabel } from '../../domain/history'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -19,7 +18,7 @@ const FOLDED_TASTINGS = 2
 const isLong = ({ notes }) => notes.length > 200 || notes.split('\n').length > 4
 
 function hasMore(session) {
-  const further = furtherTastingsOf(session)
+  const further = furtherTastings(session)
   return further.length > FOLDED_TASTINGS || [session, ...further].some(isLong)
 }
 
@@ -33,7 +32,7 @@ function Cook({ session, origin, isOpen }) {
   const { device } = useStore().services
   const facts = [origin, describeBatch(session, device), byline(cookedAt(session), session.authorLabel, device.locale)]
   const linesOf = tasting => (isLong(tasting) && !isOpen ? 4 : undefined)
-  const further = furtherTastingsOf(session).slice(0, isOpen ? undefined : FOLDED_TASTINGS)
+  const further = furtherTastings(session).slice(0, isOpen ? undefined : FOLDED_TASTINGS)
   return (
     <View style={styles.cook}>
       <Tasting tasting={session} caption={`Cooked ${facts.filter(Boolean).join(', ')}`} lines={linesOf(session)} />
@@ -62,9 +61,9 @@ export default function CookNotes({ sessions, document, revisionId }) {
   const shown = latestFirst.slice(0, FOLDED_COOKS + unfoldings * COOKS_AT_A_TIME)
   const next = Math.min(sessions.length - shown.length, COOKS_AT_A_TIME)
   const more =
-    next > 0 ? `Show ${countOf(next, 'more cook')}` : !isOpen && shown.some(hasMore) && 'Show the whole notes'
+    next > 0 ? `Show ${sayCount(next, 'more cook')}` : !isOpen && shown.some(hasMore) && 'Show the whole notes'
   const originOf = session =>
-    document && session.revisionId !== revisionId && revisionLabel(revisionOf(document, session.revisionId))
+    document && session.revisionId !== revisionId && revisionLabel(findRevision(document, session.revisionId))
   const unfold = () => setUnfoldings(unfoldings + 1)
   const fold = () => setUnfoldings(0)
   return (

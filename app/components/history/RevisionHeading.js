@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { authorOf, revisionLabel } from '../../domain/history'
+import { revisionAuthor, revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import Text from '../core/Text'
 import { byline } from './byline'
@@ -13,7 +13,7 @@ export default function RevisionHeading({ document, revision, children, style })
     <View style={[layout.wrap, styles.heading, style]}>
       <Text variant='heading'>{revisionLabel(revision)}</Text>
       <Text variant='caption' tone='muted' style={styles.byline}>
-        {byline(revision.createdAt, authorOf(document, revision), locale)}
+        {byline(revision.createdAt, revisionAuthor(document, revision), locale)}
       </Text>
       {children}
     </View>

@@ -2,20 +2,20 @@ import { useEffect, useMemo, useRef } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { describeChanges } from '../../domain/compare'
 import {
-  cooksOf,
-  homeLineOf,
+  findHomeLine,
+  findLine,
+  findRevision,
   isCurrent,
   isKeeper,
   isSummaryEdited,
-  lineOf,
   revisionLabel,
   revisionName,
-  revisionOf,
-  summaryOf,
+  revisionSummary,
+  tallyForTry,
 } from '../../domain/history'
-import { countOf, formatDate } from '../../domain/text'
-import { describeChanges } from '../../domain/timeline'
+import { formatDate, sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -30,14 +30,14 @@ const CARD_WIDTH = 148
 
 function StripCard({ document, revision, isShown, width, onPick }) {
   const { device } = useStore().services
-  const { average } = cooksOf(document, revision.id)
-  const parent = revisionOf(document, revision.parentRevisionId)
+  const { average } = tallyForTry(document, revision.id)
+  const parent = findRevision(document, revision.parentRevisionId)
   const standing = isCurrent(document, revision.id)
     ? 'Current'
-    : lineOf(document, revision.id).kind === 'try' && 'One-off'
+    : findLine(document, revision.id).kind === 'try' && 'One-off'
   const isPinned = isKeeper(document, revision.id)
   const name = revisionName(document, revision)
-  const summary = summaryOf(document, revision) + (isSummaryEdited(document, revision) ? ' (edited)' : '')
+  const summary = revisionSummary(document, revision) + (isSummaryEdited(document, revision) ? ' (edited)' : '')
   const date = formatDate(revision.createdAt, device.locale)
   const label = [
     revisionLabel(revision),
@@ -84,9 +84,9 @@ function StripCard({ document, revision, isShown, width, onPick }) {
 /** The revisions of one line and its one-off tries, newest first, under the Recipe's header. `revision` is the one shown. */
 export default function RevisionStrip({ document, revision, onPick }) {
   const { history, navigator } = useStore()
-  const line = homeLineOf(document, revision.id)
+  const line = findHomeLine(document, revision.id)
   const newestFirst = useMemo(
-    () => document.revisions.filter(({ id }) => homeLineOf(document, id) === line).reverse(),
+    () => document.revisions.filter(({ id }) => findHomeLine(document, id) === line).reverse(),
     [document, line],
   )
   const isPinned = line.keepers.includes(revision)
@@ -123,7 +123,7 @@ export default function RevisionStrip({ document, revision, onPick }) {
       </View>
       <View style={[layout.wrap, styles.foot]}>
         <Text variant='small' tone='muted' maxFontSizeMultiplier={1.3} style={styles.count}>
-          {countOf(newestFirst.length, 'revision')}
+          {sayCount(newestFirst.length, 'revision')}
         </Text>
         <Button
           title={isPinned ? 'Unpin' : 'Pin'}

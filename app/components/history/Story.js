@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain/history'
-import { basesOf, nameOf, triesOf } from '../../domain/timeline'
+import { chartStory, storyBases, variableName } from '../../domain/tries'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -41,7 +41,7 @@ function NumberChips({ document, story: { revision, variable, numbers }, onFollo
   return (
     <View role='radiogroup' aria-label='Follow' style={[layout.wrap, styles.chips]}>
       {chip('step', 'Whole step', numbers[0].step)}
-      {numbers.map(number => chip(number.id, nameOf(document, number, revision), number))}
+      {numbers.map(number => chip(number.id, variableName(document, number, revision), number))}
     </View>
   )
 }
@@ -53,10 +53,10 @@ export default observer(function Story({ document, story, onFollow }) {
   const { region } = display
   const [chosen, setBasis] = useState(null)
   const [showAll, setShowAll] = useState(false)
-  const { bases, fairest, isBatchMixed } = useMemo(() => basesOf(document, story, region), [document, story, region])
+  const { bases, fairest, isBatchMixed } = useMemo(() => storyBases(document, story, region), [document, story, region])
   const basis = bases.includes(chosen) ? chosen : fairest
   const tries = useMemo(
-    () => bases.length > 0 && triesOf(document, story, { basis, region }),
+    () => bases.length > 0 && chartStory(document, story, { basis, region }),
     [document, story, bases, basis, region],
   )
   const items = [...(tries ? levelItems(story, tries.levels, showAll) : []), ...chapterItems(story)]
@@ -72,7 +72,7 @@ export default observer(function Story({ document, story, onFollow }) {
       </Text>
     )
   }
-  const name = nameOf(document, story.variable, story.revision)
+  const name = variableName(document, story.variable, story.revision)
   const header = (
     <View style={[styles.header, (tries || story.numbers.length > 0) && styles.filled]}>
       {story.numbers.length > 0 && <NumberChips document={document} story={story} onFollow={onFollow} />}

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { describeRow, speakRow } from '../../domain/describe'
-import { revisionLabel, summaryOf } from '../../domain/history'
-import { compareChapter, remarksOn } from '../../domain/timeline'
+import { describeRow, speakRow } from '../../domain/compare'
+import { revisionLabel, revisionSummary } from '../../domain/history'
+import { compareChapter, remarksOn } from '../../domain/tries'
 import { space } from '../../style/tokens'
 import RowCard from '../compare/RowCard'
 import Card from '../core/Card'
@@ -17,7 +17,7 @@ export default function StoryChapter({ document, list, chapter, display }) {
   const { history } = useStore()
   const { revision, cooks } = chapter
   const change = compareChapter(list, chapter)
-  const summary = summaryOf(document, revision)
+  const summary = revisionSummary(document, revision)
   const line = describeRow(list, change, display)
   const remarks = remarksOn(list, chapter, display)
   const speech = [revisionLabel(revision), summary, speakRow(list, change, display), ...remarks]

@@ -2,20 +2,21 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { describeChanges } from '../../domain/compare'
 import {
-  cooksMadeFrom,
-  homeLineOf,
+  findHomeLine,
+  findLine,
+  findRevision,
   isKeeper,
   isSummaryEdited,
   lineName,
-  lineOf,
-  linesOf,
+  listLines,
   revisionLabel,
   revisionName,
-  revisionOf,
-  summaryOf,
+  revisionSummary,
+  tallyForRevision,
 } from '../../domain/history'
-import { describeChanges, markMatches, matchesIn } from '../../domain/timeline'
+import { markMatches, matchesIn } from '../../domain/tries'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -32,21 +33,21 @@ import RevisionHeading from './RevisionHeading'
 
 function Origin({ document, revision }) {
   const { number, parentRevisionId, mergedRevisionId, restoredFromId } = revision
-  const labelOf = id => revisionLabel(revisionOf(document, id))
+  const labelOf = id => revisionLabel(findRevision(document, id))
   if (!parentRevisionId) return null
   // The former main recipe names its successor as a second parent, but takes nothing from it.
-  const startsLine = lineOf(document, revision.id).revisions[0] === revision
+  const startsLine = findLine(document, revision.id).revisions[0] === revision
   if (mergedRevisionId && !startsLine)
     return <Tag icon='source-merge' title={`Joins ${labelOf(parentRevisionId)} and ${labelOf(mergedRevisionId)}`} />
   if (restoredFromId) return <Tag icon='restore' title={`Restores ${labelOf(restoredFromId)}`} />
-  if (revisionOf(document, parentRevisionId).number === number - 1) return null
+  if (findRevision(document, parentRevisionId).number === number - 1) return null
   return <Tag icon='source-branch' title={`From ${labelOf(parentRevisionId)}`} />
 }
 
 /** The main line is named only beside a variant. */
 function LineTag({ document, revision }) {
-  const line = lineOf(document, revision.id)
-  if (line.kind === 'main' && !linesOf(document).some(({ kind }) => kind === 'variant')) return null
+  const line = findLine(document, revision.id)
+  if (line.kind === 'main' && !listLines(document).some(({ kind }) => kind === 'variant')) return null
   return <Tag icon={line.kind === 'try' ? 'flask-outline' : undefined} title={lineName(line)} />
 }
 
@@ -64,10 +65,10 @@ export default memo(function TimelineEntry({
   const { history, services } = useStore()
   const { revision } = entry
   const label = revisionLabel(revision)
-  const isCurrent = revision === homeLineOf(document, revision.id).current
+  const isCurrent = revision === findHomeLine(document, revision.id).current
   const name = revisionName(document, revision)
-  const digest = describeChanges(revisionOf(document, revision.parentRevisionId), revision, services.device)
-  const summary = summaryOf(document, revision) || (revision.parentRevisionId ? '' : 'First revision')
+  const digest = describeChanges(findRevision(document, revision.parentRevisionId), revision, services.device)
+  const summary = revisionSummary(document, revision) || (revision.parentRevisionId ? '' : 'First revision')
   return (
     <View role='group' aria-label={label} style={styles.entry}>
       {laneCount > 0 && <BranchLines entry={entry} laneCount={laneCount} isCurrent={isCurrent} />}
@@ -112,7 +113,7 @@ export default memo(function TimelineEntry({
         )}
         <Matches matches={matchesIn(document, revision, query, `${summary}\n${digest}`)} />
         <Average document={document} revision={revision} />
-        <CookNotes sessions={cooksMadeFrom(document, revision.id).sessions} />
+        <CookNotes sessions={tallyForRevision(document, revision.id).sessions} />
         {isOpenBranch && (
           <View style={[layout.wrap, styles.branch]}>
             <Text variant='small' tone='muted'>

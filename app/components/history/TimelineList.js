@@ -1,8 +1,8 @@
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { openBranchesOf } from '../../domain/combine'
-import { linesOf } from '../../domain/history'
+import { openBranches } from '../../domain/combine'
+import { listLines } from '../../domain/history'
 import { space } from '../../style/tokens'
 import EmptyState from '../core/EmptyState'
 import RecycledList from '../core/RecycledList'
@@ -18,7 +18,7 @@ export default function TimelineList({ document, entries, laneCount, best, query
   const branches = useMemo(
     () =>
       new Set(
-        linesOf(document).flatMap(({ kind, current }) => (kind === 'try' ? [] : openBranchesOf(document, current.id))),
+        listLines(document).flatMap(({ kind, current }) => (kind === 'try' ? [] : openBranches(document, current.id))),
       ),
     [document],
   )

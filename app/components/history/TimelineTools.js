@@ -2,8 +2,8 @@ import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cooksOf, currentRevision, lineName, linesOf, revisionLabel } from '../../domain/history'
-import { countOf } from '../../domain/text'
+import { currentRevision, lineName, listLines, revisionLabel, tallyForTry } from '../../domain/history'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -36,8 +36,8 @@ export default function TimelineTools({
   const [isOpen, setOpen] = useState(false)
   const close = () => setOpen(false)
   const current = line?.current ?? currentRevision(document)
-  const lines = linesOf(document).filter(({ kind }) => kind !== 'try')
-  const rival = best.find(revision => cooksOf(document, revision.id) !== cooksOf(document, current.id))
+  const lines = listLines(document).filter(({ kind }) => kind !== 'try')
+  const rival = best.find(revision => tallyForTry(document, revision.id) !== tallyForTry(document, current.id))
   const leaveFor = go => () => {
     close()
     go()
@@ -88,7 +88,7 @@ export default function TimelineTools({
         {isCramped && (
           <IconButton
             icon='tune'
-            label={inUse ? `Timeline options, ${countOf(inUse, 'filter')} on` : 'Timeline options'}
+            label={inUse ? `Timeline options, ${sayCount(inUse, 'filter')} on` : 'Timeline options'}
             active={inUse > 0}
             aria-haspopup='dialog'
             onPress={() => setOpen(true)}

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { countOf } from '../../domain/text'
+import { sayCount } from '../../domain/words'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
@@ -26,7 +26,7 @@ export default observer(function LibraryNotices() {
       {library.unreadableCount > 0 && (
         <Notice
           icon='file-alert-outline'
-          title={`${countOf(library.unreadableCount, 'recipe file')} couldn’t be read`}
+          title={`${sayCount(library.unreadableCount, 'recipe file')} couldn’t be read`}
           message='A file that is damaged, or from a newer version of the app, is left untouched.'
           style={styles.notice}
         />

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { searchHits } from '../../domain/library'
-import { countOf, formatDate } from '../../domain/text'
-import { clip } from '../../domain/words'
+import { clip, formatDate, sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -32,7 +31,7 @@ export default memo(function RecipeCard({ summary, query }) {
   const { cooking, navigator, services, shelf } = useStore()
   const { locale } = services.device
   const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, rating, awaitingNotes } = summary
-  const revised = `${countOf(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
+  const revised = `${sayCount(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
   const cooked = lastCookedAt ? `Last cooked ${formatDate(lastCookedAt, locale)}` : 'Not cooked yet'
   const ratedAs = rating?.isKeeper ? 'Keeper' : 'Best'
   const hits = searchHits(summary, query)
@@ -101,7 +100,7 @@ export default memo(function RecipeCard({ summary, query }) {
                 variant='quiet'
                 icon='note-edit-outline'
                 title={waiting === 1 ? 'Add notes' : `Add notes for ${waiting} cooks`}
-                label={`Add notes on ${title}, ${countOf(waiting, 'cook')} waiting`}
+                label={`Add notes on ${title}, ${sayCount(waiting, 'cook')} waiting`}
                 onPress={openNotes}
                 style={styles.badge}
               />

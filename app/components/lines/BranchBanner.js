@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { checkVariantName, homeLineOf, revisionLabel } from '../../domain/history'
+import { checkVariantName, findHomeLine, revisionLabel } from '../../domain/history'
 import { space } from '../../style/tokens'
 import MenuButton from '../core/MenuButton'
 import QuietLine, { LineAction } from '../core/QuietLine'
@@ -14,7 +14,7 @@ import VariantNameSheet from './VariantNameSheet'
 export default observer(function BranchBanner({ document, revision }) {
   const { history } = useStore()
   const [leaving, setLeaving] = useState(null)
-  const { current, kind } = homeLineOf(document, revision.id)
+  const { current, kind } = findHomeLine(document, revision.id)
   const branches = history.branchesToReport(document, revision)
   const branch = revision === current ? branches[0] : branches.find(head => head === revision)
   if (!branch) return null

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { mainChangesFor } from '../../domain/combine'
-import { checkVariantName, homeLineOf, lineName, linesOf } from '../../domain/history'
+import { checkVariantName, findHomeLine, lineName, listLines } from '../../domain/history'
 import { space } from '../../style/tokens'
 import MenuButton from '../core/MenuButton'
 import LineChips from './LineChips'
@@ -61,8 +61,8 @@ function VariantMenu({ document, line }) {
 
 /** Switches between the main recipe and its variants. Nothing, for a recipe that has none. */
 export default function LineSwitch({ document, revision, onPick }) {
-  const shown = homeLineOf(document, revision.id)
-  const lines = linesOf(document).filter(line => line === shown || (line.kind !== 'try' && !line.isPutAway))
+  const shown = findHomeLine(document, revision.id)
+  const lines = listLines(document).filter(line => line === shown || (line.kind !== 'try' && !line.isPutAway))
   if (lines.length < 2) return null
   return (
     <View style={styles.switch}>

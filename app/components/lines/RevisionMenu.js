@@ -1,17 +1,17 @@
 import { useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
-import { LIMITS } from '../../domain/content'
 import {
   checkVariantName,
   isCurrent,
   isKeeper,
   isSummaryEdited,
+  MARK_LIMITS,
   revisionLabel,
   revisionName,
-  summaryOf,
+  revisionSummary,
 } from '../../domain/history'
-import { MARK_LIMITS } from '../../domain/marks'
+import { LIMITS } from '../../domain/recipe'
 import Button from '../core/Button'
 import Field from '../core/Field'
 import Sheet from '../core/Sheet'
@@ -51,7 +51,7 @@ function LabelForm({ document, revision, onClose }) {
       <SubmittingField
         multiline
         label='Change summary'
-        value={typed.summary ?? summaryOf(document, revision)}
+        value={typed.summary ?? revisionSummary(document, revision)}
         error={problems.summary}
         hint={
           isSummaryEdited(document, revision)

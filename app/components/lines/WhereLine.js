@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { homeLineOf, lineOf, revisionLabel, revisionTitle } from '../../domain/history'
+import { findHomeLine, findLine, revisionLabel, revisionTitle } from '../../domain/history'
 import { layout } from '../../style/layout'
 import Icon from '../core/Icon'
 import QuietLine, { LineAction } from '../core/QuietLine'
@@ -32,7 +32,7 @@ function KeeperLinks({ document, keepers, onPick }) {
 /** Where the revision shown stands in its line, with the way back; on the current one, the way to the keeper. */
 export default function WhereLine({ document, revision, onPick }) {
   const { history } = useStore()
-  const line = homeLineOf(document, revision.id)
+  const line = findHomeLine(document, revision.id)
   const { current, keepers } = line
   if (revision === current && line.isPutAway) {
     return (
@@ -54,7 +54,7 @@ export default function WhereLine({ document, revision, onPick }) {
       </QuietLine>
     )
   }
-  const isTry = lineOf(document, revision.id).kind === 'try'
+  const isTry = findLine(document, revision.id).kind === 'try'
   return (
     <QuietLine
       icon={isTry ? 'flask-outline' : 'history'}

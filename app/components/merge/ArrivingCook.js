@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cookedAt, revisionLabel, revisionOf, scaleOf } from '../../domain/history'
-import { formatFactor } from '../../domain/quantity'
+import { formatFactor } from '../../domain/amounts'
+import { cookedAt, cookedScale, findRevision, revisionLabel } from '../../domain/history'
 import { clip } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -17,8 +17,8 @@ const LONGEST_NOTES = 600
 /** A cook that a merge would bring, or one that is here, with what is newly `said` of it. */
 export default function ArrivingCook({ document, session, isNew, said }) {
   const { locale, decimalMark } = useStore().services.device
-  const label = revisionLabel(revisionOf(document, session.revisionId))
-  const batch = scaleOf(session) === 1 ? '' : ` ${formatFactor(scaleOf(session), decimalMark)}`
+  const label = revisionLabel(findRevision(document, session.revisionId))
+  const batch = cookedScale(session) === 1 ? '' : ` ${formatFactor(cookedScale(session), decimalMark)}`
   const renderTasting = ({ id, name, tastedAt, rating, notes }) => (
     <View key={id}>
       <View style={layout.wrap}>

@@ -2,10 +2,17 @@ import { memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { compareRevisions } from '../../domain/compare'
-import { NO_CONTENT } from '../../domain/content'
-import { authorOf, lineName, lineOf, revisionLabel, revisionOf, revisionTitle, summaryOf } from '../../domain/history'
-import { describeChanges } from '../../domain/timeline'
+import { compareRevisions, describeChanges } from '../../domain/compare'
+import {
+  findLine,
+  findRevision,
+  lineName,
+  revisionAuthor,
+  revisionLabel,
+  revisionSummary,
+  revisionTitle,
+} from '../../domain/history'
+import { NO_CONTENT } from '../../domain/recipe'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import ChangeList from '../compare/ChangeList'
@@ -19,11 +26,11 @@ import { byline } from '../history/byline'
 export default memo(function ArrivingRevision({ document, revision }) {
   const { device } = useStore().services
   const [isOpen, setOpen] = useState(false)
-  const parent = revisionOf(document, revision.parentRevisionId)
-  const line = lineOf(document, revision.id)
+  const parent = findRevision(document, revision.parentRevisionId)
+  const line = findLine(document, revision.id)
   const place = line.kind !== 'main' ? lineName(line) : revision.id === document.currentRevisionId && 'Will be current'
-  const [title, summary] = [revisionTitle(document, revision), summaryOf(document, revision)]
-  const credit = byline(revision.createdAt, authorOf(document, revision), device.locale)
+  const [title, summary] = [revisionTitle(document, revision), revisionSummary(document, revision)]
+  const credit = byline(revision.createdAt, revisionAuthor(document, revision), device.locale)
   const digest = describeChanges(parent, revision, device)
   const ownWords = summary !== digest && summary
   return (

@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { previewMerge } from '../../domain/merge'
+import { previewMerge } from '../../domain/files'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import PagedList from '../core/PagedList'

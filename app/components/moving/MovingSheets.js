@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { countOf } from '../../domain/text'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -11,7 +11,7 @@ import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 
 const Progress = observer(function Progress({ job }) {
-  const words = countOf(job.count, 'recipe')
+  const words = sayCount(job.count, 'recipe')
   return (
     <>
       <ProgressBar label={job.title} done={Math.round(job.progress * 100)} total={100} words={words} />
@@ -38,7 +38,7 @@ const remarksOn = ({ isRestored, isStopped, notesKept, withPictures }) =>
   [
     isStopped && 'What came in is whole. Import the same files again to finish.',
     isRestored && 'Presets and books are back, and so is each setting that you hadn’t changed here.',
-    withPictures > 0 && `The pictures of ${countOf(withPictures, 'recipe')} were left behind.`,
+    withPictures > 0 && `The pictures of ${sayCount(withPictures, 'recipe')} were left behind.`,
     notesKept.length > 0 &&
       `Your notes differ from the file’s in ${notesKept.map(title => `“${title}”`).join(', ')}. Yours were kept, and what the file says was added as another tasting.`,
   ].filter(Boolean)

@@ -3,8 +3,16 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { readDay } from '../../domain/cooking'
-import { cookedAt, isCurrent, labelInLine, revisionName, revisionOf, scaleOf, summaryOf } from '../../domain/history'
-import { dayOf } from '../../domain/text'
+import {
+  cookedAt,
+  cookedScale,
+  findRevision,
+  isCurrent,
+  labelInLine,
+  revisionName,
+  revisionSummary,
+} from '../../domain/history'
+import { calendarDay } from '../../domain/words'
 import { space } from '../../style/tokens'
 import BatchButton from '../batch/BatchButton'
 import Button from '../core/Button'
@@ -18,7 +26,7 @@ function optionOf(document, revision) {
     revisionName(document, revision),
     isCurrent(document, revision.id) && 'current',
   ]
-  return { value: revision.id, label: [...parts, summaryOf(document, revision)].filter(Boolean).join(' · ') }
+  return { value: revision.id, label: [...parts, revisionSummary(document, revision)].filter(Boolean).join(' · ') }
 }
 
 /** When a cook was, of which revision and how much. Without a `session`, it starts on today and on `shownId`. */
@@ -26,10 +34,10 @@ export default function CookFactsForm({ document, session, shownId, action, onSu
   const { now } = useStore().services
   const [first] = useState(() => ({
     at: session ? cookedAt(session) : now().toISOString(),
-    revisionId: session?.revisionId ?? revisionOf(document, shownId)?.id ?? document.currentRevisionId,
-    scale: session ? scaleOf(session) : 1,
+    revisionId: session?.revisionId ?? findRevision(document, shownId)?.id ?? document.currentRevisionId,
+    scale: session ? cookedScale(session) : 1,
   }))
-  const [day, setDay] = useState(dayOf(first.at))
+  const [day, setDay] = useState(calendarDay(first.at))
   const [revisionId, setRevisionId] = useState(first.revisionId)
   const [scale, setScale] = useState(first.scale)
   const [problem, setProblem] = useState()
@@ -58,7 +66,7 @@ export default function CookFactsForm({ document, session, shownId, action, onSu
         <Select label='Revision' options={options} value={revisionId} onChange={setRevisionId} />
       </View>
       <BatchButton
-        revision={revisionOf(document, revisionId)}
+        revision={findRevision(document, revisionId)}
         scale={scale}
         onScale={setScale}
         variant='secondary'

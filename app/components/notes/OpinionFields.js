@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { LIMITS } from '../../domain/content'
-import { countOf } from '../../domain/text'
+import { LIMITS } from '../../domain/recipe'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Field from '../core/Field'
@@ -18,7 +18,7 @@ export default function OpinionFields({ draft: { rating, notes }, savedNotes, er
             <Touchable
               key={stars}
               role='radio'
-              label={countOf(stars, 'star')}
+              label={sayCount(stars, 'star')}
               aria-checked={stars === rating}
               onPress={() => onChange({ rating: stars })}
             >

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { isYours } from '../../domain/document'
-import { furtherTastingsOf } from '../../domain/marks'
-import { countOf } from '../../domain/text'
+import { isYours } from '../../domain/files'
+import { furtherTastings } from '../../domain/history'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Card from '../core/Card'
@@ -29,9 +29,9 @@ export default observer(function SessionCard({ document, session, onOpen }) {
   if (!isOwn && !session.authorLabel) facts.push('Someone else')
   const isUnsaved = notes.hasDraft(session) || tastings.hasAnyDraft(session) || changes.of(session).length > 0
   const status = isUnsaved ? 'Unsaved changes' : isOwn && session.state === 'awaiting_notes' && 'Awaiting notes'
-  const further = furtherTastingsOf(session)
+  const further = furtherTastings(session)
   const shown = further.slice(0, TASTINGS_SHOWN)
-  const more = further.length > shown.length && countOf(further.length - shown.length, 'more tasting')
+  const more = further.length > shown.length && sayCount(further.length - shown.length, 'more tasting')
   const excerpt = excerptOf(session)
   const spoken = shown.flatMap(tasting => [describeTasting(tasting, device), starsOf(tasting), excerptOf(tasting)])
   const tried = describeTry(document, session)

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { finishedSessionsOf } from '../../domain/cooking'
+import { finishedSessions } from '../../domain/cooking'
 import { space } from '../../style/tokens'
 import NoCooks from '../cook/NoCooks'
 import RecycledList from '../core/RecycledList'
@@ -11,7 +11,7 @@ import SessionCard from './SessionCard'
 const FROM_THE_TOP = { disabled: true }
 
 export default function SessionList({ document, onOpen }) {
-  const sessions = useMemo(() => finishedSessionsOf(document), [document])
+  const sessions = useMemo(() => finishedSessions(document), [document])
   if (!sessions.length) {
     return (
       <NoCooks

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { checkTasting } from '../../domain/cooking'
-import { MARK_LIMITS } from '../../domain/marks'
+import { MARK_LIMITS } from '../../domain/history'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import DateField from '../core/DateField'

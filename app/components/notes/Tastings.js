@@ -3,8 +3,8 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { isYours } from '../../domain/document'
-import { furtherTastingsOf } from '../../domain/marks'
+import { isYours } from '../../domain/files'
+import { furtherTastings } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -23,7 +23,7 @@ export default observer(function Tastings({ document, session, isTheirCook, chil
   // Holds no `tastingId` for a new tasting.
   const [form, setForm] = useState(null)
   const [shownCount, setShownCount] = useState(AT_A_TIME)
-  const all = furtherTastingsOf(session)
+  const all = furtherTastings(session)
   const close = () => setForm(null)
   const addLabel = isTheirCook ? 'Add your tasting' : 'Add a tasting'
   const add = (

@@ -1,11 +1,19 @@
-import { cookedAt, cooksOf, labelInLine, lineOf, revisionOf, scaleOf, summaryOf } from '../../domain/history'
-import { formatFactor } from '../../domain/quantity'
-import { formatDate, formatDateTime } from '../../domain/text'
-import { spanRevisions } from '../../domain/timeline'
+import { formatFactor } from '../../domain/amounts'
+import {
+  cookedAt,
+  cookedScale,
+  findLine,
+  findRevision,
+  labelInLine,
+  revisionSummary,
+  spanRevisions,
+  tallyForTry,
+} from '../../domain/history'
+import { formatDate, formatDateTime } from '../../domain/words'
 
 /** "×½ batch", or nothing for the recipe's own. */
 export const describeBatch = (session, { decimalMark }) =>
-  scaleOf(session) !== 1 && `${formatFactor(scaleOf(session), decimalMark)} batch`
+  cookedScale(session) !== 1 && `${formatFactor(cookedScale(session), decimalMark)} batch`
 
 /** The phrases that tell one cook from another: when, from which revision, how much and, if known, by whom. */
 export function describeCook(document, session, device) {
@@ -13,7 +21,7 @@ export function describeCook(document, session, device) {
   const isTimed = session.startedAt !== session.finishedAt && !session.firstFinishedAt
   return [
     (isTimed ? formatDateTime : formatDate)(cookedAt(session), device.locale),
-    labelInLine(document, revisionOf(document, session.revisionId)),
+    labelInLine(document, findRevision(document, session.revisionId)),
     describeBatch(session, device),
     session.authorLabel,
   ].filter(Boolean)
@@ -21,8 +29,8 @@ export function describeCook(document, session, device) {
 
 /** "One-off try: water 750→770 g", or nothing for a cook that followed a recipe. */
 export function describeTry(document, { revisionId }) {
-  if (lineOf(document, revisionId).kind !== 'try') return ''
-  return ['One-off try', summaryOf(document, revisionOf(document, revisionId))].filter(Boolean).join(': ')
+  if (findLine(document, revisionId).kind !== 'try') return ''
+  return ['One-off try', revisionSummary(document, findRevision(document, revisionId))].filter(Boolean).join(': ')
 }
 
 /** "Tasted 3 Mar 2025 · Ana" */
@@ -31,9 +39,9 @@ export const describeTasting = ({ tastedAt, name }, { locale }) =>
 
 /** Where a revision's cooks came from: "from r7" if all are other revisions', "counting r7" if some are, or nothing. */
 export function describeOrigin(document, revision) {
-  const ids = new Set(cooksOf(document, revision.id).sessions.map(({ revisionId }) => revisionId))
+  const ids = new Set(tallyForTry(document, revision.id).sessions.map(({ revisionId }) => revisionId))
   const hasOwn = ids.delete(revision.id)
-  const others = [...ids].map(id => revisionOf(document, id)).sort((a, b) => a.number - b.number)
+  const others = [...ids].map(id => findRevision(document, id)).sort((a, b) => a.number - b.number)
   return others.length ? `${hasOwn ? 'counting' : 'from'} ${spanRevisions(others)}` : ''
 }
 

@@ -1,8 +1,7 @@
 import { View } from 'react-native'
 
 import { revisionLabel } from '../../domain/history'
-import { countOf } from '../../domain/text'
-import { clip } from '../../domain/words'
+import { clip, sayCount } from '../../domain/words'
 import Select from '../core/Select'
 import SwitchRow from '../core/SwitchRow'
 import Text from '../core/Text'
@@ -28,7 +27,7 @@ export default function LogSettings({ log, parts, onParts, onScope }) {
         {table.rows.length > 0 && (
           <SwitchRow
             label='Table of tries'
-            hint={countOf(table.columns.length, 'try', 'tries')}
+            hint={sayCount(table.columns.length, 'try', 'tries')}
             {...bind('hasTable')}
           />
         )}

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
 import { PAPERS } from '../../domain/print'
-import { countOf } from '../../domain/text'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import Text from '../core/Text'
 import { usePagesSoon } from './usePreviewFeed'
@@ -16,7 +16,7 @@ export default observer(function PageCount({ printing, pages }) {
   return (
     <View style={layout.fill}>
       <Text key={key} variant='label' aria-live={progress === undefined ? 'polite' : 'off'} maxFontSizeMultiplier={1.4}>
-        {progress === undefined ? countOf(pageCount, 'page') : `Making pages: ${Math.round(progress * 100)}%`}
+        {progress === undefined ? sayCount(pageCount, 'page') : `Making pages: ${Math.round(progress * 100)}%`}
       </Text>
       <Text variant='caption' tone='muted' numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {`${PAPERS[printing.layout.paper].name} · ${printing.isModified ? 'Edited from ' : ''}${printing.preset.name}`}

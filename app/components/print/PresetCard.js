@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { PAPERS } from '../../domain/print'
-import { countOf } from '../../domain/text'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Card from '../core/Card'
@@ -19,7 +19,7 @@ const summaryOf = ({ paper, landscape, fontPt, typeface, ingredientColumns, ingr
     PAPERS[paper].name,
     ...(landscape ? ['landscape'] : []),
     `${fontPt} pt ${typeface}`,
-    `${countOf(ingredientColumns, 'column')} ${ingredientPlacement === 'side' ? 'at the side' : 'on top'}`,
+    `${sayCount(ingredientColumns, 'column')} ${ingredientPlacement === 'side' ? 'at the side' : 'on top'}`,
   ]
     .map(phrase => phrase.replaceAll(' ', '\u00a0'))
     .join(' · ')

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
+import { formatFactor } from '../../domain/amounts'
 import { MOST_BATCHES } from '../../domain/print'
-import { formatFactor } from '../../domain/quantity'
 import BatchChooser, { FINE_STEP, onStep } from '../batch/BatchChooser'
 import Stepper from '../core/Stepper'
 import Text from '../core/Text'

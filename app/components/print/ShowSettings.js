@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
-import { EXTRAS, valueOf } from '../../domain/content'
-import { cooksOf } from '../../domain/history'
+import { tallyForTry } from '../../domain/history'
+import { EXTRAS, readField } from '../../domain/recipe'
 import SwitchRow from '../core/SwitchRow'
 
 const SWITCHES = [
@@ -21,9 +21,9 @@ const SWITCHES = [
 
 /** Says which switches have nothing to show in this revision. */
 export const hintsFor = (document, revision) => ({
-  ...Object.fromEntries(EXTRAS.map(field => [field.key, !valueOf(field, revision) && 'This revision has none'])),
+  ...Object.fromEntries(EXTRAS.map(field => [field.key, !readField(field, revision) && 'This revision has none'])),
   changes: !revision.parentRevisionId && 'A first revision has none',
-  cookNotes: !cooksOf(document, revision.id).sessions.length && 'This revision hasn’t been cooked yet',
+  cookNotes: !tallyForTry(document, revision.id).sessions.length && 'This revision hasn’t been cooked yet',
 })
 
 /** The switches, but for those named in `without`, or `only` some. `hints` replace the usual ones, by name. */

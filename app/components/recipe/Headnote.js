@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { extrasOf } from '../../domain/content'
+import { listExtras } from '../../domain/recipe'
 import { clip } from '../../domain/words'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -37,7 +37,7 @@ export function FoldedText({ lead = '', text, named, ...props }) {
 
 /** A revision's description, source and their like. Nothing, for one that has none. */
 export default function Headnote({ revision, style }) {
-  const extras = extrasOf(revision)
+  const extras = listExtras(revision)
   if (!extras.length) return null
   return (
     <View style={[styles.headnote, style]}>

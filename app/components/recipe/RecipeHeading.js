@@ -3,10 +3,18 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { yieldText } from '../../domain/content'
-import { cooksOf, isCurrent, isKeeper, isSummaryEdited, revisionName, summaryOf, titleAt } from '../../domain/history'
-import { formatFactor } from '../../domain/quantity'
-import { countOf } from '../../domain/text'
+import { formatFactor } from '../../domain/amounts'
+import {
+  isCurrent,
+  isKeeper,
+  isSummaryEdited,
+  revisionName,
+  revisionSummary,
+  tallyForTry,
+  titleAt,
+} from '../../domain/history'
+import { yieldText } from '../../domain/recipe'
+import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -20,7 +28,7 @@ import Headnote from './Headnote'
 const LONG_TITLE = 80
 
 function describeCooks(document, revision, { length }) {
-  const times = `Cooked ${length === 1 ? 'once' : countOf(length, 'time')}`
+  const times = `Cooked ${length === 1 ? 'once' : sayCount(length, 'time')}`
   return [times, describeOrigin(document, revision)].filter(Boolean).join(', ')
 }
 
@@ -38,14 +46,14 @@ export default observer(function RecipeHeading({ document, revision, isBrief, ro
   const isFull = !isBrief && (!folds || isUnfolded)
   // Only the first height counts, or else reading more of the description would fold it away.
   const measure = ({ nativeEvent }) => isFull && !fullHeight && setFullHeight(nativeEvent.layout.height)
-  const { sessions, average } = cooksOf(document, revision.id)
+  const { sessions, average } = tallyForTry(document, revision.id)
   const facts = [
     scale !== 1 && `Batch ${formatFactor(scale, decimalMark)}`,
     yieldText(revision, { scale, decimalMark }),
     sessions.length > 0 && describeCooks(document, revision, sessions),
   ].filter(Boolean)
   const name = revisionName(document, revision)
-  const summary = summaryOf(document, revision)
+  const summary = revisionSummary(document, revision)
   // Elsewhere the line above the title says so.
   const showsKeeper = isKeeper(document, revision.id) && isCurrent(document, revision.id)
 

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { groupRows } from '../../domain/content'
+import { groupRows } from '../../domain/recipe'
 import { colors, radius, size, space } from '../../style/tokens'
 import Text from '../core/Text'
 

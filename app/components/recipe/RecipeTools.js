@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cookedRevisionsOf } from '../../domain/tries'
+import { cookedRevisions } from '../../domain/tries'
 import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text, { useLargeText } from '../core/Text'
@@ -14,7 +14,7 @@ export default function RecipeTools({ document, revision }) {
   const [isSharing, setSharing] = useState(false)
   const isLarge = useLargeText()
   const recipeId = document.id
-  const hasTries = cookedRevisionsOf(document).length > 1
+  const hasTries = cookedRevisions(document).length > 1
   const tools = [
     {
       label: 'Compare',

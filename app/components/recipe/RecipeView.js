@@ -2,8 +2,8 @@ import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { authorOf, homeLineOf, revisionLabel } from '../../domain/history'
-import { formatDate } from '../../domain/text'
+import { findHomeLine, revisionAuthor, revisionLabel } from '../../domain/history'
+import { formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import BatchRows from '../batch/BatchRows'
@@ -55,7 +55,7 @@ export default function RecipeView({ document, revision, onPick }) {
   const { locale } = useStore().services.device
   const [isStripOpen, setStripOpen] = useState(false)
   const recipeId = document.id
-  const line = homeLineOf(document, revision.id)
+  const line = findHomeLine(document, revision.id)
   const isCurrent = revision === line.current
   const isLarge = useLargeText()
   const editLabel = isCurrent ? 'Edit' : 'Edit from this revision'
@@ -96,7 +96,7 @@ export default function RecipeView({ document, revision, onPick }) {
         line.name,
         isCurrent && 'Current',
         formatDate(revision.createdAt, locale),
-        authorOf(document, revision),
+        revisionAuthor(document, revision),
       ]
         .filter(Boolean)
         .join(' · ')}

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { formatDateTime } from '../../domain/text'
+import { formatDateTime } from '../../domain/words'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Text from '../core/Text'

@@ -3,9 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain/history'
-import { countOf } from '../../domain/text'
-import { ABRIDGED, findingsOf, findingText, scoreText, widestSpreadOf, wordingChange } from '../../domain/tries'
-import { excerptOf } from '../../domain/words'
+import { ABRIDGED, findingText, scoreText, whatMadeADifference, widestSpread, wordingChange } from '../../domain/tries'
+import { makeExcerpt, sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import WordDiff from '../compare/WordDiff'
@@ -26,14 +25,14 @@ const Side = ({ column: { revision, cooks }, decimalMark }) => (
       <Stars rating={cooks.average} size={14} />
     </View>
     <Text variant='caption' tone='muted'>
-      {revisionLabel(revision)} · {countOf(cooks.ratings.length, 'cook')}
+      {revisionLabel(revision)} · {sayCount(cooks.ratings.length, 'cook')}
     </Text>
   </View>
 )
 
 function Rewording({ row }) {
   const [before, after] = row?.kind === 'step' ? row.cells : []
-  return before && after && <WordDiff variant='small' words={excerptOf(wordingChange(after, before), CONTEXT)} />
+  return before && after && <WordDiff variant='small' words={makeExcerpt(wordingChange(after, before), CONTEXT)} />
 }
 
 function Finding({ document, finding, decimalMark }) {
@@ -77,9 +76,9 @@ const Part = ({ title, message }) => (
 )
 
 function itemsOf(document, columns, display) {
-  const { single, several, isAbridged } = findingsOf(document, columns, display)
+  const { single, several, isAbridged } = whatMadeADifference(document, columns, display)
   if (!single.length && !several.length) return []
-  const spread = widestSpreadOf(columns)
+  const spread = widestSpread(columns)
   const [low, high] = (spread?.range ?? []).map(score => scoreText(score, display.decimalMark))
   const caution = spread
     ? `Cooks vary anyway: ${revisionLabel(spread.column.revision)} alone got from ${low} to ${high} stars.`

@@ -1,8 +1,8 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { formatDate } from '../../domain/text'
-import { labelOf, scoreText, speakTry } from '../../domain/tries'
+import { columnLabel, scoreText, speakTry } from '../../domain/tries'
+import { formatDate } from '../../domain/words'
 import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
@@ -23,7 +23,7 @@ export default memo(function TryHead({ column, rows, reference, display, width, 
     >
       <View style={styles.line}>
         <Text variant='heading' {...HEAD_TEXT} style={styles.shrinks}>
-          {labelOf(column).replaceAll(' ', '\u200a')}
+          {columnLabel(column).replaceAll(' ', '\u200a')}
         </Text>
         {isKeeper && <Icon name='pin' size={14} tone='accent' />}
         {isPicked && <Icon name='check' size={16} tone='ink' />}

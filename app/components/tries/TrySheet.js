@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain/history'
-import { formatFactor } from '../../domain/quantity'
-import { formatDate } from '../../domain/text'
-import { spanRevisions } from '../../domain/timeline'
-import { differencesOf, notesOf, ratingText, wordingChange } from '../../domain/tries'
+import { formatFactor } from '../../domain/amounts'
+import { revisionLabel, spanRevisions } from '../../domain/history'
+import { columnNotes, listDifferences, ratingText, wordingChange } from '../../domain/tries'
+import { formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import WordDiff from '../compare/WordDiff'
@@ -17,7 +16,7 @@ import Text from '../core/Text'
 import { Marked } from './cells'
 
 function Differences({ column, reference, rows, display }) {
-  const differences = differencesOf(column, rows, reference, display)
+  const differences = listDifferences(column, rows, reference, display)
   return (
     <View style={styles.list}>
       <Text variant='label' tone='muted'>
@@ -72,7 +71,7 @@ export default function TrySheet({ document, column, table, reference, display, 
         </Text>
       </View>
       {!isReference && <Differences rows={table.rows} {...{ column, reference, display }} />}
-      {notesOf(column).map(note => (
+      {columnNotes(column).map(note => (
         <Note key={note.id} {...note} decimalMark={display.decimalMark} />
       ))}
       {!isReference && (

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 
-import { basisNames } from '../../domain/describe'
-import { labelOf, ratingText } from '../../domain/tries'
+import { basisNames } from '../../domain/compare'
+import { columnLabel, ratingText } from '../../domain/tries'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Segmented from '../core/Segmented'
@@ -29,7 +29,12 @@ export default function ViewSheet({ view, onClose }) {
   const { scopes, scope, bases, basis, portion, order, table, reference, display, choose } = view
   const references = table.columns.map(column => ({
     value: column.id,
-    label: [labelOf(column), column.name, column.isKeeper && 'keeper', ratingText(column.cooks, display.decimalMark)]
+    label: [
+      columnLabel(column),
+      column.name,
+      column.isKeeper && 'keeper',
+      ratingText(column.cooks, display.decimalMark),
+    ]
       .filter(Boolean)
       .join(' · '),
   }))

@@ -1,9 +1,8 @@
 import { memo } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
 
-import { countOf } from '../../domain/text'
-import { markCell, notesOf, showCell, wordingChange } from '../../domain/tries'
-import { excerptOf } from '../../domain/words'
+import { columnNotes, markCell, showCell, wordingChange } from '../../domain/tries'
+import { makeExcerpt, sayCount } from '../../domain/words'
 import { colors, radius, space } from '../../style/tokens'
 import WordDiff from '../compare/WordDiff'
 import Icon from '../core/Icon'
@@ -41,7 +40,7 @@ export const Marked = memo(function Marked({ mark, ...props }) {
 const Edit = memo(function Edit({ cell, against }) {
   return (
     <WordDiff
-      words={excerptOf(wordingChange(cell, against), CONTEXT)}
+      words={makeExcerpt(wordingChange(cell, against), CONTEXT)}
       variant='caption'
       numberOfLines={EDIT_LINES}
       style={styles.edit}
@@ -87,7 +86,7 @@ export const ScoreCell = memo(function ScoreCell({ column: { cooks } }) {
     <View style={[styles.inset, styles.score]}>
       {rated > 0 && <Stars rating={cooks.average} size={14} />}
       <Text variant='caption' tone='muted'>
-        {count ? countOf(count, 'cook') : 'Not cooked'}
+        {count ? sayCount(count, 'cook') : 'Not cooked'}
         {rated < count && `, ${rated || 'not'} rated`}
       </Text>
     </View>
@@ -96,7 +95,7 @@ export const ScoreCell = memo(function ScoreCell({ column: { cooks } }) {
 
 export const NotesCell = memo(function NotesCell({ column }) {
   const cookIds = new Set(column.cooks.sessions.map(({ id }) => id))
-  const notes = notesOf(column).map(tasting => quoteTasting(tasting, cookIds.has(tasting.id)))
+  const notes = columnNotes(column).map(tasting => quoteTasting(tasting, cookIds.has(tasting.id)))
   return (
     <Marked variant='caption' numberOfLines={NOTE_LINES}>
       {notes.join('\n\n')}
@@ -123,7 +122,7 @@ export function lettersInValue({ at }, { row, reference }) {
   return (cell.value?.measure.text ?? cell.text ?? '').length
 }
 
-export const lettersInNotes = column => notesOf(column).reduce((sum, { notes }) => sum + notes.length, 0)
+export const lettersInNotes = column => columnNotes(column).reduce((sum, { notes }) => sum + notes.length, 0)
 
 const styles = StyleSheet.create({
   inset: { maxWidth: '100%', paddingHorizontal: space.xs, paddingVertical: 2 },

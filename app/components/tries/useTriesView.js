@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
-import { cookedRevisionsOf, orderColumns, referenceOf, tableBasesOf, tableOf } from '../../domain/tries'
+import { cookedRevisions, defaultReference, makeTable, orderColumns, tableBases } from '../../domain/tries'
 
 /** The sets of revisions on offer, the one to start on first. `pickedIds` are those ticked, with commas between. */
 function scopesOf(document, pickedIds = '') {
   const ids = new Set(pickedIds.split(','))
-  const cooked = cookedRevisionsOf(document)
+  const cooked = cookedRevisions(document)
   const scopes = {
     picked: document.revisions.filter(({ id }) => ids.has(id)),
     cooked: cooked.length < document.revisions.length ? cooked : [],
@@ -31,13 +31,16 @@ export function useTriesView(document, pickedIds) {
   const scope = offered.has(chosenScope) ? chosenScope : scopes[0]
   const revisions = offered.get(scope)
   const { bases, fairest, portion } = useMemo(
-    () => tableBasesOf(document, revisions, device.region),
+    () => tableBases(document, revisions, device.region),
     [document, revisions, device],
   )
   const basis = bases.includes(chosen.basis) ? chosen.basis : fairest
-  const byDate = useMemo(() => tableOf(document, { ...device, revisions, basis }), [document, device, revisions, basis])
+  const byDate = useMemo(
+    () => makeTable(document, { ...device, revisions, basis }),
+    [document, device, revisions, basis],
+  )
   const table = useMemo(() => ({ ...byDate, columns: orderColumns(byDate.columns, order) }), [byDate, order])
-  const usual = useMemo(() => referenceOf(document, byDate.columns), [document, byDate])
+  const usual = useMemo(() => defaultReference(document, byDate.columns), [document, byDate])
   const reference = table.columns.find(({ id }) => id === referenceId) ?? usual
 
   const choose = change =>

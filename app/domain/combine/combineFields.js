@@ -1,6 +1,6 @@
-import { FIELDS, fits, spellValues, valueOf } from '../content/index.js'
+import { FIELDS, fits, readField, spellValues } from '../recipe/index.js'
 import { combineText } from './combineText.js'
-import { isAgreed, partOf, sideToTake } from './threeWay.js'
+import { isAgreed, mapSides, sideToTake } from './threeWay.js'
 
 /** The fields of the recipe or of a list's row, as the parts that are each taken whole. Tags have their own rule. */
 function partsOf(fields) {
@@ -17,7 +17,7 @@ const PARTS = Object.fromEntries(Object.entries(FIELDS).map(([owner, fields]) =>
 const pick = (holder, keys) => Object.fromEntries(keys.filter(key => key in holder).map(key => [key, holder[key]]))
 
 function joinEdits(versions, field) {
-  const texts = partOf(versions, holder => holder && valueOf(field, holder))
+  const texts = mapSides(versions, holder => holder && readField(field, holder))
   if (!isAgreed(texts.bases) || !texts.bases[0]) return null
   const { left, right } = combineText(texts.left, texts.bases[0], texts.right)
   const isUsable = text => /[^\s\p{P}]/u.test(text) && fits(text, field.limit)
@@ -27,7 +27,7 @@ function joinEdits(versions, field) {
 function combinePart(versions, fields, ask) {
   const keys = fields.map(({ key }) => key)
   const spell = holder => holder && spellValues(fields, holder)
-  const spelled = partOf(versions, spell)
+  const spelled = mapSides(versions, spell)
   const side = sideToTake(spelled)
   if (side) return pick(versions[side], keys)
   const whole = { left: pick(versions.left, keys), right: pick(versions.right, keys) }
@@ -41,7 +41,7 @@ function combineUnknown(owner, versions) {
   const keys = Object.keys({ ...versions.left, ...versions.right })
   const unknown = keys.filter(key => !FIELDS[owner].some(field => field.key === key))
   const sideFor = key =>
-    sideToTake(partOf(versions, holder => holder?.[key])) ?? (key in versions.left ? 'left' : 'right')
+    sideToTake(mapSides(versions, holder => holder?.[key])) ?? (key in versions.left ? 'left' : 'right')
   return unknown.map(key => pick(versions[sideFor(key)], [key]))
 }
 

@@ -1,9 +1,9 @@
 import { diff3Merge } from 'node-diff3'
 
 import { idsUnderChangedHeadings } from '../compare/index.js'
-import { groupRows, headingOf, rowKey, underHeading } from '../content/index.js'
+import { groupRows, rowHeading, rowKey, underHeading } from '../recipe/index.js'
 import { combineFields } from './combineFields.js'
-import { isAgreed, partOf, sideToTake } from './threeWay.js'
+import { isAgreed, mapSides, sideToTake } from './threeWay.js'
 
 /** Rows moved in different parts of the list on each side; null if the moves touch. */
 function joinMoves({ left, right, bases }) {
@@ -14,7 +14,7 @@ function joinMoves({ left, right, bases }) {
 }
 
 function orderShared(list, sides, shared, ask) {
-  const orders = partOf(sides, rows => rows.map(({ id }) => id).filter(id => shared.has(id)))
+  const orders = mapSides(sides, rows => rows.map(({ id }) => id).filter(id => shared.has(id)))
   const settled = orders[sideToTake(orders)] ?? joinMoves(orders)
   const rowsOf = ids => ids.map(id => shared.get(id))
   if (settled) return rowsOf(settled)
@@ -30,7 +30,7 @@ function combineShared(list, ids, versionsOf, regrouped, ask) {
     return combineFields(list, versions, (field, options) => {
       const collision = { key: `${list}/${id}/${field}`, field, list, row: versions.left, ...options }
       if (field !== 'group' || !regrouped.left.has(id) || !regrouped.right.has(id)) return ask(collision)
-      const names = JSON.stringify([options.base, options.left, options.right].map(row => row && headingOf(list, row)))
+      const names = JSON.stringify([options.base, options.left, options.right].map(row => row && rowHeading(list, row)))
       if (!answers.has(names)) answers.set(names, ask({ ...collision, isHeading: true }))
       return answers.get(names)
     })
@@ -44,7 +44,7 @@ function combineLoneRow(list, rows, isRegrouped, ask) {
   const row = left ?? right
   if (!bases.some(Boolean)) return row
   // A new name for the heading above it is no change to the row.
-  const wordings = partOf(
+  const wordings = mapSides(
     rows,
     version => version && rowKey(list, isRegrouped ? underHeading(list, version, '') : version),
   )
@@ -59,7 +59,7 @@ function followedHeadings(list, rows, shared, regroupedByOther) {
     let leader = run.rows.find(({ id }) => shared.has(id))?.id
     for (const { id } of run.rows) {
       if (shared.has(id)) leader = id
-      else if (regroupedByOther.has(leader)) names.set(id, headingOf(list, shared.get(leader)))
+      else if (regroupedByOther.has(leader)) names.set(id, rowHeading(list, shared.get(leader)))
     }
   }
   return names
@@ -85,9 +85,9 @@ function weave(above, runs) {
 
 /** The ingredients or the steps. `sideOrder` says whose rows come first where both sides added some in one place. */
 export function combineList(list, revisions, sideOrder, ask) {
-  const sides = partOf(revisions, revision => revision[list])
-  const byId = partOf(sides, rows => new Map(rows.map(row => [row.id, row])))
-  const versionsOf = id => partOf(byId, rows => rows.get(id))
+  const sides = mapSides(revisions, revision => revision[list])
+  const byId = mapSides(sides, rows => new Map(rows.map(row => [row.id, row])))
+  const versionsOf = id => mapSides(byId, rows => rows.get(id))
   const regroupedOn = side =>
     new Set(sides.bases.flatMap(base => [...idsUnderChangedHeadings(list, base, sides[side])]))
   const regrouped = { left: regroupedOn('left'), right: regroupedOn('right') }

@@ -1,27 +1,27 @@
-import { detailsOf, LISTS, tagKey } from '../content/index.js'
-import { byCreation, nearestCommonAncestors, revisionOf } from '../history/index.js'
-import { chooseBatch, settleAmounts, settleStepAmounts } from './batches.js'
+import { byCreation, findRevision, nearestCommonAncestors } from '../history/index.js'
+import { LISTS, recipeDetails, tagKey } from '../recipe/index.js'
 import { combineFields } from './combineFields.js'
 import { combineList } from './combineList.js'
-import { partOf, SIDES, sideToTake } from './threeWay.js'
-import { settleDoubles, settleMoves, uniteAdded, uniteRetyped } from './twins.js'
+import { settleDoubles, settleMoves, uniteAdded, uniteRetyped } from './sameRows.js'
+import { chooseBatch, settleAmounts, settleStepAmounts } from './settleAmounts.js'
+import { mapSides, SIDES, sideToTake } from './threeWay.js'
 
 function combineDetails(revisions, ask) {
-  return combineFields('recipe', partOf(revisions, detailsOf), (field, versions) => {
+  return combineFields('recipe', mapSides(revisions, recipeDetails), (field, versions) => {
     const [base, left, right] = [versions.base, versions.left, versions.right].map(version => version?.[field])
     return ask({ key: field, field, base, left, right, versions })
   })
 }
 
 function combineTags(revisions, sideOrder, ask) {
-  const lists = partOf(revisions, ({ tags }) => tags)
+  const lists = mapSides(revisions, ({ tags }) => tags)
   const side = sideToTake(lists)
   if (side) return lists[side]
-  const spellings = partOf(lists, tags => new Map(tags.map(tag => [tagKey(tag), tag])))
+  const spellings = mapSides(lists, tags => new Map(tags.map(tag => [tagKey(tag), tag])))
   return [...new Set([...spellings.left.keys(), ...spellings.right.keys()])].flatMap(key => {
-    const spelled = partOf(spellings, known => known.get(key))
+    const spelled = mapSides(spellings, known => known.get(key))
     const tag = spelled[sideToTake(spelled)] ?? spelled[sideOrder[0]] ?? spelled[sideOrder[1]]
-    const has = partOf(spelled, Boolean)
+    const has = mapSides(spelled, Boolean)
     if (!has.bases.includes(true)) return [tag]
     const taken = sideToTake(has) ?? ask({ key: `tags/${tag}`, field: 'tag', tag, left: has.left, right: has.right })
     return has[taken] ? [tag] : []
@@ -29,7 +29,7 @@ function combineTags(revisions, sideOrder, ask) {
 }
 
 /** The choices that a collision offers. */
-export const choicesOf = collision => [...SIDES, ...['written', 'both'].filter(choice => collision[choice])]
+export const collisionChoices = collision => [...SIDES, ...['written', 'both'].filter(choice => collision[choice])]
 
 /**
  * Merges two revisions three ways, by row and field, against their nearest common `ancestors`.
@@ -39,7 +39,7 @@ export const choicesOf = collision => [...SIDES, ...['written', 'both'].filter(c
  * Where the sides' batches differ, `batch` has the side whose batch is `kept`, and its `factor` against the other's.
  */
 export function combineRevisions(document, leftId, rightId, choices = {}) {
-  const [left, right] = [leftId, rightId].map(id => revisionOf(document, id))
+  const [left, right] = [leftId, rightId].map(id => findRevision(document, id))
   const ancestors = nearestCommonAncestors(document, leftId, rightId)
   // By age rather than by side, so that two cooks who choose alike get the same recipe.
   const sideOrder = byCreation(left, right) < 0 ? ['left', 'right'] : ['right', 'left']
@@ -47,7 +47,7 @@ export function combineRevisions(document, leftId, rightId, choices = {}) {
   let isDecided = true
   const ask = collision => {
     collisions.push(collision)
-    const isChosen = choicesOf(collision).includes(choices[collision.key])
+    const isChosen = collisionChoices(collision).includes(choices[collision.key])
     isDecided &&= isChosen
     return isChosen ? choices[collision.key] : 'left'
   }

@@ -1,10 +1,10 @@
 import { bread, ingredient, revise, setIngredient, stamp, step } from '../../../test/builders/index.js'
-import { LIMITS } from '../content/index.js'
+import { mergeDocuments } from '../files/index.js'
 import { addRevision, currentRevision } from '../history/index.js'
-import { mergeDocuments } from '../merge/index.js'
-import { openBranchesOf } from './branches.js'
+import { LIMITS } from '../recipe/index.js'
 import { combineRevisions } from './combineRevisions.js'
 import { describeCollision } from './describeCollision.js'
+import { openBranches } from './openBranches.js'
 
 const all =
   (...changes) =>
@@ -174,8 +174,8 @@ describe('when both cooks combine the same branches and swap again', () => {
 
   test('the same choices leave no open branch, also after the next edit', () => {
     const { swapped } = bothCombine(salt(8), salt(6), ['left', 'left'])
-    expect(openBranchesOf(swapped)).toEqual([])
-    expect(openBranchesOf(revise(swapped, salt(7)))).toEqual([])
+    expect(openBranches(swapped)).toEqual([])
+    expect(openBranches(revise(swapped, salt(7)))).toEqual([])
   })
 })
 
@@ -225,5 +225,5 @@ test('open branches are the other heads that differ, newest first', () => {
     (result, grams) => revise(result, salt(grams), { from: start.currentRevisionId }),
     start,
   )
-  expect(openBranchesOf(document).map(({ number }) => number)).toEqual([4, 3])
+  expect(openBranches(document).map(({ number }) => number)).toEqual([4, 3])
 })

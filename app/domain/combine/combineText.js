@@ -1,7 +1,7 @@
 import { diff3Merge } from 'node-diff3'
 
-import { findMeasures, isReadable, numbersIn } from '../measures/index.js'
-import { recogniseRows } from '../recognise/index.js'
+import { findMeasures, isReadable, numbersIn } from '../amounts/index.js'
+import { recogniseRows } from '../recipe/index.js'
 import { splitSentences, splitSurely, tokenize } from '../words/index.js'
 
 // A space goes with the word after it. Standing alone it would match any other space, and splice unrelated phrases.

@@ -1,9 +1,8 @@
-import { fieldOf, headingOf, valueOf, yieldText, yieldUnitOf } from '../content/index.js'
-import { formatServings, ingredientNamer, mainTextOf } from '../describe/index.js'
+import { formatAmount, formatFactor } from '../amounts/index.js'
+import { formatServings, ingredientNamer, rowMainText } from '../compare/index.js'
 import { revisionLabel } from '../history/index.js'
-import { formatAmount, formatFactor } from '../quantity/index.js'
-import { isolate } from '../text/index.js'
-import { clip } from '../words/index.js'
+import { findField, readField, readYieldUnit, rowHeading, yieldText } from '../recipe/index.js'
+import { clip, isolate } from '../words/index.js'
 import { SIDES } from './threeWay.js'
 
 const LONGEST_LINE = 60
@@ -13,17 +12,17 @@ function spellRow(list, row, options) {
     list === 'steps'
       ? row.text
       : [`${formatAmount(row, options)} ${row.name}`.trim(), row.note].filter(Boolean).join(', ')
-  return headingOf(list, row) ? `${line} (${row.group})` : line
+  return rowHeading(list, row) ? `${line} (${row.group})` : line
 }
 
 function wordsFor({ field, list, tag, isHeading }, options) {
   const text = holder => {
-    const declared = fieldOf(list ?? 'recipe', field)
-    return valueOf(declared, holder) || `No ${declared.label.toLowerCase()}`
+    const declared = findField(list ?? 'recipe', field)
+    return readField(declared, holder) || `No ${declared.label.toLowerCase()}`
   }
   const own = {
     servings: details =>
-      yieldUnitOf(details) ? yieldText(details, options) : formatServings(details.servings, options.decimalMark),
+      readYieldUnit(details) ? yieldText(details, options) : formatServings(details.servings, options.decimalMark),
     tag: kept => `${kept ? 'Tagged' : 'Not tagged'} “${tag}”`,
     row: row => (row ? spellRow(list, row, options) : 'Removed'),
     moved: row => (row ? spellRow(list, row, options) : 'Removed'),
@@ -31,7 +30,7 @@ function wordsFor({ field, list, tag, isHeading }, options) {
     twice: row => spellRow(list, row, options),
     batch: factor => formatFactor(factor, options.decimalMark),
     amount: amount => formatAmount(amount, options) || 'No amount',
-    group: isHeading ? text : row => `Under ${headingOf(list, row) || 'no heading'}`,
+    group: isHeading ? text : row => `Under ${rowHeading(list, row) || 'no heading'}`,
   }
   return own[field] ?? text
 }
@@ -40,7 +39,7 @@ function subjectOf({ field, list, row, isHeading, sentence }, sides) {
   if (field === 'batch') return 'Batch size'
   const quoted = sentence && `“${isolate(clip(sentence.trim(), LONGEST_LINE))}”`
   if (quoted) return field === 'moved' ? `${quoted}: moved by one, changed by the other` : `Which step says ${quoted}`
-  if (!row) return field === 'tag' ? 'Tag' : fieldOf('recipe', field).label
+  if (!row) return field === 'tag' ? 'Tag' : findField('recipe', field).label
   const rows = sides.map(side => side[list]).find(rows => rows.some(({ id }) => id === row.id))
   const number = rows.findIndex(({ id }) => id === row.id) + 1
   const name = list === 'steps' ? `Step ${number}` : ingredientNamer(rows)(row)
@@ -48,7 +47,7 @@ function subjectOf({ field, list, row, isHeading, sentence }, sides) {
   if (field === 'twin') return `${isolate(name)}: added by both`
   if (field === 'twice') return `${isolate(name)}: there twice`
   if (field === 'row' || field === 'text') return name
-  return `${isolate(name)}: ${fieldOf(list, field)?.label.toLowerCase() ?? field}`
+  return `${isolate(name)}: ${findField(list, field)?.label.toLowerCase() ?? field}`
 }
 
 /** Only the stretch of the list that the two orders have differently, a line a row. */
@@ -58,7 +57,7 @@ function describeOrders({ list, left, right }) {
   const spell = rows =>
     rows
       .slice(from, to)
-      .map(row => `• ${clip(mainTextOf(list, row), LONGEST_LINE)}`)
+      .map(row => `• ${clip(rowMainText(list, row), LONGEST_LINE)}`)
       .join('\n')
   return { subject: `Order of the ${list}`, was: null, left: spell(left), right: spell(right) }
 }

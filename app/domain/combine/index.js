@@ -1,3 +1,3 @@
-export { canCombine, mainChangesFor, openBranchesOf } from './branches.js'
-export { choicesOf, combineRevisions } from './combineRevisions.js'
+export { collisionChoices, combineRevisions } from './combineRevisions.js'
 export { describeCollision } from './describeCollision.js'
+export { canCombine, mainChangesFor, openBranches } from './openBranches.js'

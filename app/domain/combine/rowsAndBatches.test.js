@@ -2,8 +2,10 @@ import fc from 'fast-check'
 
 import { caseCount } from '../../../test/builders/generate.js'
 import { bread, ingredient, newId, revise, setIngredient, step } from '../../../test/builders/index.js'
-import { formatAmount } from '../quantity/index.js'
-import { choicesOf, combineRevisions, describeCollision, openBranchesOf } from './index.js'
+import { formatAmount } from '../amounts/index.js'
+import { collisionChoices, combineRevisions } from './combineRevisions.js'
+import { describeCollision } from './describeCollision.js'
+import { openBranches } from './openBranches.js'
 
 const inTurn = changes => revision => changes.reduce((held, change) => ({ ...held, ...change(held) }), revision)
 const add =
@@ -30,7 +32,7 @@ function fork(mine, theirs, start = bread()) {
   const { collisions, content } = combine()
   const questions = collisions.map(collision => {
     const words = describeCollision(collision, sides, {})
-    return `${words.subject}: ${choicesOf(collision)
+    return `${words.subject}: ${collisionChoices(collision)
       .map(choice => words[choice])
       .join(' | ')}`
   })
@@ -56,7 +58,7 @@ describe('a row that both sides added', () => {
   })
 
   test('leaves no branch to report, if that is all', () => {
-    expect(openBranchesOf(fork([add(7, 'g', 'yeast')], [add(7, 'g', 'yeast')]).document)).toEqual([])
+    expect(openBranches(fork([add(7, 'g', 'yeast')], [add(7, 'g', 'yeast')]).document)).toEqual([])
   })
 })
 

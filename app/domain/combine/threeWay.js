@@ -20,7 +20,7 @@ export function sideToTake({ left, right, bases }) {
 }
 
 /** The same part of both sides and of each ancestor. */
-export const partOf = ({ left, right, bases }, read) => ({
+export const mapSides = ({ left, right, bases }, read) => ({
   left: read(left),
   right: read(right),
   bases: bases.map(read),

@@ -1,15 +1,14 @@
 import { bread, ingredient, revise, stamp } from '../../../test/builders/index.js'
-import { readDocument, writeDocument } from '../document/index.js'
+import { acceptMerge, mergeDocuments, readDocument, writeDocument } from '../files/index.js'
 import { currentRevision } from '../history/index.js'
-import { acceptMerge, mergeDocuments } from '../merge/index.js'
-import { storyOf, triesOf } from '../timeline/index.js'
-import { baseIdsOf, countInBase, hasOwnBase, resetBase } from './chosenBase.js'
+import { chartStory, tellStory } from '../tries/index.js'
+import { chosenBaseIds, countInBase, hasOwnBase, resetBase } from './chosenBase.js'
 
 const [flour, oats, salt] = [ingredient(400, 'g', 'flour'), ingredient(100, 'g', 'oats'), ingredient(10, 'g', 'salt')]
 const rye = ingredient(500, 'g', 'rye')
 const plain = bread({ ingredients: [flour, oats, salt] })
 const withOats = countInBase(plain, plain.revisions, { id: oats.id, counts: true }, stamp())
-const baseOf = document => baseIdsOf(document, currentRevision(document))
+const baseOf = document => chosenBaseIds(document, currentRevision(document))
 
 test('the cook’s base makes no revision, and travels with the file', () => {
   expect(withOats.revisions).toBe(plain.revisions)
@@ -19,7 +18,7 @@ test('the cook’s base makes no revision, and travels with the file', () => {
 
 test('it serves the story too, and takes in a flour added later', () => {
   const later = revise(withOats, ({ ingredients }) => ({ ingredients: [...ingredients, rye] }))
-  const { points } = triesOf(later, storyOf(later, later.currentRevisionId, salt.id), { basis: 'percent' })
+  const { points } = chartStory(later, tellStory(later, later.currentRevisionId, salt.id), { basis: 'percent' })
   expect(points.map(({ value }) => value.amount.quantity)).toEqual([2, 1])
 })
 

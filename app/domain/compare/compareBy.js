@@ -1,4 +1,4 @@
-import { againstBase, haveLikeBases, matchShares, perServing } from '../quantity/index.js'
+import { againstBase, haveLikeBases, matchShares, perServing } from '../amounts/index.js'
 import { compareRevisions } from './compareRevisions.js'
 
 const MEASURES = {

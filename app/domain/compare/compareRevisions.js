@@ -1,4 +1,4 @@
-import { FIELDS, isBlank, LISTS, sameValue, valueOf } from '../content/index.js'
+import { FIELDS, isBlank, LISTS, readField, sameValue } from '../recipe/index.js'
 import { diffText } from '../words/index.js'
 import { alignRows } from './alignRows.js'
 import { findHeadingChanges } from './headings.js'
@@ -13,7 +13,7 @@ function markChanges(row, fields) {
     if (left[key] === right[key] || sameValue(field, left, right)) continue
     if (key !== 'quantityMax') changed.push(key)
     else if (!changed.length) changed.push('quantity')
-    if (field.words) row[field.words] = diffText(valueOf(field, left), valueOf(field, right))
+    if (field.words) row[field.words] = diffText(readField(field, left), readField(field, right))
   }
   if (!changed.length) return
   row.status = 'changed'
@@ -43,8 +43,8 @@ function compareDetail(field, leftContent, rightContent) {
     if (written == null) return ON_NEITHER_SIDE
     if (!field.late) return { status: 'same', left: written, right: written }
   }
-  const left = valueOf(field, leftContent)
-  const right = valueOf(field, rightContent)
+  const left = readField(field, leftContent)
+  const right = readField(field, rightContent)
   if (field.type === 'tags') return compareTags(left, right)
   if (left === right || sameValue(field, leftContent, rightContent)) {
     return isBlank(left) ? ON_NEITHER_SIDE : { status: 'same', left, right }

@@ -2,10 +2,11 @@ import fc from 'fast-check'
 
 import { bread, ingredient, step } from '../../../test/builders/index.js'
 import { recipeFolder } from '../../../test/builders/recipeFolder.js'
-import { contentOf } from '../content/index.js'
-import { changesOf, describeRow, spell, wordsOn } from '../describe/index.js'
-import { readDocument } from '../document/index.js'
+import { readDocument } from '../files/index.js'
+import { revisionContent } from '../recipe/index.js'
 import { compareRevisions, sameContent } from './compareRevisions.js'
+import { describeRow, spell, wordsOn } from './describeRow.js'
+import { listChanges } from './outline.js'
 import { takeBack } from './takeBack.js'
 
 const [loaf] = bread().revisions
@@ -73,7 +74,7 @@ test('taking back one change leaves the others, and fields that the app doesn’
   const wetter = { ...water, quantity: 380 }
   const right = { ...loaf, ingredients: [{ ...flour, quantity: 520, group: 'Dough', brand: 'Mill' }, wetter] }
   const comparison = compareRevisions(loaf, right)
-  const [flourKey, , saltKey] = changesOf(comparison).map(({ key }) => key)
+  const [flourKey, , saltKey] = listChanges(comparison).map(({ key }) => key)
   expect(takeBack(comparison, [flourKey, saltKey]).ingredients).toEqual([{ ...flour, brand: 'Mill' }, wetter, salt])
 })
 
@@ -103,7 +104,7 @@ describe('for any two revisions', () => {
       ),
       { seed: 3, numRuns: 400 },
     )
-  const keysOf = comparison => changesOf(comparison).map(({ key }) => key)
+  const keysOf = comparison => listChanges(comparison).map(({ key }) => key)
 
   test('taking back every change gives the left, and none the right', () =>
     check((comparison, left, right) => {
@@ -118,7 +119,7 @@ describe('for any two revisions', () => {
       const [left, right, coins] = [ungrouped(drawn[0]), ungrouped(drawn[1]), drawn[2]]
       const comparison = compareRevisions(left, right)
       const picked = keysOf(comparison).filter(() => coins.next().value)
-      const edits = own => changesOf(own).filter(({ row }) => row.status !== 'same')
+      const edits = own => listChanges(own).filter(({ row }) => row.status !== 'same')
       const remaining = compareRevisions(left, takeBack(comparison, picked))
       const unpicked = edits(comparison).filter(({ key }) => !picked.includes(key))
       expect(new Set(edits(remaining).map(({ key }) => key))).toEqual(new Set(unpicked.map(({ key }) => key)))
@@ -149,7 +150,7 @@ describe('for any two revisions', () => {
 
   test('the quick check agrees with the count of changes', () =>
     check((comparison, left, right) => {
-      expect(comparison.changeCount).toBe(changesOf(comparison).length)
+      expect(comparison.changeCount).toBe(listChanges(comparison).length)
       expect(sameContent(left, right)).toBe(comparison.changeCount === 0)
       expect(sameContent(left, structuredClone(left))).toBe(true)
     }))
@@ -163,8 +164,8 @@ for (const { name, text } of recipeFolder()) {
       for (const row of comparison.steps.filter(({ words }) => words)) {
         expect(['left', 'right'].map(side => spell(wordsOn(side, row.words)))).toEqual([row.left.text, row.right.text])
       }
-      const keys = changesOf(comparison).map(({ key }) => key)
-      expect(takeBack(comparison, keys)).toEqual(contentOf(left))
+      const keys = listChanges(comparison).map(({ key }) => key)
+      expect(takeBack(comparison, keys)).toEqual(revisionContent(left))
     }
   })
 }

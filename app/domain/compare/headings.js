@@ -1,4 +1,4 @@
-import { groupRows, headingOf } from '../content/index.js'
+import { groupRows, rowHeading } from '../recipe/index.js'
 
 /** Each row's run of one heading, by its index in the list. */
 const runsAt = (list, rows) => groupRows(list, rows).flatMap(run => run.rows.map(() => run))
@@ -44,8 +44,8 @@ export function findHeadingChanges(list, rows, left, right) {
     if (isNew) lasting.add(to)
     const change = {
       status: isRenamed ? 'changed' : isNew ? 'added' : 'removed',
-      from: headingOf(list, crossed[0].left),
-      to: headingOf(list, crossed[0].right),
+      from: rowHeading(list, crossed[0].left),
+      to: rowHeading(list, crossed[0].right),
       rows: [...crossed],
     }
     changes.push(change)

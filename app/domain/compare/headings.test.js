@@ -1,8 +1,11 @@
 import { ingredient, newId, recipe, revise, step } from '../../../test/builders/index.js'
 import { combineRevisions, describeCollision } from '../combine/index.js'
-import { changesOf, digestOf, outlineOf, speakRow } from '../describe/index.js'
 import { currentRevision } from '../history/index.js'
-import { compareRevisions, takeBack } from './index.js'
+import { compareRevisions } from './compareRevisions.js'
+import { digestChanges } from './digest.js'
+import { listChanges, makeOutline } from './outline.js'
+import { speakRow } from './speakRow.js'
+import { takeBack } from './takeBack.js'
 
 describe.each([
   ['ingredients', name => ingredient(1, 'g', name), row => row.name],
@@ -23,7 +26,7 @@ describe.each([
     rows.map((row, at) => (row.group === rows[at - 1]?.group ? '' : `${row.group ?? '-'}: `) + wordOf(row)).join(' ')
   const compare = (...sides) =>
     compareRevisions(...sides.map(text => currentRevision(recipe({ [list]: rowsOf(text) }))))
-  const keysOf = (comparison, wanted) => changesOf(comparison).flatMap(entry => (wanted(entry) ? entry.key : []))
+  const keysOf = (comparison, wanted) => listChanges(comparison).flatMap(entry => (wanted(entry) ? entry.key : []))
 
   test.each([
     ['A: a b c B: d', 'Z: a b c B: d', 'heading A→Z', 'Heading, renamed from A to Z'],
@@ -31,15 +34,15 @@ describe.each([
     ['A: a B: b c', 'A: a b c', 'heading “B” removed', 'Heading, removed: B'],
   ])('%s to %s is one change, and can be taken back', (left, right, phrase, speech) => {
     const comparison = compare(left, right)
-    const [change, ...others] = changesOf(comparison)
-    expect([comparison.changeCount, others, digestOf(comparison)]).toEqual([1, [], [phrase]])
+    const [change, ...others] = listChanges(comparison)
+    expect([comparison.changeCount, others, digestChanges(comparison)]).toEqual([1, [], [phrase]])
     expect(speakRow(change.section, change.row, {})).toBe(speech)
     expect(spell(takeBack(comparison, [change.key]))).toBe(left)
   })
 
   test('a row that passes a lasting heading is the change', () => {
     const comparison = compare('A: a b B: c d', 'A: a B: b c d')
-    expect(changesOf(comparison).map(({ row }) => [wordOf(row.right), row.fields])).toEqual([['b', ['group']]])
+    expect(listChanges(comparison).map(({ row }) => [wordOf(row.right), row.fields])).toEqual([['b', ['group']]])
   })
 
   test('taking back a renamed heading, or rows under it, never splits the group', () => {
@@ -55,7 +58,7 @@ describe.each([
         ),
       ),
     ).toBe('Z: a b c d')
-    expect(outlineOf(comparison, { changesOnly: false }).filter(({ type }) => type === 'group')).toEqual([])
+    expect(makeOutline(comparison, { changesOnly: false }).filter(({ type }) => type === 'group')).toEqual([])
   })
 
   function fork(base, left, right) {

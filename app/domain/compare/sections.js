@@ -1,4 +1,4 @@
-import { FIELDS, LISTS } from '../content/index.js'
+import { FIELDS, LISTS } from '../recipe/index.js'
 
 export const SECTIONS = [...FIELDS.recipe.map(({ key }) => key), ...LISTS]
 
@@ -17,7 +17,7 @@ export const headingKey = ({ list, id }) => changeKey(`heading:${list}`, id)
  * A section's rows as `{ key, section, row }`. Each of the recipe's own fields is one row. A changed heading stands
  * above the first of its rows, with the section 'heading'.
  */
-export function entriesOf(comparison, section) {
+export function sectionEntries(comparison, section) {
   const waiting = new Set(comparison.headings.filter(({ list }) => list === section))
   const headings = new Map([...waiting].flatMap(heading => heading.rowIds.map(id => [id, heading])))
   return [comparison[section]].flat().flatMap(row => {

@@ -1,9 +1,9 @@
-import { contentOf, FIELDS, LISTS, sameValue, underHeading, valueOf, withValue } from '../content/index.js'
+import { FIELDS, LISTS, readField, revisionContent, sameValue, underHeading, withValue } from '../recipe/index.js'
 import { changeKey, headingKey } from './sections.js'
 
 const takeFrom = (left, right, fields) =>
   fields.reduce(
-    (taken, field) => (sameValue(field, left, taken) ? taken : withValue(field, taken, valueOf(field, left))),
+    (taken, field) => (sameValue(field, left, taken) ? taken : withValue(field, taken, readField(field, left))),
     right,
   )
 
@@ -41,7 +41,7 @@ function underHeadings(list, rows, headings, picked) {
 export function takeBack(comparison, keys) {
   const picked = new Set(keys)
   const details = FIELDS.recipe.filter(({ key }) => picked.has(key))
-  const content = takeFrom(comparison.left, contentOf(comparison.right), details)
+  const content = takeFrom(comparison.left, revisionContent(comparison.right), details)
   for (const list of LISTS) {
     const rows = takeBackRows(list, comparison[list], row => picked.has(changeKey(list, row.id)))
     content[list] = underHeadings(list, rows, comparison.headings, picked)

@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 
-import { contentOf, FIELDS, headingOf, LISTS, NO_CONTENT, rowKey } from '../content/index.js'
-import { contentIssues } from '../document/index.js'
+import { contentIssues } from '../files/index.js'
+import { FIELDS, LISTS, NO_CONTENT, revisionContent, rowHeading, rowKey } from '../recipe/index.js'
 
 /**
  * What a cook did differently from a revision is a list of these, one for each row.
@@ -15,7 +15,7 @@ import { contentIssues } from '../document/index.js'
 
 const isFor = (list, rowId) => change => change.list === list && change.row.id === rowId
 
-export const changeOf = (changes, list, rowId) => changes.find(isFor(list, rowId))
+export const findChange = (changes, list, rowId) => changes.find(isFor(list, rowId))
 
 export const writtenRow = (revision, list, rowId) => revision[list].find(({ id }) => id === rowId)
 
@@ -27,7 +27,7 @@ export function withChange(revision, changes, change) {
   const written = writtenRow(revision, list, row.id)
   const isUndone = written ? !isSkipped && rowKey(list, written) === rowKey(list, row) : isSkipped
   if (isUndone) return withoutChange(changes, list, row.id)
-  const earlier = changeOf(changes, list, row.id)
+  const earlier = findChange(changes, list, row.id)
   return earlier ? changes.map(other => (other === earlier ? change : other)) : [...changes, change]
 }
 
@@ -40,24 +40,24 @@ function changedRows(list, written, changes, keepsSkipped) {
   })
   // An added row goes last under its heading.
   for (const { row } of byId.values()) {
-    const last = rows.findLastIndex(other => headingOf(list, other) === headingOf(list, row))
+    const last = rows.findLastIndex(other => rowHeading(list, other) === rowHeading(list, row))
     rows.splice(last < 0 ? rows.length : last + 1, 0, row)
   }
-  return keepsSkipped ? rows : rows.filter(row => !changeOf(changes, list, row.id)?.isSkipped)
+  return keepsSkipped ? rows : rows.filter(row => !findChange(changes, list, row.id)?.isSkipped)
 }
 
 /** What was really cooked, at the recipe's own batch. A checklist `keepsSkipped` rows, so that they can be put back. */
 export function applyChanges(revision, changes, { keepsSkipped } = {}) {
   if (!changes.length) return revision
   const lists = LISTS.map(list => [list, changedRows(list, revision[list], changes, keepsSkipped)])
-  return { ...contentOf(revision), ...Object.fromEntries(lists) }
+  return { ...revisionContent(revision), ...Object.fromEntries(lists) }
 }
 
 /** Why these changes couldn't be saved as a revision, as `{ field, message }`; or undefined. */
 export function problemWith(revision, changes) {
   const content = applyChanges(revision, changes)
   if (LISTS.every(list => !content[list].length)) return { message: 'Keep at least one ingredient or step.' }
-  const [issue] = contentIssues(contentOf(content), [revision, ...revision.ingredients, ...revision.steps])
+  const [issue] = contentIssues(revisionContent(content), [revision, ...revision.ingredients, ...revision.steps])
   if (!issue) return undefined
   const [list, , key] = issue.path.map(step => step.key)
   const subject = FIELDS[list]?.find(field => field.key === key)?.label.toLowerCase() ?? `list of ${list}`

@@ -1,31 +1,20 @@
 import { bread, cooked, ingredient, newId, recipe, revise, setIngredient, stamp } from '../../../test/builders/index.js'
-import { openBranchesOf } from '../combine/index.js'
-import { blanksOf } from '../content/index.js'
-import { readDocument, writeDocument } from '../document/index.js'
-import { addVariant, bestRevisionsOf, currentRevision, lineOf, revisionOf } from '../history/index.js'
-import {
-  againstWritten,
-  applyChanges,
-  areChanges,
-  keepChanges,
-  lastTimeOf,
-  pantryOf,
-  planChanges,
-  readBatch,
-  readChange,
-  recordTicks,
-  rowTexts,
-  sinceLastTime,
-  skipRow,
-  startCook,
-} from './index.js'
+import { openBranches } from '../combine/index.js'
+import { readDocument, writeDocument } from '../files/index.js'
+import { addVariant, bestRatedRevisions, currentRevision, findLine, findRevision } from '../history/index.js'
+import { blankFields } from '../recipe/index.js'
+import { applyChanges, areChanges } from './changes.js'
+import { keepChanges, planChanges } from './keepChanges.js'
+import { againstWritten, recallLastTime, sinceLastTime } from './remarks.js'
+import { recordTicks, startCook } from './sessions.js'
+import { knownIngredients, readBatch, readChange, rowTexts, skipRow } from './typing.js'
 
 const rowNamed = (content, name) => content.ingredients.find(row => row.name === name)
 const amounts = content => content.ingredients.map(({ quantity, unit, name }) => `${quantity} ${unit} ${name}`)
 
 /** Opens a row's form at a batch, types over some of its fields, and saves. An unknown name is a new row. */
 function typing(revision, name, texts, { scale = 1, changes = [] } = {}) {
-  const row = rowNamed(applyChanges(revision, changes), name) ?? { id: newId(), ...blanksOf('ingredients'), name }
+  const row = rowNamed(applyChanges(revision, changes), name) ?? { id: newId(), ...blankFields('ingredients'), name }
   const opened = changes.find(change => change.row.id === row.id) ?? { list: 'ingredients', row }
   const typed = { list: 'ingredients', row, scale, texts: { ...rowTexts(opened, scale), ...texts } }
   return readChange(revision, changes, typed)
@@ -37,7 +26,7 @@ function cookWetter(document, revision, asCurrent, quantity = '370') {
   const { changes } = typing(revision, 'water', { quantity })
   const kept = keepChanges(open, open.sessions.at(-1).id, { revisionId: revision.id, changes, asCurrent }, stamp())
   expect(readDocument(writeDocument(kept)).revisions).toHaveLength(kept.revisions.length)
-  return [kept, revisionOf(kept, kept.sessions.at(-1).revisionId)]
+  return [kept, findRevision(kept, kept.sessions.at(-1).revisionId)]
 }
 
 describe('typing a change', () => {
@@ -120,7 +109,7 @@ describe('typing a change', () => {
       [100, 'g', 'rye flour'],
       [50, 'g', 'water'],
     ]
-    const pantry = pantryOf({ ingredients: rows.map(row => ingredient(...row)) })
+    const pantry = knownIngredients({ ingredients: rows.map(row => ingredient(...row)) })
     const scales = pantry.map(({ label, rows }) => [label, readBatch(rows, { quantity: '200', unit: 'g' }).scale])
     expect(scales).toEqual([
       ['Bread flour', 0.5],
@@ -140,7 +129,7 @@ describe('keeping changes', () => {
   test('a one-off try takes the cook, and leaves the recipe as it was', () => {
     const [kept, tried] = cookWetter(first, r1, false)
     expect(tried).toMatchObject({ number: 2, parentRevisionId: r1.id, changeSummary: 'water 350→370 g' })
-    expect(lineOf(kept, tried.id).kind).toBe('try')
+    expect(findLine(kept, tried.id).kind).toBe('try')
     expect(kept.currentRevisionId).toBe(r1.id)
   })
 
@@ -154,7 +143,7 @@ describe('keeping changes', () => {
     const [kept, tried] = cookWetter(saltier, r1, asCurrent)
     expect(amounts(tried)).toEqual(['500 g flour', '370 g water', '10 g salt'])
     expect(amounts(currentRevision(kept))).toEqual(['500 g flour', `${asCurrent ? 370 : 350} g water`, '12 g salt'])
-    expect(openBranchesOf(kept)).toEqual(openBranchesOf(first))
+    expect(openBranches(kept)).toEqual(openBranches(first))
   })
 
   test('an ingredient that the current revision has gained too isn’t carried over twice', () => {
@@ -181,7 +170,7 @@ describe('keeping changes', () => {
   test('a variant’s changes stay in the variant', () => {
     const varied = addVariant(first, { ...r1, title: 'Rye' }, { parentRevisionId: r1.id, variantName: 'Rye' }, stamp())
     const [kept, made] = cookWetter(varied, varied.revisions[1], true)
-    expect(lineOf(kept, made.id)).toMatchObject({ name: 'Rye', current: made, heads: [made] })
+    expect(findLine(kept, made.id)).toMatchObject({ name: 'Rye', current: made, heads: [made] })
     expect(kept.currentRevisionId).toBe(r1.id)
   })
 
@@ -216,18 +205,18 @@ describe('keeping changes', () => {
         stamp(),
       )
     const kept = keep(rated)
-    expect(bestRevisionsOf(kept).map(best => rowNamed(best, 'water').quantity)).toEqual([370])
+    expect(bestRatedRevisions(kept).map(best => rowNamed(best, 'water').quantity)).toEqual([370])
     expect(keep(kept)).toBe(kept)
   })
 
   test('a cook that is amended twice has one try that says it all', () => {
     const amend = (document, name, quantity) => {
       const [{ id, revisionId }] = document.sessions
-      const { changes } = typing(revisionOf(document, revisionId), name, { quantity })
+      const { changes } = typing(findRevision(document, revisionId), name, { quantity })
       return keepChanges(document, id, { revisionId, changes }, stamp())
     }
     const kept = amend(amend(cooked(first, { rating: 5 }), 'water', '370'), 'salt', '9')
-    expect(revisionOf(kept, kept.sessions[0].revisionId)).toMatchObject({
+    expect(findRevision(kept, kept.sessions[0].revisionId)).toMatchObject({
       parentRevisionId: r1.id,
       changeSummary: 'water 350→370 g · salt 10→9 g',
     })
@@ -241,7 +230,7 @@ test('rows say how they differ from last time and from the recipe, at the batch 
     steps: [mix, { ...bake, text: bake.text.replace('40', '45') }],
   }))
   const now = currentRevision(document)
-  const lastTime = lastTimeOf(document, now)
+  const lastTime = recallLastTime(document, now)
   const remarks = list => now[list].map(row => sinceLastTime(lastTime, list, row, { scale: 0.5 }))
   expect(remarks('ingredients')).toEqual(['was flour', 'was 175 g', 'new this time'])
   expect(remarks('steps')).toEqual([undefined, 'was “40”'])

@@ -1,4 +1,4 @@
-export { applyChanges, areChanges, changeOf, withoutChange, writtenRow } from './changes.js'
+export { applyChanges, areChanges, findChange, withoutChange, writtenRow } from './changes.js'
 export { keepChanges, planChanges } from './keepChanges.js'
 export { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 export {
@@ -16,19 +16,19 @@ export {
   skipNotes,
 } from './notes.js'
 export { planReminders } from './planReminders.js'
-export { againstWritten, lastTimeOf, sinceLastTime } from './remarks.js'
+export { againstWritten, recallLastTime, sinceLastTime } from './remarks.js'
 export { reminderTime } from './reminderTime.js'
 export {
   abandonCook,
+  findOpenSession,
+  findSession,
   finishCook,
-  finishedSessionsOf,
+  finishedSessions,
   hasTick,
-  openSessionOf,
   recordCooked,
   recordTicks,
-  sessionOf,
   startCook,
-  ticksOf,
+  tickedIds,
 } from './sessions.js'
 export { readSettings } from './settings.js'
-export { pantryOf, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'
+export { knownIngredients, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'

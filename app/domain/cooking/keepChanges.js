@@ -1,24 +1,23 @@
 import { combineRevisions } from '../combine/index.js'
-import { compareRevisions } from '../compare/index.js'
-import { contentOf, cookingKey, headingOf, LIMITS, LISTS } from '../content/index.js'
-import { digestOf, fitDigest } from '../describe/index.js'
-import { addRevision, addTry, cooksMadeFrom, homeLineOf, lineOf, revisionOf } from '../history/index.js'
-import { fold } from '../text/index.js'
+import { compareRevisions, digestChanges, fitDigest } from '../compare/index.js'
+import { addRevision, addTry, findHomeLine, findLine, findRevision, tallyForRevision } from '../history/index.js'
+import { cookingKey, LIMITS, LISTS, revisionContent, rowHeading } from '../recipe/index.js'
+import { fold } from '../words/index.js'
 import { applyChanges, writtenRow } from './changes.js'
 import { correctCook } from './log.js'
-import { recordCooked, sessionOf, withTicksMoved } from './sessions.js'
+import { findSession, recordCooked, withTicksMoved } from './sessions.js'
 
 // Turns what a cook did differently into a revision, so that the cook and its rating belong to what was really cooked.
 
 const cooksAlike = (left, right) => cookingKey(left) === cookingKey(right)
-const phrasesOf = (from, to, options) => digestOf(compareRevisions(from, to), options)
+const phrasesOf = (from, to, options) => digestChanges(compareRevisions(from, to), options)
 
 const UNSAVED = { now: new Date(0), newId: () => '00000000-0000-4000-8000-000000000000' }
 
 /** The content with each ingredient that the cook added under the id of its namesake, if `current` has gained one. */
 function withGainedIds(base, cooked, current) {
   const isNew = ({ id }) => !writtenRow(base, 'ingredients', id)
-  const nameOf = row => fold(`${headingOf('ingredients', row)}\n${row.name}`)
+  const nameOf = row => fold(`${rowHeading('ingredients', row)}\n${row.name}`)
   const gained = new Map(current.ingredients.filter(isNew).map(row => [nameOf(row), row.id]))
   const ingredients = cooked.ingredients.map(row => {
     const id = isNew(row) && gained.get(nameOf(row))
@@ -45,7 +44,7 @@ function carriedOver(document, base, cooked, current) {
   const fitted = withGainedIds(base, cooked, current)
   const tried = addTry(document, fitted, { parentRevisionId: base.id }, UNSAVED)
   const content = combined(tried, UNSAVED.newId(), current.id)
-  return { ...contentOf(current), ...Object.fromEntries(LISTS.map(list => [list, content[list]])) }
+  return { ...revisionContent(current), ...Object.fromEntries(LISTS.map(list => [list, content[list]])) }
 }
 
 /**
@@ -57,10 +56,10 @@ function carriedOver(document, base, cooked, current) {
  *   `nextPhrases` for how it differs; or null if `current` has it all. It `isCarried` if it isn't what was cooked.
  */
 export function planChanges(document, revisionId, changes, options) {
-  const base = revisionOf(document, revisionId)
+  const base = findRevision(document, revisionId)
   const cooked = applyChanges(base, changes)
   if (cooksAlike(base, cooked)) return null
-  const line = homeLineOf(document, revisionId)
+  const line = findHomeLine(document, revisionId)
   const { current } = line
   const twin = [[current], line.revisions, document.revisions]
     .map(revisions => revisions.findLast(revision => cooksAlike(revision, cooked)))
@@ -81,10 +80,10 @@ export function planChanges(document, revisionId, changes, options) {
 
 /** What a cook's new try starts from. One that corrects this cook's own try takes its place, beside it. */
 function startOfTry(document, session) {
-  const base = revisionOf(document, session.revisionId)
-  const [cook, another] = cooksMadeFrom(document, base.id).sessions
-  const isCorrected = lineOf(document, base.id).kind === 'try' && cook === session && !another
-  return (isCorrected && revisionOf(document, base.parentRevisionId)) || base
+  const base = findRevision(document, session.revisionId)
+  const [cook, another] = tallyForRevision(document, base.id).sessions
+  const isCorrected = findLine(document, base.id).kind === 'try' && cook === session && !another
+  return (isCorrected && findRevision(document, base.parentRevisionId)) || base
 }
 
 function addRevisions(document, session, plan, asCurrent, stamp, options) {
@@ -109,7 +108,7 @@ function addRevisions(document, session, plan, asCurrent, stamp, options) {
  * revision of its line. The changes are those made to `revisionId`, so a cook that has left it stays as it is.
  */
 export function keepChanges(document, sessionId, { revisionId, changes, asCurrent }, stamp, options) {
-  const session = sessionOf(document, sessionId)
+  const session = findSession(document, sessionId)
   const plan = session?.revisionId === revisionId && planChanges(document, revisionId, changes, options)
   if (!plan || session.state === 'abandoned') return document
   const [revised, revision] = addRevisions(document, session, plan, asCurrent, stamp, options)

@@ -1,16 +1,19 @@
-import { cookedAt, isFinished, revisionOf, scaleOf } from '../history/index.js'
 import {
-  allSessionsOf,
+  cookedAt,
+  cookedScale,
+  findRevision,
+  isFinished,
+  listOpinions,
   markDeleted,
-  markOf,
-  opinionsOf,
+  markVersions,
+  readMark,
+  sessionsWithDeleted,
   setMark,
-  versionsOf,
   withCorrections,
   withSessions,
-} from '../marks/index.js'
+} from '../history/index.js'
 import { draftNotes, noteCook } from './notes.js'
-import { changeFinishedSession, newSession, sessionOf } from './sessions.js'
+import { changeFinishedSession, findSession, newSession } from './sessions.js'
 
 // Putting the record right: a cook made without Cook Mode, a correction, a deletion.
 
@@ -30,11 +33,11 @@ export function logCook(document, { revisionId, date, scale, notes = '', rating 
 /** Corrects any of a finished cook's `date` (a Date), `revisionId` and `scale`. Only what differs counts as edited. */
 export const correctCook = (document, sessionId, { date, revisionId, scale }, stamp) =>
   changeFinishedSession(document, sessionId, session => {
-    if (revisionId && !revisionOf(document, revisionId)) throw new Error('That revision isn’t in this recipe.')
+    if (revisionId && !findRevision(document, revisionId)) throw new Error('That revision isn’t in this recipe.')
     const edits = [
       { kind: 'date', value: date?.toISOString(), was: cookedAt(session) },
       { kind: 'revision', value: revisionId, was: session.revisionId },
-      { kind: 'scale', value: scale, was: scaleOf(session) },
+      { kind: 'scale', value: scale, was: cookedScale(session) },
     ].filter(({ value, was }) => value !== undefined && value !== was)
     return edits.length ? withCorrections(edits.reduce((cook, edit) => setMark(cook, edit, stamp), session)) : session
   })
@@ -42,12 +45,12 @@ export const correctCook = (document, sessionId, { date, revisionId, scale }, st
 const withChanged = (document, sessionId, change) =>
   withSessions(
     document,
-    allSessionsOf(document).map(session => (session.id === sessionId ? change(session) : session)),
+    sessionsWithDeleted(document).map(session => (session.id === sessionId ? change(session) : session)),
   )
 
 /** Deletes a finished cook with its notes and tastings. Keep the session as it was, for `undoDeleteCook`. */
 export function deleteCook(document, sessionId, stamp) {
-  const session = sessionOf(document, sessionId)
+  const session = findSession(document, sessionId)
   return session && isFinished(session) ? withChanged(document, sessionId, cook => markDeleted(cook, stamp)) : document
 }
 
@@ -55,10 +58,10 @@ export function deleteCook(document, sessionId, stamp) {
 export function undoDeleteCook(document, original, stamp) {
   // Someone else's tasting comes back under their name.
   const rewrite = (cook, mark) =>
-    setMark(cook, mark, { ...stamp, authorLabel: versionsOf(original, mark.kind, mark.on).at(-1).authorLabel })
+    setMark(cook, mark, { ...stamp, authorLabel: markVersions(original, mark.kind, mark.on).at(-1).authorLabel })
   return withChanged(document, original.id, session =>
-    opinionsOf(original)
-      .filter(({ kind, on }) => !markOf(session, kind, on))
+    listOpinions(original)
+      .filter(({ kind, on }) => !readMark(session, kind, on))
       .reduce(rewrite, setMark(session, { kind: 'deleted', value: null }, stamp)),
   )
 }

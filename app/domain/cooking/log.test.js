@@ -1,8 +1,4 @@
 import { bread, cooked, revise, setIngredient, stamp } from '../../../test/builders/index.js'
-import { isYours, readDocument, writeDocument } from '../document/index.js'
-import { cookedAt, cooksOf, scaleOf, tastingsOf } from '../history/index.js'
-import { summarizeDocument } from '../library/index.js'
-import { withoutOpinions } from '../marks/index.js'
 import {
   acceptImport,
   acceptMerge,
@@ -10,19 +6,24 @@ import {
   claimByName,
   copyDocument,
   describeMerge,
+  isYours,
   mergeDocuments,
+  readDocument,
   settleLosses,
-} from '../merge/index.js'
+  writeDocument,
+} from '../files/index.js'
+import { cookedAt, cookedScale, listTastings, tallyForTry, withoutOpinions } from '../history/index.js'
+import { summarizeDocument } from '../library/index.js'
 import { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 import { deleteTasting, draftNotes, draftTasting, noteCook, saveTasting } from './notes.js'
-import { openSessionOf, recordCooked, startCook } from './sessions.js'
+import { findOpenSession, recordCooked, startCook } from './sessions.js'
 
 const send = document => readDocument(writeDocument(document))
 const merging = (local, sent) => mergeDocuments(local, send(sent))
 const merge = (local, sent) => acceptMerge(merging(local, sent))
 const only = document => document.sessions[0]
 const day = number => new Date(Date.UTC(2025, 0, number))
-const said = document => tastingsOf(only(document)).map(({ notes, rating }) => [notes, rating])
+const said = document => listTastings(only(document)).map(({ notes, rating }) => [notes, rating])
 
 const recipe = revise(bread(), setIngredient('salt', { quantity: 8 }))
 const [r1, r2] = recipe.revisions.map(({ id }) => id)
@@ -50,13 +51,13 @@ describe('the record of a cook', () => {
 
   test('keeps another app’s value under the name of the batch', () => {
     const session = only(send(cooked(recipe, { scale: 'double' })))
-    expect([session.scale, scaleOf(session)]).toEqual(['double', 1])
+    expect([session.scale, cookedScale(session)]).toEqual(['double', 1])
   })
 
   test('follows a correction, which an older file doesn’t undo', () => {
     const corrected = correct(logged, { date: day(2), revisionId: r1, scale: 10 }, { now: new Date(0) })
     expect(summarizeDocument(corrected).lastCookedAt).toBe(day(2).toJSON())
-    expect([r1, r2].map(revisionId => cooksOf(corrected, revisionId).average)).toEqual([2, null])
+    expect([r1, r2].map(revisionId => tallyForTry(corrected, revisionId).average)).toEqual([2, null])
     expect(merge(corrected, logged)).toBe(corrected)
     expect(only(merge(logged, corrected))).toEqual(only(corrected))
     expect(describeMerge(logged, merging(logged, corrected))).toBe('corrections to 1 cook')
@@ -67,20 +68,20 @@ describe('the record of a cook', () => {
     const session = only(
       merge(correct(logged, { date: day(2), scale: 2 }), correct(logged, { date: day(5), scale: 1 })),
     )
-    expect([cookedAt(session), scaleOf(session)]).toEqual([day(2).toJSON(), 1])
+    expect([cookedAt(session), cookedScale(session)]).toEqual([day(2).toJSON(), 1])
   })
 
   test('is copied with its corrections and tastings', () => {
     const original = taste(correct(logged, { revisionId: r1 }), { rating: 4 })
     const copy = send(copyDocument(original, stamp(), { withSessions: true }))
-    expect(cooksOf(copy, copy.revisions[0].id).average).toBe(3)
+    expect(tallyForTry(copy, copy.revisions[0].id).average).toBe(3)
     expect(writeDocument(copy)).not.toContain(r1)
   })
 })
 
 describe('a tasting', () => {
   const tasted = taste(logged, { name: 'Day two', notes: 'Better.', rating: 4 })
-  const tastingId = tastingsOf(only(tasted))[1].id
+  const tastingId = listTastings(only(tasted))[1].id
 
   test('is added, edited and deleted, and a blank one is none', () => {
     expect(describeMerge(logged, merging(logged, tasted))).toBe('1 tasting')
@@ -134,7 +135,7 @@ describe('a deleted cook', () => {
     const mine = () => stamp({ authorLabel: 'Cook A' })
     const gone = claimByName(deleteCook(shared, id, mine()), 'Cook A')
     const back = claimByName(undoDeleteCook(gone, only(shared), mine()), 'Cook A')
-    expect(tastingsOf(only(back)).map(tasting => isYours(back, tasting.id))).toEqual([true, false])
+    expect(listTastings(only(back)).map(tasting => isYours(back, tasting.id))).toEqual([true, false])
   })
 
   test('stays if someone edited it meanwhile', () => {
@@ -146,7 +147,7 @@ describe('a deleted cook', () => {
 describe('someone else’s cook', () => {
   const waiting = cooked(recipe, { state: 'awaiting_notes', authorLabel: 'Cook A' })
   const theirs = startCook(waiting, r2, stamp({ authorLabel: 'Cook A' }))
-  const signsOf = document => [summarizeDocument(document).awaitingNotes.length, Boolean(openSessionOf(document))]
+  const signsOf = document => [summarizeDocument(document).awaitingNotes.length, Boolean(findOpenSession(document))]
 
   test('raises no badge and isn’t resumed, unless it has your name or you claim it', () => {
     const imported = acceptImport(send(theirs), '')
@@ -158,12 +159,12 @@ describe('someone else’s cook', () => {
   test('stays open when you start your own', () => {
     const started = startCook(acceptImport(send(theirs), 'Cook B'), r1, stamp())
     expect(started.sessions.map(({ state }) => state)).toEqual(['awaiting_notes', 'cooking', 'cooking'])
-    expect(openSessionOf(merge(theirs, started))).toEqual(openSessionOf(theirs))
+    expect(findOpenSession(merge(theirs, started))).toEqual(findOpenSession(theirs))
   })
 
   test('can have a tasting of yours', () => {
     const tasted = taste(acceptImport(send(logged), ''), { rating: 5 })
-    const ownership = document => tastingsOf(only(document)).map(tasting => isYours(document, tasting.id))
+    const ownership = document => listTastings(only(document)).map(tasting => isYours(document, tasting.id))
     expect([tasted, merge(logged, tasted)].map(ownership)).toEqual([
       [false, true],
       [true, false],

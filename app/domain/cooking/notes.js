@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns/parseISO'
 import * as v from 'valibot'
 
-import { furtherTastingsOf, seenOf, setMark } from '../marks/index.js'
-import { dayOf } from '../text/index.js'
+import { furtherTastings, seenVersions, setMark } from '../history/index.js'
+import { calendarDay } from '../words/index.js'
 import { changeFinishedSession } from './sessions.js'
 
 const written = { notes: v.string(), rating: v.nullable(v.picklist([1, 2, 3, 4, 5])) }
@@ -29,7 +29,7 @@ const FIRST_DAY = '1900-01-01'
 /** The time `at`, moved to a chosen `day` such as "2025-03-01" but never past `now`: `{ date }` or `{ problem }`. */
 export function readDay(day, at, now) {
   const date = new Date(at)
-  if (day === dayOf(date)) return { date }
+  if (day === calendarDay(date)) return { date }
   const chosen = parseISO(day)
   if (Number.isNaN(chosen.getTime()) || day < FIRST_DAY)
     return { problem: 'Give a day, a month and a four-digit year.' }
@@ -41,7 +41,7 @@ export function readDay(day, at, now) {
 /** What the notes form edits. Its `basis` is the session's notes as the cook first saw them. */
 export function draftNotes(session) {
   const { notes, rating, notedAt = null } = session
-  const supersedes = seenOf(session, 'notes').filter(time => time !== notedAt)
+  const supersedes = seenVersions(session, 'notes').filter(time => time !== notedAt)
   return { notes, rating, basis: { notes, rating, notedAt, supersedes } }
 }
 
@@ -57,7 +57,9 @@ export const noteCook = (document, sessionId, { notes, rating, basis }, stamp) =
   changeFinishedSession(document, sessionId, session => {
     const value = isBlankOpinion({ notes, rating }) ? null : { notes, rating }
     const sawAll = !areNotesEdited({ ...session, basis })
-    const seen = [...new Set([...seenOf(basis, 'notes'), ...(sawAll ? seenOf(session, 'notes') : [])])].sort()
+    const seen = [
+      ...new Set([...seenVersions(basis, 'notes'), ...(sawAll ? seenVersions(session, 'notes') : [])]),
+    ].sort()
     const isEdited = areNotesEdited({ notes, rating, basis })
     const saved = isEdited ? setMark(session, { kind: 'notes', value, seen }, stamp) : session
     return value && saved.state !== 'noted' ? { ...saved, state: 'noted' } : saved
@@ -74,8 +76,8 @@ export const skipNotes = (document, sessionId) =>
  * new one, dated now and under the author's name.
  */
 export function draftTasting(session, tastingId, { now, newId, authorLabel = '' }) {
-  const tasting = furtherTastingsOf(session).find(({ id }) => id === tastingId)
-  if (tasting) return { ...tasting, seen: seenOf(session, 'tasting', tastingId) }
+  const tasting = furtherTastings(session).find(({ id }) => id === tastingId)
+  if (tasting) return { ...tasting, seen: seenVersions(session, 'tasting', tastingId) }
   return { id: newId(), name: authorLabel, tastedAt: now.toISOString(), rating: null, notes: '', seen: [] }
 }
 

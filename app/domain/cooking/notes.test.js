@@ -1,6 +1,5 @@
 import { bread, cooked, stamp } from '../../../test/builders/index.js'
-import { readDocument, writeDocument } from '../document/index.js'
-import { mergeDocuments } from '../merge/index.js'
+import { mergeDocuments, readDocument, writeDocument } from '../files/index.js'
 import { draftNotes, isNotesDraft, noteCook } from './notes.js'
 
 const awaiting = () => cooked(bread(), { state: 'awaiting_notes', oven: 'gas' })

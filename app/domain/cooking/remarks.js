@@ -1,12 +1,11 @@
-import { compareRevisions } from '../compare/index.js'
-import { LISTS } from '../content/index.js'
-import { mainTextOf } from '../describe/index.js'
-import { isYours } from '../document/index.js'
-import { homeLineOf, revisionOf } from '../history/index.js'
-import { formatAmount, showAmount } from '../quantity/index.js'
+import { formatAmount, showAmount } from '../amounts/index.js'
+import { compareRevisions, rowMainText } from '../compare/index.js'
+import { isYours } from '../files/index.js'
+import { findHomeLine, findRevision } from '../history/index.js'
+import { LISTS } from '../recipe/index.js'
 import { clip, diffText, readableWords } from '../words/index.js'
 import { writtenRow } from './changes.js'
-import { finishedSessionsOf } from './sessions.js'
+import { finishedSessions } from './sessions.js'
 
 // The words that Cook Mode puts under a row: how it differs from last time, or from the recipe.
 
@@ -18,19 +17,19 @@ const quote = text => `“${clip(text.trim(), LONGEST_QUOTE)}”`
  * `earlier[list]` maps the id of each row that is different in `now` to what it was, or to null if it is new. `dropped`
  * names the rows that have gone.
  */
-export function lastTimeOf(document, now) {
-  const yours = finishedSessionsOf(document).filter(({ id }) => isYours(document, id))
-  const line = homeLineOf(document, now.id)
-  const session = yours.find(({ revisionId }) => homeLineOf(document, revisionId) === line) ?? yours[0]
+export function recallLastTime(document, now) {
+  const yours = finishedSessions(document).filter(({ id }) => isYours(document, id))
+  const line = findHomeLine(document, now.id)
+  const session = yours.find(({ revisionId }) => findHomeLine(document, revisionId) === line) ?? yours[0]
   if (!session) return null
-  const revision = revisionOf(document, session.revisionId)
+  const revision = findRevision(document, session.revisionId)
   const comparison = compareRevisions(revision, now)
   const differs = ({ status, fields }) => status === 'added' || fields.some(key => key !== 'group')
   const earlierIn = list => new Map(comparison[list].filter(differs).map(({ id, left }) => [id, left]))
   const droppedFrom = list =>
     comparison[list].flatMap(({ status, left }) => {
       if (status !== 'removed') return []
-      return list === 'steps' ? quote(left.text) : clip(mainTextOf(list, left))
+      return list === 'steps' ? quote(left.text) : clip(rowMainText(list, left))
     })
   return {
     session,

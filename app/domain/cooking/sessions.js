@@ -1,6 +1,5 @@
-import { deviceOf, isYours, withDevice } from '../document/index.js'
-import { cookedAt, isFinished, revisionOf } from '../history/index.js'
-import { isScale, MARK_LIMITS } from '../marks/index.js'
+import { deviceFacts, isYours, withDevice } from '../files/index.js'
+import { cookedAt, findRevision, isFinished, isScale, MARK_LIMITS } from '../history/index.js'
 
 const NO_TICKS = { checkedIngredientIds: [], checkedStepIds: [] }
 
@@ -10,7 +9,7 @@ const TICKED_IDS = { ingredients: 'checkedIngredientIds', steps: 'checkedStepIds
 export const hasTick = (session, section, rowId) => session[TICKED_IDS[section]].includes(rowId)
 
 /** A session's two lists of ticked ids, for the rows of the revision where `isTicked(section, rowId, index)`. */
-export function ticksOf(revision, isTicked) {
+export function tickedIds(revision, isTicked) {
   const tickedIn = section => revision[section].map(({ id }) => id).filter((id, at) => isTicked(section, id, at))
   return { checkedIngredientIds: tickedIn('ingredients'), checkedStepIds: tickedIn('steps') }
 }
@@ -18,13 +17,13 @@ export function ticksOf(revision, isTicked) {
 const isOpen = session => session.state === 'cooking'
 const isYoursAndOpen = (document, session) => isOpen(session) && isYours(document, session.id)
 
-export const sessionOf = (document, sessionId) => document.sessions.find(({ id }) => id === sessionId)
+export const findSession = (document, sessionId) => document.sessions.find(({ id }) => id === sessionId)
 
 /** Your cook that is under way, if there is one. */
-export const openSessionOf = document => document.sessions.find(session => isYoursAndOpen(document, session))
+export const findOpenSession = document => document.sessions.find(session => isYoursAndOpen(document, session))
 
 /** The cooks that can carry notes, latest first. */
-export const finishedSessionsOf = document =>
+export const finishedSessions = document =>
   document.sessions.filter(isFinished).sort((a, b) => Date.parse(cookedAt(b)) - Date.parse(cookedAt(a)))
 
 const replaceSession = (document, session) => ({
@@ -34,7 +33,7 @@ const replaceSession = (document, session) => ({
 
 /** Returns the document itself if `change` returns the session itself. Throws if the cook has gone meanwhile. */
 export function changeFinishedSession(document, sessionId, change) {
-  const session = sessionOf(document, sessionId)
+  const session = findSession(document, sessionId)
   if (!session || !isFinished(session)) throw new Error('That cook is no longer here.')
   const changed = change(session)
   return changed === session ? document : replaceSession(document, changed)
@@ -42,13 +41,13 @@ export function changeFinishedSession(document, sessionId, change) {
 
 // Another tab or a second tap may have closed the cook already; then nothing changes.
 function changeOpenSession(document, sessionId, change) {
-  const session = sessionOf(document, sessionId)
+  const session = findSession(document, sessionId)
   return session && isOpen(session) ? replaceSession(document, change(session)) : document
 }
 
 /** What was cooked: a revision, times `scale`. Either may be left as it is. */
 function cookedAs(document, session, { revisionId = session.revisionId, scale }) {
-  if (!revisionOf(document, revisionId)) throw new Error('That revision isn’t in this recipe.')
+  if (!findRevision(document, revisionId)) throw new Error('That revision isn’t in this recipe.')
   if (scale === undefined) return { ...session, revisionId }
   if (!isScale(scale)) throw new Error(`A batch can be up to ${MARK_LIMITS.scale} times smaller or larger.`)
   const { scale: earlier, ...whole } = session
@@ -81,7 +80,7 @@ export const recordTicks = (document, sessionId, { checkedIngredientIds, checked
 export const withTicksMoved = (document, sessionId, from, to) =>
   changeOpenSession(document, sessionId, session => ({
     ...session,
-    ...ticksOf(to, (list, _, at) => hasTick(session, list, from[list][at].id)),
+    ...tickedIds(to, (list, _, at) => hasTick(session, list, from[list][at].id)),
   }))
 
 /** Sets the `scale`, the `revisionId` or both of a cook that is under way. */
@@ -108,7 +107,7 @@ export function finishCook(document, sessionId, { reminderAt, notify }, { now })
     reminderAt: reminderAt?.toISOString() ?? null,
   }))
   if (finished === document || !notify) return finished
-  const held = { ...deviceOf(document).notificationIds, [sessionId]: sessionId }
+  const held = { ...deviceFacts(document).notificationIds, [sessionId]: sessionId }
   const waiting = finished.sessions.filter(({ id, state }) => state === 'awaiting_notes' && held[id])
   return withDevice(finished, { notificationIds: Object.fromEntries(waiting.map(({ id }) => [id, held[id]])) })
 }

@@ -1,11 +1,11 @@
 import { bread, cooked, stamp } from '../../../test/builders/index.js'
-import { deviceOf, readDocument, writeDocument } from '../document/index.js'
-import { abandonCook, finishCook, finishedSessionsOf, openSessionOf, recordTicks, startCook } from './sessions.js'
+import { deviceFacts, readDocument, writeDocument } from '../files/index.js'
+import { abandonCook, findOpenSession, finishCook, finishedSessions, recordTicks, startCook } from './sessions.js'
 
 function ticked(stampFields) {
   const recipe = bread()
   const started = startCook(recipe, recipe.currentRevisionId, stamp(stampFields))
-  const { id } = openSessionOf(started)
+  const { id } = findOpenSession(started)
   const ticks = { checkedIngredientIds: [recipe.revisions[0].ingredients[0].id], checkedStepIds: [] }
   return { document: recordTicks(started, id, ticks), id, ticks }
 }
@@ -39,7 +39,7 @@ test('finishing keeps the ticks and awaits notes, with or without a reminder', (
     finishedAt: '2025-06-10T12:00:00.000Z',
     reminderAt: '2025-06-10T13:00:00.000Z',
   })
-  const notified = notify => deviceOf(finishCook(document, id, { notify }, { now })).notificationIds
+  const notified = notify => deviceFacts(finishCook(document, id, { notify }, { now })).notificationIds
   expect([true, false].map(notified)).toEqual([{ [id]: id }, {}])
   expect(finish({ reminderAt: null })).toMatchObject({
     state: 'awaiting_notes',
@@ -61,5 +61,5 @@ test('finished cooks are listed latest first', () => {
     (result, fields) => cooked(result, fields),
     bread(),
   )
-  expect(finishedSessionsOf(document).map(({ notes }) => notes)).toEqual(['second', 'first'])
+  expect(finishedSessions(document).map(({ notes }) => notes)).toEqual(['second', 'first'])
 })

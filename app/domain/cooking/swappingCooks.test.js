@@ -1,10 +1,8 @@
 import fc from 'fast-check'
 
 import { bread, cooked, newId, revise, setIngredient } from '../../../test/builders/index.js'
-import { isYours, readDocument, writeDocument } from '../document/index.js'
-import { tastingsOf } from '../history/index.js'
-import { withoutOpinions } from '../marks/index.js'
-import { acceptMerge, mergeDocuments, settleLosses } from '../merge/index.js'
+import { acceptMerge, isYours, mergeDocuments, readDocument, settleLosses, writeDocument } from '../files/index.js'
+import { listTastings, withoutOpinions } from '../history/index.js'
 import { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 import { deleteTasting, draftNotes, draftTasting, noteCook, saveTasting } from './notes.js'
 
@@ -12,18 +10,18 @@ const start = cooked(revise(bread(), setIngredient('salt', { quantity: 8 })), { 
 const nth = (items, number) => items[number % items.length]
 const day = number => new Date(Date.UTC(2025, 0, 1 + number))
 const merge = (local, sent) => mergeDocuments(local, sent).document
-const opinionsIn = document => document.sessions.flatMap(tastingsOf)
+const opinionsIn = document => document.sessions.flatMap(listTastings)
 const wordsIn = document => JSON.stringify(document).match(/Note \d+\./g) ?? []
 
 // Anyone edits any cook, as version 1.0 and "This was me" allow.
 const EDITS = {
   note: (document, cook, { said }, stamp) => noteCook(document, cook.id, { ...draftNotes(cook), ...said }, stamp),
   taste(document, cook, { said, pick }, stamp) {
-    const draft = draftTasting(cook, nth([{}, ...tastingsOf(cook)], pick >> 2).id, stamp)
+    const draft = draftTasting(cook, nth([{}, ...listTastings(cook)], pick >> 2).id, stamp)
     return saveTasting(document, cook.id, { ...draft, ...said }, stamp)
   },
   untaste: (document, cook, _, stamp) =>
-    deleteTasting(document, cook.id, tastingsOf(cook).at(-1)?.id ?? cook.id, stamp),
+    deleteTasting(document, cook.id, listTastings(cook).at(-1)?.id ?? cook.id, stamp),
   redate: (document, cook, { pick }, stamp) => correctCook(document, cook.id, { date: day(pick) }, stamp),
   rescale: (document, cook, { pick }, stamp) =>
     correctCook(document, cook.id, { scale: nth([0.5, 1, 2, 10], pick) }, stamp),

@@ -1,8 +1,7 @@
-import { isScale, MARK_LIMITS } from '../marks/index.js'
 import {
   atOwnBatch,
+  bothEnds,
   convertQuantity,
-  endsOf,
   formatAmount,
   formatQuantity,
   isFlour,
@@ -10,9 +9,10 @@ import {
   scaleAmount,
   scaleForAmount,
   showAmount,
-} from '../quantity/index.js'
-import { fold } from '../text/index.js'
-import { changeOf, problemWith, withChange, writtenRow } from './changes.js'
+} from '../amounts/index.js'
+import { isScale, MARK_LIMITS } from '../history/index.js'
+import { fold } from '../words/index.js'
+import { findChange, problemWith, withChange, writtenRow } from './changes.js'
 
 // What a cook types at the counter: a batch, or what they really used.
 
@@ -20,8 +20,8 @@ import { changeOf, problemWith, withChange, writtenRow } from './changes.js'
  * What a batch can be worked out from, as `{ id, label, rows }`. The flour in the cupboard has to do for the sponge and
  * the dough, so rows of one name come together, as do all the flours, where their units add up.
  */
-export function pantryOf(content, region) {
-  const rows = content.ingredients.filter(row => endsOf(row)[1] > 0)
+export function knownIngredients(content, region) {
+  const rows = content.ingredients.filter(row => bothEnds(row)[1] > 0)
   const addUp = some => some.every(({ unit }) => convertQuantity(1, unit, some[0].unit, region) !== null)
   const byName = new Map()
   for (const row of rows) byName.set(fold(row.name), [...(byName.get(fold(row.name)) ?? []), row])
@@ -63,13 +63,13 @@ const ONE_MEASURE = /^(?:≈ )?([\p{N}.,–⁄/]+)(?: ([^\p{N}]+))?$/u
 /** An amount at a batch as the two texts of a form. A measure in two parts ("2 tbsp + 2 tsp") takes the smaller unit. */
 function amountTexts(amount, scale, { decimalMark }) {
   const written = shown => ({ quantity: formatQuantity(shown, { decimalMark }), unit: shown.unit })
-  if (scale === 1 || !endsOf(amount)[1]) return written(amount)
+  if (scale === 1 || !bothEnds(amount)[1]) return written(amount)
   const { text } = showAmount(amount, { scale, decimalMark })
   const [, quantity, unit = ''] = text.match(ONE_MEASURE) ?? []
   if (quantity) return { quantity, unit }
   const scaled = scaleAmount(amount, scale)
   const smaller = text.split(' ').at(-1)
-  const [low, high] = endsOf(scaled).map(end => convertQuantity(end, scaled.unit, smaller))
+  const [low, high] = bothEnds(scaled).map(end => convertQuantity(end, scaled.unit, smaller))
   return written(low === null ? scaled : { quantity: low, quantityMax: high > low ? high : null, unit: smaller })
 }
 
@@ -102,7 +102,7 @@ export function readChange(revision, changes, { list, row, texts: untrimmed, sca
   let change = { list, row: { ...row, text: texts.text } }
   if (list === 'ingredients') {
     const written = writtenRow(revision, list, row.id)
-    const known = [changeOf(changes, list, row.id), written && { list, row: written }].filter(Boolean)
+    const known = [findChange(changes, list, row.id), written && { list, row: written }].filter(Boolean)
     const { own, typed, problem } = readAmount(texts, known, written, scale, device)
     if (problem) return { problem: { field: 'quantity', message: problem } }
     const { quantityMax, ...rest } = row

@@ -1,20 +1,21 @@
-import { contentOf, FORMAT_VERSION } from '../content/index.js'
-import { homeLineOf, lineOf, withCurrent } from './lines.js'
-import { revisionOf } from './lookup.js'
+import { FORMAT_VERSION, revisionContent } from '../recipe/index.js'
+import { findHomeLine, findLine, withCurrent } from './lines.js'
+import { findRevision } from './lookup.js'
 
 const present = fields => Object.fromEntries(Object.entries(fields).filter(([, value]) => value))
 
 /** A revision made from a one-off try goes on from where the try left its line, and has the try as its second parent. */
-export function placeOf(document, { parentRevisionId = null, mergedRevisionId, variantId }) {
+export function placeNewRevision(document, { parentRevisionId = null, mergedRevisionId, variantId }) {
   const asGiven = { parentRevisionId, mergedRevisionId, variantId }
   const hasLines = document.markVersions || document.revisions.some(revision => revision.variantId)
   if (variantId || !hasLines) return asGiven
   let base = parentRevisionId
-  while (!mergedRevisionId && lineOf(document, base).kind === 'try') base = revisionOf(document, base).parentRevisionId
+  while (!mergedRevisionId && findLine(document, base).kind === 'try')
+    base = findRevision(document, base).parentRevisionId
   return {
     ...asGiven,
     ...(base && base !== parentRevisionId && { parentRevisionId: base, mergedRevisionId: parentRevisionId }),
-    variantId: homeLineOf(document, parentRevisionId).id,
+    variantId: findHomeLine(document, parentRevisionId).id,
   }
 }
 
@@ -25,7 +26,7 @@ export function placeOf(document, { parentRevisionId = null, mergedRevisionId, v
  */
 export function addRevision(document, content, origin, { now, newId, authorLabel }) {
   const { changeSummary = '', restoredFromId } = origin
-  const { parentRevisionId, mergedRevisionId, variantId } = placeOf(document, origin)
+  const { parentRevisionId, mergedRevisionId, variantId } = placeNewRevision(document, origin)
   const revision = {
     id: newId(),
     recipeId: document.id,
@@ -34,7 +35,7 @@ export function addRevision(document, content, origin, { now, newId, authorLabel
     ...present({ mergedRevisionId, restoredFromId, variantId, authorLabel }),
     createdAt: now.toISOString(),
     changeSummary,
-    ...contentOf(content),
+    ...revisionContent(content),
   }
   const longer = { ...document, updatedAt: revision.createdAt, revisions: [...document.revisions, revision] }
   return variantId ? longer : withCurrent(longer, revision)

@@ -1,44 +1,71 @@
-export { addRevision, addTry, createDocument, placeOf } from './addRevision.js'
-export { ancestryOf, headsOf, nearestCommonAncestors, parentIdsOf } from './ancestry.js'
+export { addRevision, addTry, createDocument, placeNewRevision } from './addRevision.js'
+export { ancestorIds, findHeads, listParentIds, nearestCommonAncestors } from './ancestry.js'
 export {
-  bestFirst,
-  bestOf,
-  bestRevisionsOf,
-  cookedAt,
-  cooksMadeFrom,
-  cooksOf,
-  isFinished,
-  scaleOf,
-  scoreOf,
-  tallyOf,
-  tastingsOf,
-} from './cooks.js'
-export {
-  authorOf,
   isKeeper,
   isSummaryEdited,
   pinKeeper,
   relabelRevision,
+  revisionAuthor,
   revisionName,
+  revisionSummary,
   revisionTitle,
-  summaryOf,
   unpinKeeper,
-} from './labels.js'
+} from './keepersAndNames.js'
 export {
-  homeLineOf,
+  findHomeLine,
+  findLine,
   isCurrent,
   labelInLine,
   lineName,
-  lineOf,
-  linesOf,
-  mainLineOf,
-  variantsOf,
+  listLines,
+  listVariants,
+  mainLine,
   withMainCurrent,
   withNewestCurrent,
 } from './lines.js'
-export { currentRevision, linkedRevisionId, revisionLabel, revisionOf, titleAt } from './lookup.js'
+export { currentRevision, findRevision, linkedRevisionId, revisionLabel, spanRevisions, titleAt } from './lookup.js'
+export {
+  authorsIn,
+  furtherTastings,
+  isDeleted,
+  listOpinions,
+  markDeleted,
+  recordedAt,
+  sessionsWithDeleted,
+  withCorrections,
+  withoutOpinions,
+  withSessions,
+} from './marks/cookMarks.js'
+export { isId, isScale, isSound, MARK_LIMITS, splitParagraphs, UUID } from './marks/kinds.js'
+export {
+  changedMarks,
+  joinMarks,
+  markVersions,
+  readMark,
+  readMarks,
+  seenVersions,
+  setMark,
+  setMarks,
+  withMarksFrom,
+  withNewIds,
+} from './marks/marks.js'
+export { valueFingerprint } from './marks/versions.js'
 export { byCreation, parentsFirst } from './order.js'
-export { combinedSummary, keepBranch, restoreRevision } from './reuse.js'
+export {
+  bestFirst,
+  bestRated,
+  bestRatedRevisions,
+  cookedAt,
+  cookedScale,
+  cookScore,
+  isFinished,
+  listTastings,
+  tallyCooks,
+  tallyForRevision,
+  tallyForTry,
+} from './ratings.js'
+export { combinedSummary, keepBranch, restoreRevision } from './restore.js'
+export { layOutTimeline } from './timelineLanes.js'
 export {
   addVariant,
   bringBack,

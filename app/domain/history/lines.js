@@ -1,8 +1,9 @@
-import { cached } from '../content/index.js'
-import { isId, markOf, marksOf } from '../marks/index.js'
-import { fold } from '../text/index.js'
-import { ancestryOf, headsOf, parentIdsOf } from './ancestry.js'
-import { revisionLabel, revisionOf, titleAt } from './lookup.js'
+import { cached } from '../helpers.js'
+import { fold } from '../words/index.js'
+import { ancestorIds, findHeads, listParentIds } from './ancestry.js'
+import { findRevision, revisionLabel, titleAt } from './lookup.js'
+import { isId } from './marks/kinds.js'
+import { readMark, readMarks } from './marks/marks.js'
 import { byCreation } from './order.js'
 
 // Another app may have kept something else under that name.
@@ -21,7 +22,7 @@ function groupByLine(document, marked) {
   const moved = new Map(marked)
   const groups = new Map([[null, []]])
   for (const revision of revisions) {
-    const parent = moved.has(revision.parentRevisionId) && revisionOf(document, revision.parentRevisionId)
+    const parent = moved.has(revision.parentRevisionId) && findRevision(document, revision.parentRevisionId)
     if (followsParent(revision, parent) && !moved.has(revision.id)) moved.set(revision.id, moved.get(parent.id))
     const savedId = savedIn(revision)
     const id = moved.get(revision.id) ?? (savedId === mainId ? null : savedId)
@@ -33,20 +34,20 @@ function groupByLine(document, marked) {
 
 // A line can go on by way of another, as in a file from an app that knows no lines. What it went on from is no head.
 function headsWithin(document, revisions) {
-  const heads = headsOf(revisions)
+  const heads = findHeads(revisions)
   if (heads.length < 2) return heads
-  const behind = ancestryOf(document, heads.flatMap(parentIdsOf))
+  const behind = ancestorIds(document, heads.flatMap(listParentIds))
   return heads.filter(({ id }) => !behind.has(id)).sort(byCreation)
 }
 
 function describeLine(document, id, revisions) {
-  const name = (id && markOf(document, 'variantName', id)) || ''
+  const name = (id && readMark(document, 'variantName', id)) || ''
   const heads = headsWithin(document, revisions)
   const stated = !id && revisions.findLast(revision => revision.id === document.currentRevisionId)
   const current = stated || heads.at(-1)
   const kind = id ? (name ? 'variant' : 'try') : 'main'
   // The mark names the revision that was put away, so work that it hadn't seen brings the variant out again.
-  const isPutAway = kind === 'variant' && markOf(document, 'putAway', id) === current.id
+  const isPutAway = kind === 'variant' && readMark(document, 'putAway', id) === current.id
   return { id, kind, name, isPutAway, revisions, heads, current, keepers: [] }
 }
 
@@ -67,12 +68,12 @@ function numberNamesakes(lines) {
 }
 
 function indexLines(document) {
-  const groups = groupByLine(document, marksOf(document, 'line'))
+  const groups = groupByLine(document, readMarks(document, 'line'))
   const [main, ...others] = [...groups].map(([id, revisions]) => describeLine(document, id, revisions))
   const own = new Map()
   for (const line of others) for (const { id } of line.revisions) own.set(id, line)
   const homes = new Map()
-  const pinned = marksOf(document, 'keeper')
+  const pinned = readMarks(document, 'keeper')
   for (const revision of document.revisions) {
     const line = own.get(revision.id)
     const home = line?.kind === 'try' ? homes.get(revision.parentRevisionId) : line
@@ -93,27 +94,27 @@ const indexOf = cached(indexLines)
  * The main line, then the others from the oldest, as `{ id, kind, name, isPutAway, revisions, heads, current, keepers }`.
  * `kind` is 'main', 'variant' or 'try', and the main line's `id` is null. Callers share these, so none may change them.
  */
-export const linesOf = document => indexOf(document).all
+export const listLines = document => indexOf(document).all
 
-export const mainLineOf = document => indexOf(document).main
+export const mainLine = document => indexOf(document).main
 
 /** The variants on offer: those with a name that aren't put away. */
-export const variantsOf = document => linesOf(document).filter(line => line.kind === 'variant' && !line.isPutAway)
+export const listVariants = document => listLines(document).filter(line => line.kind === 'variant' && !line.isPutAway)
 
 /** The line that a revision belongs to. */
-export const lineOf = (document, revisionId) => indexOf(document).own.get(revisionId) ?? mainLineOf(document)
+export const findLine = (document, revisionId) => indexOf(document).own.get(revisionId) ?? mainLine(document)
 
 /** The same, except that a one-off try counts with the line that it was tried from. */
-export const homeLineOf = (document, revisionId) => indexOf(document).homes.get(revisionId) ?? mainLineOf(document)
+export const findHomeLine = (document, revisionId) => indexOf(document).homes.get(revisionId) ?? mainLine(document)
 
 /** Whether this is the current revision of the main line or of a variant. */
-export const isCurrent = (document, revisionId) => homeLineOf(document, revisionId).current.id === revisionId
+export const isCurrent = (document, revisionId) => findHomeLine(document, revisionId).current.id === revisionId
 
 export const lineName = ({ kind, name }) => ({ main: 'Main recipe', try: 'One-off try', variant: name })[kind]
 
 /** "r5", or "r5 · Seeded" for a revision of a variant or a try of one. */
 export const labelInLine = (document, revision) =>
-  [revisionLabel(revision), homeLineOf(document, revision.id).name].filter(Boolean).join(' · ')
+  [revisionLabel(revision), findHomeLine(document, revision.id).name].filter(Boolean).join(' · ')
 
 /** The document with this revision as its current one, which gives the recipe its title and tags. */
 export const withCurrent = (document, { id, title, tags = document.tags }) => ({
@@ -124,10 +125,10 @@ export const withCurrent = (document, { id, title, tags = document.tags }) => ({
 })
 
 /** The document with the main line's newest head as its current revision. */
-export const withNewestCurrent = document => withCurrent(document, mainLineOf(document).heads.at(-1))
+export const withNewestCurrent = document => withCurrent(document, mainLine(document).heads.at(-1))
 
 /** The document itself, unless its current revision is outside the main line. */
 export const withMainCurrent = document =>
-  mainLineOf(document).current === revisionOf(document, document.currentRevisionId)
+  mainLine(document).current === findRevision(document, document.currentRevisionId)
     ? document
     : withNewestCurrent(document)

@@ -3,37 +3,26 @@ import fc from 'fast-check'
 import { caseCount } from '../../../test/builders/generate.js'
 import { salt, twoBranches } from '../../../test/builders/histories.js'
 import { bread, cooked, newId, revise, setIngredient, stamp } from '../../../test/builders/index.js'
-import { canCombine, combineRevisions, mainChangesFor, openBranchesOf } from '../combine/index.js'
-import { lastTimeOf } from '../cooking/index.js'
-import { readDocument, writeDocument } from '../document/index.js'
-import { planSave, saveDraft } from '../draft/index.js'
-import {
-  addRevision,
-  addTry,
-  bestRevisionsOf,
-  bringBack,
-  currentRevision,
-  homeLineOf,
-  isSummaryEdited,
-  keepAsVariant,
-  lineName,
-  linesOf,
-  mainLineOf,
-  makeMain,
-  pinKeeper,
-  putAway,
-  relabelRevision,
-  renameVariant,
-  restoreRevision,
-  revisionName,
-  startVariant,
-  summaryOf,
-  unpinKeeper,
-  variantsOf,
-} from '../history/index.js'
+import { canCombine, combineRevisions, mainChangesFor, openBranches } from '../combine/index.js'
+import { recallLastTime } from '../cooking/index.js'
+import { planSave, saveDraft } from '../editing/index.js'
+import { copyDocument, mergeDocuments, previewMerge, readDocument, writeDocument } from '../files/index.js'
 import { searchHits, searchRecipes, sortRecipes, summarizeDocument } from '../library/index.js'
-import { copyDocument, mergeDocuments, previewMerge } from '../merge/index.js'
-import { layOutTimeline } from '../timeline/index.js'
+import { addRevision, addTry } from './addRevision.js'
+import {
+  isSummaryEdited,
+  pinKeeper,
+  relabelRevision,
+  revisionName,
+  revisionSummary,
+  unpinKeeper,
+} from './keepersAndNames.js'
+import { findHomeLine, lineName, listLines, listVariants, mainLine } from './lines.js'
+import { currentRevision } from './lookup.js'
+import { bestRatedRevisions } from './ratings.js'
+import { restoreRevision } from './restore.js'
+import { layOutTimeline } from './timelineLanes.js'
+import { bringBack, keepAsVariant, makeMain, putAway, renameVariant, startVariant } from './variants.js'
 
 const last = document => document.revisions.at(-1)
 const numbers = revisions => revisions.map(({ number }) => number)
@@ -42,9 +31,9 @@ const water = quantity => setIngredient('water', { quantity })
 const flour = quantity => setIngredient('flour', { quantity })
 const sent = document => readDocument(writeDocument(document))
 const merged = (local, other) => mergeDocuments(local, sent(other)).document
-const variantOf = document => variantsOf(document)[0]
+const variantOf = document => listVariants(document)[0]
 const outline = document =>
-  linesOf(document).map(line => `${lineName(line)}: ${numbers(line.revisions)} at ${line.current.number}`)
+  listLines(document).map(line => `${lineName(line)}: ${numbers(line.revisions)} at ${line.current.number}`)
 const tried = (document, change, parent = currentRevision(document)) =>
   addTry(document, { ...parent, ...change(parent) }, { parentRevisionId: parent.id }, stamp())
 
@@ -71,8 +60,8 @@ describe('a variant or a one-off try', () => {
     for (const held of [document, merged({ ...document, revisions: document.revisions.slice(0, 1) }, document)]) {
       expect(outline(held)).toEqual(['Main recipe: 1 at 1', 'Wet: 2,3 at 3', 'One-off try: 4 at 4'])
       expect(held).toMatchObject({ title: 'Bread', currentRevisionId: document.revisions[0].id })
-      expect(held.revisions.flatMap(({ id }) => openBranchesOf(held, id))).toEqual([])
-      expect(variantsOf(held)).toHaveLength(1)
+      expect(held.revisions.flatMap(({ id }) => openBranches(held, id))).toEqual([])
+      expect(listVariants(held)).toHaveLength(1)
     }
   })
 
@@ -80,11 +69,11 @@ describe('a variant or a one-off try', () => {
     let document = withVariant()
     const [main, first] = document.revisions
     document = pinKeeper(revise(document, salt(7), { from: first.id }), main.id, stamp())
-    expect(numbers(openBranchesOf(document, first.id))).toEqual([3])
-    expect(openBranchesOf(document)).toEqual([])
+    expect(numbers(openBranches(document, first.id))).toEqual([3])
+    expect(openBranches(document)).toEqual([])
     document = pinKeeper(restoreRevision(document, first.id, stamp()), first.id, stamp())
     expect(outline(document)).toEqual(['Main recipe: 1 at 1', 'Wet: 2,3,4,5 at 5'])
-    expect(linesOf(document).map(line => numbers(line.keepers))).toEqual([[1], [2]])
+    expect(listLines(document).map(line => numbers(line.keepers))).toEqual([[1], [2]])
   })
 
   test('an edit of a try goes on with the line that it was tried from', () => {
@@ -97,7 +86,7 @@ describe('a variant or a one-off try', () => {
       mergedRevisionId: oneOff.id,
     })
     expect(amounts(currentRevision(document))).toEqual([500, 360, 5])
-    expect(numbers(mainLineOf(document).heads)).toEqual([3])
+    expect(numbers(mainLine(document).heads)).toEqual([3])
   })
 
   test('can be chosen at save, even with no change, under a name that is free', () => {
@@ -117,13 +106,13 @@ describe('a variant or a one-off try', () => {
 
   test('doesn’t take "best" from the revision that it starts as', () => {
     const start = cooked(bread(), { rating: 5 })
-    expect(numbers(bestRevisionsOf(startVariant(start, start.currentRevisionId, 'Rye', stamp())))).toEqual([1])
+    expect(numbers(bestRatedRevisions(startVariant(start, start.currentRevisionId, 'Rye', stamp())))).toEqual([1])
   })
 
   test('is told from one of the same name, alike on both devices', () => {
     const start = bread()
     const named = (document, name) => startVariant(document, start.currentRevisionId, name, stamp())
-    const namesIn = document => variantsOf(document).map(({ name }) => name)
+    const namesIn = document => listVariants(document).map(({ name }) => name)
     const [first, second] = [named(named(start, 'Rye'), 'Rye 2'), named(start, 'rye')]
     for (const end of [merged(first, second), merged(second, first)]) {
       expect(namesIn(end)).toEqual(['Rye', 'Rye 2', 'rye 3'])
@@ -138,9 +127,9 @@ describe('a variant or a one-off try', () => {
   test('is cooked against its own last cook, or else the latest of any', () => {
     const onMain = cooked(withVariant())
     const [main, , wet] = onMain.revisions
-    expect(lastTimeOf(onMain, wet).revision).toBe(main)
+    expect(recallLastTime(onMain, wet).revision).toBe(main)
     const both = cooked(cooked(onMain, { revisionId: wet.id }))
-    expect([main, wet].map(revision => lastTimeOf(both, revision).revision)).toEqual([main, wet])
+    expect([main, wet].map(revision => recallLastTime(both, revision).revision)).toEqual([main, wet])
   })
 
   test('has a graph of its own in the timeline, with no lane that leads out of it', () => {
@@ -159,8 +148,8 @@ describe('a variant or a one-off try', () => {
   test('stays put away until someone goes on with it', () => {
     const document = withVariant()
     const away = putAway(document, variantOf(document).id, stamp())
-    expect(variantsOf(merged(away, document))).toEqual([])
-    expect(variantsOf(merged(away, revise(document, salt(9), { from: last(document).id })))).toHaveLength(1)
+    expect(listVariants(merged(away, document))).toEqual([])
+    expect(listVariants(merged(away, revise(document, salt(9), { from: last(document).id })))).toHaveLength(1)
   })
 })
 
@@ -188,11 +177,11 @@ describe('making a variant the main recipe', () => {
     for (const held of [made, merged(start, made)]) {
       expect(held.revisions.slice(0, 3)).toEqual(start.revisions)
       expect(held.title).toBe('Wet bread')
-      expect(mainLineOf(held).keepers).toEqual([currentRevision(held)])
-      expect(variantsOf(held).map(({ name, current }) => [name, amounts(current)])).toEqual([
+      expect(mainLine(held).keepers).toEqual([currentRevision(held)])
+      expect(listVariants(held).map(({ name, current }) => [name, amounts(current)])).toEqual([
         ['Original', [500, 350, 10]],
       ])
-      expect(openBranchesOf(held)).toEqual([])
+      expect(openBranches(held)).toEqual([])
     }
   })
 
@@ -204,7 +193,7 @@ describe('making a variant the main recipe', () => {
     ],
   ])('takes the pins on %p along with their recipes', (pinned, keepers) => {
     const before = pinned.reduce((held, number) => pinKeeper(held, start.revisions[number - 1].id, stamp()), start)
-    expect(linesOf(promote(before, 'Original')).map(line => numbers(line.keepers))).toEqual(keepers)
+    expect(listLines(promote(before, 'Original')).map(line => numbers(line.keepers))).toEqual(keepers)
   })
 
   test('on both devices is foretold as no branch, and says whose keeper arrives', () => {
@@ -222,8 +211,8 @@ describe('making a variant the main recipe', () => {
   })
 
   test('on both devices at once opens no branch, but against an edit of the main recipe it does', () => {
-    expect(openBranchesOf(merged(promote(start), promote(start)))).toEqual([])
-    expect(openBranchesOf(merged(promote(start), revise(start, salt(8))))).toHaveLength(1)
+    expect(openBranches(merged(promote(start), promote(start)))).toEqual([])
+    expect(openBranches(merged(promote(start), revise(start, salt(8))))).toHaveLength(1)
   })
 })
 
@@ -236,8 +225,8 @@ describe('an open branch', () => {
     const kept = keepAsVariant(document, document.revisions[number - 1].id, 'Other', stamp())
     for (const held of [kept, merged(document, kept), merged(kept, document)]) {
       expect(outline(held)).toEqual(expected)
-      expect(currentRevision(held)).toBe(mainLineOf(held).current)
-      expect(openBranchesOf(held)).toEqual([])
+      expect(currentRevision(held)).toBe(mainLine(held).current)
+      expect(openBranches(held)).toEqual([])
     }
   })
 
@@ -251,8 +240,8 @@ describe('an open branch', () => {
   test('is none if it reads as the revision where the two parted', () => {
     const start = bread()
     const restored = restoreRevision(revise(start, salt(5)), start.currentRevisionId, stamp())
-    expect(openBranchesOf(revise(restored, water(360), { from: start.currentRevisionId }))).toEqual([])
-    expect(numbers(openBranchesOf(revise(restored, water(360), { from: restored.revisions[1].id })))).toEqual([3])
+    expect(openBranches(revise(restored, water(360), { from: start.currentRevisionId }))).toEqual([])
+    expect(numbers(openBranches(revise(restored, water(360), { from: restored.revisions[1].id })))).toEqual([3])
   })
 })
 
@@ -267,7 +256,7 @@ describe('a file from an app that knows no lines', () => {
     const document = withVariant()
     const { variantId, ...edit } = { ...last(document), id: newId(), number: 4, parentRevisionId: last(document).id }
     const held = merged(document, { ...document, revisions: [...document.revisions, edit] })
-    expect(numbers(mainLineOf(held).heads)).toEqual([4])
+    expect(numbers(mainLine(held).heads)).toEqual([4])
   })
 
   test('that dropped the lines merges, both ways, into the lines as they were', () => {
@@ -290,8 +279,8 @@ test('pinning unpins the others of the line, and a merge may leave two', () => {
   const start = tried(revise(bread(), salt(8)), salt(7))
   const pin = (document, number) => pinKeeper(document, start.revisions[number - 1].id, stamp())
   const both = merged(pin(pin(start, 1), 2), pin(start, 3))
-  expect(numbers(mainLineOf(both).keepers)).toEqual([3, 2])
-  expect(numbers(mainLineOf(pin(both, 1)).keepers)).toEqual([1])
+  expect(numbers(mainLine(both).keepers)).toEqual([3, 2])
+  expect(numbers(mainLine(pin(both, 1)).keepers)).toEqual([1])
 })
 
 test('a corrected summary shows as edited until it is put back, and leaves the revision as it was', () => {
@@ -299,7 +288,7 @@ test('a corrected summary shows as edited until it is put back, and leaves the r
   const revision = last(start)
   const read = document => [
     revisionName(document, revision),
-    summaryOf(document, revision),
+    revisionSummary(document, revision),
     isSummaryEdited(document, revision),
   ]
   const edited = relabelRevision(start, revision.id, { name: ' Mild ', summary: 'Less salt' }, stamp())
@@ -318,7 +307,7 @@ test('a copy has the same lines, keepers and variants put away', () => {
   document = putAway(tried(document, salt(1)), variantOf(document).id, stamp())
   const copy = sent(copyDocument(document, stamp(), { withSessions: true }))
   expect(outline(copy)).toEqual(['Main recipe: 1,2 at 2', 'Mild: 3 at 3', 'One-off try: 4 at 4'])
-  expect(linesOf(copy)[1]).toMatchObject({ isPutAway: true, keepers: [{ number: 3 }] })
+  expect(listLines(copy)[1]).toMatchObject({ isPutAway: true, keepers: [{ number: 3 }] })
 })
 
 test('the Library rates a recipe by its keeper, or else its best, sorts by that, and finds a variant’s name', () => {
@@ -337,7 +326,7 @@ describe('three devices with wrong clocks, swapping in any order', () => {
   const nth = (items, number) => items[number % items.length]
   const onVariant = act => (document, pick, at) => {
     const line = nth(
-      linesOf(document).filter(({ kind }) => kind === 'variant'),
+      listLines(document).filter(({ kind }) => kind === 'variant'),
       pick,
     )
     return line ? act(document, line, at) : document
@@ -349,7 +338,7 @@ describe('three devices with wrong clocks, swapping in any order', () => {
     addRevision(document, edited(parent, at), { parentRevisionId: parent.id }, at)
   // These leave every line with one head, as long as only one device uses them.
   const STRAIGHT = [
-    (document, pick, at) => editing(document, homeLineOf(document, nth(document.revisions, pick).id).current, at),
+    (document, pick, at) => editing(document, findHomeLine(document, nth(document.revisions, pick).id).current, at),
     onRevision((document, { id }, at) => restoreRevision(document, id, at)),
     onVariant((document, line, at) =>
       makeMain(document, line.id, { formerName: at.count % 2 ? fresh() : undefined }, at),
@@ -371,8 +360,8 @@ describe('three devices with wrong clocks, swapping in any order', () => {
   ]
   const onBranch = act =>
     onRevision((document, { id }, at) => {
-      const [branch] = openBranchesOf(document, id)
-      return branch ? act(document, homeLineOf(document, id).current, branch, at) : document
+      const [branch] = openBranches(document, id)
+      return branch ? act(document, findHomeLine(document, id).current, branch, at) : document
     })
   const BRANCHING = [
     onRevision(editing),
@@ -385,12 +374,14 @@ describe('three devices with wrong clocks, swapping in any order', () => {
   const ids = revisions => revisions.map(({ id }) => id).sort()
   const stateOf = document => ({
     current: [document.currentRevisionId, document.title],
-    lines: linesOf(document).map(({ revisions, heads, keepers, current, ...line }) => ({
+    lines: listLines(document).map(({ revisions, heads, keepers, current, ...line }) => ({
       ...line,
       current: current.id,
-      members: [revisions, heads, keepers, openBranchesOf(document, current.id)].map(ids),
+      members: [revisions, heads, keepers, openBranches(document, current.id)].map(ids),
     })),
-    labels: document.revisions.map(each => [each.id, revisionName(document, each), summaryOf(document, each)]).sort(),
+    labels: document.revisions
+      .map(each => [each.id, revisionName(document, each), revisionSummary(document, each)])
+      .sort(),
   })
 
   const moves = fc.array(fc.tuple(fc.nat(2), fc.nat(999), fc.nat(999), fc.option(fc.nat(2), { freq: 2 })), {
@@ -407,7 +398,7 @@ describe('three devices with wrong clocks, swapping in any order', () => {
       if (from !== null) devices[who] = merged(devices[who], devices[from])
       const now = new Date(Date.UTC(2031 - who, 0, 1, count))
       devices[who] = nth(actionsOf(who), action)(devices[who], pick, { now, newId, count })
-      expect(mainLineOf(devices[who]).current).toBe(currentRevision(devices[who]))
+      expect(mainLine(devices[who]).current).toBe(currentRevision(devices[who]))
       files.push(devices[who])
     })
     const [a, b, c] = devices
@@ -435,7 +426,7 @@ describe('three devices with wrong clocks, swapping in any order', () => {
   test('see no branch while only one of them edits', () => {
     const stayStraight = script => {
       const { ends } = play(script, who => (who ? HARMLESS : [...STRAIGHT, ...STRAIGHT, ...HARMLESS]))
-      for (const line of ends.flatMap(linesOf)) expect(line.heads).toEqual([line.current])
+      for (const line of ends.flatMap(listLines)) expect(line.heads).toEqual([line.current])
     }
     fc.assert(fc.property(moves, stayStraight), settings)
   })

@@ -1,7 +1,7 @@
 import TinyQueue from 'tinyqueue'
 
-import { ascending } from '../text/index.js'
-import { parentIdsOf } from './ancestry.js'
+import { ascending } from '../helpers.js'
+import { listParentIds } from './ancestry.js'
 
 /** Oldest first. Ties go by id, so that every device finds the same order. */
 export const byCreation = (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || ascending(a.id, b.id)
@@ -11,7 +11,7 @@ export function parentsFirst(revisions, compare) {
   const childrenOf = new Map(revisions.map(({ id }) => [id, []]))
   const parentsToCome = new Map()
   for (const revision of revisions) {
-    const parentIds = parentIdsOf(revision).filter(id => childrenOf.has(id))
+    const parentIds = listParentIds(revision).filter(id => childrenOf.has(id))
     parentIds.forEach(id => childrenOf.get(id).push(revision))
     parentsToCome.set(revision, parentIds.length)
   }

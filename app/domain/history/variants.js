@@ -1,11 +1,11 @@
-import { MARK_LIMITS, markOf, setMark } from '../marks/index.js'
-import { fold } from '../text/index.js'
-import { clip } from '../words/index.js'
+import { clip, fold } from '../words/index.js'
 import { addRevision } from './addRevision.js'
-import { ancestryOf } from './ancestry.js'
-import { isKeeper, pinKeeper, unpinKeeper } from './labels.js'
-import { followsParent, lineName, lineOf, linesOf, mainLineOf, withMainCurrent } from './lines.js'
-import { revisionOf } from './lookup.js'
+import { ancestorIds } from './ancestry.js'
+import { isKeeper, pinKeeper, unpinKeeper } from './keepersAndNames.js'
+import { findLine, followsParent, lineName, listLines, mainLine, withMainCurrent } from './lines.js'
+import { findRevision } from './lookup.js'
+import { MARK_LIMITS } from './marks/kinds.js'
+import { readMark, setMark } from './marks/marks.js'
 
 const tidy = name => name.trim().replace(/\s+/g, ' ')
 // A name can be longer than a summary.
@@ -15,7 +15,7 @@ const quoted = name => `“${clip(tidy(name), 80)}”`
 export function checkVariantName(document, name, variantId) {
   if (!tidy(name)) return 'Give the variant a name.'
   if ([...tidy(name)].length > MARK_LIMITS.name) return `A name can have up to ${MARK_LIMITS.name} characters.`
-  const others = linesOf(document).filter(line => line.kind !== 'try' && !line.isPutAway && line.id !== variantId)
+  const others = listLines(document).filter(line => line.kind !== 'try' && !line.isPutAway && line.id !== variantId)
   const namesake = others.find(line => fold(lineName(line)) === fold(tidy(name)))
   return namesake ? `This recipe already has “${lineName(namesake)}”.` : null
 }
@@ -41,22 +41,22 @@ const startOf = (parentRevisionId, variantName) => ({
 
 /** Starts a variant whose first revision reads as this one does. */
 export const startVariant = (document, revisionId, name, stamp) =>
-  addVariant(document, revisionOf(document, revisionId), startOf(revisionId, name), stamp)
+  addVariant(document, findRevision(document, revisionId), startOf(revisionId, name), stamp)
 
 /**
  * Moves a head, with the revisions that lead only to it, out of its line and into a new variant. Closing the branch
  * with a revision instead would record its changes as undone, and the next Combine would take them out of the variant.
  */
 export function keepAsVariant(document, headId, name, stamp) {
-  const { heads, current, revisions } = lineOf(document, headId)
+  const { heads, current, revisions } = findLine(document, headId)
   const otherIds = [current, ...heads].map(({ id }) => id).filter(id => id !== headId)
-  const [own, shared] = [ancestryOf(document, headId), ancestryOf(document, otherIds)]
+  const [own, shared] = [ancestorIds(document, headId), ancestorIds(document, otherIds)]
   if (!otherIds.length || shared.has(headId)) throw new Error('That branch is no longer open.')
   const variantId = stamp.newId()
   const leaving = new Map(revisions.filter(({ id }) => own.has(id) && !shared.has(id)).map(each => [each.id, each]))
   // The others follow their parents.
   const needsMark = revision =>
-    !followsParent(revision, leaving.get(revision.parentRevisionId)) || markOf(document, 'line', revision.id)
+    !followsParent(revision, leaving.get(revision.parentRevisionId)) || readMark(document, 'line', revision.id)
   const moved = [...leaving.values()]
     .filter(needsMark)
     .reduce(
@@ -67,7 +67,7 @@ export function keepAsVariant(document, headId, name, stamp) {
 }
 
 function variantOf(document, variantId) {
-  const line = linesOf(document).find(({ id, kind }) => id === variantId && kind === 'variant')
+  const line = listLines(document).find(({ id, kind }) => id === variantId && kind === 'variant')
   if (!line) throw new Error('That variant is no longer here.')
   return line
 }
@@ -84,7 +84,7 @@ export const bringBack = (document, variantId, stamp) =>
  */
 export function makeMain(document, variantId, { formerName }, stamp) {
   const { name, current: taken } = variantOf(document, variantId)
-  const former = mainLineOf(document).current
+  const former = mainLine(document).current
   const changeSummary = `Made ${quoted(name)} the main recipe`
   const origin = { parentRevisionId: former.id, mergedRevisionId: taken.id, changeSummary }
   // Read from the recipe as it was, since pinning the new main revision unpins the former.

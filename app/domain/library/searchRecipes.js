@@ -1,5 +1,5 @@
-import { cached } from '../content/index.js'
-import { fold } from '../text/index.js'
+import { cached } from '../helpers.js'
+import { fold } from '../words/index.js'
 
 const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' }
 

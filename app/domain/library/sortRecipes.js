@@ -1,4 +1,4 @@
-import { ascending } from '../text/index.js'
+import { ascending } from '../helpers.js'
 
 let collator
 

@@ -1,24 +1,32 @@
-import { textsOf } from '../content/index.js'
-import { openSessionOf } from '../cooking/index.js'
-import { deviceOf, isYours } from '../document/index.js'
-import { bestOf, cookedAt, cooksOf, currentRevision, isFinished, mainLineOf, variantsOf } from '../history/index.js'
+import { findOpenSession } from '../cooking/index.js'
+import { deviceFacts, isYours } from '../files/index.js'
+import {
+  bestRated,
+  cookedAt,
+  currentRevision,
+  isFinished,
+  listVariants,
+  mainLine,
+  tallyForTry,
+} from '../history/index.js'
+import { searchableTexts } from '../recipe/index.js'
 
 const later = (a, b) => (a > b ? a : b)
 
 /** The words of the description, the source and their like, once each. */
 const otherWordsOf = ({ title, tags, ...rest }) =>
-  [...new Set(textsOf('recipe', rest).join(' ').match(/\S+/g))].join(' ')
+  [...new Set(searchableTexts('recipe', rest).join(' ').match(/\S+/g))].join(' ')
 
 /** The rating of the main line's keeper, or else the best that any revision has. Null until a cook is rated. */
 function ratingOf(document) {
-  const tallyFor = revisionId => cooksOf(document, revisionId)
-  const [keeperId] = bestOf(
-    mainLineOf(document).keepers.map(({ id }) => id),
+  const tallyFor = revisionId => tallyForTry(document, revisionId)
+  const [keeperId] = bestRated(
+    mainLine(document).keepers.map(({ id }) => id),
     tallyFor,
   )
   const bestId =
     keeperId ??
-    bestOf(
+    bestRated(
       document.sessions.map(({ revisionId }) => revisionId),
       tallyFor,
     )[0]
@@ -28,11 +36,11 @@ function ratingOf(document) {
 /** All that the Library shows of a recipe, small enough to index. */
 export function summarizeDocument(document) {
   const { id, title, tags, updatedAt, revisions, sessions } = document
-  const { notificationIds } = deviceOf(document)
+  const { notificationIds } = deviceFacts(document)
   const cookedDates = sessions.filter(isFinished).map(cookedAt)
   const current = currentRevision(document)
   const otherWords = otherWordsOf(current)
-  const variants = variantsOf(document).map(({ name, current }) => ({ name, revisionId: current.id }))
+  const variants = listVariants(document).map(({ name, current }) => ({ name, revisionId: current.id }))
   const rating = ratingOf(document)
   return {
     id,
@@ -45,7 +53,7 @@ export function summarizeDocument(document) {
     revisionCount: revisions.length,
     updatedAt,
     lastCookedAt: cookedDates.reduce(later, null),
-    cookingSince: openSessionOf(document)?.startedAt ?? null,
+    cookingSince: findOpenSession(document)?.startedAt ?? null,
     awaitingNotes: sessions
       .filter(session => session.state === 'awaiting_notes' && isYours(document, session.id))
       .map(({ id: sessionId, reminderAt }) => ({

@@ -1,5 +1,5 @@
 import { bread, cooked } from '../../../test/builders/index.js'
-import { withDevice } from '../document/index.js'
+import { withDevice } from '../files/index.js'
 import { summarizeDocument } from './summarizeDocument.js'
 
 test('a new recipe has one revision and was never cooked', () => {

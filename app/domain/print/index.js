@@ -9,14 +9,14 @@ export {
   withRecipes,
   withRestored,
 } from './book/bookEntries.js'
-export { BOOK_LIMITS, bookOptionsOf, readBook } from './book/bookSchema.js'
+export { BOOK_LIMITS, readBook, readBookOptions } from './book/bookSchema.js'
 export { layOutBook, renderBook, someTitles } from './book/renderBook.js'
 export { layOutComparison } from './compared/layOutComparison.js'
 export { drawPages, drawPrint } from './html/drawPrint.js'
 export { gatherLog } from './log/gatherLog.js'
 export { layOutLog, LOG_PARTS, renderLog } from './log/renderLog.js'
 export { BOOK_PRESET_ID, builtInPresets } from './presets/builtInPresets.js'
-export { layoutOf, MOST_BATCHES, PRINT_RANGES, readPreset, widestMarginMm } from './presets/layoutSchema.js'
+export { MOST_BATCHES, PRINT_RANGES, readLayout, readPreset, widestMarginMm } from './presets/layoutSchema.js'
 export { paperOfRegion, PAPERS } from './presets/papers.js'
 export { PRESET_NAME_LIMIT, presetCopyName, presetNameError } from './presets/presetNames.js'
 export { layOutPrint, renderPrint } from './renderPrint.js'

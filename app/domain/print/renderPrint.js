@@ -1,11 +1,11 @@
-import { countOf } from '../text/index.js'
+import { sayCount } from '../words/index.js'
 import { describeRecipe } from './content/describeRecipe.js'
 import { drawPrint } from './html/drawPrint.js'
 import { fitAdvice } from './layout/fitAdvice.js'
 import { layOutRecipe } from './layout/layOutRecipe.js'
-import { printOf } from './layout/openFlow.js'
+import { finishPrint } from './layout/openFlow.js'
 import { addRunningText, isHeaded } from './layout/runningBlocks.js'
-import { layoutOf, PRINT_RANGES } from './presets/layoutSchema.js'
+import { PRINT_RANGES, readLayout } from './presets/layoutSchema.js'
 
 /** The side's width as it came out, and the narrowest and widest that it could be, in percent of the text's. */
 function sideWidthOf({ placement, width, least, most }, textWidth) {
@@ -21,7 +21,7 @@ function columnAdjustments(layout, content, plan, side) {
       content.steps.length > 0 &&
       'There is no room beside the steps, so the ingredients are on top.',
     plan.columns < layout.ingredientColumns &&
-      `There is room for ${countOf(plan.columns, 'column')} of ingredients, not ${layout.ingredientColumns}.`,
+      `There is room for ${sayCount(plan.columns, 'column')} of ingredients, not ${layout.ingredientColumns}.`,
     plan.strays &&
       (side.percent > layout.sideWidthPercent
         ? `The side is widened to ${side.percent}% to hold ${held}.`
@@ -31,7 +31,7 @@ function columnAdjustments(layout, content, plan, side) {
 
 /** The pages as placed blocks of marks, in points, and `adjustments`: sentences on where the settings had to give. */
 export function layOutPrint(document, revisionId, preset, options) {
-  const layout = layoutOf(preset)
+  const layout = readLayout(preset)
   const describe = settings => describeRecipe(document, revisionId, settings, options)
   const content = describe(layout)
   const { flow, plan, pageCount } = layOutRecipe(content, layout, { hasHeader: isHeaded(layout) })
@@ -40,7 +40,7 @@ export function layOutPrint(document, revisionId, preset, options) {
   const fontPt = flow.style.size
   const sideWidth = sideWidthOf(plan, flow.sheets.width)
   const { unscaledCount } = content
-  return printOf(flow, {
+  return finishPrint(flow, {
     title: content.title,
     label: content.label,
     fontPt,
@@ -50,7 +50,7 @@ export function layOutPrint(document, revisionId, preset, options) {
     unscaledCount,
     adjustments: [
       unscaledCount > 0 &&
-        `${countOf(unscaledCount, 'ingredient isn’t', 'ingredients aren’t')} scaled, since the amount is in the name. ${unscaledCount > 1 ? 'Each' : 'It'} is marked on the page.`,
+        `${sayCount(unscaledCount, 'ingredient isn’t', 'ingredients aren’t')} scaled, since the amount is in the name. ${unscaledCount > 1 ? 'Each' : 'It'} is marked on the page.`,
       layout.fitToOnePage &&
         pageCount > 1 &&
         `This doesn’t fit one page even at ${PRINT_RANGES.fontPt.min} pt, so it takes ${pageCount} at ${fontPt} pt. ${fitAdvice(layout, describe)}`,

@@ -2,7 +2,7 @@ import { cooked, ingredient, recipe, revise, stamp, step } from '../../../test/b
 import { hardRecipes, plainPreset, revisedLoaf, weeknightSoup } from '../../../test/print/samples.js'
 import { draftTasting, saveTasting } from '../cooking/index.js'
 import { builtInPresets } from './presets/builtInPresets.js'
-import { layoutOf, readPreset } from './presets/layoutSchema.js'
+import { readLayout, readPreset } from './presets/layoutSchema.js'
 import { presetCopyName } from './presets/presetNames.js'
 import { renderPrint } from './renderPrint.js'
 
@@ -75,7 +75,7 @@ test('an unknown revision and a scale of nothing are refused', () => {
 })
 
 test('a margin is at most a quarter of a small paper’s shorter side', () => {
-  const widest = paper => layoutOf(plainPreset({ paper, marginMm: 40 })).marginMm
+  const widest = paper => readLayout(plainPreset({ paper, marginMm: 40 })).marginMm
   expect(['Card4x6', 'A5', 'A4'].map(widest)).toEqual([25, 37, 40])
 })
 

@@ -1,13 +1,11 @@
-import { compareRevisions } from '../compare/index.js'
-import { tryKey } from '../content/index.js'
-import { batchOf, digestOf } from '../describe/index.js'
-import { revisionOf } from '../history/index.js'
-import { measureChange, sameMeasure } from '../measures/index.js'
-import { kinshipOf } from '../recognise/index.js'
-import { countOf, fold, groupBy, isolate } from '../text/index.js'
-import { clip } from '../words/index.js'
+import { measureChange, sameMeasure } from '../amounts/index.js'
+import { batchOf, compareRevisions, digestChanges } from '../compare/index.js'
+import { groupBy } from '../helpers.js'
+import { findRevision } from '../history/index.js'
+import { kinshipOf, tryKey } from '../recipe/index.js'
+import { clip, fold, isolate, sayCount } from '../words/index.js'
 import { scoreText } from './columns.js'
-import { rowsOf } from './rows.js'
+import { makeRows } from './rows.js'
 
 const isIngredient = ({ kind }) => kind === 'ingredient'
 const overlap = (a, b) => Boolean(a && b) && (fold(a).includes(fold(b)) || fold(b).includes(fold(a)))
@@ -29,7 +27,7 @@ const repeats = (row, other) => row.cells.every((cell, at) => echoes(cell, other
 
 /** The rows that can change how a dish turns out. How many it serves can't. */
 const decidingRows = (document, revisions, options) =>
-  rowsOf(document, revisions, { ...options, basis: 'amount' }).filter(
+  makeRows(document, revisions, { ...options, basis: 'amount' }).filter(
     (row, at, rows) => row.kind !== 'batch' && !rows.some((other, before) => before < at && repeats(row, other)),
   )
 
@@ -64,7 +62,7 @@ function ingredientThings(rows, options) {
   const [left, right] = [0, 1].map(side => rows.map(({ cells }) => cells[side]?.value).find(Boolean))
   const phraseOf = (...sides) => {
     const contents = sides.map(row => onlyIngredients(row ? [{ ...ungrouped(row), id: 'one' }] : []))
-    const phrase = digestOf(compareRevisions(...contents), options).join(', ')
+    const phrase = digestChanges(compareRevisions(...contents), options).join(', ')
     return { phrase: rows[0].detail ? `${phrase} (${isolate(clip(rows[0].detail))})` : phrase }
   }
   const isTwo = rows.length === 1 && left && right && left.key !== right.key && isRespecified(left.row, right.row)
@@ -116,7 +114,7 @@ function batchThings(from, to, options) {
   const batch = batchOf(comparison)
   if (!batch) return null
   const ingredients = comparison.ingredients.map(row => ({ ...row, moved: false }))
-  const [size, ...rest] = digestOf({ ...comparison, ingredients }, options)
+  const [size, ...rest] = digestChanges({ ...comparison, ingredients }, options)
   const phrases = [`batch ${size}`, ...rest.filter(phrase => !phrase.startsWith('servings '))]
   return { ...batch, things: phrases.map((phrase, at) => ({ phrase, isBatch: at === 0 })) }
 }
@@ -137,7 +135,7 @@ export function thingsBetween(document, from, to, options = {}) {
 // Twelve tries that differ in the same one thing make 66 pairs. A longer series is told from each try to the next.
 const LONGEST_SERIES = 12
 
-/** Says which pairs `findingsOf` left out, if it `isAbridged`. */
+/** Says which pairs `whatMadeADifference` left out, if it `isAbridged`. */
 export const ABRIDGED = `Where more than ${LONGEST_SERIES} tries differ in the same thing, each is paired only with the next and with the one it was made from.`
 
 // Any well-spread whole number will do, as every pair that the sums suggest is checked afterwards.
@@ -194,7 +192,7 @@ function forerunnersOf(document, tries) {
   }
   return tries.map(({ revision }, at) => {
     let first = revision
-    while (nearest.get(first.parentRevisionId) === at) first = revisionOf(document, first.parentRevisionId)
+    while (nearest.get(first.parentRevisionId) === at) first = findRevision(document, first.parentRevisionId)
     return nearest.get(first.parentRevisionId) ?? at - 1
   })
 }
@@ -204,7 +202,7 @@ function forerunnersOf(document, tries) {
  * `{ from, to, things }`, from the earlier column to the later, with the largest change in rating first. `single` has
  * the pairs that differ in one thing only, and `several` the tries that changed more at once.
  */
-export function findingsOf(document, columns, options) {
+export function whatMadeADifference(document, columns, options) {
   const tries = columns.filter(({ cooks }) => cooks.average).sort((a, b) => a.at - b.at)
   const pairs = new Map()
   const pairOf = (first, second) => {
@@ -243,7 +241,7 @@ export function outcomeText({ from, to }, decimalMark) {
   const [few, more] = [from, to].map(({ cooks }) => cooks.ratings.length)
   const stars = after === '1' ? 'star' : 'stars'
   const scores = before === after ? `${after} ${stars} both times` : `${before} to ${after} ${stars}`
-  return `${scores}, ${few === more ? `${countOf(few, 'cook')} each` : `${few} and ${more} cooks`}`
+  return `${scores}, ${few === more ? `${sayCount(few, 'cook')} each` : `${few} and ${more} cooks`}`
 }
 
 /** "salt 9→11 g: 3 to 4.5 stars, 1 and 2 cooks" */
@@ -251,7 +249,7 @@ export const findingText = (finding, decimalMark) =>
   `${finding.things.map(({ phrase }) => phrase).join(', ')}: ${outcomeText(finding, decimalMark)}`
 
 /** The try whose own cooks were rated furthest apart, as `{ column, range }`; null if they all agree. */
-export function widestSpreadOf(columns) {
+export function widestSpread(columns) {
   const spreads = columns.map(column => ({
     column,
     range: [Math.min(...column.cooks.ratings), Math.max(...column.cooks.ratings)],

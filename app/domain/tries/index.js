@@ -1,6 +1,20 @@
-export { cookedRevisionsOf, labelOf, notesOf, orderColumns, ratingText, referenceOf, scoreText } from './columns.js'
-export { captionOf, differencesOf, remarkOf, speakTry } from './describe.js'
-export { ABRIDGED, findingsOf, findingText, outcomeText, widestSpreadOf } from './findings.js'
-export { repeatOf } from './repeats.js'
-export { markCell, showCell, tableBasesOf, tableOf, wordingChange } from './table.js'
+export {
+  columnLabel,
+  columnNotes,
+  cookedRevisions,
+  defaultReference,
+  orderColumns,
+  ratingText,
+  scoreText,
+} from './columns.js'
+export { remarksOn } from './describeStory.js'
+export { listDifferences, speakTry, tableCaption, tableRemark } from './describeTable.js'
+export { ABRIDGED, findingText, outcomeText, whatMadeADifference, widestSpread } from './findings.js'
+export { findRepeatedTry } from './repeatedTry.js'
+export { markMatches, matchesIn, searchTimeline } from './searchTimeline.js'
+export { compareChapter, tellStory } from './story.js'
+export { chartStory, sayVerdict, spellValue, storyBases } from './storyChart.js'
+export { makeTable, markCell, showCell, tableBases, wordingChange } from './table.js'
+export { showValue } from './values.js'
+export { linkToStory, variableName } from './variables.js'
 export { writeTriesCsv } from './writeTriesCsv.js'

@@ -1,11 +1,12 @@
 import { shallowEqual } from 'fast-equals'
 
-import { headingOf, LISTS, plainWords, yieldText } from '../content/index.js'
+import { AMOUNTS, baseTotal, formatAmount, wordsAround } from '../amounts/index.js'
+import { groupBy } from '../helpers.js'
 import { revisionLabel } from '../history/index.js'
-import { AMOUNTS, wordsAround } from '../measures/index.js'
-import { baseTotal, formatAmount } from '../quantity/index.js'
-import { fold, groupBy } from '../text/index.js'
-import { alignShares, baseRowsIn, findIn, nameOf, numbersOf, valueIn, variablesIn } from '../timeline/index.js'
+import { LISTS, plainWords, rowHeading, yieldText } from '../recipe/index.js'
+import { fold } from '../words/index.js'
+import { alignShares, baseRowsIn, valueIn } from './values.js'
+import { findIn, stepNumbers, variableName, variablesIn } from './variables.js'
 
 // A row is `{ id, kind, name, detail, variable?, cells }`, with a cell for each revision. A cell is null where the try
 // has no such thing. Two cells are the same exactly when their `key`s are, and a null key says nothing.
@@ -83,15 +84,15 @@ function isUntouched(document, variable, revisions) {
 
 function ingredientRows(document, revisions, options) {
   const variables = variablesAcross(document, revisions, 'ingredients')
-  const namesakes = groupBy(variables, variable => fold(nameOf(document, variable)))
+  const namesakes = groupBy(variables, variable => fold(variableName(document, variable)))
   return variables.flatMap(variable => {
     if (options.basis === 'amount' && isUntouched(document, variable, revisions)) return []
     const cellsOn = basis => ingredientCells(document, variable, revisions, { ...options, basis })
     const cells = cellsOn(options.basis)
     if (!variesOn(cells, () => cellsOn('amount'))) return []
     const { row } = cells.findLast(Boolean).value
-    const isShared = namesakes.get(fold(nameOf(document, variable))).length > 1
-    const detail = isShared ? headingOf('ingredients', row) || row.note : ''
+    const isShared = namesakes.get(fold(variableName(document, variable))).length > 1
+    const detail = isShared ? rowHeading('ingredients', row) || row.note : ''
     return { id: variable.id, kind: 'ingredient', name: row.name, detail, variable, cells }
   })
 }
@@ -107,8 +108,8 @@ function rowsOfStep(document, step, revisions, options) {
   if (!isEdited && present.length === found.length) return []
   const newest = lastHaving(revisions, found)
   // Another step has its number by now.
-  const stepName = nameOf(document, step, newest) + (found.at(-1) ? '' : ` of ${revisionLabel(newest)}`)
-  const numbers = isEdited ? numbersOf(document, step) : []
+  const stepName = variableName(document, step, newest) + (found.at(-1) ? '' : ` of ${revisionLabel(newest)}`)
+  const numbers = isEdited ? stepNumbers(document, step) : []
 
   const numberRows = numbers.flatMap(variable => {
     const cellsOn = basis =>
@@ -125,7 +126,7 @@ function rowsOfStep(document, step, revisions, options) {
       // A row that holds both "90 minutes" and "2 hours" can't be called either.
       name: varies(written, ({ value }) => value.measure.unitId)
         ? `${name || stepName.toLowerCase()}, ${isRemeasured ? 'amount' : (KIND_NAMES[kind] ?? kind)}`
-        : nameOf(document, variable, last),
+        : variableName(document, variable, last),
       detail: name ? stepName : '',
       variable,
       cells: cells.map((cell, at) => cell ?? (found[at] && NOT_FOLLOWED)),
@@ -195,12 +196,12 @@ function headingsRow(document, revisions) {
     const moved = []
     for (const list of LISTS) {
       variablesIn(document, revision, list).forEach((variable, at) => {
-        const heading = headingOf(list, revision[list][at])
+        const heading = rowHeading(list, revision[list][at])
         if (!first.has(variable)) first.set(variable, heading)
         if (first.get(variable) !== heading) moved.push({ variable, heading })
       })
     }
-    const subject = moved.length === 1 ? nameOf(document, moved[0].variable, revision) : ''
+    const subject = moved.length === 1 ? variableName(document, moved[0].variable, revision) : ''
     const headings = [...new Set(moved.map(({ heading }) => heading || 'no heading'))].join(', ')
     return {
       key: moved
@@ -234,7 +235,7 @@ function batchRows(document, revisions, { basis, region, decimalMark }) {
  * What varied among some revisions, in the recipe's order. `kind` is 'batch', 'ingredient', 'number', 'step', 'order' or
  * 'headings'. `options` are `{ basis: 'amount' | 'serving' | 'percent', region, decimalMark }`.
  */
-export function rowsOf(document, revisions, { basis = 'amount', ...rest } = {}) {
+export function makeRows(document, revisions, { basis = 'amount', ...rest } = {}) {
   if (revisions.length < 2) return []
   const options = { basis, ...rest }
   return [

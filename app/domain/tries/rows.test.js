@@ -1,5 +1,5 @@
 import { bread, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
-import { showCell, tableOf } from './index.js'
+import { makeTable, showCell } from './table.js'
 
 const start = bread({ servings: 6, ingredients: [ingredient(500, 'g', 'flour'), ingredient(400, 'g', 'water')] })
 
@@ -10,7 +10,7 @@ const batch = (servings, flour, water) => revision => ({
 
 function waterIn(basis, ...batches) {
   const document = batches.reduce((held, change) => revise(held, change), start)
-  return tableOf(document, { basis })
+  return makeTable(document, { basis })
     .rows.find(({ name }) => name === 'water')
     ?.cells.map(cell => showCell(cell).text)
 }

@@ -1,18 +1,18 @@
-import { portionOf } from '../describe/index.js'
-import { baseTotal, isFlour } from '../quantity/index.js'
-import { fold } from '../text/index.js'
-import { baseRowsIn, mixesBatches, showValue } from '../timeline/index.js'
-import { diffText, readableWords } from '../words/index.js'
-import { columnsOf, orderColumns, triedRevisionsOf } from './columns.js'
-import { rowsOf } from './rows.js'
+import { baseTotal, isFlour } from '../amounts/index.js'
+import { portionName } from '../compare/index.js'
+import { diffText, fold, readableWords } from '../words/index.js'
+import { makeColumns, orderColumns, triedRevisions } from './columns.js'
+import { makeRows } from './rows.js'
+import { mixesBatches } from './storyChart.js'
+import { baseRowsIn, showValue } from './values.js'
 
 /**
- * The table of tries, as `{ columns, rows }`: see `columnsOf` and `rowsOf`. A row's cell for a column is
+ * The table of tries, as `{ columns, rows }`: see `makeColumns` and `makeRows`. A row's cell for a column is
  * `row.cells[column.at]`, in whichever `order` the columns are.
  */
-export function tableOf(document, { revisions = triedRevisionsOf(document), order = 'date', ...options } = {}) {
-  const columns = columnsOf(document, revisions).map((column, at) => ({ ...column, at }))
-  const rows = rowsOf(
+export function makeTable(document, { revisions = triedRevisions(document), order = 'date', ...options } = {}) {
+  const columns = makeColumns(document, revisions).map((column, at) => ({ ...column, at }))
+  const rows = makeRows(
     document,
     columns.map(({ revision }) => revision),
     options,
@@ -24,7 +24,7 @@ export function tableOf(document, { revisions = triedRevisionsOf(document), orde
  * The `bases` that a table of these revisions can show, and the `fairest`, which is a share where batches are mixed.
  * `portion` is one of what they all make: "serving", "cookie".
  */
-export function tableBasesOf(document, revisions, region) {
+export function tableBases(document, revisions, region) {
   const baseOf = revision => baseRowsIn(document, revision)
   const hasTotal = revision =>
     baseTotal(
@@ -33,7 +33,7 @@ export function tableBasesOf(document, revisions, region) {
       region,
     )
   const hasServings = ({ servings }) => servings
-  const portions = revisions.filter(hasServings).map(portionOf)
+  const portions = revisions.filter(hasServings).map(portionName)
   const portion = portions.at(-1) ?? 'serving'
   // A cookie can't be set against a tray.
   const isOnePortion = new Set(portions.map(fold)).size === 1

@@ -3,23 +3,13 @@ import Papa from 'papaparse'
 import { caseCount, seeded } from '../../../test/builders/generate.js'
 import { bread, cooked, ingredient, recipe, revise, setIngredient, step } from '../../../test/builders/index.js'
 import { cookEveryRevision, reword, twelveTries } from '../../../test/builders/twelveTries.js'
-import { compareRevisions } from '../compare/index.js'
-import { describeRow } from '../describe/index.js'
+import { compareRevisions, describeRow } from '../compare/index.js'
+import { columnLabel, defaultReference, ratingText } from './columns.js'
+import { speakTry } from './describeTable.js'
+import { findingText, thingsBetween, whatMadeADifference } from './findings.js'
+import { findRepeatedTry } from './repeatedTry.js'
+import { makeTable, markCell, showCell, tableBases } from './table.js'
 import { writeTriesCsv } from '../index.js'
-import { thingsBetween } from './findings.js'
-import {
-  findingsOf,
-  findingText,
-  labelOf,
-  markCell,
-  ratingText,
-  referenceOf,
-  repeatOf,
-  showCell,
-  speakTry,
-  tableBasesOf,
-  tableOf,
-} from './index.js'
 
 const texts = ({ columns, rows }) =>
   Object.fromEntries(rows.map(({ name, cells }) => [name, columns.map(({ at }) => showCell(cells[at]).text)]))
@@ -76,7 +66,7 @@ describe('random histories', () => {
 
   test('a row is there exactly when it varies, and each cell is that try’s value', () => {
     for (const { document, settingsOf } of histories) {
-      const table = tableOf(document, { order: 'rating' })
+      const table = makeTable(document, { order: 'rating' })
       const expected = NAMES.map(name => [name, table.columns.map(column => spell(name, settingsOf(column)[name]))])
       const found = Object.entries(texts(table)).map(([name, cells]) => [name.replace(/^Step 2.*/, 'shape'), cells])
       expect(Object.fromEntries(found)).toEqual(
@@ -88,13 +78,13 @@ describe('random histories', () => {
   test('the pairs that differ in one thing are those in which Compare counts one change', () => {
     let pairs = 0
     for (const { document } of histories) {
-      const { columns } = tableOf(document)
+      const { columns } = makeTable(document)
       const rated = columns.filter(({ cooks }) => cooks.average)
       const countIn = (from, to) => compareRevisions(from.revision, to.revision).changeCount
       const expected = rated.flatMap((to, at) =>
         rated.slice(0, at).flatMap(from => (countIn(from, to) === 1 ? `${from.id} ${to.id}` : [])),
       )
-      const { single, several } = findingsOf(document, columns)
+      const { single, several } = whatMadeADifference(document, columns)
       expect(single.map(({ id }) => id).sort()).toEqual(expected.sort())
       for (const { from, to, things } of several) expect(things).toHaveLength(countIn(from, to))
       pairs += single.length
@@ -108,9 +98,12 @@ describe('random histories', () => {
     const restate = (written, degrees) =>
       [written, `${written} (${FAHRENHEIT[degrees]}°F)`, `${FAHRENHEIT[degrees]} F/${written}`][below(3)]
     function conclusionsOf(document) {
-      const { columns } = tableOf(document)
-      const { single, several } = findingsOf(document, columns)
-      return [columns.map(labelOf), ...[single, several].map(list => list.map(({ id, things }) => [id, things.length]))]
+      const { columns } = makeTable(document)
+      const { single, several } = whatMadeADifference(document, columns)
+      return [
+        columns.map(columnLabel),
+        ...[single, several].map(list => list.map(({ id, things }) => [id, things.length])),
+      ]
     }
     for (const { document } of histories) {
       const revisions = document.revisions.map(revision => ({
@@ -124,37 +117,37 @@ describe('random histories', () => {
 
 describe('twelve tries at a loaf', () => {
   const document = twelveTries()
-  const table = tableOf(document)
+  const table = makeTable(document)
   const { columns, rows } = table
 
   test('twins share a column, and variants and one-offs say what they are', () => {
-    expect(columns.map(labelOf).join(', ')).toBe('r1, r2 = r4, r3, r5, r6, r7, r8, r9, r10, r11, r12, r13')
+    expect(columns.map(columnLabel).join(', ')).toBe('r1, r2 = r4, r3, r5, r6, r7, r8, r9, r10, r11, r12, r13')
     expect(columns.flatMap(({ line }) => line || [])).toEqual(['Seeded', 'One-off try'])
   })
 
   test('cells are marked against the keeper, or else the best', () => {
-    const reference = referenceOf(document, columns)
+    const reference = defaultReference(document, columns)
     const marks = name => {
       const { cells } = rows.find(row => row.name === name)
       return cells.map(cell => markCell(cell, cells[reference.at])).join(' ')
     }
-    expect(labelOf(reference)).toBe('r7')
+    expect(columnLabel(reference)).toBe('r7')
     expect(marks('water')).toBe('less less more less less same same same same same more more')
     expect(marks('proof, time')).toBe('same same same same same same same same more more more more')
-    expect(labelOf(referenceOf(document, columns.slice(0, 4)))).toBe('r2 = r4')
+    expect(columnLabel(defaultReference(document, columns.slice(0, 4)))).toBe('r2 = r4')
   })
 
   test('a double batch makes percentages the fairest view, in which it changes no ingredient', () => {
-    expect(tableBasesOf(document, document.revisions).fairest).toBe('percent')
-    expect(tableBasesOf(document, document.revisions.slice(0, 11)).fairest).toBe('amount')
-    expect(texts(tableOf(document, { revisions: document.revisions.slice(10, 12), basis: 'percent' }))).toEqual({
+    expect(tableBases(document, document.revisions).fairest).toBe('percent')
+    expect(tableBases(document, document.revisions.slice(0, 11)).fairest).toBe('amount')
+    expect(texts(makeTable(document, { revisions: document.revisions.slice(10, 12), basis: 'percent' }))).toEqual({
       Yield: ['Serves 8', 'Serves 16'],
       '100% is': ['500 g', '1000 g'],
     })
   })
 
   test('the findings give the change, the ratings and the cooks behind them', () => {
-    const { single, several } = findingsOf(document, columns)
+    const { single, several } = whatMadeADifference(document, columns)
     expect(single.map(finding => findingText(finding))).toEqual([
       'water 350→400 g: 4.5 to 2 stars, 2 and 1 cooks',
       'whole wheat flour→rye flour: 5 to 3 stars, 2 and 1 cooks',
@@ -179,10 +172,10 @@ describe('twelve tries at a loaf', () => {
 
   test('a draft that repeats an earlier try is told how that was rated, unless it is its parent', () => {
     const [, second, third, restored] = document.revisions
-    const repeat = repeatOf(document, { ...restored, title: 'Other' }, third)
+    const repeat = findRepeatedTry(document, { ...restored, title: 'Other' }, third)
     expect([repeat.revision, ratingText(repeat.cooks)]).toEqual([second, '4.5 stars from 2 cooks'])
-    expect(repeatOf(document, restored, restored)).toBeNull()
-    expect(repeatOf(document, { ...third, steps: [] }, third)).toBeNull()
+    expect(findRepeatedTry(document, restored, restored)).toBeNull()
+    expect(findRepeatedTry(document, { ...third, steps: [] }, third)).toBeNull()
   })
 })
 
@@ -191,7 +184,7 @@ describe('what counts as a change', () => {
     ['Rise for 90 minutes.', 'Rise for 1½ hours.'],
     ['Bake at 375°F.', 'Bake at 375°F (190°C).'],
     ['Preheat oven to 400F', 'Preheat oven to 200°C/400F'],
-  ])('“%s” is “%s”', (...wordings) => expect(tableOf(withSteps(...wordings)).rows).toEqual([]))
+  ])('“%s” is “%s”', (...wordings) => expect(makeTable(withSteps(...wordings)).rows).toEqual([]))
 
   test.each([
     [['375°F', '375°F (190°C)', '190°C'], 'r1 = r2…'],
@@ -201,8 +194,8 @@ describe('what counts as a change', () => {
     [['400°F', '400°F (180°C)', '180°C'], 'r1, r2, r3'],
     [['50 minutes', '50 minutes (1 hour)', '1 hour'], 'r1, r2, r3'],
   ])('a restated number joins only tries that say the same: %j', (numbers, labels) => {
-    const { columns } = tableOf(withSteps(...numbers.map(number => `Bake: ${number}.`)))
-    expect(columns.map(labelOf).join(', ')).toBe(labels)
+    const { columns } = makeTable(withSteps(...numbers.map(number => `Bake: ${number}.`)))
+    expect(columns.map(columnLabel).join(', ')).toBe(labels)
   })
 
   test.each([
@@ -212,7 +205,7 @@ describe('what counts as a change', () => {
     ['Bake at 350°F (180°C).', 'Bake at 375°F (180°C).', 'bake 350→375°F'],
   ])('“%s” and “%s” are two tries, though their figures agree', (before, after, phrase) => {
     const document = withSteps(before, after)
-    const { columns, rows } = tableOf(document)
+    const { columns, rows } = makeTable(document)
     expect([columns.length, rows.map(({ cells }) => markCell(...cells))]).toEqual([2, ['changed']])
     expect(phrases(document)).toEqual([phrase])
     expect(writeTriesCsv(document)).toContain(rows[0].cells.map(cell => showCell(cell).text).join())
@@ -223,7 +216,7 @@ describe('what counts as a change', () => {
     [['Dann 60 Min. backen.', 'Dann 1 Stunde backen.', 'Dann 40 Minuten backen.'], 'backen 60→40 Minuten'],
   ])('the spaces and the full stop of a number are no rewording: %j', (wordings, phrase) => {
     const document = withSteps(...wordings)
-    expect(tableOf(document).columns.map(labelOf)).toEqual(['r1 = r2', 'r3'])
+    expect(makeTable(document).columns.map(columnLabel)).toEqual(['r1 = r2', 'r3'])
     expect(phrases(document)).toEqual([phrase])
   })
 
@@ -239,25 +232,27 @@ describe('what counts as a change', () => {
   })
 
   test('a heaped spoon is neither more nor less than some level ones', () => {
-    const [{ cells }] = tableOf(withSteps('Add 1 heaped tsp salt.', 'Add 1½ tsp salt.', 'Add 2 heaped tsp salt.')).rows
+    const [{ cells }] = makeTable(
+      withSteps('Add 1 heaped tsp salt.', 'Add 1½ tsp salt.', 'Add 2 heaped tsp salt.'),
+    ).rows
     expect(cells.map(cell => markCell(cell, cells[0]))).toEqual(['same', 'changed', 'more'])
   })
 
   test('cooks that were tallied apart count together once a revision says that their numbers are one', () => {
     const apart = cookEveryRevision(withSteps('Bake at 375°F.', 'Bake at 190°C.'))
-    const counts = document => tableOf(document).columns.map(({ cooks }) => cooks.sessions.length)
+    const counts = document => makeTable(document).columns.map(({ cooks }) => cooks.sessions.length)
     const [first, second] = counts(apart)
     expect(counts(revise(apart, reword('190°C', '190°C (375°F)')))).toEqual([first + second])
   })
 
   test('a number that can’t be followed shows the step’s words', () => {
     const wordings = ['Bake for 40 minutes.', 'Bake for 20 minutes, turn, and bake for 25 minutes.']
-    expect(texts(tableOf(withSteps(...wordings)))).toEqual({ 'Step 1': wordings })
+    expect(texts(makeTable(withSteps(...wordings)))).toEqual({ 'Step 1': wordings })
   })
 
   test('an amount that became another kind is one row, marked neither more nor less', () => {
     const document = withSteps('Add 1 cup flour.', 'Add 120 g flour.')
-    const table = tableOf(document)
+    const table = makeTable(document)
     expect(texts(table)).toEqual({ 'flour, amount': ['1 cup', '120 g'] })
     expect([markCell(...table.rows[0].cells), ...phrases(document)]).toEqual(['changed', 'flour 1 cup→120 g'])
     expect(writeTriesCsv(document)).toContain(',1 cup,120 g')
@@ -288,7 +283,8 @@ describe('what counts as a change', () => {
   test('a draft repeats an earlier try in other units too', () => {
     const document = history(bread({ steps: [step('Rise for 90 minutes.')] }), reword('90', '120'))
     const [first, second] = document.revisions
-    const drafted = (...changes) => repeatOf(document, history(document, ...changes).revisions.at(-1), second)?.revision
+    const drafted = (...changes) =>
+      findRepeatedTry(document, history(document, ...changes).revisions.at(-1), second)?.revision
     const kilos = quantity => setIngredient('flour', { quantity, unit: 'kg' })
     expect(drafted(reword('120 minutes', '1½ hours'), kilos(0.5))).toBe(first)
     expect(drafted(reword('120 minutes', '1½ hours'), kilos(0.6))).toBeUndefined()
@@ -324,7 +320,7 @@ describe('what counts as a change', () => {
     const cookies = bread({ servings: 24, yieldUnit: 'cookies' })
     const basesWith = change => {
       const document = revise(cookies, () => change)
-      return tableBasesOf(document, document.revisions)
+      return tableBases(document, document.revisions)
     }
     expect(basesWith({ servings: 30 })).toMatchObject({ bases: ['amount', 'serving', 'percent'], portion: 'cookie' })
     expect(basesWith({ servings: 1, yieldUnit: 'tray' }).bases).toEqual(['amount', 'percent'])
@@ -332,7 +328,7 @@ describe('what counts as a change', () => {
 
   test('a try with no servings has no amounts for one, and isn’t marked', () => {
     const document = history(bread(), () => ({ servings: null }), setIngredient('salt', { quantity: 12 }))
-    const [salt] = tableOf(document, { basis: 'serving' }).rows
+    const [salt] = makeTable(document, { basis: 'serving' }).rows
     expect([salt.name, showCell(salt.cells[1]).text, markCell(...salt.cells)]).toEqual(['salt', 'Not known', 'unknown'])
   })
 })
@@ -340,8 +336,8 @@ describe('what counts as a change', () => {
 describe('which pairs are found', () => {
   function pairsIn(...made) {
     const document = cookEveryRevision(history(...made))
-    const { single, isAbridged } = findingsOf(document, tableOf(document).columns)
-    return { pairs: single.map(({ from, to }) => `${labelOf(from)} ${labelOf(to)}`).sort(), isAbridged }
+    const { single, isAbridged } = whatMadeADifference(document, makeTable(document).columns)
+    return { pairs: single.map(({ from, to }) => `${columnLabel(from)} ${columnLabel(to)}`).sort(), isAbridged }
   }
   const salt = quantity => setIngredient('salt', { quantity })
 
@@ -363,9 +359,9 @@ describe('which pairs are found', () => {
     const first = cooked(bread({ steps: [step('Rise for 90 minutes. Bake at 375°F.')] }), { rating: 2 })
     const respelt = cooked(revise(first, respell), { rating: 4 })
     const document = cooked(revise(respelt, salt(12)), { rating: 5 })
-    const { columns } = tableOf(document)
-    expect(columns.map(labelOf)).toEqual(['r1 = r2', 'r3'])
-    expect(findingsOf(document, columns).single.map(finding => findingText(finding))).toEqual([
+    const { columns } = makeTable(document)
+    expect(columns.map(columnLabel)).toEqual(['r1 = r2', 'r3'])
+    expect(whatMadeADifference(document, columns).single.map(finding => findingText(finding))).toEqual([
       'salt 10→12 g: 3 to 5 stars, 2 and 1 cooks',
     ])
   })
@@ -380,7 +376,7 @@ describe('which pairs are found', () => {
     const swap = ({ ingredients }) => ({
       ingredients: ingredients.map(row => ({ ...row, quantity: 150 - row.quantity })),
     })
-    expect(tableOf(revise(sugars, swap)).columns.map(labelOf)).toEqual(['r1', 'r2'])
+    expect(makeTable(revise(sugars, swap)).columns.map(columnLabel)).toEqual(['r1', 'r2'])
   })
 
   test('batches of any two sizes', () => {

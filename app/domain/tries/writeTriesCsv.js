@@ -1,12 +1,11 @@
 import Papa from 'papaparse'
 
-import { portionOf } from '../describe/index.js'
+import { formatFactor, inWrittenUnit } from '../amounts/index.js'
+import { portionName } from '../compare/index.js'
 import { revisionLabel } from '../history/index.js'
-import { inUnitOf } from '../measures/index.js'
-import { formatFactor } from '../quantity/index.js'
-import { countOf, dayOf } from '../text/index.js'
-import { notesOf } from './columns.js'
-import { showCell, tableOf } from './table.js'
+import { calendarDay, sayCount } from '../words/index.js'
+import { columnNotes } from './columns.js'
+import { makeTable, showCell } from './table.js'
 
 // Without it, Excel reads the file in the computer's own code page.
 const BYTE_ORDER_MARK = '\ufeff'
@@ -25,7 +24,7 @@ function figureOf({ amount, measure, low, high }, lead) {
   }
   const { kind, unitId, forms } = lead.measure
   const isPlain = measure.kind === kind && forms.length === 1 && measure.forms.length === 1 && !measure.isGenerous
-  return isPlain ? { number: inUnitOf(lead.measure, measure.value), unit: unitId } : null
+  return isPlain ? { number: inWrittenUnit(lead.measure, measure.value), unit: unitId } : null
 }
 
 /** A row in one unit holds plain numbers, which a spreadsheet can chart, and its name says the unit. */
@@ -49,34 +48,34 @@ function writeRow({ kind, name, detail, cells }, columns, writeNumber, options) 
 // Each note opens with its date, so that a spreadsheet can't take "3/4" for one.
 function writeNote({ tastedAt, name, scale, rating, notes }, decimalMark) {
   const facts = [
-    dayOf(tastedAt),
+    calendarDay(tastedAt),
     name,
     scale !== 1 && formatFactor(scale, decimalMark),
-    rating && countOf(rating, 'star'),
+    rating && sayCount(rating, 'star'),
   ]
   return `${facts.filter(Boolean).join(', ')}: ${notes.trim()}`
 }
 
 /**
- * The table of tries as CSV text. `options` are those of `tableOf`. With a `decimalMark` of ',' the cells are parted by
+ * The table of tries as CSV text. `options` are those of `makeTable`. With a `decimalMark` of ',' the cells are parted by
  * semicolons, as spreadsheets in those countries expect.
  */
 export function writeTriesCsv(document, options = {}) {
   const { decimalMark = '.' } = options
-  const { columns, rows } = tableOf(document, options)
+  const { columns, rows } = makeTable(document, options)
   const writeNumber = number => String(Number(number.toPrecision(10))).replace('.', decimalMark)
   const line = (name, write) => [name, ...columns.map(write)]
   const title = ({ revision, twins, name, line }) =>
     [[revision, ...twins].map(revisionLabel).join(' = '), name, line].filter(Boolean).join(' · ')
   const lines = [
     line('Try', title),
-    line('Date', ({ date }) => dayOf(date)),
-    ...(options.basis === 'serving' ? [line('Amounts', ({ revision }) => `for one ${portionOf(revision)}`)] : []),
+    line('Date', ({ date }) => calendarDay(date)),
+    ...(options.basis === 'serving' ? [line('Amounts', ({ revision }) => `for one ${portionName(revision)}`)] : []),
     ...rows.map(row => writeRow(row, columns, writeNumber, { decimalMark })),
     line('Score', ({ cooks }) => (cooks.average ? writeNumber(Number(cooks.average.toFixed(2))) : '')),
     line('Cooks', ({ cooks }) => cooks.sessions.length),
     line('Notes', column =>
-      notesOf(column)
+      columnNotes(column)
         .map(note => writeNote(note, decimalMark))
         .join('\n'),
     ),

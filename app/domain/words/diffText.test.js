@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { seeded } from '../../../test/builders/generate.js'
-import { spell, wordsOn } from '../describe/index.js'
+import { spell, wordsOn } from '../compare/index.js'
 import { diffText, readableWords } from './diffText.js'
 import { tokenize } from './tokenize.js'
 

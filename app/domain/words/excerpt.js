@@ -22,7 +22,7 @@ export function clip(text, longest = LONGEST_NAME) {
 }
 
 /** The runs with long unchanged stretches cut down to about `context` characters beside each change. */
-export function excerptOf(words, context) {
+export function makeExcerpt(words, context) {
   if (words.length < 2) return words
   return words.map((word, at) => {
     const [hasBefore, hasAfter] = [at > 0, at < words.length - 1]

@@ -1,4 +1,4 @@
-import { fold } from '../text/index.js'
+import { fold } from './fold.js'
 
 const TERM =
   /[\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff]|\d+(?:[.,/⁄]\d+)*|[^\s\d!-@[-`{-¿\u2000-\u303f\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff\uff00-\uffef]+/g
@@ -13,7 +13,7 @@ const FILLERS = new Set(
 const stem = word => (word.length < 4 ? word : word.replace(/(?:ies?|y|(?:e?n|e)?s?)$/, ''))
 
 /** The words that say what a text is about, blind to case, accents and plurals. In Chinese and the like, characters. */
-export function termsOf(text) {
+export function keyTerms(text) {
   const terms = new Set()
   for (const word of fold(text).match(TERM) ?? []) if (!FILLERS.has(word)) terms.add(stem(word))
   return terms

@@ -1,4 +1,5 @@
-import { isId, readStoredDocument, Refusal, writeStoredDocument } from '../../domain/document'
+import { readStoredDocument, Refusal, writeStoredDocument } from '../../domain/files'
+import { isId } from '../../domain/history'
 
 const namesOf = id => ({ main: `${id}.json`, fresh: `${id}.new`, aside: `${id}.old` })
 // Not enumerable, so that no copy or export of the document takes the path along.

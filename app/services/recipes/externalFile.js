@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
 
-import { LIMITS } from '../../domain/content'
+import { LIMITS } from '../../domain/recipe'
 
 // Cleared at each launch, with the picker's own copies.
 const COPIES = 'DocumentPicker'

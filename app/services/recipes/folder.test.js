@@ -6,8 +6,8 @@ import { Platform } from 'react-native'
 import { bread, cooked, revise, setIngredient } from '../../../test/builders'
 import { importOne } from '../../../test/builders/otherApps'
 import { device } from '../../../test/native/device'
-import { LIMITS } from '../../domain/content'
-import { writeDocument } from '../../domain/document'
+import { writeDocument } from '../../domain/files'
+import { LIMITS } from '../../domain/recipe'
 import { createRecipeStore } from './'
 
 test('a file over 5 MB is refused without being read', async () => {

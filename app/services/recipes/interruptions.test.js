@@ -3,9 +3,8 @@ import fs from 'node:fs'
 import { bread, cooked, revise, setIngredient } from '../../../test/builders'
 import { importOne } from '../../../test/builders/otherApps'
 import { device } from '../../../test/native/device'
-import { writeDocument } from '../../domain/document'
+import { mergeDocuments, writeDocument } from '../../domain/files'
 import { summarizeDocument } from '../../domain/library'
-import { mergeDocuments } from '../../domain/merge'
 import { createRecipeStore } from './'
 
 // Mostly three-byte characters, so that half a file tends to end inside one.

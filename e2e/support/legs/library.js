@@ -1,4 +1,4 @@
-import { writeDocument } from '../../../app/domain/document/index.js'
+import { writeDocument } from '../../../app/domain/files/index.js'
 import { bread } from '../../../test/builders/index.js'
 import { choose, importFile, openApp, press, putFiles } from '../app.js'
 

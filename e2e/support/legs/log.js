@@ -1,5 +1,5 @@
 import { draftNotes, noteCook } from '../../../app/domain/cooking/index.js'
-import { writeDocument } from '../../../app/domain/document/index.js'
+import { writeDocument } from '../../../app/domain/files/index.js'
 import { cooked, stamp } from '../../../test/builders/index.js'
 import { choose, importFile, openApp, press } from '../app.js'
 

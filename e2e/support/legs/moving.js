@@ -1,4 +1,4 @@
-import { writeCollection } from '../../../app/domain/collection/index.js'
+import { writeCollection } from '../../../app/domain/importing/index.js'
 import { importFile, openApp, press } from '../app.js'
 
 export const name = 'pasting and restoring'

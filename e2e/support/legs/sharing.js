@@ -1,4 +1,4 @@
-import { writeDocument } from '../../../app/domain/document/index.js'
+import { writeDocument } from '../../../app/domain/files/index.js'
 import { pinKeeper } from '../../../app/domain/history/index.js'
 import { cooked, revise, stamp } from '../../../test/builders/index.js'
 import { choose, importFile, openRecipe, press } from '../app.js'

@@ -1,4 +1,5 @@
-import { fold, groupBy, remember } from '../../text/index.js'
+import { groupBy, remember } from '../../helpers.js'
+import { fold } from '../../words/index.js'
 
 const REST = 'More recipes'
 

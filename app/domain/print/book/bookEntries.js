@@ -1,21 +1,21 @@
-import { lineOf, linesOf, mainLineOf, revisionOf, titleAt } from '../../history/index.js'
+import { findLine, findRevision, listLines, mainLine, titleAt } from '../../history/index.js'
 import { sortRecipes } from '../../library/index.js'
-import { fold } from '../../text/index.js'
+import { fold } from '../../words/index.js'
 import { intoChapters } from './arrangeBook.js'
 
 export const keeperOrCurrent = line => line.keepers[0] ?? line.current
 
 /** The revision that an entry names, or else the keeper or current one of its variant or the main line. May be missing. */
 export function chosenRevision({ document, revisionId, variantId }) {
-  if (revisionId) return revisionOf(document, revisionId)
-  const line = variantId ? linesOf(document).find(({ id }) => id === variantId) : mainLineOf(document)
+  if (revisionId) return findRevision(document, revisionId)
+  const line = variantId ? listLines(document).find(({ id }) => id === variantId) : mainLine(document)
   return line && keeperOrCurrent(line)
 }
 
 /** What the contents call a revision. A variant's name tells it from the main recipe. */
 export function listedName(document, revision) {
   const title = titleAt(document, revision)
-  const { name } = lineOf(document, revision.id)
+  const { name } = findLine(document, revision.id)
   return fold(title).includes(fold(name)) ? title : `${title} (${name})`
 }
 

@@ -25,7 +25,7 @@ const optionEntries = {
 }
 
 /** A book's own options, with what is left out filled in. Throws on a bad value. */
-export function bookOptionsOf(given = {}) {
+export function readBookOptions(given = {}) {
   const { success, output, issues } = v.safeParse(v.object(optionEntries), given)
   if (!success) throw new Error(`The book option ${v.getDotPath(issues[0]) ?? 'list'} ${issues[0].message}.`)
   return output

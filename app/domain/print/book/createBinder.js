@@ -1,6 +1,6 @@
-import { baselineOf, labelMarks } from '../layout/lines.js'
-import { openFlow, printOf } from '../layout/openFlow.js'
+import { finishPrint, openFlow } from '../layout/openFlow.js'
 import { addFooter, runningTitle } from '../layout/runningBlocks.js'
+import { findBaseline, labelMarks } from '../layout/textLines.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
 /** Pages are numbered from the first sheet, so a PDF reader's numbers are the book's. Odd ones lie on the right. */
@@ -11,7 +11,7 @@ function footLine(number, words, isAtRight, style) {
   const height = size * 1.45
   const from = inset => ({
     x: isAtRight ? width - inset : inset,
-    y: baselineOf(height, size),
+    y: findBaseline(height, size),
     size,
     anchor: isAtRight ? 'right' : 'left',
   })
@@ -49,7 +49,7 @@ export function createBinder(content, layout, setup, { title, isTwoSided }) {
   return {
     pages,
     putAt,
-    soFar: fields => printOf(book, { title, label: '', ...fields }),
+    soFar: fields => finishPrint(book, { title, label: '', ...fields }),
     add: (part, words) => putAt(pages.length, part, words),
   }
 }

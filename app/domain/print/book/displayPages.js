@@ -1,4 +1,4 @@
-import { bar, block, heightOf, textLines } from '../layout/lines.js'
+import { bar, block, linesHeight, textLines } from '../layout/textLines.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { wrapParagraph } from '../type/wrapParagraph.js'
 
@@ -80,11 +80,11 @@ export function pourTitlePage({ sheets, style }, { title, subtitle, author }) {
     ]
   }
   let unit = Math.min(width / 24, height / 26, 16)
-  while (unit > 2 && heightOf(linesAt(unit)) > height * 0.85) unit *= 0.9
+  while (unit > 2 && linesHeight(linesAt(unit)) > height * 0.85) unit *= 0.9
   const lines = linesAt(unit)
   const border = { height, marks: [...frame(0, 1.2, width, height), ...frame(4, 0.4, width, height)] }
   sheets.place(0, { role: 'frame' }, [border], { x: 0, y: top, width })
-  sheets.place(0, { role: 'bookTitle' }, lines, { x: 0, y: top + (height - heightOf(lines)) * 0.4, width })
+  sheets.place(0, { role: 'bookTitle' }, lines, { x: 0, y: top + (height - linesHeight(lines)) * 0.4, width })
 }
 
 /** The heading of the contents or the index, or with `isChapter` a grander one, well down the page. */

@@ -1,5 +1,5 @@
-import { block, labelMarks, textLines } from '../layout/lines.js'
-import { sectionOf } from '../layout/openFlow.js'
+import { readySection } from '../layout/openFlow.js'
+import { block, labelMarks, textLines } from '../layout/textLines.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { widestWord } from '../type/wrapParagraph.js'
 import { byLetter, byTag } from './arrangeBook.js'
@@ -55,7 +55,7 @@ export function pourContents(flow, chapters) {
       gap: style.sectionSpace,
       keepsWithNext: true,
     })
-  flow.pour(sectionOf([openingBlock(flow, 'Contents')]))
+  flow.pour(readySection([openingBlock(flow, 'Contents')]))
   flow.pour({
     frameOn: listFrame(
       flow,
@@ -71,7 +71,7 @@ export function pourContents(flow, chapters) {
 }
 
 export function pourChapterOpening(flow, { title, items }) {
-  flow.pour(sectionOf([openingBlock(flow, title, true)]))
+  flow.pour(readySection([openingBlock(flow, title, true)]))
   flow.pour({
     frameOn: listFrame(flow, items, EASY_LIST * 0.8),
     blocksAt: width => recipeEntries(items, 'chapterContents', width, flow.style),
@@ -99,7 +99,7 @@ export function pourIndex(flow, recipes, { showsTags, locale }) {
       keepsWithNext: true,
     })
 
-  flow.pour(sectionOf([openingBlock(flow, 'Index')]))
+  flow.pour(readySection([openingBlock(flow, 'Index')]))
   flow.pour({
     frameOn,
     blocksAt: width =>

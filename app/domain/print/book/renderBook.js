@@ -1,19 +1,19 @@
 import { revisionLabel } from '../../history/index.js'
-import { countOf } from '../../text/index.js'
+import { sayCount } from '../../words/index.js'
 import { describeRecipe } from '../content/describeRecipe.js'
-import { voicesOf } from '../content/voices.js'
+import { makeVoices } from '../content/voices.js'
 import { drawPrint } from '../html/drawPrint.js'
 import { fitAdvice } from '../layout/fitAdvice.js'
 import { layOutRecipe } from '../layout/layOutRecipe.js'
 import { openFlow } from '../layout/openFlow.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
 import { addHeader } from '../layout/runningBlocks.js'
-import { layoutOf } from '../presets/layoutSchema.js'
+import { readLayout } from '../presets/layoutSchema.js'
 import { POINTS_PER_MM } from '../presets/papers.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { intoChapters } from './arrangeBook.js'
 import { chosenRevision, listedName } from './bookEntries.js'
-import { bookOptionsOf } from './bookSchema.js'
+import { readBookOptions } from './bookSchema.js'
 import { createBinder, liesOnRight } from './createBinder.js'
 import { pourTitlePage } from './displayPages.js'
 import { pourChapterOpening, pourContents, pourIndex } from './listPages.js'
@@ -45,7 +45,7 @@ function adjustmentsOf(recipes, layout, fillerCount, adviceOn) {
     about(recipe => recipe.lostSide, 'There is no room for ingredients at the side in'),
     about(recipe => recipe.lostColumns, `There is no room for ${layout.ingredientColumns} columns in`),
     about(recipe => recipe.sideStrays, `The text needs a side width other than ${layout.sideWidthPercent}% in`),
-    fillerCount > 0 && `Lying open takes ${countOf(fillerCount, 'more page')}, ruled for writing on.`,
+    fillerCount > 0 && `Lying open takes ${sayCount(fillerCount, 'more page')}, ruled for writing on.`,
   ].filter(Boolean)
 }
 
@@ -100,15 +100,15 @@ function pagesOfRecipe(recipe, layout, setup, options) {
  * takes its place in the contents, and the book stops short of it, unfinished.
  */
 export function* layOutBook(entries, preset, options = {}) {
-  const book = bookOptionsOf(options)
+  const book = readBookOptions(options)
   const title = book.title.trim() || 'Recipes'
-  const settings = layoutOf(preset)
+  const settings = readLayout(preset)
   const isCards = isOnCards(settings)
   const show = { ...settings.show, cookNotes: book.notes }
   const layout = { ...settings, show, fitToOnePage: isCards || settings.fitToOnePage }
   const facingPages = book.facingPages && !isCards
   const setup = setupOf(book, layout)
-  const content = { voices: voicesOf(layout.typeface) }
+  const content = { voices: makeVoices(layout.typeface) }
   const binder = createBinder(content, layout, setup, { title, isTwoSided: setup.binding > 0 || facingPages })
   const { pages, soFar } = binder
   const pagesOf = pour => {
@@ -181,7 +181,7 @@ export function* layOutBook(entries, preset, options = {}) {
 
 /**
  * Recipes as one book, as `renderPrint` gives one. An entry is `{ document, revisionId?, variantId? }`. `options` are those of
- * `renderPrint`, but for `scale`, and of `bookOptionsOf`.
+ * `renderPrint`, but for `scale`, and of `readBookOptions`.
  */
 export function renderBook(entries, preset, options) {
   const steps = layOutBook(entries, preset, options)

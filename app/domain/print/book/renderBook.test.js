@@ -6,7 +6,7 @@ import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
 import { areaOf, blocksOf, pageFaults, textFaults, textOf } from '../../../../test/print/pageFaults.js'
 import { squeezed } from '../../../../test/print/rowTexts.js'
 import { hardRecipes, plainPreset, revisedLoaf, weeknightSoup } from '../../../../test/print/samples.js'
-import { currentRevision, pinKeeper, startVariant, variantsOf } from '../../history/index.js'
+import { currentRevision, listVariants, pinKeeper, startVariant } from '../../history/index.js'
 import { builtInPresets } from '../presets/builtInPresets.js'
 import { byLetter } from './arrangeBook.js'
 import { readBook } from './bookSchema.js'
@@ -126,7 +126,7 @@ test('otherwise it prints the keeper of the main recipe, or of the variant that 
   const loaf = revisedLoaf()
   const [first, second] = loaf.revisions
   const document = startVariant(pinKeeper(loaf, first.id, stamp()), second.id, 'Seeded', stamp())
-  const [variant] = variantsOf(document)
+  const [variant] = listVariants(document)
   const entries = [{ document }, { document, variantId: variant.id }, { document, revisionId: second.id }]
   const book = renderBook(entries, everyday)
   expect(book.recipes.map(({ revisionId }) => revisionId)).toEqual([first.id, variant.current.id, second.id])

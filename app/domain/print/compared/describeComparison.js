@@ -1,36 +1,35 @@
-import { isChange } from '../../compare/index.js'
-import { cardsOf, changesOf, outlineOf } from '../../describe/index.js'
+import { isChange, listChanges, makeCards, makeOutline } from '../../compare/index.js'
 import {
-  authorOf,
-  cooksOf,
+  findLine,
   isKeeper,
   lineName,
-  lineOf,
+  revisionAuthor,
   revisionLabel,
   revisionName,
-  summaryOf,
+  revisionSummary,
+  tallyForTry,
 } from '../../history/index.js'
-import { countOf, formatDate } from '../../text/index.js'
 import { ratingText } from '../../tries/index.js'
+import { formatDate, sayCount } from '../../words/index.js'
 import { readsRightToLeft } from '../content/describeRecipe.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
 import { isRewritten, marked, markedRuns } from '../content/markedRuns.js'
-import { voicesOf } from '../content/voices.js'
+import { makeVoices } from '../content/voices.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
 const SIDES = ['left', 'right']
 
 function describeSide(document, revision, options) {
   const { voices, locale, decimalMark, hasNotes } = options
-  const cooks = cooksOf(document, revision.id)
-  const line = lineOf(document, revision.id)
+  const cooks = tallyForTry(document, revision.id)
+  const line = findLine(document, revision.id)
   const name = revisionName(document, revision)
   const standing = [line.kind !== 'main' && lineName(line), isKeeper(document, revision.id) && 'keeper']
-  const origin = dotted([formatDate(revision.createdAt, locale), authorOf(document, revision), ...standing])
+  const origin = dotted([formatDate(revision.createdAt, locale), revisionAuthor(document, revision), ...standing])
   return {
     label: measureParagraph([voices.strong(revisionLabel(revision))]),
     title: measureParagraph([voices.title(dotted([`Revision ${revision.number}`, name]))]),
-    summary: measureParagraph([voices.plain(summaryOf(document, revision))]),
+    summary: measureParagraph([voices.plain(revisionSummary(document, revision))]),
     remarks: [origin, cooks.sessions.length ? ratingText(cooks, decimalMark) : ''].map(text =>
       measureParagraph([voices.quiet(text)]),
     ),
@@ -64,12 +63,12 @@ function isPrinted({ type, section }, comparison) {
 function describeSections(view, { voices, changesOnly, decimalMark }) {
   const wording = { decimalMark, ...view.wording }
   const sections = [{ heading: null, items: [] }]
-  for (const item of outlineOf(view.comparison, { changesOnly }).filter(item => isPrinted(item, view.comparison))) {
+  for (const item of makeOutline(view.comparison, { changesOnly }).filter(item => isPrinted(item, view.comparison))) {
     const { type, key, text } = item
     const { items } = sections.at(-1)
     if (item.isList) sections.push({ heading: text, items: [] })
     else if (type === 'row') {
-      const cards = cardsOf(item, { editsOf: view.editsOf, wording, display: wording }, true)
+      const cards = makeCards(item, { editsOf: view.editsOf, wording, display: wording }, true)
       const inColumn = side => cards.filter(({ column }) => column === side)
       const cells = SIDES.map(side => inColumn(side).map(card => describeCard(card, item.section, voices)))
       items.push({ type, key, cells })
@@ -81,11 +80,11 @@ function describeSections(view, { voices, changesOnly, decimalMark }) {
 /** Everything that a comparison's pages will say, measured but not yet sized, wrapped or placed. */
 export function describeComparison(view, layout, given) {
   const { document, pair, comparison, notes } = view
-  const voices = voicesOf(layout.typeface)
+  const voices = makeVoices(layout.typeface)
   const options = { ...given, voices }
   const [left, right] = SIDES.map(side => revisionLabel(pair[side]))
   const title = pair.right.title ?? document.title
-  const count = changesOf(comparison).length
+  const count = listChanges(comparison).length
   const sections = describeSections(view, options)
   const cards = sections.flatMap(({ items }) => items.flatMap(({ cells = [] }) => cells.flat()))
   const wordKey = [
@@ -106,7 +105,7 @@ export function describeComparison(view, layout, given) {
       title: measureParagraph([voices.title(title)]),
       facts: measureParagraph([
         voices.emphatic(`${left} beside ${right}`),
-        voices.aside(SEPARATOR + (count ? countOf(count, 'change') : 'no changes')),
+        voices.aside(SEPARATOR + (count ? sayCount(count, 'change') : 'no changes')),
       ]),
       remarks: remarks.map(measureParagraph),
     },

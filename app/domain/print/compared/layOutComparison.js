@@ -1,11 +1,11 @@
 import { mastheadBlocks } from '../layout/headingBlocks.js'
-import { block, labelMarks, movedTo, ruledOff, inColumns, textLines, withLead } from '../layout/lines.js'
 import { bylineLines } from '../layout/noteBlocks.js'
-import { openFlow, printOf, sectionOf } from '../layout/openFlow.js'
+import { finishPrint, openFlow, readySection } from '../layout/openFlow.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
 import { addRunningText, isHeaded } from '../layout/runningBlocks.js'
 import { keyBlock, SIGN_ROOM, signMarks } from '../layout/signs.js'
-import { layoutOf, PRINT_RANGES } from '../presets/layoutSchema.js'
+import { block, inColumns, labelMarks, movedTo, ruledOff, textLines, withLead } from '../layout/textLines.js'
+import { PRINT_RANGES, readLayout } from '../presets/layoutSchema.js'
 import { describeComparison } from './describeComparison.js'
 
 // In ems. Where a column would be narrower, the type gets smaller.
@@ -92,7 +92,7 @@ function headsBlock(sides, style) {
  * `writeComparison`, with its `wording`. `options` are `{ changesOnly, hasNotes, locale, decimalMark }`.
  */
 export function layOutComparison(view, preset, options = {}) {
-  const layout = layoutOf(preset)
+  const layout = readLayout(preset)
   const content = describeComparison(view, layout, options)
   const room = openFlow(content, layout).sheets.width / (NARROWEST_COLUMN * 2 + COLUMN_GAP)
   const size = Math.min(layout.fontPt, Math.max(PRINT_RANGES.fontPt.min, Math.floor(room)))
@@ -104,9 +104,9 @@ export function layOutComparison(view, preset, options = {}) {
     sheets.width,
     style,
   )
-  flow.pour(sectionOf(mastheadBlocks(content.masthead, { width: sheets.width, height: sheets.emptyHeight }, style)))
-  if (key.lines.length) flow.pour(sectionOf([key]), { gap: style.rowSpace * 2 })
-  flow.pour(sectionOf(sideBlocks(content.sides, style)))
+  flow.pour(readySection(mastheadBlocks(content.masthead, { width: sheets.width, height: sheets.emptyHeight }, style)))
+  if (key.lines.length) flow.pour(readySection([key]), { gap: style.rowSpace * 2 })
+  flow.pour(readySection(sideBlocks(content.sides, style)))
   const columnHeads = headsBlock(content.sides, style)
   for (const { heading, items } of content.sections.filter(({ items }) => items.length)) {
     const blocksAt = () => itemBlocks(items, style)
@@ -121,5 +121,5 @@ export function layOutComparison(view, preset, options = {}) {
   addRunningText(flow, content)
 
   const adjustments = size < layout.fontPt ? [`Set in ${size} pt, so that two revisions fit side by side.`] : []
-  return printOf(flow, { title: content.title, label: content.label, fontPt: size, adjustments })
+  return finishPrint(flow, { title: content.title, label: content.label, fontPt: size, adjustments })
 }

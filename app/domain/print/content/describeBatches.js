@@ -1,5 +1,3 @@
-import { baseIdsOf } from '../../compare/index.js'
-import { yieldText } from '../../content/index.js'
 import {
   bakersPercentages,
   baseTotal,
@@ -9,7 +7,9 @@ import {
   percentOfBase,
   showAmount,
   totalWeight,
-} from '../../quantity/index.js'
+} from '../../amounts/index.js'
+import { chosenBaseIds } from '../../compare/index.js'
+import { yieldText } from '../../recipe/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
 const namesOf = rows => rows.map(row => row.name).join(', ')
@@ -39,7 +39,7 @@ export function describeBatches(document, source, batches) {
   if (!revision.ingredients.length || (!show.percentages && !batches.length)) return null
   const { decimalMark, region } = options
   const scales = (batches.length ? batches : [1]).map(batch => batch * options.scale)
-  const baseIds = baseIdsOf(document, revision)
+  const baseIds = chosenBaseIds(document, revision)
   const shares = show.percentages ? describePercentages(baseIds, source) : {}
   const cell = (voice, text) => measureParagraph([voice(text)])
   const rowOf = (percent, amounts) => [

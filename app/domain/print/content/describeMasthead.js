@@ -1,7 +1,7 @@
+import { formatQuantity } from '../../amounts/index.js'
 import { isChange } from '../../compare/index.js'
-import { EXTRAS, extrasOf, yieldText, yieldUnitOf } from '../../content/index.js'
-import { formatQuantity } from '../../quantity/index.js'
-import { countOf, formatDate } from '../../text/index.js'
+import { EXTRAS, listExtras, readYieldUnit, yieldText } from '../../recipe/index.js'
+import { formatDate, sayCount } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { markedWords } from './describeRows.js'
 
@@ -10,7 +10,7 @@ const SEPARATOR = '\u00a0· '
 function describeScale({ scale, decimalMark }, servings, unit, unscaledCount) {
   const factor = formatQuantity({ quantity: scale, unit: '' }, { decimalMark })
   const from = servings ? ` from ${servings} ${unit || (servings === '1' ? 'serving' : 'servings')}` : ''
-  const but = unscaledCount ? `, except in ${countOf(unscaledCount, 'row')} marked “not scaled”` : ''
+  const but = unscaledCount ? `, except in ${sayCount(unscaledCount, 'row')} marked “not scaled”` : ''
   return `Amounts are scaled ×${factor}${from}${but}. Numbers inside the steps, notes and ingredient names are as written.`
 }
 
@@ -29,7 +29,7 @@ function describeChanges({ parent, comparison }, options) {
   if (!comparison.changeCount) return `Nothing changed since ${since}.`
   const { title, servings, yieldUnit, headings } = comparison
   return [
-    `${countOf(comparison.changeCount, 'change')} since ${since}: a bar marks each row, and new words are underlined.`,
+    `${sayCount(comparison.changeCount, 'change')} since ${since}: a bar marks each row, and new words are underlined.`,
     title.status === 'changed' && `The title was “${title.left}”.`,
     [servings, yieldUnit].some(isChange) && describeYield(parent, options),
     comparison.tags.status === 'changed' && 'The tags changed.',
@@ -42,7 +42,7 @@ function describeChanges({ parent, comparison }, options) {
     .join(' ')
 }
 
-const shownExtras = ({ revision, show }) => extrasOf(revision).filter(({ field }) => show[field.key])
+const shownExtras = ({ revision, show }) => listExtras(revision).filter(({ field }) => show[field.key])
 
 /** The description, a line at a time so that it can pass from page to page. A blank line starts a paragraph. */
 export function describeHeadnote(source) {
@@ -85,7 +85,7 @@ export function describeMasthead(source) {
       voices.quiet([`Revision ${revision.number}`, ...label].join(SEPARATOR)),
       summary && voices.aside(SEPARATOR + summary),
     ],
-    options.scale !== 1 && [voices.strong(describeScale(options, written, yieldUnitOf(revision), unscaled.size))],
+    options.scale !== 1 && [voices.strong(describeScale(options, written, readYieldUnit(revision), unscaled.size))],
     changes && [voices.quiet(describeChanges(changes, options))],
   ]
   return {

@@ -1,24 +1,24 @@
+import { hasAmountInName } from '../../amounts/index.js'
 import { compareRevisions } from '../../compare/index.js'
 import {
-  authorOf,
-  cooksOf,
-  lineOf,
+  findLine,
+  findRevision,
+  listTastings,
+  revisionAuthor,
   revisionLabel,
-  revisionOf,
-  summaryOf,
-  tastingsOf,
+  revisionSummary,
+  tallyForTry,
   titleAt,
 } from '../../history/index.js'
-import { hasAmountInName } from '../../quantity/index.js'
-import { formatDate, isRightToLeft } from '../../text/index.js'
+import { formatDate, isRightToLeft } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { describeBatches } from './describeBatches.js'
 import { describeHeadnote, describeMasthead } from './describeMasthead.js'
 import { describeIngredients, describeRemoved, describeSteps } from './describeRows.js'
-import { voicesOf } from './voices.js'
+import { makeVoices } from './voices.js'
 
 function changesSinceParent(document, revision) {
-  const parent = revisionOf(document, revision.parentRevisionId)
+  const parent = findRevision(document, revision.parentRevisionId)
   if (!parent) return null
   const comparison = compareRevisions(parent, revision)
   const byId = rows => new Map(rows.map(row => [row.id, row]))
@@ -26,10 +26,10 @@ function changesSinceParent(document, revision) {
 }
 
 function describeCooks(document, { revision, options, voices }) {
-  return cooksOf(document, revision.id).sessions.flatMap(session => {
-    const cooked = revisionOf(document, session.revisionId)
+  return tallyForTry(document, revision.id).sessions.flatMap(session => {
+    const cooked = findRevision(document, session.revisionId)
     const origin = cooked.id !== revision.id && `from ${revisionLabel(cooked)}`
-    return tastingsOf(session).map(({ id, name, tastedAt, rating, notes }) => {
+    return listTastings(session).map(({ id, name, tastedAt, rating, notes }) => {
       const byline = [formatDate(tastedAt, options.locale), name, origin].filter(Boolean).join(', ')
       return {
         id,
@@ -49,18 +49,18 @@ export function readsRightToLeft({ title, ingredients, steps }) {
 /** Everything that a revision's pages will say, measured but not yet sized, wrapped or placed. */
 export function describeRecipe(document, revisionId, layout, given = {}) {
   const { scale = 1, units = 'asWritten', locale, region, decimalMark = '.' } = given
-  const written = revisionOf(document, revisionId)
+  const written = findRevision(document, revisionId)
   if (!written) throw new Error('This recipe has no such revision.')
   if (!(scale > 0 && Number.isFinite(scale))) throw new Error('The scale is not a number above 0.')
 
   const { show } = layout
   const revision = { ...written, title: titleAt(document, written), tags: written.tags ?? document.tags }
-  const voices = voicesOf(layout.typeface)
+  const voices = makeVoices(layout.typeface)
   const changes = show.changes ? changesSinceParent(document, revision) : null
   const source = { revision, show, options: { scale, units, locale, region, decimalMark }, voices, changes }
-  source.variant = lineOf(document, revisionId).name
-  source.author = authorOf(document, revision)
-  source.summary = summaryOf(document, revision)
+  source.variant = findLine(document, revisionId).name
+  source.author = revisionAuthor(document, revision)
+  source.summary = revisionSummary(document, revision)
   source.batches = describeBatches(document, source, layout.batches)
   source.unscaled = new Set(
     (source.batches?.isScaled ?? scale !== 1) ? revision.ingredients.filter(hasAmountInName) : [],

@@ -1,6 +1,6 @@
+import { formatAmount, formatFactor, showAmount } from '../../amounts/index.js'
 import { isChange } from '../../compare/index.js'
-import { groupRows, headingOf } from '../../content/index.js'
-import { formatAmount, formatFactor, showAmount } from '../../quantity/index.js'
+import { groupRows, rowHeading } from '../../recipe/index.js'
 import { clip, readableWords } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
@@ -49,7 +49,7 @@ function formerAmount({ left, right }, options) {
 
 function formerHeading(list, change) {
   if (!change?.fields.includes('group')) return null
-  const heading = headingOf(list, change.left)
+  const heading = rowHeading(list, change.left)
   return heading ? `under “${heading}”` : 'under no heading'
 }
 

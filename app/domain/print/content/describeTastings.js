@@ -1,6 +1,6 @@
-import { cookedAt, revisionLabel, revisionOf, scaleOf, tastingsOf } from '../../history/index.js'
-import { formatFactor } from '../../quantity/index.js'
-import { formatDate, isolate } from '../../text/index.js'
+import { formatFactor } from '../../amounts/index.js'
+import { cookedAt, cookedScale, findRevision, listTastings, revisionLabel } from '../../history/index.js'
+import { formatDate, isolate } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
 export const SEPARATOR = '\u00a0· '
@@ -24,10 +24,10 @@ export function describeTastings(document, revision, sessions, { voices, locale,
     describe(session, [
       `Cooked ${formatDate(cookedAt(session), locale)}`,
       session.authorLabel,
-      scaleOf(session) !== 1 && `${formatFactor(scaleOf(session), decimalMark)} batch`,
-      session.revisionId !== revision.id && `from ${revisionLabel(revisionOf(document, session.revisionId))}`,
+      cookedScale(session) !== 1 && `${formatFactor(cookedScale(session), decimalMark)} batch`,
+      session.revisionId !== revision.id && `from ${revisionLabel(findRevision(document, session.revisionId))}`,
     ]),
-    ...tastingsOf(session)
+    ...listTastings(session)
       .filter(({ id }) => id !== session.id)
       .map(tasting => describe(tasting, [`Tasted ${formatDate(tasting.tastedAt, locale)}`, tasting.name])),
   ])

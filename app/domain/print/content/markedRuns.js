@@ -1,4 +1,4 @@
-import { spell, wordsOn } from '../../describe/index.js'
+import { spell, wordsOn } from '../../compare/index.js'
 
 // Each mark has a line as well as a colour, for printers that have none.
 const MARKS = { added: { ink: 'added', underline: true }, removed: { ink: 'removed', struck: true } }

@@ -8,7 +8,7 @@ const voice =
   text => ({ text, face, ink, underline })
 
 /** Each turns text into a run of that kind. Titles and headings are in the serif whatever the typeface. */
-export function voicesOf(typeface) {
+export function makeVoices(typeface) {
   const { regular, italic, bold } = TEXT_FACES[typeface]
   return {
     title: voice('serifBold', 'ink'),

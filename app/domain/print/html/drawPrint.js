@@ -1,10 +1,10 @@
+import { neededStyles } from './neededStyles.js'
 import { escapeHtml, pageHtml } from './pageHtml.js'
-import { stylesOf } from './stylesOf.js'
 
 /** Some of a print's pages, as `{ styles, pagesHtml }`: the style sheets that they need by name, and a drawing each. */
 export function drawPages(print, from, to) {
   const pages = print.pages.slice(from, to)
-  return { styles: stylesOf(pages), pagesHtml: pages.map(blocks => pageHtml(blocks, print)) }
+  return { styles: neededStyles(pages), pagesHtml: pages.map(blocks => pageHtml(blocks, print)) }
 }
 
 /**

@@ -1,4 +1,4 @@
-import { ANCHORS } from '../layout/lines.js'
+import { ANCHORS } from '../layout/textLines.js'
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' }
 

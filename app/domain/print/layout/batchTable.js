@@ -1,6 +1,6 @@
 import { widestWord, wrapParagraph } from '../type/wrapParagraph.js'
-import { block, ruledOff, sideBySide, textLines } from './lines.js'
-import { gutterOf, rowLines, ruleOf, underHeadings } from './rowBlocks.js'
+import { drawRule, gutterWidth, rowLines, underHeadings } from './rowBlocks.js'
+import { block, ruledOff, sideBySide, textLines } from './textLines.js'
 
 // In ems.
 const NARROWEST_NAMES = 8
@@ -23,7 +23,7 @@ function planTable({ groups, batches }, style) {
   const whole = measure([batches.heads, ...figures], unbroken)
   const wholeFigures = measure(figures, unbroken).map((em, at) => Math.max(em, words[at]))
   const names = rows.reduce((ems, row) => widestWord(row.name, textWidth / size, ems), NARROWEST_NAMES)
-  const room = textWidth - gutterOf(style)
+  const room = textWidth - gutterWidth(style)
 
   // The heads wrap before an amount is parted from its unit.
   const choices = [
@@ -43,9 +43,9 @@ function planTable({ groups, batches }, style) {
 export function batchSection(content, style) {
   const { groups, batches } = content
   const { namesWidth, columns, isBeside } = planTable(content, style)
-  const gutter = gutterOf(style)
+  const gutter = gutterWidth(style)
   const width = style.textWidth
-  const rule = ruleOf(width, style)
+  const rule = drawRule(width, style)
 
   const withCells = (nameLines, cells, size) => {
     const cellLines = cells.map((cell, at) =>

@@ -1,6 +1,6 @@
-import { pageSizeOf, POINTS_PER_MM } from '../presets/papers.js'
-import { heightOf } from './lines.js'
+import { measurePage, POINTS_PER_MM } from '../presets/papers.js'
 import { runningHeight } from './runningBlocks.js'
+import { linesHeight } from './textLines.js'
 
 // Letters may stand a little outside their line, and italics outside their width. In ems.
 const OVERSHOOT = 0.15
@@ -14,7 +14,7 @@ const OTHER_SIDE = { left: 'right', right: 'left', middle: 'middle' }
 export function createSheets(layout, style, setup) {
   const { headerFooter } = layout.show
   const { hasHeader = headerFooter, hasFooter = headerFooter, binding = 0, pageLimit = Infinity } = setup
-  const paper = pageSizeOf(layout)
+  const paper = measurePage(layout)
   const margin = layout.marginMm * POINTS_PER_MM + style.size * OVERSHOOT
   const running = runningHeight(style)
   const firstTop = margin + style.size * OVERSHOOT * 2
@@ -36,7 +36,7 @@ export function createSheets(layout, style, setup) {
     }
     if (marks.some(({ column }) => column)) marks.sort((a, b) => (a.column ?? 0) - (b.column ?? 0))
     while (pages.length <= page) pages.push([])
-    pages[page].push({ role, id, x: across(x, width), y, width, height: heightOf(lines), marks })
+    pages[page].push({ role, id, x: across(x, width), y, width, height: linesHeight(lines), marks })
   }
 
   return {

@@ -1,4 +1,4 @@
-import { heightOf } from './lines.js'
+import { linesHeight } from './textLines.js'
 
 // `rows` is `{ count, at(index), splits(index) }`, and a cursor is the `{ index, line }` that comes next.
 
@@ -32,7 +32,7 @@ function fillColumn(rows, from, height, mustAdvance) {
     const lines = line ? block.lines.slice(line) : block.lines
     const isStuck = mustAdvance && !pieces.length
     let count = lines.length
-    if (y + (line ? heightOf(lines) : block.height) + companyOf(rows, index) > height + EPSILON) {
+    if (y + (line ? linesHeight(lines) : block.height) + companyOf(rows, index) > height + EPSILON) {
       if (!isStuck && !line && !rows.splits(index)) break
       count = Math.max(linesWithin(lines, height - y), isStuck ? 1 : 0)
       // A heading too tall for any page saves its last line to go with its row.
@@ -41,7 +41,7 @@ function fillColumn(rows, from, height, mustAdvance) {
     if (!count) break
     const taken = count < lines.length ? lines.slice(0, count) : lines
     pieces.push({ block, lines: taken, y })
-    used = y + heightOf(taken)
+    used = y + linesHeight(taken)
     if (count < lines.length) return { pieces, height: used, next: { index, line: line + count } }
   }
   return { pieces, height: used, next: { index, line } }
@@ -66,7 +66,11 @@ function withoutLastGroup({ pieces }, from) {
   const count = pieces.findLastIndex(piece => piece.block.keepsWithNext)
   if (count < 1) return null
   const { y, lines } = pieces[count - 1]
-  return { pieces: pieces.slice(0, count), height: y + heightOf(lines), next: { index: from.index + count, line: 0 } }
+  return {
+    pieces: pieces.slice(0, count),
+    height: y + linesHeight(lines),
+    next: { index: from.index + count, line: 0 },
+  }
 }
 
 /** Makes the first column as short as the others allow, then does the same with the rest. */

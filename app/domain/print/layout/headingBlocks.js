@@ -1,6 +1,6 @@
 import { measureParagraph } from '../type/measureParagraph.js'
 import { wrapParagraph } from '../type/wrapParagraph.js'
-import { block, ruledOff, textLines } from './lines.js'
+import { block, ruledOff, textLines } from './textLines.js'
 
 /** Grand on a full sheet, modest on a card, and smaller for a title that would otherwise pass two lines. */
 function titleSize(title, { width, height }, base) {

@@ -1,5 +1,5 @@
 import { POINTS_PER_MM } from '../presets/papers.js'
-import { bar, baselineOf, block, textLines } from './lines.js'
+import { bar, block, findBaseline, textLines } from './textLines.js'
 
 /** Handwriting is the same size whatever the type's. */
 export const WRITING_LINE = 8 * POINTS_PER_MM
@@ -31,7 +31,7 @@ export function bylineLines({ byline, rating }, width, style) {
     return lines
   }
   const height = size * style.spacing
-  return [...lines, { height, marks: stars(rating, 0, baselineOf(height, size), size) }]
+  return [...lines, { height, marks: stars(rating, 0, findBaseline(height, size), size) }]
 }
 
 export const cookBlocks = (cooks, width, style) =>

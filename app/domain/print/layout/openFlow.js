@@ -60,10 +60,10 @@ export function openFlow(content, layout, { size = layout.fontPt, ...setup } = {
 }
 
 /** A finished flow as a print. `fields` has its `title` and `label`, and any `adjustments`. */
-export function printOf({ sheets }, fields) {
+export function finishPrint({ sheets }, fields) {
   const { pages, paper } = sheets
   return { pages, pageCount: pages.length, widthPt: paper.width, heightPt: paper.height, adjustments: [], ...fields }
 }
 
 /** A section of blocks that are already made, at the width of the page's text. */
-export const sectionOf = (blocks, heading) => ({ heading, blocksAt: () => blocks.map(block => () => block) })
+export const readySection = (blocks, heading) => ({ heading, blocksAt: () => blocks.map(block => () => block) })

@@ -1,7 +1,7 @@
 import { batchSection } from './batchTable.js'
 import { headingBlock, headnoteBlocks, mastheadBlocks } from './headingBlocks.js'
 import { cookBlocks, removedBlocks, WRITING_LINE, writingBlock } from './noteBlocks.js'
-import { sectionOf } from './openFlow.js'
+import { readySection } from './openFlow.js'
 import { planColumns } from './planColumns.js'
 import { ingredientBlocks, stepBlocks } from './rowBlocks.js'
 
@@ -26,7 +26,7 @@ export function pourRecipe(flow, content, layout) {
   const { sheets, style } = flow
   const plan = planColumns(layout, content, style)
 
-  flow.pour(sectionOf(mastheadBlocks(content.masthead, { width: sheets.width, height: sheets.emptyHeight }, style)))
+  flow.pour(readySection(mastheadBlocks(content.masthead, { width: sheets.width, height: sheets.emptyHeight }, style)))
   const headnote = flow.pour({ blocksAt: width => headnoteBlocks(content.headnote, width, style) })
   const ingredients = flow.pour(
     content.batches

@@ -1,5 +1,5 @@
 import { widestWord } from '../type/wrapParagraph.js'
-import { bar, baselineOf, block, labelMarks, ruledOff, textLines } from './lines.js'
+import { bar, block, findBaseline, labelMarks, ruledOff, textLines } from './textLines.js'
 
 // In ems.
 const CHANGE_GUTTER = 0.65
@@ -12,7 +12,7 @@ const NUMBER_GAP = 0.7
 const GROUP_SCALE = 0.88
 
 /** Where a row's own text may start, past the change bars and tick boxes. */
-export const gutterOf = ({ size, hasMarks, hasBoxes }) =>
+export const gutterWidth = ({ size, hasMarks, hasBoxes }) =>
   size * ((hasMarks ? CHANGE_GUTTER : 0) + (hasBoxes ? BOX_GUTTER : 0))
 
 /** The lines of an ingredient or step: its text from `x`, whatever `lead` puts before that, and its remark below. */
@@ -21,13 +21,13 @@ export function rowLines(row, text, { x, width }, style, lead = () => []) {
   const box = { x, width: width - x }
   const lines = textLines(text, style, box)
   if (!lines.length) lines.push({ height: size * style.spacing, marks: [] })
-  const y = baselineOf(lines[0].height, size)
+  const y = findBaseline(lines[0].height, size)
   lines[0].marks.unshift(...lead(y))
   if (style.hasBoxes) {
     const side = size * BOX
     lines[0].marks.push({
       kind: 'box',
-      x: gutterOf(style) - size * BOX_GUTTER,
+      x: gutterWidth(style) - size * BOX_GUTTER,
       y: y + size * 0.06 - side,
       width: side,
       height: side,
@@ -44,14 +44,14 @@ function amountColumn(rows, room) {
   return Math.max(0, ...rows.map(row => row.amount.width).filter(width => width <= limit))
 }
 
-export function ruleOf(width, style) {
+export function drawRule(width, style) {
   const x = style.hasMarks ? style.size * CHANGE_GUTTER : 0
   return { x, width: width - x, space: style.rowSpace, weight: 0.4, ink: 'rule' }
 }
 
 /** Makers of the blocks of rows that stand `space` apart, and of the headings over them. */
 export function underHeadings(groups, width, style, space, rowBlock) {
-  const rule = ruleOf(width, style)
+  const rule = drawRule(width, style)
   const gap = Math.max(style.size * 0.9, space * 1.6)
   const groupBlock = heading => {
     const box = { x: rule.x, width: rule.width, size: style.headingSize * GROUP_SCALE, spacing: 1.2 }
@@ -70,13 +70,13 @@ const widestOf = (paragraphs, { textWidth, size }, atLeast = 0) =>
 
 function headingsNeed(groups, style) {
   const headings = groups.map(group => group.heading)
-  return (widestOf(headings, style) * style.headingSize * GROUP_SCALE + ruleOf(0, style).x) / style.size
+  return (widestOf(headings, style) * style.headingSize * GROUP_SCALE + drawRule(0, style).x) / style.size
 }
 
 /** The ems that a column needs to break no word: with names `aligned` past the amounts, or `runIn` after them. */
 export function ingredientNeeds(groups, style) {
   const rows = groups.flatMap(group => group.rows)
-  const gutter = gutterOf(style) / style.size
+  const gutter = gutterWidth(style) / style.size
   const name = widestOf(
     rows.map(row => row.name),
     style,
@@ -94,7 +94,7 @@ export function ingredientNeeds(groups, style) {
 
 function stepIndent(groups, style) {
   const widestNumber = groups.at(-1)?.rows.at(-1).number
-  return gutterOf(style) + (widestNumber ? (widestNumber.width * NUMBER_SCALE + NUMBER_GAP) * style.size : 0)
+  return gutterWidth(style) + (widestNumber ? (widestNumber.width * NUMBER_SCALE + NUMBER_GAP) * style.size : 0)
 }
 
 /** The ems that the steps need to break no word, or `atLeast`. */
@@ -107,7 +107,7 @@ export function stepsNeed(groups, atLeast, style) {
 /** A list of functions that each make a block, so that only rows that reach a page of this width are wrapped to it. */
 export function ingredientBlocks(groups, width, style) {
   const { size } = style
-  const gutter = gutterOf(style)
+  const gutter = gutterWidth(style)
   const allRows = groups.flatMap(group => group.rows)
   const column = amountColumn(allRows, (width - gutter) / size)
   const nameX = gutter + (column ? (column + AMOUNT_GAP) * size : 0)
@@ -118,7 +118,7 @@ export function ingredientBlocks(groups, width, style) {
   // A few rows may run on among aligned ones; more would look ragged.
   const allRunIn = allRows.filter(isSqueezed).length > allRows.length / 10
   const runsIn = row => allRunIn || row.amount.width > column || (isSparse && !row.amount.width) || isSqueezed(row)
-  const rule = ruleOf(width, style)
+  const rule = drawRule(width, style)
 
   const rowBlock = (row, gap, group) => {
     const lines = runsIn(row)

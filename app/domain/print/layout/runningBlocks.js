@@ -1,6 +1,6 @@
 import { measureParagraph } from '../type/measureParagraph.js'
 import { cutWithin } from '../type/wrapParagraph.js'
-import { bar, baselineOf, labelMarks } from './lines.js'
+import { bar, findBaseline, labelMarks } from './textLines.js'
 
 const LINE_SPACING = 1.45
 
@@ -20,7 +20,7 @@ export function runningTitle(title, room, voice) {
 
 function runningLine(title, ending, width, { runningSize: size, voices }) {
   const height = size * LINE_SPACING
-  const y = baselineOf(height, size)
+  const y = findBaseline(height, size)
   const end = measureParagraph([voices.quiet(ending)])
   const start = runningTitle(title, width / size - end.width - 1.5, voices.aside)
   const marks = [...labelMarks(start, { x: 0, y, size }), ...labelMarks(end, { x: width, y, size, anchor: 'right' })]

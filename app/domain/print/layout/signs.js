@@ -1,5 +1,5 @@
 import { measureParagraph } from '../type/measureParagraph.js'
-import { baselineOf, block, labelMarks } from './lines.js'
+import { block, findBaseline, labelMarks } from './textLines.js'
 
 // Drawn rather than set, since neither typeface has them all. Each is a path about a square of side 1.
 const PATHS = {
@@ -26,7 +26,7 @@ export function signMarks(kind, x, y, size) {
 export function keyBlock(entries, width, style) {
   const size = Math.min(style.smallSize, width / 12)
   const height = size * 1.5
-  const y = baselineOf(height, size)
+  const y = findBaseline(height, size)
   const lines = []
   let x = Infinity
   for (const [kind, words] of entries) {

@@ -1,9 +1,8 @@
 import { revisionLabel } from '../../history/index.js'
-import { isolate } from '../../text/index.js'
-import { showValue, triesOf, verdictOf } from '../../timeline/index.js'
-import { scoreText } from '../../tries/index.js'
+import { chartStory, sayVerdict, scoreText, showValue } from '../../tries/index.js'
+import { isolate } from '../../words/index.js'
 import { STAR } from '../html/pageHtml.js'
-import { bar, block, labelMarks, textLines } from '../layout/lines.js'
+import { bar, block, labelMarks, textLines } from '../layout/textLines.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { chartedValues } from './gatherLog.js'
 
@@ -20,7 +19,7 @@ const HALF_STAR = 'M.5.03V.74L.2.94.31.6.02.38.38.37Z'
 function describeVerdict({ document, table, basis, scope }, { variable, cells }, options) {
   if (!table.columns.some(({ cooks }) => cooks.average)) return ''
   const { revision } = table.columns.findLast(({ at }) => cells[at]?.value)
-  const verdict = verdictOf(triesOf(document, { variable, revision }, { basis, region: options.region }), options)
+  const verdict = sayVerdict(chartStory(document, { variable, revision }, { basis, region: options.region }), options)
   return scope.id === 'all' ? verdict : `Of all revisions: ${verdict}`
 }
 

@@ -1,20 +1,20 @@
-import { tryKey } from '../../content/index.js'
-import { changesOf, describeRow, fitDigest } from '../../describe/index.js'
+import { describeRow, fitDigest, listChanges } from '../../compare/index.js'
 import {
-  authorOf,
   cookedAt,
-  cooksMadeFrom,
-  cooksOf,
+  findLine,
   isKeeper,
   lineName,
-  lineOf,
+  revisionAuthor,
   revisionLabel,
   revisionName,
-  summaryOf,
+  revisionSummary,
+  spanRevisions,
+  tallyForRevision,
+  tallyForTry,
 } from '../../history/index.js'
-import { countOf, formatDate, isolate } from '../../text/index.js'
-import { spanRevisions } from '../../timeline/index.js'
-import { ABRIDGED, labelOf, outcomeText, ratingText, scoreText } from '../../tries/index.js'
+import { tryKey } from '../../recipe/index.js'
+import { ABRIDGED, columnLabel, outcomeText, ratingText, scoreText } from '../../tries/index.js'
+import { formatDate, isolate, sayCount } from '../../words/index.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
 import { markedRuns } from '../content/markedRuns.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -29,15 +29,15 @@ function describeBest({ table, scope }, decimalMark) {
   if (!best.length) return null
   const among = scope.id === 'all' ? '' : ' of these'
   const [{ cooks }] = best
-  if (best.length === 1) return `Rated best${among}: ${labelOf(best[0])}, ${ratingText(cooks, decimalMark)}.`
-  const tied = best.length > MOST_TIED ? `${best.length} tries` : best.map(labelOf).join(', ')
+  if (best.length === 1) return `Rated best${among}: ${columnLabel(best[0])}, ${ratingText(cooks, decimalMark)}.`
+  const tied = best.length > MOST_TIED ? `${best.length} tries` : best.map(columnLabel).join(', ')
   return `Tied for best${among}, at ${scoreText(cooks.average, decimalMark)} of 5 stars: ${tied}.`
 }
 
 export function describeLogMasthead(log, { voices, locale, decimalMark }) {
   const { document, scope, closing } = log
   const { revisions } = scope
-  const sessions = revisions.flatMap(({ id }) => cooksMadeFrom(document, id).sessions)
+  const sessions = revisions.flatMap(({ id }) => tallyForRevision(document, id).sessions)
   const times = [...revisions.map(({ createdAt }) => createdAt), ...sessions.map(cookedAt)].map(Date.parse)
   const days = new Set(
     [Math.min, Math.max].map(end =>
@@ -47,10 +47,10 @@ export function describeLogMasthead(log, { voices, locale, decimalMark }) {
       ),
     ),
   )
-  const count = countOf(document.revisions.length, 'revision')
+  const count = sayCount(document.revisions.length, 'revision')
   const facts = [
     scope.id === 'all' ? count : `${revisions.length} of ${count}`,
-    sessions.length && countOf(sessions.length, 'cook'),
+    sessions.length && sayCount(sessions.length, 'cook'),
     [...days].join(' to '),
   ]
   const keepers = closing.revisions.map(revisionLabel).join(', ')
@@ -70,7 +70,7 @@ export function describeLogMasthead(log, { voices, locale, decimalMark }) {
 
 /** The steps that came, went or were reworded, which a digest only counts. */
 function describeStepChanges(comparison, { voices, decimalMark }) {
-  return changesOf(comparison)
+  return listChanges(comparison)
     .filter(({ section, row }) => section === 'steps' && (row.words || row.status === 'added' || !row.right))
     .map(({ section, row }) => {
       const line = describeRow(section, row, { decimalMark, context: CONTEXT })
@@ -88,11 +88,11 @@ export function describeEntries(log, options) {
 
   return entries.map(({ revision, earlier, comparison, phrases }, at) => {
     const { id } = revision
-    const line = lineOf(document, id)
+    const line = findLine(document, id)
     const twin = firstAlike.get(tryKey(document, revision))
-    const cooks = cooksOf(document, id)
-    const own = cooksMadeFrom(document, id).sessions
-    const summary = summaryOf(document, revision)
+    const cooks = tallyForTry(document, id)
+    const own = tallyForRevision(document, id).sessions
+    const summary = revisionSummary(document, revision)
     const digest = dotted(phrases).replace(/^×/, 'batch ×')
     // The save sheet offers the digest as the summary, and once is enough.
     const isOwnWords = summary.trim() && summary !== fitDigest(phrases, summary.length)
@@ -102,7 +102,7 @@ export function describeEntries(log, options) {
     const standing = dotted([isKeeper(document, id) && 'Keeper', rank])
     const facts = dotted([
       formatDate(revision.createdAt, locale),
-      authorOf(document, revision),
+      revisionAuthor(document, revision),
       line.kind !== 'main' && lineName(line),
       twin !== revision && `ingredients and steps as in ${revisionLabel(twin)}`,
       // One cook's stars say it all.

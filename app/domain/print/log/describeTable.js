@@ -1,6 +1,5 @@
-import { formatDate } from '../../text/index.js'
-import { labelOf, markCell, scoreText, showCell } from '../../tries/index.js'
-import { clip } from '../../words/index.js'
+import { columnLabel, markCell, scoreText, showCell } from '../../tries/index.js'
+import { clip, formatDate } from '../../words/index.js'
 import { dotted } from '../content/describeTastings.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
@@ -73,7 +72,7 @@ export function describeTable({ table: { columns, rows }, reference }, options) 
   return {
     tries: columns.map(column => {
       const detail = [column.isKeeper && 'keeper', clip(column.line), formatDate(column.date, locale)]
-      const label = labelOf(column).replaceAll(' ', '\u00a0')
+      const label = columnLabel(column).replaceAll(' ', '\u00a0')
       const head = cellOf(column === reference ? 'emphatic' : 'strong', label, detail.filter(Boolean).join('\n'))
       return { id: column.id, head }
     }),

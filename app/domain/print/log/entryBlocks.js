@@ -1,6 +1,6 @@
-import { block, labelMarks, bar, movedTo, spanOf, textLines, withLead } from '../layout/lines.js'
 import { bylineLines } from '../layout/noteBlocks.js'
 import { SIGN_ROOM, signMarks } from '../layout/signs.js'
+import { bar, block, blocksHeight, labelMarks, movedTo, textLines, withLead } from '../layout/textLines.js'
 
 // In ems.
 const LABEL_SCALE = 1.25
@@ -61,7 +61,7 @@ export function entryBlocks(entries, { style, sheets }) {
       ...entry.tastings.map(tasting => tastingBlock(tasting, entry.name)),
     ]
     const blocks =
-      spanOf([head, ...rest]) < sheets.emptyHeight * SHORT
+      blocksHeight([head, ...rest]) < sheets.emptyHeight * SHORT
         ? [block('try', [...head.lines, ...rest.flatMap(spaced)], { id: entry.id, gap: head.gap })]
         : [head, ...rest]
     return blocks.map(made => () => made)

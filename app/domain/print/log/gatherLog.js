@@ -1,8 +1,6 @@
-import { compareRevisions } from '../../compare/index.js'
-import { digestOf } from '../../describe/index.js'
-import { cooksOf, homeLineOf, lineName, linesOf, revisionOf } from '../../history/index.js'
-import { describeChanges } from '../../timeline/index.js'
-import { cookedRevisionsOf, findingsOf, referenceOf, tableBasesOf, tableOf } from '../../tries/index.js'
+import { compareRevisions, describeChanges, digestChanges } from '../../compare/index.js'
+import { findHomeLine, findRevision, lineName, listLines, tallyForTry } from '../../history/index.js'
+import { cookedRevisions, defaultReference, makeTable, tableBases, whatMadeADifference } from '../../tries/index.js'
 
 const USUAL_CHARTS = 2
 const FEWEST_RATED = 3
@@ -13,11 +11,11 @@ const FEWEST_RATED = 3
  */
 function scopesOf(document, revisionIds = []) {
   const picked = new Set(revisionIds)
-  const lines = linesOf(document).filter(({ kind }) => kind !== 'try')
-  const revisionsIn = line => document.revisions.filter(({ id }) => homeLineOf(document, id) === line)
+  const lines = listLines(document).filter(({ kind }) => kind !== 'try')
+  const revisionsIn = line => document.revisions.filter(({ id }) => findHomeLine(document, id) === line)
   const some = [
     { id: 'picked', label: 'Chosen revisions', revisions: document.revisions.filter(({ id }) => picked.has(id)) },
-    { id: 'cooked', label: 'Cooked revisions', revisions: cookedRevisionsOf(document) },
+    { id: 'cooked', label: 'Cooked revisions', revisions: cookedRevisions(document) },
     ...lines.map(line => ({ id: line.id ?? 'main', label: lineName(line), revisions: revisionsIn(line) })),
   ]
   const isPart = ({ revisions: { length } }) => length > 0 && length < document.revisions.length
@@ -32,9 +30,9 @@ function entriesOf(document, revisions, options) {
     nearest.set(revision.id, shown.has(revision) ? revision : nearest.get(revision.parentRevisionId))
   }
   return revisions.map(revision => {
-    const earlier = nearest.get(revision.parentRevisionId) ?? revisionOf(document, revision.parentRevisionId)
+    const earlier = nearest.get(revision.parentRevisionId) ?? findRevision(document, revision.parentRevisionId)
     const comparison = earlier && compareRevisions(earlier, revision)
-    const phrases = comparison ? digestOf(comparison, options) : []
+    const phrases = comparison ? digestChanges(comparison, options) : []
     return {
       revision,
       earlier,
@@ -54,8 +52,8 @@ const levelCount = row => new Set(chartedValues(row).flatMap(value => value?.key
 
 /** What the log ends on: the keepers of its revisions' lines, the main line's first, or else the current revision. */
 function closingOf(document, revisions) {
-  const homes = new Set(revisions.map(({ id }) => homeLineOf(document, id)))
-  const lines = linesOf(document).filter(line => homes.has(line))
+  const homes = new Set(revisions.map(({ id }) => findHomeLine(document, id)))
+  const lines = listLines(document).filter(line => homes.has(line))
   const keepers = lines.filter(line => !line.isPutAway || lines.length === 1).flatMap(line => line.keepers)
   return keepers.length ? { revisions: keepers, isKeeper: true } : { revisions: [lines[0].current], isKeeper: false }
 }
@@ -73,8 +71,8 @@ export function gatherLog(
   const scope = scopes.find(({ id }) => id === wanted) ?? scopes[0]
   const { revisions } = scope
   const options = { region, decimalMark }
-  const { fairest: basis, portion } = tableBasesOf(document, revisions, region)
-  const table = tableOf(document, { ...options, revisions, basis })
+  const { fairest: basis, portion } = tableBases(document, revisions, region)
+  const table = makeTable(document, { ...options, revisions, basis })
   const levels = new Map(table.rows.filter(row => row.variable).map(row => [row, levelCount(row)]))
   const chartable = [...levels.keys()].filter(row => levels.get(row) > 1)
   const mostVaried = [...chartable].sort((a, b) => levels.get(b) - levels.get(a)).slice(0, USUAL_CHARTS)
@@ -87,10 +85,10 @@ export function gatherLog(
     table,
     basis,
     portion,
-    reference: referenceOf(document, table.columns),
-    isBest: ({ id }) => Boolean(byTally.get(cooksOf(document, id))?.isBest),
+    reference: defaultReference(document, table.columns),
+    isBest: ({ id }) => Boolean(byTally.get(tallyForTry(document, id))?.isBest),
     isBestTied: table.columns.filter(({ isBest }) => isBest).length > 1,
-    findings: findingsOf(document, table.columns, options),
+    findings: whatMadeADifference(document, table.columns, options),
     chartable,
     usualCharts:
       table.columns.filter(({ cooks }) => cooks.average).length < FEWEST_RATED ? [] : mostVaried.map(({ id }) => id),

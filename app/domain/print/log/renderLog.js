@@ -1,13 +1,13 @@
-import { captionOf } from '../../tries/index.js'
+import { tableCaption } from '../../tries/index.js'
 import { describeRecipe } from '../content/describeRecipe.js'
 import { drawPrint } from '../html/drawPrint.js'
 import { mastheadBlocks } from '../layout/headingBlocks.js'
-import { block, spanOf, textLines } from '../layout/lines.js'
-import { openFlow, printOf, sectionOf } from '../layout/openFlow.js'
+import { finishPrint, openFlow, readySection } from '../layout/openFlow.js'
 import { pourRecipe } from '../layout/pourRecipe.js'
 import { addRunningText, isHeaded } from '../layout/runningBlocks.js'
 import { keyBlock } from '../layout/signs.js'
-import { layoutOf } from '../presets/layoutSchema.js'
+import { block, blocksHeight, textLines } from '../layout/textLines.js'
+import { readLayout } from '../presets/layoutSchema.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { chartBlocks } from './chartBlocks.js'
 import { describeEntries, describeFindings, describeLogMasthead } from './describeLog.js'
@@ -34,7 +34,7 @@ function pourTable(flow, log, options) {
   const table = describeTable(log, options)
   const letters = table.hasLetters ? ' A letter stands for one wording of a step.' : ''
   const caption = measureParagraph([
-    style.voices.aside(captionOf(log.document, { ...log, fairest: log.basis }) + letters),
+    style.voices.aside(tableCaption(log.document, { ...log, fairest: log.basis }) + letters),
   ])
   const signs = Object.entries(SIGN_WORDS).filter(([sign]) => table.signs.has(sign))
   const key = [
@@ -48,14 +48,14 @@ function pourTable(flow, log, options) {
       group: TABLE,
     }))
     // A table is read down its columns, so one that isn't long is worth a new page to keep whole.
-    const height = style.headingSize * 2 + spanOf([columnHeads, ...blocks])
+    const height = style.headingSize * 2 + blocksHeight([columnHeads, ...blocks])
     const rest = sheets.bottom - flow.end.y - style.sectionSpace
     const page = sheets.emptyHeight
     // Nothing follows the last part on its page, so a short tail would stand there alone.
     const hasLoneTail = at === parts.length - 1 && height - rest < page * LEAST_CARRIED_OVER
     const isBadBreak = hasLoneTail || rest < page * MOST_LEFT_EMPTY
     if (height > rest && height < page && isBadBreak) flow.turnPage()
-    flow.pour({ ...sectionOf(blocks, at ? `${TABLE}, continued` : TABLE), columnHeads })
+    flow.pour({ ...readySection(blocks, at ? `${TABLE}, continued` : TABLE), columnHeads })
   })
 }
 
@@ -66,7 +66,7 @@ function pourFindings(flow, log, options) {
     { ...proseBlock('caption', lead, style, { size: style.smallSize }), keepsWithNext: true },
     ...items.map(item => proseBlock('finding', item, style)),
   ]
-  flow.pour(sectionOf(blocks, 'What made a difference'))
+  flow.pour(readySection(blocks, 'What made a difference'))
 }
 
 function pourClosing(flow, recipes, layout, isKeeper) {
@@ -77,7 +77,7 @@ function pourClosing(flow, recipes, layout, isKeeper) {
     const kicker = proseBlock('kicker', measureParagraph([style.voices.subheading(words)]), style, {
       size: style.headingSize,
     })
-    flow.pour(sectionOf([kicker]))
+    flow.pour(readySection([kicker]))
     flow.end = { ...flow.end, isTop: true }
     pourRecipe(flow, recipe, layout)
   }
@@ -91,7 +91,7 @@ export function layOutLog(log, preset, given = {}) {
   const { document, table, closing } = log
   const { charts = log.usualCharts, hasNotes, hasWords, hasTable, hasKeeper } = { ...LOG_PARTS, ...given }
   const { units, locale, region, decimalMark = '.' } = given
-  const chosen = layoutOf(preset)
+  const chosen = readLayout(preset)
   const layout = { ...chosen, show: { ...chosen.show, ...NOT_IN_THE_KEEPER } }
   const display = { units, locale, region, decimalMark }
   const recipes = closing.revisions.map(({ id }) => describeRecipe(document, id, layout, display))
@@ -100,7 +100,7 @@ export function layOutLog(log, preset, given = {}) {
   const { sheets, style } = flow
 
   const area = { width: sheets.width, height: sheets.emptyHeight }
-  flow.pour(sectionOf(mastheadBlocks(describeLogMasthead(log, options), area, style)))
+  flow.pour(readySection(mastheadBlocks(describeLogMasthead(log, options), area, style)))
   flow.pour({ heading: 'The tries', blocksAt: () => entryBlocks(describeEntries(log, options), flow) })
   if (hasTable && log.findings.single.length) pourFindings(flow, log, options)
   const charted = log.chartable.filter(({ id }) => charts.includes(id))
@@ -110,7 +110,7 @@ export function layOutLog(log, preset, given = {}) {
 
   const names = { title: document.title, label: 'development log' }
   addRunningText(flow, { ...names, label: 'Development log' })
-  return printOf(flow, { ...names, fontPt: style.size })
+  return finishPrint(flow, { ...names, fontPt: style.size })
 }
 
 /** A recipe's development log: `layOutLog`'s print, with its `html`. `options` are also those of `gatherLog`. */

@@ -1,5 +1,5 @@
-import { block, ruledOff, inColumns, textLines, withLead } from '../layout/lines.js'
 import { SIGN_ROOM, signMarks } from '../layout/signs.js'
+import { block, inColumns, ruledOff, textLines, withLead } from '../layout/textLines.js'
 import { widestWord } from '../type/wrapParagraph.js'
 
 // In ems. The widths past which a cell, a row's head and a column's head wrap.

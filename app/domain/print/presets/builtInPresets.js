@@ -1,9 +1,9 @@
-import { layoutOf } from './layoutSchema.js'
+import { readLayout } from './layoutSchema.js'
 
 /** The preset that a new book starts from. */
 export const BOOK_PRESET_ID = '6f1d2c4e-8a0b-4c57-9e31-5b7a00000006'
 
-const builtIn = (id, name, layout) => ({ id, name, isBuiltIn: true, ...layoutOf(layout) })
+const builtIn = (id, name, layout) => ({ id, name, isBuiltIn: true, ...readLayout(layout) })
 
 /** The presets that every device has, the default first. `paper` is the device's everyday paper. */
 export const builtInPresets = paper => [

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import { EXTRAS } from '../../content/index.js'
+import { EXTRAS } from '../../recipe/index.js'
 import { PAPERS, POINTS_PER_MM } from './papers.js'
 
 export const PRINT_RANGES = {
@@ -71,7 +71,7 @@ const layoutEntries = {
 const layoutSchema = v.object(layoutEntries, 'is missing')
 
 /** The settings of a preset, without its id and name, and with what it leaves out filled in. Throws on a bad value. */
-export function layoutOf(preset) {
+export function readLayout(preset) {
   const { success, output, issues } = v.safeParse(layoutSchema, preset)
   if (!success) throw new Error(`The print setting ${v.getDotPath(issues[0]) ?? 'list'} ${issues[0].message}.`)
   return { ...output, marginMm: Math.min(output.marginMm, widestMarginMm(output.paper)) }
@@ -82,4 +82,4 @@ export const isLayout = stored => v.is(layoutSchema, stored)
 const presetSchema = v.looseObject({ id: v.string(), name: v.pipe(v.string(), v.regex(/\S/)), ...layoutEntries })
 
 /** A stored preset made complete, or null when it is damaged. */
-export const readPreset = stored => (v.is(presetSchema, stored) ? { ...stored, ...layoutOf(stored) } : null)
+export const readPreset = stored => (v.is(presetSchema, stored) ? { ...stored, ...readLayout(stored) } : null)

@@ -13,7 +13,7 @@ const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ')
 
 export const paperOfRegion = region => (LETTER_REGIONS.includes(region) ? 'Letter' : 'A4')
 
-export function pageSizeOf({ paper, landscape }) {
+export function measurePage({ paper, landscape }) {
   const { width, height } = PAPERS[paper]
   return landscape ? { width: height, height: width } : { width, height }
 }

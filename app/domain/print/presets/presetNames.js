@@ -1,4 +1,4 @@
-import { copyName, fold } from '../../text/index.js'
+import { copyName, fold } from '../../words/index.js'
 
 export const PRESET_NAME_LIMIT = 40
 

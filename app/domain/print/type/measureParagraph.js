@@ -1,5 +1,5 @@
-import { isRightToLeft } from '../../text/index.js'
-import { glyphsOf } from './glyphsOf.js'
+import { isRightToLeft } from '../../words/index.js'
+import { glyphLookup } from './glyphLookup.js'
 
 const PLAIN = /^(?:[!-~]| (?! ))*$/
 const UNPRINTABLE = /[\0-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\u00ad\ufeff\ufffe\uffff]/g
@@ -29,7 +29,7 @@ export function measureParagraph(writtenRuns) {
     if (!runText) continue
     runs.push({ style: written, start: text.length, end: text.length + runText.length })
     text += runText
-    const glyphOf = glyphsOf(written.face)
+    const glyphOf = glyphLookup(written.face)
     let font
     for (let index = 0; index < runText.length; index++) {
       const codePoint = runText.codePointAt(index)

@@ -1,6 +1,6 @@
 import { LineBreaker } from 'linebreak'
 
-import { glyphsOf } from './glyphsOf.js'
+import { glyphLookup } from './glyphLookup.js'
 
 const CONTINUES_CHARACTER = /^[\p{M}\u0e33\u0eb3\u200d\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u
 // Thai, Lao, Burmese and Khmer leave no space between words, and take no hyphen.
@@ -71,7 +71,7 @@ function hyphenated(line, fonts) {
   return {
     runs: [...line.runs, { style, text: '-', isAdded: true }],
     width: line.width + HYPHEN_ROOM,
-    fonts: new Set([...fonts, glyphsOf(style.face)(45).font]),
+    fonts: new Set([...fonts, glyphLookup(style.face)(45).font]),
   }
 }
 

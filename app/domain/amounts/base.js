@@ -1,0 +1,130 @@
+import { meantBy, midpoint } from './amount.js'
+import { hasAmountInName } from './scaling.js'
+import { isFlour, isMeat, isSeasoning, isStock, isWater, useOfFlour } from './staples.js'
+import { convertQuantity, REFERENCE_UNITS, unitInfo } from './units.js'
+
+// Cups whose size differs by kitchen.
+const CUP = /^(?:tassen?|tasses?|tazas?|tazz[ae]|becher|glas|gläser|glass|glasses|verres?|mugs?|杯|碗|カップ|合)$/i
+const POUND = /^(?:pfund|livres?|斤)$/i
+const FLOUR_DENSITY = 0.55
+// A spoon of flour doesn't make a stew a bake, nor a knob of butter a pot of rice a dish of butter.
+const LEAST_SHARE = 1 / 5
+
+// Good enough to tell a main ingredient from a minor one, and never shown.
+function roughGrams(row) {
+  const { kind, size } = unitInfo(row.unit) ?? (CUP.test(row.unit) ? { kind: 'volume', size: 200 } : {})
+  const grams = midpoint(row) * (size ?? (POUND.test(row.unit) ? 500 : 1))
+  return kind === 'volume' && isFlour(row) ? grams * FLOUR_DENSITY : grams
+}
+
+const AMOUNT_IN_NAME = /(\d+(?:[.,]\d+)?)(?:\/([1-9]))? ?([a-zа-я]+|千克|公斤|毫升|[克斤])/gi
+
+/** The row with the first weight or volume in its name as its amount, if it has none: "about 1 kg potatoes". */
+function roughlyMeasured(row) {
+  const amounts = row.quantity == null ? [...row.name.matchAll(AMOUNT_IN_NAME)] : []
+  const [, figures, over = 1, unit] = amounts.find(([, , , word]) => unitInfo(word) || POUND.test(word)) ?? []
+  return unit ? { ...row, quantity: figures.replace(/,(?=\d{3})/, '').replace(',', '.') / over, unit } : row
+}
+
+function largestOf(rows) {
+  const sizes = rows.map(roughGrams)
+  return rows[sizes.indexOf(Math.max(...sizes))]
+}
+
+function floursOf(ingredients) {
+  const flours = ingredients.filter(row => (row.quantity || hasAmountInName(row)) && isFlour(row))
+  const largest = largestOf(flours)
+  const dough = flours.filter(row => useOfFlour(row) === 'dough' || (row === largest && useOfFlour(row) === 'unclear'))
+  return dough.length ? dough : flours.filter(row => useOfFlour(row) === 'beside')
+}
+
+const PIECES = /^(?:|whole|large|medium|small|pcs?|pieces?|stk\.?|stück|[只个個条羽])$/i
+
+/**
+ * The counted ingredient that may be the main one, as `{ row, grams }`. Its weight is unknown, so `grams` is what a
+ * measured one needs to outweigh it: much against meat or fish, and little against a food that is listed first.
+ */
+function countedMainOf(measured) {
+  const isCounted = row => PIECES.test(row.unit)
+  const meat = measured.find(row => isCounted(row) && isMeat(row))
+  if (meat) return { row: meat, grams: 750 }
+  const [first] = measured
+  return isCounted(first) && !isSeasoning(first) ? { row: first, grams: 100 } : { grams: 0 }
+}
+
+function findBase(written) {
+  if (!written.some(row => row.quantity)) return []
+  const ingredients = written.map(roughlyMeasured)
+  const measured = ingredients.filter(row => row.quantity)
+  const flours = floursOf(ingredients)
+  const flourGrams = flours.reduce((sum, row) => sum + roughGrams(row), 0)
+  const counted = countedMainOf(measured)
+  if (flourGrams >= Math.max(roughGrams(largestOf(measured)), counted.grams) * LEAST_SHARE) return flours
+
+  const isSized = unit => unitInfo(unit) || CUP.test(unit) || POUND.test(unit)
+  const foods = measured.filter(row => !isWater(row) && !isStock(row) && isSized(row.unit))
+  const largest = largestOf(foods.length ? foods : measured)
+  const heaviest = largestOf(foods.filter(row => unitInfo(row.unit)?.kind === 'mass'))
+  const main = heaviest && roughGrams(heaviest) >= roughGrams(largest) * LEAST_SHARE ? heaviest : largest
+  return [counted.grams > roughGrams(main) ? counted.row : main]
+}
+
+const bases = new WeakMap()
+
+function baseOf({ ingredients }) {
+  if (!bases.has(ingredients)) bases.set(ingredients, findBase(ingredients))
+  return bases.get(ingredients)
+}
+
+const idsOf = rows => [...new Set(rows.map(row => row.id))]
+
+/**
+ * The ingredients that the others are measured against, until the cook chooses: the dough's flours, as bakers do, or
+ * else the main ingredient. Given several contents, it serves them all.
+ */
+export function defaultBaseIds(...contents) {
+  const found = contents.map(baseOf).filter(rows => rows.length)
+  const flours = found.filter(rows => isFlour(rows[0]))
+  const inAll = ({ id }) => contents.every(({ ingredients }) => ingredients.some(row => row.id === id && row.quantity))
+  return idsOf(flours.length ? flours.flat() : (found.findLast(rows => inAll(rows[0])) ?? found.flat()))
+}
+
+/**
+ * The base for these contents, given the cook's `choices`: a map from an ingredient's id to whether it counts. A base
+ * of flour takes in every flour of the dough that the cook hasn't declined, such as one added later.
+ */
+export function baseIdsFor(choices, ...contents) {
+  const usual = defaultBaseIds(...contents)
+  const undeclined = ids => ids.filter(id => choices.get(id) !== false)
+  const chosen = contents.flatMap(({ ingredients }) => ingredients.filter(row => choices.get(row.id)))
+  if (!chosen.length) return undeclined(usual)
+  const flours = idsOf(contents.flatMap(({ ingredients }) => floursOf(ingredients)))
+  const isUsual = usual.every(id => flours.includes(id) && choices.get(id) !== false)
+  return [...new Set([...idsOf(chosen), ...(chosen.some(isFlour) || isUsual ? undeclined(flours) : [])])]
+}
+
+/** An amount of this ingredient in another unit, or null. A millilitre of water counts as a gram. */
+export function sizeIn(unit, row, value, region) {
+  const quantity = meantBy(value, row.unit)
+  const converted = convertQuantity(quantity, row.unit, unit, region)
+  if (converted !== null) return converted
+  const [from, to] = [row.unit, unit].map(text => REFERENCE_UNITS[unitInfo(text)?.kind])
+  if (!from || !to || !isWater(row)) return null
+  return convertQuantity(convertQuantity(quantity, row.unit, from, region), to, unit, region)
+}
+
+/**
+ * The base ingredients added up, as `{ quantity, unit, isByVolume }`. Null if there is nothing to add, or if one of them
+ * can't be added: its unit doesn't convert, or its amount is in its name.
+ */
+export function baseTotal({ ingredients }, baseIds, region) {
+  const named = ingredients.filter(row => baseIds.includes(row.id))
+  const rows = named.filter(row => row.quantity)
+  if (!rows.length || named.some(hasAmountInName)) return null
+  const lead = rows.length > 1 ? (rows.find(row => !isWater(row)) ?? rows[0]) : rows[0]
+  const kind = unitInfo(lead.unit)?.kind
+  const unit = kind && convertQuantity(1, lead.unit, REFERENCE_UNITS[kind], region) ? REFERENCE_UNITS[kind] : lead.unit
+  const sizes = rows.map(row => sizeIn(unit, row, midpoint(row), region))
+  if (sizes.includes(null)) return null
+  return { quantity: sizes.reduce((sum, size) => sum + size), unit, isByVolume: kind === 'volume' || CUP.test(unit) }
+}

@@ -1,6 +1,0 @@
-export { checkForm, excessOf, hasEdits } from './checkForm.js'
-export { blankRow, formOf, isBlankRow, ROW_FIELDS, tagsOf, textOf } from './form.js'
-export { insertRows } from './insertRows.js'
-export { parentOfDraft, planSave, saveDraft } from './saveDraft.js'
-export { isStoredDraft, packForm, unpackForm } from './storedDraft.js'
-export { pastedLines, splitUnit } from './typedText.js'

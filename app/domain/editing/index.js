@@ -1,0 +1,6 @@
+export { checkForm, describeExcess, hasEdits } from './checkForm.js'
+export { blankRow, fieldText, formTags, isBlankRow, makeForm, ROW_FIELDS } from './form.js'
+export { insertRows } from './insertRows.js'
+export { parentOfDraft, planSave, saveDraft } from './saveDraft.js'
+export { isStoredDraft, packForm, unpackForm } from './storedDraft.js'
+export { pastedLines, splitUnit } from './typedText.js'

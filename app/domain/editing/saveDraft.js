@@ -1,0 +1,49 @@
+import * as v from 'valibot'
+
+import { sameContent } from '../compare/index.js'
+import { summarySchema } from '../files/index.js'
+import {
+  addRevision,
+  addVariant,
+  checkVariantName,
+  findHomeLine,
+  findRevision,
+  placeNewRevision,
+} from '../history/index.js'
+
+/**
+ * What saving would do. `origin` is as for `addRevision`, or has a `variantName` to start a variant. `branchesFrom` is
+ * the line's current revision, when the new one won't descend from it directly; `problem` is why it can't be saved.
+ */
+export function planSave(document, content, origin) {
+  const parent = parentOfDraft(document, origin)
+  const { parentRevisionId, mergedRevisionId } = placeNewRevision(document, origin)
+  const { changeSummary, variantName } = origin
+  const { current } = findHomeLine(document, parent.id)
+  const startsVariant = variantName !== undefined
+  const onCurrent = [parentRevisionId, mergedRevisionId].includes(current.id)
+  const [issue] = v.safeParse(summarySchema, changeSummary).issues ?? []
+  return {
+    makesRevision:
+      startsVariant || !onCurrent || Boolean(mergedRevisionId || changeSummary) || !sameContent(parent, content),
+    branchesFrom: onCurrent || startsVariant ? null : current,
+    problem: issue ? `The summary ${issue.message}.` : null,
+    nameProblem: startsVariant ? checkVariantName(document, variantName) : null,
+  }
+}
+
+/** Throws if the recipe's file was replaced by one without the draft's parents, since it could not be read back. */
+export function parentOfDraft(document, { parentRevisionId, mergedRevisionId = parentRevisionId }) {
+  if (![parentRevisionId, mergedRevisionId].every(id => findRevision(document, id))) {
+    throw new Error('The revision that this draft started from is no longer in the recipe.')
+  }
+  return findRevision(document, parentRevisionId)
+}
+
+/** The document with the draft frozen as its line's current revision, or the same document if there is nothing to save. */
+export function saveDraft(document, content, origin, stamp) {
+  const { makesRevision, problem } = planSave(document, content, origin)
+  if (problem) throw new Error(problem)
+  if (!makesRevision) return document
+  return (origin.variantName === undefined ? addRevision : addVariant)(document, content, origin, stamp)
+}

@@ -1,0 +1,31 @@
+import { changedMarks, currentRevision, revisionLabel } from '../history/index.js'
+import { sayCount } from '../words/index.js'
+
+/** What a merge into `local` brings, such as "2 new revisions, 1 cook"; empty when it changes nothing. */
+export function describeMerge(local, result) {
+  const { document, newRevisions, newCooks, updatedCooks, deletedCooks, newTastings } = result
+  if (document === local) return ''
+  const held = new Map(local.sessions.map(session => [session.id, session]))
+  const changes = updatedCooks.map(cook => changedMarks(held.get(cook.id), cook))
+  const cooksWith = isMeant => changes.filter(marks => marks.some(isMeant)).length
+  const noted = cooksWith(({ kind, before }) => kind === 'notes' || (kind === 'tasting' && before))
+  const corrected = cooksWith(({ kind }) => ['date', 'revision', 'scale'].includes(kind))
+  const hasMark = (...kinds) => result.changedMarks.some(({ kind }) => kinds.includes(kind))
+  const isPinned = result.changedMarks.some(({ kind, after }) => kind === 'keeper' && after)
+  const parts = [
+    newRevisions.length && sayCount(newRevisions.length, 'new revision'),
+    newCooks.length && sayCount(newCooks.length, 'cook'),
+    newTastings.length && sayCount(newTastings.length, 'tasting'),
+    noted && `new notes on ${sayCount(noted, 'cook')}`,
+    corrected && `corrections to ${sayCount(corrected, 'cook')}`,
+    deletedCooks.length && `the deletion of ${sayCount(deletedCooks.length, 'cook')}`,
+    hasMark('keeper') && (isPinned ? 'a new keeper' : 'an unpinned keeper'),
+    hasMark('variantName', 'putAway', 'line') && 'changed variants',
+    hasMark('revisionName', 'summary') && 'edited names or summaries',
+    hasMark('author') && 'an author’s name',
+  ].filter(Boolean)
+  if (parts.length) return parts.join(', ')
+  return document.currentRevisionId === local.currentRevisionId
+    ? 'only small details'
+    : `a change of current revision (${revisionLabel(currentRevision(document))})`
+}

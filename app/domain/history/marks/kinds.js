@@ -1,0 +1,81 @@
+/** Texts count Unicode code points; `scale` is the largest batch, and its inverse the smallest. */
+export const MARK_LIMITS = { name: 300, summary: 2000, notes: 200000, scale: 10000 }
+
+const text = max => value => typeof value === 'string' && (value.length <= max || [...value].length <= max)
+const isName = text(MARK_LIMITS.name)
+export const UUID = /^[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-[\da-f]{4}-[\da-f]{12}$/
+/** Whether this is an id as the app keeps them, and so safe in a path. */
+export const isId = value => typeof value === 'string' && UUID.test(value)
+const isFlag = value => value === true
+const isTime = value => typeof value === 'string' && value.length === 24 && new Date(value).toJSON() === value
+const isRating = value => value === null || [1, 2, 3, 4, 5].includes(value)
+const isTasting = ({ name, tastedAt, rating, notes }) =>
+  isName(name) && isTime(tastedAt) && isRating(rating) && text(MARK_LIMITS.notes)(notes)
+
+export const isScale = value =>
+  typeof value === 'number' && value >= 1 / MARK_LIMITS.scale && value <= MARK_LIMITS.scale
+
+export const splitParagraphs = notes => notes.split(/\n\s*\n/).filter(paragraph => paragraph.trim())
+
+function everyParagraph(texts) {
+  const seen = new Set()
+  return texts
+    .flatMap(notes => {
+      const paragraphs = splitParagraphs(notes).filter(paragraph => !seen.has(paragraph.trim()))
+      paragraphs.forEach(paragraph => seen.add(paragraph.trim()))
+      return paragraphs
+    })
+    .join('\n\n')
+}
+
+// Each joins the values of edits that haven't seen each other, given oldest first.
+const earliest = values => values[0]
+const latest = values => values.at(-1)
+const everyName = names => [...new Set(names.filter(Boolean))].join(' / ')
+const allNotes = values => ({
+  notes: everyParagraph(values.map(({ notes }) => notes)),
+  rating: values.findLast(({ rating }) => rating)?.rating ?? null,
+})
+const wholeTasting = values => ({
+  ...latest(values),
+  name: everyName(values.map(({ name }) => name)),
+  ...allNotes(values),
+})
+
+/**
+ * Everything that can be edited later. `accepts` checks a value, and `join` makes one of several. A value of null is
+ * a deletion, which neither sees. What `isOpinion` stays out of a file that is shared without notes.
+ */
+export const KINDS = {
+  // Held by the recipe, each on a revision, a variant or an ingredient.
+  keeper: { label: 'keeper', accepts: isFlag, join: latest },
+  revisionName: { label: 'revision name', accepts: isName, join: everyName },
+  summary: { label: 'corrected summary', accepts: text(MARK_LIMITS.summary), join: everyName },
+  author: { label: 'author', accepts: isName, join: earliest },
+  variantName: { label: 'variant name', accepts: isName, join: everyName },
+  putAway: { label: 'variant put away', accepts: isName, join: latest },
+  line: { label: 'branch kept as a variant', accepts: isId, join: latest },
+  flour: { label: 'choice of flour', accepts: value => typeof value === 'boolean', join: latest },
+
+  // Held by a cook. Its notes stand in its plain fields, and are checked there.
+  notes: { label: 'note', accepts: () => false, join: allNotes, isOpinion: true },
+  tasting: { label: 'tasting', accepts: isTasting, join: wholeTasting, isOpinion: true },
+  date: { label: 'date', accepts: isTime, join: latest },
+  revision: { label: 'revision', accepts: isName, join: latest },
+  scale: { label: 'batch', accepts: isScale, join: latest },
+  deleted: { label: 'deletion', accepts: value => Array.isArray(value) && value.every(isTime), join: latest },
+}
+
+/** Nothing for a kind from a later version of the app, which is kept and merged but never read. */
+export const markKind = name => (Object.hasOwn(KINDS, name) ? KINDS[name] : undefined)
+
+/** What a mark's standing versions come to: null unless one of them is an edit, since an edit beats a deletion. */
+export function joinedValue(versions) {
+  const values = versions.map(({ value }) => value).filter(value => value !== null)
+  if (!values.length) return null
+  return versions.length > 1 ? KINDS[versions[0].kind].join(values) : values[0]
+}
+
+/** Whether a version in `markVersions` holds a value of its kind. */
+export const isSound = ({ kind, value }) =>
+  value === null ? kind !== 'notes' : (markKind(kind)?.accepts(value) ?? true)

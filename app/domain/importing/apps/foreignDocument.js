@@ -1,0 +1,108 @@
+import { unitInfo } from '../../amounts/index.js'
+import { readCollectedDocument, Refusal } from '../../files/index.js'
+import { createDocument } from '../../history/index.js'
+import { LIMITS } from '../../recipe/index.js'
+import { contentFrom, idFrom } from '../text/fit.js'
+import { readIngredientList, readStepList } from '../text/lists.js'
+import { readParts, readYield } from '../text/readRecipeText.js'
+
+// Past what a recipe's rows and description can hold, and refused before any of it is read.
+const MOST_CHARACTERS = 2.5e6
+const MOST_LINES = 5000
+
+function checkSize(...texts) {
+  const text = texts.join('\n')
+  if (text.length > MOST_CHARACTERS || text.split('\n', MOST_LINES + 1).length > MOST_LINES) {
+    throw new Refusal('It has too much text for one recipe.')
+  }
+}
+
+/**
+ * A recipe with one revision. Its ids follow from `key`, or without one from what it says, so that it is the same
+ * recipe whenever it is taken in, and a changed copy is another revision of it.
+ */
+function documentFrom(read, { key, app, createdAt }, { now, untitled }) {
+  const id = idFrom(key || JSON.stringify([read.title, read.description, read.ingredients, read.steps]))
+  const content = contentFrom({ ...read, title: read.title.replace(/\s+/g, ' ').trim() || untitled }, row =>
+    idFrom(`${id} ${row}`),
+  )
+  for (const list of ['ingredients', 'steps']) {
+    if (content[list].length > LIMITS.rows) throw new Refusal(`It has more than ${LIMITS.rows} ${list}.`)
+  }
+  if (!content.ingredients.length && !content.steps.length) throw new Refusal('It has no ingredients and no steps.')
+  const ids = [id, idFrom(JSON.stringify({ ...content, title: read.title }))]
+  const stamp = { now: createdAt > 0 && createdAt < now ? new Date(createdAt) : now, newId: () => ids.shift() }
+  return readCollectedDocument(
+    JSON.stringify(createDocument(content, app ? `Imported from ${app}` : 'Imported', stamp)),
+  )
+}
+
+/** Steps from one text, or from `{ text, group }`s that another app has already told apart. */
+function readSteps(steps) {
+  if (typeof steps === 'string') return readStepList(steps)
+  const lists = steps.map(({ text, group }) => {
+    const { rows, rest } = readStepList(text)
+    return { group, rows, heading: rest.join(' ') }
+  })
+  const [rows, rest] = [[], []]
+  let [section, heading] = ['', '']
+  for (const [at, list] of lists.entries()) {
+    if (list.group !== section) [section, heading] = [list.group, '']
+    // "For the sauce:" as a step of its own is a heading.
+    if (list.heading && !list.rows.length && !list.group && lists[at + 1]?.rows.length)
+      heading = list.heading.replace(/^#+ |:$/g, '')
+    else if (list.heading) rest.push(list.heading)
+    for (const row of list.rows)
+      rows.push({ text: row.text, group: row.group || list.group.replace(/:$/, '') || heading })
+  }
+  return { rows, rest }
+}
+
+/** A document from a recipe in the shape that `recipesIn` gives. `options` is `{ now, untitled }`. */
+export function fromOtherApp(recipe, options) {
+  checkSize(
+    recipe.ingredients,
+    ...(Array.isArray(recipe.steps) ? recipe.steps.map(step => step.text) : [recipe.steps]),
+    ...recipe.paragraphs,
+  )
+  const [ingredients, steps] = [readIngredientList(recipe.ingredients), readSteps(recipe.steps)]
+  // Of ["24", "24 cookies"], the second says more.
+  const yields = recipe.yields.filter(Boolean).map(text => ({ text, ...readYield(text, true) }))
+  const { servings, yieldUnit } =
+    yields.find(one => one.yieldUnit && one.servings === yields[0].servings) ?? yields.find(one => one.servings) ?? {}
+  const unsaid = yields.filter(one => !one.isWhole || one.servings !== servings).map(one => one.text)
+  const facts = Object.entries({ Yield: unsaid.join(', '), ...recipe.facts }).filter(([, value]) => value)
+  const [first, ...more] = recipe.paragraphs
+  const paragraphs = [
+    first,
+    [...ingredients.rest, ...steps.rest].join('\n'),
+    facts.map(fact => fact.join(': ')).join('\n'),
+    ...more,
+  ]
+  const description = paragraphs
+    .filter(Boolean)
+    .join('\n\n')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+  const { title, tags, source } = recipe
+  // A recipe needs a row, and one that was kept as only a note or a link mustn't be left behind.
+  const lone = recipe.app && !ingredients.rows.length && !steps.rows.length && (description || source)
+  const body = lone ? { steps: [{ text: lone }] } : { description, steps: steps.rows }
+  return documentFrom(
+    { title, tags, source, servings, yieldUnit, ingredients: ingredients.rows, ...body },
+    recipe,
+    options,
+  )
+}
+
+/** A document from text or Markdown. Any text can be pasted, but a file has to look like a recipe. */
+export function fromText(text, options) {
+  checkSize(text)
+  const read = readParts(text)
+  const counted = read.ingredients.filter(row => row.quantity !== null)
+  const measured = counted.filter(row => unitInfo(row.unit))
+  const isList =
+    measured.length >= 2 ||
+    (counted.length >= 2 && read.steps.length > 0 && counted.length * 2 >= read.ingredients.length)
+  if (!read.isHeaded && !isList) throw new Refusal('It is text, but no ingredients or steps were found in it.')
+  return documentFrom(read, {}, options)
+}

@@ -1,0 +1,173 @@
+import {
+  decodeText,
+  readBackedUpDocument,
+  readCollectedDocument,
+  readFileBytes,
+  Refusal,
+  withDevice,
+} from '../../files/index.js'
+import { isId } from '../../history/index.js'
+import { fromOtherApp, fromText } from './foreignDocument.js'
+import { recipesIn } from './formats.js'
+import { dataInPage } from './html.js'
+import { DEVICE_ENTRY, DEVICE_KEY } from './writeCollection.js'
+import {
+  checkCollectionSize,
+  COLLECTION_LIMITS,
+  gunzip,
+  isGzip,
+  isZip,
+  largerThan,
+  listEntries,
+  openReader,
+  readBytes,
+  readEntry,
+} from './zip.js'
+
+// Whatever has these is a recipe document, whole or broken, and is never read as anything else.
+const OWN_FIELDS = /"(?:formatVersion|currentRevisionId|parentRevisionId)"\s*:/
+const JSON_START = /^\s*(?:(?:```json|\/\/.*)\n\s*)?(?:\{|\[\s*(?:[[{"]|\]\s*$|$))/
+const DEVICE_START = new RegExp(`^\\s*\\{\\s*"${DEVICE_KEY}"`)
+
+const NO_ENTRY =
+  /[/\\]$|(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)|\.(?:jpe?g|png|gif|webp|hei[cf]|avif|bmp|tiff?|svg)$/i
+const LEAVES_ZIP = /^(?:[/\\]|[a-z]:[/\\])|(?:^|[/\\])\.\.(?:[/\\]|$)/i
+const OFFICE_PART = /^(?:\[Content_Types\]\.xml|mimetype)$/
+
+const signatureOf = bytes => String.fromCharCode(...bytes.subarray(0, 12))
+const isPicture = bytes => /^(?:\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF[^]{4}WEBP|\0\0\0.ftyp)/.test(signatureOf(bytes))
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text)
+  } catch {
+    throw new Refusal("It is cut short, or its JSON isn't valid.")
+  }
+}
+
+function recipesInPage(text) {
+  const { linked, marked } = dataInPage(text)
+  const found = [linked, marked].map(data =>
+    recipesIn(data).filter(recipe => recipe.ingredients || recipe.steps.length),
+  )
+  const recipes = found.find(list => list.length)
+  if (!recipes) throw new Refusal('It is a web page with no recipe marked in it. Copy the recipe’s text and paste it.')
+  // Sites often say the same thing twice.
+  return [...new Map(recipes.map(recipe => [`${recipe.title}\n${recipe.ingredients}`, recipe])).values()]
+}
+
+function orRefusal(name, error) {
+  if (error instanceof Refusal) return { name, refusal: error }
+  throw error
+}
+
+function* foreignRecipes(name, recipes, options) {
+  if (!recipes.length) throw new Refusal('It is JSON, but not a recipe.')
+  if (recipes.length > COLLECTION_LIMITS.recipes) throw tooMany()
+  for (const recipe of recipes) {
+    const itsName = recipes.length > 1 && recipe.title ? `${name}: ${recipe.title}` : name
+    try {
+      yield { name: itsName, document: fromOtherApp(recipe, options), isForeign: true, hadPictures: recipe.hasPictures }
+    } catch (error) {
+      yield orRefusal(itsName, error)
+    }
+  }
+}
+
+const fromWordProcessor = () =>
+  new Refusal('It is a word processor’s file or the like. Copy the recipe’s text and paste it.')
+const tooMany = () => new Refusal('It holds more than 10,000 recipes.')
+
+/** The recipes in one file or entry that is no zip. */
+function* recipesInBytes(name, packed, { now, onDevice, isBackup }) {
+  const bytes = isGzip(packed) ? gunzip(packed) : packed
+  if (isZip(bytes)) throw new Refusal('It is a zip file inside another. Unpack the outer one first.')
+  if (signatureOf(bytes).startsWith('%PDF')) throw new Refusal('It is a PDF. Copy the recipe’s text and paste it.')
+  if (signatureOf(bytes).startsWith('{\\rtf')) throw fromWordProcessor()
+  const text = decodeText(bytes)
+  const options = { now, untitled: name.replace(/^.*[/\\]|\.\w+$/g, '').trim() || 'Untitled' }
+  // Markdown may start with a tag too.
+  const isPage = /^\s*</.test(text) && /<(?:!doctype|html|body|script)|itemtype/i.test(text)
+  if (onDevice && DEVICE_START.test(text)) onDevice(parseJson(text))
+  else if (isPage) yield* foreignRecipes(name, recipesInPage(text), options)
+  else if (OWN_FIELDS.test(text) || !/\S/.test(text) || text.includes('\0'))
+    yield { name, document: (isBackup ? readBackedUpDocument : readCollectedDocument)(text) }
+  else if (JSON_START.test(text)) yield* foreignRecipes(name, recipesInJson(text), options)
+  else yield { name, document: fromText(text, options), isForeign: true, hadPictures: false }
+}
+
+function recipesInJson(text) {
+  const data = parseJson(text)
+  // A recipe document without its version gets its own refusal, which names what is missing.
+  if (data.revisions) readCollectedDocument(text)
+  return recipesIn(data)
+}
+
+async function entriesOf(file) {
+  checkCollectionSize(file.size)
+  const entries = (await listEntries(file)).filter(({ name }) => LEAVES_ZIP.test(name) || !NO_ENTRY.test(name))
+  if (entries.some(({ name }) => OFFICE_PART.test(name))) throw fromWordProcessor()
+  // A backup has one entry beside its recipes.
+  const isDevice = ({ name }) => name.endsWith(DEVICE_ENTRY)
+  const recipes = entries.filter(entry => !isDevice(entry))
+  if (Math.max(recipes.length, entries.length - 1) > COLLECTION_LIMITS.recipes) throw tooMany()
+  const unpacked = entries.reduce((sum, { size }) => sum + (size > COLLECTION_LIMITS.entryBytes ? 0 : size), 0)
+  if (unpacked > COLLECTION_LIMITS.bytes)
+    throw new Refusal(`It ${largerThan(COLLECTION_LIMITS.bytes, ' once unpacked')}`)
+  return [...entries.filter(isDevice), ...recipes]
+}
+
+function restored(result, backup) {
+  const theirIds = [backup.theirIds?.[result.document.id]].flat().filter(isId)
+  return { ...result, document: withDevice(result.document, { theirIds }), isBackup: true }
+}
+
+async function* recipesInZip(file, { now, onDevice = () => {} }) {
+  const entries = await entriesOf(file)
+  const read = openReader(file)
+  let isEmpty = true
+  let backup
+  const takeDevice = fields => {
+    ;[isEmpty, backup] = [false, fields]
+    onDevice(fields[DEVICE_KEY])
+  }
+  for (const [at, entry] of entries.entries()) {
+    const progress = (at + 1) / entries.length
+    try {
+      if (LEAVES_ZIP.test(entry.name)) throw new Refusal('Its name points outside the zip file.')
+      const bytes = await readEntry(read, entry)
+      if (isPicture(bytes)) continue
+      for (const result of recipesInBytes(entry.name, bytes, {
+        now,
+        onDevice: takeDevice,
+        isBackup: Boolean(backup),
+      })) {
+        isEmpty = false
+        yield { ...(backup && result.document ? restored(result, backup) : result), progress }
+      }
+    } catch (error) {
+      isEmpty = false
+      yield { ...orRefusal(entry.name, error), progress }
+    }
+  }
+  if (isEmpty) throw new Refusal('It is a zip file with no recipes in it.')
+}
+
+/**
+ * The recipes in any file that Import takes, one at a time, as `{ name, document, isForeign, hadPictures, progress }`
+ * or `{ name, refusal, progress }`. `progress` runs up to 1. It throws only if the file itself can't be read from.
+ *
+ * `file` is a Blob, or any `{ name, size, slice(start, end) }` whose slices have `arrayBuffer()`. `onDevice` is given
+ * what a backup holds for the device, unchecked, ahead of the recipes, which are then marked `isBackup`.
+ */
+export async function* readRecipes(file, { now = new Date(), onDevice } = {}) {
+  const name = file.name ?? ''
+  try {
+    if (isZip(await readBytes(file, 0, 4))) return yield* recipesInZip(file, { now, onDevice })
+    const bytes = await readFileBytes({ size: file.size, arrayBuffer: () => file.slice(0, file.size).arrayBuffer() })
+    if (isPicture(bytes)) throw new Refusal('It is a picture.')
+    for (const result of recipesInBytes(name, bytes, { now })) yield { ...result, progress: 1 }
+  } catch (error) {
+    yield { ...orRefusal(name, error), progress: 1 }
+  }
+}

@@ -1,0 +1,8 @@
+export { readRecipes } from './apps/readRecipes.js'
+export { writeCollection } from './apps/writeCollection.js'
+export { checkCollectionSize } from './apps/zip.js'
+export { pasteOver, readPaste } from './text/paste.js'
+export { readIngredientLine } from './text/readIngredientLine.js'
+export { readRecipeText } from './text/readRecipeText.js'
+export { writeBatchText } from './text/writeBatchText.js'
+export { writeRecipeText } from './text/writeRecipeText.js'

@@ -1,6 +1,0 @@
-export { acceptImport, acceptMerge, claim, claimByName, withTheirs, yourIdsIn } from './acceptMerge.js'
-export { copyDocument } from './copyDocument.js'
-export { describeMerge } from './describeMerge.js'
-export { settleLosses } from './losses.js'
-export { mergeDocuments, mergerOf } from './mergeDocuments.js'
-export { previewMerge } from './previewMerge.js'

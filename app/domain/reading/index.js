@@ -1,7 +1,0 @@
-export { contentFrom, idFrom } from './fit.js'
-export { readIngredientList, readStepList } from './lists.js'
-export { pasteOver, readPaste } from './paste.js'
-export { readIngredientLine } from './readIngredientLine.js'
-export { readParts, readRecipeText, readYield } from './readRecipeText.js'
-export { writeBatchText } from './writeBatchText.js'
-export { writeRecipeText } from './writeRecipeText.js'

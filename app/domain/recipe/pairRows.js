@@ -1,0 +1,108 @@
+import { fold } from '../words/index.js'
+import { rowHeading } from './content.js'
+import { compareProfiles, rowProfile } from './sameRow.js'
+
+// A row is compared only with the few that share its rarest words, which keeps the work in step with the lists' length.
+const RAREST = 8
+const COMMONEST = 30
+const CANDIDATES = 6
+const TOO_CLOSE = 0.04
+
+const placeOf = ({ heading }) => heading
+const amountOf = ({ row }) => `${row.quantity} ${row.quantityMax} ${row.unit}`
+
+function indexBy(profiles, keysOf) {
+  const index = new Map()
+  for (const profile of profiles) {
+    for (const key of keysOf(profile)) {
+      if (index.has(key)) index.get(key).push(profile)
+      else index.set(key, [profile])
+    }
+  }
+  return index
+}
+
+const noteOf = ({ row }) => row.note
+
+// Rows with one name are told apart by all else that they share. A round that `guesses` then goes by their order.
+const EXACT_ROUNDS = [
+  { shared: [placeOf, amountOf, noteOf], guesses: true },
+  { shared: [placeOf, noteOf] },
+  { shared: [placeOf, amountOf] },
+  { shared: [placeOf], guesses: true },
+  { shared: [amountOf] },
+  { shared: [], guesses: true },
+]
+
+const unpaired = profiles => profiles.filter(profile => !profile.pair)
+
+function join(left, right, { kinship, score }, isInDoubt) {
+  // The salt of the dough may not be the salt of the topping.
+  const isElsewhere = left.heading && right.heading && left.heading !== right.heading
+  const sureness = isInDoubt || isElsewhere ? 'related' : kinship
+  left.pair = right.pair = { left: left.row, right: right.row, kinship: sureness, score }
+}
+
+function pairExactly(lefts, rights) {
+  EXACT_ROUNDS.forEach(({ shared, guesses }, round) => {
+    const keyOf = profile => [profile.key, ...shared.map(read => read(profile))].join('\n')
+    const [byLeft, byRight] = [lefts, rights].map(side => indexBy(unpaired(side), profile => [keyOf(profile)]))
+    for (const [key, alike] of byLeft) {
+      const others = byRight.get(key) ?? []
+      const isInDoubt = round > 0 && alike.length !== others.length
+      if (isInDoubt && !guesses) continue
+      others
+        .slice(0, alike.length)
+        .forEach((right, at) => join(alike[at], right, { kinship: 'same', score: 1 }, isInDoubt))
+    }
+  })
+}
+
+// An ingredient is also found by how its words start and end, for compounds and slips of the pen.
+const cluesOf = (list, { terms }) =>
+  list === 'steps' ? terms : new Set([...terms].flatMap(term => [term, `${term.slice(0, 3)}-`, `-${term.slice(-3)}`]))
+
+function candidatesFor(clues, index) {
+  const lists = [...clues].map(clue => index.get(clue)).filter(found => found && found.length <= COMMONEST)
+  const votes = new Map()
+  for (const found of lists.sort((a, b) => a.length - b.length).slice(0, RAREST)) {
+    for (const profile of found) votes.set(profile, (votes.get(profile) ?? 0) + 1 / found.length)
+  }
+  return [...votes.keys()].sort((a, b) => votes.get(b) - votes.get(a)).slice(0, CANDIDATES)
+}
+
+function pairNearly(list, lefts, rights) {
+  const index = indexBy(rights, profile => cluesOf(list, profile))
+  const offers = lefts
+    .flatMap(left =>
+      candidatesFor(cluesOf(list, left), index).map(right => {
+        const found = compareProfiles(list, left, right)
+        const shares = [placeOf, amountOf].filter(read => read(left) === read(right)).length
+        return { left, right, found, rank: found.score + 0.05 * shares }
+      }),
+    )
+    .filter(({ found }) => found.kinship !== 'other')
+    .sort((a, b) => b.rank - a.rank)
+  const offersTo = indexBy(offers, ({ left, right }) => [left, right])
+  const isOpen = ({ left, right }) => !left.pair && !right.pair
+  for (const offer of offers) {
+    if (!isOpen(offer)) continue
+    const rivals = [...offersTo.get(offer.left), ...offersTo.get(offer.right)]
+    const isInDoubt = rivals.some(rival => rival !== offer && isOpen(rival) && offer.rank - rival.rank < TOO_CLOSE)
+    join(offer.left, offer.right, offer.found, isInDoubt)
+  }
+}
+
+/**
+ * The rows of two lists that are one row, whatever their ids, as `{ left, right, kinship, score }` in the order of
+ * `rights`. No row is in two pairs. `kinship` is as for `kinshipOf`, but never `other`, and only `related` where another
+ * row would fit as well or the two stand under different headings.
+ */
+export function recogniseRows(list, leftRows, rightRows) {
+  if (!leftRows.length || !rightRows.length) return []
+  const placed = row => ({ ...rowProfile(list, row), heading: fold(rowHeading(list, row)).trim() })
+  const [lefts, rights] = [leftRows, rightRows].map(rows => rows.map(placed))
+  pairExactly(lefts, rights)
+  pairNearly(list, unpaired(lefts), unpaired(rights))
+  return rights.flatMap(({ pair }) => pair ?? [])
+}

@@ -1,2 +1,0 @@
-export { kinshipOf, wordingKeyOf } from './kinship.js'
-export { recogniseRows } from './recogniseRows.js'

@@ -1,7 +1,0 @@
-export { describeChanges, remarksOn, spanRevisions } from './describe.js'
-export { layOutTimeline } from './lanes.js'
-export { markMatches, matchesIn, searchTimeline } from './search.js'
-export { compareChapter, storyOf } from './story.js'
-export { baseNameIn, basesOf, mixesBatches, spellValue, triesOf, verdictOf } from './tried.js'
-export { alignShares, baseRowsIn, showValue, valueIn } from './values.js'
-export { findIn, nameOf, numbersOf, storyLinkOf, variablesIn } from './variables.js'

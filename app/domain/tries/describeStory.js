@@ -1,0 +1,26 @@
+import { formatFactor, showAmount } from '../amounts/index.js'
+import { amountText, batchOf, compareRevisions } from '../compare/index.js'
+import { fromTo, isolate } from '../words/index.js'
+
+function causesOf(list, { revision, parent, row, before, replaced }, options) {
+  if (replaced) return [`In place of ${isolate(`${amountText(replaced, options)} ${replaced.name}`.trim())}`]
+  const batch = list === 'ingredients' && row && before && batchOf(compareRevisions(parent, revision))
+  return batch ? [`The batch was scaled ${formatFactor(batch.factor, options.decimalMark)}`] : []
+}
+
+/** "≈ 1½ cups→≈ 1⅔ cups": an ingredient's chapter in the chosen `units`, if it was written in others. */
+function conversionsOf({ before, row }, options) {
+  const shown = [before, row].filter(Boolean).map(amount => showAmount(amount, options))
+  if (!shown.some(({ written }) => written)) return []
+  const [from, to = from] = shown.map(({ text }) => text || 'no amount')
+  return [from === to ? isolate(to) : fromTo(from, to)]
+}
+
+/**
+ * What a chapter's row doesn't show alone: its amounts in the chosen units, and that it took another's place or changed
+ * with the whole batch.
+ */
+export const remarksOn = (list, chapter, options = {}) => [
+  ...(list === 'ingredients' ? conversionsOf(chapter, options) : []),
+  ...causesOf(list, chapter, options),
+]

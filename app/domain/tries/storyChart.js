@@ -1,0 +1,161 @@
+import { baseTotal, isFlour, OTHER_BATCH, PERCENT, REFERENCE_UNITS } from '../amounts/index.js'
+import { nameBase, portionName } from '../compare/index.js'
+import { groupBy } from '../helpers.js'
+import { ancestorIds, bestFirst, bestRated, findHomeLine, findLine, tallyForTry } from '../history/index.js'
+import { clip, fold, isolate } from '../words/index.js'
+import { joinTallies } from './story.js'
+import { alignShares, baseRowsIn, showValue, valueIn } from './values.js'
+import { findIn } from './variables.js'
+
+/** Whether these revisions were written for batches of different sizes. */
+export function mixesBatches(document, revisions, region) {
+  const sizes = new Map()
+  for (const revision of revisions) {
+    const baseIds = baseRowsIn(document, revision).map(({ id }) => id)
+    const { quantity = revision.servings, unit } = baseTotal(revision, baseIds, region) ?? {}
+    const [least = quantity, most = quantity] = sizes.get(unit) ?? []
+    if (quantity) sizes.set(unit, [Math.min(least, quantity), Math.max(most, quantity)])
+  }
+  return [...sizes.values()].some(([least, most]) => most >= least * OTHER_BATCH)
+}
+
+/**
+ * The bases on which a story can be charted, as `{ bases, fairest, isBatchMixed }`: none for a whole step, or for an
+ * ingredient that never had a quantity. Plain amounts mislead where batches are mixed, so then a share is `fairest`.
+ */
+export function storyBases(document, { variable, revision }, region) {
+  const valueOn = (basis, from) => valueIn(document, variable, from, { basis, region })
+  const isMeasured = from => valueOn('amount', from)?.axis !== undefined
+  const measured = isMeasured(revision) ? revision : variable.kind !== 'step' && document.revisions.findLast(isMeasured)
+  if (!measured) return { bases: [] }
+  const { row, measure } = findIn(document, variable, measured)
+  if (measure && !REFERENCE_UNITS[measure.kind]) return { bases: ['amount'], fairest: 'amount' }
+  const base = baseRowsIn(document, measured)
+  const percent = base.some(other => other !== row) && valueOn('percent', measured).key ? ['percent'] : []
+  const serving = measured.servings ? ['serving'] : []
+  const rated = document.revisions.filter(({ id }) => tallyForTry(document, id).average)
+  const isBatchMixed = mixesBatches(document, rated, region)
+  const [share] =
+    base.some(isFlour) && valueOn('percent', measured).axis === PERCENT
+      ? [...percent, ...serving]
+      : [...serving, ...percent]
+  return { bases: ['amount', ...serving, ...percent], fairest: (isBatchMixed && share) || 'amount', isBatchMixed }
+}
+
+/** The ids of a revision, of those before it, and of those that went on from it to the current one of its line. */
+function wayThrough(document, { id }) {
+  const toCurrent = ancestorIds(document, findHomeLine(document, id).current.id)
+  return toCurrent.has(id) ? toCurrent : ancestorIds(document, id)
+}
+
+// The chart of something that came late shows how this many revisions did without it.
+const LEAD_IN = 5
+
+function levelsOf(points) {
+  const byKey = groupBy(points, point => point.value?.key)
+  const levels = [...byKey.values()].map(tries => ({
+    value: tries.at(-1).value,
+    revisions: tries.map(({ revision }) => revision),
+    cooks: joinTallies(new Set(tries.map(({ cooks }) => cooks))),
+    isElsewhere: tries.every(({ isElsewhere }) => isElsewhere),
+    isOneOff: tries.every(({ isOneOff }) => isOneOff),
+  }))
+  const sizeOf = ({ value }) => value?.low ?? -Number.MAX_VALUE
+  return levels.sort((a, b) => bestFirst(a.cooks, b.cooks) || sizeOf(b) - sizeOf(a))
+}
+
+const isNewName = (name, at, names) => names.findIndex(other => fold(other) === fold(name)) === at
+
+/** What a revision's percentages are of: "flour". */
+export function baseNameIn(document, revision) {
+  const rows = baseRowsIn(document, revision)
+  const ingredients = rows.map(row => ({ id: row.id, right: row }))
+  return nameBase(
+    { ingredients },
+    rows.map(({ id }) => id),
+  )
+}
+
+/**
+ * Every value that a story's variable was tried at, on any branch. `options` are as for `valueIn`. A one-off try whose
+ * cook has been deleted or corrected was never tried, and is left out.
+ *
+ * - `points`: `{ revision, value, cooks, isElsewhere, isOneOff, isDrawn }` for each revision from a little before it came. One that
+ *   `isElsewhere` lies on another branch, and one that `isDrawn` on the chart's axis.
+ * - `levels`: `{ value, revisions, cooks, isElsewhere, isOneOff }` for each different value, best rated first. Leaving an
+ *   ingredient out is one of them, with a null value. `best` has more than one if they tie.
+ * - `unknown`: the revisions that say nothing of it, such as those without servings, or with the step in other words.
+ * - `names`: all that an ingredient was called. `portion` is one of what the recipe makes: "serving", "cookie".
+ */
+export function chartStory(document, { variable, revision: shown }, options = {}) {
+  const way = wayThrough(document, shown)
+  const portion = portionName(shown)
+  const valueOf = revision => {
+    const value = valueIn(document, variable, revision, options)
+    // A muffin's share says nothing of a loaf's.
+    const isOtherPortion = options.basis === 'serving' && value?.amount && fold(portionName(revision)) !== fold(portion)
+    return isOtherPortion ? { row: value.row, place: value.place, key: null } : value
+  }
+  const all = document.revisions
+    .map(revision => ({
+      revision,
+      value: valueOf(revision),
+      cooks: tallyForTry(document, revision.id),
+      isElsewhere: !way.has(revision.id),
+      isOneOff: findLine(document, revision.id).kind === 'try',
+    }))
+    .filter(({ cooks, isElsewhere, isOneOff }) => !isOneOff || !isElsewhere || cooks.sessions.length > 0)
+  const charted = all.filter(({ value }) => value?.axis !== undefined)
+  const lead = charted.find(({ revision }) => revision === shown) ?? charted.at(-1)
+  for (const point of charted) point.isDrawn = point.value.axis === lead.value.axis
+  if (lead?.value.amount && ['serving', 'percent'].includes(options.basis)) {
+    const aligned = alignShares(
+      charted.map(({ value }) => value),
+      lead.value,
+      options.region,
+    )
+    for (const point of charted) point.value = aligned(point.value)
+  }
+  const isKnown = ({ value }) => (value ? value.key !== null : variable.kind === 'ingredient')
+  const levels = levelsOf(all.filter(isKnown))
+  return {
+    points: all.slice(Math.max(all.findIndex(({ value }) => value) - LEAD_IN, 0)),
+    levels,
+    best: bestRated(levels, ({ cooks }) => cooks),
+    unknown: all.filter(point => !isKnown(point)).map(({ revision }) => revision),
+    names: [...new Set(all.flatMap(({ value }) => value?.row.name ?? []))].filter(isNewName),
+    basis: options.basis,
+    portion,
+    baseName: options.basis === 'percent' && lead ? baseNameIn(document, lead.revision) : '',
+  }
+}
+
+/** A value with what it stands for, so that two never look alike: "≈ 1⅔ cups (400 ml)". */
+export function spellValue(value, options) {
+  const { text, written } = showValue(value, options)
+  return isolate(written ? `${text} (${written})` : text)
+}
+
+const MOST_TIED = 3
+
+/** What the ratings say of `chartStory`: "8 g rated best: 4.7 of 5 stars". */
+export function sayVerdict({ levels, best, basis, portion, baseName }, options) {
+  if (!best.length) return 'Not rated yet'
+  const stars = `${Number(best[0].cooks.average.toFixed(1))} of 5 stars`
+  const values = best.flatMap(({ value }) => value ?? [])
+  const last = values.findLast(({ axis }) => axis !== undefined)
+  const per =
+    {
+      serving: portion === 'serving' ? ' a serving' : ` per ${isolate(portion)}`,
+      percent: ` of the ${isolate(baseName)}`,
+    }[basis] ?? ''
+  // A bare count needs its noun: "6 carrots".
+  const noun = last?.axis === '' ? ` ${isolate(clip(last.row.name))}` : ''
+  const spelled = values.map(value => spellValue(value, options) + (value === last ? noun + per : ''))
+  const names = values.length < best.length ? [...spelled, 'leaving it out'] : spelled
+  const listed = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
+  const subject = best.length > MOST_TIED ? `${best.length} of those tried` : listed
+  const hasRival = levels.some(level => level !== best[0] && level.cooks.average)
+  const verb = best.length > 1 ? 'tie for best:' : hasRival ? 'rated best:' : 'got'
+  return `${subject.replace(/^leaving/, 'Leaving')} ${verb} ${stars}`
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'expo-crypto'
+import { Directory, File, Paths } from 'expo-file-system'
+import { isAvailableAsync, shareAsync } from 'expo-sharing'
+import { Share } from 'react-native'
+
+const SHARED = 'shared'
+// The other two are where expo-print and expo-document-picker leave their copies.
+const TEMPORARY = [SHARED, 'Print', 'DocumentPicker']
+
+function temporaryFile(name) {
+  const directory = new Directory(Paths.cache, SHARED, randomUUID())
+  directory.create({ intermediates: true })
+  return new File(directory, name)
+}
+
+/** As `writeTemporaryFile`, from an async iterable of bytes, one piece at a time. */
+async function writePieces({ name, pieces }) {
+  const file = temporaryFile(name)
+  file.write('')
+  const handle = file.open()
+  try {
+    for await (const piece of pieces) handle.writeBytes(piece)
+  } catch (error) {
+    handle.close()
+    file.delete()
+    throw error
+  }
+  handle.close()
+  return file.uri
+}
+
+/**
+ * Writes `text` or `base64` to a file of this name, for another app to read, and returns its address.
+ * That app may read it long afterwards, so each has a folder of its own until the next launch.
+ */
+export function writeTemporaryFile({ name, text, base64 }) {
+  const file = temporaryFile(name)
+  file.write(base64 ?? text, { encoding: base64 ? 'base64' : 'utf8' })
+  return file.uri
+}
+
+/** Sharing a file is refused where the device can't. Names come from `safeFileName`. */
+export const createShareSheet = () => ({
+  async shareFile(file) {
+    if (!(await isAvailableAsync())) throw new Error('Sharing isn’t available on this device.')
+    const uri = file.pieces ? await writePieces(file) : writeTemporaryFile(file)
+    await shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name })
+  },
+  async shareText(text) {
+    await Share.share({ message: text })
+  },
+  async clearTemporaryFiles() {
+    for (const name of TEMPORARY) {
+      try {
+        new Directory(Paths.cache, name).delete()
+      } catch {
+        // There was none, or the next launch tries again.
+      }
+    }
+  },
+})

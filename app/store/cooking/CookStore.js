@@ -1,0 +1,199 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+
+import {
+  abandonCook,
+  applyChanges,
+  findOpenSession,
+  finishCook,
+  hasTick,
+  recordCooked,
+  recordTicks,
+  reminderTime,
+  startCook,
+  tickedIds,
+} from '../../domain/cooking'
+import { cookedScale, findHomeLine, findRevision, linkedRevisionId, revisionLabel } from '../../domain/history'
+import { formatDateTime } from '../../domain/words'
+import { cookedLabel } from './ChangeStore'
+import { cookKey } from '../core/storedKeys'
+
+export const NOTIFICATIONS_OFF = 'Notifications are off, so the Library shows a badge until you add notes.'
+
+const tickKey = (session, section, rowId) => `${cookKey(session)}/${section}/${rowId}`
+
+/**
+ * Cook Mode. Ticks are stored apart from the recipe, and join it only at Finish or Share. They are read again on
+ * resuming and finishing, since another tab may have added some.
+ */
+export class CookStore {
+  // The cook that the screen shows while it is still being written down.
+  opening = null
+  // The cook being finished or abandoned, which the screen goes on showing until it has left.
+  closing = null
+
+  constructor({ batches, changes, device, documents, haptics, navigator, reminders, stamp, stored, ui }) {
+    makeAutoObservable(this, { opening: observableRef, closing: observableRef }, { autoBind: true })
+    Object.assign(this, { batches, changes, device, documents, haptics, navigator, reminders, stamp, ui })
+    this.ticks = stored.ticks
+  }
+
+  /** The session that Cook Mode shows for this recipe. */
+  sessionOf(document) {
+    const stored = findOpenSession(document)
+    const passing = this.closing ?? this.opening
+    return passing?.recipeId === document.id && passing.id !== stored?.id ? passing : stored
+  }
+
+  /** `section` is "ingredients" or "steps". A cook that came in a file starts from the ticks in it. */
+  isTicked(session, section, rowId) {
+    return this.ticks.get(tickKey(session, section, rowId)) ?? hasTick(session, section, rowId)
+  }
+
+  ticksOf(revision, session) {
+    return tickedIds(revision, (section, rowId) => this.isTicked(session, section, rowId))
+  }
+
+  /** The document with the open cook's ticks and batch, as Share sends it. Its changes stay here until Finish. */
+  withOpenTicks(document) {
+    const session = findOpenSession(document)
+    return session ? this.withProgress(document, session, findRevision(document, session.revisionId)) : document
+  }
+
+  withProgress(document, session, content) {
+    const ticked = recordTicks(document, session.id, this.ticksOf(content, session))
+    const scale = this.changes.scaleOf(session)
+    return scale === cookedScale(session) ? ticked : recordCooked(ticked, session.id, { scale })
+  }
+
+  toggle(session, section, rowId) {
+    this.haptics.tick()
+    const [key, isTicked] = [tickKey(session, section, rowId), !this.isTicked(session, section, rowId)]
+    this.ui.attempt('That tick couldn’t be saved.', () => this.ticks.set(key, isTicked), { about: key })
+  }
+
+  begin(recipeId, revisionId) {
+    return this.ui.attempt('Cooking couldn’t be started.', async () => {
+      const document = await this.documents.open(recipeId)
+      if (this.opening?.recipeId === recipeId) return this.navigator.navigate('Cook', { recipeId })
+      const choice = findOpenSession(document) ? await this.askToResume(document, revisionId) : 'start'
+      if (choice === 'resume') await this.resume(recipeId)
+      if (choice === 'start') await this.startAfresh(document, revisionId)
+    })
+  }
+
+  /** Goes back to the cook that is under way, with no question. */
+  resume(recipeId) {
+    return this.ui.attempt('Cooking couldn’t be resumed.', async () => {
+      await this.reload()
+      this.navigator.navigate('Cook', { recipeId })
+    })
+  }
+
+  reload() {
+    return Promise.all([this.ticks.load(), this.changes.reload()])
+  }
+
+  /** Cook Mode opens at once, and is left again if the cook can't be written down. */
+  async startAfresh(document, revisionId) {
+    const { id: recipeId } = document
+    const stamp = this.stamp()
+    const sessionId = stamp.newId()
+    const batch = { scale: this.batches.scaleOf(recipeId) }
+    const start = from => startCook(from, revisionId, { ...stamp, newId: () => sessionId }, batch)
+    this.opening = findOpenSession(start(document))
+    this.navigator.navigate('Cook', { recipeId })
+    try {
+      await this.documents.update(recipeId, start)
+    } catch (error) {
+      if (this.navigator.isShowing('Cook', { recipeId }))
+        this.navigator.popTo('Recipe', { recipeId, revisionId: linkedRevisionId(document, revisionId) })
+      throw error
+    } finally {
+      if (this.opening?.id === sessionId) runInAction(() => (this.opening = null))
+    }
+    const earlier = findOpenSession(document)
+    if (earlier) await Promise.all([this.ticks.clear(cookKey(earlier)), this.changes.forget(earlier)])
+  }
+
+  askToResume(document, revisionId) {
+    const { startedAt, revisionId: openId } = findOpenSession(document)
+    const [open, asked] = [openId, revisionId].map(id => revisionLabel(findRevision(document, id)))
+    const started = formatDateTime(startedAt, this.device.locale)
+    return this.ui.ask({
+      title: 'Resume cooking?',
+      message: `You started cooking ${open} on ${started}. Starting over throws those ${this.atStake(document)} away.`,
+      choices: [
+        { value: 'resume', label: `Resume ${open}`, variant: 'primary' },
+        { value: 'start', label: `Start over with ${asked}` },
+      ],
+    })
+  }
+
+  atStake(document) {
+    const session = this.sessionOf(document)
+    return session && this.changes.of(session).length ? 'ticks and changes' : 'ticks'
+  }
+
+  async abandon(document) {
+    const confirmed = await this.ui.ask({
+      title: 'Abandon this cook?',
+      message: `Its ${this.atStake(document)} will be thrown away, and it won’t count as cooked.`,
+      choices: [{ value: true, label: 'Abandon cook', variant: 'danger' }],
+      cancelLabel: 'Keep cooking',
+    })
+    if (!confirmed) return
+    await this.close(document, 'The cook couldn’t be abandoned.', async ({ id, revisionId }) => {
+      await this.documents.update(document.id, stored => abandonCook(stored, id))
+      return linkedRevisionId(document, revisionId)
+    })
+  }
+
+  /**
+   * Resolves to the finished session, or to nothing if it couldn't be saved. Any changes become a one-off try, or with
+   * `asCurrent` the current recipe. It is all one write, so an interrupted Finish leaves the cook under way, whole.
+   */
+  finish(document, delay, { asCurrent } = {}) {
+    const { changes, device, documents, reminders, ui } = this
+    return this.close(document, 'The cook couldn’t be saved.', async session => {
+      const notify = delay !== 'none' && (await reminders.askPermission())
+      await this.reload()
+      const stamp = this.stamp()
+      const reminderAt = reminderTime(delay, stamp.now)
+      const cooked = applyChanges(findRevision(document, session.revisionId), changes.of(session))
+      const saved = await documents.update(document.id, stored => {
+        const kept = changes.keptIn(this.withProgress(stored, session, cooked), session, asCurrent, stamp)
+        return finishCook(kept, session.id, { reminderAt, notify }, stamp)
+      })
+      const isChanged = changes.of(session).length > 0
+      const done = isChanged ? `Cook saved for ${cookedLabel(saved, session)}.` : 'Cook saved.'
+      if (notify)
+        ui.toast(`${isChanged ? `${done} ` : ''}Reminder set for ${formatDateTime(reminderAt, device.locale)}.`)
+      else if (reminderAt && reminders.isAvailable) ui.toast(`${done} ${NOTIFICATIONS_OFF}`)
+      else ui.toast(`${done} Add your notes any time.`)
+      const shownId = asCurrent ? findHomeLine(saved, session.revisionId).current.id : session.revisionId
+      return linkedRevisionId(saved, shownId)
+    })
+  }
+
+  async finishWithNotes(document, options) {
+    const session = await this.finish(document, 'none', options)
+    if (!session) return
+    this.ui.dismissMessage()
+    this.navigator.navigate('Notes', { recipeId: document.id, sessionId: session.id })
+  }
+
+  /** `save` resolves to the id that the Recipe screen is then to show. */
+  async close(document, whatFailed, save) {
+    const session = this.sessionOf(document)
+    if (this.closing || !session) return
+    this.closing = session
+    const isClosed = await this.ui.attempt(whatFailed, async () => {
+      const revisionId = await save(session)
+      this.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
+      this.ticks.clear(document.id)
+      this.changes.forget(session)
+    })
+    runInAction(() => (this.closing = null))
+    return isClosed ? session : undefined
+  }
+}

@@ -1,0 +1,124 @@
+import { makeAutoObservable } from 'mobx'
+
+import { sortRecipes } from '../../domain/library'
+import {
+  BOOK_LIMITS,
+  BOOK_PRESET_ID,
+  bookRows,
+  entriesByTitle,
+  readBookOptions,
+  withMoved,
+  withoutRecipes,
+  withRecipes,
+  withRestored,
+} from '../../domain/print'
+import { copyName, fold } from '../../domain/words'
+import { BookPrint } from './BookPrint'
+
+/** The saved books. A book names its recipes and holds none of them, so it prints them as they are by then. */
+export class BookStore {
+  constructor({ library, navigator, newId, printing, recipes, stored, ui }) {
+    makeAutoObservable(this, {}, { autoBind: true })
+    Object.assign(this, { library, navigator, newId, printing, recipes, saved: stored.books, ui })
+  }
+
+  get all() {
+    return sortRecipes([...this.saved.entries.values()], 'title')
+  }
+
+  get(id) {
+    return this.saved.get(id)
+  }
+
+  rowsOf(book) {
+    return bookRows(book, this.library.summaries)
+  }
+
+  /** `id` is the book being renamed, if any. */
+  titleError(title, id) {
+    if (!title.trim()) return 'Give the book a name.'
+    const isTaken = this.all.some(book => book.id !== id && fold(book.title) === fold(title.trim()))
+    return isTaken ? 'Another book has this name.' : null
+  }
+
+  /** Resolves to whether it was saved, and then goes on to choosing its recipes. */
+  async create(details) {
+    const book = { ...readBookOptions(details), id: this.newId(), entries: [], presetId: BOOK_PRESET_ID }
+    if (!(await this.attemptSave(() => this.saved.commit(book.id, book)))) return false
+    this.navigator.navigate('Book', { bookId: book.id })
+    this.navigator.navigate('BookRecipes', { bookId: book.id })
+    return true
+  }
+
+  change(id, fields) {
+    return this.attemptSave(() => this.saved.set(id, { ...this.get(id), ...fields }))
+  }
+
+  attemptSave(write) {
+    return this.ui.attempt('The book couldn’t be saved.', write)
+  }
+
+  remove(book) {
+    return this.ui.attempt('The book couldn’t be deleted.', async () => {
+      await this.saved.commit(book.id, undefined)
+      const words = `Deleted the book “${book.title}”. Its recipes stay.`
+      this.ui.offerUndo(words, 'The book couldn’t be brought back.', () => this.putBack(book))
+    })
+  }
+
+  async putBack(book) {
+    const taken = this.all.map(({ title }) => title)
+    const title = this.titleError(book.title, book.id) ? copyName(book.title, taken, BOOK_LIMITS.title) : book.title
+    await this.saved.commit(book.id, { ...book, title })
+    if (title !== book.title) this.ui.toast(`It is back as “${title}”, since its name was taken.`)
+  }
+
+  changeEntries(id, change) {
+    return this.change(id, { entries: change(this.get(id).entries) })
+  }
+
+  /** For a change that loses an order or a choice. */
+  async changeWithUndo(id, change, words) {
+    const { entries } = this.get(id)
+    if (!(await this.changeEntries(id, change))) return
+    const onPress = () => this.get(id) && this.changeEntries(id, now => withRestored(now, entries))
+    this.ui.toast(words, { action: { label: 'Undo', onPress } })
+  }
+
+  addRecipes(id, summaries) {
+    return this.changeEntries(id, entries => withRecipes(entries, summaries, this.newId))
+  }
+
+  removeRecipes(id, summaries) {
+    const without = entries => withoutRecipes(entries, summaries)
+    if (summaries.length === 1) return this.changeEntries(id, without)
+    return this.changeWithUndo(id, without, `Took ${summaries.length} recipes out of the book.`)
+  }
+
+  move(id, entry, target) {
+    return this.changeEntries(id, entries => withMoved(entries, entry.id, target.id))
+  }
+
+  sortByTitle(id) {
+    return this.changeWithUndo(id, () => entriesByTitle(this.rowsOf(this.get(id))), 'Sorted by title.')
+  }
+
+  takeOut(id, { entry, title }) {
+    const without = entries => entries.filter(other => other.id !== entry.id)
+    return this.changeWithUndo(id, without, `Took “${title}” out of the book.`)
+  }
+
+  /** `choice` is `{ revisionId?, variantId?, choiceLabel? }`. With `isAdded` it goes in after the entry, which stays. */
+  choose(id, entry, choice, isAdded) {
+    const { recipeId, title } = entry
+    const chosen = { id: isAdded ? this.newId() : entry.id, recipeId, title, ...choice }
+    const replacing = isAdded ? [entry, chosen] : [chosen]
+    return this.changeEntries(id, entries => entries.flatMap(other => (other.id === entry.id ? replacing : [other])))
+  }
+
+  printOf(id) {
+    const { library, printing, recipes, ui } = this
+    const kept = { get: () => this.get(id), change: fields => this.change(id, fields) }
+    return new BookPrint({ kept, library, printing: printing.apart(this.get(id)), recipes, ui })
+  }
+}

@@ -1,0 +1,175 @@
+import { Mutex } from 'async-mutex'
+import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+
+import { describeMerge, mergeDocuments, prepareMerge, Refusal } from '../../domain/files'
+import { BulkImport } from './BulkImport'
+import { Job } from '../core/Job'
+
+const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
+const COPY = { value: 'copy', label: 'Import as copy' }
+
+async function firstTwo(results) {
+  const { value } = await results.next()
+  return [value, (await results.next()).value]
+}
+
+async function* chain(first, rest) {
+  try {
+    yield* first
+    yield* rest
+  } finally {
+    // Closes the file, if the import stops early.
+    await rest.return()
+  }
+}
+
+/** Recipe files coming in. */
+export class ImportStore {
+  isWorking = false
+  /** While many recipes come in. */
+  job = null
+  /** What became of them, until it is closed. */
+  report = null
+  // Two files for one recipe must not both find it missing.
+  imports = new Mutex()
+
+  constructor({ backup, device, documents, library, navigator, ownership, picker, recipes, stamp, ui }) {
+    makeAutoObservable(
+      this,
+      { imports: false, job: observableRef, report: observableRef, readAll: false },
+      { autoBind: true },
+    )
+    Object.assign(this, { backup, device, documents, library, navigator, ownership, picker, recipes, stamp, ui })
+  }
+
+  pickAndImport() {
+    return this.ui.attempt('A file couldn’t be picked.', async () => {
+      const files = await this.picker.pick()
+      if (files.length) await this.importFiles(files)
+    })
+  }
+
+  importUri(uri) {
+    return this.importFiles([{ uri }])
+  }
+
+  /** One recipe opens, after any question about it. More than one come in with progress and a summary. */
+  importFiles(files) {
+    const take = async () => {
+      const results = this.readAll(files)
+      const [first, second] = await this.showWork(firstTwo(results))
+      if (second || first.device) await this.takeMany(chain([first, second].filter(Boolean), results))
+      else if (!first.refusal) await this.takeIn(first)
+      else if (!(first.refusal instanceof Refusal)) throw first.refusal
+      else await this.ui.ask({ title: 'Nothing was imported', message: first.refusal.message })
+    }
+    return this.ui.attempt('The file couldn’t be imported.', () => this.imports.runExclusive(take))
+  }
+
+  /** What `readRecipes` gives for each file in turn, after a `{ device }` for a backup. A failing file costs only itself. */
+  async *readAll(files) {
+    for (const [at, { uri, name }] of files.entries()) {
+      const overall = progress => (at + progress) / files.length
+      const devices = []
+      const onDevice = device => devices.push({ name, device: Object(device), progress: overall(0) })
+      try {
+        for await (const result of this.recipes.importFile(uri, { name, now: this.stamp().now, onDevice })) {
+          yield* devices.splice(0)
+          yield { ...result, progress: overall(result.progress) }
+        }
+        yield* devices
+      } catch (refusal) {
+        yield { name, refusal, progress: overall(1) }
+      }
+    }
+  }
+
+  async takeMany(results) {
+    this.job = new Job('Importing')
+    let report = null
+    try {
+      report = await new BulkImport(this, this.job).run(results)
+      // Once for all, since showing each recipe as it came would cost the whole list each time.
+      await this.library.load()
+      if (report?.added && this.library.query) this.library.endSearch()
+    } finally {
+      runInAction(() => Object.assign(this, { job: null, report }))
+    }
+  }
+
+  closeReport() {
+    this.report = null
+  }
+
+  /** The Library shows a spinner until `work` settles. */
+  async showWork(work) {
+    this.isWorking = true
+    try {
+      return await work
+    } finally {
+      runInAction(() => (this.isWorking = false))
+    }
+  }
+
+  async takeIn({ document: incoming, isForeign, hadPictures }) {
+    const local = await this.documents.open(incoming.id)
+    const accepted = isForeign ? incoming : this.ownership.acceptImport(incoming, local)
+    const mergeInto = prepareMerge(incoming)
+    const question = local ? questionAbout(local, mergeInto) : await this.addOrExplain(accepted, hadPictures)
+    const choice = question && (await this.ui.ask(question))
+    if (choice === MERGE.value) await this.askAndMerge(incoming.id, mergeInto)
+    if (choice === COPY.value) await this.add(this.documents.copyOf(accepted, this.stamp(), { withSessions: true }))
+  }
+
+  // The store refuses to replace a file that it can't read, which a copy doesn't need to.
+  addOrExplain(incoming, hadPictures) {
+    return this.add(incoming, hadPictures).catch(error => ({
+      title: 'This recipe couldn’t be added',
+      message: error.message,
+      choices: [COPY],
+    }))
+  }
+
+  async add(document, hadPictures) {
+    await this.showWork(this.documents.add(document))
+    this.show(document.id, `Imported “${document.title}”${hadPictures ? ', without its pictures' : ''}.`)
+  }
+
+  async askAndMerge(id, mergeInto) {
+    const local = await this.documents.open(id)
+    const answers = await this.ownership.askAboutLosses(local, local ? mergeInto(local).losses : [])
+    if (answers) await this.showWork(this.merge(id, mergeInto, answers))
+  }
+
+  async merge(id, mergeInto, answers) {
+    let brought
+    // The recipe may have changed while the question was open, so the merge is into what is stored now.
+    await this.documents.update(id, stored => {
+      const result = mergeInto(stored)
+      const merged = this.ownership.acceptMerge(result, answers)
+      // What the cook turned down wasn't brought.
+      brought = describeMerge(stored, result.losses.length ? mergeDocuments(stored, merged) : result)
+      return merged
+    })
+    this.show(id, brought ? `Merged: ${brought}.` : 'There was nothing new to merge.')
+  }
+
+  show(recipeId, message) {
+    this.navigator.navigate('Recipe', { recipeId })
+    this.ui.toast(message)
+  }
+}
+
+function questionAbout(local, mergeInto) {
+  const title = 'You already have this recipe'
+  try {
+    const result = mergeInto(local)
+    const brings = describeMerge(local, result)
+    const message = brings
+      ? `The file brings ${brings} to “${local.title}”.`
+      : `The file has nothing new for “${local.title}”.`
+    return { title, message, merge: brings ? { local, result } : undefined, choices: [MERGE, COPY] }
+  } catch (refusal) {
+    return { title, message: refusal.message, choices: [COPY] }
+  }
+}
