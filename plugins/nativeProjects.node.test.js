@@ -105,6 +105,15 @@ describe('the Android project', () => {
 const describeIos = process.platform === 'win32' ? describe.skip : describe
 
 describeIos('the iOS project', () => {
+  test('starts from a scene, without which a build made with Xcode 27 closes at launch', () => {
+    expect(xml('ios/Proofbook/Info.plist')).toMatch(
+      /UIApplicationSceneManifest.*<key>UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate</s,
+    )
+    const delegate = fs.readFileSync(path.join(project, 'ios/Proofbook/AppDelegate.swift'), 'utf8')
+    expect(delegate).toMatch(/class AppDelegate: .*ExpoReactNativeFactoryProvider/)
+    expect(delegate).not.toContain('UIWindow(frame:')
+  })
+
   test('has no push entitlement and no background mode', () => {
     expect(xml('ios/Proofbook/Proofbook.entitlements')).toContain('<plist version="1.0"><dict/></plist>')
     expect(xml('ios/Proofbook/Info.plist')).not.toMatch(/UIBackgroundModes|UsageDescription/)
