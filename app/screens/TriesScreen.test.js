@@ -53,3 +53,16 @@ test('the save sheet says when a draft repeats an earlier try', async () => {
   await press('Save')
   await screen.findByText('Same ingredients and steps as r1: 3 stars from 1 cook.')
 })
+
+test('a head takes a tap while Android measures it where it was before the table scrolled', async () => {
+  await renderApp({ recipes: [recipe], route: ['Tries', { recipeId: recipe.id }] })
+  const { props } = await screen.findByRole('button', { name: head('r1') })
+  const currentTarget = { measure: answer => answer(0, 0, 92, 70, 10, -3000) }
+  const touch = pageY => ({ currentTarget, nativeEvent: { pageX: 50, pageY }, persist() {} })
+  await act(async () => {
+    props.onResponderGrant(touch(140))
+    props.onResponderMove(touch(141))
+    props.onResponderRelease(touch(141))
+  })
+  expect(screen.getByRole('button', { name: 'Mark the others against r1' })).toBeOnTheScreen()
+})

@@ -11,6 +11,9 @@ import Touchable from '../core/Touchable'
 // The heads never scroll away, so they must leave room for the rows at any text size.
 const HEAD_TEXT = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 }
 
+// Android measures a pinned head where it would be unpinned, so the least move of a finger would count as leaving it.
+const ANY_HEIGHT = { top: 1e6, bottom: 1e6 }
+
 /** A column's head. For a screen reader it is the whole try, since the cells are read from here. */
 export default memo(function TryHead({ column, rows, reference, display, width, isPicked, onPress }) {
   const { cooks, name, line, isKeeper, isBest, date } = column
@@ -19,6 +22,7 @@ export default memo(function TryHead({ column, rows, reference, display, width, 
     <Touchable
       label={speakTry(column, rows, reference, display)}
       onPress={() => onPress(column)}
+      pressRetentionOffset={ANY_HEIGHT}
       style={[styles.head, { width }, isReference && styles.reference, isPicked && styles.picked]}
     >
       <View style={styles.line}>
