@@ -28,10 +28,14 @@ export default function BookRecipesScreen({ route }) {
 const RecipeChoices = observer(function RecipeChoices({ book }) {
   const { books, library, navigator } = useStore()
   const [query, setQuery] = useState(library.query)
+  const [formerEntries] = useState(book.entries)
   const found = searchRecipes(library.sorted, query)
   const held = new Set(book.entries.map(entry => entry.recipeId))
   const isHeld = summary => held.has(summary.id)
-  const toggle = summaries => (summaries.every(isHeld) ? books.removeRecipes : books.addRecipes)(book.id, summaries)
+  const toggle = summaries =>
+    summaries.every(isHeld)
+      ? books.removeRecipes(book.id, summaries)
+      : books.addRecipes(book.id, summaries, formerEntries)
   const all = query.trim() ? `the ${found.length} found` : `all ${found.length}`
 
   const renderChoice = ({ item }) => (

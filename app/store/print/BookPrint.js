@@ -39,9 +39,7 @@ export class BookPrint {
         { fireImmediately: true, equals: (a, b) => a.entries === b.entries && a.summaries === b.summaries },
       ),
       reaction(() => this.settings, again, { equals: compareStructural }),
-      reaction(() => ({ presetId: printing.preset.id, layout: printing.layout }), kept.change, {
-        equals: compareStructural,
-      }),
+      reaction(() => printing.toKeep, kept.change, { equals: compareStructural }),
     ]
     return () => {
       stops.forEach(stop => stop())

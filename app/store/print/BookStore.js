@@ -77,22 +77,35 @@ export class BookStore {
     return this.change(id, { entries: change(this.get(id).entries) })
   }
 
-  /** For a change that loses an order or a choice. */
-  async changeWithUndo(id, change, words) {
+  /** For a change that loses an order or a choice. `undo` takes the entries as they are by then, and as they were. */
+  async changeWithUndo(id, change, words, undo = withRestored) {
     const { entries } = this.get(id)
     if (!(await this.changeEntries(id, change))) return
-    const onPress = () => this.get(id) && this.changeEntries(id, now => withRestored(now, entries))
+    const onPress = () => this.get(id) && this.changeEntries(id, now => undo(now, entries))
     this.ui.toast(words, { action: { label: 'Undo', onPress } })
   }
 
-  addRecipes(id, summaries) {
-    return this.changeEntries(id, entries => withRecipes(entries, summaries, this.newId))
+  /** A recipe that is among the `former` entries gets its places and chosen revisions back. */
+  addRecipes(id, summaries, former = []) {
+    return this.changeEntries(id, entries => this.withTicked(entries, summaries, former))
+  }
+
+  withTicked(entries, summaries, former) {
+    const held = new Set(entries.map(entry => entry.id))
+    const coming = new Set(summaries.map(summary => summary.id))
+    for (const { recipeId } of entries) coming.delete(recipeId)
+    const staying = former.filter(entry => held.has(entry.id) || coming.has(entry.recipeId))
+    return withRecipes(withRestored(entries, staying), summaries, this.newId)
   }
 
   removeRecipes(id, summaries) {
-    const without = entries => withoutRecipes(entries, summaries)
-    if (summaries.length === 1) return this.changeEntries(id, without)
-    return this.changeWithUndo(id, without, `Took ${summaries.length} recipes out of the book.`)
+    const which = summaries.length === 1 ? `“${summaries[0].title}”` : `${summaries.length} recipes`
+    return this.changeWithUndo(
+      id,
+      entries => withoutRecipes(entries, summaries),
+      `Took ${which} out of the book.`,
+      (entries, former) => this.withTicked(entries, summaries, former),
+    )
   }
 
   move(id, entry, target) {

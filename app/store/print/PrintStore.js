@@ -2,7 +2,7 @@ import { deepEqual } from 'fast-equals'
 import { computed, makeAutoObservable, observable, observableShallow } from 'mobx'
 
 import { safeFileName } from '../../domain/files'
-import { drawPrint, readLayout } from '../../domain/print'
+import { drawPrint, readLayout, readPreset } from '../../domain/print'
 
 const FAILURES = { print: 'The pages couldn’t be printed.', savePdf: 'The PDF couldn’t be saved.' }
 
@@ -50,8 +50,15 @@ export class PrintStore {
     return computed(() => layOut(this.layout, this.options))
   }
 
+  /** All the settings in hand, in the shape that `apart` takes. */
+  get toKeep() {
+    const presetId = this.preset.id
+    const otherLayouts = Object.fromEntries([...this.changes].filter(([id]) => id !== presetId))
+    return { presetId, layout: this.layout, otherLayouts }
+  }
+
   /** Settings in hand for something that keeps its own, such as a book. They leave the last preset chosen alone. */
-  apart({ presetId, layout }) {
+  apart({ presetId, layout, otherLayouts }) {
     const { device, presets, printer, settings: shared, ui } = this
     const settings = observable({
       lastPresetId: presetId,
@@ -64,7 +71,15 @@ export class PrintStore {
     })
     const printing = new PrintStore({ device, presets, printer, settings, ui })
     if (layout) printing.change(layout)
+    printing.takeUp(otherLayouts ?? {})
     return printing
+  }
+
+  takeUp(layouts) {
+    for (const [id, layout] of Object.entries(layouts)) {
+      const isSound = readPreset({ ...layout, id, name: id })
+      if (isSound && !this.changes.has(id)) this.changes.set(id, layout)
+    }
   }
 
   // Kept as asked for, so a margin that a small paper narrows comes back on a larger one.

@@ -11,11 +11,12 @@ async function openBook() {
   const recipes = [...'ABCDEF'].map(title =>
     recipe({ title, tags: title === 'E' ? ['soup'] : [], ingredients: [ingredient(1, 'g', 'salt')] }),
   )
-  const root = await memoryDevice().launch({ recipes })
+  const device = memoryDevice()
+  const root = await device.launch({ recipes })
   await root.books.create({ title: 'Ours', chapters: ['soup'] })
   const [{ id }] = root.books.all
   await root.books.addRecipes(id, recipes)
-  return { root, recipes, print: root.books.printOf(id) }
+  return { device, root, id, recipes, print: root.books.printOf(id) }
 }
 
 async function finished({ pages }) {
@@ -54,4 +55,63 @@ test('a recipe that is deleted while its book is open drops out, and its chapter
   expect(textsOf(whole, 'contents')).toEqual(['A 3', 'B 4', 'C 5', 'D 6', 'F 7'])
   expect(whole.adjustments).toEqual(['Left out, since no longer in the Library: “E”.'])
   stop()
+})
+
+test('a book keeps what was set on each preset, through a restart', async () => {
+  const { device, root, id, print } = await openBook()
+  const preset = name => root.presets.all.find(preset => preset.name === name)
+  const stop = print.start()
+  print.printing.change({ paper: 'A5', fontPt: 10 })
+  print.printing.choose(preset('Card'))
+  print.printing.change({ fontPt: 9 })
+  stop()
+
+  const { printing } = (await device.launch()).books.printOf(id)
+  expect([printing.preset.name, printing.layout.fontPt]).toEqual(['Card', 9])
+  printing.choose(preset('Cookbook'))
+  expect(printing.layout).toMatchObject({ paper: 'A5', fontPt: 10 })
+})
+
+test('a damaged layout costs a book only that layout', async () => {
+  const { device, root, id } = await openBook()
+  const [everyday, large] = root.presets.all
+  await root.books.change(id, {
+    otherLayouts: { [everyday.id]: { ...everyday, fontPt: 'big' }, [large.id]: { ...large, fontPt: 19 } },
+  })
+  const { printing } = (await device.launch()).books.printOf(id)
+  const sizeOn = preset => (printing.choose(preset), printing.layout.fontPt)
+  expect([everyday, large].map(sizeOn)).toEqual([12, 19])
+})
+
+describe('an unticked recipe gets its places and chosen revisions back', () => {
+  /** B is in it twice, the second time at a chosen revision. */
+  async function untickB() {
+    const { root, id, recipes } = await openBook()
+    const { books } = root
+    await books.choose(id, books.get(id).entries[1], { revisionId: recipes[1].currentRevisionId }, true)
+    const { entries } = books.get(id)
+    await books.removeRecipes(id, [recipes[1]])
+    expect(books.get(id).entries.map(({ title }) => title)).toEqual([...'ACDEF'])
+    return { books, id, recipes, entries, undo: root.ui.message?.action.onPress }
+  }
+
+  test('on Undo', async () => {
+    const { books, id, entries, undo } = await untickB()
+    await undo()
+    expect(books.get(id).entries).toEqual(entries)
+  })
+
+  test('when it is ticked again, while others stay out', async () => {
+    const { books, id, recipes, entries } = await untickB()
+    await books.removeRecipes(id, [recipes[3]])
+    await books.addRecipes(id, [recipes[1]], entries)
+    expect(books.get(id).entries).toEqual(entries.filter(({ title }) => title !== 'D'))
+  })
+
+  test('but Undo doesn’t add it a second time', async () => {
+    const { books, id, recipes, undo } = await untickB()
+    await books.addRecipes(id, [recipes[1]])
+    await undo()
+    expect(books.get(id).entries.map(({ title }) => title)).toEqual([...'ACDEFB'])
+  })
 })
