@@ -1,7 +1,7 @@
 import { unitInfo } from '../../amounts/index.js'
 import { readCollectedDocument, Refusal } from '../../files/index.js'
 import { createDocument } from '../../history/index.js'
-import { LIMITS } from '../../recipe/index.js'
+import { LIMITS, LISTS } from '../../recipe/index.js'
 import { contentFrom, idFrom } from '../text/fit.js'
 import { readIngredientList, readStepList } from '../text/lists.js'
 import { readParts, readYield } from '../text/readRecipeText.js'
@@ -17,18 +17,24 @@ function checkSize(...texts) {
   }
 }
 
+function checkRowCounts(content) {
+  const list = LISTS.find(name => content[name].length > LIMITS.rows)
+  if (list) throw new Refusal(`It has more than ${LIMITS.rows} ${list}.`)
+}
+
 /**
  * A recipe with one revision. Its ids follow from `key`, or without one from what it says, so that it is the same
  * recipe whenever it is taken in, and a changed copy is another revision of it.
  */
 function documentFrom(read, { key, app, createdAt }, { now, untitled }) {
-  const id = idFrom(key || JSON.stringify([read.title, read.description, read.ingredients, read.steps]))
+  checkRowCounts(read)
+  // A heading is said again on each of its rows, so only its start may count.
+  const steps = read.steps.map(step => ({ ...step, group: step.group?.slice(0, LIMITS.step) }))
+  const id = idFrom(key || JSON.stringify([read.title, read.description, read.ingredients, steps]))
   const content = contentFrom({ ...read, title: read.title.replace(/\s+/g, ' ').trim() || untitled }, row =>
     idFrom(`${id} ${row}`),
   )
-  for (const list of ['ingredients', 'steps']) {
-    if (content[list].length > LIMITS.rows) throw new Refusal(`It has more than ${LIMITS.rows} ${list}.`)
-  }
+  checkRowCounts(content)
   if (!content.ingredients.length && !content.steps.length) throw new Refusal('It has no ingredients and no steps.')
   const ids = [id, idFrom(JSON.stringify({ ...content, title: read.title }))]
   const stamp = { now: createdAt > 0 && createdAt < now ? new Date(createdAt) : now, newId: () => ids.shift() }
@@ -52,8 +58,7 @@ function readSteps(steps) {
     if (list.heading && !list.rows.length && !list.group && lists[at + 1]?.rows.length)
       heading = list.heading.replace(/^#+ |:$/g, '')
     else if (list.heading) rest.push(list.heading)
-    for (const row of list.rows)
-      rows.push({ text: row.text, group: row.group || list.group.replace(/:$/, '') || heading })
+    for (const row of list.rows) rows.push({ text: row.text, group: row.group || list.group || heading })
   }
   return { rows, rest }
 }
@@ -62,7 +67,7 @@ function readSteps(steps) {
 export function fromOtherApp(recipe, options) {
   checkSize(
     recipe.ingredients,
-    ...(Array.isArray(recipe.steps) ? recipe.steps.map(step => step.text) : [recipe.steps]),
+    Array.isArray(recipe.steps) ? recipe.steps.map(step => step.text).join('\n') : recipe.steps,
     ...recipe.paragraphs,
   )
   const [ingredients, steps] = [readIngredientList(recipe.ingredients), readSteps(recipe.steps)]

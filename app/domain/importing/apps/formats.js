@@ -1,4 +1,5 @@
 import { ascending } from '../../helpers.js'
+import { LIMITS } from '../../recipe/index.js'
 import { withoutHtml } from './html.js'
 
 // Each format is put into one shape, of texts that may be empty:
@@ -72,13 +73,7 @@ const fromMela = data => ({
   hasPictures: Boolean(data.images?.length),
 })
 
-const hasType = (data, name) =>
-  listOf(data['@type']).some(
-    type =>
-      textOf(type)
-        .replace(/.*[/:](?=.)|\/$/g, '')
-        .toLowerCase() === name,
-  )
+const isRecipe = data => listOf(data['@type']).some(type => /(?:^|[/:])recipe\/?$/i.test(textOf(type)))
 
 // A schema.org value may be a text, a thing with a name, or a list of either.
 const wordsOf = value => withoutHtml(textOf(isObject(value) ? (value.name ?? value.text ?? value['@value']) : value))
@@ -109,7 +104,8 @@ function stepsOf(value, group = '', depth = 0) {
   return listOf(value).flatMap(step => {
     if (!isObject(step)) return { text: wordsOf(step), group }
     const name = firstWordsOf(step.name)
-    if (step.itemListElement && depth < 5) return stepsOf(step.itemListElement, name || group, depth + 1)
+    if (step.itemListElement && depth < 5)
+      return stepsOf(step.itemListElement, name.replace(/:$/, '') || group, depth + 1)
     const text = firstWordsOf(step.text ?? step.description)
     // A step's name is often its text again, or the start of it.
     const isNew = name && !text.startsWith(name.replace(/(?:\.{3}|…)$/, '')) && !/^(?:step )?\d+\.?$/i.test(name)
@@ -155,7 +151,9 @@ function fromSchemaOrg(data, names) {
     yields: listOf(data.recipeYield ?? data.yield).map(ingredientOf),
     tags: [...named(data.recipeCategory), ...named(data.recipeCuisine)],
     source: sourceOf(
-      allWordsOf(listOf(data.author).map(author => names.get(author['@id']) ?? author)).join(', '),
+      allWordsOf([...new Set(listOf(data.author).map(author => names.get(author['@id']) ?? author))].slice(0, 20)).join(
+        ', ',
+      ),
       address,
     ),
     paragraphs: [firstWordsOf(data.description), titled('Notes', linesOf(allWordsOf(data.notes ?? data.recipeNotes)))],
@@ -180,9 +178,10 @@ function fromSchemaOrg(data, names) {
 export function recipesIn(data, depth = 0, names = new Map()) {
   if (depth > 12 || typeof data !== 'object' || data === null) return []
   if (Array.isArray(data)) return data.flatMap(item => recipesIn(item, depth + 1, names))
-  if (hasType(data, 'recipe') || 'recipeIngredient' in data) return [fromSchemaOrg(data, names)]
+  if (isRecipe(data) || 'recipeIngredient' in data) return [fromSchemaOrg(data, names)]
   if (isPaprika(data)) return [fromPaprika(data)]
   if (isMela(data)) return [fromMela(data)]
-  for (const thing of listOf(data['@graph'])) if (thing['@id'] && thing.name) names.set(thing['@id'], thing.name)
+  for (const thing of listOf(data['@graph']))
+    if (thing['@id'] && thing.name) names.set(thing['@id'], firstWordsOf(thing.name).slice(0, LIMITS.author))
   return recipesIn([data['@graph'], data.mainEntity, data.itemListElement, data.item].flat(), depth + 1, names)
 }

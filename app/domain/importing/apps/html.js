@@ -1,8 +1,16 @@
 import { DomUtils, parseDocument } from 'htmlparser2'
 
+import { remember } from '../../helpers.js'
+import { checkTagCount } from './bulk.js'
+
 const BREAKS = new Set('br p div li ul ol tr section h1 h2 h3 h4 h5 h6'.split(' '))
 const UNSEEN = new Set(['script', 'style', 'noscript', 'template', 'svg'])
 const HAS_HTML = /<\/?(?:br|p|div|li|[uo]l|h\d|a|b|i|u|em|strong|span|img|su[bp])\b[^<>]{0,2000}>|&#?\w{1,30};/i
+
+function parse(html) {
+  checkTagCount(html)
+  return parseDocument(html)
+}
 
 /** Visits the nodes under `root` in order, but not those under one for which `enter` returns false. */
 function walk(root, enter, leave = () => {}) {
@@ -18,21 +26,22 @@ function walk(root, enter, leave = () => {}) {
 }
 
 function textUnder(root, keepsBreaks) {
-  let text = ''
+  const pieces = []
   const mark = node => {
-    if (BREAKS.has(node.name)) text += '\n'
+    if (BREAKS.has(node.name)) pieces.push('\n')
   }
   const enter = node => {
-    if (node.type === 'text') text += keepsBreaks ? node.data : node.data.replace(/\s+/g, ' ')
+    if (node.type === 'text') pieces.push(keepsBreaks ? node.data : node.data.replace(/\s+/g, ' '))
     // Or "1<sup>1</sup>/<sub>2</sub>" would be eleven halves.
     const startsWord =
-      (node.name === 'sup' && /\d$/.test(text.slice(-1))) || (node.name === 'span' && node.prev?.name === 'span')
-    if (startsWord) text += ' '
+      (node.name === 'sup' && /\d$/.test(pieces.at(-1) ?? '')) || (node.name === 'span' && node.prev?.name === 'span')
+    if (startsWord) pieces.push(' ')
     mark(node)
     return !UNSEEN.has(node.name)
   }
   walk(root, enter, mark)
-  return text
+  return pieces
+    .join('')
     .split('\n')
     .map(line => line.trim())
     .filter(Boolean)
@@ -41,12 +50,12 @@ function textUnder(root, keepsBreaks) {
 
 /** Text without its tags and entities. Many sites escape theirs twice. */
 export function withoutHtml(text) {
-  const once = text => (HAS_HTML.test(text) ? textUnder(parseDocument(text), true) : text)
+  const once = text => (HAS_HTML.test(text) ? textUnder(parse(text), true) : text)
   return once(once(text))
 }
 
 function itemOf(scope, depth = 0) {
-  const item = { '@type': scope.attribs.itemtype }
+  const values = new Map([['@type', [scope.attribs.itemtype]]])
   walk(scope, node => {
     const { itemprop, itemscope, content, datetime, href, src } = node.attribs ?? {}
     if (node === scope || (!itemprop && itemscope === undefined)) return true
@@ -55,11 +64,10 @@ function itemOf(scope, depth = 0) {
       ? itemOf(node, depth + 1)
       : (content ?? datetime ?? src ?? (itemprop === 'url' && href ? href : textUnder(node)))
     if (isItem) value.text ??= textUnder(node)
-    for (const key of itemprop?.match(/\b[a-z]\w+/gi) ?? [])
-      item[key] = Object.hasOwn(item, key) ? [item[key], value].flat() : value
+    for (const key of new Set(itemprop?.match(/\b[a-z]\w+/gi))) remember(values, key, () => []).push(value)
     return false
   })
-  return item
+  return Object.fromEntries([...values].map(([key, all]) => [key, all.length > 1 ? all : all[0]]))
 }
 
 function parsed(script) {
@@ -73,7 +81,7 @@ function parsed(script) {
 
 /** What a web page says about itself: its JSON-LD, and its recipes in microdata, in the same shape. */
 export function dataInPage(html) {
-  const page = parseDocument(html)
+  const page = parse(html)
   const [linked, marked] = [[], []]
   walk(page, node => {
     if (node.name === 'script' && /ld\+json/i.test(node.attribs.type ?? '')) linked.push(parsed(node))

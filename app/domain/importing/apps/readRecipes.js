@@ -7,6 +7,7 @@ import {
   withDevice,
 } from '../../files/index.js'
 import { isId } from '../../history/index.js'
+import { checkTextSize, checkValueCount } from './bulk.js'
 import { fromOtherApp, fromText } from './foreignDocument.js'
 import { recipesIn } from './formats.js'
 import { dataInPage } from './html.js'
@@ -22,6 +23,7 @@ import {
   openReader,
   readBytes,
   readEntry,
+  unpackedSize,
 } from './zip.js'
 
 // Whatever has these is a recipe document, whole or broken, and is never read as anything else.
@@ -76,6 +78,9 @@ function* foreignRecipes(name, recipes, options) {
 
 const fromWordProcessor = () =>
   new Refusal('It is a word processor’s file or the like. Copy the recipe’s text and paste it.')
+const tooMuch = () => new Refusal(`It ${largerThan(COLLECTION_LIMITS.bytes, ' once unpacked')}`)
+// An entry past its own limit is never unpacked.
+const ifUnpacked = size => (size > COLLECTION_LIMITS.entryBytes ? 0 : size)
 const tooMany = () => new Refusal('It holds more than 10,000 recipes.')
 
 /** The recipes in one file or entry that is no zip. */
@@ -88,9 +93,14 @@ function* recipesInBytes(name, packed, { now, onDevice, isBackup }) {
   const options = { now, untitled: name.replace(/^.*[/\\]|\.\w+$/g, '').trim() || 'Untitled' }
   // Markdown may start with a tag too.
   const isPage = /^\s*</.test(text) && /<(?:!doctype|html|body|script)|itemtype/i.test(text)
-  if (onDevice && DEVICE_START.test(text)) onDevice(parseJson(text))
+  const isDevice = onDevice && DEVICE_START.test(text)
+  const isOwn = !isPage && OWN_FIELDS.test(text)
+  // Only in a zip may a recipe with a long history be larger than a file.
+  if (isDevice || (isOwn && onDevice)) checkValueCount(text)
+  else checkTextSize(text, !isOwn)
+  if (isDevice) onDevice(parseJson(text))
   else if (isPage) yield* foreignRecipes(name, recipesInPage(text), options)
-  else if (OWN_FIELDS.test(text) || !/\S/.test(text) || text.includes('\0'))
+  else if (isOwn || !/\S/.test(text) || text.includes('\0'))
     yield { name, document: (isBackup ? readBackedUpDocument : readCollectedDocument)(text) }
   else if (JSON_START.test(text)) yield* foreignRecipes(name, recipesInJson(text), options)
   else yield { name, document: fromText(text, options), isForeign: true, hadPictures: false }
@@ -108,12 +118,10 @@ async function entriesOf(file) {
   const entries = (await listEntries(file)).filter(({ name }) => LEAVES_ZIP.test(name) || !NO_ENTRY.test(name))
   if (entries.some(({ name }) => OFFICE_PART.test(name))) throw fromWordProcessor()
   // A backup has one entry beside its recipes.
-  const isDevice = ({ name }) => name.endsWith(DEVICE_ENTRY)
+  const isDevice = ({ name }) => name.split('/').pop() === DEVICE_ENTRY
   const recipes = entries.filter(entry => !isDevice(entry))
   if (Math.max(recipes.length, entries.length - 1) > COLLECTION_LIMITS.recipes) throw tooMany()
-  const unpacked = entries.reduce((sum, { size }) => sum + (size > COLLECTION_LIMITS.entryBytes ? 0 : size), 0)
-  if (unpacked > COLLECTION_LIMITS.bytes)
-    throw new Refusal(`It ${largerThan(COLLECTION_LIMITS.bytes, ' once unpacked')}`)
+  if (entries.reduce((sum, { size }) => sum + ifUnpacked(size), 0) > COLLECTION_LIMITS.bytes) throw tooMuch()
   return [...entries.filter(isDevice), ...recipes]
 }
 
@@ -127,6 +135,7 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
   const read = openReader(file)
   let isEmpty = true
   let backup
+  let unpacked = 0
   const takeDevice = fields => {
     ;[isEmpty, backup] = [false, fields]
     onDevice(fields[DEVICE_KEY])
@@ -136,6 +145,9 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
     try {
       if (LEAVES_ZIP.test(entry.name)) throw new Refusal('Its name points outside the zip file.')
       const bytes = await readEntry(read, entry)
+      // The directory can't tell what a gzipped entry holds.
+      unpacked += Math.max(bytes.length, ifUnpacked(unpackedSize(bytes)))
+      if (unpacked > COLLECTION_LIMITS.bytes) break
       if (isPicture(bytes)) continue
       for (const result of recipesInBytes(entry.name, bytes, {
         now,
@@ -150,6 +162,7 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
       yield { ...orRefusal(entry.name, error), progress }
     }
   }
+  if (unpacked > COLLECTION_LIMITS.bytes) throw tooMuch()
   if (isEmpty) throw new Refusal('It is a zip file with no recipes in it.')
 }
 

@@ -332,6 +332,12 @@ describe('a backup', () => {
     expect(heard[4].document.revisions.at(-1)).toEqual(long.revisions.at(-1))
   })
 
+  test('takes no recipe for the device’s entry, whatever its title', async () => {
+    const documents = ['Air fryer: Settings and presets', 'Settings and presets'].map(title => bread({ title }))
+    const results = await read(await all(writeCollection(documents, { device: {} })))
+    expect(results.map(one => one.isBackup)).toEqual([true, true])
+  })
+
   test('says whose each cook is, which a shared collection does not', async () => {
     const both = cooked(cooked(bread()))
     const ids = both.sessions.map(cook => cook.id)

@@ -54,13 +54,16 @@ function checked(bytes, crc) {
   return bytes
 }
 
+/** How many bytes these come to, once they are out of any gzip. */
+export const unpackedSize = bytes =>
+  isGzip(bytes) && bytes.length >= 18 ? viewOf(bytes.subarray(-4)).getUint32(0, true) : bytes.length
+
 export function gunzip(packed) {
   if (packed.length < 18) throw damaged()
   // A gzip file ends with the checksum and the size of what it holds.
-  const trailer = viewOf(packed.subarray(-8))
-  const size = trailer.getUint32(4, true)
+  const size = unpackedSize(packed)
   if (size > packed.length * 1032) throw damaged()
-  return checked(unpack(Gunzip, packed, size), trailer.getUint32(0, true))
+  return checked(unpack(Gunzip, packed, size), viewOf(packed.subarray(-8)).getUint32(0, true))
 }
 
 // fflate reads a zip's directory only from a file that is wholly in memory. Its streaming reader does without, by

@@ -10,16 +10,17 @@ export const idFrom = text => v5(new TextEncoder().encode(text), NAMESPACE)
 /** Cuts a text into pieces within `limit`: after a sentence if one ends in the second half, or else after a word. */
 function splitText(text, limit) {
   const pieces = []
-  let rest = text
-  while (rest.length > limit) {
-    const window = rest.slice(0, limit + 1)
+  let from = 0
+  while (text.length - from > limit) {
+    const window = text.slice(from, from + limit + 1)
     const after = pattern => [...window.matchAll(pattern)].map(match => match.index + 1).findLast(end => end <= limit)
     const sentence = after(/(?<!\b(?:ca|min|approx|tbsp|tsp|oz|\p{L}|\d))[.!?](?=\s)|[。！？\n]/giu)
-    const end = sentence > limit / 2 ? sentence : (after(/\s/g) ?? limit - /[\ud800-\udbff]/.test(rest[limit - 1]))
-    pieces.push(rest.slice(0, end).trim())
-    rest = rest.slice(end).trim()
+    const end = sentence > limit / 2 ? sentence : (after(/\s/g) ?? limit - /[\ud800-\udbff]/.test(window[limit - 1]))
+    pieces.push(window.slice(0, end).trim())
+    from += end
+    while (/\s/.test(text[from] ?? '')) from++
   }
-  return [...pieces, rest].filter(Boolean)
+  return [...pieces, text.slice(from).trim()].filter(Boolean)
 }
 
 /** The start of `text` that is within `limit`, and the rest. */

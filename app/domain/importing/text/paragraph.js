@@ -62,7 +62,7 @@ function atLabels(line) {
 
 /** A recipe that runs on in a paragraph, laid out as lists. Any other text comes back as it is. */
 export function unfolded(text) {
-  if (text.length > 20000 || text.trim().split(/\s*\n\s*/, MOST_LINES + 1).length > MOST_LINES) return text
+  if (text.length > 20000 || text.match(/\S.*/g)?.length > MOST_LINES) return text
   const lines = markLines(text)
   const runsOn = line => line.text.length > SHORTEST && !fieldOfLine(line.text)
   if (lines.some(line => line.mark && line.mark !== 'heading') || !lines.some(runsOn)) return text
