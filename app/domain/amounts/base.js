@@ -1,33 +1,31 @@
+import { cached } from '../helpers.js'
+import { anyOfList, pattern } from '../words/index.js'
 import { meantBy, midpoint } from './amount.js'
-import { hasAmountInName } from './scaling.js'
+import { amountsInName, hasAmountInName } from './scaling.js'
 import { isFlour, isMeat, isSeasoning, isStock, isWater, useOfFlour } from './staples.js'
-import { convertQuantity, REFERENCE_UNITS, unitInfo } from './units.js'
+import { convertQuantity, findUnit, REFERENCE_UNITS, unitInfo } from './units.js'
 
-// Cups whose size differs by kitchen.
-const CUP = /^(?:tassen?|tasses?|tazas?|tazz[ae]|becher|glas|gläser|glass|glasses|verres?|mugs?|杯|碗|カップ|合)$/i
-const POUND = /^(?:pfund|livres?|斤)$/i
 const FLOUR_DENSITY = 0.55
 // A spoon of flour doesn't make a stew a bake, nor a knob of butter a pot of rice a dish of butter.
 const LEAST_SHARE = 1 / 5
 
-// Good enough to tell a main ingredient from a minor one, and never shown.
-function roughGrams(row) {
-  const { kind, size } = unitInfo(row.unit) ?? (CUP.test(row.unit) ? { kind: 'volume', size: 200 } : {})
-  const grams = midpoint(row) * (size ?? (POUND.test(row.unit) ? 500 : 1))
-  return kind === 'volume' && isFlour(row) ? grams * FLOUR_DENSITY : grams
-}
+// About what one of each sort of unsized unit weighs, in grams.
+const ROUGH_SIZES = { cupfuls: 200, pounds: 500, spoonfuls: 10 }
+const roughSize = unit => unitInfo(unit)?.size ?? ROUGH_SIZES[findUnit(unit)?.list]
+const isVolume = unit => unitInfo(unit)?.kind === 'volume' || findUnit(unit)?.list === 'cupfuls'
 
-const AMOUNT_IN_NAME = /(\d+(?:[.,]\d+)?)(?:\/([1-9]))? ?([a-zа-я]+|千克|公斤|毫升|[克斤])/gi
+/** Good enough to tell a main ingredient from a minor one, and never shown. One piece counts as `perPiece`. */
+export const roughGrams = (row, perPiece = 1) =>
+  midpoint(row) * (roughSize(row.unit) ?? perPiece) * (isVolume(row.unit) && isFlour(row) ? FLOUR_DENSITY : 1)
 
 /** The row with the first weight or volume in its name as its amount, if it has none: "about 1 kg potatoes". */
 function roughlyMeasured(row) {
-  const amounts = row.quantity == null ? [...row.name.matchAll(AMOUNT_IN_NAME)] : []
-  const [, figures, over = 1, unit] = amounts.find(([, , , word]) => unitInfo(word) || POUND.test(word)) ?? []
-  return unit ? { ...row, quantity: figures.replace(/,(?=\d{3})/, '').replace(',', '.') / over, unit } : row
+  const { quantity, unit } = amountsInName(row).find(({ unit, isUnsure }) => roughSize(unit) && !isUnsure) ?? {}
+  return unit ? { ...row, quantity, unit } : row
 }
 
 function largestOf(rows) {
-  const sizes = rows.map(roughGrams)
+  const sizes = rows.map(row => roughGrams(row))
   return rows[sizes.indexOf(Math.max(...sizes))]
 }
 
@@ -38,14 +36,14 @@ function floursOf(ingredients) {
   return dough.length ? dough : flours.filter(row => useOfFlour(row) === 'beside')
 }
 
-const PIECES = /^(?:|whole|large|medium|small|pcs?|pieces?|stk\.?|stück|[只个個条羽])$/i
+const ONLY_A_SIZE = pattern()`^${anyOfList('size', 'quality')}?$`
+const isCounted = ({ unit }) => ONLY_A_SIZE.test(unit) || findUnit(unit)?.list === 'pieces'
 
 /**
  * The counted ingredient that may be the main one, as `{ row, grams }`. Its weight is unknown, so `grams` is what a
  * measured one needs to outweigh it: much against meat or fish, and little against a food that is listed first.
  */
 function countedMainOf(measured) {
-  const isCounted = row => PIECES.test(row.unit)
   const meat = measured.find(row => isCounted(row) && isMeat(row))
   if (meat) return { row: meat, grams: 750 }
   const [first] = measured
@@ -61,20 +59,15 @@ function findBase(written) {
   const counted = countedMainOf(measured)
   if (flourGrams >= Math.max(roughGrams(largestOf(measured)), counted.grams) * LEAST_SHARE) return flours
 
-  const isSized = unit => unitInfo(unit) || CUP.test(unit) || POUND.test(unit)
-  const foods = measured.filter(row => !isWater(row) && !isStock(row) && isSized(row.unit))
+  const foods = measured.filter(row => !isWater(row) && !isStock(row) && roughSize(row.unit))
   const largest = largestOf(foods.length ? foods : measured)
   const heaviest = largestOf(foods.filter(row => unitInfo(row.unit)?.kind === 'mass'))
   const main = heaviest && roughGrams(heaviest) >= roughGrams(largest) * LEAST_SHARE ? heaviest : largest
   return [counted.grams > roughGrams(main) ? counted.row : main]
 }
 
-const bases = new WeakMap()
-
-function baseOf({ ingredients }) {
-  if (!bases.has(ingredients)) bases.set(ingredients, findBase(ingredients))
-  return bases.get(ingredients)
-}
+const knownBase = cached(findBase)
+const baseOf = ({ ingredients }) => knownBase(ingredients)
 
 const idsOf = rows => [...new Set(rows.map(row => row.id))]
 
@@ -126,5 +119,5 @@ export function baseTotal({ ingredients }, baseIds, region) {
   const unit = kind && convertQuantity(1, lead.unit, REFERENCE_UNITS[kind], region) ? REFERENCE_UNITS[kind] : lead.unit
   const sizes = rows.map(row => sizeIn(unit, row, midpoint(row), region))
   if (sizes.includes(null)) return null
-  return { quantity: sizes.reduce((sum, size) => sum + size), unit, isByVolume: kind === 'volume' || CUP.test(unit) }
+  return { quantity: sizes.reduce((sum, size) => sum + size), unit, isByVolume: isVolume(unit) }
 }

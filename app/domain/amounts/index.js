@@ -1,19 +1,8 @@
 export { isReadable } from './actions.js'
 export { bothEnds, meantBy, scaleAmount } from './amount.js'
 export { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'
-export {
-  asAmount,
-  findMeasures,
-  inWrittenUnit,
-  isRestated,
-  mayRestate,
-  sameMeasure,
-  sizeKeys,
-  textsAround,
-  wordsAround,
-} from './findMeasures.js'
 export { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
-export { measuresIn } from './nameMeasures.js'
+export { nameMeasures } from './nameMeasures.js'
 export { measureChange, pairMeasures } from './pairMeasures.js'
 export { parseQuantity } from './parseQuantity.js'
 export {
@@ -29,9 +18,11 @@ export {
   sharesOfBase,
   totalWeight,
 } from './proportions.js'
-export { numbersIn } from './readNumber.js'
-export { AMOUNTS } from './readUnit.js'
-export { atOwnBatch, hasAmountInName, scaleForAmount } from './scaling.js'
+export { FIGURE } from './readNumber.js'
+export { unitAfter, unitBefore } from './readUnit.js'
+export { mayRestate, sameMeasure, sizeKeys, textsAround, wordsAround } from './restated.js'
+export { atOwnBatch, hasAmountInName, saysHowMuch, scaleForAmount } from './scaling.js'
+export { findMeasures, inWrittenUnit, measureAt, scanAmounts } from './scanAmounts.js'
 export { isScoopShare, showAmount, showShare } from './showAmount.js'
 export { isFlour } from './staples.js'
-export { convertQuantity, isUnitWord, PERCENT, REFERENCE_UNITS, unitFor, unitInfo } from './units.js'
+export { convertQuantity, findUnit, isUnitWord, PERCENT, REFERENCE_UNITS, unitFor, unitInfo } from './units.js'

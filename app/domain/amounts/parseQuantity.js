@@ -1,7 +1,9 @@
 import { normalizeDigits, numericQuantity } from 'numeric-quantity'
 
+import { anyOfList, pattern } from '../words/index.js'
+
 const LONGEST = 60
-const RANGE_MARK = / ?(?:[-~〜]|to|bis) ?/i
+const RANGE_MARK = pattern()` ?(?:[-~〜]|${anyOfList('to')}) ?`
 const NUMBER = /^(?:\d+[.,]?\d*|[.,]\d+|(?:\d+ )?\d+\/\d+)$/
 const THOUSANDS = /^[1-9]\d{0,2}(?:[., '’]\d{3})+(?:[.,]\d+)?$/
 const HINT = 'Use a number such as 2, 1½ or 2-3.'

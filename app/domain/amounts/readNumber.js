@@ -1,85 +1,79 @@
+import { anyOfList, LANGUAGES, LETTER, listWords, matchAt, patternFor, readEntries } from '../words/index.js'
 import { parseQuantity } from './parseQuantity.js'
 
 const { raw } = String
 
-const counted = (words, from = 1, by = 1) => words.split(' ').map((word, at) => [word, from + at * by])
-
+const counted = (list, from, by) => readEntries(list).flatMap((words, at) => words.map(word => [word, from + at * by]))
+const ARTICLES = new Set(listWords('articles'))
 const WORDS = new Map([
-  ...counted('one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen'),
-  ...counted('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10),
-  ...counted('zwei drei vier fünf sechs sieben acht neun zehn elf zwölf', 2),
-  ...counted('zwanzig dreißig vierzig fünfzig sechzig', 20, 10),
-  ['fünfzehn', 15],
-  ...['a', 'an', 'ein', 'eine', 'einer', 'einen'].map(word => [word, 1]),
-  ...['half', 'a half', 'half a', 'half an', 'halbe', 'halben', '半'].map(word => [word, 0.5]),
-  ...['quarter of an', 'quarter', 'viertel'].map(word => [word, 0.25]),
-  ...['three quarters of an', 'three-quarters of an', 'dreiviertel'].map(word => [word, 0.75]),
-  ...['anderthalb', 'eineinhalb'].map(word => [word, 1.5]),
-  ['zweieinhalb', 2.5],
+  ...[...ARTICLES].map(word => [word, 1]),
+  ...LANGUAGES.flatMap(({ numbers = {}, tens }) => [
+    ...Object.entries(numbers).flatMap(([first, list]) => counted(list, Number(first), 1)),
+    ...counted(tens, 20, 10),
+  ]),
 ])
-const HAN_DIGITS = new Map([...counted('一 二 三 四 五 六 七 八 九'), ['两', 2], ['兩', 2]])
+const isHan = word => word >= '\u4e00'
+const HAN = [...WORDS.keys()].filter(word => isHan(word) && WORDS.get(word) >= 1).join('')
 
-const DIGITS = '[0-9０-９]{1,9}'
-const FRACTION = raw`(?:[¼-¾⅐-⅞]|${DIGITS}[/⁄]${DIGITS})`
-const FIGURES = raw`(?:${DIGITS}(?:[ \u00a0-]| and )?)??${FRACTION}|${DIGITS}(?:[.,．]${DIGITS}| 000(?!\d)){0,3}|\.\d+`
-const LATIN = [...WORDS.keys()].filter(word => word !== '半').sort((a, b) => b.length - a.length)
-const SPELLED = raw`(?:${LATIN.join('|')})(?:(?<=ty)[ -](?:${LATIN.join('|')}))?(?=[ -]|mal|stunde)`
-const HAN = '[一二两兩三四五六七八九十]+|半'
+/** For a pattern: a digit of any script that cooks write in, or a fraction's glyph. */
+export const FIGURE = '[0-9０-９٠-٩۰-۹¼-¾⅐-⅞]'
+const D = '[0-9０-９٠-٩۰-۹]'
+const SLASH = ' ?[/⁄∕／] ?'
+const PLUS = raw`(?: ${anyOfList('and')} | ?[&+] ?|[ \u00a0-])`
+// "200/180" and "10/15" are two numbers each.
+const FRACTION = raw`(?:${D}${SLASH}${D}{1,2}|1[1-5]/16|1/\d{3})(?!${D}|[.,]\d)`
+const FIGURES = raw`(?:${D}{1,9}${PLUS})?${FRACTION}|(?:${D}{1,9}${PLUS}?)?[¼-¾⅐-⅞]|${D}+(?:[.,．]${D}+){0,3}|[.,]\d+`
 
-// A number starts no further into a word, another number or a time of day.
-const NUMBER = raw`(?<![\d０-９]|\d[.,:])(?:(?<![a-wyzà-ÿ])(${FIGURES})|(?<![a-zß-ÿ]|hundred |hundred and )(${SPELLED})|(?<![第百零一二三四五六七八九十])(${HAN}))`
-const ANYWHERE = new RegExp(NUMBER, 'gi')
-const HERE = new RegExp(NUMBER, 'iy')
+// German joins some units to their number: "Viertelstunde", "zweimal".
+const JOINED = LANGUAGES.flatMap(({ units }) => readEntries(units.hours).concat(readEntries(units.times))).flat()
+const LATIN = patternFor([...WORDS.keys()].flatMap(word => (isHan(word) ? [] : `${word}*`)))
+const ENDS = `(?=[ -]|${JOINED.filter(word => word.length > 2).join('|')})`
+const SPELLED = `${anyOfList('tens')}[ -](?!${anyOfList('articles')})${LATIN}${ENDS}|${LATIN}${ENDS}`
+const UNREAD = anyOfList('unreadNumbers')
+const OTHER_HAN = [...WORDS.keys()].filter(word => isHan(word) && !HAN.includes(word)).join('')
+
+// A number starts no further into a word, another number or a time of day. "20x30" is two.
+const NUMBER =
+  raw`(?<!${D}|\d[.,:])(?:(?<!(?!x)${LETTER})(${FIGURES})|` +
+  raw`(${SPELLED}|(?<![${HAN}])[${HAN}]+|[${OTHER_HAN}])(?![ -]?${UNREAD}))`
+const [ANYWHERE, HERE] = ['gi', 'iy'].map(flags => new RegExp(NUMBER, flags))
+const AFTER_UNREAD = new RegExp(`${UNREAD}(?: ${anyOfList('and')})? ?$`, 'i')
+const FRACTION_JOINT = new RegExp(`${PLUS}(?=${FRACTION}|[¼-¾⅐-⅞])`, 'i')
 
 function readFigures(figures) {
-  if (/^\d+ 000$/.test(figures)) return { quantity: Number(figures.replace(' ', '')) }
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(figures))
-    return { quantity: Number(figures.replace(/\D/, '')), mayBeDecimal: true }
-  if (/^\d+$/.test(figures)) return { quantity: Number(figures) }
+  if (/^\d+$/.test(figures)) return Number(figures)
   try {
-    return { quantity: parseQuantity(figures.replace(' and ', ' ')).quantity }
+    return parseQuantity(figures.replace(FRACTION_JOINT, ' '), figures.includes(',') ? ',' : '.').quantity
   } catch {
-    return { quantity: NaN }
+    return NaN
   }
 }
 
-function readWords(words) {
-  const [tens, ones] = words.split(/[ -]/)
-  return WORDS.get(words) ?? WORDS.get(tens) + WORDS.get(ones)
+function readWord(word) {
+  if (WORDS.has(word)) return WORDS.get(word)
+  if (!isHan(word)) return word.split(/[ -]/).reduce((sum, part) => sum + WORDS.get(part), 0)
+  // Two ten five is 25.
+  const digits = [...word].map(sign => WORDS.get(sign))
+  const ten = digits.indexOf(10)
+  return ten < 0 || ten > 1 ? NaN : 10 * (digits[ten - 1] ?? 1) + (digits[ten + 1] ?? 0)
 }
 
-function readHan(numeral) {
-  const [tens, ones] = numeral.split('十')
-  if (ones === undefined) return HAN_DIGITS.get(tens) ?? WORDS.get(tens) ?? NaN
-  return 10 * (tens ? HAN_DIGITS.get(tens) : 1) + (ones ? HAN_DIGITS.get(ones) : 0)
-}
-
-function read(pattern, text, from) {
-  pattern.lastIndex = from
-  const match = pattern.exec(text)
+function read(regExp, text, from) {
+  const match = matchAt(regExp, text, from)
   if (!match) return null
-  const [, figures, words, han] = match
-  const place = { start: match.index, end: pattern.lastIndex }
-  if (figures) return { ...place, ...readFigures(figures) }
-  return { ...place, quantity: han ? readHan(han) : readWords(words.toLowerCase()), word: han ?? words.toLowerCase() }
+  const [written, figures] = match
+  const [start, end] = [match.index, match.index + written.length]
+  if (figures) return { start, end, figures, quantity: readFigures(figures) }
+  const word = written.toLowerCase()
+  const quantity = AFTER_UNREAD.test(text.slice(Math.max(0, start - 14), start)) ? NaN : readWord(word)
+  return { start, end, word, quantity, isArticle: ARTICLES.has(word), isHan: isHan(word) }
 }
 
 /**
- * The first number from this place on, as `{ start, end, quantity }`, or null. One that is spelled out has its `word`.
- * "1,500" reads as thousands and is flagged `mayBeDecimal`. A quantity that can't be read is NaN.
+ * The first number from this place on, as `{ start, end, quantity }` with its `figures` or its `word`; or null. A quantity
+ * that can't be read is NaN. "1,500" is read as 1.5, for its unit to settle.
  */
 export const nextNumber = (text, from) => read(ANYWHERE, text, from)
 
 /** The same for a number that starts exactly here. */
 export const numberAt = (text, at) => read(HERE, text, at)
-
-export const isArticle = word => /^(?:an?|ein.{0,2})$/.test(word)
-
-/** Every number of a text, with a unit or without. */
-export function numbersIn(text) {
-  const numbers = []
-  for (let number = nextNumber(text, 0); number; number = nextNumber(text, number.end)) {
-    if (!isArticle(number.word)) numbers.push(number)
-  }
-  return numbers
-}

@@ -1,8 +1,9 @@
-import { fold } from '../words/index.js'
+import { anyOfList, pattern } from '../words/index.js'
 import { bothEnds, mapAmount, meantBy } from './amount.js'
 import { formatAmount } from './formatQuantity.js'
 import { pickHandiest } from './kitchenMeasures.js'
 import { relativeError, tidy, toFigures } from './numbers.js'
+import { scanAmounts } from './scanAmounts.js'
 import { ownWay, showAmount } from './showAmount.js'
 import { convertQuantity, showsFractions, unitInfo } from './units.js'
 
@@ -17,14 +18,25 @@ export function scaleForAmount(ingredients, { quantity, unit }, region) {
   return needs.includes(null) ? null : asScale(quantity / needs.reduce((sum, need) => sum + need, 0))
 }
 
-// Numbers that say what kind of thing it is: "00 flour", "Type 405", "2% milk", "30 °C water", "7-grain", "5 spice".
-const KIND =
-  /\b0+\b(?![.,]\d)|\b(?:type?|tipo|no|nr)\.? ?\d+|\b[a-z]\d+\b|mehl \d+$|[\d.,–-]+ ?(?:%|°|度|-?(?:grain|spice|korn|up|inch|cm|mm)\b)/g
-const NUMBER =
-  /\p{Nd}|^(?:half an?|one|two|three|four|six|eine?|zwei|drei|une?|deux|trois)\s|\bof (?:half|an?|one|two)\s|[一二两三四五半][个個颗根片勺匙杯块把瓣只条本枚斤碗]/u
+const BEFORE_KIND = pattern()`${anyOfList('beforeKindNumber')} ?$`
+const AND = pattern()`${anyOfList('and')}|&`
+const AFTER_KIND = pattern()`^[ -]?${anyOfList('afterKindNumber')}`
 
-/** Whether a row can't scale because its amount is in its name, as in "pasta: 800g". */
-export const hasAmountInName = ({ quantity, name }) => quantity == null && NUMBER.test(fold(name).replace(KIND, ''))
+/** Whether a number in an ingredient's words says how much, and not what kind: "00 flour", "type 405", "5 spice". */
+export function saysHowMuch(text, { kind, isAmount, start, end, word, quantity }) {
+  if (kind !== 'number') return isAmount
+  // "Half and half" is a cream, and 五香粉 a spice.
+  const isName = word
+    ? text[end] !== ' ' || (quantity < 1 && !word.includes(' ') && AND.test(text))
+    : /^0\d/.test(text.slice(start))
+  return !isName && !BEFORE_KIND.test(text.slice(0, start)) && !AFTER_KIND.test(text.slice(end))
+}
+
+/** The amounts in the name of a row that has no quantity of its own, as in "pasta: 800g". */
+export const amountsInName = ({ quantity, name }) =>
+  quantity == null ? scanAmounts(name).filter(measure => saysHowMuch(name, measure)) : []
+
+export const hasAmountInName = row => amountsInName(row).length > 0
 
 // A typed amount may be rounded by this much on its way back.
 const TOLERANCE = 0.02

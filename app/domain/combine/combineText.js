@@ -1,8 +1,8 @@
 import { diff3Merge } from 'node-diff3'
 
-import { findMeasures, isReadable, numbersIn } from '../amounts/index.js'
+import { isReadable, scanAmounts } from '../amounts/index.js'
 import { recogniseRows } from '../recipe/index.js'
-import { splitSentences, splitSurely, tokenize } from '../words/index.js'
+import { anyOfList, pattern, splitSentences, splitSurely, tokenize } from '../words/index.js'
 
 // A space goes with the word after it. Standing alone it would match any other space, and splice unrelated phrases.
 // So does a degree sign, or it would stand between a temperature and its scale as an untouched word.
@@ -19,15 +19,15 @@ const sentencesOf = (text, split = splitSentences) =>
 
 // Any word can be a unit ("2 very small cans"), and "100 g of sugar" says nothing of salt. So a number owns the words
 // after it, up to where its phrase ends.
-const COUNTED = /^(?: ?[\u3041-\u9fff]{1,4}|(?: ?(?!(?:and|then|until|und|dann|bis)\b)[\p{L}°%'’-]+(?:\.(?= ))?){0,5})/u
+const COUNTED = pattern(
+  'u',
+)`^\.?(?: ?[\u3041-\u9fff]{1,4}|(?: ?(?!${anyOfList('and', 'then', 'until')})[\p{L}°%'’-]+(?:\.(?= ))?){0,5})`
 
 /** A sentence's numbers, each with its unit and what it measures, as one value. In other languages any word may be one. */
 function figuresOf(sentence) {
   if (!isReadable(sentence)) return sentence
-  const counted = numbersIn(sentence).map(
-    ({ start, end }) => sentence.slice(start, end) + COUNTED.exec(sentence.slice(end))[0].replace(/\.$/, ''),
-  )
-  return [...counted, ...findMeasures(sentence).map(({ text }) => text)].join('\n')
+  const withWords = ({ text, end }) => text + COUNTED.exec(sentence.slice(end))[0].replace(/\.$/, '')
+  return scanAmounts(sentence).map(withWords).join('\n')
 }
 
 /** Whether each sentence of `text` has only numbers and units that one side wrote together. */

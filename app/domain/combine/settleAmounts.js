@@ -1,12 +1,4 @@
-import {
-  asAmount,
-  atOwnBatch,
-  defaultBaseIds,
-  findMeasures,
-  formatAmount,
-  REFERENCE_UNITS,
-  unitInfo,
-} from '../amounts/index.js'
+import { atOwnBatch, defaultBaseIds, findMeasures, formatAmount, REFERENCE_UNITS, unitInfo } from '../amounts/index.js'
 import { isRoughBatch, pairedEnds, portionName } from '../compare/index.js'
 import { AMOUNT_FIELDS, FIELDS, fits, kinshipOf, LIMITS, readField, sameValue, withValue } from '../recipe/index.js'
 import { mapSides, OPPOSITE, SIDES } from './threeWay.js'
@@ -173,9 +165,7 @@ const amountsIn = step =>
 function scaleInText(text, amount, factor) {
   const decimalMark = /\d,\d{1,2}(?!\d)/.test(text) ? ',' : '.'
   return (
-    text.slice(0, amount.start) +
-    formatAmount(atOwnBatch(asAmount(amount), 1 / factor), { decimalMark }) +
-    text.slice(amount.end)
+    text.slice(0, amount.start) + formatAmount(atOwnBatch(amount, 1 / factor), { decimalMark }) + text.slice(amount.end)
   )
 }
 

@@ -1,5 +1,4 @@
-import { isRestated } from '../amounts/index.js'
-import { rowHeading } from '../recipe/index.js'
+import { isRestated, rowHeading } from '../recipe/index.js'
 import { clip, isolate, makeExcerpt, readableWords } from '../words/index.js'
 import { amountChange, hasAmountChange, shareOfText } from './amountChange.js'
 import { amountText, formatServings, latestSide, rowMainText } from './rowText.js'

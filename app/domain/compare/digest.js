@@ -1,4 +1,4 @@
-import { formatFactor, measureChange, measuresIn, pairMeasures, scaleAmount, textsAround } from '../amounts/index.js'
+import { formatFactor, measureChange, nameMeasures, pairMeasures, scaleAmount, textsAround } from '../amounts/index.js'
 import { cached, groupBy } from '../helpers.js'
 import { EXTRAS, kinshipOf, ROW_NAMES, rowHeading } from '../recipe/index.js'
 import { clip, fromTo, isolate, readableWords, sayCount } from '../words/index.js'
@@ -103,7 +103,7 @@ const isScaledMeasure = (batch, { left, right }) =>
   followsBatch(batch.factor, left.value, right.value)
 
 // Down a history, one comparison's right is the next one's left.
-const measuresOf = cached(step => measuresIn(step.text))
+const measuresOf = cached(step => nameMeasures(step.text))
 
 /** A reworded step's changed numbers as `phrases`, and whether it `isReworded` apart from those. */
 function numberPhrases({ left, right, rightIndex }, batch) {

@@ -34,4 +34,4 @@ export {
 export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'
 export { recogniseRows } from './pairRows.js'
 export { kinshipOf, wordingKey } from './sameRow.js'
-export { ingredientsKey, plainWords, tryKey } from './sameTry.js'
+export { ingredientsKey, isRestated, plainWords, tryKey } from './sameTry.js'

@@ -5,6 +5,7 @@ import {
   mayRestate,
   meantBy,
   REFERENCE_UNITS,
+  sameMeasure,
   sizeKeys,
   unitFor,
   wordsAround,
@@ -35,6 +36,13 @@ const shapeOf = cached(({ text }) => {
   const words = [...wordsAround(text, measures), ...measures.map(({ kind }) => kind)].join('\0')
   return { words, sizes: measures.map(sizeKeys) }
 })
+
+/** Whether two steps have numbers, and differ at most in how those are written. */
+export function isRestated(left, right) {
+  const [lefts, rights] = [left, right].map(({ text }) => findMeasures(text))
+  const isAlike = lefts.length > 0 && shapeOf(left).words === shapeOf(right).words
+  return isAlike && lefts.every((measure, at) => sameMeasure(measure, rights[at]))
+}
 
 /** What a number alone stands for, where the same words have also been saved with that number in two units. */
 function restatementsIn(revisions) {

@@ -1,7 +1,7 @@
-import { findMeasures, isRestated } from '../amounts/index.js'
+import { findMeasures } from '../amounts/index.js'
 import { cached } from '../helpers.js'
 import { tallyForRevision, tallyForTry } from '../history/index.js'
-import { cookingKey, ingredientsKey, rowKey } from '../recipe/index.js'
+import { cookingKey, ingredientsKey, isRestated, rowKey } from '../recipe/index.js'
 
 // The save sheet asks again at each letter of the summary.
 const measuresOf = cached(({ text }) => findMeasures(text))

@@ -1,6 +1,6 @@
 import { shallowEqual } from 'fast-equals'
 
-import { AMOUNTS, baseTotal, formatAmount, wordsAround } from '../amounts/index.js'
+import { baseTotal, formatAmount, wordsAround } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
 import { revisionLabel } from '../history/index.js'
 import { LISTS, plainWords, rowHeading, yieldText } from '../recipe/index.js'
@@ -118,8 +118,8 @@ function rowsOfStep(document, step, revisions, options) {
     const written = (options.basis === 'amount' ? cells : cellsOn('amount')).filter(Boolean)
     if (!varies(written) || !variesOn(cells.filter(Boolean), () => written)) return []
     const last = lastHaving(revisions, cells)
-    const { name, kind } = findIn(document, variable, last).measure
-    const isRemeasured = AMOUNTS.includes(kind) && varies(written, ({ value }) => value.measure.kind)
+    const { name, kind, isAmount } = findIn(document, variable, last).measure
+    const isRemeasured = isAmount && varies(written, ({ value }) => value.measure.kind)
     return {
       id: variable.id,
       kind: 'number',

@@ -1,5 +1,4 @@
 import {
-  asAmount,
   bothEnds,
   convertQuantity,
   isFlour,
@@ -78,14 +77,14 @@ function amountValue(variable, amount, isShare, region) {
 
 /** Heaped spoons have an axis of their own. The key also tells "375°F (180°C)" from the "350°F (180°C)" it was. */
 function measureValue(measure) {
-  const value = sized(measure.kind + (measure.isGenerous ? ' or more' : ''), [measure.value, measure.valueMax])
+  const value = sized(measure.kind + measure.hedge + (measure.isFan ? ' fan' : ''), [measure.value, measure.valueMax])
   const sizes = sizeKeys(measure)
   return sizes.length > 1 ? { ...value, key: `${sizes} ${measure.kind}` } : value
 }
 
 /** A weight or volume in a step, as if it were an ingredient: it too follows the batch. A heaped spoon has no size. */
-const asRow = ({ kind, name, value, valueMax, isGenerous }) =>
-  !isGenerous &&
+const asRow = ({ kind, name, value, valueMax, hedge }) =>
+  !hedge &&
   REFERENCE_UNITS[kind] && {
     name,
     quantity: value,
@@ -139,7 +138,7 @@ export function alignShares(values, lead, region) {
 
 /** A number of a step, with a weight or volume in the chosen units. */
 function showMeasure(measure, options) {
-  const shown = measure.forms.length === 1 && asRow(measure) ? showAmount(asAmount(measure), options) : {}
+  const shown = measure.forms.length === 1 && asRow(measure) ? showAmount(measure, options) : {}
   return shown.written ? { text: shown.text, written: measure.text } : { text: measure.text, written: null }
 }
 

@@ -1,4 +1,4 @@
-import { measuresIn, pairMeasures, sameMeasure } from '../amounts/index.js'
+import { nameMeasures, pairMeasures, sameMeasure } from '../amounts/index.js'
 import { remember } from '../helpers.js'
 import { listParentIds } from '../history/index.js'
 import { kinshipOf, LISTS, recogniseRows } from '../recipe/index.js'
@@ -104,7 +104,7 @@ function followNumbers(document, step) {
   const measures = new Map()
   const byName = new Map()
   const restated = new Map()
-  const read = text => remember(measures, text, () => measuresIn(text))
+  const read = text => remember(measures, text, () => nameMeasures(text))
   const labelOf = ({ kind, name }) => name && `${kind} ${name}`
   let lastText = ''
 

@@ -23,7 +23,7 @@ function figureOf({ amount, measure, low, high }, lead) {
     return { number: amount.quantity, unit: unit.filter(Boolean).join(' ') }
   }
   const { kind, unitId, forms } = lead.measure
-  const isPlain = measure.kind === kind && forms.length === 1 && measure.forms.length === 1 && !measure.isGenerous
+  const isPlain = measure.kind === kind && forms.length === 1 && measure.forms.length === 1 && !measure.hedge
   return isPlain ? { number: inWrittenUnit(lead.measure, measure.value), unit: unitId } : null
 }
 

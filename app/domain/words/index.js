@@ -7,3 +7,14 @@ export { longestRise } from './longestRise.js'
 export { copyName, fromTo, isolate, isRightToLeft, sayCount } from './phrases.js'
 export { splitSentences, splitSurely } from './sentences.js'
 export { tokenize } from './tokenize.js'
+export {
+  anyOfFolded,
+  anyOfList,
+  LANGUAGES,
+  LETTER,
+  listWords,
+  matchAt,
+  pattern,
+  patternFor,
+  readEntries,
+} from './vocabulary.js'

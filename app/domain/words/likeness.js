@@ -1,16 +1,18 @@
 import { fold } from './fold.js'
+import { listWords } from './vocabulary.js'
 
 const TERM =
   /[\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff]|\d+(?:[.,/⁄]\d+)*|[^\s\d!-@[-`{-¿\u2000-\u303f\u0e01-\u0eff\u1000-\u103f\u1780-\u17df\u3041-\u30ff\u3400-\u9fff\uff00-\uffef]+/g
 
 const FILLERS = new Set(
-  `a an the of and or to in into on for with at it its is be them then your you about
-  der die das den dem des ein eine einen einem einer und oder mit im zu auf fur von bei
-  的 了 将 把 の を に は が て`.split(/\s+/),
+  listWords('fillers', 'articles', 'and', 'or', 'of', 'to', 'then', 'about', 'prepositions').map(fold),
 )
 
 // Rough, but the same for "tomato" and "tomatoes", "berry" and "berries", "Zwiebel" and "Zwiebeln".
 const stem = word => (word.length < 4 ? word : word.replace(/(?:ies?|y|(?:e?n|e)?s?)$/, ''))
+
+/** A text's words and numbers, which is equal for texts that differ only in case, accents, punctuation or plurals. */
+export const plainTerms = text => (fold(text).match(TERM) ?? []).map(stem).join(' ')
 
 /** The words that say what a text is about, blind to case, accents and plurals. In Chinese and the like, characters. */
 export function keyTerms(text) {

@@ -1,13 +1,17 @@
+import { listWords } from './vocabulary.js'
+
+const eitherCase = word => `[${word[0].toLowerCase()}${word[0].toUpperCase()}]${word.slice(1).replace('.', '\\.')}`
+
 // A stop after one of these ends no sentence.
-const LEADS_ON = 'approx|[Cc]a|bzw|[Ee]vtl|[Gg]gf|geh|gestr|gr|kl|lg|sm|med|Pck|Msp'
-const SHORTENED = `${LEADS_ON}|etc|[Mm]in|mins|[Ss]ek|sec|[Ss]td|hrs?|[Tt]b?sp|pkg|oz|lbs?|fl|deg|[A-Za-z\\d]`
+const LEADS_ON = listWords('shortFormsLeadingOn').map(eitherCase).join('|')
+const SHORTENED = `${LEADS_ON}|${listWords('shortForms').map(eitherCase).join('|')}|[A-Za-z\\d]`
 
 // A stop after a short form or a number still ends one before a capital, unless the word always leads on.
 const BOUNDARY = new RegExp(
   [
     '(?=\\n)(?<=[^\\n])',
     '(?<=[。！？।؟])(?![。！？」）)\\n])',
-    `(?= )(?<=[.!?][)"”]?)(?:(?<!\\b(?:${SHORTENED})\\.)|(?= +[A-ZÄÖÜ])(?<!\\b(?:${LEADS_ON}|z|e\\.g|i\\.e)\\.))`,
+    `(?= )(?<=[.!?][)"”]?)(?:(?<!\\b(?:${SHORTENED})\\.)|(?= +[A-ZÄÖÜ])(?<!\\b(?:${LEADS_ON})\\.))`,
   ].join('|'),
 )
 

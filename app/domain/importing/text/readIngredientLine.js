@@ -1,6 +1,7 @@
-import { convertQuantity, unitInfo } from '../../amounts/index.js'
+import { findUnit, measureAt, unitBefore, unitInfo } from '../../amounts/index.js'
+import { anyOfList, pattern } from '../../words/index.js'
 import { DIGIT, takeAmount, takeUnit } from './amounts.js'
-import { anyWord, restoreEscapes, shelterEscapes, withoutMarkup } from './markup.js'
+import { restoreEscapes, shelterEscapes, withoutMarkup } from './markup.js'
 import { amountInCells } from './tables.js'
 
 // Longer than any line with an amount at its end, and short enough that looking for one stays quick.
@@ -8,24 +9,23 @@ const LONGEST_SEARCHED = 300
 const MOST_MEASURES = 8
 
 const BRACKET = /^[(（[]((?:[^()（）[\]]|[(（[][^()（）[\]]*[)）\]])*)[)）\]]/
-const ABOUT = `${anyWord('about approx\\.? approximately around roughly ca\\.? circa etwa evtl\\.? je scant generous heaping optional:')} |[~≈约約] ?`
-const LEADING_ABOUT = new RegExp(`^(?:${ABOUT})`, 'i')
-const TRAILING_ABOUT = new RegExp(`(?:^|[ ,:])(?:${ABOUT})$`, 'i')
-const PART = anyWord('juice zest rind peel seeds leaves saft abrieb schale mark')
-const PART_OF = new RegExp(`^((?:[\\p{L}-]+ ){0,3}${PART}) (?:of|from|von) `, 'iu')
-const LOOSE_MEASURE = /^(?:pinch|dash|handful|splash|knob|bunch|sprig|drizzle|prise|handvoll|schuss|msp)/i
-const NOTE_START = new RegExp(
-  `[,;，；、。]| [-–—|/] | (?=${anyWord(`to_taste to_serve to_garnish to_finish to_decorate as_needed as_required if_needed
-    if_using for_(?:the|a|an|garnish|\\w+ing) plus such_as weighing per_person optional cut_(?:in|into) at_room nach_geschmack
-    nach_belieben zum`)}\\b|(?:or|and|oder|with|from|about|mixed with|dissolved in) (?:about )?[\\d¼-¾⅐-⅞])`,
-  'gi',
-)
+const ABOUT = `(?:${anyOfList('about', 'heaped')}|optional:|[~≈]) ?`
+const LEADING_ABOUT = pattern()`^${ABOUT}`
+const TRAILING_ABOUT = pattern()`(?:^|[ ,:])${ABOUT}$`
+const PART_OF = pattern('u')`^((?:[\p{L}-]+ ){0,3}${anyOfList('partsOfFruit')}) ${anyOfList('of', 'from')} `
+const OF = pattern()`^${anyOfList('of')} ?(?:${anyOfList('articles', 'fillers')} )?(?=\S)`
+const ARTICLE = pattern()`^${anyOfList('articles')} `
+const JOINT = pattern()`^(?:[/|+]|${anyOfList('plus', 'or', 'and', 'minus')} |[-–] )? ?`
+const LEADS_ON = pattern()`(?:${anyOfList('of', 'from', 'to', 'and', 'or', 'plus', 'prepositions', 'beforeKindNumber')} |[*×/+\d.-])$`
+const SOLD_BY_LENGTH = pattern()`^(?:[/(]|${anyOfList('soldByLength', 'of')})`
+const NOTE_START = pattern(
+  'g',
+)`[,;，；、。]| [-–—|/] | (?=${anyOfList('noteStarts', 'plus')}|for \w+ing\b|${anyOfList('withAnother')} (?:${ABOUT})?[\d¼-¾⅐-⅞])`
 // What stands before the comma in "skinless, boneless thighs" is no name yet.
-const ADJECTIVE = `(?:[\\w-]+(?:less|[^e\\W]ed|-size)|${anyWord(`large medium small big ripe firm fresh raw cold warm hot soft
-  crisp thin thick whole lean fine good dry sweet young tender red green yellow white bone-in skin-on free-range organic
-  frozen finely freshly roughly thinly lightly coarsely`)})`
-const ADJECTIVES = new RegExp(`^${ADJECTIVE}(?:,? ${ADJECTIVE}){0,4}$`, 'i')
-const GERMAN_ADJECTIVES = /^[a-zäöüß]+e[rsn]?, [a-zäöüß]+e[rsn]? [A-ZÄÖÜ]/
+const ADJECTIVE = String.raw`(?:[\w-]+[^e\W]ed|${anyOfList('size', 'warmth', 'cut', 'form', 'quality', 'heaped')})`
+const ADJECTIVES = pattern()`^${ADJECTIVE}(?:,? ${ADJECTIVE}){0,4}$`
+// Nor is it where two words with one ending stand before a noun with a capital: "kalte, gewürfelte Butter".
+const DECLINED = /^\p{Ll}+(e[rsn]?), \p{Ll}+\1 \p{Lu}/u
 // In "whey, kefir, or water" the commas are part of the name.
 const CHOICES = /^(?:[\p{L}’'-]+(?: [\p{L}’'-]+){0,3}, ){1,4}(?:[\p{L}’'-]+ ){0,2}or \p{L}+/u
 const PREPARED =
@@ -38,7 +38,7 @@ function takeBrackets(text, notes) {
   let kept = ''
   let from = 0
   for (const { index } of text.matchAll(/[(（[]/g)) {
-    if (index < from || (/\p{L}/u.test(text[index - 1] ?? '') && /^\([a-zäöü]{1,3}\)/.test(text.slice(index)))) continue
+    if (index < from || (/\p{L}/u.test(text[index - 1] ?? '') && /^\(\p{Ll}{1,3}\)/u.test(text.slice(index)))) continue
     const [whole, inner] = BRACKET.exec(text.slice(index)) ?? [text.slice(index), text.slice(index + 1)]
     kept += text.slice(from, index)
     notes.push(inner)
@@ -51,7 +51,7 @@ const isOpen = text => text.split(/[(（[]/).length > text.split(/[)）\]]/).len
 
 function nameAndNotes(text, notes) {
   const choices = CHOICES.exec(text)?.[0]
-  const atLeast = (choices && !PREPARED.test(choices) ? choices : (GERMAN_ADJECTIVES.exec(text)?.[0] ?? '')).length
+  const atLeast = (choices && !PREPARED.test(choices) ? choices : (DECLINED.exec(text)?.[0] ?? '')).length
   const cut = [...text.slice(0, LONGEST_SEARCHED).matchAll(NOTE_START)].find(({ index }) => {
     const before = text.slice(0, index)
     const isDecimal = /^\d,\d/.test(text.slice(index - 1))
@@ -73,7 +73,7 @@ function pastOtherMeasures(text, notes) {
     notes.push(bracket[1])
     return pastOtherMeasures(text.slice(bracket[0].length).trim(), notes)
   }
-  const [joint] = /^(?:[/|+]|(?:plus|or|and|minus) |[-–] )? ?/.exec(text)
+  const [joint] = JOINT.exec(text)
   const other = takeAmount(text.slice(joint.length))
   if (!other || !(other.unit || /[/|]/.test(joint)) || (!joint && !unitInfo(other.unit))) return text
   const taken = text.slice(0, text.length - other.rest.length).trim()
@@ -82,22 +82,14 @@ function pastOtherMeasures(text, notes) {
   return pastOtherMeasures(other.rest, notes)
 }
 
-/** "2 lb 4 oz" and "1 kg 200 g" are one amount, where "1 cup 200 ml" says the same thing twice. */
-function withSmallerUnit(amount) {
-  const rest = Number.isInteger(amount.quantity) && !amount.quantityMax && takeAmount(amount.rest.replace(/^, /, ''))
-  const [large, small] = [amount, rest].map(one => one && unitInfo(one.unit))
-  if (!large || !small || rest.quantityMax || large.id === small.id) return amount
-  const part = (small.system === large.system || small.spoons) && convertQuantity(rest.quantity, rest.unit, amount.unit)
-  return part && part < 1 ? { ...amount, quantity: amount.quantity + part, rest: rest.rest } : amount
-}
-
-// The size of each, in "2 x 400g tins" and "1 14-ounce can".
+// The size of each, in "2 x 400g tins", "1 14-ounce can" and "2 - 8 oz packages".
 function pastPackSize(text, notes) {
-  const sized = text.replace(/^[x×] ?(?=[\d ])/i, '').trim()
-  const size = takeAmount(sized.replace(/^([\d./¼-¾ ]+)-(?=\p{L})/u, '$1 '))
-  if (!size?.unit || !(size.isLength || unitInfo(size.unit))) return sized
-  notes.push(sized.slice(0, sized.length - size.rest.length).trim())
-  return size.rest
+  const sized = text.replace(/^(?:[x×]|[-–]) ?(?=[\d ])/i, '').trim()
+  const size = measureAt(sized, 0)
+  if (!size?.figures || !(size.kind === 'length' ? /\p{L}/u.test(size.unit) : unitInfo(size.unit))) return sized
+  const [, taken, rest] = new RegExp(`^(.{${size.end}}\\.?)(.*)`).exec(sized)
+  notes.push(taken)
+  return rest.trim()
 }
 
 function amountFirst(text) {
@@ -109,9 +101,7 @@ function amountFirst(text) {
   // "1 gr. Zwiebel" is a large onion, and "4 ¼ inch thick steaks" are four.
   if (amount.unit === 'gr.' && amount.quantity < 5)
     return { amount: { ...amount, unit: '' }, rest: `gr. ${amount.rest}`, notes }
-  if (amount.isLength && !/^(?:[/(]|piece|knob|length|stick|of|stück|ingwer|(?:fresh )?ginger)/i.test(amount.rest))
-    return null
-  amount = withSmallerUnit(amount)
+  if (amount.isLength && !SOLD_BY_LENGTH.test(amount.rest)) return null
   let rest = pastOtherMeasures(amount.unit ? amount.rest : pastPackSize(amount.rest, notes), notes)
   const late = !amount.unit && takeUnit(rest)
   // "1 500 g" may be one of 500 g, or 1500 g, and "1 2 cup" has lost a sign.
@@ -126,41 +116,38 @@ function amountFirst(text) {
   if (last && amount.unit && /^[\p{L} -]+$/u.test(rest.slice(0, -last.length)) && takeAmount(number)?.unit) {
     rest = `${rest.slice(0, -last.length)}, ${number}`
   }
-  return { amount, rest: tidy(rest).replace(/^(?:of (?:an? |the )?|de |d['’])(?=\S)/i, ''), notes }
+  return { amount, rest: tidy(rest).replace(OF, ''), notes }
 }
 
 // "Pinch of salt" has a unit and no number.
 function unitFirst(text) {
-  const article = /^an? /i.exec(text)?.[0] ?? ''
+  const article = ARTICLE.exec(text)?.[0] ?? ''
   const measure = takeUnit(text.slice(article.length))
-  if (!measure?.rest || !(LOOSE_MEASURE.test(measure.unit) || measure.rest.startsWith('of '))) return null
-  const isOne = article && !LOOSE_MEASURE.test(measure.unit) && !/^piece/i.test(measure.unit)
-  return { amount: { ...measure, quantity: isOne ? 1 : null }, rest: measure.rest.replace(/^of /, ''), notes: [] }
+  const list = findUnit(measure?.unit)?.list
+  if (!measure?.rest || !(list === 'pinches' || OF.test(measure.rest) || (article && unitInfo(measure.unit))))
+    return null
+  const isOne = article && !['pinches', 'pieces'].includes(list)
+  return { amount: { ...measure, quantity: isOne ? 1 : null }, rest: measure.rest.replace(OF, ''), notes: [] }
 }
-
-const SPOON_FIRST = /(大さじ|小さじ|大匙|小匙|カップ) ?$/
-const LEADS_ON =
-  /(?:\b(?:of|per|from|in|into|to|for|and|or|plus|than|least|with|each|type|no\.?|à|mit|von|für|oder|und|pro) |[*×/+\d.-])$/i
 
 /** "milk 0,5 l", "Pasta: 320 g | 11 oz", "醤油 小さじ1/4". The line's first number has to be the amount. */
 function amountLast(text) {
   const at = text.search(DIGIT)
-  if (at < 1 || text.length > LONGEST_SEARCHED || /\*|份数/.test(text)) return null
+  if (at < 1 || text.length > LONGEST_SEARCHED || text.includes('*')) return null
   let amount = takeAmount(text.slice(at))
   let before = text.slice(0, at)
   if (!amount || amount.isLength) return null
   const notes = []
-  const spoon = !amount.unit && SPOON_FIRST.exec(before)
-  if (spoon) [amount, before] = [{ ...amount, unit: spoon[1] }, before.slice(0, spoon.index)]
+  const spoon = !amount.unit && unitBefore(text, at)
+  if (spoon?.isAmount) [amount, before] = [{ ...amount, unit: spoon.written }, before.slice(0, spoon.start)]
   const about = TRAILING_ABOUT.exec(before)
-  if (about) [notes[0], before] = [tidy(about[0]), `${before.slice(0, about.index + 1)} `.replace(/[~≈约約] $/, '')]
+  if (about) [notes[0], before] = [tidy(about[0]), `${before.slice(0, about.index)}${/^[,:]/.exec(about[0]) ?? ''} `]
   const isBracketed = /[(（] ?$/.test(before) && /^[)）]/.test(amount.rest) && amount.unit
   if (isBracketed) [amount, before] = [{ ...amount, rest: amount.rest.slice(1).trim() }, before.replace(/[(（] ?$/, '')]
   const times = / [x×] ?$/.exec(before)
   if (times) before = `${before.slice(0, times.index)}:`
   const isSetOff = /(?:[:：=\t]| [-–—]|\.\.|…) ?$/.test(before)
   if (isOpen(before) || (!isSetOff && (!amount.unit || LEADS_ON.test(before) || /[a-z]$/i.test(before)))) return null
-  amount = withSmallerUnit(amount)
   const after = pastOtherMeasures(amount.rest, notes)
   const name = tidy(before.replace(/(?: [-–—]|\.{2,}|…+) ?$/, ''))
   if (/^[^,;，；。.]/.test(after) || !/\p{L}/u.test(name) || /,.*,|, \w+ \w+/.test(name)) return null

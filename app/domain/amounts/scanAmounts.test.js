@@ -1,11 +1,12 @@
 import fc from 'fast-check'
 
-import { inWrittenUnit, sameMeasure } from './findMeasures.js'
-import { measuresIn } from './nameMeasures.js'
+import { nameMeasures } from './nameMeasures.js'
 import { measureChange, pairMeasures } from './pairMeasures.js'
+import { sameMeasure } from './restated.js'
+import { inWrittenUnit } from './scanAmounts.js'
 
 const only = text => {
-  const measures = measuresIn(text)
+  const measures = nameMeasures(text)
   expect(measures).toHaveLength(1)
   return measures[0]
 }
@@ -52,6 +53,20 @@ test.each([
   ['Add 2 heaped tsp salt.', 'volume', 9.8578],
   ['Add 2 C flour.', 'volume', 473.1765],
   ['Add 1,500 g flour.', 'mass', 1500],
+  ['Add 1.125 kg flour.', 'mass', 1125],
+  ['Ajouter 1\u202f500 g de farine.', 'mass', 1500],
+  ['Ajouter 2 c. à s. de sucre.', 'volume', 29.5735],
+  ['Add a tablespoon of the oil.', 'volume', 14.7868],
+  ['Cuire 10/15 minutes.', 'time', 10, 15],
+  ['Cuire 2/3 minutes.', 'time', 2, 3],
+  ['Rest 3/4 hour.', 'time', 45],
+  ['Bake at 200/180°C fan.', 'temperature', 200],
+  ['Bake at 350/180°C.', 'temperature', 180],
+  ['Heat the oven to 200C/180C fan/gas 6.', 'temperature', 200],
+  ['Heat the oven to fan 160C, 180C or gas mark 4.', 'temperature', 180],
+  ['Heat the oven to 220°C/425°F (200°C for a fan oven).', 'temperature', 220],
+  ['Bake at 180°C (160 fan).', 'temperature', 180],
+  ['Bei 200 °C (Umluft: 180 °C) backen.', 'temperature', 200],
   ['Add 1 lb 4 oz flour.', 'mass', 566.9905],
   ['加盐3.5克搅拌', 'mass', 3.5],
   ['醤油小さじ1/2を入れる', 'volume', 2.4645],
@@ -66,7 +81,9 @@ test.each([
 test.each([
   'Repeat step 2 in a second bowl.',
   'Add 2 eggs at 7:30.',
-  'Add 1,500 kg.',
+  'Add 1.125 g yeast.',
+  'Ajouter 1 500 g de farine.',
+  'Put it in a cup.',
   'Take 1/0 cup.',
   'Cook one hundred twenty minutes.',
   '煮一百二十分钟',
@@ -74,7 +91,7 @@ test.each([
   '2人分を2度揚げする',
   '采用"操作 2"来制作',
 ])('finds no measure in %s', text => {
-  expect(measuresIn(text)).toEqual([])
+  expect(nameMeasures(text)).toEqual([])
 })
 
 test.each([
@@ -85,7 +102,7 @@ test.each([
   ['Preheat the oven to 245 °C and bake on the baking tray for 30 minutes.', 'oven', 'bake'],
   ['Bake 20 minutes covered, then 25 minutes uncovered.', 'bake covered', 'bake uncovered'],
   ['Bake 20 minutes, then 25 minutes more.', 'bake', 'bake (2)'],
-  ['Heat the oven to 200 °C (180 °C fan).', 'oven', 'oven fan'],
+  ['Heat the oven to 200 °C (180 °C fan).', 'oven'],
   ['Fold every 30 minutes, 4 times.', 'fold every', 'fold'],
   ['Reduce the oven to 230 °C and bake with steam for 20 minutes.', 'oven', 'bake'],
   ['Simmer, stirring, for 5 minutes.', 'simmer'],
@@ -98,7 +115,7 @@ test.each([
   ['玉ねぎを切って5分炒め、10分煮ます。', '炒める', '煮'],
   ['After 5 minutes it is done.', ''],
 ])('names the numbers of %s', (text, ...names) => {
-  expect(measuresIn(text).map(({ name }) => name)).toEqual(names)
+  expect(nameMeasures(text).map(({ name }) => name)).toEqual(names)
 })
 
 test('measures are the same whatever their units, and a value reads back in any of them', () => {
@@ -129,7 +146,7 @@ describe('pairing', () => {
     ['Let it rise for 90 minutes.', 'Prove somewhere warm for 2 hours.', 'prove 90 minutes→2 hours'],
     ['Cool for an hour.', 'Cool for 2 hours.', 'cool an hour→2 hours'],
     ['Bake at 350°F (175°C).', 'Bake at 375°F (190°C).', 'bake 350→375°F'],
-    ['Heat the oven to 240 °C.', 'Bake at 200 °C (180 °C fan).', 'bake 240→200 °C · +180 °C'],
+    ['Heat the oven to 240 °C.', 'Bake at 200 °C (180 °C fan).', 'bake 240→200 °C'],
     ['Knead 10 min. Rest 20 min.', 'Rest 10 min. Knead 20 min.', 'rest 20→10 min · knead 10→20 min'],
     [
       'Bake 20 min covered, then 25 min uncovered.',
@@ -155,7 +172,8 @@ describe('pairing', () => {
     ['Add 1 cup flour.', 'Add 1 cup (120 g) flour.', '+120 g'],
     ['Add 1 cup sugar.', 'Add 200 g honey.', '-1 cup · +200 g'],
     ['Cook 12 min and leave 10 min.', 'Cook it 15 min, then leave it 5 min.', 'cook 12→15 min · leave 10→5 min'],
-    ['Bake the loaf for 40 min.', 'Bake the bread for 50 min.', 'bake 40→50 min'],
+    ['Bake the loaf for 40 min.', 'Bake the bread for 50 min.', '?40 min · ?50 min'],
+    ['Boil potatoes 20 min', 'Boil eggs 8 min', '?20 min · ?8 min'],
     ['Simmer the sauce for 20 min.', 'Simmer for 30 min, until the sauce is thick.', 'simmer 20→30 min'],
     ['Fry the onions for 10 min.', 'Fry the garlic for 1 min; the onions stay raw.', '?10 min · ?1 min'],
     ['Die Nudeln 9 Min. kochen.', 'Die Soße 15 Min. kochen, die Nudeln nach Packung.', '?9 Min · ?15 Min'],
@@ -167,7 +185,7 @@ describe('pairing', () => {
     [
       'Öl über die Kartoffeln geben und backen bei 240 °C Umluft.',
       'Öl über die Kartoffeln geben und backen bei 200 °C (Umluft 180 °C).',
-      'backen Umluft 240→180 °C · +200 °C',
+      'backen 240→180 °C',
     ],
     ['Toast the nuts for 5 min.', 'Bake the cake for 45 min.', '?5 min · ?45 min'],
     ['Roast the nuts for 5 min.', 'Toast the nuts for 8 min.', 'toast 5→8 min'],
@@ -179,7 +197,7 @@ describe('pairing', () => {
     ['Laisser la pâte reposer pendant 20 min.', 'Laisser la pâte cuire pendant 45 min.', '?20 min · ?45 min'],
     ['Laisser reposer 20 min.', 'Laisser la pâte reposer 45 min.', ' 20→45 min'],
     ['Add 1 heaped tbsp cocoa.', 'Add 1 level tbsp cocoa.', 'cocoa 1 heaped tbsp→1 level tbsp'],
-    ['Bake at 325°F.', 'Bake at 325°F (150°C fan).', '+150°C'],
+    ['Bake at 325°F.', 'Bake at 325°F (150°C fan).', ''],
     ['排骨焯水 3 分钟。', '排骨直接炖 50 分钟。', '?3 分钟 · ?50 分钟'],
   ])('%s | %s', (left, right, expected) => {
     expect(told(left, right)).toBe(expected)
@@ -199,7 +217,7 @@ describe('pairing', () => {
         ['right', right, added],
       ]) {
         const all = [...pairs.map(pair => pair[side]), ...lone, ...unsure[side]].sort((a, b) => a.start - b.start)
-        expect(all).toEqual(measuresIn(whole))
+        expect(all).toEqual(nameMeasures(whole))
         all.forEach(({ start, end, text: written, value, valueMax }, at) => {
           expect([whole.slice(start, end), value <= valueMax]).toEqual([written, true])
           expect(start).toBeGreaterThanOrEqual(all[at - 1]?.end ?? 0)

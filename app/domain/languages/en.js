@@ -1,0 +1,190 @@
+// Commas part the entries of a list. Capitals don't count, and another language may leave out any list.
+//
+//   box(es), groß(e/er)   with or without an ending
+//   loaf|loaves           spellings of one thing
+//   *mehl, dust*          the end or the start of a longer word
+//
+// The lists of all languages are used at once, so leave out a word that means something else in another.
+export default {
+  // By the ids in amounts/units.js. A scaled spoon steps to the first spelling of the other spoon.
+  units: {
+    mg: 'mg, milligram(s), milligramme(s)',
+    g: 'g, gram(s), gramme(s), gr, grs, gm, gms',
+    kg: 'kg, kgs, kilo(s), kilogram(s), kilogramme(s)',
+    oz: 'oz, ozs, ounce(s)',
+    lb: 'lb, lbs, pound(s)',
+    ml: 'ml, mls, millilitre(s), milliliter(s)',
+    cl: 'cl, centilitre(s), centiliter(s)',
+    dl: 'dl, decilitre(s), deciliter(s)',
+    l: 'l, ltr, ltrs, litre(s), liter(s)',
+    'fl oz': 'fl oz, fl ounce(s), fluid oz, fluid ounce(s)',
+    cup: 'cup(s), c',
+    tsp: 'tsp, tsps, teaspoon(s), teaspoonful(s)',
+    tbsp: 'tbsp, tbsps, tb, tbs, tbl, tbls, tblsp, tblsps, tablespoon(s), tablespoonful(s)',
+    pint: 'pint(s), pt, pts',
+    quart: 'quart(s), qt, qts',
+    gallon: 'gallon(s), gal, gals',
+    seconds: 'second(s), sec, secs, s',
+    minutes: 'minute(s), min, mins',
+    hours: 'hour(s), hr, hrs, h',
+    days: 'day(s)',
+    weeks: 'week(s)',
+    mm: 'mm, millimetre(s), millimeter(s)',
+    cm: 'cm, centimetre(s), centimeter(s)',
+    inches: 'inch(es)',
+    '%': '%, percent',
+    W: 'w, watt(s)',
+    times: 'times, set(s), rounds, folds',
+  },
+
+  // Units with no fixed size, which are never converted.
+  packs: `bag(s), bar(s), block(s), bottle(s), box(es), can(s), carton(s), container(s), envelope(s), jar(s), pack(s),
+    package(s), packet(s), pkg|pkgs, pkt|pkts, pouch(es), punnet(s), sachet(s), tin(s), tub(s), tube(s)`,
+  pinches: 'bunch(es), dash(es), drizzle(s), drop(s), glug(s), handful(s), knob(s), pinch(es), splash(es), sprig(s)',
+  spoonfuls: 'dessertspoon(s), spoon(s), spoonful(s)',
+  cupfuls: 'glass(es), mug(s)',
+  pounds: '',
+  pieces: 'piece(s), pc|pcs, ball(s), portion(s)',
+  counts: `bulb(s), clove(s), cube(s), ear(s), head(s), loaf|loaves, rasher(s), scoop(s), sheet(s), shot(s), slice(s),
+    stalk(s), stick(s), strip(s)`,
+
+  // Units that stand before their number, and words that only start like a unit.
+  dials: 'speed, level, setting',
+  gasMarks: 'gas mark, gas',
+  leadingUnits: '',
+  notUnits: '',
+
+  degrees: 'degree(s), deg',
+  celsius: 'celsius, centigrade, c, degc',
+  fahrenheit: 'fahrenheit, f, degf',
+  fan: 'fan, convection',
+  // What else may stand among one oven's heats: "200 °C (180 °C for a fan-forced oven)".
+  amongHeats: 'for, a, in, with, if, using, oven(s), forced, assisted, conventional, standard, static, regular',
+
+  // A run of numbers counts on from its key.
+  numbers: {
+    1: 'one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen, fourteen, fifteen',
+    0.25: 'quarter|a quarter|one quarter|one-quarter|quarter of an|a quarter of a|a quarter of an',
+    0.5: 'half|a half|half a|half an|one half|one-half|half of a',
+    0.75: 'three quarters|three-quarters|three quarters of an|three-quarters of an',
+  },
+  tens: 'twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety',
+  // Number words that aren't read, so that "one hundred twenty" isn't taken for 1 or 20.
+  unreadNumbers: 'hundred, thousand, dozen, third(s), fourth(s)',
+  articles: 'a, an',
+  andAHalf: 'and a half',
+  minus: 'minus',
+
+  // Small words round an amount.
+  and: 'and',
+  or: 'or',
+  of: 'of',
+  to: 'to',
+  from: 'from',
+  between: 'between',
+  by: 'by',
+  plus: 'plus',
+  about: 'about, approx., approx, approximately, around, roughly',
+  further: 'more, further, extra, additional, equal',
+  atMost: 'up to, within',
+  every: 'every',
+  perSide: 'per side, each side, a side',
+  until: 'until',
+  then: 'then',
+  // These end what an amount is of: "10 g salt | to the bowl".
+  prepositions: 'in, into, with, for, at, on, onto, over, per, each, if, as',
+  fillers: 'the, it, its, is, be, them, your, you, let',
+  // Enough to tell that a sentence is in this language.
+  commonWords: 'the, and, add, with, until, then, into',
+  // A full stop after one of these ends no sentence. After the second kind it does, before a capital.
+  shortFormsLeadingOn: 'approx, lg, sm, med, e.g, i.e',
+  shortForms: 'etc, min, mins, sec, hr, hrs, tsp, tbsp, pkg, oz, lb, lbs, fl, deg',
+
+  // What is said of an ingredient. The first four leave it the same ingredient.
+  size: 'large, lg, big, medium, med, md, small, sm, thin, thick',
+  warmth: 'warm, lukewarm, cold, ice-cold, ice cold, iced, chilled, room temperature, soft, softened',
+  cut: `sifted, chopped, diced, sliced, minced, grated, crushed, melted, beaten, halved, cubed, finely, coarsely,
+    roughly, thinly, freshly`,
+  asides: 'optional, some, taste, peeled, rinsed, washed, drained',
+  form: `instant, dried, dry, fresh, active, fast-action, fast action, sea, kosher, table, flaky, salted, unsalted, ground,
+    caster, granulated`,
+  quality: `ripe, firm, raw, hot, crisp, whole, lean, fine, coarse, sweet, young, tender, red, green, yellow, white, dark,
+    light, hard, strong, plain, organic, frozen, bone-in, skin-on, free-range, *less, *-size`,
+  // How full a spoon is.
+  level: 'level, full',
+  heaped: 'heaped, heaping, rounded, scant, generous, good, packed',
+
+  // An ingredient's line: "juice of 2 limes", "salt | to taste". The numbers of "5 spice" and "type 405" are no amounts.
+  partsOfFruit: 'juice, zest, rind, peel, seeds, leaves',
+  noteStarts: `to taste, to serve, to garnish, to finish, to decorate, as needed, as required, if needed, if using, for the,
+    for a, for an, for garnish, such as, weighing, per person, optional, cut in, cut into, at room`,
+  withAnother: 'or, and, with, from, about, mixed with, dissolved in',
+  soldByLength: 'piece*, knob, length*, stick*, ginger, fresh ginger',
+  afterKindNumber: 'spice, grain, up',
+  beforeKindNumber: 'type, no., no, than, least',
+
+  // Foods, for percentages. Bakers leave the word "flour" off a grain: "dark rye", "stoneground spelt".
+  flours: 'flour(s), meal, cornmeal, semolina, atta, maida, besan',
+  grains: `whole wheat, wholewheat, whole meal, wholemeal, whole grain, wholegrain, wheat, spelt, rye, einkorn, emmer,
+    kamut, khorasan, durum, buckwheat, teff, all purpose, ap, strong white, self raising, self rising, high gluten`,
+  madeOf: 'made, fed',
+  milling: 'pastry, sprouted, unbleached, stone ground, stoneground, milled',
+  unmilled: '*berries, *cooked, soaked, flakes, pearled, grains',
+  starters: 'starter, levain, leaven, poolish, biga, sponge, preferment, pre-ferment, discard',
+  notFlours: 'tortilla(s), wrap(s), noodles, pasta, cracker(s), *crumbs, matzo(h), *starch*',
+  dusting: `*dust*, dredg*, coat*, flouring, sprinkl*, bench*, work surface, worktop, work top, counter, banneton*, rolling,
+    shaping, kneading, breading, for the pan(s), for the tin(s), for the board, for the basket(s), for the peel,
+    for the tray(s), for pan, for tin`,
+  // "500 g flour, plus extra for dusting" is 500 g in the dough, but "some for dusting" leaves that unclear.
+  andMore: 'and more, and extra, and some, and a',
+  some: 'reserv*, includ*, divided, keep*, some*, extra, more, little',
+  toppings: '*topping*, *streusel*, crumble, filling*, glaze, cross(es)',
+  water: 'water',
+  notWater: 'chestnut*, *cress, *melon, spinach, cracker*, biscuit*, in, and',
+  stock: 'stock, broth, bouillon',
+  meats: `chicken(s), duck(s), turkey(s), goose, rabbit(s), fish, trout(s), salmon, bass, lamb, pork, beef, steak(s)`,
+  meatCuts: 'breast(s), thigh(s), leg(s), drumstick(s), wing(s), fillet(s), chop(s), shank(s), shoulder(s)',
+  seasonings: 'garlic, onion*, shallot*, lemon*, lime*, chili*, chilli*, clove(s), leaf, leaves',
+
+  // What a number in a step is named for. The verbs of one line can be rewordings of one another.
+  actions: {
+    rise: `bulk ferment, bulk fermentation, bulk rise, bulk, final proof, cold proof, ferment, fermentation, rise, prove,
+      proof, retard`,
+    rest: 'rest, autolyse, stand, sit',
+    soak: 'soak, marinate, steep, brine, infuse',
+    cool: 'cool, chill, refrigerate',
+    freeze: 'freeze',
+    bake: 'bake, roast, grill, broil, toast, smoke',
+    fry: 'stir-fry, deep-fry, fry, sauté, saute, sear, brown, sweat, caramelize, caramelise',
+    simmer: 'simmer, boil, stew, braise, poach, bubble',
+    blanch: 'blanch',
+    steam: 'steam',
+    heat: 'preheat, heat, microwave, melt',
+    mix: 'knead, mix, whisk, beat, whip, blend, stir, pulse',
+    fold: 'stretch and fold, fold',
+    cut: 'cut, slice, dice, chop, divide, roll, shape, form',
+    turn: 'flip, rotate, baste',
+    dry: 'dry, drain',
+    // These fit any of the above, so they name a number only when nothing else does.
+    any: 'cook, wait, leave, check, keep',
+  },
+  // A pattern for a verb's forms: bake, bakes, baked, baking. "Stirring" is nearly always done beside something else.
+  conjugate: verb => `${verb}s?|(?!stirring)${verb.replace(/(.)e?$/, '$1$1?')}(?:ing|ed)`,
+  verbComesLast: false,
+  // Beside these a verb's spelling is no verb: "the rest", "medium heat", "baking tray". A stage is named even so.
+  notBeforeVerb: 'the, a, an, your, low, medium, high, golden, until, till, in, with, without',
+  notAfterVerb: `tray(s), sheet(s), pan(s), dish, paper, powder, soda, rack(s), pin, water, basket(s), mixer, sugar, stone,
+    tin(s), bowl(s), of`,
+  stages: 'bulk, final, cold, autolyse',
+  // Verbs that say nothing of a number.
+  adding: 'add',
+  // These open a step without naming its numbers, as "Levain:" does.
+  remarks: 'optional, note(s), tip(s)',
+  covered: 'cover(ed), lid on, with the lid, with a lid',
+  uncovered: 'uncover(ed), lid off, without the lid, without a lid, without lid, remove the lid',
+  // What a heat is of.
+  ovens: 'oven',
+  fridges: 'fridge',
+  liquids: 'water, milk, oil, syrup',
+  insides: 'internal, inside, core, dough temperature',
+}

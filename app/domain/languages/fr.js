@@ -1,0 +1,27 @@
+export default {
+  units: {
+    tsp: 'c. à c., c. à café, cuillère à café, cuillères à café',
+    tbsp: 'c. à s., c. à soupe, cuillère à soupe, cuillères à soupe',
+    hours: 'heure(s)',
+  },
+  pinches: 'pincée(s)',
+  // These are spoons here, but "cc" is a millilitre elsewhere.
+  spoonfuls: 'cs, cc',
+  cupfuls: 'tasse(s), verre(s)',
+  pounds: 'livre(s)',
+  counts: 'gousse(s), tranche(s)',
+  andAHalf: 'et demi(e)',
+  or: 'ou',
+  of: "de, d', d’",
+  to: 'à',
+  prepositions: 'pour, avec',
+  flours: 'farine(s), semoule',
+  grains: 'seigle, épeautre, sarrasin',
+  milling: 'complet, complète',
+  dusting: 'fleurer, fleurage, saupoudr*, pour fariner, pour le moule, plan de travail',
+  some: 'dont, un peu',
+  toppings: 'garniture',
+  water: 'eau',
+  notWater: 'de vie',
+  meats: 'poulet(s), canard(s)',
+}

@@ -1,0 +1,12 @@
+// A file for each language, of nothing but its words. en.js has every list and says what it is for.
+export { default as de } from './de.js'
+export { default as en } from './en.js'
+export { default as es } from './es.js'
+export { default as fr } from './fr.js'
+export { default as it } from './it.js'
+export { default as ja } from './ja.js'
+export { default as nl } from './nl.js'
+export { default as others } from './others.js'
+export { default as pt } from './pt.js'
+export { default as scandinavian } from './scandinavian.js'
+export { default as zh } from './zh.js'
