@@ -31,7 +31,7 @@ test('the strip opens an older revision read-only, which can be restored, all by
 
 test('the timeline shows what each try changed, and searches and filters them', async ({ page }) => {
   await open(page, fiveTries(), '/timeline')
-  await expect(entry(page, 'r5')).toContainText('flour 500→520 g · honey added')
+  await expect(entry(page, 'r5')).toContainText('flour 500→520 g · 1 tbsp honey added')
   await expect(entry(page, 'r3')).toContainText(/Home.*Best rated.*salt 6→8 g.*This is the one\./)
   await expectAccessible(page)
 

@@ -55,7 +55,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
       <IconButton
         icon='tray-arrow-down'
         label='Export as CSV'
-        onPress={() => tries.exportCsv(document, { revisions, basis, order })}
+        onPress={() => tries.exportCsv(document, { revisions, basis, order, atOneBatch: true })}
       />
     </>
   )

@@ -79,7 +79,7 @@ test('Combine waits for each choice, then saves with both parents', async () => 
 
 test('the timeline finds a revision by a cook’s note', async () => {
   await open(fiveTries(), 'Timeline')
-  expect(await screen.findByText('flour 500→520 g · honey added')).toBeOnTheScreen()
+  expect(await screen.findByText('flour 500→520 g · 1 tbsp honey added')).toBeOnTheScreen()
   await type('Search changes and notes', 'bland')
   await waitFor(() => expect(screen.queryByText('Wetter dough')).not.toBeOnTheScreen())
   expect(screen.getByText('salt 10→6 g')).toBeOnTheScreen()
@@ -88,7 +88,7 @@ test('the timeline finds a revision by a cook’s note', async () => {
 test('an ingredient opens its story, with the chart in words', async () => {
   await open(fiveTries())
   await press(/8 g salt/)
-  expect(await screen.findByText('8 g rated best: 4.7 of 5 stars')).toBeOnTheScreen()
+  expect(await screen.findByText('8 g rated best: 4.7 of 5 stars, the average of 3 cooks')).toBeOnTheScreen()
   expect(screen.getByText('r3–r5')).toBeOnTheScreen()
 })
 

@@ -39,7 +39,8 @@ export const BasisButton = observer(function BasisButton({ store, onPress }) {
 
 /** Chooses what amounts are measured against. */
 export default observer(function BasisSheet({ store, onClose }) {
-  const { kind, baseIds } = store.chosenBasis
+  const { baseIds, chosenBasis } = store
+  const { kind } = chosenBasis
   return (
     <Sheet visible title='Compare amounts' onClose={onClose}>
       <Segmented label='Amounts' options={basesOf(store)} value={kind} onChange={store.setBasisKind} />

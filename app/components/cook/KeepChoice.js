@@ -23,11 +23,11 @@ export function useChangePlan(document, session) {
   )
 }
 
-function outcomeOf({ twin, line, current, next, phrases, nextPhrases, isCarried }, asCurrent) {
+function outcomeOf({ same, line, current, next, phrases, nextPhrases, isCarried }, asCurrent) {
   const recipe = line.kind === 'variant' ? `“${line.name}”` : 'the recipe'
-  const counts = twin ? `That is just what ${revisionLabel(twin)} says, so this cook counts for it.` : ''
+  const counts = same ? `That is just what ${revisionLabel(same)} says, so this cook counts for it.` : ''
   const tried = counts || 'Saved in the history as a one-off try, which gets this cook’s rating.'
-  if (!next) return twin === current ? counts : `${tried} ${revisionLabel(current)} has these changes already.`
+  if (!next) return same === current ? counts : `${tried} ${revisionLabel(current)} has these changes already.`
   if (!asCurrent) return `${tried} ${revisionLabel(current)} stays current.`
   const result = `The next revision of ${recipe} will be ${revisionLabel(current)} with: ${nextPhrases.join(' · ')}.`
   if (isCarried) return `${result} ${counts || 'What you cooked is saved too, and gets this cook’s rating.'}`

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { formatScore } from '../../domain/history'
 import Icon from './Icon'
 
 function starAt(position, rating) {
@@ -7,7 +8,7 @@ function starAt(position, rating) {
   return rating >= position - 0.75 ? 'star-half-full' : 'star-outline'
 }
 
-export const ratingLabel = rating => `${Number(rating.toFixed(1))} of 5 stars`
+export const ratingLabel = rating => `${formatScore(rating)} of 5 stars`
 
 /** Shows a rating, or an average of several. */
 export default function Stars({ rating, size = 16 }) {

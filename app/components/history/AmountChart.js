@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import Svg, { Path, Text as SvgText } from 'react-native-svg'
 
-import { revisionLabel } from '../../domain/history'
+import { formatScore, revisionLabel } from '../../domain/history'
 import { colors, type } from '../../style/tokens'
 import { plotAmounts } from './plotAmounts'
 
@@ -40,7 +40,7 @@ const SolidOrHollow = ({ of, shape, tone, size, ...props }) => (
   </>
 )
 
-function Plot({ tries, spell, width }) {
+function Plot({ decimalMark, tries, spell, width }) {
   const { height, ratings, left, step, ticks, columns, hasRoomForAmounts, line } = plotAmounts(tries, width, spell)
   const measured = columns.filter(({ isDrawn }) => isDrawn)
   const rated = columns.filter(({ barTop }) => barTop)
@@ -91,7 +91,7 @@ function Plot({ tries, spell, width }) {
       {step >= 20 &&
         rated.map(({ x, barTop, cooks }) => (
           <Label key={x} x={x} y={barTop - 5} tone='accent'>
-            {String(Number(cooks.average.toFixed(1)))}
+            {formatScore(cooks.average, decimalMark)}
           </Label>
         ))}
       {!rated.length && (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { spanRevisions } from '../../domain/history'
+import { formatScore, spanRevisions } from '../../domain/history'
 import { spellValue } from '../../domain/tries'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
@@ -12,7 +12,7 @@ import Text from '../core/Text'
 export default function AmountLevel({ level: { value, revisions, cooks, isElsewhere, isOneOff }, display }) {
   const { sessions, ratings, average } = cooks
   const count = ratings.length || sessions.length
-  const score = average === null ? 'Not rated, ' : `${Number(average.toFixed(1))} from `
+  const score = average === null ? 'Not rated, ' : `${formatScore(average, display.decimalMark)} from `
   return (
     <View accessible style={[layout.wrap, styles.level]}>
       <View style={styles.what}>

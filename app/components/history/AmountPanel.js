@@ -11,22 +11,27 @@ import Text from '../core/Text'
 import AmountChart from './AmountChart'
 
 const NUMBER_MISSING = 'this number is missing or can’t be told from another'
+const RENAMED = 'it may be there under another name'
 const WHY_UNKNOWN = {
   serving: 'the servings are missing or count something else',
-  percent: 'the base is missing or doesn’t add up',
+  percent: 'the base is missing, doesn’t add up or is something else',
 }
 
 /** What the chart and the verdict take in or leave out, where that isn't plain. */
-function caveatsOf({ points, unknown, names, basis }, isBatchMixed) {
+function caveatsOf({ points, unknown, names, basis, batchShown, doubt }) {
   const spanOf = test => spanRevisions(points.filter(test).map(({ revision }) => revision))
   const hollow = [
     ['one-off tries', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && isOneOff)],
     ['variants or other branches', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && !isOneOff)],
   ].flatMap(([what, span]) => (span ? `${what} (${span})` : []))
   const undrawn = spanOf(({ value, isDrawn }) => value?.key && !isDrawn)
-  const reasons = [!names.length && NUMBER_MISSING, WHY_UNKNOWN[basis]].filter(Boolean)
+  const reasons = [
+    names.length ? basis === 'amount' && !doubt && RENAMED : NUMBER_MISSING,
+    doubt && 'the batch may be another size',
+    WHY_UNKNOWN[basis],
+  ].filter(Boolean)
   return [
-    isBatchMixed && basis === 'amount' && 'These amounts are for batches of different sizes.',
+    batchShown && basis === 'amount' && `All amounts are for the batch of ${revisionLabel(batchShown)}.`,
     hollow.length > 0 && `Hollow marks are ${hollow.join(', and ')}.`,
     undrawn && `Counted but not drawn: ${undrawn}, with no amount in these units.`,
     unknown.length > 0 && `Not counted: ${spanRevisions(unknown)}, where ${reasons.join(', or ')}.`,
@@ -35,11 +40,11 @@ function caveatsOf({ points, unknown, names, basis }, isBatchMixed) {
 }
 
 /** The chart of a story, under the choice of basis and what the ratings say. */
-export default function AmountPanel({ name, tries, bases, isBatchMixed, onBasis, display }) {
+export default function AmountPanel({ name, tries, bases, onBasis, display }) {
   const { points, basis, portion } = tries
   const names = basisNames(portion)
   const span = [...new Set([points[0], points.at(-1)])].map(({ revision }) => revisionLabel(revision)).join(' to ')
-  const caveats = caveatsOf(tries, isBatchMixed)
+  const caveats = caveatsOf(tries)
   return (
     <Card style={styles.panel}>
       {bases.length > 1 && (
@@ -56,6 +61,7 @@ export default function AmountPanel({ name, tries, bases, isBatchMixed, onBasis,
         <AmountChart
           label={`Chart of ${name} and ratings, ${span}. What was tried is listed below.`}
           tries={tries}
+          decimalMark={display.decimalMark}
           spell={value => showValue(value, display).text}
         />
       )}

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
-import { tallyForTry } from '../../domain/history'
+import { useStore } from '../../context/StoreContext'
+import { formatScore, tallyForTry } from '../../domain/history'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import Stars from '../core/Stars'
@@ -10,13 +11,14 @@ import { describeOrigin } from '../notes/describeCook'
 /** A revision's score, wherever the stars of its one cook don't already say it. */
 export default function Average({ document, revision }) {
   const { sessions, ratings, average } = tallyForTry(document, revision.id)
+  const { decimalMark } = useStore().services.device
   const origin = describeOrigin(document, revision)
   if (average === null || (!origin && sessions.length === 1 && sessions[0].rating === average)) return null
   return (
     <View style={layout.wrap}>
       <Stars rating={average} />
       <Text variant='small' tone='muted'>
-        {`${ratings.length > 1 ? 'Average ' : ''}${Number(average.toFixed(1))} from ${sayCount(ratings.length, 'cook')}`}
+        {`${ratings.length > 1 ? 'Average ' : ''}${formatScore(average, decimalMark)} from ${sayCount(ratings.length, 'cook')}`}
         {origin && `, ${origin}`}
       </Text>
     </View>

@@ -38,7 +38,7 @@ export default function CombineSides({ document, sides, ancestors, batch, collis
       <View style={[layout.wrap, styles.sides]}>
         {sides.map((revision, at) => {
           const summary = revisionSummary(document, revision)
-          const digest = ancestors.length === 1 ? describeChanges(ancestors[0], revision, device) : ''
+          const digest = ancestors.length === 1 ? describeChanges(document, ancestors[0], revision, device) : ''
           return (
             <Card key={revision.id} style={styles.side}>
               <RevisionHeading document={document} revision={revision}>

@@ -71,7 +71,7 @@ function StripCard({ document, revision, isShown, width, onPick }) {
       </View>
       <Text variant='small' numberOfLines={2} style={styles.summary}>
         {name !== '' && <Text variant='label'>{`${name} `}</Text>}
-        {summary || (parent ? describeChanges(parent, revision, device) : 'First revision')}
+        {summary || (parent ? describeChanges(document, parent, revision, device) : 'First revision')}
       </Text>
       {average !== null && <Stars rating={average} />}
       <Text variant='caption' tone='muted'>

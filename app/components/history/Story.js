@@ -53,8 +53,8 @@ export default observer(function Story({ document, story, onFollow }) {
   const { region } = display
   const [chosen, setBasis] = useState(null)
   const [showAll, setShowAll] = useState(false)
-  const { bases, fairest, isBatchMixed } = useMemo(() => storyBases(document, story, region), [document, story, region])
-  const basis = bases.includes(chosen) ? chosen : fairest
+  const bases = useMemo(() => storyBases(document, story, region), [document, story, region])
+  const basis = bases.includes(chosen) ? chosen : 'amount'
   const tries = useMemo(
     () => bases.length > 0 && chartStory(document, story, { basis, region }),
     [document, story, bases, basis, region],
@@ -76,16 +76,7 @@ export default observer(function Story({ document, story, onFollow }) {
   const header = (
     <View style={[styles.header, (tries || story.numbers.length > 0) && styles.filled]}>
       {story.numbers.length > 0 && <NumberChips document={document} story={story} onFollow={onFollow} />}
-      {tries && (
-        <AmountPanel
-          name={name}
-          tries={tries}
-          bases={bases}
-          isBatchMixed={isBatchMixed}
-          onBasis={setBasis}
-          display={display}
-        />
-      )}
+      {tries && <AmountPanel name={name} tries={tries} bases={bases} onBasis={setBasis} display={display} />}
     </View>
   )
   return (

@@ -19,7 +19,7 @@ export default function StoryChapter({ document, list, chapter, display }) {
   const change = compareChapter(list, chapter)
   const summary = revisionSummary(document, revision)
   const line = describeRow(list, change, display)
-  const remarks = remarksOn(list, chapter, display)
+  const remarks = remarksOn(document, list, chapter, display)
   const speech = [revisionLabel(revision), summary, speakRow(list, change, display), ...remarks]
   return (
     <Card style={styles.card}>

@@ -67,7 +67,7 @@ export default memo(function TimelineEntry({
   const label = revisionLabel(revision)
   const isCurrent = revision === findHomeLine(document, revision.id).current
   const name = revisionName(document, revision)
-  const digest = describeChanges(findRevision(document, revision.parentRevisionId), revision, services.device)
+  const digest = describeChanges(document, findRevision(document, revision.parentRevisionId), revision, services.device)
   const summary = revisionSummary(document, revision) || (revision.parentRevisionId ? '' : 'First revision')
   return (
     <View role='group' aria-label={label} style={styles.entry}>

@@ -31,7 +31,7 @@ export default memo(function ArrivingRevision({ document, revision }) {
   const place = line.kind !== 'main' ? lineName(line) : revision.id === document.currentRevisionId && 'Will be current'
   const [title, summary] = [revisionTitle(document, revision), revisionSummary(document, revision)]
   const credit = byline(revision.createdAt, revisionAuthor(document, revision), device.locale)
-  const digest = describeChanges(parent, revision, device)
+  const digest = describeChanges(document, parent, revision, device)
   const ownWords = summary !== digest && summary
   return (
     <View style={styles.card}>

@@ -2,9 +2,9 @@ import { useMemo } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { revisionLabel } from '../../domain/history'
-import { ABRIDGED, findingText, scoreText, whatMadeADifference, widestSpread, wordingChange } from '../../domain/tries'
-import { makeExcerpt, sayCount } from '../../domain/words'
+import { formatScore, revisionLabel } from '../../domain/history'
+import { ABRIDGED, findingText, whatMadeADifference, widestSpread } from '../../domain/tries'
+import { makeExcerpt, readableWords, sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import WordDiff from '../compare/WordDiff'
@@ -15,13 +15,13 @@ import RecycledList from '../core/RecycledList'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
 
-const MOST_THINGS = 5
+const MOST_CHANGES = 5
 const CONTEXT = 30
 
 const Side = ({ column: { revision, cooks }, decimalMark }) => (
   <View style={layout.fill}>
     <View style={styles.score}>
-      <Text variant='strong'>{scoreText(cooks.average, decimalMark)}</Text>
+      <Text variant='strong'>{formatScore(cooks.average, decimalMark)}</Text>
       <Stars rating={cooks.average} size={14} />
     </View>
     <Text variant='caption' tone='muted'>
@@ -30,16 +30,11 @@ const Side = ({ column: { revision, cooks }, decimalMark }) => (
   </View>
 )
 
-function Rewording({ row }) {
-  const [before, after] = row?.kind === 'step' ? row.cells : []
-  return before && after && <WordDiff variant='small' words={makeExcerpt(wordingChange(after, before), CONTEXT)} />
-}
-
 function Finding({ document, finding, decimalMark }) {
   const { history } = useStore()
-  const { from, to, things } = finding
+  const { from, to, changes } = finding
   const pair = [from.revision, to.revision]
-  const shown = things.length > MOST_THINGS + 1 ? things.slice(0, MOST_THINGS) : things
+  const shown = changes.length > MOST_CHANGES + 1 ? changes.slice(0, MOST_CHANGES) : changes
   return (
     <Card
       label={`${findingText(finding, decimalMark)}. Compare ${pair.map(revisionLabel).join(' and ')}`}
@@ -48,12 +43,14 @@ function Finding({ document, finding, decimalMark }) {
     >
       <View>
         {shown.map(({ phrase }, at) => (
-          <Text key={at} variant={things.length > 1 ? 'body' : 'strong'}>
+          <Text key={at} variant={changes.length > 1 ? 'body' : 'strong'}>
             {phrase}
           </Text>
         ))}
-        {shown !== things && <Text tone='muted'>and {things.length - shown.length} more</Text>}
-        {things.length === 1 && <Rewording row={things[0].row} />}
+        {shown !== changes && <Text tone='muted'>and {changes.length - shown.length} more</Text>}
+        {changes.length === 1 && changes[0].words && (
+          <WordDiff variant='small' words={makeExcerpt(readableWords(changes[0].words), CONTEXT)} />
+        )}
       </View>
       <View style={[layout.row, styles.sides]}>
         <Side column={from} decimalMark={decimalMark} />
@@ -79,7 +76,7 @@ function itemsOf(document, columns, display) {
   const { single, several, isAbridged } = whatMadeADifference(document, columns, display)
   if (!single.length && !several.length) return []
   const spread = widestSpread(columns)
-  const [low, high] = (spread?.range ?? []).map(score => scoreText(score, display.decimalMark))
+  const [low, high] = (spread?.range ?? []).map(score => formatScore(score, display.decimalMark))
   const caution = spread
     ? `Cooks vary anyway: ${revisionLabel(spread.column.revision)} alone got from ${low} to ${high} stars.`
     : 'A few cooks are a hint, not proof.'

@@ -1,7 +1,8 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { columnLabel, scoreText, speakTry } from '../../domain/tries'
+import { formatScore } from '../../domain/history'
+import { columnLabel, speakTry } from '../../domain/tries'
 import { formatDate } from '../../domain/words'
 import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -38,7 +39,7 @@ export default memo(function TryHead({ column, rows, reference, display, width, 
       <View style={styles.line}>
         {cooks.average && <Icon name='star' size={14} tone='accent' />}
         <Text variant={cooks.average ? 'label' : 'small'} tone={cooks.average ? 'ink' : 'muted'} {...HEAD_TEXT}>
-          {cooks.average ? scoreText(cooks.average, display.decimalMark) : 'No rating'}
+          {cooks.average ? formatScore(cooks.average, display.decimalMark) : 'No rating'}
         </Text>
         {isBest && <Icon name='trophy-outline' size={14} tone='accent' style={styles.trophy} />}
       </View>

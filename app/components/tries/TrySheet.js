@@ -51,7 +51,7 @@ const Note = ({ tastedAt, name, scale, rating, notes, decimalMark }) => (
 /** One try in full, and what can be done with its column. */
 export default function TrySheet({ document, column, table, reference, display, onReference, onPick, onClose }) {
   const { history } = useStore()
-  const { revision, twins, cooks, name, line, date, isKeeper, isBest } = column
+  const { revision, repeats, cooks, name, line, date, isKeeper, isBest } = column
   const label = revisionLabel(revision)
   const isReference = column === reference
   const isTie = table.columns.filter(other => other.isBest).length > 1
@@ -67,7 +67,7 @@ export default function TrySheet({ document, column, table, reference, display, 
         {line ? <Tag title={line} icon='source-branch' /> : null}
         <Text variant='small' tone='muted'>
           {formatDate(date)} · {ratingText(cooks, display.decimalMark)}
-          {twins.length > 0 && `. The same recipe as ${spanRevisions(twins)}.`}
+          {repeats.length > 0 && `. The same recipe as ${spanRevisions(repeats)}.`}
         </Text>
       </View>
       {!isReference && <Differences rows={table.rows} {...{ column, reference, display }} />}

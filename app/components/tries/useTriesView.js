@@ -30,13 +30,13 @@ export function useTriesView(document, pickedIds) {
   const scopes = [...offered.keys()]
   const scope = offered.has(chosenScope) ? chosenScope : scopes[0]
   const revisions = offered.get(scope)
-  const { bases, fairest, portion } = useMemo(
+  const { bases, portion } = useMemo(
     () => tableBases(document, revisions, device.region),
     [document, revisions, device],
   )
-  const basis = bases.includes(chosen.basis) ? chosen.basis : fairest
+  const basis = bases.includes(chosen.basis) ? chosen.basis : 'amount'
   const byDate = useMemo(
-    () => makeTable(document, { ...device, revisions, basis }),
+    () => makeTable(document, { ...device, revisions, basis, atOneBatch: true }),
     [document, device, revisions, basis],
   )
   const table = useMemo(() => ({ ...byDate, columns: orderColumns(byDate.columns, order) }), [byDate, order])
@@ -45,5 +45,5 @@ export function useTriesView(document, pickedIds) {
 
   const choose = change =>
     change.basis || change.order ? tries.setView(document.id, change) : setOwn(before => ({ ...before, ...change }))
-  return { table, revisions, reference, display, scopes, scope, bases, basis, fairest, portion, order, choose }
+  return { table, revisions, reference, display, scopes, scope, bases, basis, portion, order, choose }
 }

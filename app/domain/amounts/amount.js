@@ -1,5 +1,5 @@
 import { fractionNear, relativeError, tidy, toFigures } from './numbers.js'
-import { showsFractions, unitFor, unitInfo, unitKey } from './units.js'
+import { convertQuantity, showsFractions, unitFor, unitInfo, unitKey } from './units.js'
 
 // An amount is `{ quantity, quantityMax, unit }`, such as an ingredient. Only a range has a `quantityMax`.
 
@@ -23,6 +23,36 @@ export function amountKey(amount) {
 }
 
 export const sameAmount = (left, right) => amountKey(left) === amountKey(right)
+
+// A cook writes a third of 500 g as 165 g.
+const ROUNDING = 0.015
+
+/**
+ * Whether `to` is `from` times `factor`, as near as a cook writes it. Nobody rounds what comes out even: twice 350 g is
+ * not 710 g. And the nearer the factor is to 1, the less rounding can explain.
+ */
+export function isMultiple(factor, from, to) {
+  const error = relativeError(to, from * factor)
+  const smaller = factor > 1 ? to / factor : from * factor
+  const room = Math.abs(Math.log(factor)) / 8
+  return error <= Math.min(tidy(smaller) % 1 ? ROUNDING : 0, room) + 1e-7
+}
+
+/** Both ends of two amounts in the right one's unit, as `[from, to]` pairs; null where they can't be set side by side. */
+export function pairedEnds(left, right, region) {
+  if (left.quantity == null || right.quantity == null) return null
+  const from = bothEnds(left).map(end => convertQuantity(meantBy(end, left.unit), left.unit, right.unit, region))
+  return from[0] === null ? null : bothEnds(right).map((to, index) => [from[index], meantBy(to, right.unit)])
+}
+
+/** Whether an amount did no more than follow a batch of this `factor`, in whatever unit. */
+export function followsBatch(factor, from, to) {
+  const ends = factor !== 1 && pairedEnds(from, to)
+  // In grams or millilitres, since 0.71 kg is no rounder than 710 g.
+  const { system, size } = unitInfo(to.unit) ?? {}
+  const small = system === 'metric' ? size : 1
+  return ends ? ends.every(pair => isMultiple(factor, ...pair.map(end => end * small))) : sameAmount(from, to)
+}
 
 /** The amount with `change` applied to both ends of its range, in `unit`. Its other fields are kept. */
 export function mapAmount({ quantityMax, ...amount }, change, unit = amount.unit) {

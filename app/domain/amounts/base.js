@@ -19,7 +19,7 @@ export const roughGrams = (row, perPiece = 1) =>
   midpoint(row) * (roughSize(row.unit) ?? perPiece) * (isVolume(row.unit) && isFlour(row) ? FLOUR_DENSITY : 1)
 
 /** The row with the first weight or volume in its name as its amount, if it has none: "about 1 kg potatoes". */
-function roughlyMeasured(row) {
+export function withAmountFromName(row) {
   const { quantity, unit } = amountsInName(row).find(({ unit, isUnsure }) => roughSize(unit) && !isUnsure) ?? {}
   return unit ? { ...row, quantity, unit } : row
 }
@@ -52,7 +52,7 @@ function countedMainOf(measured) {
 
 function findBase(written) {
   if (!written.some(row => row.quantity)) return []
-  const ingredients = written.map(roughlyMeasured)
+  const ingredients = written.map(withAmountFromName)
   const measured = ingredients.filter(row => row.quantity)
   const flours = floursOf(ingredients)
   const flourGrams = flours.reduce((sum, row) => sum + roughGrams(row), 0)
@@ -67,31 +67,21 @@ function findBase(written) {
 }
 
 const knownBase = cached(findBase)
-const baseOf = ({ ingredients }) => knownBase(ingredients)
 
-const idsOf = rows => [...new Set(rows.map(row => row.id))]
+const idsOf = rows => rows.map(row => row.id)
 
-/**
- * The ingredients that the others are measured against, until the cook chooses: the dough's flours, as bakers do, or
- * else the main ingredient. Given several contents, it serves them all.
- */
-export function defaultBaseIds(...contents) {
-  const found = contents.map(baseOf).filter(rows => rows.length)
-  const flours = found.filter(rows => isFlour(rows[0]))
-  const inAll = ({ id }) => contents.every(({ ingredients }) => ingredients.some(row => row.id === id && row.quantity))
-  return idsOf(flours.length ? flours.flat() : (found.findLast(rows => inAll(rows[0])) ?? found.flat()))
-}
+/** The ingredients that the others are measured against, until the cook chooses: the dough's flours, or else the main one. */
+export const defaultBaseIds = ({ ingredients }) => idsOf(knownBase(ingredients))
 
 /**
- * The base for these contents, given the cook's `choices`: a map from an ingredient's id to whether it counts. A base
- * of flour takes in every flour of the dough that the cook hasn't declined, such as one added later.
+ * The base, given the cook's `choices`: a map from an ingredient's id to whether it counts. A base of flour takes in
+ * every flour of the dough that the cook hasn't declined, such as one added later.
  */
-export function baseIdsFor(choices, ...contents) {
-  const usual = defaultBaseIds(...contents)
+export function baseIdsFor(choices, content, usual = defaultBaseIds(content)) {
   const undeclined = ids => ids.filter(id => choices.get(id) !== false)
-  const chosen = contents.flatMap(({ ingredients }) => ingredients.filter(row => choices.get(row.id)))
+  const chosen = content.ingredients.filter(row => choices.get(row.id))
   if (!chosen.length) return undeclined(usual)
-  const flours = idsOf(contents.flatMap(({ ingredients }) => floursOf(ingredients)))
+  const flours = idsOf(floursOf(content.ingredients))
   const isUsual = usual.every(id => flours.includes(id) && choices.get(id) !== false)
   return [...new Set([...idsOf(chosen), ...(chosen.some(isFlour) || isUsual ? undeclined(flours) : [])])]
 }

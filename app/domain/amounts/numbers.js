@@ -30,6 +30,12 @@ export function fractionNear(number) {
   return null
 }
 
+/** The factor that a cook would have scaled by, where one lies this near: a third for 0.3325. */
+export function plainFactor(factor, leeway = 1e-6) {
+  const plain = [1, 2, 3, 4, 5, 6, 8, 10].map(parts => Math.round(factor * parts) / parts)
+  return plain.find(one => relativeError(factor, one) <= leeway) ?? tidy(factor)
+}
+
 export const toFigures = (value, figures) => Number(value.toPrecision(figures))
 
 export const toStep = (value, step) => tidy(Math.round(value / step) * step)

@@ -1,6 +1,6 @@
-import { bothEnds, mapAmount, meantBy } from './amount.js'
+import { bothEnds, isMultiple, mapAmount, meantBy } from './amount.js'
 import { baseTotal, sizeIn } from './base.js'
-import { fractionNear, relativeError, tidy, toFigures, toStep } from './numbers.js'
+import { fractionNear, plainFactor, relativeError, tidy, toFigures, toStep } from './numbers.js'
 import { hasAmountInName } from './scaling.js'
 import { convertQuantity, PERCENT, REFERENCE_UNITS, showsFractions, unitInfo } from './units.js'
 
@@ -74,10 +74,6 @@ export function againstBase(content, baseIds, region) {
   return shares && { ...mapAmounts(content, shares.shareOf), base: shares.base }
 }
 
-/** Whether two measured contents can be set side by side: 70% by weight is not 70% by volume. */
-export const haveLikeBases = ({ base: left }, { base: right }) =>
-  !left || convertQuantity(1, left.unit, right.unit) === 1
-
 /** A share as it is read: a kitchen fraction if it is one, else three figures or tenths. */
 function roundShare(share) {
   const keepsFractions = showsFractions(share.unit)
@@ -100,13 +96,11 @@ function readableUnit({ quantity, unit }) {
 
 // Shares closer than this differ only by how someone rounded an amount.
 const SAME_SHARE = 0.001
-// A little more flour is a change to the recipe. This much more is a larger batch.
-export const OTHER_BATCH = 1.25
-
-/** How far apart two equal shares may lie. Between batches there is more room: a third of 400 g is written 133 g. */
-export function shareLeeway(left, right) {
-  const [least, most] = [Math.min(left.weighed, right.weighed), Math.max(left.weighed, right.weighed)]
-  return most >= least * OTHER_BATCH ? Math.max(SAME_SHARE, Math.min(0.01, 0.6 / least)) : SAME_SHARE
+/** Whether two shares in one unit, of sizes `from` and `to`, differ only by rounding: a third of 400 g is written 133 g. */
+export function isSameShare(from, to, [fromWeighed, toWeighed]) {
+  if (relativeError(from, to) <= SAME_SHARE) return true
+  const factor = toWeighed / to / (fromWeighed / from)
+  return isMultiple(plainFactor(factor), fromWeighed, toWeighed)
 }
 
 /**
@@ -121,7 +115,7 @@ export function matchShares(leftShare, right, region) {
   if (!converts) return [readable(left), to]
   const from = inUnit(left, to.unit, region)
   const exact = bothEnds(inUnit(right, to.unit))
-  const isSame = bothEnds(from).every((end, at) => relativeError(end, exact[at]) <= shareLeeway(left, right))
+  const isSame = bothEnds(from).every((end, at) => isSameShare(end, exact[at], [left.weighed, right.weighed]))
   const { quantity, quantityMax, divided } = isSame ? to : roundShare(from)
   return [{ ...left, quantity, quantityMax, divided, unit: to.unit }, to]
 }

@@ -51,8 +51,9 @@ export function combineRevisions(document, leftId, rightId, choices = {}) {
     isDecided &&= isChosen
     return isChosen ? choices[collision.key] : 'left'
   }
-  const written = LISTS.reduce((held, list) => uniteRetyped(list, held), { left, right, bases: ancestors })
-  const batch = chooseBatch(written, ask)
+  const saved = { left, right, bases: ancestors }
+  const written = LISTS.reduce((held, list) => uniteRetyped(list, held, sideOrder), saved)
+  const batch = chooseBatch(document, saved, written, ask)
   const [ingredients, steps] = LISTS.map(list => uniteAdded(list, written, { batch, sideOrder }, ask))
   const revisions = settleAmounts(ingredients.revisions, batch, ingredients.settled, ask)
   const rowsOf = (list, sides, { apart }) =>

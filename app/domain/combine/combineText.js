@@ -1,7 +1,7 @@
 import { diff3Merge } from 'node-diff3'
 
 import { isReadable, scanAmounts } from '../amounts/index.js'
-import { recogniseRows } from '../recipe/index.js'
+import { pairByWording } from '../recipe/index.js'
 import { anyOfList, pattern, splitSentences, splitSurely, tokenize } from '../words/index.js'
 
 // A space goes with the word after it. Standing alone it would match any other space, and splice unrelated phrases.
@@ -55,7 +55,7 @@ function repeats(text, left, right) {
 /** Whether a sentence of `base`, as it was or reworded, stands in another order in `text`. */
 function movesSentence(base, text) {
   const [before, after] = [base, text].map(whole => sentencesOf(whole).map((sentence, at) => ({ text: sentence, at })))
-  const pairs = recogniseRows('steps', before, after).filter(({ kinship }) => kinship !== 'related')
+  const pairs = pairByWording('steps', before, after).filter(({ alike }) => alike !== 'related')
   return pairs.some(({ left }, at) => left.at < pairs[at - 1]?.left.at)
 }
 

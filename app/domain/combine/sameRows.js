@@ -1,61 +1,69 @@
-import { recogniseRows, rowHeading, rowKey, wordingKey } from '../recipe/index.js'
+import { followsBatch } from '../amounts/index.js'
+import { groupBy } from '../helpers.js'
+import {
+  howAlike,
+  matchRows,
+  pairByWording,
+  rowHeading,
+  rowKey,
+  withLeftIds,
+  withRetypedRows,
+  wordingKey,
+} from '../recipe/index.js'
 import { splitSentences } from '../words/index.js'
-import { atBatch, isMultiple } from './settleAmounts.js'
+import { atBatch } from './settleAmounts.js'
 import { mapSides, OPPOSITE, SIDES } from './threeWay.js'
 
-// Twins are one row under two ids: both cooks added it, or one deleted it and typed it again.
+// One row can come to have two ids: a cook deleted it and typed it again, or both cooks added it.
 
 const idsOf = rows => new Set(rows.map(({ id }) => id))
 
-/** Pairs among the rows that only one side has, and that `isWanted`. */
-function twinsIn(list, revisions, isWanted) {
-  const [left, right] = SIDES.map(side => {
-    const shared = idsOf(revisions[OPPOSITE[side]][list])
-    return revisions[side][list].filter(({ id }) => !shared.has(id) && isWanted(id))
-  })
-  return recogniseRows(list, left, right)
-}
-
-// Two cooks who add "instant yeast" and "dried yeast" may well mean to add yeast once.
-const FORM =
-  /\b(?:instant|dried|dry|fresh|active|fast[- ]action|sea|kosher|table|flaky|(?:un)?salted|ground|caster|granulated) |\b(?:trocken|frisch|meer|speise)(?:e[rs]? )?/gi
-
-/** Pairs among the rows that the sides added, which also takes two forms of one ingredient to be related. */
-function addedTwinsIn(list, revisions, isNew) {
-  const pairs = twinsIn(list, revisions, isNew)
-  if (list === 'steps') return pairs
-  const paired = idsOf(pairs.flatMap(({ left, right }) => [left, right]))
-  const plain = mapSides(revisions, revision =>
-    withRows(list, revision, row => ({ ...row, name: row.name.replace(FORM, ''), row })),
-  )
-  const forms = twinsIn(list, plain, id => isNew(id) && !paired.has(id))
-  return [...pairs, ...forms.map(({ left, right }) => ({ left: left.row, right: right.row, kinship: 'related' }))]
-}
-
 const withRows = (list, revision, change) => ({ ...revision, [list]: revision[list].flatMap(change) })
 
-/** The revisions with each row that was typed again under one id throughout: the new one, or of two the left's. */
-export function uniteRetyped(list, revisions) {
-  const bases = revisions.bases.map(base => idsOf(base[list]))
-  const isRetyped = ({ left, right, kinship }) => {
-    const holds = bases.map(ids => ids.has(left.id) + ids.has(right.id))
-    return kinship !== 'related' && Math.max(0, ...holds) === 1
+/**
+ * The revisions with each row that was typed again under one id throughout: its new one, or of two the older side's.
+ * A row that only may have been is joined where that leads to a question, and not where it would settle one.
+ */
+export function uniteRetyped(list, revisions, sideOrder) {
+  // Two ancestors may each have added the same row.
+  const bases = revisions.bases.map((base, at, [first]) => (at ? withRetypedRows(list, first, base) : base))
+  const inherited = [
+    ...groupBy(
+      bases.flatMap(base => base[list]),
+      ({ id }) => id,
+    ).values(),
+  ].map(([row]) => row)
+  const matches = Object.fromEntries(SIDES.map(side => [side, matchRows(list, inherited, revisions[side][list])]))
+  const retypedOn = side => {
+    const stillThere = idsOf(matches[OPPOSITE[side]].map(({ left }) => left))
+    const leadsToQuestion = ({ left, right }) =>
+      !stillThere.has(left.id) || (list === 'ingredients' && howAlike(list, left, right) !== 'same')
+    return matches[side].filter(pair => pair.how === 'retyped' || (pair.how === 'unsure' && leadsToQuestion(pair)))
   }
-  const pairs = twinsIn(list, revisions, () => true).filter(isRetyped)
-  if (!pairs.length) return revisions
-  const isOld = ({ id }) => bases.every(ids => ids.has(id))
-  const ids = new Map(pairs.map(({ left, right }) => (isOld(left) ? [left.id, right.id] : [right.id, left.id])))
-  const rename = row => (ids.has(row.id) ? { ...row, id: ids.get(row.id) } : row)
-  return mapSides(revisions, revision => withRows(list, revision, rename))
+  const retyped = { left: retypedOn('left'), right: retypedOn('right') }
+  const oldIds = idsOf(inherited)
+  // Where the old id has gone to another food, the two rows only trade ids.
+  const isFree = (side, { left, right }) =>
+    !oldIds.has(right.id) && !revisions[side][list].some(({ id }) => id === left.id)
+  const typed = [...sideOrder].reverse().flatMap(side => retyped[side].filter(pair => isFree(side, pair)))
+  const newIds = new Map(typed.map(({ left, right }) => [left.id, right.id]))
+  const rename = (revision, pairs = []) => ({
+    ...revision,
+    [list]: withLeftIds(revision[list], pairs).map(row =>
+      newIds.has(row.id) ? { ...row, id: newIds.get(row.id) } : row,
+    ),
+  })
+  const [left, right] = SIDES.map(side => rename(revisions[side], retyped[side]))
+  return { left, right, bases: bases.map(base => rename(base)) }
 }
 
-/** Of twins that say the same, the side that says it more fully or said it first. Otherwise null. */
-function fullerSide(list, { left, right, kinship }, { kept, scaled, factor }, [first]) {
+/** Of two added rows that say the same, the side that says it more fully or said it first. Otherwise null. */
+function fullerSide(list, { left, right, alike }, { kept, scaled, factor }, [first]) {
   const rows = { left, right }
   const isCopy = rowKey(list, left) === rowKey(list, right)
-  if (kinship !== 'same' && !isCopy) return null
+  if (alike !== 'same' && !isCopy) return null
   if (list === 'steps') return first
-  if (!(kept ? isMultiple(rows[scaled], rows[kept], factor) : isMultiple(left, right))) return null
+  if (!(kept ? followsBatch(factor, rows[scaled], rows[kept]) : followsBatch(1, left, right))) return null
   const notes = new Set([left.note, right.note].filter(Boolean))
   const candidates = kept && left.quantity ? [kept] : [first, OPPOSITE[first]]
   return candidates.find(side => [...notes].every(note => note === rows[side].note)) ?? null
@@ -76,7 +84,11 @@ export function uniteAdded(list, revisions, { batch, sideOrder }, ask) {
   const inherited = idsOf(revisions.bases.flatMap(base => base[list]))
   const [leftPlaces, rightPlaces] = SIDES.map(side => placesOf(revisions[side][list], revisions[OPPOSITE[side]][list]))
   const [outcomes, settled, apart] = [new Map(), new Set(), new Set()]
-  for (const pair of addedTwinsIn(list, revisions, id => !inherited.has(id))) {
+  const added = SIDES.map(side => {
+    const shared = idsOf(revisions[OPPOSITE[side]][list])
+    return revisions[side][list].filter(({ id }) => !shared.has(id) && !inherited.has(id))
+  })
+  for (const pair of pairByWording(list, ...added)) {
     const { left, right } = pair
     const options = list === 'steps' ? { left, right } : atBatch({ left, right }, batch)
     const choice =
@@ -100,8 +112,8 @@ export function uniteAdded(list, revisions, { batch, sideOrder }, ask) {
 }
 
 const PIECES = {
-  ingredients: row => [{ key: wordingKey('ingredients', row) }],
-  steps: row => splitSentences(row.text).map(text => ({ key: wordingKey('steps', { text }), text })),
+  ingredients: row => [{ key: wordingKey(row.name) }],
+  steps: row => splitSentences(row.text).map(text => ({ key: wordingKey(text), text })),
 }
 
 /** The rows that hold each ingredient or sentence, once for each time that they hold it. */

@@ -1,64 +1,41 @@
-import { atOwnBatch, defaultBaseIds, findMeasures, formatAmount, REFERENCE_UNITS, unitInfo } from '../amounts/index.js'
-import { isRoughBatch, pairedEnds, portionName } from '../compare/index.js'
-import { AMOUNT_FIELDS, FIELDS, fits, kinshipOf, LIMITS, readField, sameValue, withValue } from '../recipe/index.js'
+import {
+  atOwnBatch,
+  followsBatch,
+  formatAmount,
+  isMultiple,
+  REFERENCE_UNITS,
+  scanAmounts,
+  unitInfo,
+} from '../amounts/index.js'
+import { portionName } from '../compare/index.js'
+import { batchBetween } from '../history/index.js'
+import { AMOUNT_FIELDS, FIELDS, fits, howAlike, LIMITS, readField, SAME_BATCH, withValue } from '../recipe/index.js'
+import { anyOfList, pattern } from '../words/index.js'
 import { mapSides, OPPOSITE, SIDES } from './threeWay.js'
 
 const YIELD = FIELDS.recipe.filter(({ part }) => part === 'servings')
 const WHOLE_ROW = FIELDS.ingredients.filter(({ key }) => key !== 'group')
 
-// Cooks round as they scale: a third of 500 g is written 165 g.
-const ROUNDING = 0.015
-const isNear = (a, b, leeway = ROUNDING) => Math.abs(a - b) <= leeway * b
-
-/** Whether the amount of `to` is that of `from` times `factor`, in whatever unit. */
-export function isMultiple(from, to, factor = 1) {
-  const ends = pairedEnds(from, to)
-  if (!ends) return AMOUNT_FIELDS.every(field => sameValue(field, from, to))
-  return ends.every(([before, after]) => isNear(before * factor, after, factor === 1 ? 1e-9 : ROUNDING))
-}
-
-const hasOneAmount = rows => [...rows.values()].filter(({ quantity }) => quantity).length === 1
-
-/** The factor by which most amounts grew or shrank, with the servings as one more if they changed. Else 1. */
-function factorOf(baseRows, base, side) {
-  const ratiosOf = rows =>
-    rows.flatMap(row => {
-      const [from, to] = (baseRows.has(row.id) && pairedEnds(baseRows.get(row.id), row)?.[0]) || []
-      return from && to ? [to / from] : []
-    })
-  const servings =
-    base.servings && side.servings && base.servings !== side.servings ? [side.servings / base.servings] : []
-  const ratios = [...ratiosOf(side.ingredients), ...servings].sort((a, b) => a - b)
-  const alike = ratios.filter(ratio => isNear(ratio, ratios[ratios.length >> 1]))
-  if (alike.length * 2 <= ratios.length) {
-    const mainIds = defaultBaseIds(base)
-    const leads = [...ratiosOf(side.ingredients.filter(({ id }) => mainIds.includes(id))), ...servings]
-    return leads.find(lead => isRoughBatch(lead, ratios)) ?? 1
-  }
-  const factor = alike[alike.length >> 1]
-  if (alike.length > 1) return isNear(factor, 1) ? 1 : factor
-  // A recipe with a single amount has been scaled if that changed by more than anyone adjusts one.
-  return hasOneAmount(baseRows) && Math.max(factor, 1 / factor) >= 1.5 ? factor : 1
-}
-
 /** The ingredients whose amount all the ancestors agree on, by id. */
 function agreedRows([first, ...others]) {
   const rest = others.map(({ ingredients }) => new Map(ingredients.map(row => [row.id, row])))
-  const isAgreed = row => rest.every(rows => rows.has(row.id) && isMultiple(row, rows.get(row.id)))
+  const isAgreed = row => rest.every(rows => rows.has(row.id) && followsBatch(1, row, rows.get(row.id)))
   return new Map(first?.ingredients.filter(isAgreed).map(row => [row.id, row]))
 }
 
 /**
  * Each side's batch as `factors` of the ancestor's. Where they differ, the result is at the batch of the side `kept`,
- * and the amounts of the side `scaled` need multiplying by `factor`.
+ * and the amounts of the side `scaled` need multiplying by `factor`. `sure` has the factors that needn't be asked about.
  */
-export function chooseBatch(revisions, ask) {
+export function chooseBatch(document, sides, revisions, ask) {
   const baseRows = agreedRows(revisions.bases)
-  const [left, right] = SIDES.map(side => (baseRows.size ? factorOf(baseRows, revisions.bases[0], revisions[side]) : 1))
+  const batches = SIDES.map(side => (baseRows.size ? batchBetween(document, sides.bases[0], sides[side]) : SAME_BATCH))
+  const [left, right] = batches.map(({ factor }) => factor)
   const factors = { left, right }
-  if (isNear(left, right)) return { baseRows, factors }
+  const sure = Object.fromEntries(SIDES.map((side, at) => [side, batches[at].isSure ? factors[side] : 1]))
+  if (left === right) return { baseRows, factors, sure }
   const kept = right === 1 ? 'left' : left === 1 ? 'right' : ask({ key: 'batch', field: 'batch', left, right })
-  return { baseRows, factors, kept, scaled: OPPOSITE[kept], factor: factors[kept] / factors[OPPOSITE[kept]] }
+  return { baseRows, factors, sure, kept, scaled: OPPOSITE[kept], factor: factors[kept] / factors[OPPOSITE[kept]] }
 }
 
 /**
@@ -77,10 +54,7 @@ const adopt = (row, fields, source) =>
   fields.reduce((changed, field) => withValue(field, changed, readField(field, source)), row)
 
 // All that a note can say and leave the amount meaning what it did. How a thing is cut changes only what fills a cup.
-const WARMTH =
-  /\b(?:(?:luke|lau|zimmer)?warm|(?:ice[- ])?cold|iced|chilled|(?:at )?room temperature|soft(?:ened)?|kalt|weich)\b|[常室]温/g
-const CUT =
-  /\b(?:fine(?:ly)?|coarse(?:ly)?|roughly|thinly|sifted|chopped|diced|sliced|minced|grated|melted|beaten|fein|grob|gehackt|gerieben|gesiebt)\b|切[碎丁片丝]|みじん切り|薄切り/g
+const [WARMTH, CUT] = ['warmth', 'cut'].map(list => pattern('g')`(?:at )?${anyOfList(list)}`)
 
 /** Whether the notes of two rows leave the amounts of `measured` meaning the same. Any word not known may not. */
 function areNotesAlike(one, other, measured) {
@@ -95,10 +69,10 @@ function areNotesAlike(one, other, measured) {
 
 /** What both sides should hold of one ingredient for the rest of Combine to come out right: `[fields, source]` or null. */
 function settleRow(rows, batch, ask) {
-  const { baseRows, factors, kept, scaled } = batch
+  const { baseRows, sure, kept, scaled } = batch
   const row = rows.left ?? rows.right
   const base = baseRows.get(row.id)
-  const hasOwnAmount = side => Boolean(rows[side]) && !(base && isMultiple(base, rows[side], factors[side]))
+  const hasOwnAmount = side => Boolean(rows[side]) && !(base && followsBatch(sure[side], base, rows[side]))
   const choose = (field, fields, both) => {
     const options = { ...atBatch(rows, batch), ...(both && { both }) }
     const collision = { key: `ingredients/${row.id}/batch`, field, list: 'ingredients', row, base, ...options }
@@ -107,14 +81,14 @@ function settleRow(rows, batch, ask) {
   }
   const needsScaling = Boolean(rows[scaled]?.quantity) && hasOwnAmount(scaled)
   if (!rows.left || !rows.right) {
-    // Scaling a row is no reason to keep it when the other side removed it. A lone amount may only have been changed.
-    if (base && !SIDES.some(hasOwnAmount)) return hasOneAmount(baseRows) ? null : [AMOUNT_FIELDS, base]
+    // Scaling a row is no reason to keep it when the other side removed it.
+    if (base && !SIDES.some(hasOwnAmount)) return [AMOUNT_FIELDS, base]
     return needsScaling ? choose('amount', AMOUNT_FIELDS) : null
   }
   // An amount meant for sugar says nothing about the honey that took its place, nor one for eggs about "yolks only".
   const changedBy = isSame =>
     base && !isSame(rows.left, rows.right) ? SIDES.filter(side => !isSame(base, rows[side])) : []
-  const renamers = changedBy((one, other) => one.name === other.name || kinshipOf('ingredients', one, other) === 'same')
+  const renamers = changedBy((one, other) => one.name === other.name || howAlike('ingredients', one, other) === 'same')
   const noters = changedBy((one, other) => areNotesAlike(one, other, [rows.left, rows.right]))
   const changers = SIDES.filter(side => renamers.includes(side) || noters.includes(side))
   const isCrossed = renamers.some(side => noters.includes(OPPOSITE[side]))
@@ -129,13 +103,13 @@ function settleRow(rows, batch, ask) {
     )
   }
   if (!kept || !rows[scaled].quantity) return null
-  const isSettled = !needsScaling || isMultiple(rows[scaled], rows[kept], batch.factor)
+  const isSettled = !needsScaling || followsBatch(batch.factor, rows[scaled], rows[kept])
   return isSettled ? [AMOUNT_FIELDS, rows[kept]] : choose('amount', AMOUNT_FIELDS)
 }
 
 /** Whether the side to be scaled changed its yield only along with its batch. */
 const hasYieldOfBatch = (revisions, { kept, scaled, factors }) =>
-  isNear(revisions[scaled].servings, revisions.bases[0].servings * factors[scaled]) &&
+  isMultiple(factors[scaled], revisions.bases[0].servings, revisions[scaled].servings) &&
   factors[scaled] !== 1 &&
   portionName(revisions[scaled]) === portionName(revisions[kept])
 
@@ -160,7 +134,9 @@ export function settleAmounts(revisions, batch, settled, ask) {
 }
 
 const amountsIn = step =>
-  findMeasures(step?.text ?? '').flatMap(({ kind, forms }) => (REFERENCE_UNITS[kind] ? forms : []))
+  scanAmounts(step?.text ?? '').flatMap(({ kind, forms, isUnsure }) =>
+    REFERENCE_UNITS[kind] && !isUnsure ? forms : [],
+  )
 
 function scaleInText(text, amount, factor) {
   const decimalMark = /\d,\d{1,2}(?!\d)/.test(text) ? ',' : '.'

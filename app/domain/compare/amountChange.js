@@ -1,4 +1,4 @@
-import { bothEnds, convertQuantity, formatQuantity, isScoopShare, PERCENT } from '../amounts/index.js'
+import { formatQuantity, isScoopShare, pairedEnds, PERCENT, sameAmount } from '../amounts/index.js'
 import { fold, fromTo, isolate } from '../words/index.js'
 import { amountText } from './rowText.js'
 
@@ -6,13 +6,6 @@ import { amountText } from './rowText.js'
 const NOISE = 1e-9
 // Past this, as from nothing at all, a percentage says nothing.
 const LARGEST_RISE = 1e6
-
-/** Both ends of two amounts in the right one's unit, as `[from, to]` pairs; null where they can't be set side by side. */
-export function pairedEnds(left, right, region) {
-  if (left.quantity == null || right.quantity == null) return null
-  const from = bothEnds(left).map(end => convertQuantity(end, left.unit, right.unit, region))
-  return from[0] === null ? null : bothEnds(right).map((to, index) => [from[index], to])
-}
 
 function formatRise(from, to, decimalMark) {
   if (Math.abs(to - from) <= NOISE * from) return '0%'
@@ -24,13 +17,14 @@ function formatRise(from, to, decimalMark) {
 }
 
 function differenceOf(left, right, { decimalMark, region }) {
+  if (right.unit !== PERCENT && left.quantity != null && sameAmount(left, right)) return 'same amount'
   const ends = pairedEnds(left, right, region)
   // "72→75%" beside "+4%" would be two meanings of one sign.
   if (!ends || right.unit === PERCENT || ends.some(([from, to]) => !(to <= from * LARGEST_RISE && from < Infinity)))
     return ''
   const [low, high] = ends.map(([from, to]) => formatRise(from, to, decimalMark))
   if (low !== high) return `${low} to ${high}`
-  return low === '0%' ? 'same amount' : low
+  return low === '0%' ? '' : low
 }
 
 export const hasAmountChange = row => row.fields.includes('quantity') || row.fields.includes('unit')

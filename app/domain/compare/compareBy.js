@@ -1,24 +1,25 @@
-import { againstBase, haveLikeBases, matchShares, perServing } from '../amounts/index.js'
+import { againstBase, matchShares, perServing } from '../amounts/index.js'
+import { haveLikeBases } from './chosenBase.js'
 import { compareRevisions } from './compareRevisions.js'
 
 const MEASURES = {
   written: content => content,
   serving: perServing,
-  base: (content, { baseIds, region }) => againstBase(content, baseIds, region),
+  base: (content, { baseIdsIn, region }) => againstBase(content, baseIdsIn(content), region),
 }
 
-/** The content with its amounts in a basis of `{ kind: 'written' | 'serving' | 'base', baseIds, region }`, or null. */
+/** The content with its amounts in a basis of `{ kind: 'written' | 'serving' | 'base', baseIdsIn, region }`, or null. */
 export const measuredBy = (basis, content) => MEASURES[basis.kind](content, basis)
 
 /**
  * A comparison of `left` and `right` as `written`, with its ingredients compared again in another basis; null if
- * either side can't be measured that way, or if one base is a weight and the other isn't. An equal share is no change,
+ * either side can't be measured that way, or if their bases are unlike. An equal share is no change,
  * whatever its unit. Each of those rows keeps its `written` twin.
  */
 export function compareBy(basis, written, left, right) {
   if (basis.kind === 'written') return written
   const sides = [left, right].map(content => measuredBy(basis, content))
-  if (sides.includes(null) || !haveLikeBases(...sides)) return null
+  if (sides.includes(null) || (basis.kind === 'base' && !haveLikeBases(left, right, basis))) return null
   const pairs = written.ingredients.map(row =>
     matchShares(sides[0].ingredients[row.leftIndex], sides[1].ingredients[row.rightIndex], basis.region),
   )

@@ -132,13 +132,3 @@ export function idsUnderChangedHeadings(list, left, right) {
   const changes = findHeadingChanges(list, alignRows(left, right, MARKERS[list]), left, right)
   return new Set(changes.flatMap(({ rows }) => rows.map(({ id }) => id)))
 }
-
-const sameFields = (fields, left, right) => fields.every(field => sameValue(field, left, right))
-
-const sameRows = (list, left, right) =>
-  left.length === right.length &&
-  left.every((row, at) => row === right[at] || (row.id === right[at].id && sameFields(FIELDS[list], row, right[at])))
-
-/** Whether a comparison would find no change, without making one. */
-export const sameContent = (left, right) =>
-  LISTS.every(list => sameRows(list, left[list], right[list])) && sameFields(FIELDS.recipe, left, right)

@@ -3,8 +3,9 @@ import fc from 'fast-check'
 import { bread, ingredient, step } from '../../../test/builders/index.js'
 import { recipeFolder } from '../../../test/builders/recipeFolder.js'
 import { readDocument } from '../files/index.js'
+import { readsTheSame } from '../recipe/content.js'
 import { revisionContent } from '../recipe/index.js'
-import { compareRevisions, sameContent } from './compareRevisions.js'
+import { compareRevisions } from './compareRevisions.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
 import { listChanges } from './outline.js'
 import { takeBack } from './takeBack.js'
@@ -42,7 +43,7 @@ test.each([
     fields,
     status: fields.length ? 'changed' : 'same',
   })
-  expect(sameContent(...sides)).toBe(!fields.length)
+  expect(readsTheSame(...sides)).toBe(!fields.length)
 })
 
 test('a moved row says where from, and still shows its edit', () => {
@@ -151,8 +152,8 @@ describe('for any two revisions', () => {
   test('the quick check agrees with the count of changes', () =>
     check((comparison, left, right) => {
       expect(comparison.changeCount).toBe(listChanges(comparison).length)
-      expect(sameContent(left, right)).toBe(comparison.changeCount === 0)
-      expect(sameContent(left, structuredClone(left))).toBe(true)
+      expect(readsTheSame(left, right)).toBe(comparison.changeCount === 0)
+      expect(readsTheSame(left, structuredClone(left))).toBe(true)
     }))
 })
 

@@ -20,11 +20,11 @@ describe('the digest', () => {
     [{}, []],
     [
       { ingredients: [{ ...flour, quantity: 520 }, water, salt], steps: [mix, step('Fold.'), bake] },
-      ['flour 500→520 g', '1 step added'],
+      ['flour 500→520 g', 'step “Fold.” added'],
     ],
     [
       { ingredients: [flour, { ...water, name: 'milk', note: 'warm' }, ingredient(1, '', 'egg')] },
-      ['water→milk', 'milk note added', 'salt removed', 'egg added'],
+      ['water→milk', 'milk now “warm”', 'salt removed', '1 egg added'],
     ],
     [{ ingredients: [salt, flour, water], steps: [bake, mix] }, ['ingredients reordered', '1 step moved']],
     [{ ingredients: loaf.ingredients.map(row => ({ ...row, group: 'Dough' })) }, ['heading “Dough” added']],
@@ -57,12 +57,12 @@ describe('the digest', () => {
   })
 
   test.each([
-    [200, 'flour 500→520 g · salt removed · 1 step added'],
+    [200, 'flour 500→520 g · salt removed · step “Fold.” added'],
     [44, 'flour 500→520 g · salt removed · +1 more'],
     [30, 'flour 500→520 g · +2 more'],
     [10, '3 changes'],
   ])('is cut at a whole change to fit %i', (length, text) => {
-    expect(fitDigest(['flour 500→520 g', 'salt removed', '1 step added'], length)).toBe(text)
+    expect(fitDigest(['flour 500→520 g', 'salt removed', 'step “Fold.” added'], length)).toBe(text)
   })
 })
 

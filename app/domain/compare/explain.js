@@ -1,8 +1,16 @@
-import { baseTotal, formatFactor, hasAmountInName, haveLikeBases, isFlour, unitInfo } from '../amounts/index.js'
+import {
+  baseTotal,
+  followsBatch,
+  formatFactor,
+  hasAmountInName,
+  isFlour,
+  unitInfo,
+  withAmountFromName,
+} from '../amounts/index.js'
 import { revisionLabel } from '../history/index.js'
-import { readYieldUnit } from '../recipe/index.js'
-import { clip, fold, isolate } from '../words/index.js'
-import { commonFactor } from './commonFactor.js'
+import { matchRows, readYieldUnit } from '../recipe/index.js'
+import { clip, fold, isolate, sayCount } from '../words/index.js'
+import { haveLikeBases } from './chosenBase.js'
 import { measuredBy } from './compareBy.js'
 import { ingredientNamer, latestSide } from './rowText.js'
 
@@ -17,11 +25,20 @@ export function listBaseChoices({ ingredients }, inBase = []) {
   return rows.map(row => ({ id: row.id, name: nameOf(row) }))
 }
 
-/** What to call the base in "75% of the flour". */
-export function nameBase({ ingredients }, baseIds) {
-  const rows = ingredients.filter(row => baseIds.includes(row.id)).map(latestSide)
-  if (rows.length === 1 && rows[0].name.length <= LONGEST_BASE_NAME) return rows[0].name
+/** What to call the base in "75% of the flour", in these contents. */
+export function nameBase(contents, baseIdsIn) {
+  const rows = contents.flatMap(content => content.ingredients.filter(({ id }) => baseIdsIn(content).includes(id)))
+  const isOne = rows.length === contents.length && rows.every(({ id }) => id === rows[0].id)
+  if (isOne && rows.at(-1).name.length <= LONGEST_BASE_NAME) return rows.at(-1).name
   return rows.every(isFlour) ? 'flour' : 'base'
+}
+
+/** "bread flour + rye". */
+function nameBaseRows(content, { baseIdsIn }) {
+  const nameOf = ingredientNamer(content.ingredients)
+  return content.ingredients
+    .flatMap(row => (baseIdsIn(content).includes(row.id) ? isolate(nameOf(row)) : []))
+    .join(' + ')
 }
 
 const AS_WRITTEN = 'so amounts are shown as written.'
@@ -84,28 +101,38 @@ export function basisProblem(basis, { left, right }) {
   const sides = [left, right].map(revision => measuredBy(basis, revision))
   const lacking = [left, right][sides.indexOf(null)]
   if (lacking && basis.kind === 'serving') return `${revisionLabel(lacking)} has no servings, ${AS_WRITTEN}`
-  if (lacking) return baseProblem(lacking, basis.baseIds)
+  if (lacking) return baseProblem(lacking, basis.baseIdsIn(lacking))
   if (basis.kind === 'serving') return yieldProblem(left, right)
-  if (haveLikeBases(...sides)) return null
+  if (basis.kind === 'written' || haveLikeBases(left, right, basis)) return null
   const [from, to] = sides.map(howMeasured)
+  if (from === to) {
+    const [before, after] = [left, right].map(side => nameBaseRows(side, basis))
+    return `The base is ${before} in ${revisionLabel(left)} and ${after} in ${revisionLabel(right)}, ${AS_WRITTEN}`
+  }
   return `${revisionLabel(left)} measures the base ${from} and ${revisionLabel(right)} ${to}, ${AS_WRITTEN}`
 }
 
 export function explainBasis(basis, written) {
   if (basis.kind === 'written') return null
   if (basis.kind === 'serving') return `Amounts are for one ${isolate(portionName(written.right))}.`
-  const names = listBaseChoices(written).flatMap(({ id, name }) => (basis.baseIds.includes(id) ? isolate(name) : []))
-  const ingredients = written.ingredients.flatMap(row => row.right ?? [])
-  const isByVolume = baseTotal({ ingredients }, basis.baseIds, basis.region)?.isByVolume
+  const [before, after] = [written.left, written.right].map(side => nameBaseRows(side, basis))
+  const { isByVolume } = baseTotal(written.right, basis.baseIdsIn(written.right), basis.region) ?? {}
   const caveat = isByVolume ? ' by volume, which are not a baker’s percentages by weight' : ''
-  return `Amounts are percentages of ${names.join(' + ')}${caveat}.`
+  return `Amounts are percentages of ${before === after ? after : `${before} on the left, and of ${after} on the right`}${caveat}.`
 }
 
-export function explainScale(written, decimalMark) {
-  const factor = commonFactor(written)
-  if (!factor) return null
+/** What to say of a comparison whose right side is another `batch` of its left; null if it isn't surely one. */
+export function explainScale({ left, right }, { factor, isSure }, decimalMark) {
+  if (factor === 1 || !isSure) return null
   const times = formatFactor(factor, decimalMark)
-  return written.ingredients.every(({ left, right, fields }) => left && right && !fields.includes('name'))
+  const pairs = matchRows('ingredients', left.ingredients, right.ingredients).filter(
+    ({ how }) => how !== 'substituted' && how !== 'unsure',
+  )
+  const strays = pairs.filter(pair => !followsBatch(factor, ...[pair.left, pair.right].map(withAmountFromName)))
+  const names = strays.map(pair => isolate(clip(pair.right.name)))
+  if (strays.length)
+    return `${times}: the batch is scaled, apart from ${names.length > 3 ? sayCount(names.length, 'ingredient') : names.join(', ')}.`
+  return [left, right].every(({ ingredients }) => ingredients.length === pairs.length)
     ? `${times}: the whole batch is scaled, in the same proportions.`
     : `The amounts that both revisions have are ${times}, but the ingredients differ.`
 }

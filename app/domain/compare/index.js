@@ -1,12 +1,10 @@
-export { pairedEnds } from './amountChange.js'
-export { batchOf, isRoughBatch } from './batchOf.js'
 export { makeCards } from './cards.js'
 export { choosePair, neighbouringPairs, revisionsBetween } from './choosePair.js'
-export { chosenBaseIds, countInBase, hasOwnBase, resetBase } from './chosenBase.js'
+export { baseIdsAcross, chosenBaseIds, countInBase, hasOwnBase, haveLikeBases, resetBase } from './chosenBase.js'
 export { compareBy } from './compareBy.js'
-export { compareRevisions, idsUnderChangedHeadings, isChange, sameContent } from './compareRevisions.js'
+export { compareRevisions, idsUnderChangedHeadings, isChange } from './compareRevisions.js'
 export { describeRow, spell, wordsOn } from './describeRow.js'
-export { describeChanges, digestChanges, fitDigest } from './digest.js'
+export { describeChanges, digestChanges, findChanges, fitDigest } from './digest.js'
 export {
   basisNames,
   basisProblem,

@@ -1,4 +1,5 @@
 import { formatAmount, formatQuantity, isScoopShare, PERCENT, showShare } from '../amounts/index.js'
+import { fromTo, readableWords } from '../words/index.js'
 
 export function amountText(amount, options = {}) {
   if (amount.unit === PERCENT) return `${formatQuantity(amount, options)}%`
@@ -24,3 +25,13 @@ export const rowMainText = (list, row) => (list === 'steps' ? row.text : row.nam
 
 /** The right side of a row, or the left where it has none. */
 export const latestSide = row => row.right ?? row.left
+
+/** "40→45" where one short phrase replaced another among these `words`, which says more than "reworded"; or null. */
+export function quoteEdit(words, longest) {
+  const runs = readableWords(words)
+  const [removed, added, ...more] = runs.filter(word => word.status !== 'same')
+  const isSwap = removed?.status === 'removed' && added?.status === 'added' && runs[runs.indexOf(removed) + 1] === added
+  if (!isSwap || more.length) return null
+  const [from, to] = [removed.text.trim(), added.text.trim()]
+  return from && to && from.length + to.length < longest && !(from + to).includes('\n') ? fromTo(from, to) : null
+}

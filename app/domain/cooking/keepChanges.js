@@ -1,7 +1,7 @@
 import { combineRevisions } from '../combine/index.js'
 import { compareRevisions, digestChanges, fitDigest } from '../compare/index.js'
 import { addRevision, addTry, findHomeLine, findLine, findRevision, tallyForRevision } from '../history/index.js'
-import { cookingKey, LIMITS, LISTS, revisionContent, rowHeading } from '../recipe/index.js'
+import { LIMITS, LISTS, revisionContent, rowHeading, tryKeyWith } from '../recipe/index.js'
 import { fold } from '../words/index.js'
 import { applyChanges, writtenRow } from './changes.js'
 import { correctCook } from './log.js'
@@ -9,7 +9,6 @@ import { findSession, recordCooked, withTicksMoved } from './sessions.js'
 
 // Turns what a cook did differently into a revision, so that the cook and its rating belong to what was really cooked.
 
-const cooksAlike = (left, right) => cookingKey(left) === cookingKey(right)
 const phrasesOf = (from, to, options) => digestChanges(compareRevisions(from, to), options)
 
 const UNSAVED = { now: new Date(0), newId: () => '00000000-0000-4000-8000-000000000000' }
@@ -51,25 +50,27 @@ function carriedOver(document, base, cooked, current) {
  * What keeping a cook's changes to a revision would do; null if they come to nothing.
  *
  * - `cooked` is what was really cooked, and `phrases` says how it differs.
- * - `twin` is a revision that says the same already, if there is one.
+ * - `same` is a revision that says the same already, if there is one.
  * - `current` is the current revision of the `line`. `next` is what would follow it, should the cook so choose, with
  *   `nextPhrases` for how it differs; or null if `current` has it all. It `isCarried` if it isn't what was cooked.
  */
 export function planChanges(document, revisionId, changes, options) {
   const base = findRevision(document, revisionId)
   const cooked = applyChanges(base, changes)
+  const tryKey = tryKeyWith(document, cooked)
+  const cooksAlike = (left, right) => tryKey(left) === tryKey(right)
   if (cooksAlike(base, cooked)) return null
   const line = findHomeLine(document, revisionId)
   const { current } = line
-  const twin = [[current], line.revisions, document.revisions]
+  const same = [[current], line.revisions, document.revisions]
     .map(revisions => revisions.findLast(revision => cooksAlike(revision, cooked)))
     .find(Boolean)
-  const carried = twin === current ? current : carriedOver(document, base, cooked, current)
+  const carried = same === current ? current : carriedOver(document, base, cooked, current)
   const next = cooksAlike(carried, current) ? null : carried
   return {
     cooked,
     phrases: phrasesOf(base, cooked, options),
-    twin,
+    same,
     line,
     current,
     next,
@@ -87,7 +88,7 @@ function startOfTry(document, session) {
 }
 
 function addRevisions(document, session, plan, asCurrent, stamp, options) {
-  const { cooked, twin, current, next, isCarried } = plan
+  const { cooked, same, current, next, isCarried } = plan
   const origin = (parentRevisionId, phrases) => ({
     parentRevisionId,
     changeSummary: fitDigest(phrases, LIMITS.changeSummary),
@@ -99,8 +100,8 @@ function addRevisions(document, session, plan, asCurrent, stamp, options) {
     return [revised, revised.revisions.at(-1)]
   }
   const start = startOfTry(document, session)
-  const tried = twin ? document : addTry(document, cooked, origin(start.id, phrasesOf(start, cooked, options)), stamp)
-  return [goesOn ? goOn(tried) : tried, twin ?? tried.revisions.at(-1)]
+  const tried = same ? document : addTry(document, cooked, origin(start.id, phrasesOf(start, cooked, options)), stamp)
+  return [goesOn ? goOn(tried) : tried, same ?? tried.revisions.at(-1)]
 }
 
 /**

@@ -1,6 +1,5 @@
-import { sameContent } from '../compare/index.js'
 import { contentIssues } from '../files/index.js'
-import { FIELDS, LISTS, NO_CONTENT } from '../recipe/index.js'
+import { FIELDS, LISTS, NO_CONTENT, readsTheSame } from '../recipe/index.js'
 import { fieldIn } from './form.js'
 import { keptRows, readForm } from './readForm.js'
 
@@ -58,5 +57,5 @@ export function describeExcess(kind, key, text) {
 /** Whether the form holds anything that its parent revision doesn't. */
 export function hasEdits(form, parent = NO_CONTENT, decimalMark) {
   const { content, problems } = readForm(form, decimalMark)
-  return problems.length > 0 || !sameContent(parent, content)
+  return problems.length > 0 || !readsTheSame(parent, content)
 }

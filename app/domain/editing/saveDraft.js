@@ -1,6 +1,5 @@
 import * as v from 'valibot'
 
-import { sameContent } from '../compare/index.js'
 import { summarySchema } from '../files/index.js'
 import {
   addRevision,
@@ -10,6 +9,7 @@ import {
   findRevision,
   placeNewRevision,
 } from '../history/index.js'
+import { readsTheSame } from '../recipe/index.js'
 
 /**
  * What saving would do. `origin` is as for `addRevision`, or has a `variantName` to start a variant. `branchesFrom` is
@@ -25,7 +25,7 @@ export function planSave(document, content, origin) {
   const [issue] = v.safeParse(summarySchema, changeSummary).issues ?? []
   return {
     makesRevision:
-      startsVariant || !onCurrent || Boolean(mergedRevisionId || changeSummary) || !sameContent(parent, content),
+      startsVariant || !onCurrent || Boolean(mergedRevisionId || changeSummary) || !readsTheSame(parent, content),
     branchesFrom: onCurrent || startsVariant ? null : current,
     problem: issue ? `The summary ${issue.message}.` : null,
     nameProblem: startsVariant ? checkVariantName(document, variantName) : null,

@@ -1,5 +1,6 @@
 export { addRevision, addTry, createDocument, placeNewRevision } from './addRevision.js'
 export { ancestorIds, findHeads, listParentIds, nearestCommonAncestors } from './ancestry.js'
+export { batchBetween } from './batches.js'
 export {
   isKeeper,
   isSummaryEdited,
@@ -58,6 +59,7 @@ export {
   cookedAt,
   cookedScale,
   cookScore,
+  formatScore,
   isFinished,
   listTastings,
   tallyCooks,

@@ -24,6 +24,9 @@ export function listTastings(session) {
 
 const meanOf = numbers => (numbers.length ? numbers.reduce((a, b) => a + b) / numbers.length : null)
 
+/** A score to one decimal: "4.5". */
+export const formatScore = (score, decimalMark = '.') => String(Number(score.toFixed(1))).replace('.', decimalMark)
+
 /** The mean of a cook's tastings, or null if none has a rating. */
 export const cookScore = session =>
   meanOf([session, ...furtherTastings(session)].map(({ rating }) => rating).filter(Boolean))
@@ -80,7 +83,7 @@ export function bestRated(items, tallyFor) {
 
 /**
  * The best of these revisions. Those with the same ingredients and steps don't tie: the newest stands for them, and the
- * main line's before any other's, since a variant starts as a twin.
+ * main line's before any other's, since a variant starts as a copy.
  */
 export function bestRatedRevisions(document, revisions = document.revisions) {
   const onMain = revisions.filter(({ id }) => findLine(document, id).kind === 'main')

@@ -65,7 +65,7 @@ export default {
   warmth: 'lauwarm(e/es/em), zimmerwarm(e), warm(e/es/em), kalt(e/es), weich(e)',
   cut: 'fein, grob, gehackt(e), gerieben(e/er), gewürfelt(e), gesiebt',
   asides: 'etwas, geschält',
-  form: 'trocken*, frisch*, meer*, speise*',
+  form: 'frisch(e/er/es), getrocknet(e/er), gemahlen(e/er), Trocken*, Meer*, Speise*',
   quality: 'hell(er), dunkel, dunkler, bio',
   level: 'gestr., gestrichene(r/n/s)',
   heaped: 'geh., gehäufte(r/n/s)',
@@ -77,6 +77,7 @@ export default {
   afterKindNumber: 'Korn',
   beforeKindNumber: 'Typ, Nr., Nr, *mehl',
 
+  servings: 'Portion(en), Person(en)',
   flours: '*mehl, *schrot, *grieß',
   grains: 'Dinkel(vollkorn), Roggen(vollkorn), Weizen(vollkorn), Vollkorn',
   unmilled: '*körner',

@@ -103,12 +103,12 @@ export default {
   // What is said of an ingredient. The first four leave it the same ingredient.
   size: 'large, lg, big, medium, med, md, small, sm, thin, thick',
   warmth: 'warm, lukewarm, cold, ice-cold, ice cold, iced, chilled, room temperature, soft, softened',
-  cut: `sifted, chopped, diced, sliced, minced, grated, crushed, melted, beaten, halved, cubed, finely, coarsely,
+  cut: `sifted, chopped, diced, sliced, minced, grated, crushed, melted, beaten, halved, cubed, fine, coarse, finely, coarsely,
     roughly, thinly, freshly`,
   asides: 'optional, some, taste, peeled, rinsed, washed, drained',
   form: `instant, dried, dry, fresh, active, fast-action, fast action, sea, kosher, table, flaky, salted, unsalted, ground,
     caster, granulated`,
-  quality: `ripe, firm, raw, hot, crisp, whole, lean, fine, coarse, sweet, young, tender, red, green, yellow, white, dark,
+  quality: `ripe, firm, raw, hot, crisp, whole, lean, sweet, young, tender, red, green, yellow, white, dark,
     light, hard, strong, plain, organic, frozen, bone-in, skin-on, free-range, *less, *-size`,
   // How full a spoon is.
   level: 'level, full',
@@ -122,6 +122,9 @@ export default {
   soldByLength: 'piece*, knob, length*, stick*, ginger, fresh ginger',
   afterKindNumber: 'spice, grain, up',
   beforeKindNumber: 'type, no., no, than, least',
+
+  // What a recipe makes, where that is only how many it serves.
+  servings: 'serving(s), portion(s), people, person(s)',
 
   // Foods, for percentages. Bakers leave the word "flour" off a grain: "dark rye", "stoneground spelt".
   flours: 'flour(s), meal, cornmeal, semolina, atta, maida, besan',

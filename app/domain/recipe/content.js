@@ -79,8 +79,10 @@ const rowKeys = Object.fromEntries(LISTS.map(list => [list, cached(row => spellV
 /** A text that is equal for two rows of a list that read the same, whatever their ids. */
 export const rowKey = (list, row) => rowKeys[list](row)
 
-/** A text that is equal for contents with the same ingredients and steps, whatever their row ids and other fields. */
-export const cookingKey = cached(content => LISTS.map(list => content[list].map(rowKeys[list]).join('')).join('\n'))
+/** A text that is equal for contents that read the same to the letter, whatever their row ids. */
+export const contentKey = cached(
+  content =>
+    spellValues(FIELDS.recipe, content) + LISTS.map(list => content[list].map(rowKeys[list]).join('')).join('\n'),
+)
 
-/** A text that is equal for contents that read the same throughout, whatever their row ids. */
-export const contentKey = cached(content => spellValues(FIELDS.recipe, content) + cookingKey(content))
+export const readsTheSame = (left, right) => contentKey(left) === contentKey(right)

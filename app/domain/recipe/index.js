@@ -1,10 +1,10 @@
 export {
   blankFields,
   contentKey,
-  cookingKey,
   groupRows,
   listExtras,
   NO_CONTENT,
+  readsTheSame,
   readYieldUnit,
   recipeDetails,
   revisionContent,
@@ -32,6 +32,7 @@ export {
   withValue,
 } from './fields.js'
 export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'
-export { recogniseRows } from './pairRows.js'
-export { kinshipOf, wordingKey } from './sameRow.js'
-export { ingredientsKey, isRestated, plainWords, tryKey } from './sameTry.js'
+export { matchRows, pairByWording, withLeftIds, withRetypedRows } from './pairRows.js'
+export { findBatch, SAME_BATCH } from './sameBatch.js'
+export { howAlike, isSubstitution, wordingKey } from './sameRow.js'
+export { countPieces, ingredientKey, isRestated, tryKey, tryKeyWith, wordsKey } from './sameTry.js'

@@ -1,42 +1,30 @@
-import { findMeasures } from '../amounts/index.js'
-import { fold, keyTerms, likeness, sharedCount } from '../words/index.js'
+import { findMeasures, textsAround } from '../amounts/index.js'
+import { cached } from '../helpers.js'
+import { anyOfFolded, fold, keyTerms, likeness, pattern, plainTerms, sharedCount } from '../words/index.js'
 
-// Words that say how an ingredient is prepared or picked, and leave it the same ingredient.
-const PREPARATION = keyTerms(
-  `sifted chopped diced sliced minced grated crushed peeled rinsed washed drained beaten melted softened halved cubed
-  finely roughly thinly freshly large small medium big warm lukewarm cold room temperature optional some good taste
-  gehackt gehackte gerieben geriebener gewürfelt geschält gesiebt fein große großer kleine kleiner etwas lauwarm`,
-)
+// These say how an ingredient is prepared or picked, and leave it the same ingredient: "flour, sifted", "sea salt".
+const ADJECTIVES = pattern('g')`${anyOfFolded('size', 'warmth', 'cut', 'asides', 'form')}`
 
-const withoutPreparation = terms => {
-  const rest = new Set([...terms].filter(term => !PREPARATION.has(term)))
-  return rest.size ? rest : terms
+function foodTerms(name) {
+  const terms = keyTerms(fold(name).replace(ADJECTIVES, ' '))
+  return terms.size ? terms : keyTerms(name)
 }
-
-// Punctuation counts only between digits, where it makes 1.5 of 15.
-const wordingOf = text => fold(text).replace(/(?<!\d)[\s\p{P}]+|[\s\p{P}]+(?!\d)/gu, '') || text
-
-// A name that came by import may hold its amount, as in "Guanciale (cubed): 60 g".
-const withoutAmounts = name =>
-  findMeasures(name).reduceRight((rest, { start, end }) => `${rest.slice(0, start)} ${rest.slice(end)}`, name)
 
 const ASIDE = /[(（][^)）]*[)）]?|[,:，：*].*/g
 
-/** A text that is equal for rows whose kinship is `same`. */
-export function wordingKey(list, { name, text }) {
-  if (list === 'steps') return wordingOf(text)
-  // Each character of an unspaced script is a term, so there the order matters too.
-  return (!/[\u0e00-\uffff]/.test(name) && [...keyTerms(name)].sort().join(' ')) || wordingOf(name)
-}
+/** A text that is equal for two names, notes or steps that differ only in case, accents, punctuation or plurals. */
+export const wordingKey = cached(text => plainTerms(text) || text.trim())
+
+const stepProfile = cached(text => ({ key: wordingKey(text), terms: keyTerms(text) }))
+
+const ingredientProfile = cached(written => {
+  // A name that came by import may hold its amount, as in "Guanciale (cubed): 60 g".
+  const name = textsAround(written, findMeasures(written)).join(' ')
+  return { key: wordingKey(written), terms: foodTerms(name), head: foodTerms(name.replace(ASIDE, ' ')) }
+})
 
 /** What is compared of a row. */
-export function rowProfile(list, row) {
-  const key = wordingKey(list, row)
-  if (list === 'steps') return { row, key, terms: keyTerms(row.text) }
-  const name = withoutAmounts(row.name)
-  const head = name.replace(ASIDE, ' ')
-  return { row, key, terms: withoutPreparation(keyTerms(name)), head: withoutPreparation(keyTerms(head)) }
-}
+export const rowProfile = (list, row) => (list === 'steps' ? stepProfile(row.text) : ingredientProfile(row.name))
 
 /** Whether one letter added, dropped or changed, or two swapped, turns one word into the other. */
 function isSlip(a, b) {
@@ -59,36 +47,40 @@ const covers = (terms, others) =>
       others.has(term) || (/\D/.test(term) && [...others].some(other => isPartOf(term, other) || isSlip(term, other))),
   )
 
-function ingredientKinship(left, right) {
+function compareNames(left, right) {
   const score = likeness(left.terms, right.terms)
-  if (score === 1) return { kinship: 'reworded', score: 0.9 }
+  if (score === 1) return { alike: 'reworded', score: 0.9 }
   return ['terms', 'head'].some(part => covers(left[part], right[part]) || covers(right[part], left[part]))
-    ? { kinship: 'related', score: 0.4 + 0.4 * score }
-    : { kinship: 'other', score: 0 }
+    ? { alike: 'related', score: 0.4 + 0.4 * score }
+    : { alike: 'other', score: 0 }
 }
 
-function stepKinship({ terms: left }, { terms: right }) {
+function compareSteps({ terms: left }, { terms: right }) {
   const score = 0.9 * likeness(left, right)
-  if (score >= 0.54) return { kinship: 'reworded', score }
+  if (score >= 0.54) return { alike: 'reworded', score }
   // A step that was cut down or filled out keeps little of the longer wording, but most of the shorter.
   const shared = sharedCount(left, right)
   const isExcerpt = shared >= 3 && shared >= 0.7 * Math.min(left.size, right.size)
-  return score >= 0.36 || isExcerpt ? { kinship: 'related', score } : { kinship: 'other', score: 0 }
+  return score >= 0.36 || isExcerpt ? { alike: 'related', score } : { alike: 'other', score: 0 }
 }
 
-/** The `kinship` of two profiles, and a `score` from 0 to 1 that ranks it. */
+/** How `alike` two profiles are, and a `score` from 0 to 1 that ranks it. */
 export function compareProfiles(list, left, right) {
-  if (left.key === right.key) return { kinship: 'same', score: 1 }
-  return (list === 'steps' ? stepKinship : ingredientKinship)(left, right)
+  if (left.key === right.key) return { alike: 'same', score: 1 }
+  return (list === 'steps' ? compareSteps : compareNames)(left, right)
 }
 
 /**
  * How alike two rows of a `list` ("ingredients" or "steps") are, by an ingredient's name or a step's text alone.
  *
- * - `same`: only case, accents, spacing, punctuation or an ingredient's plural differ.
- * - `reworded`: "flour" and "flour, sifted"; a step that keeps most of its words.
+ * - `same`: only case, accents, spacing, punctuation or plurals differ.
+ * - `reworded`: "flour" and "flour, sifted"; "salt" and "sea salt"; a step that keeps most of its words.
  * - `related`: perhaps one thing and perhaps not, so say so or ask. "flour" and "bread flour"; a near spelling.
  * - `other`: "sugar" and "honey", "rye flour" and "wheat flour".
  */
-export const kinshipOf = (list, left, right) =>
-  compareProfiles(list, rowProfile(list, left), rowProfile(list, right)).kinship
+export const howAlike = (list, left, right) =>
+  compareProfiles(list, rowProfile(list, left), rowProfile(list, right)).alike
+
+/** Whether one ingredient was typed over with another food: honey for sugar. A step is itself however it is rewritten. */
+export const isSubstitution = (list, left, right) =>
+  list === 'ingredients' && left.name !== right.name && howAlike(list, left, right) === 'other'

@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 
 import { ingredient, step } from '../../../test/builders/index.js'
-import { recogniseRows } from './pairRows.js'
-import { kinshipOf } from './sameRow.js'
+import { pairByWording } from './pairRows.js'
+import { howAlike } from './sameRow.js'
 
 test.each([
   ['Onion', 'onions', 'same'],
@@ -10,7 +10,7 @@ test.each([
   ['berry', 'Berries', 'same'],
   ['Zwiebeln', 'Zwiebel', 'same'],
   ['crème fraîche', 'creme fraiche', 'same'],
-  ['pepper, black', 'black pepper', 'same'],
+  ['pepper, black', 'black pepper', 'reworded'],
   ['flour', 'flour, sifted', 'reworded'],
   ['2 large eggs', '2 eggs', 'reworded'],
   ['~500g (~1lb) potatoes', '~800g (~1.5lb) potatoes', 'reworded'],
@@ -28,9 +28,9 @@ test.each([
   ['flour 1050', 'flour 1150', 'other'],
   ['生抽', '老抽', 'other'],
   ['🧂', '🍯', 'other'],
-])('the ingredients %s and %s are %s', (left, right, kinship) => {
-  expect(kinshipOf('ingredients', { name: left }, { name: right })).toBe(kinship)
-  expect(kinshipOf('ingredients', { name: right }, { name: left })).toBe(kinship)
+])('the ingredients %s and %s are %s', (left, right, alike) => {
+  expect(howAlike('ingredients', { name: left }, { name: right })).toBe(alike)
+  expect(howAlike('ingredients', { name: right }, { name: left })).toBe(alike)
 })
 
 test.each([
@@ -46,16 +46,16 @@ test.each([
     'related',
   ],
   ['Shape and chill.', 'Bake until brown.', 'other'],
-])('the steps %s and %s are %s', (left, right, kinship) => {
-  expect(kinshipOf('steps', { text: left }, { text: right })).toBe(kinship)
+])('the steps %s and %s are %s', (left, right, alike) => {
+  expect(howAlike('steps', { text: left }, { text: right })).toBe(alike)
 })
 
 const row = (quantity, name, group) => ({ ...ingredient(quantity, 'g', name), group })
 const placesOf = (list, lefts, rights) =>
-  recogniseRows(list, lefts, rights).map(({ left, right, kinship }) => [
+  pairByWording(list, lefts, rights).map(({ left, right, alike }) => [
     lefts.indexOf(left),
     rights.indexOf(right),
-    kinship,
+    alike,
   ])
 
 test('rows are recognised in any order and with other amounts', () => {
@@ -82,7 +82,7 @@ test('rows of one name are told apart by heading, then by amount', () => {
 })
 
 test('a match that could as well be another, or stands under another heading, is not sure', () => {
-  const sureness = (lefts, rights) => recogniseRows('ingredients', lefts, rights).map(pair => pair.kinship)
+  const sureness = (lefts, rights) => pairByWording('ingredients', lefts, rights).map(pair => pair.alike)
   expect(sureness([row(100, 'water'), row(250, 'water')], [row(300, 'water')])).toEqual(['related'])
   expect(sureness([row(10, 'salt', 'Dough')], [row(10, 'salt', 'Topping')])).toEqual(['related'])
   expect(sureness([row(1, 'onion')], [row(2, 'onion, diced'), row(3, 'onion, sliced')])).toEqual(['related'])
@@ -104,7 +104,7 @@ test('no row is in two pairs, and a list recognises all of itself', () => {
   const rows = fc.array(fc.tuple(fc.constantFrom(1, 2), name, fc.constantFrom(undefined, 'A', 'B')))
   const holds = (...sides) => {
     const [lefts, rights] = sides.map(side => side.map(fields => row(...fields)))
-    const paired = recogniseRows('ingredients', lefts, rights).flatMap(({ left, right }) => [left, right])
+    const paired = pairByWording('ingredients', lefts, rights).flatMap(({ left, right }) => [left, right])
     expect(new Set(paired).size).toBe(paired.length)
     expect(placesOf('ingredients', lefts, lefts)).toEqual(lefts.map((_, at) => [at, at, 'same']))
   }

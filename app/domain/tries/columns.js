@@ -1,4 +1,3 @@
-import { formatQuantity } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
 import {
   bestFirst,
@@ -7,6 +6,7 @@ import {
   cookedScale,
   findHomeLine,
   findLine,
+  formatScore,
   isKeeper,
   lineName,
   listTastings,
@@ -29,25 +29,25 @@ export function triedRevisions(document) {
 
 /**
  * A column for each different recipe among `revisions`, oldest first:
- * `{ id, revision, twins, cooks, date, name, line, isKeeper, isBest }`. Its `twins` are the other revisions with the same
+ * `{ id, revision, repeats, cooks, date, name, line, isKeeper, isBest }`. Its `repeats` are the other revisions with the same
  * ingredients and steps, and its `date` is that of its first cook, or else of its saving. `line` is '' on the main line.
  */
 export function makeColumns(document, revisions) {
   const keyOf = revision => tryKey(document, revision)
   const alike = groupBy(document.revisions, keyOf)
   const columns = [...groupBy(revisions, keyOf)].map(([key, [revision]]) => {
-    const twins = alike.get(key).filter(({ id }) => id !== revision.id)
-    const all = [revision, ...twins]
+    const repeats = alike.get(key).filter(({ id }) => id !== revision.id)
+    const all = [revision, ...repeats]
     const cooks = tallyForTry(document, revision.id)
     const line = findLine(document, revision.id)
     const times = cooks.sessions.length ? cooks.sessions.map(cookedAt) : [revision.createdAt]
     return {
       id: revision.id,
       revision,
-      twins,
+      repeats,
       cooks,
       date: times.map(Date.parse).reduce((a, b) => Math.min(a, b)),
-      name: all.map(twin => revisionName(document, twin)).find(Boolean) ?? '',
+      name: all.map(repeat => revisionName(document, repeat)).find(Boolean) ?? '',
       line: line.kind === 'main' ? '' : lineName(line),
       isKeeper: all.some(({ id }) => isKeeper(document, id)),
     }
@@ -72,10 +72,10 @@ export function defaultReference(document, columns) {
 }
 
 /** "r2", or "r2 = r5" for a try that was saved twice. */
-export function columnLabel({ revision, twins }) {
-  const [twin] = twins
-  return twin
-    ? `${revisionLabel(revision)} = ${revisionLabel(twin)}${twins.length > 1 ? '…' : ''}`
+export function columnLabel({ revision, repeats }) {
+  const [repeat] = repeats
+  return repeat
+    ? `${revisionLabel(revision)} = ${revisionLabel(repeat)}${repeats.length > 1 ? '…' : ''}`
     : revisionLabel(revision)
 }
 
@@ -86,15 +86,11 @@ export const columnNotes = ({ cooks }) =>
     .filter(({ notes }) => notes.trim())
     .sort((a, b) => Date.parse(a.tastedAt) - Date.parse(b.tastedAt))
 
-/** "4.5" */
-export const scoreText = (score, decimalMark) =>
-  formatQuantity({ quantity: Number(score.toFixed(1)), unit: 'g' }, { decimalMark })
-
 /** "4.5 stars from 2 cooks", "cooked once, not rated", "not cooked yet". */
 export function ratingText({ sessions, ratings, average }, decimalMark) {
   if (!sessions.length) return 'not cooked yet'
   if (!average) return `${sayCount(sessions.length, 'cook')}, not rated`
-  const score = scoreText(average, decimalMark)
+  const score = formatScore(average, decimalMark)
   const cooks = ratings.length < sessions.length ? `${ratings.length} of ${sessions.length} cooks` : ''
   return `${score} ${score === '1' ? 'star' : 'stars'} from ${cooks || sayCount(ratings.length, 'cook')}`
 }

@@ -1,11 +1,12 @@
 import { formatFactor, showAmount } from '../amounts/index.js'
-import { amountText, batchOf, compareRevisions } from '../compare/index.js'
+import { amountText } from '../compare/index.js'
+import { batchBetween } from '../history/index.js'
 import { fromTo, isolate } from '../words/index.js'
 
-function causesOf(list, { revision, parent, row, before, replaced }, options) {
+function listCauses(document, list, { revision, parent, row, before, replaced }, options) {
   if (replaced) return [`In place of ${isolate(`${amountText(replaced, options)} ${replaced.name}`.trim())}`]
-  const batch = list === 'ingredients' && row && before && batchOf(compareRevisions(parent, revision))
-  return batch ? [`The batch was scaled ${formatFactor(batch.factor, options.decimalMark)}`] : []
+  const { factor = 1, isSure } = list === 'ingredients' && row && before ? batchBetween(document, parent, revision) : {}
+  return factor !== 1 && isSure ? [`The batch was scaled ${formatFactor(factor, options.decimalMark)}`] : []
 }
 
 /** "≈ 1½ cups→≈ 1⅔ cups": an ingredient's chapter in the chosen `units`, if it was written in others. */
@@ -20,7 +21,7 @@ function conversionsOf({ before, row }, options) {
  * What a chapter's row doesn't show alone: its amounts in the chosen units, and that it took another's place or changed
  * with the whole batch.
  */
-export const remarksOn = (list, chapter, options = {}) => [
+export const remarksOn = (document, list, chapter, options = {}) => [
   ...(list === 'ingredients' ? conversionsOf(chapter, options) : []),
-  ...causesOf(list, chapter, options),
+  ...listCauses(document, list, chapter, options),
 ]

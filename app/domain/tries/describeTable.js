@@ -35,12 +35,12 @@ export function listDifferences(column, rows, reference, options) {
 
 /** A whole column for a screen reader: the reference with all its values, and any other with those that differ. */
 export function speakTry(column, rows, reference, options) {
-  const { revision, twins, name, line, date, cooks, isKeeper, isBest, at } = column
+  const { revision, repeats, name, line, date, cooks, isKeeper, isBest, at } = column
   const facts = [
     revisionLabel(revision),
     name,
     line,
-    twins.length && `the same as ${spanRevisions(twins)}`,
+    repeats.length && `the same as ${spanRevisions(repeats)}`,
     isKeeper && 'keeper',
     isBest && 'rated best',
     formatDate(date),
@@ -64,8 +64,8 @@ export function speakTry(column, rows, reference, options) {
     .join('. ')
 }
 
-/** What the table shows: "Marked against r7, the keeper. In percent of the flour, as the batches differ." */
-export function tableCaption(document, { table: { columns }, reference, basis, fairest, portion }) {
+/** What the table shows: "Marked against r7, the keeper. In percent of the flour." */
+export function tableCaption(document, { table: { columns, rows, shown }, reference, basis, portion }) {
   if (columns.length === 1) return 'One try so far.'
   const isOnlyBest = reference.isBest && columns.filter(({ isBest }) => isBest).length === 1
   const standing = reference.isKeeper
@@ -76,10 +76,12 @@ export function tableCaption(document, { table: { columns }, reference, basis, f
         ? ', tied for best'
         : ''
   const against = `Marked against ${revisionLabel(reference.revision)}${standing}.`
-  if (basis === 'amount') return fairest === basis ? against : `${against} The batches differ in size.`
+  const isScaled = rows.some(({ id }) => id === 'size')
+  if (basis === 'amount')
+    return isScaled ? `${against} All amounts are for the batch of ${revisionLabel(shown)}.` : against
   const base = basis === 'percent' && baseNameIn(document, columns.at(-1).revision)
   const share = basis === 'percent' ? `In percent of the ${isolate(base || 'base')}` : `For one ${isolate(portion)}`
-  return `${against} ${share}${fairest === basis ? ', as the batches differ' : ''}.`
+  return `${against} ${share}.`
 }
 
 /** What the table leaves out, or what would fill it. */

@@ -1,12 +1,4 @@
-export {
-  columnLabel,
-  columnNotes,
-  cookedRevisions,
-  defaultReference,
-  orderColumns,
-  ratingText,
-  scoreText,
-} from './columns.js'
+export { columnLabel, columnNotes, cookedRevisions, defaultReference, orderColumns, ratingText } from './columns.js'
 export { remarksOn } from './describeStory.js'
 export { listDifferences, speakTry, tableCaption, tableRemark } from './describeTable.js'
 export { ABRIDGED, findingText, outcomeText, whatMadeADifference, widestSpread } from './findings.js'

@@ -1,11 +1,10 @@
-import { shallowEqual } from 'fast-equals'
-
-import { baseTotal, formatAmount, wordsAround } from '../amounts/index.js'
+import { baseTotal, formatAmount, formatFactor } from '../amounts/index.js'
+import { chosenBaseIds } from '../compare/index.js'
 import { groupBy } from '../helpers.js'
 import { revisionLabel } from '../history/index.js'
-import { LISTS, plainWords, rowHeading, yieldText } from '../recipe/index.js'
+import { LISTS, rowHeading, wordingKey, wordsKey, yieldText } from '../recipe/index.js'
 import { fold } from '../words/index.js'
-import { alignShares, baseRowsIn, valueIn } from './values.js'
+import { alignShares, batchAgainst, valueIn } from './values.js'
 import { findIn, stepNumbers, variableName, variablesIn } from './variables.js'
 
 // A row is `{ id, kind, name, detail, variable?, cells }`, with a cell for each revision. A cell is null where the try
@@ -32,26 +31,25 @@ function variablesAcross(document, revisions, list) {
   return variables
 }
 
-/** Whether one row has the same share in two revisions. */
-const SHARES_ALIKE = {
-  amount: () => true,
-  serving: (document, left, right) => left.servings === right.servings,
-  percent: (document, left, right) => shallowEqual(baseRowsIn(document, left), baseRowsIn(document, right)),
-}
-
-/** Most of a recipe is the same from try to try, so a value is worked out again only when its row or basis changes. */
+/** Most of a recipe is the same from try to try, so an amount is worked out again only when its row or batch changes. */
 function valuesOf(document, variable, revisions, options) {
+  const { basis, shown, region } = options
   let last = null
   const values = revisions.map((revision, at) => {
     const row = findIn(document, variable, revision)?.row
-    const isSame = row && row === last?.row && SHARES_ALIKE[options.basis](document, revisions[at - 1], revision)
+    const [batch, before] = [revision, revisions[at - 1] ?? revision].map(one =>
+      batchAgainst(document, shown ?? one, one),
+    )
+    const isSame =
+      basis === 'amount' && row && row === last?.row && batch.factor === before.factor && batch.isSure === before.isSure
     if (!isSame) last = valueIn(document, variable, revision, options)
     return last
   })
-  const lead = options.basis !== 'amount' && values.findLast(value => value?.amount && value.axis !== undefined)
-  return lead ? values.map(alignShares(values, lead, options.region)) : values
+  const lead = values.findLast(value => value?.amount?.divided || value?.amount?.unit === '%')
+  return lead?.axis === undefined ? values : values.map(alignShares(values, lead, region))
 }
 
+const AS_WRITTEN = { basis: 'amount', shown: undefined }
 const lastHaving = (revisions, cells) => revisions[cells.findLastIndex(Boolean)]
 
 /** Cells that the basis can't be worked out for differ only if what is written does. */
@@ -63,15 +61,15 @@ function variesOn(cells, writtenCells) {
 function ingredientCells(document, variable, revisions, options) {
   const values = valuesOf(document, variable, revisions, options)
   const rows = [...new Set(values.flatMap(value => value?.row ?? []))]
-  const fields = ['name', 'note'].filter(field => varies(rows, row => plainWords(row[field] ?? '')))
-  const { name } = values.findLast(Boolean).row
+  const fields = ['name', 'note'].filter(field => varies(rows, row => wordingKey(row[field] ?? '')))
+  const { name } = rows.at(-1)
   return values.map(value => {
-    if (!value) return null
+    if (!value?.row) return value && { key: null, text: 'Maybe' }
     const words = fields.flatMap(field => value.row[field] || [])
     const wording = words.join(', ')
     // The row's own name goes without saying.
     const detail = words.filter(word => word !== name).join(', ')
-    return { key: value.key && `${value.key}\n${plainWords(wording)}`, value, wording, detail }
+    return { key: value.key && `${value.key}\n${wordingKey(wording)}`, value, wording, detail }
   })
 }
 
@@ -85,12 +83,13 @@ function isUntouched(document, variable, revisions) {
 function ingredientRows(document, revisions, options) {
   const variables = variablesAcross(document, revisions, 'ingredients')
   const namesakes = groupBy(variables, variable => fold(variableName(document, variable)))
+  const isOneBatch = !batchRow(document, revisions, options).length
   return variables.flatMap(variable => {
-    if (options.basis === 'amount' && isUntouched(document, variable, revisions)) return []
-    const cellsOn = basis => ingredientCells(document, variable, revisions, { ...options, basis })
-    const cells = cellsOn(options.basis)
-    if (!variesOn(cells, () => cellsOn('amount'))) return []
-    const { row } = cells.findLast(Boolean).value
+    if (options.basis === 'amount' && isOneBatch && isUntouched(document, variable, revisions)) return []
+    const cellsOn = basis => ingredientCells(document, variable, revisions, { ...options, ...basis })
+    const cells = cellsOn()
+    if (!variesOn(cells, () => cellsOn(AS_WRITTEN))) return []
+    const { row } = cells.findLast(cell => cell?.value).value
     const isShared = namesakes.get(fold(variableName(document, variable))).length > 1
     const detail = isShared ? rowHeading('ingredients', row) || row.note : ''
     return { id: variable.id, kind: 'ingredient', name: row.name, detail, variable, cells }
@@ -113,9 +112,9 @@ function rowsOfStep(document, step, revisions, options) {
 
   const numberRows = numbers.flatMap(variable => {
     const cellsOn = basis =>
-      valuesOf(document, variable, revisions, { ...options, basis }).map(value => value && { key: value.key, value })
-    const cells = cellsOn(options.basis)
-    const written = (options.basis === 'amount' ? cells : cellsOn('amount')).filter(Boolean)
+      valuesOf(document, variable, revisions, { ...options, ...basis }).map(value => value && { key: value.key, value })
+    const cells = cellsOn()
+    const written = cellsOn(AS_WRITTEN).filter(Boolean)
     if (!varies(written) || !variesOn(cells.filter(Boolean), () => written)) return []
     const last = lastHaving(revisions, cells)
     const { name, kind, isAmount } = findIn(document, variable, last).measure
@@ -140,7 +139,7 @@ function rowsOfStep(document, step, revisions, options) {
     if (!wordings.has(text)) {
       const measures = numbers.map(number => [number, findIn(document, number, revisions[at])?.measure])
       const own = new Map(measures.filter(([, measure]) => measure).sort(([, a], [, b]) => a.start - b.start))
-      const key = [...wordsAround(text, [...own.values()]), ...[...own.keys()].map(({ id }) => id)].join('\0')
+      const key = [wordsKey(text, [...own.values()]), ...[...own.keys()].map(({ id }) => id)].join('\0')
       wordings.set(text, { text, numbers: own, key })
     }
     return wordings.get(text)
@@ -198,7 +197,7 @@ function headingsRow(document, revisions) {
       variablesIn(document, revision, list).forEach((variable, at) => {
         const heading = rowHeading(list, revision[list][at])
         if (!first.has(variable)) first.set(variable, heading)
-        if (first.get(variable) !== heading) moved.push({ variable, heading })
+        if (wordingKey(first.get(variable)) !== wordingKey(heading)) moved.push({ variable, heading })
       })
     }
     const subject = moved.length === 1 ? variableName(document, moved[0].variable, revision) : ''
@@ -214,14 +213,18 @@ function headingsRow(document, revisions) {
   return factRow('headings', 'headings', 'Headings', cells)
 }
 
+/** How large each try was, where amounts have been scaled to one batch. */
+function batchRow(document, revisions, { shown, basis, decimalMark }) {
+  if (!shown || basis !== 'amount') return []
+  const sizes = revisions.map(revision => batchAgainst(document, shown, revision))
+  const texts = sizes.map(({ factor, isSure }) => (isSure ? formatFactor(factor, decimalMark) : 'Not known'))
+  return factRow('size', 'batch', 'Batch', texts)
+}
+
 /** How much each try makes, and in percentages what 100% is, since the shares no longer show it. */
-function batchRows(document, revisions, { basis, region, decimalMark }) {
+function yieldRows(document, revisions, { basis, region, decimalMark }) {
   const baseText = revision => {
-    const total = baseTotal(
-      revision,
-      baseRowsIn(document, revision).map(({ id }) => id),
-      region,
-    )
+    const total = baseTotal(revision, chosenBaseIds(document, revision), region)
     return total ? formatAmount(total, { decimalMark }) : 'Not known'
   }
   const yields = revisions.map(revision => yieldText(revision, { decimalMark }) || 'Not set')
@@ -233,7 +236,7 @@ function batchRows(document, revisions, { basis, region, decimalMark }) {
 
 /**
  * What varied among some revisions, in the recipe's order. `kind` is 'batch', 'ingredient', 'number', 'step', 'order' or
- * 'headings'. `options` are `{ basis: 'amount' | 'serving' | 'percent', region, decimalMark }`.
+ * 'headings'. `options` are `{ basis: 'amount' | 'serving' | 'percent', shown, region, decimalMark }`, as for `valueIn`.
  */
 export function makeRows(document, revisions, { basis = 'amount', ...rest } = {}) {
   if (revisions.length < 2) return []
@@ -243,6 +246,7 @@ export function makeRows(document, revisions, { basis = 'amount', ...rest } = {}
     ...variablesAcross(document, revisions, 'steps').flatMap(step => rowsOfStep(document, step, revisions, options)),
     ...orderRow(document, revisions),
     ...headingsRow(document, revisions),
-    ...batchRows(document, revisions, options),
+    ...batchRow(document, revisions, options),
+    ...yieldRows(document, revisions, options),
   ]
 }

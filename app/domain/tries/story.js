@@ -1,14 +1,15 @@
-import { compareRevisions, idsUnderChangedHeadings, sameContent } from '../compare/index.js'
+import { compareRevisions, idsUnderChangedHeadings } from '../compare/index.js'
 import { ancestorIds, findRevision, listParentIds, tallyCooks, tallyForTry } from '../history/index.js'
-import { LISTS, rowHeading, underHeading } from '../recipe/index.js'
+import { LISTS, rowHeading, rowKey, underHeading } from '../recipe/index.js'
 import { valueIn } from './values.js'
 import { findIn, stepNumbers, variablesIn } from './variables.js'
 
 // A row that came back under another id is still the same row.
 const alone = (list, row) => ({ ingredients: [], steps: [], [list]: row ? [{ ...row, id: list }] : [] })
 
-/** Compare's verdict on two versions of one row of `list`, either of which may be missing. */
-export const sameRow = (list, before, after) => before === after || sameContent(alone(list, before), alone(list, after))
+/** Whether two versions of one row of `list`, either of which may be missing, read the same. */
+export const sameRow = (list, before, after) =>
+  before === after || Boolean(before && after && rowKey(list, before) === rowKey(list, after))
 
 /** A chapter of a story as a row of a comparison. Word diffs cost time, so ask only for the chapters in sight. */
 export function compareChapter(list, { before, row, place }) {

@@ -1,45 +1,30 @@
-import { baseTotal, isFlour, OTHER_BATCH, PERCENT, REFERENCE_UNITS } from '../amounts/index.js'
-import { nameBase, portionName } from '../compare/index.js'
+import { REFERENCE_UNITS } from '../amounts/index.js'
+import { chosenBaseIds, nameBase, portionName } from '../compare/index.js'
 import { groupBy } from '../helpers.js'
-import { ancestorIds, bestFirst, bestRated, findHomeLine, findLine, tallyForTry } from '../history/index.js'
+import {
+  ancestorIds,
+  bestFirst,
+  bestRated,
+  findHomeLine,
+  findLine,
+  formatScore,
+  tallyForTry,
+} from '../history/index.js'
 import { clip, fold, isolate } from '../words/index.js'
 import { joinTallies } from './story.js'
-import { alignShares, baseRowsIn, showValue, valueIn } from './values.js'
+import { alignShares, baseRowsIn, batchAgainst, showValue, valueIn } from './values.js'
 import { findIn } from './variables.js'
 
-/** Whether these revisions were written for batches of different sizes. */
-export function mixesBatches(document, revisions, region) {
-  const sizes = new Map()
-  for (const revision of revisions) {
-    const baseIds = baseRowsIn(document, revision).map(({ id }) => id)
-    const { quantity = revision.servings, unit } = baseTotal(revision, baseIds, region) ?? {}
-    const [least = quantity, most = quantity] = sizes.get(unit) ?? []
-    if (quantity) sizes.set(unit, [Math.min(least, quantity), Math.max(most, quantity)])
-  }
-  return [...sizes.values()].some(([least, most]) => most >= least * OTHER_BATCH)
-}
-
-/**
- * The bases on which a story can be charted, as `{ bases, fairest, isBatchMixed }`: none for a whole step, or for an
- * ingredient that never had a quantity. Plain amounts mislead where batches are mixed, so then a share is `fairest`.
- */
+/** The bases on which a story can be charted: none for a whole step, or for an ingredient that never had a quantity. */
 export function storyBases(document, { variable, revision }, region) {
   const valueOn = (basis, from) => valueIn(document, variable, from, { basis, region })
   const isMeasured = from => valueOn('amount', from)?.axis !== undefined
   const measured = isMeasured(revision) ? revision : variable.kind !== 'step' && document.revisions.findLast(isMeasured)
-  if (!measured) return { bases: [] }
+  if (!measured) return []
   const { row, measure } = findIn(document, variable, measured)
-  if (measure && !REFERENCE_UNITS[measure.kind]) return { bases: ['amount'], fairest: 'amount' }
-  const base = baseRowsIn(document, measured)
-  const percent = base.some(other => other !== row) && valueOn('percent', measured).key ? ['percent'] : []
-  const serving = measured.servings ? ['serving'] : []
-  const rated = document.revisions.filter(({ id }) => tallyForTry(document, id).average)
-  const isBatchMixed = mixesBatches(document, rated, region)
-  const [share] =
-    base.some(isFlour) && valueOn('percent', measured).axis === PERCENT
-      ? [...percent, ...serving]
-      : [...serving, ...percent]
-  return { bases: ['amount', ...serving, ...percent], fairest: (isBatchMixed && share) || 'amount', isBatchMixed }
+  if (measure && !REFERENCE_UNITS[measure.kind]) return ['amount']
+  const hasPercent = baseRowsIn(document, measured).some(other => other !== row) && valueOn('percent', measured).key
+  return ['amount', ...(measured.servings ? ['serving'] : []), ...(hasPercent ? ['percent'] : [])]
 }
 
 /** The ids of a revision, of those before it, and of those that went on from it to the current one of its line. */
@@ -54,7 +39,8 @@ const LEAD_IN = 5
 function levelsOf(points) {
   const byKey = groupBy(points, point => point.value?.key)
   const levels = [...byKey.values()].map(tries => ({
-    value: tries.at(-1).value,
+    // What was written for the batch shown reads better than what was scaled to it.
+    value: (tries.findLast(({ value }) => !value?.amount?.isRebatched) ?? tries.at(-1)).value,
     revisions: tries.map(({ revision }) => revision),
     cooks: joinTallies(new Set(tries.map(({ cooks }) => cooks))),
     isElsewhere: tries.every(({ isElsewhere }) => isElsewhere),
@@ -67,14 +53,7 @@ function levelsOf(points) {
 const isNewName = (name, at, names) => names.findIndex(other => fold(other) === fold(name)) === at
 
 /** What a revision's percentages are of: "flour". */
-export function baseNameIn(document, revision) {
-  const rows = baseRowsIn(document, revision)
-  const ingredients = rows.map(row => ({ id: row.id, right: row }))
-  return nameBase(
-    { ingredients },
-    rows.map(({ id }) => id),
-  )
-}
+export const baseNameIn = (document, revision) => nameBase([revision], content => chosenBaseIds(document, content))
 
 /**
  * Every value that a story's variable was tried at, on any branch. `options` are as for `valueIn`. A one-off try whose
@@ -85,13 +64,14 @@ export function baseNameIn(document, revision) {
  * - `levels`: `{ value, revisions, cooks, isElsewhere, isOneOff }` for each different value, best rated first. Leaving an
  *   ingredient out is one of them, with a null value. `best` has more than one if they tie.
  * - `unknown`: the revisions that say nothing of it, such as those without servings, or with the step in other words.
+ * - `batchShown`: the revision at whose batch the amounts are, if some were for another. `doubt` is one that may be.
  * - `names`: all that an ingredient was called. `portion` is one of what the recipe makes: "serving", "cookie".
  */
 export function chartStory(document, { variable, revision: shown }, options = {}) {
   const way = wayThrough(document, shown)
   const portion = portionName(shown)
   const valueOf = revision => {
-    const value = valueIn(document, variable, revision, options)
+    const value = valueIn(document, variable, revision, { ...options, shown })
     // A muffin's share says nothing of a loaf's.
     const isOtherPortion = options.basis === 'serving' && value?.amount && fold(portionName(revision)) !== fold(portion)
     return isOtherPortion ? { row: value.row, place: value.place, key: null } : value
@@ -108,7 +88,7 @@ export function chartStory(document, { variable, revision: shown }, options = {}
   const charted = all.filter(({ value }) => value?.axis !== undefined)
   const lead = charted.find(({ revision }) => revision === shown) ?? charted.at(-1)
   for (const point of charted) point.isDrawn = point.value.axis === lead.value.axis
-  if (lead?.value.amount && ['serving', 'percent'].includes(options.basis)) {
+  if (lead) {
     const aligned = alignShares(
       charted.map(({ value }) => value),
       lead.value,
@@ -118,13 +98,17 @@ export function chartStory(document, { variable, revision: shown }, options = {}
   }
   const isKnown = ({ value }) => (value ? value.key !== null : variable.kind === 'ingredient')
   const levels = levelsOf(all.filter(isKnown))
+  const follows = options.basis !== 'percent' && (lead?.value.amount || REFERENCE_UNITS[lead?.value.measure.kind])
+  const batches = follows ? all.map(({ revision }) => batchAgainst(document, shown, revision)) : []
   return {
     points: all.slice(Math.max(all.findIndex(({ value }) => value) - LEAD_IN, 0)),
     levels,
     best: bestRated(levels, ({ cooks }) => cooks),
     unknown: all.filter(point => !isKnown(point)).map(({ revision }) => revision),
-    names: [...new Set(all.flatMap(({ value }) => value?.row.name ?? []))].filter(isNewName),
+    names: [...new Set(all.flatMap(({ value }) => value?.row?.name ?? []))].filter(isNewName),
     basis: options.basis,
+    batchShown: batches.some(({ factor }) => factor !== 1) ? shown : null,
+    doubt: batches.find(({ doubt }) => doubt)?.doubt,
     portion,
     baseName: options.basis === 'percent' && lead ? baseNameIn(document, lead.revision) : '',
   }
@@ -141,7 +125,9 @@ const MOST_TIED = 3
 /** What the ratings say of `chartStory`: "8 g rated best: 4.7 of 5 stars". */
 export function sayVerdict({ levels, best, basis, portion, baseName }, options) {
   if (!best.length) return 'Not rated yet'
-  const stars = `${Number(best[0].cooks.average.toFixed(1))} of 5 stars`
+  const { average, ratings } = best[0].cooks
+  const score = `${formatScore(average, options?.decimalMark)} of 5 stars`
+  const stars = best.length === 1 && ratings.length > 1 ? `${score}, the average of ${ratings.length} cooks` : score
   const values = best.flatMap(({ value }) => value ?? [])
   const last = values.findLast(({ axis }) => axis !== undefined)
   const per =

@@ -1,50 +1,42 @@
-import { baseTotal, isFlour } from '../amounts/index.js'
-import { portionName } from '../compare/index.js'
+import { baseTotal } from '../amounts/index.js'
+import { chosenBaseIds, portionName } from '../compare/index.js'
 import { diffText, fold, readableWords } from '../words/index.js'
 import { makeColumns, orderColumns, triedRevisions } from './columns.js'
 import { makeRows } from './rows.js'
-import { mixesBatches } from './storyChart.js'
-import { baseRowsIn, showValue } from './values.js'
+import { showValue } from './values.js'
 
 /**
  * The table of tries, as `{ columns, rows }`: see `makeColumns` and `makeRows`. A row's cell for a column is
- * `row.cells[column.at]`, in whichever `order` the columns are.
+ * `row.cells[column.at]`, in whichever `order` the columns are. With `atOneBatch`, amounts are scaled to the batch of the
+ * main recipe's latest try, which is `shown`.
  */
-export function makeTable(document, { revisions = triedRevisions(document), order = 'date', ...options } = {}) {
+export function makeTable(
+  document,
+  { revisions = triedRevisions(document), order = 'date', atOneBatch, ...options } = {},
+) {
   const columns = makeColumns(document, revisions).map((column, at) => ({ ...column, at }))
+  const shown =
+    atOneBatch || (options.basis ?? 'amount') !== 'amount'
+      ? (columns.findLast(({ line }) => !line) ?? columns.at(-1))?.revision
+      : undefined
   const rows = makeRows(
     document,
     columns.map(({ revision }) => revision),
-    options,
+    { ...options, shown },
   )
-  return { columns: orderColumns(columns, order), rows }
+  return { columns: orderColumns(columns, order), rows, shown }
 }
 
-/**
- * The `bases` that a table of these revisions can show, and the `fairest`, which is a share where batches are mixed.
- * `portion` is one of what they all make: "serving", "cookie".
- */
+/** The `bases` that a table of these revisions can show. `portion` is one of what they all make: "serving", "cookie". */
 export function tableBases(document, revisions, region) {
-  const baseOf = revision => baseRowsIn(document, revision)
-  const hasTotal = revision =>
-    baseTotal(
-      revision,
-      baseOf(revision).map(({ id }) => id),
-      region,
-    )
-  const hasServings = ({ servings }) => servings
-  const portions = revisions.filter(hasServings).map(portionName)
-  const portion = portions.at(-1) ?? 'serving'
-  // A cookie can't be set against a tray.
-  const isOnePortion = new Set(portions.map(fold)).size === 1
-  const shares = { serving: revision => isOnePortion && hasServings(revision), percent: hasTotal }
-  const bases = ['amount', ...Object.keys(shares).filter(basis => revisions.some(shares[basis]))]
-  if (!mixesBatches(document, revisions, region)) return { bases, portion, fairest: 'amount' }
-  const isDough = baseOf(revisions.at(-1)).some(isFlour)
-  // More of the main ingredient for as many people is a change to the dish, unless it is the flour of a dough.
-  const suits = { percent: isDough, serving: new Set(revisions.map(hasServings)).size > 1 }
-  const fairest = Object.keys(suits).find(basis => suits[basis] && revisions.every(shares[basis]))
-  return { bases, portion, fairest: fairest ?? 'amount' }
+  const portions = revisions.filter(({ servings }) => servings).map(portionName)
+  const offers = {
+    amount: true,
+    // A cookie can't be set against a tray.
+    serving: new Set(portions.map(fold)).size === 1,
+    percent: revisions.some(revision => baseTotal(revision, chosenBaseIds(document, revision), region)),
+  }
+  return { bases: Object.keys(offers).filter(basis => offers[basis]), portion: portions.at(-1) ?? 'serving' }
 }
 
 /** A cell against the reference's: 'same', 'more', 'less', 'changed', 'added', 'removed' or 'unknown'. */

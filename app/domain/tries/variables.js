@@ -1,7 +1,7 @@
 import { nameMeasures, pairMeasures, sameMeasure } from '../amounts/index.js'
-import { remember } from '../helpers.js'
+import { cached, remember } from '../helpers.js'
 import { listParentIds } from '../history/index.js'
-import { kinshipOf, LISTS, recogniseRows } from '../recipe/index.js'
+import { isSubstitution, LISTS, matchRows, pairByWording } from '../recipe/index.js'
 import { fold } from '../words/index.js'
 
 // A variable is one thing followed through a whole history, on every branch: an ingredient, a step, or a number in a
@@ -13,14 +13,11 @@ const RECENT = 20
 
 const keyOf = (list, row) => fold(list === 'steps' ? row.text : row.name)
 
-// A step is itself however it is rewritten, but sugar that is overwritten with honey has gone.
-const carriesOn = (list, old, row) => list === 'steps' || old.name === row.name || kinshipOf(list, old, row) !== 'other'
-
 const isLaidOutAlike = (rows, others) =>
   rows.length === others.length &&
   rows.every((row, at) => row === others[at] || (row.id === others[at].id && row.name === others[at].name))
 
-/** Gives each revision a layout: the variables of its rows `inOrder`, and their `places`. Most share their parent's. */
+/** Gives each revision a layout: the variables of its rows `inOrder`, their `places`, and in `doubts` those that it may have under another name. */
 function followRows(revisions, list) {
   const variables = []
   const layouts = new Map()
@@ -41,28 +38,31 @@ function followRows(revisions, list) {
       places.set(variable, at)
     }
     const placeOf = new Map(rows.map(({ id }, at) => [id, at]))
+    const doubts = new Map()
     for (const parent of parents) {
-      layouts.get(parent.id).inOrder.forEach((variable, from) => {
-        const old = parent[list][from]
-        const at = placeOf.get(old.id)
-        if (at !== undefined && carriesOn(list, old, rows[at])) put(at, variable)
-      })
+      const known = layouts.get(parent.id)
+      const variables = new Map(parent[list].map((row, at) => [row, known.inOrder[at]]))
+      for (const { left, right, how } of matchRows(list, parent[list], rows)) {
+        if (how === 'kept' || how === 'retyped') put(placeOf.get(right.id), variables.get(left))
+        else if (how === 'unsure') doubts.set(variables.get(left), right.id)
+      }
+      for (const [variable, id] of known.doubts) if (placeOf.has(id)) doubts.set(variable, id)
     }
     const unplaced = () => rows.filter((_, at) => !inOrder[at])
     for (const row of unplaced()) {
-      const known = byId.get(row.id)?.findLast(variable => carriesOn(list, lastRowOf(variable), row))
+      const known = byId.get(row.id)?.findLast(variable => !isSubstitution(list, lastRowOf(variable), row))
       if (known) put(placeOf.get(row.id), known)
     }
     const dropped = parents.flatMap(({ id }) => layouts.get(id).inOrder).filter(variable => !places.has(variable))
     const strangers = unplaced()
     if (strangers.length) {
       const namesakes = strangers.flatMap(row => byText.get(keyOf(list, row))?.slice(-RECENT) ?? [])
-      const absent = [...new Set([...dropped, ...namesakes, ...gone.slice(-RECENT), ...variables.slice(-RECENT)])]
+      const absent = [...new Set([...namesakes, ...gone.slice(-RECENT), ...variables.slice(-RECENT)])]
       const lefts = absent
-        .filter(variable => !places.has(variable))
+        .filter(variable => !places.has(variable) && !doubts.has(variable))
         .map(variable => ({ ...lastRowOf(variable), variable }))
-      for (const { left, right, kinship } of recogniseRows(list, lefts, strangers)) {
-        if (kinship !== 'related') put(placeOf.get(right.id), left.variable)
+      for (const { left, right, alike } of pairByWording(list, lefts, strangers)) {
+        if (alike !== 'related') put(placeOf.get(right.id), left.variable)
       }
     }
     for (const row of strangers) {
@@ -74,8 +74,10 @@ function followRows(revisions, list) {
       remember(byId, row.id, () => []).push(inOrder[at])
       remember(byText, keyOf(list, row), () => []).push(inOrder[at])
     }
+    // The doubt goes both ways: the parent may have had the new row.
+    for (const [variable, id] of doubts) (inOrder[placeOf.get(id)].mayBe ??= new Set()).add(variable)
     gone.push(...dropped)
-    return { inOrder, places }
+    return { inOrder, places, doubts }
   }
 
   for (const revision of revisions) {
@@ -89,10 +91,8 @@ function followRows(revisions, list) {
   return layouts
 }
 
-// Revisions never change in place, so what was followed holds for as long as their list lives.
-const followed = Object.fromEntries(LISTS.map(list => [list, new WeakMap()]))
-const layoutsOf = ({ revisions }, list) => remember(followed[list], revisions, () => followRows(revisions, list))
-
+const followed = Object.fromEntries(LISTS.map(list => [list, cached(revisions => followRows(revisions, list))]))
+const layoutsOf = ({ revisions }, list) => followed[list](revisions)
 const placeIn = (document, variable, revision) =>
   layoutsOf(document, variable.list).get(revision.id).places.get(variable)
 
@@ -150,6 +150,12 @@ export const stepNumbers = (document, step) => numbersFor(document, step).number
 export function fullestForm(document, variable, measure) {
   const restated = numbersFor(document, variable.step).restated.get(variable)?.values() ?? []
   return [...restated].find(other => sameMeasure(other, measure)) ?? measure
+}
+
+/** Whether a revision lacks a variable, but has a row that may be the same thing: "bread flour" for "flour". */
+export function mayHave(document, variable, revision) {
+  const layout = layoutsOf(document, variable.list).get(revision.id)
+  return layout.doubts.has(variable) || [...(variable.mayBe ?? [])].some(other => layout.places.has(other))
 }
 
 /** Where a revision has a variable, as `{ row, place }` with a number's `measure`; null where it hasn't. */

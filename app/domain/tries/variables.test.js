@@ -82,10 +82,12 @@ describe('an ingredient', () => {
       holding({ ...flour, quantity: 500, unit: 'g' }, { ...milk, quantity: 125, unit: 'g' }, eggs),
       holding(milk, eggs),
     )
-    expect(ingredientsOf(document, { basis: 'percent' }).slice(1)).toEqual([
-      ['milk', '25% by volume', '25%', 'Not known'],
-      ['eggs', '½ per cup', '4 per kg', 'Not known'],
+    const shares = at => ingredientsOf(document, { basis: 'percent', shown: document.revisions[at] }).slice(1)
+    expect(shares(0)).toEqual([
+      ['milk', '25% by volume', 'Not known', 'Not known'],
+      ['eggs', '½ per cup', 'Not known', 'Not known'],
     ])
+    expect(shares(1).map(cells => cells[2])).toEqual(['25%', '4 per kg'])
   })
 
   test('stands for each row of each revision exactly once, whatever was done', () => {

@@ -65,8 +65,8 @@ export function writeTriesCsv(document, options = {}) {
   const { columns, rows } = makeTable(document, options)
   const writeNumber = number => String(Number(number.toPrecision(10))).replace('.', decimalMark)
   const line = (name, write) => [name, ...columns.map(write)]
-  const title = ({ revision, twins, name, line }) =>
-    [[revision, ...twins].map(revisionLabel).join(' = '), name, line].filter(Boolean).join(' · ')
+  const title = ({ revision, repeats, name, line }) =>
+    [[revision, ...repeats].map(revisionLabel).join(' = '), name, line].filter(Boolean).join(' · ')
   const lines = [
     line('Try', title),
     line('Date', ({ date }) => calendarDay(date)),

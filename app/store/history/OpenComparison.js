@@ -2,6 +2,7 @@ import { makeAutoObservable, observableRef } from 'mobx'
 
 import {
   attributeChanges,
+  baseIdsAcross,
   basisProblem,
   chosenBaseIds,
   compareBy,
@@ -20,7 +21,7 @@ import {
   writeComparison,
 } from '../../domain/compare'
 import { safeFileName } from '../../domain/files'
-import { revisionLabel } from '../../domain/history'
+import { batchBetween, revisionLabel } from '../../domain/history'
 
 const NO_EDITS = () => []
 // With changes only, a long step keeps about this many characters on each side of an edit.
@@ -69,8 +70,15 @@ export class OpenComparison {
 
   get chosenBasis() {
     const kind = this.compare.basisKindOf(this.document.id)
-    const baseIds = kind === 'base' ? chosenBaseIds(this.document, this.pair.left, this.pair.right) : []
-    return { kind, baseIds, region: this.device.region }
+    return { kind, baseIdsIn: content => chosenBaseIds(this.document, content), region: this.device.region }
+  }
+
+  get baseIds() {
+    return baseIdsAcross(this.document, [this.pair.left, this.pair.right])
+  }
+
+  get batch() {
+    return batchBetween(this.document, this.pair.left, this.pair.right)
   }
 
   get problem() {
@@ -98,7 +106,8 @@ export class OpenComparison {
   }
 
   get wording() {
-    const baseName = this.basis.kind === 'base' ? nameBase(this.written, this.basis.baseIds) : null
+    const baseName =
+      this.basis.kind === 'base' ? nameBase([this.pair.left, this.pair.right], this.basis.baseIdsIn) : null
     return { ...this.device, baseName }
   }
 
@@ -110,7 +119,7 @@ export class OpenComparison {
     if (this.isPicking) return []
     return [
       this.ancestor && explainFork(this.ancestor, this.pair),
-      explainScale(this.written, this.wording.decimalMark),
+      explainScale(this.written, this.batch, this.wording.decimalMark),
       this.problem ?? explainBasis(this.basis, this.written),
     ].filter(Boolean)
   }
@@ -133,7 +142,7 @@ export class OpenComparison {
   }
 
   toggleBase(id) {
-    const choice = { id, counts: !this.chosenBasis.baseIds.includes(id) }
+    const choice = { id, counts: !this.baseIds.includes(id) }
     return this.saveBase(stored => countInBase(stored, [this.pair.left, this.pair.right], choice, this.stamp()))
   }
 

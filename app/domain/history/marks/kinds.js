@@ -55,6 +55,7 @@ export const KINDS = {
   variantName: { label: 'variant name', accepts: isName, join: everyName },
   putAway: { label: 'variant put away', accepts: isName, join: latest },
   line: { label: 'branch kept as a variant', accepts: isId, join: latest },
+  batch: { label: 'size of batch', accepts: isScale, join: latest },
   flour: { label: 'choice of flour', accepts: value => typeof value === 'boolean', join: latest },
 
   // Held by a cook. Its notes stand in its plain fields, and are checked there.

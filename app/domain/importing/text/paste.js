@@ -3,12 +3,12 @@ import {
   FIELDS,
   findField,
   fits,
+  howAlike,
   isBlank,
-  kinshipOf,
   LIMITS,
   LISTS,
+  pairByWording,
   readField,
-  recogniseRows,
   withValue,
 } from '../../recipe/index.js'
 import { contentFrom } from './fit.js'
@@ -62,7 +62,7 @@ function rowsOver(list, saved, pasted) {
   const seen = list === 'ingredients' ? retyped : row => row
   const pastedById = new Map(pasted.map(row => [row.id, row]))
   const changed = new Map()
-  for (const { left, right } of recogniseRows(list, saved.map(seen), pasted.map(seen))) {
+  for (const { left, right } of pairByWording(list, saved.map(seen), pasted.map(seen))) {
     const differing = FIELDS[list].filter(field => withChanges([field], left, right) !== left)
     // The name and note stay as they were divided, unless their words have changed.
     const keepsWords = differing.every(({ key }) => key === 'group' || key.startsWith('quantity'))
@@ -84,7 +84,7 @@ function detailsOver(content, pasted) {
   if (titleAt >= 0) lines.splice(0, titleAt + 1, pasted.title, ...lines.slice(0, titleAt))
   const [before, now] = [readField(description, content), lines.join('\n').trim()]
   const both = `${before}\n\n${now}`
-  const isRemark = before && now && kinshipOf('steps', { text: before }, { text: now }) === 'other'
+  const isRemark = before && now && howAlike('steps', { text: before }, { text: now }) === 'other'
   const given = {
     ...pasted,
     ...(titleAt >= 0 && { title: content.title }),

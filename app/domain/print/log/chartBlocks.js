@@ -1,5 +1,5 @@
-import { revisionLabel } from '../../history/index.js'
-import { chartStory, sayVerdict, scoreText, showValue } from '../../tries/index.js'
+import { formatScore, revisionLabel } from '../../history/index.js'
+import { chartStory, sayVerdict, showValue } from '../../tries/index.js'
 import { isolate } from '../../words/index.js'
 import { STAR } from '../html/pageHtml.js'
 import { bar, block, labelMarks, textLines } from '../layout/textLines.js'
@@ -16,10 +16,12 @@ const SLOT_GAP = 0.6
 const HALF_STAR = 'M.5.03V.74L.2.94.31.6.02.38.38.37Z'
 
 /** The verdict is the story's, which weighs every revision whichever of them the log keeps to. */
-function describeVerdict({ document, table, basis, scope }, { variable, cells }, options) {
+function describeVerdict({ document, table, scope }, { variable }, options) {
   if (!table.columns.some(({ cooks }) => cooks.average)) return ''
-  const { revision } = table.columns.findLast(({ at }) => cells[at]?.value)
-  const verdict = sayVerdict(chartStory(document, { variable, revision }, { basis, region: options.region }), options)
+  const verdict = sayVerdict(
+    chartStory(document, { variable, revision: table.shown }, { region: options.region }),
+    options,
+  )
   return scope.id === 'all' ? verdict : `Of all revisions: ${verdict}`
 }
 
@@ -35,7 +37,7 @@ function describePoints({ table }, row, options) {
       average,
       shown: say(values[at] ? voices.strong : voices.aside, shown),
       label: say(isBest ? voices.emphatic : voices.plain, revisionLabel(revision)),
-      score: say(isBest ? voices.emphatic : voices.quiet, average ? scoreText(average, decimalMark) : '–'),
+      score: say(isBest ? voices.emphatic : voices.quiet, average ? formatScore(average, decimalMark) : '–'),
     }
   })
 }

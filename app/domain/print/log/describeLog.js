@@ -2,6 +2,7 @@ import { describeRow, fitDigest, listChanges } from '../../compare/index.js'
 import {
   cookedAt,
   findLine,
+  formatScore,
   isKeeper,
   lineName,
   revisionAuthor,
@@ -13,7 +14,7 @@ import {
   tallyForTry,
 } from '../../history/index.js'
 import { tryKey } from '../../recipe/index.js'
-import { ABRIDGED, columnLabel, outcomeText, ratingText, scoreText } from '../../tries/index.js'
+import { ABRIDGED, columnLabel, outcomeText, ratingText } from '../../tries/index.js'
 import { formatDate, isolate, sayCount } from '../../words/index.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
 import { markedRuns } from '../content/markedRuns.js'
@@ -31,7 +32,7 @@ function describeBest({ table, scope }, decimalMark) {
   const [{ cooks }] = best
   if (best.length === 1) return `Rated best${among}: ${columnLabel(best[0])}, ${ratingText(cooks, decimalMark)}.`
   const tied = best.length > MOST_TIED ? `${best.length} tries` : best.map(columnLabel).join(', ')
-  return `Tied for best${among}, at ${scoreText(cooks.average, decimalMark)} of 5 stars: ${tied}.`
+  return `Tied for best${among}, at ${formatScore(cooks.average, decimalMark)} of 5 stars: ${tied}.`
 }
 
 export function describeLogMasthead(log, { voices, locale, decimalMark }) {
@@ -89,7 +90,7 @@ export function describeEntries(log, options) {
   return entries.map(({ revision, earlier, comparison, phrases }, at) => {
     const { id } = revision
     const line = findLine(document, id)
-    const twin = firstAlike.get(tryKey(document, revision))
+    const original = firstAlike.get(tryKey(document, revision))
     const cooks = tallyForTry(document, id)
     const own = tallyForRevision(document, id).sessions
     const summary = revisionSummary(document, revision)
@@ -104,7 +105,7 @@ export function describeEntries(log, options) {
       formatDate(revision.createdAt, locale),
       revisionAuthor(document, revision),
       line.kind !== 'main' && lineName(line),
-      twin !== revision && `ingredients and steps as in ${revisionLabel(twin)}`,
+      original !== revision && `ingredients and steps as in ${revisionLabel(original)}`,
       // One cook's stars say it all.
       cooks.sessions.length > Math.min(own.length, 1) && ratingText(cooks, decimalMark),
     ])
@@ -132,7 +133,7 @@ export function describeFindings({ findings: { single: findings, isAbridged } },
     items: findings.slice(0, MOST_FINDINGS).map(finding => {
       const pair = [finding.from, finding.to].map(({ revision }) => revisionLabel(revision)).join(' and ')
       return measureParagraph([
-        voices.strong(`${finding.things[0].phrase}: `),
+        voices.strong(`${finding.changes[0].phrase}: `),
         voices.plain(outcomeText(finding, decimalMark)),
         voices.aside(` (${pair})`),
       ])

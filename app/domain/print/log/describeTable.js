@@ -1,4 +1,5 @@
-import { columnLabel, markCell, scoreText, showCell } from '../../tries/index.js'
+import { formatScore } from '../../history/index.js'
+import { columnLabel, markCell, showCell } from '../../tries/index.js'
 import { clip, formatDate } from '../../words/index.js'
 import { dotted } from '../content/describeTastings.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -63,7 +64,7 @@ export function describeTable({ table: { columns, rows }, reference }, options) 
   function ratingCell({ cooks: { average, ratings }, isBest }) {
     if (!average) return cellOf('quiet', ABSENT)
     const cooks = ratings.length > 1 ? `${ratings.length}\u00a0cooks` : ''
-    return cellOf(isBest ? 'emphatic' : 'plain', scoreText(average, decimalMark), dotted([isBest && 'best', cooks]))
+    return cellOf(isBest ? 'emphatic' : 'plain', formatScore(average, decimalMark), dotted([isBest && 'best', cooks]))
   }
 
   const described = rows.map(describeRow)

@@ -1,6 +1,6 @@
 import { compareRevisions, describeChanges, digestChanges } from '../../compare/index.js'
-import { findHomeLine, findRevision, lineName, listLines, tallyForTry } from '../../history/index.js'
-import { cookedRevisions, defaultReference, makeTable, tableBases, whatMadeADifference } from '../../tries/index.js'
+import { batchBetween, findHomeLine, findRevision, lineName, listLines, tallyForTry } from '../../history/index.js'
+import { cookedRevisions, defaultReference, makeTable, whatMadeADifference } from '../../tries/index.js'
 
 const USUAL_CHARTS = 2
 const FEWEST_RATED = 3
@@ -32,12 +32,14 @@ function entriesOf(document, revisions, options) {
   return revisions.map(revision => {
     const earlier = nearest.get(revision.parentRevisionId) ?? findRevision(document, revision.parentRevisionId)
     const comparison = earlier && compareRevisions(earlier, revision)
-    const phrases = comparison ? digestChanges(comparison, options) : []
+    const phrases = comparison
+      ? digestChanges(comparison, { ...options, batch: batchBetween(document, earlier, revision) })
+      : []
     return {
       revision,
       earlier,
       comparison,
-      phrases: phrases.length ? phrases : [describeChanges(earlier, revision, options)],
+      phrases: phrases.length ? phrases : [describeChanges(document, earlier, revision, options)],
     }
   })
 }
@@ -71,8 +73,7 @@ export function gatherLog(
   const scope = scopes.find(({ id }) => id === wanted) ?? scopes[0]
   const { revisions } = scope
   const options = { region, decimalMark }
-  const { fairest: basis, portion } = tableBases(document, revisions, region)
-  const table = makeTable(document, { ...options, revisions, basis })
+  const table = makeTable(document, { ...options, revisions, atOneBatch: true })
   const levels = new Map(table.rows.filter(row => row.variable).map(row => [row, levelCount(row)]))
   const chartable = [...levels.keys()].filter(row => levels.get(row) > 1)
   const mostVaried = [...chartable].sort((a, b) => levels.get(b) - levels.get(a)).slice(0, USUAL_CHARTS)
@@ -83,8 +84,6 @@ export function gatherLog(
     scope,
     entries: entriesOf(document, revisions, options),
     table,
-    basis,
-    portion,
     reference: defaultReference(document, table.columns),
     isBest: ({ id }) => Boolean(byTally.get(tallyForTry(document, id))?.isBest),
     isBestTied: table.columns.filter(({ isBest }) => isBest).length > 1,

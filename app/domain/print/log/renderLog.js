@@ -34,7 +34,7 @@ function pourTable(flow, log, options) {
   const table = describeTable(log, options)
   const letters = table.hasLetters ? ' A letter stands for one wording of a step.' : ''
   const caption = measureParagraph([
-    style.voices.aside(tableCaption(log.document, { ...log, fairest: log.basis }) + letters),
+    style.voices.aside(tableCaption(log.document, { ...log, basis: 'amount' }) + letters),
   ])
   const signs = Object.entries(SIGN_WORDS).filter(([sign]) => table.signs.has(sign))
   const key = [

@@ -69,10 +69,12 @@ test('calls a tie a tie', () => {
   expect(textsOf(logOf(tied), 'try')).toEqual(Array(2).fill(expect.stringContaining('Tied for best')))
 })
 
-test('continues the table with every try once, in shares where the batches differ', () => {
+test('continues the table with every try once, at one batch', () => {
   const print = logOf(loaf)
   expect(blocksOf(print, 'columnHeads').length).toBeGreaterThan(1)
-  expect(cellsOf(print, 'water').join(' ')).toBe('70% 70% 80% 70% 70% 74% 74% 74% 74% 74% 74% 74%')
+  expect(cellsOf(print, 'water').join(' ')).toBe(
+    [700, 700, 800, 700, 700, ...Array(7).fill(740)].map(grams => `${grams} g`).join(' '),
+  )
   expect(cellsOf(print, 'Stars').join(' ')).toBe('3 4.5 2 4 4 5 4 3 4.5 4 4 –')
 })
 
@@ -88,7 +90,7 @@ test('turns a table of many tries at few things', () => {
 test('charts the chosen rows to scale', () => {
   const { id } = gatherLog(loaf).chartable.find(({ name }) => name === 'water')
   const print = logOf(loaf, { charts: [id] })
-  expect(textsOf(print, 'chartTitle')).toEqual(['water · 74% of the flour rated best: 4.3 of 5 stars'])
+  expect(textsOf(print, 'chartTitle')).toEqual(['water · 740 g rated best: 4.3 of 5 stars, the average of 8 cooks'])
   const levels = blocksOf(print, 'chart')[0].marks.filter(({ kind, ink }) => kind === 'bar' && ink === 'ink')
   const [at70, , at80, , , at74] = levels.map(({ y }) => y)
   expect((at70 - at74) / (at70 - at80)).toBeCloseTo(0.4)
@@ -98,7 +100,7 @@ test('charts the chosen rows to scale', () => {
 test('ends on the keeper, and leaves out what is switched off', () => {
   expect(textsOf(logOf(loaf), 'ingredient')).toContain('370 g water')
   const bare = logOf(loaf, { hasNotes: false, hasWords: false, hasTable: false, hasKeeper: false })
-  expect(allText(bare)).not.toMatch(/Gone by lunch|Cool on a rack|Table of tries|The keeper/)
+  expect(allText(bare)).not.toMatch(/Gone by lunch|Step \d|Table of tries|The keeper/)
 })
 
 test('a recipe with one revision has a log too', () => {
@@ -136,7 +138,7 @@ test.each(histories)('the log of %s keeps the page rules under any settings', (_
 test('a long series says which of its pairs are left out', () => {
   const amounts = Array.from({ length: 13 }, (_, at) => 11 + at)
   const series = cookEveryRevision(amounts.reduce((document, grams) => revise(document, salt(grams)), bread()))
-  expect(textsOf(logOf(series), 'caption').join(' ')).toContain('paired only with the next')
+  expect(textsOf(logOf(series), 'caption').join(' ')).toContain('paired only with the last')
   expect(textsOf(logOf(loaf), 'caption').join(' ')).not.toContain('paired only')
 })
 

@@ -1,0 +1,111 @@
+import {
+  defaultBaseIds,
+  findUnit,
+  followsBatch,
+  isFlour,
+  isMeat,
+  isSeasoning,
+  isStock,
+  isWater,
+  pairedEnds,
+  plainFactor,
+  roughGrams,
+  withAmountFromName,
+} from '../amounts/index.js'
+import { groupBy } from '../helpers.js'
+import { matchRows } from './pairRows.js'
+
+export const SAME_BATCH = Object.freeze({ factor: 1, isSure: true })
+// Most of it has the very amounts that it had, which rules out another batch.
+const UNTOUCHED = Object.freeze({ ...SAME_BATCH, isUntouched: true })
+
+// A little more flour and water is a change to the recipe, unless all the rest went along. This much more is a batch.
+const OTHER_BATCH = 1.25
+// A cook who scales by eye strays this far: 2 onions for 1¾.
+const BY_EYE = 1.15
+const LARGEST_GUESS = 12
+// A batch can leave this share of its weight as it was, since nobody doubles the oil for the pan.
+const LEFT_BEHIND = 0.15
+
+/** Ten peppercorns aren't ten times an onion, so what is counted has one weight however many there are. */
+function weigh(row) {
+  const list = findUnit(row.unit)?.list
+  const counted = list === 'pinches' ? 1 : list === 'packs' ? 300 : isMeat(row) ? 500 : isSeasoning(row) ? 20 : 60
+  return roughGrams(row, 0) || counted
+}
+
+/** The rows that both have, with amounts that compare, as `{ from, to, ratio, weight }`. */
+function measureRows(left, right) {
+  return matchRows('ingredients', left.ingredients, right.ingredients).flatMap(pair => {
+    const [from, to] = [pair.left, pair.right].map(withAmountFromName)
+    const [before, after] = pairedEnds(from, to)?.[0] ?? []
+    // Less honey for the sugar says nothing of the batch.
+    const tells = before && after && (pair.how === 'kept' || pair.how === 'retyped')
+    return tells ? { from, to, ratio: after / before, weight: Math.min(weigh(from), weigh(to)) } : []
+  })
+}
+
+const gapBetween = (a, b) => Math.max(a / b, b / a)
+const totalWeight = rows => rows.reduce((sum, { weight }) => sum + weight, 0)
+const shareWhere = (rows, test) => totalWeight(rows.filter(test)) / totalWeight(rows) || 0
+
+/** The factor that the most rows changed by, by number and by weight together. */
+function commonestFactor(rows, foods) {
+  const heaviestFirst = [...rows].sort((a, b) => b.weight - a.weight)
+  const candidates = [...groupBy(heaviestFirst, ({ ratio }) => ratio.toPrecision(3)).values()]
+    .sort((a, b) => b.length - a.length)
+    .slice(0, 8)
+    .flatMap(([{ ratio }]) => {
+      // Beside an exact doubling, 702 g for 700 g is no batch of ×2.006.
+      const plain = plainFactor(ratio, 0.015)
+      return rows.some(row => plainFactor(row.ratio) === plain) ? plain : [plain, plainFactor(ratio)]
+    })
+    .filter(factor => gapBetween(factor, 1) > 1.001)
+  const scores = candidates.map(factor => {
+    const follows = ({ from, to }) => followsBatch(factor, from, to)
+    return rows.filter(follows).length / rows.length + shareWhere(foods, follows)
+  })
+  return candidates[scores.indexOf(Math.max(...scores))]
+}
+
+/**
+ * The one answer to "which batch?" from two contents alone: `right` is `left` times `factor` only if the bulk of it changed
+ * by that. So doubled spices, or more eggs and milk for the same flour, are `SAME_BATCH`. Where much but not all of it
+ * followed, the factor is a guess and not `isSure`.
+ */
+export function findBatch(left, right) {
+  const rows = left.ingredients === right.ingredients ? [] : measureRows(left, right)
+  if (rows.every(({ ratio }) => ratio === 1))
+    return rows.length || left.ingredients === right.ingredients ? UNTOUCHED : SAME_BATCH
+  // Water outweighs everything in a soup, and would speak for it alone.
+  const solids = rows.filter(({ to }) => !isWater(to) && !isStock(to))
+  const foods = solids.length ? solids : rows
+  const factor = commonestFactor(rows, foods)
+  const same = shareWhere(foods, ({ ratio }) => ratio === 1) > 0.5 ? UNTOUCHED : SAME_BATCH
+  if (!factor) return same
+
+  const hasStayed = ({ ratio }) => Math.log(ratio) / Math.log(factor) < 0.5
+  const isNear = ({ ratio }) => gapBetween(ratio, factor) <= Math.min(BY_EYE, gapBetween(factor, 1) ** 0.25)
+  const baseIds = defaultBaseIds(left)
+  const flours = rows.filter(({ from }) => baseIds.includes(from.id) && isFlour(from))
+  const stayed = Math.max(shareWhere(rows, hasStayed), shareWhere(foods, hasStayed))
+  const followers = rows.filter(isNear).length
+  const servingsAgree = Boolean(left.servings && right.servings) && isNear({ ratio: right.servings / left.servings })
+  const moved = rows.filter(row => !hasStayed(row)).length
+
+  const isLarge = gapBetween(factor, 1) >= OTHER_BATCH
+  const isNearlyAll = followers === rows.length || followers >= Math.max(3, rows.length * 0.75)
+  if (shareWhere(flours, row => hasStayed(row) && gapBetween(row.ratio, 1) < BY_EYE) > 0.5 || !(isLarge || isNearlyAll))
+    return same
+  // One amount by itself is a batch only in a recipe that has no other.
+  if (moved === 1 && !servingsAgree)
+    return isLarge && left.ingredients.filter(row => row.quantity).length === 1 ? { factor, isSure: false } : same
+
+  const mayStay = servingsAgree && followers >= rows.length * 0.6 ? 1 / 3 : LEFT_BEHIND
+  const isSure = stayed <= mayStay && shareWhere(foods, isNear) > 0.5 && followers + servingsAgree > 1
+  const isLikely =
+    gapBetween(factor, 1) <= LARGEST_GUESS &&
+    (stayed <= 0.5 || servingsAgree || isNearlyAll) &&
+    moved >= rows.length / 2
+  return isSure || isLikely ? { factor, isSure } : same
+}
