@@ -12,10 +12,13 @@ import Notice from '../core/Notice'
 import Sheet from '../core/Sheet'
 import SwitchRow from '../core/SwitchRow'
 import Text from '../core/Text'
+import SaveQuestions from './SaveQuestions'
 import SubmittingField from './SubmittingField'
 
-// The field comes first, clear of any keyboard. On a shorter screen the changes come last, so that the button is in sight.
-const ROOM_FOR_ALL = 790
+// The field comes first, clear of any keyboard. What would push the button out of sight goes below it. These are heights.
+const ROOM_FOR_FORM = 330
+const ROOM_FOR_CHANGES = 460
+const ROOM_FOR_QUESTION = 100
 
 const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }) {
   const { variantName } = draft
@@ -49,14 +52,20 @@ const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }
 const Review = observer(function Review({ draft }) {
   const { drafts, services } = useStore()
   const { height, fontScale } = useWindowDimensions()
-  const isShort = height < ROOM_FOR_ALL * fontScale
+  // It never turns back, or the button would move from under the tap that takes the focus away.
+  const [hadKeyboard, setHadKeyboard] = useState(false)
   const [wasTried, setTried] = useState(false)
   // The sheet leaves its portal a render after the review ends.
   if (!draft.reviewed) return null
   const { makesRevision, branchesFrom, problem, nameProblem } = draft.plan
-  const parent = revisionLabel(draft.parent)
+  const { content, questions } = draft.settled
+  const parent = revisionLabel(draft.settled.parent)
+  const room = height / fontScale - ROOM_FOR_FORM
+  const asksFirst = !hadKeyboard && !draft.startsVariant && questions.length * ROOM_FOR_QUESTION <= room
+  const showsFirst = room >= ROOM_FOR_CHANGES && !questions.length
+  const asked = questions.length > 0 && <SaveQuestions questions={questions} onAnswer={draft.answer} />
   const datedHint = draft.isSummaryDated ? 'You have changed the recipe since you wrote this.' : null
-  const repeat = findRepeatedTry(draft.document, draft.reviewed, draft.parent)
+  const repeat = findRepeatedTry(draft.document, content, draft.parent)
   const save = () => {
     setTried(Boolean(nameProblem))
     if (!problem && !nameProblem) drafts.save(draft)
@@ -87,20 +96,23 @@ const Review = observer(function Review({ draft }) {
         value={draft.summary}
         onChangeText={draft.typeSummary}
         onSubmitEditing={save}
+        onFocus={() => setHadKeyboard(true)}
         error={problem}
         hint={makesRevision ? datedHint : 'Write one to make a revision all the same.'}
         selectTextOnFocus={draft.typedSummary === undefined}
         enterKeyHint='done'
       />
       {!draft.mergedRevisionId && <VariantChoice draft={draft} error={wasTried ? nameProblem : null} onSubmit={save} />}
-      {!isShort && changes}
+      {asksFirst && asked}
+      {showsFirst && changes}
       <Button
         title={makesRevision ? 'Save revision' : 'Close the Editor'}
         variant='primary'
         busy={draft.isSaving}
         onPress={save}
       />
-      {isShort && changes}
+      {!asksFirst && asked}
+      {!showsFirst && changes}
     </>
   )
 })

@@ -154,6 +154,18 @@ describe('keeping changes', () => {
     expect(amounts(planChanges(sweeter, r1.id, changes).next).slice(2)).toEqual(['12 g salt', '8 g honey'])
   })
 
+  test('a row that is left out and typed again keeps its id, its place and its tick', () => {
+    const water = rowNamed(r1, 'water')
+    const skipped = skipRow(r1, [], 'ingredients', water)
+    const { changes } = typing(r1, 'warm water', { quantity: '370', unit: 'g' }, skipped)
+    const open = startCook(first, r1.id, stamp())
+    const { id } = open.sessions.at(-1)
+    const ticked = { ...open, sessions: [{ ...open.sessions.at(-1), checkedIngredientIds: [changes[1].row.id] }] }
+    const kept = keepChanges(ticked, id, { revisionId: r1.id, changes, asCurrent: true }, stamp())
+    expect(currentRevision(kept).ingredients[1]).toEqual({ ...water, quantity: 370, name: 'warm water' })
+    expect(kept.sessions[0].checkedIngredientIds).toEqual([water.id])
+  })
+
   test('changes follow a recipe that has been doubled since', () => {
     const doubled = revise(first, ({ ingredients }) => ({
       ingredients: ingredients.map(row => ({ ...row, quantity: row.name === 'salt' ? 22 : row.quantity * 2 })),

@@ -1,8 +1,16 @@
 import { combineRevisions } from '../combine/index.js'
 import { compareRevisions, digestChanges, fitDigest } from '../compare/index.js'
 import { addRevision, addTry, findHomeLine, findLine, findRevision, tallyForRevision } from '../history/index.js'
-import { LIMITS, LISTS, revisionContent, rowHeading, tryKeyWith } from '../recipe/index.js'
-import { fold } from '../words/index.js'
+import {
+  LIMITS,
+  LISTS,
+  matchRows,
+  revisionContent,
+  rowHeading,
+  tryKeyWith,
+  underHeading,
+  withLeftIds,
+} from '../recipe/index.js'
 import { applyChanges, writtenRow } from './changes.js'
 import { correctCook } from './log.js'
 import { findSession, recordCooked, withTicksMoved } from './sessions.js'
@@ -13,17 +21,28 @@ const phrasesOf = (from, to, options) => digestChanges(compareRevisions(from, to
 
 const UNSAVED = { now: new Date(0), newId: () => '00000000-0000-4000-8000-000000000000' }
 
-/** The content with each ingredient that the cook added under the id of its namesake, if `current` has gained one. */
-function withGainedIds(base, cooked, current) {
-  const isNew = ({ id }) => !writtenRow(base, 'ingredients', id)
-  const nameOf = row => fold(`${rowHeading('ingredients', row)}\n${row.name}`)
-  const gained = new Map(current.ingredients.filter(isNew).map(row => [nameOf(row), row.id]))
-  const ingredients = cooked.ingredients.map(row => {
-    const id = isNew(row) && gained.get(nameOf(row))
-    if (id) gained.delete(nameOf(row))
-    return id ? { ...row, id } : row
-  })
-  return { ...cooked, ingredients }
+/**
+ * What was really `cooked`. A row that was left out and surely typed again ("sea salt" for "salt") is that row, in its
+ * place. `typed` is the same under the ids that the cook ticked.
+ */
+function settleChanges(base, changes) {
+  const written = applyChanges(base, changes)
+  const [typed, cooked] = [{ ...written }, { ...written }]
+  for (const list of LISTS) {
+    const pairs = matchRows(list, base[list], written[list]).filter(({ how }) => how === 'retyped')
+    if (!pairs.length) continue
+    const settled = withLeftIds(written[list], pairs)
+    const kept = new Set(settled.map(({ id }) => id))
+    const placed = settled.map(row => {
+      const old = writtenRow(base, list, row.id)
+      return { list, row: old ? underHeading(list, row, rowHeading(list, old)) : row }
+    })
+    const skipped = base[list].filter(({ id }) => !kept.has(id)).map(row => ({ list, row, isSkipped: true }))
+    const typedRows = new Map(settled.map(({ id }, at) => [id, written[list][at]]))
+    cooked[list] = applyChanges(base, [...placed, ...skipped])[list]
+    typed[list] = cooked[list].map(({ id }) => typedRows.get(id))
+  }
+  return { typed, cooked }
 }
 
 /** The cook wins a collision, with any amount made to fit a recipe that has been resized since. */
@@ -40,8 +59,7 @@ function combined(document, cookedId, currentId, choices = {}) {
 /** The line's current revision with the changes made to an older one carried over. */
 function carriedOver(document, base, cooked, current) {
   if (base === current) return cooked
-  const fitted = withGainedIds(base, cooked, current)
-  const tried = addTry(document, fitted, { parentRevisionId: base.id }, UNSAVED)
+  const tried = addTry(document, cooked, { parentRevisionId: base.id }, UNSAVED)
   const content = combined(tried, UNSAVED.newId(), current.id)
   return { ...revisionContent(current), ...Object.fromEntries(LISTS.map(list => [list, content[list]])) }
 }
@@ -56,7 +74,7 @@ function carriedOver(document, base, cooked, current) {
  */
 export function planChanges(document, revisionId, changes, options) {
   const base = findRevision(document, revisionId)
-  const cooked = applyChanges(base, changes)
+  const { typed, cooked } = settleChanges(base, changes)
   const tryKey = tryKeyWith(document, cooked)
   const cooksAlike = (left, right) => tryKey(left) === tryKey(right)
   if (cooksAlike(base, cooked)) return null
@@ -68,6 +86,7 @@ export function planChanges(document, revisionId, changes, options) {
   const carried = same === current ? current : carriedOver(document, base, cooked, current)
   const next = cooksAlike(carried, current) ? null : carried
   return {
+    typed,
     cooked,
     phrases: phrasesOf(base, cooked, options),
     same,
@@ -114,5 +133,5 @@ export function keepChanges(document, sessionId, { revisionId, changes, asCurren
   if (!plan || session.state === 'abandoned') return document
   const [revised, revision] = addRevisions(document, session, plan, asCurrent, stamp, options)
   if (session.state !== 'cooking') return correctCook(revised, sessionId, { revisionId: revision.id }, stamp)
-  return withTicksMoved(recordCooked(revised, sessionId, { revisionId: revision.id }), sessionId, plan.cooked, revision)
+  return withTicksMoved(recordCooked(revised, sessionId, { revisionId: revision.id }), sessionId, plan.typed, revision)
 }

@@ -8,6 +8,7 @@ import {
   findHomeLine,
   findRevision,
   placeNewRevision,
+  setBatch,
 } from '../history/index.js'
 import { readsTheSame } from '../recipe/index.js'
 
@@ -40,10 +41,25 @@ export function parentOfDraft(document, { parentRevisionId, mergedRevisionId = p
   return findRevision(document, parentRevisionId)
 }
 
-/** The document with the draft frozen as its line's current revision, or the same document if there is nothing to save. */
+/**
+ * The revision that was `edited`, and the `parent` and any `merged` one that the new revision will have. An edit of a
+ * one-off try replaces the recipe that the try left, so that is its parent.
+ */
+export function draftParents(document, origin) {
+  const placed = origin.variantName === undefined ? placeNewRevision(document, origin) : origin
+  const ids = [origin.parentRevisionId, placed.parentRevisionId, placed.mergedRevisionId]
+  const [edited, parent, merged] = ids.map(id => findRevision(document, id))
+  return { edited, parent, merged }
+}
+
+/**
+ * The document with the draft frozen as its line's current revision, or the same document if there is nothing to save.
+ * `origin.toldBatch` is the cook's word on its batch.
+ */
 export function saveDraft(document, content, origin, stamp) {
   const { makesRevision, problem } = planSave(document, content, origin)
   if (problem) throw new Error(problem)
   if (!makesRevision) return document
-  return (origin.variantName === undefined ? addRevision : addVariant)(document, content, origin, stamp)
+  const saved = (origin.variantName === undefined ? addRevision : addVariant)(document, content, origin, stamp)
+  return origin.toldBatch ? setBatch(saved, saved.revisions.at(-1).id, origin.toldBatch, stamp) : saved
 }

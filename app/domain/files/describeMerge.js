@@ -22,6 +22,7 @@ export function describeMerge(local, result) {
     hasMark('keeper') && (isPinned ? 'a new keeper' : 'an unpinned keeper'),
     hasMark('variantName', 'putAway', 'line') && 'changed variants',
     hasMark('revisionName', 'summary') && 'edited names or summaries',
+    hasMark('batch') && 'a revision’s batch',
     hasMark('author') && 'an author’s name',
   ].filter(Boolean)
   if (parts.length) return parts.join(', ')

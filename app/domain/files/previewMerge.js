@@ -40,7 +40,7 @@ function explainCurrent(local, merged) {
 }
 
 /** A changed mark of the recipe as a sentence, or nothing where another says it. */
-function wordMark(document, { kind, on, before, after }, { lines, ingredientName }) {
+function wordMark(document, { kind, on, before, after }, { lines, ingredientName, decimalMark }) {
   const revision = findRevision(document, on)
   const label = revision && revisionLabel(revision)
   const line = lines.get(on)
@@ -57,6 +57,10 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
   if (kind === 'keeper') {
     const { name } = findHomeLine(document, on)
     return `${label} is ${after ? 'pinned as' : 'no longer'} the keeper${name && ` of “${name}”`}`
+  }
+  if (kind === 'batch') {
+    if (after === null) return `The batch of ${label} goes by its amounts`
+    return `${label} counts as ${after === 1 ? 'a change to the recipe, not another batch' : `a batch of ${formatFactor(after, decimalMark)}`}`
   }
   if (kind === 'revisionName') return after ? `${label} is named “${after}”` : `${label} is no longer named “${before}”`
   if (kind === 'summary') return `The summary of ${label} ${after === null ? 'is as it was saved' : `reads “${after}”`}`
@@ -83,9 +87,10 @@ function numbered(local, lines, changedMarks) {
     .map(({ id, name }) => ({ text: `Your variant “${name}” will show as “${lines.get(id).name}”` }))
 }
 
-function recipeChanges(local, { document, changedMarks }) {
+function recipeChanges(local, { document, changedMarks }, decimalMark) {
   let rows
   const names = {
+    decimalMark,
     lines: new Map(listLines(document).map(line => [line.id, line])),
     ingredientName(id) {
       rows ??= new Map(document.revisions.flatMap(({ ingredients }) => ingredients.map(row => [row.id, row.name])))
@@ -117,7 +122,7 @@ export function previewMerge(local, result, { locale, decimalMark } = {}) {
   const held = new Map(local.sessions.map(session => [session.id, session]))
   const cookOf = session => `The cook of ${formatDate(cookedAt(session), locale)}`
   const cooks = newCooks.map(session => ({ session, isNew: true, said: listTastings(session) }))
-  const changes = recipeChanges(local, result)
+  const changes = recipeChanges(local, result, decimalMark)
   for (const session of updatedCooks) {
     const before = held.get(session.id)
     const marks = changedMarks(before, session)

@@ -1,7 +1,7 @@
 import { salt } from '../../../test/builders/histories.js'
 import { bread, cooked, revise, stamp } from '../../../test/builders/index.js'
 import { correctCook, deleteCook, draftTasting, saveTasting } from '../cooking/index.js'
-import { findLine, pinKeeper, relabelRevision, renameVariant, startVariant } from '../history/index.js'
+import { findLine, pinKeeper, relabelRevision, renameVariant, setBatch, startVariant } from '../history/index.js'
 import { describeMerge } from './describeMerge.js'
 import { mergeDocuments } from './mergeDocuments.js'
 import { previewMerge } from './previewMerge.js'
@@ -54,4 +54,14 @@ test('says that a name was put on earlier revisions', () => {
   expect(preview(local, sign(local, friend())).changes).toEqual([
     { text: 'The name Friend goes on 2 earlier revisions' },
   ])
+})
+
+test.each([
+  [1.5, 'r2 counts as a batch of ×1½'],
+  [1, 'r2 counts as a change to the recipe, not another batch'],
+])('words a friend’s answer of ×%d about a batch', (factor, text) => {
+  const local = revise(bread(), salt(8))
+  const file = setBatch(local, local.currentRevisionId, factor, friend())
+  expect(preview(local, file).changes).toEqual([{ text, by: 'Friend' }])
+  expect(describeMerge(local, mergeDocuments(local, file))).toBe('a revision’s batch')
 })

@@ -50,8 +50,12 @@ const entriesOf = (owner, ...rest) =>
 
 const sparseKeysOf = owner => FIELDS[owner].filter(field => field.sparse && !field.late).map(({ key }) => key)
 
+const UNLIKE =
+  'The id of an earlier row that the cook said is another thing. Any other value is kept, and says nothing.'
+
 function contentEntries(limits, { eachRow = asItIs, isTyped = false }) {
-  const rowOf = owner => record(5, { id, ...entriesOf(owner, limits, 5, isTyped) })
+  const unlikeId = v.optional(v.pipe(anything(5), v.description(UNLIKE)))
+  const rowOf = owner => record(5, { id, unlikeId, ...entriesOf(owner, limits, 5, isTyped) })
   const ingredient = v.pipe(
     rowOf('ingredients'),
     v.forward(

@@ -1,5 +1,5 @@
 import { cached } from '../helpers.js'
-import { isScale, listOpinions, withoutOpinions } from '../history/index.js'
+import { isId, isScale, listOpinions, withoutOpinions } from '../history/index.js'
 import { FIELDS, findField, LISTS, readField, REVISION_FACTS } from '../recipe/index.js'
 import { fold } from '../words/index.js'
 
@@ -18,9 +18,11 @@ function only(holder, keys) {
 const writtenKeys = (owner, holder) =>
   FIELDS[owner].filter(field => !field.late || readField(field, holder)).map(({ key }) => key)
 
+const idKeys = row => (isId(row.unlikeId) ? ['id', 'unlikeId'] : ['id'])
+
 // Most rows are shared by many revisions.
 const bareRows = Object.fromEntries(
-  LISTS.map(list => [list, cached(row => only(row, ['id', ...writtenKeys(list, row)]))]),
+  LISTS.map(list => [list, cached(row => only(row, [...idKeys(row), ...writtenKeys(list, row)]))]),
 )
 
 const RATING =

@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce'
 import { makeAutoObservable, observableRef } from 'mobx'
 
 import { compareRevisions, digestChanges, fitDigest } from '../../domain/compare'
-import { hasEdits, packForm, planSave } from '../../domain/editing'
+import { hasEdits, packForm, planSave, settleDraft } from '../../domain/editing'
 import { findRevision } from '../../domain/history'
 import { LIMITS } from '../../domain/recipe'
 import { DraftForm } from './DraftForm'
@@ -24,6 +24,8 @@ export class Draft {
     const { draftId, storedKey, parentRevisionId, mergedRevisionId, sessionId, changeSummary, summarized } = origin
     Object.assign(this, { documents, mergedRevisionId, sessionId, summarized, writtenSummary: changeSummary })
     this.variantName = origin.variantName
+    /** What the cook has said to the save sheet's questions. */
+    this.answers = origin.answers ?? {}
     /** Lasts as long as the draft, so that an Editor's address finds it again. */
     this.id = draftId ?? newId()
     /** New at each opening, so that two tabs with one draft back it up apart. */
@@ -37,7 +39,7 @@ export class Draft {
     this.isTouched = this.holdsWork()
     this.backUpSoon = debounce(() => backUp(this), 300, { maxWait: 1500 })
     const plain = { documents: false, opened: false, parent: false, backUpSoon: false }
-    makeAutoObservable(this, { ...plain, reviewed: observableRef }, { autoBind: true })
+    makeAutoObservable(this, { ...plain, reviewed: observableRef, answers: observableRef }, { autoBind: true })
   }
 
   get document() {
@@ -52,12 +54,25 @@ export class Draft {
     return this.document?.sessions.find(({ id }) => id === this.sessionId)
   }
 
+  get startsVariant() {
+    return this.variantName !== undefined
+  }
+
+  /** What is reviewed, as it will be saved: see `settleDraft`. */
+  get settled() {
+    const { parent, mergedRevisionId, startsVariant } = this
+    // Not the name itself, or each letter of it would settle the draft again.
+    const origin = { parentRevisionId: parent.id, mergedRevisionId, variantName: startsVariant ? '' : undefined }
+    return settleDraft(this.document, this.reviewed, origin, this.answers)
+  }
+
   get comparison() {
-    return compareRevisions(this.parent, this.reviewed)
+    return compareRevisions(this.settled.parent, this.settled.content)
   }
 
   get digest() {
-    return fitDigest(digestChanges(this.comparison, this.form), LIMITS.changeSummary)
+    const options = { decimalMark: this.form.decimalMark, batch: this.settled.batch }
+    return fitDigest(digestChanges(this.comparison, options), LIMITS.changeSummary)
   }
 
   /**
@@ -82,11 +97,12 @@ export class Draft {
 
   get origin() {
     const { parent, mergedRevisionId, summary, variantName } = this
-    return { parentRevisionId: parent.id, mergedRevisionId, changeSummary: summary.trim(), variantName }
+    const { toldBatch } = this.settled
+    return { parentRevisionId: parent.id, mergedRevisionId, changeSummary: summary.trim(), variantName, toldBatch }
   }
 
   get plan() {
-    return planSave(this.document, this.reviewed, this.origin)
+    return planSave(this.document, this.settled.content, this.origin)
   }
 
   holdsWork() {
@@ -106,6 +122,7 @@ export class Draft {
       changeSummary: writtenSummary,
       summarized,
       variantName: this.variantName,
+      answers: this.answers,
       title: this.title,
       form: packForm(form.toPlain(), parent),
     }
@@ -119,6 +136,11 @@ export class Draft {
   typeSummary(text) {
     this.writtenSummary = text
     this.summarized = this.digest
+    this.touch()
+  }
+
+  answer({ key }, isSo) {
+    this.answers = { ...this.answers, [key]: isSo }
     this.touch()
   }
 

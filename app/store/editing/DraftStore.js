@@ -123,8 +123,8 @@ export class DraftStore {
 
   async save(draft) {
     if (!draft.reviewed) return
-    const { recipeId, reviewed, origin } = draft
-    const addDraft = document => saveDraft(document, reviewed, origin, this.stamp())
+    const { recipeId, settled, origin } = draft
+    const addDraft = document => saveDraft(document, settled.content, origin, this.stamp())
     await this.freeze(draft, () => this.documents.update(recipeId, addDraft))
   }
 

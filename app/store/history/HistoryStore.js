@@ -15,6 +15,7 @@ import {
   renameVariant,
   restoreRevision,
   revisionLabel,
+  setBatch,
   startVariant,
   unpinKeeper,
 } from '../../domain/history'
@@ -114,6 +115,14 @@ export class HistoryStore {
       stored => (isPinned ? pinKeeper : unpinKeeper)(stored, revision.id, this.stamp()),
       () => this.ui.toast(isPinned ? `${label} is the keeper.` : `${label} is no longer the keeper.`),
     )
+  }
+
+  /** Says what batch of its parent a revision is. Where the question then goes, the answer comes with an Undo. */
+  setBatch(document, revision, factor, { offersUndo } = {}) {
+    const say = value => stored => setBatch(stored, revision.id, value, this.stamp())
+    const undo = { label: 'Undo', onPress: () => this.store(document, say(null)) }
+    const told = `${revisionLabel(revision)} counts as ${factor === 1 ? 'a change to the recipe' : 'another batch'}.`
+    return this.store(document, say(factor), () => offersUndo && this.ui.toast(told, { action: undo }))
   }
 
   /** `typed` has a `name`, a `summary`, both or neither. */

@@ -81,6 +81,12 @@ export class OpenComparison {
     return batchBetween(this.document, this.pair.left, this.pair.right)
   }
 
+  /** The revision whose batch the cook can speak for here: one beside its parent, or one on the way that is in doubt. */
+  get batchToAsk() {
+    const { left, right } = this.pair
+    return [right, left].find(({ parentRevisionId: id }) => id === left.id || id === right.id) ?? this.batch.doubt
+  }
+
   get problem() {
     return basisProblem(this.chosenBasis, this.pair)
   }
