@@ -27,6 +27,8 @@ require('./native/notifications').installNotifications()
 
 jest.mock('../node_modules/expo-file-system/src/ExpoFileSystem', () => require('./native/fileSystem'))
 
+jest.mock('expo-file-system/legacy', () => require('./native/fileSystem'))
+
 jest.mock('expo-linking', () => require('./native/linking'))
 
 jest.mock('../node_modules/expo-print/build/ExponentPrint', () => require('./native/print'))

@@ -24,3 +24,12 @@ test('holds the screen again on coming back from another app, and lets go at the
   await settle()
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1)
 })
+
+test('one hold ends without ending another', async () => {
+  keepAwake()
+  keepAwake()()
+  await settle()
+  const [[cookMode], [backup]] = activateKeepAwakeAsync.mock.calls
+  expect(cookMode).not.toBe(backup)
+  expect(deactivateKeepAwake.mock.calls).toEqual([[backup]])
+})

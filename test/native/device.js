@@ -4,6 +4,8 @@
  *
  *   device.pickNext(textOrBytes, name?)   the picker's next answer; without one, the picker is cancelled
  *   device.receive(textOrBytes, name?)    → the URI with which "Open with" hands that file over
+ *   device.receiveStream(bytes, size)     the same from an Android provider that streams, and says it has `size` bytes
+ *   device.pickFolderNext()               → the real path of the folder picker's next answer; else it is cancelled
  *   device.nextDate = date                what Android's date dialog answers; without one, it is dismissed
  *   device.shared                         [{ uri, name, mimeType, text }] given to the share sheet
  *   device.canShare = false               sharing is unavailable
@@ -16,7 +18,7 @@ import { randomUUID } from 'node:crypto'
 import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
-import { pathToFileURL } from 'node:url'
+import { fileURLToPath, pathToFileURL } from 'node:url'
 
 let root = null
 
@@ -26,12 +28,14 @@ export const device = {
     root = null
     Object.assign(this, {
       picks: [],
+      folderPicks: [],
       nextDate: null,
       shared: [],
       canShare: true,
       inExpoGo: false,
       onOperation: null,
       provided: new Map(),
+      streamed: new Map(),
     })
   },
 
@@ -62,6 +66,23 @@ export const device = {
     this.put(['other-app', key], content)
     this.provided.set(uri, this.path('other-app', key))
     return uri
+  },
+
+  receiveStream(content, size) {
+    const uri = `content://com.example.cloud/document/${randomUUID()}`
+    this.provided.set(uri, fileURLToPath(this.put(['other-app', randomUUID()], content)))
+    this.streamed.set(uri, size)
+    return uri
+  },
+
+  pickFolderNext() {
+    const folder = this.path('other-app', 'Backups')
+    fs.mkdirSync(folder, { recursive: true })
+    const isAndroid = process.env.EXPO_OS === 'android'
+    const uri = isAndroid ? 'content://com.example.files/tree/primary%3ABackups/' : `${pathToFileURL(folder)}/`
+    this.provided.set(uri, folder)
+    this.folderPicks.push(uri)
+    return folder
   },
 
   failWrites(failing = true) {

@@ -52,7 +52,7 @@ class FileSystemFile extends FileSystemPath {
   }
 
   get size() {
-    return statOf(this.uri)?.size ?? null
+    return device.streamed.get(this.uri) ?? statOf(this.uri)?.size ?? null
   }
 
   async bytes() {
@@ -103,7 +103,12 @@ class FileSystemFile extends FileSystemPath {
   }
 
   async copy(destination) {
-    fs.copyFileSync(begin('copy', this.uri), pathOf(destination.uri), fs.constants.COPYFILE_EXCL)
+    const isFolder = destination instanceof FileSystemDirectory
+    const target = path.join(pathOf(destination.uri), isFolder ? path.basename(pathOf(this.uri)) : '')
+    if (fs.existsSync(target)) throw new Error('Destination already exists')
+    const source = begin('copy', this.uri, from => fs.writeFileSync(target, firstHalf(fs.readFileSync(from))))
+    // Android copies as many bytes as the source's channel has, and a stream's has none.
+    fs.writeFileSync(target, device.streamed.has(this.uri) ? '' : fs.readFileSync(source))
   }
 
   async move(destination) {
@@ -128,9 +133,15 @@ class FileSystemDirectory extends FileSystemPath {
 
   listAsRecords() {
     const directory = begin('list', this.uri)
+    const uriOf = name => {
+      if (!this.uri.startsWith('content:')) return pathToFileURL(path.join(directory, name)).href
+      const uri = `${this.uri}document/${encodeURIComponent(`primary:${path.basename(directory)}/${name}`)}`
+      device.provided.set(uri, path.join(directory, name))
+      return uri
+    }
     return fs.readdirSync(directory, { withFileTypes: true }).map(entry => ({
       isDirectory: entry.isDirectory(),
-      uri: pathToFileURL(path.join(directory, entry.name)).href,
+      uri: uriOf(entry.name),
     }))
   }
 
@@ -143,9 +154,19 @@ class FileSystemDirectory extends FileSystemPath {
   }
 }
 
+/** From expo-file-system/legacy, which reads a provider's stream to its end. */
+export async function copyAsync({ from, to }) {
+  fs.copyFileSync(begin('copy', from), pathOf(to))
+}
+
 export default {
   FileSystemFile,
   FileSystemDirectory,
+  async pickDirectoryAsync() {
+    if (device.folderPicks.length) return { uri: device.folderPicks.shift() }
+    const code = onAndroid() ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED'
+    throw Object.assign(new Error('File picking was cancelled by the user'), { code })
+  },
   get documentDirectory() {
     return `${pathToFileURL(device.path('documents'))}/`
   },

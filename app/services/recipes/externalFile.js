@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { copyAsync } from 'expo-file-system/legacy'
 
 import { LIMITS } from '../../domain/recipe'
 
@@ -20,20 +21,18 @@ async function copyOf(file) {
   const directory = new Directory(Paths.cache, COPIES)
   directory.create({ idempotent: true, intermediates: true })
   const copy = new File(directory, randomUUID())
-  await file.copy(copy)
+  // `File.copy` asks the provider's channel for its size, and so copies nothing from one that streams.
+  await copyAsync({ from: file.uri, to: copy.uri })
   return copy
 }
 
-async function readerOf(source, checkSize) {
-  const { size } = source
-  if (size !== null && size <= LIMITS.importBytes) {
-    const bytes = await source.bytes()
-    return { size: bytes.length, read: (start, end) => bytes.slice(start, end), close() {} }
-  }
-  checkSize(size)
-  // Android gives no handle on a file that a messenger or mail provides.
-  const file = source.uri.startsWith('content:') ? await copyOf(source) : source
-  // `File.slice` would read the whole file.
+async function wholeReader(source) {
+  const bytes = await source.bytes()
+  return { size: bytes.length, read: (start, end) => bytes.slice(start, end), close() {} }
+}
+
+// `File.slice` would read the whole file.
+function slicingReader(file) {
   const handle = file.open(FileMode.ReadOnly)
   return {
     size: handle.size,
@@ -46,6 +45,21 @@ async function readerOf(source, checkSize) {
       dropCopy(file)
     },
   }
+}
+
+const NOTHING_ARRIVED = 'Nothing arrived from the app that holds it. Save it on this device, and import it from there.'
+
+async function readerOf(source, checkSize) {
+  const { size } = source
+  checkSize(size)
+  const isProvided = source.uri.startsWith('content:')
+  // A provider gives 0 for a size that it doesn't know.
+  const isSmall = size !== null && size <= LIMITS.importBytes && (size > 0 || !isProvided)
+  // Android gives no handle on a file that a messenger or mail provides.
+  const reader = isSmall ? await wholeReader(source) : slicingReader(isProvided ? await copyOf(source) : source)
+  if (reader.size || !size) return reader
+  reader.close()
+  throw new Error(NOTHING_ARRIVED)
 }
 
 /** A file from elsewhere, to be read in slices. A large one is never wholly in memory. `checkSize` may refuse it. */

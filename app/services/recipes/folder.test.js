@@ -1,6 +1,7 @@
 import fs from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
+import { zipSync } from 'fflate'
 import { Platform } from 'react-native'
 
 import { bread, cooked, revise, setIngredient } from '../../../test/builders'
@@ -23,6 +24,28 @@ test('"Open with" reads a file of any name, and leaves no copy of it in the app'
   expect(await importOne(createRecipeStore(), uri)).toEqual(document)
   const [folder, left] = Platform.OS === 'ios' ? [['documents', 'Inbox'], 0] : [['other-app'], 1]
   expect(fs.readdirSync(device.path(...folder))).toHaveLength(left)
+})
+
+const onAndroid = Platform.OS === 'android' ? describe : describe.skip
+
+onAndroid('a file from a provider that streams', () => {
+  const document = cooked(bread(), { notes: 'x'.repeat(1000) })
+  const zipped = zipSync(
+    { 'Bread.json': Buffer.from(writeDocument(document)), 'a.png': new Uint8Array(6e6) },
+    { level: 0 },
+  )
+
+  test.each([
+    ['its size', zipped.length],
+    ['no size', 0],
+  ])('comes in whole when it gives %s', async (_, size) => {
+    expect(await importOne(createRecipeStore(), device.receiveStream(zipped, size))).toEqual(document)
+    expect(fs.readdirSync(device.path('cache', 'DocumentPicker'))).toEqual([])
+  })
+
+  test.each([2000, 6e6])('isn’t called empty when none of its %i bytes arrive', async size => {
+    await expect(importOne(createRecipeStore(), device.receiveStream('', size))).rejects.toThrow(/^Nothing arrived/)
+  })
 })
 
 test("a file in another app's Inbox is left alone", async () => {
