@@ -45,7 +45,7 @@ test('a collection comes in, is backed up, and is restored on another phone', as
   await press(page, 'Done', 'Settings')
   const downloading = page.waitForEvent('download')
   await press(page, 'Back up everything')
-  await expect(page.getByText(/^Last made/)).toBeVisible()
+  await expect(page.getByText(/^Last made .* can’t tell whether the file was kept/)).toBeVisible()
 
   await openApp(otherCook)
   await importFile(otherCook, await (await downloading).path())

@@ -50,6 +50,7 @@ export function memoryDevice() {
       navigator: recordingNavigator(),
       shareSheet: { clearTemporaryFiles() {} },
       haptics: { tick() {} },
+      keepAwake: () => () => {},
       device: { locale: 'en-GB', region: 'GB', decimalMark: '.' },
       now: () => stamp().now,
       newId,
@@ -78,3 +79,26 @@ export async function answering({ ui }, label, action) {
 /** Makes the next call of a service's method reject. */
 export const failOnce = (service, method) =>
   jest.spyOn(service, method).mockRejectedValueOnce(new Error('The disk is full.'))
+
+/** A launched device that imports files and makes backups. `shared` has each backup's bytes. */
+export async function movingPhone(recipes, services) {
+  const device = memoryDevice()
+  const shared = []
+  async function save({ pieces }) {
+    const bytes = []
+    for await (const piece of pieces) bytes.push(piece)
+    return shared.push(bytes)
+  }
+  const shareSheet = { clearTemporaryFiles() {}, pickFolder: async () => ({ save }) }
+  const root = await device.launch({ recipes, services: { shareSheet, ...services } })
+  /** Imports `{ name: contents }`, giving these answers, and resolves to the summary. */
+  async function take(files, ...answers) {
+    const offered = Object.entries(files).map(([name, contents]) => device.offer(name, ...[contents].flat()))
+    const taking = root.importing.importFiles(offered)
+    for (const answer of answers) await answering(root, answer)
+    await taking
+    return root.importing.report
+  }
+  const backUp = () => root.backup.backUp().then(() => shared.at(-1))
+  return Object.assign(root, { take, backUp, shared, load: ({ id }) => root.services.recipes.load(id) })
+}

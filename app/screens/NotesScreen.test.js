@@ -33,6 +33,14 @@ test('with no cooks it offers to start one', async () => {
   expect(await screen.findByRole('checkbox', { name: '500 g flour' })).toBeOnTheScreen()
 })
 
+test('during a first cook it says so, and leads back to it', async () => {
+  const recipe = cooked(bread(), { state: 'cooking', finishedAt: null })
+  await renderApp({ recipes: [recipe], route: ['Notes', { recipeId: recipe.id }] })
+  expect(await screen.findByText('Your first cook is under way')).toBeOnTheScreen()
+  await press('Back to cooking')
+  expect(await screen.findByRole('checkbox', { name: '500 g flour' })).toBeOnTheScreen()
+})
+
 test('typed notes outlast leaving, a killed app and a failed save', async () => {
   const recipe = awaiting()
   await openForm(recipe)

@@ -23,7 +23,7 @@ export default observer(function SettingsScreen() {
   useEffect(() => {
     const former = settings.authorLabel
     return () => {
-      if (settings.authorLabel && settings.authorLabel !== former) ownership.claimAllNamed()
+      if (settings.authorLabel !== former) ownership.claimAllNamed()
     }
   }, [ownership, settings])
   return (

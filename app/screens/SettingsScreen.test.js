@@ -1,11 +1,18 @@
+import fs from 'node:fs'
+import path from 'node:path'
+
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 
 import { bread, ingredient } from '../../test/builders'
+import { importOne } from '../../test/builders/otherApps'
+import { failOnce } from '../../test/memoryApp'
+import { device as phone } from '../../test/native/device'
 import { renderApp } from '../../test/renderApp'
 import { press, type } from '../../test/steps/controls'
 import { startCooking } from '../../test/steps/cooking'
 import { changeQuantity, saveRevision } from '../../test/steps/editor'
+import { writeCollection } from '../domain/importing'
 
 const route = ['Settings']
 const quantitiesOf = revision => revision.ingredients.map(({ quantity, unit }) => `${quantity} ${unit}`)
@@ -77,6 +84,53 @@ test('a setting that can’t be stored says so', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'))
   await press('Metric', 'radio')
   expect(await screen.findByText(/^The setting couldn’t be saved/)).toBeOnTheScreen()
+})
+
+describe('a backup', () => {
+  const recipe = bread()
+  const backUp = async () => {
+    const root = await renderApp({ recipes: [recipe], route })
+    await press('Back up everything')
+    return root
+  }
+
+  test('is in the chosen folder when the app says so, and nowhere else', async () => {
+    const folder = phone.pickFolderNext()
+    const { services } = await backUp()
+    expect(await screen.findByText(/^Backed up 1 recipe\./)).toBeOnTheScreen()
+    expect(screen.getByText(/^Last saved/)).toBeOnTheScreen()
+    const [name, ...others] = fs.readdirSync(folder)
+    expect([name, others]).toEqual([expect.stringMatching(/^Proofbook backup [\d-]+ [\d.]+\.zip$/), []])
+    const uri = phone.receive(fs.readFileSync(path.join(folder, name)))
+    expect(await importOne(services.recipes, uri)).toEqual(recipe)
+    expect(fs.readdirSync(phone.path('cache'), { recursive: true }).join()).not.toContain('.zip')
+  })
+
+  test('isn’t claimed when no folder is chosen', async () => {
+    await backUp()
+    expect(await screen.findByText('No folder was chosen, so no backup was made.')).toBeOnTheScreen()
+    expect(screen.getByText('No backup has been made yet.')).toBeOnTheScreen()
+  })
+
+  test('isn’t claimed, and leaves no half of a file, when the folder is full', async () => {
+    const folder = phone.pickFolderNext()
+    phone.onOperation = kind => kind === 'copy' && 'half'
+    await backUp()
+    expect(await screen.findByText(/^The backup couldn’t be made/)).toBeOnTheScreen()
+    expect(screen.getByText('No backup has been made yet.')).toBeOnTheScreen()
+    expect(fs.readdirSync(folder)).toEqual([])
+  })
+
+  test('that finds no room for a recipe isn’t headed as restored', async () => {
+    const { services } = await renderApp({ route })
+    const pieces = []
+    for await (const piece of writeCollection([recipe, bread()], { device: {} })) pieces.push(piece)
+    phone.pickNext(Buffer.concat(pieces), 'backup.zip')
+    failOnce(services.recipes, 'saveIfNew')
+    await press('Restore a backup')
+    await press('Restore my backup')
+    expect(await screen.findByText('Backup only partly restored')).toBeOnTheScreen()
+  })
 })
 
 test('print presets are managed from here', async () => {

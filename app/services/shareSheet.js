@@ -13,7 +13,7 @@ function temporaryFile(name) {
   return new File(directory, name)
 }
 
-/** As `writeTemporaryFile`, from an async iterable of bytes, one piece at a time. */
+/** Writes a temporary file from an async iterable of bytes, one piece at a time. */
 async function writePieces({ name, pieces }) {
   const file = temporaryFile(name)
   file.write('')
@@ -26,7 +26,7 @@ async function writePieces({ name, pieces }) {
     throw error
   }
   handle.close()
-  return file.uri
+  return file
 }
 
 /**
@@ -39,12 +39,40 @@ export function writeTemporaryFile({ name, text, base64 }) {
   return file.uri
 }
 
+/** The file is made whole in the cache first, so that a cancel or a crash leaves no half of one in the folder. */
+async function saveIn(folder, file) {
+  const made = await writePieces(file)
+  const findCopy = () => folder.list().find(({ name }) => name === made.name)
+  try {
+    if (findCopy()) throw new Error(`The folder already has a file called “${made.name}”.`)
+    await made.copy(folder).catch(error => {
+      findCopy()?.delete()
+      throw error
+    })
+  } finally {
+    made.delete()
+  }
+}
+
+// On Android, and on iOS.
+const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED']
+
 /** Sharing a file is refused where the device can't. Names come from `safeFileName`. */
 export const createShareSheet = () => ({
   async shareFile(file) {
     if (!(await isAvailableAsync())) throw new Error('Sharing isn’t available on this device.')
-    const uri = file.pieces ? await writePieces(file) : writeTemporaryFile(file)
+    const uri = file.pieces ? (await writePieces(file)).uri : writeTemporaryFile(file)
     await shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name })
+  },
+  /** A folder to `save(file)` in, or null if none is chosen. The share sheet never says whether a file was kept. */
+  async pickFolder() {
+    try {
+      const folder = await Directory.pickDirectoryAsync()
+      return { save: file => saveIn(folder, file) }
+    } catch (error) {
+      if (CANCELLED.includes(error.code)) return null
+      throw error
+    }
   },
   async shareText(text) {
     await Share.share({ message: text })

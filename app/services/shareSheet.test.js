@@ -52,7 +52,8 @@ describe('a PDF, in Expo Go too,', () => {
 
   test('is printed under its name', async () => {
     await createPrinter(createShareSheet()).print(pages, 'Bread r2.pdf')
-    const file = fileURLToPath(printer.jobs[0].uri)
+    const { uri } = printer.jobs[0]
+    const file = process.env.EXPO_OS === 'ios' ? uri : fileURLToPath(uri)
     expect([path.basename(file), fs.readFileSync(file, 'utf8')]).toEqual(['Bread r2.pdf', pages.html])
   })
 })

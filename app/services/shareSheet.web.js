@@ -11,6 +11,8 @@ async function shareFile({ name, text, pieces = [text], mimeType }) {
 /** In a browser, sharing is a download. */
 export const createShareSheet = () => ({
   shareFile,
+  // A page can't tell whether a download was kept.
+  pickFolder: async () => ({ save: shareFile, isDownload: true }),
   shareText: (text, name) => shareFile({ name, text, mimeType: 'text/plain;charset=utf-8' }),
   async clearTemporaryFiles() {},
 })

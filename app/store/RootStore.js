@@ -37,7 +37,7 @@ function makeWhenUsed(root, makers) {
 /** Wires the stores. Each is handed only stores made before it, so no two can call each other. */
 export class RootStore {
   constructor(services) {
-    const { device, haptics, keyValue, navigator, newId, now, picker, recipes, shareSheet } = services
+    const { device, haptics, keepAwake, keyValue, navigator, newId, now, picker, recipes, shareSheet } = services
     const stored = new DeviceStorage(keyValue)
     const ui = new UiStore()
     const settings = new SettingsStore({ stored, ui })
@@ -68,10 +68,11 @@ export class RootStore {
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
-    this.backup = new BackupStore({ cooking, now, presets, recipes, shareSheet, stored, ui })
+    this.backup = new BackupStore({ cooking, keepAwake, now, presets, recipes, shareSheet, stored, ui })
     this.importing = new ImportStore({
       backup: this.backup,
       device,
+      keepAwake,
       library,
       documents,
       navigator,

@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet } from 'react-native'
 import EmptyState from '../core/EmptyState'
 import CookButton from './CookButton'
 
-/** An empty state, with its `title` and `message`, whose way out is to cook the current revision. */
-export default function NoCooks({ document, ...words }) {
+/** An empty state, with its `title` and `message`, whose way out is its child, or else to cook the current revision. */
+export default function NoCooks({ document, children, ...words }) {
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <EmptyState icon='pot-steam-outline' {...words}>
-        <CookButton title='Cook it now' recipeId={document.id} revisionId={document.currentRevisionId} />
+        {children ?? <CookButton title='Cook it now' recipeId={document.id} revisionId={document.currentRevisionId} />}
       </EmptyState>
     </ScrollView>
   )

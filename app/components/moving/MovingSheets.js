@@ -28,19 +28,25 @@ function byCause(skipped) {
   return [...names]
 }
 
-function titleOf({ added, merged, copied, isRestored, isStopped }) {
-  if (isStopped) return 'Import stopped'
-  if (isRestored) return 'Backup restored'
+function titleOf({ added, merged, copied, alreadyHere, skipped, isBackup, hasSettings, isStopped }) {
+  if (isStopped) return isBackup ? 'Restore stopped' : 'Import stopped'
+  if (isBackup && !skipped.length) return 'Backup restored'
+  if (isBackup)
+    return added + merged + alreadyHere || hasSettings ? 'Backup only partly restored' : 'Nothing was restored'
   return added + merged + copied ? 'Import finished' : 'Nothing was imported'
 }
 
-const remarksOn = ({ isRestored, isStopped, notesKept, withPictures }) =>
+const quoteAll = titles => titles.map(title => `“${title}”`).join(', ')
+
+const remarksOn = ({ hasSettings, isStopped, keptHere, leftDeleted, leftOpen, withPictures }) =>
   [
     isStopped && 'What came in is whole. Import the same files again to finish.',
-    isRestored && 'Presets and books are back, and so is each setting that you hadn’t changed here.',
+    hasSettings && 'Presets and books are back, and so is each setting that you hadn’t changed here.',
     withPictures > 0 && `The pictures of ${sayCount(withPictures, 'recipe')} were left behind.`,
-    notesKept.length > 0 &&
-      `Your notes differ from the file’s in ${notesKept.map(title => `“${title}”`).join(', ')}. Yours were kept, and what the file says was added as another tasting.`,
+    leftDeleted.length > 0 && `Cooks that you have deleted here stay deleted, in ${quoteAll(leftDeleted)}.`,
+    keptHere.length > 0 && `Cooks or notes that are deleted in the backup were kept here, in ${quoteAll(keptHere)}.`,
+    leftOpen.length > 0 &&
+      `You are cooking ${quoteAll(leftOpen)} here, so the backup’s unfinished cook was left out. Finish yours and restore again to get it.`,
   ].filter(Boolean)
 
 function Report({ report, onClose }) {

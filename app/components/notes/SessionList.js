@@ -1,9 +1,11 @@
 import { useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { finishedSessions } from '../../domain/cooking'
+import { useStore } from '../../context/StoreContext'
+import { findOpenSession, finishedSessions } from '../../domain/cooking'
 import { space } from '../../style/tokens'
 import NoCooks from '../cook/NoCooks'
+import Button from '../core/Button'
 import RecycledList from '../core/RecycledList'
 import SessionCard from './SessionCard'
 
@@ -11,7 +13,15 @@ import SessionCard from './SessionCard'
 const FROM_THE_TOP = { disabled: true }
 
 export default function SessionList({ document, onOpen }) {
+  const { cooking } = useStore()
   const sessions = useMemo(() => finishedSessions(document), [document])
+  if (!sessions.length && findOpenSession(document)) {
+    return (
+      <NoCooks title='Your first cook is under way' message='Finish it, then rate it here and note what to change.'>
+        <Button title='Back to cooking' variant='primary' onPress={() => cooking.resume(document.id)} />
+      </NoCooks>
+    )
+  }
   if (!sessions.length) {
     return (
       <NoCooks

@@ -10,18 +10,16 @@ import SettingsSection from './SettingsSection'
 
 export default observer(function BackupSection() {
   const { backup, importing, services } = useStore()
-  const { lastMadeAt } = backup
+  const { isLastSaved, lastMadeAt } = backup
+  const when = lastMadeAt && formatDateTime(lastMadeAt, services.device.locale)
+  const last = isLastSaved ? `Last saved ${when}` : `Last made ${when}. Proofbook can’t tell whether the file was kept.`
   return (
     <SettingsSection
       icon='archive-outline'
       title='Backup'
-      text='One file with every recipe, revision, cook, preset and setting. Restoring it removes nothing.'
+      text='One file with every recipe, revision, cook, draft, preset and setting. Restoring it removes nothing.'
     >
-      <Text>
-        {lastMadeAt
-          ? `Last made ${formatDateTime(lastMadeAt, services.device.locale)}`
-          : 'No backup has been made yet.'}
-      </Text>
+      <Text>{lastMadeAt ? last : 'No backup has been made yet.'}</Text>
       <View style={layout.wrap}>
         <Button title='Back up everything' variant='primary' onPress={backup.backUp} />
         <Button title='Restore' label='Restore a backup' onPress={importing.pickAndImport} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
-import { describeFile, describeUnsigned, explainOpening } from '../../domain/files'
+import { describeFile, describeUnsigned, explainOpening, previewWithoutNotes } from '../../domain/files'
 import { revisionLabel } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -13,6 +13,7 @@ import Card from '../core/Card'
 import Icon from '../core/Icon'
 import Notice from '../core/Notice'
 import Sheet from '../core/Sheet'
+import SwitchRow from '../core/SwitchRow'
 import Text from '../core/Text'
 import NameForm from './NameForm'
 
@@ -27,6 +28,35 @@ function Choice({ icon, title, sends, onPress }) {
         </Text>
       </View>
     </Card>
+  )
+}
+
+function WithoutNotes({ document, onFile }) {
+  const [withOwnWords, setWithOwnWords] = useState(false)
+  const { variantNames, hasOwnWords } = previewWithoutNotes(document)
+  const sends = [
+    withOwnWords && 'Your summaries and revision names go as you wrote them.',
+    !withOwnWords && hasOwnWords && 'Summaries say only what changed, and revisions have no names.',
+    !hasOwnWords && 'The same file, with no opinion on any cook.',
+    variantNames.length > 0 && `Variant names go with it: ${variantNames.map(name => `“${name}”`).join(', ')}.`,
+  ]
+  return (
+    <>
+      <Choice
+        icon='shield-check-outline'
+        title='Without notes and ratings'
+        sends={sends.filter(Boolean).join(' ')}
+        onPress={() => onFile({ withNotes: false, withOwnWords })}
+      />
+      {hasOwnWords && (
+        <SwitchRow
+          label='Include my own words'
+          hint='Summaries and revision names'
+          value={withOwnWords}
+          onChange={setWithOwnWords}
+        />
+      )}
+    </>
   )
 }
 
@@ -53,12 +83,7 @@ const Choices = observer(function Choices({ document, revision, onFile, onDone }
         sends={describeFile(document)}
         onPress={() => onFile({ withNotes: true })}
       />
-      <Choice
-        icon='shield-check-outline'
-        title='Without notes and ratings'
-        sends='The same file. Summaries that quote a note stay here too.'
-        onPress={() => onFile({ withNotes: false })}
-      />
+      <WithoutNotes document={document} onFile={onFile} />
       {opening && <Notice message={opening} />}
       <Heading>For someone without the app</Heading>
       <Choice

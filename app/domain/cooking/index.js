@@ -1,5 +1,5 @@
 export { applyChanges, areChanges, findChange, withoutChange, writtenRow } from './changes.js'
-export { keepChanges, planChanges } from './keepChanges.js'
+export { keepChanges, moveChanges, planChanges } from './keepChanges.js'
 export { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 export {
   areNotesEdited,
@@ -20,6 +20,7 @@ export { againstWritten, recallLastTime, sinceLastTime } from './remarks.js'
 export { reminderTime } from './reminderTime.js'
 export {
   abandonCook,
+  findMissedOpenCook,
   findOpenSession,
   findSession,
   finishCook,

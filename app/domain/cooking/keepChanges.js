@@ -11,7 +11,7 @@ import {
   underHeading,
   withLeftIds,
 } from '../recipe/index.js'
-import { applyChanges, writtenRow } from './changes.js'
+import { applyChanges, withChange, writtenRow } from './changes.js'
 import { correctCook } from './log.js'
 import { findSession, recordCooked, withTicksMoved } from './sessions.js'
 
@@ -96,6 +96,14 @@ export function planChanges(document, revisionId, changes, options) {
     nextPhrases: next ? phrasesOf(current, next, options) : [],
     isCarried: Boolean(next) && !cooksAlike(next, cooked),
   }
+}
+
+/** Unsaved `changes` to one revision, for a cook that now counts for another. None if that one is what they come to. */
+export function moveChanges(document, from, toId, changes) {
+  const [cooked, to] = [applyChanges(from, changes), findRevision(document, toId)]
+  const tryKey = tryKeyWith(document, cooked)
+  if (tryKey(cooked) === tryKey(to)) return []
+  return changes.reduce((moved, change) => withChange(to, moved, change), [])
 }
 
 /** What a cook's new try starts from. One that corrects this cook's own try takes its place, beside it. */

@@ -1,5 +1,5 @@
 import { deviceFacts, isYours, withDevice } from '../files/index.js'
-import { cookedAt, findRevision, isFinished, isScale, MARK_LIMITS } from '../history/index.js'
+import { cookedAt, findRevision, isFinished, isScale, MARK_LIMITS, sessionsWithDeleted } from '../history/index.js'
 
 const NO_TICKS = { checkedIngredientIds: [], checkedStepIds: [] }
 
@@ -21,6 +21,12 @@ export const findSession = (document, sessionId) => document.sessions.find(({ id
 
 /** Your cook that is under way, if there is one. */
 export const findOpenSession = document => document.sessions.find(session => isYoursAndOpen(document, session))
+
+/** The cook that was under way when a `backup` of this recipe was made, unless the recipe knows of it. */
+export function findMissedOpenCook(document, backup) {
+  const open = findOpenSession(backup)
+  return open && sessionsWithDeleted(document).every(({ id }) => id !== open.id) ? open : undefined
+}
 
 /** The cooks that can carry notes, latest first. */
 export const finishedSessions = document =>

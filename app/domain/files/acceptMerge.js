@@ -1,5 +1,7 @@
+import { deepEqual } from 'fast-equals'
+
 import { authorsIn } from '../history/index.js'
-import { deviceFacts, isYours, withDevice } from './device.js'
+import { deviceFacts, isYoursForGood, withDevice } from './device.js'
 
 const idsOf = items => items.map(({ id }) => id)
 
@@ -12,7 +14,7 @@ const namelessIn = revisions => revisions.filter(({ authorLabel }) => !authorLab
 const ownableIdsIn = document => idsOf([...authorsIn(document), ...namelessIn(document.revisions)])
 
 /** The ids of your cooks and tastings, and of your revisions that carry no name. */
-export const yourIdsIn = document => ownableIdsIn(document).filter(id => isYours(document, id))
+export const yourIdsIn = document => ownableIdsIn(document).filter(id => isYoursForGood(document, id))
 
 /** "This was me": the cooks and tastings with these ids become yours. */
 export function claim(document, ids) {
@@ -24,17 +26,33 @@ export function claim(document, ids) {
 
 const plain = name => name?.normalize('NFC').trim().toLowerCase()
 
-/** Whatever carries this author name becomes yours. Returns the document itself if there is none. */
+const idsNamed = (document, name) =>
+  plain(name) ? idsOf(authorsIn(document).filter(({ authorLabel }) => plain(authorLabel) === plain(name))) : []
+
+/**
+ * What came from elsewhere under this author name counts as yours, and what did so under an earlier name no longer does:
+ * a friend's name typed for a moment takes nothing over. Returns the document itself if that changes nothing.
+ */
 export function claimByName(document, authorLabel) {
-  if (!plain(authorLabel) || !deviceFacts(document).theirIds.length) return document
-  const named = authorsIn(document).filter(author => plain(author.authorLabel) === plain(authorLabel))
-  return claim(document, idsOf(named))
+  const { theirIds, namedIds: held = [] } = deviceFacts(document)
+  const namedIds = theirIds.length ? idsNamed(document, authorLabel).filter(id => !isYoursForGood(document, id)) : []
+  return deepEqual(namedIds, held)
+    ? document
+    : withDevice(document, { namedIds: namedIds.length ? namedIds : undefined })
 }
 
-/** The document to store for a recipe from elsewhere: its cooks are someone else's, unless they carry this name. */
-export const acceptImport = (document, authorLabel) =>
-  claimByName(withTheirs(document, ownableIdsIn(document)), authorLabel)
+/** What arrives is someone else's, unless it carries the name that you already go by. */
+function withArrivals(document, ids, authorLabel) {
+  const own = new Set(idsNamed(document, authorLabel))
+  return withTheirs(
+    document,
+    ids.filter(id => !own.has(id)),
+  )
+}
 
-/** The document to store after a merge, by the same rule for the cooks and tastings that arrived. */
+/** The document to store for a recipe from elsewhere. */
+export const acceptImport = (document, authorLabel) => withArrivals(document, ownableIdsIn(document), authorLabel)
+
+/** The document to store after a merge. */
 export const acceptMerge = ({ document, arrivedIds, newRevisions }, authorLabel) =>
-  claimByName(withTheirs(document, [...arrivedIds, ...idsOf(namelessIn(newRevisions))]), authorLabel)
+  withArrivals(document, [...arrivedIds, ...idsOf(namelessIn(newRevisions))], authorLabel)

@@ -1,7 +1,8 @@
-import { authorsIn, currentRevision, withNewIds } from '../history/index.js'
+import { authorsIn, currentRevision, valueFingerprint, withNewIds } from '../history/index.js'
 import { LIMITS } from '../recipe/index.js'
 import { withTheirs } from './acceptMerge.js'
-import { isYours, withoutDevice } from './device.js'
+import { isYoursForGood, withoutDevice } from './device.js'
+import { idFrom } from './idFrom.js'
 
 const SUFFIX = / \(copy(?: \d+)?\)$/
 const LINKS = ['parentRevisionId', 'mergedRevisionId', 'restoredFromId']
@@ -20,13 +21,17 @@ function freeTitle(title, taken) {
   }
 }
 
+/** An id for a file's copy that is the same at each import, so that an import which is run again finds it. */
+export const idForCopy = ({ id, revisions, sessions, markVersions }) =>
+  idFrom(valueFingerprint(['copy', id, revisions.map(revision => revision.id), sessions, markVersions]))
+
 /**
  * A recipe of its own with the same history and marks, under a title that none of `takenTitles` has. Rows keep their
  * ids, which only ever match within one recipe.
  */
-export function copyDocument({ deletedSessions, ...original }, { now, newId }, { withSessions, takenTitles = [] }) {
+export function copyDocument({ deletedSessions, ...original }, { now, newId }, { id, withSessions, takenTitles = [] }) {
   const title = freeTitle(original.title, new Set([original.title, ...takenTitles]))
-  const recipeId = newId()
+  const recipeId = id ?? newId()
   const ids = new Map(original.revisions.map(({ id }) => [id, newId()]))
   const copyRevision = revision => ({
     ...revision,
@@ -53,7 +58,7 @@ export function copyDocument({ deletedSessions, ...original }, { now, newId }, {
   // Revisions, cooks and tastings keep their order, and stay whose they were.
   const ownedIn = document => [...document.revisions, ...authorsIn(document)]
   const sources = ownedIn(original)
-  const theirs = ownedIn(copy).filter((_, at) => !isYours(original, sources[at].id))
+  const theirs = ownedIn(copy).filter((_, at) => !isYoursForGood(original, sources[at].id))
   return withTheirs(
     copy,
     theirs.map(({ id }) => id),

@@ -11,6 +11,8 @@ const deviceSchema = v.object({
   notificationIds: v.fallback(v.record(v.string(), v.string()), {}),
   // The cooks and tastings that came from someone else.
   theirIds: v.fallback(v.array(v.string()), []),
+  // Those among them that count as yours for as long as the author name in Settings is theirs.
+  namedIds: v.fallback(v.optional(v.array(v.string())), undefined),
 })
 const NOTHING = v.parse(deviceSchema, {})
 
@@ -24,14 +26,17 @@ export function withoutDevice(document) {
 
 export function withDevice(document, changes) {
   const device = { ...deviceFacts(document), ...changes }
-  const isEmpty = Object.values(device).every(part => !Object.keys(part).length)
+  const isEmpty = Object.values(device).every(part => !Object.keys(part ?? {}).length)
   return isEmpty ? withoutDevice(document) : { ...document, [DEVICE]: device }
 }
 
 const setOf = cached(ids => new Set(ids))
 
+/** Whether the cook or tasting with this id is yours whatever name you go by. */
+export const isYoursForGood = (document, id) => !setOf(deviceFacts(document).theirIds).has(id)
+
 /** Whether the cook or tasting with this id is the own of whoever holds this device. */
-export const isYours = (document, id) => !setOf(deviceFacts(document).theirIds).has(id)
+export const isYours = (document, id) => isYoursForGood(document, id) || setOf(deviceFacts(document).namedIds).has(id)
 
 /** The fields of the file that this device stores. */
 export const toStored = document => (document[DEVICE] ? { ...document, thisDevice: document[DEVICE] } : document)

@@ -17,7 +17,7 @@ describe('revisions', () => {
     const start = bread()
     const mine = revise(start, salt(8), { now: day(3) })
     const later = revise(start, () => ({ title: 'Rye', tags: ['rye'] }), { now: day(5) })
-    const theirs = revise(later, salt(6), { from: start.currentRevisionId, now: day(2) })
+    const theirs = merged(later, revise(start, salt(6), { now: day(2) }))
     const before = structuredClone([mine, theirs])
 
     const result = mergeDocuments(mine, theirs)
@@ -59,11 +59,25 @@ describe('revisions', () => {
     }
   })
 
-  test('a file with nothing new still moves the current revision to the latest head, and says so', () => {
+  describe('a branch saved with the clock behind', () => {
     const start = bread()
     const ahead = revise(start, salt(8), { now: day(9) })
     const local = revise(ahead, salt(6), { from: start.currentRevisionId, now: day(1) })
-    expect(describeMerge(local, mergeDocuments(local, ahead))).toBe('a change of current revision (r2)')
+    const { markVersions, ...asStoredBefore } = local
+
+    test('stays current when your own file is merged, old or new, also if version 1.1 saved it', () => {
+      for (const own of [local, asStoredBefore])
+        for (const file of [own, ahead]) expect(merged(own, JSON.parse(JSON.stringify(file)))).toBe(own)
+    })
+
+    test('is current on a device that merges it', () => {
+      expect(merged(ahead, local).currentRevisionId).toBe(local.currentRevisionId)
+    })
+
+    test('by version 1.1 gives way to a device that has seen both and chosen, and says so', () => {
+      const result = mergeDocuments(asStoredBefore, merged(ahead, asStoredBefore))
+      expect(describeMerge(asStoredBefore, result)).toBe('a change of current revision (r2)')
+    })
   })
 
   test.each([

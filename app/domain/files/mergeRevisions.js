@@ -2,12 +2,13 @@ import { deepEqual } from 'fast-equals'
 
 import { byCreation, findRevision, parentsFirst } from '../history/index.js'
 import { FIELDS, isBlank, LISTS, readField, REVISION_FACTS, sameValue } from '../recipe/index.js'
+import { isIdFromText } from './idFrom.js'
 import { uniteFields } from './uniteFields.js'
 
 // An app that knows no lines may have left `variantId` out, so it is taken from whichever file has it.
 const OWN_FACTS = REVISION_FACTS.filter(key => key !== 'variantId')
 // The number is each device's own, and a reader may have filled in the rest.
-const FROZEN_FACTS = OWN_FACTS.filter(key => !['number', 'recipeId', 'withheld'].includes(key))
+const FROZEN_FACTS = OWN_FACTS.filter(key => !['number', 'recipeId', 'withheld', 'madeSummary'].includes(key))
 const FROZEN_DETAILS = FIELDS.recipe.filter(field => !field.inherited)
 
 // An app that doesn't know a late field may have left it out.
@@ -29,19 +30,23 @@ const isIntact = (held, sent) =>
 // The known fields that are held here. They agree with the file's, or else may differ from it.
 const keysOf = (owner, holder) => FIELDS[owner].map(({ key }) => key).filter(key => Object.hasOwn(holder, key))
 
-// An imported revision has an id made from its content (a UUID of version 5), and may be dated by each import.
-const isImported = ({ id, changeSummary }) => id[14] === '5' && changeSummary.startsWith('Imported')
+// Import makes a first revision with an id from its content, and may date it anew each time.
+const isImported = ({ id, parentRevisionId }) => isIdFromText(id) && !parentRevisionId
 
-const withheldIn = ({ withheld }) =>
+export const withheldIn = ({ withheld }) =>
   Array.isArray(withheld) ? ['changeSummary', 'description'].filter(key => withheld.includes(key)) : []
 
 /** A revision from a file without notes, with the texts that it left out, as far as `other` has them. */
 function withTextsOf(other, revision) {
   const known = withheldIn(revision).filter(key => !withheldIn(other).includes(key) && key in other)
   if (!known.length) return revision
-  const { withheld, ...whole } = { ...revision, ...Object.fromEntries(known.map(key => [key, other[key]])) }
+  const { withheld, madeSummary, ...whole } = {
+    ...revision,
+    ...Object.fromEntries(known.map(key => [key, other[key]])),
+  }
   const missing = withheld.filter(key => !known.includes(key))
-  return missing.length ? { ...whole, withheld: missing } : whole
+  const standIn = madeSummary && missing.includes('changeSummary') && { madeSummary }
+  return missing.length ? { ...whole, withheld: missing, ...standIn } : whole
 }
 
 function reconcile(held, sent) {
@@ -58,15 +63,16 @@ function reconcile(held, sent) {
     )
   }
   const rows = list => held[list].map((row, at) => uniteFields(row, sent[list][at], keysOf(list, row)))
+  const facts = withheldIn(held).includes('changeSummary') ? OWN_FACTS.filter(key => key !== 'madeSummary') : OWN_FACTS
   const whole = {
-    ...uniteFields(held, sent, [...OWN_FACTS, ...LISTS, ...keysOf('recipe', held)]),
+    ...uniteFields(held, sent, [...facts, ...LISTS, ...keysOf('recipe', held)]),
     ingredients: rows('ingredients'),
     steps: rows('steps'),
   }
   return deepEqual(whole, held) ? held : whole
 }
 
-/** Returns all `revisions` in number order, and those among them that `arrived`. */
+/** All the revisions of both files in number order, which has the new ones last. */
 export function mergeRevisions(local, incoming) {
   const held = local.revisions.map(revision => {
     const sent = findRevision(incoming, revision.id)
@@ -75,5 +81,5 @@ export function mergeRevisions(local, incoming) {
   const unknown = incoming.revisions.filter(({ id }) => !findRevision(local, id))
   const nextNumber = held.at(-1).number + 1
   const arrived = parentsFirst(unknown, byCreation).map((revision, at) => ({ ...revision, number: nextNumber + at }))
-  return { revisions: [...held, ...arrived], arrived }
+  return [...held, ...arrived]
 }

@@ -2,7 +2,6 @@ import { deepEqual } from 'fast-equals'
 
 import { ascending } from '../helpers.js'
 import {
-  isDeleted,
   isFinished,
   joinMarks,
   recordedAt,
@@ -29,22 +28,12 @@ function joinSession(held, sent) {
   return deepEqual(joined, withMarksFrom(held, held)) ? held : joined
 }
 
-const counts = session => Boolean(session) && isFinished(session) && !isDeleted(session)
-
-/**
- * Returns `all` the cooks of both files, deleted ones included, and the `changes` among those that count, each as
- * `{ before, after }` with nothing for a side on which it doesn't.
- */
+/** All the cooks of both files, deleted ones included. */
 export function mergeSessions(local, incoming) {
   const byId = new Map(sessionsWithDeleted(local).map(session => [session.id, session]))
-  const changes = []
   for (const sent of sessionsWithDeleted(incoming).filter(({ state }) => state !== 'cooking')) {
     const held = byId.get(sent.id)
-    const session = held ? joinSession(held, sent) : { ...sent, notificationId: null }
-    if (session === held) continue
-    byId.set(session.id, session)
-    const [before, after] = [held, session].map(cook => (counts(cook) ? cook : undefined))
-    if (before || after) changes.push({ before, after })
+    byId.set(sent.id, held ? joinSession(held, sent) : { ...sent, notificationId: null })
   }
-  return { all: [...byId.values()], changes }
+  return [...byId.values()]
 }

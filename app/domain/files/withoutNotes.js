@@ -1,7 +1,9 @@
+import { describeChanges } from '../compare/index.js'
 import { cached } from '../helpers.js'
-import { isId, isScale, listOpinions, withoutOpinions } from '../history/index.js'
+import { findRevision, hasOwnWords, isId, isScale, readMarks, savedSummary, withoutOpinions } from '../history/index.js'
 import { FIELDS, findField, LISTS, readField, REVISION_FACTS } from '../recipe/index.js'
-import { fold } from '../words/index.js'
+import { withheldIn } from './mergeRevisions.js'
+import { withoutImportedRating } from './olderData.js'
 
 // Only what this app knows goes out, since another may have kept an opinion under any name.
 const RECIPE_KEYS = 'formatVersion id title tags createdAt updatedAt currentRevisionId'.split(' ')
@@ -25,82 +27,57 @@ const bareRows = Object.fromEntries(
   LISTS.map(list => [list, cached(row => only(row, [...idKeys(row), ...writtenKeys(list, row)]))]),
 )
 
-const RATING =
-  /[★☆⭐]|\b[1-5](?:[.,]\d)? ?(?:(?:\/|of|out of) ?5\b(?![ -]?\p{L}*\d)|[ -]?(?:stars?|sterne?)\b)|\brat(?:ed|ing):? [1-5]\b/iu
-// How Import writes another app's rating into a description.
-const RATING_LINE = /^Rating(?: in Paprika| at the source)?: .*\n?/gm
-const QUOTED_WORDS = 3
-
-// Chinese, Japanese and Thai have no spaces, so there each character counts as a word.
-const WORD =
-  /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]|(?:(?![\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff])[\p{L}\p{M}\p{N}])+/gu
-const CLAUSE_END = /[.,;:!?](?!\d)|[\n·—。，、！？()“”"]/
-
-const clausesOf = text => text.split(CLAUSE_END).map(clause => fold(clause).match(WORD) ?? [])
-
-function* runsOf(words, length) {
-  for (let at = 0; at + length <= words.length; at++) yield words.slice(at, at + length).join(' ')
-}
+const FACT_KEYS = REVISION_FACTS.filter(key => !['withheld', 'madeSummary'].includes(key))
 
 /**
- * Returns a test of whether a text quotes one of the `notes`: they have three words in a row in common, or a clause of
- * two words of either stands in the other, or the text holds a note of one word.
+ * The summary that the app makes from a revision's changes, if that is to stand in for the one saved. It has a field of
+ * its own, since version 1.1 refuses two files whose `changeSummary` differs even when both are withheld.
  */
-function quoteFinder(notes) {
-  const [runs, shortClauses] = [new Set(), new Set()]
-  for (const clauses of notes.map(clausesOf)) {
-    const words = clauses.flat()
-    for (const length of [2, QUOTED_WORDS]) for (const run of runsOf(words, length)) runs.add(run)
-    for (const clause of clauses) if (clause.length === 2) shortClauses.add(clause.join(' '))
-    if (words.length === 1) shortClauses.add(words[0])
-  }
-  return text => {
-    const clauses = clausesOf(text)
-    const words = clauses.flat()
-    return (
-      [...runsOf(words, QUOTED_WORDS)].some(run => runs.has(run)) ||
-      [...words, ...runsOf(words, 2)].some(run => shortClauses.has(run)) ||
-      clauses.some(clause => clause.length === 2 && runs.has(clause.join(' ')))
-    )
-  }
+function standInSummary(document, revision, withOwnWords) {
+  if (withheldIn(revision).includes('changeSummary') && savedSummary(revision)) return savedSummary(revision)
+  if (!withheldIn(revision).includes('changeSummary') && (withOwnWords || !revision.changeSummary)) return undefined
+  const made = describeChanges(document, findRevision(document, revision.parentRevisionId), revision)
+  return made === revision.changeSummary ? undefined : made
 }
 
-function bareRevision(revision, isOpinion) {
-  const facts = REVISION_FACTS.filter(key => typeof revision[key] !== 'object' || revision[key] === null)
+function bareRevision(revision, madeSummary) {
+  const facts = FACT_KEYS.filter(key => typeof revision[key] !== 'object' || revision[key] === null)
   const bare = only(revision, [...facts, ...writtenKeys('recipe', revision)])
   for (const list of LISTS) bare[list] = revision[list].map(bareRows[list])
   const description = readField(findField('recipe', 'description'), revision)
-  const unrated = description.replace(RATING_LINE, '')
-  const lacks = key => Array.isArray(revision.withheld) && revision.withheld.includes(key)
+  const unrated = withoutImportedRating(description)
   const blanked = {
-    ...((lacks('changeSummary') || isOpinion(revision.changeSummary)) && { changeSummary: '' }),
-    ...((lacks('description') || unrated !== description) && { description: unrated.trim() }),
+    ...(madeSummary && { changeSummary: '' }),
+    ...((withheldIn(revision).includes('description') || unrated !== description) && { description: unrated.trim() }),
   }
   const withheld = Object.keys(blanked)
-  return withheld.length ? { ...bare, ...blanked, withheld } : bare
+  return withheld.length ? { ...bare, ...blanked, withheld, ...(madeSummary && { madeSummary }) } : bare
 }
 
+const bareMarks = ({ markVersions }) =>
+  markVersions && { markVersions: markVersions.map(version => only(version, VERSION_KEYS)) }
+
 /**
- * The recipe to share without notes and ratings, nor any summary or revision's name that quotes one. Merging it into
- * the whole recipe changes nothing, and merging the whole recipe into it fills in what is missing.
+ * The recipe to share without notes and ratings. Any summary or revision's name may quote one, so those go only
+ * `withOwnWords`. Merging it into the whole recipe changes nothing, and merging the whole recipe into it fills in what is
+ * missing.
  */
-export function withoutNotes(document) {
-  const quotesNote = quoteFinder(document.sessions.flatMap(listOpinions).map(({ value }) => value.notes))
-  const isOpinion = text => RATING.test(text) || quotesNote(text)
-  const isSpoken = ({ kind, value }) => ['summary', 'revisionName'].includes(kind) && value && isOpinion(value)
-  const factMarksOf = ({ markVersions = [] }) => {
-    const kept = markVersions.filter(version => !isSpoken(version)).map(version => only(version, VERSION_KEYS))
-    return kept.length > 0 && { markVersions: kept }
-  }
-  const facts = withoutOpinions(document)
+export function withoutNotes(document, { withOwnWords } = {}) {
+  const facts = withoutOpinions(document, { withOwnWords })
   return {
     ...only(facts, RECIPE_KEYS),
-    revisions: facts.revisions.map(revision => bareRevision(revision, isOpinion)),
+    revisions: facts.revisions.map(each => bareRevision(each, standInSummary(document, each, withOwnWords))),
     sessions: facts.sessions.map(cook => ({
       ...only(cook, COOK_KEYS),
       ...(isScale(cook.scale) && { scale: cook.scale }),
-      ...factMarksOf(cook),
+      ...bareMarks(cook),
     })),
-    ...factMarksOf(facts),
+    ...bareMarks(facts),
   }
 }
+
+/** For a file without notes: the `variantNames` that it carries, and whether it `hasOwnWords` to offer as well. */
+export const previewWithoutNotes = document => ({
+  variantNames: [...readMarks(document, 'variantName').values()],
+  hasOwnWords: hasOwnWords(document) || document.revisions.some(({ changeSummary }) => changeSummary),
+})

@@ -1,5 +1,5 @@
 import { FORMAT_VERSION, revisionContent } from '../recipe/index.js'
-import { findHomeLine, findLine, withCurrent } from './lines.js'
+import { countAsNewest, findHomeLine, findLine, withCurrent } from './lines.js'
 import { findRevision } from './lookup.js'
 
 const present = fields => Object.fromEntries(Object.entries(fields).filter(([, value]) => value))
@@ -38,7 +38,7 @@ export function addRevision(document, content, origin, { now, newId, authorLabel
     ...revisionContent(content),
   }
   const longer = { ...document, updatedAt: revision.createdAt, revisions: [...document.revisions, revision] }
-  return variantId ? longer : withCurrent(longer, revision)
+  return countAsNewest(variantId ? longer : withCurrent(longer, revision), revision, { now })
 }
 
 /** Records what was cooked once, on a line of its own with no name. It changes no line's current revision. */

@@ -10,6 +10,7 @@ export {
   revisionName,
   revisionSummary,
   revisionTitle,
+  savedSummary,
   unpinKeeper,
 } from './keepersAndNames.js'
 export {
@@ -28,7 +29,7 @@ export { currentRevision, findRevision, linkedRevisionId, revisionLabel, spanRev
 export {
   authorsIn,
   furtherTastings,
-  isDeleted,
+  hasOwnWords,
   listOpinions,
   markDeleted,
   recordedAt,

@@ -1,3 +1,4 @@
+import { fits, LIMITS } from '../recipe/index.js'
 import { findHomeLine } from './lines.js'
 import { findRevision, revisionLabel } from './lookup.js'
 import { readMark, setMark } from './marks/marks.js'
@@ -25,15 +26,21 @@ export const revisionName = (document, revision) => readMark(document, 'revision
 export const revisionTitle = (document, revision) =>
   [revisionLabel(revision), revisionName(document, revision)].filter(Boolean).join(' · ')
 
+/** A revision's summary before any correction. Where a file without notes withheld it, the app has made one. */
+export function savedSummary({ changeSummary, withheld, madeSummary }) {
+  if (changeSummary || !Array.isArray(withheld) || !withheld.includes('changeSummary')) return changeSummary
+  return typeof madeSummary === 'string' && fits(madeSummary, LIMITS.changeSummary) ? madeSummary : ''
+}
+
 /** A revision's summary as it reads now, with any correction. */
 export const revisionSummary = (document, revision) =>
-  readMark(document, 'summary', revision.id) ?? revision.changeSummary
+  readMark(document, 'summary', revision.id) ?? savedSummary(revision)
 
-export const isSummaryEdited = (document, revision) => revisionSummary(document, revision) !== revision.changeSummary
+export const isSummaryEdited = (document, revision) => revisionSummary(document, revision) !== savedSummary(revision)
 
 /** Names a revision and corrects its summary. A blank name is none, and the summary as it was saved is no correction. */
 export function relabelRevision(document, revisionId, { name, summary }, stamp) {
-  const isAsSaved = summary?.trim() === findRevision(document, revisionId).changeSummary.trim()
+  const isAsSaved = summary?.trim() === savedSummary(findRevision(document, revisionId)).trim()
   const edits = [
     name !== undefined && { kind: 'revisionName', value: name.trim() || null },
     summary !== undefined && { kind: 'summary', value: isAsSaved ? null : summary.trim() },

@@ -1,9 +1,9 @@
-import { cached } from '../helpers.js'
+import { ascending, cached } from '../helpers.js'
 import { fold } from '../words/index.js'
 import { ancestorIds, findHeads, listParentIds } from './ancestry.js'
 import { findRevision, revisionLabel, titleAt } from './lookup.js'
-import { isId } from './marks/kinds.js'
-import { readMark, readMarks } from './marks/marks.js'
+import { isId, isSound } from './marks/kinds.js'
+import { readMark, readMarks, setMark } from './marks/marks.js'
 import { byCreation } from './order.js'
 
 // Another app may have kept something else under that name.
@@ -32,12 +32,29 @@ function groupByLine(document, marked) {
   return groups.get(null).length ? groups : groupByLine(document, [])
 }
 
+const placeInTime = (document, { id, createdAt }) => readMark(document, 'countsFrom', id) ?? createdAt
+
+/**
+ * Makes a revision that was just saved the newest head of its line on every device, though the clock was behind: saved
+ * "in 2001" beside a branch from 2026, it counts from just after that branch.
+ */
+export function countAsNewest(document, revision, { now }) {
+  if (!document.revisions.some(other => other !== revision && other.createdAt >= revision.createdAt)) return document
+  const newest = findLine(document, revision.id).heads.at(-1)
+  if (newest === revision) return document
+  const value = new Date(Date.parse(placeInTime(document, newest)) + 1).toISOString()
+  // A file can date a revision at the very end of the year 9999.
+  const mark = { kind: 'countsFrom', on: revision.id, value }
+  return isSound(mark) ? setMark(document, mark, { now }) : document
+}
+
 // A line can go on by way of another, as in a file from an app that knows no lines. What it went on from is no head.
 function headsWithin(document, revisions) {
   const heads = findHeads(revisions)
   if (heads.length < 2) return heads
   const behind = ancestorIds(document, heads.flatMap(listParentIds))
-  return heads.filter(({ id }) => !behind.has(id)).sort(byCreation)
+  const byPlace = (a, b) => ascending(placeInTime(document, a), placeInTime(document, b)) || ascending(a.id, b.id)
+  return heads.filter(({ id }) => !behind.has(id)).sort(byPlace)
 }
 
 function describeLine(document, id, revisions) {

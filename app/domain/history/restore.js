@@ -1,13 +1,16 @@
 import { clip, formatDate } from '../words/index.js'
 import { addRevision } from './addRevision.js'
-import { revisionAuthor, revisionName, revisionSummary } from './keepersAndNames.js'
-import { findHomeLine } from './lines.js'
+import { isSummaryEdited, revisionAuthor, revisionName, revisionSummary } from './keepersAndNames.js'
+import { findHomeLine, findLine } from './lines.js'
 import { findRevision } from './lookup.js'
 
-// A short summary that the cook wrote, rather than one that itself names a revision.
-const QUOTABLE = /^(?!Restored |Kept |Combined |Brought in )[^“”]{1,48}$/
+const QUOTABLE = /^[^“”]{1,48}$/
 
 const whose = author => `${clip(author)}’s`
+
+// Its summary speaks of other revisions, as "Combined two branches" does. One made from a one-off try has its own.
+const closesBranch = (document, { mergedRevisionId }) =>
+  Boolean(mergedRevisionId) && findLine(document, mergedRevisionId).kind !== 'try'
 
 // A summary travels with the file and a number doesn't, so summaries name revisions in other ways.
 function mention(document, revision) {
@@ -16,7 +19,8 @@ function mention(document, revision) {
     origin = findRevision(document, origin.restoredFromId)
   }
   if (!origin.parentRevisionId) return 'the first revision'
-  const summary = revisionName(document, origin) || revisionSummary(document, origin).trim()
+  const hasOwnSummary = isSummaryEdited(document, origin) || !closesBranch(document, origin)
+  const summary = revisionName(document, origin) || (hasOwnSummary ? revisionSummary(document, origin).trim() : '')
   if (QUOTABLE.test(summary)) return `“${summary}”`
   const author = revisionAuthor(document, origin)
   return `${author ? whose(author) : 'the'} revision of ${formatDate(origin.createdAt)}`

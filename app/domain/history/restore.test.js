@@ -55,3 +55,9 @@ test('summaries never nest, and don’t quote the side that was turned down', ()
   ])
   expect(combinedSummary(both, milder, saltier)).toBe('Combined Ana’s and Ben’s changes')
 })
+
+test('a summary of the cook’s own is quoted, though it starts as one of the app’s does', () => {
+  const document = revise(bread(), () => ({ servings: 4 }), { changeSummary: 'Kept it in the fridge' })
+  const restored = restoreRevision(document, document.currentRevisionId, stamp())
+  expect(restored.revisions.at(-1).changeSummary).toBe('Restored “Kept it in the fridge”')
+})

@@ -74,6 +74,7 @@ export const REVISION_FACTS = [
   'createdAt',
   'changeSummary',
   'withheld',
+  'madeSummary',
 ]
 
 /** `owner` is 'recipe' or a list's name. */

@@ -1,5 +1,6 @@
-import { findSession, keepChanges, readChange, skipRow, withoutChange } from '../../domain/cooking'
-import { cookedScale, findRevision, revisionLabel } from '../../domain/history'
+import { findSession, keepChanges, moveChanges, readChange, skipRow, withoutChange } from '../../domain/cooking'
+import { remember } from '../../domain/helpers'
+import { cookedScale, findRevision, isFinished, revisionLabel } from '../../domain/history'
 import { cookKey } from '../core/storedKeys'
 
 const NONE = Object.freeze([])
@@ -12,6 +13,8 @@ const changesKey = session => `${cookKey(session)}/${session.revisionId}`
  * recipe until Finish, so they cost the same however long its history is. A finished cook can be given changes too.
  */
 export class ChangeStore {
+  moved = new WeakMap()
+
   constructor({ device, documents, navigator, stamp, stored, ui }) {
     Object.assign(this, { device, documents, navigator, stamp, ui })
     Object.assign(this, { scales: stored.cookScales, changes: stored.cookChanges })
@@ -34,7 +37,17 @@ export class ChangeStore {
   }
 
   of(session) {
-    return this.changes.get(changesKey(session)) ?? NONE
+    return this.changes.get(changesKey(session)) ?? this.fromEarlierRevision(session)
+  }
+
+  /** What was typed before the cook's revision was corrected, here or by a merge. */
+  fromEarlierRevision(session) {
+    const [key, changes] = (isFinished(session) && this.changes.under(cookKey(session))[0]) || []
+    const document = key && this.documents.get(session.recipeId)
+    const from = document && findRevision(document, key.split('/').at(-1))
+    if (!from) return NONE
+    const moved = remember(this.moved, changes, () => new Map())
+    return remember(moved, session.revisionId, () => moveChanges(document, from, session.revisionId, changes))
   }
 
   /** Takes in the `texts` typed for a row. Returns the problem with them, if there is one. */
@@ -55,7 +68,11 @@ export class ChangeStore {
   take(session, { changes, problem }) {
     if (problem) return problem
     const key = changesKey(session)
-    const store = () => this.changes.set(key, changes.length ? changes : undefined)
+    const store = async () => {
+      const earlier = this.changes.under(cookKey(session)).filter(([other]) => other !== key)
+      await this.changes.set(key, changes.length ? changes : undefined)
+      await Promise.all(earlier.map(([other]) => this.changes.remove(other)))
+    }
     this.ui.attempt('That change won’t be kept if the app closes.', store, { about: key })
   }
 

@@ -37,7 +37,7 @@ test('a launch restores lost reminders and cancels strays, opening no recipe fil
   const recipe = withReminder(bread())
   const { services } = await launch([recipe])
   notifications.pending.clear()
-  await services.reminders.schedule('stray', 'Soup', new Date(Date.now() + MINUTE), '/')
+  await services.notifications.schedule('stray', 'Soup', new Date(Date.now() + MINUTE), '/')
   const read = []
   device.onOperation = (kind, path) => void (kind === 'read' && read.push(path))
 
@@ -64,7 +64,7 @@ test.each([
   await settle(root, pending)
   await settle(root, delivered)
   await root.reminders.turns.waitForUnlock()
-  expect(await root.services.reminders.list()).toEqual([untouched.sessions[0].id])
+  expect(await root.services.notifications.list()).toEqual([untouched.sessions[0].id])
 })
 
 test('a reminder whose time has passed stays where it is, and is not raised again', async () => {

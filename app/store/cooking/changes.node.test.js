@@ -1,6 +1,6 @@
 import { when } from 'mobx'
 
-import { bread, cooked } from '../../../test/builders'
+import { bread, cooked, revise, setIngredient } from '../../../test/builders'
 import { answering, failOnce, memoryDevice } from '../../../test/memoryApp'
 import { findOpenSession } from '../../domain/cooking'
 import { currentRevision } from '../../domain/history'
@@ -63,7 +63,9 @@ test('changes left behind by an app killed just after Finish aren’t offered ag
   const root = await improvise()
   jest.spyOn(root.services.keyValue, 'remove').mockResolvedValue()
   const { sessions } = await finish(root)
-  expect((await device.launch()).changes.of(sessions[0])).toEqual([])
+  const later = await device.launch()
+  await later.documents.open(recipe.id)
+  expect(later.changes.of(sessions[0])).toEqual([])
 })
 
 test('abandoning says that it throws the changes away, and does', async () => {
@@ -95,6 +97,28 @@ test('afterwards, an amount is given at the batch that was cooked, and a double 
   expect(saved.revisions).toHaveLength(2)
   expect(currentRevision(saved).ingredients[1].quantity).toBe(370)
   expect(saved.sessions).toMatchObject([{ revisionId: saved.currentRevisionId, scale: 2, rating: 5 }])
+})
+
+test('unfinished changes follow a cook whose revision is corrected', async () => {
+  const twice = revise(cooked(recipe), setIngredient('salt', { quantity: 8 }))
+  const { changes, documents, notes } = await device.launch({ recipes: [twice] })
+  const cook = () => documents.get(recipe.id).sessions[0]
+  await documents.open(recipe.id)
+  changes.type(r1, cook(), 'ingredients', water, waterAt('370'))
+  await notes.correct(cook(), { revisionId: twice.currentRevisionId })
+  await changes.saveAfterwards(cook(), false)
+  const { id, ingredients } = documents.get(recipe.id).revisions.at(-1)
+  expect([cook().revisionId, ingredients.map(({ quantity }) => quantity)]).toEqual([id, [500, 370, 8]])
+})
+
+test('and stay undone once they are undone there', async () => {
+  const twice = revise(cooked(recipe), setIngredient('salt', { quantity: 8 }))
+  const { changes, documents, notes } = await device.launch({ recipes: [twice] })
+  changes.type(r1, twice.sessions[0], 'ingredients', water, waterAt('370'))
+  await notes.correct(twice.sessions[0], { revisionId: twice.currentRevisionId })
+  changes.undo(documents.get(recipe.id).sessions[0], 'ingredients', water.id)
+  await new Promise(setImmediate)
+  expect(leftovers()).toEqual([])
 })
 
 describe('a cook that is still being written down', () => {

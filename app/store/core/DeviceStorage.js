@@ -1,9 +1,12 @@
 import { Mutex } from 'async-mutex'
 import { action, makeObservable, observableRef, observableShallow, runInAction } from 'mobx'
 
+import { findSession } from '../../domain/cooking'
 import { STORED_KEYS } from './storedKeys'
 
-const IN_BACKUP = Object.keys(STORED_KEYS).filter(name => STORED_KEYS[name].inBackup)
+const IN_BACKUP = Object.keys(STORED_KEYS).filter(name => !STORED_KEYS[name].staysHere)
+const namesIn = saved => IN_BACKUP.filter(name => saved[name] && typeof saved[name] === 'object')
+const isWork = name => Boolean(STORED_KEYS[name].isUnfinished)
 
 /** An observable object whose changes show at once and outlive the app. */
 class StoredValue {
@@ -71,11 +74,11 @@ class StoredMap {
     return Object.fromEntries(this.entries)
   }
 
-  /** Adds each sound backed-up entry that isn't here. */
-  async restore(saved) {
+  /** Adds each sound backed-up entry that isn't here, and that `isWanted(value, key)`. */
+  async restore(saved, isWanted = () => true) {
     for (const [key, stored] of Object.entries(saved)) {
       const value = stored === null ? null : this.read(stored, key)
-      if (value !== null && !this.entries.has(key)) await this.commit(key, value)
+      if (value !== null && !this.entries.has(key) && (await isWanted(value, key))) await this.commit(key, value)
     }
   }
 
@@ -133,15 +136,29 @@ export class DeviceStorage {
     if (failure) throw failure.reason
   }
 
-  /** What is declared `inBackup`, by name. */
   toBackup() {
     return Object.fromEntries(IN_BACKUP.map(name => [name, this[name].toBackup()]))
   }
 
-  /** Adds from a backup's unchecked `saved` what is missing here, and changes nothing else. */
+  /** Adds from a backup's unchecked `saved` what is missing here, except unsaved work, and changes nothing else. */
   async restore(saved) {
-    for (const name of IN_BACKUP)
-      if (saved[name] && typeof saved[name] === 'object') await this[name].restore(saved[name])
+    for (const name of namesIn(saved).filter(name => !isWork(name))) await this[name].restore(saved[name])
+  }
+
+  /** The same for the unsaved work, once the recipes are back. `load(recipeId)` resolves to a recipe or null. */
+  async restoreWork(saved, load) {
+    for (const name of namesIn(saved).filter(isWork)) {
+      await this[name].restore(saved[name], async (value, key) => {
+        const [recipeId, cookId] = key.split('/')
+        const document = await load(recipeId)
+        const here = this[name].under(recipeId).map(([, held]) => held)
+        return STORED_KEYS[name].isUnfinished(value, {
+          document,
+          cook: document && findSession(document, cookId),
+          here,
+        })
+      })
+    }
   }
 
   /** Clears what is kept for a recipe, other tabs' entries too, and resolves to the function that puts it back. */

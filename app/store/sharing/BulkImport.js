@@ -1,10 +1,20 @@
-import { undoDeleteCook } from '../../domain/cooking'
-import { claim, prepareMerge, withoutDevice, yourIdsIn } from '../../domain/files'
+import { findMissedOpenCook, findOpenSession, undoDeleteCook } from '../../domain/cooking'
+import {
+  claim,
+  claimByName,
+  idForCopy,
+  lossesBeyondCorrections,
+  prepareMerge,
+  withoutDevice,
+  yourIdsIn,
+} from '../../domain/files'
+import { cached } from '../../domain/helpers'
 import { formatDate } from '../../domain/words'
 
 const ALREADY_HERE = {
   title: 'You already have some of these recipes',
-  message: 'This answer goes for each one whose file differs. Merging keeps all your revisions and notes.',
+  message:
+    'This answer goes for each one whose file differs. Merging keeps your revisions, and asks before it replaces a note.',
   choices: [
     { value: 'merge', label: 'Merge revisions', variant: 'primary' },
     { value: 'copy', label: 'Import as copies' },
@@ -15,7 +25,7 @@ const ALREADY_HERE = {
 
 const whoseBackup = made => ({
   title: 'Restore this backup?',
-  message: `${made ? `It was made on ${made}. ` : ''}Its recipes, presets and settings join what is here. Nothing is removed.\nIf it is someone else’s, add only its recipes, and their cooks stay theirs.`,
+  message: `${made ? `It was made on ${made}. ` : ''}Its recipes, presets and settings join what is here, with any corrections you made. Nothing is removed.\nIf it is someone else’s, add only its recipes, and their cooks stay theirs.`,
   choices: [
     { value: 'yours', label: 'Restore my backup', variant: 'primary' },
     { value: 'theirs', label: 'Add only its recipes' },
@@ -24,8 +34,24 @@ const whoseBackup = made => ({
 
 /** One import of many recipes. Each is saved whole before the next is read, so it can stop anywhere and be run again. */
 export class BulkImport {
-  /** `skipped` holds `{ name, cause }`, and `notesKept` the titles of recipes whose file would have replaced a note. */
-  report = { added: 0, merged: 0, copied: 0, alreadyHere: 0, withPictures: 0, skipped: [], notesKept: [] }
+  /**
+   * `skipped` holds `{ name, cause }`. The other lists hold the titles of restored recipes: where something that the backup
+   * has deleted was kept, where a cook stays deleted, and where its open cook gave way to the one here.
+   */
+  report = {
+    added: 0,
+    merged: 0,
+    copied: 0,
+    alreadyHere: 0,
+    withPictures: 0,
+    skipped: [],
+    keptHere: [],
+    leftDeleted: [],
+    leftOpen: [],
+  }
+  /** What each backup that is being restored holds for the device. */
+  devices = []
+  standingAnswer = {}
 
   constructor({ backup, device, documents, ownership, recipes, stamp, ui }, job) {
     Object.assign(this, { backup, device, documents, job, ownership, recipes, stamp, ui })
@@ -46,6 +72,8 @@ export class BulkImport {
       await this.job.advance(count, result.progress)
     }
     const isStopped = this.job.isCancelled
+    for (const device of this.devices)
+      await this.backup.restoreWork(device).catch(error => this.skip('Unsaved drafts and notes', error.message))
     // Saying no to a backup, before anything has come in, needs no summary.
     return isStopped && !count ? null : { ...this.report, isStopped }
   }
@@ -64,44 +92,72 @@ export class BulkImport {
     const made = Date.parse(device.madeAt) > 0 && formatDate(device.madeAt, this.device.locale)
     this.isOwnBackup = (await this.ask(whoseBackup(made))) === 'yours'
     if (!this.isOwnBackup) return
+    this.report.isBackup = true
+    this.devices.push(device)
     await this.backup.restoreDevice(device)
-    this.report.isRestored = true
+    this.report.hasSettings = true
   }
 
   async takeRecipe({ document, isBackup, isForeign, hadPictures }) {
-    const isRestored = isBackup && this.isOwnBackup
-    const incoming = isRestored ? document : withoutDevice(document)
-    const accepted = held => (isRestored || isForeign ? incoming : this.ownership.acceptImport(incoming, held))
-    const local = await this.recipes.saveIfNew(accepted())
-    const arrival = { incoming, isRestored, mergeInto: prepareMerge(incoming) }
-    const outcome = local ? await this.reconcile(local, arrival) : 'added'
-    if (outcome === 'copied')
-      await this.recipes.save(this.documents.copyOf(accepted(local), this.stamp(), { withSessions: true }))
-    if (outcome === 'merged') await this.merge(arrival)
+    const outcome = await (isBackup && this.isOwnBackup
+      ? this.restore(document)
+      : this.bringIn(withoutDevice(document), isForeign))
     if (outcome) this.report[outcome]++
     if (hadPictures && outcome && outcome !== 'alreadyHere') this.report.withPictures++
   }
 
-  /** What becomes of a recipe that is here already, as a count of the report; nothing if it is left. */
-  async reconcile(local, { incoming, isRestored, mergeInto }) {
-    const isClaimed = !isRestored || claim(local, yourIdsIn(incoming)) === local
-    if (isClaimed && mergeInto(local).document === local) return 'alreadyHere'
-    const choice = isRestored ? 'merge' : (this.choice ??= await this.ask(ALREADY_HERE))
-    if (choice === 'skip') this.skip(local.title, 'You chose to leave yours as it is.')
-    return { merge: 'merged', copy: 'copied' }[choice]
+  /** Resolves to what became of the recipe, as a count of the report; or to nothing if it was left. */
+  async bringIn(incoming, isForeign) {
+    const { documents, ownership, recipes } = this
+    const accepted = held => (isForeign ? incoming : ownership.acceptImport(incoming, held))
+    const local = await recipes.saveIfNew(accepted())
+    if (!local) return 'added'
+    const mergeInto = prepareMerge(incoming)
+    if (mergeInto(local).document === local) return 'alreadyHere'
+    this.choice ??= await this.ask(ALREADY_HERE)
+    if (this.choice === 'skip') this.skip(local.title, 'You chose to leave yours as it is.')
+    if (this.choice === 'copy') {
+      const copy = documents.copyOf(accepted(local), this.stamp(), { id: idForCopy(incoming), withSessions: true })
+      return (await recipes.saveIfNew(copy)) ? 'alreadyHere' : 'copied'
+    }
+    const answers = this.choice === 'merge' && (await this.askAboutLosses(local, mergeInto(local).losses))
+    if (!answers) return undefined
+    await documents.update(local.id, stored => ownership.acceptMerge(mergeInto(stored), answers))
+    return 'merged'
   }
 
-  async merge({ incoming, isRestored, mergeInto }) {
-    let losses
-    const { title } = await this.documents.update(incoming.id, stored => {
-      const result = mergeInto(stored)
-      losses = result.losses
-      // With no answers, a note written here stays, and the file's comes beside it.
-      const merged = this.ownership.acceptMerge(result, [])
-      if (!isRestored) return merged
-      const bringBack = (document, cook) => undoDeleteCook(document, cook, this.stamp())
-      return claim(result.deletedCooks.reduce(bringBack, merged), yourIdsIn(incoming))
-    })
-    if (losses.length) this.report.notesKept.push(title)
+  async askAboutLosses(local, losses) {
+    const answers = await this.ownership.askAboutLosses(local, losses, this.standingAnswer)
+    if (!answers) this.job.cancel()
+    return answers
+  }
+
+  /** As `bringIn`, from your own backup: its corrections are taken, and its deletions are not. */
+  async restore(incoming) {
+    const named = document => claimByName(document, this.stamp().authorLabel)
+    const local = await this.recipes.saveIfNew(named(incoming))
+    if (!local) return 'added'
+    const merge = prepareMerge(incoming)
+    const mergeInto = stored => ({ ...merge(stored), losses: lossesBeyondCorrections(stored, merge(stored)) })
+    const { losses, deletedCooks } = mergeInto(local)
+    const disputes = losses.filter(({ theirs }) => theirs)
+    const answers = await this.askAboutLosses(local, disputes)
+    if (!answers) return undefined
+    const restoreInto = cached(stored => named(this.restoredFrom(incoming, mergeInto(stored), answers)))
+    const isChanged = restoreInto(local) !== local
+    const saved = isChanged ? await this.documents.update(local.id, restoreInto) : local
+    const { keptHere, leftDeleted, leftOpen } = this.report
+    const deletedIds = new Set(saved.deletedSessions?.map(({ id }) => id))
+    if (deletedCooks.length || losses.length > disputes.length) keptHere.push(saved.title)
+    if (incoming.sessions.some(({ id }) => deletedIds.has(id))) leftDeleted.push(saved.title)
+    if (findMissedOpenCook(saved, incoming)) leftOpen.push(saved.title)
+    return isChanged ? 'merged' : 'alreadyHere'
+  }
+
+  restoredFrom(incoming, result, answers) {
+    const merged = this.ownership.acceptMerge(result, answers)
+    const whole = result.deletedCooks.reduce((document, cook) => undoDeleteCook(document, cook, this.stamp()), merged)
+    const open = !findOpenSession(whole) && findMissedOpenCook(whole, incoming)
+    return claim(open ? { ...whole, sessions: [...whole.sessions, open] } : whole, yourIdsIn(incoming))
   }
 }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex'
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import { describeMerge, mergeDocuments, prepareMerge, Refusal } from '../../domain/files'
+import { describeMerge, listArrivals, prepareMerge, Refusal } from '../../domain/files'
 import { BulkImport } from './BulkImport'
 import { Job } from '../core/Job'
 
@@ -33,13 +33,25 @@ export class ImportStore {
   // Two files for one recipe must not both find it missing.
   imports = new Mutex()
 
-  constructor({ backup, device, documents, library, navigator, ownership, picker, recipes, stamp, ui }) {
+  constructor({ backup, device, documents, keepAwake, library, navigator, ownership, picker, recipes, stamp, ui }) {
     makeAutoObservable(
       this,
       { imports: false, job: observableRef, report: observableRef, readAll: false },
       { autoBind: true },
     )
-    Object.assign(this, { backup, device, documents, library, navigator, ownership, picker, recipes, stamp, ui })
+    Object.assign(this, {
+      backup,
+      device,
+      documents,
+      keepAwake,
+      library,
+      navigator,
+      ownership,
+      picker,
+      recipes,
+      stamp,
+      ui,
+    })
   }
 
   pickAndImport() {
@@ -86,6 +98,7 @@ export class ImportStore {
 
   async takeMany(results) {
     this.job = new Job('Importing')
+    const letSleep = this.keepAwake()
     let report = null
     try {
       report = await new BulkImport(this, this.job).run(results)
@@ -93,6 +106,7 @@ export class ImportStore {
       await this.library.load()
       if (report?.added && this.library.query) this.library.endSearch()
     } finally {
+      letSleep()
       runInAction(() => Object.assign(this, { job: null, report }))
     }
   }
@@ -104,15 +118,18 @@ export class ImportStore {
   /** The Library shows a spinner until `work` settles. */
   async showWork(work) {
     this.isWorking = true
+    const letSleep = this.keepAwake()
     try {
       return await work
     } finally {
+      letSleep()
       runInAction(() => (this.isWorking = false))
     }
   }
 
   async takeIn({ document: incoming, isForeign, hadPictures }) {
-    const local = await this.documents.open(incoming.id)
+    // The very object that the save will be handed, so that the merge is worked out once.
+    const local = await this.recipes.load(incoming.id)
     const accepted = isForeign ? incoming : this.ownership.acceptImport(incoming, local)
     const mergeInto = prepareMerge(incoming)
     const question = local ? questionAbout(local, mergeInto) : await this.addOrExplain(accepted, hadPictures)
@@ -136,7 +153,7 @@ export class ImportStore {
   }
 
   async askAndMerge(id, mergeInto) {
-    const local = await this.documents.open(id)
+    const local = await this.recipes.load(id)
     const answers = await this.ownership.askAboutLosses(local, local ? mergeInto(local).losses : [])
     if (answers) await this.showWork(this.merge(id, mergeInto, answers))
   }
@@ -148,7 +165,7 @@ export class ImportStore {
       const result = mergeInto(stored)
       const merged = this.ownership.acceptMerge(result, answers)
       // What the cook turned down wasn't brought.
-      brought = describeMerge(stored, result.losses.length ? mergeDocuments(stored, merged) : result)
+      brought = describeMerge(stored, result.losses.length ? listArrivals(stored, merged) : result)
       return merged
     })
     this.show(id, brought ? `Merged: ${brought}.` : 'There was nothing new to merge.')

@@ -13,8 +13,11 @@ import { cookedAt, findRevision, revisionLabel } from '../../domain/history'
 import { formatDate } from '../../domain/words'
 
 const KEEP = { value: 'yours', label: 'Keep mine', variant: 'primary' }
-const KEEP_REST = { value: 'rest', label: 'Keep mine in all the rest too' }
 const BOTH = { value: 'both', label: 'Keep both' }
+const FOR_THE_REST = [
+  { value: 'allYours', keep: 'yours', label: 'Keep mine in all the rest too' },
+  { value: 'allTheirs', keep: 'theirs', label: 'Take the file’s in all the rest too' },
+]
 
 /** Whose cooks and tastings are whose, as files come and go. */
 export class OwnershipStore {
@@ -46,14 +49,21 @@ export class OwnershipStore {
     return settleLosses(merged, result.losses, answers, stamp)
   }
 
-  /** Shows each of a merge's `losses` beside what would replace it. Resolves to the answers, or null to stop. */
-  async askAboutLosses(local, losses) {
+  /**
+   * Shows each of a merge's `losses` beside what would replace it. Resolves to the answers, or null to stop.
+   * An import of many recipes passes the same `run` each time, in which an answer for all the rest is remembered.
+   */
+  async askAboutLosses(local, losses, run = { isSingle: true }) {
     const answers = []
     for (const [at, loss] of losses.entries()) {
-      const keep = await this.ui.ask(questionAbout(local, loss, [at + 1, losses.length], this.device.locale))
-      if (!keep) return null
-      if (keep === KEEP_REST.value) return [...answers, ...losses.slice(at).map(loss => ({ loss, keep: 'yours' }))]
-      answers.push({ loss, keep })
+      // Taking the file's notes in all the rest doesn't go as far as deleting yours.
+      const standing = loss.theirs || run.keep === 'yours' ? run.keep : undefined
+      const place = { position: at + 1, count: losses.length, isSingle: run.isSingle }
+      const choice = standing ?? (await this.ui.ask(questionAbout(local, loss, place, this.device.locale)))
+      if (!choice) return null
+      const forAll = FOR_THE_REST.find(({ value }) => value === choice)
+      if (forAll) run.keep = forAll.keep
+      answers.push({ loss, keep: forAll?.keep ?? choice })
     }
     return answers
   }
@@ -87,7 +97,7 @@ export class OwnershipStore {
     if (ids) await this.claim(document.id, ids)
   }
 
-  /** For a name that was set after the recipe arrived. */
+  /** Follows the author name, which may have been set, changed or cleared since the recipe arrived. */
   async claimNamed(document) {
     const named = stored => claimByName(stored, this.stamp().authorLabel)
     if (named(document) === document) return
@@ -103,23 +113,33 @@ export class OwnershipStore {
   }
 }
 
-function questionAbout(local, { sessionId, tastingId, yours, theirs }, [position, count], locale) {
+function questionAbout(
+  local,
+  { sessionId, tastingId, yours, theirs, isAnswered },
+  { position, count, isSingle },
+  locale,
+) {
   const session = findSession(local, sessionId)
-  const cook = `${revisionLabel(findRevision(local, session.revisionId))}, cooked ${formatDate(cookedAt(session), locale)}`
+  const cook = `${isSingle ? '' : `“${local.title}”, `}${revisionLabel(findRevision(local, session.revisionId))}, cooked ${formatDate(cookedAt(session), locale)}`
   const what = `The file would ${theirs ? 'replace' : 'remove'} your ${tastingId ? 'tasting' : 'notes'}`
+  const both = isAnswered
+    ? 'The file’s were chosen on another device. Keeping both adds yours as another tasting.'
+    : 'Keeping both adds the file’s as another tasting.'
   return {
     title: count > 1 ? `${what} (${position} of ${count})` : what,
-    message: theirs ? `${cook}. Keeping both adds the file’s as another tasting.` : `${cook}.`,
+    message: theirs ? `${cook}. ${both}` : `${cook}.`,
     quotes: [
       { ...yours, label: 'Yours' },
       { ...(theirs ?? { notes: 'Deleted' }), label: 'In the file' },
     ],
     choices: [
-      KEEP,
-      theirs && BOTH,
+      !isAnswered && KEEP,
+      theirs && (isAnswered ? { ...BOTH, variant: 'primary' } : BOTH),
       { value: 'theirs', label: theirs ? 'Take the file’s' : 'Delete mine' },
-      position < count && KEEP_REST,
+      ...(position < count || !isSingle
+        ? FOR_THE_REST.filter(({ keep }) => (keep === 'yours' ? !isAnswered : theirs))
+        : []),
     ].filter(Boolean),
-    cancelLabel: 'Don’t merge',
+    cancelLabel: isSingle ? 'Don’t merge' : 'Stop importing',
   }
 }

@@ -15,9 +15,9 @@ export class ShareStore {
     Object.assign(this, { batches, cooking, device, documents, ownership, printing, settings, shareSheet, stamp, ui })
   }
 
-  /** Sends the recipe's file. */
-  share(recipeId, { withNotes = true } = {}) {
-    return this.once(() => this.send(recipeId, withNotes))
+  /** Sends the recipe's file. One without notes may still go `withOwnWords`: its summaries and revisions' names. */
+  share(recipeId, options) {
+    return this.once(() => this.send(recipeId, options))
   }
 
   /** Sends one revision as text, as the Recipe screen shows it. */
@@ -47,10 +47,10 @@ export class ShareStore {
     if (!this.shares.isLocked()) await this.ui.attempt(FAILED, () => this.shares.runExclusive(work))
   }
 
-  async send(recipeId, withNotes) {
+  async send(recipeId, { withNotes = true, withOwnWords } = {}) {
     const { cooking, documents, shareSheet } = this
     const document = cooking.withOpenTicks(await documents.open(recipeId))
-    const sent = withNotes ? document : withoutNotes(document)
+    const sent = withNotes ? document : withoutNotes(document, { withOwnWords })
     const text = writeDocument(sent)
     const problem = findImportProblem(text)
     if (problem && !(await this.askToSendAnyway(problem))) return

@@ -3,39 +3,18 @@ import { when } from 'mobx'
 import { bread, cooked, revise, stamp } from '../../../test/builders'
 import { salt } from '../../../test/builders/histories'
 import { paprikaFile, paprikaRecipe } from '../../../test/builders/otherApps'
-import { answering, failOnce, memoryDevice } from '../../../test/memoryApp'
-import { deleteCook, draftNotes, noteCook } from '../../domain/cooking'
+import { answering, failOnce, movingPhone as phone } from '../../../test/memoryApp'
+import { deleteCook, draftNotes, findOpenSession, noteCook } from '../../domain/cooking'
 import { isYours, withDevice, writeDocument } from '../../domain/files'
 import { currentRevision, listTastings, pinKeeper } from '../../domain/history'
 import { LIMITS } from '../../domain/recipe'
 
-async function phone(recipes) {
-  const device = memoryDevice()
-  const shared = []
-  async function shareFile({ pieces }) {
-    const bytes = []
-    for await (const piece of pieces) bytes.push(piece)
-    return shared.push(bytes)
-  }
-  const root = await device.launch({ recipes, services: { shareSheet: { clearTemporaryFiles() {}, shareFile } } })
-  /** Imports `{ name: contents }`, giving these answers, and resolves to the summary. */
-  async function take(files, ...answers) {
-    const offered = Object.entries(files).map(([name, contents]) => device.offer(name, ...[contents].flat()))
-    const taking = root.importing.importFiles(offered)
-    for (const answer of answers) await answering(root, answer)
-    await taking
-    return root.importing.report
-  }
-  const backUp = () => root.backup.backUp().then(() => shared.at(-1))
-  return Object.assign(root, { take, backUp, shared, load: ({ id }) => root.services.recipes.load(id) })
-}
-
 const filesOf = documents => Object.fromEntries(documents.map((document, at) => [at, writeDocument(document)]))
 const dumplings = count =>
   paprikaFile(Array.from({ length: count }, (_, at) => paprikaRecipe({ uid: `u${at}`, photo_data: 'AAAA' })))
-const renoted = (document, notes, more) => {
+const renoted = (document, notes) => {
   const [cook] = document.sessions
-  return noteCook(document, cook.id, { ...draftNotes(cook), notes, ...more }, stamp())
+  return noteCook(document, cook.id, { ...draftNotes(cook), notes }, stamp())
 }
 
 describe('many at once', () => {
@@ -53,12 +32,41 @@ describe('many at once', () => {
     expect(root.library.summaries.map(({ revisionCount }) => revisionCount).sort()).toEqual([1, 1, 1, 2, 2])
   })
 
-  test('keep a note written here beside the one that would replace it', async () => {
-    const recipe = cooked(bread(), { notes: 'Dense.' })
-    const root = await phone([recipe])
-    const report = await root.take(filesOf([renoted(recipe, 'Lovely.'), bread()]), 'Merge revisions')
-    expect(report.notesKept).toEqual(['Bread'])
-    expect(listTastings((await root.load(recipe)).sessions[0]).map(({ notes }) => notes)).toEqual(['Dense.', 'Lovely.'])
+  test('ask before a note is replaced, and remember an answer for all the rest', async () => {
+    const recipes = [1, 2, 3].map(() => cooked(bread(), { notes: 'Dense.' }))
+    const root = await phone(recipes)
+    const files = filesOf(recipes.map(recipe => renoted(recipe, 'Lovely.')))
+    await root.take(files, 'Merge revisions', 'Keep both', 'Take the file’s in all the rest too')
+    const merged = await Promise.all(recipes.map(root.load))
+    const said = merged.map(({ sessions }) => listTastings(sessions[0]).map(({ notes }) => notes))
+    expect(said).toEqual([['Dense.', 'Lovely.'], ['Lovely.'], ['Lovely.']])
+  })
+
+  test('as copies are copied once, when a cancelled import is run again', async () => {
+    const recipes = [1, 2, 3].map(() => bread())
+    const root = await phone(recipes)
+    const files = filesOf(recipes.map(recipe => revise(recipe, salt(8))))
+    const { recipes: store } = root.services
+    const write = store.write.bind(store)
+    jest.spyOn(store, 'write').mockImplementationOnce((...given) => (root.importing.job.cancel(), write(...given)))
+    expect(await root.take(files, 'Import as copies')).toMatchObject({ copied: 1, isStopped: true })
+    expect(await root.take(files, 'Import as copies')).toMatchObject({ copied: 2, alreadyHere: 1 })
+    expect(root.library.summaries).toHaveLength(6)
+    const later = filesOf(recipes.map(recipe => revise(recipe, salt(7))))
+    expect(await root.take(later, 'Import as copies')).toMatchObject({ copied: 3 })
+  })
+
+  test('keep the screen awake while they come in, as a backup does', async () => {
+    let holds = 0
+    const root = await phone([], { keepAwake: () => (holds++, () => holds--) })
+    const held = []
+    for (const method of ['saveIfNew', 'load']) {
+      const work = root.services.recipes[method].bind(root.services.recipes)
+      root.services.recipes[method] = subject => (held.push(holds), work(subject))
+    }
+    await root.take({ paprika: dumplings(2) })
+    await root.backUp()
+    expect([held, holds]).toEqual([[1, 1, 1, 1], 0])
   })
 
   test('are finished by a second run, after Cancel or a failed save', async () => {
@@ -123,19 +131,69 @@ describe('a backup', () => {
     expect(new Set(root.presets.own.map(({ name }) => name)).size).toBe(2)
   })
 
-  test.each([
-    [5, 'Lovely.'],
-    [2, 'Lovely.\n\nRated 2 of 5 in the file.'],
-  ])('with your note rewritten and rated %i counts you once, however often it is restored', async (rating, told) => {
-    const recipe = cooked(bread(), { notes: 'Dense.', rating: 5 })
-    const [tablet, root] = [await phone([renoted(recipe, 'Lovely.', { rating })]), await phone([recipe])]
-    const backup = await tablet.backUp()
-    await root.take({ backup }, RESTORE)
-    expect(await root.take({ backup }, RESTORE)).toMatchObject({ alreadyHere: 1, notesKept: [] })
-    expect(listTastings((await root.load(recipe)).sessions[0])).toMatchObject([
-      { rating: 5, notes: 'Dense.' },
-      { rating: null, notes: told },
-    ])
+  test('says that a cook deleted here stays deleted, and that one deleted there was kept', async () => {
+    const recipe = cooked(bread(), { notes: 'Dense.' })
+    const [whole, without] = [await phone([recipe]), await phone([deleteCook(recipe, recipe.sessions[0].id, stamp())])]
+    const report = await without.take({ backup: await whole.backUp() }, RESTORE)
+    expect(report).toMatchObject({ alreadyHere: 1, leftDeleted: ['Bread'], keptHere: [] })
+    expect(await whole.take({ backup: await without.backUp() }, RESTORE)).toMatchObject({ keptHere: ['Bread'] })
+    expect((await whole.load(recipe)).sessions).toMatchObject([{ notes: 'Dense.' }])
+  })
+
+  describe('made in the middle of things', () => {
+    const recipe = cooked(bread(), { state: 'awaiting_notes' })
+    const [[r1], [cook]] = [recipe.revisions, recipe.sessions]
+    const open = async root => findOpenSession(await root.load(recipe))
+    let old, backup
+
+    beforeEach(async () => {
+      old = await phone([recipe])
+      await old.cooking.begin(recipe.id, r1.id)
+      old.changes.skip(r1, await open(old), 'ingredients', r1.ingredients[2])
+      await old.notes.edit(cook, { notes: 'Half writ' })
+      await old.tastings.edit(cook, undefined, { ...old.tastings.begin(cook), notes: 'Toasted' })
+      for (const [recipeId, title] of [
+        [undefined, 'Scones'],
+        [recipe.id, 'Rye'],
+      ]) {
+        await old.drafts.open({ recipeId, content: { ...r1, title } })
+        await old.drafts.backUp(old.drafts.get(recipeId))
+      }
+      backup = await old.backUp()
+    })
+
+    test.each([
+      ['a wiped phone', []],
+      ['a phone that has the recipe', [recipe]],
+    ])('gives %s the open cook’s changes, the drafts and the unsaved notes, once', async (_, recipes) => {
+      const root = await phone(recipes)
+      await root.take({ backup }, RESTORE)
+      await root.take({ backup }, RESTORE)
+      expect(root.changes.of(await open(root))).toMatchObject([{ row: { name: 'salt' }, isSkipped: true }])
+      expect(root.drafts.offers.map(({ title }) => title).sort()).toEqual(['Rye', 'Scones'])
+      expect([root.notes.draftOf(cook).notes, root.tastings.draftOf(cook).notes]).toEqual(['Half writ', 'Toasted'])
+    })
+
+    test('brings back none of it that has been finished since', async () => {
+      await old.drafts.submit(old.drafts.get(recipe.id))
+      await old.drafts.save(old.drafts.get(recipe.id))
+      await old.notes.edit(cook, { notes: 'Half written, then whole.' })
+      await old.notes.save(cook)
+      await old.tastings.save(cook, undefined, old.tastings.draftOf(cook))
+      await answering(old, 'Abandon cook', old.cooking.abandon(await old.load(recipe)))
+      await old.drafts.resume({ draftId: old.drafts.get().id })
+      await old.drafts.backUp(old.drafts.get())
+      const before = old.stored.toBackup()
+      expect(await old.take({ backup }, RESTORE)).toMatchObject({ alreadyHere: 1, skipped: [] })
+      expect(old.stored.toBackup()).toEqual(before)
+    })
+
+    test('leaves the cook that is under way here, and says so', async () => {
+      const root = await phone([recipe])
+      await root.cooking.begin(recipe.id, r1.id)
+      expect(await root.take({ backup }, RESTORE)).toMatchObject({ leftOpen: ['Bread'] })
+      expect((await root.load(recipe)).sessions.map(({ state }) => state)).toEqual(['awaiting_notes', 'cooking'])
+    })
   })
 
   test('of someone else’s brings neither their name nor their cooks as yours', async () => {
@@ -158,7 +216,10 @@ describe('a backup', () => {
   test('that is cancelled shares nothing, and isn’t the last one made', async () => {
     const root = await phone([bread()])
     const backingUp = root.backUp()
-    root.backup.job.cancel()
+    when(
+      () => root.backup.job,
+      () => root.backup.job.cancel(),
+    )
     await backingUp
     expect([root.shared, root.backup.lastMadeAt, root.ui.message]).toEqual([[], null, null])
   })

@@ -58,6 +58,33 @@ test('a name given later makes its cooks yours throughout the Library, with no r
   expect(badges).toEqual([1, 0, 1])
 })
 
+test('a friend’s name, typed for a moment, takes nothing over: not by a share or a copy meanwhile either', async () => {
+  const phone = await launch()
+  const { id, sessions } = await take(phone, cooked(bread(), { authorLabel: 'Ben' }))
+  const goBy = async authorLabel => {
+    await phone.settings.set({ authorLabel })
+    await phone.ownership.claimAllNamed()
+    return phone.services.recipes.load(id)
+  }
+  const asBen = await goBy('Ben')
+  expect(isYours(asBen, sessions[0].id)).toBe(true)
+  const file = await phone.share(id)
+  const copy = phone.documents.copyOf(asBen, phone.stamp(), { withSessions: true })
+  expect(isYours(await goBy(''), sessions[0].id)).toBe(false)
+  expect(isYours(copy, copy.sessions[0].id)).toBe(false)
+  await phone.documents.remove(id)
+  expect(isYours(await take(phone, file), sessions[0].id)).toBe(false)
+})
+
+test('cooks that arrive under your name stay yours when you change it', async () => {
+  const phone = await launch()
+  await phone.settings.set({ authorLabel: 'Ana' })
+  const { id, sessions } = await take(phone, cooked(bread(), { authorLabel: 'Ana' }))
+  await phone.settings.set({ authorLabel: 'Ana B' })
+  await phone.ownership.claimAllNamed()
+  expect(isYours(await phone.services.recipes.load(id), sessions[0].id)).toBe(true)
+})
+
 describe('a file that types over your notes', () => {
   const said = ({ sessions }) => sessions.flatMap(listTastings).map(({ rating, notes }) => [rating, notes])
   const [MINE, THEIRS] = [

@@ -1,4 +1,4 @@
-import { bread } from '../../../test/builders/index.js'
+import { bread, cooked } from '../../../test/builders/index.js'
 import { choose, openRecipe, press } from '../app.js'
 
 export const name = 'cooking and Notes'
@@ -32,4 +32,6 @@ export async function walk(page, document, stop) {
   await stop('nothing cooking', 'Nothing on the stove')
   await openRecipe(page, bread(), '/notes')
   await stop('no cooks', 'No cooks yet')
+  await openRecipe(page, cooked(bread(), { state: 'cooking', finishedAt: null }), '/notes')
+  await stop('first cook under way', 'Your first cook is under way')
 }

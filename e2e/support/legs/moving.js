@@ -14,5 +14,5 @@ export async function walk(page, document, stop) {
   await importFile(page, { name: 'backup.zip', text: Buffer.concat(pieces) })
   await stop('restore question', 'Restore this backup?')
   await press(page, 'Restore my backup')
-  await stop('import summary', 'Backup restored')
+  await stop('import summary', 'Backup only partly restored')
 }

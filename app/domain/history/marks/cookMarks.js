@@ -1,5 +1,5 @@
 import { ascending } from '../../helpers.js'
-import { markKind } from './kinds.js'
+import { KINDS, markKind } from './kinds.js'
 import { allMarkVersions, markVersions, readMark, readMarks, setMark, withVersions } from './marks.js'
 import { versionTime } from './versions.js'
 
@@ -44,9 +44,11 @@ export function isDeleted(session) {
   return editTimesOf(session).every(time => seen.has(time))
 }
 
-/** The notes and tastings that a cook holds, as `{ kind, on, value }`. */
+const OPINIONS = Object.keys(KINDS).filter(kind => KINDS[kind].isOpinion)
+
+/** The opinions that a cook holds, such as its notes and tastings, as `{ kind, on, value }`. */
 export const listOpinions = session =>
-  ['notes', 'tasting'].flatMap(kind => [...readMarks(session, kind)].map(([on, value]) => ({ kind, on, value })))
+  OPINIONS.flatMap(kind => [...readMarks(session, kind)].map(([on, value]) => ({ kind, on, value })))
 
 /** Deletes the cook's notes and tastings, and then the cook. */
 export function markDeleted(session, stamp) {
@@ -74,12 +76,18 @@ export function withSessions({ deletedSessions, ...document }, all) {
   return { ...document, sessions: all.filter(session => !isDeleted(session)), deletedSessions: deleted }
 }
 
+export const hasOwnWords = ({ markVersions = NONE }) =>
+  markVersions.some(({ kind, value }) => value && markKind(kind)?.isOwnWords)
+
 /**
  * The recipe to share without notes and ratings. It holds no deletion of a cook either, so merging it erases none.
  * A kind of mark that this version doesn't know stays behind too, since it might be an opinion.
  */
-export function withoutOpinions({ deletedSessions, ...document }) {
-  const isFact = version => markKind(version.kind) && !markKind(version.kind).isOpinion && !isDeletion(version)
+export function withoutOpinions({ deletedSessions, ...document }, { withOwnWords } = {}) {
+  const isFact = version => {
+    const kind = markKind(version.kind)
+    return kind && !kind.isOpinion && (withOwnWords || !kind.isOwnWords) && !isDeletion(version)
+  }
   const bare = holder => withVersions(holder, allMarkVersions(holder).filter(isFact))
   return { ...bare(document), sessions: document.sessions.map(bare) }
 }

@@ -8,6 +8,7 @@ export const UUID = /^[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-[\da-f]{4}-[\da-f]{12}$/
 export const isId = value => typeof value === 'string' && UUID.test(value)
 const isFlag = value => value === true
 const isTime = value => typeof value === 'string' && value.length === 24 && new Date(value).toJSON() === value
+const areTimes = value => Array.isArray(value) && value.every(isTime)
 const isRating = value => value === null || [1, 2, 3, 4, 5].includes(value)
 const isTasting = ({ name, tastedAt, rating, notes }) =>
   isName(name) && isTime(tastedAt) && isRating(rating) && text(MARK_LIMITS.notes)(notes)
@@ -31,6 +32,7 @@ function everyParagraph(texts) {
 // Each joins the values of edits that haven't seen each other, given oldest first.
 const earliest = values => values[0]
 const latest = values => values.at(-1)
+const everyTime = lists => [...new Set(lists.flat())].sort()
 const everyName = names => [...new Set(names.filter(Boolean))].join(' / ')
 const allNotes = values => ({
   notes: everyParagraph(values.map(({ notes }) => notes)),
@@ -44,27 +46,32 @@ const wholeTasting = values => ({
 
 /**
  * Everything that can be edited later. `accepts` checks a value, and `join` makes one of several. A value of null is
- * a deletion, which neither sees. What `isOpinion` stays out of a file that is shared without notes.
+ * a deletion, which neither sees.
+ *
+ * - `isOpinion`: it stays out of a file that is shared without notes, and goes when its cook is deleted.
+ * - `isOwnWords`: it is typed freely and may hold an opinion, so it is in such a file only if the cook says so.
  */
 export const KINDS = {
   // Held by the recipe, each on a revision, a variant or an ingredient.
   keeper: { label: 'keeper', accepts: isFlag, join: latest },
-  revisionName: { label: 'revision name', accepts: isName, join: everyName },
-  summary: { label: 'corrected summary', accepts: text(MARK_LIMITS.summary), join: everyName },
+  revisionName: { label: 'revision name', accepts: isName, join: everyName, isOwnWords: true },
+  summary: { label: 'corrected summary', accepts: text(MARK_LIMITS.summary), join: everyName, isOwnWords: true },
   author: { label: 'author', accepts: isName, join: earliest },
   variantName: { label: 'variant name', accepts: isName, join: everyName },
   putAway: { label: 'variant put away', accepts: isName, join: latest },
   line: { label: 'branch kept as a variant', accepts: isId, join: latest },
   batch: { label: 'size of batch', accepts: isScale, join: latest },
+  countsFrom: { label: 'place among branches', accepts: isTime, join: latest },
   flour: { label: 'choice of flour', accepts: value => typeof value === 'boolean', join: latest },
 
   // Held by a cook. Its notes stand in its plain fields, and are checked there.
   notes: { label: 'note', accepts: () => false, join: allNotes, isOpinion: true },
   tasting: { label: 'tasting', accepts: isTasting, join: wholeTasting, isOpinion: true },
+  answered: { label: 'answer', accepts: areTimes, join: everyTime, isOpinion: true },
   date: { label: 'date', accepts: isTime, join: latest },
   revision: { label: 'revision', accepts: isName, join: latest },
   scale: { label: 'batch', accepts: isScale, join: latest },
-  deleted: { label: 'deletion', accepts: value => Array.isArray(value) && value.every(isTime), join: latest },
+  deleted: { label: 'deletion', accepts: areTimes, join: latest },
 }
 
 /** Nothing for a kind from a later version of the app, which is kept and merged but never read. */
