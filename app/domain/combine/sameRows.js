@@ -1,6 +1,7 @@
 import { followsBatch } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
 import {
+  foodKey,
   howAlike,
   matchRows,
   pairByWording,
@@ -19,6 +20,19 @@ import { mapSides, OPPOSITE, SIDES } from './threeWay.js'
 const idsOf = rows => new Set(rows.map(({ id }) => id))
 
 const withRows = (list, revision, change) => ({ ...revision, [list]: revision[list].flatMap(change) })
+
+/** The revision with each of its `retyped` ingredients back behind the one that it followed among the `inherited`. */
+function inOldPlaces(revision, retyped, inherited, matches) {
+  const successors = new Map(matches.map(({ left, right }) => [left, right]))
+  const moving = new Set(retyped.filter(({ left, right }) => left.group === right.group).map(({ right }) => right))
+  const ingredients = revision.ingredients.filter(row => !moving.has(row))
+  let above
+  for (const row of inherited.flatMap(old => successors.get(old) ?? [])) {
+    if (moving.has(row)) ingredients.splice(ingredients.indexOf(above) + 1, 0, row)
+    above = row
+  }
+  return { ...revision, ingredients }
+}
 
 /**
  * The revisions with each row that was typed again under one id throughout: its new one, or of two the older side's.
@@ -53,7 +67,11 @@ export function uniteRetyped(list, revisions, sideOrder) {
       newIds.has(row.id) ? { ...row, id: newIds.get(row.id) } : row,
     ),
   })
-  const [left, right] = SIDES.map(side => rename(revisions[side], retyped[side]))
+  // A row that is typed again lands at the end, which is no reason to ask whose order to take.
+  const isOrderAtStake = list === 'ingredients' && SIDES.every(side => retyped[side].length)
+  const placed = side =>
+    isOrderAtStake ? inOldPlaces(revisions[side], retyped[side], inherited, matches[side]) : revisions[side]
+  const [left, right] = SIDES.map(side => rename(placed(side), retyped[side]))
   return { left, right, bases: bases.map(base => rename(base)) }
 }
 
@@ -112,7 +130,7 @@ export function uniteAdded(list, revisions, { batch, sideOrder }, ask) {
 }
 
 const PIECES = {
-  ingredients: row => [{ key: wordingKey(row.name) }],
+  ingredients: row => [{ key: foodKey(row) }],
   steps: row => splitSentences(row.text).map(text => ({ key: wordingKey(text), text })),
 }
 

@@ -9,7 +9,7 @@ import {
 } from '../amounts/index.js'
 import { portionName } from '../compare/index.js'
 import { batchBetween } from '../history/index.js'
-import { AMOUNT_FIELDS, FIELDS, fits, howAlike, LIMITS, readField, SAME_BATCH, withValue } from '../recipe/index.js'
+import { AMOUNT_FIELDS, FIELDS, findBatch, fits, howAlike, LIMITS, readField, withValue } from '../recipe/index.js'
 import { anyOfList, pattern } from '../words/index.js'
 import { mapSides, OPPOSITE, SIDES } from './threeWay.js'
 
@@ -29,10 +29,15 @@ function agreedRows([first, ...others]) {
  */
 export function chooseBatch(document, sides, revisions, ask) {
   const baseRows = agreedRows(revisions.bases)
-  const batches = SIDES.map(side => (baseRows.size ? batchBetween(document, sides.bases[0], sides[side]) : SAME_BATCH))
-  const [left, right] = batches.map(({ factor }) => factor)
+  const [ancestor, another] = sides.bases
+  const batches = SIDES.map(side =>
+    ancestor && !another
+      ? batchBetween(document, ancestor, sides[side])
+      : findBatch({ ingredients: [...baseRows.values()] }, revisions[side]),
+  )
+  const [left, right] = batches.map(({ factor, drift = factor }) => drift)
   const factors = { left, right }
-  const sure = Object.fromEntries(SIDES.map((side, at) => [side, batches[at].isSure ? factors[side] : 1]))
+  const sure = Object.fromEntries(SIDES.map((side, at) => [side, batches[at].isSure ? batches[at].factor : 1]))
   if (left === right) return { baseRows, factors, sure }
   const kept = right === 1 ? 'left' : left === 1 ? 'right' : ask({ key: 'batch', field: 'batch', left, right })
   return { baseRows, factors, sure, kept, scaled: OPPOSITE[kept], factor: factors[kept] / factors[OPPOSITE[kept]] }

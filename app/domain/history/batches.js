@@ -18,13 +18,18 @@ export function batchFromParent(document, revision) {
   return told ? { factor: told, isSure: true, isTold: true, guess } : guess
 }
 
-/** Each revision's `size` against the first, and the last revisions on its way that were `told` or left in `doubt`. */
+/** Each revision's `size` against the first, and the last revisions on its way that were `scaled`, `told` or left in `doubt`. */
 const followSizes = cached(document => {
   const sizes = new Map()
   for (const revision of document.revisions) {
     const { factor, isSure, isTold } = batchFromParent(document, revision)
-    const { size = 1, told, doubt } = sizes.get(revision.parentRevisionId) ?? {}
-    const own = { size: size * factor, told: isTold ? revision : told, doubt: isSure ? doubt : revision }
+    const { size = 1, scaled, told, doubt } = sizes.get(revision.parentRevisionId) ?? {}
+    const own = {
+      size: size * factor,
+      scaled: factor === 1 ? scaled : revision,
+      told: isTold ? revision : told,
+      doubt: isSure ? doubt : revision,
+    }
     // What was restored has the size that it had, whatever else was undone with it.
     sizes.set(revision.id, (!isTold && sizes.get(revision.restoredFromId)) || own)
   }
@@ -33,7 +38,8 @@ const followSizes = cached(document => {
 
 /**
  * The batch of revision `to` against that of `from`, as `{ factor, isSure }`. It goes by the revisions between them, since
- * many small changes can hide a doubling. Where it isn't sure, `doubt` is the revision to ask the cook about.
+ * many small changes can hide a doubling. Where it isn't sure, `doubt` is the revision to ask the cook about. Where
+ * no revision was a batch, but the changes add up to something like one, that factor is the `drift`.
  */
 export function batchBetween(document, from, to) {
   if (from === to) return SAME_BATCH
@@ -46,7 +52,10 @@ export function batchBetween(document, from, to) {
   const doubts = start.doubt === end.doubt ? [] : [start.doubt, end.doubt].filter(Boolean)
   // Flour doubled in one revision and water in the next are a doubling too, unless the cook has said otherwise.
   const direct = start.told === end.told && findBatch(from, to)
-  if (direct?.isSure && (direct.factor !== 1 || direct.isUntouched)) return direct
+  if (direct?.isWhole && direct.isSure && (direct.factor === 1 || start.scaled === end.scaled || doubts.length))
+    return direct
   const doubt = doubts.sort((a, b) => a.number - b.number).at(-1)
-  return doubt ? { factor, isSure: false, doubt } : { factor, isSure: true }
+  return doubt
+    ? { factor, isSure: false, doubt }
+    : { factor, isSure: true, ...(factor === 1 && direct && { drift: direct.factor }) }
 }

@@ -34,5 +34,5 @@ export {
 export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'
 export { matchRows, pairByWording, withLeftIds, withRetypedRows } from './pairRows.js'
 export { findBatch, SAME_BATCH } from './sameBatch.js'
-export { howAlike, isSubstitution, wordingKey } from './sameRow.js'
+export { foodKey, howAlike, isSubstitution, wordingKey } from './sameRow.js'
 export { countPieces, ingredientKey, isRestated, tryKey, tryKeyWith, wordsKey } from './sameTry.js'

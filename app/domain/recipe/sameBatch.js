@@ -16,8 +16,6 @@ import { groupBy } from '../helpers.js'
 import { matchRows } from './pairRows.js'
 
 export const SAME_BATCH = Object.freeze({ factor: 1, isSure: true })
-// Most of it has the very amounts that it had, which rules out another batch.
-const UNTOUCHED = Object.freeze({ ...SAME_BATCH, isUntouched: true })
 
 // A little more flour and water is a change to the recipe, unless all the rest went along. This much more is a batch.
 const OTHER_BATCH = 1.25
@@ -39,9 +37,9 @@ function measureRows(left, right) {
   return matchRows('ingredients', left.ingredients, right.ingredients).flatMap(pair => {
     const [from, to] = [pair.left, pair.right].map(withAmountFromName)
     const [before, after] = pairedEnds(from, to)?.[0] ?? []
-    // Less honey for the sugar says nothing of the batch.
-    const tells = before && after && (pair.how === 'kept' || pair.how === 'retyped')
-    return tells ? { from, to, ratio: after / before, weight: Math.min(weigh(from), weigh(to)) } : []
+    return before && after && pair.how !== 'unsure'
+      ? { from, to, ratio: after / before, weight: Math.min(weigh(from), weigh(to)) }
+      : []
   })
 }
 
@@ -49,8 +47,8 @@ const gapBetween = (a, b) => Math.max(a / b, b / a)
 const totalWeight = rows => rows.reduce((sum, { weight }) => sum + weight, 0)
 const shareWhere = (rows, test) => totalWeight(rows.filter(test)) / totalWeight(rows) || 0
 
-/** The factor that the most rows changed by, by number and by weight together. */
-function commonestFactor(rows, foods) {
+/** The factors that the most rows changed by, by number and by weight together, the likeliest first. */
+function commonestFactors(rows, foods) {
   const heaviestFirst = [...rows].sort((a, b) => b.weight - a.weight)
   const candidates = [...groupBy(heaviestFirst, ({ ratio }) => ratio.toPrecision(3)).values()]
     .sort((a, b) => b.length - a.length)
@@ -61,51 +59,67 @@ function commonestFactor(rows, foods) {
       return rows.some(row => plainFactor(row.ratio) === plain) ? plain : [plain, plainFactor(ratio)]
     })
     .filter(factor => gapBetween(factor, 1) > 1.001)
-  const scores = candidates.map(factor => {
+  const score = factor => {
     const follows = ({ from, to }) => followsBatch(factor, from, to)
     return rows.filter(follows).length / rows.length + shareWhere(foods, follows)
-  })
-  return candidates[scores.indexOf(Math.max(...scores))]
+  }
+  return candidates
+    .map(factor => ({ factor, score: score(factor) }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ factor }) => factor)
+}
+
+/** Whether these rows are a batch of this `factor`: 'sure', 'likely' or neither. */
+function weighUp(factor, rows, foods, left, right) {
+  const hasStayed = ({ ratio }) => Math.log(ratio) / Math.log(factor) < 0.5
+  const isAsItWas = row => hasStayed(row) && gapBetween(row.ratio, 1) < BY_EYE
+  const isNear = ({ ratio }) => gapBetween(ratio, factor) <= Math.min(BY_EYE, gapBetween(factor, 1) ** 0.25)
+  const followers = rows.filter(isNear).length
+  const moved = rows.filter(row => !hasStayed(row)).length
+  const servingsAgree = Boolean(left.servings && right.servings) && isNear({ ratio: right.servings / left.servings })
+  const isLarge = gapBetween(factor, 1) >= OTHER_BATCH
+  const isNearlyAll = followers === rows.length || followers >= Math.max(3, rows.length * 0.75)
+
+  const baseIds = defaultBaseIds(left)
+  const flours = rows.filter(({ from }) => baseIds.includes(from.id) && isFlour(from))
+  if (shareWhere(flours, isAsItWas) > 0.5 || !(isLarge || isNearlyAll)) return null
+  // One amount by itself may be a batch only in a recipe that has no other.
+  const measured = left.ingredients.filter(row => row.quantity)
+  if (moved === 1 && !servingsAgree) return isLarge && measured.length === 1 ? 'likely' : null
+
+  const stayed = Math.max(shareWhere(rows, hasStayed), shareWhere(foods, hasStayed))
+  const mayStay = servingsAgree && followers >= rows.length * 0.6 ? 1 / 3 : LEFT_BEHIND
+  const isBulk = stayed <= mayStay && shareWhere(foods, isNear) > 0.5
+  // Two rows of many can change alike by chance, and so can the few that are left when the rest were swapped.
+  const isNoChance =
+    followers + servingsAgree > 1 &&
+    (servingsAgree || followers > 2 || (moved >= measured.length / 2 && gapBetween(factor, 1) >= 1.5))
+  if (isBulk && isNoChance) return 'sure'
+  const isMostlyMoved = (shareWhere(rows, isAsItWas) <= 0.5 || servingsAgree || isNearlyAll) && moved >= rows.length / 2
+  return (isBulk || isMostlyMoved) && gapBetween(factor, 1) <= LARGEST_GUESS ? 'likely' : null
 }
 
 /**
  * The one answer to "which batch?" from two contents alone: `right` is `left` times `factor` only if the bulk of it changed
  * by that. So doubled spices, or more eggs and milk for the same flour, are `SAME_BATCH`. Where much but not all of it
- * followed, the factor is a guess and not `isSure`.
+ * followed, the factor is a guess and not `isSure`. It `isWhole` if every row followed.
  */
 export function findBatch(left, right) {
-  const rows = left.ingredients === right.ingredients ? [] : measureRows(left, right)
-  if (rows.every(({ ratio }) => ratio === 1))
-    return rows.length || left.ingredients === right.ingredients ? UNTOUCHED : SAME_BATCH
+  if (left.ingredients === right.ingredients) return { ...SAME_BATCH, isWhole: true }
+  const rows = measureRows(left, right)
+  const isAll = test => rows.every(test) && rows.length >= left.ingredients.filter(row => row.quantity).length * 0.75
+  if (rows.every(({ ratio }) => ratio === 1)) return { ...SAME_BATCH, isWhole: isAll(Boolean) }
   // Water outweighs everything in a soup, and would speak for it alone.
   const solids = rows.filter(({ to }) => !isWater(to) && !isStock(to))
   const foods = solids.length ? solids : rows
-  const factor = commonestFactor(rows, foods)
-  const same = shareWhere(foods, ({ ratio }) => ratio === 1) > 0.5 ? UNTOUCHED : SAME_BATCH
-  if (!factor) return same
-
-  const hasStayed = ({ ratio }) => Math.log(ratio) / Math.log(factor) < 0.5
-  const isNear = ({ ratio }) => gapBetween(ratio, factor) <= Math.min(BY_EYE, gapBetween(factor, 1) ** 0.25)
-  const baseIds = defaultBaseIds(left)
-  const flours = rows.filter(({ from }) => baseIds.includes(from.id) && isFlour(from))
-  const stayed = Math.max(shareWhere(rows, hasStayed), shareWhere(foods, hasStayed))
-  const followers = rows.filter(isNear).length
-  const servingsAgree = Boolean(left.servings && right.servings) && isNear({ ratio: right.servings / left.servings })
-  const moved = rows.filter(row => !hasStayed(row)).length
-
-  const isLarge = gapBetween(factor, 1) >= OTHER_BATCH
-  const isNearlyAll = followers === rows.length || followers >= Math.max(3, rows.length * 0.75)
-  if (shareWhere(flours, row => hasStayed(row) && gapBetween(row.ratio, 1) < BY_EYE) > 0.5 || !(isLarge || isNearlyAll))
-    return same
-  // One amount by itself is a batch only in a recipe that has no other.
-  if (moved === 1 && !servingsAgree)
-    return isLarge && left.ingredients.filter(row => row.quantity).length === 1 ? { factor, isSure: false } : same
-
-  const mayStay = servingsAgree && followers >= rows.length * 0.6 ? 1 / 3 : LEFT_BEHIND
-  const isSure = stayed <= mayStay && shareWhere(foods, isNear) > 0.5 && followers + servingsAgree > 1
-  const isLikely =
-    gapBetween(factor, 1) <= LARGEST_GUESS &&
-    (stayed <= 0.5 || servingsAgree || isNearlyAll) &&
-    moved >= rows.length / 2
-  return isSure || isLikely ? { factor, isSure } : same
+  for (const [at, factor] of commonestFactors(rows, foods).slice(0, 3).entries()) {
+    const verdict = weighUp(factor, rows, foods, left, right)
+    if (verdict)
+      return {
+        factor,
+        isSure: verdict === 'sure' && !at,
+        isWhole: isAll(({ from, to }) => followsBatch(factor, from, to)),
+      }
+  }
+  return SAME_BATCH
 }

@@ -6,8 +6,9 @@ import { anyOfFolded, fold, keyTerms, likeness, pattern, plainTerms, sharedCount
 const ADJECTIVES = pattern('g')`${anyOfFolded('size', 'warmth', 'cut', 'asides', 'form')}`
 
 function foodTerms(name) {
-  const terms = keyTerms(fold(name).replace(ADJECTIVES, ' '))
-  return terms.size ? terms : keyTerms(name)
+  const food = fold(name).replace(ADJECTIVES, ' ')
+  const terms = keyTerms(food)
+  return terms.size ? terms : new Set([plainTerms(food) || plainTerms(name) || name])
 }
 
 const ASIDE = /[(（][^)）]*[)）]?|[,:，：*].*/g
@@ -22,6 +23,9 @@ const ingredientProfile = cached(written => {
   const name = textsAround(written, findMeasures(written)).join(' ')
   return { key: wordingKey(written), terms: foodTerms(name), head: foodTerms(name.replace(ASIDE, ' ')) }
 })
+
+/** A text that is equal for two names of one food: "salt" and "sea salt". */
+export const foodKey = ({ name }) => [...ingredientProfile(name).terms].sort().join(' ') || name
 
 /** What is compared of a row. */
 export const rowProfile = (list, row) => (list === 'steps' ? stepProfile(row.text) : ingredientProfile(row.name))

@@ -4,16 +4,14 @@ import { anyOfList, pattern, plainTerms } from '../words/index.js'
 import { readYieldUnit, rowHeading } from './content.js'
 import { wordingKey } from './sameRow.js'
 
-const nameKey = ({ name }) => wordingKey(name)
 const headingKey = (list, row) => wordingKey(rowHeading(list, row))
+const nameKey = cached(row => `${wordingKey(`${row.name} ${row.note ?? ''}`)}|${headingKey('ingredients', row)}`)
 
 /** A text that is equal for ingredients that cook alike: "500 g Flour, sifted" and "0.5 kg flour" with the note "sifted". */
-export const ingredientKey = cached(
-  row => `${amountKey(row)}|${wordingKey(`${row.name} ${row.note ?? ''}`)}|${headingKey('ingredients', row)}\n`,
-)
+export const ingredientKey = cached(row => `${amountKey(row)}|${nameKey(row)}\n`)
 
 const ingredientsKey = cached(ingredients => {
-  // Two of one name keep their order, which is all that tells the dough's sugar from the topping's.
+  // Two that read alike keep their order, which is all that tells the dough's sugar from the topping's.
   const namesakes = [...groupBy(ingredients, nameKey).values()]
   return namesakes
     .map(rows => rows.map(ingredientKey).join(''))

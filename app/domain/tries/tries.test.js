@@ -309,10 +309,7 @@ describe('what counts as a change', () => {
     })
     expect(phrases(history(bread(), ({ steps }) => ({ steps: [...steps].reverse() })))).toEqual(['1 step moved'])
     expect(phrases(history(bread(), setIngredient('salt', { group: 'Topping' })))).toEqual(['salt now under Topping'])
-    expect(phrases(history(bread(), double, setIngredient('salt', { quantity: 22 })))).toEqual([
-      '×2',
-      'salt +10%',
-    ])
+    expect(phrases(history(bread(), double, setIngredient('salt', { quantity: 22 })))).toEqual(['×2', 'salt +10%'])
   })
 
   test('amounts for one are offered only where the tries make the same thing', () => {

@@ -58,6 +58,9 @@ const SHARES = {
   },
 }
 
+/** Whether an amount was worked out, and not written. */
+const isShare = amount => Boolean(amount?.divided) || amount?.unit === PERCENT
+
 // Shares that differ only past the figures shown were the same try, as far as a cook can tell.
 const roughly = size => size.toPrecision(size < 100 ? 3 : 4)
 
@@ -68,10 +71,10 @@ function amountValue(amount, region) {
   const common = [...Object.values(REFERENCE_UNITS), 'pint'].find(other => convertQuantity(1, unit, other) !== null)
   const [low, high] = bothEnds(metric).map(end => convertQuantity(meantBy(end, unit), unit, common ?? unit))
   const axis = [common ?? unitKey(unit), per && `per ${per}`, isByVolume && 'by volume'].filter(Boolean).join(' ')
-  const isShare = (amount.divided || unit === PERCENT) && !isRebatched && Number.isFinite(high)
+  const isRounded = isShare(amount) && !isRebatched && Number.isFinite(high)
   return {
-    key: isShare ? `${roughly(low)}–${roughly(high)} ${axis}` : amountKey(amount),
-    amount: isShare ? matchShares(null, amount, region)[1] : amount,
+    key: isRounded ? `${roughly(low)}–${roughly(high)} ${axis}` : amountKey(amount),
+    amount: isRounded ? matchShares(null, amount, region)[1] : amount,
     ...(Number.isFinite(high) && { axis, low, high }),
   }
 }
@@ -120,25 +123,33 @@ const UNKNOWN = Object.freeze({ key: null })
  * differs from another only by rounding in a smaller batch becomes that one. Returns a function from old value to new.
  */
 export function alignShares(values, lead, region) {
-  const weighed = ({ amount, axis, low }) => amount?.weighed ?? (['g', 'ml'].includes(axis) ? low : 0)
+  const weighed = ({ amount, low }) =>
+    amount?.isRebatched ? low * amount.divided.by : isShare(amount) ? (amount.weighed ?? 0) : low
   const largest = new Map()
   for (const value of values.filter(value => value?.axis === lead.axis)) {
     if (!largest.has(value.key) || weighed(value) >= weighed(largest.get(value.key))) largest.set(value.key, value)
   }
   const rising = [...largest.values()].sort((a, b) => a.low - b.low)
   const isRounded = (value, exact) =>
-    exact &&
-    (value.amount?.divided || exact.amount?.divided || value.amount?.unit === PERCENT) &&
+    (isShare(value.amount) || isShare(exact.amount)) &&
     (weighed(exact) - weighed(value) || exact.low - value.low) > 0 &&
     ['low', 'high'].every(end => isSameShare(value[end], exact[end], [value, exact].map(weighed)))
   const exacts = new Map(
-    rising.map((value, at) => [value.key, [rising[at - 1], rising[at + 1]].find(other => isRounded(value, other))]),
+    rising.map((value, at) => [
+      value.key,
+      rising
+        .slice(Math.max(0, at - 3), at + 4)
+        .filter(other => isRounded(value, other))
+        .sort((a, b) => Math.abs(a.low - value.low) - Math.abs(b.low - value.low))[0],
+    ]),
   )
   return value => {
     if (!exacts.has(value?.key)) return value
-    const { key, low, high, amount } = exacts.get(value.key) ?? value
+    let exact = value
+    while (exacts.get(exact.key)) exact = exacts.get(exact.key)
+    const { key, low, high, amount } = exact
     // What was written for the batch shown is the amount to name.
-    if (!value.amount?.divided && value.amount?.unit !== PERCENT) return { ...value, key }
+    if (!isShare(value.amount)) return { ...value, key }
     const isAlike =
       !amount ||
       amount.isRebatched ||
