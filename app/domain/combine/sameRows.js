@@ -1,6 +1,7 @@
 import { followsBatch } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
 import {
+  areToldApart,
   foodKey,
   howAlike,
   matchRows,
@@ -166,7 +167,7 @@ export function settleDoubles(list, rows, revisions, apart, ask) {
     const notIn = side => holders.filter(({ id }) => !side.some(row => row.id === id))
     const left = notIn(onRight)[0] ?? holders[0]
     const right = [...notIn(onLeft), ...holders].find(row => row !== left)
-    if (!right || (apart.has(left.id) && apart.has(right.id))) return result
+    if (!right || (apart.has(left.id) && apart.has(right.id)) || areToldApart(left, right)) return result
     const sentence = PIECES[list](left).find(piece => piece.key === key).text
     const question = { key: `${list}/${left.id}/${right.id}/${key}`, field: 'twice', list, sentence }
     const loser = { left: right, right: left }[ask({ ...question, row: left, left, right, both: true })]

@@ -32,7 +32,7 @@ export {
   withValue,
 } from './fields.js'
 export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'
-export { matchRows, pairByWording, withLeftIds, withRetypedRows } from './pairRows.js'
+export { areToldApart, matchRows, pairByWording, withLeftIds, withRetypedRows } from './pairRows.js'
 export { findBatch, SAME_BATCH } from './sameBatch.js'
 export { foodKey, howAlike, isSubstitution, wordingKey } from './sameRow.js'
 export { countPieces, ingredientKey, isRestated, tryKey, tryKeyWith, wordsKey } from './sameTry.js'

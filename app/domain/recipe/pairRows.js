@@ -12,9 +12,9 @@ const TOO_CLOSE = 0.04
 const placeOf = ({ heading }) => heading
 const amountOf = ({ amount }) => amount
 
-// The cook said so, when the later one was saved.
-const areApart = ({ row: left }, { row: right }) =>
-  left.id && (right.unlikeId === left.id || left.unlikeId === right.id)
+/** Whether the cook said, when the later of two rows was saved, that they are two things. */
+export const areToldApart = (left, right) =>
+  Boolean(left.id) && (right.unlikeId === left.id || left.unlikeId === right.id)
 
 function indexBy(profiles, keysOf) {
   const index = new Map()
@@ -64,7 +64,8 @@ function pairExactly(lefts, rights) {
         .slice(0, namesakes.length)
         .forEach(
           (right, at) =>
-            areApart(namesakes[at], right) || join(namesakes[at], right, { alike: 'same', score: 1 }, isInDoubt),
+            areToldApart(namesakes[at].row, right.row) ||
+            join(namesakes[at], right, { alike: 'same', score: 1 }, isInDoubt),
         )
     }
   })
@@ -93,7 +94,7 @@ function pairNearly(list, lefts, rights) {
         return { left, right, found, rank: found.score + 0.05 * shares }
       }),
     )
-    .filter(({ left, right, found }) => found.alike !== 'other' && !areApart(left, right))
+    .filter(({ left, right, found }) => found.alike !== 'other' && !areToldApart(left.row, right.row))
     .sort((a, b) => b.rank - a.rank)
   const offersTo = indexBy(offers, ({ left, right }) => [left, right])
   const isOpen = ({ left, right }) => !left.pair && !right.pair
