@@ -30,12 +30,13 @@ function agreedRows([first, ...others]) {
 export function chooseBatch(document, sides, revisions, ask) {
   const baseRows = agreedRows(revisions.bases)
   const [ancestor, another] = sides.bases
-  const batches = SIDES.map(side =>
-    ancestor && !another
-      ? batchBetween(document, ancestor, sides[side])
-      : findBatch({ ingredients: [...baseRows.values()] }, revisions[side]),
-  )
-  const [left, right] = batches.map(({ factor, drift = factor }) => drift)
+  const batches = SIDES.map(side => {
+    const agreed = () => findBatch({ ingredients: [...baseRows.values()] }, revisions[side])
+    const known = ancestor && !another ? batchBetween(document, ancestor, sides[side]) : agreed()
+    // No one revision was a batch, but together they may come to one. That is worth a question.
+    return known.factor === 1 && !known.isTold ? { ...agreed(), isSure: false } : known
+  })
+  const [left, right] = batches.map(({ factor }) => factor)
   const factors = { left, right }
   const sure = Object.fromEntries(SIDES.map((side, at) => [side, batches[at].isSure ? batches[at].factor : 1]))
   if (left === right) return { baseRows, factors, sure }

@@ -1,6 +1,6 @@
 import { plainFactor } from '../amounts/index.js'
 import { cached } from '../helpers.js'
-import { findBatch, SAME_BATCH } from '../recipe/index.js'
+import { findBatch, findWholeBatch, SAME_BATCH } from '../recipe/index.js'
 import { findRevision } from './lookup.js'
 import { readMark, setMark } from './marks/marks.js'
 
@@ -38,8 +38,7 @@ const followSizes = cached(document => {
 
 /**
  * The batch of revision `to` against that of `from`, as `{ factor, isSure }`. It goes by the revisions between them, since
- * many small changes can hide a doubling. Where it isn't sure, `doubt` is the revision to ask the cook about. Where
- * no revision was a batch, but the changes add up to something like one, that factor is the `drift`.
+ * many small changes can hide a doubling. Where it isn't sure, `doubt` is the revision to ask the cook about.
  */
 export function batchBetween(document, from, to) {
   if (from === to) return SAME_BATCH
@@ -51,11 +50,8 @@ export function batchBetween(document, from, to) {
   const factor = plainFactor(end.size / start.size, 0.002)
   const doubts = start.doubt === end.doubt ? [] : [start.doubt, end.doubt].filter(Boolean)
   // Flour doubled in one revision and water in the next are a doubling too, unless the cook has said otherwise.
-  const direct = start.told === end.told && findBatch(from, to)
-  if (direct?.isWhole && direct.isSure && (direct.factor === 1 || start.scaled === end.scaled || doubts.length))
-    return direct
+  const whole = start.told === end.told && findWholeBatch(from, to)
+  if (whole && (whole === 1 || start.scaled === end.scaled || doubts.length)) return { factor: whole, isSure: true }
   const doubt = doubts.sort((a, b) => a.number - b.number).at(-1)
-  return doubt
-    ? { factor, isSure: false, doubt }
-    : { factor, isSure: true, ...(factor === 1 && direct && { drift: direct.factor }) }
+  return doubt ? { factor, isSure: false, doubt } : { factor, isSure: true, isTold: start.told !== end.told }
 }

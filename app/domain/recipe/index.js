@@ -33,6 +33,6 @@ export {
 } from './fields.js'
 export { FORMAT_VERSION, LIMITS, STORED_LIMITS } from './limits.js'
 export { areToldApart, matchRows, pairByWording, withLeftIds, withRetypedRows } from './pairRows.js'
-export { findBatch, SAME_BATCH } from './sameBatch.js'
+export { findBatch, findWholeBatch, SAME_BATCH } from './sameBatch.js'
 export { foodKey, howAlike, isSubstitution, wordingKey } from './sameRow.js'
 export { countPieces, ingredientKey, isRestated, tryKey, tryKeyWith, wordsKey } from './sameTry.js'

@@ -44,6 +44,8 @@ function measureRows(left, right) {
 }
 
 const gapBetween = (a, b) => Math.max(a / b, b / a)
+const ROUNDING = 1.02
+const follows = (factor, { from, to, ratio }) => gapBetween(ratio, factor) < ROUNDING && followsBatch(factor, from, to)
 const totalWeight = rows => rows.reduce((sum, { weight }) => sum + weight, 0)
 const shareWhere = (rows, test) => totalWeight(rows.filter(test)) / totalWeight(rows) || 0
 
@@ -60,8 +62,8 @@ function commonestFactors(rows, foods) {
     })
     .filter(factor => gapBetween(factor, 1) > 1.001)
   const score = factor => {
-    const follows = ({ from, to }) => followsBatch(factor, from, to)
-    return rows.filter(follows).length / rows.length + shareWhere(foods, follows)
+    const followers = new Set(rows.filter(row => follows(factor, row)))
+    return followers.size / rows.length + shareWhere(foods, row => followers.has(row))
   }
   return candidates
     .map(factor => ({ factor, score: score(factor) }))
@@ -102,24 +104,33 @@ function weighUp(factor, rows, foods, left, right) {
 /**
  * The one answer to "which batch?" from two contents alone: `right` is `left` times `factor` only if the bulk of it changed
  * by that. So doubled spices, or more eggs and milk for the same flour, are `SAME_BATCH`. Where much but not all of it
- * followed, the factor is a guess and not `isSure`. It `isWhole` if every row followed.
+ * followed, the factor is a guess and not `isSure`.
  */
 export function findBatch(left, right) {
-  if (left.ingredients === right.ingredients) return { ...SAME_BATCH, isWhole: true }
-  const rows = measureRows(left, right)
-  const isAll = test => rows.every(test) && rows.length >= left.ingredients.filter(row => row.quantity).length * 0.75
-  if (rows.every(({ ratio }) => ratio === 1)) return { ...SAME_BATCH, isWhole: isAll(Boolean) }
+  const rows = left.ingredients === right.ingredients ? [] : measureRows(left, right)
+  if (rows.every(({ ratio }) => ratio === 1)) return SAME_BATCH
   // Water outweighs everything in a soup, and would speak for it alone.
   const solids = rows.filter(({ to }) => !isWater(to) && !isStock(to))
   const foods = solids.length ? solids : rows
   for (const [at, factor] of commonestFactors(rows, foods).slice(0, 3).entries()) {
     const verdict = weighUp(factor, rows, foods, left, right)
-    if (verdict)
-      return {
-        factor,
-        isSure: verdict === 'sure' && !at,
-        isWhole: isAll(({ from, to }) => followsBatch(factor, from, to)),
-      }
+    if (verdict) return { factor, isSure: verdict === 'sure' && !at }
   }
   return SAME_BATCH
+}
+
+/** The factor by which every amount of `left` became that of `right`, which may be 1; or undefined. */
+export function findWholeBatch(left, right) {
+  // Most pairs of a history differ in their first few rows already.
+  const early = left.ingredients.slice(0, 4).flatMap((row, at) => {
+    const other = right.ingredients[at]
+    return row.quantity && other?.id === row.id && other.unit === row.unit ? other.quantity / row.quantity : []
+  })
+  if (early.some(ratio => gapBetween(ratio, early[0]) > ROUNDING ** 2)) return undefined
+  const rows = measureRows(left, right)
+  const isAlike =
+    rows.length >= left.ingredients.filter(row => row.quantity).length * 0.75 &&
+    rows.every(({ ratio }) => gapBetween(ratio, rows[0].ratio) < ROUNDING ** 2)
+  const { factor, isSure } = isAlike ? findBatch(left, right) : {}
+  return isSure && rows.every(row => follows(factor, row)) ? factor : undefined
 }
