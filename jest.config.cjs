@@ -17,6 +17,7 @@ const untranspiled = [
   'dom(?:handler|utils|elementtype|-serializer)',
   'entities',
   'uuid',
+  'windows-1252',
 ]
 
 const shared = {

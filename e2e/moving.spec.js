@@ -1,5 +1,5 @@
 import { bread, cooked } from '../test/builders/index.js'
-import { paprikaFile, paprikaRecipe } from '../test/builders/otherApps.js'
+import { copiedCard, paprikaFile, paprikaRecipe } from '../test/builders/otherApps.js'
 import { button, importFile, libraryCard, openApp, openRecipe, press, storedRecipe } from './support/app.js'
 import { field } from './support/editor.js'
 import { expect, test } from './support/test.js'
@@ -17,11 +17,29 @@ test('start-up loads no reader, and a paste opens as rows with the network off',
 
   await press(page, 'Paste a recipe')
   await field(page, 'The recipe’s text').fill('Rice\n\n200g/7oz rice, rinsed\n2 cups water\n\nSimmer until it is dry.')
-  await press(page, 'Read the text')
+  await press(page, 'Continue')
   await expect(field(page, 'Ingredient 1 note')).toHaveValue('7oz, rinsed')
   await press(page, 'Save', 'Back')
   await page.getByRole('searchbox').fill('water')
   await expect(libraryCard(page, 'Rice')).toContainText('water')
+})
+
+test('a copied card is read with its markup, put right and saved', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write'])
+  await openApp(page)
+  // Only the markup says that this is a heading.
+  const [text, html] = Object.values(copiedCard()).map(copy => copy.replace('Lemon Glaze', 'on top'))
+  await page.evaluate(copy => navigator.clipboard.write([new ClipboardItem(copy)]), {
+    'text/plain': text,
+    'text/html': html,
+  })
+  await press(page, 'Paste a recipe')
+  await field(page, 'The recipe’s text').press('ControlOrMeta+v')
+  await expect(button(page, 'Heading: on top')).toBeVisible()
+  await press(page, 'Clear', 'Paste from the clipboard', 'Step: Bake for 20 minutes.', 'Drop this and all below')
+  await press(page, 'Continue', 'Save')
+  await expect(page.getByText('on top', { exact: true })).toBeVisible()
+  await expect(page.getByText(/Bake for|Tried this/)).toHaveCount(0)
 })
 
 test('lines pasted into a quantity become rows, and "200g" typed there fills the unit', async ({ page, context }) => {

@@ -49,6 +49,7 @@ export function memoryDevice() {
       notifications: memoryReminders(reminders),
       navigator: recordingNavigator(),
       shareSheet: { clearTemporaryFiles() {} },
+      clipboard: { readMarkup: async () => '' },
       haptics: { tick() {} },
       keepAwake: () => () => {},
       device: { locale: 'en-GB', region: 'GB', decimalMark: '.' },

@@ -4,6 +4,7 @@ import { AppState, BackHandler, Platform, TextInput } from 'react-native'
 
 import { generateRecipe } from '../../test/builders/generate'
 import { bread, cooked, ingredient, newId, revise, setIngredient } from '../../test/builders'
+import { copiedCard } from '../../test/builders/otherApps'
 import { device } from '../../test/native/device'
 import { renderApp } from '../../test/renderApp'
 import { press, type } from '../../test/steps/controls'
@@ -112,6 +113,23 @@ describe('editing', () => {
       )
     }
   })
+})
+
+test.each([
+  ['with', copiedCard().html],
+  ['without', undefined],
+])('a card is pasted %s its markup', async (name, html) => {
+  const root = await renderApp()
+  await press('Paste a recipe')
+  await press('Paste from the clipboard')
+  expect(await screen.findByText(/Nothing came from the clipboard/)).toBeOnTheScreen()
+  device.clipboard = { text: copiedCard().text, html }
+  await press('Paste from the clipboard')
+  expect(await screen.findByText('4 ingredients and 2 steps')).toBeOnTheScreen()
+  await press('Continue')
+  await press('Save')
+  await screen.findByRole('button', { name: 'Edit' })
+  expect((await root.services.recipes.list()).recipes).toMatchObject([{ title: 'Plum Buns With Lemon' }])
 })
 
 describe('saving', () => {

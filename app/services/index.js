@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 
+import { createClipboard } from './clipboard'
 import { haptics, readDevice } from './device'
 import { keepAwake } from './keepAwake'
 import { createKeyValue } from './keyValue'
@@ -20,6 +21,7 @@ export function createServices() {
     shareSheet,
     printer: createPrinter(shareSheet),
     picker: createPicker(),
+    clipboard: createClipboard(),
     onFileOpened,
     notifications: reminders,
     haptics,

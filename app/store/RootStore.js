@@ -91,7 +91,7 @@ export class RootStore {
       tries: () => new TriesStore({ device, navigator, shareSheet, ui }),
       tastings: () => new TastingStore({ documents, stamp, stored, ui }),
       notes: () => new NotesStore({ documents, drafts, navigator, stamp, stored, ui }),
-      pasting: () => new PasteStore({ drafts, newId, ui }),
+      pasting: () => new PasteStore({ clipboard: services.clipboard, drafts, newId, ui }),
       printing: () => new PrintStore({ device, presets, printer: services.printer, settings, ui }),
       sharing: () => new ShareStore({ ...outgoing, printing: this.printing, stamp, ui }),
       books: () => new BookStore({ library, navigator, newId, printing: this.printing, recipes, stored, ui }),

@@ -7,6 +7,7 @@
  *   device.receiveStream(bytes, size)     the same from an Android provider that streams, and says it has `size` bytes
  *   device.pickFolderNext()               → the real path of the folder picker's next answer; else it is cancelled
  *   device.nextDate = date                what Android's date dialog answers; without one, it is dismissed
+ *   device.clipboard = { text, html }     what has been copied
  *   device.shared                         [{ uri, name, mimeType, text }] given to the share sheet
  *   device.canShare = false               sharing is unavailable
  *   device.inExpoGo = true                the app runs inside Expo Go, not as a build of its own
@@ -30,6 +31,7 @@ export const device = {
       picks: [],
       folderPicks: [],
       nextDate: null,
+      clipboard: null,
       shared: [],
       canShare: true,
       inExpoGo: false,

@@ -10,12 +10,12 @@ import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
 import NotesAlongside from './NotesAlongside'
 import LeaveGuard from './LeaveGuard'
-import PasteSheet from './PasteSheet'
+import PasteReview, { pasteTitle } from './PasteReview'
 import RowList from './RowList'
 import SaveSheet from './SaveSheet'
 
-export default observer(function DraftEditor({ draft }) {
-  const { drafts } = useStore()
+const Rows = observer(function Rows({ draft }) {
+  const { drafts, pasting } = useStore()
   const { parent, session, form } = draft
   const notesBeside = useWindowDimensions().width >= size.tablet && Boolean(session)
 
@@ -29,7 +29,7 @@ export default observer(function DraftEditor({ draft }) {
       subtitle={parent && `From ${labelInLine(draft.document, parent)}`}
       actions={
         <>
-          <PasteSheet draft={draft}>{button => <IconButton icon='content-paste' {...button} />}</PasteSheet>
+          <IconButton icon='content-paste' label={pasteTitle(draft)} onPress={() => pasting.open(draft)} />
           <Button title='Save' variant='primary' onPress={submit} style={styles.save} />
         </>
       }
@@ -40,8 +40,17 @@ export default observer(function DraftEditor({ draft }) {
         <RowList form={form} onDiscard={() => drafts.discard(draft)} />
       </View>
       <SaveSheet draft={draft} />
-      <LeaveGuard draft={draft} />
     </Screen>
+  )
+})
+
+export default observer(function DraftEditor({ draft }) {
+  const { pasting } = useStore()
+  return (
+    <>
+      {pasting.isShownFor(draft) ? <PasteReview draft={draft} /> : <Rows draft={draft} />}
+      <LeaveGuard draft={draft} />
+    </>
   )
 })
 

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native'
 
 import { layout } from '../../style/layout'
 import { colors, fonts, radius, space } from '../../style/tokens'
-import Text from '../core/Text'
 import DeletedRow from './DeletedRow'
 import DragHandle from './DragHandle'
 import IngredientFields from './IngredientFields'
 import RowActions from './RowActions'
 import RowField from './RowField'
+import StepNumber from './StepNumber'
 
 const HeadingField = ({ row, name, style }) => (
   <RowField
@@ -24,11 +24,7 @@ const HeadingField = ({ row, name, style }) => (
 
 const StepField = ({ row, name, number, style }) => (
   <View style={[styles.step, style]}>
-    <View aria-hidden style={styles.number}>
-      <Text variant='label' tone='onAccent' maxFontSizeMultiplier={1.4}>
-        {number}
-      </Text>
-    </View>
+    <StepNumber number={number} style={styles.number} />
     <RowField row={row} field='text' label={name} hideLabel multiline style={layout.fill} />
   </View>
 )
@@ -65,14 +61,5 @@ const styles = StyleSheet.create({
   active: { backgroundColor: colors.surface },
   heading: { fontFamily: fonts.bold, borderColor: colors.rule, backgroundColor: colors.surface },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  number: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 28,
-    minHeight: 28,
-    marginTop: space.sm,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
-  },
+  number: { marginTop: space.sm },
 })

@@ -8,7 +8,6 @@ import EmptyState from '../core/EmptyState'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
-import PasteSheet from '../editor/PasteSheet'
 
 const Tile = ({ icon, label, onPress }) => (
   <Touchable label={label} onPress={onPress} style={styles.tile}>
@@ -20,7 +19,8 @@ const Tile = ({ icon, label, onPress }) => (
 )
 
 export default function EmptyLibrary() {
-  const { drafts, importing, shelf } = useStore()
+  const root = useStore()
+  const { drafts, importing, shelf } = root
   const [adding, setAdding] = useState(false)
   const addSample = () => {
     setAdding(true)
@@ -34,7 +34,7 @@ export default function EmptyLibrary() {
     >
       <Button title='New Recipe' icon='plus' variant='primary' onPress={() => drafts.open({})} />
       <View style={styles.tiles}>
-        <PasteSheet>{button => <Tile icon='content-paste' {...button} />}</PasteSheet>
+        <Tile icon='content-paste' label='Paste a recipe' onPress={() => root.pasting.open()} />
         <Tile icon='tray-arrow-down' label='Import File' onPress={() => importing.pickAndImport()} />
       </View>
       <Button title='Try a sample recipe' variant='quiet' busy={adding} onPress={addSample} />

@@ -4,23 +4,18 @@ import { useStore } from '../../context/StoreContext'
 import { colors, radius, shadow, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
-import PasteSheet from '../editor/PasteSheet'
 
 /** The round +, with pasting beside it so that neither costs a tap on a menu. */
 export default function NewRecipeButton() {
-  const { drafts } = useStore()
+  const root = useStore()
   return (
     <View style={styles.buttons}>
-      <Touchable label='New Recipe' onPress={() => drafts.open({})} style={[styles.round, styles.plus]}>
+      <Touchable label='New Recipe' onPress={() => root.drafts.open({})} style={[styles.round, styles.plus]}>
         <Icon name='plus' size={30} tone='onAccent' />
       </Touchable>
-      <PasteSheet>
-        {button => (
-          <Touchable {...button} style={[styles.round, styles.paste]}>
-            <Icon name='content-paste' tone='ink' />
-          </Touchable>
-        )}
-      </PasteSheet>
+      <Touchable label='Paste a recipe' onPress={() => root.pasting.open()} style={[styles.round, styles.paste]}>
+        <Icon name='content-paste' tone='ink' />
+      </Touchable>
     </View>
   )
 }

@@ -38,11 +38,12 @@ function titleOf({ added, merged, copied, alreadyHere, skipped, isBackup, hasSet
 
 const quoteAll = titles => titles.map(title => `“${title}”`).join(', ')
 
-const remarksOn = ({ hasSettings, isStopped, keptHere, leftDeleted, leftOpen, withPictures }) =>
+const remarksOn = ({ guessed, hasSettings, isStopped, keptHere, leftDeleted, leftOpen, withPictures }) =>
   [
     isStopped && 'What came in is whole. Import the same files again to finish.',
     hasSettings && 'Presets and books are back, and so is each setting that you hadn’t changed here.',
     withPictures > 0 && `The pictures of ${sayCount(withPictures, 'recipe')} were left behind.`,
+    guessed.length > 0 && `Some lines had to be guessed at, so look over ${quoteAll(guessed)}.`,
     leftDeleted.length > 0 && `Cooks that you have deleted here stay deleted, in ${quoteAll(leftDeleted)}.`,
     keptHere.length > 0 && `Cooks or notes that are deleted in the backup were kept here, in ${quoteAll(keptHere)}.`,
     leftOpen.length > 0 &&

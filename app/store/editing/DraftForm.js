@@ -1,6 +1,16 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
-import { blankRow, checkForm, describeExcess, formTags, isBlankRow, ROW_FIELDS, splitUnit } from '../../domain/editing'
+import {
+  blankRow,
+  checkForm,
+  describeExcess,
+  formTags,
+  isBlankRow,
+  ROW_FIELDS,
+  rowSaying,
+  rowText,
+  splitUnit,
+} from '../../domain/editing'
 import { EXTRAS, ROW_NAMES } from '../../domain/recipe'
 import { DraftRow } from './DraftRow'
 
@@ -155,6 +165,25 @@ export class DraftForm {
     const heading = new DraftRow(this, below.list, blankRow('heading', this.newId()))
     this.place(heading, this[below.list].indexOf(below))
     this.focus(heading)
+  }
+
+  /**
+   * Makes a row another `kind` of row that says the same. One that changes lists lands at the near end of the other.
+   * Turned back untouched, it is the row that it was, in its old place.
+   */
+  turn(row, kind, readLine) {
+    const [text, at] = [rowText(row, this.decimalMark), this[row.list].indexOf(row)]
+    if (at < 0) return
+    const list = { ingredient: 'ingredients', step: 'steps' }[kind] ?? row.list
+    const former = row.formerly?.says === text ? row.formerly : { row, at }
+    const isBack = former.row.kind === kind
+    const turned = isBack ? former.row : new DraftRow(this, list, rowSaying(kind, this.newId(), text, readLine))
+    turned.formerly = isBack ? undefined : { ...former, says: rowText(turned, this.decimalMark) }
+    const nearEnd = list === 'steps' ? 0 : this.ingredients.findLastIndex(other => !isBlankRow(other)) + 1
+    this[row.list] = this[row.list].filter(other => other !== row)
+    this.place(turned, isBack ? former.at : list === row.list ? at : nearEnd)
+    if (turned.list !== row.list) this.target = { id: turned.id }
+    this.focus(turned, 'handle')
   }
 
   /** Puts a row at an index of its own list, or as near to it as the list goes. */

@@ -6,6 +6,8 @@ import { fieldText } from '../../domain/editing'
 export class DraftRow {
   problems = {}
   wantedField = null
+  /** For a row that was turned from another kind: `{ row, at, says }`, the old one, its place and this one's first text. */
+  formerly = undefined
 
   constructor(form, list, { id, kind, saved, typed, deleted }) {
     Object.assign(this, { form, list, id, kind, saved, typed, deleted })

@@ -48,6 +48,8 @@ export class BulkImport {
     keptHere: [],
     leftDeleted: [],
     leftOpen: [],
+    /** The titles of recipes in which a line had to be guessed at. */
+    guessed: [],
   }
   /** What each backup that is being restored holds for the device. */
   devices = []
@@ -98,12 +100,13 @@ export class BulkImport {
     this.report.hasSettings = true
   }
 
-  async takeRecipe({ document, isBackup, isForeign, hadPictures }) {
+  async takeRecipe({ document, isBackup, isForeign, hadPictures, isGuessed }) {
     const outcome = await (isBackup && this.isOwnBackup
       ? this.restore(document)
       : this.bringIn(withoutDevice(document), isForeign))
     if (outcome) this.report[outcome]++
     if (hadPictures && outcome && outcome !== 'alreadyHere') this.report.withPictures++
+    if (isGuessed && outcome && outcome !== 'alreadyHere') this.report.guessed.push(document.title)
   }
 
   /** Resolves to what became of the recipe, as a count of the report; or to nothing if it was left. */

@@ -127,29 +127,30 @@ export class ImportStore {
     }
   }
 
-  async takeIn({ document: incoming, isForeign, hadPictures }) {
+  async takeIn({ document: incoming, isForeign, ...reading }) {
     // The very object that the save will be handed, so that the merge is worked out once.
     const local = await this.recipes.load(incoming.id)
     const accepted = isForeign ? incoming : this.ownership.acceptImport(incoming, local)
     const mergeInto = prepareMerge(incoming)
-    const question = local ? questionAbout(local, mergeInto) : await this.addOrExplain(accepted, hadPictures)
+    const question = local ? questionAbout(local, mergeInto) : await this.addOrExplain(accepted, reading)
     const choice = question && (await this.ui.ask(question))
     if (choice === MERGE.value) await this.askAndMerge(incoming.id, mergeInto)
     if (choice === COPY.value) await this.add(this.documents.copyOf(accepted, this.stamp(), { withSessions: true }))
   }
 
   // The store refuses to replace a file that it can't read, which a copy doesn't need to.
-  addOrExplain(incoming, hadPictures) {
-    return this.add(incoming, hadPictures).catch(error => ({
+  addOrExplain(incoming, reading) {
+    return this.add(incoming, reading).catch(error => ({
       title: 'This recipe couldn’t be added',
       message: error.message,
       choices: [COPY],
     }))
   }
 
-  async add(document, hadPictures) {
+  async add(document, { hadPictures, isGuessed } = {}) {
     await this.showWork(this.documents.add(document))
-    this.show(document.id, `Imported “${document.title}”${hadPictures ? ', without its pictures' : ''}.`)
+    const advice = isGuessed ? ' Some lines had to be guessed at, so look it over.' : ''
+    this.show(document.id, `Imported “${document.title}”${hadPictures ? ', without its pictures' : ''}.${advice}`)
   }
 
   async askAndMerge(id, mergeInto) {

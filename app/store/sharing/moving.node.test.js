@@ -32,6 +32,12 @@ describe('many at once', () => {
     expect(root.library.summaries.map(({ revisionCount }) => revisionCount).sort()).toEqual([1, 1, 1, 2, 2])
   })
 
+  test('name the recipes in which a line had to be guessed at', async () => {
+    const root = await phone([])
+    const files = { paprika: dumplings(1), note: 'Dal\n\n200 g lentils\n1 tsp cumin\n\nSimmer until soft.' }
+    expect(await root.take(files)).toMatchObject({ added: 2, guessed: ['Dal'] })
+  })
+
   test('ask before a note is replaced, and remember an answer for all the rest', async () => {
     const recipes = [1, 2, 3].map(() => cooked(bread(), { notes: 'Dense.' }))
     const root = await phone(recipes)

@@ -3,8 +3,10 @@ import { readCollectedDocument, Refusal } from '../../files/index.js'
 import { createDocument } from '../../history/index.js'
 import { LIMITS, LISTS } from '../../recipe/index.js'
 import { contentFrom, idFrom } from '../text/fit.js'
-import { readIngredientList, readStepList } from '../text/lists.js'
-import { readParts, readYield } from '../text/readRecipeText.js'
+import { atStepNumbers } from '../text/paragraph.js'
+import { partsFrom, sortList, sortText } from '../text/readRecipeText.js'
+import { readYield } from '../text/sortLines.js'
+import { withShown } from './page.js'
 
 // Past what a recipe's rows and description can hold, and refused before any of it is read.
 const MOST_CHARACTERS = 2.5e6
@@ -43,34 +45,25 @@ function documentFrom(read, { key, app, createdAt }, { now, untitled }) {
   )
 }
 
-/** Steps from one text, or from `{ text, group }`s that another app has already told apart. */
-function readSteps(steps) {
-  if (typeof steps === 'string') return readStepList(steps)
-  const lists = steps.map(({ text, group }) => {
-    const { rows, rest } = readStepList(text)
-    return { group, rows, heading: rest.join(' ') }
+const NO_HEADING = { kind: 'caption' }
+
+/** The sorted lines of one text, or of `{ text, group }`s that another app has already told apart. */
+function sortSteps(steps) {
+  const sort = text => sortList('steps', atStepNumbers(text).join('\n'), { isWholeStep: true })
+  if (typeof steps === 'string') return sort(steps)
+  return steps.flatMap(({ text, group }, at) => {
+    const opening = group ? { kind: 'heading', text: group, written: group } : NO_HEADING
+    return group === (steps[at - 1]?.group ?? '') ? sort(text) : [opening, ...sort(text)]
   })
-  const [rows, rest] = [[], []]
-  let [section, heading] = ['', '']
-  for (const [at, list] of lists.entries()) {
-    if (list.group !== section) [section, heading] = [list.group, '']
-    // "For the sauce:" as a step of its own is a heading.
-    if (list.heading && !list.rows.length && !list.group && lists[at + 1]?.rows.length)
-      heading = list.heading.replace(/^#+ |:$/g, '')
-    else if (list.heading) rest.push(list.heading)
-    for (const row of list.rows) rows.push({ text: row.text, group: row.group || list.group || heading })
-  }
-  return { rows, rest }
 }
 
-/** A document from a recipe in the shape that `recipesIn` gives. `options` is `{ now, untitled }`. */
+/** `{ document, isGuessed }` from a recipe in the shape that `recipesIn` gives. `options` is `{ now, untitled }`. */
 export function fromOtherApp(recipe, options) {
-  checkSize(
-    recipe.ingredients,
-    Array.isArray(recipe.steps) ? recipe.steps.map(step => step.text).join('\n') : recipe.steps,
-    ...recipe.paragraphs,
-  )
-  const [ingredients, steps] = [readIngredientList(recipe.ingredients), readSteps(recipe.steps)]
+  const method = Array.isArray(recipe.steps) ? recipe.steps.map(step => step.text).join('\n') : recipe.steps
+  checkSize(recipe.ingredients, method, ...recipe.paragraphs)
+  const lines = [...sortList('ingredients', recipe.ingredients), NO_HEADING, ...sortSteps(recipe.steps)]
+  const listed = partsFrom(lines)
+  const { ingredients, steps, isGuessed } = recipe.shown ? withShown(listed, recipe.shown) : listed
   // Of ["24", "24 cookies"], the second says more.
   const yields = recipe.yields.filter(Boolean).map(text => ({ text, ...readYield(text, true) }))
   const { servings, yieldUnit } =
@@ -78,36 +71,29 @@ export function fromOtherApp(recipe, options) {
   const unsaid = yields.filter(one => !one.isWhole || one.servings !== servings).map(one => one.text)
   const facts = Object.entries({ Yield: unsaid.join(', '), ...recipe.facts }).filter(([, value]) => value)
   const [first, ...more] = recipe.paragraphs
-  const paragraphs = [
-    first,
-    [...ingredients.rest, ...steps.rest].join('\n'),
-    facts.map(fact => fact.join(': ')).join('\n'),
-    ...more,
-  ]
+  const paragraphs = [first, listed.description, facts.map(fact => fact.join(': ')).join('\n'), ...more]
   const description = paragraphs
     .filter(Boolean)
     .join('\n\n')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
   const { title, tags, source } = recipe
   // A recipe needs a row, and one that was kept as only a note or a link mustn't be left behind.
-  const lone = recipe.app && !ingredients.rows.length && !steps.rows.length && (description || source)
-  const body = lone ? { steps: [{ text: lone }] } : { description, steps: steps.rows }
-  return documentFrom(
-    { title, tags, source, servings, yieldUnit, ingredients: ingredients.rows, ...body },
-    recipe,
-    options,
-  )
+  const lone = recipe.app && !ingredients.length && !steps.length && (description || source)
+  const body = lone ? { steps: [{ text: lone }] } : { description, steps: steps }
+  const document = documentFrom({ title, tags, source, servings, yieldUnit, ingredients, ...body }, recipe, options)
+  return { document, isGuessed: isGuessed || lines.some(line => line.isGuess) }
 }
 
-/** A document from text or Markdown. Any text can be pasted, but a file has to look like a recipe. */
+/** The same from text or Markdown. Any text can be pasted, but a file has to look like a recipe. */
 export function fromText(text, options) {
   checkSize(text)
-  const read = readParts(text)
+  const { lines, captions } = sortText(text)
+  const read = partsFrom(lines)
   const counted = read.ingredients.filter(row => row.quantity !== null)
   const measured = counted.filter(row => unitInfo(row.unit))
   const isList =
     measured.length >= 2 ||
     (counted.length >= 2 && read.steps.length > 0 && counted.length * 2 >= read.ingredients.length)
-  if (!read.isHeaded && !isList) throw new Refusal('It is text, but no ingredients or steps were found in it.')
-  return documentFrom(read, {}, options)
+  if (!captions && !isList) throw new Refusal('It is text, but no ingredients or steps were found in it.')
+  return { document: documentFrom(read, {}, options), isGuessed: captions < 2 || lines.some(line => line.isGuess) }
 }

@@ -1,6 +1,7 @@
 import { ascending } from '../../helpers.js'
 import { LIMITS } from '../../recipe/index.js'
-import { withoutHtml } from './html.js'
+import { anyOf, readCaption } from '../text/captions.js'
+import { withoutHtml } from '../text/html.js'
 
 // Each format is put into one shape, of texts that may be empty:
 // { key, app, title, ingredients, steps, yields, tags, source, paragraphs, facts, createdAt, hasPictures }
@@ -8,7 +9,11 @@ import { withoutHtml } from './html.js'
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value)
 const listOf = value => [value].flat(4).filter(item => item != null && item !== '')
 const textOf = value => (typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '')
-const linesOf = value => listOf(value).map(textOf).join('\n')
+
+// Paprika's "[recipe:Stock]" and "[photo:1]", and Mela's "[1 l stock](mela://…)", lead nowhere outside those apps.
+const APP_LINK =
+  /\[recipe: ?([^[\]\n]{1,300})\]|\[([^[\]\n]{1,300})\]\(mela:[^()\s]{0,2000}\)| ?\[photo:[^[\]\n]{1,100}\]| ?\bmela:\/\/\S*/g
+const linesOf = value => listOf(value).map(textOf).join('\n').replace(APP_LINK, '$1$2').trim()
 const titled = (heading, text) => text && `${heading}\n${text}`
 
 function sourceOf(...texts) {
@@ -31,8 +36,8 @@ const fromPaprika = data => ({
   tags: listOf(data.categories).map(textOf),
   source: sourceOf(textOf(data.source), textOf(data.source_url)),
   paragraphs: [
-    textOf(data.description),
-    titled('Notes', textOf(data.notes)),
+    linesOf(data.description),
+    titled('Notes', linesOf(data.notes)),
     titled('Nutrition', textOf(data.nutritional_info)),
   ],
   facts: {
@@ -63,7 +68,7 @@ const fromMela = data => ({
     data.wantToCook === true ? 'Want to cook' : '',
   ],
   source: textOf(data.link),
-  paragraphs: [textOf(data.text), titled('Notes', textOf(data.notes)), titled('Nutrition', textOf(data.nutrition))],
+  paragraphs: [linesOf(data.text), titled('Notes', linesOf(data.notes)), titled('Nutrition', textOf(data.nutrition))],
   facts: {
     'Prep time': textOf(data.prepTime),
     'Cook time': textOf(data.cookTime),
@@ -93,22 +98,58 @@ function durationOf(value) {
     .join(' ')
 }
 
+// UN/CEFACT's codes for what a kitchen measures in. The last three are for a count.
+const UNIT_CODES = new Map(
+  Object.entries({
+    ...{ MGM: 'mg', GRM: 'g', KGM: 'kg', ONZ: 'oz', LBR: 'lb', MLT: 'ml', CLT: 'cl', DLT: 'dl', LTR: 'l' },
+    ...{ G25: 'tsp', G24: 'tbsp', G21: 'cup', OZA: 'fl oz', PT: 'pint', QT: 'quart', GLL: 'gallon' },
+    ...{ C62: '', H87: '', EA: '' },
+  }),
+)
+
+/** A text, or a thing that is or has an amount, as one line. */
 function ingredientOf(value) {
-  const isMeasured = isObject(value) && value.value != null
-  const words = isMeasured ? [value.value, value.unitText, value.name].map(wordsOf).join(' ') : wordsOf(value)
-  return words.replace(/\s+/g, ' ')
+  const amount = isObject(value) && (value.requiredQuantity ?? value.amount ?? value.value ?? value.minValue) != null
+  if (!amount) return wordsOf(value).replace(/\s+/g, ' ')
+  const given = value.requiredQuantity ?? value.amount ?? value
+  const { value: number, minValue, maxValue, unitText, unitCode } = isObject(given) ? given : { value: given }
+  const count = wordsOf(number) || allWordsOf([minValue, maxValue]).join('–')
+  const unit = wordsOf(unitText) || (UNIT_CODES.get(textOf(unitCode).toUpperCase()) ?? wordsOf(unitCode))
+  return `${count} ${unit} ${wordsOf(value)}`.replace(/\s+/g, ' ').trim()
 }
 
-/** Steps as `{ text, group }`, from texts, HowToSteps, and HowToSections of them. */
-function stepsOf(value, group = '', depth = 0) {
+/** What a list, a section, a list's item or a recipe within a recipe holds. */
+const contentsOf = thing => thing.itemListElement ?? thing.recipeInstructions ?? thing.steps ?? thing.step ?? thing.item
+const MOST_NESTED = 8
+const STEP_NAME = new RegExp(`^(?:${anyOf('step')} )?\\d+\\.?$`, 'i')
+
+/** The lines of a list of ingredients. A list within it goes under its name. */
+function ingredientsOf(value, depth = 0) {
+  return listOf(value).flatMap(item => {
+    const inner = isObject(item) && depth < MOST_NESTED && (item.itemListElement ?? item.item)
+    if (!inner) return ingredientOf(item)
+    const name = wordsOf(item)
+    // An item may be only the address of what its name says.
+    if (!item.itemListElement) return name && !isObject(inner) ? name : ingredientsOf(inner, depth + 1)
+    return [...(name && !readCaption(name) ? [`## ${name}`] : []), ...ingredientsOf(inner, depth + 1)]
+  })
+}
+
+/** Steps as `{ text, group }`, from texts, steps, and sections of them. A recipe among them is also put in `parts`. */
+function stepsOf(value, parts, group = '', depth = 0) {
   return listOf(value).flatMap(step => {
     if (!isObject(step)) return { text: wordsOf(step), group }
     const name = firstWordsOf(step.name)
-    if (step.itemListElement && depth < 5)
-      return stepsOf(step.itemListElement, name.replace(/:$/, '') || group, depth + 1)
     const text = firstWordsOf(step.text ?? step.description)
     // A step's name is often its text again, or the start of it.
-    const isNew = name && !text.startsWith(name.replace(/(?:\.{3}|…)$/, '')) && !/^(?:step )?\d+\.?$/i.test(name)
+    const isNew = name && !text.startsWith(name.replace(/(?:\.{3}|…)$/, '')) && !STEP_NAME.test(name)
+    if (step.recipeIngredient) parts.push({ name, itemListElement: step.recipeIngredient })
+    const isAddress = /^https?:\S+$/.test(textOf(step.item))
+    const inner =
+      depth < MOST_NESTED && !isAddress
+        ? stepsOf(contentsOf(step), parts, isNew ? name.replace(/:$/, '') : group, depth + 1)
+        : []
+    if (inner.length) return text && !text.includes(inner[0].text) ? [{ text, group: inner[0].group }, ...inner] : inner
     return { text: [isNew ? name.replace(text ? /[:.]$/ : /$^/, '') : '', text].filter(Boolean).join(': '), group }
   })
 }
@@ -137,17 +178,20 @@ function fromSchemaOrg(data, names) {
     .flatMap(listOf)
     .map(textOf)
   const address = addresses.find(text => /^https?:/.test(text)) ?? ''
-  const ingredients = listOf(data.recipeIngredient ?? data.ingredients)
+  const parts = []
+  const steps = stepsOf(data.recipeInstructions, parts)
+  const given = listOf(data.recipeIngredient ?? data.ingredients)
+  const own = given.length === 1 && !isObject(given[0]) ? wordsOf(given[0]).split('\n') : ingredientsOf(given)
+  // A recipe may list its parts' ingredients itself.
+  const isListed = new Set(own)
+  const more = parts.filter(part => !ingredientsOf(part.itemListElement).every(line => isListed.has(line)))
   const named = value => allWordsOf(value).flatMap(text => text.split(','))
   return {
     // A page may hold several recipes.
     key: address && `page ${address} ${title}`,
     title,
-    ingredients:
-      ingredients.length === 1 && !isObject(ingredients[0])
-        ? wordsOf(ingredients[0])
-        : ingredients.map(ingredientOf).join('\n'),
-    steps: stepsOf(data.recipeInstructions),
+    ingredients: [...own, ...ingredientsOf(more)].join('\n'),
+    steps,
     yields: listOf(data.recipeYield ?? data.yield).map(ingredientOf),
     tags: [...named(data.recipeCategory), ...named(data.recipeCuisine)],
     source: sourceOf(

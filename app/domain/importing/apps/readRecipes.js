@@ -1,3 +1,6 @@
+import { strFromU8 } from 'fflate'
+import { decode as decodeLatin1 } from 'windows-1252'
+
 import {
   decodeText,
   readBackedUpDocument,
@@ -7,10 +10,11 @@ import {
   withDevice,
 } from '../../files/index.js'
 import { isId } from '../../history/index.js'
-import { checkTextSize, checkValueCount } from './bulk.js'
+import { LIMITS } from '../../recipe/index.js'
+import { checkTextSize, hasPicture, hasTooManyValues, tooMuchForOne } from '../bulk.js'
 import { fromOtherApp, fromText } from './foreignDocument.js'
 import { recipesIn } from './formats.js'
-import { dataInPage } from './html.js'
+import { recipesInPage } from './page.js'
 import { DEVICE_ENTRY, DEVICE_KEY } from './writeCollection.js'
 import {
   checkCollectionSize,
@@ -39,23 +43,36 @@ const OFFICE_PART = /^(?:\[Content_Types\]\.xml|mimetype)$/
 const signatureOf = bytes => String.fromCharCode(...bytes.subarray(0, 12))
 const isPicture = bytes => /^(?:\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF[^]{4}WEBP|\0\0\0.ftyp)/.test(signatureOf(bytes))
 
+const openingOf = bytes => strFromU8(bytes.subarray(0, 4096), true)
+const ONE_FILE_PAGE = /^(?:From|MIME-Version):[^]*^Content-Type: ?multipart\/related/im
+const DECLARES_LATIN_1 = /<meta[^<>]{0,100}charset=["']?(?:iso-8859-1|latin-?1|windows-1252)\b/i
+
+function textIn(bytes, opening) {
+  try {
+    return decodeText(bytes)
+  } catch (refusal) {
+    // Only now, since a page that was saved again as UTF-8 often keeps its old declaration.
+    if (DECLARES_LATIN_1.test(opening) && bytes.length <= LIMITS.importBytes) return decodeLatin1(bytes)
+    throw refusal
+  }
+}
+
+/** One recipe from Paprika or Mela holds its photos, so it may be as large as an entry of their collections. */
+async function bytesOf(file) {
+  const isOver = file.size > LIMITS.importBytes && file.size <= COLLECTION_LIMITS.entryBytes
+  const start = isOver && (await readBytes(file, 0, 2 ** 17))
+  const text = isOver && strFromU8(start, true)
+  if (isOver && (isGzip(start) || (JSON_START.test(text) && hasPicture(text) && !OWN_FIELDS.test(text))))
+    return readBytes(file, 0, file.size)
+  return readFileBytes({ size: file.size, arrayBuffer: () => file.slice(0, file.size).arrayBuffer() })
+}
+
 function parseJson(text) {
   try {
     return JSON.parse(text)
   } catch {
     throw new Refusal("It is cut short, or its JSON isn't valid.")
   }
-}
-
-function recipesInPage(text) {
-  const { linked, marked } = dataInPage(text)
-  const found = [linked, marked].map(data =>
-    recipesIn(data).filter(recipe => recipe.ingredients || recipe.steps.length),
-  )
-  const recipes = found.find(list => list.length)
-  if (!recipes) throw new Refusal('It is a web page with no recipe marked in it. Copy the recipe’s text and paste it.')
-  // Sites often say the same thing twice.
-  return [...new Map(recipes.map(recipe => [`${recipe.title}\n${recipe.ingredients}`, recipe])).values()]
 }
 
 function orRefusal(name, error) {
@@ -69,7 +86,7 @@ function* foreignRecipes(name, recipes, options) {
   for (const recipe of recipes) {
     const itsName = recipes.length > 1 && recipe.title ? `${name}: ${recipe.title}` : name
     try {
-      yield { name: itsName, document: fromOtherApp(recipe, options), isForeign: true, hadPictures: recipe.hasPictures }
+      yield { name: itsName, ...fromOtherApp(recipe, options), isForeign: true, hadPictures: recipe.hasPictures }
     } catch (error) {
       yield orRefusal(itsName, error)
     }
@@ -89,21 +106,24 @@ function* recipesInBytes(name, packed, { now, onDevice, isBackup }) {
   if (isZip(bytes)) throw new Refusal('It is a zip file inside another. Unpack the outer one first.')
   if (signatureOf(bytes).startsWith('%PDF')) throw new Refusal('It is a PDF. Copy the recipe’s text and paste it.')
   if (signatureOf(bytes).startsWith('{\\rtf')) throw fromWordProcessor()
-  const text = decodeText(bytes)
+  const opening = openingOf(bytes)
+  if (ONE_FILE_PAGE.test(opening))
+    throw new Refusal('It is a web page packed as MHTML. Open it, copy the recipe’s text and paste it.')
+  const text = textIn(bytes, opening)
   const options = { now, untitled: name.replace(/^.*[/\\]|\.\w+$/g, '').trim() || 'Untitled' }
   // Markdown may start with a tag too.
   const isPage = /^\s*</.test(text) && /<(?:!doctype|html|body|script)|itemtype/i.test(text)
   const isDevice = onDevice && DEVICE_START.test(text)
   const isOwn = !isPage && OWN_FIELDS.test(text)
   // Only in a zip may a recipe with a long history be larger than a file.
-  if (isDevice || (isOwn && onDevice)) checkValueCount(text)
-  else checkTextSize(text, !isOwn)
+  if (!isDevice && !(isOwn && onDevice)) checkTextSize(text, bytes.length, !isOwn)
+  else if (text.length > LIMITS.importBytes && hasTooManyValues(text)) throw tooMuchForOne()
   if (isDevice) onDevice(parseJson(text))
   else if (isPage) yield* foreignRecipes(name, recipesInPage(text), options)
   else if (isOwn || !/\S/.test(text) || text.includes('\0'))
     yield { name, document: (isBackup ? readBackedUpDocument : readCollectedDocument)(text) }
   else if (JSON_START.test(text)) yield* foreignRecipes(name, recipesInJson(text), options)
-  else yield { name, document: fromText(text, options), isForeign: true, hadPictures: false }
+  else yield { name, ...fromText(text, options), isForeign: true, hadPictures: false }
 }
 
 function recipesInJson(text) {
@@ -167,8 +187,9 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
 }
 
 /**
- * The recipes in any file that Import takes, one at a time, as `{ name, document, isForeign, hadPictures, progress }`
- * or `{ name, refusal, progress }`. `progress` runs up to 1. It throws only if the file itself can't be read from.
+ * The recipes in any file that Import takes, one at a time, as `{ name, document, isForeign, hadPictures, isGuessed,
+ * progress }` or `{ name, refusal, progress }`. `isGuessed` says that nothing but its looks told what some line is, and
+ * `progress` runs up to 1. It throws only if the file itself can't be read from.
  *
  * `file` is a Blob, or any `{ name, size, slice(start, end) }` whose slices have `arrayBuffer()`. `onDevice` is given
  * what a backup holds for the device, unchecked, ahead of the recipes, which are then marked `isBackup`.
@@ -177,7 +198,7 @@ export async function* readRecipes(file, { now = new Date(), onDevice } = {}) {
   const name = file.name ?? ''
   try {
     if (isZip(await readBytes(file, 0, 4))) return yield* recipesInZip(file, { now, onDevice })
-    const bytes = await readFileBytes({ size: file.size, arrayBuffer: () => file.slice(0, file.size).arrayBuffer() })
+    const bytes = await bytesOf(file)
     if (isPicture(bytes)) throw new Refusal('It is a picture.')
     for (const result of recipesInBytes(name, bytes, { now })) yield { ...result, progress: 1 }
   } catch (error) {

@@ -1,9 +1,11 @@
+import { randomBytes } from 'node:crypto'
+
 import fc from 'fast-check'
 import { gzipSync, strToU8, zipSync } from 'fflate'
 
 import { generateRecipe } from '../../../../test/builders/generate.js'
 import { bread, cooked, newId, revise, setIngredient, step } from '../../../../test/builders/index.js'
-import { paprikaFile, paprikaRecipe } from '../../../../test/builders/otherApps.js'
+import { CARD, copiedCard, paprikaFile, paprikaRecipe } from '../../../../test/builders/otherApps.js'
 import { isYours, mergeDocuments, readDocument, withDevice, writeDocument } from '../../files/index.js'
 import { currentRevision } from '../../history/index.js'
 import { readRecipes } from './readRecipes.js'
@@ -207,6 +209,99 @@ describe('other apps’ recipes', () => {
   })
 })
 
+describe('another app’s lists', () => {
+  const listsIn = async fields => contentIn(json({ '@type': 'Recipe', name: 'Dal', ...fields }))
+  const items = (...itemListElement) => ({ '@type': 'ItemList', itemListElement })
+
+  test('keep every line, and only a guessed heading marks the recipe', async () => {
+    const recipe = paprikaRecipe({
+      ingredients: '1 egg\nMSG\n2 leeks\nEVOO\n1 lime\nKosher salt and freshly ground black pepper, to taste.',
+      directions:
+        'whisk together the following:\nthe egg and the lime, in a bowl, until they are frothy and pale\nthen fry.',
+    })
+    expect(await contentIn(json(recipe))).toMatchObject({
+      ingredients: { length: 6 },
+      steps: recipe.directions.split('\n'),
+    })
+    const results = await read(paprikaFile([recipe, paprikaRecipe({ ingredients: 'Dough\n1 egg' })]))
+    expect(results.map(one => one.isGuessed)).toEqual([false, true])
+  })
+
+  test.each([
+    [items('2 eggs', { '@type': 'ListItem', item: { name: 'salt' } }), ['2||eggs|', '||salt|']],
+    [[{ ...items({ name: '2 eggs', item: 'https://example.com' }), name: 'Batter' }], ['Batter > 2||eggs|']],
+    [[{ value: '3/4', unitCode: 'G21', name: 'sugar' }], ['0.75|cup|sugar|']],
+    [[{ name: 'rice', requiredQuantity: { value: 200, unitCode: 'GRM' } }], ['200|g|rice|']],
+  ])('may give ingredients as %j', async (recipeIngredient, ingredients) =>
+    expect(await listsIn({ recipeIngredient })).toMatchObject({ ingredients }),
+  )
+
+  test.each([
+    [items({ item: { text: 'Rinse.' } }, { '@type': 'ListItem', item: 'Simmer.' })],
+    [{ '@type': 'HowToSection', item: [{ text: 'Rinse.' }, { text: 'Simmer.' }] }],
+    ['1. Rinse. 2. Simmer.'],
+    [['Step 1: Rinse.Step 2: Simmer.']],
+  ])('may give steps as %j', async recipeInstructions =>
+    expect(await listsIn({ recipeInstructions })).toMatchObject({ steps: ['Rinse.', 'Simmer.'] }),
+  )
+
+  test('may hold a recipe in a section, and numbers that count no steps', async () => {
+    const tarka = { '@type': 'Recipe', name: 'Tarka', recipeIngredient: ['1 tsp cumin'], recipeInstructions: 'Fry.' }
+    const recipeInstructions = ['Heat to gas 1. Stir, then go up to 2. Wait.', items(tarka)]
+    expect(await listsIn({ recipeIngredient: ['200 g lentils'], recipeInstructions })).toMatchObject({
+      ingredients: ['200|g|lentils|', 'Tarka > 1|tsp|cumin|'],
+      steps: [recipeInstructions[0], 'Tarka > Fry.'],
+    })
+  })
+
+  test('lose the links that lead only into that app', async () => {
+    const paprika = paprikaRecipe({ ingredients: '1 l [recipe:Stock]', directions: 'Simmer. [photo:1]\n[photo:2]' })
+    const mela = { title: 'Soup', ingredients: '[1 l Stock](mela://recipe/a-1)', instructions: 'Simmer.' }
+    for (const recipe of [paprika, mela])
+      expect(await contentIn(json(recipe))).toMatchObject({ ingredients: ['1|l|Stock|'], steps: ['Simmer.'] })
+  })
+
+  test('come alone with more than 5 MB of photos', async () => {
+    const photo = randomBytes(6 * MB).toString('base64')
+    const mela = json({ images: [photo], title: 'Soup', ingredients: '1 egg' })
+    const paprika = gzipSync(json(paprikaRecipe({ photo_data: photo })), { level: 0 })
+    for (const bytes of [mela, paprika]) expect(await read(bytes)).toMatchObject([{ hadPictures: true }])
+  })
+})
+
+describe('a saved page', () => {
+  const [recipeIngredient, recipeInstructions] = [
+    ['500 g flour', '6 plums', '100 g icing sugar', 'lemon juice'],
+    CARD.steps,
+  ]
+  const page = (declared, head = '') => `<!doctype html><head>${head}<script type="application/ld+json">
+    ${JSON.stringify(declared && { '@type': 'Recipe', name: CARD.title, ...declared })}</script></head>
+    <nav><ul><li>Cakes<li>10 best soups</ul></nav>${copiedCard().html}<h2>Comments</h2><p>I used 3 eggs.</p>`
+
+  test.each([
+    ['all but its headings', { recipeIngredient, recipeInstructions }, false],
+    ['no steps', { recipeIngredient }, true],
+    ['no ingredients', { recipeInstructions }, true],
+    ['only its name', {}, true],
+    ['nothing', null, true],
+  ])('that declares %s has the rest read from what it shows', async (name, declared, isGuessed) => {
+    expect(await contentIn(page(declared))).toMatchObject(CARD)
+    expect(await read(page(declared))).toMatchObject([{ isGuessed }])
+  })
+
+  test('that declares nothing is known by its address', async () => {
+    const saved = page(null, '<link rel="canonical" href="https://example.com/buns">')
+    const [[first], [changed]] = [await read(saved), await read(saved.replace('500', '450'))]
+    expect(changed.document.id).toBe(first.document.id)
+    expect(await contentIn(saved)).toMatchObject({ servings: 12, source: 'https://example.com/buns' })
+  })
+
+  test('may be in Latin-1, if it says so', async () => {
+    const saved = page({ name: 'Käse\x92s', recipeIngredient }, '<meta charset="ISO-8859-1">')
+    expect((await contentIn(Buffer.from(saved, 'latin1'))).title).toBe('Käse’s')
+  })
+})
+
 describe('a file that is refused', () => {
   const sound = writeDocument(bread({ steps: [step(NOTE)] }))
   test.each(
@@ -221,7 +316,8 @@ describe('a file that is refused', () => {
       ['{"name": "a package"}', 'It is JSON, but not a recipe.'],
       ['Dear all,\n\nthe meeting is on Monday.\n1. Agenda\n2. Lunch', /no ingredients or steps were found/],
       ['id,total\n1,20\n2,35', /no ingredients or steps were found/],
-      ['<html><p>200 g flour</p></html>', /web page with no recipe/],
+      ['<html><p>200 g flour</p></html>', /web page, but no recipe/],
+      ['From: <Saved by Blink>\r\nContent-Type: multipart/related;\r\n\r\n\0', /web page packed as MHTML/],
       [Uint8Array.of(0x89, 0x50, 0x4e, 0x47), 'It is a picture.'],
       [Uint8Array.of(0x4b, 0xe4, 0x73, 0x65), "It isn't UTF-8 text."],
       [`Ingredients\n${'1 egg\n'.repeat(501)}`, 'It has more than 500 ingredients.'],

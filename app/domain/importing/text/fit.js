@@ -14,7 +14,7 @@ function splitText(text, limit) {
   while (text.length - from > limit) {
     const window = text.slice(from, from + limit + 1)
     const after = pattern => [...window.matchAll(pattern)].map(match => match.index + 1).findLast(end => end <= limit)
-    const sentence = after(/(?<!\b(?:ca|min|approx|tbsp|tsp|oz|\p{L}|\d))[.!?](?=\s)|[。！？\n]/giu)
+    const sentence = after(/[.!?](?=\s(?![\p{Ll}\d]))|[。！？\n]/gu)
     const end = sentence > limit / 2 ? sentence : (after(/\s/g) ?? limit - /[\ud800-\udbff]/.test(window[limit - 1]))
     pieces.push(window.slice(0, end).trim())
     from += end

@@ -1,158 +1,193 @@
+import { groupBy } from '../../helpers.js'
+import { LIMITS } from '../../recipe/index.js'
 import { DIGIT, takeAmount } from './amounts.js'
-import { anyWord, restoreEscapes } from './markup.js'
-import { readPlainIngredient } from './readIngredientLine.js'
-import { endsSentence, markLines, readHeading } from './splitText.js'
+import { anyOf, isAppeal, isPreparation } from './captions.js'
+import { isItem, isUnder } from './lines.js'
+import {
+  asIngredient,
+  endsSentence,
+  hasAmount,
+  isInTitleCase,
+  isMeasured,
+  isShort,
+  opensWithAction,
+  readHeading,
+  wordCount,
+} from './looks.js'
 
-const isItem = line => line.mark === 'bullet' || line.mark === 'number'
-const isCapitals = text => text.length < 40 && /\p{Lu}{3}/u.test(text) && !/[\p{Ll}\d.!]/u.test(text)
-const join = (first, line) => `${first}${line.afterGap ? '\n\n' : '\n'}${line.written}`
+// Within a list: which lines are rows, which are headings, and which belong to the line above.
 
-// Alone on a line, these name a part of a dish, and nothing that could be bought.
-const PART = new RegExp(
-  `^(?:the )?${anyWord(`dry wet dough batter filling toppings? sauce dressing marinade glaze frosting icing crust base streusel
-    crumble garnish coating cake levain soaker final_dough main_dough assembly teig vorteig hauptteig füllung belag soße guss
-    glasur boden außerdem`)}(?: ingredients| mix| mixture)?$`,
-  'i',
-)
+const isCapitals = text => /\p{Lu}{3}/u.test(text) && !/[\p{Ll}\d.!]/u.test(text)
+const couldHead = ({ text }) => text.length <= LIMITS.group && !endsSentence(text) && /^[^\p{Ll}\d]/u.test(text)
+const [DISH_PART, LONE_PART] = [anyOf('dishParts'), anyOf('loneParts')]
+const IS_PART = new RegExp(`^(?:${anyOf('captionFillers')} )?(?:${DISH_PART}|${LONE_PART})(?: ${DISH_PART})?$`, 'i')
+const ENDS_IN_PART = new RegExp(` ${DISH_PART}(?: \\(.*\\))?$|^${anyOf('for')} `, 'i')
 
-/** Gives `take` each line that is no heading, with its group. Returns the headings under which it added no `rows`. */
-function underHeadings(lines, headingOf, rows, take) {
-  const unused = new Set()
-  let [group, above] = ['', null]
+// Each line that is joined has the whole looked at again.
+const LONGEST_JOINED = 3 * LIMITS.step
+
+const joined = (first, second, between) => ({
+  ...first,
+  text: first.text + between + second.text,
+  written: first.written + between + second.written,
+})
+
+/** Joins each line to the one before wherever `joint(above, line, next)` gives what goes between them. */
+function joinLines(lines, joint) {
+  const kept = []
   for (const [at, line] of lines.entries()) {
-    if (line.startsList) [group, above] = ['', null]
-    const heading = headingOf(line, lines[at + 1])
-    const count = rows.length
-    if (heading === undefined) take(line, group, lines[at + 1])
-    else {
-      ;[group, above] = [restoreEscapes(heading), line]
-      unused.add(line)
-    }
-    if (rows.length > count) unused.delete(above)
+    const between =
+      kept.at(-1)?.text.length < LONGEST_JOINED &&
+      !line.startsList &&
+      joint(kept.at(-1), line, lines[at + 1], lines[at - 1])
+    kept.push(between ? joined(kept.pop(), line, between) : line)
   }
-  return [...unused]
+  return kept
 }
 
-/** Joins to a list's item the lines that are indented under it. `nests` says whether those may be items themselves. */
-function withIndented(lines, nests) {
-  const joined = []
-  for (const line of lines) {
-    const item = joined.at(-1)
-    const isUnder = item && isItem(item) && line.indent > item.indent + 1 && (nests || !isItem(line))
-    if (isUnder) joined[joined.length - 1] = { ...item, text: join(item.text, line), written: join(item.written, line) }
-    else joined.push(line)
-  }
-  return joined
-}
+const breakBefore = line => (line.afterGap ? '\n\n' : '\n')
+const sortAs = (line, kind) => Object.assign(line, { kind })
 
-/** `{ rows, rest }`: the ingredients in these lines, and the lines that are none. */
-export function ingredientsIn(allLines) {
-  const lines = withIndented(allLines, false)
-  const isBulleted = lines.filter(isItem).length > lines.length / 3
-  const isShouted = lines.every(line => !/\p{Ll}/u.test(line.text))
-  const hasAmount = line => readPlainIngredient(line.text).quantity !== null
-  const mayHead = (line, next) =>
-    !line.mark && next && /^\p{Lu}[\p{L} -]{2,30}$/u.test(line.text) && !hasAmount(line) && hasAmount(next)
-  // Any word can be a heading where each of several paragraphs opens with one.
-  const openings = lines.flatMap((line, at) => (!at || line.afterGap ? [[line, lines[at + 1]]] : []))
-  const isInParts = openings.length > 1 && openings.every(([line, next]) => mayHead(line, next) && !next.afterGap)
-  const isBareHeading = line =>
-    !isBulleted && !line.mark && (PART.test(line.text) || (isInParts && (line.afterGap || line === lines[0])))
-  const headingOf = (line, next) => {
-    const named = readHeading(line)
-    // A bold line with an amount is still an ingredient, and so is "Salt:" above "5 g".
-    if (named !== undefined)
-      return (line.mark === 'heading' && /^[\d¼-¾]/.test(line.text) && hasAmount(line)) ||
-        (next && DIGIT.test(next.text[0]) && !readPlainIngredient(next.text).name && !line.text.startsWith('['))
-        ? undefined
-        : named
-    if (!next || line.text.length > 40 || endsSentence(line.text)) return undefined
-    if (isBareHeading(line)) return line.text
-    const standsOver = isItem(line) ? isItem(next) && next.indent > line.indent + 1 : isBulleted && isItem(next)
-    const isLoud = !line.mark && !isShouted && isCapitals(line.text) && !isCapitals(next.text)
-    return (standsOver || isLoud) && !hasAmount(line) ? line.text : undefined
-  }
-
-  const rows = []
-  const prose = []
-  let amountAlone = ''
-  // Where a table was copied a cell to a line, "2 cloves" is an amount too, and the name comes next.
-  const isAmountCell = ({ text }) => takeAmount(text)?.rest === ''
-  const isInCells = lines.filter(isAmountCell).length > Math.max(1, lines.length / 4)
-  const unused = underHeadings(lines, headingOf, rows, (line, group, next) => {
-    const text = `${amountAlone} ${line.text}`.trim()
-    const row = readPlainIngredient(text)
-    const above = rows.at(-1)
-    amountAlone = ''
-    if (!row.name && above?.quantity === null && above.endsOpen) {
-      Object.assign(above, { ...row, name: above.name, note: above.note || row.note })
-    } else if (
-      (!row.name || (isInCells && isAmountCell({ text }))) &&
-      next &&
-      !DIGIT.test(next.text[0] ?? '') &&
-      readHeading(next) === undefined
-    ) {
-      amountAlone = text
-    } else if (
-      !isItem(line) &&
-      row.quantity === null &&
-      endsSentence(text) &&
-      (isBulleted || text.split(' ').length > 8)
-    ) {
-      prose.push(line)
-    } else if (text) {
-      const whole = row.name ? row : { quantity: null, unit: '', name: restoreEscapes(text), note: '' }
-      rows.push({ ...whole, group, endsOpen: /[:：]$/.test(text) })
-    }
+function joinIngredients(lines) {
+  const isAmount = ({ text }) => text.length < 40 && takeAmount(text)?.rest === ''
+  // Where a table was copied a cell to a line, "2 cloves" is an amount too.
+  const isInCells = lines.filter(isAmount).length > Math.max(1, lines.length / 4)
+  const isBare = line => hasAmount(line) && (!asIngredient(line).name || (isInCells && isAmount(line)))
+  const amountsFollow = isInCells && !isBare(lines[0]) && isBare(lines.at(-1))
+  const isWhole = line => isMeasured(line) && !isBare(line)
+  // A page may put a whole list in one item, a line to each row.
+  const isInOneItem = lines.filter(line => !line.mark && isWhole(line)).length > lines.filter(isItem).length * 1.5
+  return joinLines(lines, (above, line) => {
+    if (isUnder(above, line) && !isItem(line)) return line.shape ? !isInOneItem && ' ' : breakBefore(line)
+    if (line.mark === 'heading' || above.mark === 'heading' || isItem(line)) return false
+    if (isPreparation(line.text) && readHeading(above) === undefined) return line.text[0] === '(' ? ' ' : ', '
+    // "Salt:" above "5 g"
+    if (isBare(line)) return !hasAmount(above) && (amountsFollow || /^[^[].*[:：]$/.test(above.text)) && '\t'
+    return isBare(above) && !DIGIT.test(line.text[0] ?? '') && readHeading(line) === undefined && ' '
   })
-  return { rows: rows.map(({ endsOpen, ...row }) => row), rest: [...prose, ...unused] }
+}
+
+/** The lines that name a part of the dish, where nothing but their words can say so. */
+function guessParts(lines, isOfPage) {
+  const measured = lines.filter(isMeasured)
+  const isShouted = lines.every(line => !/\p{Ll}/u.test(line.text))
+  const areRowsTitled = measured.filter(line => isInTitleCase(asIngredient(line).name)).length > measured.length / 2
+  const isSure = ({ text }) => IS_PART.test(text) || (ENDS_IN_PART.test(text) && (isOfPage || isInTitleCase(text)))
+  // "MSG" and "EVOO" aren't.
+  const isLoud = ({ text }) => isCapitals(text) && !isShouted && text.length > 4
+  const isNamed = ({ text }) => isOfPage && !areRowsTitled && isInTitleCase(text) && text.includes(' ')
+  const standsOut = (line, at) => !at || isNamed(line) || (line.afterGap && !lines[at + 1].afterGap)
+  const named = lines.filter((line, at) => {
+    if (
+      !lines[at + 1] ||
+      (isItem(line) && !line.shape) ||
+      !couldHead(line) ||
+      /\d/.test(line.text) ||
+      asIngredient(line).unit
+    )
+      return false
+    return (
+      isSure(line) ||
+      isLoud(line) ||
+      (!line.shape && !line.text.includes(',') && isMeasured(lines[at + 1]) && standsOut(line, at))
+    )
+  })
+  // Any name can be a heading, in a list that opens with one and has another.
+  const isInParts = named.length > 1 && named[0] === lines[0]
+  const opensWithHeading = lines.length > 0 && readHeading(lines[0]) !== undefined
+  return new Set(
+    named.filter(
+      line => isInParts || isSure(line) || (isLoud(line) && (isOfPage || opensWithHeading || line === lines[0])),
+    ),
+  )
+}
+
+/** The lines of a list of ingredients, each with its `kind`. Unless the list `isOfPage`, hardly a line is left out of it. */
+export function sortIngredients(allLines, { isOfPage }) {
+  const lines = joinIngredients(allLines)
+  const shapeOf = line => line.shape ?? isItem(line)
+  const measured = lines.filter(line => isMeasured(line) && line.mark !== 'heading')
+  const models = measured.length ? measured : lines.filter(isItem)
+  const shapes = groupBy(models, shapeOf)
+  const isLikeRows = line =>
+    !models.length ||
+    shapes.get(shapeOf(line))?.length >= Math.min(2, models.length / 3) ||
+    (isItem(line) && !line.shape)
+  const isRow = line => isLikeRows(line) || isMeasured(line) || (isItem(line) && line.zone === 'ingredients')
+  const areRowsBold = measured.some(line => line.isBold)
+  const parts = guessParts(lines, isOfPage)
+
+  function standsOver(line, next) {
+    if (!next || isMeasured(line) || line.text.length > LIMITS.group || !isRow(next) || readHeading(next) !== undefined)
+      return false
+    if (isItem(line) && isItem(next) && next.indent > line.indent + 1) return true
+    if (line.isBold && !areRowsBold && !next.isBold && !line.text.includes(',')) return true
+    return (
+      !isLikeRows(line) && isLikeRows(next) && !endsSentence(line.text) && !line.isLinked && /\p{L}/u.test(line.text)
+    )
+  }
+  return lines.map((line, at) => {
+    // A bold line with an amount is still an ingredient.
+    const isBoldRow = line.mark === 'heading' && !line.rank && /^[\d¼-¾]/.test(line.text) && hasAmount(line)
+    if ((readHeading(line) !== undefined && !isBoldRow) || standsOver(line, lines[at + 1]))
+      return sortAs(line, 'heading')
+    if (parts.has(line)) return Object.assign(line, { kind: 'heading', isGuess: true })
+    const isKept = isOfPage
+      ? isRow(line) && /\p{L}/u.test(line.text) && !isAppeal(line.text.replace(/^\d.*/, ''))
+      : isRow(line) || wordCount(line.text) < 12
+    return sortAs(line, isKept || (isItem(line) && isMeasured(line)) ? 'ingredient' : 'note')
+  })
 }
 
 /** A page's steps may be numbered by a bare figure on a line of its own. */
 function withBareNumbers(lines) {
   let expected = 1
+  const isNumber = line => line && (line.text === String(expected) || line.text === '1')
   return lines.flatMap((line, at) => {
-    const isNumber = other => other && !other.mark && other.text === String(expected)
-    if (isNumber(line) && lines[at + 1] && !lines[at + 1].mark) return []
-    if (line.mark || !isNumber(lines[at - 1])) return [line]
-    expected++
-    return [{ ...line, mark: 'number' }]
+    const isText = other => other && (!other.mark || other.shape) && !/^\d+$/.test(other.text)
+    if (isNumber(line) && isText(lines[at + 1])) return []
+    if (!isText(line) || !isNumber(lines[at - 1])) return [line]
+    expected = Number(lines[at - 1].text) + 1
+    return [{ ...line, mark: 'number', indent: lines[at - 1].indent, startsList: lines[at - 1].startsList }]
   })
 }
 
-/** `{ rows, rest }`: the steps in these lines, and the lines that are none. */
-export function stepsIn(allLines) {
-  const lines = withIndented(withBareNumbers(allLines), true)
-  const isNumbered = lines.some(line => line.mark === 'number')
-  const headingOf = (line, next) => {
-    if (isItem(line)) return undefined
-    const standsOver = next && line.text.length < 40 && !endsSentence(line.text) && /^\P{Ll}/u.test(line.text)
-    return (
-      readHeading(line) ??
-      (standsOver && (isCapitals(line.text) || (next.mark === 'number' && (line.afterGap || line.startsList)))
-        ? line.text
-        : undefined)
+/** The lines of a method, each with its `kind`. In another app's list a line `isWholeStep`, unless they are numbered. */
+export function sortSteps(allLines, { isOfPage, isWholeStep }) {
+  const numbered = withBareNumbers(allLines)
+  const isNumbered = numbered.some(line => line.mark === 'number')
+  const sentences = numbered.filter(line => endsSentence(line.text)).length
+  const isStopped = sentences > numbered.length / 2
+  function isHeading(line, next) {
+    const { text, mark, shape } = line
+    if (isItem(line) && !(line.isBold && couldHead(line))) return false
+    // "whisk together the following:" is a step.
+    const tells = wordCount(text) > 3 && (/^\p{Ll}/u.test(text) || opensWithAction(text)) && !isInTitleCase(text)
+    if (readHeading(line) !== undefined)
+      return mark === 'heading' || text[0] === '[' || !tells || (isOfPage && isStopped)
+    if (!next || !couldHead(line) || (shape && line.indent > 1 && !isItem(line))) return false
+    if (
+      line.isBold ||
+      isCapitals(text) ||
+      (shape && isItem(next)) ||
+      (isOfPage && isStopped && isShort(line) && endsSentence(next.text))
     )
+      return true
+    return text.length < 40 && next.mark === 'number' && Boolean(line.afterGap || line.startsList)
   }
-  const rows = []
-  const rest = underHeadings(lines, headingOf, rows, (line, group) => {
-    const above = rows.at(-1)
-    const follows = above?.group === group && !line.afterGap && !line.startsList
-    // Mail and PDFs break a line in mid-sentence.
-    const wraps =
-      follows && !line.mark && !endsSentence(above.text) && above.text.length > 50 && /^[\p{Ll}\d(]/u.test(line.text)
-    if (wraps) above.text += ` ${line.text}`
-    else if (follows && isNumbered && line.mark !== 'number') above.text = join(above.text, line)
-    else if (line.text) rows.push({ text: line.text, group })
+  // Some pages say under each step which of the ingredients it takes.
+  const isRecap = line =>
+    isOfPage && isStopped && !isItem(line) && !endsSentence(line.text) && Boolean(takeAmount(line.text))
+  const lines = joinLines(numbered, (above, line, next, last) => {
+    if (isRecap(line) || isRecap(above)) return false
+    if (isUnder(above, line)) return breakBefore(line)
+    if (line.afterGap || line.shape || isHeading(line, next) || isHeading(above, line)) return false
+    // Mail and PDFs break a line in mid-sentence. Steps that were typed without stops are no such lines.
+    const wraps = !line.mark && !endsSentence(last.text) && last.text.length > 50 && /^[\p{Ll}\d(]/u.test(line.text)
+    if (wraps && (isNumbered || (sentences > 0 && !isWholeStep && !isOfPage && /^\P{Ll}/u.test(above.text)))) return ' '
+    return isNumbered && line.mark !== 'number' && '\n'
   })
-  return { rows: rows.map(row => ({ ...row, text: restoreEscapes(row.text) })), rest }
+  return lines.map((line, at) =>
+    sortAs(line, isHeading(line, lines[at + 1]) ? 'heading' : isRecap(line) ? 'note' : 'step'),
+  )
 }
-
-const fromText = read => text => {
-  const { rows, rest } = read(markLines(text))
-  return { rows, rest: rest.map(line => restoreEscapes(line.written)) }
-}
-
-/** For a text that is known to be a list of ingredients, or of steps: `{ rows, rest }`, with the rows' `group`s. */
-export const readIngredientList = fromText(ingredientsIn)
-export const readStepList = fromText(stepsIn)

@@ -39,9 +39,6 @@ const withPlainSpaces = line =>
 /** The lines of a text, whatever breaks them, without the invisible signs that copying brings along. */
 export const splitLines = text =>
   text
-    .replace(/[\ufeff\u200b\u00ad\ufffc]/g, '')
+    .replace(/[\ufeff\u200b\u00ad\u2063\ufffc]/g, '')
     .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
     .map(withPlainSpaces)
-
-/** A pattern for any of these words. Line breaks in the list count as spaces, and `_` as a space within one. */
-export const anyWord = words => `(?:${words.trim().split(/\s+/).join('|').replaceAll('_', ' ')})`

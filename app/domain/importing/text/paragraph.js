@@ -1,14 +1,15 @@
 import { unitInfo } from '../../amounts/index.js'
 import { splitSentences } from '../../words/index.js'
 import { takeAmount } from './amounts.js'
-import { fieldOfLine, readYieldLine, sectionNamed } from './captions.js'
-import { markLines } from './splitText.js'
+import { anyOf, isPreparation, readCaption, readLabelled, readYieldLine } from './captions.js'
+import { markLines } from './lines.js'
 
 const MOST_LINES = 3
 const SHORTEST = 80
-const LEAD_IN = /^(?:you(?:['’]ll| will)? need|take|man (?:braucht|nehme)|du brauchst)[: ] ?/i
+const LEAD_IN = new RegExp(`^${anyOf('listOpeners')}[: ] ?`, 'i')
+const AND_ITEM = new RegExp(`,? ${anyOf('and')} (?=[\\d¼-¾]|${anyOf('some')} )|, ${anyOf('and')} `, 'g')
 const LABEL = /(?:^| )((?:\p{L}+ ){0,2}?\p{L}+): /gu
-const STEP_NUMBER = /(?:^| )\d{1,2}[.)] (?=\p{Lu})/u
+const STEP_NUMBER = new RegExp(`(?<![^\\s.!])(?:${anyOf('step')} (\\d\\d?)[.:]?|(\\d\\d?)[.)]) ?(?=\\p{L})`, 'giu')
 
 /** "2 eggs, 200 g flour, milk". A comma in a number or in brackets divides nothing. */
 export const inlineItems = text =>
@@ -19,10 +20,9 @@ export const inlineItems = text =>
 
 /** A sentence's ingredients, with "beaten" in "2 eggs, beaten, milk" left on its own. */
 const itemsOf = sentence =>
-  inlineItems(sentence.replace(/[.。]$/, '').replace(/,? (?:and|und) (?=[\d¼-¾]|an? |eine? |some |etwas )/g, ', '))
-    .join('\n')
-    .replace(/\n(?:and|und) /g, '\n')
-    .replace(/\n(?=(?:\w+ly )?(?:\w+[^e\W]ed|beaten|to taste)$)/gm, ', ')
+  inlineItems(sentence.replace(/[.。]$/, '').replace(AND_ITEM, ', '))
+    .map((item, at) => (at ? (isPreparation(item) ? ', ' : '\n') : '') + item)
+    .join('')
     .split('\n')
 
 const bullets = sentence => itemsOf(sentence).map(item => `- ${item}`)
@@ -41,10 +41,20 @@ function listIn(sentence) {
     : null
 }
 
-const sentencesOf = text =>
-  (text.split(STEP_NUMBER).length > 2 ? text.split(STEP_NUMBER) : splitSentences(text))
+/** A text cut before each of its numbers, where they count up from its start: "1. Mix. 2. Bake." */
+export function atStepNumbers(text) {
+  const cuts = []
+  for (const { 1: named, 2: bare, index } of text.matchAll(STEP_NUMBER))
+    if (Number(named ?? bare) === cuts.length + 1 && (cuts.length || !index)) cuts.push(index)
+  return cuts.length > 1 ? cuts.map((start, at) => text.slice(start, cuts[at + 1]).trim()) : [text]
+}
+
+function sentencesOf(text) {
+  const numbered = atStepNumbers(text)
+  return (numbered.length > 1 ? numbered.map(step => step.replace(/^\D*\d+[.:)]?/, '')) : splitSentences(text))
     .map(sentence => sentence.trim())
     .filter(Boolean)
+}
 
 const hasMeasure = text =>
   [...text.matchAll(/(?:^| )(?=[\d¼-¾])/g)].some(({ index }) =>
@@ -54,7 +64,7 @@ const hasMeasure = text =>
 /** A line cut before each label in it that names a part of a recipe. */
 function atLabels(line) {
   const cuts = [...line.matchAll(LABEL)].flatMap(({ 0: all, 1: words, index }) => {
-    const label = words.split(' ').find((_, at, each) => sectionNamed(each.slice(at).join(' ')))
+    const label = words.split(' ').find((_, at, each) => readCaption(each.slice(at).join(' ')))
     return label ? index + all.indexOf(label) : []
   })
   return [0, ...cuts].map((start, at) => line.slice(start, cuts[at]).trim()).filter(Boolean)
@@ -64,17 +74,17 @@ function atLabels(line) {
 export function unfolded(text) {
   if (text.length > 20000 || text.match(/\S.*/g)?.length > MOST_LINES) return text
   const lines = markLines(text)
-  const runsOn = line => line.text.length > SHORTEST && !fieldOfLine(line.text)
+  const runsOn = line => line.text.length > SHORTEST && !readLabelled(line.text)
   if (lines.some(line => line.mark && line.mark !== 'heading') || !lines.some(runsOn)) return text
 
   const pieces = lines.flatMap(line => atLabels(line.written))
-  const hasList = pieces.some(piece => sectionNamed(piece) || sentencesOf(piece).some(listIn))
+  const hasList = pieces.some(piece => readCaption(piece) || sentencesOf(piece).some(listIn))
   if (!hasList && !hasMeasure(text)) return text
   const laidOut = []
   let section = 'top'
   for (const piece of pieces) {
-    const label = sectionNamed(piece)
-    if (label?.section === 'description') {
+    const label = readCaption(piece)
+    if (label?.section === 'notes') {
       laidOut.push(piece)
       continue
     }

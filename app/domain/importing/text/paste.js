@@ -12,26 +12,35 @@ import {
   withValue,
 } from '../../recipe/index.js'
 import { contentFrom } from './fit.js'
-import { readIngredientList, readStepList } from './lists.js'
 import { readPlainIngredient } from './readIngredientLine.js'
-import { readParts } from './readRecipeText.js'
+import { partsFrom, sortList, sortText } from './readRecipeText.js'
 
 const LONGEST_PASTE = 100000
 
-function partsOfList(list, text) {
-  const { rows, rest } = (list === 'steps' ? readStepList : readIngredientList)(text)
-  return { tags: [], ingredients: [], steps: [], [list]: rows, description: rest.join('\n') }
-}
-
 /**
- * A revision's content from pasted text, or an error that names the cause. With a `list`, the text is taken for that
- * list's rows, unless it has headings that say otherwise.
+ * The sorted lines of pasted text, or an error that names the cause. With a `list`, the text is taken for that list's
+ * rows, unless it has captions that say otherwise.
  */
-export function readPaste(text, { newId, list }) {
+export function sortPaste(text, { html, list } = {}) {
   if (text.length > LONGEST_PASTE) throw new Error('That is too long for one recipe: over 100,000 characters.')
   if (!text.trim()) throw new Error('Paste the recipe’s text here first.')
-  const parts = readParts(text)
-  const content = contentFrom(list && !parts.isHeaded ? partsOfList(list, text) : parts, () => newId())
+  const { lines, captions } = sortText(text, html)
+  if (list && !captions) return sortList(list, text)
+  // A page is often shared as its title and its address.
+  if (
+    lines.length < 4 &&
+    /https?:\/\/|\bwww\./.test(text) &&
+    lines.every(({ kind }) => kind === 'title' || kind === 'note')
+  )
+    throw new Error(
+      'That is a link, and Proofbook never goes online. Open the page, copy the recipe’s text, and paste that.',
+    )
+  return lines
+}
+
+/** A revision's content from `sortPaste`'s lines, or an error that names the cause. */
+export function readPaste(lines, newId) {
+  const content = contentFrom(partsFrom(lines), () => newId())
   const tooLong = LISTS.find(name => content[name].length > LIMITS.rows)
   if (tooLong) throw new Error(`That has more than ${LIMITS.rows} ${tooLong}. Paste one recipe at a time.`)
   return content

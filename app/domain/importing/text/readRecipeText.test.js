@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 
+import { CARD, copiedCard } from '../../../../test/builders/otherApps.js'
 import { contentIssues } from '../../files/index.js'
 import { pasteOver } from './paste.js'
 import { readRecipeText } from './readRecipeText.js'
@@ -8,8 +9,8 @@ import { writeRecipeText } from './writeRecipeText.js'
 const SEEDED = { seed: 17, numRuns: 400 }
 
 const inGroup = (row, text) => (row.group ? `${row.group} > ${text}` : text)
-function outline(text) {
-  const { ingredients, steps, ...details } = readRecipeText(text)
+function outline(text, html) {
+  const { ingredients, steps, ...details } = readRecipeText(text, { html })
   return {
     ...details,
     ingredients: ingredients.map(row => inGroup(row, [row.quantity, row.unit, row.name, row.note].join('|'))),
@@ -77,6 +78,7 @@ test.each([
   ['Zutaten für 2 Personen:', { servings: 2 }],
   ['Ingredients (serves 6)', { servings: 6 }],
   ['Makes 1.000 g', { servings: 1000, yieldUnit: 'g' }],
+  ['Makes ¾ cup', { servings: 0.75, yieldUnit: 'cup' }],
   ['Serves 4-6', { servings: 4, description: 'Serves 4-6' }],
   ['Prep 10 min | Yield: 2 loaves', { servings: 2, yieldUnit: 'loaves', description: 'Prep 10 min | Yield: 2 loaves' }],
 ])('reads the yield in %j', (line, details) =>
@@ -328,6 +330,123 @@ describe('what stands round a recipe', () => {
   test('two names with a slash are a credit among the steps, and a choice among the ingredients', () => {
     const text = FORMS[1]('Daily Loaf / Ada Baker\n', '').replace('salt', 'Sea Salt / Table Salt')
     expect(outline(text)).toMatchObject({ steps: SCONES.steps, ingredients: { length: 3 } })
+  })
+})
+
+describe('a message', () => {
+  const BODY = '2 eggs\n1 cup milk\n\nWhisk everything together\nRest 30 min\nFry in butter'
+  const READ = {
+    ingredients: ['2||eggs|', '1|cup|milk|'],
+    steps: ['Whisk everything together', 'Rest 30 min', 'Fry in butter'],
+  }
+
+  test.each([
+    '',
+    'I changed a few things:',
+    'Made a few changes:',
+    "Sure! Here's a recipe:",
+    'Try this one!',
+    'Today 10:42',
+    'Mum, [6 Mar 2025 at 18:02]',
+    'Mum — Today at 6:02 PM',
+  ])('that opens with %j has its own title or none, and its terse steps', opening => {
+    expect(outline(`${opening}\nPancakes\n\n${BODY}`)).toMatchObject({ title: 'Pancakes', ...READ })
+    expect(outline(`${opening}\n${BODY}`)).toMatchObject({ title: '', ...READ })
+  })
+
+  test('needs no known word, or no gap, to have steps', () => {
+    expect(outline('Pannukakku\n\n2 munaa\n5 dl maitoa\n\nSekoita kaikki kulhossa\nPaista').steps).toHaveLength(2)
+    expect(outline(`Pancakes\n${BODY.replace('\n\n', '\n')}`)).toMatchObject(READ)
+  })
+
+  test('may go on about an ingredient on the next line', () =>
+    expect(outline('Soup\n2 onions\nfinely chopped\n1 l stock').ingredients).toEqual([
+      '2||onions|finely chopped',
+      '1|l|stock|',
+    ]))
+
+  test('a baker’s times are steps, and a title may start like a greeting', () => {
+    expect(outline('Bread\nMethod\n9:00\nMix.\nShape at 14:30').steps).toEqual(['9:00', 'Mix.', 'Shape at 14:30'])
+    expect(outline(`Hello Dolly Bars\n${BODY}`).title).toBe('Hello Dolly Bars')
+  })
+})
+
+test.each(['', '- '])('a line in a labelled list stays in it (%j)', bullet => {
+  const ingredients = ['1 l stock', 'MSG', '2 leeks', 'EVOO', '1 egg', 'PARMESAN', '1 lime']
+  const steps = [
+    'whisk together the following:',
+    'the egg and the stock, in a bowl, until they are frothy and pale',
+    'then simmer',
+  ]
+  const list = lines => lines.map(line => bullet + line).join('\n')
+  const read = outline(
+    `Soup\nIngredients\n${list(ingredients)}\nKosher salt and freshly ground black pepper, to taste.\nMethod\n${list(steps)}`,
+  )
+  expect(read).toEqual({
+    title: 'Soup',
+    tags: [],
+    servings: null,
+    steps,
+    ingredients: expect.objectContaining({ length: 8 }),
+  })
+  expect(read.ingredients.join()).not.toContain('>')
+})
+
+describe('a card that was copied from a page', () => {
+  const { text, html } = copiedCard()
+
+  test('is read from its text alone', () => expect(outline(text)).toMatchObject({ ...CARD, servings: 12 }))
+  test('is read from its markup, with or without the names of its parts', () => {
+    expect(outline(text, html)).toMatchObject(CARD)
+    expect(outline(text, html.replace(/ class="[^"]*"/g, ''))).toMatchObject(CARD)
+  })
+
+  test('has headings and a title that only its markup shows, in a language that has no words here', () => {
+    const text =
+      'Etusivu\nPulla\nTaikina\n500 g jauhoja\nsuola\nTäyte\nkaneli\n50 g voita\nVaivaa taikina.\nPaista\nLue myös\nKorvapuustit'
+    const html = `<p><a href="/">Etusivu</a></p><h1>Pulla</h1><div class="ingredients"><h3>Taikina</h3><ul><li>500 g jauhoja<li>suola</ul>
+      <h3>Täyte</h3><ul><li>kaneli<li><div>50 g</div><div>voita</div></ul></div><ol><li>Vaivaa taikina.<li>Paista</ol>
+      <h2>Lue myös</h2><ul><li><a href="/k">Korvapuustit</a></ul>`
+    expect(outline(text, html)).toMatchObject({
+      title: 'Pulla',
+      ingredients: ['Taikina > 500|g|jauhoja|', 'Taikina > ||suola|', 'Täyte > ||kaneli|', 'Täyte > 50|g|voita|'],
+      steps: ['Vaivaa taikina.', 'Paista'],
+    })
+  })
+
+  test('may be titled like a caption, and have two parts of the same things', () => {
+    const list = '<ul><li>100 g flour<li>100 g water<li>2 g yeast<li>2 g salt</ul>'
+    const html = `<h2>How to make bread</h2><div class="ingredients"><h3>Ingredients</h3><h4>Sponge</h4>${list}<h4>Dough</h4>${list}</div>
+      <h3>Method</h3><ol><li>Knead.</ol>`
+    expect(outline(html.replace(/<[^>]*>/g, '\n'), html)).toMatchObject({
+      title: 'How to make bread',
+      ingredients: { length: 8 },
+    })
+  })
+
+  test('loses no word, and gains none that was hidden', () => {
+    const hidden = html.replace('</ul>', '<li hidden>17 oz spelt</li></ul>')
+    const kept = JSON.stringify(readRecipeText(`${text}\nOnly in the text`, { html: hidden }))
+    const lost = `${text} Only`.match(/\p{L}{3,}/gu).filter(word => !kept.includes(word))
+    expect([lost, kept.includes('spelt')]).toEqual([['Servings', 'Ingredients', 'Instructions'], false])
+  })
+
+  test.each([
+    ['is the text itself', text],
+    ['only wraps the text', `<p dir="ltr">${text.replaceAll('\n', '<br>')}</p>`],
+    ['is of something else', '<h1>Soup</h1><ul><li>1 l stock</li></ul>'],
+    ['has too many tags', html + '<i>'.repeat(200000)],
+  ])('is read from its text if the markup %s', (name, html) => expect(outline(text, html)).toEqual(outline(text)))
+
+  test('a note with a list in its markup is still a note', () => {
+    const html = '<p>pancakes</p><ul><li>2 eggs</li><li>MSG</li></ul><p>all in a bowl</p><p>into the pan</p>'
+    expect(outline('pancakes\n• 2 eggs\n• MSG\nall in a bowl\ninto the pan', html)).toEqual({
+      title: 'pancakes',
+      tags: [],
+      servings: null,
+      ingredients: ['2||eggs|', '||MSG|'],
+      steps: ['all in a bowl', 'into the pan'],
+    })
   })
 })
 

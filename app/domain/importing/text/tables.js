@@ -1,23 +1,12 @@
 import { takeAmount, takeUnit } from './amounts.js'
-import { anyWord } from './markup.js'
 
 // A table that is copied from a page or a spreadsheet has a tab between its cells.
 
 const MOST_CELLS = 12
-const COLUMN = new RegExp(
-  `^(?:${anyWord(`ingredients? items? name amounts? quantity qty units? measure weight volume grams notes? percent(?:age)?
-    baker['’]?s['’]?_(?:%|percent(?:age)?) % zutat(?:en)? menge einheit gewicht`)}(?: ?\\(.{1,9}\\))?)$`,
-  'i',
-)
 
-function cellsOf(line) {
+export function cellsOf(line) {
   const cells = line.includes('\t') ? line.split('\t').map(cell => cell.trim().replace(/\s+/g, ' ')) : []
   return cells.length > MOST_CELLS ? [] : cells.filter(Boolean)
-}
-
-export function namesColumns(line) {
-  const cells = cellsOf(line)
-  return cells.length > 1 && cells.every(cell => COLUMN.test(cell))
 }
 
 /** An amount that fills the cell `at`, with the next if that holds its unit. What follows a comma in it is a `remark`. */

@@ -1,17 +1,18 @@
-import { LIMITS } from '../../recipe/index.js'
-import { HASHTAGS, isOneLabel } from './captions.js'
+import { anyOf, HASHTAGS, isOneLabel } from './captions.js'
 import { shelterEscapes, splitLines, withoutMarkup } from './markup.js'
 
 const BULLET =
   /^(?:(?:[-*+–—] +|[-*](?=[\p{L}\d])(?!.*\*)|[•◦▪▫‣⁃●○■□▢☐☑✓✔✅・]\ufe0f? *)(?:\[[ xX]\] *|[▢☐] *)?|\[[ xX]\] *|[-*]$)/u
-const STEP_WORD = '(?:step|schritt|étape|paso)'
 const NUMBERED = new RegExp(
-  `^(?:${STEP_WORD} ?\\d{1,3}(?:$|[.:)]? +(?:[-–—] )?|[.:)])|\\(?\\d{1,3}[.)](?:$| +|(?=\\p{L}))|\\d{1,3}[、．](?!\\d)|\\d\\ufe0f?\\u20e3 *|[①-⑳] *)`,
+  `^(?:${anyOf('step')} ?\\d{1,3}(?:$|[.:)]? +(?:[-–—] )?|[.:)])|\\(?\\d{1,3}[.)](?:$| +|(?=\\p{L}))|\\d{1,3}[、．](?!\\d)|\\d\\ufe0f?\\u20e3 *|[①-⑳] *)`,
   'iu',
 )
 const RULE = /^(?:[-=_*~—] ?){3,}$|^\|?(?: ?:?-{2,}:? ?\|)+(?: ?:?-{2,}:? ?)?$|^```\w*$/
 // What a messenger puts before each message that is copied.
-const SENDER = /^(?:\[[\d/.,: \u202fAPMapm-]{5,30}\]|[\d/.]{6,10}, [\d:]{4,8}(?:\s[APap][Mm])? -) [^:]{1,40}: /
+const SENDER =
+  /^\u200e?(?:\[[\d/.,: \u202fAPMapm-]{5,30}\]|[\d/.]{6,10},? [\d:]{4,8}(?:\s[APap][Mm])? -)(?: [^:]{1,40}:(?: |$))?/
+// A baker's timetable looks the same, so this counts only in a text that opens with it.
+const TIMED_SENDER = /^\d\d?:\d\d(?:\s[AP]M)? \p{Lu}[^:]{0,30}: /u
 
 const COUNTED = /^(\d{1,3})(?:[.)]| ?[-–] ?)/
 const LIKELY_AMOUNT = /^\d(?:(?:\.(?:5|25|75)| ?[-–] ?\d) |\.\d\d? ?(?:k?g|m?l)\b)/
@@ -50,47 +51,58 @@ function headingIn(text) {
   return marked?.replace(/ #+$/, '')
 }
 
-function lineFrom(raw, { isInRun, isStray }) {
-  const indent = /^\s*/.exec(raw)[0].replaceAll('\t', '    ').length
+function lineFrom(raw, given, { isInRun, isStray }) {
+  const indent = given.indent ?? /^\s*/.exec(raw)[0].replaceAll('\t', '    ').length
   const written = raw.trim()
-  if (written.startsWith('>')) return { indent, written, text: written.replace(/^> ?/, ''), mark: 'quote' }
+  if (written.startsWith('>') && !given.shape)
+    return { indent, written, text: written.replace(/^> ?/, ''), mark: 'quote' }
   const heading = headingIn(written)
   const bare = withoutMarkup(heading ?? written).replace(/^\|(.+)\|$/, (all, cells) =>
     cells.replaceAll('|', '\t').trim(),
   )
   const [bullet] = BULLET.exec(bare) ?? []
   const [number] = (!isStray && NUMBERED.exec(bare.slice(bullet?.length))) || (isInRun && COUNTED.exec(bare)) || []
-  const mark = number ? 'number' : heading ? 'heading' : bullet ? 'bullet' : undefined
-  return { indent, written: bare, text: bare.slice((bullet?.length ?? 0) + (number?.length ?? 0)).trim(), mark }
+  const text = bare.slice((bullet?.length ?? 0) + (number?.length ?? 0)).trim()
+  const mark = number ? 'number' : (given.mark ?? (heading ? 'heading' : bullet ? 'bullet' : undefined))
+  return { ...given, indent, written: bare, text, mark: given.mark === 'aside' ? 'aside' : mark }
 }
+
+export const isItem = line => line.mark === 'bullet' || line.mark === 'number'
+export const isUnder = (item, line) => isItem(item) && line.indent > item.indent + 1 && line.mark !== 'heading'
 
 // Pages are copied with a bullet, a step's number or a label such as "Servings" on a line of its own.
 function leadsInto(above, line) {
-  if (above.mark === 'quote' || (line.mark && line.mark !== above.mark)) return false
-  const isInList = above.mark === 'bullet' || above.mark === 'number' || above.indent > 1
-  return above.text === '' || (!isInList && isOneLabel(above.text, line.text))
+  if (above.mark === 'quote' || above.mark === 'aside' || line.mark === 'aside') return false
+  if (line.mark && line.mark !== above.mark && !line.shape) return false
+  return above.text === '' || (!isItem(above) && above.indent < 2 && isOneLabel(above.text, line.text))
 }
 
 /**
- * The lines that say something, as `{ text, written, mark, indent, afterGap }`. `mark` is 'heading', 'bullet', 'number',
- * 'quote', 'aside' or absent, and `text` is `written` without it.
+ * The lines that say something, as `{ text, written, mark, indent, afterGap }`, from a text or from `linesInPage`. `mark`
+ * is 'heading', 'bullet', 'number', 'quote', 'aside' or absent, and `text` is `written` without it.
  */
-export function markLines(text) {
+export function markLines(source) {
+  const isText = typeof source === 'string'
+  const raws = isText ? splitLines(shelterEscapes(source)) : source.map(line => splitLines(line.raw).join(' '))
+  const [numbered, isStray] = [numberedInRuns(raws), strayIn(raws)]
+  const isChat = TIMED_SENDER.test(raws[0] ?? '')
   const lines = []
   let afterGap = false
-  const raws = splitLines(shelterEscapes(text))
-  const [numbered, isStray] = [numberedInRuns(raws), strayIn(raws)]
   for (const [at, raw] of raws.entries()) {
-    const sender = SENDER.exec(raw)?.[0] ?? ''
+    const [sender = ''] = SENDER.exec(raw) ?? (isChat ? TIMED_SENDER.exec(raw) : null) ?? []
     if (sender) lines.push({ text: sender.trim(), written: sender.trim(), mark: 'aside', indent: 0, afterGap })
     const isRule = raw.length < 200 && RULE.test(raw.trim())
     const above = lines.at(-1)
     if (isRule && /^[=-]/.test(raw) && above && !afterGap && !above.mark && !above.text.includes(': '))
       above.mark = 'heading'
-    const line = !isRule && lineFrom(raw.slice(sender.length), { isInRun: numbered.has(at), isStray: isStray(raw) })
-    if (!line.written) afterGap = true
+    const line =
+      !isRule &&
+      lineFrom(raw.slice(sender.length), isText ? {} : source[at], { isInRun: numbered.has(at), isStray: isStray(raw) })
+    if (!line.written) afterGap = !sender || afterGap
     else if (above && leadsInto(above, line)) {
+      const { shape, rank } = line
       Object.assign(above, { text: `${above.text} ${line.text}`.trim(), written: `${above.written} ${line.written}` })
+      if (shape) Object.assign(above, { shape, rank, isBold: line.isBold })
       afterGap = false
     } else {
       lines.push({ ...line, afterGap })
@@ -98,16 +110,4 @@ export function markLines(text) {
     }
   }
   return lines.filter(line => line.text || line.mark === 'quote')
-}
-
-export const endsSentence = text => /[.!?。！？]["”')]?$/.test(text)
-
-/** The heading that a line in a list is, such as "For the sauce:", "[Sauce]" or "## Sauce", or undefined. */
-export function readHeading({ text, mark }) {
-  if (mark === 'number' || [...text.slice(0, 200)].length > LIMITS.group + 3) return undefined
-  const named = /^[[【]([^[\]]+)[\]】]:?$/.exec(text)?.[1] ?? /^(.+?) ?[:：]$/.exec(text)?.[1]
-  if (named || mark === 'heading') return named ?? text
-  return !mark && /^(?:for the|für d(?:en|ie|as)|pour l[ae]s?|to (?:serve|finish|garnish)$)[^,.:\d]{0,40}$/i.test(text)
-    ? text
-    : undefined
 }
