@@ -16,7 +16,7 @@ function sameness({ written, pair: { left, right } }) {
 
 /** Which two revisions these are, and what holds for the comparison as a whole. */
 export default observer(function ComparisonHeader({ store, onChoose }) {
-  const { document, pair, between, changes, notes, batchToAsk } = store
+  const { document, pair, between, count, notes, batchToAsk } = store
   const [left, right] = [pair.left, pair.right].map(revisionLabel)
   if (store.isPicking) {
     return (
@@ -29,7 +29,7 @@ export default observer(function ComparisonHeader({ store, onChoose }) {
   }
   return (
     <View style={styles.header}>
-      <PairPanel document={document} pair={pair} changeCount={changes.length} onChoose={onChoose} />
+      <PairPanel document={document} pair={pair} count={count} onChoose={onChoose} />
       {sameness(store) && <Notice icon='equal' message={sameness(store)} />}
       {notes.length > 0 && <Notice message={notes.join('\n')} />}
       {batchToAsk && <RevisionBatch document={document} revision={batchToAsk} />}

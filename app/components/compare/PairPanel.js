@@ -11,7 +11,6 @@ import {
   revisionName,
   revisionSummary,
 } from '../../domain/history'
-import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
@@ -38,7 +37,7 @@ function optionOf(revision, document) {
 }
 
 /** The two revisions, and every way of choosing two others. */
-export default function PairPanel({ document, pair, changeCount, onChoose }) {
+export default function PairPanel({ document, pair, count, onChoose }) {
   const options = useMemo(() => document.revisions.map(revision => optionOf(revision, document)).reverse(), [document])
   const ids = { leftId: pair.left.id, rightId: pair.right.id }
   const { earlier, later } = neighbouringPairs(document, pair)
@@ -64,7 +63,7 @@ export default function PairPanel({ document, pair, changeCount, onChoose }) {
       </View>
       <View style={styles.moves}>
         <Text variant='strong' role='status' style={layout.fill}>
-          {changeCount ? sayCount(changeCount, 'change') : 'No changes'}
+          {count || 'No changes'}
         </Text>
         {moves.map(({ icon, label, to }) => (
           <IconButton key={label} icon={icon} tone='ink' label={label} disabled={!to} onPress={() => onChoose(to)} />

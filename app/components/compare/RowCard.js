@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { spell, wordsOn } from '../../domain/compare'
+import { besideAmount, spell, wordsOn } from '../../domain/compare'
 import { isRightToLeft } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
@@ -45,9 +45,9 @@ export default function RowCard({ line, side, heading, numberOfLines }) {
               numberOfLines={numberOfLines}
             />
           </View>
-          {amount?.difference && side !== 'left' ? (
+          {besideAmount(amount, side) ? (
             <Text variant='label' tone='muted' style={styles.difference}>
-              {amount.difference}
+              {besideAmount(amount, side)}
             </Text>
           ) : null}
         </View>

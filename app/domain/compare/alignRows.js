@@ -19,8 +19,14 @@ function pairedRow(left, right, leftIndex, rightIndex, markChanges) {
   return row
 }
 
+/** The left places of the rows that stayed, chosen as they would be with the sides swapped. */
+function stayedBackwards(order) {
+  const mirrored = order.map((_, at) => at).sort((a, b) => order[a] - order[b])
+  return longestRise(mirrored).map(at => order[at])
+}
+
 /** Adds the rows between the lists' shared ends, which run from `start` up to `leftEnd` and `rightEnd`. */
-function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, markChanges) {
+function alignMiddle(rows, left, right, { start, leftEnd, rightEnd, isBackwards }, markChanges) {
   const unmatched = new Map()
   for (let index = start; index < leftEnd; index++) unmatched.set(left[index].id, index)
   const origins = []
@@ -36,7 +42,7 @@ function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, markChange
     order.push(origin)
   }
 
-  const stayed = isReordered ? longestRise(order) : order
+  const stayed = isReordered ? (isBackwards ? stayedBackwards : longestRise)(order) : order
   let nextStayed = 0
   const addRemovedFrom = from => {
     for (let index = from, end = stayed[nextStayed] ?? leftEnd; index < end; index++) {
@@ -65,9 +71,10 @@ function alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, markChange
 
 /**
  * Matches two lists by id. Rows come in the right side's order, a removed one where it used to stand.
- * `markChanges` is called with each row whose two sides may differ.
+ * `markChanges` is called with each row whose two sides may differ. Of two rows that changed places either can be
+ * called moved, so a comparison that `isBackwards`, with the newer side on the left, takes the one that it would forwards.
  */
-export function alignRows(left, right, markChanges) {
+export function alignRows(left, right, markChanges, isBackwards) {
   const rows = []
   let leftEnd = left.length
   let rightEnd = right.length
@@ -83,7 +90,7 @@ export function alignRows(left, right, markChanges) {
     leftEnd--
     rightEnd--
   }
-  alignMiddle(rows, left, right, { start, leftEnd, rightEnd }, markChanges)
+  alignMiddle(rows, left, right, { start, leftEnd, rightEnd, isBackwards }, markChanges)
   for (; leftEnd < left.length; leftEnd++, rightEnd++) {
     rows.push(pairedRow(left[leftEnd], right[rightEnd], leftEnd, rightEnd, markChanges))
   }

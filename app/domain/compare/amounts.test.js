@@ -155,6 +155,7 @@ describe('proportions', () => {
     const options = { baseName: 'flour' }
     expect(describeRow('ingredients', same, options).amount).toEqual({
       left: '4',
+      leftPer: 'per kg of flour',
       right: '4',
       difference: 'per kg of flour',
     })

@@ -25,7 +25,7 @@ export function compareBy(basis, written, left, right) {
   )
   const shares = sides.map((side, at) => {
     const byId = new Map(pairs.map(pair => [pair[at]?.id, pair[at]]))
-    return { ingredients: side.ingredients.map(({ id }) => byId.get(id)), steps: [] }
+    return { number: [left, right][at].number, ingredients: side.ingredients.map(({ id }) => byId.get(id)), steps: [] }
   })
   const { ingredients } = compareRevisions(...shares)
   const { changeCount, ...sections } = written

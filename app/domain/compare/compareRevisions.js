@@ -83,7 +83,8 @@ export const isChange = row => row.status !== 'same' || row.moved === true
 function compareList(comparison, list) {
   const left = comparison.left[list]
   const right = comparison.right[list]
-  const rows = (comparison[list] = alignRows(left, right, MARKERS[list]))
+  const isBackwards = comparison.left.number > comparison.right.number
+  const rows = (comparison[list] = alignRows(left, right, MARKERS[list], isBackwards))
   let count = 0
   let isRegrouped = false
   for (let at = 0; at < rows.length; at++) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { caseCount } from '../../../test/builders/generate.js'
-import { bread, ingredient, revise, setIngredient } from '../../../test/builders/index.js'
+import { bread, ingredient, revise, setIngredient, step } from '../../../test/builders/index.js'
 import { ancestorIds, findRevision } from '../history/index.js'
 import { compareBy } from './compareBy.js'
 import { compareRevisions } from './compareRevisions.js'
@@ -140,4 +140,73 @@ test('muffins are not set against loaves one for one', () => {
     bread({ servings: 1, yieldUnit: 'loaf' }),
   ).revisions
   expect(basisProblem({ kind: 'serving' }, { left, right })).toMatch(/^r1 counts loaf and r2 muffins/)
+})
+
+describe('moved steps', () => {
+  const start = bread({ steps: ['Mix.', 'Rest.', 'Fold.', 'Shape.', 'Proof.', 'Bake.'].map(step) })
+  const move =
+    (from, to) =>
+    ({ steps }) => {
+      const moved = steps.filter((_, at) => at !== from)
+      moved.splice(to, 0, steps[from])
+      return { steps: moved }
+    }
+  const reword = place => revision => ({
+    steps: revision.steps.map((row, at) => (at === place ? { ...row, text: `${row.text} Gently.` } : row)),
+  })
+
+  test.each([
+    [2, 3],
+    [3, 2],
+  ])('each author has their own move, with r%d on the left', (...numbers) => {
+    const saves = [
+      [move(0, 1), 1, 'Ana'],
+      [move(4, 3), 1, 'Ben'],
+    ]
+    expect(credits(history(saves, start), numbers).sort()).toEqual(['Moved in r2 by Ana', 'Moved in r3 by Ben'])
+  })
+
+  test('a move is told as its author made it, and swapping sides changes neither the rows nor the count', () => {
+    const place = fc.nat(5)
+    const edit = fc.oneof(
+      fc.tuple(place, place).map(places => move(...places)),
+      place.map(reword),
+    )
+    const edits = fc.array(edit, { minLength: 1, maxLength: 3 })
+    const all = changes => revision => changes.reduce((held, change) => ({ ...held, ...change(held) }), revision)
+    const holds = (anas, bens) => {
+      const document = history(
+        [
+          [all(anas), 1, 'Ana'],
+          [all(bens), 1, 'Ben'],
+        ],
+        start,
+      )
+      const [r1, ana, ben] = document.revisions
+      const marked = pair =>
+        listChanges(compareRevisions(...pair))
+          .map(({ key }) => key)
+          .sort()
+      expect(marked([ben, ana])).toEqual(marked([ana, ben]))
+      for (const [left, right] of [
+        [ana, ben],
+        [ben, ana],
+      ]) {
+        const editsOf = attributeChanges(document, r1, { left, right }, { kind: 'written' })
+        for (const change of listChanges(compareRevisions(left, right)).filter(({ row }) => row.moved)) {
+          const moves = editsOf(change).filter(({ row }) => row.moved)
+          expect(moves).not.toEqual([])
+          for (const { side, row, credits } of moves) {
+            const author = { left, right }[side]
+            const at = (revision, { id }) => revision.steps.findIndex(other => other.id === id)
+            const isAbove = revision => at(revision, row) < at(revision, row.movedPast)
+            expect([isAbove(r1), isAbove(author)]).toEqual([!row.movedUp, row.movedUp])
+            expect([row.leftIndex, row.rightIndex]).toEqual([at(r1, row), at(author, row)])
+            expect(credits.at(-1)).toMatchObject({ verb: 'moved', revisions: [author] })
+          }
+        }
+      }
+    }
+    fc.assert(fc.property(edits, edits, holds), { seed: 5, numRuns: caseCount(1500) })
+  })
 })

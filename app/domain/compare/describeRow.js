@@ -27,13 +27,21 @@ const restatedRemarks = ({ words, left, right }) =>
 
 function describeAmount(row, options) {
   const shareOf = shareOfText(latestSide(row), options.baseName)
+  // A percentage speaks for itself, but "4 eggs" doesn't.
+  const leftPer = row.left?.per && { leftPer: shareOfText(row.left, options.baseName) }
   if (!hasAmountChange(row)) {
     const text = amountText(latestSide(row), { decimalMark: options.decimalMark })
-    // A percentage speaks for itself, but "4 eggs" doesn't.
-    return text ? { left: text, right: text, ...(latestSide(row).per && { difference: shareOf }) } : null
+    return text ? { left: text, right: text, ...leftPer, ...(latestSide(row).per && { difference: shareOf }) } : null
   }
   const { from, to, difference, format } = amountChange(row, options)
-  return { from, to, left: amountText(row.left, format) || from, right: to, difference: shareOf || difference }
+  return {
+    from,
+    to,
+    left: amountText(row.left, format) || from,
+    right: to,
+    ...leftPer,
+    difference: shareOf || difference,
+  }
 }
 
 function writtenRemarks({ written }, options) {
@@ -94,6 +102,9 @@ export function describeRow(section, row, options) {
   const describe = DESCRIBERS[section] ?? describeText
   return { mark, numbers: null, amount: null, noteWords: [], remarks: [], ...describe(row, options) }
 }
+
+/** What follows the name beside a described `amount`, on one side or on both: "+4%", "per kg of flour". */
+export const besideAmount = (amount, side) => (side === 'left' ? amount?.leftPer : amount?.difference) ?? ''
 
 const FOREIGN = { left: 'added', right: 'removed' }
 

@@ -3,7 +3,8 @@ export { choosePair, neighbouringPairs, revisionsBetween } from './choosePair.js
 export { baseIdsAcross, chosenBaseIds, countInBase, hasOwnBase, haveLikeBases, resetBase } from './chosenBase.js'
 export { compareBy } from './compareBy.js'
 export { compareRevisions, idsUnderChangedHeadings, isChange } from './compareRevisions.js'
-export { describeRow, spell, wordsOn } from './describeRow.js'
+export { countChanges } from './countChanges.js'
+export { besideAmount, describeRow, spell, wordsOn } from './describeRow.js'
 export { describeChanges, digestChanges, findChanges, fitDigest } from './digest.js'
 export {
   basisNames,

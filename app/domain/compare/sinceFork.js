@@ -1,7 +1,8 @@
+import { cached } from '../helpers.js'
 import { nearestCommonAncestors } from '../history/index.js'
 import { compareBy } from './compareBy.js'
 import { compareRevisions } from './compareRevisions.js'
-import { creditFinder } from './credits.js'
+import { creditFinder, findPlace } from './credits.js'
 import { listChanges } from './outline.js'
 
 const SIDES = ['left', 'right']
@@ -12,17 +13,21 @@ export function findFork(document, { left, right }) {
   return !ancestor || ancestor === left || ancestor === right ? null : ancestor
 }
 
-/** Of two rows that changed places either can be called the moved one, and a side's own history may name the other. */
-function asMovedBy(side, row, own) {
-  const [from, to] = side === 'right' ? SIDES : ['right', 'left']
-  return {
-    ...(own ?? { id: row.id, status: 'same', fields: [], left: row[to], right: row[to] }),
-    leftIndex: row[`${from}Index`],
-    rightIndex: row[`${to}Index`],
-    moved: true,
-    movedUp: row.movedUp === (side === 'right'),
-    movedPast: row.movedPast,
-  }
+/**
+ * How one side moved a row, or null if it didn't. Where Ana swapped two steps, her own history may call the first one
+ * moved and the comparison the second. Either way it is her move, since only her side has the two in a new order.
+ * `stayed` are the rows that the comparison doesn't call moved.
+ */
+function findMove(list, { id }, stayed, { ancestor, own, other }) {
+  const [was, now] = [ancestor, own].map(content => findPlace(content, list, id))
+  const isAbove = (content, row) => findPlace(content, list, id) < findPlace(content, list, row.id)
+  const passed = ancestor[list].filter(
+    row =>
+      stayed.has(row.id) && isAbove(own, row) !== isAbove(other, row) && isAbove(own, row) !== isAbove(ancestor, row),
+  )
+  if (was === undefined || !passed.length) return null
+  const movedPast = passed.findLast(row => !isAbove(ancestor, row)) ?? passed[0]
+  return { leftIndex: was, rightIndex: now, moved: true, movedUp: isAbove(own, movedPast), movedPast }
 }
 
 /** As `attributeChanges`, or null if a revision on the way can't be measured in this basis. */
@@ -33,18 +38,27 @@ function editFinder(document, ancestor, pair, basis) {
     return creditsOf && { side, creditsOf, changes: new Map(listChanges(comparison).map(({ key, row }) => [key, row])) }
   })
   if (sides.includes(null)) return null
-  const reordered = section =>
-    sides.filter(({ changes }) => [...changes].some(([key, row]) => row.moved && key.startsWith(section)))
-  const reorderers = { ingredients: reordered('ingredients'), steps: reordered('steps') }
+  const between = cached(list => compareRevisions(pair.left, pair.right)[list])
+  const stayedIn = cached(
+    list => new Set(between(list).flatMap(row => (row.left && row.right && !row.moved ? row.id : []))),
+  )
 
-  return ({ key, section, row }) => {
-    const isUnexplained = row.moved && !sides.some(({ changes }) => changes.get(key)?.moved)
-    const mover = isUnexplained && reorderers[section].length === 1 && reorderers[section][0].side
-    return sides.flatMap(({ side, changes, creditsOf }) => {
-      const own = side === mover ? asMovedBy(side, row, changes.get(key)) : changes.get(key)
-      return own ? { side, row: own, credits: creditsOf({ section, row: own }) } : []
-    })
+  /** What one side did to an entry's row. A move is told once, on the row that the comparison calls moved. */
+  function editOn(side, { section, row }, edit) {
+    if (!row.moved)
+      return edit?.moved && row.left && row.right ? edit.status !== 'same' && { ...edit, moved: false } : edit
+    if (edit?.moved) return edit
+    const [own, other] = side === 'left' ? [pair.left, pair.right] : [pair.right, pair.left]
+    const move = findMove(section, row, stayedIn(section), { ancestor, own, other })
+    const unedited = { id: row.id, status: 'same', fields: [], left: row[side], right: row[side] }
+    return move ? { ...(edit ?? unedited), ...move } : edit
   }
+
+  return change =>
+    sides.flatMap(({ side, changes, creditsOf }) => {
+      const row = editOn(side, change, changes.get(change.key))
+      return row ? { side, row, credits: creditsOf({ section: change.section, row }) } : []
+    })
 }
 
 const mirrored = row => ({

@@ -1,6 +1,7 @@
 import { revisionAuthor, revisionLabel, revisionSummary } from '../history/index.js'
 import { findField, LISTS, rowHeading } from '../recipe/index.js'
-import { formatDate, fromTo, isolate, sayCount } from '../words/index.js'
+import { formatDate, fromTo, isolate } from '../words/index.js'
+import { countChanges } from './countChanges.js'
 import { creditText } from './credits.js'
 import { describeRow, spell, wordsOn } from './describeRow.js'
 import { listChanges } from './outline.js'
@@ -58,7 +59,7 @@ export function writeComparison({ document, pair, comparison, editsOf, notes }, 
   const changes = listChanges(comparison)
   const span = fromTo(revisionLabel(left), revisionLabel(right))
   const lines = [
-    `${isolate(right.title)}: ${span}, ${sayCount(changes.length, 'change')}`,
+    `${isolate(right.title)}: ${span}, ${countChanges(document, pair, changes.length) || '0 changes'}`,
     ...[left, right].map(revision => writeRevision(document, revision, options.locale)),
     ...notes,
   ]

@@ -7,6 +7,7 @@ import {
   chosenBaseIds,
   compareBy,
   compareRevisions,
+  countChanges,
   countInBase,
   explainBasis,
   explainFork,
@@ -102,6 +103,10 @@ export class OpenComparison {
 
   get changes() {
     return listChanges(this.comparison)
+  }
+
+  get count() {
+    return countChanges(this.document, this.pair, this.changes.length)
   }
 
   // While picking, each row shows what would be undone in the right-hand revision, whichever side made the change.

@@ -1,4 +1,4 @@
-import { isChange, listChanges, makeCards, makeOutline } from '../../compare/index.js'
+import { besideAmount, countChanges, isChange, listChanges, makeCards, makeOutline } from '../../compare/index.js'
 import {
   findLine,
   isKeeper,
@@ -10,7 +10,7 @@ import {
   tallyForTry,
 } from '../../history/index.js'
 import { ratingText } from '../../tries/index.js'
-import { formatDate, sayCount } from '../../words/index.js'
+import { formatDate } from '../../words/index.js'
 import { readsRightToLeft } from '../content/describeRecipe.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
 import { isRewritten, marked, markedRuns } from '../content/markedRuns.js'
@@ -41,12 +41,12 @@ function describeCard({ line, side, credit }, section, voices) {
   const { mark, numbers, amount, remarks } = line
   const number = numbers && (numbers[side] ?? numbers.right ?? numbers.left)
   const isOld = side === 'left'
-  const difference = !isOld && amount?.difference && voices.quiet(` (${amount.difference})`)
+  const beside = besideAmount(amount, side)
   const runs = markedRuns(line, side, voices, section === 'heading' ? voices.subheading : voices.plain)
   return {
     mark,
     number: number && measureParagraph([voices.heading(String(number))]),
-    text: measureParagraph([...runs, difference]),
+    text: measureParagraph([...runs, beside && voices.quiet(` (${beside})`)]),
     remark: measureParagraph([
       voices.aside(dotted([credit, ...(isOld ? [] : [side && isRewritten(line) && 'Rewritten', ...remarks])])),
     ]),
@@ -84,7 +84,7 @@ export function describeComparison(view, layout, given) {
   const options = { ...given, voices }
   const [left, right] = SIDES.map(side => revisionLabel(pair[side]))
   const title = pair.right.title ?? document.title
-  const count = listChanges(comparison).length
+  const count = countChanges(document, pair, listChanges(comparison).length)
   const sections = describeSections(view, options)
   const cards = sections.flatMap(({ items }) => items.flatMap(({ cells = [] }) => cells.flat()))
   const wordKey = [
@@ -105,7 +105,7 @@ export function describeComparison(view, layout, given) {
       title: measureParagraph([voices.title(title)]),
       facts: measureParagraph([
         voices.emphatic(`${left} beside ${right}`),
-        voices.aside(SEPARATOR + (count ? sayCount(count, 'change') : 'no changes')),
+        voices.aside(SEPARATOR + (count || 'no changes')),
       ]),
       remarks: remarks.map(measureParagraph),
     },

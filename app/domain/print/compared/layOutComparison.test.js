@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { twoBranches } from '../../../../test/builders/histories.js'
-import { bread, revise } from '../../../../test/builders/index.js'
+import { bread, ingredient, revise, setIngredient } from '../../../../test/builders/index.js'
 import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
 import {
   areaOf,
@@ -15,6 +15,7 @@ import {
 import { squeezed } from '../../../../test/print/rowTexts.js'
 import { hardRecipes, plainPreset, revisedLoaf } from '../../../../test/print/samples.js'
 import { sidesOf, viewOf, withHistory } from '../../../../test/print/stories.js'
+import { chosenBaseIds, compareBy } from '../../compare/index.js'
 import { layOutComparison } from './layOutComparison.js'
 
 const sideLines = (blocks, column) => blocks.flatMap(linesOf).filter(line => line.column === column)
@@ -108,4 +109,17 @@ test.each(Object.entries(hardRecipes()))('%s keeps the page rules, with every ro
     expect([...pageFaults(print, preset), ...misread, ...cut]).toEqual([])
   }
   fc.assert(fc.property(arbitraryPreset, check), { seed: 3, numRuns: 8 * Number(process.env.FUZZ ?? 1) })
+})
+
+test('in percentages, a count says what it is per on both sides', () => {
+  const first = bread({
+    servings: null,
+    steps: [],
+    ingredients: [ingredient(500, 'g', 'flour'), ingredient(1, '', 'egg')],
+  })
+  const view = viewOf(revise(first, setIngredient('egg', { quantity: 2 })))
+  const basis = { kind: 'base', baseIdsIn: content => chosenBaseIds(view.document, content) }
+  const comparison = compareBy(basis, view.comparison, view.pair.left, view.pair.right)
+  const print = layOutComparison({ ...view, comparison, wording: { baseName: 'flour' } }, plainPreset())
+  expect(rowsOf(print).at(-1)).toEqual(['~2~ egg (per kg of flour)', '_4_ egg (per kg of flour) As written: 1→2'])
 })
