@@ -22,10 +22,11 @@ function Timeline({ document }) {
   const line = listLines(document).find(({ id }) => id === lineId)
   const { entries, laneCount } = useMemo(() => layOutTimeline(document, line), [document, line])
   const total = document.revisions.length
-  const best = useMemo(
-    () => bestRatedRevisions(document, entries.map(({ revision }) => revision).reverse()),
-    [document, entries],
-  )
+  // A restored revision shares the ratings of the one that was cooked, which stands for both among the cooked.
+  const best = useMemo(() => {
+    const among = searchTimeline(document, entries, { query: '', cookedOnly })
+    return bestRatedRevisions(document, among.map(({ revision }) => revision).reverse())
+  }, [document, entries, cookedOnly])
   const found = useMemo(
     () => searchTimeline(document, entries, { query, cookedOnly, among: bestOnly && best }),
     [document, entries, query, cookedOnly, bestOnly, best],

@@ -1,4 +1,4 @@
-import { formatAmount } from '../amounts/index.js'
+import { formatAmount, scanAmounts } from '../amounts/index.js'
 import { cached } from '../helpers.js'
 import {
   findLine,
@@ -86,42 +86,60 @@ const searchedIn = (document, revision) => [
   ...tallyForRevision(document, revision.id).sessions.map(session => foldedOf(session, () => notePassages(session))),
 ]
 
-// "250g" finds "250 g".
-const wordsOf = query =>
-  fold(query)
+const escaped = word => word.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&')
+const isMeasure = text => scanAmounts(text).some(measure => measure.kind !== 'number' && measure.text === text)
+
+/** A number is found whole, and with its unit if it has one: "8 g" finds "8g", but neither 380 g, 0.8 g nor "8 eggs". */
+function makeTerm(word, unit) {
+  const before = /^\d/.test(word) ? String.raw`(?<!\d|\d[.,/⁄])` : ''
+  const after = /\d$/.test(word) ? String.raw`(?!\d|[.,/⁄]\d)` : ''
+  const text = escaped(word).replace(/(?<=\d)(?:\\\.|,)(?=\d)/g, '[.,]')
+  // "8 min" finds "8 minutes", but "8 g" mustn't find "8 garlic cloves".
+  const measure = unit ? String.raw`\s*°?${escaped(unit)}${unit.length > 2 ? '' : '(?![a-z])'}` : ''
+  return { word, pattern: new RegExp(before + text + after + measure, 'g') }
+}
+
+/** What a query looks for, as `{ word, pattern }`. */
+const queryTerms = cached(query => {
+  const words = fold(query)
     .split(/\s+|(?<=\d)(?=[a-z])/)
     .filter(Boolean)
+  const hasUnit = at => /\d$/.test(words[at]) && at + 1 < words.length && isMeasure(`${words[at]} ${words[at + 1]}`)
+  return words.flatMap((word, at) => (at && hasUnit(at - 1) ? [] : makeTerm(word, hasUnit(at) && words[at + 1])))
+})
+
+const isIn = (foldedText, { pattern }) => foldedText.search(pattern) >= 0
 
 /**
  * The timeline entries that have every word of `query` in their summary, name, variant, author, changed rows or cooks' notes.
  * A label such as "r12" finds that revision. `among` keeps to some revisions, such as the best.
  */
 export function searchTimeline(document, entries, { query, cookedOnly, among }) {
-  const words = wordsOf(query)
-  const has = (revision, word) =>
-    word === revisionLabel(revision) || searchedIn(document, revision).some(text => text.includes(word))
-  if (!words.length && !cookedOnly && !among) return entries
+  const terms = queryTerms(query)
+  const has = (revision, term) =>
+    term.word === revisionLabel(revision) || searchedIn(document, revision).some(text => isIn(text, term))
+  if (!terms.length && !cookedOnly && !among) return entries
   return entries.filter(
     ({ revision }) =>
       (!among || among.includes(revision)) &&
       (!cookedOnly || tallyForRevision(document, revision.id).sessions.length > 0) &&
-      words.every(word => has(revision, word)),
+      terms.every(term => has(revision, term)),
   )
 }
 
 /** A text as runs of `{ status, text }`, where the status of what `query` finds is 'found', and of the rest 'same'. */
 export function markMatches(text, query) {
-  const words = wordsOf(query)
-  if (!words.length) return [{ status: 'same', text }]
+  const terms = queryTerms(query)
+  if (!terms.length) return [{ status: 'same', text }]
   // Folding changes lengths ("ß" is "ss"), so each folded place remembers its letter.
   const letters = text.match(/\P{M}\p{M}*|\p{M}+/gu) ?? []
   const plain = letters.map(letter => (letter <= '~' && letter.length === 1 ? letter.toLowerCase() : fold(letter)))
   const owners = plain.flatMap((form, at) => Array(form.length).fill(at))
   const searched = plain.join('')
   const statuses = letters.map(() => 'same')
-  for (const word of words) {
-    for (let at = searched.indexOf(word); at >= 0; at = searched.indexOf(word, at + word.length)) {
-      statuses.fill('found', owners[at], owners[at + word.length - 1] + 1)
+  for (const { pattern } of terms) {
+    for (const { 0: found, index } of searched.matchAll(pattern)) {
+      statuses.fill('found', owners[index], owners[index + found.length - 1] + 1)
     }
   }
   const runs = []
@@ -139,7 +157,7 @@ const REACH = 4000
 function excerptAround(text, query) {
   const line = text.replace(/\s+/g, ' ')
   const pages = line.match(new RegExp(`[^]{1,${REACH}}\\S*`, 'g'))
-  const page = pages.find(part => wordsOf(query).some(word => fold(part).includes(word))) ?? pages[0]
+  const page = pages.find(part => queryTerms(query).some(term => isIn(fold(part), term))) ?? pages[0]
   return makeExcerpt(markMatches(page, query).slice(0, MOST_RUNS), CONTEXT)
 }
 
@@ -148,17 +166,17 @@ function excerptAround(text, query) {
  * `shown`, the text already on its card, doesn't.
  */
 export function matchesIn(document, revision, query, shown = '') {
-  const words = wordsOf(query)
-  if (!words.length) return []
-  const unseen = new Set(words.filter(word => !fold(shown).includes(word)))
-  const wordsIn = ({ text }) => {
+  const terms = queryTerms(query)
+  if (!terms.length) return []
+  const unseen = new Set(terms.filter(term => !isIn(fold(shown), term)))
+  const termsIn = ({ text }) => {
     const plain = fold(text)
-    return words.filter(word => plain.includes(word))
+    return terms.filter(term => isIn(plain, term))
   }
   const notes = tallyForRevision(document, revision.id).sessions.flatMap(notePassages)
-  const isNews = passage => wordsIn(passage).filter(word => unseen.delete(word)).length > 0
+  const isNews = passage => termsIn(passage).filter(term => unseen.delete(term)).length > 0
   const needed = [...changedPassages(document, revision), ...notes].filter(isNews)
-  const others = notes.filter(note => !needed.includes(note) && wordsIn(note).length)
+  const others = notes.filter(note => !needed.includes(note) && termsIn(note).length)
   return [...needed, ...others]
     .slice(0, Math.max(needed.length, MOST_PASSAGES))
     .map(({ label, text }) => ({ label, runs: excerptAround(text, query) }))

@@ -68,6 +68,23 @@ describe('search', () => {
     ['  ', [3, 2, 1]],
   ])('“%s” finds %j', (query, numbers) => expect(found(query)).toEqual(numbers))
 
+  test.each([
+    ['8 g', ['8 g', '8g'], ['380 g', '0.8 g', '1/8 g', '8 garlic cloves', '8 eggs in a jug', '80 g']],
+    ['8', ['8 g', 'at 8.'], ['380 g', '8.5 g']],
+    ['1,5 kg', ['1.5 kg'], ['11.5 kg', '105 kg']],
+    ['8 min', ['8 minutes'], ['18 minutes']],
+    ['230 c', ['230 °C'], ['230 cookies']],
+    ['2 eggs', ['2 large eggs'], ['12 eggs']],
+    ['(a+', ['(a+b)'], ['aa']],
+  ])('“%s” finds %j but not %j', (query, hits, misses) => {
+    const noted = [...hits, ...misses].reduce(
+      (held, changeSummary) => revise(held, () => ({}), { changeSummary }),
+      bread(),
+    )
+    const entries = searchTimeline(noted, layOutTimeline(noted).entries, { query })
+    expect(entries.flatMap(({ revision }) => revision.changeSummary || []).reverse()).toEqual(hits)
+  })
+
   const spell = runs => runs.map(({ status, text }) => (status === 'found' ? `[${text}]` : text)).join('')
 
   test('marks the letters that it found, whatever folding did to their length', () => {
