@@ -10,13 +10,14 @@ import Segmented from '../components/core/Segmented'
 import Text, { useLargeText } from '../components/core/Text'
 import PrintLogButton from '../components/print/PrintLogButton'
 import Findings from '../components/tries/Findings'
+import TableTop from '../components/tries/TableTop'
 import TriesTable from '../components/tries/TriesTable'
 import TrySheet from '../components/tries/TrySheet'
 import { useTriesView } from '../components/tries/useTriesView'
 import ViewSheet from '../components/tries/ViewSheet'
 import { useStore } from '../context/StoreContext'
 import { revisionLabel } from '../domain/history'
-import { tableCaption, tableRemark } from '../domain/tries'
+import { tableRemark } from '../domain/tries'
 import { sayCount } from '../domain/words'
 import { layout } from '../style/layout'
 import { space } from '../style/tokens'
@@ -29,7 +30,7 @@ const partsFor = isLarge => [
 const Tries = observer(function Tries({ document, pickedIds }) {
   const { history, tries } = useStore()
   const view = useTriesView(document, pickedIds)
-  const { table, reference, display, revisions, basis, order, scope, choose } = view
+  const { table, reference, display, revisions, basis, order, scope, choose, chooseReference } = view
   const parts = partsFor(useLargeText())
   const [part, setPart] = useState('table')
   const [isChoosing, setChoosing] = useState(false)
@@ -85,17 +86,19 @@ const Tries = observer(function Tries({ document, pickedIds }) {
       </View>
       {part === 'table' ? (
         <TriesTable
-          // Other columns start from the left, and other cells from their own height.
-          key={`${scope} ${order} ${basis}`}
+          // Other columns start afresh, and other cells from their own height.
+          key={`${scope} ${order} ${basis} ${table.doubt?.id}`}
           {...table}
           reference={reference}
           display={display}
-          caption={tableCaption(document, view)}
+          startsAtEnd={order === 'date'}
           remark={tableRemark(table)}
           picked={picked}
           onTry={pressTry}
           onStory={row => tries.openStory(document, table, row)}
-        />
+        >
+          <TableTop document={document} view={view} />
+        </TriesTable>
       ) : (
         <Findings document={document} columns={table.columns} display={display} />
       )}
@@ -104,7 +107,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
         <TrySheet
           {...{ document, table, reference, display }}
           column={open}
-          onReference={() => choose({ referenceId: open.id })}
+          onReference={() => chooseReference(open.id)}
           onPick={() => setPickedId(open.id)}
           onClose={() => setOpenId(null)}
         />

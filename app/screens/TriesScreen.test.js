@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
+import { bread, cooked, revise, setIngredient, stamp } from '../../test/builders'
 import { twelveTries } from '../../test/builders/twelveTries'
 import { device } from '../../test/native/device'
 import { renderApp } from '../../test/renderApp'
 import { press } from '../../test/steps/controls'
 import { changeQuantity } from '../../test/steps/editor'
+import { restoreRevision } from '../domain/history'
 
 const recipe = twelveTries()
 const head = label => new RegExp(`^${label},`)
@@ -15,7 +17,7 @@ test('another try can be the reference, the table is exported as shown, and a ro
     .map(({ id }) => id)
     .join()
   await renderApp({ recipes: [recipe], route: ['Tries', { recipeId: recipe.id, revisionIds }] })
-  await screen.findByText('Marked against r2, the best.')
+  await screen.findByRole('button', { name: /^r3,.*Against r2\. water: 400 g, instead of 350 g\. Notes/ })
   await press(head('r1'))
   await press('Mark the others against r1')
   await screen.findByRole('button', {
@@ -65,4 +67,15 @@ test('a head takes a tap while Android measures it where it was before the table
     props.onResponderRelease(touch(141))
   })
   expect(screen.getByRole('button', { name: 'Mark the others against r1' })).toBeOnTheScreen()
+})
+
+test('the timeline’s best among the cooked is the one that was cooked, not its restored copy', async () => {
+  const worse = cooked(revise(cooked(bread(), { rating: 5 }), setIngredient('salt', { quantity: 20 })), { rating: 2 })
+  const restored = restoreRevision(worse, worse.revisions[0].id, stamp())
+  await renderApp({ recipes: [restored], route: ['Timeline', { recipeId: restored.id }] })
+  await press('Timeline options')
+  await press('Best rated only', 'checkbox')
+  await press('Cooked only', 'checkbox')
+  await press('Done')
+  expect(await screen.findByRole('checkbox', { name: 'Pick r1 to compare' })).toBeOnTheScreen()
 })

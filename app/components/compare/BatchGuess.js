@@ -12,9 +12,8 @@ export default function BatchGuess({ subject, parent, factor, ...props }) {
     <Guess
       icon='scale-balance'
       question={`Is ${within} ${batch}, about ${times}?`}
-      about={`${batch}, ${times}`}
-      yes={{ says: `${opening} is ${batch}, ${times}.`, action: 'It is' }}
-      no={{ says: `${opening} isn’t ${batch}.`, action: 'It isn’t' }}
+      yes={`${opening} is ${batch}, ${times}.`}
+      no={`${opening} isn’t ${batch}.`}
       {...props}
     />
   )

@@ -26,6 +26,7 @@ const SHORT_SUMMARY = 32
 
 /** A revision's rating, which opens what was said of its cooks: half a phone's width is too narrow to read in. */
 function Verdict({ document, revision }) {
+  const { decimalMark } = useStore().services.device
   const [isOpen, setOpen] = useState(false)
   const { sessions, ratings, average } = tallyForTry(document, revision.id)
   if (!sessions.some(session => listTastings(session).length)) return null
@@ -35,7 +36,7 @@ function Verdict({ document, revision }) {
   return (
     <>
       <Touchable
-        label={[title, average && ratingLabel(average), caption].filter(Boolean).join(', ')}
+        label={[title, average && ratingLabel(average, decimalMark), caption].filter(Boolean).join(', ')}
         aria-haspopup='dialog'
         onPress={() => setOpen(true)}
       >

@@ -24,7 +24,7 @@ export default function NotesAlongside({ document, session, beside }) {
   return (
     <View style={[styles.panel, beside ? styles.beside : open && (typing ? styles.aboveKeyboard : styles.above)]}>
       <Touchable
-        label={score ? `${title}, ${ratingLabel(score)}` : title}
+        label={score ? `${title}, ${ratingLabel(score, device.decimalMark)}` : title}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         style={layout.row}

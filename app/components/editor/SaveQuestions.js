@@ -15,9 +15,8 @@ function SameRow({ list, left, right, place, ...props }) {
     <Guess
       icon='link-variant'
       question={`Is ${now} ${before}?`}
-      about={`${now} and ${before}`}
-      yes={{ says: `${opening} is ${before}.`, action: 'Same thing' }}
-      no={{ says: `${opening} isn’t ${before}.`, action: 'Two things' }}
+      yes={`${opening} is ${before}.`}
+      no={`${opening} isn’t ${before}.`}
       {...props}
     />
   )

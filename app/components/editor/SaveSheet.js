@@ -54,6 +54,8 @@ const Review = observer(function Review({ draft }) {
   const { height, fontScale } = useWindowDimensions()
   // It never turns back, or the button would move from under the tap that takes the focus away.
   const [hadKeyboard, setHadKeyboard] = useState(false)
+  // Nor does it move when one answer raises another question.
+  const [askedAtFirst] = useState(() => (draft.reviewed ? draft.settled.questions.length : 0))
   const [wasTried, setTried] = useState(false)
   // The sheet leaves its portal a render after the review ends.
   if (!draft.reviewed) return null
@@ -61,8 +63,8 @@ const Review = observer(function Review({ draft }) {
   const { content, questions } = draft.settled
   const parent = revisionLabel(draft.settled.parent)
   const room = height / fontScale - ROOM_FOR_FORM
-  const asksFirst = !hadKeyboard && !draft.startsVariant && questions.length * ROOM_FOR_QUESTION <= room
-  const showsFirst = room >= ROOM_FOR_CHANGES && !questions.length
+  const asksFirst = !hadKeyboard && !draft.startsVariant && askedAtFirst * ROOM_FOR_QUESTION <= room
+  const showsFirst = room >= ROOM_FOR_CHANGES && !askedAtFirst
   const asked = questions.length > 0 && <SaveQuestions questions={questions} onAnswer={draft.answer} />
   const datedHint = draft.isSummaryDated ? 'You have changed the recipe since you wrote this.' : null
   const repeat = findRepeatedTry(draft.document, content, draft.parent)

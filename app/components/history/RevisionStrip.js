@@ -46,7 +46,7 @@ function StripCard({ document, revision, isShown, width, onPick }) {
     name,
     summary,
     date,
-    average && ratingLabel(average),
+    average && ratingLabel(average, device.decimalMark),
   ]
   return (
     <Touchable

@@ -29,7 +29,7 @@ const tagsFor = ({ tags, variants, ingredients }) =>
 /** A recipe that the search found by one variant's name opens on that variant. */
 export default memo(function RecipeCard({ summary, query }) {
   const { cooking, navigator, services, shelf } = useStore()
-  const { locale } = services.device
+  const { locale, decimalMark } = services.device
   const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, rating, awaitingNotes } = summary
   const revised = `${sayCount(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
   const cooked = lastCookedAt ? `Last cooked ${formatDate(lastCookedAt, locale)}` : 'Not cooked yet'
@@ -40,7 +40,7 @@ export default memo(function RecipeCard({ summary, query }) {
     title,
     revised,
     cooked,
-    rating && `${ratedAs} ${ratingLabel(rating.average)}`,
+    rating && `${ratedAs} ${ratingLabel(rating.average, decimalMark)}`,
     ...found.map(hit => hit.title),
   ]
   const open = () =>

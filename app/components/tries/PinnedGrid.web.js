@@ -1,12 +1,18 @@
+import { useLayoutEffect, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 // A browser pins things itself, with no lag, as long as one element scrolls both ways.
 
 export const PinnedLeft = ({ style, ...props }) => <View style={[style, styles.left]} {...props} />
 
-export default function PinnedGrid({ width, top, head, onScroll, children }) {
+export default function PinnedGrid({ width, startX, top, head, onScroll, children }) {
+  const grid = useRef(null)
+  useLayoutEffect(() => {
+    if (startX) grid.current.scrollTo({ x: startX, animated: false })
+  }, [startX])
   return (
     <ScrollView
+      ref={grid}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset)}
       style={styles.grid}

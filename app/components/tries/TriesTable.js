@@ -2,7 +2,6 @@ import { createContext, memo, use, useDeferredValue, useMemo, useState } from 'r
 import { Platform, StyleSheet, View } from 'react-native'
 
 import { revisionLabel } from '../../domain/history'
-import { showCell } from '../../domain/tries'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -38,7 +37,7 @@ function wordiestOf(columns, lettersIn) {
 }
 
 const Slots = memo(function Slots({ frame, first, lettersIn, ...props }) {
-  const { columns, count, width } = frame
+  const { columns, pinned, count, width } = frame
   const { row, reference } = props
   const { start, drawn } = drawnFrom(frame, first)
   // The column that comes takes over the views of the one that goes, which mostly say the same.
@@ -57,6 +56,11 @@ const Slots = memo(function Slots({ frame, first, lettersIn, ...props }) {
       onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))}
       style={[styles.cells, { minHeight }]}
     >
+      {pinned && (
+        <PinnedLeft style={[styles.pinned, { width: MARGIN + width, marginRight: -MARGIN - width }]}>
+          <Slot left={0} width={width} column={pinned} {...props} />
+        </PinnedLeft>
+      )}
       {places.map(at => (
         <Slot key={at % count} left={MARGIN + at * width} width={width} column={columns[at]} {...props} />
       ))}
@@ -77,7 +81,7 @@ function Cells({ id, isOnTop, ...props }) {
 }
 
 // A name stands over its cells, not beside them, so that a long one takes no room from the tries.
-const RowName = memo(function RowName({ name, place, detail, beside, leads, view }) {
+const RowName = memo(function RowName({ name, place, detail, leads, view }) {
   return (
     <PinnedLeft style={[styles.name, { width: view }]}>
       <View style={layout.row}>
@@ -86,11 +90,6 @@ const RowName = memo(function RowName({ name, place, detail, beside, leads, view
           {place ? <Text variant='caption' tone='muted'>{`  ${place}`}</Text> : null}
         </Text>
         {leads && <Icon name='chevron-right' size={16} style={styles.chevron} />}
-        {Boolean(beside) && (
-          <Text variant='caption' tone='muted' numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.beside}>
-            {beside}
-          </Text>
-        )}
       </View>
       {detail ? (
         <Text variant='caption' tone='muted' numberOfLines={2}>
@@ -102,19 +101,16 @@ const RowName = memo(function RowName({ name, place, detail, beside, leads, view
 })
 
 const Row = memo(function Row({ row, isOnTop, frame, reference, display, onStory, onHeight }) {
-  const { view, whole } = frame
-  const against = row.cells[reference.at]
+  const { view } = frame
+  const against = reference && row.cells[reference.at]
   const isStep = row.kind === 'step'
   const name = against?.value?.row.name ?? row.name
-  // The reference's column may have scrolled out of sight.
-  const recalls = !isStep && against?.key && whole > view
   const content = (
     <>
       <RowName
         name={name}
         place={!isStep && row.detail}
         detail={isStep && (against?.text ?? row.detail)}
-        beside={recalls && `${revisionLabel(reference.revision)}: ${showCell(against, display).text}`}
         leads={Boolean(row.variable)}
         view={view}
       />
@@ -155,51 +151,69 @@ const Result = memo(function Result({ name, ...props }) {
   )
 })
 
-const Legend = memo(function Legend() {
+const Legend = memo(function Legend({ reference }) {
+  // An older try didn't add what the reference has since dropped.
+  const labels = reference && { added: `not in ${revisionLabel(reference.revision)}` }
   return (
     <View aria-hidden style={layout.wrap}>
       {Object.entries(CELL_MARKS).map(([mark, { label }]) => (
         <Marked key={mark} mark={mark} variant='caption'>
-          {label}
+          {labels?.[mark] ?? label}
         </Marked>
       ))}
     </View>
   )
 })
 
-/** A column for each try and a row for each thing that varied. `caption` says what is shown, and `remark` ends it. */
-export default function TriesTable({ columns, rows, reference, display, caption, remark, picked, onTry, onStory }) {
-  const frame = useFrame(columns)
+/**
+ * A column for each try and a row for each thing that varied, marked against the `reference` or else the try before.
+ * `children` stand over it, and `remark` ends it. It opens on its last columns if it `startsAtEnd`.
+ */
+export default function TriesTable({
+  columns,
+  rows,
+  reference,
+  display,
+  remark,
+  picked,
+  startsAtEnd,
+  onTry,
+  onStory,
+  children,
+}) {
+  const frame = useFrame(columns, reference)
+  const [startX] = useState(startsAtEnd ? frame.whole - frame.view : 0)
   const rowIds = useMemo(() => [...rows.map(({ id }) => id), ...Object.keys(RESULTS)], [rows])
-  const { sight, onScroll, onHeight } = useSight(frame, rowIds)
-  const { view, width } = frame
+  const { sight, onScroll, onHeight } = useSight(frame, rowIds, startX)
+  const { view, width, pinned } = frame
   const { indent, drawn } = drawnFrom(frame, sight.first)
-  const top = (
-    <PinnedLeft style={[styles.caption, { width: view }]}>
-      <Text variant='caption' tone='muted'>
-        {caption}
-      </Text>
-    </PinnedLeft>
+  const top = <PinnedLeft style={[styles.caption, { width: view }]}>{children}</PinnedLeft>
+  const renderHead = column => (
+    <TryHead
+      key={column.id}
+      isPicked={column.id === picked?.id}
+      onPress={onTry}
+      {...{ column, rows, reference, display, width }}
+    />
   )
   const head = (
-    <View style={[styles.heads, { paddingLeft: indent }]}>
-      {drawn.map(column => (
-        <TryHead
-          key={column.id}
-          isPicked={column.id === picked?.id}
-          onPress={onTry}
-          {...{ column, rows, reference, display, width }}
-        />
-      ))}
+    <View style={styles.heads}>
+      {pinned && (
+        <PinnedLeft style={[styles.pinned, { marginRight: -MARGIN - width }]}>{renderHead(pinned)}</PinnedLeft>
+      )}
+      <View style={{ width: indent }} />
+      {drawn.map(renderHead)}
     </View>
   )
   const screenful = (frame.height - ABOVE_ROWS) / LEAST_ROW
   const results = useMemo(() => Object.keys(RESULTS).filter(name => columns.some(RESULTS[name].isIn)), [columns])
   return (
-    <PinnedGrid width={frame.whole} top={top} head={head} onScroll={onScroll}>
+    <PinnedGrid width={frame.whole} startX={startX} top={top} head={head} onScroll={onScroll}>
       <SightContext value={sight}>
         <View>
-          <View style={[styles.band, { left: MARGIN + columns.indexOf(reference) * width, width }]} />
+          {reference && !pinned && (
+            <View style={[styles.band, { left: MARGIN + columns.indexOf(reference) * width, width }]} />
+          )}
           {rows.map((row, at) => (
             <Row key={row.id} isOnTop={at < screenful} {...{ row, frame, reference, display, onStory, onHeight }} />
           ))}
@@ -209,7 +223,7 @@ export default function TriesTable({ columns, rows, reference, display, caption,
         </View>
       </SightContext>
       <PinnedLeft style={[styles.end, { width: view }]}>
-        {rows.length > 0 && <Legend />}
+        {rows.length > 0 && <Legend reference={reference} />}
         <Text variant='small' tone='muted'>
           {remark}
         </Text>
@@ -232,7 +246,13 @@ const styles = StyleSheet.create({
   name: { paddingHorizontal: space.lg, paddingBottom: 2 },
   shrinks: { flexShrink: 1 },
   chevron: { marginLeft: -space.sm },
-  beside: { flexShrink: 0, maxWidth: '40%', marginLeft: 'auto' },
+  pinned: {
+    zIndex: 1,
+    alignSelf: 'stretch',
+    paddingLeft: MARGIN,
+    backgroundColor: colors.surface,
+    boxShadow: `4px 0 4px -2px ${colors.rule}`,
+  },
   cells: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -8,12 +8,10 @@ import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import { WHILE_PINNED } from './useFrame'
 
 // The heads never scroll away, so they must leave room for the rows at any text size.
 const HEAD_TEXT = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 }
-
-// Android measures a pinned head where it would be unpinned, so the least move of a finger would count as leaving it.
-const ANY_HEIGHT = { top: 1e6, bottom: 1e6 }
 
 /** A column's head. For a screen reader it is the whole try, since the cells are read from here. */
 export default memo(function TryHead({ column, rows, reference, display, width, isPicked, onPress }) {
@@ -23,7 +21,7 @@ export default memo(function TryHead({ column, rows, reference, display, width, 
     <Touchable
       label={speakTry(column, rows, reference, display)}
       onPress={() => onPress(column)}
-      pressRetentionOffset={ANY_HEIGHT}
+      pressRetentionOffset={WHILE_PINNED}
       style={[styles.head, { width }, isReference && styles.reference, isPicked && styles.picked]}
     >
       <View style={styles.line}>
@@ -50,14 +48,17 @@ export default memo(function TryHead({ column, rows, reference, display, width, 
 const styles = StyleSheet.create({
   head: {
     justifyContent: 'flex-start',
-    paddingLeft: 6,
+    paddingLeft: 5,
     paddingRight: 2,
     paddingVertical: space.xs,
     borderTopWidth: 3,
-    borderColor: 'transparent',
+    borderTopColor: 'transparent',
+    // It shows that a column which is cut off at the edge is there.
+    borderLeftWidth: 1,
+    borderLeftColor: colors.rule,
   },
-  reference: { borderColor: colors.brand, backgroundColor: colors.field },
-  picked: { borderColor: colors.ink },
+  reference: { borderTopColor: colors.brand, backgroundColor: colors.field },
+  picked: { borderTopColor: colors.ink },
   line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   shrinks: { flexShrink: 1 },
   trophy: { marginLeft: 2 },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
 import { revisionLabel, spanRevisions } from '../../domain/history'
-import { columnNotes, listDifferences, ratingText, wordingChange } from '../../domain/tries'
+import { columnNotes, listDifferences, markedAgainst, ratingText, wordingChange } from '../../domain/tries'
 import { formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -53,7 +53,8 @@ export default function TrySheet({ document, column, table, reference, display, 
   const { history } = useStore()
   const { revision, repeats, cooks, name, line, date, isKeeper, isBest } = column
   const label = revisionLabel(revision)
-  const isReference = column === reference
+  const against = markedAgainst(column, reference)
+  const hasOther = against !== column
   const isTie = table.columns.filter(other => other.isBest).length > 1
   const closeThen = action => () => {
     onClose()
@@ -70,21 +71,21 @@ export default function TrySheet({ document, column, table, reference, display, 
           {repeats.length > 0 && `. The same recipe as ${spanRevisions(repeats)}.`}
         </Text>
       </View>
-      {!isReference && <Differences rows={table.rows} {...{ column, reference, display }} />}
+      {hasOther && <Differences rows={table.rows} reference={against} {...{ column, display }} />}
       {columnNotes(column).map(note => (
         <Note key={note.id} {...note} decimalMark={display.decimalMark} />
       ))}
-      {!isReference && (
-        <>
-          <Button
-            title={`Compare with ${revisionLabel(reference.revision)}`}
-            variant='primary'
-            onPress={closeThen(() => history.compare(document, [revision, reference.revision]))}
-          />
-          <Button title={`Mark the others against ${label}`} onPress={closeThen(onReference)} />
-        </>
+      {hasOther && (
+        <Button
+          title={`Compare with ${revisionLabel(against.revision)}`}
+          variant='primary'
+          onPress={closeThen(() => history.compare(document, [revision, against.revision]))}
+        />
       )}
-      {table.columns.length > (isReference ? 1 : 2) && (
+      {column !== reference && table.columns.length > 1 && (
+        <Button title={`Mark the others against ${label}`} onPress={closeThen(onReference)} />
+      )}
+      {table.columns.length > (hasOther ? 2 : 1) && (
         <Button title='Compare with another try' onPress={closeThen(onPick)} />
       )}
       <Button title={`Open ${label}`} variant='quiet' onPress={closeThen(() => history.show(document, revision))} />

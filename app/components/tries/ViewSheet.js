@@ -12,6 +12,8 @@ import Text from '../core/Text'
 const SCOPE_NAMES = { picked: 'Ticked', cooked: 'Cooked', all: 'All revisions' }
 const ORDER_NAMES = { date: 'By date', rating: 'By rating' }
 
+const BEFORE = 'before'
+
 const optionsOf = (names, values) => values.map(value => ({ value, label: names[value] }))
 
 const Choice = ({ Control = Segmented, ...props }) =>
@@ -26,7 +28,7 @@ const Choice = ({ Control = Segmented, ...props }) =>
 
 /** Which tries the table has, and how it shows them. `view` is from `useTriesView`. */
 export default function ViewSheet({ view, onClose }) {
-  const { scopes, scope, bases, basis, portion, order, table, reference, display, choose } = view
+  const { scopes, scope, bases, basis, portion, order, table, reference, display, choose, chooseReference } = view
   const references = table.columns.map(column => ({
     value: column.id,
     label: [
@@ -57,9 +59,9 @@ export default function ViewSheet({ view, onClose }) {
       <Choice
         Control={Select}
         label='Marked against'
-        options={references}
-        value={reference.id}
-        onChange={choice('referenceId')}
+        options={[{ value: BEFORE, label: 'The try before' }, ...references]}
+        value={reference?.id ?? BEFORE}
+        onChange={id => chooseReference(id !== BEFORE && id)}
       />
       <Button title='Done' variant='primary' onPress={onClose} />
     </Sheet>

@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
 
-import { columnNotes, markCell, showCell, wordingChange } from '../../domain/tries'
+import { columnNotes, markCell, markedAgainst, showCell, wordingChange } from '../../domain/tries'
 import { makeExcerpt, sayCount } from '../../domain/words'
 import { colors, radius, space } from '../../style/tokens'
 import WordDiff from '../compare/WordDiff'
@@ -15,8 +15,9 @@ export const CELL_MARKS = {
   more: { icon: 'arrow-up', label: 'more', tone: 'ink', ground: 'changed' },
   less: { icon: 'arrow-down', label: 'less', tone: 'ink', ground: 'changed' },
   changed: { icon: 'not-equal-variant', label: 'different', tone: 'ink', ground: 'changed' },
-  added: { icon: 'plus', label: 'added', tone: 'added', ground: 'added' },
-  removed: { icon: 'minus', label: 'left out', tone: 'removed', ground: 'removed' },
+  // A plus would make "100 g" read as 100 g more.
+  added: { icon: 'check', label: 'added', tone: 'added', ground: 'added' },
+  removed: { icon: 'close', label: 'left out', tone: 'removed', ground: 'removed' },
 }
 
 const CONTEXT = 10
@@ -54,17 +55,27 @@ function figuresOf({ name }, cell) {
   return kind === 'time' && unitId === 'minutes' && name.endsWith(unitId) ? figures : null
 }
 
-// The reference's name for an ingredient, and its words for a step, stand over the row. A cell shows how it differs.
+/** What a step's cell says, unless it shows an edit. The reference's words stand over the row, or else the latest. */
+function stepText(row, column, reference) {
+  if (column === reference) return 'As above'
+  if (reference || column.before) return reference ? 'Same' : 'No change'
+  return row.cells[column.at].key === row.cells.findLast(Boolean).key ? 'As above' : 'Earlier words'
+}
+
 export const ValueCell = memo(function ValueCell({ row, column, reference, display }) {
-  const [cell, against] = [column, reference].map(({ at }) => row.cells[at])
+  const [cell, against] = [column, markedAgainst(column, reference)].map(({ at }) => row.cells[at])
   const mark = markCell(cell, against)
   const isReference = column === reference
   const isStep = cell && row.kind === 'step'
   if (isStep && mark === 'changed') return <Edit cell={cell} against={against} />
   const marked = CELL_MARKS[mark]
-  const stepText = marked ? 'Added' : isReference ? 'As above' : 'Same'
-  const own = cell && against ? { ...cell, detail: isReference && cell.wording ? cell.value.row.note : '' } : cell
-  const { text, detail } = isStep ? { text: stepText } : showCell(own, display)
+  const isReworded = cell?.value && against?.value && cell.wording !== against.wording
+  // An edit shows the name and note itself, and the reference's name stands over the row.
+  const isSaid = cell && against?.value && (isReworded || reference)
+  const own = isSaid ? { ...cell, detail: isReference && cell.wording ? cell.value.row.note : '' } : cell
+  const { text, detail } = isStep
+    ? { text: marked ? 'Added' : stepText(row, column, reference) }
+    : showCell(own, display)
   return (
     <>
       <Marked mark={mark} variant={marked ? 'label' : 'small'} tone={isReference && cell ? 'ink' : 'muted'}>
@@ -75,7 +86,7 @@ export const ValueCell = memo(function ValueCell({ row, column, reference, displ
           {detail}
         </Text>
       ) : null}
-      {cell && against && cell.wording !== against.wording && <Edit cell={cell} against={against} />}
+      {isReworded && <Edit cell={cell} against={against} />}
     </>
   )
 })
@@ -113,12 +124,14 @@ function differingLength(one, other) {
 }
 
 /** Roughly how many letters a `ValueCell` holds besides an amount. It is far cheaper than drawing it. */
-export function lettersInValue({ at }, { row, reference }) {
-  const [cell, against] = [row.cells[at], row.cells[reference.at]]
+export function lettersInValue(column, { row, reference }) {
+  const [cell, against] = [row.cells[column.at], row.cells[markedAgainst(column, reference).at]]
   if (!cell) return 0
   const editOf = key => (cell[key] === against[key] ? 0 : CONTEXT + differingLength(cell[key], against[key]))
   if (row.kind === 'step') return against && cell.key !== against.key ? editOf('text') : 0
-  if (row.kind === 'ingredient') return against && cell !== against ? editOf('wording') : cell.detail.length
+  // "Maybe" and an amount as written have a second line.
+  if (cell.key === null) return 2 * CONTEXT
+  if (row.kind === 'ingredient') return (against?.value && editOf('wording')) || cell.detail.length
   return (cell.value?.measure.text ?? cell.text ?? '').length
 }
 

@@ -3,14 +3,22 @@ import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 export const MARGIN = 10
+/**
+ * The `pressRetentionOffset` of a control that is pinned. A phone measures it where it would be unpinned, so the least
+ * move of a finger would count as leaving it.
+ */
+export const WHILE_PINNED = { top: 1e6, bottom: 1e6, left: 1e6, right: 1e6 }
 const NARROWEST = 92
 const WIDEST = 300
 // Up to this many columns are all drawn. Of more, only those in sight are, and this many to either side.
 const FEW = 16
 const SPARE = 2
 
-/** Where the columns go, and the `count` of those drawn. A part of one shows at the edge whenever there are more. */
-export function useFrame(columns) {
+/**
+ * Where the columns go, and the `count` of those drawn. A part of one shows at the edge whenever there are more.
+ * The `reference` is then `pinned`: it comes first, and the others scroll beneath it.
+ */
+export function useFrame(columns, reference) {
   const { width: windowWidth, height, fontScale } = useWindowDimensions()
   const { left, right } = useSafeAreaInsets()
   const view = windowWidth - left - right
@@ -21,14 +29,17 @@ export function useFrame(columns) {
     const shared = (view - 2 * MARGIN) / columns.length
     const peeking = (view - MARGIN) / (Math.max(Math.floor((view - MARGIN) / narrowest - 0.3), 2) + 0.3)
     const width = Math.floor(shared >= narrowest ? Math.min(shared, WIDEST * fontScale) : peeking)
-    const count = columns.length > FEW ? Math.ceil(view / width) + 2 * spare : FEW
-    return { columns, count, view, height, width, whole: Math.max(view, columns.length * width + 2 * MARGIN) }
-  }, [columns, fontScale, height, spare, view])
+    const count = columns.length > FEW ? Math.ceil(view / width) + Math.max(2 * spare, 1) : FEW
+    const whole = Math.max(view, columns.length * width + 2 * MARGIN)
+    const pinned = whole > view && reference
+    const inOrder = pinned ? [pinned, ...columns.filter(column => column !== pinned)] : columns
+    return { columns: inOrder, pinned, count, spare, view, height, width, whole }
+  }, [columns, fontScale, height, reference, spare, view])
 }
 
-/** The columns to draw from about `first` on. The table may have lost columns since that was chosen. */
-export function drawnFrom({ columns, count, width }, first) {
-  const start = Math.max(Math.min(first, columns.length - count), 0)
+/** The scrolling columns to draw when `first` is the first in sight. The table may have lost columns since that was chosen. */
+export function drawnFrom({ columns, pinned, count, spare, width }, first) {
+  const start = Math.max(Math.min(first - spare, columns.length - count), pinned ? 1 : 0)
   return { start, indent: MARGIN + start * width, drawn: columns.slice(start, start + count) }
 }
 
@@ -37,7 +48,7 @@ function sightAt({ columns, count, width, height }, rowIds, { x, y, heights }) {
   if (columns.length <= count) return { first: 0, rowIds }
   let bottom = 0
   return {
-    first: Math.max(Math.floor(x / width) - SPARE, 0),
+    first: Math.floor(x / width),
     rowIds: rowIds.filter(id => {
       const top = bottom
       bottom += heights.get(id) ?? 0
@@ -47,12 +58,12 @@ function sightAt({ columns, count, width, height }, rowIds, { x, y, heights }) {
 }
 
 /**
- * The `sight` is `{ first, rowIds }`: the first column to draw, and the rows that must follow it. It changes only when
+ * The `sight` is `{ first, rowIds }`: the first column in sight, and the rows that must follow it. It changes only when
  * one of them does. `onScroll` takes `{ x, y }` or either, and `onHeight` a row's id and height.
  */
-export function useSight(frame, rowIds) {
-  const [sight, setSight] = useState({ first: 0, rowIds })
-  const known = useRef({ x: 0, y: 0, heights: new Map(), sight })
+export function useSight(frame, rowIds, startX) {
+  const [sight, setSight] = useState(() => sightAt(frame, rowIds, { x: startX, y: 0, heights: new Map() }))
+  const known = useRef({ x: startX, y: 0, heights: new Map(), sight })
   const onScroll = useCallback(
     offset => {
       const before = known.current.sight

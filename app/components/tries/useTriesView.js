@@ -15,16 +15,19 @@ function scopesOf(document, pickedIds = '') {
   return new Map(Object.entries(scopes).filter(([, revisions]) => revisions.length))
 }
 
-/** The table, and what the cook has chosen of it. `choose` takes one of `scope`, `basis`, `order` and `referenceId`. */
+/**
+ * The table, and what the cook has chosen of it. `choose` takes one of `scope`, `basis` and `order`. With no
+ * `reference` each try is marked against the one before it, and `usual` is the reference to offer.
+ */
 export function useTriesView(document, pickedIds) {
   const { services, settings, tries } = useStore()
   const { device } = services
   const units = settings.unitDisplay
   const display = useMemo(() => ({ ...device, units }), [device, units])
-  // These two depend on how the table was opened, so they go with it.
-  const [{ scope: chosenScope, referenceId }, setOwn] = useState({})
+  // This depends on how the table was opened, so it goes with it.
+  const [chosenScope, setScope] = useState()
   const chosen = tries.viewOf(document.id)
-  const { order } = chosen
+  const { order, referenceId } = chosen
 
   const offered = useMemo(() => scopesOf(document, pickedIds), [document, pickedIds])
   const scopes = [...offered.keys()]
@@ -41,9 +44,24 @@ export function useTriesView(document, pickedIds) {
   )
   const table = useMemo(() => ({ ...byDate, columns: orderColumns(byDate.columns, order) }), [byDate, order])
   const usual = useMemo(() => defaultReference(document, byDate.columns), [document, byDate])
-  const reference = table.columns.find(({ id }) => id === referenceId) ?? usual
+  // Ranked by rating, a try no longer stands beside the one before it.
+  const reference = table.columns.find(({ id }) => id === referenceId) ?? (order === 'date' ? undefined : usual)
 
-  const choose = change =>
-    change.basis || change.order ? tries.setView(document.id, change) : setOwn(before => ({ ...before, ...change }))
-  return { table, revisions, reference, display, scopes, scope, bases, basis, portion, order, choose }
+  const choose = change => (change.scope ? setScope(change.scope) : tries.setView(document.id, change))
+  const chooseReference = id => choose(id ? { referenceId: id } : { referenceId: null, order: 'date' })
+  return {
+    table,
+    revisions,
+    reference,
+    usual,
+    display,
+    scopes,
+    scope,
+    bases,
+    basis,
+    portion,
+    order,
+    choose,
+    chooseReference,
+  }
 }

@@ -78,6 +78,6 @@ export function settleDraft(document, typed, origin, answers = {}) {
     parent,
     batch,
     toldBatch: scaled.key in answers ? batch.factor : undefined,
-    questions: [scaled, ...questions].filter(Boolean),
+    questions: [...questions, scaled].filter(Boolean),
   }
 }

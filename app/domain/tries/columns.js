@@ -31,6 +31,7 @@ export function triedRevisions(document) {
  * A column for each different recipe among `revisions`, oldest first:
  * `{ id, revision, repeats, cooks, date, name, line, isKeeper, isBest }`. Its `repeats` are the other revisions with the same
  * ingredients and steps, and its `date` is that of its first cook, or else of its saving. `line` is '' on the main line.
+ * It stands `at` a place, after the column `before` it.
  */
 export function makeColumns(document, revisions) {
   const keyOf = revision => tryKey(document, revision)
@@ -55,14 +56,18 @@ export function makeColumns(document, revisions) {
   const rated = columns.filter(({ cooks }) => cooks.average)
   const best = new Set(rated.length > 1 ? bestRated(rated, ({ cooks }) => cooks) : [])
   for (const column of columns) column.isBest = best.has(column)
-  return columns.sort((a, b) => a.date - b.date || a.revision.number - b.revision.number)
+  columns.sort((a, b) => a.date - b.date || a.revision.number - b.revision.number)
+  return columns.map((column, at) => Object.assign(column, { at, before: columns[at - 1] }))
 }
+
+/** The column that one is marked against: the `reference`, or without one the try before it. The first has only itself. */
+export const markedAgainst = (column, reference) => reference ?? column.before ?? column
 
 /** `order` is 'date' or 'rating'. */
 export const orderColumns = (columns, order) =>
   order === 'rating' ? [...columns].sort((a, b) => bestFirst(a.cooks, b.cooks)) : columns
 
-/** The column that the others are marked against until one is chosen: the keeper, or the best, or the first. */
+/** The column to mark all the others against, until one is chosen: the keeper, or the best, or the first. */
 export function defaultReference(document, columns) {
   const keepers = columns.filter(column => column.isKeeper)
   const [best] = bestRated([...columns].reverse(), ({ cooks }) => cooks)

@@ -1,6 +1,6 @@
 import { revisionLabel, spanRevisions } from '../history/index.js'
 import { clip, formatDate, isolate } from '../words/index.js'
-import { columnNotes, ratingText } from './columns.js'
+import { columnNotes, markedAgainst, ratingText } from './columns.js'
 import { baseNameIn } from './storyChart.js'
 import { markCell, showCell } from './table.js'
 
@@ -19,21 +19,24 @@ function differenceText(row, mark, [cell, against], options) {
   }
   const name = isolate(row.name)
   if (!cell) return `${name}: left out`
+  if (against?.mayBe)
+    return `${name}: ${spell(cell, options)}, perhaps ${against.mayBe.name ? `the ${isolate(against.mayBe.name)}` : 'there already'}`
   return `${name}: ${spell(cell, options)}, ${against ? `instead of ${spell(against, options)}` : 'added'}`
 }
 
-/** Where a try differs from the reference, as `{ row, mark, text }`: "salt: 9 g, instead of 11 g". */
+/** Where a try differs from what it is marked against, as `{ row, mark, text }`: "salt: 9 g, instead of 11 g". */
 export function listDifferences(column, rows, reference, options) {
   return rows.flatMap(row => {
-    const cells = [column, reference].map(({ at }) => row.cells[at])
+    const cells = [column, markedAgainst(column, reference)].map(({ at }) => row.cells[at])
     const mark = markCell(...cells)
-    // A number that came or went with its step is told by the step.
-    const isTold = mark === 'same' || (row.kind === 'number' && cells.some(cell => !cell?.value))
-    return isTold ? [] : { row, mark, text: differenceText(row, mark, cells, options) }
+    // A number that came or went with its step is told by the step, and a "Maybe" by the row that it may be.
+    const isTold = row.kind === 'number' ? cells.some(cell => !cell?.value) : cells[0]?.mayBe
+    const readsAlike = mark === 'unknown' && spell(cells[0], options) === spell(cells[1], options)
+    return mark === 'same' || isTold || readsAlike ? [] : { row, mark, text: differenceText(row, mark, cells, options) }
   })
 }
 
-/** A whole column for a screen reader: the reference with all its values, and any other with those that differ. */
+/** A whole column for a screen reader: the reference or the first with all its values, and any other with those that differ. */
 export function speakTry(column, rows, reference, options) {
   const { revision, repeats, name, line, date, cooks, isKeeper, isBest, at } = column
   const facts = [
@@ -46,13 +49,15 @@ export function speakTry(column, rows, reference, options) {
     formatDate(date),
     ratingText(cooks, options.decimalMark),
   ]
+  const against = markedAgainst(column, reference)
   const values =
-    column === reference
+    column === against
       ? rows.flatMap(({ kind, name, cells }) =>
           kind !== 'step' && cells[at] ? `${name}: ${spell(cells[at], options)}` : [],
         )
       : listDifferences(column, rows, reference, options).map(({ text }) => text)
-  const lead = column === reference ? 'The reference' : `Against ${revisionLabel(reference.revision)}`
+  const lead =
+    column !== against ? `Against ${revisionLabel(against.revision)}` : reference ? 'The reference' : 'The first try'
   const notes = columnNotes(column).map(({ notes }) => clip(notes, 300))
   return [
     facts.filter(Boolean).join(', '),
@@ -64,32 +69,38 @@ export function speakTry(column, rows, reference, options) {
     .join('. ')
 }
 
-/** What the table shows: "Marked against r7, the keeper. In percent of the flour." */
-export function tableCaption(document, { table: { columns, rows, shown }, reference, basis, portion }) {
+/** "Keeper r7", "Best r2" or "r3". */
+export const referenceName = ({ revision, isKeeper, isBest }) =>
+  `${isKeeper ? 'Keeper ' : isBest ? 'Best ' : ''}${revisionLabel(revision)}`
+
+/** What the table's amounts are, where that isn't plain: "In percent of the flour." */
+export function tableCaption(document, { table: { columns, rows, shown }, basis, portion }) {
   if (columns.length === 1) return 'One try so far.'
-  const isOnlyBest = reference.isBest && columns.filter(({ isBest }) => isBest).length === 1
-  const standing = reference.isKeeper
-    ? ', the keeper'
-    : isOnlyBest
-      ? ', the best'
-      : reference.isBest
-        ? ', tied for best'
-        : ''
-  const against = `Marked against ${revisionLabel(reference.revision)}${standing}.`
   const isScaled = rows.some(({ id }) => id === 'size')
-  if (basis === 'amount')
-    return isScaled ? `${against} All amounts are for the batch of ${revisionLabel(shown)}.` : against
+  if (basis === 'amount') return isScaled ? `Amounts are scaled to the batch of ${revisionLabel(shown)}.` : ''
   const base = basis === 'percent' && baseNameIn(document, columns.at(-1).revision)
-  const share = basis === 'percent' ? `In percent of the ${isolate(base || 'base')}` : `For one ${isolate(portion)}`
-  return `${against} ${share}.`
+  return basis === 'percent' ? `In percent of the ${isolate(base || 'base')}.` : `For one ${isolate(portion)}.`
 }
 
-/** What the table leaves out, or what would fill it. */
+const UNSURE = [
+  [
+    cell => cell?.value?.key === null,
+    '“As written” can’t be set beside the others, since that try’s batch, servings or base may differ.',
+  ],
+  [cell => cell?.mayBe, '“Maybe” means that the try may have the same thing under another name.'],
+]
+
+/** What the table can't say or leaves out, or what would fill it. */
 export function tableRemark({ columns, rows }) {
   if (columns.length === 1) return 'Change something and cook it again, and the two will stand side by side.'
   const same = rows.length
     ? 'Everything else is the same in all these tries.'
     : 'These tries differ only in how they are written.'
   const isCooked = columns.some(({ cooks }) => cooks.sessions.length)
-  return isCooked ? same : `${same} None has been cooked yet: ratings and notes will show under each.`
+  const unsure = UNSURE.flatMap(([isMeant, text]) => (rows.some(({ cells }) => cells.some(isMeant)) ? text : []))
+  return [
+    ...unsure,
+    same,
+    ...(isCooked ? [] : ['None has been cooked yet: ratings and notes will show under each.']),
+  ].join(' ')
 }

@@ -1,6 +1,14 @@
-export { columnLabel, columnNotes, cookedRevisions, defaultReference, orderColumns, ratingText } from './columns.js'
+export {
+  columnLabel,
+  columnNotes,
+  cookedRevisions,
+  defaultReference,
+  markedAgainst,
+  orderColumns,
+  ratingText,
+} from './columns.js'
 export { remarksOn } from './describeStory.js'
-export { listDifferences, speakTry, tableCaption, tableRemark } from './describeTable.js'
+export { listDifferences, referenceName, speakTry, tableCaption, tableRemark } from './describeTable.js'
 export { ABRIDGED, findingText, outcomeText, whatMadeADifference, widestSpread } from './findings.js'
 export { findRepeatedTry } from './repeatedTry.js'
 export { markMatches, matchesIn, searchTimeline } from './searchTimeline.js'

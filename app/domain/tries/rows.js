@@ -2,13 +2,14 @@ import { baseTotal, formatAmount, formatFactor } from '../amounts/index.js'
 import { chosenBaseIds } from '../compare/index.js'
 import { groupBy } from '../helpers.js'
 import { revisionLabel } from '../history/index.js'
-import { LISTS, rowHeading, wordingKey, wordsKey, yieldText } from '../recipe/index.js'
+import { LISTS, pairByWording, rowHeading, wordingKey, wordsKey, yieldText } from '../recipe/index.js'
 import { fold } from '../words/index.js'
 import { alignShares, batchAgainst, valueIn } from './values.js'
 import { findIn, stepNumbers, variableName, variablesIn } from './variables.js'
 
 // A row is `{ id, kind, name, detail, variable?, cells }`, with a cell for each revision. A cell is null where the try
 // has no such thing. Two cells are the same exactly when their `key`s are, and a null key says nothing.
+// Where the try only may have the thing, `mayBe` is the row that could be it.
 
 function varies(cells, keyOf = cell => cell?.key) {
   const first = keyOf(cells[0])
@@ -58,13 +59,21 @@ function variesOn(cells, writtenCells) {
   return varies(known) || (known.length < cells.length && varies(writtenCells()))
 }
 
+/** The row that may be a variable under another name, in a revision that lacks it: "flour" for "bread flour". */
+function findLookalike(document, variable, revision) {
+  const { row } = findIn(document, variable, variable.latest)
+  const own = variablesIn(document, revision, 'ingredients')
+  const strangers = revision.ingredients.filter((_, at) => !findIn(document, own[at], variable.latest))
+  return pairByWording('ingredients', [row], strangers)[0]?.right ?? {}
+}
+
 function ingredientCells(document, variable, revisions, options) {
   const values = valuesOf(document, variable, revisions, options)
   const rows = [...new Set(values.flatMap(value => value?.row ?? []))]
   const fields = ['name', 'note'].filter(field => varies(rows, row => wordingKey(row[field] ?? '')))
   const { name } = rows.at(-1)
-  return values.map(value => {
-    if (!value?.row) return value && { key: null, text: 'Maybe' }
+  return values.map((value, at) => {
+    if (!value?.row) return value && { key: null, mayBe: findLookalike(document, variable, revisions[at]) }
     const words = fields.flatMap(field => value.row[field] || [])
     const wording = words.join(', ')
     // The row's own name goes without saying.
@@ -155,6 +164,8 @@ function rowsOfStep(document, step, revisions, options) {
   return varies(cells) ? [...numberRows, wording] : numberRows
 }
 
+const NOT_KNOWN = Object.freeze({ key: null, text: 'Not known' })
+
 function factRow(id, kind, name, texts) {
   const cells = texts.map(text => (typeof text === 'string' ? { key: text, text } : text))
   return varies(cells) ? [{ id, kind, name, detail: '', cells }] : []
@@ -217,15 +228,15 @@ function headingsRow(document, revisions) {
 function batchRow(document, revisions, { shown, basis, decimalMark }) {
   if (!shown || basis !== 'amount') return []
   const sizes = revisions.map(revision => batchAgainst(document, shown, revision))
-  const texts = sizes.map(({ factor, isSure }) => (isSure ? formatFactor(factor, decimalMark) : 'Not known'))
-  return factRow('size', 'batch', 'Batch', texts)
+  const texts = sizes.map(({ factor, isSure }) => (isSure ? formatFactor(factor, decimalMark) : NOT_KNOWN))
+  return factRow('size', 'batch', 'Batch as written', texts)
 }
 
 /** How much each try makes, and in percentages what 100% is, since the shares no longer show it. */
 function yieldRows(document, revisions, { basis, region, decimalMark }) {
   const baseText = revision => {
     const total = baseTotal(revision, chosenBaseIds(document, revision), region)
-    return total ? formatAmount(total, { decimalMark }) : 'Not known'
+    return total ? formatAmount(total, { decimalMark }) : NOT_KNOWN
   }
   const yields = revisions.map(revision => yieldText(revision, { decimalMark }) || 'Not set')
   return [
@@ -242,11 +253,11 @@ export function makeRows(document, revisions, { basis = 'amount', ...rest } = {}
   if (revisions.length < 2) return []
   const options = { basis, ...rest }
   return [
+    ...batchRow(document, revisions, options),
     ...ingredientRows(document, revisions, options),
     ...variablesAcross(document, revisions, 'steps').flatMap(step => rowsOfStep(document, step, revisions, options)),
     ...orderRow(document, revisions),
     ...headingsRow(document, revisions),
-    ...batchRow(document, revisions, options),
     ...yieldRows(document, revisions, options),
   ]
 }

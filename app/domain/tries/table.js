@@ -1,20 +1,20 @@
-import { baseTotal } from '../amounts/index.js'
+import { baseTotal, showAmount } from '../amounts/index.js'
 import { chosenBaseIds, portionName } from '../compare/index.js'
 import { diffText, fold, readableWords } from '../words/index.js'
 import { makeColumns, orderColumns, triedRevisions } from './columns.js'
 import { makeRows } from './rows.js'
-import { showValue } from './values.js'
+import { batchAgainst, showValue } from './values.js'
 
 /**
  * The table of tries, as `{ columns, rows }`: see `makeColumns` and `makeRows`. A row's cell for a column is
  * `row.cells[column.at]`, in whichever `order` the columns are. With `atOneBatch`, amounts are scaled to the batch of the
- * main recipe's latest try, which is `shown`.
+ * main recipe's latest try, which is `shown`. `doubt` is a revision whose batch must be known before some can be.
  */
 export function makeTable(
   document,
   { revisions = triedRevisions(document), order = 'date', atOneBatch, ...options } = {},
 ) {
-  const columns = makeColumns(document, revisions).map((column, at) => ({ ...column, at }))
+  const columns = makeColumns(document, revisions)
   const shown =
     atOneBatch || (options.basis ?? 'amount') !== 'amount'
       ? (columns.findLast(({ line }) => !line) ?? columns.at(-1))?.revision
@@ -24,7 +24,12 @@ export function makeTable(
     columns.map(({ revision }) => revision),
     { ...options, shown },
   )
-  return { columns: orderColumns(columns, order), rows, shown }
+  const goesByBatch = shown && options.basis !== 'percent'
+  const withheld = goesByBatch
+    ? columns.filter(({ at }) => rows.some(({ cells }) => cells[at]?.value?.key === null))
+    : []
+  const doubt = withheld.map(({ revision }) => batchAgainst(document, shown, revision).doubt).findLast(Boolean)
+  return { columns: orderColumns(columns, order), rows, shown, doubt }
 }
 
 /** The `bases` that a table of these revisions can show. `portion` is one of what they all make: "serving", "cookie". */
@@ -41,6 +46,7 @@ export function tableBases(document, revisions, region) {
 
 /** A cell against the reference's: 'same', 'more', 'less', 'changed', 'added', 'removed' or 'unknown'. */
 export function markCell(cell, reference) {
+  if (cell?.mayBe || reference?.mayBe) return 'unknown'
   if (!cell || !reference) return cell ? 'added' : reference ? 'removed' : 'same'
   if (cell.key === null || reference.key === null) return 'unknown'
   if (cell.key === reference.key) return 'same'
@@ -54,7 +60,13 @@ export function markCell(cell, reference) {
 /** A cell in words, as `{ text, detail }`. `options` are as for `showAmount`. */
 export function showCell(cell, options) {
   if (!cell) return { text: 'None', detail: '' }
+  if (cell.mayBe) return { text: 'Maybe', detail: cell.mayBe.name ? `as ${cell.mayBe.name}` : '' }
   if (!cell.value) return { text: cell.text ?? 'See the step', detail: '' }
+  // It can't be set beside the others, but the cook can still read it.
+  if (cell.value.key === null) {
+    const { measure, row } = cell.value
+    return { text: measure?.text ?? showAmount(row, options).text, detail: 'as written' }
+  }
   const { text, written } = showValue(cell.value, options)
   const { quantity, unit } = cell.value.row
   if (quantity === null && !unit) return { text: 'Yes', detail: cell.detail }

@@ -138,7 +138,7 @@ describe('twelve tries at a loaf', () => {
 
   test('a double batch changes no ingredient, at one batch or in percentages', () => {
     expect(texts(makeTable(document, { revisions: document.revisions.slice(10, 12), atOneBatch: true }))).toEqual({
-      Batch: ['×½', '×1'],
+      'Batch as written': ['×½', '×1'],
       Yield: ['Serves 8', 'Serves 16'],
     })
     expect(texts(makeTable(document, { revisions: document.revisions.slice(10, 12), basis: 'percent' }))).toEqual({
@@ -325,7 +325,8 @@ describe('what counts as a change', () => {
   test('a try with no servings has no amounts for one, and isn’t marked', () => {
     const document = history(bread(), () => ({ servings: null }), setIngredient('salt', { quantity: 12 }))
     const [salt] = makeTable(document, { basis: 'serving' }).rows
-    expect([salt.name, showCell(salt.cells[1]).text, markCell(...salt.cells)]).toEqual(['salt', 'Not known', 'unknown'])
+    expect([salt.name, markCell(...salt.cells)]).toEqual(['salt', 'unknown'])
+    expect(showCell(salt.cells[1])).toEqual({ text: '12 g', detail: 'as written' })
   })
 })
 

@@ -5,7 +5,7 @@ import { linkToStory, writeTriesCsv } from '../../domain/tries'
 
 /** The ways into the table of tries and out of it, and how the cook likes to read it. */
 export class TriesStore {
-  /** Each recipe's `{ basis, order }`. As in Compare, they last until the app closes. */
+  /** Each recipe's `{ basis, order, referenceId }`. As in Compare, they last until the app closes. */
   views = observable.map({}, { deep: false })
 
   constructor({ device, navigator, shareSheet, ui }) {

@@ -1,4 +1,4 @@
-import { openRecipe, press } from '../app.js'
+import { button, openRecipe, press } from '../app.js'
 import { field } from '../editor.js'
 
 export const name = 'the Editor'
@@ -10,9 +10,18 @@ export async function walk(page, document, stop) {
   await press(page, 'Save')
   await stop('Editor', 'Edit recipe')
   await field(page, 'Ingredient 1 quantity').fill('120')
+  const deleted = await field(page, 'Ingredient 2 name').inputValue()
   await press(page, 'Move or delete ingredient 2', 'Change what ingredient 2 is')
   await stop('kind of row', 'Change what ingredient 2 is')
-  await press(page, 'Close', 'Delete ingredient 2', 'Save')
+  await press(page, 'Close', 'Delete ingredient 2', 'Add ingredient')
+  await page
+    .getByRole('textbox', { name: /^Ingredient \d+ name$/ })
+    .last()
+    .fill(deleted)
+  await press(page, 'Save')
+  await button(page, /^(It isn’t|No)\./)
+    .first()
+    .waitFor()
   await stop('save sheet', 'Save a revision')
   await press(page, 'Close', 'Back')
   await stop('leave question', 'Leave without saving?')

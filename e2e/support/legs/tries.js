@@ -5,6 +5,8 @@ export const name = 'the table of tries'
 export async function walk(page, document, stop) {
   await openRecipe(page, document, '/tries')
   await stop('Tries', 'Tries')
+  await page.getByRole('radio', { name: /r\d+$/ }).click()
+  await stop('against one try')
   await choose(page, 'button', /^r1,/)
   await stop('one try', 'r1')
   await press(page, 'Compare with another try')

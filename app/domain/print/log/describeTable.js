@@ -55,7 +55,7 @@ export function describeTable({ table: { columns, rows }, reference }, options) 
       const { text, detail } = words(cell)
       const mark = markCell(cell, against)
       if (column === reference) return cellOf('plain', text, detail)
-      if (mark === 'same' || mark === 'unknown') return cellOf('quiet', text, mark === 'same' ? detail : '')
+      if (mark === 'same' || mark === 'unknown') return cellOf('quiet', text, detail)
       return cell ? cellOf('strong', text, detail, mark) : cellOf('strong', 'None', '', mark)
     })
     return { id: row.id, head: cellOf('plain', clip(row.name, LONGEST_NAME), clip(row.detail, LONGEST_DETAIL)), cells }

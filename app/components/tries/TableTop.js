@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native'
+
+import { referenceName, tableCaption } from '../../domain/tries'
+import { layout } from '../../style/layout'
+import { RevisionBatch } from '../compare/BatchGuess'
+import Chip from '../core/Chip'
+import Text from '../core/Text'
+import { WHILE_PINNED } from './useFrame'
+
+/** What the table is marked against, what its amounts are, and any question that they wait on. `view` is from `useTriesView`. */
+export default function TableTop({ document, view }) {
+  const { table, reference, usual, chooseReference } = view
+  const offered = reference ?? usual
+  const caption = tableCaption(document, view)
+  const chip = (title, id) => (
+    <Chip
+      role='radio'
+      title={title}
+      selected={id === reference?.id}
+      onPress={() => chooseReference(id)}
+      pressRetentionOffset={WHILE_PINNED}
+    />
+  )
+  return (
+    <>
+      {table.columns.length > 1 && (
+        <View role='radiogroup' aria-label='Marked against' style={styles.choice}>
+          <Text variant='caption' tone='muted' aria-hidden>
+            Against
+          </Text>
+          {chip('The try before')}
+          {chip(referenceName(offered), offered.id)}
+        </View>
+      )}
+      {caption !== '' && (
+        <Text variant='caption' tone='muted'>
+          {caption}
+        </Text>
+      )}
+      {table.doubt && (
+        <RevisionBatch offersUndo document={document} revision={table.doubt} pressRetentionOffset={WHILE_PINNED} />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ choice: { ...layout.wrap, rowGap: 0, columnGap: 6 } })
