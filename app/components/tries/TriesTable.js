@@ -199,7 +199,9 @@ export default function TriesTable({
   const head = (
     <View style={styles.heads}>
       {pinned && (
-        <PinnedLeft style={[styles.pinned, { marginRight: -MARGIN - width }]}>{renderHead(pinned)}</PinnedLeft>
+        <PinnedLeft style={[styles.pinned, { width: MARGIN + width, marginRight: -MARGIN - width }]}>
+          {renderHead(pinned)}
+        </PinnedLeft>
       )}
       <View style={{ width: indent }} />
       {drawn.map(renderHead)}
@@ -251,7 +253,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingLeft: MARGIN,
     backgroundColor: colors.surface,
-    boxShadow: `4px 0 4px -2px ${colors.rule}`,
+    borderRightWidth: 1,
+    borderColor: colors.rule,
   },
   cells: {
     flexDirection: 'row',
