@@ -76,7 +76,7 @@ test('after one plain edit every feature tells the truth, and none asks', () => 
     expect({
       compare: explainScale(compareRevisions(from, to), batch)?.includes('the whole batch') ?? false,
       timeline: describeChanges(document, from, to).startsWith('×'),
-      table: makeTable(document, { atOneBatch: true }).rows.some(({ name }) => name === 'Batch'),
+      table: makeTable(document, { atOneBatch: true }).rows.some(({ id }) => id === 'size'),
       stories: steady.every(row => storyOfRow(document, to, row).levels.length === 1),
     }).toEqual({ compare: isScaled, timeline: isScaled, table: isScaled, stories: true })
   })

@@ -124,7 +124,7 @@ export default {
   beforeKindNumber: 'type, no., no, than, least',
 
   // What a recipe makes, where that is only how many it serves.
-  servings: 'serving(s), portion(s), people, person(s)',
+  servings: 'serving(s), serves, portion(s), people, person(s)',
 
   // Foods, for percentages. Bakers leave the word "flour" off a grain: "dark rye", "stoneground spelt".
   flours: 'flour(s), meal, cornmeal, semolina, atta, maida, besan',
@@ -190,4 +190,85 @@ export default {
   fridges: 'fridge',
   liquids: 'water, milk, oil, syrup',
   insides: 'internal, inside, core, dough temperature',
+
+  // For importing. What stands over each part of a recipe.
+  ingredientCaptions: `ingredients, ingredient, ingredient list, ingredients list, what you need, what you'll need,
+    what you will need, you need, you'll need, you will need, shopping list`,
+  // A second list, which gives the amounts of the first.
+  amountCaptions: '',
+  stepCaptions: `method, directions, direction, instructions, instruction, steps, preparation, procedure,
+    how to make, how to make it, what to do, step by step`,
+  noteCaptions: `notes, note, tips, tip, nutrition, nutritional, nutrients, equipment, tools, hardware, disclaimer,
+    description, storage, variations, variation, substitutions, comments, reviews, video, contribution, contributor,
+    contributors, leave a reply, leave a comment, leave a review, reader interactions, related recipes,
+    you may also like, faq, frequently asked questions, recommended products`,
+  // These may stand round a caption: "Recipe notes", "Nutrition facts".
+  captionFillers: `recipe, the, cook's, chef's, cooking, special, specialized, nutritional, pro, expert, my, facts,
+    info, information, data, needed, per serving, and, tips, notes, tricks, tutorial`,
+  // "Step 2"
+  step: 'step',
+  // "For the sauce", and the same alone on a line.
+  groupOpeners: 'for the',
+  groupNames: 'to serve, to finish, to garnish, to decorate, for serving, for garnish',
+  // These end the name of a part of a dish, and of little that could be bought.
+  dishParts: `dry, wet, dough, batter, filling, topping, toppings, dressing, marinade, wash, rub, mix-ins, glaze,
+    frosting, icing, crust, base, streusel, crumble, garnish, garnishes, coating, cake, levain, soaker, assembly,
+    ingredients, mixture, layer`,
+  // Alone, these name a part of a dish too.
+  loneParts: 'sauce, salad, seasoning, seasonings, spices, syrup',
+  // "Source: Gran"
+  titleLabels: 'title, recipe',
+  sourceLabels: 'source, url, link, from, adapted from, recipe from',
+  tagLabels: 'tags, categories, category, keywords',
+  factLabels: 'difficulty, calories, course, cuisine, author, diet, keyword, time, cook, serving size',
+  timeLabels: `prep, total, ready in, prep time, preparation time, cook time, cooking time, bake time, baking time,
+    total time, active time, rest time, resting time, chill time, additional time`,
+  // "Serves 4", "for 4 people", "about 4 to 6"
+  yieldLabels: 'serves, servings, serving, yield, yields, makes, feeds, portions',
+  for: 'for',
+  // What a number counts when it is no ingredient.
+  notFood: `h, hr, hrs, hours, min, mins, minutes, sec, secs, second, seconds, cal, kcal, calories, star, stars,
+    votes, reviews, ratings, comments, from, photos`,
+  // A line of nothing but these, numbers and `buttonFillers` is a page's button.
+  buttons: `print, pin, save, saved, rate, share, email, jump, skip, scale, units, usm, metric, imperial, customary,
+    us, advertisement, ads, stars, star, vote, votes, rating, ratings, review, reviews, comment, comments, subscribe,
+    facebook, twitter, pinterest, instagram, whatsapp, recipe, recipes, list, favorites, favourites, home, copy,
+    edit, show, hide, read, video, shop, cart, submit`,
+  buttonFillers: `a, add, address, all, collection, content, from, grocery, ingredients, it, later, leave, less,
+    main, me, more, my, no, nutrition, on, remove, shopping, standard, tap, the, this, to, yet, your, for`,
+  // A line that starts so is a page's too.
+  pageOpeners: `cook mode, prevent your screen, keep your screen, keep screen, original recipe, advertisement,
+    click on a star, jump to, skip to, get recipe ingredients, shop ingredients`,
+  // A page speaks to its reader with these, and a recipe doesn't.
+  appeals: `this recipe, tried this, did you make, newsletter, instagram, pinterest, inbox, your email, subscribe,
+    leave a comment, leave a review, tag me, tag us, let me know, affiliate, all rights reserved`,
+  bylines: 'by, recipe by, written by, posted by, submitted by, published, updated, author',
+  // "Photo: Ada Baker", "Photograph by Ada Baker"
+  pictureLabels: `photo, photos, photograph, photographs, photography, photographer, image, images, picture,
+    pictures, food styling, food stylist, prop styling, prop stylist, photo credit, photo credits, image credit,
+    credit, credits`,
+  creditedTo: 'by, courtesy',
+  pictureAgencies: 'getty images, shutterstock, unsplash',
+  // A message opens with these, and a title doesn't.
+  greetings: `hi, hello, hey, dear, here's, here is, here you go, sure, ok, okay, certainly, of course, absolutely,
+    thanks, i, i've, i'm, we, this is`,
+  // These make a sentence of a line such as "Made a few changes:".
+  chatter: 'a, some, this, these, that, it, you, your, me',
+  farewells: `regards, best regards, kind regards, warm regards, best wishes, warm wishes, all the best,
+    lots of love, much love, with love, sincerely, xx, xxx, xoxo`,
+  // These are farewells only before a comma or an exclamation mark.
+  shortFarewells: 'love, best, cheers, thanks, thank you, yours',
+  mailFooters: 'sent from, get outlook for',
+  // "You need 2 eggs and some milk."
+  listOpeners: "you need, you'll need, you will need, take",
+  oneOrSome: 'a, an, some',
+  // Beside `cut` and `asides`, what stands on a line of its own under an ingredient.
+  preparations: 'divided, quartered, shredded, softened, toasted, lightly, to taste',
+  // A step may start with these, and an ingredient doesn't.
+  stepOpeners: `add, bake, beat, blend, boil, bring, chill, chop, combine, cook, cover, cut, drain, fold, fry, heat,
+    knead, leave, let, mash, melt, mix, place, pour, preheat, put, remove, rest, season, serve, simmer, stir, then,
+    sprinkle, toss, top, transfer, whisk`,
+  // The head of a table of ingredients.
+  columns: `ingredient, ingredients, item, items, name, amount, amounts, quantity, qty, unit, units, measure, weight,
+    volume, grams, note, notes, percent, percentage, baker's %, bakers %, baker's percent, baker's percentage, %`,
 }

@@ -21,4 +21,14 @@ export default {
   toppings: 'relleno',
   water: 'agua',
   stock: 'caldo',
+
+  ingredientCaptions: 'ingredientes',
+  stepCaptions: 'preparación, instrucciones, elaboración',
+  noteCaptions: 'notas, consejos, comentarios',
+  step: 'paso',
+  groupOpeners: 'para el, para la, para los, para las',
+  for: 'para',
+  notFood: 'minutos',
+  appeals: 'esta receta',
+  servings: 'personas, porciones',
 }

@@ -24,4 +24,11 @@ export default {
   water: 'acqua',
   stock: 'brodo',
   meats: 'pollo',
+
+  ingredientCaptions: 'ingredienti',
+  stepCaptions: 'preparazione, procedimento',
+  noteCaptions: 'consigli, conservazione, commenti',
+  groupOpeners: 'per il, per la, per le, per i',
+  notFood: 'minuti',
+  servings: 'persone, porzioni',
 }

@@ -60,4 +60,12 @@ export default {
   conjugate: verb => verb.replace(/(?<=.)[るすくむつ]$/, last => (verb.length > 2 ? '' : `[${ENDINGS[last]}]`)),
   verbComesLast: true,
   ovens: 'オーブン',
+
+  ingredientCaptions: '材料',
+  stepCaptions: '作り方, 手順',
+  noteCaptions: 'メモ, コツ・ポイント',
+  pictureLabels: '写真, 撮影',
+  farewells: '敬具',
+  mailFooters: 'iphoneから送信, ipadから送信',
+  servings: '人分, 人前',
 }

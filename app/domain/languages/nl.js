@@ -12,4 +12,11 @@ export default {
   counts: 'teen|tenen, teentje(s), plakje(s), stengel(s)',
   flours: 'bloem, *meel',
   notFlours: 'paneermeel',
+
+  ingredientCaptions: 'ingrediënten',
+  stepCaptions: 'bereiding, bereidingswijze, instructies',
+  noteCaptions: 'voedingswaarden, benodigdheden, reacties',
+  step: 'stap',
+  groupOpeners: 'voor de, voor het',
+  servings: 'personen, porties',
 }

@@ -6,4 +6,9 @@ export default {
   notFlours: 'korppujauho',
   dusting: 'подпыл*',
   water: 'вода, woda, voda, vesi, 물, ماء, מים',
+
+  ingredientCaptions: 'składniki, suroviny, ingredience, υλικά, υλικα, συστατικά, ингредиенты',
+  stepCaptions: `przygotowanie, sposób przygotowania, postup, postup přípravy, εκτέλεση, εκτελεση, приготовление,
+    способ приготовления`,
+  step: 'шаг',
 }

@@ -11,4 +11,11 @@ export default {
   pieces: 'unidade(s)',
   counts: 'dente(s), fatia(s), folha(s)',
   flours: 'farinha(s)',
+
+  ingredientCaptions: 'ingredientes',
+  stepCaptions: 'modo de preparo, preparação, preparo',
+  noteCaptions: 'dicas, comentários',
+  step: 'passo',
+  groupOpeners: 'para o, para a',
+  servings: 'porções, pessoas',
 }

@@ -15,4 +15,12 @@ export default {
   flours: '*mjöl, *hvedemel, *hvetemel, *rugmel, *speltmel',
   notFlours: 'ströbröd*',
   water: 'vatten, vand, vann',
+
+  ingredientCaptions: 'ingredienser',
+  stepCaptions: `gör så här, så gör du, instruktioner, tillagning, fremgangsmåde, sådan gør du, fremgangsmåte,
+    slik gjør du`,
+  noteCaptions: 'näringsvärden, kommentarer',
+  step: 'steg',
+  notFood: 'tim, timmar, minuter',
+  servings: 'portioner, personer',
 }

@@ -53,7 +53,7 @@ export default {
   warmth: '常温, 室温, 温, 热, 纯净, 清',
   cut: '切碎, 切丁, 切片, 切丝',
 
-  servings: '人份, 人分',
+  servings: '人份',
   flours: `面粉, 麵粉, 筋粉, 高粉, 中粉, 低粉, 麦粉, 麥粉, 面包粉, 麵包粉, 蛋糕粉, 自发粉, 饺子粉, 米粉, 玉米面, 荞麦面`,
   grains: '全麦, 全麥, 黑麦, 黑麥',
   starters: '酵种, 酵種, 酵头, 鲁邦, 老面',
@@ -94,4 +94,12 @@ export default {
   ovens: '烤箱',
   liquids: '温水, 牛奶, 水, 油',
   insides: '中心温度, 内部温度, 油温, 水温',
+
+  ingredientCaptions: '材料, 原料, 食材, 用料, 配料, 必备原料和工具',
+  amountCaptions: '计算, 用量',
+  stepCaptions: '做法, 步骤, 操作',
+  noteCaptions: '附加内容, 小贴士',
+  pictureLabels: '图片, 图片来源, 摄影',
+  farewells: '此致, 祝好',
+  mailFooters: '发自我的',
 }

@@ -28,6 +28,7 @@ const IS_LETTER = new RegExp(LETTER, 'i')
 const escaped = word =>
   word
     .replace(/[.+?()[\]]/g, '\\$&')
+    .replaceAll("'", "['’]")
     .replace(/\*$/, '')
     .replace(/^\*/, `${LETTER}*`)
 

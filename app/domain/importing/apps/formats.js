@@ -1,6 +1,7 @@
 import { ascending } from '../../helpers.js'
 import { LIMITS } from '../../recipe/index.js'
-import { anyOf, readCaption } from '../text/captions.js'
+import { anyOfList } from '../../words/index.js'
+import { readCaption } from '../text/captions.js'
 import { withoutHtml } from '../text/html.js'
 
 // Each format is put into one shape, of texts that may be empty:
@@ -121,7 +122,7 @@ function ingredientOf(value) {
 /** What a list, a section, a list's item or a recipe within a recipe holds. */
 const contentsOf = thing => thing.itemListElement ?? thing.recipeInstructions ?? thing.steps ?? thing.step ?? thing.item
 const MOST_NESTED = 8
-const STEP_NAME = new RegExp(`^(?:${anyOf('step')} )?\\d+\\.?$`, 'i')
+const STEP_NAME = new RegExp(`^(?:${anyOfList('step')} )?\\d+\\.?$`, 'i')
 
 /** The lines of a list of ingredients. A list within it goes under its name. */
 function ingredientsOf(value, depth = 0) {

@@ -1,27 +1,13 @@
+import { anyOfList, listWords } from '../../words/index.js'
 import { cellsOf } from './tables.js'
-import { VOCABULARY } from './vocabulary.js'
 
-// What a line says of itself, in any language of the vocabulary.
-
-const wordsIn = (...lists) =>
-  Object.values(VOCABULARY).flatMap(language =>
-    lists.flatMap(list => language[list]?.split(',').map(word => word.trim()) ?? []),
-  )
-
-/** A pattern for any word of these lists, the longest first. */
-export const anyOf = (...lists) =>
-  `(?:${[...new Set(wordsIn(...lists))]
-    .sort((a, b) => b.length - a.length)
-    .map(word => word.replace(/[.()]/g, '\\$&').replaceAll("'", "['’]"))
-    .join('|')})`
+// What a line says of itself, in any language.
 
 const pattern = source => new RegExp(source, 'i')
-// `\b` knows only English letters.
-const WORD_END = '(?![a-zà-öø-ÿ])'
 
 /** A test of whether a text opens with a whole word of these lists. */
 export function opensWith(...lists) {
-  const opening = pattern(`^${anyOf(...lists)}${WORD_END}`)
+  const opening = pattern(`^${anyOfList(...lists)}`)
   return text => opening.test(text)
 }
 
@@ -29,9 +15,9 @@ export function opensWith(...lists) {
 export const undecorated = text =>
   text.replace(/^[^\p{L}\p{N}【[\u{f0000}-\u{fffff}]+/u, '').replace(/[\s\p{So}\ufe0f=*_-]{1,40}$/u, '')
 
-const FILLER = anyOf('captionFillers')
+const FILLER = anyOfList('captionFillers')
 // A caption may go on, as in "Ingredients (serves 4)", "Ingredients for 4" and "Method: mix it all".
-const GOES_ON = `$| ?[:：] ?(.*)| ?[(（](.*)[)）]:?$| (${anyOf('for')}(?: \\d.*?| [^,.: ]{1,30})?|${anyOf('groupOpeners')} [^,.:]{1,30}):?$`
+const GOES_ON = `$| ?[:：] ?(.*)| ?[(（](.*)[)）]:?$| (${anyOfList('for')}(?: \\d.*?| [^,.: ]{1,30})?|${anyOfList('groupOpeners')} [^,.:]{1,30}):?$`
 const CAPTIONS = Object.entries({
   ingredients: 'ingredientCaptions',
   amounts: 'amountCaptions',
@@ -39,14 +25,16 @@ const CAPTIONS = Object.entries({
   notes: 'noteCaptions',
 }).map(([section, list]) => [
   section,
-  pattern(`^[【[]?(?:(?:${FILLER}|\\d+)[ -]){0,2}${anyOf(list)}(?:[ &+,]{1,3}${FILLER}){0,3}[】\\]]?(?:${GOES_ON})`),
+  pattern(
+    `^[【[]?(?:(?:${FILLER}|\\d+)[ -]){0,2}${anyOfList(list)}(?:[ &+,]{1,3}${FILLER}){0,3}[】\\]]?(?:${GOES_ON})`,
+  ),
 ])
 
 const OPENINGS = Object.entries({
   ingredients: 'ingredientCaptions',
   steps: 'stepCaptions',
   notes: 'noteCaptions',
-}).map(([section, list]) => [section, pattern(`^${anyOf(list)},? ()(.{1,80})$`)])
+}).map(([section, list]) => [section, pattern(`^${anyOfList(list)},? ()(.{1,80})$`)])
 
 /**
  * The part of a recipe that this line is the caption of, as `{ section, rest, aside }`, or null. For the `loose`
@@ -62,7 +50,7 @@ export function readCaption(text, loose = []) {
 }
 
 const FIELD_LABELS = Object.entries({ title: 'titleLabels', source: 'sourceLabels', tags: 'tagLabels' }).map(
-  ([field, list]) => [field, pattern(`^${anyOf(list)} ?[:：] ?(.+)`)],
+  ([field, list]) => [field, pattern(`^${anyOfList(list)} ?[:：] ?(.+)`)],
 )
 
 export const HASHTAGS = /^#\p{L}[^\s#]*(?: +#[^\s#]+)+$/u
@@ -81,9 +69,9 @@ export function readLabelled(text) {
 }
 
 const FACT = pattern(
-  `^${anyOf('timeLabels', 'factLabels')} ?(?:[:：] ?(?:${anyOf('roughly')} )?\\d|\\d|${anyOf('roughly')} \\d)|^${anyOf('factLabels')} ?[:：] ?\\S.{0,50}[^.]$|^${anyOf('timeLabels')} ?:`,
+  `^${anyOfList('timeLabels', 'factLabels')} ?(?:[:：] ?(?:${anyOfList('about')} )?\\d|\\d|${anyOfList('about')} \\d)|^${anyOfList('factLabels')} ?[:：] ?\\S.{0,50}[^.]$|^${anyOfList('timeLabels')} ?:`,
 )
-const COLUMN = pattern(`^${anyOf('columns')}(?: ?\\(.{1,9}\\))?$`)
+const COLUMN = pattern(`^${anyOfList('columns')}(?: ?\\(.{1,9}\\))?$`)
 
 /** Whether a line states a time or the like, or is a table's head. */
 export function isFact(text) {
@@ -93,7 +81,7 @@ export function isFact(text) {
   )
 }
 
-const [BUTTONS, BUTTON_FILLERS] = [wordsIn('buttons'), wordsIn('buttonFillers')].map(words => new Set(words))
+const [BUTTONS, BUTTON_FILLERS] = [listWords('buttons'), listWords('buttonFillers')].map(words => new Set(words))
 const opensAsPage = opensWith('pageOpeners')
 
 /** Whether a line is a button, a rating or the like that was copied with a page: "Print", "1x 2x", "5 from 1 vote". */
@@ -114,17 +102,17 @@ export function isButton(text) {
 }
 
 const PREPARATION = pattern(
-  `^(?:\\(.*\\)|(?:${anyOf('manners', 'preparations')}[, ]{1,2}){0,4}${anyOf('preparations')})$`,
+  `^(?:\\(.*\\)|(?:${anyOfList('cut', 'asides', 'preparations', 'and')}[, ]{1,2}){0,4}${anyOfList('cut', 'asides', 'preparations')})$`,
 )
 /** Whether a text is only a remark on an ingredient: "finely chopped", "(about 200 g)". */
 export const isPreparation = text => PREPARATION.test(text)
 
-const APPEAL = pattern(`\\b${anyOf('appeals')}|\\S@\\w+\\.\\w`)
+const APPEAL = pattern(`\\b${anyOfList('appeals')}|\\S@\\w+\\.\\w`)
 /** Whether a page speaks to its reader here: "Tried this recipe?" */
 export const isAppeal = text => APPEAL.test(text)
 
 const CREDIT = pattern(
-  `^[(（[]?(?:${anyOf('pictureLabels')}(?: ?[:：©] ?| ${anyOf('by')} )|(?:\\S+ )?© ?)\\S|\\b${anyOf('pictureAgencies')}\\)?$`,
+  `^[(（[]?(?:${anyOfList('pictureLabels')}(?: ?[:：©] ?| ${anyOfList('creditedTo')} )|(?:\\S+ )?© ?)\\S|\\b${anyOfList('pictureAgencies')}\\)?$`,
 )
 const NAME = `\\p{Lu}[\\p{L}.'’-]*`
 // "Daily Loaf / Ada Baker"
@@ -142,18 +130,18 @@ export function isStamp(text, isFirst, isAmongSteps) {
   return Boolean(all) && (isFirst || (before ? /[[—·]|\d\/\d/.test(all) : !isAmongSteps))
 }
 
-const FAREWELL = pattern(`^(?:${anyOf('farewells')}[,!.，！]?|${anyOf('shortFarewells')}[,!])(?= |$)`)
+const FAREWELL = pattern(`^(?:${anyOfList('farewells')}[,!.，！]?|${anyOfList('shortFarewells')}[,!])(?= |$)`)
 const SIGNED = new RegExp(`^(?: ${NAME}){0,3}(?: x+)?$`, 'u')
-const MAIL_FOOTER = pattern(`^(?:--|${anyOf('mailFooters')}.{0,50})$`)
+const MAIL_FOOTER = pattern(`^(?:--|${anyOfList('mailFooters')}.{0,50})$`)
 
 /** Whether a line opens a mail's signature: "Love, Mum", "--" or "Sent from my phone". */
 export const signsOff = text =>
   MAIL_FOOTER.test(text) || (FAREWELL.test(text) && SIGNED.test(text.replace(FAREWELL, '')))
 
 const BARE_LABEL = pattern(
-  `^(?:${anyOf('timeLabels', 'yieldLabels')}|${anyOf('ingredientCaptions')} ${anyOf('for')}):?$`,
+  `^(?:${anyOfList('timeLabels', 'yieldLabels')}|${anyOfList('ingredientCaptions')} ${anyOfList('for')}):?$`,
 )
-const PEOPLE = pattern(`^${anyOf('people')}\\.?$`)
+const PEOPLE = pattern(`^${anyOfList('servings')}\\.?$`)
 
 /** Whether a page has broken one label over these two lines, as "Servings" and "4", or "Serves 4" and "people". */
 export const isOneLabel = (first, second) =>
@@ -161,9 +149,9 @@ export const isOneLabel = (first, second) =>
     ? /^\d.{0,34}$/.test(second)
     : PEOPLE.test(second) && BARE_LABEL.test(first.replace(/ \d+$/, ''))
 
-const YIELD_LABEL = pattern(`^(?:(${anyOf('yieldLabels')})|${anyOf('for')})(?: ?[:：] ?| |(?=\\d))`)
+const YIELD_LABEL = pattern(`^(?:(${anyOfList('yieldLabels')})|${anyOfList('for')})(?: ?[:：] ?| |(?=\\d))`)
 const COUNT = pattern(
-  `^(?:(${anyOf('roughly')}|~) ?)?([\\d¼-¾⅐-⅞][\\d.,/¼-¾⅐-⅞]*(?: \\d+/\\d+)?)( ?(?:[-–~]|${anyOf('through')}) ?\\d+)?(?:$| (.*)|(${anyOf('people')})$)`,
+  `^(?:(${anyOfList('about')}|~) ?)?([\\d¼-¾⅐-⅞][\\d.,/¼-¾⅐-⅞]*(?: \\d+/\\d+)?)( ?(?:[-–~]|${anyOfList('to', 'or')}) ?\\d+)?(?:$| (.*)|(${anyOfList('servings')})$)`,
 )
 
 /**

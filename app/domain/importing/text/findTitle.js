@@ -1,5 +1,6 @@
 import { LIMITS } from '../../recipe/index.js'
-import { anyOf, isAppeal, opensWith } from './captions.js'
+import { anyOfList } from '../../words/index.js'
+import { isAppeal, opensWith } from './captions.js'
 import { isItem } from './lines.js'
 import { endsSentence, isGreeting, isInTitleCase, wordCount } from './looks.js'
 
@@ -12,7 +13,7 @@ const wordsOf = text =>
       .match(/[a-zà-ԯ\u3040-\u9fff]{4,}/g),
   )
 
-const CHATTER = new RegExp(`(?:^| )${anyOf('chatter')} .*[:!]$`, 'i')
+const CHATTER = new RegExp(`(?:^| )${anyOfList('chatter')} .*[:!]$`, 'i')
 
 /** "Hi Tom,", "Sure! Here's a recipe:" and "Made a few changes:", but not "Hello Dolly Bars". */
 const isChat = text =>

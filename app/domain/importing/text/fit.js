@@ -1,11 +1,4 @@
-import { v5 } from 'uuid'
-
 import { findField, LIMITS } from '../../recipe/index.js'
-
-const NAMESPACE = '6f1d4c0e-52b7-4a53-9d0b-7c1e8a35f2c4'
-
-/** An id that is the same wherever and whenever it is made from this text. */
-export const idFrom = text => v5(new TextEncoder().encode(text), NAMESPACE)
 
 /** Cuts a text into pieces within `limit`: after a sentence if one ends in the second half, or else after a word. */
 function splitText(text, limit) {

@@ -1,10 +1,11 @@
-import { anyOf, HASHTAGS, isOneLabel } from './captions.js'
+import { anyOfList } from '../../words/index.js'
+import { HASHTAGS, isOneLabel } from './captions.js'
 import { shelterEscapes, splitLines, withoutMarkup } from './markup.js'
 
 const BULLET =
   /^(?:(?:[-*+–—] +|[-*](?=[\p{L}\d])(?!.*\*)|[•◦▪▫‣⁃●○■□▢☐☑✓✔✅・]\ufe0f? *)(?:\[[ xX]\] *|[▢☐] *)?|\[[ xX]\] *|[-*]$)/u
 const NUMBERED = new RegExp(
-  `^(?:${anyOf('step')} ?\\d{1,3}(?:$|[.:)]? +(?:[-–—] )?|[.:)])|\\(?\\d{1,3}[.)](?:$| +|(?=\\p{L}))|\\d{1,3}[、．](?!\\d)|\\d\\ufe0f?\\u20e3 *|[①-⑳] *)`,
+  `^(?:${anyOfList('step')} ?\\d{1,3}(?:$|[.:)]? +(?:[-–—] )?|[.:)])|\\(?\\d{1,3}[.)](?:$| +|(?=\\p{L}))|\\d{1,3}[、．](?!\\d)|\\d\\ufe0f?\\u20e3 *|[①-⑳] *)`,
   'iu',
 )
 const RULE = /^(?:[-=_*~—] ?){3,}$|^\|?(?: ?:?-{2,}:? ?\|)+(?: ?:?-{2,}:? ?)?$|^```\w*$/

@@ -1,7 +1,8 @@
 import { groupBy } from '../../helpers.js'
 import { LIMITS } from '../../recipe/index.js'
+import { anyOfList } from '../../words/index.js'
 import { DIGIT, takeAmount } from './amounts.js'
-import { anyOf, isAppeal, isPreparation } from './captions.js'
+import { isAppeal, isPreparation } from './captions.js'
 import { isItem, isUnder } from './lines.js'
 import {
   asIngredient,
@@ -19,9 +20,9 @@ import {
 
 const isCapitals = text => /\p{Lu}{3}/u.test(text) && !/[\p{Ll}\d.!]/u.test(text)
 const couldHead = ({ text }) => text.length <= LIMITS.group && !endsSentence(text) && /^[^\p{Ll}\d]/u.test(text)
-const [DISH_PART, LONE_PART] = [anyOf('dishParts'), anyOf('loneParts')]
-const IS_PART = new RegExp(`^(?:${anyOf('captionFillers')} )?(?:${DISH_PART}|${LONE_PART})(?: ${DISH_PART})?$`, 'i')
-const ENDS_IN_PART = new RegExp(` ${DISH_PART}(?: \\(.*\\))?$|^${anyOf('for')} `, 'i')
+const [DISH_PART, LONE_PART] = [anyOfList('dishParts'), anyOfList('loneParts')]
+const IS_PART = new RegExp(`^(?:${anyOfList('captionFillers')} )?(?:${DISH_PART}|${LONE_PART})(?: ${DISH_PART})?$`, 'i')
+const ENDS_IN_PART = new RegExp(` ${DISH_PART}(?: \\(.*\\))?$|^${anyOfList('for')} `, 'i')
 
 // Each line that is joined has the whole looked at again.
 const LONGEST_JOINED = 3 * LIMITS.step

@@ -1,7 +1,8 @@
 import { cached } from '../../helpers.js'
 import { LIMITS } from '../../recipe/index.js'
+import { anyOfList } from '../../words/index.js'
 import { takeAmount } from './amounts.js'
-import { anyOf, opensWith } from './captions.js'
+import { opensWith } from './captions.js'
 import { isItem } from './lines.js'
 import { readPlainIngredient } from './readIngredientLine.js'
 
@@ -18,7 +19,7 @@ export const hasAmount = line => asIngredient(line).quantity !== null
 
 const countsNoFood = opensWith('notFood')
 export const isGreeting = opensWith('greetings')
-export const opensWithAction = opensWith('actions')
+export const opensWithAction = opensWith('stepOpeners')
 
 /** Whether a line is an ingredient with an amount. */
 export const isMeasured = cached(line => {
@@ -37,7 +38,7 @@ export const isMeasured = cached(line => {
 export const isShort = ({ text, mark }) => mark !== 'number' && wordCount(text) <= 6 && !endsSentence(text)
 
 const NAMES_GROUP = new RegExp(
-  `^(?:${anyOf('groupOpeners')} [^,.:\\d]{1,50}|${anyOf('groupNames')}(?: \\(.*\\))?)$`,
+  `^(?:${anyOfList('groupOpeners')} [^,.:\\d]{1,50}|${anyOfList('groupNames')}(?: \\(.*\\))?)$`,
   'i',
 )
 

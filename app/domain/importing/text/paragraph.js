@@ -1,15 +1,18 @@
 import { unitInfo } from '../../amounts/index.js'
-import { splitSentences } from '../../words/index.js'
+import { anyOfList, splitSentences } from '../../words/index.js'
 import { takeAmount } from './amounts.js'
-import { anyOf, isPreparation, readCaption, readLabelled, readYieldLine } from './captions.js'
+import { isPreparation, readCaption, readLabelled, readYieldLine } from './captions.js'
 import { markLines } from './lines.js'
 
 const MOST_LINES = 3
 const SHORTEST = 80
-const LEAD_IN = new RegExp(`^${anyOf('listOpeners')}[: ] ?`, 'i')
-const AND_ITEM = new RegExp(`,? ${anyOf('and')} (?=[\\d¼-¾]|${anyOf('some')} )|, ${anyOf('and')} `, 'g')
+const LEAD_IN = new RegExp(`^${anyOfList('listOpeners')}[: ] ?`, 'i')
+const AND_ITEM = new RegExp(
+  `,? ${anyOfList('and')} (?=[\\d¼-¾]|${anyOfList('oneOrSome')} )|, ${anyOfList('and')} `,
+  'g',
+)
 const LABEL = /(?:^| )((?:\p{L}+ ){0,2}?\p{L}+): /gu
-const STEP_NUMBER = new RegExp(`(?<![^\\s.!])(?:${anyOf('step')} (\\d\\d?)[.:]?|(\\d\\d?)[.)]) ?(?=\\p{L})`, 'giu')
+const STEP_NUMBER = new RegExp(`(?<![^\\s.!])(?:${anyOfList('step')} (\\d\\d?)[.:]?|(\\d\\d?)[.)]) ?(?=\\p{L})`, 'giu')
 
 /** "2 eggs, 200 g flour, milk". A comma in a number or in brackets divides nothing. */
 export const inlineItems = text =>

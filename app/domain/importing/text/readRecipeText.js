@@ -1,5 +1,6 @@
+import { idFrom } from '../../files/index.js'
 import { readCaption } from './captions.js'
-import { contentFrom, idFrom } from './fit.js'
+import { contentFrom } from './fit.js'
 import { linesInCopy } from './html.js'
 import { markLines } from './lines.js'
 import { sortIngredients, sortSteps } from './lists.js'

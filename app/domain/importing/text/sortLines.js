@@ -1,8 +1,8 @@
 import { groupBy } from '../../helpers.js'
 import { LIMITS } from '../../recipe/index.js'
+import { anyOfList } from '../../words/index.js'
 import { DIGIT, takeAmount } from './amounts.js'
 import {
-  anyOf,
   isAppeal,
   isButton,
   isCredit,
@@ -22,7 +22,7 @@ import { restoreEscapes } from './markup.js'
 import { inlineItems } from './paragraph.js'
 
 // "Ingredients for the sauce"
-const NAMES_PART = new RegExp(`^${anyOf('for', 'groupOpeners')} (?!${anyOf('people')}$)\\D{1,50}$`, 'i')
+const NAMES_PART = new RegExp(`^${anyOfList('for', 'groupOpeners')} (?!${anyOfList('servings')}$)\\D{1,50}$`, 'i')
 
 /** `{ servings, yieldUnit, isWhole }` for a yield in words, or null. `isKnown` is as for `readYieldLine`. */
 export function readYield(text, isKnown) {
