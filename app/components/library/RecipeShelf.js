@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react'
+import { memo, useCallback, useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -52,9 +52,15 @@ const Cards = memo(function Cards({ summaries, query, order }) {
 })
 
 // Every save changes the Library, which lies under the screen that the cook is waiting for. So the cards come second.
+// Not by `useDeferredValue`: FlashList keeps the places of a render that React throws away, and then draws past its data.
 const DeferredCards = observer(function DeferredCards() {
-  const { visible, query, order } = useStore().library
-  return <Cards summaries={useDeferredValue(visible)} query={useDeferredValue(query)} order={useDeferredValue(order)} />
+  const { visible: summaries, query, order } = useStore().library
+  const [shown, setShown] = useState({ summaries, query, order })
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setShown({ summaries, query, order }))
+    return () => cancelAnimationFrame(frame)
+  }, [summaries, query, order])
+  return <Cards {...shown} />
 })
 
 /** The search box, the sort order and the cards. */
