@@ -1,6 +1,6 @@
 import { createSample } from '../app/domain/library/index.js'
 import { bread, stamp } from '../test/builders/index.js'
-import { button, choose, openApp, openRecipe, press } from './support/app.js'
+import { button, choose, libraryCard, openApp, openRecipe, press } from './support/app.js'
 import { doubleEveryTap } from './support/doubleTaps.js'
 import { expect, test } from './support/test.js'
 import { tour } from './support/tour.js'
@@ -67,6 +67,32 @@ test.describe('By touch, on a clock that the test turns', () => {
     }
     await page.reload()
     await expect(button(page, 'More for Bread')).toBeVisible()
+  })
+
+  test('what slides in where a control was takes no second tap', async ({ page }) => {
+    async function tapTwice(name) {
+      const spot = await centreOf(button(page, name))
+      await stopClock(page)
+      await page.touchscreen.tap(...spot)
+      await page.clock.runFor(150)
+      await page.touchscreen.tap(...spot)
+      await page.clock.resume()
+    }
+    await page.clock.install()
+    await openApp(page, {
+      recipes: ['Rye', 'Spelt', 'Wheat'].map(title => bread({ title, tags: ['rye', 'oat', 'soy'] })),
+    })
+    await press(page, 'Books', 'New book')
+    await page.getByLabel('Book name').fill('Loaves')
+    await press(page, 'Choose recipes', 'Add all 3', 'Done', 'Sort by title')
+    await tapTwice('Move Rye down')
+    await expect(button(page, 'Move Spelt up')).toBeDisabled()
+
+    await press(page, 'Back', 'Back')
+    await libraryCard(page, 'Rye').click()
+    await press(page, 'Edit')
+    await tapTwice('Remove tag rye')
+    await expect(page.getByRole('button', { name: /^Remove tag/ })).toHaveCount(2)
   })
 
   test('a stepper takes every tap, and a key works at once', async ({ page }) => {

@@ -59,7 +59,10 @@ test('the save sheet says when a draft repeats an earlier try', async () => {
 test('a head takes a tap while Android measures it where it was before the table scrolled', async () => {
   await renderApp({ recipes: [recipe], route: ['Tries', { recipeId: recipe.id }] })
   const { props } = await screen.findByRole('button', { name: head('r1') })
-  const currentTarget = { measure: answer => answer(0, 0, 92, 70, 10, -3000) }
+  const currentTarget = {
+    measure: answer => answer(0, 0, 92, 70, 10, -3000),
+    getBoundingClientRect: () => ({ left: 10, right: 102, top: -3000, bottom: -2930 }),
+  }
   const touch = pageY => ({ currentTarget, nativeEvent: { pageX: 50, pageY }, persist() {} })
   await act(async () => {
     props.onResponderGrant(touch(140))

@@ -13,7 +13,7 @@ const RELEASE = Platform.select({ web: 'onPointerUp', default: 'onTouchEnd' })
 
 const RaiseShield = createContext(() => {})
 
-/** A function to call as the controls on show change. It shields the spot just tapped, and only that, for a moment. */
+/** A function to call once new controls are drawn. It shields the spot just tapped, and only that, for a moment. */
 export const useTapShield = () => use(RaiseShield)
 
 /** Neither the caller nor what it uncovers takes the second tap of a double tap as it comes, goes or changes `state`. */
@@ -23,6 +23,34 @@ export function useTapGuard(state) {
     raise()
     return raise
   }, [raise, state])
+}
+
+function isUnder(control, { pageX, pageY }) {
+  const { left, right, top, bottom } = control.getBoundingClientRect()
+  return pageX >= left && pageX <= right && pageY >= top && pageY <= bottom
+}
+
+let lastPressed = null
+
+/**
+ * Wraps a control's `onPress`. If the press removes the control, renames it or moves it from under the finger, what takes
+ * its place gets no second tap: a double tap on a tag removes one tag. A stepper stays put, so it takes every tap.
+ */
+export function useGuardedPress(onPress, label) {
+  const raise = useTapShield()
+  const [self] = useState(Symbol)
+  useLayoutEffect(() => () => void (lastPressed === self && raise()), [label, raise, self])
+
+  return event => {
+    lastPressed = self
+    // A key has no place.
+    const { pageX, pageY } = event?.nativeEvent ?? {}
+    const control = event?.currentTarget
+    if (pageX && isUnder(control, { pageX, pageY })) {
+      requestAnimationFrame(() => isUnder(control, { pageX, pageY }) || raise())
+    }
+    onPress?.(event)
+  }
 }
 
 /** Notes where its children are tapped, and holds the shield. Keys and screen readers' actions never meet it. */

@@ -31,10 +31,7 @@ function Message({ message }) {
     return () => clearTimeout(timer)
   }, [ui, message, action, failed])
 
-  const dismiss = () => {
-    shieldTap()
-    ui.dismissMessage(message)
-  }
+  const dismiss = () => ui.dismissMessage(message)
   const act = () => {
     dismiss()
     action.onPress()
@@ -68,8 +65,9 @@ export default observer(function Toast() {
   const insets = useSafeAreaInsets()
   // Over a sheet it moves to the top, clear of the sheet's buttons.
   const place = ui.hasSheet ? { top: insets.top + space.sm } : { bottom: insets.bottom + ABOVE_FOOTER }
+  const sides = { left: insets.left + space.lg, right: insets.right + space.lg }
   return (
-    <KeyboardStickyView enabled={!ui.hasSheet} aria-live={LIVE} style={[styles.region, place]}>
+    <KeyboardStickyView enabled={!ui.hasSheet} aria-live={LIVE} style={[styles.region, sides, place]}>
       {ui.messages.map(message => (
         <Message key={message.key} message={message} />
       ))}
@@ -80,8 +78,6 @@ export default observer(function Toast() {
 const styles = StyleSheet.create({
   region: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
     alignItems: 'center',
     gap: space.sm,
     pointerEvents: 'box-none',

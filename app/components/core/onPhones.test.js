@@ -7,6 +7,7 @@ import { bread } from '../../../test/builders'
 import { renderApp } from '../../../test/renderApp'
 import { press } from '../../../test/steps/controls'
 import Button from './Button'
+import TapGuard from './TapGuard'
 
 // The picker commands its wheel only through a ref, which a bare host component doesn't give here.
 jest.mock('@react-native-picker/picker/dist/commonjs/RNCPickerNativeComponent', () => ({
@@ -87,8 +88,37 @@ if (Platform.OS === 'android') {
   })
 }
 
+const shield = () => screen.queryByTestId('tap-shield', { includeHiddenElements: true })
+
+/** A phone reports the press first and the touch's end second, and draws after both. */
+const tap = (control, pageX, pageY) =>
+  act(() => {
+    fireEvent.press(control)
+    fireEvent(control, 'touchEnd', { target: control, nativeEvent: { pageX, pageY } })
+  })
+
+test('a toast’s Undo shields its own spot, where the next toast’s slides in', async () => {
+  const { ui } = await renderApp()
+  act(() => ['Rye', 'Spelt'].forEach(title => ui.offerUndo(`Deleted ${title}.`, 'It is gone.', () => {})))
+  tap(screen.getAllByRole('button', { name: 'Undo' })[1], 300, 700)
+  expect(shield()).toHaveStyle({ left: 300, top: 700 })
+})
+
+test('a control that stays but now does something else shields its spot, and one that is the same doesn’t', () => {
+  const guarded = title => (
+    <TapGuard>
+      <Button title={title} onPress={() => {}} />
+    </TapGuard>
+  )
+  render(guarded('Discard Rye'))
+  tap(screen.getByRole('button'), 80, 200)
+  screen.rerender(guarded('Discard Rye'))
+  expect(shield()).toBeNull()
+  screen.rerender(guarded('Discard Spelt'))
+  expect(shield()).toHaveStyle({ left: 80, top: 200 })
+})
+
 test('a touch that opens a sheet leaves its spot shielded for a moment', async () => {
-  const shield = () => screen.queryByTestId('tap-shield', { includeHiddenElements: true })
   await renderApp({ recipes: [bread()] })
   const menu = await screen.findByRole('button', { name: 'More for Bread' })
   fireEvent(menu, 'touchEnd', { target: menu, nativeEvent: { pageX: 350, pageY: 200 } })
