@@ -6,8 +6,8 @@ import { keepAppOffline } from './app/services/keepAppOffline'
 import { RootStore } from './app/store/RootStore'
 import './app/style/browser.css'
 
-keepAppOffline()
-
 const root = new RootStore(createServices())
+
+keepAppOffline(root.library.offerUpdate)
 
 registerRootComponent(() => <App root={root} />)

@@ -12,12 +12,18 @@ const onBrand = loaf(colors.page, colors.brand)
 // Android draws a notification's icon from its transparency alone, so the cuts are holes.
 const stencil = `<mask id="loaf">${loaf('white', 'black')}</mask>
   <rect x="-320" y="-320" width="640" height="640" fill="white" mask="url(#loaf)"/>`
+const tile = `<rect x="-450" y="-450" width="900" height="900" rx="200" fill="${colors.brand}"/>${onBrand}`
 const PICTURES = [
-  { file: 'icon', pixels: 1024, span: 900, ground: colors.brand, drawing: onBrand },
-  { file: 'adaptive-icon', pixels: 1024, span: 1300, ground: 'none', drawing: onBrand },
-  { file: 'splash', pixels: 1024, span: 1000, ground: 'none', drawing: loaf(colors.brand, colors.surface) },
-  { file: 'favicon', pixels: 96, span: 640, ground: 'none', drawing: loaf(colors.brand, colors.page) },
-  { file: 'notification-icon', pixels: 96, span: 660, ground: 'none', drawing: stencil },
+  { file: 'assets/icon', pixels: 1024, span: 900, ground: colors.brand, drawing: onBrand },
+  { file: 'assets/adaptive-icon', pixels: 1024, span: 1300, ground: 'none', drawing: onBrand },
+  { file: 'assets/splash', pixels: 1024, span: 1000, ground: 'none', drawing: loaf(colors.brand, colors.surface) },
+  { file: 'assets/favicon', pixels: 96, span: 640, ground: 'none', drawing: loaf(colors.brand, colors.page) },
+  { file: 'assets/notification-icon', pixels: 96, span: 660, ground: 'none', drawing: stencil },
+  { file: 'public/icons/192', pixels: 192, span: 900, ground: 'none', drawing: tile },
+  { file: 'public/icons/512', pixels: 512, span: 900, ground: 'none', drawing: tile },
+  // A launcher may cut away all but a circle of four fifths of the width.
+  { file: 'public/icons/maskable', pixels: 512, span: 1040, ground: colors.brand, drawing: onBrand },
+  { file: 'public/icons/apple', pixels: 180, span: 900, ground: colors.brand, drawing: onBrand },
 ]
 
 const browser = await launchChromium()
@@ -25,6 +31,6 @@ for (const { file, pixels, span, ground, drawing } of PICTURES) {
   const page = await browser.newPage({ viewport: { width: pixels, height: pixels } })
   const viewBox = [-span / 2, -span / 2, span, span].join(' ')
   await page.setContent(`<body style="margin:0;background:${ground}"><svg viewBox="${viewBox}">${drawing}</svg>`)
-  await page.screenshot({ path: `assets/${file}.png`, omitBackground: ground === 'none' })
+  await page.screenshot({ path: `${file}.png`, omitBackground: ground === 'none' })
 }
 await browser.close()

@@ -1,2 +1,2 @@
-/** An installed app already holds all its files. */
+/** A phone's own build already holds all its files. */
 export function keepAppOffline() {}

@@ -1,3 +1,26 @@
+/* The page is an app's frame: its lists scroll, and it neither bounces nor reloads when pulled. */
+html,
+body,
+#root {
+  height: 100%;
+  overscroll-behavior: none;
+}
+
+body {
+  overflow: hidden;
+  /* The header's cream, until the app is drawn. */
+  background: #efede3;
+}
+
+#root {
+  display: flex;
+}
+
+/* Two quick taps on a stepper are two steps, and no zoom. Pinching still zooms. */
+* {
+  touch-action: manipulation;
+}
+
 /*
  * On web the stack takes a covered screen out of the layout. A FlashList on it then measures its items as empty and
  * draws every one. Invisible instead, the screen keeps its size and is still out of reach of keyboard and screen reader.
@@ -26,9 +49,9 @@ h1:focus-visible,
   overflow: clip !important;
 }
 
-/* react-native-web's switch slides whatever the setting. */
+/* react-native-web's switch slides whatever the setting. Outside the root, a transition reports the safe area. */
 @media (prefers-reduced-motion: reduce) {
-  * {
+  #root * {
     transition: none !important;
   }
 }

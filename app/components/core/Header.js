@@ -10,8 +10,16 @@ export default function Header({ title, subtitle, leading, actions }) {
   const navigation = useNavigation()
   const atHome = useRoute().name === 'Library'
   const insets = useSafeAreaInsets()
+  // Its ground runs on under a notch at the side, which the screen keeps clear of.
+  const edges = {
+    paddingTop: insets.top + space.xs,
+    paddingLeft: insets.left + space.xs,
+    paddingRight: insets.right + space.xs,
+    marginLeft: -insets.left,
+    marginRight: -insets.right,
+  }
   return (
-    <View role='banner' style={[styles.header, { paddingTop: insets.top + space.xs }]}>
+    <View role='banner' style={[styles.header, edges]}>
       {leading ??
         (!atHome && <IconButton icon='arrow-left' tone='ink' label='Back' onPress={() => navigation.goBack()} />)}
       <View style={[styles.titles, atHome && styles.first]}>

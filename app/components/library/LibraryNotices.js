@@ -13,6 +13,11 @@ export default observer(function LibraryNotices() {
   return (
     <>
       <DraftOffers style={styles.notice} />
+      {library.update && (
+        <Notice title='A new version is ready' message='Your recipes stay as they are.' style={styles.notice}>
+          <Button title='Restart now' onPress={library.update.restart} />
+        </Notice>
+      )}
       {library.failure && (
         <Notice
           icon='alert-circle-outline'

@@ -15,9 +15,15 @@ export class LibraryStore {
   query = ''
   // Counts the searches that the app has ended, for the search box to follow.
   searchesEnded = 0
+  /** `{ restart }` once a newer web build is ready. */
+  update = null
 
   constructor({ recipes, stored, ui }) {
-    makeAutoObservable(this, { summaries: observableRef, failure: observableRef }, { autoBind: true })
+    makeAutoObservable(
+      this,
+      { summaries: observableRef, failure: observableRef, update: observableRef },
+      { autoBind: true },
+    )
     Object.assign(this, { recipes, ui, view: stored.libraryView })
   }
 
@@ -40,6 +46,10 @@ export class LibraryStore {
 
   noteProgress(done, total) {
     if (done > 0 && done % PROGRESS_STEP === 0) this.rebuild = { done, total }
+  }
+
+  offerUpdate(restart) {
+    this.update = { restart }
   }
 
   get sorted() {
