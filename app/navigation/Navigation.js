@@ -35,7 +35,6 @@ export default function Navigation() {
   const stillness = useReducedMotion() && { animation: 'none' }
   const { ref, onReady } = root.navigator
   useEffect(() => followOutsideLinks(root), [root])
-  useEffect(() => (__DEV__ ? undefined : later?.getReady(root.services)), [later, root])
   return (
     <NavigationContainer ref={ref} onReady={onReady} theme={navigationTheme} linking={linking} documentTitle={tabTitle}>
       <LaterCodeContext value={later}>

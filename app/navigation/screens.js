@@ -1,5 +1,4 @@
 export { default as SheetCard } from '../components/core/SheetCard'
-export { getReady } from './getReady'
 
 /** The screen and options of each route but the Library. A screen's code loads when it is first shown. */
 export const screens = {
