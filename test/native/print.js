@@ -9,7 +9,7 @@
  */
 import { randomUUID } from 'node:crypto'
 import fs from 'node:fs'
-import { fileURLToPath } from 'node:url'
+import { fileURLToPath, pathToFileURL } from 'node:url'
 
 import { device } from './device'
 
@@ -50,10 +50,11 @@ async function print(options) {
   // Android resolves as its dialog opens, whatever happens there.
   if (onAndroid()) return void printer.jobs.push({ ...options, name: decodeURIComponent(name) })
   const isRefused = printer.ios < 17 && /[^!-~]/.test(uri)
-  if (isRefused || !fs.existsSync(uri.startsWith('file:') ? fileURLToPath(uri) : uri)) {
+  const file = uri.startsWith('file:') ? fileURLToPath(uri) : uri
+  if (isRefused || !fs.existsSync(file)) {
     throw coded('ERR_INVALID_URL', 'The specified url is not valid for printing')
   }
-  printer.jobs.push({ ...options, name })
+  printer.jobs.push({ ...options, uri: pathToFileURL(file).href, name })
   if (printer.dialog === 'cancelled') throw coded('ERR_PRINT_INCOMPLETE', 'Printing did not complete')
   if (printer.dialog === 'jammed') throw coded('ERR_PRINTING_JOB_FAILED', "Printing job encountered an error: 'jam'")
 }

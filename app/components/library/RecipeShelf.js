@@ -53,14 +53,18 @@ const Cards = memo(function Cards({ summaries, query, order }) {
 
 // Every save changes the Library, which lies under the screen that the cook is waiting for. So the cards come second.
 // Not by `useDeferredValue`: FlashList keeps the places of a render that React throws away, and then draws past its data.
-const DeferredCards = observer(function DeferredCards() {
-  const { visible: summaries, query, order } = useStore().library
+function DeferredCards({ summaries, query, order }) {
   const [shown, setShown] = useState({ summaries, query, order })
   useEffect(() => {
     const frame = requestAnimationFrame(() => setShown({ summaries, query, order }))
     return () => cancelAnimationFrame(frame)
   }, [summaries, query, order])
   return <Cards {...shown} />
+}
+
+const FoundCards = observer(function FoundCards() {
+  const { visible, query, order } = useStore().library
+  return <DeferredCards summaries={visible} query={query} order={order} />
 })
 
 /** The search box, the sort order and the cards. */
@@ -78,7 +82,7 @@ export default observer(function RecipeShelf() {
         />
         <Choice label='Sort by' options={ORDERS} value={library.order} onChange={library.sortBy} />
       </View>
-      <DeferredCards />
+      <FoundCards />
     </>
   )
 })
