@@ -9,6 +9,7 @@ export {
   sameAmount,
   scaleAmount,
 } from './amount.js'
+export { amountsInWords, ingredientsOfStep } from './amountsInWords.js'
 export { baseIdsFor, baseTotal, defaultBaseIds, roughGrams, withAmountFromName } from './base.js'
 export { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 export { nameMeasures } from './nameMeasures.js'
@@ -29,6 +30,7 @@ export {
 export { FIGURE } from './readNumber.js'
 export { unitAfter, unitBefore } from './readUnit.js'
 export { mayRestate, sameMeasure, sizeKeys, textsAround } from './restated.js'
+export { byWeight } from './rowAmounts.js'
 export { atOwnBatch, hasAmountInName, saysHowMuch, scaleForAmount } from './scaling.js'
 export { findMeasures, inWrittenUnit, measureAt, scanAmounts } from './scanAmounts.js'
 export { isScoopShare, showAmount, showShare } from './showAmount.js'

@@ -55,7 +55,7 @@ function unitAt(text, at, quantity) {
 /**
  * The unit after a number that ends `at` this place, as `findUnit` gives it, with how it is `written` and its `end`; or
  * null. An `adjective` stands before it, and a `hedge` makes it other than the figure says: "1 heaped tsp", "20+ minutes".
- * One that `isHyphenated` gives the size of something else: "a 14-ounce can".
+ * `lead` is all between number and unit. One that `isHyphenated` gives the size of something else: "a 14-ounce can".
  */
 export function unitAfter(text, at, quantity) {
   const [gap, hyphen, plus] = matchAt(GAP, text, at)
@@ -68,6 +68,7 @@ export function unitAfter(text, at, quantity) {
     ...unit,
     end: at + gap.length + (qualified ? before.length : 0) + unit.written.length,
     adjective,
+    lead: qualified ? gap + before : gap,
     hedge: plus ?? (qualified && hedge ? hedge.toLowerCase() : ''),
     isHyphenated: Boolean(hyphen) && gap === '-',
   }

@@ -24,6 +24,8 @@ const BETWEEN = pattern()`${anyOfList('between')} $`
 const FROM = pattern()`${anyOfList('from')} $`
 const AND = pattern('y')`,?(?: ${anyOfList('and')})? ?`
 const OF = pattern('y')` ${anyOfList('of')} `
+// "½ a cup", "¾ of an inch".
+const OF_A = pattern('y')`(?: ${anyOfList('of')})? ${anyOfList('articles')}(?= )`
 const BY = pattern('y')` ?(?:[x×*]|${anyOfList('by')}) ?`
 const SLASH = /[/⁄]/y
 const SPACE = /[ \u00a0\u202f](?=\d{3}(?![\d.,/]))/y
@@ -81,7 +83,8 @@ function withHalf(text, amount) {
 /** A number with its unit, if it has one. */
 function readPlain(text, written) {
   const number = withHalf(text, withSpacedThousands(text, written))
-  const found = unitAfter(text, number.end, number.quantity)
+  const article = number.figures && number.quantity < 1 && matchAt(OF_A, text, number.end)
+  const found = unitAfter(text, number.end + (article ? article[0].length : 0), number.quantity)
   const unit = found && takesUnit(text, number, found) ? found : undefined
   const amount = { ...number, quantity: settleGrouping(number, unit), unit, end: unit?.end ?? number.end }
   const sign = unit?.kind === 'temperature' && MINUS.exec(leadUpTo(text, number.start))
@@ -112,7 +115,7 @@ function makeMeasure(text, low, high = low, unit = low.unit ?? high.unit ?? NO_U
   const [value, valueMax] = [valueIn(unit, low.quantity), valueIn(highUnit, high.quantity)]
   const [start, end] = [unit.start ?? low.start, high.end]
   const quantityMax = highUnit.id === unit.id ? high.quantity : toFigures(quantityIn(unit, valueMax), 7)
-  const { adjective = '', hedge = '', isHyphenated = false } = unit
+  const { adjective = '', hedge = '', lead = '', isHyphenated = false } = unit
   // What is left of "20–30 minutes" without its unit. Some can't do without it.
   const standsAlone = !high.word && !hedge && highUnit.id === unit.id && end === highUnit.end
   const written = text.slice(start, end)
@@ -120,7 +123,7 @@ function makeMeasure(text, low, high = low, unit = low.unit ?? high.unit ?? NO_U
     // A pint's size depends on where the cook lives, so it compares only with its own sort.
     kind: unit.isRegional ? 'regional volume' : unit.kind,
     ...{ start, end, text: written, quantity: low.quantity, ...(valueMax > value && { quantityMax }), value, valueMax },
-    ...{ unit: unit.written, unitId: unit.id, unitSize: unit.size, adjective, hedge, isHyphenated },
+    ...{ unit: unit.written, unitId: unit.id, unitSize: unit.size, adjective, hedge, lead, isHyphenated },
     figures: standsAlone ? written.slice(0, -highUnit.written.length).replace(/[^\d０-９¼-¾⅐-⅞]+$/, '') : null,
     word: low.word,
     isAmount: Boolean(unit.isAmount),

@@ -120,8 +120,48 @@ export default {
     for a, for an, for garnish, such as, weighing, per person, optional, cut in, cut into, at room`,
   withAnother: 'or, and, with, from, about, mixed with, dissolved in',
   soldByLength: 'piece*, knob, length*, stick*, ginger, fresh ginger',
-  afterKindNumber: 'spice, grain, up',
+  afterKindNumber: 'spice, grain, up, count, proof, month(s), year(s), part(s), ingredient(s)',
   beforeKindNumber: 'type, no., no, than, least',
+
+  // Whether an amount among words follows the batch. Beside the first two it is for one piece, or for one go.
+  each: 'each, per, apiece, a piece, every',
+  atATime: 'at a time, at time, at once',
+  notEach: `after each, between each, each addition, each time, each other, every so, every now, every few, every minute,
+    as per, per package, per the, per instructions, per directions, per your`,
+  perServing: 'per person, per serving, per portion, per head',
+  inAll: 'total, in total, in all, altogether, combined',
+  remaining: 'remaining, rest, last, final, reserved, other, another, those, that, this, these, our, all',
+  repeating: 'repeat, repeating, continue in this way',
+  // An amount before one of these is its size: "a 12 cup muffin tin", "60 g balls".
+  vessels: `pan(s), pot(s), saucepan(s), skillet(s), dish(es), casserole, dutch oven, cooker, crockpot, bowl(s), mug(s),
+    jug, pitcher, ramekin(s), mold(s), mould(s), tray(s), baking sheet(s), cookie sheet(s), muffin tin(s), cake tin(s),
+    loaf tin(s), measure, measuring, ladle, scoop(s), capacity, mason`,
+  shapes: `portion(s), piece(s), ball(s), patty|patties, chunk(s), cube(s), pat(s), dollop(s), mound(s), increment(s),
+    serving(s), size(d), loaf|loaves, round(s), puck(s)`,
+  packed: 'canned, tinned, jarred',
+  // A count after one of these is of pieces: "divide into 2".
+  beforePieces: 'into, among, amongst, between, make(s), yield(s), serves, form, shape, get, have, contains',
+  // These put a little on one piece, often without saying so: "place 1 tbsp of beef on a wrapper".
+  portioning: 'place, put, scoop, spoon, drop, fill, stuff, top, spread, ladle, dollop, pipe, take, lay, serve, use',
+  // After an ingredient's name these make it something else: "the flour mixture", "pasta water".
+  mixtures: `mixture, mix, batter, dough, filling, sauce, water, liquid, fat, grease, drippings, marinade, dressing,
+    vinaigrette, glaze, syrup, topping, frosting, icing, stock, broth, base, cooking`,
+
+  // Things that are counted, whose plural may follow a batch. Another language lists its words that look like these.
+  countable: `egg, yolk, white, onion, shallot, scallion, leek, carrot, parsnip, turnip, beet, beetroot, radish, potato, yam,
+    tomato, tomatillo, pepper, capsicum, chile, chili, chilli, jalapeno, jalapeño, serrano, poblano, habanero, chipotle,
+    cucumber, courgette, zucchini, aubergine, eggplant, squash, pumpkin, cabbage, cauliflower, lettuce, artichoke, mushroom,
+    avocado, olive, pickle, gherkin, apple, pear, quince, banana, plantain, orange, lemon, lime, grapefruit, clementine,
+    mandarin, tangerine, peach, nectarine, apricot, plum, prune, cherry, strawberry, raspberry, berry, grape, fig, date,
+    mango, papaya, kiwi, pineapple, pomegranate, melon, watermelon, coconut, nut, almond, walnut, pecan, chestnut, bean, pod,
+    peppercorn, leaf, rib, stem, spear, floret, cob, heart, root, wedge, half, chicken, duck, turkey, breast, thigh, leg,
+    drumstick, wing, fillet, filet, cutlet, chop, steak, shank, tenderloin, rack, bone, hock, roast, sausage, link, burger,
+    patty, meatball, prawn, scallop, mussel, clam, oyster, lobster, crab, tail, anchovy, sardine, tortilla, wrap, wrapper,
+    pita, naan, flatbread, baguette, batard, boule, bagel, bun, roll, brioche, croissant, pretzel, pizza, crust, shell,
+    base, cake, cupcake, muffin, scone, biscuit, cookie, cracker, wafer, brownie, blondie, square, pie, tart, tartlet, quiche,
+    pastry, pancake, crepe, crêpe, waffle, fritter, doughnut, donut, dumpling, taco, burrito, sandwich, skewer, truffle,
+    marshmallow, smoothie, drink, cocktail, bowl, sleeve, teabag, tablet, batch, recipe, serving`,
+  likeEnglish: '',
 
   // What a recipe makes, where that is only how many it serves.
   servings: 'serving(s), serves, portion(s), people, person(s)',

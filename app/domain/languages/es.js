@@ -12,6 +12,7 @@ export default {
   cupfuls: 'taza(s)',
   counts: 'diente(s)',
   prepositions: 'para, con',
+  each: 'cada, por persona',
   flours: 'harina(s), farinas',
   grains: 'centeno, espelta, trigo',
   milling: 'integral',

@@ -15,6 +15,7 @@ export default {
   of: "de, d'",
   to: 'à',
   prepositions: 'pour, avec',
+  each: 'chaque, chacun(e), par personne',
   flours: 'farine(s), semoule',
   grains: 'seigle, épeautre, sarrasin',
   milling: 'complet, complète',

@@ -15,6 +15,8 @@ export default {
   of: 'di',
   plus: 'più',
   beforeKindNumber: 'tipo',
+  each: 'ogni, ciascun(o/a)',
+  notEach: 'per il, per la, per lo, per i, per le, per un, per una, per circa',
   flours: 'farina, semola',
   grains: 'manitoba, caputo, tipo, segale, farro spelta',
   milling: 'integrale',

@@ -33,6 +33,8 @@ export default {
   commonWords: 'を, に, の, て, で, る, す, ま',
   cut: 'みじん切り, 薄切り',
 
+  each: 'ずつ, あたり',
+
   flours: '力粉, 全粒粉, そば粉, 蕎麦粉',
   grains: 'ライ麦',
   starters: 'サワー種',

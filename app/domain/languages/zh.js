@@ -53,6 +53,16 @@ export default {
   warmth: '常温, 室温, 温, 热, 纯净, 清',
   cut: '切碎, 切丁, 切片, 切丝',
 
+  each: '每, 份数',
+  notEach: '每隔',
+  perServing: '每人, 每份',
+  inAll: '总量, 共',
+  remaining: '剩下, 剩余, 另',
+  repeating: '重复',
+  vessels: '容器, 模具',
+  beforePieces: '分成, 分为, 切成',
+  mixtures: '混合物, 糊, 馅',
+
   servings: '人份',
   flours: `面粉, 麵粉, 筋粉, 高粉, 中粉, 低粉, 麦粉, 麥粉, 面包粉, 麵包粉, 蛋糕粉, 自发粉, 饺子粉, 米粉, 玉米面, 荞麦面`,
   grains: '全麦, 全麥, 黑麦, 黑麥',

@@ -1,0 +1,42 @@
+import { plainTerms } from '../words/index.js'
+import { nameAfter } from './aroundAmounts.js'
+import { foodsNamedIn } from './namedRows.js'
+import { judgeRow } from './rowAmounts.js'
+import { judgeStep } from './stepAmounts.js'
+
+const LONGEST_WORD = 24
+
+/**
+ * The one answer to "does this number follow the batch?", for a `row` of a content's `list`. Times, heats, lengths and
+ * numbers that are no amounts aren't given at all. Each of the rest, in reading order, is a Measure with:
+ *
+ * @typedef AmountInWords
+ * @property field 'name', 'note' or 'text', in which it has its `start` and `end`.
+ * @property scaling 'follows', 'fixed' or 'unsure'.
+ * @property role As `judgeRow` lists them. In a step, 'again' is the whole of an ingredient, and 'other' may be a part.
+ * @property ingredientIds The rows that it is of: one, or several that the words don't tell apart, or none.
+ * @property key Its name among the row's `choices`, which stays the same when the number itself is edited.
+ * @property isChosen The cook has said whether it follows: `choices` maps a row's id to `{ [key]: follows }`.
+ */
+export function amountsInWords({ ingredients }, list, row, choices) {
+  const judged = list === 'steps' ? judgeStep(ingredients, row.text) : judgeRow(row)
+  const chosen = choices?.get(row.id) ?? {}
+  const counts = new Map()
+  return judged.map(amount => {
+    const [word] = plainTerms(nameAfter(row[amount.field], amount).name).split(' ')
+    const place = `${amount.field} ${amount.unitId} ${word.slice(0, LONGEST_WORD)}`
+    counts.set(place, (counts.get(place) ?? 0) + 1)
+    const key = `${place} ${counts.get(place)}`
+    const isChosen = typeof chosen[key] === 'boolean' && !amount.isUnsure
+    const scaling = isChosen ? (chosen[key] ? 'follows' : 'fixed') : amount.scaling
+    return { ingredientIds: amount.role === 'other' ? [] : [row.id], ...amount, scaling, key, isChosen }
+  })
+}
+
+/** The ingredients that a step names, in the list's order. Of two rows of one name, its amount may say which. */
+export function ingredientsOfStep({ ingredients }, step) {
+  const measured = new Set(judgeStep(ingredients, step.text).flatMap(({ ingredientIds }) => ingredientIds))
+  const isMeasured = row => measured.has(row.id)
+  const named = new Set(foodsNamedIn(ingredients, step.text).flatMap(rows => (rows.some(isMeasured) ? [] : rows)))
+  return ingredients.filter(row => isMeasured(row) || named.has(row))
+}

@@ -1,0 +1,94 @@
+import { cached, groupBy } from '../helpers.js'
+import { anyOfFolded, fold, keyTerms, LANGUAGES, listWords, pattern, plainTerms, readEntries } from '../words/index.js'
+import { BREAK } from './aroundAmounts.js'
+import { textsAround } from './restated.js'
+import { findMeasures } from './scanAmounts.js'
+import { isStock } from './staples.js'
+
+const termsIn = (...lists) => new Set(listWords(...lists).map(plainTerms))
+// "Warm water" is no mention of warm milk.
+const ADJECTIVES = termsIn('size', 'warmth', 'cut', 'form', 'quality', 'asides', 'heaped', 'remaining')
+const MIXTURES = termsIn('mixtures')
+const ASIDE = pattern()`[,:(（，：*].*| ${anyOfFolded('prepositions')} .*`
+const isCharacter = term => term >= '\u3041' && term <= '\u9fff'
+
+const indexRows = cached(ingredients => {
+  const foods = [...groupBy(ingredients, row => row.name)].map(([name, rows]) => {
+    const words = fold(textsAround(name, findMeasures(name)).join(' '))
+    const ownTerms = keyTerms(words.replace(ASIDE, ''))
+    return { rows, ownTerms, head: [...ownTerms].findLast(term => !ADJECTIVES.has(term)), terms: keyTerms(words) }
+  })
+  const entries = foods.flatMap(food => [...food.terms].map(term => ({ term, food })))
+  return { foods, byTerm: groupBy(entries, ({ term }) => term), answers: new Map() }
+})
+
+/** How well these terms name a food, and the place of the last that does. */
+function weigh(terms, food) {
+  const shared = terms.filter(term => food.terms.has(term))
+  const telling = shared.filter(term => !ADJECTIVES.has(term))
+  const hasHead = shared.includes(food.head)
+  // One character in common says little, unless it is what the food is.
+  const isNamed = isCharacter(shared[0]) ? hasHead || shared.length > 1 : telling.length || !food.head
+  const last = terms.lastIndexOf(shared.at(-1))
+  return { food, last, score: isNamed ? 4 * telling.length + 2 * hasHead + shared.length + last / 10 : 0 }
+}
+
+function findNamed({ foods, byTerm }, name) {
+  const terms = [...keyTerms(name)]
+  const candidates = new Set(terms.flatMap(term => byTerm.get(term) ?? []).map(({ food }) => food))
+  const weighed = [...candidates].map(food => weigh(terms, food))
+  const score = Math.max(0, ...weighed.map(one => one.score))
+  const best = weighed.filter(one => score && one.score === score)
+  if (best.length && !terms.slice(best[0].last + 1).some(term => MIXTURES.has(term)))
+    return { score, rows: best.flatMap(({ food }) => food.rows) }
+  // A noun with a capital may be part of a longer one, as "Mehl" is of "Weizenmehl". And broth is stock.
+  const [noun] = best.length ? [] : keyTerms(/\p{Lu}\p{Ll}+/u.exec(name)?.[0] ?? '')
+  const isAlike = ({ head, rows }) =>
+    (noun && head && (head.endsWith(noun) || (noun.length > 3 && head.startsWith(noun)))) ||
+    (isStock({ name }) && isStock(rows[0]))
+  const rows = foods.filter(isAlike).flatMap(food => food.rows)
+  return { score: rows.length ? 1 : 0, rows }
+}
+
+/** The ingredients that a few words name best, as `{ rows, score }`. "The flour mixture" names none. */
+export function namedRows(ingredients, name) {
+  const index = indexRows(ingredients)
+  if (!index.answers.has(name)) index.answers.set(name, findNamed(index, name))
+  return index.answers.get(name)
+}
+
+const PHRASE_END = pattern()`${BREAK}|[.!?&\d]|${anyOfFolded('prepositions', 'and', 'or', 'to', 'until', 'then', 'from', 'of')}`
+const VERBS = new Set(
+  LANGUAGES.flatMap(({ actions = {} }) => Object.values(actions).flatMap(list => readEntries(list).flat())).map(
+    plainTerms,
+  ),
+)
+
+/** The foods of one phrase. Of those that share a word, the ones named most fully: "brown sugar" isn't the sugar. */
+function foodsInPhrase(ingredients, phrase) {
+  const terms = [...keyTerms(phrase)]
+  return terms.flatMap((term, at) => {
+    // "The chicken" may be "chicken thighs", but "a baking sheet" is no baking powder, nor "until brown" a sugar.
+    const standsAlone = at === terms.length - 1 && !ADJECTIVES.has(term) && !VERBS.has(term) && !isCharacter(term)
+    const isNamed = ({ head, ownTerms }) =>
+      head === term
+        ? !isCharacter(term) || ownTerms.size === 1 || ownTerms.has(terms[at - 1])
+        : standsAlone && ownTerms.has(term)
+    const foods = (indexRows(ingredients).byTerm.get(term) ?? []).map(({ food }) => food).filter(isNamed)
+    const near = terms.slice(Math.max(0, at - 3), at)
+    const fit = ({ head, ownTerms }) =>
+      4 * (head === term) + 2 * near.filter(one => ownTerms.has(one)).length + (ownTerms.size === 1)
+    const best = Math.max(...foods.map(fit))
+    return MIXTURES.has(terms[at + 1]) ? [] : foods.filter(food => fit(food) === best)
+  })
+}
+
+/** The ingredients that a text names, each as the list of the rows that have its name. */
+export const foodsNamedIn = (ingredients, text) =>
+  [
+    ...new Set(
+      fold(text)
+        .split(PHRASE_END)
+        .flatMap(phrase => foodsInPhrase(ingredients, phrase)),
+    ),
+  ].map(({ rows }) => rows)
