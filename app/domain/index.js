@@ -2,6 +2,7 @@
 export { defaultBaseIds, parseQuantity } from './amounts/index.js'
 export { combineRevisions } from './combine/index.js'
 export { compareRevisions } from './compare/index.js'
+export { findTimers } from './cooking/index.js'
 export { mergeDocuments, readDocument, writeDocument } from './files/index.js'
 export { readIngredientLine, readRecipes, readRecipeText } from './importing/index.js'
 export { renderBook, renderLog, renderPrint } from './print/index.js'

@@ -22,6 +22,7 @@ import { ReminderStore } from './cooking/ReminderStore'
 import { SettingsStore } from './core/SettingsStore'
 import { ShareStore } from './sharing/ShareStore'
 import { ShelfStore } from './library/ShelfStore'
+import { StepStore } from './cooking/StepStore'
 import { TastingStore } from './cooking/TastingStore'
 import { TriesStore } from './history/TriesStore'
 import { UiStore } from './core/UiStore'
@@ -50,6 +51,7 @@ export class RootStore {
     const reminders = new ReminderStore({ library, notifications: services.notifications, now, ui })
     const batches = new BatchStore({ stored, ui })
     const changes = new ChangeStore({ device, documents, navigator, stamp, stored, ui })
+    const steps = new StepStore({ now, stored })
     const cooking = new CookStore({
       batches,
       changes,
@@ -59,12 +61,13 @@ export class RootStore {
       navigator,
       reminders,
       stamp,
+      steps,
       stored,
       ui,
     })
     const presets = new PresetStore({ device, newId, stored, ui })
     const ownership = new OwnershipStore({ device, documents, library, recipes, stamp, stored, ui })
-    Object.assign(this, { services, navigator, stamp, stored, ui, settings })
+    Object.assign(this, { services, navigator, stamp, stored, ui, settings, steps })
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })

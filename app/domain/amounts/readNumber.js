@@ -4,7 +4,7 @@ import { parseQuantity } from './parseQuantity.js'
 const { raw } = String
 
 const counted = (list, from, by) => readEntries(list).flatMap((words, at) => words.map(word => [word, from + at * by]))
-const ARTICLES = new Set(listWords('articles'))
+const ARTICLES = new Set(listWords('articles', 'oneMore'))
 const WORDS = new Map([
   ...[...ARTICLES].map(word => [word, 1]),
   ...LANGUAGES.flatMap(({ numbers = {}, tens }) => [

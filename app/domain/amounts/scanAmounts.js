@@ -26,6 +26,7 @@ const AND = pattern('y')`,?(?: ${anyOfList('and')})? ?`
 const OF = pattern('y')` ${anyOfList('of')} `
 // "½ a cup", "¾ of an inch".
 const OF_A = pattern('y')`(?: ${anyOfList('of')})? ${anyOfList('articles')}(?= )`
+const ONE_MORE = pattern()`${anyOfList('oneMore')}`
 const BY = pattern('y')` ?(?:[x×*]|${anyOfList('by')}) ?`
 const SLASH = /[/⁄]/y
 const SPACE = /[ \u00a0\u202f](?=\d{3}(?![\d.,/]))/y
@@ -54,7 +55,8 @@ function after(mark, text, at, read) {
 // Words for numbers have other uses: "a second bowl", "in a cup", "十分" for "very".
 function takesUnit(text, { word, isArticle, isHan }, unit) {
   if (isHan) return unit.isAmount || (unit.kind === 'time' && (unit.written.length > 1 || unit.id !== 'minutes'))
-  if (isArticle && unit.kind !== 'time') return Boolean(unit.system && matchAt(OF, text, unit.end))
+  if (isArticle && unit.kind !== 'time')
+    return Boolean(unit.system && !ONE_MORE.test(word) && matchAt(OF, text, unit.end))
   return !word || (unit.written.length > 2 && !(isArticle && unit.id === 'seconds'))
 }
 

@@ -1,4 +1,5 @@
 export { applyChanges, areChanges, findChange, withoutChange, writtenRow } from './changes.js'
+export { findTimers } from './findTimers.js'
 export { keepChanges, moveChanges, planChanges } from './keepChanges.js'
 export { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
 export {
@@ -32,4 +33,17 @@ export {
   tickedIds,
 } from './sessions.js'
 export { readSettings } from './settings.js'
+export { stepInHand } from './steps.js'
+export {
+  addTime,
+  formatCountdown,
+  formatWait,
+  hasRung,
+  isPaused,
+  isTimer,
+  msLeft,
+  pauseOrResume,
+  restOfRange,
+  startTimer,
+} from './timers.js'
 export { knownIngredients, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'

@@ -72,6 +72,8 @@ export default {
   // Number words that aren't read, so that "one hundred twenty" isn't taken for 1 or 20.
   unreadNumbers: 'hundred, thousand, dozen, third(s), fourth(s)',
   articles: 'a, an',
+  // This counts as one only before a time: "another minute".
+  oneMore: 'another',
   andAHalf: 'and a half',
   minus: 'minus',
 
@@ -230,6 +232,16 @@ export default {
   fridges: 'fridge',
   liquids: 'water, milk, oil, syrup',
   insides: 'internal, inside, core, dough temperature',
+
+  // For timers. Some times are no wait: how long food keeps, and "2 minutes less than the packet says".
+  keeping: `store(s/d), storing, storage, keep(s), kept, lasts, will last, leftover(s), airtight, air-tight, stay(s) fresh,
+    good for, ahead, in advance, eaten, enjoyed`,
+  afterNoWait: `less, fewer, early, earlier, sooner, short of, shy of, longer than, old, ago, per pound, per lb, per kg,
+    per kilo, a pound`,
+  // "A minute or two", "2 hours but no more than 8"
+  orTwo: 'or two, or 2',
+  but: 'but',
+  noLonger: 'no more than, no longer than, not more than',
 
   // For importing. What stands over each part of a recipe.
   ingredientCaptions: `ingredients, ingredient, ingredient list, ingredients list, what you need, what you'll need,

@@ -45,6 +45,7 @@ export default {
   further: '个, 個',
   atMost: '最多, 不超过',
   every: '每隔, 间隔, 每',
+  keeping: '保存, 存放, 保质',
   perSide: '每面',
   then: '然后',
   prepositions: '中, 里',

@@ -10,6 +10,7 @@ import {
   recordTicks,
   reminderTime,
   startCook,
+  stepInHand,
   tickedIds,
 } from '../../domain/cooking'
 import { cookedScale, findHomeLine, findRevision, linkedRevisionId, revisionLabel } from '../../domain/history'
@@ -31,9 +32,9 @@ export class CookStore {
   // The cook being finished or abandoned, which the screen goes on showing until it has left.
   closing = null
 
-  constructor({ batches, changes, device, documents, haptics, navigator, reminders, stamp, stored, ui }) {
+  constructor({ batches, changes, device, documents, haptics, navigator, reminders, stamp, steps, stored, ui }) {
     makeAutoObservable(this, { opening: observableRef, closing: observableRef }, { autoBind: true })
-    Object.assign(this, { batches, changes, device, documents, haptics, navigator, reminders, stamp, ui })
+    Object.assign(this, { batches, changes, device, documents, haptics, navigator, reminders, stamp, steps, ui })
     this.ticks = stored.ticks
   }
 
@@ -53,6 +54,11 @@ export class CookStore {
     return tickedIds(revision, (section, rowId) => this.isTicked(session, section, rowId))
   }
 
+  /** The step that the cook is at, in either view. `cooked` is the revision with the cook's changes. */
+  stepInHand(cooked, session) {
+    return stepInHand(cooked.steps, this.steps.placeOf(session), id => this.isTicked(session, 'steps', id))
+  }
+
   /** The document with the open cook's ticks and batch, as Share sends it. Its changes stay here until Finish. */
   withOpenTicks(document) {
     const session = findOpenSession(document)
@@ -69,6 +75,7 @@ export class CookStore {
     this.haptics.tick()
     const [key, isTicked] = [tickKey(session, section, rowId), !this.isTicked(session, section, rowId)]
     this.ui.attempt('That tick couldn’t be saved.', () => this.ticks.set(key, isTicked), { about: key })
+    if (section === 'steps') this.steps.noteTick(session, rowId, isTicked)
   }
 
   begin(recipeId, revisionId) {
@@ -90,7 +97,7 @@ export class CookStore {
   }
 
   reload() {
-    return Promise.all([this.ticks.load(), this.changes.reload()])
+    return Promise.all([this.ticks.load(), this.changes.reload(), this.steps.reload()])
   }
 
   /** Cook Mode opens at once, and is left again if the cook can't be written down. */
@@ -112,7 +119,8 @@ export class CookStore {
       if (this.opening?.id === sessionId) runInAction(() => (this.opening = null))
     }
     const earlier = findOpenSession(document)
-    if (earlier) await Promise.all([this.ticks.clear(cookKey(earlier)), this.changes.forget(earlier)])
+    if (earlier)
+      await Promise.all([this.ticks.clear(cookKey(earlier)), this.changes.forget(earlier), this.steps.forget(earlier)])
   }
 
   askToResume(document, revisionId) {
@@ -192,6 +200,7 @@ export class CookStore {
       this.navigator.popTo('Recipe', { recipeId: document.id, revisionId })
       this.ticks.clear(document.id)
       this.changes.forget(session)
+      this.steps.forget(session)
     })
     runInAction(() => (this.closing = null))
     return isClosed ? session : undefined

@@ -20,6 +20,10 @@ const draftFields = v.object({
   keptAt: v.optional(v.pipe(v.string(), v.isoTimestamp())),
 })
 const isDraft = value => isStoredDraft(value) && v.is(draftFields, value)
+const place = v.object({ stepId: v.string(), isDone: v.boolean() })
+const stepTimes = v.strictObject(
+  v.entriesFromList(['timedAt', 'tickedAt'], v.optional(v.pipe(v.string(), v.isoTimestamp()))),
+)
 const sideByCollision = v.record(v.string(), v.picklist(['left', 'right', 'written', 'both']))
 
 function isDraftUnsaved(draft, { document, here }) {
@@ -69,6 +73,19 @@ export const STORED_KEYS = {
     byRecipe: true,
     isUnfinished: isUnderWay,
   },
+  cookPlaces: {
+    prefix: 'place/',
+    read: checkedBy(value => v.is(place, value)),
+    byRecipe: true,
+    isUnfinished: isUnderWay,
+  },
+  stepTimes: {
+    prefix: 'stepTime/',
+    read: checkedBy(value => v.is(stepTimes, value)),
+    byRecipe: true,
+    isUnfinished: isUnderWay,
+  },
+  stepViews: { prefix: 'stepView/', read: checkedBy(value => value === true), byRecipe: true, staysHere: true },
   cookScales: {
     prefix: 'batch/',
     read: checkedBy(value => isScale(value?.scale)),
