@@ -28,7 +28,7 @@ function BookPages({ book }) {
     Presets: <PresetSettings printing={printing} />,
     Page: (
       <PageSettings printing={printing}>
-        <IngredientSettings printing={printing} pages={pages} />
+        <IngredientSettings printing={printing} pages={pages} savesPages={books.bind(book, 'savesPages')} />
         <BatchSettings printing={printing} />
       </PageSettings>
     ),

@@ -14,7 +14,7 @@ import BookDetailsSheet from './BookDetailsSheet'
 export default observer(function BookSettings({ book, printing }) {
   const { books } = useStore()
   const [isEditing, setEditing] = useState(false)
-  const bind = name => ({ value: book[name], onChange: value => books.change(book.id, { [name]: value }) })
+  const bind = name => books.bind(book, name)
   return (
     <View>
       <SwitchRow label='Title page' {...bind('titlePage')} />
@@ -33,11 +33,6 @@ export default observer(function BookSettings({ book, printing }) {
             label='Facing pages'
             hint='Printed on both sides, a two-page recipe lies open. A page for notes fills the gap.'
             {...bind('facingPages')}
-          />
-          <SwitchRow
-            label='No nearly empty pages'
-            hint='Sets a recipe a little smaller where that saves a page'
-            {...bind('savesPages')}
           />
         </>
       )}

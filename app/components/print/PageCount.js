@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
-import { PAPERS } from '../../domain/print'
+import { paperName } from '../../domain/print'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import Text from '../core/Text'
@@ -19,7 +19,7 @@ export default observer(function PageCount({ printing, pages }) {
         {progress === undefined ? sayCount(pageCount, 'page') : `Making pages: ${Math.round(progress * 100)}%`}
       </Text>
       <Text variant='caption' tone='muted' numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {`${PAPERS[printing.layout.paper].name} · ${printing.isModified ? 'Edited from ' : ''}${printing.preset.name}`}
+        {`${paperName(printing.layout)} · ${printing.isModified ? 'Edited from ' : ''}${printing.preset.name}`}
       </Text>
     </View>
   )

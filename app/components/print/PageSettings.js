@@ -1,12 +1,16 @@
 import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { PAPERS, PRINT_RANGES, widestMarginMm } from '../../domain/print'
+import { paperName, PAPERS, PRINT_RANGES, widestMarginMm } from '../../domain/print'
 import { layout } from '../../style/layout'
+import Button from '../core/Button'
 import Segmented from '../core/Segmented'
 import Select from '../core/Select'
 import Stepper from '../core/Stepper'
+import SwitchRow from '../core/SwitchRow'
 import Text, { useLargeText } from '../core/Text'
+import PaperSizeSheet from './PaperSizeSheet'
 
 const PAPER_OPTIONS = Object.entries(PAPERS).map(([value, { name }]) => ({ value, label: name }))
 const ORIENTATIONS = [
@@ -22,6 +26,7 @@ const PLACEMENTS = [
 export default observer(function PageSettings({ printing, children }) {
   const { bind, layout: settings } = printing
   const isLarge = useLargeText()
+  const [isSizing, setSizing] = useState(false)
   return (
     <>
       <View style={layout.wrap}>
@@ -33,10 +38,14 @@ export default observer(function PageSettings({ printing, children }) {
         />
         <Segmented label='Orientation' options={ORIENTATIONS} {...bind('landscape')} style={styles.grow} />
       </View>
+      {settings.paper === 'Own' && (
+        <Button title={`Size: ${paperName(settings)}`} icon='pencil-outline' onPress={() => setSizing(true)} />
+      )}
+      <PaperSizeSheet visible={isSizing} printing={printing} onClose={() => setSizing(false)} />
       <Stepper
         label='Margins'
         {...PRINT_RANGES.marginMm}
-        max={widestMarginMm(settings.paper)}
+        max={widestMarginMm(settings)}
         format={mm => `${mm} mm`}
         {...bind('marginMm')}
       />
@@ -63,8 +72,8 @@ const SideWidth = observer(function SideWidth({ printing, pages }) {
   )
 })
 
-/** Where a recipe's ingredients go. */
-export const IngredientSettings = observer(function IngredientSettings({ printing, pages }) {
+/** Where a recipe's ingredients go. A book binds `savesPages` to a switch of its own. */
+export const IngredientSettings = observer(function IngredientSettings({ printing, pages, savesPages }) {
   const { bind, layout: settings } = printing
   const isLarge = useLargeText()
   if (settings.show.percentages || settings.batches.length) {
@@ -89,6 +98,11 @@ export const IngredientSettings = observer(function IngredientSettings({ printin
       </View>
       <Stepper label='Columns' {...PRINT_RANGES.ingredientColumns} {...bind('ingredientColumns')} />
       {settings.ingredientPlacement === 'side' && <SideWidth printing={printing} pages={pages} />}
+      <SwitchRow
+        label='Rearrange to fit'
+        hint='Moves or widens the list where that saves a page. The type keeps its size.'
+        {...(savesPages ?? bind('savesPages'))}
+      />
     </>
   )
 })

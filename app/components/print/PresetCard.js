@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { PAPERS } from '../../domain/print'
+import { paperName } from '../../domain/print'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -14,9 +14,9 @@ import Text from '../core/Text'
 import PresetNameSheet from './PresetNameSheet'
 import PresetThumbnail from './PresetThumbnail'
 
-const summaryOf = ({ paper, landscape, fontPt, typeface, ingredientColumns, ingredientPlacement }) =>
+const summaryOf = ({ paper, ownSize, landscape, fontPt, typeface, ingredientColumns, ingredientPlacement }) =>
   [
-    PAPERS[paper].name,
+    paperName({ paper, ownSize }),
     ...(landscape ? ['landscape'] : []),
     `${fontPt} pt ${typeface}`,
     `${sayCount(ingredientColumns, 'column')} ${ingredientPlacement === 'side' ? 'at the side' : 'on top'}`,

@@ -5,6 +5,7 @@ import { fitAdvice } from './layout/fitAdvice.js'
 import { layOutRecipe } from './layout/layOutRecipe.js'
 import { finishPrint } from './layout/openFlow.js'
 import { addRunningText, isHeaded } from './layout/runningBlocks.js'
+import { breaksAWord } from './layout/textLines.js'
 import { PRINT_RANGES, readLayout } from './presets/layoutSchema.js'
 
 /** The side's width as it came out, and the narrowest and widest that it could be, in percent of the text's. */
@@ -13,8 +14,10 @@ function sideWidthOf({ placement, width, least, most }, textWidth) {
   return placement === 'side' ? { percent, min, max } : null
 }
 
-function columnAdjustments(layout, content, plan, side) {
+function columnAdjustments(layout, content, { plan, change }, side) {
   if (!content.groups.length || content.batches) return []
+  if (change.ingredientPlacement)
+    return [`To fit better, the ingredients are on top in ${sayCount(plan.columns, 'column')}.`]
   const held = plan.columns > 1 ? `${plan.columns} columns` : 'its longest words'
   return [
     layout.ingredientPlacement !== plan.placement &&
@@ -22,7 +25,9 @@ function columnAdjustments(layout, content, plan, side) {
       'There is no room beside the steps, so the ingredients are on top.',
     plan.columns < layout.ingredientColumns &&
       `There is room for ${sayCount(plan.columns, 'column')} of ingredients, not ${layout.ingredientColumns}.`,
+    change.sideWidthPercent && side && `To fit better, the side is widened to ${side.percent}%.`,
     plan.strays &&
+      !change.sideWidthPercent &&
       (side.percent > layout.sideWidthPercent
         ? `The side is widened to ${side.percent}% to hold ${held}.`
         : `The side is narrowed to ${side.percent}% to leave room for the steps.`),
@@ -34,7 +39,7 @@ export function layOutPrint(document, revisionId, preset, options) {
   const layout = readLayout(preset)
   const describe = settings => describeRecipe(document, revisionId, settings, options)
   const content = describe(layout)
-  const { flow, plan, pageCount } = layOutRecipe(content, layout, { hasHeader: isHeaded(layout) })
+  const { flow, plan, change, pageCount } = layOutRecipe(content, layout, { hasHeader: isHeaded(layout) })
   addRunningText(flow, content)
 
   const fontPt = flow.style.size
@@ -55,7 +60,8 @@ export function layOutPrint(document, revisionId, preset, options) {
         pageCount > 1 &&
         `This doesn’t fit one page even at ${PRINT_RANGES.fontPt.min} pt, so it takes ${pageCount} at ${fontPt} pt. ${fitAdvice(layout, describe)}`,
       pageCount === 1 && fontPt < layout.fontPt && `Set in ${fontPt} pt to fit one page.`,
-      ...columnAdjustments(layout, content, plan, sideWidth),
+      ...columnAdjustments(layout, content, { plan, change }, sideWidth),
+      breaksAWord(flow.sheets.pages) && 'A word is wider than the page, so it is broken with a hyphen.',
     ].filter(Boolean),
   })
 }

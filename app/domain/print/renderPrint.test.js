@@ -53,8 +53,13 @@ test.each([
   ['A5', false, 420, 595],
   ['Legal', false, 612, 1008],
   ['Card4x6', true, 432, 288],
+  ['Book6x9', false, 432, 648],
+  ['Book7x10', false, 504, 720],
+  ['Book8x10', false, 576, 720],
+  ['Own', false, 396, 612],
+  ['Own', true, 612, 396],
 ])('%s, landscape %s, is %i × %i pt', (paper, landscape, widthPt, heightPt) => {
-  const print = render(weeknightSoup(), { paper, landscape })
+  const print = render(weeknightSoup(), { paper, landscape, ownSize: { width: 5.5, height: 8.5, unit: 'in' } })
   expect(print).toMatchObject({ widthPt, heightPt })
   expect(print.html).toContain(`size:${widthPt}pt ${heightPt}pt`)
 })
@@ -62,7 +67,15 @@ test.each([
 test.each([
   [{ fontPt: 21 }, 'The print setting fontPt is not a whole number from 8 to 20.'],
   [{ marginMm: NaN }, 'The print setting marginMm is not a whole number from 5 to 40.'],
-  [{ paper: 'A3' }, 'The print setting paper is not one of A4, Letter, A5, Legal, Card4x6.'],
+  [
+    { paper: 'A3' },
+    'The print setting paper is not one of A4, Letter, A5, Legal, Card4x6, Book6x9, Book7x10, Book8x10, Own.',
+  ],
+  [
+    { ownSize: { width: 3, height: 9, unit: 'in' } },
+    'The print setting ownSize has a side that is not 100 to 360 mm or 4 to 14 in.',
+  ],
+  [{ ownSize: { width: 5, height: 9, unit: 'ft' } }, 'The print setting ownSize.unit is not one of mm, in.'],
   [{ show: { tags: 'no' } }, 'The print setting show.tags is not true or false.'],
 ])('%j is refused', (settings, message) => {
   expect(() => render(weeknightSoup(), settings)).toThrow(message)
@@ -139,7 +152,7 @@ describe('ingredients', () => {
     expect(print.sideWidth).toEqual({ percent: 50, min: 50, max: 59 })
   })
 
-  test.each([{ ingredientColumns: 2 }, { paper: 'A5' }])('a long name runs on after its amount in %j', settings => {
+  test.each([{ ingredientColumns: 2 }, { paper: 'A5' }])('a long name stays whole in %j', settings => {
     const ingredients = [ingredient(2, 'Esslöffel', 'Tomatenmark'), ingredient(250, 'ml', 'Worcestershiresauce')]
     const print = render(recipe({ ingredients, steps: sentences(2) }), { marginMm: 18, ...settings })
     expect(textsOf(print, 'ingredient')).toEqual(['2 Esslöffel Tomatenmark', '250 ml Worcestershiresauce'])
@@ -149,6 +162,49 @@ describe('ingredients', () => {
   test('the side column takes its share of the width', () => {
     const widthAt = sideWidthPercent => blocksOf(render(weeknightSoup(), { sideWidthPercent }), 'ingredient')[0].width
     expect(widthAt(54) / widthAt(27)).toBeCloseTo(2)
+  })
+})
+
+test('names start at one edge, with no amount or under a long one', () => {
+  const ingredients = [
+    ingredient(2, 'g', 'salt'),
+    ingredient(2, 'generous handfuls', 'kale'),
+    ...['pepper', 'oil', 'dill'].map(name => ingredient(null, '', name)),
+  ]
+  const rows = blocksOf(render(recipe({ ingredients, steps: sentences(1) })), 'ingredient').map(textMarks)
+  expect(new Set(rows.map(marks => marks.at(-1).x)).size).toBe(1)
+  expect(rows.map(marks => marks.at(-1).runs[0].text)).toEqual(['salt', 'kale', 'pepper', 'oil', 'dill'])
+  expect(rows.map(marks => marks.at(-1).y > marks[0].y)).toEqual([false, true, false, false, false])
+})
+
+test('a word that has to be broken is reported', () => {
+  const long = recipe({ steps: [step('Donaudampfschifffahrts'.repeat(3))] })
+  expect(render(long, { paper: 'Card4x6' }).adjustments).toEqual([expect.stringMatching(/^A word is wider/)])
+  expect(render(long).adjustments).toEqual([])
+})
+
+describe('Rearrange to fit', () => {
+  const bothWays = document => [false, true].map(savesPages => render(document, { savesPages }))
+
+  test('lets the method flow on under a short list', () => {
+    const steps = Array.from({ length: 14 }, () => step('Stir slowly until the sauce coats a spoon. '.repeat(4)))
+    const [plain, saved] = bothWays(recipe({ ingredients: spices(4), steps }))
+    expect([plain.pageCount, saved.pageCount, saved.fontPt]).toEqual([2, 1, 12])
+    const last = blocksOf(saved, 'ingredient').at(-1)
+    for (const { x, y } of blocksOf(saved, 'step')) expect(x === last.x).toBe(y > last.y + last.height)
+  })
+
+  test('sets a long list in two columns on the first page, and says so', () => {
+    const [plain, saved] = bothWays(recipe({ ingredients: spices(44), steps: sentences(30) }))
+    const onFirstPage = print => print.pages[0].filter(block => block.role === 'ingredient').length
+    expect(onFirstPage(plain)).toBeLessThan(44)
+    expect([onFirstPage(saved), columnSizes(saved)]).toEqual([44, [22, 22]])
+    expect(saved.adjustments).toEqual(['To fit better, the ingredients are on top in 2 columns.'])
+  })
+
+  test('leaves alone what fits as it was asked for', () => {
+    const [plain, saved] = bothWays(weeknightSoup())
+    expect(saved.html).toBe(plain.html)
   })
 })
 

@@ -54,6 +54,11 @@ export class BookStore {
     return this.attemptSave(() => this.saved.set(id, { ...this.get(id), ...fields }))
   }
 
+  /** The `value` and `onChange` that tie a control to one of a book's options. */
+  bind(book, name) {
+    return { value: book[name], onChange: value => this.change(book.id, { [name]: value }) }
+  }
+
   attemptSave(write) {
     return this.ui.attempt('The book couldn’t be saved.', write)
   }

@@ -70,7 +70,6 @@ function listRecipes(entries, voices) {
 const isOnCards = layout => layout.paper === 'Card4x6'
 
 const setupOf = (book, layout) => ({
-  savesPages: book.savesPages,
   hasHeader: false,
   hasFooter: !isOnCards(layout) || book.contents || book.index || layout.show.headerFooter,
   binding: isOnCards(layout) ? 0 : book.bindingMm * POINTS_PER_MM,
@@ -79,14 +78,14 @@ const setupOf = (book, layout) => ({
 /** Lays a recipe out on pages of its own, and notes on it what the book will have to say. */
 function pagesOfRecipe(recipe, layout, setup, options) {
   const content = describerOf(recipe, options)(layout)
-  const { flow, plan, pageCount } = layOutRecipe(content, layout, { ...setup, hasHeader: true })
+  const { flow, plan, change, pageCount } = layOutRecipe(content, layout, { ...setup, hasHeader: true })
   // Cards come apart, so each says which of its recipe's it is.
   const placeOf = page => (isOnCards(layout) ? `${page + 1} of ${pageCount}` : '')
   for (let page = 1; page < pageCount; page++) addHeader(flow, page, recipe.name, placeOf(page))
-  const hasColumns = content.groups.length > 0 && !content.batches
+  const hasColumns = content.groups.length > 0 && !content.batches && !change.ingredientPlacement
   Object.assign(recipe, {
     pageCount,
-    sideStrays: plan.strays,
+    sideStrays: plan.strays && !layout.savesPages,
     hasUnscaled: content.unscaledCount > 0,
     lostSide: hasColumns && content.steps.length > 0 && plan.placement !== layout.ingredientPlacement,
     lostColumns: hasColumns && plan.columns < layout.ingredientColumns,
@@ -105,7 +104,7 @@ export function* layOutBook(entries, preset, options = {}) {
   const settings = readLayout(preset)
   const isCards = isOnCards(settings)
   const show = { ...settings.show, cookNotes: book.notes }
-  const layout = { ...settings, show, fitToOnePage: isCards || settings.fitToOnePage }
+  const layout = { ...settings, show, savesPages: book.savesPages, fitToOnePage: isCards || settings.fitToOnePage }
   const facingPages = book.facingPages && !isCards
   const setup = setupOf(book, layout)
   const content = { voices: makeVoices(layout.typeface) }

@@ -76,7 +76,6 @@ function describeIngredient(ingredient, { show, options, voices, changes, batche
     id: ingredient.id,
     amount: measureParagraph([amount]),
     name: measureParagraph(name),
-    runIn: () => measureParagraph([amount, voices.plain(' '), ...name]),
     cells,
     ...marksOf(change, { was: was.filter(Boolean), runs: [amount, ...name], hidden, warning }, voices),
   }

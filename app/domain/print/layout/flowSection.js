@@ -26,7 +26,8 @@ function isTallerThan(height, blocks, index) {
 /**
  * Pours a section on to the sheets from `start`, which is `{ page, y }`, and returns where it ends.
  * `blocksAt(width)` gives a function for each block, to make it. A table's `columnHeads` are a block to repeat on each
- * page, as the `heading` is. `frameOn(page)` gives the `{ x, width, columns?, columnGap? }` that it may use there.
+ * page, as the `heading` is. `frameOn(page)` gives the `{ x, width, columns?, columnGap? }` that it may use there,
+ * unless a block `spansPage`.
  */
 export function flowSection({ heading, columnHeads, blocksAt, frameOn }, start, sheets, style) {
   let { page, y } = start
@@ -70,7 +71,10 @@ export function flowSection({ heading, columnHeads, blocksAt, frameOn }, start, 
     if (repeatsHeads) sheets.place(page, columnHeads, columnHeads.lines, { ...frame, y: top - headsHeight })
     filled.columns.forEach(({ pieces }, column) => {
       const x = frame.x + column * (width + (frame.columnGap ?? 0))
-      for (const piece of pieces) sheets.place(page, piece.block, piece.lines, { x, y: top + piece.y, width })
+      for (const { block, lines, y: down } of pieces) {
+        const across = block.spansPage ? { x: 0, width: sheets.width } : { x, width }
+        sheets.place(page, block, lines, { ...across, y: top + down })
+      }
     })
     hasBegun = true
     splitRow = filled.next.line ? rows.at(filled.next.index) : null

@@ -3,33 +3,68 @@ import { openFlow } from './openFlow.js'
 import { pourRecipe } from './pourRecipe.js'
 
 const SMALLEST = PRINT_RANGES.fontPt.min
-const NEARLY_EMPTY = 1 / 3
-const A_LITTLE_SMALLER = 0.86
+const WIDER_SIDE = 45
+// Lines to an ingredient, on average, past which a side column is hard to read.
+const CRAMPED = 1.75
 
-/** `{ flow, plan, pageCount }` at one size of type, or null as soon as it passes the setup's `pageLimit`. */
-export function layOutAtSize(content, layout, setup) {
+/** Other ways to set a recipe at the same size, the least different first. None has fewer columns than were asked for. */
+function otherArrangements({ ingredientPlacement, ingredientColumns, sideWidthPercent }) {
+  const isSide = ingredientPlacement === 'side'
+  const wider = isSide && sideWidthPercent < WIDER_SIDE && { sideWidthPercent: WIDER_SIDE }
+  return [
+    isSide && { flowsUnder: true },
+    wider,
+    (isSide || ingredientColumns < 2) && {
+      ingredientPlacement: 'top',
+      ingredientColumns: Math.max(2, ingredientColumns),
+    },
+    wider && { ...wider, flowsUnder: true },
+  ].filter(Boolean)
+}
+
+function isCramped({ sheets, style }, plan) {
+  const rows = plan.placement === 'side' ? sheets.pages.flat().filter(block => block.role === 'ingredient') : []
+  const height = rows.reduce((sum, row) => sum + row.height - style.rowSpace, 0)
+  return height > rows.length * CRAMPED * style.size * style.spacing
+}
+
+function arranged(content, layout, setup, change) {
   const flow = openFlow(content, layout, setup)
-  const plan = pourRecipe(flow, content, layout)
-  return flow.end.page >= flow.sheets.pageLimit ? null : { flow, plan, pageCount: flow.sheets.pages.length }
+  const plan = pourRecipe(flow, content, { ...layout, ...change })
+  if (flow.end.page >= flow.sheets.pageLimit) return null
+  return { flow, plan, change, pageCount: flow.sheets.pages.length, isCramped: isCramped(flow, plan) }
+}
+
+const isBetter = (a, b) =>
+  (a.plan.listEndsOn - b.plan.listEndsOn || a.pageCount - b.pageCount || a.isCramped - b.isCramped) < 0
+
+/**
+ * `{ flow, plan, pageCount, change }` at one size of type, or null if it passes the setup's `pageLimit`. Where the layout
+ * `savesPages`, `change` is what was set otherwise: to keep the list on the first page, to save a page, or to ease a
+ * cramped side, in that order.
+ */
+export function layOutAtSize(content, layout, setup) {
+  let best = arranged(content, layout, setup, {})
+  if (!layout.savesPages || content.batches || !content.groups.length) return best
+  for (const change of otherArrangements(layout)) {
+    if (best?.pageCount === 1 && !best.isCramped) break
+    const other = arranged(content, layout, setup, change)
+    if (other && (!best || isBetter(other, best))) best = other
+  }
+  return best
 }
 
 // Every size is tried in turn: a smaller one can bring back a column and so take more room, not less.
-function fewestPages(content, layout, setup, first, smallest) {
+function fewestPages(content, layout, setup, first) {
   let best = first
-  for (let size = layout.fontPt - 1; size >= smallest && best.pageCount > 1; size--) {
+  for (let size = layout.fontPt - 1; size >= SMALLEST && best.pageCount > 1; size--) {
     best = layOutAtSize(content, layout, { ...setup, size, pageLimit: best.pageCount - 1 }) ?? best
   }
   return best
 }
 
-/**
- * One recipe on pages of its own. To fit, it takes the largest type that gives the fewest pages. With the setup's
- * `savesPages`, it goes a little smaller where that saves a nearly empty last page.
- */
+/** One recipe on pages of its own. To fit, it takes the largest type that gives the fewest pages. */
 export function layOutRecipe(content, layout, setup) {
   const first = layOutAtSize(content, layout, setup)
-  if (layout.fitToOnePage) return fewestPages(content, layout, setup, first, SMALLEST)
-  const { end, sheets } = first.flow
-  if (!setup.savesPages || end.y - sheets.topOf(1) > sheets.emptyHeight * NEARLY_EMPTY) return first
-  return fewestPages(content, layout, setup, first, Math.max(SMALLEST, Math.round(layout.fontPt * A_LITTLE_SMALLER)))
+  return layout.fitToOnePage ? fewestPages(content, layout, setup, first) : first
 }

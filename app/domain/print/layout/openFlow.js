@@ -29,8 +29,9 @@ function styleOf({ voices, rtl = false, hasMarks = false }, { paper, typeface, l
 /**
  * Empty pages to pour sections of blocks on to, one after another: `{ style, sheets, end, pour, turnPage }`.
  * `content` is `{ voices, rtl?, hasMarks? }`, and `setup` is `{ size?, hasHeader?, hasFooter?, binding?, pageLimit? }`.
+ * With a `startY` too, the first page is taken down to there.
  */
-export function openFlow(content, layout, { size = layout.fontPt, ...setup } = {}) {
+export function openFlow(content, layout, { size = layout.fontPt, startY, ...setup } = {}) {
   const style = styleOf(content, layout, size)
   const sheets = createSheets(layout, style, setup)
   style.textWidth = sheets.width
@@ -41,7 +42,7 @@ export function openFlow(content, layout, { size = layout.fontPt, ...setup } = {
     style,
     sheets,
     /** Where the last thing poured ends, as `{ page, y }`. */
-    end: topOf(0),
+    end: { ...topOf(0), ...(startY && { y: startY }) },
 
     /** Pours a section (see `flowSection`) `gap` under `after`, and returns where it ends. */
     pour(section, { after = flow.end, gap = style.sectionSpace } = {}) {

@@ -22,7 +22,7 @@ export function planColumns(layout, { groups, steps, batches }, style) {
   if (batches) return onTop(1)
 
   const needs = ingredientNeeds(groups, style)
-  const narrowest = Math.max(NARROWEST_COLUMN, needs.runIn)
+  const narrowest = Math.max(NARROWEST_COLUMN, needs.stacked)
   const spanOf = (columns, ems) => size * (columns * ems + (columns - 1) * COLUMN_GAP)
   const counts = [3, 2, 1].filter(columns => columns <= layout.ingredientColumns)
   const mostWithin = width => counts.find(columns => spanOf(columns, narrowest) <= width)

@@ -21,7 +21,23 @@ export function ruleForWriting(flow) {
   flow.end = { page, y: sheets.bottom }
 }
 
-/** Pours what `describeRecipe` gave, and returns the plan of columns that it followed. */
+/** The steps `width` wide for as long as they stand beside a list of this `height`, and then across the page. */
+function stepsRoundList(steps, width, height, style) {
+  const beside = []
+  let used = 0
+  for (const make of stepBlocks(steps, width, style)) {
+    if (used >= height + style.rowSpace && !beside.at(-1)?.keepsWithNext) break
+    const block = make()
+    used += (beside.length ? block.gap : 0) + block.height
+    beside.push(block)
+  }
+  return stepBlocks(steps, style.textWidth, style).map((make, at) => () => beside[at] ?? { ...make(), spansPage: true })
+}
+
+/**
+ * Pours what `describeRecipe` gave. Returns the plan of columns that it followed, with the page where the list ends as
+ * `listEndsOn`. If the layout `flowsUnder`, the method widens below side ingredients.
+ */
 export function pourRecipe(flow, content, layout) {
   const { sheets, style } = flow
   const plan = planColumns(layout, content, style)
@@ -39,10 +55,16 @@ export function pourRecipe(flow, content, layout) {
   )
   const isSide = plan.placement === 'side'
   const xOn = page => (isSide && page <= ingredients.page ? plan.stepsX : 0)
+  const flowsUnder = layout.flowsUnder && ingredients.page === headnote.page && !headnote.isTop
+  const listTop = () =>
+    headnote.y + style.sectionSpace + headingBlock('Method', sheets.width, style).height + style.headingSpace
   flow.pour(
     {
       heading: 'Method',
-      blocksAt: width => stepBlocks(content.steps, width, style),
+      blocksAt: width =>
+        flowsUnder && width < sheets.width
+          ? stepsRoundList(content.steps, width, ingredients.y - listTop(), style)
+          : stepBlocks(content.steps, width, style),
       frameOn: page => ({ x: xOn(page), width: sheets.width - xOn(page) }),
     },
     { after: isSide ? headnote : ingredients },
@@ -54,5 +76,5 @@ export function pourRecipe(flow, content, layout) {
   })
   flow.pour({ heading: 'Tasting notes', blocksAt: width => cookBlocks(content.cooks, width, style) })
   if (layout.show.writingLines) ruleForWriting(flow)
-  return plan
+  return { ...plan, listEndsOn: ingredients.page }
 }

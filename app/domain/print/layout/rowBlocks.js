@@ -7,19 +7,22 @@ const BOX_GUTTER = 1.3
 const BOX = 0.72
 const AMOUNT_GAP = 0.7
 const WIDEST_AMOUNT = 6
+const LEAST_INDENT = 1
 const NUMBER_SCALE = 1.2
 const NUMBER_GAP = 0.7
 const GROUP_SCALE = 0.88
+// An amount on a line of its own looks as bad as this many more lines of names.
+const STACKING_COST = 3
 
 /** Where a row's own text may start, past the change bars and tick boxes. */
 export const gutterWidth = ({ size, hasMarks, hasBoxes }) =>
   size * ((hasMarks ? CHANGE_GUTTER : 0) + (hasBoxes ? BOX_GUTTER : 0))
 
-/** The lines of an ingredient or step: its text from `x`, whatever `lead` puts before that, and its remark below. */
-export function rowLines(row, text, { x, width }, style, lead = () => []) {
+/** An ingredient's or step's lines: any `over` it, its text from `x` after what `lead` puts there, and its remark. */
+export function rowLines(row, text, { x, width, over = [] }, style, lead = () => []) {
   const { size } = style
   const box = { x, width: width - x }
-  const lines = textLines(text, style, box)
+  const lines = [...over, ...textLines(text, style, box)]
   if (!lines.length) lines.push({ height: size * style.spacing, marks: [] })
   const y = findBaseline(lines[0].height, size)
   lines[0].marks.unshift(...lead(y))
@@ -38,10 +41,26 @@ export function rowLines(row, text, { x, width }, style, lead = () => []) {
   return lines
 }
 
-/** The width of the amounts' column in ems. An amount too long for it runs on into its name instead. */
-function amountColumn(rows, room) {
-  const limit = Math.min(WIDEST_AMOUNT, room * 0.45 - AMOUNT_GAP)
-  return Math.max(0, ...rows.map(row => row.amount.width).filter(width => width <= limit))
+// In eighths of an em, so that a list of any length has few indents to choose from.
+const indentPast = ({ amount }) => amount.width && Math.floor((amount.width + AMOUNT_GAP) * 8) / 8
+
+/**
+ * The ems from the amounts' edge to the names', up to `most`, that keep a list `room` wide shortest. An amount that is
+ * too long for it stands over its name.
+ */
+function namesIndent(rows, room, most) {
+  const needs = rows.map(indentPast)
+  if (!needs.some(Boolean)) return 0
+  const costOf = indent =>
+    rows.reduce(
+      (sum, { name }, at) => sum + Math.ceil(name.width / (room - indent)) + (needs[at] > indent ? STACKING_COST : 0),
+      0,
+    )
+  const [best] = [...new Set(needs)]
+    .filter(indent => indent > 0 && indent <= Math.min(most, room / 2, WIDEST_AMOUNT * 2))
+    .map(indent => ({ indent, cost: costOf(indent) }))
+    .sort((a, b) => a.cost - b.cost || b.indent - a.indent)
+  return best?.indent ?? Math.max(0, Math.min(LEAST_INDENT, most))
 }
 
 export function drawRule(width, style) {
@@ -73,7 +92,7 @@ function headingsNeed(groups, style) {
   return (widestOf(headings, style) * style.headingSize * GROUP_SCALE + drawRule(0, style).x) / style.size
 }
 
-/** The ems that a column needs to break no word: with names `aligned` past the amounts, or `runIn` after them. */
+/** The ems that a column needs to break no word: with names `aligned` past the amounts, or `stacked` under them. */
 export function ingredientNeeds(groups, style) {
   const rows = groups.flatMap(group => group.rows)
   const gutter = gutterWidth(style) / style.size
@@ -86,9 +105,10 @@ export function ingredientNeeds(groups, style) {
     style,
     name,
   )
+  const amount = Math.max(0, ...rows.map(indentPast).filter(ems => ems <= WIDEST_AMOUNT + AMOUNT_GAP))
   return {
-    aligned: gutter + amountColumn(rows, Infinity) + AMOUNT_GAP + name,
-    runIn: Math.max(gutter + word, headingsNeed(groups, style)),
+    aligned: gutter + amount + name,
+    stacked: Math.max(gutter + word, headingsNeed(groups, style)),
   }
 }
 
@@ -109,21 +129,25 @@ export function ingredientBlocks(groups, width, style) {
   const { size } = style
   const gutter = gutterWidth(style)
   const allRows = groups.flatMap(group => group.rows)
-  const column = amountColumn(allRows, (width - gutter) / size)
-  const nameX = gutter + (column ? (column + AMOUNT_GAP) * size : 0)
-  const nameRoom = (width - nameX) / size
-  const isSqueezed = row => widestOf([row.name, row.remark], style, nameRoom) > nameRoom + 1e-6
-  // Where most rows have no amount, indenting them all past an empty column would waste it.
-  const isSparse = allRows.filter(row => row.amount.width).length < allRows.length / 2
-  // A few rows may run on among aligned ones; more would look ragged.
-  const allRunIn = allRows.filter(isSqueezed).length > allRows.length / 10
-  const runsIn = row => allRunIn || row.amount.width > column || (isSparse && !row.amount.width) || isSqueezed(row)
+  const room = (width - gutter) / size
+  const word = widestOf(
+    allRows.flatMap(row => [row.name, row.remark]),
+    style,
+  )
+  const indent = namesIndent(allRows, room, room - word + 1e-12)
+  const names = { x: gutter + indent * size, width }
   const rule = drawRule(width, style)
 
   const rowBlock = (row, gap, group) => {
-    const lines = runsIn(row)
-      ? rowLines(row, row.runIn(), { x: gutter, width }, style)
-      : rowLines(row, row.name, { x: nameX, width }, style, y => labelMarks(row.amount, { x: gutter, y, size }))
+    const lines =
+      indentPast(row) > indent
+        ? rowLines(
+            row,
+            row.name,
+            { ...names, over: textLines(row.amount, style, { x: gutter, width: width - gutter }) },
+            style,
+          )
+        : rowLines(row, row.name, names, style, y => labelMarks(row.amount, { x: gutter, y, size }))
     return block('ingredient', ruledOff(lines, rule), { id: row.id, gap, group })
   }
   return underHeadings(groups, width, style, style.rowSpace, rowBlock)

@@ -85,6 +85,10 @@ export function ruledOff(lines, { x = 0, width, space, weight, ink }) {
   return [...lines.slice(0, -1), { height: rule.y + weight, marks: [...last.marks, rule] }]
 }
 
+/** Whether a word on these pages was too wide for them, and so was given a hyphen. */
+export const breaksAWord = pages =>
+  pages.some(blocks => blocks.some(({ marks }) => marks.some(({ runs }) => runs?.at(-1)?.isAdded)))
+
 export const linesHeight = lines => lines.reduce((sum, line) => sum + line.height, 0)
 
 /** The height of some blocks, with the space above each. */

@@ -17,7 +17,7 @@ import { gatherLog } from './gatherLog.js'
 import { tableParts } from './tableParts.js'
 
 /** What a log has unless told otherwise. */
-export const LOG_PARTS = { hasNotes: true, hasWords: true, hasTable: true, hasKeeper: true }
+export const LOG_PARTS = { hasNotes: true, hasWords: true, hasFindings: true, hasTable: true, hasKeeper: true }
 
 const TABLE = 'Table of tries'
 const MOST_LEFT_EMPTY = 0.45
@@ -84,12 +84,12 @@ function pourClosing(flow, recipes, layout, isKeeper) {
 }
 
 /**
- * What `gatherLog` gave, as a print. `options` are `{ charts, hasNotes, hasWords, hasTable, hasKeeper }`, with `units`,
+ * What `gatherLog` gave, as a print. `options` are `{ charts, hasNotes, hasWords, hasFindings, hasTable, hasKeeper }`, with `units`,
  * `locale`, `region` and `decimalMark`; `charts` are ids of the log's `chartable` rows.
  */
 export function layOutLog(log, preset, given = {}) {
   const { document, table, closing } = log
-  const { charts = log.usualCharts, hasNotes, hasWords, hasTable, hasKeeper } = { ...LOG_PARTS, ...given }
+  const { charts = log.usualCharts, hasNotes, hasWords, hasFindings, hasTable, hasKeeper } = { ...LOG_PARTS, ...given }
   const { units, locale, region, decimalMark = '.' } = given
   const chosen = readLayout(preset)
   const layout = { ...chosen, show: { ...chosen.show, ...NOT_IN_THE_KEEPER } }
@@ -102,7 +102,7 @@ export function layOutLog(log, preset, given = {}) {
   const area = { width: sheets.width, height: sheets.emptyHeight }
   flow.pour(readySection(mastheadBlocks(describeLogMasthead(log, options), area, style)))
   flow.pour({ heading: 'The tries', blocksAt: () => entryBlocks(describeEntries(log, options), flow) })
-  if (hasTable && log.findings.single.length) pourFindings(flow, log, options)
+  if (hasFindings && log.findings.single.length) pourFindings(flow, log, options)
   const charted = log.chartable.filter(({ id }) => charts.includes(id))
   flow.pour({ heading: 'Try by try', blocksAt: () => charted.flatMap(row => chartBlocks(log, row, options, flow)) })
   if (hasTable && table.rows.length) pourTable(flow, log, options)

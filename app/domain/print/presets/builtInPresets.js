@@ -3,7 +3,7 @@ import { readLayout } from './layoutSchema.js'
 /** The preset that a new book starts from. */
 export const BOOK_PRESET_ID = '6f1d2c4e-8a0b-4c57-9e31-5b7a00000006'
 
-const builtIn = (id, name, layout) => ({ id, name, isBuiltIn: true, ...readLayout(layout) })
+const builtIn = (id, name, layout) => ({ id, name, isBuiltIn: true, ...readLayout({ savesPages: true, ...layout }) })
 
 /** The presets that every device has, the default first. `paper` is the device's everyday paper. */
 export const builtInPresets = paper => [
@@ -61,6 +61,15 @@ export const builtInPresets = paper => [
     fontPt: 12,
     ingredientColumns: 1,
     ingredientPlacement: 'side',
+    show: { revisionLabel: false },
+  }),
+  builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000007', 'Paperback', {
+    paper: 'Book6x9',
+    marginMm: 15,
+    fontPt: 11,
+    ingredientColumns: 2,
+    ingredientPlacement: 'top',
+    lineSpacing: 1.25,
     show: { revisionLabel: false },
   }),
 ]

@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 
 import { EXTRAS } from '../../recipe/index.js'
-import { PAPERS, POINTS_PER_MM } from './papers.js'
+import { isPaperSide, measurePage, PAPER_UNITS, PAPERS, POINTS_PER_MM } from './papers.js'
 
 export const PRINT_RANGES = {
   marginMm: { min: 5, max: 40, step: 1 },
@@ -14,8 +14,8 @@ export const PRINT_RANGES = {
 export const MOST_BATCHES = 3
 
 /** Small papers keep half of their shorter side for the text. */
-export const widestMarginMm = paper =>
-  Math.min(PRINT_RANGES.marginMm.max, Math.floor(PAPERS[paper].width / POINTS_PER_MM / 4))
+export const widestMarginMm = ({ paper, ownSize }) =>
+  Math.min(PRINT_RANGES.marginMm.max, Math.floor(measurePage({ paper, ownSize }).width / POINTS_PER_MM / 4))
 
 // Each message finishes a sentence that starts with the setting's name.
 function inRange(name) {
@@ -32,8 +32,19 @@ const areBatches = list =>
   list.length <= MOST_BATCHES &&
   list.every(factor => typeof factor === 'number' && factor >= 0.01 && factor <= 1000)
 
+const sideRanges = Object.entries(PAPER_UNITS).map(([unit, { min, max }]) => `${min} to ${max} ${unit}`)
+const side = v.number('is not a number')
+const ownSize = v.pipe(
+  v.object({ width: side, height: side, unit: oneOf(Object.keys(PAPER_UNITS)) }, 'is not a width, a height and a unit'),
+  v.check(
+    ({ width, height, unit }) => isPaperSide(width, unit) && isPaperSide(height, unit),
+    `has a side that is not ${sideRanges.join(' or ')}`,
+  ),
+)
+
 const layoutEntries = {
   paper: oneOf(Object.keys(PAPERS)),
+  ownSize: v.nullish(ownSize, () => ({ width: 170, height: 240, unit: 'mm' })),
   landscape: flag(false),
   marginMm: inRange('marginMm'),
   fontPt: inRange('fontPt'),
@@ -43,6 +54,7 @@ const layoutEntries = {
   lineSpacing: v.nullish(inRange('lineSpacing'), 1.35),
   sideWidthPercent: v.nullish(inRange('sideWidthPercent'), 35),
   fitToOnePage: flag(false),
+  savesPages: flag(false),
   batches: v.nullish(
     v.custom(areBatches, `is not a list of up to ${MOST_BATCHES} numbers from 0.01 to 1000`),
     () => [],
@@ -74,7 +86,7 @@ const layoutSchema = v.object(layoutEntries, 'is missing')
 export function readLayout(preset) {
   const { success, output, issues } = v.safeParse(layoutSchema, preset)
   if (!success) throw new Error(`The print setting ${v.getDotPath(issues[0]) ?? 'list'} ${issues[0].message}.`)
-  return { ...output, marginMm: Math.min(output.marginMm, widestMarginMm(output.paper)) }
+  return { ...output, marginMm: Math.min(output.marginMm, widestMarginMm(output)) }
 }
 
 export const isLayout = stored => v.is(layoutSchema, stored)
