@@ -6,10 +6,12 @@ import { BookStore } from './print/BookStore'
 import { ChangeStore } from './cooking/ChangeStore'
 import { ComparePreferencesStore } from './history/ComparePreferencesStore'
 import { CookStore } from './cooking/CookStore'
+import { DecisionStore } from './cooking/DecisionStore'
 import { DeviceStorage } from './core/DeviceStorage'
 import { DocumentStore } from './core/DocumentStore'
 import { DraftStore } from './editing/DraftStore'
 import { HistoryStore } from './history/HistoryStore'
+import { IdeaStore } from './cooking/IdeaStore'
 import { ImportStore } from './sharing/ImportStore'
 import { LibraryStore } from './library/LibraryStore'
 import { NotesStore } from './cooking/NotesStore'
@@ -93,7 +95,19 @@ export class RootStore {
       history: () => new HistoryStore({ documents, drafts, navigator, stamp, stored, ui }),
       tries: () => new TriesStore({ device, navigator, shareSheet, ui }),
       tastings: () => new TastingStore({ documents, stamp, stored, ui }),
-      notes: () => new NotesStore({ documents, drafts, navigator, stamp, stored, ui }),
+      decisions: () => new DecisionStore({ device, documents, navigator, stamp, ui }),
+      ideas: () => new IdeaStore({ documents, stamp, ui }),
+      notes: () =>
+        new NotesStore({
+          decisions: this.decisions,
+          ideas: this.ideas,
+          documents,
+          drafts,
+          navigator,
+          stamp,
+          stored,
+          ui,
+        }),
       pasting: () => new PasteStore({ clipboard: services.clipboard, drafts, newId, ui }),
       printing: () => new PrintStore({ device, presets, printer: services.printer, settings, ui }),
       sharing: () => new ShareStore({ ...outgoing, printing: this.printing, stamp, ui }),

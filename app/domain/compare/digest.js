@@ -1,6 +1,6 @@
 import { followsBatch, formatFactor, isMultiple } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
-import { batchBetween } from '../history/index.js'
+import { batchBetween, findRevision, isSummaryEdited, revisionSummary } from '../history/index.js'
 import {
   countPieces,
   EXTRAS,
@@ -125,4 +125,14 @@ export function describeChanges(document, earlier, revision, options) {
   const batch = batchBetween(document, earlier, revision)
   const phrases = digestChanges(compareRevisions(earlier, revision), { ...options, batch })
   return fitDigest(phrases, LONGEST_LINE) || 'No change to the recipe'
+}
+
+/** The summary that a cook wrote for a revision, or '' where it has only the app's. */
+export function writtenSummary(document, revision) {
+  const summary = revisionSummary(document, revision)
+  if (!summary || isSummaryEdited(document, revision)) return summary
+  if (summary === revision.madeSummary || revision.restoredFromId) return ''
+  // What was saved before there was a `madeSummary` is known by making it again.
+  const parent = findRevision(document, revision.parentRevisionId)
+  return parent && summary === describeChanges(document, parent, revision) ? '' : summary
 }

@@ -1,3 +1,4 @@
+export { amountChange } from './amountChange.js'
 export { makeCards } from './cards.js'
 export { choosePair, neighbouringPairs, revisionsBetween } from './choosePair.js'
 export { baseIdsAcross, chosenBaseIds, countInBase, hasOwnBase, haveLikeBases, resetBase } from './chosenBase.js'
@@ -5,7 +6,7 @@ export { compareBy } from './compareBy.js'
 export { compareRevisions, idsUnderChangedHeadings, isChange } from './compareRevisions.js'
 export { countChanges } from './countChanges.js'
 export { besideAmount, describeRow, spell, wordsOn } from './describeRow.js'
-export { describeChanges, digestChanges, findChanges, fitDigest } from './digest.js'
+export { describeChanges, digestChanges, findChanges, fitDigest, writtenSummary } from './digest.js'
 export {
   basisNames,
   basisProblem,

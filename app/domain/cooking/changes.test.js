@@ -4,9 +4,10 @@ import { readDocument, writeDocument } from '../files/index.js'
 import { addVariant, bestRatedRevisions, currentRevision, findLine, findRevision } from '../history/index.js'
 import { blankFields } from '../recipe/index.js'
 import { applyChanges, areChanges } from './changes.js'
-import { keepChanges, planChanges } from './keepChanges.js'
+import { decideChanges, offerChanges } from './decide.js'
+import { recordChanges } from './recordChanges.js'
 import { againstWritten, recallLastTime, sinceLastTime } from './remarks.js'
-import { recordTicks, startCook } from './sessions.js'
+import { findSession, finishCook, recordTicks, startCook } from './sessions.js'
 import { knownIngredients, readBatch, readChange, rowTexts, skipRow } from './typing.js'
 
 const rowNamed = (content, name) => content.ingredients.find(row => row.name === name)
@@ -20,10 +21,19 @@ function typing(revision, name, texts, { scale = 1, changes = [] } = {}) {
   return readChange(revision, changes, typed)
 }
 
-/** Cooks a revision with more water, and keeps that. */
-function cookWetter(document, revision, asCurrent, quantity = '370') {
+/** Finishes a cook with its changes, and with `asCurrent` keeps them all in the recipe. */
+function keepChanges(document, id, { asCurrent, ...made }, when) {
+  const done = finishCook(recordChanges(document, id, made, when), id, { reminderAt: null }, when)
+  const offer = asCurrent && offerChanges(done, findSession(done, id))
+  return offer ? decideChanges(done, offer, offer.changes, stamp()) : done
+}
+
+const cookWetter = (document, revision, asCurrent) =>
+  cookWith(document, revision, typing(revision, 'water', { quantity: '370' }).changes, asCurrent)
+
+/** The recipe after a cook with these changes, and the revision that was cooked. */
+function cookWith(document, revision, changes, asCurrent = true) {
   const open = startCook(document, revision.id, stamp())
-  const { changes } = typing(revision, 'water', { quantity })
   const kept = keepChanges(open, open.sessions.at(-1).id, { revisionId: revision.id, changes, asCurrent }, stamp())
   expect(readDocument(writeDocument(kept)).revisions).toHaveLength(kept.revisions.length)
   return [kept, findRevision(kept, kept.sessions.at(-1).revisionId)]
@@ -133,10 +143,14 @@ describe('keeping changes', () => {
     expect(kept.currentRevisionId).toBe(r1.id)
   })
 
-  test('as the current recipe they are one revision', () => {
-    const [kept, made] = cookWetter(first, r1, true)
-    expect(kept.revisions).toHaveLength(2)
-    expect(currentRevision(kept)).toBe(made)
+  test('as the current recipe they follow on from it, and take the try in', () => {
+    const [kept, tried] = cookWetter(first, r1, true)
+    expect(currentRevision(kept)).toMatchObject({
+      parentRevisionId: r1.id,
+      mergedRevisionId: tried.id,
+      changeSummary: 'water 350→370 g',
+      ingredients: tried.ingredients,
+    })
   })
 
   test.each([true, false])('on an older revision nothing of the current one is lost (current: %s)', asCurrent => {
@@ -151,7 +165,7 @@ describe('keeping changes', () => {
       ingredients: [...ingredients, ingredient(5, 'g', 'honey')],
     }))
     const { changes } = typing(r1, 'honey', { quantity: '8', unit: 'g' })
-    expect(amounts(planChanges(sweeter, r1.id, changes).next).slice(2)).toEqual(['12 g salt', '8 g honey'])
+    expect(amounts(currentRevision(cookWith(sweeter, r1, changes)[0])).slice(2)).toEqual(['12 g salt', '8 g honey'])
   })
 
   test('a row that is left out and typed again keeps its id, its place and its tick', () => {
@@ -173,7 +187,8 @@ describe('keeping changes', () => {
     const [kept, tried] = cookWetter(doubled, r1, true)
     expect(amounts(tried)).toEqual(['500 g flour', '370 g water', '10 g salt'])
     expect(amounts(currentRevision(kept))).toEqual(['1000 g flour', '740 g water', '22 g salt'])
-    const next = (name, texts) => amounts(planChanges(doubled, r1.id, typing(r1, name, texts).changes).next).slice(2)
+    const next = (name, texts) =>
+      amounts(currentRevision(cookWith(doubled, r1, typing(r1, name, texts).changes)[0])).slice(2)
     expect(next('honey', { quantity: '5', unit: 'g' })).toEqual(['22 g salt', '10 g honey'])
     expect(next('salt', { quantity: '8' })).toEqual(['16 g salt'])
     expect(next('salt', { quantity: '30', name: 'miso' })).toEqual(['60 g miso'])
@@ -181,7 +196,9 @@ describe('keeping changes', () => {
 
   test('a variant’s changes stay in the variant', () => {
     const varied = addVariant(first, { ...r1, title: 'Rye' }, { parentRevisionId: r1.id, variantName: 'Rye' }, stamp())
-    const [kept, made] = cookWetter(varied, varied.revisions[1], true)
+    const [kept] = cookWetter(varied, varied.revisions[1], true)
+    const made = kept.revisions.at(-1)
+    expect(rowNamed(made, 'water').quantity).toBe(370)
     expect(findLine(kept, made.id)).toMatchObject({ name: 'Rye', current: made, heads: [made] })
     expect(kept.currentRevisionId).toBe(r1.id)
   })
@@ -191,7 +208,7 @@ describe('keeping changes', () => {
     const open = startCook(withTry, tried.id, stamp())
     const { changes } = typing(tried, 'salt', { quantity: '9' })
     const kept = keepChanges(open, open.sessions.at(-1).id, { revisionId: tried.id, changes, asCurrent: true }, stamp())
-    expect(kept.revisions).toHaveLength(3)
+    expect(kept.revisions.map(({ id }) => findLine(kept, id).kind)).toEqual(['main', 'try', 'try', 'main'])
     expect(amounts(currentRevision(kept))).toEqual(['500 g flour', '370 g water', '9 g salt'])
   })
 
@@ -210,7 +227,7 @@ describe('keeping changes', () => {
   test('afterwards the rating moves with the cook, and only once', () => {
     const rated = cooked(cooked(first, { rating: 3 }), { rating: 5 })
     const keep = document =>
-      keepChanges(
+      recordChanges(
         document,
         rated.sessions[1].id,
         { revisionId: r1.id, changes: typing(r1, 'water', { quantity: '370' }).changes },
@@ -225,7 +242,7 @@ describe('keeping changes', () => {
     const amend = (document, name, quantity) => {
       const [{ id, revisionId }] = document.sessions
       const { changes } = typing(findRevision(document, revisionId), name, { quantity })
-      return keepChanges(document, id, { revisionId, changes }, stamp())
+      return recordChanges(document, id, { revisionId, changes }, stamp())
     }
     const kept = amend(amend(cooked(first, { rating: 5 }), 'water', '370'), 'salt', '9')
     expect(findRevision(kept, kept.sessions[0].revisionId)).toMatchObject({

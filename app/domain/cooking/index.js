@@ -1,7 +1,18 @@
 export { applyChanges, areChanges, findChange, withoutChange, writtenRow } from './changes.js'
 export { findTimers } from './findTimers.js'
-export { keepChanges, moveChanges, planChanges } from './keepChanges.js'
-export { correctCook, deleteCook, logCook, undoDeleteCook } from './log.js'
+export {
+  closeLoop,
+  decideChanges,
+  findFollowed,
+  findOpenOffer,
+  isUndecided,
+  markDecided,
+  offerChanges,
+  withKept,
+} from './decide.js'
+export { checkIdea, deleteIdea, ideasInNotes, listIdeas, openIdeas, saveIdeas, tickIdeas } from './ideas.js'
+export { moveChanges, recordChanges } from './recordChanges.js'
+export { correctCook, deleteCook, findOwnTry, logCook, undoDeleteCook } from './log.js'
 export {
   areNotesEdited,
   checkTasting,
@@ -12,12 +23,12 @@ export {
   isNotesDraft,
   isTastingDraft,
   noteCook,
-  readDay,
+  readCookDay,
   saveTasting,
   skipNotes,
 } from './notes.js'
 export { planReminders } from './planReminders.js'
-export { againstWritten, recallLastTime, sinceLastTime } from './remarks.js'
+export { againstWritten, findLastCooks, recallLastTime, sinceLastTime } from './remarks.js'
 export { reminderTime } from './reminderTime.js'
 export {
   abandonCook,

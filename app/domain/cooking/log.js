@@ -1,14 +1,19 @@
 import {
   cookedAt,
   cookedScale,
+  findLine,
   findRevision,
   isFinished,
+  isKeeper,
+  listParentIds,
   listOpinions,
   markDeleted,
   markVersions,
   readMark,
   sessionsWithDeleted,
   setMark,
+  setMarks,
+  tallyForRevision,
   withCorrections,
   withSessions,
 } from '../history/index.js'
@@ -39,7 +44,9 @@ export const correctCook = (document, sessionId, { date, revisionId, scale }, st
       { kind: 'revision', value: revisionId, was: session.revisionId },
       { kind: 'scale', value: scale, was: cookedScale(session) },
     ].filter(({ value, was }) => value !== undefined && value !== was)
-    return edits.length ? withCorrections(edits.reduce((cook, edit) => setMark(cook, edit, stamp), session)) : session
+    // Whoever names the revision that they cooked changed nothing in it.
+    if (edits.some(({ kind }) => kind === 'revision')) edits.push({ kind: 'changedFrom', value: null })
+    return edits.length ? withCorrections(setMarks(session, edits, stamp)) : session
   })
 
 const withChanged = (document, sessionId, change) =>
@@ -52,6 +59,16 @@ const withChanged = (document, sessionId, change) =>
 export function deleteCook(document, sessionId, stamp) {
   const session = findSession(document, sessionId)
   return session && isFinished(session) ? withChanged(document, sessionId, cook => markDeleted(cook, stamp)) : document
+}
+
+/** The one-off try that only this cook gives a reason to keep, if there is one. */
+export function findOwnTry(document, session) {
+  const revision = findRevision(document, session.revisionId)
+  const isUsed =
+    isKeeper(document, revision.id) ||
+    tallyForRevision(document, revision.id).sessions.some(({ id }) => id !== session.id) ||
+    document.revisions.some(other => listParentIds(other).includes(revision.id))
+  return findLine(document, revision.id).kind === 'try' && !isUsed ? revision : undefined
 }
 
 /** Brings back a deleted cook. Its words have left the file, so they come from `original`, the session as it was. */

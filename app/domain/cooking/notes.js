@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO'
 import * as v from 'valibot'
 
-import { furtherTastings, seenVersions, setMark } from '../history/index.js'
+import { cookedAt, furtherTastings, seenVersions, setMark } from '../history/index.js'
 import { calendarDay } from '../words/index.js'
 import { changeFinishedSession } from './sessions.js'
 
@@ -27,7 +27,7 @@ export const isTastingDraft = stored => v.is(tastingDraftSchema, stored)
 const FIRST_DAY = '1900-01-01'
 
 /** The time `at`, moved to a chosen `day` such as "2025-03-01" but never past `now`: `{ date }` or `{ problem }`. */
-export function readDay(day, at, now) {
+function readDay(day, at, now) {
   const date = new Date(at)
   if (day === calendarDay(date)) return { date }
   const chosen = parseISO(day)
@@ -81,10 +81,21 @@ export function draftTasting(session, tastingId, { now, newId, authorLabel = '' 
   return { id: newId(), name: authorLabel, tastedAt: now.toISOString(), rating: null, notes: '', seen: [] }
 }
 
-/** A drafted tasting with its chosen `day`, as `{ problems }` by field and, if there are none, the `tasting` to save. */
-export function checkTasting({ day, ...draft }, now) {
+/** The day on which a finished cook is said to have been, read as `readDay` does. None of its tastings may be earlier. */
+export function readCookDay(day, at, now, session) {
+  const read = readDay(day, at, now)
+  const [first] = session && day !== calendarDay(at) ? furtherTastings(session) : []
+  return read.date && first && day > calendarDay(first.tastedAt) ? { problem: 'It had been tasted by then.' } : read
+}
+
+/** A drafted tasting of a cook, with its `day`, as `{ problems }` by field and, if there are none, the `tasting` to save. */
+export function checkTasting({ day, ...draft }, session, now) {
   const { date, problem } = readDay(day, draft.tastedAt, now)
-  const problems = { day: problem, notes: isBlankOpinion(draft) ? 'Give a rating or write a note.' : undefined }
+  const isEarly = !problem && day < calendarDay(cookedAt(session))
+  const problems = {
+    day: isEarly ? 'It hadn’t been cooked yet on that day.' : problem,
+    notes: isBlankOpinion(draft) ? 'Give a rating or write a note.' : undefined,
+  }
   return problems.day || problems.notes
     ? { problems }
     : { problems, tasting: { ...draft, tastedAt: date.toISOString() } }

@@ -1,7 +1,7 @@
 import { formatAmount, showAmount } from '../amounts/index.js'
 import { compareRevisions, rowMainText } from '../compare/index.js'
 import { isYours } from '../files/index.js'
-import { findHomeLine, findRevision } from '../history/index.js'
+import { findHomeLine, findRevision, listTastings } from '../history/index.js'
 import { LISTS } from '../recipe/index.js'
 import { clip, diffText, readableWords } from '../words/index.js'
 import { writtenRow } from './changes.js'
@@ -37,6 +37,19 @@ export function recallLastTime(document, now) {
     earlier: Object.fromEntries(LISTS.map(list => [list, earlierIn(list)])),
     dropped: LISTS.flatMap(droppedFrom),
   }
+}
+
+/**
+ * Where a recipe stands, in the line of `now`: the latest cook that has been `judged`, yours before anyone's, and your
+ * last one if it is `awaiting` its notes. Either may be missing.
+ */
+export function findLastCooks(document, now) {
+  const line = findHomeLine(document, now.id)
+  const cooks = finishedSessions(document).filter(({ revisionId }) => findHomeLine(document, revisionId) === line)
+  const isJudged = session => listTastings(session).length > 0
+  const yours = cooks.filter(({ id }) => isYours(document, id))
+  const isAwaiting = yours[0]?.state === 'awaiting_notes' && !isJudged(yours[0])
+  return { judged: yours.find(isJudged) ?? cooks.find(isJudged), awaiting: isAwaiting ? yours[0] : undefined }
 }
 
 function formerWords(before, after) {

@@ -32,7 +32,7 @@ export function findMissedOpenCook(document, backup) {
 export const finishedSessions = document =>
   document.sessions.filter(isFinished).sort((a, b) => Date.parse(cookedAt(b)) - Date.parse(cookedAt(a)))
 
-const replaceSession = (document, session) => ({
+export const replaceSession = (document, session) => ({
   ...document,
   sessions: document.sessions.map(other => (other.id === session.id ? session : other)),
 })

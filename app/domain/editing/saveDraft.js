@@ -10,11 +10,12 @@ import {
   placeNewRevision,
   setBatch,
 } from '../history/index.js'
-import { readsTheSame } from '../recipe/index.js'
+import { matchRows, readsTheSame } from '../recipe/index.js'
 
 /**
  * What saving would do. `origin` is as for `addRevision`, or has a `variantName` to start a variant. `branchesFrom` is
  * the line's current revision, when the new one won't descend from it directly; `problem` is why it can't be saved.
+ * It `mayBeVariant` if it looks like another dish: renamed, with one food for another, or made from an older revision.
  */
 export function planSave(document, content, origin) {
   const parent = parentOfDraft(document, origin)
@@ -24,7 +25,13 @@ export function planSave(document, content, origin) {
   const startsVariant = variantName !== undefined
   const onCurrent = [parentRevisionId, mergedRevisionId].includes(current.id)
   const [issue] = v.safeParse(summarySchema, changeSummary).issues ?? []
+  const pairs = matchRows('ingredients', parent.ingredients, content.ingredients)
+  const isSwapped =
+    pairs.some(({ how }) => how === 'substituted') ||
+    pairs.length < Math.min(parent.ingredients.length, content.ingredients.length)
   return {
+    mayBeVariant:
+      !origin.mergedRevisionId && (startsVariant || !onCurrent || isSwapped || parent.title !== content.title),
     makesRevision:
       startsVariant || !onCurrent || Boolean(mergedRevisionId || changeSummary) || !readsTheSame(parent, content),
     branchesFrom: onCurrent || startsVariant ? null : current,

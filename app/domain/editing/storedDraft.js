@@ -21,6 +21,7 @@ const storedDraft = v.object({
   sessionId: v.optional(v.string()),
   changeSummary: v.optional(v.string()),
   variantName: v.optional(v.string()),
+  triedIdeaIds: v.optional(v.array(v.string())),
   answers: v.optional(v.record(v.string(), v.boolean())),
   title: v.string(),
   form: v.object({ details: row, ingredients: v.array(row), steps: v.array(row) }),

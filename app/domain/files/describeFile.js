@@ -1,4 +1,12 @@
-import { currentRevision, findHomeLine, isFinished, listLines, listTastings, revisionLabel } from '../history/index.js'
+import {
+  currentRevision,
+  findHomeLine,
+  isFinished,
+  listLines,
+  listTastings,
+  readMarks,
+  revisionLabel,
+} from '../history/index.js'
 import { sayCount } from '../words/index.js'
 import { readCollectedDocument } from './readDocument.js'
 import { Refusal } from './Refusal.js'
@@ -7,12 +15,14 @@ import { Refusal } from './Refusal.js'
 export function describeFile(document) {
   const cooks = document.sessions.filter(isFinished)
   const variants = listLines(document).filter(({ kind }) => kind === 'variant')
+  const ideas = readMarks(document, 'idea').size
   const hasNotes = cooks.some(cook => listTastings(cook).length)
   const notes = hasNotes ? ` with ${cooks.length === 1 ? 'its' : 'their'} notes` : ''
   return [
     sayCount(document.revisions.length, 'revision'),
     variants.length && sayCount(variants.length, 'variant'),
     cooks.length && sayCount(cooks.length, 'cook') + notes,
+    ideas && sayCount(ideas, 'idea'),
   ]
     .filter(Boolean)
     .join(', ')

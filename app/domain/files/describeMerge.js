@@ -12,6 +12,8 @@ export function describeMerge(local, result) {
   const corrected = cooksWith(({ kind }) => ['date', 'revision', 'scale'].includes(kind))
   const hasMark = (...kinds) => result.changedMarks.some(({ kind }) => kinds.includes(kind))
   const isPinned = result.changedMarks.some(({ kind, after }) => kind === 'keeper' && after)
+  const ideaMarks = result.changedMarks.filter(({ kind }) => kind === 'idea' || kind === 'ideaTried')
+  const newIdeas = ideaMarks.filter(({ kind, before }) => kind === 'idea' && !before).length
   const parts = [
     newRevisions.length && sayCount(newRevisions.length, 'new revision'),
     newCooks.length && sayCount(newCooks.length, 'cook'),
@@ -19,6 +21,8 @@ export function describeMerge(local, result) {
     noted && `new notes on ${sayCount(noted, 'cook')}`,
     corrected && `corrections to ${sayCount(corrected, 'cook')}`,
     deletedCooks.length && `the deletion of ${sayCount(deletedCooks.length, 'cook')}`,
+    newIdeas && sayCount(newIdeas, 'idea'),
+    ideaMarks.length > newIdeas && 'changed ideas',
     hasMark('keeper') && (isPinned ? 'a new keeper' : 'an unpinned keeper'),
     hasMark('variantName', 'putAway', 'line') && 'changed variants',
     hasMark('revisionName', 'summary') && 'edited names or summaries',

@@ -45,8 +45,8 @@ function withTextsOf(other, revision) {
     ...Object.fromEntries(known.map(key => [key, other[key]])),
   }
   const missing = withheld.filter(key => !known.includes(key))
-  const standIn = madeSummary && missing.includes('changeSummary') && { madeSummary }
-  return missing.length ? { ...whole, withheld: missing, ...standIn } : whole
+  const made = missing.includes('changeSummary') || !known.includes('changeSummary') ? madeSummary : other.madeSummary
+  return { ...whole, ...(missing.length > 0 && { withheld: missing }), ...(made && { madeSummary: made }) }
 }
 
 function reconcile(held, sent) {
@@ -63,7 +63,7 @@ function reconcile(held, sent) {
     )
   }
   const rows = list => held[list].map((row, at) => uniteFields(row, sent[list][at], keysOf(list, row)))
-  const facts = withheldIn(held).includes('changeSummary') ? OWN_FACTS.filter(key => key !== 'madeSummary') : OWN_FACTS
+  const facts = OWN_FACTS.filter(key => key !== 'madeSummary')
   const whole = {
     ...uniteFields(held, sent, [...facts, ...LISTS, ...keysOf('recipe', held)]),
     ingredients: rows('ingredients'),

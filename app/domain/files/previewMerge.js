@@ -11,6 +11,7 @@ import {
   listLines,
   listTastings,
   listVariants,
+  readMark,
   revisionAuthor,
   revisionLabel,
   revisionTitle,
@@ -48,7 +49,18 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
     if (!after) return `“${before}” is no longer a variant`
     return before ? `The variant “${before}” is renamed “${after}”` : `New variant “${line.name}”`
   }
-  if (kind === 'putAway' && line) return `“${line.name}” is ${line.isPutAway ? 'put away' : 'in use again'}`
+  if (kind === 'putAway' && line) {
+    const name = line.name ? `“${line.name}”` : `The one-off try ${revisionLabel(line.current)}`
+    return `${name} is ${line.isPutAway ? 'put away' : 'in use again'}`
+  }
+  if (kind === 'idea') {
+    if (!after) return `The idea “${before.text}” is deleted`
+    return before ? `The idea “${before.text}” reads “${after.text}”` : `To try next: “${after.text}”`
+  }
+  if (kind === 'ideaTried') {
+    const idea = readMark(document, 'idea', on)
+    return idea && `The idea “${idea.text}” is ${after ? 'ticked off' : 'to be tried again'}`
+  }
   if (kind === 'flour') {
     const counts = after === null ? 'goes by its name' : after ? 'counts as flour' : 'doesn’t count as flour'
     return `In percentages, ${ingredientName(on)} ${counts}`
@@ -126,7 +138,9 @@ export function previewMerge(local, result, { locale, decimalMark } = {}) {
   for (const session of updatedCooks) {
     const before = held.get(session.id)
     const marks = changedMarks(before, session)
-    const changedIds = new Set(marks.filter(({ kind }) => !CORRECTIONS[kind]).map(({ on }) => on ?? session.id))
+    const changedIds = new Set(
+      marks.filter(({ kind }) => kind === 'notes' || kind === 'tasting').map(({ on }) => on ?? session.id),
+    )
     const said = listTastings(session).filter(({ id }) => changedIds.has(id))
     if (said.length) cooks.push({ session, isNew: false, said })
     for (const { kind, after, authorLabel } of marks) {

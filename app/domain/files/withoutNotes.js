@@ -51,7 +51,8 @@ function bareRevision(revision, madeSummary) {
     ...((withheldIn(revision).includes('description') || unrated !== description) && { description: unrated.trim() }),
   }
   const withheld = Object.keys(blanked)
-  return withheld.length ? { ...bare, ...blanked, withheld, ...(madeSummary && { madeSummary }) } : bare
+  const made = madeSummary || (revision.madeSummary === revision.changeSummary && revision.madeSummary)
+  return { ...bare, ...blanked, ...(withheld.length > 0 && { withheld }), ...(made && { madeSummary: made }) }
 }
 
 const bareMarks = ({ markVersions }) =>
@@ -79,5 +80,7 @@ export function withoutNotes(document, { withOwnWords } = {}) {
 /** For a file without notes: the `variantNames` that it carries, and whether it `hasOwnWords` to offer as well. */
 export const previewWithoutNotes = document => ({
   variantNames: [...readMarks(document, 'variantName').values()],
-  hasOwnWords: hasOwnWords(document) || document.revisions.some(({ changeSummary }) => changeSummary),
+  hasOwnWords:
+    hasOwnWords(document) ||
+    document.revisions.some(each => each.changeSummary && each.changeSummary !== each.madeSummary),
 })

@@ -21,11 +21,11 @@ export function placeNewRevision(document, { parentRevisionId = null, mergedRevi
 
 /**
  * Freezes `content` as the next revision of its parent's line, or of the line `variantId`, and so as that line's current
- * one. `origin` is `{ parentRevisionId, changeSummary, mergedRevisionId?, restoredFromId?, variantId? }`.
- * `stamp` is `{ now: Date, newId: () => string, authorLabel? }`.
+ * one. `origin` is `{ parentRevisionId, changeSummary, mergedRevisionId?, restoredFromId?, variantId? }`, and
+ * `isSummaryMade` if the app wrote that summary. `stamp` is `{ now: Date, newId: () => string, authorLabel? }`.
  */
 export function addRevision(document, content, origin, { now, newId, authorLabel }) {
-  const { changeSummary = '', restoredFromId } = origin
+  const { changeSummary = '', restoredFromId, isSummaryMade } = origin
   const { parentRevisionId, mergedRevisionId, variantId } = placeNewRevision(document, origin)
   const revision = {
     id: newId(),
@@ -35,6 +35,7 @@ export function addRevision(document, content, origin, { now, newId, authorLabel
     ...present({ mergedRevisionId, restoredFromId, variantId, authorLabel }),
     createdAt: now.toISOString(),
     changeSummary,
+    ...present({ madeSummary: isSummaryMade && changeSummary }),
     ...revisionContent(content),
   }
   const longer = { ...document, updatedAt: revision.createdAt, revisions: [...document.revisions, revision] }

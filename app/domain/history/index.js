@@ -25,7 +25,15 @@ export {
   withMainCurrent,
   withNewestCurrent,
 } from './lines.js'
-export { currentRevision, findRevision, linkedRevisionId, revisionLabel, spanRevisions, titleAt } from './lookup.js'
+export {
+  currentRevision,
+  findRevision,
+  linkedRevisionId,
+  revisionInWords,
+  revisionLabel,
+  spanRevisions,
+  titleAt,
+} from './lookup.js'
 export {
   authorsIn,
   furtherTastings,
@@ -73,9 +81,11 @@ export {
   addVariant,
   bringBack,
   checkVariantName,
+  isTryPutAway,
   keepAsVariant,
   makeMain,
   putAway,
+  putTryAway,
   renameVariant,
   startVariant,
 } from './variants.js'

@@ -64,7 +64,7 @@ function describeLine(document, id, revisions) {
   const current = stated || heads.at(-1)
   const kind = id ? (name ? 'variant' : 'try') : 'main'
   // The mark names the revision that was put away, so work that it hadn't seen brings the variant out again.
-  const isPutAway = kind === 'variant' && readMark(document, 'putAway', id) === current.id
+  const isPutAway = kind !== 'main' && readMark(document, 'putAway', id) === current.id
   return { id, kind, name, isPutAway, revisions, heads, current, keepers: [] }
 }
 

@@ -14,6 +14,9 @@ export const linkedRevisionId = (document, id) => (id === document.currentRevisi
 
 export const revisionLabel = revision => `r${revision.number}`
 
+/** "revision 3", for where a cook may not have met "r3". */
+export const revisionInWords = revision => `revision ${revision.number}`
+
 const MOST_SPANS = 8
 
 /** "r1–r3, r7", for revisions in number order. */

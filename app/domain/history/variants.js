@@ -6,6 +6,7 @@ import { findLine, followsParent, lineName, listLines, mainLine, withMainCurrent
 import { findRevision } from './lookup.js'
 import { MARK_LIMITS } from './marks/kinds.js'
 import { readMark, setMark } from './marks/marks.js'
+import { tallyForRevision } from './ratings.js'
 
 const tidy = name => name.trim().replace(/\s+/g, ' ')
 // A name can be longer than a summary.
@@ -37,6 +38,7 @@ const startOf = (parentRevisionId, variantName) => ({
   parentRevisionId,
   variantName,
   changeSummary: `Started ${quoted(variantName)}`,
+  isSummaryMade: true,
 })
 
 /** Starts a variant whose first revision reads as this one does. */
@@ -75,6 +77,15 @@ function variantOf(document, variantId) {
 export const putAway = (document, variantId, stamp) =>
   setMark(document, { kind: 'putAway', on: variantId, value: variantOf(document, variantId).current.id }, stamp)
 
+/** A one-off try that is put away comes out again once a cook counts for it. */
+export const isTryPutAway = (document, { id }) =>
+  findLine(document, id).kind === 'try' &&
+  findLine(document, id).isPutAway &&
+  !tallyForRevision(document, id).sessions.length
+
+export const putTryAway = (document, { id }, stamp) =>
+  setMark(document, { kind: 'putAway', on: findLine(document, id).id, value: id }, stamp)
+
 export const bringBack = (document, variantId, stamp) =>
   setMark(document, { kind: 'putAway', on: variantId, value: null }, stamp)
 
@@ -86,7 +97,7 @@ export function makeMain(document, variantId, { formerName }, stamp) {
   const { name, current: taken } = variantOf(document, variantId)
   const former = mainLine(document).current
   const changeSummary = `Made ${quoted(name)} the main recipe`
-  const origin = { parentRevisionId: former.id, mergedRevisionId: taken.id, changeSummary }
+  const origin = { parentRevisionId: former.id, mergedRevisionId: taken.id, changeSummary, isSummaryMade: true }
   // Read from the recipe as it was, since pinning the new main revision unpins the former.
   const withPinMoved = (held, { id }) =>
     isKeeper(document, id) ? pinKeeper(unpinKeeper(held, id, stamp), held.revisions.at(-1).id, stamp) : held

@@ -1,4 +1,5 @@
 export default {
+  nextTime: 'nächstes Mal, nächste Mal, beim nächsten Mal, das nächste Mal',
   units: {
     mg: 'Milligramm',
     g: 'Gramm',

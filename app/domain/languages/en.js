@@ -225,6 +225,9 @@ export default {
   adding: 'add',
   // These open a step without naming its numbers, as "Levain:" does.
   remarks: 'optional, note(s), tip(s)',
+  // A sentence of a cook's notes that holds one of the first, or opens with one of the second, is offered as an idea.
+  nextTime: 'next time, next batch, next bake, next try, next attempt, in future, in the future, to try next',
+  toTry: 'try, maybe try, should try, could try, might try, want to try, must try, note to self',
   covered: 'cover(ed), lid on, with the lid, with a lid',
   uncovered: 'uncover(ed), lid off, without the lid, without a lid, without lid, remove the lid',
   // What a heat is of.

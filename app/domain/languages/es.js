@@ -1,4 +1,5 @@
 export default {
+  nextTime: 'la próxima vez, próxima vez',
   units: {
     g: 'gramo(s)',
     ml: 'mililitro(s)',

@@ -1,4 +1,5 @@
 export default {
+  nextTime: 'la prochaine fois, prochaine fois',
   units: {
     tsp: 'c. à c., c. à café, cuillère à café, cuillères à café',
     tbsp: 'c. à s., c. à soupe, cuillère à soupe, cuillères à soupe',

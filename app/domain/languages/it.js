@@ -1,4 +1,5 @@
 export default {
+  nextTime: 'la prossima volta, prossima volta',
   units: {
     g: 'grammo, grammi',
     ml: 'millilitri',

@@ -1,6 +1,7 @@
 const ENDINGS = { る: 'るりってた', す: 'すし', く: 'くきい', む: 'むみん', つ: 'つちっ' }
 
 export default {
+  nextTime: '次回',
   units: {
     g: 'グラム',
     kg: 'キロ, キログラム',

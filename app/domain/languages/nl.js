@@ -1,4 +1,5 @@
 export default {
+  nextTime: 'volgende keer, de volgende keer',
   units: {
     tsp: 'tl, theelepel(s)',
     tbsp: 'el, eetlepel(s)',

@@ -1,4 +1,5 @@
 export default {
+  nextTime: 'da próxima vez, na próxima vez',
   units: {
     g: 'grama(s)',
     tsp: 'colher de chá, colheres de chá, colher (chá), colheres (chá), c. de chá',

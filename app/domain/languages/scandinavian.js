@@ -1,5 +1,6 @@
 // Danish, Norwegian and Swedish.
 export default {
+  nextTime: 'nästa gång, næste gang, neste gang',
   units: {
     tsp: 'tsk, tesked(ar), teskje(er), teske, teskefuld(e)',
     tbsp: 'msk, matsked(ar), spsk, spiseske, spiseskefuld(e), ss, spiseskje(er)',

@@ -1,4 +1,5 @@
 export default {
+  nextTime: '下次, 下一次, 下回',
   units: {
     mg: '毫克',
     g: '克, 公克',

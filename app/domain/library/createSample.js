@@ -1,6 +1,16 @@
-import { draftNotes, draftTasting, finishCook, noteCook, saveTasting, startCook } from '../cooking/index.js'
+import {
+  draftNotes,
+  draftTasting,
+  finishCook,
+  markDecided,
+  noteCook,
+  saveIdeas,
+  saveTasting,
+  startCook,
+  tickIdeas,
+} from '../cooking/index.js'
 import { addRevision, addTry, addVariant, createDocument, pinKeeper } from '../history/index.js'
-import { ROW_ORDER, TRIES, WEEKEND_LOAF } from './weekendLoaf.js'
+import { NEXT_IDEA, ROW_ORDER, TRIES, WEEKEND_LOAF } from './weekendLoaf.js'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
@@ -28,6 +38,11 @@ function addCook(document, { twoDaysOn, ...written }, stamp) {
   return saveTasting(noted, session.id, { ...draftTasting(session, null, later), ...twoDaysOn }, later)
 }
 
+function addIdea(document, text, stamp, triedInId) {
+  const id = stamp.newId()
+  return tickIdeas(saveIdeas(document, [{ id, text }], stamp), [id], triedInId, stamp)
+}
+
 /** A recipe with a history to explore: two months of rated tries, with a keeper, a variant and an improvised cook. */
 export function createSample({ now, newId }) {
   const stampAt = daysAgo => ({ now: new Date(now - daysAgo * DAY_MS), newId })
@@ -43,6 +58,8 @@ export function createSample({ now, newId }) {
     if (flags.isKeeper) document = pinKeeper(document, document.revisions.at(-1).id, stamp)
     for (const [index, written] of cooks.entries())
       document = addCook(document, written, stampAt(daysAgo - 1 - 7 * index))
+    if (flags.isImprovised) document = markDecided(document, document.sessions.at(-1).id, stampAt(daysAgo - 1))
+    if (flags.idea) document = addIdea(document, flags.idea, stamp, document.revisions.at(-1).id)
   }
-  return document
+  return addIdea(document, NEXT_IDEA, stampAt(1), null)
 }

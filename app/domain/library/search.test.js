@@ -42,11 +42,12 @@ describe('ingredients and umlauts', () => {
   ])('searching for "%s"', (query, expected) => expect(titles(searchRecipes(shelf, query))).toEqual(expected))
 
   test('a hit is named only where the title has none', () => {
+    const none = { tags: [], variants: [], ingredients: [], isInNotes: false, isInIdeas: false }
     expect(searchHits(shelf[0], 'spatzle kaese schwab')).toEqual({
+      ...none,
       tags: ['Schwäbisch'],
-      variants: [],
       ingredients: ['Bergkäse'],
     })
-    expect(searchHits(shelf[2], 'chicken')).toEqual({ tags: [], variants: [], ingredients: [] })
+    expect(searchHits(shelf[2], 'chicken')).toEqual(none)
   })
 })

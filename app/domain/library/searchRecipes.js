@@ -15,14 +15,16 @@ const wordsOf = query => query.split(/\s+/).filter(Boolean).map(spellingsOf)
 const holds = (text, spellings) => spellings.some(spelling => text.includes(spelling))
 const namesOf = variants => variants.map(({ name }) => name)
 
-const searchTextsOf = cached(({ title, tags, variants = [], ingredientNames = [], otherWords }) => {
-  const named = searchable([title, ...tags, ...namesOf(variants)])
-  return { named, all: `${named}\n${searchable([...ingredientNames, otherWords])}` }
-})
+const searchTextsOf = cached(
+  ({ title, tags, variants = [], ingredientNames = [], otherWords, noteWords, ideaWords }) => {
+    const named = searchable([title, ...tags, ...namesOf(variants)])
+    return { named, all: `${named}\n${searchable([...ingredientNames, otherWords, noteWords, ideaWords])}` }
+  },
+)
 
 /**
- * The summaries whose title, tags, variants' names, ingredients or other details hold every word of the query. Those
- * found by the first three alone come first, or "butter" would bury the butter chicken.
+ * The summaries whose title, tags, variants' names, ingredients, other details, notes or ideas hold every word of the
+ * query. Those found by the first three alone come first, or "butter" would bury the butter chicken.
  */
 export function searchRecipes(summaries, query) {
   const words = wordsOf(query)
@@ -37,16 +39,26 @@ export function searchRecipes(summaries, query) {
   return first.concat(then)
 }
 
-/** Why a search found this recipe, where its title doesn't say: the `tags`, else the `variants`, else the `ingredients`. */
-export function searchHits({ title, tags, variants = [], ingredientNames = [] }, query) {
+/**
+ * Why a search found this recipe, where its title doesn't say: the `tags`, else the `variants`, else the `ingredients`,
+ * else that it `isInNotes` or `isInIdeas`.
+ */
+export function searchHits(
+  { title, tags, variants = [], ingredientNames = [], noteWords = '', ideaWords = '' },
+  query,
+) {
   const missingFrom = (texts, words) => words.filter(word => !holds(searchable(texts), word))
   const holding = (texts, words) => texts.filter(text => words.some(word => holds(searchable([text]), word)))
   const beyondTitle = missingFrom([title], wordsOf(query))
   const beyondTags = missingFrom(tags, beyondTitle)
   const names = holding(namesOf(variants), beyondTags)
+  const beyondNames = missingFrom(names, beyondTags)
+  const rest = missingFrom(ingredientNames, beyondNames)
   return {
     tags: holding(tags, beyondTitle),
     variants: variants.filter(({ name }) => names.includes(name)),
-    ingredients: holding(ingredientNames, missingFrom(names, beyondTags)),
+    ingredients: holding(ingredientNames, beyondNames),
+    isInNotes: holding([noteWords], rest).length > 0,
+    isInIdeas: holding([ideaWords], rest).length > 0,
   }
 }

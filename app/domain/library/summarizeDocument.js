@@ -1,10 +1,12 @@
-import { findOpenSession } from '../cooking/index.js'
+import { findOpenSession, listIdeas } from '../cooking/index.js'
 import { deviceFacts, isYours } from '../files/index.js'
+import { cached } from '../helpers.js'
 import {
   bestRated,
   cookedAt,
   currentRevision,
   isFinished,
+  listTastings,
   listVariants,
   mainLine,
   tallyForTry,
@@ -16,6 +18,16 @@ const later = (a, b) => (a > b ? a : b)
 /** The words of the description, the source and their like, once each. */
 const otherWordsOf = ({ title, tags, ...rest }) =>
   [...new Set(searchableTexts('recipe', rest).join(' ').match(/\S+/g))].join(' ')
+
+const wordsIn = text => text.toLowerCase().match(/[^\s.,;:!?()"“”]+/g) ?? []
+const wordsSaidOf = cached(session =>
+  wordsIn(
+    listTastings(session)
+      .map(({ notes }) => notes)
+      .join(' '),
+  ),
+)
+const onceEach = words => [...new Set(words)].join(' ')
 
 /** The rating of the main line's keeper, or else the best that any revision has. Null until a cook is rated. */
 function ratingOf(document) {
@@ -40,6 +52,8 @@ export function summarizeDocument(document) {
   const cookedDates = sessions.filter(isFinished).map(cookedAt)
   const current = currentRevision(document)
   const otherWords = otherWordsOf(current)
+  const noteWords = onceEach(sessions.flatMap(wordsSaidOf))
+  const ideaWords = onceEach(listIdeas(document).flatMap(({ text }) => wordsIn(text)))
   const variants = listVariants(document).map(({ name, current }) => ({ name, revisionId: current.id }))
   const rating = ratingOf(document)
   return {
@@ -48,6 +62,8 @@ export function summarizeDocument(document) {
     tags,
     ingredientNames: [...new Set(current.ingredients.map(({ name }) => name))],
     ...(otherWords && { otherWords }),
+    ...(noteWords && { noteWords }),
+    ...(ideaWords && { ideaWords }),
     ...(variants.length > 0 && { variants }),
     ...(rating && { rating }),
     revisionCount: revisions.length,

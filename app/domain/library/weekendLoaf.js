@@ -1,6 +1,8 @@
 // Rows are keyed by name, so that a later try can change one and keep its id. Null removes a row.
 export const WEEKEND_LOAF = { title: 'Weekend loaf', tags: ['bread', 'sample'], servings: 10 }
 
+export const NEXT_IDEA = 'A tighter shape, with two more folds'
+
 export const ROW_ORDER = {
   ingredients: [
     'spongeFlour',
@@ -64,6 +66,7 @@ export const TRIES = [
   {
     daysAgo: 27,
     changeSummary: 'A little rye for flavour',
+    idea: 'Swap some of the flour for rye',
     isKeeper: true,
     rows: {
       flour: { quantity: 350 },

@@ -40,7 +40,7 @@ export function layOutPrint(document, revisionId, preset, options) {
   const describe = settings => describeRecipe(document, revisionId, settings, options)
   const content = describe(layout)
   const { flow, plan, change, pageCount } = layOutRecipe(content, layout, { hasHeader: isHeaded(layout) })
-  addRunningText(flow, content)
+  addRunningText(flow, { title: content.title, label: content.runningLabel })
 
   const fontPt = flow.style.size
   const sideWidth = sideWidthOf(plan, flow.sheets.width)

@@ -216,7 +216,7 @@ describe('switches', () => {
     ['notes', 'ingredient', '375 g water, lukewarm'],
     ['stepNumbers', 'step', '2 Chill overnight.'],
     ['revisionLabel', 'remark', expect.stringMatching(/^Revision 2 · \d+ \w+ 2025 · Cook A · Wetter dough$/)],
-    ['headerFooter', 'footer', 'Country Loaf r2 · Page 1 of 1'],
+    ['headerFooter', 'footer', 'Country Loaf Revision 2 · Page 1 of 1'],
     ['cookNotes', 'cook', expect.stringContaining('Open crumb, but hard to shape.')],
     ['writingLines', 'heading', 'Notes'],
     ['changes', 'removed', '1 tbsp honey'],
@@ -242,8 +242,8 @@ describe('switches', () => {
 
   test('later pages have a header, and every page its number', () => {
     const print = render(recipe({ steps: sentences(60) }))
-    expect(textsOf(print, 'header')).toEqual(['Bread r1', 'Bread r1'])
-    expect(textsOf(print, 'footer')).toEqual(['Bread r1 · Page 1 of 3', 'Page 2 of 3', 'Page 3 of 3'])
+    expect(textsOf(print, 'header')).toEqual(['Bread Revision 1', 'Bread Revision 1'])
+    expect(textsOf(print, 'footer')).toEqual(['Bread Revision 1 · Page 1 of 3', 'Page 2 of 3', 'Page 3 of 3'])
   })
 
   test.each([
@@ -456,6 +456,6 @@ test('a retitled recipe prints every tasting of its cooks, and says where they c
     { show: { cookNotes: true } },
   )
   expect(print.pages.flat().flatMap(linesOf).join(' | ')).toContain(
-    '1 May 2025, from r1 | Dense. | 2 May 2025, Cook B, from r1 | Better.',
+    '1 May 2025, from revision 1 | Dense. | 2 May 2025, Cook B, from revision 1 | Better.',
   )
 })

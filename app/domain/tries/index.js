@@ -10,6 +10,7 @@ export {
 export { remarksOn } from './describeStory.js'
 export { listDifferences, referenceName, speakTry, tableCaption, tableRemark } from './describeTable.js'
 export { ABRIDGED, findingText, outcomeText, whatMadeADifference, widestSpread } from './findings.js'
+export { hasStory } from './hasStory.js'
 export { findRepeatedTry } from './repeatedTry.js'
 export { markMatches, matchesIn, searchTimeline } from './searchTimeline.js'
 export { compareChapter, tellStory } from './story.js'

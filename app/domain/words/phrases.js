@@ -3,6 +3,11 @@ import { fold } from './fold.js'
 /** "1 step", "2 steps". */
 export const sayCount = (count, singular, plural = `${singular}s`) => `${count} ${count === 1 ? singular : plural}`
 
+/** "once", "twice", "3 times". */
+export const sayTimes = count => ['once', 'twice'][count - 1] ?? `${count} times`
+
+export const capitalized = text => text.replace(/^\p{Ll}/u, letter => letter.toUpperCase())
+
 /** "Card copy", then "Card copy 2": the first that isn't `taken`, in at most `limit` characters. */
 export function copyName(name, taken, limit) {
   const stem = Array.from(name.replace(/ copy( \d+)?$/, ''))

@@ -1,7 +1,7 @@
 import { summarizeDocument } from '../../domain/library'
 
 // Raise this when a summary's fields change, and every device rebuilds its index.
-const VERSION = 5
+const VERSION = 6
 // Beyond this, a launch folds the lines into one.
 const MOST_LINES = 100
 

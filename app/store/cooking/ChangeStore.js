@@ -1,6 +1,6 @@
-import { findSession, keepChanges, moveChanges, readChange, skipRow, withoutChange } from '../../domain/cooking'
+import { moveChanges, readChange, recordChanges, skipRow, withoutChange } from '../../domain/cooking'
 import { remember } from '../../domain/helpers'
-import { cookedScale, findRevision, isFinished, revisionLabel } from '../../domain/history'
+import { cookedScale, findRevision, isFinished } from '../../domain/history'
 import { cookKey } from '../core/storedKeys'
 
 const NONE = Object.freeze([])
@@ -77,9 +77,9 @@ export class ChangeStore {
   }
 
   /** The document with the cook moved to a revision that has its changes. */
-  keptIn(document, session, asCurrent, stamp) {
-    const kept = { revisionId: session.revisionId, changes: this.of(session), asCurrent }
-    return keepChanges(document, session.id, kept, stamp, this.device)
+  recordedIn(document, session, stamp) {
+    const made = { revisionId: session.revisionId, changes: this.of(session) }
+    return recordChanges(document, session.id, made, stamp, this.device)
   }
 
   forget(session) {
@@ -91,18 +91,12 @@ export class ChangeStore {
     this.navigator.navigate('Changes', { recipeId, sessionId: id })
   }
 
-  /** Saves a finished cook's changes. */
-  saveAfterwards(session, asCurrent) {
+  /** Saves a finished cook's changes, and resolves to whether it could. */
+  saveAfterwards(session) {
     return this.ui.attempt('The changes couldn’t be saved.', async () => {
-      const keep = stored => this.keptIn(stored, session, asCurrent, this.stamp())
-      const document = await this.documents.update(session.recipeId, keep)
+      await this.documents.update(session.recipeId, stored => this.recordedIn(stored, session, this.stamp()))
       this.navigator.popTo('Notes', { recipeId: session.recipeId, sessionId: session.id })
       this.forget(session)
-      this.ui.toast(`This cook now counts for ${cookedLabel(document, session)}.`)
     })
   }
 }
-
-/** The label of the revision that a cook belongs to in this document. */
-export const cookedLabel = (document, { id }) =>
-  revisionLabel(findRevision(document, findSession(document, id).revisionId))

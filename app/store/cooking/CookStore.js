@@ -13,9 +13,8 @@ import {
   stepInHand,
   tickedIds,
 } from '../../domain/cooking'
-import { cookedScale, findHomeLine, findRevision, linkedRevisionId, revisionLabel } from '../../domain/history'
+import { cookedScale, findRevision, linkedRevisionId, revisionInWords } from '../../domain/history'
 import { formatDateTime } from '../../domain/words'
-import { cookedLabel } from './ChangeStore'
 import { cookKey } from '../core/storedKeys'
 
 export const NOTIFICATIONS_OFF = 'Notifications are off, so the Library shows a badge until you add notes.'
@@ -125,14 +124,15 @@ export class CookStore {
 
   askToResume(document, revisionId) {
     const { startedAt, revisionId: openId } = findOpenSession(document)
-    const [open, asked] = [openId, revisionId].map(id => revisionLabel(findRevision(document, id)))
+    const [open, asked] = [openId, revisionId].map(id => revisionInWords(findRevision(document, id)))
     const started = formatDateTime(startedAt, this.device.locale)
+    const isSame = openId === revisionId
     return this.ui.ask({
       title: 'Resume cooking?',
-      message: `You started cooking ${open} on ${started}. Starting over throws those ${this.atStake(document)} away.`,
+      message: `You started cooking ${isSame ? 'this' : open} on ${started}. Starting over throws those ${this.atStake(document)} away.`,
       choices: [
-        { value: 'resume', label: `Resume ${open}`, variant: 'primary' },
-        { value: 'start', label: `Start over with ${asked}` },
+        { value: 'resume', label: 'Resume', variant: 'primary' },
+        { value: 'start', label: isSame ? 'Start over' : `Start over with ${asked}` },
       ],
     })
   }
@@ -144,47 +144,44 @@ export class CookStore {
 
   async abandon(document) {
     const confirmed = await this.ui.ask({
-      title: 'Abandon this cook?',
-      message: `Its ${this.atStake(document)} will be thrown away, and it won’t count as cooked.`,
-      choices: [{ value: true, label: 'Abandon cook', variant: 'danger' }],
+      title: 'Abandon cooking?',
+      message: `Your ${this.atStake(document)} will be thrown away, and it won’t count as cooked.`,
+      choices: [{ value: true, label: 'Abandon it', variant: 'danger' }],
       cancelLabel: 'Keep cooking',
     })
     if (!confirmed) return
-    await this.close(document, 'The cook couldn’t be abandoned.', async ({ id, revisionId }) => {
+    await this.close(document, 'Cooking couldn’t be abandoned.', async ({ id, revisionId }) => {
       await this.documents.update(document.id, stored => abandonCook(stored, id))
       return linkedRevisionId(document, revisionId)
     })
   }
 
   /**
-   * Resolves to the finished session, or to nothing if it couldn't be saved. Any changes become a one-off try, or with
-   * `asCurrent` the current recipe. It is all one write, so an interrupted Finish leaves the cook under way, whole.
+   * Resolves to the finished session, or to nothing if it couldn't be saved. Any changes become a one-off try.
+   * It is all one write, so an interrupted Finish leaves the cook under way, whole.
    */
-  finish(document, delay, { asCurrent } = {}) {
+  finish(document, delay) {
     const { changes, device, documents, reminders, ui } = this
-    return this.close(document, 'The cook couldn’t be saved.', async session => {
+    return this.close(document, 'The session couldn’t be saved.', async session => {
       const notify = delay !== 'none' && (await reminders.askPermission())
       await this.reload()
       const stamp = this.stamp()
       const reminderAt = reminderTime(delay, stamp.now)
       const cooked = applyChanges(findRevision(document, session.revisionId), changes.of(session))
       const saved = await documents.update(document.id, stored => {
-        const kept = changes.keptIn(this.withProgress(stored, session, cooked), session, asCurrent, stamp)
+        const kept = changes.recordedIn(this.withProgress(stored, session, cooked), session, stamp)
         return finishCook(kept, session.id, { reminderAt, notify }, stamp)
       })
-      const isChanged = changes.of(session).length > 0
-      const done = isChanged ? `Cook saved for ${cookedLabel(saved, session)}.` : 'Cook saved.'
-      if (notify)
-        ui.toast(`${isChanged ? `${done} ` : ''}Reminder set for ${formatDateTime(reminderAt, device.locale)}.`)
+      const done = changes.of(session).length ? 'Saved, with what you changed.' : 'Saved.'
+      if (notify) ui.toast(`${done} Reminder set for ${formatDateTime(reminderAt, device.locale)}.`)
       else if (reminderAt && reminders.isAvailable) ui.toast(`${done} ${NOTIFICATIONS_OFF}`)
       else ui.toast(`${done} Add your notes any time.`)
-      const shownId = asCurrent ? findHomeLine(saved, session.revisionId).current.id : session.revisionId
-      return linkedRevisionId(saved, shownId)
+      return linkedRevisionId(saved, session.revisionId)
     })
   }
 
-  async finishWithNotes(document, options) {
-    const session = await this.finish(document, 'none', options)
+  async finishWithNotes(document) {
+    const session = await this.finish(document, 'none')
     if (!session) return
     this.ui.dismissMessage()
     this.navigator.navigate('Notes', { recipeId: document.id, sessionId: session.id })

@@ -3,6 +3,8 @@ import {
   correctCook,
   deleteCook,
   draftNotes,
+  findFollowed,
+  findOwnTry,
   findSession,
   logCook,
   noteCook,
@@ -10,19 +12,19 @@ import {
   undoDeleteCook,
 } from '../../domain/cooking'
 import { isYours } from '../../domain/files'
-import { findHomeLine, findRevision, placeNewRevision, revisionLabel } from '../../domain/history'
+import { findHomeLine, putTryAway, revisionSummary } from '../../domain/history'
 import { cookKey } from '../core/storedKeys'
 
 /** The log of cooks and its notes form. Whatever is typed is kept as a draft until it is saved or discarded. */
 export class NotesStore {
-  constructor({ documents, drafts, navigator, stamp, stored, ui }) {
-    Object.assign(this, { documents, drafts, navigator, stamp, ui })
+  constructor({ decisions, documents, drafts, ideas, navigator, stamp, stored, ui }) {
+    Object.assign(this, { decisions, documents, drafts, ideas, navigator, stamp, ui })
     Object.assign(this, { typed: stored.notesDrafts, typedTastings: stored.tastingDrafts })
   }
 
   /** For a link to a cook that the recipe doesn't have. */
   leaveLostCook() {
-    this.ui.toast('That cook is no longer here.')
+    this.ui.toast('That session is no longer here.')
     this.navigator.popTo('Library')
   }
 
@@ -75,9 +77,22 @@ export class NotesStore {
     return this.ui.attempt('The notes couldn’t be saved.', save, { about: cookKey(session) })
   }
 
+  /** Saves the notes, and then asks what follows from them, one thing at a time. */
+  async submit(session, closeForm) {
+    const offered = this.ideas.inNotes(session)
+    if (this.submitting === session.id) return
+    this.submitting = session.id
+    const isSaved = await this.save(session)
+    this.submitting = undefined
+    if (!isSaved) return
+    closeForm()
+    await this.decisions.followRating(session)
+    await this.ideas.offerFromNotes(session, offered)
+  }
+
   changeOwn({ id, recipeId }, change) {
     return this.documents.update(recipeId, stored => {
-      if (!isYours(stored, id)) throw new Error('This is someone else’s cook.')
+      if (!isYours(stored, id)) throw new Error('This is someone else’s session.')
       return change(stored)
     })
   }
@@ -91,7 +106,7 @@ export class NotesStore {
   /** `facts` are `{ date, revisionId, scale }`. Resolves to the new cook's id, unless it failed. */
   async log(recipeId, facts) {
     let loggedId
-    await this.ui.attempt('The cook couldn’t be logged.', async () => {
+    await this.ui.attempt('The session couldn’t be logged.', async () => {
       const logged = await this.documents.update(recipeId, stored => logCook(stored, facts, this.stamp()))
       loggedId = logged.sessions.at(-1).id
     })
@@ -99,55 +114,61 @@ export class NotesStore {
   }
 
   correct(session, facts) {
-    return this.ui.attempt('The cook couldn’t be changed.', () =>
+    return this.ui.attempt('The session couldn’t be changed.', () =>
       this.changeOwn(session, stored => correctCook(stored, session.id, facts, this.stamp())),
     )
   }
 
   /** The form closes first, since one that is open on a deleted cook counts as lost. */
-  remove(session, closeForm) {
+  async remove(session, closeForm) {
+    const document = this.documents.get(session.recipeId)
+    const tried = findOwnTry(document, session)
+    const choice = tried ? await this.askAboutTry(revisionSummary(document, tried)) : 'session'
+    if (!choice) return
     closeForm()
-    return this.ui.attempt('The cook couldn’t be deleted.', async () => {
+    return this.ui.attempt('The session couldn’t be deleted.', async () => {
       let original
       await this.changeOwn(session, stored => {
         original = findSession(stored, session.id)
-        return deleteCook(stored, session.id, this.stamp())
+        const deleted = deleteCook(stored, session.id, this.stamp())
+        return choice === 'both' ? putTryAway(deleted, tried, this.stamp()) : deleted
       })
       const drafts = [this.typed, this.typedTastings].flatMap(map =>
         map.under(cookKey(session)).map(entry => [map, entry]),
       )
       await Promise.all(drafts.map(([map, [key]]) => map.remove(key)))
       if (!original) return
-      this.ui.offerUndo('Cook deleted.', 'The cook couldn’t be brought back.', async () => {
+      this.ui.offerUndo('Session deleted.', 'The session couldn’t be brought back.', async () => {
         await this.documents.update(original.recipeId, stored => undoDeleteCook(stored, original, this.stamp()))
         await Promise.all(drafts.map(([map, entry]) => map.set(...entry)))
       })
     })
   }
 
-  /** Opens the Editor with these notes alongside, saving them first. `closeForm` keeps Back from leading to it again. */
-  async apply(document, session, closeForm) {
-    if (isYours(document, session.id) && this.hasDraft(session) && !(await this.save(session))) return
-    const parentRevisionId = await this.chooseParent(document, session)
-    if (!parentRevisionId) return
-    closeForm()
-    await this.drafts.open({ recipeId: document.id, parentRevisionId, sessionId: session.id })
-  }
-
-  chooseParent(document, session) {
-    const cooked = findRevision(document, session.revisionId)
-    const { current } = findHomeLine(document, cooked.id)
-    if (cooked === current) return current.id
-    // An edit of a one-off try goes on from where the try began.
-    const branches = placeNewRevision(document, { parentRevisionId: cooked.id }).parentRevisionId !== current.id
-    const warning = branches ? ` Starting from ${revisionLabel(cooked)} makes a branch.` : ''
+  askAboutTry(summary) {
     return this.ui.ask({
-      title: 'Start from which revision?',
-      message: `You cooked ${revisionLabel(cooked)}, but ${revisionLabel(current)} is current now.${warning}`,
+      title: 'Put its try away too?',
+      message: `What you changed that day is saved as a one-off try${summary && ` (${summary})`}. Put away, it shows only in the full timeline.`,
       choices: [
-        { value: current.id, label: `${revisionLabel(current)}, the current one`, variant: 'primary' },
-        { value: cooked.id, label: `${revisionLabel(cooked)}, the one you cooked` },
+        { value: 'both', label: 'Delete, and put the try away', variant: 'danger' },
+        { value: 'session', label: 'Delete only the session' },
       ],
     })
+  }
+
+  /**
+   * Opens the Editor on the current recipe with these notes alongside, saving them first. What was changed in that cook is
+   * on offer. `closeForm` keeps Back from leading to the form again.
+   */
+  async apply({ id: recipeId }, { id: sessionId }, closeForm) {
+    const find = () => [this.documents.get(recipeId), findSession(this.documents.get(recipeId), sessionId)]
+    const [before, unsaved] = find()
+    if (isYours(before, sessionId) && this.hasDraft(unsaved) && !(await this.save(unsaved))) return
+    const [document, session] = find()
+    const start = await this.decisions.chooseStart(document, session)
+    if (!start) return
+    closeForm()
+    const parentRevisionId = findHomeLine(document, findFollowed(document, session).id).current.id
+    await this.drafts.open({ recipeId, parentRevisionId, sessionId, ...start })
   }
 }

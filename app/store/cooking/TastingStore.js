@@ -61,7 +61,7 @@ export class TastingStore {
 
   /** Resolves to whether it was saved. */
   async save(session, tastingId, draft) {
-    const { tasting } = checkTasting(draft, this.stamp().now)
+    const { tasting } = checkTasting(draft, session, this.stamp().now)
     if (!tasting) return false
     const save = async () => {
       await this.write(session, tasting)

@@ -27,8 +27,8 @@ async function improvise() {
   return root
 }
 
-const finish = async (root, options) => {
-  await root.cooking.finish(await root.documents.open(recipe.id), 'none', options)
+const finish = async root => {
+  await root.cooking.finish(await root.documents.open(recipe.id), 'none')
   return root.services.recipes.load(recipe.id)
 }
 
@@ -55,7 +55,7 @@ test('a Finish that fails loses nothing, and two at once make one revision', asy
   expect(await finish(root)).toMatchObject({ revisions: [r1], sessions: [{ state: 'cooking' }] })
   const otherTab = await device.launch()
   await otherTab.documents.open(recipe.id)
-  await Promise.all([root, root, otherTab].map(tab => finish(tab, { asCurrent: true })))
+  await Promise.all([root, root, otherTab].map(finish))
   expectImprovised(await root.services.recipes.load(recipe.id))
 })
 
@@ -72,7 +72,7 @@ test('abandoning says that it throws the changes away, and does', async () => {
   const root = await improvise()
   const abandoning = root.cooking.abandon(root.documents.get(recipe.id))
   expect(root.ui.question.message).toMatch('ticks and changes')
-  await answering(root, 'Abandon cook', abandoning)
+  await answering(root, 'Abandon it', abandoning)
   expect(root.documents.get(recipe.id).revisions).toHaveLength(1)
   expect(leftovers()).toEqual([])
 })
@@ -92,11 +92,11 @@ test('afterwards, an amount is given at the batch that was cooked, and a double 
   const { changes, documents } = await device.launch({ recipes: [noted] })
   const [session] = noted.sessions
   changes.type(r1, session, 'ingredients', water, waterAt('740'))
-  await Promise.all([changes.saveAfterwards(session, true), changes.saveAfterwards(session, true)])
+  await Promise.all([changes.saveAfterwards(session), changes.saveAfterwards(session)])
   const saved = documents.get(recipe.id)
   expect(saved.revisions).toHaveLength(2)
-  expect(currentRevision(saved).ingredients[1].quantity).toBe(370)
-  expect(saved.sessions).toMatchObject([{ revisionId: saved.currentRevisionId, scale: 2, rating: 5 }])
+  expect(saved.revisions[1].ingredients[1].quantity).toBe(370)
+  expect(saved.sessions).toMatchObject([{ revisionId: saved.revisions[1].id, scale: 2, rating: 5 }])
 })
 
 test('unfinished changes follow a cook whose revision is corrected', async () => {
@@ -106,7 +106,7 @@ test('unfinished changes follow a cook whose revision is corrected', async () =>
   await documents.open(recipe.id)
   changes.type(r1, cook(), 'ingredients', water, waterAt('370'))
   await notes.correct(cook(), { revisionId: twice.currentRevisionId })
-  await changes.saveAfterwards(cook(), false)
+  await changes.saveAfterwards(cook())
   const { id, ingredients } = documents.get(recipe.id).revisions.at(-1)
   expect([cook().revisionId, ingredients.map(({ quantity }) => quantity)]).toEqual([id, [500, 370, 8]])
 })
@@ -164,7 +164,7 @@ describe('a cook that is still being written down', () => {
     const root = await improvise()
     const { cooking, navigator, ui } = root
     failOnce(root.services.recipes, 'update')
-    await answering(root, 'Start over with r1', cooking.begin(recipe.id, r1.id))
+    await answering(root, 'Start over', cooking.begin(recipe.id, r1.id))
     expect(navigator.moves.at(-1).name).toBe('Recipe')
     expect(ui.message.text).toMatch(/Cooking couldn’t be started/)
     expectImprovised(await finish(root))

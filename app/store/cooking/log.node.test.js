@@ -1,6 +1,6 @@
 import { bread, cooked } from '../../../test/builders'
 import { answering, failOnce, memoryDevice } from '../../../test/memoryApp'
-import { readDay } from '../../domain/cooking'
+import { readCookDay } from '../../domain/cooking'
 import { acceptImport, isYours } from '../../domain/files'
 import { cookScore, listTastings } from '../../domain/history'
 
@@ -17,13 +17,13 @@ const badges = ({ library }) => library.summaries[0].awaitingNotes.length
 
 test('a chosen day keeps the time of day, and is never in the future', () => {
   const [at, now] = [new Date(2025, 0, 31, 18, 30).toISOString(), new Date(2025, 6, 1, 9)]
-  expect(readDay('2024-02-29', at, now)).toEqual({ date: new Date(2024, 1, 29, 18, 30) })
-  expect(readDay('2025-07-01', at, now)).toEqual({ date: now })
+  expect(readCookDay('2024-02-29', at, now)).toEqual({ date: new Date(2024, 1, 29, 18, 30) })
+  expect(readCookDay('2025-07-01', at, now)).toEqual({ date: now })
   for (const day of ['2025-07-02', '', '0024-02-01', '2025-02-30', '20250-01-01']) {
-    expect(readDay(day, at, now)).toEqual({ problem: expect.any(String) })
+    expect(readCookDay(day, at, now)).toEqual({ problem: expect.any(String) })
   }
   // A cook from a device whose clock ran ahead can still have its batch corrected.
-  expect(readDay('2025-01-31', at, new Date(2020, 0, 1))).toEqual({ date: new Date(at) })
+  expect(readCookDay('2025-01-31', at, new Date(2020, 0, 1))).toEqual({ date: new Date(at) })
 })
 
 test('“Nothing to say” clears the badge, which an empty form doesn’t', async () => {

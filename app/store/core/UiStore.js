@@ -90,14 +90,23 @@ export class UiStore {
   /**
    * Resolves to the chosen value, or to null when cancelled. With no choices it only informs. `quotes` are notes to
    * choose between, as `{ label, rating, notes }`. `merge` is a merge to look through first, as `{ local, result }`.
+   * `picks` are things to tick, as `{ value, label, detail }`; a choice that `takesPicks` resolves to the ticked values.
    */
-  ask({ title, message, quotes = [], merge, choices = [], cancelLabel = choices.length ? 'Cancel' : 'OK' }) {
+  ask({
+    title,
+    message,
+    quotes = [],
+    picks = [],
+    merge,
+    choices = [],
+    cancelLabel = choices.length ? 'Cancel' : 'OK',
+  }) {
     // A double tap asks twice.
     if (this.questions.some(open => open.title === title && open.message === message)) return Promise.resolve(null)
     return new Promise(resolve => {
       this.questions = [
         ...this.questions,
-        { key: this.asked++, title, message, quotes, merge, choices, cancelLabel, resolve },
+        { key: this.asked++, title, message, quotes, picks, merge, choices, cancelLabel, resolve },
       ]
     })
   }

@@ -2,6 +2,7 @@ import debounce from 'lodash.debounce'
 import { makeAutoObservable, observableRef } from 'mobx'
 
 import { compareRevisions, digestChanges, fitDigest } from '../../domain/compare'
+import { openIdeas } from '../../domain/cooking'
 import { hasEdits, packForm, planSave, settleDraft } from '../../domain/editing'
 import { findRevision } from '../../domain/history'
 import { LIMITS } from '../../domain/recipe'
@@ -26,6 +27,7 @@ export class Draft {
     this.variantName = origin.variantName
     /** What the cook has said to the save sheet's questions. */
     this.answers = origin.answers ?? {}
+    this.triedIdeaIds = origin.triedIdeaIds ?? []
     /** Lasts as long as the draft, so that an Editor's address finds it again. */
     this.id = draftId ?? newId()
     /** New at each opening, so that two tabs with one draft back it up apart. */
@@ -39,7 +41,11 @@ export class Draft {
     this.isTouched = this.holdsWork()
     this.backUpSoon = debounce(() => backUp(this), 300, { maxWait: 1500 })
     const plain = { documents: false, opened: false, parent: false, backUpSoon: false }
-    makeAutoObservable(this, { ...plain, reviewed: observableRef, answers: observableRef }, { autoBind: true })
+    makeAutoObservable(
+      this,
+      { ...plain, reviewed: observableRef, answers: observableRef, triedIdeaIds: observableRef },
+      { autoBind: true },
+    )
   }
 
   get document() {
@@ -52,6 +58,11 @@ export class Draft {
 
   get session() {
     return this.document?.sessions.find(({ id }) => id === this.sessionId)
+  }
+
+  /** The recipe's ideas that are still to be tried. */
+  get ideas() {
+    return this.document ? openIdeas(this.document) : []
   }
 
   get startsVariant() {
@@ -98,7 +109,8 @@ export class Draft {
   get origin() {
     const { parent, mergedRevisionId, summary, variantName } = this
     const { toldBatch } = this.settled
-    return { parentRevisionId: parent.id, mergedRevisionId, changeSummary: summary.trim(), variantName, toldBatch }
+    const said = { changeSummary: summary.trim(), isSummaryMade: summary === this.digest }
+    return { parentRevisionId: parent.id, mergedRevisionId, ...said, variantName, toldBatch }
   }
 
   get plan() {
@@ -123,6 +135,7 @@ export class Draft {
       summarized,
       variantName: this.variantName,
       answers: this.answers,
+      triedIdeaIds: this.triedIdeaIds,
       title: this.title,
       form: packForm(form.toPlain(), parent),
     }
@@ -141,6 +154,11 @@ export class Draft {
 
   answer({ key }, isSo) {
     this.answers = { ...this.answers, [key]: isSo }
+    this.touch()
+  }
+
+  tickIdea({ id }, isTried) {
+    this.triedIdeaIds = [...this.triedIdeaIds.filter(other => other !== id), ...(isTried ? [id] : [])]
     this.touch()
   }
 

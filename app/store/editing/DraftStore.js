@@ -1,5 +1,6 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
+import { closeLoop } from '../../domain/cooking'
 import { makeForm, parentOfDraft, saveDraft, unpackForm } from '../../domain/editing'
 import { ascending } from '../../domain/helpers'
 import {
@@ -8,7 +9,7 @@ import {
   findHomeLine,
   findRevision,
   linkedRevisionId,
-  revisionLabel,
+  revisionInWords,
 } from '../../domain/history'
 import { Draft, draftsKeyOf } from './Draft'
 
@@ -123,8 +124,11 @@ export class DraftStore {
 
   async save(draft) {
     if (!draft.reviewed) return
-    const { recipeId, settled, origin } = draft
-    const addDraft = document => saveDraft(document, settled.content, origin, this.stamp())
+    const { recipeId, settled, origin, sessionId, triedIdeaIds } = draft
+    const addDraft = document => {
+      const saved = saveDraft(document, settled.content, origin, this.stamp())
+      return saved === document ? saved : closeLoop(saved, { sessionId, triedIdeaIds }, this.stamp())
+    }
     await this.freeze(draft, () => this.documents.update(recipeId, addDraft))
   }
 
@@ -250,7 +254,13 @@ export class DraftStore {
       const document = await write()
       const isNew = document.revisions.length !== before
       const shown = isNew ? document.revisions.at(-1) : findHomeLine(document, draft.parent.id).current
-      this.ui.toast(isNew ? `Saved as ${revisionLabel(shown)}.` : 'Nothing had changed.')
+      this.ui.toast(
+        isNew
+          ? before
+            ? `Saved as ${revisionInWords(shown)}. The earlier one stays in the history.`
+            : 'Saved.'
+          : 'Nothing had changed.',
+      )
       await this.drop(draft)
       this.navigator.popTo('Recipe', { recipeId: document.id, revisionId: linkedRevisionId(document, shown.id) })
     }

@@ -186,7 +186,7 @@ describe('a backup', () => {
       await old.notes.edit(cook, { notes: 'Half written, then whole.' })
       await old.notes.save(cook)
       await old.tastings.save(cook, undefined, old.tastings.draftOf(cook))
-      await answering(old, 'Abandon cook', old.cooking.abandon(await old.load(recipe)))
+      await answering(old, 'Abandon it', old.cooking.abandon(await old.load(recipe)))
       await old.drafts.resume({ draftId: old.drafts.get().id })
       await old.drafts.backUp(old.drafts.get())
       const before = old.stored.toBackup()

@@ -13,6 +13,8 @@ const isRating = value => value === null || [1, 2, 3, 4, 5].includes(value)
 const isTasting = ({ name, tastedAt, rating, notes }) =>
   isName(name) && isTime(tastedAt) && isRating(rating) && text(MARK_LIMITS.notes)(notes)
 
+const isIdea = ({ text: words, addedAt }) => isName(words) && Boolean(words.trim()) && isTime(addedAt)
+
 export const isScale = value =>
   typeof value === 'number' && value >= 1 / MARK_LIMITS.scale && value <= MARK_LIMITS.scale
 
@@ -43,6 +45,7 @@ const wholeTasting = values => ({
   name: everyName(values.map(({ name }) => name)),
   ...allNotes(values),
 })
+const wholeIdea = values => ({ ...earliest(values), text: everyName(values.map(idea => idea.text)) })
 
 /**
  * Everything that can be edited later. `accepts` checks a value, and `join` makes one of several. A value of null is
@@ -52,7 +55,7 @@ const wholeTasting = values => ({
  * - `isOwnWords`: it is typed freely and may hold an opinion, so it is in such a file only if the cook says so.
  */
 export const KINDS = {
-  // Held by the recipe, each on a revision, a variant or an ingredient.
+  // Held by the recipe, each on a revision, a variant, an ingredient or an idea.
   keeper: { label: 'keeper', accepts: isFlag, join: latest },
   revisionName: { label: 'revision name', accepts: isName, join: everyName, isOwnWords: true },
   summary: { label: 'corrected summary', accepts: text(MARK_LIMITS.summary), join: everyName, isOwnWords: true },
@@ -63,11 +66,15 @@ export const KINDS = {
   batch: { label: 'size of batch', accepts: isScale, join: latest },
   countsFrom: { label: 'place among branches', accepts: isTime, join: latest },
   flour: { label: 'choice of flour', accepts: value => typeof value === 'boolean', join: latest },
+  idea: { label: 'idea', accepts: isIdea, join: wholeIdea, isOpinion: true },
+  ideaTried: { label: 'tried idea', accepts: isId, join: latest, isOpinion: true },
 
   // Held by a cook. Its notes stand in its plain fields, and are checked there.
   notes: { label: 'note', accepts: () => false, join: allNotes, isOpinion: true },
   tasting: { label: 'tasting', accepts: isTasting, join: wholeTasting, isOpinion: true },
   answered: { label: 'answer', accepts: areTimes, join: everyTime, isOpinion: true },
+  decided: { label: 'answer about its changes', accepts: isId, join: latest, isOpinion: true },
+  changedFrom: { label: 'revision followed', accepts: isId, join: latest },
   date: { label: 'date', accepts: isTime, join: latest },
   revision: { label: 'revision', accepts: isName, join: latest },
   scale: { label: 'batch', accepts: isScale, join: latest },

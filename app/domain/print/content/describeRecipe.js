@@ -1,18 +1,20 @@
 import { hasAmountInName } from '../../amounts/index.js'
-import { compareRevisions } from '../../compare/index.js'
+import { compareRevisions, writtenSummary } from '../../compare/index.js'
 import {
   findLine,
   findRevision,
   listTastings,
   revisionAuthor,
+  revisionInWords,
   revisionLabel,
   revisionSummary,
   tallyForTry,
   titleAt,
 } from '../../history/index.js'
-import { formatDate, isRightToLeft } from '../../words/index.js'
+import { capitalized, formatDate, isRightToLeft } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { describeBatches } from './describeBatches.js'
+import { describeIdeas } from './describeIdeas.js'
 import { describeHeadnote, describeMasthead } from './describeMasthead.js'
 import { describeIngredients, describeRemoved, describeSteps } from './describeRows.js'
 import { makeVoices } from './voices.js'
@@ -28,7 +30,7 @@ function changesSinceParent(document, revision) {
 function describeCooks(document, { revision, options, voices }) {
   return tallyForTry(document, revision.id).sessions.flatMap(session => {
     const cooked = findRevision(document, session.revisionId)
-    const origin = cooked.id !== revision.id && `from ${revisionLabel(cooked)}`
+    const origin = cooked.id !== revision.id && `from ${revisionInWords(cooked)}`
     return listTastings(session).map(({ id, name, tastedAt, rating, notes }) => {
       const byline = [formatDate(tastedAt, options.locale), name, origin].filter(Boolean).join(', ')
       return {
@@ -60,7 +62,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   const source = { revision, show, options: { scale, units, locale, region, decimalMark }, voices, changes }
   source.variant = findLine(document, revisionId).name
   source.author = revisionAuthor(document, revision)
-  source.summary = revisionSummary(document, revision)
+  source.summary = (show.changes ? revisionSummary : writtenSummary)(document, written)
   source.batches = describeBatches(document, source, layout.batches)
   source.unscaled = new Set(
     (source.batches?.isScaled ?? scale !== 1) ? revision.ingredients.filter(hasAmountInName) : [],
@@ -70,6 +72,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
     rtl: readsRightToLeft(revision),
     title: revision.title,
     label: revisionLabel(revision),
+    runningLabel: capitalized(revisionInWords(revision)),
     parentNumber: changes?.parent.number,
     hasMarks: changes?.comparison.changeCount > 0,
     unscaledCount: source.unscaled.size,
@@ -79,6 +82,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
     groups: describeIngredients(source),
     steps: describeSteps(source),
     removed: describeRemoved(source),
+    ideas: show.ideas ? describeIdeas(document, { voices, decimalMark }) : null,
     cooks: show.cookNotes ? describeCooks(document, source) : [],
   }
 }

@@ -40,6 +40,14 @@ export const cookBlocks = (cooks, width, style) =>
     return block('cook', lines, { id: cook.id, gap: style.stepSpace })
   })
 
+/** The sections for what `describeIdeas` gave. */
+export const ideaSections = ({ open, tried }, style) =>
+  Object.entries({ 'To try next': open, 'Ideas tried': tried }).map(([heading, ideas]) => ({
+    heading,
+    blocksAt: width =>
+      ideas.map(text => () => block('idea', textLines(text, style, { width }), { gap: style.stepSpace / 2 })),
+  }))
+
 export function writingBlock(count, width) {
   const line = { height: WRITING_LINE, marks: [bar(0, WRITING_LINE - 0.5, width, 0.5, 'line')] }
   return block('writing', Array(count).fill(line))

@@ -1,6 +1,6 @@
 import { batchSection } from './batchTable.js'
 import { headingBlock, headnoteBlocks, mastheadBlocks } from './headingBlocks.js'
-import { cookBlocks, removedBlocks, WRITING_LINE, writingBlock } from './noteBlocks.js'
+import { cookBlocks, ideaSections, removedBlocks, WRITING_LINE, writingBlock } from './noteBlocks.js'
 import { readySection } from './openFlow.js'
 import { planColumns } from './planColumns.js'
 import { ingredientBlocks, stepBlocks } from './rowBlocks.js'
@@ -75,6 +75,7 @@ export function pourRecipe(flow, content, layout) {
     blocksAt: width => removedBlocks(content.removed, width, style),
   })
   flow.pour({ heading: 'Tasting notes', blocksAt: width => cookBlocks(content.cooks, width, style) })
+  if (content.ideas) for (const section of ideaSections(content.ideas, style)) flow.pour(section)
   if (layout.show.writingLines) ruleForWriting(flow)
   return { ...plan, listEndsOn: ingredients.page }
 }

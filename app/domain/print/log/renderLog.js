@@ -1,7 +1,9 @@
 import { tableCaption } from '../../tries/index.js'
+import { describeIdeas } from '../content/describeIdeas.js'
 import { describeRecipe } from '../content/describeRecipe.js'
 import { drawPrint } from '../html/drawPrint.js'
 import { mastheadBlocks } from '../layout/headingBlocks.js'
+import { ideaSections } from '../layout/noteBlocks.js'
 import { finishPrint, openFlow, readySection } from '../layout/openFlow.js'
 import { pourRecipe } from '../layout/pourRecipe.js'
 import { addRunningText, isHeaded } from '../layout/runningBlocks.js'
@@ -24,7 +26,7 @@ const MOST_LEFT_EMPTY = 0.45
 const LEAST_CARRIED_OVER = 0.2
 const SIGN_WORDS = { more: 'more', less: 'less', changed: 'different', added: 'added', removed: 'left out' }
 // The log has told all this already.
-const NOT_IN_THE_KEEPER = { changes: false, cookNotes: false, revisionLabel: true }
+const NOT_IN_THE_KEEPER = { changes: false, cookNotes: false, ideas: false, revisionLabel: true }
 
 const proseBlock = (role, paragraph, style, { size, gap = style.rowSpace } = {}) =>
   block(role, textLines(paragraph, style, { width: style.textWidth, size }), { gap })
@@ -103,6 +105,7 @@ export function layOutLog(log, preset, given = {}) {
   flow.pour(readySection(mastheadBlocks(describeLogMasthead(log, options), area, style)))
   flow.pour({ heading: 'The tries', blocksAt: () => entryBlocks(describeEntries(log, options), flow) })
   if (hasFindings && log.findings.single.length) pourFindings(flow, log, options)
+  if (hasNotes) for (const section of ideaSections(describeIdeas(document, options), style)) flow.pour(section)
   const charted = log.chartable.filter(({ id }) => charts.includes(id))
   flow.pour({ heading: 'Try by try', blocksAt: () => charted.flatMap(row => chartBlocks(log, row, options, flow)) })
   if (hasTable && table.rows.length) pourTable(flow, log, options)

@@ -43,7 +43,7 @@ export const builtInPresets = paper => [
     ingredientPlacement: 'side',
     typeface: 'sans',
     sideWidthPercent: 40,
-    show: { tags: false, cookNotes: true, checkboxes: true, changes: true, writingLines: true },
+    show: { tags: false, cookNotes: true, ideas: true, checkboxes: true, changes: true, writingLines: true },
   }),
   builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000005', 'Baker’s sheet', {
     paper,

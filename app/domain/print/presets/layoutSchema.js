@@ -69,6 +69,7 @@ const layoutEntries = {
         revisionLabel: flag(true),
         headerFooter: flag(true),
         cookNotes: flag(false),
+        ideas: flag(false),
         checkboxes: flag(false),
         changes: flag(false),
         writingLines: flag(false),
