@@ -1,18 +1,15 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
 
 import CookRows from '../components/cook/CookRows'
-import KeepChoice, { useChangePlan } from '../components/cook/KeepChoice'
 import Button from '../components/core/Button'
 import EmptyState from '../components/core/EmptyState'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
-import Sheet from '../components/core/Sheet'
 import { useStore } from '../context/StoreContext'
 import { formatFactor } from '../domain/amounts'
 import { findSession } from '../domain/cooking'
 import { isYours } from '../domain/files'
-import { cookedAt, cookedScale, findRevision, isFinished, revisionLabel } from '../domain/history'
+import { cookedAt, cookedScale, findRevision, isFinished } from '../domain/history'
 import { formatDate } from '../domain/words'
 import { layout } from '../style/layout'
 
@@ -30,7 +27,7 @@ export default function ChangesScreen({ route }) {
           <Screen title={document.title}>
             <EmptyState
               icon='pot-steam-outline'
-              title='No such cook'
+              title='No such session'
               message='Go back, and pick one of yours in Notes.'
             />
           </Screen>
@@ -41,36 +38,26 @@ export default function ChangesScreen({ route }) {
 }
 
 const Changes = observer(function Changes({ document, session }) {
-  const { changes, services } = useStore()
+  const { changes, decisions, notes, services } = useStore()
   const { locale, decimalMark } = services.device
-  const [isSaving, setSaving] = useState(false)
-  const [asCurrent, setAsCurrent] = useState(false)
-  const plan = useChangePlan(document, session)
   const revision = findRevision(document, session.revisionId)
   const scale = cookedScale(session)
-  const cooked = `${revisionLabel(revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`
+  const facts = [`Cooked ${formatDate(cookedAt(session), locale)}`, scale !== 1 && formatFactor(scale, decimalMark)]
+  // Notes that are still being written bring the question when they are saved.
+  const save = async () =>
+    (await changes.saveAfterwards(session)) && !notes.hasDraft(session) && decisions.followRating(session)
   const footer = (
     <Button
       title='Save changes'
       variant='primary'
-      disabled={!plan}
-      onPress={() => setSaving(true)}
+      disabled={!changes.of(session).length}
+      onPress={save}
       style={layout.fill}
     />
   )
   return (
-    <Screen
-      title='What was different?'
-      subtitle={`Cooked ${cooked} · ${formatDate(cookedAt(session), locale)}`}
-      footer={footer}
-    >
+    <Screen title='What was different?' subtitle={facts.filter(Boolean).join(' · ')} footer={footer}>
       <CookRows revision={revision} session={session} isChanging />
-      {plan && (
-        <Sheet visible={isSaving} title='Keep the changes' onClose={() => setSaving(false)}>
-          <KeepChoice plan={plan} scale={scale} asCurrent={asCurrent} onChange={setAsCurrent} />
-          <Button title='Save' variant='primary' onPress={() => changes.saveAfterwards(session, asCurrent)} />
-        </Sheet>
-      )}
     </Screen>
   )
 })

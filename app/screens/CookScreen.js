@@ -15,7 +15,7 @@ const Cook = observer(function Cook({ document }) {
   if (session) return <CookView document={document} session={session} />
   return (
     <Screen title={document.title}>
-      <NoCooks document={document} title='Nothing on the stove' message='No cook of this recipe is under way.' />
+      <NoCooks document={document} title='Nothing on the stove' message='You aren’t cooking this recipe just now.' />
     </Screen>
   )
 })

@@ -194,7 +194,7 @@ describe('saving', () => {
 
     device.failWrites(false)
     await press('Save revision')
-    await screen.findByText('Saved as r2.')
+    await screen.findByText(/^Saved as revision 2\./)
     expect(currentRevision(await stored()).ingredients[0].quantity).toBe(520)
   })
 
@@ -205,9 +205,9 @@ describe('saving', () => {
       root.documents.update(document.id, before => revise(before, setIngredient('salt', { quantity: 8 }))),
     )
     await press('Save')
-    expect(screen.getByText(/starts a branch from r1.* r2 stays/)).toBeOnTheScreen()
+    expect(screen.getByText(/starts a branch from revision 1.* Revision 2 stays/)).toBeOnTheScreen()
     await press('Save revision')
-    await screen.findByText('Saved as r3.')
+    await screen.findByText(/^Saved as revision 3\./)
     const saved = await stored()
     expect(currentRevision(saved)).toMatchObject({ number: 3, parentRevisionId: document.currentRevisionId })
     expect(findHeads(saved.revisions)).toHaveLength(2)
@@ -327,7 +327,7 @@ describe('an unsaved draft', () => {
     await waitFor(() => expect(routeNames(root)).toEqual(['Library', 'Recipe', 'Editor']))
     expect(screen.getByDisplayValue('520')).toBeOnTheScreen()
     expect(screen.getByText('Too salty.')).toBeOnTheScreen()
-    expect(screen.getByRole('button', { name: 'Notes on r1, 2 of 5 stars' })).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: /^Notes from .*, 2 of 5 stars$/ })).toBeOnTheScreen()
   })
 
   test('outlasts another recipe being edited and saved above it', async () => {

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { ActivityIndicator } from 'react-native'
 
-import IconButton from '../components/core/IconButton'
+import HeaderButton from '../components/core/HeaderButton'
 import Screen from '../components/core/Screen'
 import EmptyLibrary from '../components/library/EmptyLibrary'
 import LibraryNotices from '../components/library/LibraryNotices'
@@ -17,9 +17,16 @@ export default observer(function LibraryScreen() {
   const actions = (
     <>
       {importing.isWorking && <ActivityIndicator aria-label='Importing the file' color={colors.accent} />}
-      {!empty && <IconButton icon='tray-arrow-down' label='Import File' onPress={() => importing.pickAndImport()} />}
-      {hasBooks && <IconButton icon='book-open-variant' label='Books' onPress={() => navigator.navigate('Books')} />}
-      <IconButton icon='cog-outline' label='Settings' onPress={() => navigator.navigate('Settings')} />
+      {!empty && (
+        <HeaderButton
+          icon='tray-arrow-down'
+          title='Import'
+          label='Import File'
+          onPress={() => importing.pickAndImport()}
+        />
+      )}
+      {hasBooks && <HeaderButton icon='book-open-variant' title='Books' onPress={() => navigator.navigate('Books')} />}
+      <HeaderButton icon='cog-outline' title='Settings' onPress={() => navigator.navigate('Settings')} />
     </>
   )
   return (

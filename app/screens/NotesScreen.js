@@ -48,7 +48,7 @@ function Notes({ document, sessionId, shownId }) {
     <Screen
       title='Notes'
       subtitle={document.title}
-      footer={<Button title='Log a past cook' icon='plus' onPress={() => setLogging(true)} style={layout.fill} />}
+      footer={<Button title='Log a past session' icon='plus' onPress={() => setLogging(true)} style={layout.fill} />}
     >
       <SessionList document={document} onOpen={open} />
       <Sheet visible={found && isOwn} title='How did it turn out?' onClose={close}>
@@ -56,13 +56,13 @@ function Notes({ document, sessionId, shownId }) {
       </Sheet>
       <Sheet
         visible={found && !isOwn}
-        title={session?.authorLabel ? `Cooked by ${session.authorLabel}` : 'Someone else’s cook'}
+        title={session?.authorLabel ? `Cooked by ${session.authorLabel}` : 'Cooked by someone else'}
         onClose={close}
       >
         <TheirCook key={sessionId} document={document} session={session} onLeave={close} />
       </Sheet>
-      <Sheet visible={isLogging} title='Log a past cook' onClose={() => setLogging(false)}>
-        <CookFactsForm document={document} shownId={shownId} action='Log cook' onSubmit={log} />
+      <Sheet visible={isLogging} title='Log a past session' onClose={() => setLogging(false)}>
+        <CookFactsForm document={document} shownId={shownId} action='Log session' onSubmit={log} />
       </Sheet>
     </Screen>
   )

@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
 
+import OpenOffer from '../components/cook/OpenOffer'
 import RecipeLoader from '../components/core/RecipeLoader'
 import PageSettings, { IngredientSettings } from '../components/print/PageSettings'
 import PresetSettings from '../components/print/PresetSettings'
@@ -8,7 +10,7 @@ import ScaleSettings from '../components/print/ScaleSettings'
 import ShowSettings, { hintsFor } from '../components/print/ShowSettings'
 import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
-import { currentRevision, findRevision, revisionLabel, titleAt } from '../domain/history'
+import { currentRevision, findRevision, revisionInWords, titleAt } from '../domain/history'
 import { layOutPrint } from '../domain/print'
 
 export default function PrintScreen({ route }) {
@@ -43,10 +45,21 @@ function RecipePrint({ document, revision }) {
   }
   return (
     <PrintView
-      subtitle={`${revisionLabel(revision)} · ${titleAt(document, revision)}`}
+      subtitle={`${titleAt(document, revision)} · ${revisionInWords(revision)}`}
       printing={printing}
       pages={pages}
       tabs={tabs}
+      notice={
+        <OpenOffer
+          document={document}
+          revision={revision}
+          screen='Print'
+          lead='Not in this copy: '
+          style={styles.notice}
+        />
+      }
     />
   )
 }
+
+const styles = StyleSheet.create({ notice: { borderRadius: 0 } })

@@ -15,7 +15,7 @@ test('Acceptance check 6: finishing with 1 h awaits notes and schedules one noti
   await press('350 g water', 'checkbox')
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ text: '2 of 5 done' })
   expect(notifications.prompts).toBe(0)
-  await finishCooking(root, '1 h')
+  await finishCooking(root, '1h')
 
   const [session] = await storedSessions(root, recipe)
   const [flour, water] = currentRevision(recipe).ingredients
@@ -33,7 +33,7 @@ test.each(['running', 'closed'])(
   'Acceptance check 7: tapping the reminder while the app is %s opens its form, and a rating makes it noted',
   async appState => {
     const { root, recipe } = await startCooking()
-    await finishCooking(root, '1 h')
+    await finishCooking(root, '1h')
     const [notificationId] = notifications.pending.keys()
     if (appState === 'closed') screen.unmount()
     notifications.deliver(notificationId)
@@ -50,7 +50,7 @@ test.each(['running', 'closed'])(
 test('Acceptance check 8: with permission denied, finishing shows no error and the Library shows a badge', async () => {
   notifications.answerToPrompt = 'denied'
   const { root, recipe } = await startCooking()
-  await finishCooking(root, '1 h')
+  await finishCooking(root, '1h')
   expect(notifications.prompts).toBe(1)
   expect(screen.queryByRole('alert')).toBeNull()
   expect(await storedSessions(root, recipe)).toMatchObject([{ state: 'awaiting_notes' }])

@@ -42,7 +42,7 @@ test('Acceptance check 9: a shared file brings a deleted recipe back with its re
   expect(await screen.findByText('No recipes yet')).toBeOnTheScreen()
   await importFile(device.shared[0].text)
 
-  expect(await screen.findByRole('heading', { name: 'Revision 2' })).toBeOnTheScreen()
+  expect(await screen.findByText(/^Revision 2 · /)).toBeOnTheScreen()
   expect(await stored(root, document)).toEqual(document)
 })
 
@@ -55,7 +55,7 @@ test('Acceptance check 10: Merge adds the file’s extra revision and makes it c
   expect(await screen.findByText('The file brings 1 new revision, 1 cook to “Bread”.')).toBeOnTheScreen()
   await press('Merge revisions')
 
-  expect(await screen.findByRole('heading', { name: 'Revision 3' })).toBeOnTheScreen()
+  expect(await screen.findByText(/^Revision 3 · /)).toBeOnTheScreen()
   const merged = await stored(root, local)
   expect(merged).toMatchObject(file)
   expect(summarizeDocument(merged).awaitingNotes).toEqual([])

@@ -48,7 +48,7 @@ test('a link to a recipe that is gone lands in the Library with a message', asyn
 test('the sample recipe opens with its history', async () => {
   await renderApp()
   await press('Try a sample recipe')
-  expect(await screen.findByRole('heading', { name: 'Revision 6' })).toBeOnTheScreen()
+  expect(await screen.findByText(/^Revision 6 · /)).toBeOnTheScreen()
   await press('Back')
   expect(await screen.findByLabelText(/^Weekend loaf, 7 revisions .*Last cooked/)).toBeOnTheScreen()
 })

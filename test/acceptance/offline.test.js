@@ -38,7 +38,7 @@ test('Acceptance check 12: checks 2 to 11 pass in one sitting with no network', 
 
   await press('Cook')
   for (const name of ['520 g flour', '350 g water']) await press(name, 'checkbox')
-  await finishCooking(root, '1 h')
+  await finishCooking(root, '1h')
   await press('Back')
   await shows('Add notes')
   const [reminderId] = notifications.pending.keys()
@@ -60,7 +60,7 @@ test('Acceptance check 12: checks 2 to 11 pass in one sitting with no network', 
   device.pickNext(writeDocument(revise(readDocument(text), salt(8))))
   await press('Import File')
   await press('Merge revisions')
-  await shows('Revision 3')
+  await shows(/^Revision 3 · /)
 
   await press('Print/PDF')
   await press('Page', 'tab')

@@ -25,7 +25,7 @@ test('a recipe whose last save is damaged opens as it was before, and says so', 
   await renderApp({ route: ['Recipe', { recipeId: document.id }] })
   expect(await screen.findByText(/^The last save of “Bread” was damaged/)).toBeOnTheScreen()
   await press('OK')
-  expect(await screen.findByRole('heading', { name: 'Revision 1' })).toBeOnTheScreen()
+  expect(await screen.findByText(/^Revision 1 · /)).toBeOnTheScreen()
 })
 
 test.each(['{"cut', '7', '[]', '{}', '{"form":null,"id":3}'])(

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 
 import { bread } from '../builders'
 import { renderApp } from '../renderApp'
-import { press } from './controls'
+import { press, select } from './controls'
 
 /** Launches the app on a stored recipe and presses Cook. */
 export async function startCooking(recipe = bread(), options) {
@@ -14,9 +14,9 @@ export async function startCooking(recipe = bread(), options) {
 
 export async function finishCooking(root, delay) {
   await press('Finish')
-  if (delay) await press(delay, 'radio')
+  if (delay) await select('Reminder', delay)
   await press('Finish cooking')
-  await screen.findByText(/^(Reminder set|Cook saved)/)
+  await screen.findByText(/^Saved[.,]/)
   await remindersSettled(root)
 }
 

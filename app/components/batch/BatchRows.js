@@ -4,6 +4,7 @@ import { useCallback, useMemo } from 'react'
 import { useStore } from '../../context/StoreContext'
 import { bakersPercentages, isFlour, showAmount, totalWeight } from '../../domain/amounts'
 import { chosenBaseIds } from '../../domain/compare'
+import { hasStory } from '../../domain/tries'
 import { clip } from '../../domain/words'
 import SwitchRow from '../core/SwitchRow'
 import IngredientRow from '../recipe/IngredientRow'
@@ -40,19 +41,19 @@ export default observer(function BatchRows({ document, revision, header, onPress
     return [ids, bakersPercentages(revision, ids, device.region)]
   }, [hasPercentages, document, revision, device])
 
+  const { revisions } = document
   const renderRow = useCallback(
-    (row, number) =>
-      number ? (
-        <StepRow step={row} number={number} onPress={() => onPressRow(row)} />
+    (row, number) => {
+      const onPress = hasStory({ revisions }, number ? 'steps' : 'ingredients', row.id)
+        ? () => onPressRow(row)
+        : undefined
+      return number ? (
+        <StepRow step={row} number={number} onPress={onPress} />
       ) : (
-        <IngredientRow
-          ingredient={row}
-          scale={scale}
-          percent={shares?.percents.get(row.id)}
-          onPress={() => onPressRow(row)}
-        />
-      ),
-    [onPressRow, scale, shares],
+        <IngredientRow ingredient={row} scale={scale} percent={shares?.percents.get(row.id)} onPress={onPress} />
+      )
+    },
+    [revisions, onPressRow, scale, shares],
   )
   const button = (
     <BatchButton revision={revision} scale={scale} onScale={chosen => batches.setScale(document.id, chosen)}>

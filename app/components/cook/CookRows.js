@@ -26,9 +26,9 @@ const titleOf = ({ list, isNew }) =>
 
 /**
  * A cook's rows at its batch and with its changes. While it `isChanging`, a tap opens a row's form, and rows can be
- * added; `onChanged` follows each change.
+ * added; `onChanged` follows each change. `onIdea` adds an idea for next time.
  */
-export default observer(function CookRows({ revision, session, lastTime, header, isChanging, onChanged }) {
+export default observer(function CookRows({ revision, session, lastTime, header, isChanging, onChanged, onIdea }) {
   const { changes, services, ui } = useStore()
   const [opened, setOpened] = useState(null)
   const typed = useRef(null)
@@ -54,7 +54,7 @@ export default observer(function CookRows({ revision, session, lastTime, header,
     (row, number) => <CookRow {...{ revision, session, lastTime, row, number, isChanging }} onChange={open} />,
     [revision, session, lastTime, isChanging, open],
   )
-  const batchButton = session.state === 'cooking' && (
+  const batchButton = session.state === 'cooking' && !isChanging && (
     <BatchButton revision={shown} scale={scale} onScale={chosen => changes.setScale(session, chosen)} />
   )
   return (
@@ -73,6 +73,7 @@ export default observer(function CookRows({ revision, session, lastTime, header,
               onPress={() => add('ingredients')}
             />
             <Button title='Step' label='Add a step' icon='plus' variant='quiet' onPress={() => add('steps')} />
+            {onIdea && <Button title='Idea' label='Add an idea' icon='plus' variant='quiet' onPress={onIdea} />}
           </View>
         </View>
       )}

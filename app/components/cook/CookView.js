@@ -5,26 +5,29 @@ import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
-import { recallLastTime } from '../../domain/cooking'
-import { findRevision, labelInLine, titleAt } from '../../domain/history'
+import { openIdeas, recallLastTime } from '../../domain/cooking'
+import { findHomeLine, findRevision, isCurrent, revisionInWords, titleAt } from '../../domain/history'
 import { readYieldUnit, yieldText } from '../../domain/recipe'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
-import IconButton from '../core/IconButton'
+import HeaderButton from '../core/HeaderButton'
 import { useBackButton } from '../core/LeaveModeButton'
 import Screen from '../core/Screen'
 import Sheet from '../core/Sheet'
 import { useTapGuard } from '../core/TapGuard'
+import IdeasAtHand from '../ideas/IdeasAtHand'
+import IdeasSheet from '../ideas/IdeasSheet'
 import Headnote from '../recipe/Headnote'
 import CookProgress from './CookProgress'
 import CookRows from './CookRows'
 import FinishForm from './FinishForm'
-import LastTime from './LastTime'
+import LastTime, { aside } from './LastTime'
 
 export default observer(function CookView({ document, session }) {
   const { changes, cooking, services } = useStore()
   const { decimalMark } = services.device
   const [finishing, setFinishing] = useState(false)
+  const [showsIdeas, setShowsIdeas] = useState(false)
   const [isChanging, setChanging] = useState(false)
   const revision = findRevision(document, session.revisionId)
   const scale = changes.scaleOf(session)
@@ -35,14 +38,16 @@ export default observer(function CookView({ document, session }) {
   useBackButton(useIsFocused() && isChanging && stopChanging)
 
   const subtitle = [
-    `Cooking ${labelInLine(document, revision)}${scale === 1 ? '' : ` ${formatFactor(scale, decimalMark)}`}`,
+    isCurrent(document, revision.id) ? 'Cooking' : `Cooking ${revisionInWords(revision)}`,
+    findHomeLine(document, revision.id).name,
+    scale !== 1 && formatFactor(scale, decimalMark),
     (scale !== 1 || readYieldUnit(revision)) && yieldText(revision, { scale, decimalMark }),
   ]
   const changeButton = (
-    <IconButton
+    <HeaderButton
+      title='Change'
       icon='pencil-outline'
       label='Change something'
-      active={isChanging}
       aria-expanded={isChanging}
       onPress={() => setChanging(!isChanging)}
     />
@@ -51,13 +56,14 @@ export default observer(function CookView({ document, session }) {
     <>
       <Headnote revision={revision} style={styles.headnote} />
       {lastTime && <LastTime lastTime={lastTime} scale={scale} />}
+      <IdeasAtHand ideas={openIdeas(document)} style={[aside, styles.headnote]} />
     </>
   )
   const footer = isChanging ? (
     <Button title='Back to cooking' onPress={stopChanging} style={styles.action} />
   ) : (
     <>
-      <Button title='Abandon' onPress={() => cooking.abandon(document)} style={styles.action} />
+      <Button title='Abandon' variant='quiet' onPress={() => cooking.abandon(document)} />
       <Button title='Finish' icon='check' variant='primary' onPress={() => setFinishing(true)} style={styles.action} />
     </>
   )
@@ -69,9 +75,21 @@ export default observer(function CookView({ document, session }) {
       footer={footer}
     >
       {!isChanging && <CookProgress revision={revision} session={session} />}
-      <CookRows {...{ revision, session, lastTime, header, isChanging }} onChanged={stopChanging} />
+      <CookRows
+        {...{ revision, session, lastTime, header, isChanging }}
+        onChanged={stopChanging}
+        onIdea={() => setShowsIdeas(true)}
+      />
+      <IdeasSheet
+        visible={showsIdeas}
+        document={document}
+        onClose={() => {
+          setShowsIdeas(false)
+          stopChanging()
+        }}
+      />
       <Sheet visible={finishing} title='Done cooking?' onClose={() => setFinishing(false)}>
-        <FinishForm document={document} session={session} />
+        <FinishForm document={document} />
       </Sheet>
     </Screen>
   )

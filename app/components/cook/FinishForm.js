@@ -1,47 +1,40 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { reminderTime } from '../../domain/cooking'
-import { formatDateTime } from '../../domain/words'
 import { NOTIFICATIONS_OFF } from '../../store/cooking/CookStore'
+import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Text from '../core/Text'
-import KeepChoice, { useChangePlan } from './KeepChoice'
 import ReminderChoice from './ReminderChoice'
 
-function outcomeOf(delay, reminders, { now, device }) {
-  if (!reminders.isAvailable) return 'A browser can’t send reminders. The Library shows a badge until you add notes.'
-  if (delay === 'none') return 'No reminder. The Library shows a badge until you add notes.'
-  if (reminders.permission === 'refused') return NOTIFICATIONS_OFF
-  const promise = reminders.permission === 'granted' ? 'You’ll' : 'If you allow notifications, you’ll'
-  return `${promise} be reminded on ${formatDateTime(reminderTime(delay, now()), device.locale)}.`
+function whyNoReminder({ isAvailable, permission }) {
+  if (!isAvailable) return 'A browser can’t send reminders, so the Library shows a badge.'
+  return permission === 'refused' ? NOTIFICATIONS_OFF : null
 }
 
-export default observer(function FinishForm({ document, session }) {
-  const { changes, cooking, reminders, settings, services } = useStore()
+export default observer(function FinishForm({ document }) {
+  const { cooking, reminders, settings } = useStore()
   const [delay, setDelay] = useState(settings.defaultReminder)
-  const [asCurrent, setAsCurrent] = useState(false)
-  const plan = useChangePlan(document, session)
   const busy = Boolean(cooking.closing)
+  const caveat = delay !== 'none' && whyNoReminder(reminders)
   useEffect(() => void reminders.checkPermission(), [reminders])
   return (
     <>
-      {plan && (
-        <KeepChoice plan={plan} scale={changes.scaleOf(session)} asCurrent={asCurrent} onChange={setAsCurrent} />
+      <View style={layout.wrap}>
+        <Text style={styles.part}>Remind me to rate it</Text>
+        <ReminderChoice label='Reminder' value={delay} onChange={setDelay} style={styles.part} />
+      </View>
+      {caveat && (
+        <Text variant='small' tone='muted' aria-live='polite'>
+          {caveat}
+        </Text>
       )}
-      <Text>Remind me to note how it turned out:</Text>
-      <ReminderChoice label='Reminder' value={delay} onChange={setDelay} />
-      <Text variant='small' tone='muted' aria-live='polite'>
-        {outcomeOf(delay, reminders, services)}
-      </Text>
-      <Button
-        title='Finish cooking'
-        variant='primary'
-        busy={busy}
-        onPress={() => cooking.finish(document, delay, { asCurrent })}
-      />
-      <Button title='Add notes now' disabled={busy} onPress={() => cooking.finishWithNotes(document, { asCurrent })} />
+      <Button title='Finish cooking' variant='primary' busy={busy} onPress={() => cooking.finish(document, delay)} />
+      <Button title='Add notes now' disabled={busy} onPress={() => cooking.finishWithNotes(document)} />
     </>
   )
 })
+
+const styles = StyleSheet.create({ part: { flexGrow: 1, flexBasis: 160 } })

@@ -1,12 +1,12 @@
-import Segmented from '../core/Segmented'
+import Select from '../core/Select'
 
 const OPTIONS = [
-  { value: '1h', label: '1 h' },
-  { value: '3h', label: '3 h' },
+  { value: '1h', label: 'In 1 h' },
+  { value: '3h', label: 'In 3 h' },
   { value: 'morning', label: 'Next morning' },
-  { value: 'none', label: 'None' },
+  { value: 'none', label: 'No reminder' },
 ]
 
 export default function ReminderChoice(props) {
-  return <Segmented options={OPTIONS} {...props} />
+  return <Select options={OPTIONS} {...props} />
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { findOpenSession } from '../../domain/cooking'
-import { findHomeLine, findRevision, revisionLabel } from '../../domain/history'
+import { findHomeLine, findRevision, isCurrent, revisionInWords } from '../../domain/history'
 import { formatDateTime } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
@@ -15,9 +15,12 @@ export default function UnderWay({ document }) {
   const { cooking, services } = useStore()
   const session = findOpenSession(document)
   if (!session) return null
-  const title = `Cooking ${revisionLabel(findRevision(document, session.revisionId))} now`
+  const { revisionId } = session
+  const title = isCurrent(document, revisionId)
+    ? 'Cooking now'
+    : `Cooking ${revisionInWords(findRevision(document, revisionId))} now`
   const started = `Since ${formatDateTime(session.startedAt, services.device.locale)}`
-  const since = [started, findHomeLine(document, session.revisionId).name].filter(Boolean).join(' · ')
+  const since = [started, findHomeLine(document, revisionId).name].filter(Boolean).join(' · ')
   return (
     <Touchable
       label={`${title}. ${since}`}

@@ -6,7 +6,7 @@ import { colors, space } from '../../style/tokens'
 import IconButton from './IconButton'
 import Text from './Text'
 
-export default function Header({ title, subtitle, leading, actions }) {
+export default function Header({ title, titleLines = 1, subtitle, leading, actions }) {
   const navigation = useNavigation()
   const atHome = useRoute().name === 'Library'
   const insets = useSafeAreaInsets()
@@ -23,7 +23,14 @@ export default function Header({ title, subtitle, leading, actions }) {
       {leading ??
         (!atHome && <IconButton icon='arrow-left' tone='ink' label='Back' onPress={() => navigation.goBack()} />)}
       <View style={[styles.titles, atHome && styles.first]}>
-        <Text variant='title' role='heading' aria-level={1} tabIndex={-1} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant='title'
+          role='heading'
+          aria-level={1}
+          tabIndex={-1}
+          numberOfLines={titleLines}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
         {subtitle ? (

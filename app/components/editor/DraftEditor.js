@@ -2,11 +2,11 @@ import { observer } from 'mobx-react-lite'
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { labelInLine } from '../../domain/history'
+import { findHomeLine, isCurrent, revisionInWords } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
-import IconButton from '../core/IconButton'
+import HeaderButton from '../core/HeaderButton'
 import Screen from '../core/Screen'
 import NotesAlongside from './NotesAlongside'
 import LeaveGuard from './LeaveGuard'
@@ -14,10 +14,16 @@ import PasteReview, { pasteTitle } from './PasteReview'
 import RowList from './RowList'
 import SaveSheet from './SaveSheet'
 
+const describeStart = (document, parent) =>
+  [findHomeLine(document, parent.id).name, !isCurrent(document, parent.id) && `From ${revisionInWords(parent)}`]
+    .filter(Boolean)
+    .join(' · ')
+
 const Rows = observer(function Rows({ draft }) {
   const { drafts, pasting } = useStore()
-  const { parent, session, form } = draft
-  const notesBeside = useWindowDimensions().width >= size.tablet && Boolean(session)
+  const { document, parent, session, form, ideas } = draft
+  const hasNotes = Boolean(session) || ideas.length > 0
+  const notesBeside = useWindowDimensions().width >= size.tablet && hasNotes
 
   const submit = async () => {
     await drafts.submit(draft)
@@ -26,17 +32,22 @@ const Rows = observer(function Rows({ draft }) {
   return (
     <Screen
       title={parent ? 'Edit recipe' : 'New recipe'}
-      subtitle={parent && `From ${labelInLine(draft.document, parent)}`}
+      subtitle={parent && describeStart(document, parent)}
       actions={
         <>
-          <IconButton icon='content-paste' label={pasteTitle(draft)} onPress={() => pasting.open(draft)} />
+          <HeaderButton
+            icon='content-paste'
+            title='Paste'
+            label={pasteTitle(draft)}
+            onPress={() => pasting.open(draft)}
+          />
           <Button title='Save' variant='primary' onPress={submit} style={styles.save} />
         </>
       }
       wide={notesBeside}
     >
       <View style={[layout.fill, notesBeside && styles.sideBySide]}>
-        {session && <NotesAlongside document={draft.document} session={session} beside={notesBeside} />}
+        {hasNotes && <NotesAlongside session={session} ideas={ideas} beside={notesBeside} />}
         <RowList form={form} onDiscard={() => drafts.discard(draft)} />
       </View>
       <SaveSheet draft={draft} />

@@ -2,7 +2,8 @@ import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { cookScore, findRevision, furtherTastings, listTastings, revisionLabel } from '../../domain/history'
+import { cookScore, cookedAt, furtherTastings, listTastings } from '../../domain/history'
+import { formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -10,42 +11,57 @@ import Stars, { ratingLabel } from '../core/Stars'
 import { useKeyboardState } from '../core/keyboard'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import IdeasAtHand from '../ideas/IdeasAtHand'
 import { describeTasting } from '../notes/describeCook'
 import Tasting from '../notes/Tasting'
 
-/** A cook's notes and tastings, kept in sight while editing: `beside` the form, or pinned above it. */
-export default function NotesAlongside({ document, session, beside }) {
+function Said({ session }) {
   const { device } = useStore().services
+  if (furtherTastings(session).length) {
+    return listTastings(session).map(tasting => (
+      <Tasting key={tasting.id} tasting={tasting} caption={describeTasting(tasting, device)} selectable />
+    ))
+  }
+  return (
+    <Text variant='small' selectable>
+      {session.notes || 'Nothing was written down.'}
+    </Text>
+  )
+}
+
+function Toggle({ session, open, onPress }) {
+  const { device } = useStore().services
+  const title = `Notes from ${formatDate(cookedAt(session), device.locale)}`
+  const score = cookScore(session)
+  return (
+    <Touchable
+      label={score ? `${title}, ${ratingLabel(score, device.decimalMark)}` : title}
+      aria-expanded={open}
+      onPress={onPress}
+      style={layout.row}
+    >
+      <Text variant='label' style={layout.fill}>
+        {title}
+      </Text>
+      {score && <Stars rating={score} />}
+      <Icon name={open ? 'chevron-up' : 'chevron-down'} tone='ink' />
+    </Touchable>
+  )
+}
+
+/** The `ideas` to try and any cook's notes, kept in sight while editing: `beside` the form, or pinned above it. */
+export default function NotesAlongside({ session, ideas, beside }) {
   const [open, setOpen] = useState(true)
   const typing = useKeyboardState(keyboard => keyboard.isVisible)
-  const title = `Notes on ${revisionLabel(findRevision(document, session.revisionId))}`
-  const score = cookScore(session)
-  const further = furtherTastings(session)
+  // Ideas alone can't be folded away, so they take less room.
+  const above = session ? (typing ? styles.some : styles.most) : typing ? styles.least : styles.some
   return (
-    <View style={[styles.panel, beside ? styles.beside : open && (typing ? styles.aboveKeyboard : styles.above)]}>
-      <Touchable
-        label={score ? `${title}, ${ratingLabel(score, device.decimalMark)}` : title}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        style={layout.row}
-      >
-        <Text variant='label' style={layout.fill}>
-          {title}
-        </Text>
-        {score && <Stars rating={score} />}
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone='ink' />
-      </Touchable>
+    <View style={[styles.panel, beside ? styles.beside : open && above]}>
+      {session && <Toggle session={session} open={open} onPress={() => setOpen(!open)} />}
       {open && (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.notes}>
-          {further.length > 0 ? (
-            listTastings(session).map(tasting => (
-              <Tasting key={tasting.id} tasting={tasting} caption={describeTasting(tasting, device)} selectable />
-            ))
-          ) : (
-            <Text variant='small' selectable>
-              {session.notes || 'Nothing was written down.'}
-            </Text>
-          )}
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.notes, !session && styles.alone]}>
+          {session && <Said session={session} />}
+          <IdeasAtHand ideas={ideas} />
         </ScrollView>
       )}
     </View>
@@ -54,8 +70,10 @@ export default function NotesAlongside({ document, session, beside }) {
 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.md, backgroundColor: colors.changedTint },
-  above: { maxHeight: '28%' },
-  aboveKeyboard: { maxHeight: '17%' },
+  most: { maxHeight: '28%' },
+  some: { maxHeight: '17%' },
+  least: { maxHeight: '9%' },
   beside: { alignSelf: 'flex-start', width: 260, maxHeight: '90%', margin: space.lg, borderRadius: radius.card },
   notes: { gap: space.sm, paddingBottom: space.md },
+  alone: { paddingTop: space.sm, paddingBottom: space.sm },
 })

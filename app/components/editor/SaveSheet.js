@@ -3,9 +3,11 @@ import { useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { findHomeLine, revisionLabel } from '../../domain/history'
+import { findHomeLine, revisionInWords } from '../../domain/history'
 import { findRepeatedTry, ratingText } from '../../domain/tries'
+import { capitalized } from '../../domain/words'
 import ChangeList from '../compare/ChangeList'
+import TickRow from '../cook/TickRow'
 import Button from '../core/Button'
 import Field from '../core/Field'
 import Notice from '../core/Notice'
@@ -19,6 +21,7 @@ import SubmittingField from './SubmittingField'
 const ROOM_FOR_FORM = 330
 const ROOM_FOR_CHANGES = 460
 const ROOM_FOR_QUESTION = 100
+const ROOM_FOR_IDEA = 60
 
 const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }) {
   const { variantName } = draft
@@ -49,6 +52,24 @@ const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }
   )
 })
 
+const TriedIdeas = observer(function TriedIdeas({ draft }) {
+  return (
+    <>
+      <Text variant='label' tone='muted'>
+        Does it try {draft.ideas.length > 1 ? 'any of your ideas' : 'your idea'}?
+      </Text>
+      {draft.ideas.map(idea => (
+        <TickRow
+          key={idea.id}
+          label={idea.text}
+          ticked={draft.triedIdeaIds.includes(idea.id)}
+          onChange={isOn => draft.tickIdea(idea, isOn)}
+        />
+      ))}
+    </>
+  )
+})
+
 const Review = observer(function Review({ draft }) {
   const { drafts, services } = useStore()
   const { height, fontScale } = useWindowDimensions()
@@ -59,12 +80,15 @@ const Review = observer(function Review({ draft }) {
   const [wasTried, setTried] = useState(false)
   // The sheet leaves its portal a render after the review ends.
   if (!draft.reviewed) return null
-  const { makesRevision, branchesFrom, problem, nameProblem } = draft.plan
+  const { makesRevision, mayBeVariant, branchesFrom, problem, nameProblem } = draft.plan
   const { content, questions } = draft.settled
-  const parent = revisionLabel(draft.settled.parent)
+  const parent = revisionInWords(draft.settled.parent)
   const room = height / fontScale - ROOM_FOR_FORM
   const asksFirst = !hadKeyboard && !draft.startsVariant && askedAtFirst * ROOM_FOR_QUESTION <= room
-  const showsFirst = room >= ROOM_FOR_CHANGES && !askedAtFirst
+  const roomLeft = room - askedAtFirst * ROOM_FOR_QUESTION - draft.ideas.length * ROOM_FOR_IDEA
+  const ticksFirst = !hadKeyboard && !draft.startsVariant && roomLeft >= 0
+  const showsFirst = roomLeft >= ROOM_FOR_CHANGES && !askedAtFirst
+  const ideas = makesRevision && draft.ideas.length > 0 && <TriedIdeas draft={draft} />
   const asked = questions.length > 0 && <SaveQuestions questions={questions} onAnswer={draft.answer} />
   const datedHint = draft.isSummaryDated ? 'You have changed the recipe since you wrote this.' : null
   const repeat = findRepeatedTry(draft.document, content, draft.parent)
@@ -83,13 +107,13 @@ const Review = observer(function Review({ draft }) {
       {branchesFrom && (
         <Notice
           icon='source-branch'
-          message={`This starts a branch from ${parent} and becomes current. ${revisionLabel(branchesFrom)} stays in the history.`}
+          message={`This starts a branch from ${parent} and becomes current. ${capitalized(revisionInWords(branchesFrom))} stays in the history.`}
         />
       )}
       {repeat && (
         <Notice
           icon='history'
-          message={`Same ingredients and steps as ${revisionLabel(repeat.revision)}: ${ratingText(repeat.cooks, services.device.decimalMark)}.`}
+          message={`Same ingredients and steps as ${revisionInWords(repeat.revision)}: ${ratingText(repeat.cooks, services.device.decimalMark)}.`}
         />
       )}
       <SubmittingField
@@ -104,8 +128,9 @@ const Review = observer(function Review({ draft }) {
         selectTextOnFocus={draft.typedSummary === undefined}
         enterKeyHint='done'
       />
-      {!draft.mergedRevisionId && <VariantChoice draft={draft} error={wasTried ? nameProblem : null} onSubmit={save} />}
+      {mayBeVariant && <VariantChoice draft={draft} error={wasTried ? nameProblem : null} onSubmit={save} />}
       {asksFirst && asked}
+      {ticksFirst && ideas}
       {showsFirst && changes}
       <Button
         title={makesRevision ? 'Save revision' : 'Close the Editor'}
@@ -114,6 +139,7 @@ const Review = observer(function Review({ draft }) {
         onPress={save}
       />
       {!asksFirst && asked}
+      {!ticksFirst && ideas}
       {!showsFirst && changes}
     </>
   )

@@ -10,6 +10,7 @@ import {
   isCurrent,
   isKeeper,
   isSummaryEdited,
+  isTryPutAway,
   revisionLabel,
   revisionName,
   revisionSummary,
@@ -86,8 +87,12 @@ export default function RevisionStrip({ document, revision, onPick }) {
   const { history, navigator } = useStore()
   const line = findHomeLine(document, revision.id)
   const newestFirst = useMemo(
-    () => document.revisions.filter(({ id }) => findHomeLine(document, id) === line).reverse(),
-    [document, line],
+    () =>
+      document.revisions
+        .filter(({ id }) => findHomeLine(document, id) === line)
+        .filter(each => each === revision || !isTryPutAway(document, each))
+        .reverse(),
+    [document, line, revision],
   )
   const isPinned = line.keepers.includes(revision)
   const label = revisionLabel(revision)
@@ -104,6 +109,9 @@ export default function RevisionStrip({ document, revision, onPick }) {
   }, [place, animated])
   return (
     <View style={styles.strip}>
+      <Text variant='caption' tone='muted' style={styles.key}>
+        Each save is kept as a revision: r1, r2 and so on.
+      </Text>
       <View role='radiogroup' aria-label='Revisions'>
         <FlatList
           ref={list}
@@ -145,6 +153,7 @@ export default function RevisionStrip({ document, revision, onPick }) {
 
 const styles = StyleSheet.create({
   strip: { backgroundColor: colors.surface },
+  key: { paddingHorizontal: space.lg },
   cards: { paddingHorizontal: space.md },
   card: {
     gap: 2,

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { currentRevision, lineName, listLines, revisionLabel, tallyForTry } from '../../domain/history'
@@ -8,17 +8,14 @@ import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Chip from '../core/Chip'
-import IconButton from '../core/IconButton'
+import HeaderButton from '../core/HeaderButton'
 import SearchBox from '../core/SearchBox'
 import Sheet from '../core/Sheet'
-import { useLargeText } from '../core/Text'
 import LineChips from '../lines/LineChips'
-
-const NARROW = 360
 
 const optionOf = line => ({ value: line.id, label: lineName(line) + (line.isPutAway ? ' (put away)' : '') })
 
-/** `line` is the one that the timeline keeps to, if any. Where they would crowd it, the filters wait in a sheet. */
+/** `line` is the one that the timeline keeps to, if any. The filters wait in a sheet. */
 export default function TimelineTools({
   document,
   best,
@@ -31,8 +28,6 @@ export default function TimelineTools({
   onSearch,
 }) {
   const { history, tries } = useStore()
-  const { width } = useWindowDimensions()
-  const isCramped = useLargeText() || width < NARROW
   const [isOpen, setOpen] = useState(false)
   const close = () => setOpen(false)
   const current = line?.current ?? currentRevision(document)
@@ -84,25 +79,19 @@ export default function TimelineTools({
   return (
     <View style={styles.tools}>
       <View style={layout.row}>
-        <SearchBox label='Search changes and notes' isNarrow={isCramped} onSearch={onSearch} style={layout.fill} />
-        {isCramped && (
-          <IconButton
-            icon='tune'
-            label={inUse ? `Timeline options, ${sayCount(inUse, 'filter')} on` : 'Timeline options'}
-            active={inUse > 0}
-            aria-haspopup='dialog'
-            onPress={() => setOpen(true)}
-          />
-        )}
+        <SearchBox label='Search changes and notes' isNarrow onSearch={onSearch} style={layout.fill} />
+        <HeaderButton
+          icon='tune'
+          title={inUse ? `${inUse} on` : 'Options'}
+          label={inUse ? `Timeline options, ${sayCount(inUse, 'filter')} on` : 'Timeline options'}
+          aria-haspopup='dialog'
+          onPress={() => setOpen(true)}
+        />
       </View>
-      {isCramped ? (
-        <Sheet visible={isOpen} title='Timeline options' onClose={close}>
-          {filters}
-          <Button title='Done' variant='primary' onPress={close} />
-        </Sheet>
-      ) : (
-        filters
-      )}
+      <Sheet visible={isOpen} title='Timeline options' onClose={close}>
+        {filters}
+        <Button title='Done' variant='primary' onPress={close} />
+      </Sheet>
     </View>
   )
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { colors, radius, shadow, space } from '../../style/tokens'
 import Icon from '../core/Icon'
+import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
 /** The round +, with pasting beside it so that neither costs a tap on a menu. */
@@ -14,7 +15,10 @@ export default function NewRecipeButton() {
         <Icon name='plus' size={30} tone='onAccent' />
       </Touchable>
       <Touchable label='Paste a recipe' onPress={() => root.pasting.open()} style={[styles.round, styles.paste]}>
-        <Icon name='content-paste' tone='ink' />
+        <Icon name='content-paste' size={20} tone='ink' />
+        <Text variant='strong' maxFontSizeMultiplier={1.3}>
+          Paste
+        </Text>
       </Touchable>
     </View>
   )
@@ -33,5 +37,13 @@ const styles = StyleSheet.create({
   },
   round: { alignItems: 'center', borderRadius: radius.round, boxShadow: shadow },
   plus: { width: 56, height: 56, backgroundColor: colors.brand },
-  paste: { width: 48, height: 48, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.page },
+  paste: {
+    flexDirection: 'row',
+    gap: space.sm,
+    height: 48,
+    paddingHorizontal: space.lg,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.page,
+  },
 })

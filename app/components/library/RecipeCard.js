@@ -17,11 +17,13 @@ import SwipeToDelete from './SwipeToDelete'
 const MOST_HITS = 3
 const LONGEST_HIT = 40
 
-const tagsFor = ({ tags, variants, ingredients }) =>
+const tagsFor = ({ tags, variants, ingredients, isInNotes, isInIdeas }) =>
   [
     ...tags.map(tag => ({ title: tag, icon: 'tag-outline' })),
     ...variants.map(({ name }) => ({ title: name, icon: 'source-branch' })),
     ...ingredients.map(name => ({ title: name })),
+    ...(isInNotes ? [{ title: 'In the notes', icon: 'note-text-outline' }] : []),
+    ...(isInIdeas ? [{ title: 'In the ideas', icon: 'lightbulb-outline' }] : []),
   ]
     .slice(0, MOST_HITS)
     .map(hit => ({ ...hit, title: clip(hit.title, LONGEST_HIT) }))

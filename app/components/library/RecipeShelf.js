@@ -23,7 +23,7 @@ const KEEP_NO_POSITION = { disabled: true }
 
 const idOf = summary => summary.id
 const NoMatch = () => (
-  <EmptyState icon='magnify' title='No match' message='Try a word from a title, a tag or an ingredient.' />
+  <EmptyState icon='magnify' title='No match' message='Try a word from a title, a tag, an ingredient or your notes.' />
 )
 
 const Cards = memo(function Cards({ summaries, query, order }) {

@@ -10,6 +10,7 @@ import {
   revisionLabel,
   revisionName,
   revisionSummary,
+  savedSummary,
 } from '../../domain/history'
 import { LIMITS } from '../../domain/recipe'
 import Button from '../core/Button'
@@ -17,6 +18,7 @@ import Field from '../core/Field'
 import Sheet from '../core/Sheet'
 import { useSheetForm } from '../core/useSheetForm'
 import SubmittingField from '../editor/SubmittingField'
+import IdeasSheet from '../ideas/IdeasSheet'
 import RecipeMenu from '../library/RecipeMenu'
 import VariantNameSheet from './VariantNameSheet'
 
@@ -55,7 +57,7 @@ function LabelForm({ document, revision, onClose }) {
         error={problems.summary}
         hint={
           isSummaryEdited(document, revision)
-            ? `First saved as “${revision.changeSummary}”`
+            ? `First saved as “${savedSummary(revision)}”`
             : 'A corrected summary shows as edited.'
         }
         enterKeyHint='done'
@@ -75,6 +77,7 @@ export default function RevisionMenu({ document, revision }) {
   const label = revisionLabel(revision)
   const isPinned = isKeeper(document, revision.id)
   const items = [
+    { label: 'Ideas to try next', icon: 'lightbulb-outline', onPress: () => setSheet('ideas') },
     {
       label: isPinned ? `Unpin ${label}` : `Pin ${label} as the keeper`,
       icon: isPinned ? 'pin-off-outline' : 'pin-outline',
@@ -91,6 +94,7 @@ export default function RevisionMenu({ document, revision }) {
   return (
     <>
       <RecipeMenu recipe={document} firstItems={items.filter(Boolean)} />
+      <IdeasSheet visible={sheet === 'ideas'} document={document} revision={revision} onClose={close} />
       <Sheet visible={sheet === 'labels'} title={`Name and summary of ${label}`} onClose={close}>
         <LabelForm document={document} revision={revision} onClose={close} />
       </Sheet>

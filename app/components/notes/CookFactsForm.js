@@ -2,16 +2,8 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { readDay } from '../../domain/cooking'
-import {
-  cookedAt,
-  cookedScale,
-  findRevision,
-  isCurrent,
-  labelInLine,
-  revisionName,
-  revisionSummary,
-} from '../../domain/history'
+import { readCookDay } from '../../domain/cooking'
+import { cookedAt, cookedScale, findRevision, isCurrent, revisionName, revisionSummary } from '../../domain/history'
 import { calendarDay } from '../../domain/words'
 import { space } from '../../style/tokens'
 import BatchButton from '../batch/BatchButton'
@@ -19,10 +11,11 @@ import Button from '../core/Button'
 import DateField from '../core/DateField'
 import Select from '../core/Select'
 import Text from '../core/Text'
+import { nameRevision } from './describeCook'
 
 function optionOf(document, revision) {
   const parts = [
-    labelInLine(document, revision),
+    ...nameRevision(document, revision),
     revisionName(document, revision),
     isCurrent(document, revision.id) && 'current',
   ]
@@ -49,7 +42,7 @@ export default function CookFactsForm({ document, session, shownId, action, onSu
     setProblem(undefined)
   }
   const submit = async () => {
-    const read = readDay(day, first.at, now())
+    const read = readCookDay(day, first.at, now(), session)
     setProblem(read.problem)
     if (read.problem) return
     setSaving(true)

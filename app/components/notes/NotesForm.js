@@ -9,57 +9,68 @@ import Button from '../core/Button'
 import MenuButton from '../core/MenuButton'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
+import IdeasSheet from '../ideas/IdeasSheet'
 import CookFactsForm from './CookFactsForm'
-import { describeCook } from './describeCook'
+import { describeCook, describeTry } from './describeCook'
 import OpinionFields from './OpinionFields'
 import Tastings from './Tastings'
 
-/** One of your own cooks: its stars and notes first, and all that is rarer below them or in its menu. */
+/** One of your own cooks: its stars, its notes and two buttons. All that is rarer is in its menu. */
 export default observer(function NotesForm({ document, session, onSaved }) {
-  const { changes, notes, services } = useStore()
-  const [isCorrecting, setCorrecting] = useState(false)
+  const { changes, notes, services, tastings } = useStore()
+  const [sheet, setSheet] = useState(null)
+  const [tastingForm, setTastingForm] = useState(null)
+  const close = () => setSheet(null)
   const draft = notes.draftOf(session)
   const hasDraft = notes.hasDraft(session)
-  const save = async () => (await notes.save(session)) && onSaved()
-  const correct = async facts => (await notes.correct(session, facts)) && setCorrecting(false)
+  const [when, revision, ...facts] = describeCook(document, session, services.device)
+  const tried = describeTry(document, session)
+  const correct = async chosen => (await notes.correct(session, chosen)) && close()
+  const [addTasting, recall] = [() => setTastingForm({}), () => changes.recall(session)]
   const menu = [
-    { label: 'Change date, revision or batch', icon: 'calendar-outline', onPress: () => setCorrecting(true) },
-    { label: 'Delete cook', icon: 'trash-can-outline', danger: true, onPress: () => notes.remove(session, onSaved) },
+    { label: 'I changed something', icon: 'pencil-outline', onPress: recall },
+    { label: 'Add an idea', icon: 'lightbulb-outline', onPress: () => setSheet('ideas') },
+    { label: 'Add a tasting', icon: 'account-plus-outline', onPress: addTasting },
+    draft.rating && {
+      label: 'Clear rating',
+      icon: 'star-off-outline',
+      onPress: () => notes.edit(session, { rating: null }),
+    },
+    hasDraft && { label: 'Discard changes', icon: 'undo', onPress: () => notes.askToDiscard(session) },
+    !hasDraft &&
+      session.state === 'awaiting_notes' && {
+        label: 'Nothing to say',
+        icon: 'check',
+        onPress: async () => (await notes.skip(session)) && onSaved(),
+      },
+    { label: 'Change date, revision or batch', icon: 'calendar-outline', onPress: () => setSheet('facts') },
+    {
+      label: 'Delete session',
+      icon: 'trash-can-outline',
+      danger: true,
+      onPress: () => notes.remove(session, onSaved),
+    },
   ]
   return (
     <>
       <View style={styles.about}>
-        <Text variant='small' tone='muted' style={layout.fill}>
-          {describeCook(document, session, services.device).join(' · ')}
+        <Text variant='small' tone='muted' numberOfLines={3} style={layout.fill}>
+          {[[when, !tried && revision, ...facts].filter(Boolean).join(' · '), tried].filter(Boolean).join('\n')}
         </Text>
-        {hasDraft && (
-          <Button title='Discard' label='Discard changes' variant='quiet' onPress={() => notes.askToDiscard(session)} />
-        )}
-        <MenuButton label='More for this cook' title='This cook' items={menu} />
+        <MenuButton label='More for this session' title='This cooking session' items={menu.filter(Boolean)} />
       </View>
       <OpinionFields draft={draft} savedNotes={draft.basis.notes} onChange={edits => notes.edit(session, edits)} />
-      <Button title='Save notes' variant='primary' onPress={save} />
+      <Button title='Save notes' variant='primary' onPress={() => notes.submit(session, onSaved)} />
       <Button
         title='Apply to new revision'
         icon='pencil-outline'
         onPress={() => notes.apply(document, session, onSaved)}
       />
-      <Tastings document={document} session={session}>
-        <Button
-          title={changes.of(session).length ? 'Finish your changes' : 'I changed something'}
-          variant='quiet'
-          onPress={() => changes.recall(session)}
-        />
-        {session.state === 'awaiting_notes' && (
-          <Button
-            title='Nothing to say'
-            variant='quiet'
-            disabled={hasDraft}
-            onPress={async () => (await notes.skip(session)) && onSaved()}
-          />
-        )}
-      </Tastings>
-      <Sheet visible={isCorrecting} title='What was cooked?' onClose={() => setCorrecting(false)}>
+      {changes.of(session).length > 0 && <Button title='Finish your changes' variant='quiet' onPress={recall} />}
+      {tastings.hasDraft(session) && <Button title='Finish your tasting' variant='quiet' onPress={addTasting} />}
+      <Tastings document={document} session={session} form={tastingForm} onForm={setTastingForm} />
+      <IdeasSheet visible={sheet === 'ideas'} document={document} session={session} onClose={close} />
+      <Sheet visible={sheet === 'facts'} title='What was cooked?' onClose={close}>
         <CookFactsForm document={document} session={session} action='Save changes' onSubmit={correct} />
       </Sheet>
     </>
@@ -71,7 +82,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.target,
-    marginVertical: -space.gap,
+    marginTop: -space.gap,
+    marginBottom: -space.xs,
     marginRight: -space.sm,
   },
 })

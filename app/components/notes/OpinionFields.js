@@ -2,8 +2,6 @@ import { StyleSheet, View } from 'react-native'
 
 import { LIMITS } from '../../domain/recipe'
 import { sayCount } from '../../domain/words'
-import { layout } from '../../style/layout'
-import Button from '../core/Button'
 import Field from '../core/Field'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
@@ -12,27 +10,22 @@ import Touchable from '../core/Touchable'
 export default function OpinionFields({ draft: { rating, notes }, savedNotes, error, onChange }) {
   return (
     <>
-      <View style={styles.rating}>
-        <View role='radiogroup' aria-label='Rating' style={styles.stars}>
-          {[1, 2, 3, 4, 5].map(stars => (
-            <Touchable
-              key={stars}
-              role='radio'
-              label={sayCount(stars, 'star')}
-              aria-checked={stars === rating}
-              onPress={() => onChange({ rating: stars })}
-            >
-              <Icon name={stars <= rating ? 'star' : 'star-outline'} size={40} tone='accent' />
-            </Touchable>
-          ))}
-        </View>
-        {rating && (
-          <Button title='Clear' label='Clear rating' variant='quiet' onPress={() => onChange({ rating: null })} />
-        )}
+      <View role='radiogroup' aria-label='Rating' style={styles.stars}>
+        {[1, 2, 3, 4, 5].map(stars => (
+          <Touchable
+            key={stars}
+            role='radio'
+            label={sayCount(stars, 'star')}
+            aria-checked={stars === rating}
+            onPress={() => onChange({ rating: stars })}
+          >
+            <Icon name={stars <= rating ? 'star' : 'star-outline'} size={40} tone='accent' />
+          </Touchable>
+        ))}
       </View>
       <Field
         label='Notes'
-        placeholder='Taste, texture, what to change next time'
+        placeholder='Taste, texture, and “Next time…”'
         multiline
         // A file may hold longer notes than can be typed, and Android would cut them to the limit.
         maxLength={Math.max(LIMITS.typedSessionNotes, savedNotes.length)}
@@ -46,7 +39,6 @@ export default function OpinionFields({ draft: { rating, notes }, savedNotes, er
 }
 
 const styles = StyleSheet.create({
-  rating: { ...layout.wrap, justifyContent: 'space-between', gap: 0 },
   stars: { flexDirection: 'row' },
   // The text scrolls inside the field, so that the line being typed stays above the keyboard.
   notes: { height: 136 },

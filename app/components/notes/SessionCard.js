@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { isYours } from '../../domain/files'
-import { furtherTastings } from '../../domain/history'
+import { cookScore, formatScore, furtherTastings, listTastings } from '../../domain/history'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -35,7 +35,12 @@ export default observer(function SessionCard({ document, session, onOpen }) {
   const excerpt = excerptOf(session)
   const spoken = shown.flatMap(tasting => [describeTasting(tasting, device), starsOf(tasting), excerptOf(tasting)])
   const tried = describeTry(document, session)
-  const label = [when, ...facts, starsOf(session), status, tried, excerpt, ...spoken, more].filter(Boolean).join(', ')
+  const score = cookScore(session)
+  const rated = listTastings(session).filter(({ rating }) => rating).length
+  const mean = rated > 1 && `${formatScore(score, device.decimalMark)} from ${rated} tastings`
+  const label = [when, ...facts, starsOf({ rating: score }), mean, status, tried, excerpt, ...spoken, more]
+    .filter(Boolean)
+    .join(', ')
   return (
     <Card label={label} onPress={() => onOpen(session.id)} style={styles.card}>
       <Text variant='heading'>{when}</Text>
@@ -43,7 +48,12 @@ export default observer(function SessionCard({ document, session, onOpen }) {
         {facts.map((fact, index) => (
           <Tag key={index} title={fact} />
         ))}
-        {session.rating && <Stars rating={session.rating} size={18} />}
+        {score !== null && <Stars rating={score} size={18} />}
+        {mean && (
+          <Text variant='caption' tone='muted'>
+            {mean}
+          </Text>
+        )}
         {status && <Tag title={status} icon='pencil-outline' highlighted />}
       </View>
       {tried !== '' && (

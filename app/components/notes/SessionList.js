@@ -17,7 +17,7 @@ export default function SessionList({ document, onOpen }) {
   const sessions = useMemo(() => finishedSessions(document), [document])
   if (!sessions.length && findOpenSession(document)) {
     return (
-      <NoCooks title='Your first cook is under way' message='Finish it, then rate it here and note what to change.'>
+      <NoCooks title='You’re cooking it now' message='Finish it, then rate it here and note what to change.'>
         <Button title='Back to cooking' variant='primary' onPress={() => cooking.resume(document.id)} />
       </NoCooks>
     )
@@ -26,7 +26,7 @@ export default function SessionList({ document, onOpen }) {
     return (
       <NoCooks
         document={document}
-        title='No cooks yet'
+        title='Not cooked yet'
         message='Cook this recipe, then rate it here and note what to change.'
       />
     )

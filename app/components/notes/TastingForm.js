@@ -9,6 +9,7 @@ import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import DateField from '../core/DateField'
 import Field from '../core/Field'
+import Text from '../core/Text'
 import OpinionFields from './OpinionFields'
 
 /** A further tasting of a cook: a new one, unless `tastingId` names it. */
@@ -17,7 +18,7 @@ export default observer(function TastingForm({ session, tastingId, onDone }) {
   const [untouched] = useState(() => tastings.begin(session, tastingId))
   const [wasTried, setTried] = useState(false)
   const draft = tastings.draftOf(session, tastingId) ?? untouched
-  const problems = wasTried ? checkTasting(draft, services.now()).problems : {}
+  const problems = wasTried ? checkTasting(draft, session, services.now()).problems : {}
   const edit = changes => tastings.edit(session, tastingId, { ...draft, ...changes })
   const save = async () => {
     setTried(true)
@@ -25,6 +26,9 @@ export default observer(function TastingForm({ session, tastingId, onDone }) {
   }
   return (
     <>
+      <Text variant='small' tone='muted'>
+        A tasting is a further opinion: someone else’s, or yours on another day.
+      </Text>
       <Field
         label='Who tasted it'
         autoCapitalize='words'
@@ -44,6 +48,7 @@ export default observer(function TastingForm({ session, tastingId, onDone }) {
           disabled={!tastings.hasDraft(session, tastingId)}
           onPress={async () => (await tastings.askToDiscard(session, tastingId)) && onDone()}
         />
+        {draft.rating && <Button title='Clear rating' variant='quiet' onPress={() => edit({ rating: null })} />}
         {tastingId && (
           <Button
             title='Delete tasting'

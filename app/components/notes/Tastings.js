@@ -17,29 +17,18 @@ import TastingForm from './TastingForm'
 
 const AT_A_TIME = 20
 
-/** A cook's further tastings, and the way to add one. `children` are buttons to stand beside that. */
-export default observer(function Tastings({ document, session, isTheirCook, children }) {
+/** A cook's further tastings, and the `form` that is open: `{ tastingId }`, or `{}` for a new one. */
+export default observer(function Tastings({ document, session, form, onForm }) {
   const { ownership, services, tastings } = useStore()
-  // Holds no `tastingId` for a new tasting.
-  const [form, setForm] = useState(null)
   const [shownCount, setShownCount] = useState(AT_A_TIME)
   const all = furtherTastings(session)
-  const close = () => setForm(null)
-  const addLabel = isTheirCook ? 'Add your tasting' : 'Add a tasting'
-  const add = (
-    <Button
-      title={tastings.hasDraft(session) ? 'Finish your tasting' : addLabel}
-      icon='plus'
-      variant={isTheirCook ? 'primary' : 'quiet'}
-      onPress={() => setForm({})}
-    />
-  )
+  const close = () => onForm(null)
   return (
     <>
       {all.slice(0, shownCount).map(tasting => {
         const caption = describeTasting(tasting, services.device)
         const [title, onPress] = isYours(document, tasting.id)
-          ? ['Edit', () => setForm({ tastingId: tasting.id })]
+          ? ['Edit', () => onForm({ tastingId: tasting.id })]
           : ['This was me', () => ownership.claim(document.id, [tasting.id])]
         return (
           <Card key={tasting.id} style={styles.card}>
@@ -54,14 +43,6 @@ export default observer(function Tastings({ document, session, isTheirCook, chil
       {all.length > shownCount && (
         <Button title='Show more tastings' variant='quiet' onPress={() => setShownCount(shownCount + AT_A_TIME)} />
       )}
-      {isTheirCook ? (
-        add
-      ) : (
-        <View style={styles.more}>
-          {add}
-          {children}
-        </View>
-      )}
       <Sheet visible={Boolean(form)} title={form?.tastingId ? 'Edit tasting' : 'New tasting'} onClose={close}>
         <TastingForm session={session} tastingId={form?.tastingId} onDone={close} />
       </Sheet>
@@ -72,5 +53,4 @@ export default observer(function Tastings({ document, session, isTheirCook, chil
 const styles = StyleSheet.create({
   card: { padding: space.md, paddingBottom: 0 },
   actions: { ...layout.wrap, justifyContent: 'flex-end', marginTop: -space.sm, marginRight: -space.sm },
-  more: { ...layout.wrap, justifyContent: 'space-between', gap: 0, marginHorizontal: -space.sm },
 })

@@ -1,4 +1,5 @@
-import { useEffect } from 'react'
+import { observer } from 'mobx-react-lite'
+import { useEffect, useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
 import { isBlankOpinion } from '../../domain/cooking'
@@ -9,8 +10,9 @@ import { describeCook } from './describeCook'
 import Tastings from './Tastings'
 
 /** Someone else's cook, which can be read and tasted but not changed. */
-export default function TheirCook({ document, session, onLeave }) {
+export default observer(function TheirCook({ document, session, onLeave }) {
   const { notes, ownership, services, tastings } = useStore()
+  const [form, setForm] = useState(null)
   useEffect(() => void tastings.adoptNotes(session), [tastings, session])
   return (
     <>
@@ -20,7 +22,13 @@ export default function TheirCook({ document, session, onLeave }) {
       {session.rating && <Stars rating={session.rating} size={24} />}
       {session.notes.trim() !== '' && <Text selectable>{session.notes}</Text>}
       {isBlankOpinion(session) && <Text tone='muted'>They wrote no notes and gave no rating.</Text>}
-      <Tastings document={document} session={session} isTheirCook />
+      <Tastings document={document} session={session} form={form} onForm={setForm} />
+      <Button
+        title={tastings.hasDraft(session) ? 'Finish your tasting' : 'Add your tasting'}
+        icon='plus'
+        variant='primary'
+        onPress={() => setForm({})}
+      />
       <Button
         title='Apply to new revision'
         icon='pencil-outline'
@@ -29,4 +37,4 @@ export default function TheirCook({ document, session, onLeave }) {
       <Button title='This was me' variant='quiet' onPress={() => ownership.claimCook(document, session)} />
     </>
   )
-}
+})

@@ -4,16 +4,24 @@ import {
   cookedScale,
   findLine,
   findRevision,
-  labelInLine,
+  findHomeLine,
+  listTastings,
+  revisionInWords,
   revisionSummary,
   spanRevisions,
   tallyForTry,
 } from '../../domain/history'
-import { formatDate, formatDateTime } from '../../domain/words'
+import { capitalized, formatDate, formatDateTime } from '../../domain/words'
 
 /** "×½ batch", or nothing for the recipe's own. */
 export const describeBatch = (session, { decimalMark }) =>
   cookedScale(session) !== 1 && `${formatFactor(cookedScale(session), decimalMark)} batch`
+
+/** "Revision 3", and then its variant's name, which is blank for the main recipe. */
+export const nameRevision = (document, revision) => [
+  capitalized(revisionInWords(revision)),
+  findHomeLine(document, revision.id).name,
+]
 
 /** The phrases that tell one cook from another: when, from which revision, how much and, if known, by whom. */
 export function describeCook(document, session, device) {
@@ -21,7 +29,7 @@ export function describeCook(document, session, device) {
   const isTimed = session.startedAt !== session.finishedAt && !session.firstFinishedAt
   return [
     (isTimed ? formatDateTime : formatDate)(cookedAt(session), device.locale),
-    labelInLine(document, findRevision(document, session.revisionId)),
+    ...nameRevision(document, findRevision(document, session.revisionId)),
     describeBatch(session, device),
     session.authorLabel,
   ].filter(Boolean)
@@ -47,3 +55,10 @@ export function describeOrigin(document, revision) {
 
 /** "Sam: Best yet", where several opinions run on as one text. The cook's own need no name. */
 export const quoteTasting = ({ name, notes }, isCooksOwn) => `${name && !isCooksOwn ? `${name}: ` : ''}${notes.trim()}`
+
+/** All that was written of a cook, an opinion a line. */
+export const quoteCook = session =>
+  listTastings(session)
+    .filter(({ notes }) => notes.trim())
+    .map(tasting => quoteTasting(tasting, tasting.id === session.id))
+    .join('\n')

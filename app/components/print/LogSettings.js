@@ -22,7 +22,7 @@ export default function LogSettings({ log, parts, onParts, onScope }) {
         <Select label='Revisions in the log' options={scopes.map(optionOf)} value={scope.id} onChange={onScope} />
       )}
       <View>
-        <SwitchRow label='Tasting notes' hint='Dates and stars print either way' {...bind('hasNotes')} />
+        <SwitchRow label='Tasting notes and ideas' hint='Dates and stars print either way' {...bind('hasNotes')} />
         <SwitchRow label='Changed steps, word by word' {...bind('hasWords')} />
         {log.findings.single.length > 0 && <SwitchRow label='What made a difference' {...bind('hasFindings')} />}
         {table.rows.length > 0 && (

@@ -24,12 +24,7 @@ export default function Preview({ printing, pages, isFullScreen, onFullScreen, s
       <View style={styles.bar}>
         <PageCount printing={printing} pages={pages} />
         {isShort && <Adjustments pages={pages} isButton />}
-        <IconButton
-          icon='magnify-minus-outline'
-          label='Zoom out'
-          disabled={level === 0}
-          onPress={() => setLevel(level - 1)}
-        />
+        {level > 0 && <IconButton icon='magnify-minus-outline' label='Zoom out' onPress={() => setLevel(level - 1)} />}
         <IconButton
           icon='magnify-plus-outline'
           label='Zoom in'

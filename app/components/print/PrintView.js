@@ -11,9 +11,9 @@ import SettingsPanel from './SettingsPanel'
 
 /**
  * The Print Layout screen for any printed thing. `pages` is a box whose `get()` gives a laid-out print, with a `progress`
- * while it is unfinished; `printing` holds the settings; and `tabs` are the settings' panels by name.
+ * while it is unfinished; `printing` holds the settings; and `tabs` are the settings' panels by name. A `notice` stands above it all.
  */
-export default function PrintView({ subtitle, printing, pages, tabs }) {
+export default function PrintView({ subtitle, printing, pages, tabs, notice }) {
   const [isFullScreen, setFullScreen] = useState(false)
   const window = useWindowDimensions()
   const isWide = window.width >= size.tablet || window.width > window.height
@@ -26,6 +26,7 @@ export default function PrintView({ subtitle, printing, pages, tabs }) {
       leading={isFullScreen ? leaveFullScreen : undefined}
       footer={!isFullScreen && <PrintActions printing={printing} pages={pages} />}
     >
+      {!isFullScreen && notice}
       <View style={[layout.fill, isWide && styles.sideBySide]}>
         <Preview
           printing={printing}

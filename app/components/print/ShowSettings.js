@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
+import { listIdeas } from '../../domain/cooking'
 import { tallyForTry } from '../../domain/history'
 import { EXTRAS, readField } from '../../domain/recipe'
 import SwitchRow from '../core/SwitchRow'
@@ -16,6 +17,7 @@ const SWITCHES = [
   { name: 'percentages', label: 'Baker’s percentages', hint: 'Each amount as a share of the flour' },
   { name: 'changes', label: 'Change marks', hint: 'What changed since the revision before' },
   { name: 'cookNotes', label: 'Tasting notes', hint: 'Ratings and notes on this revision' },
+  { name: 'ideas', label: 'To try next', hint: 'Your ideas, and how those that you tried went' },
   { name: 'writingLines', label: 'Lines for notes', hint: 'To fill in by hand' },
 ]
 
@@ -23,6 +25,7 @@ const SWITCHES = [
 export const hintsFor = (document, revision) => ({
   ...Object.fromEntries(EXTRAS.map(field => [field.key, !readField(field, revision) && 'This revision has none'])),
   changes: !revision.parentRevisionId && 'A first revision has none',
+  ideas: !listIdeas(document).length && 'This recipe has no ideas yet',
   cookNotes: !tallyForTry(document, revision.id).sessions.length && 'This revision hasn’t been cooked yet',
 })
 

@@ -17,8 +17,9 @@ import RowRemark from './RowRemark'
 export default observer(function IngredientRow({ ingredient, scale = 1, percent, remark, mark, textStyle, ...props }) {
   const { settings, services } = useStore()
   const { text, written } = showAmount(ingredient, { ...services.device, scale, units: settings.unitDisplay })
+  const Row = props.onPress ? Touchable : View
   return (
-    <Touchable style={styles.row} {...props}>
+    <Row accessible style={styles.row} {...props}>
       <LineMark>{mark ?? <View style={styles.dot} />}</LineMark>
       <View style={styles.words}>
         <Text style={textStyle}>
@@ -35,7 +36,7 @@ export default observer(function IngredientRow({ ingredient, scale = 1, percent,
         <RowRemark text={remark} />
       </View>
       {percent && <Text tone='muted'>{amountText(percent, services.device)}</Text>}
-    </Touchable>
+    </Row>
   )
 })
 

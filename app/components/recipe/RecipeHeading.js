@@ -1,39 +1,50 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useMemo, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
+import { writtenSummary } from '../../domain/compare'
+import { findLastCooks } from '../../domain/cooking'
 import {
+  findHomeLine,
   isCurrent,
+  isFinished,
   isKeeper,
   isSummaryEdited,
   revisionName,
-  revisionSummary,
   tallyForTry,
   titleAt,
 } from '../../domain/history'
-import { yieldText } from '../../domain/recipe'
-import { sayCount } from '../../domain/words'
+import { listExtras, yieldText } from '../../domain/recipe'
+import { sayTimes } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Stars from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
-import { describeOrigin } from '../notes/describeCook'
 import Headnote from './Headnote'
 
-// Beyond this, a title at full size would fill a small screen.
-const LONG_TITLE = 80
+// The header gives a title two lines, of about this many points a letter, beside its buttons.
+const LETTER_WIDTH = 13
+const HEADER_BUTTONS = 165
 
-function describeCooks(document, revision, { length }) {
-  const times = `Cooked ${length === 1 ? 'once' : sayCount(length, 'time')}`
-  return [times, describeOrigin(document, revision)].filter(Boolean).join(', ')
+/** How often the recipe was cooked, and how often as this revision has it, which is what its stars are for. */
+function describeCooks(document, revision, alike) {
+  const line = findHomeLine(document, revision.id)
+  const all = document.sessions.filter(
+    session => isFinished(session) && (!line.id || findHomeLine(document, session.revisionId) === line),
+  )
+  const count = new Set([...all, ...alike]).size
+  return (
+    count &&
+    `Cooked ${sayTimes(count)}${alike.length && alike.length < count ? `, ${sayTimes(alike.length)} like this` : ''}`
+  )
 }
 
 /**
- * With `isBrief`, as under the open strip, only the title and one line of facts: the space is the ingredients'. A
+ * With `isBrief`, as under the open strip, only one line of facts: the space is the ingredients'. A
  * heading that is taller than its `room` is as brief, until it is unfolded.
  */
 export default observer(function RecipeHeading({ document, revision, isBrief, room }) {
@@ -46,28 +57,35 @@ export default observer(function RecipeHeading({ document, revision, isBrief, ro
   const isFull = !isBrief && (!folds || isUnfolded)
   // Only the first height counts, or else reading more of the description would fold it away.
   const measure = ({ nativeEvent }) => isFull && !fullHeight && setFullHeight(nativeEvent.layout.height)
-  const { sessions, average } = tallyForTry(document, revision.id)
+  const { sessions, ratings, average } = tallyForTry(document, revision.id)
   const facts = [
     scale !== 1 && `Batch ${formatFactor(scale, decimalMark)}`,
     yieldText(revision, { scale, decimalMark }),
-    sessions.length > 0 && describeCooks(document, revision, sessions),
+    describeCooks(document, revision, sessions),
   ].filter(Boolean)
   const name = revisionName(document, revision)
-  const summary = revisionSummary(document, revision)
+  const summary = useMemo(() => writtenSummary(document, revision), [document, revision])
+  const title = titleAt(document, revision)
+  const { width, fontScale } = useWindowDimensions()
+  const isTitleCut = title.length * LETTER_WIDTH * Math.min(fontScale, 1.3) > 2 * (width - HEADER_BUTTONS)
+  // The stars of one last cook stand below, with its note.
+  const hasScore =
+    average !== null &&
+    (ratings.length > 1 ||
+      !isCurrent(document, revision.id) ||
+      !sessions.includes(findLastCooks(document, revision).judged))
   // Elsewhere the line above the title says so.
   const showsKeeper = isKeeper(document, revision.id) && isCurrent(document, revision.id)
 
+  const hasDetails = isTitleCut || name || summary || revision.tags.length > 0 || listExtras(revision).length > 0
+  if (!facts.length && !showsKeeper && !(hasDetails && !isBrief)) return null
   return (
     <View style={styles.heading} onLayout={measure}>
-      <Text
-        variant={!isFull || revision.title.length > LONG_TITLE ? 'heading' : 'display'}
-        role='heading'
-        aria-level={2}
-        numberOfLines={isFull ? undefined : 2}
-        maxFontSizeMultiplier={1.5}
-      >
-        {titleAt(document, revision)}
-      </Text>
+      {isFull && isTitleCut && (
+        <Text variant='heading' maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+      )}
       {isFull && Boolean(name || summary) && (
         <Text tone='muted' numberOfLines={3}>
           {name !== '' && <Text variant='strong'>{`${name} `}</Text>}
@@ -83,7 +101,7 @@ export default observer(function RecipeHeading({ document, revision, isBrief, ro
         <View style={layout.wrap}>
           {showsKeeper && <Tag title='Keeper' icon='pin' highlighted />}
           {facts.length > 0 && <Text variant='small'>{facts.join(' · ')}</Text>}
-          {average !== null && <Stars rating={average} />}
+          {hasScore && <Stars rating={average} />}
         </View>
       )}
       {isFull && revision.tags.length > 0 && (

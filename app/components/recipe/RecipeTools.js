@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { cookedRevisions } from '../../domain/tries'
-import { colors, space } from '../../style/tokens'
+import { space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text, { useLargeText } from '../core/Text'
 import Touchable from '../core/Touchable'
@@ -19,6 +19,7 @@ export default function RecipeTools({ document, revision }) {
     {
       label: 'Compare',
       icon: 'file-compare',
+      disabled: document.revisions.length < 2,
       onPress: () => navigator.navigate('Compare', { recipeId, rightId: revision.id }),
     },
     ...(hasTries ? [{ label: 'Tries', icon: 'table', onPress: () => tries.open(document) }] : []),
@@ -36,8 +37,8 @@ export default function RecipeTools({ document, revision }) {
   ]
   return (
     <View style={styles.tools}>
-      {tools.map(({ label, icon, onPress }) => (
-        <Touchable key={label} label={label} onPress={onPress} style={[styles.tool, isLarge && styles.paired]}>
+      {tools.map(({ label, icon, ...press }) => (
+        <Touchable key={label} label={label} {...press} style={[styles.tool, isLarge && styles.paired]}>
           <Icon name={icon} size={24} tone='accent' />
           <Text variant='small'>{label}</Text>
         </Touchable>
@@ -48,7 +49,7 @@ export default function RecipeTools({ document, revision }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderColor: colors.rule },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -space.sm },
   tool: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs, paddingVertical: space.gap },
   paired: { flexBasis: '50%' },
 })

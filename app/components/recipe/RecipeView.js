@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { findHomeLine, revisionAuthor, revisionLabel } from '../../domain/history'
+import { findHomeLine, revisionAuthor, titleAt } from '../../domain/history'
 import { formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -10,7 +10,7 @@ import BatchRows from '../batch/BatchRows'
 import CookButton from '../cook/CookButton'
 import UnderWay from '../cook/UnderWay'
 import Button from '../core/Button'
-import IconButton from '../core/IconButton'
+import HeaderButton from '../core/HeaderButton'
 import Screen from '../core/Screen'
 import { useLargeText } from '../core/Text'
 import DraftOffers from '../editor/DraftOffers'
@@ -19,11 +19,13 @@ import BranchBanner from '../lines/BranchBanner'
 import LineSwitch from '../lines/LineSwitch'
 import RevisionMenu from '../lines/RevisionMenu'
 import WhereLine from '../lines/WhereLine'
+import { nameRevision } from '../notes/describeCook'
 import RecipeHeading from './RecipeHeading'
 import RecipeTools from './RecipeTools'
+import Standing from './Standing'
 
-// What the lines and the heading may take together, to leave a phone room for the tools and the first ingredients.
-const HEADING_ROOM = 430
+// What the lines and the heading may take together, to leave a phone room for the tools, the last verdict and the first ingredients.
+const HEADING_ROOM = 300
 
 function AboveRows({ document, revision, isStripOpen, onPick }) {
   const [linesHeight, setLinesHeight] = useState(0)
@@ -45,6 +47,7 @@ function AboveRows({ document, revision, isStripOpen, onPick }) {
         room={isLarge ? Infinity : HEADING_ROOM - linesHeight}
       />
       <RecipeTools document={document} revision={revision} />
+      {!isStripOpen && <Standing document={document} revision={revision} />}
     </View>
   )
 }
@@ -67,10 +70,9 @@ export default function RecipeView({ document, revision, onPick }) {
   const header = <AboveRows document={document} revision={revision} isStripOpen={isStripOpen} onPick={onPick} />
   const actions = (
     <>
-      <IconButton
+      <HeaderButton
         icon='history'
-        label='History'
-        active={isStripOpen}
+        title='History'
         aria-expanded={isStripOpen}
         onPress={() => setStripOpen(!isStripOpen)}
       />
@@ -80,7 +82,7 @@ export default function RecipeView({ document, revision, onPick }) {
   const footer = (
     <>
       <Button
-        title={isLarge && !isCurrent ? `Edit from ${revisionLabel(revision)}` : editLabel}
+        title={isLarge && !isCurrent ? 'Edit from here' : editLabel}
         label={editLabel}
         icon={isCurrent ? 'pencil-outline' : undefined}
         onPress={() => drafts.open({ recipeId, parentRevisionId: revision.id })}
@@ -91,10 +93,10 @@ export default function RecipeView({ document, revision, onPick }) {
   )
   return (
     <Screen
-      title={`Revision ${revision.number}`}
+      title={titleAt(document, revision)}
+      titleLines={2}
       subtitle={[
-        line.name,
-        isCurrent && 'Current',
+        ...nameRevision(document, revision),
         formatDate(revision.createdAt, locale),
         revisionAuthor(document, revision),
       ]

@@ -8,8 +8,10 @@ import RowRemark from './RowRemark'
 
 /** A numbered step, with any `remark`. `mark` replaces its circle; other props reach the Touchable. */
 export default function StepRow({ step, number, remark, mark, textStyle, ...props }) {
+  const Row = props.onPress ? Touchable : View
+  const label = [`Step ${number}: ${step.text}`, remark].filter(Boolean).join(' ')
   return (
-    <Touchable label={[`Step ${number}: ${step.text}`, remark].filter(Boolean).join(' ')} style={styles.row} {...props}>
+    <Row accessible {...(props.onPress && { label })} style={styles.row} {...props}>
       <LineMark>
         {mark ?? (
           <View style={styles.circle}>
@@ -23,7 +25,7 @@ export default function StepRow({ step, number, remark, mark, textStyle, ...prop
         <Text style={textStyle}>{step.text}</Text>
         <RowRemark text={remark} />
       </View>
-    </Touchable>
+    </Row>
   )
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
 import { describeFile, describeUnsigned, explainOpening, previewWithoutNotes } from '../../domain/files'
-import { revisionLabel } from '../../domain/history'
+import { revisionInWords } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -35,9 +35,9 @@ function WithoutNotes({ document, onFile }) {
   const [withOwnWords, setWithOwnWords] = useState(false)
   const { variantNames, hasOwnWords } = previewWithoutNotes(document)
   const sends = [
-    withOwnWords && 'Your summaries and revision names go as you wrote them.',
-    !withOwnWords && hasOwnWords && 'Summaries say only what changed, and revisions have no names.',
-    !hasOwnWords && 'The same file, with no opinion on any cook.',
+    withOwnWords && 'Your summaries and revision names go as you wrote them. Ideas are left out.',
+    !withOwnWords && hasOwnWords && 'Your ideas, summaries and revision names are left out too.',
+    !hasOwnWords && 'The same file, with no ratings, notes or ideas.',
     variantNames.length > 0 && `Variant names go with it: ${variantNames.map(name => `“${name}”`).join(', ')}.`,
   ]
   return (
@@ -66,10 +66,11 @@ const Choices = observer(function Choices({ document, revision, onFile, onDone }
   const { batches, printing, services, settings, sharing } = useStore()
   const scale = batches.scaleOf(document.id)
   const batch = scale === 1 ? '' : ` at ${formatFactor(scale, services.device.decimalMark)}`
-  const shown = `${revisionLabel(revision)}${batch}`
+  const shown = `${revisionInWords(revision)}${batch}`
   const opening = explainOpening(document, revision)
   const unsigned = settings.authorLabel && describeUnsigned(document)
-  const printed = printing.layout.show.cookNotes ? 'with its tasting notes and ratings' : 'without tasting notes'
+  const { show } = printing.layout
+  const printed = `${show.cookNotes ? 'with its tasting notes and ratings' : 'without tasting notes'}${show.ideas ? ', and with your ideas' : ''}`
   const closing = send => () => {
     onDone()
     send()
