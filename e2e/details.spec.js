@@ -33,7 +33,7 @@ test('a description, a source, a yield and step headings are written, shown and 
     steps: [{}, {}, { text: 'Slice.', group: 'Next day' }],
   })
   await press(page, 'Cook')
-  for (const text of ['Cooking r2 · Makes 8 rolls', 'Keeps well.', 'Source: The miller’s leaflet', 'Next day']) {
+  for (const text of ['Cooking · Makes 8 rolls', 'Keeps well.', 'Source: The miller’s leaflet', 'Next day']) {
     await expect(page.getByText(text).last()).toBeVisible()
   }
 })

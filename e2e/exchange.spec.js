@@ -4,12 +4,11 @@ import { revisionContent } from '../app/domain/recipe/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, cooked, revise } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
-import { button, importFile, libraryCard, openApp, shareFile } from './support/app.js'
+import { button, importFile, libraryCard, openApp, recipeRow, revisionShown, shareFile } from './support/app.js'
 import { changeQuantity, field, saveRevision } from './support/editor.js'
 import { expect, test } from './support/test.js'
 
 const fileOf = document => ({ name: 'recipe.json', text: writeDocument(document) })
-const revisionHeading = (page, number) => page.getByRole('heading', { name: `Revision ${number}` })
 
 /** From the Recipe screen. */
 async function merge(page, file) {
@@ -33,7 +32,7 @@ test('Acceptance check 9: a shared file brings a deleted recipe back with its re
   await expect(page.getByText('No recipes yet')).toBeVisible()
 
   await importFile(page, file)
-  await expect(revisionHeading(page, 2)).toBeVisible()
+  await expect(revisionShown(page, 2)).toBeVisible()
   await page.reload()
   expect(JSON.parse((await shareFile(page)).text)).toEqual(document)
   await button(page, 'Notes').click()
@@ -47,7 +46,7 @@ test('Acceptance check 10: Merge adds the file’s extra revision and makes it c
   await expect(page.getByText('The file brings 1 new revision, 1 cook to “Bread”.')).toBeVisible()
   await expectAccessible(page)
   await button(page, 'Merge revisions').click()
-  await expect(button(page, '7 g salt')).toBeVisible()
+  await expect(recipeRow(page, '7 g salt')).toBeVisible()
   await page.reload()
   await button(page, 'History').click()
   await expect(page.getByRole('radio', { name: /^r3, current/ })).toBeChecked()
@@ -98,7 +97,7 @@ test('two cooks share, both edit, swap, combine and swap again', async ({ page: 
   await merge(friend, fromHome)
   for (const page of [home, friend]) {
     await expect(page.getByText('This recipe has 2 branches')).toBeVisible()
-    await expect(button(page, '375 g water')).toBeVisible()
+    await expect(recipeRow(page, '375 g water')).toBeVisible()
   }
 
   await button(home, 'Combine').click()
@@ -110,7 +109,7 @@ test('two cooks share, both edit, swap, combine and swap again', async ({ page: 
 
   const ends = []
   for (const page of [home, friend]) {
-    await expect(revisionHeading(page, 4)).toBeVisible()
+    await expect(revisionShown(page, 4)).toBeVisible()
     await expect(page.getByText('This recipe has 2 branches')).toBeHidden()
     const end = readDocument((await shareFile(page)).text)
     expect(findHeads(end.revisions)).toEqual([currentRevision(end)])

@@ -1,7 +1,7 @@
 import { generateRecipe } from '../test/builders/generate.js'
 import { fiveTries, twoBranches } from '../test/builders/histories.js'
 import { expectAccessible } from './support/accessibility.js'
-import { button, openApp } from './support/app.js'
+import { button, openApp, recipeRow, revisionShown } from './support/app.js'
 import { changeQuantity, saveRevision } from './support/editor.js'
 import { enlargeText } from './support/largeText.js'
 import { expect, test } from './support/test.js'
@@ -10,8 +10,13 @@ const open = (page, document, screen = '') =>
   openApp(page, { recipes: [document], route: `/recipe/${document.id}${screen}` })
 const entry = (page, label) => page.getByRole('group', { name: label, exact: true })
 const entries = page => page.getByRole('group', { name: /^r\d+$/ })
-const revisionHeading = (page, number) => page.getByRole('heading', { name: `Revision ${number}` })
 const comparedIds = page => ['leftId', 'rightId'].map(side => page.url().match(`${side}=([\\w-]+)`)?.[1])
+
+async function filter(page, name) {
+  await button(page, /^Timeline options/).click()
+  await page.getByRole('checkbox', { name }).click()
+  await button(page, 'Done').click()
+}
 
 test('the strip opens an older revision read-only, which can be restored, all by keyboard', async ({ page }) => {
   await open(page, fiveTries())
@@ -26,7 +31,7 @@ test('the strip opens an older revision read-only, which can be restored, all by
   await button(page, 'Restore r3').press('Enter')
   await expect(page.getByRole('radio', { name: /^r6, current/ })).toBeChecked()
   await expect(page.getByRole('radio', { name: /^r6, current/ })).toBeInViewport()
-  await expect(button(page, '500 g flour')).toBeVisible()
+  await expect(recipeRow(page, '500 g flour')).toBeVisible()
 })
 
 test('the timeline shows what each try changed, and searches and filters them', async ({ page }) => {
@@ -35,17 +40,17 @@ test('the timeline shows what each try changed, and searches and filters them', 
   await expect(entry(page, 'r3')).toContainText(/Home.*Best rated.*salt 6→8 g.*This is the one\./)
   await expectAccessible(page)
 
-  await page.getByRole('checkbox', { name: 'Best rated only' }).click()
+  await filter(page, 'Best rated only')
   await expect(entries(page)).toHaveText([/^r3/])
-  await page.getByRole('checkbox', { name: 'Best rated only' }).click()
-  await page.getByRole('checkbox', { name: 'Cooked only' }).click()
+  await filter(page, 'Best rated only')
+  await filter(page, 'Cooked only')
   await expect(page.getByText('4 of 5 revisions')).toBeVisible()
   await page.getByRole('searchbox').fill('bland')
   await expect(entries(page)).toHaveCount(1)
   await entry(page, 'r2').getByRole('button').click()
-  await expect(revisionHeading(page, 2)).toBeVisible()
+  await expect(revisionShown(page, 2)).toBeVisible()
   await button(page, 'Back to current').click()
-  await expect(revisionHeading(page, 5)).toBeVisible()
+  await expect(revisionShown(page, 5)).toBeVisible()
 })
 
 test('on a small phone the timeline’s filters wait in a sheet in ordinary text too', async ({ page }) => {
@@ -76,6 +81,7 @@ test('the timeline compares any two revisions, or the current one with the best'
   const document = fiveTries()
   const ids = document.revisions.map(({ id }) => id)
   await open(page, document, '/timeline')
+  await button(page, 'Timeline options').click()
   await button(page, 'Compare with best (r3)').click()
   await expect.poll(() => comparedIds(page)).toEqual([ids[2], ids[4]])
   await button(page, 'Back').click()
@@ -90,7 +96,7 @@ test('a long timeline draws only what is in sight, and a search starts from the 
   expect(await entries(page).count()).toBeLessThan(20)
   await page.mouse.wheel(0, 20000)
   await expect(entry(page, 'r1000')).toBeHidden()
-  await page.getByRole('checkbox', { name: 'Cooked only' }).click()
+  await filter(page, 'Cooked only')
   await expect(entry(page, 'r999')).toBeInViewport()
 })
 
@@ -144,6 +150,6 @@ test('a dismissed branch stays dismissed, and can still be combined from the tim
   await button(page, 'Review and save').click()
   await changeQuantity(page, 'water', '360')
   await saveRevision(page)
-  for (const row of ['520 g flour', '360 g water', '6 g salt']) await expect(button(page, row)).toBeVisible()
+  for (const row of ['520 g flour', '360 g water', '6 g salt']) await expect(recipeRow(page, row)).toBeVisible()
   await expect(page.getByText('Cool on a rack.')).toBeVisible()
 })

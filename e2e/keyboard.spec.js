@@ -48,7 +48,7 @@ test(
     await tabTo(page, field(page, 'Step 1'))
     await keyboard.type('Bake.')
     await use(page, button(page, 'Save'))
-    await expect(title(page, 'Revision 1')).toBeFocused()
+    await expect(title(page, 'Bread')).toBeFocused()
 
     await use(page, button(page, 'Edit'))
     await expect(title(page, 'Edit recipe')).toBeFocused()

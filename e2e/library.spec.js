@@ -1,6 +1,6 @@
 import { bread, cooked, revise, setIngredient } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
-import { button, libraryCard, openApp, press } from './support/app.js'
+import { button, libraryCard, openApp, press, recipeRow, revisionShown } from './support/app.js'
 import { enlargeText } from './support/largeText.js'
 import { expect, test } from './support/test.js'
 
@@ -85,10 +85,10 @@ test('the menu duplicates, and works by keyboard', async ({ page }) => {
 test('a recipe opens from its card and again after a reload', async ({ page }) => {
   await openApp(page, { recipes: shelf() })
   await libraryCard(page, 'Rye loaf').click()
-  await expect(button(page, '520 g flour')).toBeVisible()
+  await expect(recipeRow(page, '520 g flour')).toBeVisible()
   await expectAccessible(page)
   await page.reload()
-  await expect(page.getByRole('heading', { name: 'Revision 2' })).toBeVisible()
+  await expect(revisionShown(page, 2)).toBeVisible()
   await button(page, 'Back').click()
   await expect(libraryCard(page, 'Apple cake')).toBeVisible()
 })

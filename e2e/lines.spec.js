@@ -3,7 +3,7 @@ import { readDocument } from '../app/domain/files/index.js'
 import { listLines, pinKeeper, revisionName, revisionSummary, startVariant } from '../app/domain/history/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, revise, stamp } from '../test/builders/index.js'
-import { button, choose, importFile, libraryCard, openApp, openRecipe, press, shareFile } from './support/app.js'
+import { choose, importFile, libraryCard, openApp, openRecipe, press, recipeRow, shareFile } from './support/app.js'
 import { changeQuantity, field, saveRevision } from './support/editor.js'
 import { expect, test } from './support/test.js'
 
@@ -113,13 +113,13 @@ test('a crowded recipe keeps its ingredients in sight, and a branch goes on as t
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/"510\\?"/)
   await openApp(page, { route: `/recipe/${document.id}` })
   await expect(page.getByText('Unsaved draft').last()).toBeVisible()
-  await expect(button(page, '350 g water')).toBeInViewport({ ratio: 1 })
+  await expect(recipeRow(page, '350 g water')).toBeInViewport({ ratio: 1 })
   await press(page, 'More about this recipe', 'Read more of the description')
   await expect(page.getByText('Source: Grandmother’s notebook')).toBeVisible()
   await press(page, 'History')
   await choose(page, 'radio', /^r4/)
   await expect(page.getByText('r4 is read-only')).toBeVisible()
-  await expect(button(page, '350 g water')).toBeInViewport({ ratio: 1 })
+  await expect(recipeRow(page, '350 g water')).toBeInViewport({ ratio: 1 })
 
   await press(page, 'More for these branches', 'Keep r4 as a variant')
   await field(page, 'Variant name').fill('Mild')
@@ -129,7 +129,7 @@ test('a crowded recipe keeps its ingredients in sight, and a branch goes on as t
   await expect(field(page, 'Variant name')).toHaveValue('Original')
   await press(page, 'Make it the main recipe')
   await expect(page.getByRole('radio', { name: 'Main recipe', exact: true })).toBeChecked()
-  await expect(button(page, '6 g salt')).toBeVisible()
+  await expect(recipeRow(page, '6 g salt')).toBeVisible()
   await expectNoBanner(page)
 
   await choose(page, 'radio', 'Rye')
@@ -142,5 +142,5 @@ test('a crowded recipe keeps its ingredients in sight, and a branch goes on as t
   await press(page, 'Back')
   await page.getByRole('searchbox').fill('original')
   await libraryCard(page, 'Original').click()
-  await expect(button(page, '8 g salt')).toBeVisible()
+  await expect(recipeRow(page, '8 g salt')).toBeVisible()
 })

@@ -26,24 +26,24 @@ async function rate(page, stars, notes, save) {
 test('a past cook is logged, corrected and deleted, and the Library follows', async ({ page }) => {
   const document = revise(bread(), salt(8))
   await openRecipe(page, document, '/notes')
-  await press(page, 'Log a past cook')
+  await press(page, 'Log a past session')
   await page.getByLabel('Cooked on').fill('2999-01-01')
-  await press(page, 'Log cook')
+  await press(page, 'Log session')
   await expect(page.getByText('That day hasn’t come yet.')).toBeVisible()
   await page.getByLabel('Cooked on').fill('2024-02-29')
-  await press(page, 'Log cook')
+  await press(page, 'Log session')
   await rate(page, 4, 'From the notebook.', 'Save notes')
 
-  await press(page, /2024, r2, 4 of 5 stars/, 'More for this cook', 'Change date, revision or batch')
+  await press(page, /2024, Revision 2, 4 of 5 stars/, 'More for this session', 'Change date, revision or batch')
   await page.getByLabel('Cooked on').fill('2023-12-24')
   await page.getByRole('combobox', { name: 'Revision' }).selectOption(document.revisions[0].id)
   await press(page, /^Batch/)
   await choose(page, 'radio', '½')
-  await press(page, 'Done', 'Save changes', 'Clear rating', 'Save notes')
-  const card = button(page, /2023, r1, ×½ batch, From the notebook\.$/)
+  await press(page, 'Done', 'Save changes', 'More for this session', 'Clear rating', 'Save notes')
+  const card = button(page, /2023, Revision 1, ×½ batch, From the notebook\.$/)
   await card.click()
-  await press(page, 'More for this cook', 'Delete cook')
-  await expect(page.getByText('No cooks yet')).toBeVisible()
+  await press(page, 'More for this session', 'Delete session')
+  await expect(page.getByText('Not cooked yet')).toBeVisible()
   await press(page, 'Undo')
   await expect(card).toBeVisible()
   await openApp(page)
@@ -67,7 +67,7 @@ test(
     await expect(libraryCard(ben, 'Bread')).toBeVisible()
     await expect(button(ben, /^(Add notes|Resume)/)).toHaveCount(0)
     await libraryCard(ben, 'Bread').click()
-    await press(ben, 'Notes', /r1, Ana/)
+    await press(ben, 'Notes', /Revision 1, Ana/)
     await expect(sheet(ben, 'Cooked by Ana').getByRole('textbox')).toHaveCount(0)
     await press(ben, 'Add your tasting')
     await field(ben, 'Who tasted it').fill('Ben')
@@ -78,7 +78,9 @@ test(
     await press(ana, 'Back')
     await importFile(ana, await shareFile(ben))
     await press(ana, 'Merge revisions', 'Notes')
-    await expect(button(ana, /r1, Ana, Awaiting notes, Tasted .* · Ben, 3 of 5 stars, Dry by day two\.$/)).toBeVisible()
+    await expect(
+      button(ana, /Revision 1, Ana, 3 of 5 stars, Awaiting notes, Tasted .* · Ben, 3 of 5 stars, Dry by day two\.$/),
+    ).toBeVisible()
     const { sessions } = await storedRecipe(ana, document.id)
     expect(sessions.map(({ state, notes }) => [state, notes])).toEqual([
       ['awaiting_notes', ''],
@@ -103,5 +105,7 @@ test('a note that a friend typed over is shown beside theirs, and kept', async (
   await expect(question).toContainText(/Yours.*Open crumb\..*In the file.*Too sour\./s)
   await expect(question.getByRole('img', { name: /^[25] of 5 stars/ })).toHaveCount(2)
   await press(ana, 'Keep both', 'Notes')
-  await expect(button(ana, /r1, 5 of 5 stars, Open crumb\., Tasted .*, 2 of 5 stars, Too sour\.$/)).toBeVisible()
+  await expect(
+    button(ana, /Revision 1, 3.5 of 5 stars, 3.5 from 2 tastings, Open crumb\., Tasted .*, 2 of 5 stars, Too sour\.$/),
+  ).toBeVisible()
 })

@@ -1,7 +1,7 @@
 import { readDocument, writeDocument } from '../app/domain/files/index.js'
 import { salt } from '../test/builders/histories.js'
 import { revise } from '../test/builders/index.js'
-import { button, importFile, libraryCard, openApp, shareFile } from './support/app.js'
+import { button, importFile, libraryCard, openApp, revisionShown, shareFile } from './support/app.js'
 import { changeQuantity, field, saveRevision, writeRecipe } from './support/editor.js'
 import { savePdf } from './support/pdf.js'
 import { expect, test } from './support/test.js'
@@ -75,7 +75,7 @@ test('Acceptance check 12: once visited, checks 2 to 11 pass with the network of
     const third = revise(readDocument(file.text), salt(8), { now: new Date() })
     await importFile(page, { name: file.name, text: writeDocument(third) })
     await button(page, 'Merge revisions').click()
-    await expect(page.getByRole('heading', { name: 'Revision 3' })).toBeVisible()
+    await expect(revisionShown(page, 3)).toBeVisible()
   })
 
   await test.step('print', async () => {

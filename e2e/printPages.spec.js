@@ -71,7 +71,7 @@ test('a PDF’s text reads in order and can be searched', async ({ page }) => {
   expect(text.replace(/\s+/g, ' ')).toBe(
     'Leek Soup Serves 4 · weeknight · vegetarian Ingredients 3 leeks, sliced ⅔ cup cream 2–3½ potatoes 30 g butter ' +
       '1 l stock nutmeg Method 1 Soften the vegetables. 2 Simmer for 20 minutes. 3 Blend until smooth. ' +
-      '4 Season and serve. Leek Soup r1 · Page 1 of 1',
+      '4 Season and serve. Leek Soup Revision 1 · Page 1 of 1',
   )
 })
 

@@ -1,7 +1,7 @@
 import { startVariant } from '../app/domain/history/index.js'
 import { salt } from '../test/builders/histories.js'
 import { bread, cooked, revise, stamp } from '../test/builders/index.js'
-import { button, choose, importFile, openApp, openRecipe, press, shareFile, storedRecipe } from './support/app.js'
+import { choose, importFile, openApp, openRecipe, press, recipeRow, shareFile, storedRecipe } from './support/app.js'
 import { changeQuantity, saveRevision } from './support/editor.js'
 import { savePdf } from './support/pdf.js'
 import { expect, test } from './support/test.js'
@@ -33,7 +33,7 @@ test('a file without notes goes to a friend, and comes back showing what it brin
   await home.getByRole('button', { name: /^r3, .* Friend, .*water 350→375 g/ }).click()
   await expect(home.getByRole('group', { name: /water.*350.*375/ })).toBeVisible()
   await press(home, 'Merge revisions')
-  await expect(button(home, '375 g water')).toBeVisible()
+  await expect(recipeRow(home, '375 g water')).toBeVisible()
   const end = await storedRecipe(home, document.id)
   expect(end.revisions.slice(0, 2)).toEqual(document.revisions)
   expect(end.sessions).toEqual(document.sessions)
@@ -52,6 +52,6 @@ test('text, PDF and a past cook are of the variant shown', async ({ page }) => {
   expect(pdf.text).toMatch(/Mild.*6\sg\s+salt/s)
   expect(text + pdf.text).not.toContain('Gran')
 
-  await press(page, 'Notes', 'Log a past cook', 'Log cook')
+  await press(page, 'Notes', 'Log a past session', 'Log session')
   await expect(page.getByRole('dialog', { name: 'How did it turn out?' })).toContainText('r3 · Mild')
 })

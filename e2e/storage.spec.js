@@ -4,7 +4,7 @@ import { writeDocument } from '../app/domain/files/index.js'
 import { LIMITS } from '../app/domain/recipe/index.js'
 import { bread, newId } from '../test/builders/index.js'
 import { expectAccessible } from './support/accessibility.js'
-import { button, importFile, libraryCard, openApp, putFiles } from './support/app.js'
+import { button, importFile, libraryCard, openApp, putFiles, revisionShown } from './support/app.js'
 import { changeQuantity, field, saveRevision, writeRecipe } from './support/editor.js'
 import { expect, test } from './support/test.js'
 
@@ -38,7 +38,7 @@ test('two tabs that save at the same instant keep both revisions, and each shows
   await onlooker.evaluate(() => window.letGo())
 
   await expect(libraryCard(onlooker, 'Bread')).toContainText('3 revisions')
-  for (const [tab] of edits) await expect(tab.getByRole('heading', { name: 'Revision 3' })).toBeVisible()
+  for (const [tab] of edits) await expect(revisionShown(tab, 3)).toBeVisible()
   await openApp(page, { route: `${route}/timeline` })
   await expect(page.getByText('flour 500→520 g').first()).toBeVisible()
   await expect(page.getByText('salt 10→8 g').first()).toBeVisible()
@@ -83,7 +83,7 @@ test('a full browser keeps the recipe and the draft, and says so', async ({ page
   await page.reload()
   await expect(field(page, 'Ingredient 1 quantity')).toHaveValue('520')
   await saveRevision(page)
-  await expect(page.getByRole('heading', { name: 'Revision 2' })).toBeVisible()
+  await expect(revisionShown(page, 2)).toBeVisible()
 })
 
 const overfill = text =>

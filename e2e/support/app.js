@@ -44,6 +44,14 @@ export async function press(page, ...names) {
   for (const name of names) await button(page, name).first().click()
 }
 
+/** The line under the Recipe screen's title, while it shows this revision. */
+export const revisionShown = (page, number) =>
+  page.getByText(new RegExp(`^Revision ${number} · `)).filter({ visible: true })
+
+/** An ingredient on the Recipe screen, which is a button only once it has a story. */
+export const recipeRow = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).locator('../..')
+
 export const choose = (page, role, name) => page.getByRole(role, { name }).first().click()
 
 /** A long list draws only the rows near the screen. This scrolls down from `start` until it draws `target`. */

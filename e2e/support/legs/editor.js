@@ -1,4 +1,4 @@
-import { button, openRecipe, press } from '../app.js'
+import { button, openRecipe, press, revisionShown } from '../app.js'
 import { field } from '../editor.js'
 
 export const name = 'the Editor'
@@ -26,7 +26,8 @@ export async function walk(page, document, stop) {
   await press(page, 'Close', 'Back')
   await stop('leave question', 'Leave without saving?')
   await press(page, 'Keep the draft for later')
-  await stop('draft offer', 'Revision 6')
+  await revisionShown(page, 6).waitFor()
+  await stop('draft offer')
   await press(page, 'Edit')
   await stop('draft question', 'You have an unsaved draft')
   await press(page, 'Cancel', /^Discard the draft/)

@@ -1,14 +1,16 @@
 import { revise } from '../../../test/builders/index.js'
-import { choose, openRecipe, press, scrollTo } from '../app.js'
+import { choose, openRecipe, press, revisionShown, scrollTo } from '../app.js'
 
 export const name = 'a recipe and its history'
 
 export async function walk(page, document, stop) {
   await openRecipe(page, document)
-  await stop('Recipe', 'Revision 6')
+  await revisionShown(page, 6).waitFor()
+  await stop('Recipe')
   await press(page, 'History')
   await choose(page, 'radio', /^r3/)
-  await stop('revision strip', 'Revision 3')
+  await revisionShown(page, 3).waitFor()
+  await stop('revision strip')
   await press(page, 'Restore')
   await stop('restore question', 'Restore r3?')
   await press(page, 'Cancel', 'Full timeline')

@@ -1,6 +1,6 @@
 import { writeDocument } from '../../../app/domain/files/index.js'
 import { bread } from '../../../test/builders/index.js'
-import { choose, importFile, openApp, press, putFiles } from '../app.js'
+import { choose, importFile, openApp, press, putFiles, revisionShown } from '../app.js'
 
 export const name = 'the Library and Settings'
 
@@ -20,12 +20,13 @@ export async function walk(page, document, stop) {
   await press(page, 'OK')
   const file = { name: 'recipe.json', text: writeDocument(document) }
   await importFile(page, file)
-  await stop('toast', 'Revision 6')
+  await revisionShown(page, 6).waitFor()
+  await stop('toast')
   await press(page, 'Back')
   await importFile(page, file)
   await stop('merge question', 'You already have this recipe')
   await choose(page, 'button', /copy/i)
-  await page.getByRole('heading', { name: 'Revision 6' }).waitFor()
+  await revisionShown(page, 6).waitFor()
   await press(page, 'Back')
   await page.reload()
   await stop('Library', 'Library')

@@ -1,5 +1,5 @@
 import { revise, setIngredient } from '../../../test/builders/index.js'
-import { choose, openRecipe, press } from '../app.js'
+import { choose, openRecipe, press, revisionShown } from '../app.js'
 import { field } from '../editor.js'
 
 export const name = 'keepers, variants and branches'
@@ -7,7 +7,8 @@ export const name = 'keepers, variants and branches'
 export async function walk(page, document, stop) {
   await openRecipe(page, document)
   await press(page, /^Open the keeper/)
-  await stop('keeper', 'Revision 4')
+  await revisionShown(page, 4).waitFor()
+  await stop('keeper')
   await press(page, /^More for/)
   await stop('revision menu')
   await press(page, 'Name r4 or correct its summary')
@@ -17,7 +18,8 @@ export async function walk(page, document, stop) {
   await stop('variant name', 'Start a variant')
   await field(page, 'Variant name').fill(document.title.slice(0, 140))
   await press(page, 'Start the variant')
-  await stop('new variant', 'Revision 8')
+  await revisionShown(page, 8).waitFor()
+  await stop('new variant')
   await choose(page, 'radio', 'Seeded')
   await press(page, 'More for the variant Seeded')
   await stop('variant menu', 'Seeded')
@@ -26,7 +28,8 @@ export async function walk(page, document, stop) {
 
   const from = document.revisions[3].id
   await openRecipe(page, revise(document, setIngredient('bread flour', { quantity: 120 }), { from }))
-  await stop('branch', 'Revision 8')
+  await revisionShown(page, 8).waitFor()
+  await stop('branch')
   await press(page, 'More for these branches')
   await stop('branch menu', 'r8 and r6 went different ways')
   await press(page, 'Go on with r8 only')
