@@ -29,6 +29,8 @@ afterAll(() => fs.rmSync(project, { recursive: true }))
 describe('the Android project', () => {
   test.each([
     'android.permission.INTERNET',
+    'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.RECORD_AUDIO',
     'android.permission.READ_EXTERNAL_STORAGE',
     'android.permission.WRITE_EXTERNAL_STORAGE',
     'android.permission.SYSTEM_ALERT_WINDOW',
@@ -37,7 +39,7 @@ describe('the Android project', () => {
     expect(manifest('release')).toContain(`<uses-permission android:name="${name}" tools:node="remove"/>`)
   })
 
-  test("leaves only what reminders and haptics need, counting the libraries' own manifests", () => {
+  test("leaves only what reminders, timers and haptics need, counting the libraries' own manifests", () => {
     const libraryManifests = Object.keys(require('../package-lock.json').packages)
       .map(folder => path.join(ROOT, folder, 'android/src/main/AndroidManifest.xml'))
       .filter(file => fs.existsSync(file))
@@ -45,8 +47,10 @@ describe('the Android project', () => {
     const removed = permissionsIn(manifest('release'))
     const left = [manifest('main'), ...libraryManifests].flatMap(permissionsIn).filter(name => !removed.includes(name))
     expect([...new Set(left)].sort()).toEqual([
+      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.VIBRATE',
     ])
   })

@@ -47,6 +47,7 @@ export function memoryDevice() {
       recipes: new RecipeStore(folder),
       keyValue: memoryKeyValue(keys),
       notifications: memoryReminders(reminders),
+      bell: { hindrance: async () => null, schedule: async () => null, ring: () => () => {}, onReturn: () => () => {} },
       navigator: recordingNavigator(),
       shareSheet: { clearTemporaryFiles() {} },
       clipboard: { readMarkup: async () => '' },

@@ -33,6 +33,8 @@ jest.mock('expo-linking', () => require('./native/linking'))
 
 jest.mock('../node_modules/expo-print/build/ExponentPrint', () => require('./native/print'))
 
+jest.mock('expo-audio', () => require('./native/audio'))
+
 jest.mock('expo-clipboard', () => require('./native/clipboard'))
 
 jest.mock('expo-sharing', () => require('./native/sharing'))

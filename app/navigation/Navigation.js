@@ -50,6 +50,7 @@ export default function Navigation() {
             ))}
           </Stack.Navigator>
           <MovingSheets />
+          {later && <later.TimersSheet />}
         </Overlays>
       </LaterCodeContext>
     </NavigationContainer>

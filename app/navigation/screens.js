@@ -1,4 +1,5 @@
 export { default as SheetCard } from '../components/core/SheetCard'
+export { default as TimersSheet } from '../components/timers/TimersSheet'
 
 /** The screen and options of each route but the Library. A screen's code loads when it is first shown. */
 export const screens = {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 
+import { bell } from './bell'
 import { createClipboard } from './clipboard'
 import { haptics, readDevice } from './device'
 import { keepAwake } from './keepAwake'
@@ -24,6 +25,7 @@ export function createServices() {
     clipboard: createClipboard(),
     onFileOpened,
     notifications: reminders,
+    bell,
     haptics,
     keepAwake,
     navigator: createNavigator(),

@@ -3,14 +3,12 @@ import { Platform } from 'react-native'
 
 const CHANNEL_ID = 'tasting-notes'
 
-// Without a handler, a reminder that falls due while the app is open is never shown.
+// Without a handler, a reminder that falls due while the app is open is never shown. A timer rings by itself then.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  handleNotification: async ({ request }) => {
+    const isShown = !request.content.data?.isTimer
+    return { shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown, shouldSetBadge: false }
+  },
 })
 
 async function readPermission() {

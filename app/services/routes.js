@@ -18,7 +18,7 @@ export const ROUTES = {
   Book: { path: 'book/:bookId' },
   BookRecipes: { path: 'book/:bookId/recipes' },
   BookPrint: { path: 'book/:bookId/print' },
-  Cook: { path: 'recipe/:recipeId/cook' },
+  Cook: { path: 'recipe/:recipeId/cook/:stepId?' },
   Changes: { path: 'recipe/:recipeId/changes/:sessionId' },
   Notes: { path: 'recipe/:recipeId/notes/:sessionId?', query: ['revisionId'] },
   Settings: { path: 'settings' },

@@ -26,6 +26,7 @@ import { ShareStore } from './sharing/ShareStore'
 import { ShelfStore } from './library/ShelfStore'
 import { StepStore } from './cooking/StepStore'
 import { TastingStore } from './cooking/TastingStore'
+import { TimerStore } from './cooking/TimerStore'
 import { TriesStore } from './history/TriesStore'
 import { UiStore } from './core/UiStore'
 
@@ -50,10 +51,12 @@ export class RootStore {
     const library = new LibraryStore({ recipes, stored, ui })
     const documents = new DocumentStore({ library, navigator, recipes, stored, ui })
     const drafts = new DraftStore({ device, documents, navigator, newId, now, stamp, stored, ui })
-    const reminders = new ReminderStore({ library, notifications: services.notifications, now, ui })
+    const { bell, notifications } = services
+    const steps = new StepStore({ now, stored })
+    const timers = new TimerStore({ bell, navigator, newId, notifications, now, steps, stored, ui })
+    const reminders = new ReminderStore({ bell, library, notifications, now, timers, ui })
     const batches = new BatchStore({ stored, ui })
     const changes = new ChangeStore({ device, documents, navigator, stamp, stored, ui })
-    const steps = new StepStore({ now, stored })
     const cooking = new CookStore({
       batches,
       changes,
@@ -65,14 +68,15 @@ export class RootStore {
       stamp,
       steps,
       stored,
+      timers,
       ui,
     })
     const presets = new PresetStore({ device, newId, stored, ui })
     const ownership = new OwnershipStore({ device, documents, library, recipes, stamp, stored, ui })
-    Object.assign(this, { services, navigator, stamp, stored, ui, settings, steps })
+    Object.assign(this, { services, navigator, stamp, stored, ui, settings, steps, timers })
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
-    this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, ui })
+    this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, timers, ui })
     this.backup = new BackupStore({ cooking, keepAwake, now, presets, recipes, shareSheet, stored, ui })
     this.importing = new ImportStore({
       backup: this.backup,
@@ -130,6 +134,7 @@ export class RootStore {
       this.ui.attempt('Some saved data couldn’t be read.', () => this.stored.load()),
     ])
     this.documents.followStorage()
+    this.timers.followClock()
     this.reminders.followLibrary()
   }
 }

@@ -54,6 +54,8 @@ export const type = {
   display: { fontFamily: fonts.serif, fontSize: 32, lineHeight: 37 },
   title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 33 },
   heading: { fontFamily: fonts.serif, fontSize: 21, lineHeight: 26 },
+  // For reading at arm's length.
+  large: { fontFamily: fonts.sans, fontSize: 26, lineHeight: 35 },
   body: { fontFamily: fonts.sans, fontSize: 16, lineHeight: 23 },
   strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 23 },
   small: { fontFamily: fonts.sans, fontSize: 14, lineHeight: 20 },

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
+import TimerStrip from '../timers/TimerStrip'
 import Header from './Header'
 import { KeyboardAwareScrollView } from './keyboard'
 import { useTapGuard } from './TapGuard'
@@ -16,7 +17,7 @@ function GuardOnFocus() {
 }
 
 /**
- * Owns the header (`title`, `subtitle`, `leading`, `actions`), the safe area and the keyboard.
+ * Owns the header (`title`, `subtitle`, `leading`, `actions`), the timers, the safe area and the keyboard.
  * With `scroll` the children are padded and scroll; without, they fill the screen and bring their own list.
  * `textOnly` lets a keyboard scroll a page with no control on it.
  * `footer` holds the main buttons, and `wide` lifts the limit on width.
@@ -30,6 +31,7 @@ export default function Screen({ scroll, textOnly, wide, footer, children, ...he
     >
       <GuardOnFocus />
       <Header {...header} />
+      <TimerStrip />
       <View role='main' style={[layout.fill, !wide && !scroll && layout.column]}>
         {scroll ? (
           <KeyboardAwareScrollView

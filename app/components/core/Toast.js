@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStore } from '../../context/StoreContext'
 import { colors, radius, shadow, size, space } from '../../style/tokens'
+import RungTimers from '../timers/RungTimers'
 import Icon from './Icon'
 import IconButton from './IconButton'
 import { KeyboardStickyView } from './keyboard'
@@ -59,7 +60,7 @@ function Message({ message }) {
   )
 }
 
-/** Shows the messages of `ui`. A failure stays until it is dismissed or replaced. */
+/** Shows the messages of `ui`. A failure stays until it is dismissed or replaced. A ringing timer shows here over a sheet. */
 export default observer(function Toast() {
   const { ui } = useStore()
   const insets = useSafeAreaInsets()
@@ -68,6 +69,7 @@ export default observer(function Toast() {
   const sides = { left: insets.left + space.lg, right: insets.right + space.lg }
   return (
     <KeyboardStickyView enabled={!ui.hasSheet} aria-live={LIVE} style={[styles.region, sides, place]}>
+      {ui.hasSheet && <RungTimers />}
       {ui.messages.map(message => (
         <Message key={message.key} message={message} />
       ))}

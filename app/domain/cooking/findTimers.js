@@ -10,6 +10,7 @@ const LONGEST_LABEL = 28
 
 const AT_MOST = pattern()`${anyOfList('atMost')} ?(?:${anyOfList('about')} ?)?$`
 const AND_AT_MOST = pattern()`^[ ,(]*(?:${anyOfList('and', 'or', 'but')} )?(?:${anyOfList('for')} )?${anyOfList('atMost', 'noLonger')} ?$`
+const EVERY = pattern()`${anyOfList('every')} ?$`
 const FOR = pattern()`${anyOfList('for')} $`
 const KEEPING = pattern()`${anyOfList('keeping')}`
 const NO_WAIT = pattern('y')`\.?[ -]?${anyOfList('afterNoWait')}`
@@ -36,9 +37,10 @@ function isWait(text, time, isAboutKeeping) {
 
 /** Without a verb that the app knows, a sentence's first words name its timer. */
 function labelFor(time, sentence) {
-  const label = time.name || clip(sentence.trim().replace(/[.!。]$/, ''), LONGEST_LABEL)
-  const whole = time.isAside ? `${label} ${time.text}` : label
-  return whole[0].toUpperCase() + whole.slice(1)
+  // In "cook, stirring every 5 minutes" it isn't the cooking that comes round again.
+  const name = time.isAside ? EVERY.exec(time.before)[0] + time.text : time.name
+  const label = name || clip(sentence.trim().replace(/[.!。]$/, ''), LONGEST_LABEL)
+  return label[0].toUpperCase() + label.slice(1)
 }
 
 /** The waits of a step in reading order, as `{ seconds, maxSeconds, label }`. The two are equal but for a range. */

@@ -54,7 +54,10 @@ export {
   isTimer,
   msLeft,
   pauseOrResume,
+  readWait,
   restOfRange,
+  sayRung,
+  sayTimerPlace,
   startTimer,
 } from './timers.js'
 export { knownIngredients, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'

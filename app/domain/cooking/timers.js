@@ -79,3 +79,18 @@ export function formatWait(seconds, maxSeconds = seconds) {
   const isOneUnit = low.length === 2 && high.length === 2 && low[1] === high[1]
   return isOneUnit ? `${low[0]}–${high.join(' ')}` : `${low.join(' ')} – ${high.join(' ')}`
 }
+
+/** At a range's low end the food may not be done yet. */
+export const sayRung = ({ label, spareSeconds }) => `${label}: ${spareSeconds ? 'check it' : 'time’s up'}`
+
+/** "Ragù, step 3" */
+export const sayTimerPlace = ({ title, stepNumber }) => (stepNumber ? `${title}, step ${stepNumber}` : title)
+
+/** Hours, minutes and seconds as they were typed or picked, as `{ seconds }` or `{ problem }`. */
+export function readWait(parts) {
+  const texts = parts.map(part => String(part).normalize('NFKC').trim())
+  if (!texts.every(text => /^\d{0,3}$/.test(text)))
+    return { problem: 'Use whole numbers, such as 1 hour and 30 minutes.' }
+  const seconds = texts.reduce((sum, text) => sum * 60 + Number(text), 0)
+  return seconds ? { seconds } : { problem: 'Say how long the timer should run.' }
+}

@@ -2,18 +2,28 @@ import { formatISO } from 'date-fns/formatISO'
 
 function formatter(options) {
   // Making an Intl formatter is slow on phones.
-  const byLocale = new Map()
+  const made = new Map()
   return (when, locale) => {
-    if (!byLocale.has(locale)) byLocale.set(locale, new Intl.DateTimeFormat(locale, options))
-    return byLocale.get(locale).format(new Date(when))
+    const date = new Date(when)
+    // A formatter keeps the time zone that it was made in, and a phone may travel.
+    const key = `${locale} ${date.getTimezoneOffset()}`
+    if (!made.has(key)) made.set(key, new Intl.DateTimeFormat(locale, options))
+    return made.get(key).format(date)
   }
 }
 
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' }
+const TIME = { hour: 'numeric', minute: '2-digit' }
 
 /** Without a locale, both use the device's. */
 export const formatDate = formatter(DAY)
-export const formatDateTime = formatter({ ...DAY, hour: 'numeric', minute: '2-digit' })
+export const formatDateTime = formatter({ ...DAY, ...TIME })
 
 /** The day on the device's calendar, as "2025-03-01". */
 export const calendarDay = when => formatISO(new Date(when), { representation: 'date' })
+
+const formatTime = formatter(TIME)
+
+/** "at 14:30" for today, and "on 2 Mar 2025, 14:30" for another day. */
+export const formatSoon = (when, now, locale) =>
+  calendarDay(when) === calendarDay(now) ? `at ${formatTime(when, locale)}` : `on ${formatDateTime(when, locale)}`

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import { areChanges, isNotesDraft, isTastingDraft, readSettings } from '../../domain/cooking'
+import { areChanges, isNotesDraft, isTastingDraft, isTimer, readSettings } from '../../domain/cooking'
 import { hasEdits, isStoredDraft, unpackForm } from '../../domain/editing'
 import { findRevision, furtherTastings, isFinished, isScale, listParentIds, seenVersions } from '../../domain/history'
 import { SORT_ORDERS } from '../../domain/library'
@@ -86,6 +86,8 @@ export const STORED_KEYS = {
     isUnfinished: isUnderWay,
   },
   stepViews: { prefix: 'stepView/', read: checkedBy(value => value === true), byRecipe: true, staysHere: true },
+  // A backup restored next week shouldn't ring.
+  timers: { prefix: 'timer/', read: checkedBy(isTimer), byRecipe: true, staysHere: true },
   cookScales: {
     prefix: 'batch/',
     read: checkedBy(value => isScale(value?.scale)),
