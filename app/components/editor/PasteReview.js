@@ -25,13 +25,14 @@ const OVER = {
   about: 'Paste this recipe as someone has edited it. Compare will show just what they changed.',
 }
 
+const SWEEPS = { isButton: 'Drop the page’s buttons', isEnvelope: 'Drop senders and dates' }
+
 export const pasteTitle = draft => (draft?.parent ? OVER : NEW).title
 
 const PasteBox = observer(function PasteBox({ about }) {
   const { pasting } = useStore()
   const lines = pasting.outline.flatMap(run => run.lines)
   const [ingredients, steps] = ['ingredient', 'step'].map(kind => lines.filter(line => line.kind === kind).length)
-  const buttons = lines.filter(line => line.isButton && line.kind === 'note').map(line => line.at)
   return (
     <View style={styles.top}>
       {pasting.text === '' && <Text tone='muted'>{about}</Text>}
@@ -61,14 +62,11 @@ const PasteBox = observer(function PasteBox({ about }) {
           {!pasting.showsBox && <IconButton icon='pencil-outline' label='Edit the text' onPress={pasting.editText} />}
         </View>
       )}
-      {buttons.length > 1 && (
-        <Chip
-          title='Drop the page’s buttons'
-          icon='broom'
-          onPress={() => pasting.correct(buttons, 'dropped')}
-          style={styles.sweep}
-        />
-      )}
+      {Object.entries(SWEEPS).map(([isClutter, title]) => {
+        const places = lines.filter(line => line[isClutter] && line.kind === 'note').map(line => line.at)
+        const drop = () => pasting.correct(places, 'dropped')
+        return places.length > 1 && <Chip key={title} title={title} icon='broom' onPress={drop} style={styles.sweep} />
+      })}
     </View>
   )
 })

@@ -259,7 +259,7 @@ export default {
     you may also like, faq, frequently asked questions, recommended products`,
   // These may stand round a caption: "Recipe notes", "Nutrition facts".
   captionFillers: `recipe, the, cook's, chef's, cooking, special, specialized, nutritional, pro, expert, my, facts,
-    info, information, data, needed, per serving, and, tips, notes, tricks, tutorial`,
+    info, information, data, needed, per serving, and, tips, notes, tricks, tutorial, step-by-step, step by step`,
   // "Step 2"
   step: 'step',
   // "For the sauce", and the same alone on a line.
@@ -296,7 +296,7 @@ export default {
     click on a star, jump to, skip to, get recipe ingredients, shop ingredients`,
   // A page speaks to its reader with these, and a recipe doesn't.
   appeals: `this recipe, tried this, did you make, newsletter, instagram, pinterest, inbox, your email, subscribe,
-    leave a comment, leave a review, tag me, tag us, let me know, affiliate, all rights reserved`,
+    leave a comment, leave a review, tag me, tag us, let me know, hope you, affiliate, all rights reserved`,
   bylines: 'by, recipe by, written by, posted by, submitted by, published, updated, author',
   // "Photo: Ada Baker", "Photograph by Ada Baker"
   pictureLabels: `photo, photos, photograph, photographs, photography, photographer, image, images, picture,
@@ -313,6 +313,10 @@ export default {
     lots of love, much love, with love, sincerely, xx, xxx, xoxo`,
   // These are farewells only before a comma or an exclamation mark.
   shortFarewells: 'love, best, cheers, thanks, thank you, yours',
+  // "To: Tom" and "Subject: Scones", at the head of a mail.
+  mailFields: 'from, to, cc, bcc, reply-to, date, sent',
+  mailSubjects: 'subject',
+  mailOpeners: 'forwarded message, begin forwarded message, original message',
   mailFooters: 'sent from, get outlook for',
   // "You need 2 eggs and some milk."
   listOpeners: "you need, you'll need, you will need, take",

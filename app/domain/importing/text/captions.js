@@ -107,7 +107,7 @@ const PREPARATION = pattern(
 /** Whether a text is only a remark on an ingredient: "finely chopped", "(about 200 g)". */
 export const isPreparation = text => PREPARATION.test(text)
 
-const APPEAL = pattern(`\\b${anyOfList('appeals')}|\\S@\\w+\\.\\w`)
+const APPEAL = pattern(`\\b${anyOfList('appeals')}|\\S@\\w+\\.\\w| @[a-z][\\w.]{6}`)
 /** Whether a page speaks to its reader here: "Tried this recipe?" */
 export const isAppeal = text => APPEAL.test(text)
 
@@ -130,7 +130,22 @@ export function isStamp(text, isFirst, isAmongSteps) {
   return Boolean(all) && (isFirst || (before ? /[[—·]|\d\/\d/.test(all) : !isAmongSteps))
 }
 
-const FAREWELL = pattern(`^(?:${anyOfList('farewells')}[,!.，！]?|${anyOfList('shortFarewells')}[,!])(?= |$)`)
+const MAIL_FIELD = pattern(`^${anyOfList('mailFields', 'mailSubjects')} ?: `)
+const MAIL_OPENER = pattern(`^${anyOfList('mailOpeners')}:?$`)
+// Each reply or forward puts its own "Re:" or "Fwd:" in front.
+const SUBJECT = pattern(`^${anyOfList('mailSubjects')} ?: (?:[a-z]{2,3}: ?)*(.*)`)
+
+export const readSubject = text => SUBJECT.exec(text)?.[1]
+
+/** Whether the line `at` is of a mail's head. "From: Gran" on its own is none. */
+export function isMailHead(lines, at) {
+  const isField = line => Boolean(line) && MAIL_FIELD.test(line.text)
+  const { text } = lines[at]
+  if (!isField(lines[at])) return text.length < 80 && MAIL_OPENER.test(undecorated(text))
+  return SUBJECT.test(text) || isField(lines[at - 1]) || isField(lines[at + 1])
+}
+
+const FAREWELL = pattern(`^(?:${anyOfList('farewells')}[,!.，！]?|${anyOfList('shortFarewells')}[,!]+)(?= |$)`)
 const SIGNED = new RegExp(`^(?: ${NAME}){0,3}(?: x+)?$`, 'u')
 const MAIL_FOOTER = pattern(`^(?:--|${anyOfList('mailFooters')}.{0,50})$`)
 

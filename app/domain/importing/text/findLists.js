@@ -5,7 +5,7 @@ import { isItem, isUnder } from './lines.js'
 import {
   asIngredient,
   endsSentence,
-  isGreeting,
+  isChat,
   isMeasured,
   isProse,
   isShort,
@@ -98,10 +98,17 @@ function guessIngredients(lines, isOfPage) {
   if (!run.sum) [start, end] = [1, lines.findIndex(isProse)]
   if (end <= start || (!run.sum && !lines.slice(0, end).every(isShort))) return [0, 0]
   const leads = (line, row) =>
-    isShort(line) && !row.afterGap && line.mark === row.mark && (row.shape ? line.shape === row.shape : !isOfPage)
-  while (start > 1 && leads(lines[start - 1], lines[start])) start--
+    isShort(line) &&
+    !isChat(line.text) &&
+    !row.afterGap &&
+    line.mark === row.mark &&
+    (row.shape ? line.shape === row.shape : !isOfPage)
+  const isName = line => line.mark === 'heading' || (isShort(line) && !isChat(line.text))
+  const named = lines.findIndex(isName)
+  // After a greeting, the first name is still the title.
+  const isTitle = at => at === named && !isItem(lines[at]) && /^\P{Ll}/u.test(lines[at].text)
+  while (start > 1 && !isTitle(start - 1) && leads(lines[start - 1], lines[start])) start--
   // What stands over the list is a heading, if a title stands over that.
-  const isName = line => line.mark === 'heading' || (isShort(line) && !isGreeting(line.text))
   const isHeading = line => readHeading(line) !== undefined && !(line.rank < 3)
   if (start > 1 && isHeading(lines[start - 1]) && lines.slice(0, start - 1).some(isName)) start--
   return [start, start + endOfIngredients(lines.slice(start), end - start, isOfPage)]
@@ -110,10 +117,14 @@ function guessIngredients(lines, isOfPage) {
 /** A mail is signed after its method, and a page goes on. */
 function endOfSteps(lines, isOfPage) {
   const lastItem = lines.findLastIndex(line => isItem(line) || line.indent > 1)
+  const lastAction = lines.findLastIndex(({ text }) => !isAppeal(text) && (opensWithAction(text) || text.endsWith('.')))
+  // Where no marks show how far the list goes, only a brief paragraph of its own is no step.
+  const chats = ({ text, afterGap }, at) =>
+    lastItem >= 0
+      ? text.endsWith('?') || isAppeal(text)
+      : at > lastAction && afterGap && wordCount(text) < 12 && isAppeal(text)
   const farewell = lines.findIndex(
-    (line, at) =>
-      at > Math.max(0, lastItem) &&
-      (signsOff(line.text) || (lastItem >= 0 && !isOfPage && (line.text.endsWith('?') || isAppeal(line.text)))),
+    (line, at) => at > Math.max(0, lastItem) && (signsOff(line.text) || (!isOfPage && chats(line, at))),
   )
   const count = farewell < 0 ? lines.length : farewell
   if (!isOfPage) return count
@@ -207,7 +218,7 @@ function withoutRepeat(lines) {
   const measured = lines.filter(line => isMeasured(line) && asIngredient(line).name)
   const names = measured.map(line => asIngredient(line).name.slice(0, 8))
   const half = names.length / 2
-  if (half <= 3 || names.slice(0, half).filter((name, at) => name === names[half + at]).length <= half * 0.7)
+  if (half < 3 || names.slice(0, half).filter((name, at) => name === names[half + at]).length <= half * 0.7)
     return lines
   const end = lines.indexOf(measured[half]) - lines.indexOf(measured[0])
   // A levain and its dough may be of the same things, but have headings of their own.
@@ -234,7 +245,8 @@ function guessStepsOfPage(lines, after) {
   const free = lines.filter(line => !line.section && !line.isAside && !line.caption && line.zone !== 'other')
   const zoned = free.filter(line => line.zone === 'steps')
   const last = lines.findLastIndex(line => line.section)
-  const below = [zoned, after, free.filter(line => line.at > last)].find(some =>
+  const later = free.filter(line => line.at > last)
+  const below = [zoned, after, later.filter(line => !line.isRemark), later].find(some =>
     some.some(line => isProse(line) && isStep(line)),
   )
   if (!below) return after
@@ -276,7 +288,13 @@ export function findLists(lines, isOfPage) {
         : under.slice(0, hasSteps ? undefined : endOfIngredients(under, Math.max(1, first, bestRun(under).end)))
       put(rows, section)
       after = under.slice(under.indexOf(rows.at(-1)) + 1)
-    } else if (section === 'notes' && head) head.isAside = true
+    } else if (section === 'notes' && head) {
+      head.isAside = true
+      // What stands under "Tips" or "Equipment", as far as the next heading.
+      const end = under.findIndex(line => line.rank)
+      if (head.caption.section === 'notes')
+        for (const line of under.slice(0, end < 0 ? undefined : end)) line.isRemark = true
+    }
   }
   if (!hasSteps) putSteps(isOfPage ? guessStepsOfPage(lines, after) : after)
   return hasIngredients + hasSteps

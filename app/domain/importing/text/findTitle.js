@@ -1,8 +1,7 @@
 import { LIMITS } from '../../recipe/index.js'
-import { anyOfList } from '../../words/index.js'
-import { isAppeal, opensWith } from './captions.js'
+import { isAppeal, opensWith, readSubject } from './captions.js'
 import { isItem } from './lines.js'
-import { endsSentence, isGreeting, isInTitleCase, wordCount } from './looks.js'
+import { endsSentence, isChat, isInTitleCase, wordCount } from './looks.js'
 
 const isByline = opensWith('bylines')
 const wordsOf = text =>
@@ -13,19 +12,13 @@ const wordsOf = text =>
       .match(/[a-zà-ԯ\u3040-\u9fff]{4,}/g),
   )
 
-const CHATTER = new RegExp(`(?:^| )${anyOfList('chatter')} .*[:!]$`, 'i')
-
-/** "Hi Tom,", "Sure! Here's a recipe:" and "Made a few changes:", but not "Hello Dolly Bars". */
-const isChat = text =>
-  (isGreeting(text) && (/[,!:]/.test(text) || wordCount(text) < 3 || !isInTitleCase(text))) ||
-  (CHATTER.test(text) && !isInTitleCase(text))
-
-/** In a note or a message the title comes first, after any greeting. */
-function titleOfNote(top) {
+/** In a note or a message the title comes first, after any greeting. A mail that has none has its `subject`. */
+function titleOfNote(top, subject) {
   const heading = top.slice(0, 12).find(line => line.mark === 'heading' && !/[:：]$/.test(line.text))
   const first = top.slice(0, 4).find(line => !isChat(line.text))
-  const isName = first && wordCount(first.text) < (endsSentence(first.text) ? (heading ? 0 : 8) : 16)
-  return isName ? first : heading
+  const isName = first && wordCount(first.text) < (endsSentence(first.text) ? (heading || subject ? 0 : 8) : 16)
+  if (isName) return first
+  return heading ?? (subject && Object.assign(subject, { text: readSubject(subject.text), isLabelled: true }))
 }
 
 /** On a page it is the line that looks most like a name, and whose words come up again. */
@@ -74,5 +67,12 @@ export function findTitle(lines, isOfPage) {
   const top = lines
     .slice(0, end < 0 ? undefined : end)
     .filter(line => !line.isAside && !line.caption && line.text.length <= LIMITS.title)
-  return (isOfPage && titleOfPage(top, lines)) || titleOfNote(top.filter(line => !isItem(line)))
+  const subject = lines.find(({ isEnvelope, text }) => isEnvelope && text.length <= LIMITS.title && readSubject(text))
+  return (
+    (isOfPage && titleOfPage(top, lines)) ||
+    titleOfNote(
+      top.filter(line => !isItem(line)),
+      subject,
+    )
+  )
 }

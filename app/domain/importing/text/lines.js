@@ -9,9 +9,9 @@ const NUMBERED = new RegExp(
   'iu',
 )
 const RULE = /^(?:[-=_*~—] ?){3,}$|^\|?(?: ?:?-{2,}:? ?\|)+(?: ?:?-{2,}:? ?)?$|^```\w*$/
-// What a messenger puts before each message that is copied.
+// What a messenger puts before each message that is copied, and in the place of a picture: "<Media omitted>".
 const SENDER =
-  /^\u200e?(?:\[[\d/.,: \u202fAPMapm-]{5,30}\]|[\d/.]{6,10},? [\d:]{4,8}(?:\s[APap][Mm])? -)(?: [^:]{1,40}:(?: |$))?/
+  /^\u200e?(?:\[[\d/.,: \u202fAPMapm-]{5,30}\]|[\d/.]{6,10},? [\d:]{4,8}(?:\s[APap][Mm])? -)(?: [^:]{1,40}:(?: \u200e?<[^<>]{1,80}>$| |$))?/
 // A baker's timetable looks the same, so this counts only in a text that opens with it.
 const TIMED_SENDER = /^\d\d?:\d\d(?:\s[AP]M)? \p{Lu}[^:]{0,30}: /u
 
@@ -91,7 +91,8 @@ export function markLines(source) {
   let afterGap = false
   for (const [at, raw] of raws.entries()) {
     const [sender = ''] = SENDER.exec(raw) ?? (isChat ? TIMED_SENDER.exec(raw) : null) ?? []
-    if (sender) lines.push({ text: sender.trim(), written: sender.trim(), mark: 'aside', indent: 0, afterGap })
+    if (sender)
+      lines.push({ text: sender.trim(), written: sender.trim(), mark: 'aside', isEnvelope: true, indent: 0, afterGap })
     const isRule = raw.length < 200 && RULE.test(raw.trim())
     const above = lines.at(-1)
     if (isRule && /^[=-]/.test(raw) && above && !afterGap && !above.mark && !above.text.includes(': '))

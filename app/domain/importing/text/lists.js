@@ -140,11 +140,16 @@ export function sortIngredients(allLines, { isOfPage }) {
   })
 }
 
-/** A page's steps may be numbered by a bare figure on a line of its own. */
+// Among ingredients, "2 - Eggs" would be an amount.
+const DASHED_NUMBER = /^\d\d? ?[-–/] ?(?=\p{Lu})/u
+
+/** Steps may be numbered as "1- Mix", or on a page by a bare figure on a line of its own. */
 function withBareNumbers(lines) {
   let expected = 1
   const isNumber = line => line && (line.text === String(expected) || line.text === '1')
   return lines.flatMap((line, at) => {
+    if (!line.mark && DASHED_NUMBER.test(line.text))
+      return [{ ...line, mark: 'number', text: line.text.replace(DASHED_NUMBER, '') }]
     const isText = other => other && (!other.mark || other.shape) && !/^\d+$/.test(other.text)
     if (isNumber(line) && isText(lines[at + 1])) return []
     if (!isText(line) || !isNumber(lines[at - 1])) return [line]

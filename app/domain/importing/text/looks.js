@@ -18,7 +18,7 @@ export const asIngredient = cached(line => readPlainIngredient(line.text))
 export const hasAmount = line => asIngredient(line).quantity !== null
 
 const countsNoFood = opensWith('notFood')
-export const isGreeting = opensWith('greetings')
+const isGreeting = opensWith('greetings')
 export const opensWithAction = opensWith('stepOpeners')
 
 /** Whether a line is an ingredient with an amount. */
@@ -62,3 +62,11 @@ export function isInTitleCase(text) {
   const words = text.replace(/\(.*/, '').match(/\p{L}[\p{L}'’-]{3,}/gu) ?? [text]
   return /^\P{Ll}/u.test(text) && words.filter(word => /^\p{Lu}/u.test(word)).length >= words.length * 0.7
 }
+
+const CHATTER = new RegExp(`(?:^| )${anyOfList('chatter')} .*[:!]$`, 'i')
+
+/** "Tom,", "Sure! Here's a recipe:" and "Made a few changes:", but not "Hello Dolly Bars". */
+export const isChat = text =>
+  (text.endsWith(',') && wordCount(text) < 4) ||
+  (isGreeting(text) && (/[,!:]/.test(text) || wordCount(text) < 3 || !isInTitleCase(text))) ||
+  (CHATTER.test(text) && !isInTitleCase(text))

@@ -7,6 +7,8 @@ import { markLines } from './lines.js'
 const MOST_LINES = 3
 const SHORTEST = 80
 const LEAD_IN = new RegExp(`^${anyOfList('listOpeners')}[: ] ?`, 'i')
+// "For the dal you need 1 cup lentils, …"
+const LATE_LEAD_IN = new RegExp(`^([^:\\d]{1,80}?),? ${anyOfList('listOpeners')} (?=[\\d¼-¾])`, 'i')
 const AND_ITEM = new RegExp(
   `,? ${anyOfList('and')} (?=[\\d¼-¾]|${anyOfList('oneOrSome')} )|, ${anyOfList('and')} `,
   'g',
@@ -32,7 +34,9 @@ const bullets = sentence => itemsOf(sentence).map(item => `- ${item}`)
 
 /** `{ name, list }` for a sentence that lists ingredients, as "Pancakes: 200 g flour, 2 eggs and milk." does. */
 function listIn(sentence) {
-  const [, name = '', rest] = /^(?:([^:]{1,80}): )?([^]*)$/.exec(sentence.replace(LEAD_IN, ''))
+  const [, name = '', rest] = /^(?:([^:]{1,80}): )?([^]*)$/.exec(
+    sentence.replace(LEAD_IN, '').replace(LATE_LEAD_IN, '$1: '),
+  )
   const list = rest.replace(LEAD_IN, '')
   const items = itemsOf(list)
   const counted = items.filter(item => takeAmount(item))

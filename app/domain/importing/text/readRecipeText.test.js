@@ -346,13 +346,44 @@ describe('a message', () => {
     'Made a few changes:',
     "Sure! Here's a recipe:",
     'Try this one!',
+    'Tom,',
+    'Hallo Anna,\nhier das Rezept:',
+    '[06/01/2027, 18:02] Mum: Here you go love\n[06/01/2027, 18:03] Mum: <Media omitted>',
     'Today 10:42',
     'Mum, [6 Mar 2025 at 18:02]',
     'Mum — Today at 6:02 PM',
   ])('that opens with %j has its own title or none, and its terse steps', opening => {
     expect(outline(`${opening}\nPancakes\n\n${BODY}`)).toMatchObject({ title: 'Pancakes', ...READ })
+    expect(outline(`${opening}\nPancakes\n${BODY}`)).toMatchObject({ title: 'Pancakes', ...READ })
     expect(outline(`${opening}\n${BODY}`)).toMatchObject({ title: '', ...READ })
   })
+
+  test.each([
+    '---------- Forwarded message ---------\nFrom: Ann <ann@example.com>\nDate: 5 Jan 2027\nSubject: Fwd: Re: Crêpes\nTo: <tom@example.com>',
+    'Von: Ann\nGesendet: 05.01.2027 09:14\nAn: Tom\nBetreff: AW: Crêpes',
+  ])('under the mail’s head %j has its own title or the subject, and its wrapped steps whole', head => {
+    const wrapped = 'Whisk the eggs with the milk until there are no lumps left, and\nfry in butter.'
+    const body = `2 eggs\n1 cup milk\n\n${wrapped}\n\nLet me know how it goes!\n\nAnn x`
+    const read = { ...READ, steps: [wrapped.replace('\n', ' ')] }
+    expect(outline(`${head}\n\nHi Tom,\n\nLovely to see you.\n\n${body}`)).toMatchObject({ title: 'Crêpes', ...read })
+    expect(outline(`${head}\n\nPancakes\n${body}`)).toMatchObject({ title: 'Pancakes', ...read })
+  })
+
+  test.each(['thanks!!', 'Follow @adabakes for more!', 'Hope you like it xx'])('ends before %j', description =>
+    expect(outline(`Pancakes\n${BODY}\n\n${description}`)).toMatchObject({ ...READ, description }),
+  )
+
+  test('may come to its list in mid-sentence', () =>
+    expect(
+      outline('ok so for the pancakes you need 2 eggs and 1 cup milk. Whisk everything together and fry in butter.'),
+    ).toMatchObject({ ...READ, steps: ['Whisk everything together and fry in butter.'] }))
+
+  test('a number and a dash count a step, but not a time', () =>
+    expect(outline('Eggs\nMethod\n1- Boil.\n2 - Peel.\n\n3-4 hours later, eat.').steps).toEqual([
+      'Boil.',
+      'Peel.',
+      '3-4 hours later, eat.',
+    ]))
 
   test('needs no known word, or no gap, to have steps', () => {
     expect(outline('Pannukakku\n\n2 munaa\n5 dl maitoa\n\nSekoita kaikki kulhossa\nPaista').steps).toHaveLength(2)

@@ -72,7 +72,7 @@ function wordsOf(line) {
 
 /**
  * The lines in runs of one `part`: 'title', 'ingredient', 'step', 'note' or 'dropped'. Each is `{ part, lines }`, with its
- * lines as `{ at, kind, text, isGuess, isButton }`, a step's `number`, and an ingredient's `amount` and `note`. A line
+ * lines as `{ at, kind, text, isGuess, isButton, isEnvelope }`, a step's `number`, and an ingredient's `amount` and `note`. A line
  * that gives only the yield, the source or the tags goes with the title.
  */
 export function outlineLines(lines) {
@@ -88,12 +88,20 @@ export function outlineLines(lines) {
   const titleAt = lines.findIndex(line => line.kind === 'title')
   let number = 0
   for (const [at, line] of lines.entries()) {
-    const { kind, isGuess, isButton, text } = line
+    const { kind, isGuess, isButton, isEnvelope, text } = line
     const part = parts[at]
     if (at === Math.max(0, titleAt)) runs.push(top)
     if (kind === 'caption' || !text) continue
     if (part !== 'title' && runs.at(-1)?.part !== part) runs.push({ part, lines: [] })
-    const shown = { at, kind, isGuess, isButton, ...wordsOf(line), ...(kind === 'step' && { number: ++number }) }
+    const shown = {
+      at,
+      kind,
+      isGuess,
+      isButton,
+      isEnvelope,
+      ...wordsOf(line),
+      ...(kind === 'step' && { number: ++number }),
+    }
     if (at === titleAt) top.lines.unshift(shown)
     else (part === 'title' ? top : runs.at(-1)).lines.push(shown)
   }

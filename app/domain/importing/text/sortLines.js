@@ -7,6 +7,7 @@ import {
   isButton,
   isCredit,
   isFact,
+  isMailHead,
   isStamp,
   readCaption,
   readLabelled,
@@ -68,11 +69,8 @@ function readAside(line, section, above) {
   const isStep =
     section !== 'ingredients' &&
     ((section === 'steps' && opensWithAction(text)) || (endsSentence(text) && wordCount(text) > 4))
-  const isAside =
-    caption ||
-    mark === 'aside' ||
-    isCredit(text, section === 'steps') ||
-    (!mark && !isStep && isStamp(text, !above, section === 'steps'))
+  if (!mark && !isStep && isStamp(text, !above, section === 'steps')) return { isAside: true, isEnvelope: true }
+  const isAside = caption || mark === 'aside' || isCredit(text, section === 'steps')
   const given = !isAside && (readDetails(text) ?? (isFact(text) && { isFact: true }))
   // "Pile it on toast. Serves 4." is a step all the same.
   return { ...given, isAside: Boolean(isAside || (given && (given.isWhole || !isStep))) }
@@ -87,6 +85,8 @@ function findAsides(lines) {
     // In text, a list's mark is the writer's word that a line belongs. A page puts its tabs and buttons in lists too.
     const isRow = isInList && (shape ? isInItem && endsSentence(text) : isInItem || /^\[.*\]:$/.test(text))
     if (mark === 'quote') line.isAside = true
+    else if (!isRow && isMailHead(lines, at))
+      Object.assign(line, readDetails(text), { isAside: true, isEnvelope: true })
     else if (!isRow) Object.assign(line, readAside(line, section, lines[at - 1]))
     section = line.caption?.section ?? section
   }
@@ -133,7 +133,7 @@ const pageScore = line =>
 export function sortLines(marked) {
   findAsides(marked)
   const lines = withCaptionsApart(marked)
-  const isOfPage = lines.reduce((sum, line) => sum + pageScore(line), 0) >= 3
+  const isOfPage = lines.reduce((sum, line) => sum + (line.isEnvelope ? 0 : pageScore(line)), 0) >= 3
   const captions = findLists(lines, isOfPage)
   const title = findTitle(lines, isOfPage)
   const sections = groupBy(lines, line => line.section)
