@@ -6,7 +6,7 @@ import { contentFrom } from '../text/fit.js'
 import { atStepNumbers } from '../text/paragraph.js'
 import { partsFrom, sortList, sortText } from '../text/readRecipeText.js'
 import { readYield } from '../text/sortLines.js'
-import { withShown } from './page.js'
+import { sortedAsShown, withShown } from './page.js'
 
 // Past what a recipe's rows and description can hold, and refused before any of it is read.
 const MOST_CHARACTERS = 2.5e6
@@ -61,7 +61,8 @@ function sortSteps(steps) {
 export function fromOtherApp(recipe, options) {
   const method = Array.isArray(recipe.steps) ? recipe.steps.map(step => step.text).join('\n') : recipe.steps
   checkSize(recipe.ingredients, method, ...recipe.paragraphs)
-  const lines = [...sortList('ingredients', recipe.ingredients), NO_HEADING, ...sortSteps(recipe.steps)]
+  const rows = sortList('ingredients', recipe.ingredients)
+  const lines = [...(recipe.shown ? sortedAsShown(rows, recipe.shown) : rows), NO_HEADING, ...sortSteps(recipe.steps)]
   const listed = partsFrom(lines)
   const { ingredients, steps, isGuessed } = recipe.shown ? withShown(listed, recipe.shown) : listed
   // Of ["24", "24 cookies"], the second says more.

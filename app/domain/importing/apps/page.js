@@ -1,10 +1,10 @@
 import { DomUtils } from 'htmlparser2'
 
 import { Refusal } from '../../files/index.js'
-import { remember } from '../../helpers.js'
+import { groupBy, remember } from '../../helpers.js'
 import { linesInPage, parseHtml, textUnder, walk } from '../text/html.js'
 import { markLines } from '../text/lines.js'
-import { isProse } from '../text/looks.js'
+import { hasAmount, isProse } from '../text/looks.js'
 import { partsFrom } from '../text/readRecipeText.js'
 import { sortLines } from '../text/sortLines.js'
 import { recipesIn } from './formats.js'
@@ -70,10 +70,30 @@ function shownIn(page) {
   const isPart = line => line.kind !== 'note'
   const near = lines.slice(lines.findIndex(isPart), lines.findLastIndex(isPart) + 10)
   const says = line => line.isFact || line.details || (!line.isAside && !line.isLinked && isProse(line))
-  return { ...partsFrom(near.filter(line => isPart(line) || says(line))), captions }
+  return { ...partsFrom(near.filter(line => isPart(line) || says(line))), captions, lines }
 }
 
 const lettersOf = text => text.toLowerCase().replace(/\P{L}/gu, '')
+
+/** A declared list may hold its headings, and its equipment, as rows. They are what the page shows them as. */
+export function sortedAsShown(declared, shown) {
+  const alike = groupBy(
+    shown.lines.filter(line => line.isRemark || line.section === 'ingredients'),
+    line => lettersOf(line.text),
+  )
+  const sorted = declared.map(line => {
+    const same = (line.kind === 'ingredient' && alike.get(lettersOf(line.text))) || []
+    if (!same.length || same.some(({ kind }) => kind === 'ingredient')) return line
+    if (same.some(({ kind, rank, isBold }) => kind === 'heading' && (rank || isBold)))
+      return hasAmount(line) ? line : { ...line, kind: 'heading' }
+    return same.some(({ isRemark }) => isRemark) ? { ...line, kind: 'note' } : line
+  })
+  // Only if the two lists then agree, as the page may have been misread.
+  return sorted.filter(({ kind }) => kind === 'ingredient').length === shown.ingredients.length &&
+    shown.ingredients.length
+    ? sorted
+    : declared
+}
 
 /** A page seldom declares the headings over its ingredients, so they are taken from the rows that it shows. */
 function withHeadings(rows, shown) {
@@ -91,15 +111,24 @@ function withHeadings(rows, shown) {
 const countAmounts = rows => rows.filter(row => row.quantity !== null).length
 const lengthOf = steps => steps.reduce((sum, step) => sum + step.text.length, 0)
 
+/** Rows that are declared by name alone, with the amounts that the page shows for them. */
+function withShownAmounts(rows, shown) {
+  const byName = groupBy(shown, row => lettersOf(row.name))
+  return rows.map(row => byName.get(lettersOf(row.name))?.shift() ?? row)
+}
+
 /** The `declared` lists, with the `shown` one in the place of any that is missing or a stub. `isGuessed` if one is. */
 export function withShown({ ingredients, steps }, shown) {
   const isCaptioned = shown.captions === 2
+  const [isBare, headings] = [!countAmounts(ingredients), new Set(shown.ingredients.map(row => row.group))]
+  const rows = isBare ? withShownAmounts(ingredients, shown.ingredients) : ingredients
   const lacksIngredients =
-    countAmounts(shown.ingredients) > ingredients.length * 2.2 && (isCaptioned || ingredients.length < 2)
+    (isBare && ingredients.length > 0 && ingredients.every(row => headings.has(row.name))) ||
+    (countAmounts(shown.ingredients) > ingredients.length * 2.2 && (isCaptioned || ingredients.length < 2))
   const lacksSteps =
     lengthOf(shown.steps) > lengthOf(steps) * 5 && (!steps.length || (shown.captions > 0 && lengthOf(steps) < 300))
   return {
-    ingredients: lacksIngredients ? shown.ingredients : withHeadings(ingredients, shown.ingredients),
+    ingredients: lacksIngredients ? shown.ingredients : withHeadings(rows, shown.ingredients),
     steps: lacksSteps ? shown.steps : steps,
     isGuessed: lacksIngredients || lacksSteps,
   }

@@ -282,11 +282,33 @@ describe('a saved page', () => {
     ['all but its headings', { recipeIngredient, recipeInstructions }, false],
     ['no steps', { recipeIngredient }, true],
     ['no ingredients', { recipeInstructions }, true],
+    ['no amounts', { recipeIngredient: ['flour', 'plums', 'icing sugar', 'lemon juice'], recipeInstructions }, false],
+    ['only a heading', { recipeIngredient: ['Lemon Glaze', 'Lemon Glaze'], recipeInstructions }, true],
     ['only its name', {}, true],
     ['nothing', null, true],
   ])('that declares %s has the rest read from what it shows', async (name, declared, isGuessed) => {
     expect(await contentIn(page(declared))).toMatchObject(CARD)
     expect(await read(page(declared))).toMatchObject([{ isGuessed }])
+  })
+
+  const items = texts => texts.map(text => `<li>${text}</li>`).join('')
+  const TOAST = `<h1>Toast</h1><button>Print</button><button>Save</button>
+    <h2>Ingredients</h2><ul>${items(['2 slices bread', '10 g butter'])}</ul>`
+
+  test('that declares a heading and a pan as ingredients has them as it shows them', async () => {
+    const recipeIngredient = ['2 slices bread', '10 g butter', 'Once it is hot', '1 tsp honey', '1 griddle pan']
+    const read = await contentIn(`<!doctype html>
+      <script type="application/ld+json">${JSON.stringify({ recipeIngredient, recipeInstructions })}</script>
+      ${TOAST}<h3>Once it is hot</h3><ul><li>1 tsp honey</ul><h3>Equipment</h3><ul><li>1 griddle pan</ul>`)
+    expect(read.ingredients).toEqual(['2|slices|bread|', '10|g|butter|', 'Once it is hot > 1|tsp|honey|'])
+    expect(read.description).toBe('1 griddle pan')
+  })
+
+  test('has no tips for a method', async () => {
+    const steps = ['Toast the bread on both sides until golden.', 'Spread it with the butter at once.']
+    const tips = '<h2>Tips</h2><ol><li>Bread that is a day old browns much better.</ol>'
+    const saved = `<!doctype html>${TOAST}${tips}<h2>Off we go</h2><ol>${items(steps)}</ol>`
+    expect((await contentIn(saved)).steps.map(text => text.replace('Off we go > ', ''))).toEqual(steps)
   })
 
   test('that declares nothing is known by its address', async () => {
