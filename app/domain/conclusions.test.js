@@ -12,13 +12,14 @@ import {
   describeRow,
   findChanges,
 } from './compare/index.js'
-import { batchBetween, currentRevision, setBatch, tallyForTry } from './history/index.js'
+import { batchBetween, batchesAmong, currentRevision, servingsAtBatch, setBatch, tallyForTry } from './history/index.js'
 import {
   chartStory,
   findRepeatedTry,
   makeTable,
   markCell,
   sayVerdict,
+  spellLevel,
   tellStory,
   writeTriesCsv,
 } from './tries/index.js'
@@ -54,9 +55,14 @@ const countChanges = document =>
 function combined(start, mine, theirs, choice) {
   const document = revise(edited(start, mine), inTurn(theirs), { from: start.currentRevisionId })
   const ids = document.revisions.slice(-2).map(({ id }) => id)
-  const { collisions, batch } = combineRevisions(document, ...ids)
-  const { content } = combineRevisions(document, ...ids, Object.fromEntries(collisions.map(({ key }) => [key, choice])))
-  return { asked: collisions.length, batch, lines: content?.ingredients.map(row => `${formatAmount(row)} ${row.name}`) }
+  // One answer can raise another question, which gets the same.
+  const { collisions, batch, content } = combineRevisions(document, ...ids, new Proxy({}, { get: () => choice }))
+  return {
+    asked: collisions.length,
+    batch,
+    servings: content?.servings,
+    lines: content?.ingredients.map(row => `${formatAmount(row)} ${row.name}`),
+  }
 }
 
 function story(document, name, options, revision = document.revisions[0]) {
@@ -100,6 +106,43 @@ describe('a row that was deleted and typed again', () => {
   })
 })
 
+describe('one food in place of another', () => {
+  const cake = () => dish('200 g flour; 100 g sugar; 100 g butter, softened')
+  const honey = retype('sugar', '100 g honey')
+
+  test.each([
+    ['another', retype('sugar', '80 g maple syrup'), '80 g maple syrup'],
+    ['one that was typed over it', setIngredient('sugar', { name: 'treacle' }), '100 g treacle'],
+    ['less of the first', set('sugar', 80), '80 g sugar'],
+  ])('is never combined with %s unasked', (_, theirs, line) => {
+    const sweet = choice => combined(cake(), honey, theirs, choice).lines?.filter(one => !/flour|butter/.test(one))
+    expect([undefined, 'left', 'right'].map(sweet)).toEqual([undefined, ['100 g honey'], [line]])
+  })
+
+  test('may stay beside another, and raises no question beside a change elsewhere', () => {
+    expect(combined(cake(), honey, retype('sugar', '50 g raisins'), 'both').lines).toHaveLength(4)
+    expect(combined(cake(), honey, set('flour', 220)).asked).toBe(0)
+    expect(combined(cake(), honey, honey).asked).toBe(0)
+  })
+
+  test('doesn’t give a variant the main recipe’s new flour too', () => {
+    const glutenFree = retype('bread flour', '200 g tapioca; 300 g rice flour')
+    const { lines } = combined(loaf(), glutenFree, retype('bread flour', '520 g spelt flour'), 'left')
+    expect(lines.filter(line => /flour|tapioca/.test(line))).toEqual(['200 g tapioca', '300 g rice flour'])
+  })
+
+  test('is named in a story, apart from leaving it out', () => {
+    const syrup = setIngredient('honey', { name: 'syrup' })
+    const told = story(rated(cake(), [honey, 4], [syrup, 5], [remove('syrup'), 1]), 'sugar')
+    expect(sayVerdict(told)).toBe('Using syrup instead rated best: 5 of 5 stars')
+    expect(told.levels.map(level => spellLevel(level))).toEqual(['syrup instead', 'honey instead', '100 g', 'None'])
+  })
+
+  test('is one change, though the old food’s note went with it', () => {
+    expect(countChanges(edited(cake(), retype('butter', '100 g oil')))).toBe(1)
+  })
+})
+
 describe('percentages', () => {
   function water(document) {
     const [left, right] = document.revisions
@@ -129,6 +172,17 @@ describe('percentages', () => {
   })
 
   const glutenFree = [set('salt', 8), ...retype('bread flour', '300 g rice flour; 200 g tapioca starch')]
+
+  test('don’t take rice flour, typed over the flour, for all that replaced it', () => {
+    const rice = [setIngredient('flour', { name: 'rice flour', quantity: 300 }), add('200 g ground almonds')]
+    const document = rated(dish('500 g flour; 350 g water; 8 g salt'), [rice, 5])
+    expect(sayVerdict(story(document, 'salt', { basis: 'percent' }))).toMatch(/^1.6% of the flour got/)
+  })
+
+  test('name what they count', () => {
+    const document = rated(dish('200 g flour; 2 eggs'), [set('eggs', 3), 5])
+    expect(sayVerdict(story(document, 'eggs', { basis: 'percent' }))).toMatch(/^15 eggs per kg of the flour rated best/)
+  })
 
   test('are compared only between like bases', () => {
     const document = rated(loaf(), [set('salt', 8), 4], [glutenFree, 5])
@@ -160,6 +214,36 @@ describe('a batch', () => {
   test.each(['amount', 'serving'])('doubled with its servings left alone is the same seasoning by %s', basis => {
     const soup = rated(dish('1 l water; 500 g leeks; 6 g salt', { servings: 4 }), [times(2), 5])
     expect(story(soup, 'salt', { basis }).levels).toHaveLength(1)
+  })
+
+  test.each([
+    ['later', [times(2), () => ({ servings: 8 })]],
+    ['first', [() => ({ servings: 8 }), times(2)]],
+    ['never', [times(2), set('salt', 10)]],
+  ])('feeds twice as many, in a story and in Compare, if the servings followed %s', (_, changes) => {
+    const soup = edited(dish('1 l water; 500 g leeks; 6 g salt', { servings: 4 }), ...changes)
+    const servingsIn = revision => servingsAtBatch(soup, revision)
+    expect(soup.revisions.map(servingsIn)).toEqual([4, 8, 8])
+    const [left, , right] = soup.revisions
+    const [, leeks] = compareBy({ kind: 'serving', servingsIn }, compareRevisions(left, right), left, right).ingredients
+    expect([leeks.status, leeks.right.quantity]).toEqual(['same', 125])
+    expect(story(soup, 'leeks', { basis: 'serving' }, right).points[2].value.low).toBe(125)
+  })
+
+  test.each([
+    [12, 24],
+    [48, 96],
+  ])('of twice the dough, combined with cutting it into %i, offers %i', (servings, offered) => {
+    const rolls = loaf({ servings: 24, yieldUnit: 'rolls' })
+    const doubled = [times(2), () => ({ servings: 48 })]
+    expect(combined(rolls, doubled, () => ({ servings }), 'right')).toMatchObject({ asked: 1, servings: offered })
+  })
+
+  test('can be corrected wherever it bears, and the correction taken back', () => {
+    const document = edited(loaf(), times(2), set('salt', 18), set('salt', 16))
+    const [r1, r2, , r4] = document.revisions
+    expect([batchesAmong(document, [r4, r1]), batchesAmong(document, [r2, r4])]).toEqual([[r2], []])
+    expect(batchesAmong(setBatch(document, r2.id, 1, stamp()), [r1, r4])).toEqual([r2])
   })
 
   test('is found though it was made over two revisions', () => {
@@ -222,6 +306,11 @@ describe('one decision', () => {
       'sugar 100→80 g',
       'flour 1→1½ cup',
     ])
+  })
+
+  test('takes in a step’s plural', () => {
+    const batter = dish('200 g flour; 1 egg; 300 ml milk', { steps: [step('Add the egg.')] })
+    expect(digest(edited(batter, [times(2), reword('Add the eggs.')]))).toBe('×2')
   })
 
   test('is not less of another flour', () => {

@@ -87,7 +87,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
       {part === 'table' ? (
         <TriesTable
           // Other columns start afresh, and other cells from their own height.
-          key={`${scope} ${order} ${basis} ${table.doubt?.id}`}
+          key={`${scope} ${order} ${basis} ${table.rows.length}`}
           {...table}
           reference={reference}
           display={display}

@@ -1,6 +1,9 @@
+import { useState } from 'react'
+
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
-import { batchFromParent, findRevision, revisionLabel } from '../../domain/history'
+import { batchesAmong, batchFromParent, findRevision, revisionLabel } from '../../domain/history'
+import PagedList from '../core/PagedList'
 import Guess from './Guess'
 
 /** Whether the draft, or a `subject` such as "r3", is its `parent` times `factor`. Other props are a Guess's. */
@@ -19,20 +22,29 @@ export default function BatchGuess({ subject, parent, factor, ...props }) {
   )
 }
 
-/** The same of a saved revision, if it looks like another batch. Where the answer ends the question, it `offersUndo`. */
-export function RevisionBatch({ document, revision, offersUndo, ...props }) {
+/** The same of each saved revision whose batch bears on how these `revisions` compare. Other props reach the buttons. */
+export function Batches({ document, revisions, ...props }) {
   const { history } = useStore()
-  const batch = batchFromParent(document, revision)
-  const { factor } = batch.factor === 1 && batch.isTold ? batch.guess : batch
-  const parent = findRevision(document, revision.parentRevisionId)
-  if (factor === 1 || !parent) return null
-  return (
-    <BatchGuess
-      subject={revisionLabel(revision)}
-      answer={batch.isSure ? batch.factor !== 1 : undefined}
-      onAnswer={isSo => history.setBatch(document, revision, isSo ? factor : 1, { offersUndo })}
-      {...{ parent, factor }}
-      {...props}
-    />
+  const found = batchesAmong(document, revisions)
+  // Open questions come first, and keep their place once they are answered.
+  const [asked] = useState(
+    () => new Set(found.filter(one => !batchFromParent(document, one).isSure).map(({ id }) => id)),
   )
+  const renderBatch = revision => {
+    const batch = batchFromParent(document, revision)
+    const { factor } = batch.factor === 1 ? batch.guess : batch
+    return (
+      <BatchGuess
+        key={revision.id}
+        subject={revisionLabel(revision)}
+        parent={findRevision(document, revision.parentRevisionId)}
+        factor={factor}
+        answer={batch.isSure ? batch.factor !== 1 : undefined}
+        onAnswer={isSo => history.setBatch(document, revision, isSo ? factor : 1)}
+        {...props}
+      />
+    )
+  }
+  const items = found.sort((a, b) => asked.has(b.id) - asked.has(a.id))
+  return items.length > 0 && <PagedList items={items} noun='batch size' atFirst={2} renderItem={renderBatch} />
 }

@@ -6,7 +6,7 @@ import { sayCount } from '../../domain/words'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
-import { RevisionBatch } from './BatchGuess'
+import { Batches } from './BatchGuess'
 import PairPanel from './PairPanel'
 
 function sameness({ written, pair: { left, right } }) {
@@ -16,7 +16,7 @@ function sameness({ written, pair: { left, right } }) {
 
 /** Which two revisions these are, and what holds for the comparison as a whole. */
 export default observer(function ComparisonHeader({ store, onChoose }) {
-  const { document, pair, between, count, notes, batchToAsk } = store
+  const { document, pair, between, count, notes } = store
   const [left, right] = [pair.left, pair.right].map(revisionLabel)
   if (store.isPicking) {
     return (
@@ -32,7 +32,7 @@ export default observer(function ComparisonHeader({ store, onChoose }) {
       <PairPanel document={document} pair={pair} count={count} onChoose={onChoose} />
       {sameness(store) && <Notice icon='equal' message={sameness(store)} />}
       {notes.length > 0 && <Notice message={notes.join('\n')} />}
-      {batchToAsk && <RevisionBatch document={document} revision={batchToAsk} />}
+      <Batches document={document} revisions={[pair.left, pair.right]} />
       {between.length > 0 && (
         <Button
           title={`${sayCount(between.length, 'revision')} in between`}

@@ -4,12 +4,11 @@ import { View } from 'react-native'
 import { sayCount } from '../../domain/words'
 import Button from './Button'
 
-const AT_FIRST = 5
 const AT_A_TIME = 20
 
 /** A list for a sheet, where none can be recycled: a few `items`, and more on request. `renderItem` sets the keys. */
-export default function PagedList({ items, noun, renderItem, style }) {
-  const [count, setCount] = useState(AT_FIRST)
+export default function PagedList({ items, noun, atFirst = 5, renderItem, style }) {
+  const [count, setCount] = useState(atFirst)
   const next = Math.min(items.length - count, AT_A_TIME)
   return (
     <View style={style}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { formatScore, spanRevisions } from '../../domain/history'
-import { spellValue } from '../../domain/tries'
+import { spellLevel } from '../../domain/tries'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -9,14 +9,15 @@ import Stars from '../core/Stars'
 import Text from '../core/Text'
 
 /** One line of the chart's text equivalent: a value, the revisions that had it, and how they were rated. */
-export default function AmountLevel({ level: { value, revisions, cooks, isElsewhere, isOneOff }, display }) {
+export default function AmountLevel({ level, display }) {
+  const { revisions, cooks, isElsewhere, isOneOff } = level
   const { sessions, ratings, average } = cooks
   const count = ratings.length || sessions.length
   const score = average === null ? 'Not rated, ' : `${formatScore(average, display.decimalMark)} from `
   return (
     <View accessible style={[layout.wrap, styles.level]}>
       <View style={styles.what}>
-        <Text variant='strong'>{spellValue(value, display)}</Text>
+        <Text variant='strong'>{spellLevel(level, display)}</Text>
         <Text variant='caption' tone='muted'>
           {spanRevisions(revisions)}
           {isOneOff ? ' · one-off try' : isElsewhere && ' · another branch'}

@@ -18,7 +18,7 @@ const WHY_UNKNOWN = {
 }
 
 /** What the chart and the verdict take in or leave out, where that isn't plain. */
-function caveatsOf({ points, unknown, names, basis, batchShown, doubt }) {
+function caveatsOf({ points, unknown, names, basis, batchShown, doubt, yieldRemark }) {
   const spanOf = test => spanRevisions(points.filter(test).map(({ revision }) => revision))
   const hollow = [
     ['one-off tries', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && isOneOff)],
@@ -32,6 +32,7 @@ function caveatsOf({ points, unknown, names, basis, batchShown, doubt }) {
   ].filter(Boolean)
   return [
     batchShown && basis === 'amount' && `All amounts are for the batch of ${revisionLabel(batchShown)}.`,
+    yieldRemark,
     hollow.length > 0 && `Hollow marks are ${hollow.join(', and ')}.`,
     undrawn && `Counted but not drawn: ${undrawn}, with no amount in these units.`,
     unknown.length > 0 && `Not counted: ${spanRevisions(unknown)}, where ${reasons.join(', or ')}.`,

@@ -7,7 +7,7 @@ import { revisionLabel } from '../../domain/history'
 import { chartStory, storyBases, variableName } from '../../domain/tries'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
-import { RevisionBatch } from '../compare/BatchGuess'
+import { Batches } from '../compare/BatchGuess'
 import Button from '../core/Button'
 import Chip from '../core/Chip'
 import RecycledList from '../core/RecycledList'
@@ -78,7 +78,7 @@ export default observer(function Story({ document, story, onFollow }) {
     <View style={[styles.header, (tries || story.numbers.length > 0) && styles.filled]}>
       {story.numbers.length > 0 && <NumberChips document={document} story={story} onFollow={onFollow} />}
       {tries && <AmountPanel name={name} tries={tries} bases={bases} onBasis={setBasis} display={display} />}
-      {tries.doubt && <RevisionBatch offersUndo document={document} revision={tries.doubt} />}
+      {tries.goesByBatch && <Batches document={document} revisions={document.revisions} />}
     </View>
   )
   return (

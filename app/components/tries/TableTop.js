@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native'
 
 import { referenceName, tableCaption } from '../../domain/tries'
 import { layout } from '../../style/layout'
-import { RevisionBatch } from '../compare/BatchGuess'
+import { Batches } from '../compare/BatchGuess'
 import Chip from '../core/Chip'
 import Text from '../core/Text'
 import { WHILE_PINNED } from './useFrame'
 
-/** What the table is marked against, what its amounts are, and any question that they wait on. `view` is from `useTriesView`. */
+/** What the table is marked against, what its amounts are, and the batches that they were scaled by. `view` is from `useTriesView`. */
 export default function TableTop({ document, view }) {
   const { table, reference, usual, chooseReference } = view
   const offered = reference ?? usual
@@ -37,8 +37,12 @@ export default function TableTop({ document, view }) {
           {caption}
         </Text>
       )}
-      {table.doubt && (
-        <RevisionBatch offersUndo document={document} revision={table.doubt} pressRetentionOffset={WHILE_PINNED} />
+      {view.basis !== 'percent' && (
+        <Batches
+          document={document}
+          revisions={table.columns.map(({ revision }) => revision)}
+          pressRetentionOffset={WHILE_PINNED}
+        />
       )}
     </>
   )

@@ -2,7 +2,7 @@ import { byCreation, findRevision, nearestCommonAncestors } from '../history/ind
 import { LISTS, recipeDetails, tagKey } from '../recipe/index.js'
 import { combineFields } from './combineFields.js'
 import { combineList } from './combineList.js'
-import { settleDoubles, settleMoves, uniteAdded, uniteRetyped } from './sameRows.js'
+import { settleDoubles, settleMoves, settleSwaps, uniteAdded, uniteRetyped } from './sameRows.js'
 import { chooseBatch, settleAmounts, settleStepAmounts } from './settleAmounts.js'
 import { mapSides, SIDES, sideToTake } from './threeWay.js'
 
@@ -61,7 +61,7 @@ export function combineRevisions(document, leftId, rightId, choices = {}) {
   const content = {
     ...combineDetails(revisions, ask),
     tags: combineTags(revisions, sideOrder, ask),
-    ingredients: rowsOf('ingredients', revisions, ingredients),
+    ingredients: settleSwaps(rowsOf('ingredients', revisions, ingredients), written, batch, ingredients.apart, ask),
     steps: settleStepAmounts(
       settleMoves(rowsOf('steps', steps.revisions, steps), written, choices, ask),
       written,

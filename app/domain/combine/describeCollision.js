@@ -15,7 +15,10 @@ function spellRow(list, row, options) {
   return rowHeading(list, row) ? `${line} (${row.group})` : line
 }
 
+const WHOLE_ROWS = ['row', 'moved', 'addedByBoth', 'twice', 'swapped']
+
 function wordsFor({ field, list, tag, isHeading }, options) {
+  if (WHOLE_ROWS.includes(field)) return row => (row ? spellRow(list, row, options) : 'Removed')
   const text = holder => {
     const declared = findField(list ?? 'recipe', field)
     return readField(declared, holder) || `No ${declared.label.toLowerCase()}`
@@ -24,10 +27,6 @@ function wordsFor({ field, list, tag, isHeading }, options) {
     servings: details =>
       readYieldUnit(details) ? yieldText(details, options) : formatServings(details.servings, options.decimalMark),
     tag: kept => `${kept ? 'Tagged' : 'Not tagged'} “${tag}”`,
-    row: row => (row ? spellRow(list, row, options) : 'Removed'),
-    moved: row => (row ? spellRow(list, row, options) : 'Removed'),
-    twin: row => spellRow(list, row, options),
-    twice: row => spellRow(list, row, options),
     batch: factor => formatFactor(factor, options.decimalMark),
     amount: amount => formatAmount(amount, options) || 'No amount',
     group: isHeading ? text : row => `Under ${rowHeading(list, row) || 'no heading'}`,
@@ -35,7 +34,8 @@ function wordsFor({ field, list, tag, isHeading }, options) {
   return own[field] ?? text
 }
 
-function subjectOf({ field, list, row, isHeading, sentence }, sides) {
+function subjectOf({ field, list, row, base, isHeading, sentence }, sides) {
+  if (field === 'swapped') return `${isolate(base.name)}: two in its place`
   if (field === 'batch') return 'Batch size'
   const quoted = sentence && `“${isolate(clip(sentence.trim(), LONGEST_LINE))}”`
   if (quoted) return field === 'moved' ? `${quoted}: moved by one, changed by the other` : `Which step says ${quoted}`
@@ -44,7 +44,7 @@ function subjectOf({ field, list, row, isHeading, sentence }, sides) {
   const number = rows.findIndex(({ id }) => id === row.id) + 1
   const name = list === 'steps' ? `Step ${number}` : ingredientNamer(rows)(row)
   if (isHeading) return `Heading over ${list === 'steps' ? name.toLowerCase() : isolate(row.name)}`
-  if (field === 'twin') return `${isolate(name)}: added by both`
+  if (field === 'addedByBoth') return `${isolate(name)}: added by both`
   if (field === 'twice') return `${isolate(name)}: there twice`
   if (field === 'row' || field === 'text') return name
   return `${isolate(name)}: ${findField(list, field)?.label.toLowerCase() ?? field}`

@@ -46,7 +46,7 @@ const found = new WeakMap()
 /**
  * The heads of a revision's line, by default the main one, that differ from its current revision and from each other,
  * newest first. A head holds nothing to combine, and doesn't count, if it reads as the revision where the two parted, or
- * if work went on from its twin, as when two cooks made the same revision from the same parents.
+ * if work went on from a copy of it, as when two cooks made the same revision from the same parents.
  * Callers share the list, so none may change it.
  */
 export function openBranches(document, revisionId) {

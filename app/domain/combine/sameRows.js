@@ -2,6 +2,7 @@ import { followsBatch } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
 import {
   areToldApart,
+  findSwaps,
   foodKey,
   howAlike,
   matchRows,
@@ -112,7 +113,7 @@ export function uniteAdded(list, revisions, { batch, sideOrder }, ask) {
     const options = list === 'steps' ? { left, right } : atBatch({ left, right }, batch)
     const choice =
       fullerSide(list, pair, batch, sideOrder) ??
-      ask({ key: `${list}/${left.id}/twin`, field: 'twin', list, row: left, ...options, both: true })
+      ask({ key: `${list}/${left.id}/addedByBoth`, field: 'addedByBoth', list, row: left, ...options, both: true })
     if (choice === 'both') {
       apart.add(left.id).add(right.id)
       continue
@@ -173,6 +174,27 @@ export function settleDoubles(list, rows, revisions, apart, ask) {
     const loser = { left: right, right: left }[ask({ ...question, row: left, left, right, both: true })]
     return result.flatMap(row => (row.id === loser?.id ? withoutPiece(list, row, key) : row))
   }, rows)
+}
+
+/**
+ * The combined ingredients, after asking wherever they hold two in the place of one: one cook deleted the sugar and added
+ * honey, and the other added syrup instead, or had less sugar and was given their way.
+ */
+export function settleSwaps(rows, revisions, { sure }, apart, ask) {
+  const [ancestor] = revisions.bases
+  if (!ancestor) return rows
+  const kept = new Map(rows.map(row => [row.id, row]))
+  const successors = SIDES.map(side => {
+    const swaps = findSwaps(ancestor, revisions[side], sure[side]).map(({ left, right }) => [left.id, right.id])
+    return new Map([...revisions[side].ingredients.map(({ id }) => [id, id]), ...swaps])
+  })
+  for (const base of ancestor.ingredients) {
+    const [left, right] = successors.map(ids => kept.get(ids.get(base.id)))
+    if (!left || !right || foodKey(left) === foodKey(right) || (apart.has(left.id) && apart.has(right.id))) continue
+    const question = { key: `ingredients/${base.id}/swapped`, field: 'swapped', list: 'ingredients', row: left }
+    kept.delete({ left: right, right: left }[ask({ ...question, base, left, right, both: true })]?.id)
+  }
+  return [...kept.values()]
 }
 
 /**

@@ -9,7 +9,17 @@ import {
 } from '../amounts/index.js'
 import { portionName } from '../compare/index.js'
 import { batchBetween } from '../history/index.js'
-import { AMOUNT_FIELDS, FIELDS, findBatch, fits, howAlike, LIMITS, readField, withValue } from '../recipe/index.js'
+import {
+  AMOUNT_FIELDS,
+  FIELDS,
+  findBatch,
+  fits,
+  howAlike,
+  LIMITS,
+  readField,
+  spellValues,
+  withValue,
+} from '../recipe/index.js'
 import { anyOfList, pattern } from '../words/index.js'
 import { mapSides, OPPOSITE, SIDES } from './threeWay.js'
 
@@ -113,11 +123,18 @@ function settleRow(rows, batch, ask) {
   return isSettled ? [AMOUNT_FIELDS, rows[kept]] : choose('amount', AMOUNT_FIELDS)
 }
 
-/** Whether the side to be scaled changed its yield only along with its batch. */
-const hasYieldOfBatch = (revisions, { kept, scaled, factors }) =>
-  isMultiple(factors[scaled], revisions.bases[0].servings, revisions[scaled].servings) &&
-  factors[scaled] !== 1 &&
-  portionName(revisions[scaled]) === portionName(revisions[kept])
+/** The yield for both sides to hold, where that of the side to be scaled was written for another batch; or null. */
+function settleYield(revisions, { kept, scaled: side, factors, factor }, ask) {
+  const [[base], own, other] = [revisions.bases, revisions[side], revisions[kept]]
+  if (!own.servings || spellValues(YIELD, base) === spellValues(YIELD, own)) return null
+  const hasFollowed = isMultiple(factors[side], base.servings, own.servings)
+  if (hasFollowed && factors[side] === 1 && other.servings === base.servings) return null
+  const agrees = hasFollowed || isMultiple(factor, own.servings, other.servings)
+  if (agrees && portionName(own) === portionName(other)) return other
+  const servings = Math.min(Math.round(own.servings * factor * 100) / 100 || own.servings, LIMITS.servings)
+  const options = { [kept]: other, [side]: { ...own, servings }, written: own }
+  return options[ask({ key: 'servings', field: 'servings', base, ...options, scaling: { option: side, side, factor } })]
+}
 
 /**
  * The revisions with each amount settled that can't just be taken from the side that changed it: one written for
@@ -131,10 +148,11 @@ export function settleAmounts(revisions, batch, settled, ask) {
     if (!settled.has(id) && (batch.kept || rows.left !== rows.right)) outcomes.set(id, settleRow(rows, batch, ask))
   }
   const settle = row => (outcomes.get(row.id) ? adopt(row, ...outcomes.get(row.id)) : row)
+  const made = batch.kept && settleYield(revisions, batch, ask)
   const result = { ...revisions }
-  for (const side of SIDES) result[side] = { ...revisions[side], ingredients: revisions[side].ingredients.map(settle) }
-  if (batch.kept && hasYieldOfBatch(revisions, batch)) {
-    result[batch.scaled] = adopt(result[batch.scaled], YIELD, revisions[batch.kept])
+  for (const side of SIDES) {
+    const revision = made ? adopt(revisions[side], YIELD, made) : revisions[side]
+    result[side] = { ...revision, ingredients: revision.ingredients.map(settle) }
   }
   return result
 }

@@ -231,7 +231,7 @@ describe('a scaled batch', () => {
     }
   })
 
-  test('is not called whole when any amount strays', () => {
+  test('is not called whole when any amount didn’t follow', () => {
     const potatoes = ingredient(null, '', 'about 500 g potatoes')
     const saffron = ingredient(1, 'g', 'saffron')
     for (const [before, after] of [

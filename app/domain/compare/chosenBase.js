@@ -57,7 +57,11 @@ export function haveLikeBases(left, right, { baseIdsIn, region }) {
   const [from, to] = [left, right].map(content => baseTotal(content, baseIdsIn(content), region))
   if (!from || !to || convertQuantity(1, from.unit, to.unit) !== 1) return false
   const [lefts, rights] = [left, right].map(one => one.ingredients.filter(({ id }) => baseIdsIn(one).includes(id)))
-  if (lefts.some(row => rights.some(other => howAlike('ingredients', row, other) !== 'other'))) return true
+  const likenesses = new Set(lefts.flatMap(row => rights.map(other => howAlike('ingredients', row, other))))
+  if (likenesses.has('same') || likenesses.has('reworded')) return true
+  // "Rice flour" for "flour" may be only part of what took its place, unless nothing else came.
+  if (likenesses.has('related') && left.ingredients.length - lefts.length === right.ingredients.length - rights.length)
+    return true
   return Math.abs(to.quantity / from.quantity / findBatch(left, right).factor - 1) <= LIKE_TOTAL
 }
 

@@ -4,17 +4,18 @@ import { compareRevisions } from './compareRevisions.js'
 
 const MEASURES = {
   written: content => content,
-  serving: perServing,
+  serving: (content, { servingsIn }) =>
+    perServing(servingsIn ? { ...content, servings: servingsIn(content) } : content),
   base: (content, { baseIdsIn, region }) => againstBase(content, baseIdsIn(content), region),
 }
 
-/** The content with its amounts in a basis of `{ kind: 'written' | 'serving' | 'base', baseIdsIn, region }`, or null. */
+/** The content with its amounts in a basis of `{ kind: 'written' | 'serving' | 'base', servingsIn, baseIdsIn, region }`, or null. */
 export const measuredBy = (basis, content) => MEASURES[basis.kind](content, basis)
 
 /**
  * A comparison of `left` and `right` as `written`, with its ingredients compared again in another basis; null if
  * either side can't be measured that way, or if their bases are unlike. An equal share is no change,
- * whatever its unit. Each of those rows keeps its `written` twin.
+ * whatever its unit. Each of those rows also has itself as `written`.
  */
 export function compareBy(basis, written, left, right) {
   if (basis.kind === 'written') return written

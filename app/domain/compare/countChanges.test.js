@@ -14,7 +14,8 @@ test.each([
   ['2 changes', [wetter, reword('350 g', '300 g')]],
   ['2 changes, in 3 places', [wetter, reword('350 g', '380 g'), () => ({ title: 'Loaf' })]],
   ['1 change, in 4 places', [doubled, reword('350 g', '700 g')]],
-  ['2 changes', [wetter, reword('230 °C for 40', '250 °C for 30')]],
+  ['3 changes, in 2 places', [wetter, reword('230 °C for 40', '250 °C for 30')]],
+  ['2 changes, in 1 place', [setIngredient('flour', { name: 'rye', quantity: 400 })]],
 ])('“%s”, from either side (%#)', (text, edits) => {
   const document = revise(loaf, revision => edits.reduce((held, edit) => ({ ...held, ...edit(held) }), revision))
   for (const [left, right] of [document.revisions, [...document.revisions].reverse()]) {

@@ -1,10 +1,11 @@
-import { followsBatch, formatFactor, isMultiple } from '../amounts/index.js'
+import { formatFactor, isMultiple } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
 import { batchBetween, findRevision, isSummaryEdited, revisionSummary } from '../history/index.js'
 import {
   countPieces,
   EXTRAS,
   findBatch,
+  findSwaps,
   LISTS,
   matchRows,
   ROW_NAMES,
@@ -58,12 +59,12 @@ function groupChanges(list, rows) {
 
 /** The pairs of rows under two ids that are told as one: those typed again, and one food for as much of another. */
 function pairsToJoin(list, { left, right }, factor) {
-  const pairs = matchRows(list, left[list], right[list])
-  const joined = pairs.filter(({ how }) => how === 'retyped' || (how === 'unsure' && list === 'ingredients'))
-  const paired = new Set(pairs.flatMap(pair => [pair.left, pair.right]))
-  const [gone, come] = [left, right].map(side => side[list].filter(row => row.quantity && !paired.has(row)))
-  const isSwap = gone.length === 1 && come.length === 1 && followsBatch(factor, gone[0], come[0])
-  return isSwap ? [...joined, { left: gone[0], right: come[0] }] : joined
+  const isJoined = ({ how }) => how === 'retyped' || (how === 'unsure' && list === 'ingredients')
+  const swaps = list === 'ingredients' ? findSwaps(left, right, factor) : []
+  return [
+    ...matchRows(list, left[list], right[list]).filter(isJoined),
+    ...swaps.filter(swap => swap.isSure && swap.left.id !== swap.right.id),
+  ]
 }
 
 /** The comparison again, with such pairs under one id. */

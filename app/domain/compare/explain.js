@@ -7,7 +7,7 @@ import {
   unitInfo,
   withAmountFromName,
 } from '../amounts/index.js'
-import { revisionLabel } from '../history/index.js'
+import { revisionLabel, spanRevisions } from '../history/index.js'
 import { matchRows, readYieldUnit } from '../recipe/index.js'
 import { clip, fold, isolate, sayCount } from '../words/index.js'
 import { haveLikeBases } from './chosenBase.js'
@@ -100,7 +100,8 @@ function yieldProblem(left, right) {
 export function basisProblem(basis, { left, right }) {
   const sides = [left, right].map(revision => measuredBy(basis, revision))
   const lacking = [left, right][sides.indexOf(null)]
-  if (lacking && basis.kind === 'serving') return `${revisionLabel(lacking)} has no servings, ${AS_WRITTEN}`
+  if (lacking && basis.kind === 'serving')
+    return `${revisionLabel(lacking)} ${lacking.servings ? 'may be another batch' : 'has no servings'}, ${AS_WRITTEN}`
   if (lacking) return baseProblem(lacking, basis.baseIdsIn(lacking))
   if (basis.kind === 'serving') return yieldProblem(left, right)
   if (basis.kind === 'written' || haveLikeBases(left, right, basis)) return null
@@ -112,9 +113,18 @@ export function basisProblem(basis, { left, right }) {
   return `${revisionLabel(left)} measures the base ${from} and ${revisionLabel(right)} ${to}, ${AS_WRITTEN}`
 }
 
+/** What to say of those of these revisions whose servings didn't follow their batch; or ''. */
+export function explainServings(revisions, servingsIn) {
+  const stale = revisions.filter(revision => (servingsIn(revision) ?? revision.servings) !== revision.servings)
+  return stale.length ? `The yield of ${spanRevisions(stale)} is taken to have changed with its batch.` : ''
+}
+
 export function explainBasis(basis, written) {
   if (basis.kind === 'written') return null
-  if (basis.kind === 'serving') return `Amounts are for one ${isolate(portionName(written.right))}.`
+  if (basis.kind === 'serving') {
+    const caveat = explainServings([written.left, written.right], basis.servingsIn)
+    return `Amounts are for one ${isolate(portionName(written.right))}. ${caveat}`.trim()
+  }
   const [before, after] = [written.left, written.right].map(side => nameBaseRows(side, basis))
   const { isByVolume } = baseTotal(written.right, basis.baseIdsIn(written.right), basis.region) ?? {}
   const caveat = isByVolume ? ' by volume, which are not a baker’s percentages by weight' : ''
@@ -128,9 +138,9 @@ export function explainScale({ left, right }, { factor, isSure }, decimalMark) {
   const pairs = matchRows('ingredients', left.ingredients, right.ingredients).filter(
     ({ how }) => how !== 'substituted' && how !== 'unsure',
   )
-  const strays = pairs.filter(pair => !followsBatch(factor, ...[pair.left, pair.right].map(withAmountFromName)))
-  const names = strays.map(pair => isolate(clip(pair.right.name)))
-  if (strays.length)
+  const exceptions = pairs.filter(pair => !followsBatch(factor, ...[pair.left, pair.right].map(withAmountFromName)))
+  const names = exceptions.map(pair => isolate(clip(pair.right.name)))
+  if (exceptions.length)
     return `${times}: the batch is scaled, apart from ${names.length > 3 ? sayCount(names.length, 'ingredient') : names.join(', ')}.`
   return [left, right].every(({ ingredients }) => ingredients.length === pairs.length)
     ? `${times}: the whole batch is scaled, in the same proportions.`

@@ -13,6 +13,7 @@ export {
   explainBasis,
   explainFork,
   explainScale,
+  explainServings,
   listBaseChoices,
   nameBase,
   portionName,

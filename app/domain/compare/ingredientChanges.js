@@ -51,6 +51,8 @@ function rowChanges(row, name, factor, options) {
     // The honey was never 100 g: that was the sugar. Another food is one change, and less of it a second.
     const sides = [left, right].map(side => (amount ? withAmount(side, options) : clip(side.name)))
     changes[0] = { phrase: fromTo(...sides), count: 1 + isResized }
+    // "Softened" was said of the butter, and goes with it.
+    if (left.note) return changes
   } else if (fields.includes('name')) {
     const phrase =
       left.name.length + right.name.length <= LONGEST_QUOTE ? fromTo(left.name, right.name) : `${name} reworded`

@@ -9,7 +9,7 @@ import {
 } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
 import { wordsKey } from '../recipe/index.js'
-import { clip, isolate, keyTerms, sayCount, sharedCount } from '../words/index.js'
+import { clip, fold, isolate, keyTerms, sayCount, sharedCount } from '../words/index.js'
 import { growth } from './ingredientChanges.js'
 import { quoteEdit } from './rowText.js'
 
@@ -35,6 +35,8 @@ function pairPlainNumbers(texts) {
   return lefts.length === rights.length ? lefts.map((left, at) => ({ left, right: rights[at] })) : []
 }
 
+const letters = text => fold(text).replace(/\P{L}/gu, '')
+
 /** One step's changed `numbers`, and as `rewording` how many changes its other words come to. */
 function readStep({ left, right }, list) {
   const texts = [left.text, right.text]
@@ -43,7 +45,11 @@ function readStep({ left, right }, list) {
   const measures = ['left', 'right'].map(side => followed.map(pair => pair[side]).sort((a, b) => a.start - b.start))
   const numbers = pairs.filter(pair => pair.isChanged && !followsTheList(pair, list))
   const [before, after] = texts.map((text, side) => wordsKey(text, measures[side]))
-  if (before === after) return { numbers, rewording: 0, isTold: followed.some(pair => pair.isChanged !== false) }
+  if (before === after) {
+    // "Add the egg" becomes "add the eggs" when the list has two.
+    const isPlural = list.resized.length > 0 && letters(left.text) !== letters(right.text)
+    return { numbers, rewording: 0, isTold: isPlural || followed.some(pair => pair.isChanged !== false) }
+  }
   // "Cream the honey" for "cream the sugar" is no change beside the list's.
   const [rest, otherRest] = texts.map((text, side) => [...keyTerms(textsAround(text, measures[side]).join(' '))])
   const beside = terms => String(terms.filter(term => !list.swappedTerms.has(term)))

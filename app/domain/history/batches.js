@@ -1,4 +1,4 @@
-import { plainFactor } from '../amounts/index.js'
+import { isMultiple, plainFactor } from '../amounts/index.js'
 import { cached } from '../helpers.js'
 import { findBatch, findWholeBatch, SAME_BATCH } from '../recipe/index.js'
 import { findRevision } from './lookup.js'
@@ -18,17 +18,21 @@ export function batchFromParent(document, revision) {
   return told ? { factor: told, isSure: true, isTold: true, guess } : guess
 }
 
-/** Each revision's `size` against the first, and the last revisions on its way that were `scaled`, `told` or left in `doubt`. */
+/**
+ * Each revision's `size` against the first, and the last revisions on its way that were `scaled`, `told`, left in `doubt`
+ * or `portioned` into other servings.
+ */
 const followSizes = cached(document => {
   const sizes = new Map()
   for (const revision of document.revisions) {
     const { factor, isSure, isTold } = batchFromParent(document, revision)
-    const { size = 1, scaled, told, doubt } = sizes.get(revision.parentRevisionId) ?? {}
+    const { size = 1, scaled, told, doubt, portioned } = sizes.get(revision.parentRevisionId) ?? {}
     const own = {
       size: size * factor,
       scaled: factor === 1 ? scaled : revision,
       told: isTold ? revision : told,
       doubt: isSure ? doubt : revision,
+      portioned: portioned && portioned.servings === revision.servings ? portioned : revision,
     }
     // What was restored has the size that it had, whatever else was undone with it.
     sizes.set(revision.id, (!isTold && sizes.get(revision.restoredFromId)) || own)
@@ -54,4 +58,37 @@ export function batchBetween(document, from, to) {
   if (whole && (whole === 1 || start.scaled === end.scaled || doubts.length)) return { factor: whole, isSure: true }
   const doubt = doubts.sort((a, b) => a.number - b.number).at(-1)
   return doubt ? { factor, isSure: false, doubt } : { factor, isSure: true, isTold: start.told !== end.told }
+}
+
+/**
+ * How many servings a revision's amounts are for: 8 for a soup that was doubled and still says "Serves 4". It is null
+ * without servings, or while the batch is in doubt.
+ */
+export function servingsAtBatch(document, revision) {
+  const { servings } = revision
+  if (!servings) return null
+  const { portioned } = followSizes(document).get(revision.id)
+  const { factor, isSure } = batchBetween(document, portioned, revision)
+  // The servings may have been doubled one revision ahead of the amounts.
+  const before = findRevision(document, portioned.parentRevisionId)
+  if (before?.servings && isMultiple(batchBetween(document, before, revision).factor, before.servings, servings))
+    return servings
+  return isSure ? servings * factor : null
+}
+
+/**
+ * The revisions whose batch the cook can confirm or deny, where it bears on how these `revisions` compare. Newest first.
+ * A doubling that they all descend from bears on none of them.
+ */
+export function batchesAmong(document, revisions) {
+  const reached = new Map(revisions.map(({ id }) => [id, 1]))
+  const all = reached.size
+  return [...document.revisions].reverse().filter(revision => {
+    const count = reached.get(revision.id)
+    if (!count || count === all || !revision.parentRevisionId) return false
+    const { factor, isTold, guess } = batchFromParent(document, revision)
+    const sourceId = (!isTold && revision.restoredFromId) || revision.parentRevisionId
+    reached.set(sourceId, (reached.get(sourceId) ?? 0) + count)
+    return sourceId === revision.parentRevisionId && (factor !== 1 || (isTold && guess.factor !== 1))
+  })
 }

@@ -1,6 +1,6 @@
 export { addRevision, addTry, createDocument, placeNewRevision } from './addRevision.js'
 export { ancestorIds, findHeads, listParentIds, nearestCommonAncestors } from './ancestry.js'
-export { batchBetween, batchFromParent, setBatch } from './batches.js'
+export { batchBetween, batchesAmong, batchFromParent, servingsAtBatch, setBatch } from './batches.js'
 export {
   isKeeper,
   isSummaryEdited,

@@ -36,3 +36,4 @@ export { areToldApart, matchRows, pairByWording, withLeftIds, withRetypedRows } 
 export { findBatch, findWholeBatch, SAME_BATCH } from './sameBatch.js'
 export { foodKey, howAlike, isSubstitution, wordingKey } from './sameRow.js'
 export { countPieces, ingredientKey, isRestated, tryKey, tryKeyWith, wordsKey } from './sameTry.js'
+export { findSwaps } from './swaps.js'

@@ -1,8 +1,10 @@
+import { explainServings } from '../compare/index.js'
 import { revisionLabel, spanRevisions } from '../history/index.js'
 import { clip, formatDate, isolate } from '../words/index.js'
 import { columnNotes, markedAgainst, ratingText } from './columns.js'
 import { baseNameIn } from './storyChart.js'
 import { markCell, showCell } from './table.js'
+import { knownServings } from './values.js'
 
 const LONGEST_STEP = 80
 const STEP_VERBS = { added: 'added', removed: 'left out', changed: 'reworded' }
@@ -78,8 +80,9 @@ export function tableCaption(document, { table: { columns, rows, shown }, basis,
   if (columns.length === 1) return 'One try so far.'
   const isScaled = rows.some(({ id }) => id === 'size')
   if (basis === 'amount') return isScaled ? `Amounts are scaled to the batch of ${revisionLabel(shown)}.` : ''
-  const base = basis === 'percent' && baseNameIn(document, columns.at(-1).revision)
-  return basis === 'percent' ? `In percent of the ${isolate(base || 'base')}.` : `For one ${isolate(portion)}.`
+  if (basis === 'percent') return `In percent of the ${isolate(baseNameIn(document, shown) || 'base')}.`
+  const revisions = columns.map(({ revision }) => revision)
+  return `For one ${isolate(portion)}. ${explainServings(revisions, knownServings(document))}`.trim()
 }
 
 const UNSURE = [

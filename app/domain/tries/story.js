@@ -2,7 +2,7 @@ import { compareRevisions, idsUnderChangedHeadings } from '../compare/index.js'
 import { ancestorIds, findRevision, listParentIds, tallyCooks, tallyForTry } from '../history/index.js'
 import { LISTS, rowHeading, rowKey, underHeading } from '../recipe/index.js'
 import { valueIn } from './values.js'
-import { findIn, stepNumbers, variablesIn } from './variables.js'
+import { findIn, findSubstitute, stepNumbers, variablesIn } from './variables.js'
 
 // A row that came back under another id is still the same row.
 const alone = (list, row) => ({ ingredients: [], steps: [], [list]: row ? [{ ...row, id: list }] : [] })
@@ -50,13 +50,14 @@ function chaptersOf(document, variable, line) {
     if (overrules || (!kept.length && (state || inherited.length))) {
       const parent = findRevision(document, parentIds[overrules ? inherited.indexOf(latest) : 0])
       const [now, then] = [revision, parent].map(rowIn)
-      const replaced = now && !then && parent?.[list].find(({ id }) => id === now.row.id)
+      const replaced = now && !then && parent && findSubstitute(document, variable, parent)
       chapter = {
         revision,
         row: now?.row,
         place: (now ?? then).place,
         before: then?.row,
         replaced,
+        substitute: !now && findSubstitute(document, variable, revision),
         parent,
         tallies: new Set(),
       }
@@ -73,7 +74,7 @@ export const joinTallies = tallies => tallyCooks([...tallies].flatMap(({ session
 /**
  * What became of an ingredient, a step, or the number that starts `at` a place in that step, on the way to a revision;
  * null if that revision has no such row. `chapters` are the revisions that changed it, newest first, each with the
- * `row`, the row `before` in its `parent` or the one it `replaced`, its `place` in the list, and the `cooks` of all the
+ * `row`, the row `before` in its `parent` or the one it `replaced`, any `substitute` that it gave way to, its `place` in the list, and the `cooks` of all the
  * revisions that kept it that way. `numbers` are those that the step has in that revision.
  */
 export function tellStory(document, revisionId, rowId, at) {

@@ -1,5 +1,5 @@
 import { REFERENCE_UNITS } from '../amounts/index.js'
-import { chosenBaseIds, nameBase, portionName } from '../compare/index.js'
+import { chosenBaseIds, explainServings, nameBase, portionName } from '../compare/index.js'
 import { groupBy } from '../helpers.js'
 import {
   ancestorIds,
@@ -12,8 +12,8 @@ import {
 } from '../history/index.js'
 import { clip, fold, isolate } from '../words/index.js'
 import { joinTallies } from './story.js'
-import { alignShares, baseRowsIn, batchAgainst, showValue, valueIn } from './values.js'
-import { findIn } from './variables.js'
+import { alignShares, baseRowsIn, batchAgainst, knownServings, showValue, valueIn } from './values.js'
+import { findIn, findSubstitute } from './variables.js'
 
 /** The bases on which a story can be charted: none for a whole step, or for an ingredient that never had a quantity. */
 export function storyBases(document, { variable, revision }, region) {
@@ -37,10 +37,11 @@ function wayThrough(document, { id }) {
 const LEAD_IN = 5
 
 function levelsOf(points) {
-  const byKey = groupBy(points, point => point.value?.key)
+  const byKey = groupBy(points, ({ value, substitute }) => value?.key ?? (substitute && fold(substitute.name)))
   const levels = [...byKey.values()].map(tries => ({
     // What was written for the batch shown reads better than what was scaled to it.
     value: (tries.findLast(({ value }) => !value?.amount?.isRebatched) ?? tries.at(-1)).value,
+    substitute: tries.at(-1).substitute,
     revisions: tries.map(({ revision }) => revision),
     cooks: joinTallies(new Set(tries.map(({ cooks }) => cooks))),
     isElsewhere: tries.every(({ isElsewhere }) => isElsewhere),
@@ -62,9 +63,10 @@ export const baseNameIn = (document, revision) => nameBase([revision], content =
  * - `points`: `{ revision, value, cooks, isElsewhere, isOneOff, isDrawn }` for each revision from a little before it came. One that
  *   `isElsewhere` lies on another branch, and one that `isDrawn` on the chart's axis.
  * - `levels`: `{ value, revisions, cooks, isElsewhere, isOneOff }` for each different value, best rated first. Leaving an
- *   ingredient out is one of them, with a null value. `best` has more than one if they tie.
+ *   ingredient out is one of them, with a null value, and so is each `substitute` for it. `best` has more than one if they tie.
  * - `unknown`: the revisions that say nothing of it, such as those without servings, or with the step in other words.
- * - `batchShown`: the revision at whose batch the amounts are, if some were for another. `doubt` is one that may be.
+ * - `batchShown`: where it `goesByBatch`, the revision at whose batch the amounts are, if some were for another. `doubt` is
+ *   one that may be. `yieldRemark` names those whose servings weren't taken as written.
  * - `names`: all that an ingredient was called. `portion` is one of what the recipe makes: "serving", "cookie".
  */
 export function chartStory(document, { variable, revision: shown }, options = {}) {
@@ -85,6 +87,7 @@ export function chartStory(document, { variable, revision: shown }, options = {}
       isOneOff: findLine(document, revision.id).kind === 'try',
     }))
     .filter(({ cooks, isElsewhere, isOneOff }) => !isOneOff || !isElsewhere || cooks.sessions.length > 0)
+  for (const point of all) if (!point.value) point.substitute = findSubstitute(document, variable, point.revision)
   const charted = all.filter(({ value }) => value?.axis !== undefined)
   const lead = charted.find(({ revision }) => revision === shown) ?? charted.at(-1)
   for (const point of charted) point.isDrawn = point.value.axis === lead.value.axis
@@ -107,6 +110,8 @@ export function chartStory(document, { variable, revision: shown }, options = {}
     unknown: all.filter(point => !isKnown(point)).map(({ revision }) => revision),
     names: [...new Set(all.flatMap(({ value }) => value?.row?.name ?? []))].filter(isNewName),
     basis: options.basis,
+    goesByBatch: Boolean(follows),
+    yieldRemark: options.basis === 'serving' ? explainServings(document.revisions, knownServings(document)) : '',
     batchShown: batches.some(({ factor }) => factor !== 1) ? shown : null,
     doubt: batches.find(({ doubt }) => doubt)?.doubt,
     portion,
@@ -115,10 +120,14 @@ export function chartStory(document, { variable, revision: shown }, options = {}
 }
 
 /** A value with what it stands for, so that two never look alike: "≈ 1⅔ cups (400 ml)". */
-export function spellValue(value, options) {
+function spellValue(value, options) {
   const { text, written } = showValue(value, options)
   return isolate(written ? `${text} (${written})` : text)
 }
+
+/** One of `chartStory`'s levels in words: "8 g", "None", "honey instead". */
+export const spellLevel = ({ value, substitute }, options) =>
+  substitute ? `${isolate(clip(substitute.name))} instead` : spellValue(value, options)
 
 const MOST_TIED = 3
 
@@ -127,7 +136,8 @@ export function sayVerdict({ levels, best, basis, portion, baseName }, options) 
   if (!best.length) return 'Not rated yet'
   const { average, ratings } = best[0].cooks
   const score = `${formatScore(average, options?.decimalMark)} of 5 stars`
-  const stars = best.length === 1 && ratings.length > 1 ? `${score}, the average of ${ratings.length} cooks` : score
+  const averaged = best.length > 1 ? `${score} on average` : `${score}, the average of ${ratings.length} cooks`
+  const stars = ratings.length > 1 ? averaged : score
   const values = best.flatMap(({ value }) => value ?? [])
   const last = values.findLast(({ axis }) => axis !== undefined)
   const per =
@@ -135,13 +145,16 @@ export function sayVerdict({ levels, best, basis, portion, baseName }, options) 
       serving: portion === 'serving' ? ' a serving' : ` per ${isolate(portion)}`,
       percent: ` of the ${isolate(baseName)}`,
     }[basis] ?? ''
-  // A bare count needs its noun: "6 carrots".
-  const noun = last?.axis === '' ? ` ${isolate(clip(last.row.name))}` : ''
-  const spelled = values.map(value => spellValue(value, options) + (value === last ? noun + per : ''))
-  const names = values.length < best.length ? [...spelled, 'leaving it out'] : spelled
+  // A bare count needs its noun: "6 carrots", "5 eggs per kg".
+  const noun = last?.amount && !last.amount.unit ? ` ${isolate(clip(last.row.name))}` : ''
+  const withNoun = text => text.replace(/(?= per )|$/, () => noun) + per
+  const names = [
+    ...values.map(value => (value === last ? withNoun(spellValue(value, options)) : spellValue(value, options))),
+    ...best.flatMap(level => (level.value ? [] : level.substitute ? `using ${spellLevel(level)}` : 'leaving it out')),
+  ]
   const listed = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
   const subject = best.length > MOST_TIED ? `${best.length} of those tried` : listed
   const hasRival = levels.some(level => level !== best[0] && level.cooks.average)
   const verb = best.length > 1 ? 'tie for best:' : hasRival ? 'rated best:' : 'got'
-  return `${subject.replace(/^leaving/, 'Leaving')} ${verb} ${stars}`
+  return `${subject.replace(/^leaving/, 'Leaving').replace(/^using/, 'Using')} ${verb} ${stars}`
 }

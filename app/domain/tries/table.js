@@ -3,12 +3,12 @@ import { chosenBaseIds, portionName } from '../compare/index.js'
 import { diffText, fold, readableWords } from '../words/index.js'
 import { makeColumns, orderColumns, triedRevisions } from './columns.js'
 import { makeRows } from './rows.js'
-import { batchAgainst, showValue } from './values.js'
+import { showValue } from './values.js'
 
 /**
  * The table of tries, as `{ columns, rows }`: see `makeColumns` and `makeRows`. A row's cell for a column is
  * `row.cells[column.at]`, in whichever `order` the columns are. With `atOneBatch`, amounts are scaled to the batch of the
- * main recipe's latest try, which is `shown`. `doubt` is a revision whose batch must be known before some can be.
+ * main recipe's latest try, which is `shown`.
  */
 export function makeTable(
   document,
@@ -24,12 +24,7 @@ export function makeTable(
     columns.map(({ revision }) => revision),
     { ...options, shown },
   )
-  const goesByBatch = shown && options.basis !== 'percent'
-  const withheld = goesByBatch
-    ? columns.filter(({ at }) => rows.some(({ cells }) => cells[at]?.value?.key === null))
-    : []
-  const doubt = withheld.map(({ revision }) => batchAgainst(document, shown, revision).doubt).findLast(Boolean)
-  return { columns: orderColumns(columns, order), rows, shown, doubt }
+  return { columns: orderColumns(columns, order), rows, shown }
 }
 
 /** The `bases` that a table of these revisions can show. `portion` is one of what they all make: "serving", "cookie". */

@@ -6,7 +6,7 @@ import { layOutTimeline } from '../history/timelineLanes.js'
 import { remarksOn } from './describeStory.js'
 import { markMatches, matchesIn, searchTimeline } from './searchTimeline.js'
 import { compareChapter, tellStory } from './story.js'
-import { chartStory, sayVerdict, spellValue, storyBases } from './storyChart.js'
+import { chartStory, sayVerdict, spellLevel, storyBases } from './storyChart.js'
 
 const salt = (quantity, unit = 'g') => setIngredient('salt', { quantity, unit })
 const flour = quantity => setIngredient('flour', { quantity })
@@ -272,7 +272,7 @@ describe('a story', () => {
           [setIngredient('salt', { name: 'honey' }), 3],
         ],
         {},
-        'Leaving it out rated best: 5',
+        'Using salt instead rated best: 5',
       ],
       [
         'in the chosen units',
@@ -339,7 +339,7 @@ describe('shares in a story', () => {
     )
   const tried = (document, place, basis) =>
     chartStory(document, tellStory(document, idOf(document, 1), document.revisions[0].ingredients[place].id), { basis })
-  const levels = ({ levels }) => levels.map(({ value, revisions }) => [spellValue(value), spanRevisions(revisions)])
+  const levels = ({ levels }) => levels.map(level => [spellLevel(level), spanRevisions(level.revisions)])
   const grams =
     (...amounts) =>
     ({ ingredients }) => ({ ingredients: ingredients.map((row, at) => ({ ...row, quantity: amounts[at] })) })
@@ -371,5 +371,5 @@ test('a change and a step’s number follow the chosen units', () => {
   const [chapter] = tellStory(document, id, ingredients[0].id).chapters
   expect(remarksOn(document, 'ingredients', chapter, us)).toEqual(['≈ 1 lb 1½ oz→≈ 2 lb 10 oz'])
   const { levels } = chartStory(document, tellStory(document, id, steps[0].id, '8'))
-  expect(spellValue(levels[0].value, us)).toBe('≈ 1⅔ cups (400 ml)')
+  expect(spellLevel(levels[0], us)).toBe('≈ 1⅔ cups (400 ml)')
 })

@@ -17,7 +17,7 @@ import {
 } from '../amounts/index.js'
 import { amountText, chosenBaseIds, haveLikeBases } from '../compare/index.js'
 import { cached, remember } from '../helpers.js'
-import { batchBetween } from '../history/index.js'
+import { batchBetween, servingsAtBatch } from '../history/index.js'
 import { findIn, fullestForm, mayHave } from './variables.js'
 
 /** The rows of a revision that its percentages start from. */
@@ -26,6 +26,7 @@ export const baseRowsIn = (document, revision) =>
 
 // Each of these is asked for every row of a revision.
 const knownBatches = cached(document => cached(shown => cached(revision => batchBetween(document, shown, revision))))
+export const knownServings = cached(document => cached(revision => servingsAtBatch(document, revision)))
 const knownShares = cached(() => new Map())
 const knownLikeness = cached(document =>
   cached(shown =>
@@ -46,11 +47,7 @@ const SHARES = {
     const { factor, isSure } = batchAgainst(document, shown, revision)
     return isSure && (factor === 1 ? row : { ...divided(row, factor), isRebatched: true })
   },
-  serving(row, revision, document, { shown = revision }) {
-    // A soup that was doubled feeds twice as many, though it still says "Serves 4".
-    const { factor, isSure } = revision.servings === shown.servings ? batchAgainst(document, shown, revision) : {}
-    return isSure !== false && divided(row, revision.servings * (factor ?? 1))
-  },
+  serving: (row, revision, document) => divided(row, knownServings(document)(revision)),
   percent(row, revision, document, { shown = revision, region }) {
     const baseIds = chosenBaseIds(document, revision)
     const shares = remember(knownShares(baseIds), region, () => sharesOfBase(revision, baseIds, region))

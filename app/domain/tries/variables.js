@@ -1,7 +1,7 @@
 import { nameMeasures, pairMeasures, sameMeasure } from '../amounts/index.js'
 import { cached, remember } from '../helpers.js'
 import { listParentIds } from '../history/index.js'
-import { isSubstitution, LISTS, matchRows, pairByWording } from '../recipe/index.js'
+import { findSwaps, isSubstitution, LISTS, matchRows, pairByWording } from '../recipe/index.js'
 import { fold } from '../words/index.js'
 
 // A variable is one thing followed through a whole history, on every branch: an ingredient, a step, or a number in a
@@ -77,6 +77,14 @@ function followRows(revisions, list) {
     // The doubt goes both ways: the parent may have had the new row.
     for (const [variable, id] of doubts) (inOrder[placeOf.get(id)].mayBe ??= new Set()).add(variable)
     gone.push(...dropped)
+    const [parent] = parents
+    const swaps = list === 'ingredients' && dropped.length ? findSwaps(parent, revision) : []
+    for (const { left, right } of swaps.filter(({ isSure }) => isSure)) {
+      const pair = [layouts.get(parent.id).inOrder[parent[list].indexOf(left)], inOrder[placeOf.get(right.id)]]
+      // Syrup for the honey that replaced the sugar stands in the sugar's place too.
+      const substitutes = new Set(pair.flatMap(variable => [...(variable.substitutes ?? [variable])]))
+      for (const variable of substitutes) variable.substitutes = substitutes
+    }
     return { inOrder, places, doubts }
   }
 
@@ -157,6 +165,10 @@ export function mayHave(document, variable, revision) {
   const layout = layoutsOf(document, variable.list).get(revision.id)
   return layout.doubts.has(variable) || [...(variable.mayBe ?? [])].some(other => layout.places.has(other))
 }
+
+/** The row that stands in the place of an ingredient that a revision lacks: the honey, in the sugar's story. */
+export const findSubstitute = (document, { substitutes = [] }, revision) =>
+  [...substitutes].map(other => findIn(document, other, revision)).find(Boolean)?.row
 
 /** Where a revision has a variable, as `{ row, place }` with a number's `measure`; null where it hasn't. */
 export function findIn(document, variable, revision) {

@@ -117,12 +117,9 @@ export class HistoryStore {
     )
   }
 
-  /** Says what batch of its parent a revision is. Where the question then goes, the answer comes with an Undo. */
-  setBatch(document, revision, factor, { offersUndo } = {}) {
-    const say = value => stored => setBatch(stored, revision.id, value, this.stamp())
-    const undo = { label: 'Undo', onPress: () => this.store(document, say(null)) }
-    const told = `${revisionLabel(revision)} counts as ${factor === 1 ? 'a change to the recipe' : 'another batch'}.`
-    return this.store(document, say(factor), () => offersUndo && this.ui.toast(told, { action: undo }))
+  /** Says what batch of its parent a revision is. */
+  setBatch(document, revision, factor) {
+    return this.store(document, stored => setBatch(stored, revision.id, factor, this.stamp()))
   }
 
   /** `typed` has a `name`, a `summary`, both or neither. */

@@ -22,7 +22,7 @@ import {
   writeComparison,
 } from '../../domain/compare'
 import { safeFileName } from '../../domain/files'
-import { batchBetween, revisionLabel } from '../../domain/history'
+import { batchBetween, revisionLabel, servingsAtBatch } from '../../domain/history'
 
 const NO_EDITS = () => []
 // With changes only, a long step keeps about this many characters on each side of an edit.
@@ -71,7 +71,12 @@ export class OpenComparison {
 
   get chosenBasis() {
     const kind = this.compare.basisKindOf(this.document.id)
-    return { kind, baseIdsIn: content => chosenBaseIds(this.document, content), region: this.device.region }
+    return {
+      kind,
+      servingsIn: revision => servingsAtBatch(this.document, revision),
+      baseIdsIn: content => chosenBaseIds(this.document, content),
+      region: this.device.region,
+    }
   }
 
   get baseIds() {
@@ -80,12 +85,6 @@ export class OpenComparison {
 
   get batch() {
     return batchBetween(this.document, this.pair.left, this.pair.right)
-  }
-
-  /** The revision whose batch the cook can speak for here: one beside its parent, or one on the way that is in doubt. */
-  get batchToAsk() {
-    const { left, right } = this.pair
-    return [right, left].find(({ parentRevisionId: id }) => id === left.id || id === right.id) ?? this.batch.doubt
   }
 
   get problem() {
