@@ -55,7 +55,7 @@ export class RootStore {
     const steps = new StepStore({ now, stored })
     const timers = new TimerStore({ bell, navigator, newId, notifications, now, steps, stored, ui })
     const reminders = new ReminderStore({ bell, library, notifications, now, timers, ui })
-    const batches = new BatchStore({ stored, ui })
+    const batches = new BatchStore({ documents, stamp, stored, ui })
     const changes = new ChangeStore({ device, documents, navigator, stamp, stored, ui })
     const cooking = new CookStore({
       batches,

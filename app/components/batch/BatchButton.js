@@ -6,8 +6,6 @@ import Button from '../core/Button'
 import Sheet from '../core/Sheet'
 import BatchChooser from './BatchChooser'
 
-export const NOT_SCALED = 'Numbers in notes and steps aren’t scaled.'
-
 /** Shows the batch, and opens its chooser in a sheet. `children` follow the chooser; other props reach the button. */
 export default function BatchButton({ revision, scale, onScale, children, ...props }) {
   const { decimalMark } = useStore().services.device

@@ -10,7 +10,8 @@ import SwitchRow from '../core/SwitchRow'
 import IngredientRow from '../recipe/IngredientRow'
 import RecipeRows from '../recipe/RecipeRows'
 import StepRow from '../recipe/StepRow'
-import BatchButton, { NOT_SCALED } from './BatchButton'
+import BatchButton from './BatchButton'
+import ScaledAmounts from './ScaledAmounts'
 
 const LONGEST_NAMES = 120
 const namesOf = (rows, joint) => clip([...new Set(rows.map(row => row.name))].join(joint), LONGEST_NAMES)
@@ -48,12 +49,18 @@ export default observer(function BatchRows({ document, revision, header, onPress
         ? () => onPressRow(row)
         : undefined
       return number ? (
-        <StepRow step={row} number={number} onPress={onPress} />
+        <StepRow revision={revision} step={row} scale={scale} number={number} onPress={onPress} />
       ) : (
-        <IngredientRow ingredient={row} scale={scale} percent={shares?.percents.get(row.id)} onPress={onPress} />
+        <IngredientRow
+          revision={revision}
+          ingredient={row}
+          scale={scale}
+          percent={shares?.percents.get(row.id)}
+          onPress={onPress}
+        />
       )
     },
-    [revisions, onPressRow, scale, shares],
+    [revisions, onPressRow, revision, scale, shares],
   )
   const button = (
     <BatchButton revision={revision} scale={scale} onScale={chosen => batches.setScale(document.id, chosen)}>
@@ -65,13 +72,13 @@ export default observer(function BatchRows({ document, revision, header, onPress
     </BatchButton>
   )
   const options = { ...device, scale, units: settings.unitDisplay }
-  const notes = [scale !== 1 && NOT_SCALED, hasPercentages && explainPercentages(revision, shares, baseIds, options)]
   return (
     <RecipeRows
       revision={revision}
       header={header}
+      footer={scale === 1 ? null : <ScaledAmounts revision={revision} />}
       panelAction={button}
-      panelNote={notes.filter(Boolean).join('\n')}
+      panelNote={hasPercentages && explainPercentages(revision, shares, baseIds, options)}
       renderRow={renderRow}
     />
   )

@@ -34,14 +34,15 @@ export default observer(function CookRow({ revision, session, lastTime, row, num
     onLongPress: open,
   }
   const props = {
+    revision,
+    scale,
     ...(isChanging || change?.isSkipped ? asButton : asCheckbox),
     remark: change ? againstWritten(revision, change, options) : sinceLastTime(lastTime, list, row, options),
     textStyle: change?.isSkipped ? styles.skipped : ticked && !isChanging && styles.done,
   }
   if (number) return <StepRow step={row} number={number} {...props} />
-  const typed = typedAt(change, scale)
-  const ingredient = typed ? { ...row, quantityMax: undefined, ...typed } : row
-  return <IngredientRow ingredient={ingredient} scale={typed?.quantity ? 1 : scale} {...props} />
+  const showing = { used: typedAt(change, scale), isAltered: Boolean(change) }
+  return <IngredientRow ingredient={row} showing={showing} {...props} />
 })
 
 const styles = StyleSheet.create({

@@ -7,7 +7,8 @@ import { applyChanges } from '../../domain/cooking'
 import { blankFields } from '../../domain/recipe'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
-import BatchButton, { NOT_SCALED } from '../batch/BatchButton'
+import BatchButton from '../batch/BatchButton'
+import ScaledAmounts from '../batch/ScaledAmounts'
 import Button from '../core/Button'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
@@ -81,7 +82,7 @@ export default observer(function CookRows({ revision, session, lastTime, header,
         revision={shown}
         header={header}
         panelAction={batchButton}
-        panelNote={scale !== 1 && NOT_SCALED}
+        footer={scale === 1 ? null : <ScaledAmounts revision={revision} />}
         renderRow={renderRow}
       />
       {opened && (

@@ -48,7 +48,7 @@ export default function ScaleSettings({ printing, revision, scale, onScale }) {
     <>
       <BatchChooser revision={revision} scale={scale} onScale={onScale} />
       <Text variant='small' tone='muted'>
-        Only the amounts on this printout change. Numbers inside steps and notes stay as written.
+        Only the amounts on this printout change.
       </Text>
       <BatchSettings printing={printing} />
     </>

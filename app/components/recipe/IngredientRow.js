@@ -2,21 +2,32 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { hasAmountInName, showAmount } from '../../domain/amounts'
 import { amountText } from '../../domain/compare'
 import { colors, radius, space } from '../../style/tokens'
 import LineMark from '../core/LineMark'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import RowRemark from './RowRemark'
+import RowWords, { useShownRow } from './RowWords'
 
 /**
- * An ingredient at a batch of `scale`, in the units chosen in Settings, with any baker's `percent` and `remark`.
- * `mark` replaces its dot; other props reach the Touchable.
+ * An ingredient of a `revision` at a batch of `scale`, in the units chosen in Settings, with any baker's `percent` and
+ * `remark`. `showing` has further options of `showRow`. `mark` replaces its dot; other props reach the Touchable.
  */
-export default observer(function IngredientRow({ ingredient, scale = 1, percent, remark, mark, textStyle, ...props }) {
-  const { settings, services } = useStore()
-  const { text, written } = showAmount(ingredient, { ...services.device, scale, units: settings.unitDisplay })
+export default observer(function IngredientRow({
+  revision,
+  ingredient,
+  scale = 1,
+  showing,
+  percent,
+  remark,
+  mark,
+  textStyle,
+  ...props
+}) {
+  const { services } = useStore()
+  const { amounts, name, note } = useShownRow(revision, 'ingredients', ingredient, { scale, ...showing })
+  const [{ text, written }] = amounts
   const Row = props.onPress ? Touchable : View
   return (
     <Row accessible style={styles.row} {...props}>
@@ -24,15 +35,14 @@ export default observer(function IngredientRow({ ingredient, scale = 1, percent,
       <View style={styles.words}>
         <Text style={textStyle}>
           {text !== '' && <Text variant='strong' tone='muted'>{`${text} `}</Text>}
-          {ingredient.name}
+          <RowWords revision={revision} row={ingredient} runs={name} />
           {written && <Text variant='small' tone='muted'>{` (${written.replace(/ /g, '\u00a0')})`}</Text>}
         </Text>
         {ingredient.note !== '' && (
           <Text variant='small' tone='muted'>
-            {ingredient.note}
+            <RowWords revision={revision} row={ingredient} runs={note} />
           </Text>
         )}
-        {scale !== 1 && hasAmountInName(ingredient) && <RowRemark text='Not scaled' />}
         <RowRemark text={remark} />
       </View>
       {percent && <Text tone='muted'>{amountText(percent, services.device)}</Text>}

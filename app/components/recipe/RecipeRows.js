@@ -60,7 +60,7 @@ const PanelTop = ({ action, note }) => (
  * the panel's heading, and the text `panelNote` under it. `renderRow(row, number)` draws an ingredient, or with a `number`
  * a step; rows are drawn again only when it changes.
  */
-export default function RecipeRows({ revision, header, panelAction, panelNote, renderRow }) {
+export default function RecipeRows({ revision, header, footer, panelAction, panelNote, renderRow }) {
   const { height } = useWindowDimensions()
   const entries = useMemo(() => entriesOf(revision), [revision])
 
@@ -75,6 +75,7 @@ export default function RecipeRows({ revision, header, panelAction, panelNote, r
       data={entries}
       renderItem={renderEntry}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       initialNumToRender={Math.max(1, Math.ceil((height - AROUND_ROWS) / size.target))}
       windowSize={5}
       contentContainerStyle={styles.list}

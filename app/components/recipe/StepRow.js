@@ -1,15 +1,22 @@
+import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
+import { spellRuns } from '../../domain/amounts'
 import { colors, radius, space } from '../../style/tokens'
 import LineMark from '../core/LineMark'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import RowRemark from './RowRemark'
+import RowWords, { useShownRow } from './RowWords'
 
-/** A numbered step, with any `remark`. `mark` replaces its circle; other props reach the Touchable. */
-export default function StepRow({ step, number, remark, mark, textStyle, ...props }) {
+/**
+ * A numbered step of a `revision` at a batch of `scale`, with any `remark`. `mark` replaces its circle; other props reach
+ * the Touchable.
+ */
+export default observer(function StepRow({ revision, step, scale = 1, number, remark, mark, textStyle, ...props }) {
+  const { text } = useShownRow(revision, 'steps', step, { scale })
   const Row = props.onPress ? Touchable : View
-  const label = [`Step ${number}: ${step.text}`, remark].filter(Boolean).join(' ')
+  const label = [`Step ${number}: ${spellRuns(text)}`, remark].filter(Boolean).join(' ')
   return (
     <Row accessible {...(props.onPress && { label })} style={styles.row} {...props}>
       <LineMark>
@@ -22,12 +29,14 @@ export default function StepRow({ step, number, remark, mark, textStyle, ...prop
         )}
       </LineMark>
       <View style={styles.words}>
-        <Text style={textStyle}>{step.text}</Text>
+        <Text style={textStyle}>
+          <RowWords revision={revision} row={step} runs={text} />
+        </Text>
         <RowRemark text={remark} />
       </View>
     </Row>
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingVertical: space.gap },

@@ -1,5 +1,6 @@
 import { fractionNear, relativeError, tidy, toFigures } from './numbers.js'
-import { convertQuantity, showsFractions, unitFor, unitInfo, unitKey } from './units.js'
+import { wordFor } from './plurals.js'
+import { convertQuantity, showsFractions, unitInfo, unitKey } from './units.js'
 
 // An amount is `{ quantity, quantityMax, unit }`, such as an ingredient. Only a range has a `quantityMax`.
 
@@ -58,7 +59,7 @@ export function followsBatch(factor, from, to) {
 export function mapAmount({ quantityMax, ...amount }, change, unit = amount.unit) {
   const quantity = change(amount.quantity)
   const upper = quantityMax == null ? quantity : change(quantityMax)
-  return { ...amount, quantity, ...(upper !== quantity && { quantityMax: upper }), unit: unitFor(upper, unit) }
+  return { ...amount, quantity, ...(upper !== quantity && { quantityMax: upper }), unit: wordFor(upper, unit) }
 }
 
 /** The amount times `factor`, unrounded. It scales what the cook sees: 0.333 cup shows as ⅓, so ×3 is 1 cup. */

@@ -40,3 +40,13 @@ export function ingredientsOfStep({ ingredients }, step) {
   const named = new Set(foodsNamedIn(ingredients, step.text).flatMap(rows => (rows.some(isMeasured) ? [] : rows)))
   return ingredients.filter(row => isMeasured(row) || named.has(row))
 }
+
+const AROUND = 30
+
+/** An amount with a few words on each side, as written: “…then add 50 g of the water and…”. */
+export function quoteAmount(row, { field, start, end }) {
+  const text = row[field]
+  const before = start > AROUND ? `…${text.slice(start - AROUND, start).replace(/^\S* /, '')}` : text.slice(0, start)
+  const after = text.length - end > AROUND ? `${text.slice(end, end + AROUND).replace(/ \S*$/, '')}…` : text.slice(end)
+  return `“${before}${text.slice(start, end)}${after}”`
+}

@@ -60,7 +60,9 @@ function isCount(text, measure) {
 
 /** The measures that may say how much or how many. A time, a heat, a length, a price and the 9 of "9x13" never do. */
 export const possibleAmounts = text =>
-  scanAmounts(text).filter(measure => measure.isAmount || (measure.kind === 'number' && isCount(text, measure)))
+  scanAmounts(text)
+    .filter(measure => measure.isAmount || (measure.kind === 'number' && isCount(text, measure)))
+    .flatMap(({ forms }) => forms)
 
 /** Whether a unit is a weight or a volume, or a kitchen's own cup, spoon or pound. */
 export function isMeasuring(unit) {
@@ -96,3 +98,8 @@ export const countsPieces = precededBy`${anyOfList('beforePieces')}:? ?(?:${anyO
 
 /** Whether a bare number is a share of something, and so true of any batch: "half the butter", "cut in half". */
 export const isShare = ({ kind, quantity }) => kind === 'number' && quantity < 1
+
+export const saysAbout = precededBy`(?:${anyOfList('about')}|[~≈]) ?`
+
+/** Whether no words follow an amount in its clause. */
+export const standsAlone = followedBy`\.? ?(?:$|${BREAK})`

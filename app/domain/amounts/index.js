@@ -9,13 +9,14 @@ export {
   sameAmount,
   scaleAmount,
 } from './amount.js'
-export { amountsInWords, ingredientsOfStep } from './amountsInWords.js'
+export { amountsInWords, ingredientsOfStep, quoteAmount } from './amountsInWords.js'
 export { baseIdsFor, baseTotal, defaultBaseIds, roughGrams, withAmountFromName } from './base.js'
 export { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 export { nameMeasures } from './nameMeasures.js'
 export { plainFactor } from './numbers.js'
 export { measureChange, pairMeasures } from './pairMeasures.js'
 export { parseQuantity } from './parseQuantity.js'
+export { wordsFor } from './plurals.js'
 export {
   againstBase,
   bakersPercentages,
@@ -33,6 +34,7 @@ export { mayRestate, sameMeasure, sizeKeys, textsAround } from './restated.js'
 export { byWeight } from './rowAmounts.js'
 export { atOwnBatch, hasAmountInName, saysHowMuch, scaleForAmount } from './scaling.js'
 export { findMeasures, inWrittenUnit, measureAt, scanAmounts } from './scanAmounts.js'
-export { isScoopShare, showAmount, showShare } from './showAmount.js'
+export { isScoopShare, measureOut, showAmount, showShare } from './showAmount.js'
+export { showRow, spellRuns } from './showRow.js'
 export { isFlour, isMeat, isSeasoning, isStock, isWater } from './staples.js'
 export { convertQuantity, findUnit, isUnitWord, PERCENT, REFERENCE_UNITS, unitInfo, unitKey } from './units.js'

@@ -34,7 +34,7 @@ export function scoopsNear(size, names) {
   const usesCups = names.cup && cups > 0.2
   const usesTablespoons = tablespoons > 0.8 && (!usesCups || tablespoons < 8)
   const wholeTablespoons = Math.floor(tablespoons)
-  const rest = toStep(size - wholeTablespoons * TEASPOONS.tbsp, 1 / 4)
+  const rest = toStep(size - wholeTablespoons * TEASPOONS.tbsp, tablespoons < 2 ? 1 / 4 : tablespoons < 4 ? 1 / 2 : 1)
   const eighths = Math.floor(size * 8) / 8
   return [
     usesCups && cupsBy(Math.round),
@@ -67,15 +67,14 @@ export function metricNear(size, kind) {
   return [single(rounded / 1000, kind === 'mass' ? 'kg' : 'l', rounded)]
 }
 
-/** What a scale can weigh, for a size in a metric `unit`: nobody weighs 421.875 g, or thinks of 0.333 kg. */
+/** What a scale can weigh, for a size in a metric `unit`: nobody weighs 116.7 g or 5.32 g, or thinks of 0.333 kg. */
 export function weighedNear(size, unit) {
   const { kind, size: unitSize } = unitInfo(unit)
-  const small = REFERENCE_UNITS[kind]
-  if (size < 1 && unitSize > 1) {
-    const [{ parts }] = weighedNear(convertQuantity(size, unit, small), small)
-    return [{ parts, size: convertQuantity(parts[0].quantity, small, unit), trouble: 0 }]
-  }
-  return [single(size >= 10 ? toStep(size, 0.1) : toFigures(size, unitSize >= 1000 ? 4 : 3), unit)]
+  const small = unitSize > 1 ? REFERENCE_UNITS[kind] : unit
+  const exact = convertQuantity(size, unit, small)
+  const rounded = exact < 1 ? toFigures(exact, 2) : toStep(exact, exact < 10 ? 0.1 : exact < 25 ? 0.5 : 1)
+  const inUnit = convertQuantity(rounded, small, unit)
+  return [size < 1 ? single(rounded, small, inUnit) : single(inUnit, unit)]
 }
 
 /** A share of something that has no smaller measure, such as eggs or cans. `isDecimal` keeps a cook's own decimals. */

@@ -18,7 +18,7 @@ const FAN_ALLOWANCE = 45
 const isHeat = ({ kind, unitId }) => kind === 'temperature' || unitId === 'gas mark'
 
 /** Whether two are as near as a kitchen's conversions come. Within one system they are exact: 50 minutes is no hour. */
-function isConversion(one, other) {
+export function isConversion(one, other) {
   if (other.kind !== one.kind || other.unitId === one.unitId) return false
   const gap = Math.abs(other.value - one.value)
   if (one.kind === 'temperature') return gap <= ROUNDING

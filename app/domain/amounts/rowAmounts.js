@@ -159,7 +159,8 @@ function givenWeight(row) {
   const more = (rest && inUnit(row.unit, rest)) ?? 0
   if (unitInfo(row.unit)?.kind === 'mass')
     return more ? ends(row).map(end => convertQuantity(end + more, row.unit, 'g')) : null
-  const weight = amounts.find(isWeight('again'))
+  const weights = amounts.filter(isWeight('again'))
+  const weight = weights.find(({ unit }) => unitInfo(unit).system === 'metric') ?? weights[0]
   // After "plus 2 tbsp" a weight is of both parts, and before it of the first.
   if (weight && rest && amounts.indexOf(weight) < amounts.indexOf(rest))
     return inGrams(weight).map(end => end * (1 + more / midpoint(row)))

@@ -50,7 +50,7 @@ test.each([
   [amount(7, 'g'), 1 / 3, undefined, amount(21, 'g')],
   [amount(3001, 'g'), 3, amount(1000, 'g'), amount(1000.3, 'g')],
   [amount(400, 'g'), 1 / 3, amount(1, 'kg'), amount(1.2, 'kg')],
-  [amount(333.3, 'g'), 1 / 3, amount(1, 'kg'), amount(1, 'kg')],
+  [amount(333, 'g'), 1 / 3, amount(1, 'kg'), amount(1, 'kg')],
   [amount(120, 'g'), 2, amount(1, 'cup'), amount(60, 'g')],
   [amount(4, 'tsp'), 1 / 3, amount(3, 'tbsp'), amount(1 / 4, 'cup')],
   [amount(1, 'cup'), 3, amount(1 / 2, 'cup'), amount(1 / 3, 'cup')],

@@ -1,5 +1,5 @@
 import { bothEnds, scaleAmount } from './amount.js'
-import { formatAmount, formatFactor } from './formatQuantity.js'
+import { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 import {
   countsNear,
   metricNear,
@@ -10,11 +10,12 @@ import {
   weighedNear,
 } from './kitchenMeasures.js'
 import { fractionNear, relativeError } from './numbers.js'
-import { convertQuantity, REFERENCE_UNITS, unitFor, unitInfo } from './units.js'
+import { wordFor } from './plurals.js'
+import { convertQuantity, REFERENCE_UNITS, unitInfo } from './units.js'
 
 const US_SCOOPS = { cup: 'cup', tbsp: 'tbsp', tsp: 'tsp' }
 // Under this many ounces, a US cook too weighs in grams.
-const FEWEST_OUNCES = 0.17
+const FEWEST_OUNCES = 0.95
 // Both ends of a range share a unit where neither strays further than this.
 const RANGE_TOLERANCE = 0.06
 
@@ -62,9 +63,11 @@ function measureEnds(sizes, { near }) {
   return shared.find(ends => ends.every(Boolean) && ends[0].size !== ends[1].size) ?? best
 }
 
-function writeMeasures(measures, decimalMark) {
-  const write = part =>
-    formatAmount({ ...part, unit: unitFor(part.quantityMax ?? part.quantity, part.unit) }, { decimalMark })
+function writeMeasures(measures, decimalMark, spell) {
+  const write = part => {
+    const count = part.quantityMax ?? part.quantity
+    return spell(formatQuantity(part, { decimalMark }), wordFor(count, part.unit), count)
+  }
   const [low, high = low] = measures.map(({ parts }) => parts)
   const texts = [low, high].map(parts => parts.map(write).join(parts[0].unit === 'lb' ? ' ' : ' + '))
   if (texts[0] === texts[1]) return texts[0]
@@ -72,12 +75,13 @@ function writeMeasures(measures, decimalMark) {
   return sharesUnit ? write({ ...low[0], quantityMax: high[0].quantity }) : texts.join(' to ')
 }
 
+const spaced = (figures, unit) => `${figures} ${unit ?? ''}`.trim()
+
 /**
- * An amount as a cook measures it at a batch of `scale`, in the `units` chosen in Settings: `{ text, written }`.
- * A converted or rounded `text` starts with "≈", and then `written` has what it stands for ("400 ml", "1 cup ×⅓"), to
- * be shown beside it so that two amounts never look alike. Otherwise `written` is null.
+ * `showAmount`, with a way to `spell(figures, unit, count)` each part. An amount that isn't as written also has its
+ * `figures`, which are its text without "≈", and the `count` that a noun must agree with.
  */
-export function showAmount(amount, { scale = 1, units = 'asWritten', region, decimalMark } = {}) {
+export function measureOut(amount, { scale = 1, units = 'asWritten', region, decimalMark } = {}, spell = spaced) {
   const asWritten = formatAmount(amount, { decimalMark })
   if (!amount.quantity && !amount.quantityMax) return { text: asWritten, written: null }
   const scaled = scaleAmount(amount, scale)
@@ -92,12 +96,23 @@ export function showAmount(amount, { scale = 1, units = 'asWritten', region, dec
   const isExact = !converted && measures.every(({ size }, end) => relativeError(size, sizes[end]) === 0)
   const isTrace = way.unit === 'tsp' && sizes.at(-1) < SMALLEST_SPOON * 0.75
   const bound = isTrace ? 'under ' : amount.quantity === 0 ? 'up to ' : ''
-  const text = bound + writeMeasures(measures, decimalMark)
-  if (isExact) return { text, written: null }
+  const figures = bound + writeMeasures(measures, decimalMark, spell)
   return {
-    text: isTrace ? text : `≈ ${text}`,
-    written: scale === 1 ? asWritten : `${asWritten} ${formatFactor(scale, decimalMark)}`,
+    text: isExact || isTrace ? figures : `≈ ${figures}`,
+    written: isExact ? null : scale === 1 ? asWritten : `${asWritten} ${formatFactor(scale, decimalMark)}`,
+    figures,
+    count: measures.at(-1).size,
   }
+}
+
+/**
+ * An amount as a cook measures it at a batch of `scale`, in the `units` chosen in Settings: `{ text, written }`.
+ * A converted or rounded `text` starts with "≈", and then `written` has what it stands for ("400 ml", "1 cup ×⅓"), to
+ * be shown beside it so that two amounts never look alike. Otherwise `written` is null.
+ */
+export function showAmount(amount, options) {
+  const { text, written } = measureOut(amount, options)
+  return { text, written }
 }
 
 /** Whether an amount is a share in cups or spoons, which reads as a measure and never as a decimal. */

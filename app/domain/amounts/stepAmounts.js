@@ -147,11 +147,13 @@ function judgeSentence(ingredients, sentence, measures, repeats) {
     const scaling = amounts.length ? judgeChain(context, isCounted ? chain : amounts, found) : null
     // "Add a 400 g tin of tomatoes" is for one batch, though its size is for any.
     const isLonePack = !amounts.length && named.length > 0 && namesPack(sentence, chain.at(-1))
+    const otherUnits = chain.map(({ unit }) => unit)
     return chain.flatMap(measure => {
-      if (isLonePack && measure === chain[0]) return { ...measure, scaling: 'unsure', role: 'pack', ingredientIds }
-      if (sizes.includes(measure)) return { ...measure, scaling: 'fixed', role: 'size', ingredientIds: [] }
+      if (isLonePack && measure === chain[0])
+        return { ...measure, scaling: 'unsure', role: 'pack', ingredientIds, otherUnits }
+      if (sizes.includes(measure)) return { ...measure, scaling: 'fixed', role: 'size', ingredientIds: [], otherUnits }
       const role = scaling === 'follows' && found.share === 1 ? 'again' : 'other'
-      return scaling ? { ...measure, scaling, role, ingredientIds } : []
+      return scaling ? { ...measure, scaling, role, ingredientIds, otherUnits } : []
     })
   })
 }
@@ -174,5 +176,8 @@ const judges = cached(ingredients =>
   }),
 )
 
-/** As `judgeRow`, for a step's text. Each amount has the `ingredientIds` of the rows that it may be of. */
+/**
+ * As `judgeRow`, for a step's text. Each amount has the `ingredientIds` of the rows that it may be of, and the `otherUnits`
+ * in which the step gives it.
+ */
 export const judgeStep = (ingredients, text) => judges(ingredients)(text)

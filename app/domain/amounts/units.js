@@ -118,16 +118,6 @@ export function convertQuantity(quantity, fromUnit, toUnit, region) {
   return from.id === to.id ? quantity : tidy((quantity * from.size) / to.size)
 }
 
-const [ENGLISH] = LANGUAGES
-const FORMS = new Map(
-  [...Object.values(ENGLISH.units), ...UNSIZED.map(list => ENGLISH[list])]
-    .flatMap(list => readEntries(list))
-    .flatMap(forms => (forms.length === 2 ? forms.map(form => [form, forms]) : [])),
-)
-
-/** "cup" or "cups", to go with the quantity. */
-export const unitFor = (quantity, unitText) => FORMS.get(unitText)?.[quantity > 1 ? 1 : 0] ?? unitText
-
 export const PERCENT = '%'
 
 /** Metric amounts and percentages read in decimals. */

@@ -1,10 +1,12 @@
 import {
+  amountsInWords,
   atOwnBatch,
   followsBatch,
-  formatAmount,
   isMultiple,
   REFERENCE_UNITS,
   scanAmounts,
+  showRow,
+  spellRuns,
   unitInfo,
 } from '../amounts/index.js'
 import { portionName } from '../compare/index.js'
@@ -157,28 +159,25 @@ export function settleAmounts(revisions, batch, settled, ask) {
   return result
 }
 
-const amountsIn = step =>
-  scanAmounts(step?.text ?? '').flatMap(({ kind, forms, isUnsure }) =>
-    REFERENCE_UNITS[kind] && !isUnsure ? forms : [],
-  )
+const amountsIn = step => scanAmounts(step?.text ?? '').flatMap(({ forms }) => forms)
 
-function scaleInText(text, amount, factor) {
-  const decimalMark = /\d,\d{1,2}(?!\d)/.test(text) ? ',' : '.'
-  return (
-    text.slice(0, amount.start) + formatAmount(atOwnBatch(amount, 1 / factor), { decimalMark }) + text.slice(amount.end)
-  )
-}
-
-/** The combined `steps`, after offering to scale each weight or volume that was written into one for the other batch. */
+/** The combined `steps`, after offering to scale each amount that was written into one for the other batch. */
 export function settleStepAmounts(steps, revisions, { kept, scaled: side, factor }, ask) {
   if (!kept) return steps
   const byId = mapSides(revisions, revision => new Map(revision.steps.map(step => [step.id, step])))
   return steps.map(row => {
     const has = (rows, { text }) => amountsIn(rows.get(row.id)).some(other => other.text === text)
     const isOwn = amount => has(byId[side], amount) && ![byId[kept], ...byId.bases].some(rows => has(rows, amount))
-    const text = amountsIn(row)
-      .filter(isOwn)
-      .reduceRight((rest, amount) => scaleInText(rest, amount, factor), row.text)
+    // The cook is asked, so a weight or volume that only may follow is offered too.
+    const mayFollow = ({ scaling, kind }) => scaling === 'follows' || (scaling === 'unsure' && kind in REFERENCE_UNITS)
+    const answers = amountsInWords(revisions[side], 'steps', row).map(one => [one.key, mayFollow(one) && isOwn(one)])
+    const shown = showRow(revisions[side], 'steps', row, {
+      scale: factor,
+      decimalMark: /\d,\d{1,2}(?!\d)/.test(row.text) ? ',' : '.',
+      choices: new Map([[row.id, Object.fromEntries(answers)]]),
+      isForKeeps: true,
+    })
+    const text = spellRuns(shown.text.filter(run => !run.isAside))
     if (text === row.text || !fits(text, LIMITS.step)) return row
     const options = { [kept]: { ...row, text }, [side]: row }
     const scaling = { option: kept, side, factor }

@@ -115,7 +115,7 @@ describe('proportions', () => {
     [[1.5, 'tsp', 8], [2, 'tsp', 8], '⅛ tsp + 1/16 tsp', '¼ tsp', '⅛ tsp + 1/16 tsp→¼ tsp'],
     [[1.5, 'tsp', 7], [2, 'tsp', 8], '≈ ¼ tsp', '¼ tsp', '1/7 of 1½ tsp→¼ tsp'],
     [[1, 'cup', 12], [1, 'cup', 8], '4 tsp', '2 tbsp', '4 tsp→2 tbsp'],
-    [[1, 'cup', 7], [1.5, 'cups', 7], '≈ 2 tbsp + ¾ tsp', '≈ 3½ tbsp', '≈ 2 tbsp + ¾ tsp→≈ 3½ tbsp'],
+    [[1, 'cup', 7], [1.5, 'cups', 7], '≈ 2 tbsp + 1 tsp', '≈ 3½ tbsp', '≈ 2 tbsp + 1 tsp→≈ 3½ tbsp'],
     [[1, 'tsp', 48], [1.5, 'tsp', 48], 'under 1/16 tsp', 'under 1/16 tsp', '1/48 of 1 tsp→1/48 of 1½ tsp'],
   ])('per serving, %j and %j are measures that never look alike', (from, to, fromText, toText, change) => {
     const sides = [from, to].map(([quantity, unit, servings]) => having([sized(salt, quantity, unit)], { servings }))

@@ -27,6 +27,7 @@ export function describeMerge(local, result) {
     hasMark('variantName', 'putAway', 'line') && 'changed variants',
     hasMark('revisionName', 'summary') && 'edited names or summaries',
     hasMark('batch') && 'a revision’s batch',
+    hasMark('follows') && 'which amounts follow a batch',
     hasMark('author') && 'an author’s name',
   ].filter(Boolean)
   if (parts.length) return parts.join(', ')

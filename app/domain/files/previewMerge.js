@@ -65,6 +65,7 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
     const counts = after === null ? 'goes by its name' : after ? 'counts as flour' : 'doesn’t count as flour'
     return `In percentages, ${ingredientName(on)} ${counts}`
   }
+  if (kind === 'follows') return 'An amount in a note or step is set to follow the batch, or to stay'
   if (!revision) return null
   if (kind === 'keeper') {
     const { name } = findHomeLine(document, on)

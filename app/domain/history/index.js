@@ -1,4 +1,5 @@
 export { addRevision, addTry, createDocument, placeNewRevision } from './addRevision.js'
+export { amountChoices, chooseFollows } from './amountChoices.js'
 export { ancestorIds, findHeads, listParentIds, nearestCommonAncestors } from './ancestry.js'
 export { batchBetween, batchesAmong, batchFromParent, servingsAtBatch, setBatch } from './batches.js'
 export {

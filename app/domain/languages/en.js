@@ -234,6 +234,7 @@ export default {
   ovens: 'oven',
   fridges: 'fridge',
   liquids: 'water, milk, oil, syrup',
+  thermometers: 'thermometer, reach(es), register(s), read(s), stage, sugar, caramel',
   insides: 'internal, inside, core, dough temperature',
 
   // For timers. Some times are no wait: how long food keeps, and "2 minutes less than the packet says".

@@ -44,7 +44,6 @@ export function layOutPrint(document, revisionId, preset, options) {
 
   const fontPt = flow.style.size
   const sideWidth = sideWidthOf(plan, flow.sheets.width)
-  const { unscaledCount } = content
   return finishPrint(flow, {
     title: content.title,
     label: content.label,
@@ -52,10 +51,7 @@ export function layOutPrint(document, revisionId, preset, options) {
     ingredientColumns: plan.columns,
     ingredientPlacement: plan.placement,
     sideWidth,
-    unscaledCount,
     adjustments: [
-      unscaledCount > 0 &&
-        `${sayCount(unscaledCount, 'ingredient isn’t', 'ingredients aren’t')} scaled, since the amount is in the name. ${unscaledCount > 1 ? 'Each' : 'It'} is marked on the page.`,
       layout.fitToOnePage &&
         pageCount > 1 &&
         `This doesn’t fit one page even at ${PRINT_RANGES.fontPt.min} pt, so it takes ${pageCount} at ${fontPt} pt. ${fitAdvice(layout, describe)}`,

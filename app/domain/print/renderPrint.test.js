@@ -268,7 +268,7 @@ describe('switches', () => {
 })
 
 describe('scaling', () => {
-  test('multiplies amounts and servings, leaves the steps, and says so', () => {
+  test('multiplies amounts and servings, leaves the times, and says so', () => {
     const print = render(weeknightSoup(), {}, { scale: 3 })
     expect(textsOf(print, 'ingredient')).toEqual([
       '9 leeks, sliced',
@@ -280,24 +280,22 @@ describe('scaling', () => {
     ])
     expect(textsOf(print, 'facts')[0]).toMatch(/^Serves 12/)
     expect(textsOf(print, 'step')[1]).toBe('2 Simmer for 20 minutes.')
-    expect(textsOf(print, 'remark')[1]).toBe(
-      'Amounts are scaled ×3 from 4 servings. Numbers inside the steps, notes and ingredient names are as written.',
-    )
+    expect(textsOf(print, 'remark')[1]).toBe('Amounts are scaled ×3 from 4 servings.')
     expect(textsOf(render(weeknightSoup(), {}, { scale: 2 }), 'ingredient')[2]).toBe('4–7 potatoes')
   })
 
-  test('marks and counts the rows whose amount is in the name', () => {
+  test('scales an amount that is in a name', () => {
     const names = ['pasta: 800g', 'salt', '00 flour, to dust']
     const document = recipe({ servings: 4, ingredients: names.map(name => ingredient(null, '', name)) })
     const print = render(document, {}, { scale: 1.5 })
-    expect(textsOf(print, 'ingredient')).toEqual(['pasta: 800g not scaled', 'salt', '00 flour, to dust'])
-    expect(print.adjustments).toEqual([expect.stringMatching(/^1 ingredient isn’t scaled/)])
+    expect(textsOf(print, 'ingredient')).toEqual(['pasta: 1200g', 'salt', '00 flour, to dust'])
     expect(textsOf(render(document), 'ingredient')).toEqual(names)
   })
 
-  test('gives grams to a tenth, with the device’s decimal mark', () => {
+  test('gives what a scale can weigh, with the device’s decimal mark', () => {
     const print = render(revisedLoaf(), {}, { scale: 9 / 8, decimalMark: ',' })
-    expect(textsOf(print, 'ingredient')[3]).toMatch(/^≈ 421,9 g .*\(375\sg\s×1⅛\)$/)
+    expect(textsOf(print, 'ingredient')[3]).toMatch(/^≈ 422 g .*\(375\sg\s×1⅛\)$/)
+    expect(textsOf(print, 'ingredient').join()).toMatch(/≈ \d+,\d g/)
   })
 
   test('keeps the written amount beside a converted one', () => {
@@ -332,7 +330,7 @@ describe('the baker’s sheet', () => {
       'rye flour 20% 100 g 200 g 300 g',
       'water 72% 360 ml 720 ml 1080 ml',
       'eggs 2 4 6',
-      'seeds: 30g not scaled',
+      'seeds: 30g | 60g | 90g',
     ])
     expect(textsOf(print, 'total')).toEqual(['Total weight 172% 860 g 1720 g 2580 g'])
     expect(textsOf(print, 'footnote')).toEqual([
@@ -374,7 +372,7 @@ describe('the baker’s sheet', () => {
 
   test('keeps the written amount in sight where every column is rounded', () => {
     const print = render(dough(), { batches: [1 / 3] })
-    expect(textsOf(print, 'ingredient')[1]).toBe('rye flour (100 g at ×1) ≈ 33.3 g')
+    expect(textsOf(print, 'ingredient')[1]).toBe('rye flour (100 g at ×1) ≈ 33 g')
   })
 
   test('repeats its heads on each page', () => {

@@ -1,4 +1,4 @@
-import { formatQuantity, showAmount } from '../amounts/index.js'
+import { measureOut, wordsFor } from '../amounts/index.js'
 import { cached } from '../helpers.js'
 import {
   blankValue,
@@ -39,19 +39,18 @@ const YIELD_UNIT = findField('recipe', 'yieldUnit')
 /** What `servings` counts, or '' for servings. */
 export const readYieldUnit = content => readField(YIELD_UNIT, content).trim()
 
-// Nobody serves 3.04.
-function countAt(servings, scale, decimalMark) {
-  const quantity = servings * scale
-  const isOdd = quantity > 2 && showAmount({ quantity: servings, unit: '' }, { scale }).written
-  return isOdd ? `≈ ${Math.round(quantity)}` : formatQuantity({ quantity, unit: '' }, { decimalMark })
+// Nobody serves 3¼, but a loaf and a half can be baked.
+function countAt(servings, options) {
+  const shown = measureOut({ quantity: servings, unit: '' }, options)
+  return shown.written && shown.count > 2 ? { ...shown, text: `≈ ${Math.round(servings * options.scale)}` } : shown
 }
 
 /** "Serves 4", "Makes 24 cookies", or '' when the recipe doesn't say. */
 export function yieldText(content, { scale = 1, decimalMark } = {}) {
-  const count = content.servings && countAt(content.servings, scale, decimalMark)
+  const { text, count } = content.servings ? countAt(content.servings, { scale, decimalMark }) : {}
   const unit = readYieldUnit(content)
-  if (unit) return ['Makes', count, unit].filter(Boolean).join(' ')
-  return count ? `Serves ${count}` : ''
+  if (unit) return ['Makes', text, count ? wordsFor(count, unit) : unit].filter(Boolean).join(' ')
+  return text ? `Serves ${text}` : ''
 }
 
 const HEADINGS = Object.fromEntries(LISTS.map(list => [list, findField(list, 'group')]))

@@ -1,4 +1,14 @@
-import { makeAutoObservable } from 'mobx'
+import { computed, makeAutoObservable } from 'mobx'
+import { deepEqual } from 'fast-equals'
+
+import { quoteAmount } from '../../domain/amounts'
+import { amountChoices, chooseFollows } from '../../domain/history'
+
+const TAKEN_AS = {
+  follows: 'It follows the batch.',
+  fixed: 'It stays the same in any batch.',
+  unsure: 'It isn’t clear whether it follows the batch, so it is shown for ×1.',
+}
 
 /**
  * How the Recipe screen shows a recipe's amounts. Cook, Share and Print start from its batch, which lasts only until
@@ -7,9 +17,9 @@ import { makeAutoObservable } from 'mobx'
 export class BatchStore {
   scales = new Map()
 
-  constructor({ stored, ui }) {
-    makeAutoObservable(this, {}, { autoBind: true })
-    Object.assign(this, { percentages: stored.percentages, ui })
+  constructor({ documents, stamp, stored, ui }) {
+    makeAutoObservable(this, { choicesOf: false }, { autoBind: true })
+    Object.assign(this, { documents, percentages: stored.percentages, stamp, ui })
   }
 
   scaleOf(recipeId) {
@@ -18,6 +28,32 @@ export class BatchStore {
 
   setScale(recipeId, scale) {
     this.scales.set(recipeId, scale)
+  }
+
+  /** Compared by value, so that no row is drawn again for a change to the rest of the recipe. */
+  choicesOf(recipeId) {
+    const read = () => this.documents.get(recipeId) && amountChoices(this.documents.get(recipeId))
+    return computed(read, { equals: deepEqual }).get()
+  }
+
+  setFollows(recipeId, choice) {
+    const change = document => chooseFollows(document, choice, this.stamp())
+    return this.ui.attempt('Your choice couldn’t be saved.', () => this.documents.update(recipeId, change))
+  }
+
+  /** Shows an amount among a row's words as it was written, and lets the cook say whether it follows the batch. */
+  async askWhetherFollows(recipeId, row, amount) {
+    const choices = [
+      { value: true, label: 'Follow the batch' },
+      { value: false, label: 'Stay as written' },
+    ]
+    const takenAs = amount.isUnsure ? 'It can be read in two ways, so it is never scaled.' : TAKEN_AS[amount.scaling]
+    const follows = await this.ui.ask({
+      title: `Written as ${amount.text}`,
+      message: `${quoteAmount(row, amount)}\n\n${takenAs}`,
+      choices: amount.isUnsure ? [] : choices,
+    })
+    if (follows !== null) await this.setFollows(recipeId, { rowId: row.id, key: amount.key, follows })
   }
 
   hasPercentages(recipeId) {

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex'
 
 import { findImportProblem, fitsImportLimit, safeFileName, sign, withoutNotes, writeDocument } from '../../domain/files'
-import { findHomeLine, revisionLabel, titleAt } from '../../domain/history'
+import { amountChoices, findHomeLine, revisionLabel, titleAt } from '../../domain/history'
 import { layOutPrint } from '../../domain/print'
 import { loadReaders } from '../../services/readers'
 
@@ -28,6 +28,7 @@ export class ShareStore {
       scale: this.batches.scaleOf(document.id),
       units: this.settings.unitDisplay,
       region: this.device.region,
+      choices: amountChoices(document),
     }
     const name = safeFileName(title, 'txt', revisionLabel(revision))
     return this.once(async () => {

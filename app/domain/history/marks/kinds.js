@@ -12,6 +12,10 @@ const areTimes = value => Array.isArray(value) && value.every(isTime)
 const isRating = value => value === null || [1, 2, 3, 4, 5].includes(value)
 const isTasting = ({ name, tastedAt, rating, notes }) =>
   isName(name) && isTime(tastedAt) && isRating(rating) && text(MARK_LIMITS.notes)(notes)
+const areAnswers = value =>
+  typeof value === 'object' &&
+  !Array.isArray(value) &&
+  Object.entries(value).every(([key, answer]) => isName(key) && typeof answer === 'boolean')
 
 const isIdea = ({ text: words, addedAt }) => isName(words) && Boolean(words.trim()) && isTime(addedAt)
 
@@ -34,6 +38,7 @@ function everyParagraph(texts) {
 // Each joins the values of edits that haven't seen each other, given oldest first.
 const earliest = values => values[0]
 const latest = values => values.at(-1)
+const everyAnswer = values => Object.fromEntries(values.flatMap(Object.entries))
 const everyTime = lists => [...new Set(lists.flat())].sort()
 const everyName = names => [...new Set(names.filter(Boolean))].join(' / ')
 const allNotes = values => ({
@@ -65,6 +70,7 @@ export const KINDS = {
   line: { label: 'branch kept as a variant', accepts: isId, join: latest },
   batch: { label: 'size of batch', accepts: isScale, join: latest },
   countsFrom: { label: 'place among branches', accepts: isTime, join: latest },
+  follows: { label: 'choice of what follows the batch', accepts: areAnswers, join: everyAnswer },
   flour: { label: 'choice of flour', accepts: value => typeof value === 'boolean', join: latest },
   idea: { label: 'idea', accepts: isIdea, join: wholeIdea, isOpinion: true },
   ideaTried: { label: 'tried idea', accepts: isId, join: latest, isOpinion: true },

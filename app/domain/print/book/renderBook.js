@@ -41,7 +41,6 @@ function adjustmentsOf(recipes, layout, fillerCount, adviceOn) {
   }
   return [
     firstLong && `${about(isLong, 'One page is too small, even at 8 pt, for')} ${adviceOn(firstLong)}`,
-    about(recipe => recipe.hasUnscaled, 'Amounts written in a name aren’t scaled, and are marked, in'),
     about(recipe => recipe.lostSide, 'There is no room for ingredients at the side in'),
     about(recipe => recipe.lostColumns, `There is no room for ${layout.ingredientColumns} columns in`),
     about(recipe => recipe.sideStrays, `The text needs a side width other than ${layout.sideWidthPercent}% in`),
@@ -86,7 +85,6 @@ function pagesOfRecipe(recipe, layout, setup, options) {
   Object.assign(recipe, {
     pageCount,
     sideStrays: plan.strays && !layout.savesPages,
-    hasUnscaled: content.unscaledCount > 0,
     lostSide: hasColumns && content.steps.length > 0 && plan.placement !== layout.ingredientPlacement,
     lostColumns: hasColumns && plan.columns < layout.ingredientColumns,
   })

@@ -1,4 +1,5 @@
 import {
+  amountsInWords,
   bakersPercentages,
   baseTotal,
   formatAmount,
@@ -9,7 +10,7 @@ import {
   totalWeight,
 } from '../../amounts/index.js'
 import { chosenBaseIds } from '../../compare/index.js'
-import { yieldText } from '../../recipe/index.js'
+import { LISTS, yieldText } from '../../recipe/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
 const namesOf = rows => rows.map(row => row.name).join(', ')
@@ -31,8 +32,8 @@ function describePercentages(baseIds, { revision, options: { region } }) {
 }
 
 /**
- * The baker's table, or null where the layout asks for none: `{ heads, cellsOf(ingredient), total, footnotes }`.
- * `cellsOf` also gives the `written` amount, if no column shows what the rounded or converted ones stand for.
+ * The baker's table, or null where the layout asks for none: `{ scales, heads, cellsOf, total, footnotes }`.
+ * `cellsOf(ingredient, amounts)` also gives the `written` amount, if no column shows what the rounded or converted ones stand for.
  */
 export function describeBatches(document, source, batches) {
   const { revision, show, options, voices } = source
@@ -52,8 +53,7 @@ export function describeBatches(document, source, batches) {
       revision.servings && voices.aside(`\n${yieldText(revision, { scale, decimalMark })}`),
     ])
 
-  function cellsOf(ingredient) {
-    const amounts = scales.map(scale => showAmount(ingredient, { ...options, scale }))
+  function cellsOf(ingredient, amounts) {
     const texts = amounts.map(({ text }) => text)
     const asWritten = formatAmount(ingredient, { decimalMark })
     const isHidden = amounts.some(({ written }) => written) && !texts.includes(asWritten)
@@ -68,15 +68,21 @@ export function describeBatches(document, source, batches) {
   const unweighed = hasTotal
     ? 'The total leaves out what isn’t weighed'
     : 'There is no total weight, since these aren’t weighed'
+  const follows = (list, row) =>
+    amountsInWords(revision, list, row, options.choices).some(({ scaling }) => scaling === 'follows')
+  const hasSeveral = scales.length > 1 && LISTS.some(list => revision[list].some(row => follows(list, row)))
+  const key =
+    hasSeveral &&
+    `Amounts in notes and steps are for ${scales.map(scale => formatFactor(scale, decimalMark)).join(' | ')}.`
   return {
     heads: [...(shares.percents ? [cell(voices.strong, 'Baker’s %')] : []), ...scales.map(headOf)],
     cellsOf,
     total: hasTotal
       ? { name: cell(voices.strong, 'Total weight'), cells: rowOf(shares.total, scales.map(weighs)) }
       : null,
-    footnotes: [shares.footnote, leftOut.length && `${unweighed}: ${namesOf(leftOut)}.`]
+    footnotes: [key, shares.footnote, leftOut.length && `${unweighed}: ${namesOf(leftOut)}.`]
       .filter(Boolean)
       .map(text => cell(voices.aside, text)),
-    isScaled: scales.some(scale => scale !== 1),
+    scales,
   }
 }

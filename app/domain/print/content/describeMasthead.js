@@ -7,11 +7,10 @@ import { markedWords } from './describeRows.js'
 
 const SEPARATOR = '\u00a0· '
 
-function describeScale({ scale, decimalMark }, servings, unit, unscaledCount) {
+function describeScale({ scale, decimalMark }, servings, unit) {
   const factor = formatQuantity({ quantity: scale, unit: '' }, { decimalMark })
   const from = servings ? ` from ${servings} ${unit || (servings === '1' ? 'serving' : 'servings')}` : ''
-  const but = unscaledCount ? `, except in ${sayCount(unscaledCount, 'row')} marked “not scaled”` : ''
-  return `Amounts are scaled ×${factor}${from}${but}. Numbers inside the steps, notes and ingredient names are as written.`
+  return `Amounts are scaled ×${factor}${from}.`
 }
 
 function describeHeading({ status, left, right }) {
@@ -64,7 +63,7 @@ export function describeHeadnote(source) {
 
 /** The title and the lines under it: `facts` at the text's size, then `remarks` in smaller type. */
 export function describeMasthead(source) {
-  const { revision, show, options, voices, changes, unscaled, variant, author, summary } = source
+  const { revision, show, options, voices, changes, variant, author, summary } = source
   const written = revision.servings && formatQuantity({ quantity: revision.servings, unit: '' }, options)
   const makes = yieldText(revision, options)
   const tags = show.tags ? revision.tags.filter(tag => tag.trim()) : []
@@ -85,7 +84,7 @@ export function describeMasthead(source) {
       voices.quiet([`Revision ${revision.number}`, ...label].join(SEPARATOR)),
       summary && voices.aside(SEPARATOR + summary),
     ],
-    options.scale !== 1 && [voices.strong(describeScale(options, written, readYieldUnit(revision), unscaled.size))],
+    options.scale !== 1 && [voices.strong(describeScale(options, written, readYieldUnit(revision)))],
     changes && [voices.quiet(describeChanges(changes, options))],
   ]
   return {

@@ -1,6 +1,6 @@
-import { hasAmountInName } from '../../amounts/index.js'
 import { compareRevisions, writtenSummary } from '../../compare/index.js'
 import {
+  amountChoices,
   findLine,
   findRevision,
   listTastings,
@@ -59,14 +59,12 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   const revision = { ...written, title: titleAt(document, written), tags: written.tags ?? document.tags }
   const voices = makeVoices(layout.typeface)
   const changes = show.changes ? changesSinceParent(document, revision) : null
-  const source = { revision, show, options: { scale, units, locale, region, decimalMark }, voices, changes }
+  const options = { scale, units, locale, region, decimalMark, choices: amountChoices(document) }
+  const source = { revision, show, options, voices, changes }
   source.variant = findLine(document, revisionId).name
   source.author = revisionAuthor(document, revision)
   source.summary = (show.changes ? revisionSummary : writtenSummary)(document, written)
   source.batches = describeBatches(document, source, layout.batches)
-  source.unscaled = new Set(
-    (source.batches?.isScaled ?? scale !== 1) ? revision.ingredients.filter(hasAmountInName) : [],
-  )
   return {
     voices,
     rtl: readsRightToLeft(revision),
@@ -75,7 +73,6 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
     runningLabel: capitalized(revisionInWords(revision)),
     parentNumber: changes?.parent.number,
     hasMarks: changes?.comparison.changeCount > 0,
-    unscaledCount: source.unscaled.size,
     batches: source.batches,
     masthead: describeMasthead(source),
     headnote: describeHeadnote(source),

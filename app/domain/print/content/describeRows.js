@@ -1,4 +1,4 @@
-import { formatAmount, formatFactor, showAmount } from '../../amounts/index.js'
+import { formatAmount, formatFactor, showRow } from '../../amounts/index.js'
 import { isChange } from '../../compare/index.js'
 import { groupRows, rowHeading } from '../../recipe/index.js'
 import { clip, readableWords } from '../../words/index.js'
@@ -7,15 +7,27 @@ import { measureParagraph } from '../type/measureParagraph.js'
 const QUOTED_PIECES = 3
 const QUOTED_LENGTH = 40
 
-const amountText = (ingredient, options) => showAmount(ingredient, options).text
+const amountText = (row, options) => showRow({ ingredients: [row] }, 'ingredients', row, options).amounts[0].text
 
-/** With a word diff, the text's new words come underlined. */
-export function markedWords(text, words, voice) {
-  if (!words) return [voice(text)]
-  return readableWords(words)
-    .filter(word => word.status !== 'removed')
-    .map(word => ({ ...voice(word.text), underline: word.status === 'added' }))
+/** The runs of `showRow` in a `voice`, with a scaled amount in bold. With a word diff, the new words come underlined. */
+function voiceRuns(runs, words, voice, strong = voice) {
+  const say = (run, text = run.text) => (run.isChanged || (run.isAside && run.amount) ? strong : voice)(text)
+  if (!words) return runs.map(run => say(run))
+  const kept = readableWords(words).filter(word => word.status !== 'removed')
+  const isNew = kept.flatMap(({ text, status }) => Array(text.length).fill(status === 'added'))
+  return runs.flatMap(run => {
+    const marks = isNew.slice(run.start, run.end)
+    if (run.isChanged || run.text.length !== marks.length) return { ...say(run), underline: marks.includes(true) }
+    const cuts = marks.flatMap((mark, at) => (mark === marks[at - 1] ? [] : at))
+    return cuts.map((cut, at) => ({ ...say(run, run.text.slice(cut, cuts[at + 1])), underline: marks[cut] }))
+  })
 }
+
+/** The same for a text that is shown as written. */
+export const markedWords = (text, words, voice) => voiceRuns([{ text, start: 0, end: text.length }], words, voice)
+
+const shownRow = (list, row, { revision, options, batches }) =>
+  showRow(revision, list, row, { ...options, scales: batches?.scales })
 
 /** What a changed row no longer says: enough to recognise it, since the page is there to cook from. */
 function lostWords(...diffs) {
@@ -29,14 +41,13 @@ function lostWords(...diffs) {
 const hasUnderline = runs => runs.some(run => run.underline && run.text.trim())
 
 /** Whether a row has a bar, and the words under it. A barred row always shows why. */
-function marksOf(change, { was, runs, hidden, warning }, voices) {
+function marksOf(change, { was, runs, hidden }, voices) {
   const isMarked = Boolean(change && isChange(change))
   const phrases = isMarked
     ? [change.status === 'added' && 'new', change.moved && 'moved', was.length && `was ${was.join(', ')}`, hidden]
     : []
   const reason = phrases.filter(Boolean).join('; ') || (isMarked && !hasUnderline(runs) ? 'reworded' : '')
-  const remark = [warning && voices.emphatic(reason ? `${warning}; ` : warning), voices.aside(reason)]
-  return { isMarked, remark: reason || warning ? measureParagraph(remark) : null }
+  return { isMarked, remark: reason ? measureParagraph([voices.aside(reason)]) : null }
 }
 
 function formerAmount({ left, right }, options) {
@@ -53,16 +64,18 @@ function formerHeading(list, change) {
   return heading ? `under “${heading}”` : 'under no heading'
 }
 
-function describeIngredient(ingredient, { show, options, voices, changes, batches, unscaled }) {
+function describeIngredient(ingredient, source) {
+  const { show, options, voices, changes, batches } = source
+  const shown = shownRow('ingredients', ingredient, source)
   const change = changes?.ingredients.get(ingredient.id)
   const fields = change?.status === 'changed' ? change.fields : []
   const hasNewAmount = fields.includes('quantity') || fields.includes('unit')
-  const { text = '', written, cells } = batches ? batches.cellsOf(ingredient) : showAmount(ingredient, options)
+  const { text = '', written, cells } = batches ? batches.cellsOf(ingredient, shown.amounts) : shown.amounts[0]
   const amount = { ...voices.strong(text), underline: hasNewAmount }
   const hasNote = show.notes && ingredient.note.trim()
   const name = [
-    ...markedWords(ingredient.name, change?.nameWords, voices.plain),
-    ...(hasNote ? [voices.aside(', '), ...markedWords(ingredient.note, change?.noteWords, voices.aside)] : []),
+    ...voiceRuns(shown.name, change?.nameWords, voices.plain, voices.strong),
+    ...(hasNote ? [voices.aside(', '), ...voiceRuns(shown.note, change?.noteWords, voices.aside, voices.strong)] : []),
     ...(written ? [voices.aside(` (${written.replace(/ /g, '\u00a0')})`)] : []),
   ]
   const was = [
@@ -71,13 +84,12 @@ function describeIngredient(ingredient, { show, options, voices, changes, batche
     formerHeading('ingredients', change),
   ]
   const hidden = !show.notes && fields.includes('note') && 'its note changed'
-  const warning = unscaled.has(ingredient) && 'not scaled'
   return {
     id: ingredient.id,
     amount: measureParagraph([amount]),
     name: measureParagraph(name),
     cells,
-    ...marksOf(change, { was: was.filter(Boolean), runs: [amount, ...name], hidden, warning }, voices),
+    ...marksOf(change, { was: was.filter(Boolean), runs: [amount, ...name], hidden }, voices),
   }
 }
 
@@ -95,7 +107,7 @@ export function describeSteps(source) {
   let count = 0
   return describeGroups('steps', source, step => {
     const change = changes?.steps.get(step.id)
-    const runs = markedWords(step.text, change?.words, voices.plain)
+    const runs = voiceRuns(shownRow('steps', step, source).text, change?.words, voices.plain, voices.strong)
     const was = [...lostWords(change?.words), formerHeading('steps', change)].filter(Boolean)
     return {
       id: step.id,

@@ -1,0 +1,180 @@
+import { mapAmount, midpoint } from './amount.js'
+import { amountsInWords } from './amountsInWords.js'
+import { isMeasuring, nameAfter, saysAbout, standsAlone } from './aroundAmounts.js'
+import { convertHeats } from './heats.js'
+import { countedNoun, wordFor } from './plurals.js'
+import { byWeight, isOnePack } from './rowAmounts.js'
+import { measureOut } from './showAmount.js'
+import { convertQuantity, unitInfo } from './units.js'
+
+/**
+ * A piece of a name, note or step as it is shown.
+ *
+ * @typedef Run
+ * @property text What stands for the stored text from `start` to `end`.
+ * @property amount The AmountInWords that it shows, if the batch isn't ×1.
+ * @property isChanged It is an amount that was scaled or converted.
+ * @property isAside The app added it: "[for ×1]", "(≈ 220 °C)".
+ */
+
+const FOR_ONE_BATCH = '[for\u00a0×1]'
+
+/** The text as runs, with these `edits` in it. Of two that overlap, the first stands. */
+function runsOf(text, edits) {
+  const runs = []
+  let at = 0
+  const keepUpTo = end => end > at && runs.push({ text: text.slice(at, end), start: at, end })
+  for (const edit of edits.sort((a, b) => a.start - b.start || a.end - b.end)) {
+    if (edit.start < at) continue
+    keepUpTo(edit.start)
+    runs.push(edit)
+    at = edit.end
+  }
+  keepUpTo(text.length)
+  return runs
+}
+
+export const spellRuns = runs => runs.map(({ text }) => text).join('')
+
+const aside = (at, text) => ({ text: ` ${text}`, start: at, end: at, isAside: true })
+
+function agreeing(text, at, count) {
+  const noun = count && countedNoun(text, at)
+  return noun ? [{ ...noun, text: wordFor(count, noun.text) }] : []
+}
+
+const inOwnUnits = options => ({ ...options, units: 'asWritten' })
+const isIn = (units, { unit }) => unitInfo(unit)?.system === units
+
+/** "2 × 400 g": a batch takes more packs, not bigger ones. */
+function measurePacks(size, options) {
+  const packs = measureOut({ quantity: 1, unit: '' }, options)
+  return { ...packs, text: options.scale === 1 ? size : `${packs.text} × ${size}`, written: null }
+}
+
+/** An amount among words, spelt as it was there: "560g", "2 heaped tsp", "小さじ2". */
+function measureInWords(text, amount, options) {
+  if (amount.role === 'pack') return measurePacks(amount.text, options)
+  const isUnitFirst = amount.unit && amount.text.startsWith(amount.unit) && !amount.word
+  const spell = (figures, unit) =>
+    isUnitFirst ? unit + figures : figures + (unit && (amount.word ? amount.lead || ' ' : amount.lead)) + unit
+  // Three heaped teaspoons are no tablespoon.
+  const shown = amount.hedge
+    ? measureOut({ ...amount, unit: '' }, options, (figures, _, count) => spell(figures, wordFor(count, amount.unit)))
+    : measureOut(amount, options, spell)
+  if (shown.count === undefined) return { text: amount.text }
+  return saysAbout(text, amount) || options.isForKeeps ? { ...shown, text: shown.figures } : shown
+}
+
+/** A volume of an ingredient whose weight is given, as a weight: ½ cup is 60 g where the list has "1 cup (120 g)". */
+function weighed(amount, { ingredients }) {
+  const [row, other] = ingredients.filter(({ id }) => amount.ingredientIds.includes(id))
+  const isOfRow = row && !other && amount.field === 'text' && unitInfo(row.unit)?.kind === 'volume'
+  const share = isOfRow && byWeight(row) !== row && convertQuantity(1, amount.unit, row.unit) / midpoint(row)
+  // In ounces, so that it is shown as any converted amount is.
+  const ounces = share && convertQuantity(share * midpoint(byWeight(row)), 'g', 'oz')
+  return ounces ? mapAmount(amount, end => end * ounces, 'oz') : amount
+}
+
+// The measures of "1 cup (about 240 ml)" are at most this far apart.
+const BESIDE = 12
+
+function editsIn(content, text, amounts, options) {
+  const { scales, units } = options
+  const isScaled = scales.some(scale => scale !== 1)
+  const edits = amounts.flatMap((amount, at) => {
+    const { start, end, scaling } = amount
+    const [before, next] = [amounts[at - 1], amounts[at + 1]]
+    const beside = [start - before?.end < BESIDE && before, next?.start - end < BESIDE && next]
+    const run = { text: amount.text, start, end, ...(isScaled && { amount }) }
+    if (scaling === 'fixed') return run
+    if (scaling === 'unsure') {
+      const name = nameAfter(text, amount)
+      const place = /^[a-zà-ž]/i.test(name.name) && !(next?.start < name.end) ? name.end : end
+      return isScaled && beside[1]?.scaling !== 'unsure' ? [run, { ...aside(place, FOR_ONE_BATCH), amount }] : run
+    }
+    const isRestated =
+      amount.field === 'text'
+        ? amount.otherUnits.some(unit => isIn(units, { unit }))
+        : amount.role === 'again' || beside.some(other => other && isIn(units, other))
+    const source =
+      amount.shows ?? (units === 'metric' && isIn('us', amount) && !isRestated ? weighed(amount, content) : amount)
+    const shown = scales.map(scale =>
+      measureInWords(text, source, { ...(isRestated ? inOwnUnits(options) : options), scale }),
+    )
+    const spelt = shown.map(one => one.text).join(' | ')
+    const isCount = (!amount.unit || amount.role === 'pack') && scales.length === 1
+    return [
+      { ...run, text: spelt, isChanged: spelt !== amount.text && (isScaled || !amount.shows) },
+      ...(isCount ? agreeing(text, end, shown[0].count) : []),
+    ]
+  })
+  return [...edits, ...convertHeats(text, units).map(heat => aside(heat.end, `(${heat.text})`))]
+}
+
+/** The row's second measure, where it suits the cook's units better than its first: in Metric, a weight before a volume. */
+function betterMeasure(row, amounts, units) {
+  const own = unitInfo(row.unit)
+  if (!own || own.system === units || units === 'asWritten') return undefined
+  const others = amounts.filter(({ role, scaling }) => role === 'again' && scaling === 'follows')
+  const weights = units === 'metric' ? others.filter(({ kind }) => kind === 'mass') : []
+  return (
+    weights.find(other => isIn(units, other)) ??
+    others.find(other => isIn(units, other) && own.system !== 'both') ??
+    (own.kind === 'volume' ? weights[0] : undefined)
+  )
+}
+
+/** What stands before an ingredient's name at each batch, and the second measure that it has changed places with. */
+function leadOf(row, amounts, options) {
+  const { scales, units, used } = options
+  const atEach = (amount, how) => scales.map(scale => measureOut(amount, { ...how, scale }))
+  if (used) return { leads: [measureOut(used, { ...options, scale: 1 })] }
+  if (options.isAsWritten) return { leads: atEach(row, options) }
+  if (isOnePack(row)) {
+    const { text } = measureOut(row, { ...inOwnUnits(options), scale: 1 })
+    return { leads: scales.map(scale => measurePacks(text, { ...options, scale })) }
+  }
+  const better = !options.isAltered && betterMeasure(row, amounts, units)
+  if (!better) return { leads: atEach(row, options) }
+  // Turned round, "1 cup plus 2 tbsp (225 g)" and "450 g (2 cups chopped)" would say something else.
+  const canLead = standsAlone(row[better.field], better) && !amounts.some(({ role }) => role === 'rest')
+  return canLead ? { leads: atEach(better, options), swapped: better } : { leads: atEach(row, inOwnUnits(options)) }
+}
+
+/**
+ * A row of a content's `list` as every screen and page shows it: a step as `{ text }`, and an ingredient as
+ * `{ amounts, name, note }`. The texts are Runs, and `amounts` has one of `showAmount` for each batch.
+ *
+ * `options` are those of `showAmount`, and any of:
+ * - `choices`: as for `amountsInWords`.
+ * - `scales`: several batches side by side, in place of `scale`. An amount among words is then "280 g | 560 g".
+ * - `used`: an amount that the cook typed at this batch, in place of the row's own.
+ * - `isAltered`: the row's amount was changed, so a second measure in its words may be out of date.
+ * - `isForKeeps`: the text will be stored, so a rounded amount has no "≈".
+ */
+export function showRow(content, list, row, given = {}) {
+  const { scale = 1, scales = [scale], units = 'asWritten' } = given
+  const isAsWritten = units === 'asWritten' && scales.every(one => one === 1)
+  const options = { ...given, scales, units, isAsWritten }
+  const amounts = isAsWritten ? [] : amountsInWords(content, list, row, given.choices)
+  const { leads, swapped } = list === 'steps' ? {} : leadOf(row, amounts, options)
+  const { quantity, quantityMax, unit } = row
+  const runsIn = (field, more = []) => {
+    const own = amounts
+      .filter(amount => amount.field === field)
+      .map(amount => {
+        if (amount !== swapped) return amount
+        const { text } = measureOut(row, { ...inOwnUnits(options), scale: 1 })
+        return { ...amount, shows: { ...amount, quantity, quantityMax, unit, text, lead: ' ', hedge: '' } }
+      })
+    return runsOf(row[field], isAsWritten ? [] : [...editsIn(content, row[field], own, options), ...more])
+  }
+  if (list === 'steps') return { text: runsIn('text') }
+  const isCounted = leads.length === 1 && leads[0].count && (!unit || (isMeasuring(unit) && isOnePack(row)))
+  return {
+    amounts: leads.map(({ text, written }) => ({ text, written })),
+    name: runsIn('name', isCounted ? agreeing(row.name, 0, leads[0].count) : []),
+    note: runsIn('note'),
+  }
+}
