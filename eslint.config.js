@@ -67,6 +67,8 @@ export default defineConfig([
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
     },
   },
+  // A language's words stay in one file, however many lists there are.
+  { files: ['app/domain/languages/*.js'], rules: { 'max-lines': 'off' } },
   {
     files: ['app/domain/**'],
     rules: {

@@ -10,6 +10,7 @@ import ScaleSettings from '../components/print/ScaleSettings'
 import ShowSettings, { hintsFor } from '../components/print/ShowSettings'
 import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
+import { asCounted } from '../domain/compare'
 import { currentRevision, findRevision, revisionInWords, titleAt } from '../domain/history'
 import { layOutPrint } from '../domain/print'
 
@@ -41,7 +42,9 @@ function RecipePrint({ document, revision }) {
     ),
     Text: <TextSettings printing={printing} canFit />,
     Show: <ShowSettings printing={printing} hints={hintsFor(document, revision)} />,
-    Batch: <ScaleSettings printing={printing} revision={revision} scale={scale} onScale={setScale} />,
+    Batch: (
+      <ScaleSettings printing={printing} revision={asCounted(document, revision)} scale={scale} onScale={setScale} />
+    ),
   }
   return (
     <PrintView

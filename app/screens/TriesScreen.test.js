@@ -17,7 +17,9 @@ test('another try can be the reference, the table is exported as shown, and a ro
     .map(({ id }) => id)
     .join()
   await renderApp({ recipes: [recipe], route: ['Tries', { recipeId: recipe.id, revisionIds }] })
-  await screen.findByRole('button', { name: /^r3,.*Against r2\. water: 400 g, instead of 350 g\. Notes/ })
+  await screen.findByRole('button', {
+    name: /^r3,.*Against r2\. water: 400 g, instead of 350 g\. Hydration: 81\.8%, instead of 72\.7%\. Notes/,
+  })
   await press(head('r1'))
   await press('Mark the others against r1')
   await screen.findByRole('button', {

@@ -18,7 +18,7 @@ const WHY_UNKNOWN = {
 }
 
 /** What the chart and the verdict take in or leave out, where that isn't plain. */
-function caveatsOf({ points, unknown, names, basis, batchShown, doubt, yieldRemark }) {
+function caveatsOf({ points, unknown, names, basis, batchShown, doubt, yieldRemark }, remarks) {
   const spanOf = test => spanRevisions(points.filter(test).map(({ revision }) => revision))
   const hollow = [
     ['one-off tries', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && isOneOff)],
@@ -31,21 +31,23 @@ function caveatsOf({ points, unknown, names, basis, batchShown, doubt, yieldRema
     WHY_UNKNOWN[basis],
   ].filter(Boolean)
   return [
+    remarks && remarks.join(' '),
     batchShown && basis === 'amount' && `All amounts are for the batch of ${revisionLabel(batchShown)}.`,
     yieldRemark,
     hollow.length > 0 && `Hollow marks are ${hollow.join(', and ')}.`,
     undrawn && `Counted but not drawn: ${undrawn}, with no amount in these units.`,
-    unknown.length > 0 && `Not counted: ${spanRevisions(unknown)}, where ${reasons.join(', or ')}.`,
+    unknown.length > 0 &&
+      `Not counted: ${spanRevisions(unknown)}, where ${remarks ? 'it can’t be worked out' : reasons.join(', or ')}.`,
     names.length > 1 && `Counted as one: ${names.map(name => `“${isolate(name)}”`).join(', ')}.`,
   ].filter(Boolean)
 }
 
-/** The chart of a story, under the choice of basis and what the ratings say. */
-export default function AmountPanel({ name, tries, bases, onBasis, display }) {
+/** The chart of a story, under the choice of basis and what the ratings say. A figure that is worked out has `remarks`. */
+export default function AmountPanel({ name, tries, bases, onBasis, display, remarks }) {
   const { points, basis, portion } = tries
   const names = basisNames(portion)
   const span = [...new Set([points[0], points.at(-1)])].map(({ revision }) => revisionLabel(revision)).join(' to ')
-  const caveats = caveatsOf(tries)
+  const caveats = caveatsOf(tries, remarks)
   return (
     <Card style={styles.panel}>
       {bases.length > 1 && (

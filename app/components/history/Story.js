@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { revisionLabel } from '../../domain/history'
-import { chartStory, storyBases, variableName } from '../../domain/tries'
+import { chartStory, hydrationRemarks, storyBases, variableName } from '../../domain/tries'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import { Batches } from '../compare/BatchGuess'
@@ -24,7 +24,7 @@ function levelItems({ variable }, levels, showAll) {
   const items = levels.map((level, at) => ({ kind: 'level', key: `level ${at}`, level }))
   const isFolded = !showAll && items.length > MOST_LEVELS + 1
   return [
-    heading(variable.kind === 'number' ? 'Tried' : 'Amounts tried'),
+    heading(variable.kind === 'ingredient' ? 'Amounts tried' : 'Tried'),
     ...(isFolded ? [...items.slice(0, MOST_LEVELS), { kind: 'more', key: 'more' }] : items),
   ]
 }
@@ -74,10 +74,13 @@ export default observer(function Story({ document, story, onFollow }) {
     )
   }
   const name = variableName(document, story.variable, story.revision)
+  const remarks = story.variable.kind === 'figure' && hydrationRemarks(document, story.revision)
   const header = (
     <View style={[styles.header, (tries || story.numbers.length > 0) && styles.filled]}>
       {story.numbers.length > 0 && <NumberChips document={document} story={story} onFollow={onFollow} />}
-      {tries && <AmountPanel name={name} tries={tries} bases={bases} onBasis={setBasis} display={display} />}
+      {tries && (
+        <AmountPanel name={name} tries={tries} bases={bases} onBasis={setBasis} display={display} remarks={remarks} />
+      )}
       {tries.goesByBatch && <Batches document={document} revisions={document.revisions} />}
     </View>
   )

@@ -35,7 +35,7 @@ export function plotAmounts({ points, best }, width, spell) {
     const y = (yOf(value.low) + yOf(value.high)) / 2
     if (ticks.every(tick => Math.abs(tick.y - y) >= LINE_HEIGHT)) ticks.push({ y, label: spell(value) })
   }
-  const left = Math.min(Math.max(widthOf(ticks.map(({ label }) => label)), 30), width / 2.5)
+  const left = Math.min(Math.max(widthOf(ticks.map(({ label }) => label)) + 4, 30), width / 2.5)
   const step = (width - left - 8) / points.length
   const labelEvery = Math.ceil((widthOf([revisionLabel(points.at(-1).revision)]) + 6) / step)
 

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { asCounted } from '../../domain/compare'
 import { readCookDay } from '../../domain/cooking'
 import { cookedAt, cookedScale, findRevision, isCurrent, revisionName, revisionSummary } from '../../domain/history'
 import { calendarDay } from '../../domain/words'
@@ -59,7 +60,7 @@ export default function CookFactsForm({ document, session, shownId, action, onSu
         <Select label='Revision' options={options} value={revisionId} onChange={setRevisionId} />
       </View>
       <BatchButton
-        revision={findRevision(document, revisionId)}
+        revision={asCounted(document, findRevision(document, revisionId))}
         scale={scale}
         onScale={setScale}
         variant='secondary'

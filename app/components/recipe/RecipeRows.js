@@ -57,16 +57,18 @@ const PanelTop = ({ action, note }) => (
 
 /**
  * A revision's ingredients on their cream panel, then its steps, as one virtualised list. `panelAction` stands beside
- * the panel's heading, and the text `panelNote` under it. `renderRow(row, number)` draws an ingredient, or with a `number`
- * a step; rows are drawn again only when it changes.
+ * the panel's heading, the text `panelNote` under it, and `panelFoot` after its rows. `renderRow(row, number)` draws an
+ * ingredient, or with a `number` a step; rows are drawn again only when it changes.
  */
-export default function RecipeRows({ revision, header, footer, panelAction, panelNote, renderRow }) {
+export default function RecipeRows({ revision, header, footer, panelAction, panelNote, panelFoot, renderRow }) {
   const { height } = useWindowDimensions()
   const entries = useMemo(() => entriesOf(revision), [revision])
 
   const renderEntry = ({ item }) =>
     item.kind === 'panelTop' ? (
       <PanelTop action={panelAction} note={panelNote} />
+    ) : item.kind === 'panelFoot' ? (
+      <View style={styles.panelFoot}>{panelFoot}</View>
     ) : (
       <Entry entry={item} renderRow={renderRow} />
     )
@@ -107,7 +109,7 @@ const styles = StyleSheet.create({
   ingredient: panel,
   panelFoot: {
     ...panel,
-    height: space.md,
+    paddingBottom: space.md,
     marginBottom: space.xl,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,

@@ -132,7 +132,7 @@ export function lettersInValue(column, { row, reference }) {
   // "Maybe" and an amount as written have a second line.
   if (cell.key === null) return 2 * CONTEXT
   if (row.kind === 'ingredient') return (against?.value && editOf('wording')) || cell.detail.length
-  return (cell.value?.measure.text ?? cell.text ?? '').length
+  return (cell.value?.measure?.text ?? cell.text ?? '').length
 }
 
 export const lettersInNotes = column => columnNotes(column).reduce((sum, { notes }) => sum + notes.length, 0)

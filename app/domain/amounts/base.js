@@ -1,22 +1,15 @@
 import { cached } from '../helpers.js'
 import { anyOfList, pattern } from '../words/index.js'
-import { meantBy, midpoint } from './amount.js'
+import { midpoint } from './amount.js'
+import { countParts } from './parts.js'
+import { byWeight } from './rowAmounts.js'
 import { amountsInName, hasAmountInName } from './scaling.js'
 import { isFlour, isMeat, isSeasoning, isStock, isWater, useOfFlour } from './staples.js'
 import { convertQuantity, findUnit, REFERENCE_UNITS, unitInfo } from './units.js'
+import { gramsOf, isVolume, roughGrams, roughSize, sizeIn } from './weights.js'
 
-const FLOUR_DENSITY = 0.55
 // A spoon of flour doesn't make a stew a bake, nor a knob of butter a pot of rice a dish of butter.
 const LEAST_SHARE = 1 / 5
-
-// About what one of each sort of unsized unit weighs, in grams.
-const ROUGH_SIZES = { cupfuls: 200, pounds: 500, spoonfuls: 10 }
-const roughSize = unit => unitInfo(unit)?.size ?? ROUGH_SIZES[findUnit(unit)?.list]
-const isVolume = unit => unitInfo(unit)?.kind === 'volume' || findUnit(unit)?.list === 'cupfuls'
-
-/** Good enough to tell a main ingredient from a minor one, and never shown. One piece counts as `perPiece`. */
-export const roughGrams = (row, perPiece = 1) =>
-  midpoint(row) * (roughSize(row.unit) ?? perPiece) * (isVolume(row.unit) && isFlour(row) ? FLOUR_DENSITY : 1)
 
 /** The row with the first weight or volume in its name as its amount, if it has none: "about 1 kg potatoes". */
 export function withAmountFromName(row) {
@@ -52,7 +45,7 @@ function countedMainOf(measured) {
 
 function findBase(written) {
   if (!written.some(row => row.quantity)) return []
-  const ingredients = written.map(withAmountFromName)
+  const ingredients = written.map(byWeight).map(withAmountFromName)
   const measured = ingredients.filter(row => row.quantity)
   const flours = floursOf(ingredients)
   const flourGrams = flours.reduce((sum, row) => sum + roughGrams(row), 0)
@@ -86,28 +79,21 @@ export function baseIdsFor(choices, content, usual = defaultBaseIds(content)) {
   return [...new Set([...idsOf(chosen), ...(chosen.some(isFlour) || isUsual ? undeclined(flours) : [])])]
 }
 
-/** An amount of this ingredient in another unit, or null. A millilitre of water counts as a gram. */
-export function sizeIn(unit, row, value, region) {
-  const quantity = meantBy(value, row.unit)
-  const converted = convertQuantity(quantity, row.unit, unit, region)
-  if (converted !== null) return converted
-  const [from, to] = [row.unit, unit].map(text => REFERENCE_UNITS[unitInfo(text)?.kind])
-  if (!from || !to || !isWater(row)) return null
-  return convertQuantity(convertQuantity(quantity, row.unit, from, region), to, unit, region)
-}
-
 /**
  * The base ingredients added up, as `{ quantity, unit, isByVolume }`. Null if there is nothing to add, or if one of them
- * can't be added: its unit doesn't convert, or its amount is in its name.
+ * can't be added: its unit doesn't convert, or its amount is in its name. Of a part, only what is used counts.
  */
-export function baseTotal({ ingredients }, baseIds, region) {
-  const named = ingredients.filter(row => baseIds.includes(row.id))
-  const rows = named.filter(row => row.quantity)
+export function baseTotal(content, baseIds, region) {
+  const named = content.ingredients.filter(row => baseIds.includes(row.id))
+  const written = named.filter(row => row.quantity)
+  const rows = written.every(row => gramsOf(row, region) !== null) ? written.map(byWeight) : written
   if (!rows.length || named.some(hasAmountInName)) return null
   const lead = rows.length > 1 ? (rows.find(row => !isWater(row)) ?? rows[0]) : rows[0]
   const kind = unitInfo(lead.unit)?.kind
   const unit = kind && convertQuantity(1, lead.unit, REFERENCE_UNITS[kind], region) ? REFERENCE_UNITS[kind] : lead.unit
   const sizes = rows.map(row => sizeIn(unit, row, midpoint(row), region))
   if (sizes.includes(null)) return null
-  return { quantity: sizes.reduce((sum, size) => sum + size), unit, isByVolume: isVolume(unit) }
+  const { usedOf } = countParts(content, region)
+  const quantity = sizes.reduce((sum, size, at) => sum + size * usedOf(rows[at]), 0)
+  return quantity ? { quantity, unit, isByVolume: isVolume(unit) } : null
 }

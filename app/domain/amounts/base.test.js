@@ -1,5 +1,6 @@
 import { baseIdsFor, baseTotal, defaultBaseIds } from './base.js'
-import { bakersPercentages, totalWeight } from './proportions.js'
+import { totalWeight } from './dough.js'
+import { bakersPercentages } from './proportions.js'
 import { isFlour, isWater } from './staples.js'
 
 const row = (quantity, unit, name, more) => ({ id: name, quantity, unit, name, note: '', ...more })

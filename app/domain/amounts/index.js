@@ -10,12 +10,14 @@ export {
   scaleAmount,
 } from './amount.js'
 export { amountsInWords, ingredientsOfStep, quoteAmount } from './amountsInWords.js'
-export { baseIdsFor, baseTotal, defaultBaseIds, roughGrams, withAmountFromName } from './base.js'
+export { baseIdsFor, baseTotal, defaultBaseIds, withAmountFromName } from './base.js'
+export { doughFigures, doughWeight, totalWeight } from './dough.js'
 export { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 export { nameMeasures } from './nameMeasures.js'
 export { plainFactor } from './numbers.js'
 export { measureChange, pairMeasures } from './pairMeasures.js'
 export { parseQuantity } from './parseQuantity.js'
+export { countParts, guessParts } from './parts.js'
 export { wordsFor } from './plurals.js'
 export {
   againstBase,
@@ -26,7 +28,6 @@ export {
   perServing,
   sharePer,
   sharesOfBase,
-  totalWeight,
 } from './proportions.js'
 export { FIGURE } from './readNumber.js'
 export { unitAfter, unitBefore } from './readUnit.js'
@@ -38,3 +39,4 @@ export { isScoopShare, measureOut, showAmount, showShare } from './showAmount.js
 export { showRow, spellRuns } from './showRow.js'
 export { isFlour, isMeat, isSeasoning, isStock, isWater } from './staples.js'
 export { convertQuantity, findUnit, isUnitWord, PERCENT, REFERENCE_UNITS, unitInfo, unitKey } from './units.js'
+export { roughGrams } from './weights.js'

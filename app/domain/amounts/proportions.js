@@ -1,8 +1,10 @@
-import { bothEnds, isMultiple, mapAmount, meantBy } from './amount.js'
-import { baseTotal, sizeIn } from './base.js'
-import { fractionNear, plainFactor, relativeError, tidy, toFigures, toStep } from './numbers.js'
-import { hasAmountInName } from './scaling.js'
+import { bothEnds, isMultiple, mapAmount, meantBy, scaleAmount } from './amount.js'
+import { baseTotal } from './base.js'
+import { fractionNear, plainFactor, relativeError, toFigures, toStep } from './numbers.js'
+import { countParts } from './parts.js'
+import { byWeight } from './rowAmounts.js'
 import { convertQuantity, PERCENT, REFERENCE_UNITS, showsFractions, unitInfo } from './units.js'
+import { sizeIn } from './weights.js'
 
 // Enough figures to show any change that a cook could make, and few enough to drop the noise of division.
 const settle = value => toFigures(value, 9)
@@ -52,12 +54,14 @@ export function sharePer(share, per) {
 /**
  * The content's `base`, and `shareOf(row)`, which gives an amount as a percentage of it; null if it has no such base.
  * What doesn't convert (eggs against grams of flour) is given `per` kg, litre, cup or unit of the base instead, so that it
- * still follows the batch.
+ * still follows the batch. A weight in brackets is the row's weight, and a part's rows count as far as they are used.
  */
 export function sharesOfBase(content, baseIds, region) {
   const base = baseTotal(content, baseIds, region)
   if (!base) return null
-  const lead = content.ingredients.find(row => row.quantity && baseIds.includes(row.id))
+  const { usedOf } = countParts(content, region)
+  const asUsed = row => scaleAmount(base.unit === 'g' ? byWeight(row) : row, usedOf(row))
+  const lead = asUsed(content.ingredients.find(row => row.quantity && baseIds.includes(row.id)))
   const per = (unitInfo(lead.unit)?.system === 'us' ? PER_US : PER_METRIC)[base.unit] ?? (base.unit || 'piece')
   const count = convertQuantity(base.quantity, base.unit, per) ?? base.quantity
   const shareOf = row => {
@@ -65,7 +69,7 @@ export function sharesOfBase(content, baseIds, region) {
     if (!percent) return { ...divide(row, count), per }
     return { ...percent, isBase: baseIds.includes(row.id), isByVolume: base.isByVolume }
   }
-  return { base, shareOf: sharing(shareOf) }
+  return { base, shareOf: row => sharing(shareOf)(asUsed(row)) }
 }
 
 /** The content with its amounts as `sharesOfBase` gives them, and its `base`; null if it has none. */
@@ -129,15 +133,4 @@ export function bakersPercentages(content, baseIds, region) {
   if (!shares) return null
   const rows = shares.ingredients.filter(row => row.quantity != null && !row.per)
   return { percents: new Map(rows.map(row => [row.id, roundShare(row)])), isByVolume: shares.base.isByVolume }
-}
-
-/** What the ingredients weigh together, as an amount in grams, with `leftOut`: those that have an amount but no weight. */
-export function totalWeight({ ingredients }, region) {
-  const hasWeight = row => row.quantity != null && sizeIn('g', row, 1, region) !== null
-  const weighed = ingredients.filter(hasWeight)
-  const [quantity, quantityMax] = [0, 1].map(end =>
-    tidy(weighed.reduce((sum, row) => sum + sizeIn('g', row, bothEnds(row)[end], region), 0)),
-  )
-  const leftOut = ingredients.filter(row => !hasWeight(row) && (row.quantity || hasAmountInName(row)))
-  return { quantity, ...(quantityMax !== quantity && { quantityMax }), unit: 'g', leftOut }
 }

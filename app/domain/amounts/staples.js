@@ -8,7 +8,7 @@ const plain = cached((text = '') => fold(text))
 const NAME_ENDS = pattern()`[,;:、]|\s(?:[-–]|${anyOfFolded('prepositions', 'from', 'plus', 'or', 'madeOf')})\s`
 
 /** What an ingredient is, without what is said about it: "starter" for "starter (fed with rye flour)". */
-const headWords = name =>
+export const headWords = name =>
   plain(name)
     .replace(/\([^()]*\)|\[[^[\]]*\]/g, ' ')
     .split(NAME_ENDS)[0]
@@ -16,7 +16,7 @@ const headWords = name =>
     .trim()
 
 const FLOUR = finding('flours')
-const NOT_FLOUR = finding('starters', 'notFlours')
+const NOT_FLOUR = finding('starters', 'yeasts', 'notFlours')
 const OR = pattern()` ${anyOfFolded('or')} `
 // "Almond or rice flour", "strong, white flour".
 const NAMED_LAST = pattern()`^[\w-]+(?:,| ${anyOfFolded('or')}) (?:[\w-]+ ){1,2}${anyOfFolded('flours')}$`
@@ -55,6 +55,18 @@ export function useOfFlour({ name, note, group }) {
   return said.some(text => BESIDE_THE_DOUGH.test(text)) ? 'beside' : 'dough'
 }
 
+const BESIDE_HEADING = finding('besideDough')
+// A row may well be "boiling water" or "soy sauce", so its own words must say what it is for.
+const FOR_BESIDE = pattern()`${anyOfFolded('prepositions', 'to')} (?:\S+ ){0,2}${anyOfFolded('besideDough')}`
+
+/** Whether any ingredient stays out of the dough: in a topping, a wash or a water bath, or for dusting. */
+export const isBesideDough = cached(
+  row =>
+    ['beside', 'dusting'].includes(useOfFlour(row)) ||
+    BESIDE_HEADING.test(plain(row.group)) ||
+    [row.name, row.note].some(text => FOR_BESIDE.test(plain(text).replace(AND_MORE, ''))),
+)
+
 // Where words have no spaces, 水 is water only by itself: 糖水 is syrup.
 const WATER = pattern()`(?:^|\s|(?=[a-z]))${anyOfFolded('water')}(?:\s|$)`
 const NOT_WATER = finding('notWater')
@@ -62,6 +74,8 @@ const STOCK = finding('stock')
 // The animal has to end the name, or nearly: "chicken thighs", but not "fish sauce".
 const MEAT = pattern()`${anyOfFolded('meats')}(?: ?${anyOfFolded('meatCuts')})?$`
 const SEASONING = finding('seasonings')
+const [STARTER, NOT_STARTER, LEAVEN] = [finding('starters'), finding('notStarters'), finding('starters', 'yeasts')]
+const OTHER_LIQUID = pattern()`${anyOfFolded('otherLiquids', 'stock')}$`
 
 const byName = test => {
   const answer = cached(name => test(headWords(name)))
@@ -72,3 +86,8 @@ export const isWater = byName(head => WATER.test(head) && !NOT_WATER.test(head))
 export const isStock = byName(head => STOCK.test(head))
 export const isMeat = byName(head => MEAT.test(head))
 export const isSeasoning = byName(head => SEASONING.test(head))
+export const isLeaven = byName(head => LEAVEN.test(head))
+export const isOtherLiquid = byName(head => OTHER_LIQUID.test(head))
+
+/** The word that makes an ingredient a starter or a preferment, such as "levain"; or undefined. */
+export const starterWord = byName(head => (NOT_STARTER.test(head) ? undefined : STARTER.exec(head)?.[0]))

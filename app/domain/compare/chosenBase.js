@@ -78,3 +78,12 @@ export function resetBase(document, stamp) {
   const cleared = [...readMarks(document, KIND).keys()].map(id => [id, null])
   return withChoices(document, cleared, stamp)
 }
+
+/** The rows that the cook says are no parts, though named like a heading: each id with the name that it had then. */
+export const notPartsOf = cached(document => readMarks(document, 'notPart'))
+
+/** A content with those answers, for its totals and percentages. */
+export const asCounted = (document, content) => ({ ...content, notParts: notPartsOf(document) })
+
+export const setPart = (document, row, isPart, stamp) =>
+  setMark(document, { kind: 'notPart', on: row.id, value: isPart ? null : row.name }, stamp)

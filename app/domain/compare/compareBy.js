@@ -6,10 +6,10 @@ const MEASURES = {
   written: content => content,
   serving: (content, { servingsIn }) =>
     perServing(servingsIn ? { ...content, servings: servingsIn(content) } : content),
-  base: (content, { baseIdsIn, region }) => againstBase(content, baseIdsIn(content), region),
+  base: (content, { baseIdsIn, notParts, region }) => againstBase({ ...content, notParts }, baseIdsIn(content), region),
 }
 
-/** The content with its amounts in a basis of `{ kind: 'written' | 'serving' | 'base', servingsIn, baseIdsIn, region }`, or null. */
+/** The content with its amounts in a basis of `{ kind: 'written' | 'serving' | 'base', servingsIn, baseIdsIn, notParts, region }`, or null. */
 export const measuredBy = (basis, content) => MEASURES[basis.kind](content, basis)
 
 /**

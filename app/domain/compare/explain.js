@@ -12,6 +12,7 @@ import { matchRows, readYieldUnit } from '../recipe/index.js'
 import { clip, fold, isolate, sayCount } from '../words/index.js'
 import { haveLikeBases } from './chosenBase.js'
 import { measuredBy } from './compareBy.js'
+import { listNames } from './describeDough.js'
 import { ingredientNamer, latestSide } from './rowText.js'
 
 const LONGEST_BASE_NAME = 20
@@ -33,13 +34,15 @@ export function nameBase(contents, baseIdsIn) {
   return rows.every(isFlour) ? 'flour' : 'base'
 }
 
-/** "bread flour + rye". */
-function nameBaseRows(content, { baseIdsIn }) {
-  const nameOf = ingredientNamer(content.ingredients)
-  return content.ingredients
-    .flatMap(row => (baseIdsIn(content).includes(row.id) ? isolate(nameOf(row)) : []))
-    .join(' + ')
+/** "bread flour + rye". A heading is added only to tell a row from a namesake that isn't in the base. */
+export function spellBase({ ingredients }, baseIds) {
+  const nameOf = ingredientNamer(ingredients)
+  const others = new Set(ingredients.flatMap(row => (baseIds.includes(row.id) ? [] : fold(row.name))))
+  const rows = ingredients.filter(row => baseIds.includes(row.id))
+  return listNames(rows, ' + ', row => (others.has(fold(row.name)) ? nameOf(row) : row.name))
 }
+
+const nameBaseRows = (content, { baseIdsIn }) => spellBase(content, baseIdsIn(content))
 
 const AS_WRITTEN = 'so amounts are shown as written.'
 

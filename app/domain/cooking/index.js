@@ -60,4 +60,4 @@ export {
   sayTimerPlace,
   startTimer,
 } from './timers.js'
-export { knownIngredients, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'
+export { knownIngredients, knownWeights, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'

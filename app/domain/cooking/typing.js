@@ -1,7 +1,10 @@
 import {
   atOwnBatch,
   bothEnds,
+  byWeight,
   convertQuantity,
+  defaultBaseIds,
+  doughWeight,
   formatAmount,
   formatQuantity,
   isFlour,
@@ -9,7 +12,9 @@ import {
   scaleAmount,
   scaleForAmount,
   showAmount,
+  totalWeight,
 } from '../amounts/index.js'
+import { listNames } from '../compare/index.js'
 import { isScale, MARK_LIMITS } from '../history/index.js'
 import { fold } from '../words/index.js'
 import { findChange, problemWith, withChange, writtenRow } from './changes.js'
@@ -35,6 +40,24 @@ export function knownIngredients(content, region) {
   return flours.length > 1 && addUp(allFlour.rows) ? [...items, allFlour] : items
 }
 
+/**
+ * What a batch can be weighed by: its `total`, or the dough that is cut into `pieces`. Each has `rows` for `readBatch`, and
+ * a `hint` of what it takes in. Null unless the flour, or the main ingredient, is weighed.
+ */
+export function knownWeights(content, { region, decimalMark } = {}) {
+  const total = totalWeight(content, region)
+  const baseIds = defaultBaseIds(content)
+  if (!total.quantity || total.leftOut.some(row => baseIds.includes(row.id))) return null
+  const describe = (subject, { leftOut, beside = [], ...weight }) => {
+    const without = listNames([...leftOut, ...beside])
+    const hint = `At ×1 ${subject} weighs ${formatAmount(weight, { decimalMark })}${without && `, without ${without}`}.`
+    // With the low end of a range, no piece falls short.
+    return { rows: [{ quantity: weight.quantity, unit: 'g' }], hint }
+  }
+  const dough = doughWeight(content, region)
+  return { total: describe('it all', total), pieces: dough ? describe('the dough', dough) : describe('it all', total) }
+}
+
 function parseTyped(text, decimalMark) {
   try {
     return { amount: parseQuantity(text, decimalMark) }
@@ -43,14 +66,21 @@ function parseTyped(text, decimalMark) {
   }
 }
 
-/** `{ scale }` for a typed `quantity` and `unit` of these rows together, or with none for a factor; or a `problem`. */
+/**
+ * `{ scale }` for a typed `quantity` and `unit` of these rows together, times any `count` of pieces, or with no rows for a
+ * factor. Otherwise a `problem`, with its `field` if that isn't the quantity.
+ */
 export function readBatch(rows, typed, { decimalMark, region } = {}) {
+  const pieces = parseTyped(typed.count ?? '1', decimalMark).amount
+  if (!pieces?.quantity || pieces.quantity % 1 || pieces.quantityMax)
+    return { problem: 'Use a whole number.', field: 'count' }
   const { amount, problem } = parseTyped(typed.quantity, decimalMark)
   if (problem) return { problem }
   if (!amount.quantity || amount.quantityMax) return { problem: 'Use one number above 0.' }
   const unit = typed.unit?.trim()
   const [row] = rows
-  const scale = row ? scaleForAmount(rows, { ...amount, unit }, region) : amount.quantity
+  const scaleFor = some => scaleForAmount(some, { quantity: amount.quantity * pieces.quantity, unit }, region)
+  const scale = row ? (scaleFor(rows.map(byWeight)) ?? scaleFor(rows)) : amount.quantity
   if (scale === null) return { problem: `Give it ${row.unit ? `in ${row.unit}` : 'with no unit'}, as the recipe does.` }
   return isScale(scale) ? { scale } : { problem: `A batch can be up to ${MARK_LIMITS.scale} times smaller or larger.` }
 }

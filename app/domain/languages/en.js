@@ -176,6 +176,18 @@ export default {
   milling: 'pastry, sprouted, unbleached, stone ground, stoneground, milled',
   unmilled: '*berries, *cooked, soaked, flakes, pearled, grains',
   starters: 'starter, levain, leaven, poolish, biga, sponge, preferment, pre-ferment, discard',
+  notStarters: 'finger(s), cake(s), culture, yogurt, yoghurt, powder, cracker(s)',
+  yeasts: 'yeast',
+  // How wet a starter is: "60% hydration", or as German bakers give its flour and water together, "TA 160".
+  hydration: 'hydrat*',
+  doughYield: 'dough yield',
+  stiff: 'stiff, firm',
+  // Hydration counts only water, and says that it leaves these out.
+  otherLiquids: '*milk, egg(s), yolk(s), cream, yogurt, yoghurt, kefir, whey, beer, juice',
+  // These are said of a row that stands for another group: "all of the cooled soaker".
+  ofPart: 'all, prepared, cooled, above, below, batch, recipe',
+  besideDough:
+    'wash, bath, sauce, frosting, icing, garnish, assembly, boil, boiling, poaching, steam, steaming, brushing',
   notFlours: 'tortilla(s), wrap(s), noodles, pasta, cracker(s), *crumbs, matzo(h), *starch*',
   dusting: `*dust*, dredg*, coat*, flouring, sprinkl*, bench*, work surface, worktop, work top, counter, banneton*, rolling,
     shaping, kneading, breading, for the pan(s), for the tin(s), for the board, for the basket(s), for the peel,

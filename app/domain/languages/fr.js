@@ -23,6 +23,8 @@ export default {
   dusting: 'fleurer, fleurage, saupoudr*, pour fariner, pour le moule, plan de travail',
   some: 'dont, un peu',
   toppings: 'garniture',
+  yeasts: 'levure',
+  otherLiquids: 'lait, œuf(s)',
   water: 'eau',
   notWater: 'de vie',
   meats: 'poulet(s), canard(s)',

@@ -38,6 +38,8 @@ export default {
 
   flours: '力粉, 全粒粉, そば粉, 蕎麦粉',
   grains: 'ライ麦',
+  yeasts: 'イースト',
+  otherLiquids: '牛乳, 卵',
   starters: 'サワー種',
   dusting: '打ち粉',
   toppings: '餡, トッピング',

@@ -68,6 +68,8 @@ export default {
   servings: '人份',
   flours: `面粉, 麵粉, 筋粉, 高粉, 中粉, 低粉, 麦粉, 麥粉, 面包粉, 麵包粉, 蛋糕粉, 自发粉, 饺子粉, 米粉, 玉米面, 荞麦面`,
   grains: '全麦, 全麥, 黑麦, 黑麥',
+  yeasts: '酵母',
+  otherLiquids: '牛奶, 鸡蛋',
   starters: '酵种, 酵種, 酵头, 鲁邦, 老面',
   notFlours: '面条',
   dusting: '手粉, 撒, 防粘, 防沾',

@@ -2,12 +2,14 @@ import { formatFactor, showAmount } from '../amounts/index.js'
 import { amountText } from '../compare/index.js'
 import { batchBetween } from '../history/index.js'
 import { fromTo, isolate } from '../words/index.js'
+import { HYDRATION } from './hydration.js'
 
 function listCauses(document, list, { revision, parent, row, before, replaced, substitute }, options) {
   const spell = other => isolate(`${amountText(other, options)} ${other.name}`.trim())
   if (replaced) return [`In place of ${spell(replaced)}`]
   if (substitute) return [`Replaced by ${spell(substitute)}`]
-  const { factor = 1, isSure } = list === 'ingredients' && row && before ? batchBetween(document, parent, revision) : {}
+  const { factor = 1, isSure } =
+    list === 'ingredients' && row && before && row.id !== HYDRATION.id ? batchBetween(document, parent, revision) : {}
   return factor !== 1 && isSure ? [`The batch was scaled ${formatFactor(factor, options.decimalMark)}`] : []
 }
 

@@ -1,9 +1,10 @@
 import { baseTotal, formatAmount, formatFactor } from '../amounts/index.js'
-import { chosenBaseIds } from '../compare/index.js'
+import { asCounted, chosenBaseIds } from '../compare/index.js'
 import { groupBy } from '../helpers.js'
 import { revisionLabel } from '../history/index.js'
 import { LISTS, pairByWording, rowHeading, wordingKey, wordsKey, yieldText } from '../recipe/index.js'
 import { fold } from '../words/index.js'
+import { HYDRATION, hydrationDetail } from './hydration.js'
 import { alignShares, batchAgainst, valueIn } from './values.js'
 import { findIn, stepNumbers, variableName, variablesIn } from './variables.js'
 
@@ -171,6 +172,17 @@ function factRow(id, kind, name, texts) {
   return varies(cells) ? [{ id, kind, name, detail: '', cells }] : []
 }
 
+function hydrationRow(document, revisions) {
+  const values = revisions.map(revision => valueIn(document, HYDRATION, revision))
+  const known = values.filter(Boolean)
+  if (!varies(known)) return []
+  const cells = values.map(value => (value ? { key: value.key, value } : NOT_KNOWN))
+  const { id, kind } = HYDRATION
+  return [
+    { id, kind, name: known[0].row.name, detail: hydrationDetail(document, revisions), variable: HYDRATION, cells },
+  ]
+}
+
 /** Each try's steps against the order in which two steps were first seen together. */
 function orderRow(document, revisions) {
   const layouts = layoutsOf(document, revisions, 'steps')
@@ -235,7 +247,7 @@ function batchRow(document, revisions, { shown, basis, decimalMark }) {
 /** How much each try makes, and in percentages what 100% is, since the shares no longer show it. */
 function yieldRows(document, revisions, { basis, region, decimalMark }) {
   const baseText = revision => {
-    const total = baseTotal(revision, chosenBaseIds(document, revision), region)
+    const total = baseTotal(asCounted(document, revision), chosenBaseIds(document, revision), region)
     return total ? formatAmount(total, { decimalMark }) : NOT_KNOWN
   }
   const yields = revisions.map(revision => yieldText(revision, { decimalMark }) || 'Not set')
@@ -246,8 +258,8 @@ function yieldRows(document, revisions, { basis, region, decimalMark }) {
 }
 
 /**
- * What varied among some revisions, in the recipe's order. `kind` is 'batch', 'ingredient', 'number', 'step', 'order' or
- * 'headings'. `options` are `{ basis: 'amount' | 'serving' | 'percent', shown, region, decimalMark }`, as for `valueIn`.
+ * What varied among some revisions, in the recipe's order. `kind` is 'batch', 'ingredient', 'figure', 'number', 'step',
+ * 'order' or 'headings'. `options` are `{ basis: 'amount' | 'serving' | 'percent', shown, region, decimalMark }`, as for `valueIn`.
  */
 export function makeRows(document, revisions, { basis = 'amount', ...rest } = {}) {
   if (revisions.length < 2) return []
@@ -255,6 +267,7 @@ export function makeRows(document, revisions, { basis = 'amount', ...rest } = {}
   return [
     ...batchRow(document, revisions, options),
     ...ingredientRows(document, revisions, options),
+    ...hydrationRow(document, revisions),
     ...variablesAcross(document, revisions, 'steps').flatMap(step => rowsOfStep(document, step, revisions, options)),
     ...orderRow(document, revisions),
     ...headingsRow(document, revisions),

@@ -42,8 +42,12 @@ const differences = ({ columns, rows }, reference) =>
 
 test('without a reference, each try is told against the one before it', () => {
   const table = makeTable(revise(revise(start, batch(6, 500, 380)), batch(6, 520, 380)))
-  expect(differences(table)).toEqual([[], ['water: 380 g, instead of 400 g'], ['flour: 520 g, instead of 500 g']])
-  expect(differences(table, 0)[2]).toHaveLength(2)
+  expect(differences(table)).toEqual([
+    [],
+    ['water: 380 g, instead of 400 g', 'Hydration: 76%, instead of 80%'],
+    ['flour: 520 g, instead of 500 g', 'Hydration: 73.1%, instead of 76%'],
+  ])
+  expect(differences(table, 0)[2]).toHaveLength(3)
 })
 
 test('a row that may be there under another name says which, and isn’t marked', () => {

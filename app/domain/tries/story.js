@@ -1,6 +1,7 @@
 import { compareRevisions, idsUnderChangedHeadings } from '../compare/index.js'
 import { ancestorIds, findRevision, listParentIds, tallyCooks, tallyForTry } from '../history/index.js'
 import { LISTS, rowHeading, rowKey, underHeading } from '../recipe/index.js'
+import { HYDRATION } from './hydration.js'
 import { valueIn } from './values.js'
 import { findIn, findSubstitute, stepNumbers, variablesIn } from './variables.js'
 
@@ -71,18 +72,24 @@ function chaptersOf(document, variable, line) {
 
 export const joinTallies = tallies => tallyCooks([...tallies].flatMap(({ sessions }) => sessions))
 
+function variableOf(document, revision, rowId) {
+  const list = LISTS.find(name => revision[name].some(({ id }) => id === rowId))
+  if (!list) return rowId === HYDRATION.id && HYDRATION
+  return variablesIn(document, revision, list)[revision[list].findIndex(({ id }) => id === rowId)]
+}
+
 /**
- * What became of an ingredient, a step, or the number that starts `at` a place in that step, on the way to a revision;
+ * What became of the hydration, an ingredient, a step, or the number that starts `at` a place in that step, on the way to a revision;
  * null if that revision has no such row. `chapters` are the revisions that changed it, newest first, each with the
  * `row`, the row `before` in its `parent` or the one it `replaced`, any `substitute` that it gave way to, its `place` in the list, and the `cooks` of all the
  * revisions that kept it that way. `numbers` are those that the step has in that revision.
  */
 export function tellStory(document, revisionId, rowId, at) {
   const revision = findRevision(document, revisionId)
-  const list = LISTS.find(name => revision?.[name].some(({ id }) => id === rowId))
-  if (!list) return null
-  const place = revision[list].findIndex(({ id }) => id === rowId)
-  const whole = variablesIn(document, revision, list)[place]
+  const whole = revision && variableOf(document, revision, rowId)
+  const found = whole && findIn(document, whole, revision)
+  if (!found) return null
+  const { list } = whole
   const startOf = number => findIn(document, number, revision)?.measure.start
   const numbers = (list === 'steps' ? stepNumbers(document, whole) : [])
     .filter(number => startOf(number) !== undefined)
@@ -91,5 +98,5 @@ export function tellStory(document, revisionId, rowId, at) {
   const ancestry = ancestorIds(document, revisionId)
   const line = document.revisions.filter(({ id }) => ancestry.has(id))
   const chapters = chaptersOf(document, variable, line)
-  return { list, revision, row: revision[list][place], place, variable, numbers, chapters }
+  return { list, revision, ...found, variable, numbers, chapters }
 }

@@ -22,7 +22,7 @@ export function storyBases(document, { variable, revision }, region) {
   const measured = isMeasured(revision) ? revision : variable.kind !== 'step' && document.revisions.findLast(isMeasured)
   if (!measured) return []
   const { row, measure } = findIn(document, variable, measured)
-  if (measure && !REFERENCE_UNITS[measure.kind]) return ['amount']
+  if (variable.kind === 'figure' || (measure && !REFERENCE_UNITS[measure.kind])) return ['amount']
   const hasPercent = baseRowsIn(document, measured).some(other => other !== row) && valueOn('percent', measured).key
   return ['amount', ...(measured.servings ? ['serving'] : []), ...(hasPercent ? ['percent'] : [])]
 }
@@ -101,7 +101,10 @@ export function chartStory(document, { variable, revision: shown }, options = {}
   }
   const isKnown = ({ value }) => (value ? value.key !== null : variable.kind === 'ingredient')
   const levels = levelsOf(all.filter(isKnown))
-  const follows = options.basis !== 'percent' && (lead?.value.amount || REFERENCE_UNITS[lead?.value.measure.kind])
+  const follows =
+    options.basis !== 'percent' &&
+    variable.kind !== 'figure' &&
+    (lead?.value.amount || REFERENCE_UNITS[lead?.value.measure.kind])
   const batches = follows ? all.map(({ revision }) => batchAgainst(document, shown, revision)) : []
   return {
     points: all.slice(Math.max(all.findIndex(({ value }) => value) - LEAD_IN, 0)),

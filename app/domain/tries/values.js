@@ -15,7 +15,7 @@ import {
   sizeKeys,
   unitKey,
 } from '../amounts/index.js'
-import { amountText, chosenBaseIds, haveLikeBases } from '../compare/index.js'
+import { amountText, asCounted, chosenBaseIds, haveLikeBases } from '../compare/index.js'
 import { cached, remember } from '../helpers.js'
 import { batchBetween, servingsAtBatch } from '../history/index.js'
 import { findIn, fullestForm, mayHave } from './variables.js'
@@ -50,7 +50,9 @@ const SHARES = {
   serving: (row, revision, document) => divided(row, knownServings(document)(revision)),
   percent(row, revision, document, { shown = revision, region }) {
     const baseIds = chosenBaseIds(document, revision)
-    const shares = remember(knownShares(baseIds), region, () => sharesOfBase(revision, baseIds, region))
+    const shares = remember(knownShares(baseIds), region, () =>
+      sharesOfBase(asCounted(document, revision), baseIds, region),
+    )
     return (shown === revision || knownLikeness(document)(shown)(revision)(region)) && shares?.shareOf(row)
   },
 }
@@ -97,6 +99,7 @@ export function valueIn(document, variable, revision, { basis = 'amount', ...opt
   if (!found) return variable.kind === 'ingredient' && mayHave(document, variable, revision) ? UNKNOWN : null
   const { row } = found
   if (variable.kind === 'step') return { ...found, key: row.text.normalize() }
+  if (variable.kind === 'figure') return { ...found, ...amountValue(row) }
   const measure = found.measure && fullestForm(document, variable, found.measure)
   if (measure && !isWeighable(measure)) return { ...found, ...measureValue(measure) }
   const written = measure ?? row

@@ -3,6 +3,7 @@ import { cached, remember } from '../helpers.js'
 import { listParentIds } from '../history/index.js'
 import { findSwaps, isSubstitution, LISTS, matchRows, pairByWording } from '../recipe/index.js'
 import { fold } from '../words/index.js'
+import { findHydration, HYDRATION } from './hydration.js'
 
 // A variable is one thing followed through a whole history, on every branch: an ingredient, a step, or a number in a
 // step. It is `{ id, kind, list, latest }`, where `latest` is the newest revision that has it. A number has its `step`.
@@ -172,6 +173,7 @@ export const findSubstitute = (document, { substitutes = [] }, revision) =>
 
 /** Where a revision has a variable, as `{ row, place }` with a number's `measure`; null where it hasn't. */
 export function findIn(document, variable, revision) {
+  if (variable === HYDRATION) return findHydration(document, revision)
   const place = placeIn(document, variable.step ?? variable, revision)
   if (place === undefined) return null
   const row = revision[variable.list][place]

@@ -2,6 +2,7 @@ import { computed, makeAutoObservable } from 'mobx'
 import { deepEqual } from 'fast-equals'
 
 import { quoteAmount } from '../../domain/amounts'
+import { setPart } from '../../domain/compare'
 import { amountChoices, chooseFollows } from '../../domain/history'
 
 const TAKEN_AS = {
@@ -62,5 +63,12 @@ export class BatchStore {
 
   setPercentages(recipeId, isOn) {
     return this.ui.attempt('The setting couldn’t be saved.', () => this.percentages.set(recipeId, isOn || undefined))
+  }
+
+  /** The cook's word on whether a row stands for the group that it is named like. */
+  setPart(document, row, isPart) {
+    return this.ui.attempt('The choice couldn’t be saved.', () =>
+      this.documents.update(document.id, stored => setPart(stored, row, isPart, this.stamp())),
+    )
   }
 }

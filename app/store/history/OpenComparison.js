@@ -6,6 +6,7 @@ import {
   basisProblem,
   chosenBaseIds,
   compareBy,
+  compareDoughs,
   compareRevisions,
   countChanges,
   countInBase,
@@ -16,6 +17,7 @@ import {
   listChanges,
   makeOutline,
   nameBase,
+  notPartsOf,
   resetBase,
   revisionsBetween,
   takeBack,
@@ -75,6 +77,7 @@ export class OpenComparison {
       kind,
       servingsIn: revision => servingsAtBatch(this.document, revision),
       baseIdsIn: content => chosenBaseIds(this.document, content),
+      notParts: notPartsOf(this.document),
       region: this.device.region,
     }
   }
@@ -131,6 +134,7 @@ export class OpenComparison {
       this.ancestor && explainFork(this.ancestor, this.pair),
       explainScale(this.written, this.batch, this.wording.decimalMark),
       this.problem ?? explainBasis(this.basis, this.written),
+      ...(this.basis.kind === 'base' ? compareDoughs(this.document, this.pair, this.device) : []),
     ].filter(Boolean)
   }
 

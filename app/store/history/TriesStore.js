@@ -28,7 +28,7 @@ export class TriesStore {
 
   /** A row's story, up to the newest try that has it. */
   openStory(document, { columns }, { variable, cells }) {
-    const having = columns.filter(({ at }) => cells[at]?.value || cells[at]?.text).map(({ revision }) => revision)
+    const having = columns.filter(({ at }) => cells[at]?.value || cells[at]?.key).map(({ revision }) => revision)
     const newest = having.reduce((a, b) => (b.number > a.number ? b : a))
     this.navigator.navigate('Story', linkToStory(document, variable, newest))
   }

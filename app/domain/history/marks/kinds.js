@@ -72,6 +72,7 @@ export const KINDS = {
   countsFrom: { label: 'place among branches', accepts: isTime, join: latest },
   follows: { label: 'choice of what follows the batch', accepts: areAnswers, join: everyAnswer },
   flour: { label: 'choice of flour', accepts: value => typeof value === 'boolean', join: latest },
+  notPart: { label: 'choice of what counts once', accepts: text(MARK_LIMITS.summary), join: latest },
   idea: { label: 'idea', accepts: isIdea, join: wholeIdea, isOpinion: true },
   ideaTried: { label: 'tried idea', accepts: isId, join: latest, isOpinion: true },
 

@@ -7,32 +7,30 @@ import {
   formatQuantity,
   percentOfBase,
   showAmount,
-  totalWeight,
 } from '../../amounts/index.js'
-import { chosenBaseIds } from '../../compare/index.js'
+import { asCounted, chosenBaseIds, describeDough, explainTotal, listNames, spellBase } from '../../compare/index.js'
 import { LISTS, yieldText } from '../../recipe/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
-const namesOf = rows => rows.map(row => row.name).join(', ')
 const toTenths = value => value && Math.round(value * 10) / 10
 
-function describePercentages(baseIds, { revision, options: { region } }) {
+function describePercentages(revision, baseIds, weight, region) {
   const base = revision.ingredients.filter(row => baseIds.includes(row.id))
   const shares = bakersPercentages(revision, baseIds, region)
   if (!shares) {
-    const cause = base.length ? `the amounts of ${namesOf(base)} can’t be added up` : 'no ingredient has an amount'
+    const cause = base.length ? `the amounts of ${listNames(base)} can’t be added up` : 'no ingredient has an amount'
     return { footnote: `There are no percentages, since ${cause}.` }
   }
-  const total = percentOfBase({ ...totalWeight(revision, region), name: '' }, baseTotal(revision, baseIds, region))
+  const total = percentOfBase({ ...weight, name: '' }, baseTotal(revision, baseIds, region))
   return {
     percents: shares.percents,
     total: total && { ...total, quantity: toTenths(total.quantity), quantityMax: toTenths(total.quantityMax) },
-    footnote: `Percentages are${shares.isByVolume ? ' by volume,' : ''} of ${base.map(row => row.name).join(' + ')}.`,
+    footnote: `Percentages are${shares.isByVolume ? ' by volume,' : ''} of ${spellBase(revision, baseIds)}.`,
   }
 }
 
 /**
- * The baker's table, or null where the layout asks for none: `{ scales, heads, cellsOf, total, footnotes }`.
+ * The baker's table, or null where the layout asks for none: `{ scales, heads, cellsOf, total, figures, footnotes }`.
  * `cellsOf(ingredient, amounts)` also gives the `written` amount, if no column shows what the rounded or converted ones stand for.
  */
 export function describeBatches(document, source, batches) {
@@ -41,7 +39,8 @@ export function describeBatches(document, source, batches) {
   const { decimalMark, region } = options
   const scales = (batches.length ? batches : [1]).map(batch => batch * options.scale)
   const baseIds = chosenBaseIds(document, revision)
-  const shares = show.percentages ? describePercentages(baseIds, source) : {}
+  const { figures, remarks, parts, weight } = describeDough(document, revision, options)
+  const shares = show.percentages ? describePercentages(asCounted(document, revision), baseIds, weight, region) : {}
   const cell = (voice, text) => measureParagraph([voice(text)])
   const rowOf = (percent, amounts) => [
     ...(shares.percents ? [cell(voices.quiet, percent ? `${formatQuantity(percent, { decimalMark })}%` : '')] : []),
@@ -60,14 +59,7 @@ export function describeBatches(document, source, batches) {
     return { cells: rowOf(shares.percents?.get(ingredient.id), texts), written: isHidden && `${asWritten} at ×1` }
   }
 
-  const weight = totalWeight(revision, region)
   const weighs = scale => showAmount(weight, { ...options, scale }).text
-  const { leftOut } = weight
-  // A total without the flour would only mislead.
-  const hasTotal = weight.quantity > 0 && !leftOut.some(row => baseIds.includes(row.id))
-  const unweighed = hasTotal
-    ? 'The total leaves out what isn’t weighed'
-    : 'There is no total weight, since these aren’t weighed'
   const follows = (list, row) =>
     amountsInWords(revision, list, row, options.choices).some(({ scaling }) => scaling === 'follows')
   const hasSeveral = scales.length > 1 && LISTS.some(list => revision[list].some(row => follows(list, row)))
@@ -77,10 +69,19 @@ export function describeBatches(document, source, batches) {
   return {
     heads: [...(shares.percents ? [cell(voices.strong, 'Baker’s %')] : []), ...scales.map(headOf)],
     cellsOf,
-    total: hasTotal
+    total: weight.hasTotal
       ? { name: cell(voices.strong, 'Total weight'), cells: rowOf(shares.total, scales.map(weighs)) }
       : null,
-    footnotes: [key, shares.footnote, leftOut.length && `${unweighed}: ${namesOf(leftOut)}.`]
+    figures: (shares.percents ? figures : [])
+      .filter(({ id }) => id !== 'weight')
+      .map(({ name, text }) => ({ name: cell(voices.plain, name), cells: [cell(voices.strong, text)] })),
+    footnotes: [
+      key,
+      shares.footnote,
+      ...parts.map(({ text }) => text),
+      shares.percents && remarks.join(' '),
+      explainTotal(weight),
+    ]
       .filter(Boolean)
       .map(text => cell(voices.aside, text)),
     scales,

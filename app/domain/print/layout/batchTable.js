@@ -14,7 +14,7 @@ const EASY_CELL = 5.5
 function planTable({ groups, batches }, style) {
   const { size, textWidth } = style
   const rows = groups.flatMap(group => group.rows)
-  const figures = [...rows.map(row => row.cells), batches.total?.cells ?? []]
+  const figures = [...[...rows, ...batches.figures].map(row => row.cells), batches.total?.cells ?? []]
   const measure = (table, widthOf) =>
     batches.heads.map((_, at) => Math.max(...table.map(cells => (cells[at] ? widthOf(cells[at]) : 0))))
   const spanOf = ems => ems.reduce((sum, em) => sum + em + CELL_GAP, 0) * size
@@ -46,6 +46,7 @@ export function batchSection(content, style) {
   const gutter = gutterWidth(style)
   const width = style.textWidth
   const rule = drawRule(width, style)
+  const heavyRule = { ...rule, weight: 0.9, ink: 'ink' }
 
   const withCells = (nameLines, cells, size) => {
     const cellLines = cells.map((cell, at) =>
@@ -58,20 +59,21 @@ export function batchSection(content, style) {
     const lines = withCells(rowLines(row, row.name, { x: gutter, width: namesWidth }, style), row.cells)
     return block('ingredient', ruledOff(lines, rule), { id: row.id, gap, group })
   }
-  const totalBlock = ({ name, cells }) => {
+  const totalBlock = ({ name, cells }, under) => {
     const lines = withCells(textLines(name, style, { x: gutter, width: namesWidth - gutter }), cells)
-    return block('total', ruledOff(lines, { ...rule, weight: 0.9, ink: 'ink' }), { gap: style.rowSpace * 2 })
+    return block('total', ruledOff(lines, under), { gap: style.rowSpace * 2 })
   }
   const footnoteBlock = text =>
     block('footnote', textLines(text, style, { ...rule, size: style.smallSize }), { gap: style.rowSpace * 2 })
 
-  const heads = ruledOff(withCells([], batches.heads, style.smallSize), { ...rule, weight: 0.9, ink: 'ink' })
+  const heads = ruledOff(withCells([], batches.heads, style.smallSize), heavyRule)
   return {
     heading: 'Ingredients',
     columnHeads: block('columnHeads', heads),
     blocksAt: () => [
       ...underHeadings(groups, width, style, style.rowSpace, rowBlock),
-      ...(batches.total ? [() => totalBlock(batches.total)] : []),
+      ...(batches.total ? [() => totalBlock(batches.total, heavyRule)] : []),
+      ...batches.figures.map(figure => () => totalBlock(figure, rule)),
       ...batches.footnotes.map(text => () => footnoteBlock(text)),
     ],
   }
