@@ -67,7 +67,7 @@ test('every kind of row and sheet is accessible, and nothing runs off a small ph
     Math.max(...(await rightEdges.evaluateAll(all => all.map(text => text.getBoundingClientRect().right)))),
   ).toBeLessThanOrEqual(320)
 
-  await button(page, 'Amounts: As written').click()
+  await button(page, 'Amounts: Unscaled').click()
   await page.getByRole('radio', { name: 'Percentages' }).click()
   await expect(page.getByRole('checkbox', { name: 'flour' })).toBeChecked()
   await expectAccessible(page)

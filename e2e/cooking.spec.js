@@ -11,7 +11,7 @@ const checkbox = (page, name) => page.getByRole('checkbox', { name })
 const radio = (page, name) => page.getByRole('radio', { name, exact: true })
 const reminder = page => page.getByRole('combobox', { name: 'Reminder' })
 const notesField = page => page.getByRole('textbox', { name: 'Notes' })
-const badge = page => button(page, 'Add notes on Bread, 1 cook waiting')
+const badge = page => button(page, 'Add notes on Bread, 1 session waiting')
 const onlySession = async (page, { id }) => (await storedRecipe(page, id)).sessions[0]
 
 async function startCooking(page, recipe = bread()) {

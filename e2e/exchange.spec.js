@@ -43,7 +43,7 @@ test('Acceptance check 10: Merge adds the file’s extra revision and makes it c
   const local = revise(bread(), salt(8))
   await openApp(page, { recipes: [local] })
   await importFile(page, fileOf(cooked(revise(local, salt(7)), { rating: 5 })))
-  await expect(page.getByText('The file brings 1 new revision, 1 cook to “Bread”.')).toBeVisible()
+  await expect(page.getByText('The file brings 1 new revision, 1 session to “Bread”.')).toBeVisible()
   await expectAccessible(page)
   await button(page, 'Merge revisions').click()
   await expect(recipeRow(page, '7 g salt')).toBeVisible()

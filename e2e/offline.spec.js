@@ -55,7 +55,7 @@ test('Acceptance check 12: once visited, checks 2 to 11 pass with the network of
     await button(page, 'Finish cooking').click()
     await expect(page.getByText('Cooked once')).toBeVisible()
     await button(page, 'Back').click()
-    await button(page, 'Add notes on Bread, 1 cook waiting').click()
+    await button(page, 'Add notes on Bread, 1 session waiting').click()
     await page.getByRole('radio', { name: '4 stars' }).waitFor()
     await page.reload()
     await page.getByRole('radio', { name: '4 stars' }).click()

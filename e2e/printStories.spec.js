@@ -117,7 +117,7 @@ test('the timeline prints the log of the revisions that it shows, as previewed',
   await choose(page, 'switch', 'starter')
   const pdf = await savePdf(page)
   expect(pdf.name).toBe('Country loaf development log')
-  expect(pdf.text).toMatch(/13 revisions[^]*starter · [^]*Table of tries[^]*The keeper/)
+  expect(pdf.text).toMatch(/13 revisions[^]*starter · [^]*Table of tries[^]*The favourite/)
   expect(pdf.text).not.toContain('Gone by lunch')
   await expectPreviewOf(page, pdf.pages)
 })

@@ -48,7 +48,7 @@ test('deleting a recipe from above its Editor asks once, and Undo offers the dra
 test('after applying notes and saving, Back doesn’t reopen their form', async () => {
   const recipe = cooked(bread(), { state: 'awaiting_notes' })
   await renderApp({ recipes: [recipe] })
-  await press('Add notes on Bread, 1 cook waiting')
+  await press('Add notes on Bread, 1 session waiting')
   await type('Notes', 'Too salty.')
   await press('Apply to new revision')
   await changeQuantity('salt', '8')

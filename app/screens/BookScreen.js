@@ -44,7 +44,7 @@ const BookOrder = observer(function BookOrder({ book }) {
         <Chip title='Sort by title' icon='sort-alphabetical-ascending' onPress={() => books.sortByTitle(bookId)} />
       </View>
       <Text variant='small' tone='muted'>
-        Each recipe prints its keeper, or else its current revision, unless you choose another from its menu.
+        Each recipe prints its favourite, or else its current revision, unless you choose another from its menu.
       </Text>
     </View>
   )

@@ -124,9 +124,9 @@ test('Compare opens a side’s notes and tastings from its rating, and says whic
   const tasting = { ...draftTasting(cook, null, stamp()), name: 'Ben', rating: 2, notes: 'Dry by day two.' }
   const recipe = revise(saveTasting(rated, cook.id, tasting, stamp()), () => ({ title: 'Loaf' }))
   await renderApp({ recipes: [recipe], route: ['Compare', { recipeId: recipe.id }] })
-  await screen.findByRole('button', { name: 'Notes on r1, 3.5 of 5 stars, 1 cook' })
+  await screen.findByRole('button', { name: 'Notes on r1, 3.5 of 5 stars, 1 session' })
   expect(screen.queryByText('Open crumb.')).toBeNull()
-  await press('Notes on r2, 3.5 of 5 stars, 1 cook, from r1')
+  await press('Notes on r2, 3.5 of 5 stars, 1 session, from r1')
   for (const text of [/^Cooked r1, /, 'Open crumb.', 'Dry by day two.'])
     expect(screen.getByText(text)).toBeOnTheScreen()
 })

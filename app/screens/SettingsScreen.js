@@ -12,7 +12,7 @@ import SettingsSection from '../components/settings/SettingsSection'
 import { useStore } from '../context/StoreContext'
 
 const UNIT_DISPLAYS = [
-  { value: 'asWritten', label: 'As written' },
+  { value: 'asWritten', label: 'Don’t convert' },
   { value: 'metric', label: 'Metric' },
   { value: 'us', label: 'US' },
 ]
@@ -54,7 +54,7 @@ export default observer(function SettingsScreen() {
       <SettingsSection
         icon='account-outline'
         title='Author name'
-        text='Optional. It goes on your new revisions and cooks, and travels in the files you share.'
+        text='Optional. It goes on your new revisions and sessions, and travels in the files you share.'
       >
         <AuthorField hideLabel value={values.authorLabel} onChangeText={authorLabel => settings.set({ authorLabel })} />
       </SettingsSection>

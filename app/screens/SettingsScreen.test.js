@@ -31,7 +31,7 @@ test('the author name outlasts the app and is stamped on new revisions and cooks
 })
 
 test.each([
-  ['As written', ['1 lb flour', '250 ml milk']],
+  ['Don’t convert', ['1 lb flour', '250 ml milk']],
   ['Metric', ['≈ 455 g flour (1 lb)', '250 ml milk']],
   ['US', ['1 lb flour', '≈ 1 cup + 1 tbsp milk (250 ml)']],
 ])('units set to "%s" show so in Recipe and Cook Mode, and are never stored', async (choice, shown) => {

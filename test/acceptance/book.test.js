@@ -47,7 +47,7 @@ test('a book keeps its order, revisions and layout, and notes stay out until it 
   await renderApp({ route: ['Books'] })
   await press('For Gran, 2 recipes')
   await press('More for Country Loaf')
-  await press('Choose revision or variant')
+  await press('Choose revision or variation')
   await screen.findByLabelText('What to print')
   await select('What to print', loaf.revisions[0].id)
   await press('Use this one')

@@ -53,7 +53,7 @@ test('percentages of the flour show the real change in a bigger batch', async ()
     ingredients: ingredients.map((row, at) => ({ ...row, quantity: [1000, 750, 20][at] })),
   })
   await compare(revise(bread(), bigger))
-  await press('Amounts: As written')
+  await press('Amounts: Unscaled')
   await press('Percentages', 'radio')
   await press('Done')
   expect(screen.getByText('1 change')).toBeOnTheScreen()
@@ -66,7 +66,7 @@ test('the cook’s own base is kept with the recipe, until they give it up', asy
   const root = await compare(document)
   const storedBase = async () => chosenBaseIds(await root.services.recipes.load(document.id), ...document.revisions)
   const [flour, water] = document.revisions[0].ingredients
-  await press('Amounts: As written')
+  await press('Amounts: Unscaled')
   await press('Percentages', 'radio')
   await press('water', 'checkbox')
   await screen.findByRole('checkbox', { name: 'water', checked: true })

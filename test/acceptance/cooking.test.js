@@ -57,6 +57,6 @@ test('Acceptance check 8: with permission denied, finishing shows no error and t
   expect(notifications.pending.size).toBe(0)
 
   await press('Back')
-  await press('Add notes on Bread, 1 cook waiting')
+  await press('Add notes on Bread, 1 session waiting')
   await waitFor(() => expect(screen.getByText('How did it turn out?')).toBeOnTheScreen())
 })

@@ -52,7 +52,7 @@ test('Acceptance check 10: Merge adds the file’s extra revision and makes it c
   const root = await renderApp({ recipes: [local] })
 
   await importFile(file)
-  expect(await screen.findByText('The file brings 1 new revision, 1 cook to “Bread”.')).toBeOnTheScreen()
+  expect(await screen.findByText('The file brings 1 new revision, 1 session to “Bread”.')).toBeOnTheScreen()
   await press('Merge revisions')
 
   expect(await screen.findByText(/^Revision 3 · /)).toBeOnTheScreen()
@@ -155,7 +155,7 @@ test('notes that arrive by Merge cancel the reminder here', async () => {
   await press('Back')
   await importFile({ ...sent, sessions: [{ ...sent.sessions[0], state: 'noted', rating: 5 }] })
   await press('Merge revisions')
-  await screen.findByText('Merged: new notes on 1 cook.')
+  await screen.findByText('Merged: new notes on 1 session.')
 
   await waitFor(async () => expect(await root.services.notifications.list()).toEqual([]))
 })

@@ -88,7 +88,7 @@ test('the timeline finds a revision by a cook’s note', async () => {
 test('an ingredient opens its story, with the chart in words', async () => {
   await open(fiveTries())
   await press(/8 g salt/)
-  expect(await screen.findByText('8 g rated best: 4.7 of 5 stars, the average of 3 cooks')).toBeOnTheScreen()
+  expect(await screen.findByText('8 g rated best: 4.7 of 5 stars, the average of 3 sessions')).toBeOnTheScreen()
   expect(screen.getByText('r3–r5')).toBeOnTheScreen()
 })
 

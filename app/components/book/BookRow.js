@@ -12,7 +12,7 @@ export default function BookRow({ bookId, row, onChooseVersion }) {
   const { entry, title, chapter, isGone, before, after } = row
   const moveTo = findTarget => () => books.move(bookId, entry, findTarget(books.get(bookId).entries))
   const items = [
-    !isGone && { label: 'Choose revision or variant', icon: 'history', onPress: () => onChooseVersion(row) },
+    !isGone && { label: 'Choose revision or variation', icon: 'history', onPress: () => onChooseVersion(row) },
     before && { label: 'Move to the start', icon: 'arrow-collapse-up', onPress: moveTo(entries => entries[0]) },
     after && { label: 'Move to the end', icon: 'arrow-collapse-down', onPress: moveTo(entries => entries.at(-1)) },
     { label: 'Take out of the book', icon: 'close', onPress: () => books.takeOut(bookId, row) },

@@ -20,7 +20,11 @@ export default observer(function BookSettings({ book, printing }) {
       <SwitchRow label='Title page' {...bind('titlePage')} />
       <SwitchRow label='Contents' {...bind('contents')} />
       <SwitchRow label='Index' {...bind('index')} />
-      <SwitchRow label='Tasting notes' hint='Ratings and notes from every cook, in this book only' {...bind('notes')} />
+      <SwitchRow
+        label='Tasting notes'
+        hint='Ratings and notes from every session, in this book only'
+        {...bind('notes')}
+      />
       {printing.layout.paper !== 'Card4x6' && (
         <>
           <Stepper

@@ -26,7 +26,7 @@ const MAIN = 'main'
 function versionsOf(document) {
   const following = [mainLine(document), ...listVariants(document)].map(line => {
     const revision = keeperOrCurrent(line)
-    const state = `${isKeeper(document, revision.id) ? 'keeper' : 'current'}, now ${revisionLabel(revision)}`
+    const state = `${isKeeper(document, revision.id) ? 'favourite' : 'current'}, now ${revisionLabel(revision)}`
     const choice = line.id ? { variantId: line.id, choiceLabel: line.name } : {}
     return { value: line.id ?? MAIN, label: `${line.name || 'Main recipe'} (${state})`, choice }
   })
@@ -72,7 +72,7 @@ const VersionForm = observer(function VersionForm({ bookId, entry, onClose }) {
       <Text variant='small' tone='muted'>
         {choice.revisionId
           ? 'The book stays with this revision, whatever is saved later.'
-          : 'The book follows the keeper, or the current revision where there is none.'}
+          : 'The book follows the favourite, or the current revision where there is none.'}
       </Text>
       <Button title='Use this one' variant='primary' disabled={isDone} onPress={finish(false)} />
       <Button title='Add it as well' disabled={isDone} onPress={finish(true)} />

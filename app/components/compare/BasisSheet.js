@@ -11,7 +11,7 @@ import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 
 const basesFor = portion => [
-  { value: 'written', label: 'As written', hint: 'Each amount as it stands in the recipe.' },
+  { value: 'written', label: 'Unscaled', hint: 'Each amount as it stands in the recipe.' },
   { value: 'serving', label: `Per ${portion}`, hint: `Each amount for one ${portion} of its revision.` },
   {
     value: 'base',

@@ -28,7 +28,7 @@ function optionOf(revision, document) {
   const line = findLine(document, id)
   const parts = [
     revisionLabel(revision),
-    isKeeper(document, id) && 'keeper',
+    isKeeper(document, id) && 'favourite',
     line.kind !== 'main' && lineName(line),
     revisionName(document, revision),
     isCurrent(document, id) ? 'current' : revisionSummary(document, revision),

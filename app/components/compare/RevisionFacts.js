@@ -30,7 +30,7 @@ function Verdict({ document, revision }) {
   const [isOpen, setOpen] = useState(false)
   const { sessions, ratings, average } = tallyForTry(document, revision.id)
   if (!sessions.some(session => listTastings(session).length)) return null
-  const count = [average ? sayCount(ratings.length, 'cook') : 'Not rated', describeOrigin(document, revision)]
+  const count = [average ? sayCount(ratings.length, 'session') : 'Not rated', describeOrigin(document, revision)]
   const caption = count.filter(Boolean).join(', ')
   const title = `Notes on ${revisionLabel(revision)}`
   return (

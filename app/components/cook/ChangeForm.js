@@ -111,7 +111,7 @@ export default observer(function ChangeForm({ revision, session, list, row, unsa
             style={styles.action}
           />
         )}
-        {change && <Button title={isWritten ? 'As written' : 'Remove'} onPress={undo} style={styles.action} />}
+        {change && <Button title={isWritten ? 'Undo change' : 'Remove'} onPress={undo} style={styles.action} />}
         <Button
           title={isWritten || change ? 'Use this' : 'Add'}
           variant='primary'

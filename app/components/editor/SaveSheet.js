@@ -29,14 +29,18 @@ const VariantChoice = observer(function VariantChoice({ draft, error, onSubmit }
   return (
     <>
       <SwitchRow
-        label='Save as a new variant'
-        hint={line.kind === 'variant' ? `Otherwise it goes into “${line.name}”.` : undefined}
+        label='Save as a new variation'
+        hint={
+          line.kind === 'variant'
+            ? `Otherwise it goes into “${line.name}”.`
+            : 'Another take on the dish, kept beside the main recipe.'
+        }
         value={variantName !== undefined}
         onChange={isOn => draft.nameVariant(isOn ? '' : undefined)}
       />
       {variantName !== undefined && (
         <Field
-          label='Variant name'
+          label='Variation name'
           placeholder='Such as “Gluten-free”'
           value={variantName}
           error={error}

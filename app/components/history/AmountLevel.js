@@ -26,7 +26,7 @@ export default function AmountLevel({ level, display }) {
       <View style={styles.rating}>
         {average !== null && <Stars rating={average} />}
         <Text variant='caption' tone='muted'>
-          {count ? score + sayCount(count, 'cook') : 'Not cooked'}
+          {count ? score + sayCount(count, 'session') : 'Not cooked'}
         </Text>
       </View>
     </View>

@@ -22,7 +22,7 @@ function caveatsOf({ points, unknown, names, basis, batchShown, doubt, yieldRema
   const spanOf = test => spanRevisions(points.filter(test).map(({ revision }) => revision))
   const hollow = [
     ['one-off tries', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && isOneOff)],
-    ['variants or other branches', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && !isOneOff)],
+    ['variations or other branches', spanOf(({ isElsewhere, isOneOff }) => isElsewhere && !isOneOff)],
   ].flatMap(([what, span]) => (span ? `${what} (${span})` : []))
   const undrawn = spanOf(({ value, isDrawn }) => value?.key && !isDrawn)
   const reasons = [

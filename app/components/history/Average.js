@@ -18,7 +18,7 @@ export default function Average({ document, revision }) {
     <View style={layout.wrap}>
       <Stars rating={average} />
       <Text variant='small' tone='muted'>
-        {`${ratings.length > 1 ? 'Average ' : ''}${formatScore(average, decimalMark)} from ${sayCount(ratings.length, 'cook')}`}
+        {`${ratings.length > 1 ? 'Average ' : ''}${formatScore(average, decimalMark)} from ${sayCount(ratings.length, 'session')}`}
         {origin && `, ${origin}`}
       </Text>
     </View>

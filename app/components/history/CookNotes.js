@@ -61,7 +61,7 @@ export default function CookNotes({ sessions, document, revisionId }) {
   const shown = latestFirst.slice(0, FOLDED_COOKS + unfoldings * COOKS_AT_A_TIME)
   const next = Math.min(sessions.length - shown.length, COOKS_AT_A_TIME)
   const more =
-    next > 0 ? `Show ${sayCount(next, 'more cook')}` : !isOpen && shown.some(hasMore) && 'Show the whole notes'
+    next > 0 ? `Show ${sayCount(next, 'more session')}` : !isOpen && shown.some(hasMore) && 'Show the whole notes'
   const originOf = session =>
     document && session.revisionId !== revisionId && revisionLabel(findRevision(document, session.revisionId))
   const unfold = () => setUnfoldings(unfoldings + 1)

@@ -43,7 +43,7 @@ function StripCard({ document, revision, isShown, width, onPick }) {
   const label = [
     revisionLabel(revision),
     standing && standing.toLowerCase(),
-    isPinned && 'keeper',
+    isPinned && 'favourite',
     name,
     summary,
     date,
@@ -59,13 +59,13 @@ function StripCard({ document, revision, isShown, width, onPick }) {
     >
       <View style={[layout.wrap, styles.top]}>
         <Text variant='heading'>{revisionLabel(revision)}</Text>
-        {isPinned && <Icon name='pin' size={16} tone='accent' />}
+        {isPinned && <Icon name='heart' size={16} tone='accent' />}
         {standing ? (
           <Tag title={standing} highlighted={standing === 'Current'} />
         ) : (
           isPinned && (
             <Text variant='caption' tone='accent'>
-              Keeper
+              Favourite
             </Text>
           )
         )}
@@ -134,9 +134,9 @@ export default function RevisionStrip({ document, revision, onPick }) {
           {sayCount(newestFirst.length, 'revision')}
         </Text>
         <Button
-          title={isPinned ? 'Unpin' : 'Pin'}
-          label={isPinned ? `Unpin ${label}` : `Pin ${label} as the keeper`}
-          icon={isPinned ? 'pin-off-outline' : 'pin-outline'}
+          title={isPinned ? 'Not favourite' : 'Favourite'}
+          label={isPinned ? `Take ${label} off as the favourite` : `Make ${label} the favourite`}
+          icon={isPinned ? 'heart-off-outline' : 'heart-outline'}
           variant='quiet'
           onPress={() => history.setKeeper(document, revision, !isPinned)}
         />

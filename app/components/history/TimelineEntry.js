@@ -81,7 +81,7 @@ export default memo(function TimelineEntry({
           <RevisionHeading document={document} revision={revision} style={styles.heading}>
             <LineTag document={document} revision={revision} />
             {isCurrent && <Tag title='Current' highlighted />}
-            {isKeeper(document, revision.id) && <Tag title='Keeper' icon='pin' highlighted />}
+            {isKeeper(document, revision.id) && <Tag title='Favourite' icon='heart' highlighted />}
             {standing && <Tag title={standing} icon='trophy-outline' highlighted />}
             <Origin document={document} revision={revision} />
             {isSummaryEdited(document, revision) && <Tag title='Summary edited' icon='pencil-outline' />}

@@ -35,7 +35,7 @@ export default memo(function RecipeCard({ summary, query }) {
   const { id: recipeId, title, revisionCount, updatedAt, lastCookedAt, rating, awaitingNotes } = summary
   const revised = `${sayCount(revisionCount, 'revision')} · Updated ${formatDate(updatedAt, locale)}`
   const cooked = lastCookedAt ? `Last cooked ${formatDate(lastCookedAt, locale)}` : 'Not cooked yet'
-  const ratedAs = rating?.isKeeper ? 'Keeper' : 'Best'
+  const ratedAs = rating?.isKeeper ? 'Favourite' : 'Best'
   const hits = searchHits(summary, query)
   const found = tagsFor(hits)
   const label = [
@@ -101,8 +101,8 @@ export default memo(function RecipeCard({ summary, query }) {
               <Button
                 variant='quiet'
                 icon='note-edit-outline'
-                title={waiting === 1 ? 'Add notes' : `Add notes for ${waiting} cooks`}
-                label={`Add notes on ${title}, ${sayCount(waiting, 'cook')} waiting`}
+                title={waiting === 1 ? 'Add notes' : `Add notes for ${waiting} sessions`}
+                label={`Add notes on ${title}, ${sayCount(waiting, 'session')} waiting`}
                 onPress={openNotes}
                 style={styles.badge}
               />

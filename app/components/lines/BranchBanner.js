@@ -26,7 +26,7 @@ export default observer(function BranchBanner({ document, revision }) {
       onPress: () => history.compare(document, [current, branch]),
     },
     ...[other, revision].map(head => ({
-      label: `Keep ${credit(document, head)} as a variant`,
+      label: `Keep ${credit(document, head)} as a variation`,
       icon: 'source-branch',
       onPress: () => setLeaving(head),
     })),
@@ -43,7 +43,7 @@ export default observer(function BranchBanner({ document, revision }) {
   return (
     <QuietLine
       icon='source-branch'
-      title={`This ${kind === 'main' ? 'recipe' : 'variant'} has ${branches.length + 1} branches`}
+      title={`This ${kind === 'main' ? 'recipe' : 'variation'} has ${branches.length + 1} branches`}
       message={`${credit(document, other)} went another way`}
     >
       <LineAction title='Combine' onPress={() => history.beginCombine(document, branch)} />
@@ -57,9 +57,9 @@ export default observer(function BranchBanner({ document, revision }) {
         <VariantNameSheet
           visible
           about={leaving.id}
-          title={`Keep ${revisionLabel(leaving)} as a variant`}
+          title={`Keep ${revisionLabel(leaving)} as a variation`}
           message={`It goes on under its own name, beside ${revisionLabel(leaving === other ? revision : other)}.`}
-          action='Keep as a variant'
+          action='Keep as a variation'
           check={name => checkVariantName(document, name)}
           onSave={name => history.keepAsVariant(document, leaving, name)}
           onClose={() => setLeaving(null)}

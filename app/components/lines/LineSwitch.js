@@ -28,7 +28,7 @@ function VariantMenu({ document, line }) {
   return (
     <>
       <MenuButton
-        label={`More for the variant ${line.name}`}
+        label={`More for the variation ${line.name}`}
         title={line.name}
         items={items.filter(Boolean)}
         style={styles.menu}
@@ -36,7 +36,7 @@ function VariantMenu({ document, line }) {
       <VariantNameSheet
         visible={sheet === 'rename'}
         about={line.id}
-        title='Rename the variant'
+        title='Rename the variation'
         action='Rename'
         initialName={line.name}
         check={name => checkVariantName(document, name, line.id)}
@@ -48,7 +48,7 @@ function VariantMenu({ document, line }) {
         about={line.id}
         title='Make it the main recipe'
         message={`The recipe will open on “${line.name}”, as a new revision. All the others stay in the history.`}
-        option='Keep today’s main recipe as a variant'
+        option='Keep today’s main recipe as a variation'
         action='Make it the main recipe'
         initialName='Original'
         check={name => checkVariantName(document, name, line.id)}
@@ -67,7 +67,7 @@ export default function LineSwitch({ document, revision, onPick }) {
   return (
     <View style={styles.switch}>
       <LineChips
-        label='Variants'
+        label='Variations'
         options={lines.map(line => ({ value: line.current.id, label: lineName(line) }))}
         value={shown.current.id}
         onChange={onPick}

@@ -7,7 +7,7 @@ import {
   isKeeper,
   isSummaryEdited,
   MARK_LIMITS,
-  revisionLabel,
+  revisionInWords,
   revisionName,
   revisionSummary,
   savedSummary,
@@ -74,17 +74,17 @@ export default function RevisionMenu({ document, revision }) {
   const { history } = useStore()
   const [sheet, setSheet] = useState(null)
   const close = () => setSheet(null)
-  const label = revisionLabel(revision)
+  const label = revisionInWords(revision)
   const isPinned = isKeeper(document, revision.id)
   const items = [
     { label: 'Ideas to try next', icon: 'lightbulb-outline', onPress: () => setSheet('ideas') },
     {
-      label: isPinned ? `Unpin ${label}` : `Pin ${label} as the keeper`,
-      icon: isPinned ? 'pin-off-outline' : 'pin-outline',
+      label: isPinned ? `Take ${label} off as the favourite` : `Make ${label} the favourite`,
+      icon: isPinned ? 'heart-off-outline' : 'heart-outline',
       onPress: () => history.setKeeper(document, revision, !isPinned),
     },
     { label: `Name ${label} or correct its summary`, icon: 'tag-outline', onPress: () => setSheet('labels') },
-    { label: `Start a variant from ${label}`, icon: 'source-branch', onPress: () => setSheet('variant') },
+    { label: `Start a variation from ${label}`, icon: 'source-branch', onPress: () => setSheet('variant') },
     !isCurrent(document, revision.id) && {
       label: `Restore ${label}`,
       icon: 'restore',
@@ -101,9 +101,9 @@ export default function RevisionMenu({ document, revision }) {
       <VariantNameSheet
         visible={sheet === 'variant'}
         about={revision.id}
-        title='Start a variant'
-        message={`It starts as ${label} and has revisions of its own. The main recipe stays as it is.`}
-        action='Start the variant'
+        title='Start a variation'
+        message={`A variation is another take on the dish, with its own name and history. It starts as ${label}. The main recipe stays as it is.`}
+        action='Start the variation'
         check={name => checkVariantName(document, name)}
         onSave={name => history.startVariant(document, revision, name)}
         onClose={close}

@@ -18,7 +18,7 @@ function NameForm({ about, message, option, action, initialName = '', check, onS
       {option && <SwitchRow label={option} value={isWanted} onChange={isOn => type({ isWanted: isOn })} />}
       {isWanted && (
         <Field
-          label='Variant name'
+          label='Variation name'
           placeholder='Such as “Gluten-free”'
           value={name}
           error={wasTried ? problemOf(typed) : null}

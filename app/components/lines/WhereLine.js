@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { findHomeLine, findLine, revisionLabel, revisionTitle } from '../../domain/history'
+import { findHomeLine, findLine, revisionInWords, revisionLabel, revisionName } from '../../domain/history'
 import { layout } from '../../style/layout'
 import Icon from '../core/Icon'
 import QuietLine, { LineAction } from '../core/QuietLine'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+
+const nameOf = (document, revision) => revisionName(document, revision) || revisionInWords(revision)
 
 function KeeperLinks({ document, keepers, onPick }) {
   return (
@@ -14,13 +16,13 @@ function KeeperLinks({ document, keepers, onPick }) {
       {keepers.map(keeper => (
         <Touchable
           key={keeper.id}
-          label={`Open the keeper, ${revisionTitle(document, keeper)}`}
+          label={`Open the favourite, ${nameOf(document, keeper)}`}
           onPress={() => onPick(keeper.id)}
           style={[layout.row, styles.link]}
         >
-          <Icon name='pin' size={18} tone='accent' />
+          <Icon name='heart' size={18} tone='accent' />
           <Text variant='label' tone='accent' numberOfLines={2} style={styles.words}>
-            {`Keeper: ${revisionTitle(document, keeper)}`}
+            {`Favourite: ${nameOf(document, keeper)}`}
           </Text>
           <Icon name='chevron-right' size={18} tone='accent' />
         </Touchable>
@@ -36,7 +38,7 @@ export default function WhereLine({ document, revision, onPick }) {
   const { current, keepers } = line
   if (revision === current && line.isPutAway) {
     return (
-      <QuietLine icon='archive-outline' title='This variant is put away'>
+      <QuietLine icon='archive-outline' title='This variation is put away'>
         <LineAction title='Bring it back' onPress={() => history.bringBack(document, line)} />
       </QuietLine>
     )
@@ -48,7 +50,7 @@ export default function WhereLine({ document, revision, onPick }) {
   const back = <LineAction title='Back to current' onPress={() => onPick(current.id)} />
   if (keepers.includes(revision)) {
     return (
-      <QuietLine icon='pin' title='Keeper'>
+      <QuietLine icon='heart' title='Favourite'>
         {back}
         <LineAction title='Compare with current' onPress={() => history.compare(document, [revision, current])} />
       </QuietLine>

@@ -31,7 +31,7 @@ export default function ArrivingCook({ document, session, isNew, said }) {
   return (
     <Card style={styles.card}>
       <View style={[layout.wrap, styles.heading]}>
-        <Text variant='strong'>{`${isNew ? 'New cook' : 'More on a cook'} of ${label}${batch}`}</Text>
+        <Text variant='strong'>{`${isNew ? 'New session' : 'More on a session'} of ${label}${batch}`}</Text>
         <Text variant='caption' tone='muted'>
           {byline(cookedAt(session), session.authorLabel, locale)}
         </Text>

@@ -45,8 +45,8 @@ export default function MergePreview({ local, result, children }) {
         renderItem={revision => <ArrivingRevision key={revision.id} document={document} revision={revision} />}
       />
       <Section
-        title='Cooks and tastings'
-        noun='cook'
+        title='Sessions and tastings'
+        noun='session'
         items={preview.cooks}
         renderItem={cook => <ArrivingCook key={cook.session.id} document={document} {...cook} />}
       />

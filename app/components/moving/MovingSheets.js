@@ -44,10 +44,10 @@ const remarksOn = ({ guessed, hasSettings, isStopped, keptHere, leftDeleted, lef
     hasSettings && 'Presets and books are back, and so is each setting that you hadn’t changed here.',
     withPictures > 0 && `The pictures of ${sayCount(withPictures, 'recipe')} were left behind.`,
     guessed.length > 0 && `Some lines had to be guessed at, so look over ${quoteAll(guessed)}.`,
-    leftDeleted.length > 0 && `Cooks that you have deleted here stay deleted, in ${quoteAll(leftDeleted)}.`,
-    keptHere.length > 0 && `Cooks or notes that are deleted in the backup were kept here, in ${quoteAll(keptHere)}.`,
+    leftDeleted.length > 0 && `Sessions that you have deleted here stay deleted, in ${quoteAll(leftDeleted)}.`,
+    keptHere.length > 0 && `Sessions or notes that are deleted in the backup were kept here, in ${quoteAll(keptHere)}.`,
     leftOpen.length > 0 &&
-      `You are cooking ${quoteAll(leftOpen)} here, so the backup’s unfinished cook was left out. Finish yours and restore again to get it.`,
+      `You are cooking ${quoteAll(leftOpen)} here, so the backup’s unfinished session was left out. Finish yours and restore again to get it.`,
   ].filter(Boolean)
 
 function Report({ report, onClose }) {

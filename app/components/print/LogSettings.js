@@ -33,8 +33,8 @@ export default function LogSettings({ log, parts, onParts, onScope }) {
           />
         )}
         <SwitchRow
-          label={closing.isKeeper ? 'The keeper in full' : 'The recipe in full'}
-          hint={closing.isKeeper ? closingLabels : `${closingLabels}, since no keeper is pinned`}
+          label={closing.isKeeper ? 'The favourite in full' : 'The recipe in full'}
+          hint={closing.isKeeper ? closingLabels : `${closingLabels}, since none is the favourite`}
           {...bind('hasKeeper')}
         />
       </View>

@@ -99,7 +99,7 @@ export default observer(function RecipeHeading({ document, revision, isBrief, ro
       )}
       {(facts.length > 0 || showsKeeper) && (
         <View style={layout.wrap}>
-          {showsKeeper && <Tag title='Keeper' icon='pin' highlighted />}
+          {showsKeeper && <Tag title='Favourite' icon='heart' highlighted />}
           {facts.length > 0 && <Text variant='small'>{facts.join(' · ')}</Text>}
           {hasScore && <Stars rating={average} />}
         </View>

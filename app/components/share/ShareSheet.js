@@ -38,7 +38,7 @@ function WithoutNotes({ document, onFile }) {
     withOwnWords && 'Your summaries and revision names go as you wrote them. Ideas are left out.',
     !withOwnWords && hasOwnWords && 'Your ideas, summaries and revision names are left out too.',
     !hasOwnWords && 'The same file, with no ratings, notes or ideas.',
-    variantNames.length > 0 && `Variant names go with it: ${variantNames.map(name => `“${name}”`).join(', ')}.`,
+    variantNames.length > 0 && `Variation names go with it: ${variantNames.map(name => `“${name}”`).join(', ')}.`,
   ]
   return (
     <>

@@ -25,7 +25,7 @@ const Side = ({ column: { revision, cooks }, decimalMark }) => (
       <Stars rating={cooks.average} size={14} />
     </View>
     <Text variant='caption' tone='muted'>
-      {revisionLabel(revision)} · {sayCount(cooks.ratings.length, 'cook')}
+      {revisionLabel(revision)} · {sayCount(cooks.ratings.length, 'session')}
     </Text>
   </View>
 )
@@ -78,8 +78,8 @@ function itemsOf(document, columns, display) {
   const spread = widestSpread(columns)
   const [low, high] = (spread?.range ?? []).map(score => formatScore(score, display.decimalMark))
   const caution = spread
-    ? `Cooks vary anyway: ${revisionLabel(spread.column.revision)} alone got from ${low} to ${high} stars.`
-    : 'A few cooks are a hint, not proof.'
+    ? `Sessions vary anyway: ${revisionLabel(spread.column.revision)} alone got from ${low} to ${high} stars.`
+    : 'A few sessions are a hint, not proof.'
   const none = 'No two rated tries differ in one thing only. Change just one next time, and it will show here.'
   const apart = 'These changed together, so the ratings can’t tell them apart.'
   return [

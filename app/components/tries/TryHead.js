@@ -28,7 +28,7 @@ export default memo(function TryHead({ column, rows, reference, display, width, 
         <Text variant='heading' {...HEAD_TEXT} style={styles.shrinks}>
           {columnLabel(column).replaceAll(' ', '\u200a')}
         </Text>
-        {isKeeper && <Icon name='pin' size={14} tone='accent' />}
+        {isKeeper && <Icon name='heart' size={14} tone='accent' />}
         {isPicked && <Icon name='check' size={16} tone='ink' />}
       </View>
       <Text variant='caption' tone={name || line ? 'ink' : 'muted'} {...HEAD_TEXT}>

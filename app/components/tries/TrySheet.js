@@ -63,7 +63,7 @@ export default function TrySheet({ document, column, table, reference, display, 
   return (
     <Sheet visible title={[label, name].filter(Boolean).join(' · ')} onClose={onClose}>
       <View style={layout.wrap}>
-        {isKeeper && <Tag title='Keeper' icon='pin' highlighted />}
+        {isKeeper && <Tag title='Favourite' icon='heart' highlighted />}
         {isBest && <Tag title={isTie ? 'Tied for best here' : 'Best here'} icon='trophy-outline' highlighted />}
         {line ? <Tag title={line} icon='source-branch' /> : null}
         <Text variant='small' tone='muted'>

@@ -34,7 +34,7 @@ export default function ViewSheet({ view, onClose }) {
     label: [
       columnLabel(column),
       column.name,
-      column.isKeeper && 'keeper',
+      column.isKeeper && 'favourite',
       ratingText(column.cooks, display.decimalMark),
     ]
       .filter(Boolean)

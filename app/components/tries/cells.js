@@ -97,7 +97,7 @@ export const ScoreCell = memo(function ScoreCell({ column: { cooks } }) {
     <View style={[styles.inset, styles.score]}>
       {rated > 0 && <Stars rating={cooks.average} size={14} />}
       <Text variant='caption' tone='muted'>
-        {count ? sayCount(count, 'cook') : 'Not cooked'}
+        {count ? sayCount(count, 'session') : 'Not cooked'}
         {rated < count && `, ${rated || 'not'} rated`}
       </Text>
     </View>

@@ -67,7 +67,7 @@ function scalingCaptions({ option, side, factor }, sides, decimalMark) {
   const label = revisionLabel(sides[SIDES.indexOf(side)])
   return {
     [option]: `From ${label}, scaled ${formatFactor(factor, decimalMark)}`,
-    [option === side ? 'written' : side]: `As written in ${label}, not scaled`,
+    [option === side ? 'written' : side]: `As in ${label}, unscaled`,
   }
 }
 

@@ -47,7 +47,7 @@ function describeAmount(row, options) {
 function writtenRemarks({ written }, options) {
   if (!written || latestSide(written).quantity === null) return []
   const { text } = hasAmountChange(written) ? amountChange(written, options) : {}
-  return [`As written: ${text ?? isolate(amountText(latestSide(written), { decimalMark: options.decimalMark }))}`]
+  return [`Unscaled: ${text ?? isolate(amountText(latestSide(written), { decimalMark: options.decimalMark }))}`]
 }
 
 const describeText = (row, { context }) => ({ words: wordsOr(row.words, latestSide(row), context) })

@@ -44,7 +44,7 @@ export function spellBase({ ingredients }, baseIds) {
 
 const nameBaseRows = (content, { baseIdsIn }) => spellBase(content, baseIdsIn(content))
 
-const AS_WRITTEN = 'so amounts are shown as written.'
+const AS_WRITTEN = 'so amounts are shown unscaled.'
 
 function baseProblem(revision, baseIds) {
   const label = revisionLabel(revision)

@@ -60,7 +60,7 @@ describe('the record of a cook', () => {
     expect([r1, r2].map(revisionId => tallyForTry(corrected, revisionId).average)).toEqual([2, null])
     expect(merge(corrected, logged)).toBe(corrected)
     expect(only(merge(logged, corrected))).toEqual(only(corrected))
-    expect(describeMerge(logged, merging(logged, corrected))).toBe('corrections to 1 cook')
+    expect(describeMerge(logged, merging(logged, corrected))).toBe('corrections to 1 session')
     expect(correct(corrected, { date: day(2), scale: 10 })).toBe(corrected)
   })
 

@@ -40,7 +40,7 @@ export const replaceSession = (document, session) => ({
 /** Returns the document itself if `change` returns the session itself. Throws if the cook has gone meanwhile. */
 export function changeFinishedSession(document, sessionId, change) {
   const session = findSession(document, sessionId)
-  if (!session || !isFinished(session)) throw new Error('That cook is no longer here.')
+  if (!session || !isFinished(session)) throw new Error('That session is no longer here.')
   const changed = change(session)
   return changed === session ? document : replaceSession(document, changed)
 }

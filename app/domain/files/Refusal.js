@@ -9,7 +9,7 @@ export class Refusal extends Error {
   }
 }
 
-const ENTRIES = { revisions: 'revision', sessions: 'cook', ingredients: 'ingredient', steps: 'step', tags: 'tag' }
+const ENTRIES = { revisions: 'revision', sessions: 'session', ingredients: 'ingredient', steps: 'step', tags: 'tag' }
 
 const FIELDS = {
   authorLabel: 'author',
@@ -28,7 +28,7 @@ const FIELDS = {
   revisionId: 'revision',
   revisions: 'list of revisions',
   servings: 'number of servings',
-  sessions: 'list of cooks',
+  sessions: 'list of sessions',
   startedAt: 'start date',
   steps: 'list of steps',
   tags: 'list of tags',

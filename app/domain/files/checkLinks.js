@@ -21,8 +21,8 @@ export function checkRows({ revisions, sessions }) {
     }
   }
   sessions.forEach(({ checkedIngredientIds, checkedStepIds }, index) => {
-    refuseRepeats(checkedIngredientIds, () => `Cook ${index + 1} ticks an ingredient twice.`)
-    refuseRepeats(checkedStepIds, () => `Cook ${index + 1} ticks a step twice.`)
+    refuseRepeats(checkedIngredientIds, () => `Session ${index + 1} ticks an ingredient twice.`)
+    refuseRepeats(checkedStepIds, () => `Session ${index + 1} ticks a step twice.`)
   })
 }
 
@@ -50,7 +50,7 @@ export function checkLinks(document) {
   if (!revisions.length) throw new Refusal('The recipe has no revisions.')
   refuseRepeats(idsOf(revisions), (a, b) => `Revisions ${numbers[a]} and ${numbers[b]} have the same id.`)
   refuseRepeats(numbers, a => `Two revisions are numbered ${numbers[a]}.`)
-  refuseRepeats(idsOf(sessions), (a, b) => `Cooks ${a + 1} and ${b + 1} have the same id.`)
+  refuseRepeats(idsOf(sessions), (a, b) => `Sessions ${a + 1} and ${b + 1} have the same id.`)
   expectRevision(document.currentRevisionId, 'The current revision')
   for (const { number, parentRevisionId, mergedRevisionId, restoredFromId } of revisions) {
     expectRevision(parentRevisionId, `The parent of revision ${number}`)
@@ -59,7 +59,7 @@ export function checkLinks(document) {
   }
   sessions.forEach(({ revisionId, markVersions = [] }, index) => {
     const corrected = markVersions.flatMap(({ kind, value }) => (kind === 'revision' ? value : []))
-    for (const id of [revisionId, ...corrected]) expectRevision(id, `The revision of cook ${index + 1}`)
+    for (const id of [revisionId, ...corrected]) expectRevision(id, `The revision of session ${index + 1}`)
   })
   for (const revision of revisions) checkOrder(document, revision)
 }

@@ -20,8 +20,8 @@ export function describeFile(document) {
   const notes = hasNotes ? ` with ${cooks.length === 1 ? 'its' : 'their'} notes` : ''
   return [
     sayCount(document.revisions.length, 'revision'),
-    variants.length && sayCount(variants.length, 'variant'),
-    cooks.length && sayCount(cooks.length, 'cook') + notes,
+    variants.length && sayCount(variants.length, 'variation'),
+    cooks.length && sayCount(cooks.length, 'session') + notes,
     ideas && sayCount(ideas, 'idea'),
   ]
     .filter(Boolean)
@@ -35,7 +35,7 @@ export function explainOpening(document, shown) {
   const line = findHomeLine(document, shown.id)
   const [opens, wanted] = [current, shown].map(revisionLabel)
   return line.kind === 'variant'
-    ? `The file opens on the main recipe, ${opens}. “${line.name}” is in it as a variant.`
+    ? `The file opens on the main recipe, ${opens}. “${line.name}” is in it as a variation.`
     : `The file opens on ${opens}, the current revision. ${wanted} is in its history.`
 }
 

@@ -22,12 +22,12 @@ const PAST_A_LIMIT = {
   'Revision 1, tag 1 is longer than 100 characters.': ({ revision }) => (revision.tags = ['x'.repeat(101)]),
   'In revision 1, the author is longer than 200 characters.': ({ revision }) =>
     (revision.authorLabel = 'x'.repeat(201)),
-  'In cook 1, the author is longer than 200 characters.': ({ cook }) => (cook.authorLabel = 'x'.repeat(201)),
-  'In cook 1, the text of the notes is longer than 1,000,000 characters.': ({ cook }) =>
+  'In session 1, the author is longer than 200 characters.': ({ cook }) => (cook.authorLabel = 'x'.repeat(201)),
+  'In session 1, the text of the notes is longer than 1,000,000 characters.': ({ cook }) =>
     (cook.notes = 'x'.repeat(1e6 + 1)),
-  'In cook 1, the list of ticked steps has more than 1000 entries.': ({ cook }) =>
+  'In session 1, the list of ticked steps has more than 1000 entries.': ({ cook }) =>
     (cook.checkedStepIds = many(1001, () => newId())),
-  'In cook 1, the list of versions of the notes has more than 10,000 entries.': ({ cook }) =>
+  'In session 1, the list of versions of the notes has more than 10,000 entries.': ({ cook }) =>
     (cook.noteVersions = many(10001, () => ({}))),
   'In revision 1, the number of servings is above 1,000,000.': ({ revision }) => (revision.servings = 1e6 + 1),
   'In revision 1, the number of servings is below 0.000001.': ({ revision }) => (revision.servings = 1e-300),

@@ -139,7 +139,7 @@ describe('sessions', () => {
     expect(result.document.sessions.map(({ state, notificationId }) => [state, notificationId])).toEqual(
       STATES.slice(1).map(state => [state, null]),
     )
-    expect(describeMerge(start, result)).toBe('2 cooks')
+    expect(describeMerge(start, result)).toBe('2 sessions')
     expect(summarizeDocument(acceptMerge(result)).awaitingNotes).toEqual([])
   })
 
@@ -150,7 +150,7 @@ describe('sessions', () => {
     const result = mergeDocuments(local, withSession(local, { state: 'noted', rating: 4 }))
     expect(waiting(result.document)).toEqual([])
     expect(result.document.sessions[0]).toMatchObject({ state: 'noted', rating: 4, notificationId: null })
-    expect(describeMerge(local, result)).toBe('new notes on 1 cook')
+    expect(describeMerge(local, result)).toBe('new notes on 1 session')
   })
 
   describe('with notes on both sides', () => {

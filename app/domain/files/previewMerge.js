@@ -46,8 +46,8 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
   const label = revision && revisionLabel(revision)
   const line = lines.get(on)
   if (kind === 'variantName' && line) {
-    if (!after) return `“${before}” is no longer a variant`
-    return before ? `The variant “${before}” is renamed “${after}”` : `New variant “${line.name}”`
+    if (!after) return `“${before}” is no longer a variation`
+    return before ? `The variation “${before}” is renamed “${after}”` : `New variation “${line.name}”`
   }
   if (kind === 'putAway' && line) {
     const name = line.name ? `“${line.name}”` : `The one-off try ${revisionLabel(line.current)}`
@@ -69,7 +69,7 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
   if (!revision) return null
   if (kind === 'keeper') {
     const { name } = findHomeLine(document, on)
-    return `${label} is ${after ? 'pinned as' : 'no longer'} the keeper${name && ` of “${name}”`}`
+    return `${label} is ${after ? 'now' : 'no longer'} the favourite${name && ` of “${name}”`}`
   }
   if (kind === 'batch') {
     if (after === null) return `The batch of ${label} goes by its amounts`
@@ -97,7 +97,7 @@ function numbered(local, lines, changedMarks) {
   const renamedIds = new Set(changedMarks.map(({ kind, on }) => kind === 'variantName' && on))
   return listVariants(local)
     .filter(({ id, name }) => lines.has(id) && !renamedIds.has(id) && lines.get(id).name !== name)
-    .map(({ id, name }) => ({ text: `Your variant “${name}” will show as “${lines.get(id).name}”` }))
+    .map(({ id, name }) => ({ text: `Your variation “${name}” will show as “${lines.get(id).name}”` }))
 }
 
 function recipeChanges(local, { document, changedMarks }, decimalMark) {
@@ -133,7 +133,7 @@ const CORRECTIONS = {
 export function previewMerge(local, result, { locale, decimalMark } = {}) {
   const { document, newRevisions, newCooks, updatedCooks, deletedCooks } = result
   const held = new Map(local.sessions.map(session => [session.id, session]))
-  const cookOf = session => `The cook of ${formatDate(cookedAt(session), locale)}`
+  const cookOf = session => `The session of ${formatDate(cookedAt(session), locale)}`
   const cooks = newCooks.map(session => ({ session, isNew: true, said: listTastings(session) }))
   const changes = recipeChanges(local, result, decimalMark)
   for (const session of updatedCooks) {

@@ -39,14 +39,14 @@ test('words each changed mark, with who changed it', () => {
   file = renameVariant(file, findLine(file, file.revisions[2].id).id, 'Dark rye', friend())
   file = deleteCook(correctCook(file, two.sessions[0].id, { scale: 2 }, friend()), two.sessions[1].id, friend())
   expect(preview(local, file).changes).toEqual([
-    { text: 'r1 is no longer the keeper', by: 'Friend' },
-    { text: 'r2 is pinned as the keeper', by: 'Friend' },
+    { text: 'r1 is no longer the favourite', by: 'Friend' },
+    { text: 'r2 is now the favourite', by: 'Friend' },
     { text: 'r2 is named “Best”', by: 'Friend' },
-    { text: 'The variant “Rye” is renamed “Dark rye”', by: 'Friend' },
-    { text: 'The cook of 1 Apr 2025 was a batch of ×2', by: 'Friend' },
-    { text: 'The cook of 2 Apr 2025 is deleted' },
+    { text: 'The variation “Rye” is renamed “Dark rye”', by: 'Friend' },
+    { text: 'The session of 1 Apr 2025 was a batch of ×2', by: 'Friend' },
+    { text: 'The session of 2 Apr 2025 is deleted' },
   ])
-  expect(describeMerge(local, mergeDocuments(local, pinKeeper(local, r2, friend())))).toBe('a new keeper')
+  expect(describeMerge(local, mergeDocuments(local, pinKeeper(local, r2, friend())))).toBe('a new favourite')
 })
 
 test('says that a name was put on earlier revisions', () => {

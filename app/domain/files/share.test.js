@@ -187,15 +187,15 @@ describe('signing', () => {
 test('says what a file holds, and where it opens', () => {
   const two = revise(bread(), salt(8))
   expect(describeFile(bread())).toBe('1 revision')
-  expect(describeFile(cooked(cooked(two), { state: 'abandoned' }))).toBe('2 revisions, 1 cook')
-  expect(describeFile(cooked(cooked(two), { rating: 4 }))).toBe('2 revisions, 2 cooks with their notes')
+  expect(describeFile(cooked(cooked(two), { state: 'abandoned' }))).toBe('2 revisions, 1 session')
+  expect(describeFile(cooked(cooked(two), { rating: 4 }))).toBe('2 revisions, 2 sessions with their notes')
   expect(explainOpening(two, two.revisions[1])).toBeNull()
   expect(explainOpening(two, two.revisions[0])).toBe(
     'The file opens on r2, the current revision. r1 is in its history.',
   )
   const varied = startVariant(two, two.currentRevisionId, 'Rye', stamp())
   expect(explainOpening(varied, varied.revisions.at(-1))).toBe(
-    'The file opens on the main recipe, r2. “Rye” is in it as a variant.',
+    'The file opens on the main recipe, r2. “Rye” is in it as a variation.',
   )
 })
 

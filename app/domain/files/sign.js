@@ -20,7 +20,7 @@ export function describeUnsigned(document) {
   const span = spanRevisions(revisions)
   return [
     span.length > LONGEST_SPAN ? sayCount(revisions.length, 'revision') : span,
-    cooks.length && sayCount(cooks.length, 'cook'),
+    cooks.length && sayCount(cooks.length, 'session'),
   ]
     .filter(Boolean)
     .join(' and ')

@@ -94,7 +94,7 @@ describe('a variant or a one-off try', () => {
     const [parent] = document.revisions
     const origin = variantName => ({ parentRevisionId: parent.id, changeSummary: '', variantName })
     expect(planSave(document, parent, origin(' wét ')).nameProblem).toBe('This recipe already has “Wet”.')
-    expect(() => saveDraft(document, parent, origin(' '), stamp())).toThrow('Give the variant a name.')
+    expect(() => saveDraft(document, parent, origin(' '), stamp())).toThrow('Give the variation a name.')
     expect(outline(saveDraft(document, parent, origin('Rye'), stamp())).at(-1)).toBe('Rye: 4 at 4')
   })
 
@@ -118,7 +118,7 @@ describe('a variant or a one-off try', () => {
       expect(namesIn(end)).toEqual(['Rye', 'Rye 2', 'rye 3'])
     }
     expect(previewMerge(second, mergeDocuments(second, first)).changes).toContainEqual({
-      text: 'Your variant “rye” will show as “rye 3”',
+      text: 'Your variation “rye” will show as “rye 3”',
     })
     const { id } = variantOf(second)
     expect(namesIn(bringBack(named(putAway(second, id, stamp()), 'Rye'), id, stamp()))).toEqual(['rye', 'Rye 2'])
@@ -201,7 +201,7 @@ describe('making a variant the main recipe', () => {
     const [here, there] = [promote(pinned), promote(pinned, 'Original')]
     const { current, changes } = previewMerge(here, mergeDocuments(here, there))
     expect(current).toBe('r5 will be current, in place of r4.')
-    expect(changes).toContainEqual({ text: 'r6 is pinned as the keeper of “Original”' })
+    expect(changes).toContainEqual({ text: 'r6 is now the favourite of “Original”' })
   })
 
   test('the former main recipe is offered only what changes afterwards', () => {

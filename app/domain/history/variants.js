@@ -14,7 +14,7 @@ const quoted = name => `“${clip(tidy(name), 80)}”`
 
 /** Why a variant can't have this name, or null. `variantId` is the one that is being renamed. */
 export function checkVariantName(document, name, variantId) {
-  if (!tidy(name)) return 'Give the variant a name.'
+  if (!tidy(name)) return 'Give the variation a name.'
   if ([...tidy(name)].length > MARK_LIMITS.name) return `A name can have up to ${MARK_LIMITS.name} characters.`
   const others = listLines(document).filter(line => line.kind !== 'try' && !line.isPutAway && line.id !== variantId)
   const namesake = others.find(line => fold(lineName(line)) === fold(tidy(name)))
@@ -70,7 +70,7 @@ export function keepAsVariant(document, headId, name, stamp) {
 
 function variantOf(document, variantId) {
   const line = listLines(document).find(({ id, kind }) => id === variantId && kind === 'variant')
-  if (!line) throw new Error('That variant is no longer here.')
+  if (!line) throw new Error('That variation is no longer here.')
   return line
 }
 

@@ -94,8 +94,8 @@ export const columnNotes = ({ cooks }) =>
 /** "4.5 stars from 2 cooks", "cooked once, not rated", "not cooked yet". */
 export function ratingText({ sessions, ratings, average }, decimalMark) {
   if (!sessions.length) return 'not cooked yet'
-  if (!average) return `${sayCount(sessions.length, 'cook')}, not rated`
+  if (!average) return `${sayCount(sessions.length, 'session')}, not rated`
   const score = formatScore(average, decimalMark)
-  const cooks = ratings.length < sessions.length ? `${ratings.length} of ${sessions.length} cooks` : ''
-  return `${score} ${score === '1' ? 'star' : 'stars'} from ${cooks || sayCount(ratings.length, 'cook')}`
+  const cooks = ratings.length < sessions.length ? `${ratings.length} of ${sessions.length} sessions` : ''
+  return `${score} ${score === '1' ? 'star' : 'stars'} from ${cooks || sayCount(ratings.length, 'session')}`
 }

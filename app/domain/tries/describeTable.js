@@ -46,7 +46,7 @@ export function speakTry(column, rows, reference, options) {
     name,
     line,
     repeats.length && `the same as ${spanRevisions(repeats)}`,
-    isKeeper && 'keeper',
+    isKeeper && 'favourite',
     isBest && 'rated best',
     formatDate(date),
     ratingText(cooks, options.decimalMark),
@@ -73,7 +73,7 @@ export function speakTry(column, rows, reference, options) {
 
 /** "Keeper r7", "Best r2" or "r3". */
 export const referenceName = ({ revision, isKeeper, isBest }) =>
-  `${isKeeper ? 'Keeper ' : isBest ? 'Best ' : ''}${revisionLabel(revision)}`
+  `${isKeeper ? 'Favourite ' : isBest ? 'Best ' : ''}${revisionLabel(revision)}`
 
 /** What the table's amounts are, where that isn't plain: "In percent of the flour." */
 export function tableCaption(document, { table: { columns, rows, shown }, basis, portion }) {
@@ -88,7 +88,7 @@ export function tableCaption(document, { table: { columns, rows, shown }, basis,
 const UNSURE = [
   [
     cell => cell?.value?.key === null,
-    '“As written” can’t be set beside the others, since that try’s batch, servings or base may differ.',
+    '“Unscaled” can’t be set beside the others, since that try’s batch, servings or base may differ.',
   ],
   [cell => cell?.mayBe, '“Maybe” means that the try may have the same thing under another name.'],
 ]

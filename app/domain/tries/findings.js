@@ -94,7 +94,7 @@ export function outcomeText({ from, to }, decimalMark) {
   const [few, more] = [from, to].map(({ cooks }) => cooks.ratings.length)
   const stars = after === '1' ? 'star' : 'stars'
   const scores = before === after ? `${after} ${stars} both times` : `${before} to ${after} ${stars}`
-  return `${scores}, ${few === more ? `${sayCount(few, 'cook')} each` : `${few} and ${more} cooks`}`
+  return `${scores}, ${few === more ? `${sayCount(few, 'session')} each` : `${few} and ${more} sessions`}`
 }
 
 /** "salt 9→11 g: 3 to 4.5 stars, 1 and 2 cooks" */

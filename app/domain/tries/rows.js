@@ -241,7 +241,7 @@ function batchRow(document, revisions, { shown, basis, decimalMark }) {
   if (!shown || basis !== 'amount') return []
   const sizes = revisions.map(revision => batchAgainst(document, shown, revision))
   const texts = sizes.map(({ factor, isSure }) => (isSure ? formatFactor(factor, decimalMark) : NOT_KNOWN))
-  return factRow('size', 'batch', 'Batch as written', texts)
+  return factRow('size', 'batch', 'Recipe’s own batch', texts)
 }
 
 /** How much each try makes, and in percentages what 100% is, since the shares no longer show it. */

@@ -69,5 +69,5 @@ test('amounts wait on a batch that is in doubt, until the cook says', () => {
   expect(batchesAmong(stew, stew.revisions)).toEqual([stew.revisions[1]])
   expect(new Set(waiting.rows.map(({ cells }) => markCell(...cells)))).toEqual(new Set(['unknown']))
   const told = makeTable(setBatch(stew, stew.currentRevisionId, 2, stamp()), { atOneBatch: true })
-  expect(differences(told)[1]).toEqual(['Batch as written: ×1, instead of ×½', 'carrots: 200 g, instead of 400 g'])
+  expect(differences(told)[1]).toEqual(['Recipe’s own batch: ×1, instead of ×½', 'carrots: 200 g, instead of 400 g'])
 })

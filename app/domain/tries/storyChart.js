@@ -139,7 +139,7 @@ export function sayVerdict({ levels, best, basis, portion, baseName }, options) 
   if (!best.length) return 'Not rated yet'
   const { average, ratings } = best[0].cooks
   const score = `${formatScore(average, options?.decimalMark)} of 5 stars`
-  const averaged = best.length > 1 ? `${score} on average` : `${score}, the average of ${ratings.length} cooks`
+  const averaged = best.length > 1 ? `${score} on average` : `${score}, the average of ${ratings.length} sessions`
   const stars = ratings.length > 1 ? averaged : score
   const values = best.flatMap(({ value }) => value ?? [])
   const last = values.findLast(({ axis }) => axis !== undefined)

@@ -60,7 +60,7 @@ export function showCell(cell, options) {
   // It can't be set beside the others, but the cook can still read it.
   if (cell.value.key === null) {
     const { measure, row } = cell.value
-    return { text: measure?.text ?? showAmount(row, options).text, detail: 'as written' }
+    return { text: measure?.text ?? showAmount(row, options).text, detail: 'unscaled' }
   }
   const { text, written } = showValue(cell.value, options)
   const { quantity, unit } = cell.value.row

@@ -292,7 +292,7 @@ describe('a story', () => {
       const first = rated(bread(), [salt(12), 5, 4], [salt(11), 2])
       const document = cooked(revise(first, salt(9), { from: idOf(first, 1) }), { rating: 3 })
       const { points, levels } = chartStory(document, lastStory(document))
-      expect(verdict(document)).toBe('12 g rated best: 4.5 of 5 stars, the average of 2 cooks')
+      expect(verdict(document)).toBe('12 g rated best: 4.5 of 5 stars, the average of 2 sessions')
       expect(points.map(({ isElsewhere }) => isElsewhere)).toEqual([false, true, true, false])
       expect(levels.map(({ value }) => value.low)).toEqual([12, 9, 11, 10])
     })
@@ -326,7 +326,7 @@ describe('a story', () => {
     const story = tellStory(document, document.currentRevisionId, document.revisions[0].steps[1].id, '9')
     expect(story.chapters.map(({ revision }) => revision.number)).toEqual([3, 1])
     expect(sayVerdict(chartStory(document, story))).toBe(
-      '30 minutes rated best: 4.5 of 5 stars, the average of 2 cooks',
+      '30 minutes rated best: 4.5 of 5 stars, the average of 2 sessions',
     )
   })
 })

@@ -138,7 +138,7 @@ describe('twelve tries at a loaf', () => {
 
   test('a double batch changes no ingredient, at one batch or in percentages', () => {
     expect(texts(makeTable(document, { revisions: document.revisions.slice(10, 12), atOneBatch: true }))).toEqual({
-      'Batch as written': ['×½', '×1'],
+      'Recipe’s own batch': ['×½', '×1'],
       Yield: ['Serves 8', 'Serves 16'],
     })
     expect(texts(makeTable(document, { revisions: document.revisions.slice(10, 12), basis: 'percent' }))).toEqual({
@@ -150,14 +150,14 @@ describe('twelve tries at a loaf', () => {
   test('the findings give the change, the ratings and the cooks behind them', () => {
     const { single, several } = whatMadeADifference(document, columns)
     expect(single.map(finding => findingText(finding))).toEqual([
-      'water 350→400 g: 4.5 to 2 stars, 2 and 1 cooks',
-      'whole wheat flour→rye flour: 5 to 3 stars, 2 and 1 cooks',
-      'salt 9→11 g: 3 to 4.5 stars, 1 and 2 cooks',
-      'water 350→370 g: 4 to 5 stars, 1 and 2 cooks',
-      '60 g sunflower seeds added: 5 to 4 stars, 2 and 1 cooks',
-      'bulk ferment 4→5 hours: 4.5 to 4 stars, 2 and 1 cooks',
-      'step “Cool on a rack before slicing.” added: 4.5 to 4 stars, 2 and 1 cooks',
-      'batch ×2: 4 stars both times, 1 cook each',
+      'water 350→400 g: 4.5 to 2 stars, 2 and 1 sessions',
+      'whole wheat flour→rye flour: 5 to 3 stars, 2 and 1 sessions',
+      'salt 9→11 g: 3 to 4.5 stars, 1 and 2 sessions',
+      'water 350→370 g: 4 to 5 stars, 1 and 2 sessions',
+      '60 g sunflower seeds added: 5 to 4 stars, 2 and 1 sessions',
+      'bulk ferment 4→5 hours: 4.5 to 4 stars, 2 and 1 sessions',
+      'step “Cool on a rack before slicing.” added: 4.5 to 4 stars, 2 and 1 sessions',
+      'batch ×2: 4 stars both times, 1 session each',
     ])
     expect(several.map(({ changes }) => changes.map(({ phrase }) => phrase))).toEqual([
       ['proof 1½→12 hours', 'step 4 reworded'],
@@ -167,14 +167,14 @@ describe('twelve tries at a loaf', () => {
 
   test('a screen reader hears a whole try', () => {
     expect(speakTry(columns[6], rows, columns[5], {})).toMatch(
-      /^r8, Seeded, .*, 4 stars from 1 cook\. Against r7\. sunflower seeds: 60 g, added\. Notes: Nutty\./,
+      /^r8, Seeded, .*, 4 stars from 1 session\. Against r7\. sunflower seeds: 60 g, added\. Notes: Nutty\./,
     )
   })
 
   test('a draft that repeats an earlier try is told how that was rated, unless it is its parent', () => {
     const [, second, third, restored] = document.revisions
     const repeat = findRepeatedTry(document, { ...restored, title: 'Other' }, third)
-    expect([repeat.revision, ratingText(repeat.cooks)]).toEqual([second, '4.5 stars from 2 cooks'])
+    expect([repeat.revision, ratingText(repeat.cooks)]).toEqual([second, '4.5 stars from 2 sessions'])
     expect(findRepeatedTry(document, restored, restored)).toBeNull()
     expect(findRepeatedTry(document, { ...third, steps: [] }, third)).toBeNull()
   })
@@ -326,7 +326,7 @@ describe('what counts as a change', () => {
     const document = history(bread(), () => ({ servings: null }), setIngredient('salt', { quantity: 12 }))
     const [salt] = makeTable(document, { basis: 'serving' }).rows
     expect([salt.name, markCell(...salt.cells)]).toEqual(['salt', 'unknown'])
-    expect(showCell(salt.cells[1])).toEqual({ text: '12 g', detail: 'as written' })
+    expect(showCell(salt.cells[1])).toEqual({ text: '12 g', detail: 'unscaled' })
   })
 })
 
@@ -359,7 +359,7 @@ describe('which pairs are found', () => {
     const { columns } = makeTable(document)
     expect(columns.map(columnLabel)).toEqual(['r1 = r2', 'r3'])
     expect(whatMadeADifference(document, columns).single.map(finding => findingText(finding))).toEqual([
-      'salt 10→12 g: 3 to 5 stars, 2 and 1 cooks',
+      'salt 10→12 g: 3 to 5 stars, 2 and 1 sessions',
     ])
   })
 
@@ -421,7 +421,7 @@ describe('the CSV', () => {
       'salt, g': ['9', '11', '11'],
       'proof, hours (Step 4)': ['1.5', '1.5', '1.5'],
       Score: ['3', '4.5', '2'],
-      Cooks: ['1', '2', '1'],
+      Sessions: ['1', '2', '1'],
     })
     const german = read(writeTriesCsv(twelveTries(), { decimalMark: ',', basis: 'percent' }), ';')
     expect(german.find(([name]) => name === 'salt, %').slice(1, 3)).toEqual(['1,8', '2,2'])

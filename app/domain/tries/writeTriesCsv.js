@@ -73,7 +73,7 @@ export function writeTriesCsv(document, options = {}) {
     ...(options.basis === 'serving' ? [line('Amounts', ({ revision }) => `for one ${portionName(revision)}`)] : []),
     ...rows.map(row => writeRow(row, columns, writeNumber, { decimalMark })),
     line('Score', ({ cooks }) => (cooks.average ? writeNumber(Number(cooks.average.toFixed(2))) : '')),
-    line('Cooks', ({ cooks }) => cooks.sessions.length),
+    line('Sessions', ({ cooks }) => cooks.sessions.length),
     line('Notes', column =>
       columnNotes(column)
         .map(note => writeNote(note, decimalMark))

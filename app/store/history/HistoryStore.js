@@ -109,11 +109,16 @@ export class HistoryStore {
   }
 
   setKeeper(document, revision, isPinned) {
-    const label = revisionLabel(revision)
+    const label = `Revision ${revision.number}`
     return this.store(
       document,
       stored => (isPinned ? pinKeeper : unpinKeeper)(stored, revision.id, this.stamp()),
-      () => this.ui.toast(isPinned ? `${label} is the keeper.` : `${label} is no longer the keeper.`),
+      () =>
+        this.ui.toast(
+          isPinned
+            ? `${label} is the favourite. It stays a tap away, whatever you try next.`
+            : `${label} is no longer the favourite.`,
+        ),
     )
   }
 

@@ -25,7 +25,7 @@ const ALREADY_HERE = {
 
 const whoseBackup = made => ({
   title: 'Restore this backup?',
-  message: `${made ? `It was made on ${made}. ` : ''}Its recipes, presets and settings join what is here, with any corrections you made. Nothing is removed.\nIf it is someone else’s, add only its recipes, and their cooks stay theirs.`,
+  message: `${made ? `It was made on ${made}. ` : ''}Its recipes, presets and settings join what is here, with any corrections you made. Nothing is removed.\nIf it is someone else’s, add only its recipes, and their sessions stay theirs.`,
   choices: [
     { value: 'yours', label: 'Restore my backup', variant: 'primary' },
     { value: 'theirs', label: 'Add only its recipes' },

@@ -88,7 +88,7 @@ export class OwnershipStore {
         ? [session.id]
         : await this.ui.ask({
             title: 'Were the others you too?',
-            message: `This recipe has ${alike.length} cooks ${who}.`,
+            message: `This recipe has ${alike.length} sessions ${who}.`,
             choices: [
               { value: [session.id], label: 'Only this one' },
               { value: alike, label: `All ${alike.length}` },
@@ -101,7 +101,7 @@ export class OwnershipStore {
   async claimNamed(document) {
     const named = stored => claimByName(stored, this.stamp().authorLabel)
     if (named(document) === document) return
-    await this.ui.attempt('Your cooks couldn’t be marked as yours.', () => this.documents.update(document.id, named))
+    await this.ui.attempt('Your sessions couldn’t be marked as yours.', () => this.documents.update(document.id, named))
   }
 
   /** The same for every cooked recipe, once a new name is whole: half of "Benjamin" is someone else's. */

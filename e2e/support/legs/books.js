@@ -18,7 +18,7 @@ export async function walk(page, document, stop) {
   await stop('chapters sheet', 'Chapters')
   await press(page, 'Done')
   await stop('a book', 'Weeknight')
-  await press(page, 'More for Leek Soup', 'Choose revision or variant')
+  await press(page, 'More for Leek Soup', 'Choose revision or variation')
   await stop('revision sheet', 'Leek Soup')
   await press(page, 'Use this one', 'Print/PDF')
   await stop('a book’s Print Layout', 'Print Layout')

@@ -2,27 +2,27 @@ import { revise, setIngredient } from '../../../test/builders/index.js'
 import { choose, openRecipe, press, revisionShown } from '../app.js'
 import { field } from '../editor.js'
 
-export const name = 'keepers, variants and branches'
+export const name = 'favourites, variations and branches'
 
 export async function walk(page, document, stop) {
   await openRecipe(page, document)
-  await press(page, /^Open the keeper/)
+  await press(page, /^Open the favourite/)
   await revisionShown(page, 4).waitFor()
   await stop('keeper')
   await press(page, /^More for/)
   await stop('revision menu')
-  await press(page, 'Name r4 or correct its summary')
+  await press(page, 'Name revision 4 or correct its summary')
   await field(page, 'Name').fill(document.title.slice(0, 140))
-  await stop('name and summary', 'Name and summary of r4')
-  await press(page, 'Save', /^More for/, 'Start a variant from r4', 'Start the variant')
-  await stop('variant name', 'Start a variant')
-  await field(page, 'Variant name').fill(document.title.slice(0, 140))
-  await press(page, 'Start the variant')
+  await stop('name and summary', 'Name and summary of revision 4')
+  await press(page, 'Save', /^More for/, 'Start a variation from revision 4', 'Start the variation')
+  await stop('variation name', 'Start a variation')
+  await field(page, 'Variation name').fill(document.title.slice(0, 140))
+  await press(page, 'Start the variation')
   await revisionShown(page, 8).waitFor()
-  await stop('new variant')
+  await stop('new variation')
   await choose(page, 'radio', 'Seeded')
-  await press(page, 'More for the variant Seeded')
-  await stop('variant menu', 'Seeded')
+  await press(page, 'More for the variation Seeded')
+  await stop('variation menu', 'Seeded')
   await press(page, 'Make it the main recipe')
   await stop('main recipe question', 'Make it the main recipe')
 

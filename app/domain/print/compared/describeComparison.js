@@ -24,7 +24,7 @@ function describeSide(document, revision, options) {
   const cooks = tallyForTry(document, revision.id)
   const line = findLine(document, revision.id)
   const name = revisionName(document, revision)
-  const standing = [line.kind !== 'main' && lineName(line), isKeeper(document, revision.id) && 'keeper']
+  const standing = [line.kind !== 'main' && lineName(line), isKeeper(document, revision.id) && 'favourite']
   const origin = dotted([formatDate(revision.createdAt, locale), revisionAuthor(document, revision), ...standing])
   return {
     label: measureParagraph([voices.strong(revisionLabel(revision))]),

@@ -121,5 +121,5 @@ test('in percentages, a count says what it is per on both sides', () => {
   const basis = { kind: 'base', baseIdsIn: content => chosenBaseIds(view.document, content) }
   const comparison = compareBy(basis, view.comparison, view.pair.left, view.pair.right)
   const print = layOutComparison({ ...view, comparison, wording: { baseName: 'flour' } }, plainPreset())
-  expect(rowsOf(print).at(-1)).toEqual(['~2~ egg (per kg of flour)', '_4_ egg (per kg of flour) As written: 1→2'])
+  expect(rowsOf(print).at(-1)).toEqual(['~2~ egg (per kg of flour)', '_4_ egg (per kg of flour) Unscaled: 1→2'])
 })

@@ -51,12 +51,12 @@ export function describeLogMasthead(log, { voices, locale, decimalMark }) {
   const count = sayCount(document.revisions.length, 'revision')
   const facts = [
     scope.id === 'all' ? count : `${revisions.length} of ${count}`,
-    sessions.length && sayCount(sessions.length, 'cook'),
+    sessions.length && sayCount(sessions.length, 'session'),
     [...days].join(' to '),
   ]
   const keepers = closing.revisions.map(revisionLabel).join(', ')
   const verdicts = [
-    closing.isKeeper && `${closing.revisions.length > 1 ? 'Keepers' : 'Keeper'}: ${keepers}.`,
+    closing.isKeeper && `${closing.revisions.length > 1 ? 'Favourites' : 'Favourite'}: ${keepers}.`,
     describeBest(log, decimalMark),
   ]
   return {
@@ -100,7 +100,7 @@ export function describeEntries(log, options) {
     const headline = dotted([revisionName(document, revision), isOwnWords && summary])
     const since = earlier && earlier !== entries[at - 1]?.revision ? `Since ${revisionLabel(earlier)}: ` : ''
     const rank = log.isBest(revision) && (log.isBestTied ? 'Tied for best' : 'Best rated')
-    const standing = dotted([isKeeper(document, id) && 'Keeper', rank])
+    const standing = dotted([isKeeper(document, id) && 'Favourite', rank])
     const facts = dotted([
       formatDate(revision.createdAt, locale),
       revisionAuthor(document, revision),
@@ -128,7 +128,7 @@ export function describeFindings({ findings: { single: findings, isAbridged } },
   const leftOut = isAbridged ? ` ${ABRIDGED}` : ''
   return {
     lead: measureParagraph([
-      voices.aside(`Rated tries that differ in one thing only.${leftOut}${some} A few cooks are a hint, not proof.`),
+      voices.aside(`Rated tries that differ in one thing only.${leftOut}${some} A few sessions are a hint, not proof.`),
     ]),
     items: findings.slice(0, MOST_FINDINGS).map(finding => {
       const pair = [finding.from, finding.to].map(({ revision }) => revisionLabel(revision)).join(' and ')

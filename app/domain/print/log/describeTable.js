@@ -72,7 +72,7 @@ export function describeTable({ table: { columns, rows }, reference }, options) 
   const ratings = { id: 'stars', head: cellOf('strong', 'Stars'), cells: columns.map(ratingCell) }
   return {
     tries: columns.map(column => {
-      const detail = [column.isKeeper && 'keeper', clip(column.line), formatDate(column.date, locale)]
+      const detail = [column.isKeeper && 'favourite', clip(column.line), formatDate(column.date, locale)]
       const label = columnLabel(column).replaceAll(' ', '\u00a0')
       const head = cellOf(column === reference ? 'emphatic' : 'strong', label, detail.filter(Boolean).join('\n'))
       return { id: column.id, head }

@@ -73,7 +73,7 @@ function pourFindings(flow, log, options) {
 
 function pourClosing(flow, recipes, layout, isKeeper) {
   const { style } = flow
-  const words = isKeeper ? 'The keeper' : 'As it stands'
+  const words = isKeeper ? 'The favourite' : 'As it stands'
   for (const recipe of recipes) {
     flow.turnPage()
     const kicker = proseBlock('kicker', measureParagraph([style.voices.subheading(words)]), style, {

@@ -39,13 +39,13 @@ test('tells every revision in order, with its changes, cooks and standing', () =
   expect(print).toMatchObject({ widthPt: 595, heightPt: 842, pageCount: print.html.match(/<svg/g).length })
   expect(labelsOf(print)).toEqual(loaf.revisions.map((_, at) => `r${at + 1}`))
   const tries = textsOf(print, 'try')
-  expect(tries[1]).toMatch(/salt 9→11 g .*4\.5 stars from 2 cooks .*Much more flavour\. .*Gone by lunch\./)
+  expect(tries[1]).toMatch(/salt 9→11 g .*4\.5 stars from 2 sessions .*Much more flavour\. .*Gone by lunch\./)
   expect(tries[3]).toContain('ingredients and steps as in r2')
   expect(tries[3]).not.toContain('Gone by lunch')
-  expect(tries[6]).toContain('Keeper · Best rated')
+  expect(tries[6]).toContain('Favourite · Best rated')
   expect(tries[8]).toMatch(/Since r7: .*rye flour/)
   expect(tries[10]).toContain('Step 6 Cool on a rack before slicing.')
-  expect(textsOf(print, 'remark')).toContain('Keeper: r7. Rated best: r7, 5 stars from 2 cooks.')
+  expect(textsOf(print, 'remark')).toContain('Favourite: r7. Rated best: r7, 5 stars from 2 sessions.')
   const stars = blocksOf(print, 'try')[1].marks.filter(({ kind, isFilled }) => kind === 'star' && isFilled)
   expect(stars).toHaveLength(4 + 5)
 })
@@ -90,7 +90,7 @@ test('turns a table of many tries at few things', () => {
 test('charts the chosen rows to scale', () => {
   const { id } = gatherLog(loaf).chartable.find(({ name }) => name === 'water')
   const print = logOf(loaf, { charts: [id] })
-  expect(textsOf(print, 'chartTitle')).toEqual(['water · 740 g rated best: 4.3 of 5 stars, the average of 8 cooks'])
+  expect(textsOf(print, 'chartTitle')).toEqual(['water · 740 g rated best: 4.3 of 5 stars, the average of 8 sessions'])
   const levels = blocksOf(print, 'chart')[0].marks.filter(({ kind, ink }) => kind === 'bar' && ink === 'ink')
   const [at70, , at80, , , at74] = levels.map(({ y }) => y)
   expect((at70 - at74) / (at70 - at80)).toBeCloseTo(0.4)
@@ -100,7 +100,7 @@ test('charts the chosen rows to scale', () => {
 test('ends on the keeper, and leaves out what is switched off', () => {
   expect(textsOf(logOf(loaf), 'ingredient')).toContain('370 g water')
   const bare = logOf(loaf, { hasNotes: false, hasWords: false, hasTable: false, hasKeeper: false })
-  expect(allText(bare)).not.toMatch(/Gone by lunch|Step \d|Table of tries|The keeper/)
+  expect(allText(bare)).not.toMatch(/Gone by lunch|Step \d|Table of tries|The favourite/)
 })
 
 test('a recipe with one revision has a log too', () => {
