@@ -11,7 +11,8 @@ test('start-up loads no reader, and a paste opens as rows with the network off',
   page.on('response', response => response.url().endsWith('.js') && scripts.push(response))
   await openApp(page)
   const loaded = (await Promise.all(scripts.map(response => response.text()))).join()
-  for (const word of ['recipeIngredient', 'zubereitung', 'proofbookDevice']) expect(loaded.includes(word)).toBe(false)
+  for (const word of ['recipeIngredient', 'never goes online. Open the page', 'proofbookDevice'])
+    expect(loaded.includes(word)).toBe(false)
   await page.waitForFunction(() => navigator.serviceWorker.controller)
   await context.setOffline(true)
 

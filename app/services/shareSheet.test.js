@@ -1,5 +1,4 @@
 import fs from 'node:fs'
-import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 import { Share } from 'react-native'
@@ -52,9 +51,8 @@ describe('a PDF, in Expo Go too,', () => {
 
   test('is printed under its name', async () => {
     await createPrinter(createShareSheet()).print(pages, 'Bread r2.pdf')
-    const { uri } = printer.jobs[0]
-    const file = process.env.EXPO_OS === 'ios' ? uri : fileURLToPath(uri)
-    expect([path.basename(file), fs.readFileSync(file, 'utf8')]).toEqual(['Bread r2.pdf', pages.html])
+    const { uri, name } = printer.jobs[0]
+    expect([name, fs.readFileSync(fileURLToPath(uri), 'utf8')]).toEqual(['Bread r2.pdf', pages.html])
   })
 })
 

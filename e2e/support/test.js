@@ -15,6 +15,8 @@ export const test = base.extend({
       const faults = []
       watch(context, faults)
       await provide(faults)
+      // A short test can end while the later script is still being served.
+      await Promise.all(context.pages().map(page => page.unrouteAll({ behavior: 'ignoreErrors' })))
       expect(faults).toEqual([])
     },
     { auto: true },
