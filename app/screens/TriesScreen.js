@@ -10,6 +10,7 @@ import Segmented from '../components/core/Segmented'
 import Text, { useLargeText } from '../components/core/Text'
 import PrintLogButton from '../components/print/PrintLogButton'
 import Findings from '../components/tries/Findings'
+import ReadingStory from '../components/tries/ReadingStory'
 import TableTop from '../components/tries/TableTop'
 import TriesTable from '../components/tries/TriesTable'
 import TrySheet from '../components/tries/TrySheet'
@@ -34,6 +35,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
   const parts = partsFor(useLargeText())
   const [part, setPart] = useState('table')
   const [isChoosing, setChoosing] = useState(false)
+  const [reading, setReading] = useState(null)
   const [openId, setOpenId] = useState(null)
   const [pickedId, setPickedId] = useState(null)
   const [open, picked] = [openId, pickedId].map(wanted => table.columns.find(({ id }) => id === wanted))
@@ -95,12 +97,15 @@ const Tries = observer(function Tries({ document, pickedIds }) {
           remark={tableRemark(table)}
           picked={picked}
           onTry={pressTry}
-          onStory={row => tries.openStory(document, table, row)}
+          onStory={row => (row.lead ? setReading(row.lead) : tries.openStory(document, table, row))}
         >
           <TableTop document={document} view={view} />
         </TriesTable>
       ) : (
-        <Findings document={document} columns={table.columns} display={display} />
+        <Findings document={document} columns={table.columns} display={display} onReading={setReading} />
+      )}
+      {reading && (
+        <ReadingStory columns={table.columns} lead={reading} display={display} onClose={() => setReading(null)} />
       )}
       {isChoosing && <ViewSheet view={view} onClose={() => setChoosing(false)} />}
       {open && (

@@ -13,6 +13,7 @@ import { DraftStore } from './editing/DraftStore'
 import { HistoryStore } from './history/HistoryStore'
 import { IdeaStore } from './cooking/IdeaStore'
 import { ImportStore } from './sharing/ImportStore'
+import { JottingStore } from './cooking/JottingStore'
 import { LibraryStore } from './library/LibraryStore'
 import { NotesStore } from './cooking/NotesStore'
 import { OpenComparison } from './history/OpenComparison'
@@ -112,6 +113,7 @@ export class RootStore {
           stored,
           ui,
         }),
+      jottings: () => new JottingStore({ documents, stamp, ui }),
       pasting: () => new PasteStore({ clipboard: services.clipboard, drafts, newId, ui }),
       printing: () => new PrintStore({ device, presets, printer: services.printer, settings, ui }),
       sharing: () => new ShareStore({ ...outgoing, printing: this.printing, stamp, ui }),

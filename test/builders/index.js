@@ -1,3 +1,4 @@
+import { readReadingFields, saveReadings } from '../../app/domain/cooking/index.js'
 import { deviceFacts, withDevice } from '../../app/domain/files/index.js'
 import { addRevision, createDocument, currentRevision, findRevision } from '../../app/domain/history/index.js'
 
@@ -62,4 +63,10 @@ export function cooked(document, { notificationId, ...fields } = {}) {
   return withDevice(added, {
     notificationIds: { ...deviceFacts(document).notificationIds, [session.id]: notificationId },
   })
+}
+
+/** Gives the last cook these readings, typed as `{ room: '21 °C' }`. */
+export function measured(document, texts) {
+  const typed = Object.entries(texts).map(([name, text]) => ({ name, text }))
+  return saveReadings(document, document.sessions.at(-1).id, readReadingFields([], typed).readings, stamp())
 }

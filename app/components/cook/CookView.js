@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
-import { openIdeas, recallLastTime } from '../../domain/cooking'
+import { applyChanges, openIdeas, recallLastTime } from '../../domain/cooking'
 import { findHomeLine, findRevision, isCurrent, revisionInWords, titleAt } from '../../domain/history'
 import { readYieldUnit, yieldText } from '../../domain/recipe'
 import { space } from '../../style/tokens'
@@ -17,6 +17,8 @@ import Sheet from '../core/Sheet'
 import { useTapGuard } from '../core/TapGuard'
 import IdeasAtHand from '../ideas/IdeasAtHand'
 import IdeasSheet from '../ideas/IdeasSheet'
+import JotSheet from '../jottings/JotSheet'
+import TimeToRecord from '../jottings/TimeToRecord'
 import Headnote from '../recipe/Headnote'
 import CookProgress from './CookProgress'
 import CookRows from './CookRows'
@@ -28,9 +30,11 @@ export default observer(function CookView({ document, session }) {
   const { decimalMark } = services.device
   const [finishing, setFinishing] = useState(false)
   const [showsIdeas, setShowsIdeas] = useState(false)
+  const [jot, setJot] = useState(null)
   const [isChanging, setChanging] = useState(false)
   const revision = findRevision(document, session.revisionId)
   const scale = changes.scaleOf(session)
+  const cooked = applyChanges(revision, changes.of(session))
   const lastTime = useMemo(() => recallLastTime(document, revision), [document, revision])
   const stopChanging = () => setChanging(false)
   useFocusEffect(services.keepAwake)
@@ -52,6 +56,14 @@ export default observer(function CookView({ document, session }) {
       onPress={() => setChanging(!isChanging)}
     />
   )
+  const jotButton = (
+    <HeaderButton
+      title='Jot'
+      icon='note-plus-outline'
+      label='Jot something down'
+      onPress={() => setJot({ stepId: cooking.stepInHand(cooked, session)?.id })}
+    />
+  )
   const header = (
     <>
       <Headnote revision={revision} style={styles.headnote} />
@@ -71,7 +83,12 @@ export default observer(function CookView({ document, session }) {
     <Screen
       title={titleAt(document, revision)}
       subtitle={subtitle.filter(Boolean).join(' · ')}
-      actions={changeButton}
+      actions={
+        <>
+          {jotButton}
+          {changeButton}
+        </>
+      }
       footer={footer}
     >
       {!isChanging && <CookProgress revision={revision} session={session} />}
@@ -79,6 +96,13 @@ export default observer(function CookView({ document, session }) {
         {...{ revision, session, lastTime, header, isChanging }}
         onChanged={stopChanging}
         onIdea={() => setShowsIdeas(true)}
+      />
+      <TimeToRecord cooked={cooked} session={session} />
+      <JotSheet
+        visible={Boolean(jot)}
+        {...{ document, session, ...jot }}
+        revision={cooked}
+        onClose={() => setJot(null)}
       />
       <IdeasSheet
         visible={showsIdeas}

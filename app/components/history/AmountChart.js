@@ -7,9 +7,9 @@ import { colors, type } from '../../style/tokens'
 import { plotAmounts } from './plotAmounts'
 
 // A star about 11 wide, from its top point. The fonts have none.
-const STAR = 'l1.7 3.5 3.8 .5 -2.8 2.7 .7 3.8 -3.4 -1.8 -3.4 1.8 .7 -3.8 -2.8 -2.7 3.8 -.5z'
+export const STAR = 'l1.7 3.5 3.8 .5 -2.8 2.7 .7 3.8 -3.4 -1.8 -3.4 1.8 .7 -3.8 -2.8 -2.7 3.8 -.5z'
 
-const Label = ({ tone = 'muted', anchor = 'middle', ...props }) => (
+export const Label = ({ tone = 'muted', anchor = 'middle', ...props }) => (
   <SvgText
     fontFamily={type.caption.fontFamily}
     fontSize={type.caption.fontSize}
@@ -20,7 +20,7 @@ const Label = ({ tone = 'muted', anchor = 'middle', ...props }) => (
 )
 
 // One path draws every mark of a kind, so that a thousand revisions cost no more views than five.
-const Marks = ({ of, shape, tone, ...props }) => (
+export const Marks = ({ of, shape, tone, ...props }) => (
   <Path d={of.map(shape).join('')} fill='none' stroke={colors[tone]} {...props} />
 )
 

@@ -3,11 +3,13 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { listJottings } from '../../domain/cooking'
 import { cookedAt, findRevision, furtherTastings, revisionLabel } from '../../domain/history'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
 import Button from '../core/Button'
+import CounterNotes from '../jottings/CounterNotes'
 import { describeBatch, describeTasting } from '../notes/describeCook'
 import Tasting from '../notes/Tasting'
 import { byline } from './byline'
@@ -19,7 +21,8 @@ const isLong = ({ notes }) => notes.length > 200 || notes.split('\n').length > 4
 
 function hasMore(session) {
   const further = furtherTastings(session)
-  return further.length > FOLDED_TASTINGS || [session, ...further].some(isLong)
+  const jottings = listJottings(session).map(({ text }) => ({ notes: text }))
+  return Math.max(further.length, jottings.length) > FOLDED_TASTINGS || [session, ...further, ...jottings].some(isLong)
 }
 
 const sortLatestFirst = sessions =>
@@ -36,6 +39,7 @@ function Cook({ session, origin, isOpen }) {
   return (
     <View style={styles.cook}>
       <Tasting tasting={session} caption={`Cooked ${facts.filter(Boolean).join(', ')}`} lines={linesOf(session)} />
+      <CounterNotes session={session} most={isOpen ? undefined : FOLDED_TASTINGS} />
       {further.map((tasting, at) => (
         <Tasting
           key={at}

@@ -11,6 +11,7 @@ import PagedList from '../core/PagedList'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
 import { byline } from '../history/byline'
+import CounterNotes from '../jottings/CounterNotes'
 
 const LONGEST_NOTES = 600
 
@@ -36,6 +37,7 @@ export default function ArrivingCook({ document, session, isNew, said }) {
           {byline(cookedAt(session), session.authorLabel, locale)}
         </Text>
       </View>
+      <CounterNotes document={document} session={session} most={3} />
       <PagedList items={said} noun='tasting' renderItem={renderTasting} style={styles.said} />
     </Card>
   )

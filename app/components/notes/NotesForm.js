@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { findRevision } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -10,6 +11,8 @@ import MenuButton from '../core/MenuButton'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 import IdeasSheet from '../ideas/IdeasSheet'
+import CounterNotes from '../jottings/CounterNotes'
+import JotSheet from '../jottings/JotSheet'
 import CookFactsForm from './CookFactsForm'
 import { describeCook, describeTry } from './describeCook'
 import OpinionFields from './OpinionFields'
@@ -30,6 +33,7 @@ export default observer(function NotesForm({ document, session, onSaved }) {
   const menu = [
     { label: 'I changed something', icon: 'pencil-outline', onPress: recall },
     { label: 'Add an idea', icon: 'lightbulb-outline', onPress: () => setSheet('ideas') },
+    { label: 'Readings and jottings', icon: 'note-plus-outline', onPress: () => setSheet('jot') },
     { label: 'Add a tasting', icon: 'account-plus-outline', onPress: addTasting },
     draft.rating && {
       label: 'Clear rating',
@@ -59,6 +63,7 @@ export default observer(function NotesForm({ document, session, onSaved }) {
         </Text>
         <MenuButton label='More for this session' title='This cooking session' items={menu.filter(Boolean)} />
       </View>
+      <CounterNotes session={session} />
       <OpinionFields draft={draft} savedNotes={draft.basis.notes} onChange={edits => notes.edit(session, edits)} />
       <Button title='Save notes' variant='primary' onPress={() => notes.submit(session, onSaved)} />
       <Button
@@ -69,6 +74,13 @@ export default observer(function NotesForm({ document, session, onSaved }) {
       {changes.of(session).length > 0 && <Button title='Finish your changes' variant='quiet' onPress={recall} />}
       {tastings.hasDraft(session) && <Button title='Finish your tasting' variant='quiet' onPress={addTasting} />}
       <Tastings document={document} session={session} form={tastingForm} onForm={setTastingForm} />
+      <JotSheet
+        visible={sheet === 'jot'}
+        opensOn='readings'
+        {...{ document, session }}
+        revision={findRevision(document, session.revisionId)}
+        onClose={close}
+      />
       <IdeasSheet visible={sheet === 'ideas'} document={document} session={session} onClose={close} />
       <Sheet visible={sheet === 'facts'} title='What was cooked?' onClose={close}>
         <CookFactsForm document={document} session={session} action='Save changes' onSubmit={correct} />

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { sayReadings } from '../../domain/cooking'
 import { isYours } from '../../domain/files'
 import { cookScore, formatScore, furtherTastings, listTastings } from '../../domain/history'
 import { sayCount } from '../../domain/words'
@@ -11,6 +12,7 @@ import Card from '../core/Card'
 import Stars, { ratingLabel } from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
+import CounterNotes from '../jottings/CounterNotes'
 import { describeCook, describeTasting, describeTry } from './describeCook'
 import Tasting from './Tasting'
 
@@ -38,7 +40,18 @@ export default observer(function SessionCard({ document, session, onOpen }) {
   const score = cookScore(session)
   const rated = listTastings(session).filter(({ rating }) => rating).length
   const mean = rated > 1 && `${formatScore(score, device.decimalMark)} from ${rated} tastings`
-  const label = [when, ...facts, starsOf({ rating: score }), mean, status, tried, excerpt, ...spoken, more]
+  const label = [
+    when,
+    ...facts,
+    starsOf({ rating: score }),
+    mean,
+    status,
+    tried,
+    excerpt,
+    ...sayReadings(session, device),
+    ...spoken,
+    more,
+  ]
     .filter(Boolean)
     .join(', ')
   return (
@@ -62,6 +75,7 @@ export default observer(function SessionCard({ document, session, onOpen }) {
         </Text>
       )}
       {excerpt ? <Text numberOfLines={3}>{excerpt}</Text> : null}
+      <CounterNotes session={session} most={TASTINGS_SHOWN} />
       {shown.map((tasting, at) => (
         <Tasting
           key={at}

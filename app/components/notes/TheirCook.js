@@ -6,6 +6,7 @@ import { isBlankOpinion } from '../../domain/cooking'
 import Button from '../core/Button'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
+import CounterNotes from '../jottings/CounterNotes'
 import { describeCook } from './describeCook'
 import Tastings from './Tastings'
 
@@ -20,6 +21,7 @@ export default observer(function TheirCook({ document, session, onLeave }) {
         {describeCook(document, session, services.device).join(' · ')}
       </Text>
       {session.rating && <Stars rating={session.rating} size={24} />}
+      <CounterNotes session={session} />
       {session.notes.trim() !== '' && <Text selectable>{session.notes}</Text>}
       {isBlankOpinion(session) && <Text tone='muted'>They wrote no notes and gave no rating.</Text>}
       <Tastings document={document} session={session} form={form} onForm={setForm} />

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatScore, revisionLabel } from '../../domain/history'
-import { ABRIDGED, findingText, whatMadeADifference, widestSpread } from '../../domain/tries'
+import { ABRIDGED, findingText, readingsText, whatMadeADifference, widestSpread } from '../../domain/tries'
 import { makeExcerpt, readableWords, sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -30,15 +30,18 @@ const Side = ({ column: { revision, cooks }, decimalMark }) => (
   </View>
 )
 
-function Finding({ document, finding, decimalMark }) {
+function Finding({ document, finding, decimalMark, onReading }) {
   const { history } = useStore()
   const { from, to, changes } = finding
   const pair = [from.revision, to.revision]
   const shown = changes.length > MOST_CHANGES + 1 ? changes.slice(0, MOST_CHANGES) : changes
+  const [{ lead }] = changes
+  const also = readingsText(finding)
+  const leadsTo = lead ? `The story of ${lead.name}` : `Compare ${pair.map(revisionLabel).join(' and ')}`
   return (
     <Card
-      label={`${findingText(finding, decimalMark)}. Compare ${pair.map(revisionLabel).join(' and ')}`}
-      onPress={() => history.compare(document, pair)}
+      label={[findingText(finding, decimalMark), also, leadsTo].filter(Boolean).join('. ')}
+      onPress={() => (lead ? onReading(lead) : history.compare(document, pair))}
       style={styles.card}
     >
       <View>
@@ -51,6 +54,7 @@ function Finding({ document, finding, decimalMark }) {
         {changes.length === 1 && changes[0].words && (
           <WordDiff variant='small' words={makeExcerpt(readableWords(changes[0].words), CONTEXT)} />
         )}
+        {also !== '' && <Text variant='small'>{also}</Text>}
       </View>
       <View style={[layout.row, styles.sides]}>
         <Side column={from} decimalMark={decimalMark} />
@@ -73,8 +77,8 @@ const Part = ({ title, message }) => (
 )
 
 function itemsOf(document, columns, display) {
-  const { single, several, isAbridged } = whatMadeADifference(document, columns, display)
-  if (!single.length && !several.length) return []
+  const { single, several, kitchen, isAbridged } = whatMadeADifference(document, columns, display)
+  if (!single.length && !several.length && !kitchen.length) return []
   const spread = widestSpread(columns)
   const [low, high] = (spread?.range ?? []).map(score => formatScore(score, display.decimalMark))
   const caution = spread
@@ -82,7 +86,10 @@ function itemsOf(document, columns, display) {
     : 'A few sessions are a hint, not proof.'
   const none = 'No two rated tries differ in one thing only. Change just one next time, and it will show here.'
   const apart = 'These changed together, so the ratings can’t tell them apart.'
+  const same = 'The recipe and its batch were the same both times.'
   return [
+    ...(kitchen.length ? [{ id: 'kitchen', title: 'Only a reading changed', message: same }] : []),
+    ...kitchen,
     {
       id: 'single',
       title: 'One thing changed',
@@ -95,7 +102,7 @@ function itemsOf(document, columns, display) {
 }
 
 /** What made a difference among a table's `columns`. */
-export default function Findings({ document, columns, display }) {
+export default function Findings({ document, columns, display, onReading }) {
   const items = useMemo(() => itemsOf(document, columns, display), [document, columns, display])
   if (!items.length) {
     return (
@@ -119,7 +126,7 @@ export default function Findings({ document, columns, display }) {
           item.title ? (
             <Part {...item} />
           ) : (
-            <Finding document={document} finding={item} decimalMark={display.decimalMark} />
+            <Finding document={document} finding={item} decimalMark={display.decimalMark} onReading={onReading} />
           )
         }
       />

@@ -104,6 +104,7 @@ const Row = memo(function Row({ row, isOnTop, frame, reference, display, onStory
   const { view } = frame
   const against = reference && row.cells[reference.at]
   const isStep = row.kind === 'step'
+  const hasStory = Boolean(row.variable ?? row.lead)
   const name = against?.value?.row.name ?? row.name
   const content = (
     <>
@@ -111,14 +112,14 @@ const Row = memo(function Row({ row, isOnTop, frame, reference, display, onStory
         name={name}
         place={!isStep && row.detail}
         detail={isStep && (against?.text ?? row.detail)}
-        leads={Boolean(row.variable)}
+        leads={hasStory}
         view={view}
       />
       <Cells id={row.id} Cell={ValueCell} lettersIn={lettersInValue} {...{ isOnTop, frame, row, reference, display }} />
     </>
   )
   const onLayout = ({ nativeEvent }) => onHeight(row.id, nativeEvent.layout.height)
-  if (!row.variable)
+  if (!hasStory)
     return (
       <View onLayout={onLayout} style={styles.row}>
         {content}
@@ -253,8 +254,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingLeft: MARGIN,
     backgroundColor: colors.surface,
-    borderRightWidth: 1,
-    borderColor: colors.rule,
+    boxShadow: `1px 0 0 ${colors.rule}`,
   },
   cells: {
     flexDirection: 'row',

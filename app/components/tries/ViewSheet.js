@@ -10,7 +10,6 @@ import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 
 const SCOPE_NAMES = { picked: 'Ticked', cooked: 'Cooked', all: 'All revisions' }
-const ORDER_NAMES = { date: 'By date', rating: 'By rating' }
 
 const BEFORE = 'before'
 
@@ -50,12 +49,7 @@ export default function ViewSheet({ view, onClose }) {
         value={basis}
         onChange={choice('basis')}
       />
-      <Choice
-        label='Order'
-        options={optionsOf(ORDER_NAMES, ['date', 'rating'])}
-        value={order}
-        onChange={choice('order')}
-      />
+      <Choice label='Order' options={view.orders} value={order} onChange={choice('order')} />
       <Choice
         Control={Select}
         label='Marked against'

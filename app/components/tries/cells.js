@@ -129,6 +129,7 @@ export function lettersInValue(column, { row, reference }) {
   if (!cell) return 0
   const editOf = key => (cell[key] === against[key] ? 0 : CONTEXT + differingLength(cell[key], against[key]))
   if (row.kind === 'step') return against && cell.key !== against.key ? editOf('text') : 0
+  if (cell.values) return cell.text.split('\n').length * CONTEXT
   // "Maybe" and an amount as written have a second line.
   if (cell.key === null) return 2 * CONTEXT
   if (row.kind === 'ingredient') return (against?.value && editOf('wording')) || cell.detail.length

@@ -27,7 +27,6 @@ export function useTriesView(document, pickedIds) {
   // This depends on how the table was opened, so it goes with it.
   const [chosenScope, setScope] = useState()
   const chosen = tries.viewOf(document.id)
-  const { order, referenceId } = chosen
 
   const offered = useMemo(() => scopesOf(document, pickedIds), [document, pickedIds])
   const scopes = [...offered.keys()]
@@ -42,10 +41,16 @@ export function useTriesView(document, pickedIds) {
     () => makeTable(document, { ...device, revisions, basis, atOneBatch: true }),
     [document, device, revisions, basis],
   )
+  const orders = [
+    { value: 'date', label: 'By date' },
+    { value: 'rating', label: 'By rating' },
+    ...byDate.rows.flatMap(({ id, name, lead }) => (lead?.outOf ? { value: id, label: `By ${name}` } : [])),
+  ]
+  const order = orders.some(({ value }) => value === chosen.order) ? chosen.order : 'date'
   const table = useMemo(() => ({ ...byDate, columns: orderColumns(byDate.columns, order) }), [byDate, order])
   const usual = useMemo(() => defaultReference(document, byDate.columns), [document, byDate])
   // Ranked by rating, a try no longer stands beside the one before it.
-  const reference = table.columns.find(({ id }) => id === referenceId) ?? (order === 'date' ? undefined : usual)
+  const reference = table.columns.find(({ id }) => id === chosen.referenceId) ?? (order === 'date' ? undefined : usual)
 
   const choose = change => (change.scope ? setScope(change.scope) : tries.setView(document.id, change))
   const chooseReference = id => choose(id ? { referenceId: id } : { referenceId: null, order: 'date' })
@@ -60,6 +65,7 @@ export function useTriesView(document, pickedIds) {
     bases,
     basis,
     portion,
+    orders,
     order,
     choose,
     chooseReference,

@@ -43,8 +43,19 @@ export {
   startCook,
   tickedIds,
 } from './sessions.js'
+export { captionJottings, checkJotting, deleteJotting, listJottings, saveJotting } from './jottings.js'
+export {
+  findReading,
+  inUnitOf,
+  latestReadings,
+  listReadings,
+  saveReadings,
+  sayReadings,
+  spellReading,
+} from './readings.js'
+export { readingFields, readReadingFields } from './readingsForm.js'
 export { readSettings } from './settings.js'
-export { stepInHand } from './steps.js'
+export { findTimeToRecord, stepInHand } from './steps.js'
 export {
   addTime,
   formatCountdown,

@@ -37,13 +37,18 @@ export const replaceSession = (document, session) => ({
   sessions: document.sessions.map(other => (other.id === session.id ? session : other)),
 })
 
-/** Returns the document itself if `change` returns the session itself. Throws if the cook has gone meanwhile. */
-export function changeFinishedSession(document, sessionId, change) {
+const changeSessionIf = isThere => (document, sessionId, change) => {
   const session = findSession(document, sessionId)
-  if (!session || !isFinished(session)) throw new Error('That session is no longer here.')
+  if (!session || !isThere(session)) throw new Error('That session is no longer here.')
   const changed = change(session)
   return changed === session ? document : replaceSession(document, changed)
 }
+
+/** Returns the document itself if `change` returns the session itself. Throws if the cook has gone meanwhile. */
+export const changeFinishedSession = changeSessionIf(isFinished)
+
+/** The same for a cook that may still be under way. */
+export const changeLiveSession = changeSessionIf(session => isFinished(session) || isOpen(session))
 
 // Another tab or a second tap may have closed the cook already; then nothing changes.
 function changeOpenSession(document, sessionId, change) {
@@ -94,7 +99,11 @@ export const recordCooked = (document, sessionId, cooked) =>
   changeOpenSession(document, sessionId, session => cookedAs(document, session, cooked))
 
 export const abandonCook = (document, sessionId) =>
-  changeOpenSession(document, sessionId, session => ({ ...session, ...NO_TICKS, state: 'abandoned' }))
+  changeOpenSession(document, sessionId, ({ markVersions, ...session }) => ({
+    ...session,
+    ...NO_TICKS,
+    state: 'abandoned',
+  }))
 
 /** Opens a cook of the revision. You have one open cook of a recipe, so any other of yours is abandoned. */
 export function startCook(document, revisionId, stamp, { scale } = {}) {

@@ -8,7 +8,9 @@ export function describeMerge(local, result) {
   const held = new Map(local.sessions.map(session => [session.id, session]))
   const changes = updatedCooks.map(cook => changedMarks(held.get(cook.id), cook))
   const cooksWith = isMeant => changes.filter(marks => marks.some(isMeant)).length
-  const noted = cooksWith(({ kind, before }) => kind === 'notes' || (kind === 'tasting' && before))
+  const noted = cooksWith(
+    ({ kind, before }) => ['notes', 'jotting', 'reading'].includes(kind) || (kind === 'tasting' && before),
+  )
   const corrected = cooksWith(({ kind }) => ['date', 'revision', 'scale'].includes(kind))
   const hasMark = (...kinds) => result.changedMarks.some(({ kind }) => kinds.includes(kind))
   const isPinned = result.changedMarks.some(({ kind, after }) => kind === 'keeper' && after)

@@ -119,7 +119,11 @@ function recipeChanges(local, { document, changedMarks }, decimalMark) {
   ]
 }
 
+const gains = (was, after) => (after ? (was ? 'has a corrected' : 'gains the') : 'loses the')
+
 const CORRECTIONS = {
+  jotting: (_, { was, after }) => `${gains(was, after)} jotting “${(after ?? was).text}”`,
+  reading: (_, { was, after }) => `${gains(was, after)} reading “${(after ?? was).name}”`,
   date: (cook, { locale }) => `is dated ${formatDate(cookedAt(cook), locale)}`,
   revision: (cook, { document }) => `counts for ${revisionTitle(document, findRevision(document, cook.revisionId))}`,
   scale: (cook, { decimalMark }) => `was a batch of ${formatFactor(cookedScale(cook), decimalMark)}`,
@@ -144,9 +148,9 @@ export function previewMerge(local, result, { locale, decimalMark } = {}) {
     )
     const said = listTastings(session).filter(({ id }) => changedIds.has(id))
     if (said.length) cooks.push({ session, isNew: false, said })
-    for (const { kind, after, authorLabel } of marks) {
+    for (const { kind, before: was, after, authorLabel } of marks) {
       const loss = after === null && { notes: 'loses its notes', tasting: 'loses a tasting' }[kind]
-      const what = loss || CORRECTIONS[kind]?.(session, { document, locale, decimalMark })
+      const what = loss || CORRECTIONS[kind]?.(session, { document, locale, decimalMark, was, after })
       if (what) changes.push({ text: `${cookOf(before)} ${what}`, by: authorLabel })
     }
   }

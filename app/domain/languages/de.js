@@ -45,6 +45,7 @@ export default {
   and: 'und',
   or: 'oder, bzw.',
   of: 'von, vom, der, des',
+  outOf: 'von',
   to: 'bis',
   from: 'von',
   between: 'zwischen',

@@ -81,6 +81,8 @@ export default {
   and: 'and',
   or: 'or',
   of: 'of',
+  // A score: "4 out of 5".
+  outOf: 'out of, of',
   to: 'to',
   from: 'from',
   between: 'between',

@@ -14,6 +14,7 @@ export default {
   andAHalf: 'et demi(e)',
   or: 'ou',
   of: "de, d'",
+  outOf: 'sur',
   to: 'à',
   prepositions: 'pour, avec',
   each: 'chaque, chacun(e), par personne',

@@ -1,4 +1,4 @@
-import { findOpenSession, listIdeas } from '../cooking/index.js'
+import { findOpenSession, listIdeas, listJottings } from '../cooking/index.js'
 import { deviceFacts, isYours } from '../files/index.js'
 import { cached } from '../helpers.js'
 import {
@@ -22,9 +22,7 @@ const otherWordsOf = ({ title, tags, ...rest }) =>
 const wordsIn = text => text.toLowerCase().match(/[^\s.,;:!?()"“”]+/g) ?? []
 const wordsSaidOf = cached(session =>
   wordsIn(
-    listTastings(session)
-      .map(({ notes }) => notes)
-      .join(' '),
+    [...listTastings(session).map(({ notes }) => notes), ...listJottings(session).map(({ text }) => text)].join(' '),
   ),
 )
 const onceEach = words => [...new Set(words)].join(' ')

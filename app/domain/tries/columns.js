@@ -17,6 +17,7 @@ import {
 } from '../history/index.js'
 import { tryKey } from '../recipe/index.js'
 import { sayCount } from '../words/index.js'
+import { averageOn } from './readings.js'
 
 export const cookedRevisions = document =>
   document.revisions.filter(({ id }) => tallyForRevision(document, id).sessions.length)
@@ -63,9 +64,11 @@ export function makeColumns(document, revisions) {
 /** The column that one is marked against: the `reference`, or without one the try before it. The first has only itself. */
 export const markedAgainst = (column, reference) => reference ?? column.before ?? column
 
-/** `order` is 'date' or 'rating'. */
+/** `order` is 'date', 'rating', or the id of a score of the cook's own, with the rating to break its ties. */
 export const orderColumns = (columns, order) =>
-  order === 'rating' ? [...columns].sort((a, b) => bestFirst(a.cooks, b.cooks)) : columns
+  order === 'date'
+    ? columns
+    : [...columns].sort((a, b) => averageOn(order, b) - averageOn(order, a) || bestFirst(a.cooks, b.cooks))
 
 /** The column to mark all the others against, until one is chosen: the keeper, or the best, or the first. */
 export function defaultReference(document, columns) {

@@ -10,6 +10,7 @@ const LONGEST_STEP = 80
 const STEP_VERBS = { added: 'added', removed: 'left out', changed: 'reworded' }
 
 function spell(cell, options) {
+  if (cell?.values) return cell.values.map(value => value?.text ?? 'none').join(', ') || 'none'
   const { text, detail } = showCell(cell, options)
   return isolate(detail ? `${text} (${detail})` : text)
 }
@@ -33,6 +34,7 @@ export function listDifferences(column, rows, reference, options) {
     const mark = markCell(...cells)
     // A number that came or went with its step is told by the step, and a "Maybe" by the row that it may be.
     const isTold = row.kind === 'number' ? cells.some(cell => !cell?.value) : cells[0]?.mayBe
+    if (row.kind === 'reading' && mark === 'unknown') return []
     const readsAlike = mark === 'unknown' && spell(cells[0], options) === spell(cells[1], options)
     return mark === 'same' || isTold || readsAlike ? [] : { row, mark, text: differenceText(row, mark, cells, options) }
   })
@@ -96,7 +98,7 @@ const UNSURE = [
 /** What the table can't say or leaves out, or what would fill it. */
 export function tableRemark({ columns, rows }) {
   if (columns.length === 1) return 'Change something and cook it again, and the two will stand side by side.'
-  const same = rows.length
+  const same = rows.some(({ kind }) => kind !== 'reading')
     ? 'Everything else is the same in all these tries.'
     : 'These tries differ only in how they are written.'
   const isCooked = columns.some(({ cooks }) => cooks.sessions.length)

@@ -2,6 +2,7 @@ import { compareRevisions, findChanges } from '../compare/index.js'
 import { batchBetween, findRevision, formatScore } from '../history/index.js'
 import { tryKey } from '../recipe/index.js'
 import { sayCount } from '../words/index.js'
+import { differingReadings, leadReadings, oneReadingApart } from './readings.js'
 import { makeRows } from './rows.js'
 
 // Twelve tries that differ in the same one thing make 66 pairs. From then on, each is paired with the last.
@@ -43,9 +44,10 @@ function makeSieve(rows) {
 }
 
 /**
- * What the rated ones among a table's `columns` show, as `{ single, several, isAbridged }`. Each list is of
- * `{ from, to, changes }`, from the earlier column to the later, with the largest change in rating first. `single` has
- * the pairs that differ in one thing only, and `several` the tries that changed more at once.
+ * What the rated ones among a table's `columns` show, as `{ single, several, kitchen, isAbridged }`. Each list is of
+ * `{ from, to, changes, readings }`, from the earlier column to the later, with the largest change in rating first. `single` has
+ * the pairs that differ in one thing only, and `several` the tries that changed more at once, each with the `readings`
+ * that differed too. `kitchen` has pairs of cooks of one try that differ in one reading only.
  */
 export function whatMadeADifference(document, columns, options) {
   const tries = columns.filter(({ cooks }) => cooks.average).sort((a, b) => a.at - b.at)
@@ -81,9 +83,15 @@ export function whatMadeADifference(document, columns, options) {
 
   const gain = ({ from, to }) => Math.round(Math.abs(to.cooks.average - from.cooks.average) * 1e6)
   const ranked = list => list.sort((a, b) => gain(b) - gain(a) || a.to.at - b.to.at || a.from.at - b.from.at)
+  const leads = leadReadings(tries)
+  const withReadings = pair => ({
+    ...pair,
+    readings: differingReadings(leads, [pair.from.cooks.sessions, pair.to.cooks.sessions], options),
+  })
   return {
-    single: ranked([...pairs.values()].filter(({ count }) => count === 1)),
-    several: ranked([...new Set(steps)].filter(({ count }) => count > 1)),
+    single: ranked([...pairs.values()].filter(({ count }) => count === 1)).map(withReadings),
+    several: ranked([...new Set(steps)].filter(({ count }) => count > 1)).map(withReadings),
+    kitchen: ranked(tries.flatMap(column => oneReadingApart(leads, column, options))),
     isAbridged,
   }
 }
@@ -96,6 +104,10 @@ export function outcomeText({ from, to }, decimalMark) {
   const scores = before === after ? `${after} ${stars} both times` : `${before} to ${after} ${stars}`
   return `${scores}, ${few === more ? `${sayCount(few, 'session')} each` : `${few} and ${more} sessions`}`
 }
+
+/** "Also different: room 21 °C→26 °C", or nothing. */
+export const readingsText = ({ readings }) =>
+  readings.length ? `Also different: ${readings.map(({ phrase }) => phrase).join(', ')}` : ''
 
 /** "salt 9→11 g: 3 to 4.5 stars, 1 and 2 cooks" */
 export const findingText = (finding, decimalMark) =>

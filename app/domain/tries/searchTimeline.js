@@ -1,4 +1,5 @@
 import { formatAmount, scanAmounts } from '../amounts/index.js'
+import { listJottings, sayReadings } from '../cooking/index.js'
 import { cached } from '../helpers.js'
 import {
   findLine,
@@ -49,8 +50,11 @@ function changedPassages(document, revision) {
   ]
 }
 
-const notePassages = session =>
-  listTastings(session).map(({ name, notes }) => ({ label: name ? `Notes by ${name}` : 'Notes', text: notes }))
+const notePassages = session => [
+  ...listTastings(session).map(({ name, notes }) => ({ label: name ? `Notes by ${name}` : 'Notes', text: notes })),
+  ...listJottings(session).map(({ text }) => ({ label: 'Jotting', text })),
+  ...sayReadings(session).map(text => ({ label: 'Reading', text })),
+]
 
 // Revisions and sessions never change in place, so each is read once however often the cook searches.
 const folded = new WeakMap()

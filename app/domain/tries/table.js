@@ -2,11 +2,12 @@ import { baseTotal, showAmount } from '../amounts/index.js'
 import { chosenBaseIds, portionName } from '../compare/index.js'
 import { diffText, fold, readableWords } from '../words/index.js'
 import { makeColumns, orderColumns, triedRevisions } from './columns.js'
+import { readingRows } from './readings.js'
 import { makeRows } from './rows.js'
 import { showValue } from './values.js'
 
 /**
- * The table of tries, as `{ columns, rows }`: see `makeColumns` and `makeRows`. A row's cell for a column is
+ * The table of tries, as `{ columns, rows }`: see `makeColumns`, `makeRows` and `readingRows`. A row's cell for a column is
  * `row.cells[column.at]`, in whichever `order` the columns are. With `atOneBatch`, amounts are scaled to the batch of the
  * main recipe's latest try, which is `shown`.
  */
@@ -24,7 +25,7 @@ export function makeTable(
     columns.map(({ revision }) => revision),
     { ...options, shown },
   )
-  return { columns: orderColumns(columns, order), rows, shown }
+  return { columns: orderColumns(columns, order), rows: [...rows, ...readingRows(columns, options)], shown }
 }
 
 /** The `bases` that a table of these revisions can show. `portion` is one of what they all make: "serving", "cookie". */
@@ -45,7 +46,7 @@ export function markCell(cell, reference) {
   if (!cell || !reference) return cell ? 'added' : reference ? 'removed' : 'same'
   if (cell.key === null || reference.key === null) return 'unknown'
   if (cell.key === reference.key) return 'same'
-  const [to, from] = [cell.value, reference.value]
+  const [to, from] = [cell, reference].map(({ value, span }) => value ?? span)
   if (to?.axis === undefined || to.axis !== from.axis || to.key === from.key) return 'changed'
   if (to.low === from.low && to.high === from.high) return 'changed'
   if (to.low >= from.low && to.high >= from.high) return 'more'

@@ -171,6 +171,7 @@ export function showValue(value, options) {
   if (!value) return plain('None')
   const { key, amount, measure, row } = value
   if (key === null) return plain('Not known')
+  if (value.text) return plain(value.text)
   if (!amount) return measure ? showMeasure(measure, options) : plain(row.text)
   if (amount.quantity == null) return plain(amount.unit || 'No amount')
   if (amount.unit === PERCENT) return plain(amountText(amount, options) + (amount.isByVolume ? ' by volume' : ''))

@@ -45,6 +45,17 @@ function writeRow({ kind, name, detail, cells }, columns, writeNumber, options) 
   return [kind !== 'step' && detail ? `${title} (${detail})` : asText(title), ...columns.map(write)]
 }
 
+/** A reading has a line for each cook of a try, so that its cells stay plain numbers. */
+function writeReadings({ name, lead, cells }, columns, writeNumber) {
+  const unit = lead?.outOf ? `of ${lead.outOf}` : lead?.unit
+  const most = cells.reduce((count, { values }) => Math.max(count, values.length), 0)
+  const write = value => (value?.axis ? writeNumber(value.low) : (value?.text ?? ''))
+  return Array.from({ length: most }, (_, time) => [
+    asText([name, unit].filter(Boolean).join(', ') + (most > 1 ? ` (time ${time + 1})` : '')),
+    ...columns.map(({ at }) => write(cells[at].values[time])),
+  ]).filter(([, ...values]) => values.some(Boolean))
+}
+
 // Each note opens with its date, so that a spreadsheet can't take "3/4" for one.
 function writeNote({ tastedAt, name, scale, rating, notes }, decimalMark) {
   const facts = [
@@ -71,7 +82,11 @@ export function writeTriesCsv(document, options = {}) {
     line('Try', title),
     line('Date', ({ date }) => calendarDay(date)),
     ...(options.basis === 'serving' ? [line('Amounts', ({ revision }) => `for one ${portionName(revision)}`)] : []),
-    ...rows.map(row => writeRow(row, columns, writeNumber, { decimalMark })),
+    ...rows.flatMap(row =>
+      row.kind === 'reading'
+        ? writeReadings(row, columns, writeNumber)
+        : [writeRow(row, columns, writeNumber, { decimalMark })],
+    ),
     line('Score', ({ cooks }) => (cooks.average ? writeNumber(Number(cooks.average.toFixed(2))) : '')),
     line('Sessions', ({ cooks }) => cooks.sessions.length),
     line('Notes', column =>

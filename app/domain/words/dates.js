@@ -15,14 +15,14 @@ function formatter(options) {
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' }
 const TIME = { hour: 'numeric', minute: '2-digit' }
 
-/** Without a locale, both use the device's. */
+/** Without a locale, these use the device's. */
 export const formatDate = formatter(DAY)
 export const formatDateTime = formatter({ ...DAY, ...TIME })
+export const formatTime = formatter(TIME)
+export const formatDayAndTime = formatter({ weekday: 'short', ...TIME })
 
 /** The day on the device's calendar, as "2025-03-01". */
 export const calendarDay = when => formatISO(new Date(when), { representation: 'date' })
-
-const formatTime = formatter(TIME)
 
 /** "at 14:30" for today, and "on 2 Mar 2025, 14:30" for another day. */
 export const formatSoon = (when, now, locale) =>

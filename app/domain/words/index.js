@@ -1,4 +1,4 @@
-export { calendarDay, formatDate, formatDateTime, formatSoon } from './dates.js'
+export { calendarDay, formatDate, formatDateTime, formatDayAndTime, formatSoon, formatTime } from './dates.js'
 export { diffText, readableWords } from './diffText.js'
 export { clip, makeExcerpt } from './excerpt.js'
 export { fold } from './fold.js'

@@ -6,6 +6,8 @@ import {
   findOpenSession,
   finishCook,
   hasTick,
+  listJottings,
+  listReadings,
   recordCooked,
   recordTicks,
   reminderTime,
@@ -139,7 +141,13 @@ export class CookStore {
 
   atStake(document) {
     const session = this.sessionOf(document)
-    return session && this.changes.of(session).length ? 'ticks and changes' : 'ticks'
+    const made = session && {
+      changes: this.changes.of(session),
+      jottings: listJottings(session),
+      readings: listReadings(session),
+    }
+    const names = Object.keys(made ?? {}).filter(name => made[name].length)
+    return ['ticks', ...names].join(', ').replace(/, (?=\w+$)/, ' and ')
   }
 
   async abandon(document) {

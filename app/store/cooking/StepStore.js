@@ -41,6 +41,11 @@ export class StepStore {
     this.turnTo(session, stepId)
   }
 
+  /** The cook doesn't want the time that this step took on record. */
+  declineTime(session, stepId) {
+    this.keep(this.times, stepKey(session, stepId), { ...this.timesOf(session, stepId), isDeclined: true })
+  }
+
   // Where storage fails, the tick or the timer that this goes with says so. The place still holds until the app closes.
   keep(map, key, value) {
     return map.set(key, value).catch(() => {})

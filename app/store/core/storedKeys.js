@@ -21,9 +21,10 @@ const draftFields = v.object({
 })
 const isDraft = value => isStoredDraft(value) && v.is(draftFields, value)
 const place = v.object({ stepId: v.string(), isDone: v.boolean() })
-const stepTimes = v.strictObject(
-  v.entriesFromList(['timedAt', 'tickedAt'], v.optional(v.pipe(v.string(), v.isoTimestamp()))),
-)
+const stepTimes = v.strictObject({
+  ...v.entriesFromList(['timedAt', 'tickedAt'], v.optional(v.pipe(v.string(), v.isoTimestamp()))),
+  isDeclined: v.optional(v.boolean()),
+})
 const sideByCollision = v.record(v.string(), v.picklist(['left', 'right', 'written', 'both']))
 
 function isDraftUnsaved(draft, { document, here }) {

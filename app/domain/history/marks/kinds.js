@@ -18,6 +18,10 @@ const areAnswers = value =>
   Object.entries(value).every(([key, answer]) => isName(key) && typeof answer === 'boolean')
 
 const isIdea = ({ text: words, addedAt }) => isName(words) && Boolean(words.trim()) && isTime(addedAt)
+const isJotting = ({ text: words, jottedAt, stepId = '' }) =>
+  text(MARK_LIMITS.summary)(words) && isTime(jottedAt) && isName(stepId)
+const isReading = ({ name, quantity, unit, outOf = 1 }) =>
+  isName(name) && Number.isFinite(quantity) && isName(unit) && Number.isInteger(outOf) && outOf > 0
 
 export const isScale = value =>
   typeof value === 'number' && value >= 1 / MARK_LIMITS.scale && value <= MARK_LIMITS.scale
@@ -50,7 +54,7 @@ const wholeTasting = values => ({
   name: everyName(values.map(({ name }) => name)),
   ...allNotes(values),
 })
-const wholeIdea = values => ({ ...earliest(values), text: everyName(values.map(idea => idea.text)) })
+const everyWording = values => ({ ...earliest(values), text: everyName(values.map(value => value.text)) })
 
 /**
  * Everything that can be edited later. `accepts` checks a value, and `join` makes one of several. A value of null is
@@ -73,12 +77,14 @@ export const KINDS = {
   follows: { label: 'choice of what follows the batch', accepts: areAnswers, join: everyAnswer },
   flour: { label: 'choice of flour', accepts: value => typeof value === 'boolean', join: latest },
   notPart: { label: 'choice of what counts once', accepts: text(MARK_LIMITS.summary), join: latest },
-  idea: { label: 'idea', accepts: isIdea, join: wholeIdea, isOpinion: true },
+  idea: { label: 'idea', accepts: isIdea, join: everyWording, isOpinion: true },
   ideaTried: { label: 'tried idea', accepts: isId, join: latest, isOpinion: true },
 
   // Held by a cook. Its notes stand in its plain fields, and are checked there.
   notes: { label: 'note', accepts: () => false, join: allNotes, isOpinion: true },
   tasting: { label: 'tasting', accepts: isTasting, join: wholeTasting, isOpinion: true },
+  jotting: { label: 'jotting', accepts: isJotting, join: everyWording, isOpinion: true },
+  reading: { label: 'reading', accepts: isReading, join: latest, isOpinion: true },
   answered: { label: 'answer', accepts: areTimes, join: everyTime, isOpinion: true },
   decided: { label: 'answer about its changes', accepts: isId, join: latest, isOpinion: true },
   changedFrom: { label: 'revision followed', accepts: isId, join: latest },

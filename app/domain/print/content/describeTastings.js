@@ -1,4 +1,5 @@
 import { formatFactor } from '../../amounts/index.js'
+import { captionJottings, sayReadings } from '../../cooking/index.js'
 import { cookedAt, cookedScale, findRevision, listTastings, revisionLabel } from '../../history/index.js'
 import { formatDate, isolate } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -19,9 +20,18 @@ export function describeTastings(document, revision, sessions, { voices, locale,
     byline: measureParagraph([voices.quiet(dotted(facts))]),
     notes: measureParagraph([hasNotes && voices.plain(notes)]),
   })
+  const withCounterNotes = session => {
+    const jottings = captionJottings(session, findRevision(document, session.revisionId), locale)
+    const lines = [
+      dotted(sayReadings(session, { decimalMark })),
+      ...jottings.map(({ caption, text }) => `${caption}: ${isolate(text)}`),
+      session.notes,
+    ]
+    return { ...session, notes: lines.filter(Boolean).join('\n') }
+  }
   const inOrder = [...sessions].sort((a, b) => Date.parse(cookedAt(a)) - Date.parse(cookedAt(b)))
   return inOrder.flatMap(session => [
-    describe(session, [
+    describe(withCounterNotes(session), [
       `Cooked ${formatDate(cookedAt(session), locale)}`,
       session.authorLabel,
       cookedScale(session) !== 1 && `${formatFactor(cookedScale(session), decimalMark)} batch`,

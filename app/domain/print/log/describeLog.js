@@ -14,7 +14,7 @@ import {
   tallyForTry,
 } from '../../history/index.js'
 import { tryKey } from '../../recipe/index.js'
-import { ABRIDGED, columnLabel, outcomeText, ratingText } from '../../tries/index.js'
+import { ABRIDGED, columnLabel, outcomeText, ratingText, readingsText } from '../../tries/index.js'
 import { formatDate, isolate, sayCount } from '../../words/index.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
 import { markedRuns } from '../content/markedRuns.js'
@@ -123,20 +123,24 @@ export function describeEntries(log, options) {
 }
 
 /** The pairs of rated tries that differ in one thing only, the largest effect first, as `{ lead, items }`. */
-export function describeFindings({ findings: { single: findings, isAbridged } }, { voices, decimalMark }) {
+export function describeFindings({ findings: { single: findings, kitchen, isAbridged } }, { voices, decimalMark }) {
   const some = findings.length > MOST_FINDINGS ? ` These ${MOST_FINDINGS} of ${findings.length} differ most.` : ''
   const leftOut = isAbridged ? ` ${ABRIDGED}` : ''
   return {
     lead: measureParagraph([
       voices.aside(`Rated tries that differ in one thing only.${leftOut}${some} A few sessions are a hint, not proof.`),
     ]),
-    items: findings.slice(0, MOST_FINDINGS).map(finding => {
-      const pair = [finding.from, finding.to].map(({ revision }) => revisionLabel(revision)).join(' and ')
-      return measureParagraph([
-        voices.strong(`${finding.changes[0].phrase}: `),
-        voices.plain(outcomeText(finding, decimalMark)),
-        voices.aside(` (${pair})`),
-      ])
-    }),
+    items: [findings, kitchen]
+      .flatMap(list => list.slice(0, MOST_FINDINGS))
+      .map(finding => {
+        const [from, to] = [finding.from, finding.to].map(({ revision }) => revisionLabel(revision))
+        const pair = from === to ? `${from} both times` : `${from} and ${to}`
+        return measureParagraph([
+          voices.strong(`${finding.changes[0].phrase}: `),
+          voices.plain(outcomeText(finding, decimalMark)),
+          voices.aside(` (${pair})`),
+          readingsText(finding) && voices.plain(`. ${readingsText(finding)}`),
+        ])
+      }),
   }
 }
