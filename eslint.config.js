@@ -10,7 +10,8 @@ const backwardImports = LAYERS.slice(1).map((layer, index) => ({
 }))
 
 // Each room of the domain may import only from those before it.
-const ROOMS = `languages words amounts recipe history compare combine files editing cooking tries library importing
+const ROOMS =
+  `languages words amounts recipe history photos compare combine files editing cooking tries library importing
   print`.split(/\s+/)
 const domainFolder = name => `./app/domain/${name}`
 const outOfOrder = ROOMS.slice(0, -1).map((name, index) => ({

@@ -9,6 +9,7 @@ const untranspiled = [
   '@gorhom',
   'mobx',
   'convert',
+  'image-dimensions',
   'linebreak',
   'node-diff3',
   'tinyqueue',

@@ -1,6 +1,8 @@
 import { when } from 'mobx'
 
 import { memoryFolder } from './memoryFolder'
+import { memoryPhotoFolder, plainCodec } from './memoryPhotos'
+import { PhotoFiles } from '../app/services/photos/PhotoFiles'
 import { RecipeStore } from '../app/services/recipes/RecipeStore'
 import { routeTo } from '../app/services/routes'
 import { RootStore } from '../app/store/RootStore'
@@ -42,9 +44,12 @@ function recordingNavigator() {
 export function memoryDevice() {
   const external = new Map()
   const [folder, keys, reminders] = [memoryFolder(external), new Map(), new Map()]
+  const photos = new Map()
   async function launch({ recipes = [], services } = {}) {
     const root = new RootStore({
       recipes: new RecipeStore(folder),
+      photoFiles: new PhotoFiles(memoryPhotoFolder(photos), plainCodec),
+      camera: { recover: async () => [], dropCopies() {} },
       keyValue: memoryKeyValue(keys),
       notifications: memoryReminders(reminders),
       bell: { hindrance: async () => null, schedule: async () => null, ring: () => () => {}, onReturn: () => () => {} },
@@ -67,7 +72,7 @@ export function memoryDevice() {
     external.set(`file:${name}`, new Blob(pieces))
     return { uri: `file:${name}`, name }
   }
-  return { keys, reminders, launch, offer }
+  return { keys, photos, reminders, launch, offer }
 }
 
 /** Presses the button with this label on the question that `action` raises, and resolves as `action` does. */
@@ -82,16 +87,16 @@ export async function answering({ ui }, label, action) {
 export const failOnce = (service, method) =>
   jest.spyOn(service, method).mockRejectedValueOnce(new Error('The disk is full.'))
 
-/** A launched device that imports files and makes backups. `shared` has each backup's bytes. */
+/** A launched device that imports files and makes backups. `shared` has the bytes of each file that left. */
 export async function movingPhone(recipes, services) {
   const device = memoryDevice()
   const shared = []
-  async function save({ pieces }) {
+  async function save({ text, pieces = [text] }) {
     const bytes = []
     for await (const piece of pieces) bytes.push(piece)
     return shared.push(bytes)
   }
-  const shareSheet = { clearTemporaryFiles() {}, pickFolder: async () => ({ save }) }
+  const shareSheet = { clearTemporaryFiles() {}, shareFile: save, pickFolder: async () => ({ save }) }
   const root = await device.launch({ recipes, services: { shareSheet, ...services } })
   /** Imports `{ name: contents }`, giving these answers, and resolves to the summary. */
   async function take(files, ...answers) {
@@ -102,5 +107,5 @@ export async function movingPhone(recipes, services) {
     return root.importing.report
   }
   const backUp = () => root.backup.backUp().then(() => shared.at(-1))
-  return Object.assign(root, { take, backUp, shared, load: ({ id }) => root.services.recipes.load(id) })
+  return Object.assign(root, { device, take, backUp, shared, load: ({ id }) => root.services.recipes.load(id) })
 }

@@ -21,7 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   }
 })
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digest: async (algorithm, bytes) => Uint8Array.from(require('node:crypto').hash(algorithm, bytes, 'buffer')).buffer,
+  randomUUID: () => require('node:crypto').randomUUID(),
+}))
+
+jest.mock('expo-image-picker', () => require('./native/pictures'))
+
+jest.mock('expo-image-manipulator', () => require('./native/pictures'))
 
 require('./native/notifications').installNotifications()
 

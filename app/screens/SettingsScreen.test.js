@@ -124,7 +124,8 @@ describe('a backup', () => {
   test('that finds no room for a recipe isn’t headed as restored', async () => {
     const { services } = await renderApp({ route })
     const pieces = []
-    for await (const piece of writeCollection([recipe, bread()], { device: {} })) pieces.push(piece)
+    for await (const zip of writeCollection([recipe, bread()], { device: {} }))
+      for await (const piece of zip) pieces.push(piece)
     phone.pickNext(Buffer.concat(pieces), 'backup.zip')
     failOnce(services.recipes, 'saveIfNew')
     await press('Restore a backup')

@@ -4,8 +4,8 @@ import { isAvailableAsync, shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
 
 const SHARED = 'shared'
-// The other two are where expo-print and expo-document-picker leave their copies.
-const TEMPORARY = [SHARED, 'Print', 'DocumentPicker']
+// The others are where Expo's libraries leave their copies.
+const TEMPORARY = [SHARED, 'Print', 'DocumentPicker', 'ImageManipulator']
 
 function temporaryFile(name) {
   const directory = new Directory(Paths.cache, SHARED, randomUUID())

@@ -43,6 +43,7 @@ function makeWhenUsed(root, makers) {
 export class RootStore {
   constructor(services) {
     const { device, haptics, keepAwake, keyValue, navigator, newId, now, picker, recipes, shareSheet } = services
+    const { photoFiles } = services
     const stored = new DeviceStorage(keyValue)
     const ui = new UiStore()
     const settings = new SettingsStore({ stored, ui })
@@ -78,7 +79,7 @@ export class RootStore {
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, timers, ui })
-    this.backup = new BackupStore({ cooking, keepAwake, now, presets, recipes, shareSheet, stored, ui })
+    this.backup = new BackupStore({ cooking, keepAwake, now, photoFiles, presets, recipes, shareSheet, stored, ui })
     this.importing = new ImportStore({
       backup: this.backup,
       device,
@@ -87,6 +88,7 @@ export class RootStore {
       documents,
       navigator,
       ownership,
+      photoFiles,
       picker,
       recipes,
       stamp,
@@ -94,7 +96,7 @@ export class RootStore {
     })
 
     // The Library shows without these.
-    const outgoing = { batches, cooking, device, documents, ownership, settings, shareSheet }
+    const outgoing = { batches, cooking, device, documents, ownership, photoFiles, settings, shareSheet }
     makeWhenUsed(this, {
       compare: () => new ComparePreferencesStore(),
       history: () => new HistoryStore({ documents, drafts, navigator, stamp, stored, ui }),
@@ -131,10 +133,9 @@ export class RootStore {
   /** All that runs before the first screen. */
   async start() {
     this.services.shareSheet.clearTemporaryFiles()
-    await Promise.all([
-      this.library.load(),
-      this.ui.attempt('Some saved data couldn’t be read.', () => this.stored.load()),
-    ])
+    const loading = this.library.load()
+    this.services.photoFiles.clearUp(loading.then(() => this.library.wantedPhotos))
+    await Promise.all([loading, this.ui.attempt('Some saved data couldn’t be read.', () => this.stored.load())])
     this.documents.followStorage()
     this.timers.followClock()
     this.reminders.followLibrary()

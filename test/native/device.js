@@ -6,6 +6,9 @@
  *   device.receive(textOrBytes, name?)    → the URI with which "Open with" hands that file over
  *   device.receiveStream(bytes, size)     the same from an Android provider that streams, and says it has `size` bytes
  *   device.pickFolderNext()               → the real path of the folder picker's next answer; else it is cancelled
+ *   device.pictures = [bytes]             what the camera or the photo picker gives next; without any, it is cancelled
+ *   device.pendingPictures = [bytes]      what it gave while Android had ended the app
+ *   device.camera                         { asked, answer, granted } for the camera's permission
  *   device.nextDate = date                what Android's date dialog answers; without one, it is dismissed
  *   device.clipboard = { text, html }     what has been copied
  *   device.shared                         [{ uri, name, mimeType, text }] given to the share sheet
@@ -30,6 +33,9 @@ export const device = {
     Object.assign(this, {
       picks: [],
       folderPicks: [],
+      pictures: [],
+      pendingPictures: [],
+      camera: { asked: 0, answer: true, granted: false },
       nextDate: null,
       clipboard: null,
       shared: [],

@@ -159,6 +159,8 @@ export async function copyAsync({ from, to }) {
   fs.copyFileSync(begin('copy', from), pathOf(to))
 }
 
+export const readDirectoryAsync = async uri => fs.readdirSync(begin('list', uri))
+
 export default {
   FileSystemFile,
   FileSystemDirectory,

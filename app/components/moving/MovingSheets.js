@@ -28,9 +28,9 @@ function byCause(skipped) {
   return [...names]
 }
 
-function titleOf({ added, merged, copied, alreadyHere, skipped, isBackup, hasSettings, isStopped }) {
+function titleOf({ added, merged, copied, alreadyHere, skipped, isBackup, hasSettings, isStopped, lacksAPart }) {
   if (isStopped) return isBackup ? 'Restore stopped' : 'Import stopped'
-  if (isBackup && !skipped.length) return 'Backup restored'
+  if (isBackup && !skipped.length) return lacksAPart ? 'Part of a backup restored' : 'Backup restored'
   if (isBackup)
     return added + merged + alreadyHere || hasSettings ? 'Backup only partly restored' : 'Nothing was restored'
   return added + merged + copied ? 'Import finished' : 'Nothing was imported'
@@ -38,11 +38,14 @@ function titleOf({ added, merged, copied, alreadyHere, skipped, isBackup, hasSet
 
 const quoteAll = titles => titles.map(title => `“${title}”`).join(', ')
 
-const remarksOn = ({ guessed, hasSettings, isStopped, keptHere, leftDeleted, leftOpen, withPictures }) =>
+const remarksOn = ({ guessed, hasSettings, isStopped, keptHere, leftDeleted, leftOpen, withPictures, ...report }) =>
   [
     isStopped && 'What came in is whole. Import the same files again to finish.',
     hasSettings && 'Presets and books are back, and so is each setting that you hadn’t changed here.',
-    withPictures > 0 && `The pictures of ${sayCount(withPictures, 'recipe')} were left behind.`,
+    report.lacksAPart && 'This backup was made in several files. Restore the others too, unless you already have.',
+    withPictures > 0 && `The pictures of ${sayCount(withPictures, 'recipe')} were only links, and were left behind.`,
+    report.photosLeftOut > 0 &&
+      `Left out: ${sayCount(report.photosLeftOut, 'photo')} that couldn’t be read, or that a recipe had no room for.`,
     guessed.length > 0 && `Some lines had to be guessed at, so look over ${quoteAll(guessed)}.`,
     leftDeleted.length > 0 && `Sessions that you have deleted here stay deleted, in ${quoteAll(leftDeleted)}.`,
     keptHere.length > 0 && `Sessions or notes that are deleted in the backup were kept here, in ${quoteAll(keptHere)}.`,
@@ -53,6 +56,7 @@ const remarksOn = ({ guessed, hasSettings, isStopped, keptHere, leftDeleted, lef
 function Report({ report, onClose }) {
   const counts = [
     ...Object.entries(COUNTS).map(([key, label]) => [label, report[key]]),
+    ['Photos', report.photos],
     ['Skipped', report.skipped.length],
   ]
   return (

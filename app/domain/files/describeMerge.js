@@ -1,4 +1,5 @@
 import { changedMarks, currentRevision, revisionLabel } from '../history/index.js'
+import { listNewPhotos } from '../photos/index.js'
 import { sayCount } from '../words/index.js'
 
 /** What a merge into `local` brings, such as "2 new revisions, 1 cook"; empty when it changes nothing. */
@@ -16,15 +17,19 @@ export function describeMerge(local, result) {
   const isPinned = result.changedMarks.some(({ kind, after }) => kind === 'keeper' && after)
   const ideaMarks = result.changedMarks.filter(({ kind }) => kind === 'idea' || kind === 'ideaTried')
   const newIdeas = ideaMarks.filter(({ kind, before }) => kind === 'idea' && !before).length
+  const [photos, goneThere] = [listNewPhotos(local, document).length, listNewPhotos(document, local).length]
   const parts = [
     newRevisions.length && sayCount(newRevisions.length, 'new revision'),
     newCooks.length && sayCount(newCooks.length, 'session'),
     newTastings.length && sayCount(newTastings.length, 'tasting'),
+    photos && sayCount(photos, 'photo'),
     noted && `new notes on ${sayCount(noted, 'session')}`,
     corrected && `corrections to ${sayCount(corrected, 'session')}`,
     deletedCooks.length && `the deletion of ${sayCount(deletedCooks.length, 'session')}`,
     newIdeas && sayCount(newIdeas, 'idea'),
     ideaMarks.length > newIdeas && 'changed ideas',
+    goneThere && `the deletion of ${sayCount(goneThere, 'photo')}`,
+    hasMark('cover') && 'another cover',
     hasMark('keeper') && (isPinned ? 'a new favourite' : 'a favourite taken off'),
     hasMark('variantName', 'putAway', 'line') && 'changed variations',
     hasMark('revisionName', 'summary') && 'edited names or summaries',

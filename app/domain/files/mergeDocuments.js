@@ -12,7 +12,8 @@ import {
   withNewestCurrent,
   withSessions,
 } from '../history/index.js'
-import { setApart } from './device.js'
+import { sparingPhotos } from '../photos/index.js'
+import { isYours, setApart } from './device.js'
 import { lossesIn } from './losses.js'
 import { mergeRevisions } from './mergeRevisions.js'
 import { mergeSessions } from './mergeSessions.js'
@@ -77,7 +78,7 @@ const disputesCurrent = ({ currentRevisionId }, incoming) =>
  */
 export function mergeDocuments(local, incoming) {
   if (local.id !== incoming.id) throw new Error('This file holds a different recipe, so it can’t be merged.')
-  const { shared } = setApart(incoming)
+  const shared = sparingPhotos(local, setApart(incoming).shared, id => isYours(local, id))
   const [revisions, cooks] = [mergeRevisions(local, shared), mergeSessions(local, shared)]
   const marked = joinMarks(local, shared)
   const joined = { ...uniteFields(marked, shared, SETTLED), revisions }

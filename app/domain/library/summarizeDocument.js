@@ -11,6 +11,7 @@ import {
   mainLine,
   tallyForTry,
 } from '../history/index.js'
+import { summarizePhotos } from '../photos/index.js'
 import { searchableTexts } from '../recipe/index.js'
 
 const later = (a, b) => (a > b ? a : b)
@@ -64,6 +65,7 @@ export function summarizeDocument(document) {
     ...(ideaWords && { ideaWords }),
     ...(variants.length > 0 && { variants }),
     ...(rating && { rating }),
+    ...summarizePhotos(document),
     revisionCount: revisions.length,
     updatedAt,
     lastCookedAt: cookedDates.reduce(later, null),

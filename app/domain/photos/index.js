@@ -5,6 +5,7 @@ export {
   coverOf,
   findPhotoHolder,
   isChosenCover,
+  listNewPhotos,
   listPhotoHashes,
   listPhotos,
   MOST_PHOTOS,

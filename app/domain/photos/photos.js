@@ -16,6 +16,7 @@ export const photosOf = cached(holder => {
   const sessionId = 'formatVersion' in holder ? undefined : holder.id
   const [kind, captionKind] = kindsFor(sessionId)
   return [...readMarks(holder, kind)]
+    .filter(([id]) => id)
     .map(([id, value]) => ({ ...value, id, sessionId, caption: readMark(holder, captionKind, id) ?? '' }))
     .sort((a, b) => a.position - b.position || ascending(a.id, b.id))
 })
@@ -25,6 +26,13 @@ export const listPhotos = cached(document => [document, ...document.sessions].fl
 
 /** The files that a recipe wants, once each. */
 export const listPhotoHashes = document => [...new Set(listPhotos(document).map(({ hash }) => hash))]
+
+/** The photos that a `later` state of a recipe has, and an `earlier` one lacks. */
+export function listNewPhotos(earlier, later) {
+  const keyOf = ({ id, sessionId }) => `${sessionId}/${id}`
+  const known = new Set(listPhotos(earlier).map(keyOf))
+  return listPhotos(later).filter(photo => !known.has(keyOf(photo)))
+}
 
 /** The photos of those `cooks` that are finished, the latest cook's first. */
 export const photosOfCooks = cooks =>
@@ -55,7 +63,9 @@ function withEdits(document, sessionId, editsFor, stamp) {
   if (!holder) throw new Error('That cook is no longer here.')
   const changed = setMarks(holder, editsFor(photosOf(holder), ...kindsFor(sessionId)), stamp)
   if (changed === holder) return document
-  return sessionId ? { ...document, sessions: document.sessions.map(cook => (cook === holder ? changed : cook)) } : changed
+  return sessionId
+    ? { ...document, sessions: document.sessions.map(cook => (cook === holder ? changed : cook)) }
+    : changed
 }
 
 const placed = (kind, { id, hash, width, height }, position) => ({
@@ -131,10 +141,13 @@ export function sparingPhotos(local, incoming, isYours) {
   }
 }
 
-/** A cook that is given up has no place to show photos. It was never merged anywhere, so they leave no trace. */
-export function withoutPhotos({ markVersions: versions = NONE, ...session }) {
-  const kept = versions.filter(({ kind }) => !kindsFor(session.id).includes(kind))
-  return { ...session, ...(kept.length > 0 && { markVersions: kept }) }
+const PHOTO_KINDS = ['photo', 'photoCaption', 'picture', 'pictureCaption', 'cover']
+
+/** A recipe or a cook with no trace of its photos. That is no deletion, so merging it back removes none. */
+export function withoutPhotos({ markVersions: versions = NONE, ...holder }) {
+  const kept = versions.filter(({ kind }) => !PHOTO_KINDS.includes(kind))
+  const sessions = holder.formatVersion && holder.sessions?.map(withoutPhotos)
+  return { ...holder, ...(sessions && { sessions }), ...(kept.length > 0 && { markVersions: kept }) }
 }
 
 // The Library's index holds the start of each hash, so that clearing up opens no recipe. Two that start alike only keep

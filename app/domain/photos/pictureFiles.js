@@ -12,14 +12,14 @@ const isWithinScan = code => code === 0 || (code >= 0xd0 && code <= 0xd7)
 /** A JPEG's segments from its start to its end marker, or null if it stops short. Whatever follows that is left out. */
 function segmentsOf(bytes) {
   const segments = [bytes.subarray(0, 2)]
-  for (let at = 2; bytes[at] === 0xff; ) {
+  for (let at = 2; bytes[at] === 0xff;) {
     while (bytes[at + 1] === 0xff) at++
     if (bytes[at + 1] === END) return [...segments, bytes.subarray(at, at + 2)]
     let end = at + 2 + bytes[at + 2] * 256 + bytes[at + 3]
     if (!(end < bytes.length) || segments.length > 10000) return null
     // Some cameras leave a few stray bytes between segments.
     const next = from => bytes.indexOf(0xff, from)
-    if (bytes[at + 1] === SCAN) for (end = next(end); end > 0 && isWithinScan(bytes[end + 1]); ) end = next(end + 2)
+    if (bytes[at + 1] === SCAN) for (end = next(end); end > 0 && isWithinScan(bytes[end + 1]);) end = next(end + 2)
     if (end < 0) return null
     segments.push(bytes.subarray(at, end))
     at = next(end)
@@ -38,7 +38,7 @@ function isWholePng(bytes) {
 /** HEIC and AVIF are a run of boxes, each starting with its size: 0 for "to the end", and 1 if a longer one follows. */
 function hasWholeBoxes(bytes) {
   const view = viewOf(bytes)
-  for (let at = 0; at + 16 <= bytes.length; ) {
+  for (let at = 0; at + 16 <= bytes.length;) {
     const short = view.getUint32(at)
     const size = short === 1 ? view.getUint32(at + 12) : short
     if (textAt(bytes, at + 4, at + 8) === 'mdat') return at + size <= bytes.length

@@ -1,6 +1,13 @@
 import { Mutex } from 'async-mutex'
 
-import { checkPicture, fitPicture, measureKeptPhoto, photoKey, PICTURE_LIMITS, withoutMetadata } from '../../domain/photos'
+import {
+  checkPicture,
+  fitPicture,
+  measureKeptPhoto,
+  photoKey,
+  PICTURE_LIMITS,
+  withoutMetadata,
+} from '../../domain/photos'
 
 const WHOLE = { longSide: PICTURE_LIMITS.longSide, quality: 0.82 }
 // Lists crop it to a square, so its short side counts.
@@ -58,14 +65,18 @@ export class PhotoFiles {
     return asId(await this.codec.hash(picture))
   }
 
-  /** Keeps any picture as a photo, and resolves to its `{ id, hash, width, height }`. Rejects with the cause. */
-  async add(picture) {
+  /** Any picture as a photo, upright and bare, for `keep`. Rejects with the cause if it can't be one. */
+  async make(picture) {
     checkPicture(picture)
     const bytes = await this.shrink(picture, WHOLE)
-    const hash = await this.codec.hash(bytes)
-    if (!(await this.has(hash, bytes.length))) await this.folder.write(wholeName(hash), bytes)
-    await this.address(hash, { isSmall: true })
-    return { id: await this.idFor(picture), hash, ...measureKeptPhoto(bytes) }
+    return { id: await this.idFor(picture), hash: await this.codec.hash(bytes), ...measureKeptPhoto(bytes), bytes }
+  }
+
+  /** Resolves to the `{ id, hash, width, height }` that a recipe may now refer to. */
+  async keep({ bytes, ...photo }) {
+    if (!(await this.has(photo.hash, bytes.length))) await this.folder.write(wholeName(photo.hash), bytes)
+    await this.address(photo.hash, { isSmall: true })
+    return photo
   }
 
   /** Keeps a photo from another device as it is, if it is what its name says and holds nothing but a picture. */

@@ -9,7 +9,7 @@ const indexRecords = () => IDBKeyRange.bound(INDEX, `${INDEX}~`)
 const recordAfter = (key = INDEX) => INDEX + String(Number(key.slice(INDEX.length)) + 1).padStart(12, '0')
 
 // Chromium's own error has no text.
-function nameFullStorage(error) {
+export function nameFullStorage(error) {
   if (error?.name !== 'QuotaExceededError') throw error
   throw new Error('The browser’s storage is full. Delete a recipe or free some space, then try again.')
 }

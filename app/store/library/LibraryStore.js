@@ -40,6 +40,12 @@ export class LibraryStore {
     return this.summaries.length
   }
 
+  /** The keys of all photos that a recipe refers to, or null if a recipe that couldn't be read may want others. */
+  get wantedPhotos() {
+    if (this.failure || this.unreadableCount) return null
+    return new Set(this.summaries.flatMap(({ photoKeys = [] }) => photoKeys))
+  }
+
   get order() {
     return this.view.value.order
   }

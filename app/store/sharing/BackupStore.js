@@ -6,14 +6,24 @@ import { sayCount } from '../../domain/words'
 import { loadReaders } from '../../services/readers'
 import { Job } from '../core/Job'
 
-/** Everything on this device as one zip, and the presets and settings out of one. */
+/** Gives the function to await after a recipe, with 1, or a photo, with 0. It throws once the job is cancelled. */
+function stepper(job, summaries) {
+  const total = summaries.reduce((sum, { photoKeys = [] }) => sum + 1 + photoKeys.length, 0)
+  let [steps, count] = [0, 0]
+  return async recipes => {
+    await job.advance((count += recipes), Math.min(1, ++steps / total))
+    if (job.isCancelled) throw new Error('Cancelled.')
+  }
+}
+
+/** Everything on this device as a zip, or several if it is large, and the presets and settings out of one. */
 export class BackupStore {
   job = null
   isBusy = false
 
-  constructor({ cooking, keepAwake, now, presets, recipes, shareSheet, stored, ui }) {
+  constructor({ cooking, keepAwake, now, photoFiles, presets, recipes, shareSheet, stored, ui }) {
     makeAutoObservable(this, { job: observableRef, load: false }, { autoBind: true })
-    Object.assign(this, { cooking, keepAwake, now, presets, recipes, shareSheet, stored, ui })
+    Object.assign(this, { cooking, keepAwake, now, photoFiles, presets, recipes, shareSheet, stored, ui })
   }
 
   get lastMadeAt() {
@@ -36,11 +46,15 @@ export class BackupStore {
     })
     runInAction(() => (this.isBusy = false))
     if (!made) return
-    const { count, leftOut, isSaved } = made
-    const recipes = sayCount(count, 'recipe')
+    const { count, photoCount, parts, leftOut, isSaved } = made
+    const photos = photoCount ? ` and ${sayCount(photoCount, 'photo')}` : ''
+    const recipes = `${sayCount(count, 'recipe')}${photos}${parts > 1 ? `, in ${parts} files` : ''}`
     const [done, advice] = isSaved
-      ? [`Backed up ${recipes}.`, 'Keep a copy of the file somewhere other than this device.']
-      : [`Your browser was given a backup of ${recipes}.`, 'Check that it is in your downloads.']
+      ? [`Backed up ${recipes}.`, `Keep a copy of ${parts > 1 ? 'each' : 'the file'} somewhere other than this device.`]
+      : [
+          `Your browser was given a backup of ${recipes}.`,
+          `Check that ${parts > 1 ? 'each' : 'it'} is in your downloads.`,
+        ]
     if (!leftOut.length) return this.ui.toast(`${done} ${advice}`)
     await this.ui.ask({ title: 'The backup isn’t complete', message: [`${done} Left out:`, ...leftOut].join('\n') })
   }
@@ -69,23 +83,51 @@ export class BackupStore {
     const onLeftOut = ({ title }, cause) => leftOut.push(`“${title}”: ${cause}`)
     const now = this.now()
     const device = { ...this.stored.toBackup(), madeAt: now.toISOString() }
-    const pieces = writeCollection(this.load(summaries, job, onLeftOut), { now, device, onLeftOut })
-    const name = `Proofbook backup ${lightFormat(now, 'yyyy-MM-dd HH.mm.ss')}.zip`
-    await folder.save({ name, pieces, mimeType: 'application/zip' })
+    const step = stepper(job, summaries)
+    const [kept, lost] = [new Set(), new Set()]
+    const readPhoto = async hash => {
+      await step(0)
+      const bytes = await this.photoFiles.read(hash).catch(() => null)
+      ;(bytes ? kept : lost).add(hash)
+      return bytes
+    }
+    const zips = writeCollection(this.load(summaries, step, onLeftOut), { now, device, readPhoto, onLeftOut })
+    const parts = await this.saveParts(folder, zips, `Proofbook backup ${lightFormat(now, 'yyyy-MM-dd HH.mm.ss')}`, job)
     const isSaved = !folder.isDownload
     await this.stored.lastBackup.change({ madeAt: device.madeAt, isSaved }).catch(() => {})
     const count = summaries.length - leftOut.length
     if (unreadableCount) leftOut.push(`${sayCount(unreadableCount, 'damaged file')} that the Library doesn’t list.`)
-    return { count, leftOut, isSaved }
+    if (lost.size) leftOut.push(`${sayCount(lost.size, 'photo')} that this device doesn’t have.`)
+    return { count, photoCount: kept.size, parts, leftOut, isSaved }
   }
 
-  async *load(summaries, job, onLeftOut) {
-    for (const [at, summary] of summaries.entries()) {
+  /** Resolves to how many files that took. */
+  async saveParts(folder, zips, name, job) {
+    let parts = 0
+    try {
+      for await (const pieces of zips) {
+        await folder.save({
+          name: `${name}${parts ? ` part ${parts + 1}` : ''}.zip`,
+          pieces,
+          mimeType: 'application/zip',
+        })
+        parts++
+      }
+    } catch (error) {
+      if (!parts) throw error
+      const warning = `What was saved as “${name}” is only part of a backup.`
+      if (job.isCancelled) this.ui.toast(warning)
+      throw new Error(`${error.message}\n${warning}`)
+    }
+    return parts
+  }
+
+  async *load(summaries, step, onLeftOut) {
+    for (const summary of summaries) {
       const document = await this.recipes.load(summary.id).catch(() => null)
       if (document) yield this.cooking.withOpenTicks(document)
       else onLeftOut(summary, 'Its file couldn’t be read.')
-      await job.advance(at + 1, (at + 1) / summaries.length)
-      if (job.isCancelled) throw new Error('Cancelled.')
+      await step(1)
     }
   }
 

@@ -10,6 +10,7 @@ import {
 } from '../../domain/files'
 import { cached } from '../../domain/helpers'
 import { formatDate } from '../../domain/words'
+import { PhotoArrivals } from '../photos/PhotoArrivals'
 
 const ALREADY_HERE = {
   title: 'You already have some of these recipes',
@@ -31,6 +32,15 @@ const whoseBackup = made => ({
     { value: 'theirs', label: 'Add only its recipes' },
   ],
 })
+
+const STOPPED = new Error('Stopped.')
+
+/** Whether a backup that was made in several files came without one of them. */
+const lacksAPart = devices =>
+  devices.some(({ madeAt, part, isLastPart }) => {
+    const has = number => devices.some(other => other.madeAt === madeAt && other.part === number)
+    return part > 0 && ((part > 1 && !has(part - 1)) || (!isLastPart && !has(part + 1)))
+  })
 
 /** One import of many recipes. Each is saved whole before the next is read, so it can stop anywhere and be run again. */
 export class BulkImport {
@@ -54,9 +64,16 @@ export class BulkImport {
   /** What each backup that is being restored holds for the device. */
   devices = []
   standingAnswer = {}
+  /** Whose each backup is, by when it was made, so that its parts get one question. */
+  owners = new Map()
+  reached = [0, 0]
 
-  constructor({ backup, device, documents, ownership, recipes, stamp, ui }, job) {
+  constructor({ backup, device, documents, ownership, photoFiles, recipes, stamp, ui }, job) {
     Object.assign(this, { backup, device, documents, job, ownership, recipes, stamp, ui })
+    this.photos = new PhotoArrivals({ photoFiles, recipes, stamp }, async () => {
+      await job.advance(...this.reached)
+      if (job.isCancelled) throw STOPPED
+    })
   }
 
   /** Takes what `ImportStore.readAll` gives, and resolves to the report. */
@@ -68,16 +85,20 @@ export class BulkImport {
         if (result.refusal) throw result.refusal
         await (result.device ? this.takeDevice(result.device) : this.takeRecipe(result))
       } catch (error) {
+        if (error === STOPPED) break
         this.skip(result.document?.title ?? result.name, error.reason ?? error.message)
       }
       if (result.document) count++
-      await this.job.advance(count, result.progress)
+      this.reached = [count, result.progress]
+      await this.job.advance(...this.reached)
     }
     const isStopped = this.job.isCancelled
     for (const device of this.devices)
       await this.backup.restoreWork(device).catch(error => this.skip('Unsaved drafts and notes', error.message))
     // Saying no to a backup, before anything has come in, needs no summary.
-    return isStopped && !count ? null : { ...this.report, isStopped }
+    if (isStopped && !count && !this.devices.length) return null
+    const { count: photos, leftOut: photosLeftOut } = this.photos
+    return { ...this.report, photos, photosLeftOut, lacksAPart: lacksAPart(this.devices), isStopped }
   }
 
   skip(name, cause) {
@@ -92,7 +113,9 @@ export class BulkImport {
 
   async takeDevice(device) {
     const made = Date.parse(device.madeAt) > 0 && formatDate(device.madeAt, this.device.locale)
-    this.isOwnBackup = (await this.ask(whoseBackup(made))) === 'yours'
+    const owner = (device.part && this.owners.get(device.madeAt)) || (await this.ask(whoseBackup(made)))
+    this.owners.set(device.madeAt, owner)
+    this.isOwnBackup = owner === 'yours'
     if (!this.isOwnBackup) return
     this.report.isBackup = true
     this.devices.push(device)
@@ -100,12 +123,14 @@ export class BulkImport {
     this.report.hasSettings = true
   }
 
-  async takeRecipe({ document, isBackup, isForeign, hadPictures, isGuessed }) {
+  async takeRecipe(result) {
+    const { isBackup, isForeign, hadPictures, pictures, isGuessed } = result
+    const document = await this.photos.take(result)
     const outcome = await (isBackup && this.isOwnBackup
       ? this.restore(document)
       : this.bringIn(withoutDevice(document), isForeign))
     if (outcome) this.report[outcome]++
-    if (hadPictures && outcome && outcome !== 'alreadyHere') this.report.withPictures++
+    if (hadPictures && !pictures && outcome && outcome !== 'alreadyHere') this.report.withPictures++
     if (isGuessed && outcome && outcome !== 'alreadyHere') this.report.guessed.push(document.title)
   }
 

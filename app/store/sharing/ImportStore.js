@@ -2,14 +2,18 @@ import { Mutex } from 'async-mutex'
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { describeMerge, listArrivals, prepareMerge, Refusal } from '../../domain/files'
+import { sayCount } from '../../domain/words'
 import { BulkImport } from './BulkImport'
 import { Job } from '../core/Job'
+import { PhotoArrivals } from '../photos/PhotoArrivals'
 
 const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
 const COPY = { value: 'copy', label: 'Import as copy' }
 
 async function firstTwo(results) {
   const { value } = await results.next()
+  // Asking for more would close the file, which still has this recipe's photos to give.
+  if (value?.photoEntries && value.progress === 1) return [value]
   return [value, (await results.next()).value]
 }
 
@@ -33,7 +37,20 @@ export class ImportStore {
   // Two files for one recipe must not both find it missing.
   imports = new Mutex()
 
-  constructor({ backup, device, documents, keepAwake, library, navigator, ownership, picker, recipes, stamp, ui }) {
+  constructor({
+    backup,
+    device,
+    documents,
+    keepAwake,
+    library,
+    navigator,
+    ownership,
+    photoFiles,
+    picker,
+    recipes,
+    stamp,
+    ui,
+  }) {
     makeAutoObservable(
       this,
       { imports: false, job: observableRef, report: observableRef, readAll: false },
@@ -47,6 +64,7 @@ export class ImportStore {
       library,
       navigator,
       ownership,
+      photoFiles,
       picker,
       recipes,
       stamp,
@@ -67,15 +85,17 @@ export class ImportStore {
 
   /** One recipe opens, after any question about it. More than one come in with progress and a summary. */
   importFiles(files) {
+    const results = this.readAll(files)
     const take = async () => {
-      const results = this.readAll(files)
       const [first, second] = await this.showWork(firstTwo(results))
       if (second || first.device) await this.takeMany(chain([first, second].filter(Boolean), results))
       else if (!first.refusal) await this.takeIn(first)
       else if (!(first.refusal instanceof Refusal)) throw first.refusal
       else await this.ui.ask({ title: 'Nothing was imported', message: first.refusal.message })
     }
-    return this.ui.attempt('The file couldn’t be imported.', () => this.imports.runExclusive(take))
+    return this.ui.attempt('The file couldn’t be imported.', () =>
+      this.imports.runExclusive(take).finally(() => results.return()),
+    )
   }
 
   /** What `readRecipes` gives for each file in turn, after a `{ device }` for a backup. A failing file costs only itself. */
@@ -127,7 +147,12 @@ export class ImportStore {
     }
   }
 
-  async takeIn({ document: incoming, isForeign, ...reading }) {
+  async takeIn({ isForeign, isGuessed, hadPictures, ...result }) {
+    // Photos that then go unused are cleared up at the next launch.
+    const photos = new PhotoArrivals(this)
+    const incoming = await this.showWork(photos.take(result))
+    const lacks = photos.leftOut ? sayCount(photos.leftOut, 'photo') : hadPictures && !result.pictures && 'its pictures'
+    const reading = { isGuessed, lacks }
     // The very object that the save will be handed, so that the merge is worked out once.
     const local = await this.recipes.load(incoming.id)
     const accepted = isForeign ? incoming : this.ownership.acceptImport(incoming, local)
@@ -147,10 +172,10 @@ export class ImportStore {
     }))
   }
 
-  async add(document, { hadPictures, isGuessed } = {}) {
+  async add(document, { lacks, isGuessed } = {}) {
     await this.showWork(this.documents.add(document))
     const advice = isGuessed ? ' Some lines had to be guessed at, so look it over.' : ''
-    this.show(document.id, `Imported “${document.title}”${hadPictures ? ', without its pictures' : ''}.${advice}`)
+    this.show(document.id, `Imported “${document.title}”${lacks ? `, without ${lacks}` : ''}.${advice}`)
   }
 
   async askAndMerge(id, mergeInto) {

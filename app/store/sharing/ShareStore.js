@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex'
 
 import { findImportProblem, fitsImportLimit, safeFileName, sign, withoutNotes, writeDocument } from '../../domain/files'
 import { amountChoices, findHomeLine, revisionLabel, titleAt } from '../../domain/history'
+import { listPhotoHashes, withoutPhotos } from '../../domain/photos'
 import { layOutPrint } from '../../domain/print'
 import { loadReaders } from '../../services/readers'
 
@@ -11,8 +12,32 @@ const FAILED = 'The recipe couldn’t be shared.'
 export class ShareStore {
   shares = new Mutex()
 
-  constructor({ batches, cooking, device, documents, ownership, printing, settings, shareSheet, stamp, ui }) {
-    Object.assign(this, { batches, cooking, device, documents, ownership, printing, settings, shareSheet, stamp, ui })
+  constructor({
+    batches,
+    cooking,
+    device,
+    documents,
+    ownership,
+    photoFiles,
+    printing,
+    settings,
+    shareSheet,
+    stamp,
+    ui,
+  }) {
+    Object.assign(this, {
+      batches,
+      cooking,
+      device,
+      documents,
+      ownership,
+      photoFiles,
+      printing,
+      settings,
+      shareSheet,
+      stamp,
+      ui,
+    })
   }
 
   /** Sends the recipe's file. One without notes may still go `withOwnWords`: its summaries and revisions' names. */
@@ -48,24 +73,27 @@ export class ShareStore {
     if (!this.shares.isLocked()) await this.ui.attempt(FAILED, () => this.shares.runExclusive(work))
   }
 
-  async send(recipeId, { withNotes = true, withOwnWords } = {}) {
+  async send(recipeId, { withNotes = true, withOwnWords, withPhotos = true } = {}) {
     const { cooking, documents, shareSheet } = this
     const document = cooking.withOpenTicks(await documents.open(recipeId))
-    const sent = withNotes ? document : withoutNotes(document, { withOwnWords })
+    const told = withNotes ? document : withoutNotes(document, { withOwnWords })
+    const sent = withPhotos ? told : withoutPhotos(told)
     const text = writeDocument(sent)
     const problem = findImportProblem(text)
     if (problem && !(await this.askToSendAnyway(problem))) return
     await this.ownership.noteSent(document)
-    const named = extension => safeFileName(document.title, extension, withNotes ? undefined : 'without notes')
+    const named = (extension, part) => {
+      const remarks = [!withNotes && 'without notes', part > 1 && `part ${part}`].filter(Boolean)
+      return safeFileName(document.title, extension, remarks.join(' ') || undefined)
+    }
     // Import takes a recipe past 5 MB only as a collection of one.
-    const file = fitsImportLimit(text)
-      ? { name: named('json'), text, mimeType: 'application/json' }
-      : {
-          name: named('zip'),
-          pieces: (await loadReaders()).writeCollection([sent], this.stamp()),
-          mimeType: 'application/zip',
-        }
-    await shareSheet.shareFile(file)
+    if (fitsImportLimit(text) && !listPhotoHashes(sent).length)
+      return shareSheet.shareFile({ name: named('json'), text, mimeType: 'application/json' })
+    const { writeCollection } = await loadReaders()
+    const readPhoto = hash => this.photoFiles.read(hash)
+    let part = 0
+    for await (const pieces of writeCollection([sent], { now: this.stamp().now, readPhoto }))
+      await shareSheet.shareFile({ name: named('zip', ++part), pieces, mimeType: 'application/zip' })
   }
 
   askToSendAnyway(problem) {

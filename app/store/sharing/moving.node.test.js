@@ -26,7 +26,7 @@ describe('many at once', () => {
       added: 2,
       merged: 2,
       alreadyHere: 1,
-      withPictures: 2,
+      photosLeftOut: 2,
       skipped: [{ name: 'bad', cause: "It is cut short, or its JSON isn't valid." }],
     })
     expect(root.library.summaries.map(({ revisionCount }) => revisionCount).sort()).toEqual([1, 1, 1, 2, 2])

@@ -23,6 +23,12 @@ const isJotting = ({ text: words, jottedAt, stepId = '' }) =>
 const isReading = ({ name, quantity, unit, outOf = 1 }) =>
   isName(name) && Number.isFinite(quantity) && isName(unit) && Number.isInteger(outOf) && outOf > 0
 
+const isPhoto = ({ hash, width, height, position }) =>
+  typeof hash === 'string' &&
+  /^[\da-f]{64}$/.test(hash) &&
+  [width, height].every(side => Number.isInteger(side) && side > 0 && side < 2 ** 16) &&
+  Number.isFinite(position)
+
 export const isScale = value =>
   typeof value === 'number' && value >= 1 / MARK_LIMITS.scale && value <= MARK_LIMITS.scale
 
@@ -79,6 +85,9 @@ export const KINDS = {
   notPart: { label: 'choice of what counts once', accepts: text(MARK_LIMITS.summary), join: latest },
   idea: { label: 'idea', accepts: isIdea, join: everyWording, isOpinion: true },
   ideaTried: { label: 'tried idea', accepts: isId, join: latest, isOpinion: true },
+  picture: { label: 'picture', accepts: isPhoto, join: latest },
+  pictureCaption: { label: 'caption', accepts: isName, join: everyName, isOwnWords: true },
+  cover: { label: 'cover', accepts: isId, join: latest },
 
   // Held by a cook. Its notes stand in its plain fields, and are checked there.
   notes: { label: 'note', accepts: () => false, join: allNotes, isOpinion: true },
@@ -88,6 +97,8 @@ export const KINDS = {
   answered: { label: 'answer', accepts: areTimes, join: everyTime, isOpinion: true },
   decided: { label: 'answer about its changes', accepts: isId, join: latest, isOpinion: true },
   changedFrom: { label: 'revision followed', accepts: isId, join: latest },
+  photo: { label: 'photo', accepts: isPhoto, join: latest, isOpinion: true },
+  photoCaption: { label: 'caption', accepts: isName, join: everyName, isOpinion: true },
   date: { label: 'date', accepts: isTime, join: latest },
   revision: { label: 'revision', accepts: isName, join: latest },
   scale: { label: 'batch', accepts: isScale, join: latest },

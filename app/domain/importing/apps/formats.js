@@ -5,7 +5,8 @@ import { readCaption } from '../text/captions.js'
 import { withoutHtml } from '../text/html.js'
 
 // Each format is put into one shape, of texts that may be empty:
-// { key, app, title, ingredients, steps, yields, tags, source, paragraphs, facts, createdAt, hasPictures }
+// { key, app, title, ingredients, steps, yields, tags, source, paragraphs, facts, createdAt, pictures }
+// `pictures` are in base64. A format that only links to its own says that it `hasPictures`.
 
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value)
 const listOf = value => [value].flat(4).filter(item => item != null && item !== '')
@@ -50,7 +51,7 @@ const fromPaprika = data => ({
   },
   // It has no time zone. UTC gives every device the same moment.
   createdAt: Date.parse(`${textOf(data.created).replace(' ', 'T')}Z`),
-  hasPictures: Boolean(data.photo_data || data.photos?.length),
+  pictures: [data.photo_data, ...listOf(data.photos).map(photo => photo.data)].map(textOf).filter(Boolean),
 })
 
 const isMela = data =>
@@ -76,7 +77,7 @@ const fromMela = data => ({
     'Total time': textOf(data.totalTime),
   },
   createdAt: Date.UTC(2001, 0, 1) + parseFloat(textOf(data.date)) * 1000,
-  hasPictures: Boolean(data.images?.length),
+  pictures: listOf(data.images).map(textOf).filter(Boolean),
 })
 
 const isRecipe = data => listOf(data['@type']).some(type => /(?:^|[/:])recipe\/?$/i.test(textOf(type)))

@@ -1,4 +1,4 @@
-import { strFromU8 } from 'fflate'
+import { strFromU8, strToU8 } from 'fflate'
 import { decode as decodeLatin1 } from 'windows-1252'
 
 import {
@@ -10,12 +10,13 @@ import {
   withDevice,
 } from '../../files/index.js'
 import { isId } from '../../history/index.js'
+import { listPhotoHashes } from '../../photos/index.js'
 import { LIMITS } from '../../recipe/index.js'
 import { checkTextSize, hasPicture, hasTooManyValues, tooMuchForOne } from '../bulk.js'
 import { fromOtherApp, fromText } from './foreignDocument.js'
 import { recipesIn } from './formats.js'
 import { recipesInPage } from './page.js'
-import { DEVICE_ENTRY, DEVICE_KEY } from './writeCollection.js'
+import { DEVICE_ENTRY, DEVICE_KEY, PHOTO_ENTRY } from './writeCollection.js'
 import {
   checkCollectionSize,
   COLLECTION_LIMITS,
@@ -80,13 +81,26 @@ function orRefusal(name, error) {
   throw error
 }
 
+function fromBase64(text) {
+  try {
+    return strToU8(atob(text), true)
+  } catch {
+    return new Uint8Array()
+  }
+}
+
+const picturesIn = ({ hasPictures, pictures = [] }) => ({
+  hadPictures: hasPictures ?? pictures.length > 0,
+  ...(pictures.length > 0 && { pictures: pictures.map(text => () => fromBase64(text)) }),
+})
+
 function* foreignRecipes(name, recipes, options) {
   if (!recipes.length) throw new Refusal('It is JSON, but not a recipe.')
   if (recipes.length > COLLECTION_LIMITS.recipes) throw tooMany()
   for (const recipe of recipes) {
     const itsName = recipes.length > 1 && recipe.title ? `${name}: ${recipe.title}` : name
     try {
-      yield { name: itsName, ...fromOtherApp(recipe, options), isForeign: true, hadPictures: recipe.hasPictures }
+      yield { name: itsName, ...fromOtherApp(recipe, options), isForeign: true, ...picturesIn(recipe) }
     } catch (error) {
       yield orRefusal(itsName, error)
     }
@@ -133,16 +147,35 @@ function recipesInJson(text) {
   return recipesIn(data)
 }
 
+/** Gives a document's `photoEntries` in a zip. Each is read only when asked for, and a damaged one reads as null. */
+function photoFinder(entries, read) {
+  const orNull = error => (orRefusal('', error), null)
+  const byHash = new Map(
+    entries.map(entry => {
+      const [, hash] = PHOTO_ENTRY.exec(entry.name)
+      return [hash, { hash, size: entry.size, read: () => readEntry(read, entry).catch(orNull) }]
+    }),
+  )
+  return document => {
+    const photoEntries =
+      document && byHash.size ? listPhotoHashes(document).flatMap(hash => byHash.get(hash) ?? []) : []
+    return photoEntries.length > 0 && { photoEntries }
+  }
+}
+
 async function entriesOf(file) {
   checkCollectionSize(file.size)
-  const entries = (await listEntries(file)).filter(({ name }) => LEAVES_ZIP.test(name) || !NO_ENTRY.test(name))
+  const all = await listEntries(file)
+  const photos = all.filter(({ name }) => PHOTO_ENTRY.test(name))
+  const entries = all.filter(({ name }) => LEAVES_ZIP.test(name) || !NO_ENTRY.test(name))
   if (entries.some(({ name }) => OFFICE_PART.test(name))) throw fromWordProcessor()
   // A backup has one entry beside its recipes.
   const isDevice = ({ name }) => name.split('/').pop() === DEVICE_ENTRY
   const recipes = entries.filter(entry => !isDevice(entry))
   if (Math.max(recipes.length, entries.length - 1) > COLLECTION_LIMITS.recipes) throw tooMany()
-  if (entries.reduce((sum, { size }) => sum + ifUnpacked(size), 0) > COLLECTION_LIMITS.bytes) throw tooMuch()
-  return [...entries.filter(isDevice), ...recipes]
+  if ([...entries, ...photos].reduce((sum, { size }) => sum + ifUnpacked(size), 0) > COLLECTION_LIMITS.bytes)
+    throw tooMuch()
+  return { entries: [...entries.filter(isDevice), ...recipes], photos }
 }
 
 function restored(result, backup) {
@@ -151,8 +184,9 @@ function restored(result, backup) {
 }
 
 async function* recipesInZip(file, { now, onDevice = () => {} }) {
-  const entries = await entriesOf(file)
+  const { entries, photos } = await entriesOf(file)
   const read = openReader(file)
+  const findPhotos = photoFinder(photos, read)
   let isEmpty = true
   let backup
   let unpacked = 0
@@ -175,7 +209,11 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
         isBackup: Boolean(backup),
       })) {
         isEmpty = false
-        yield { ...(backup && result.document ? restored(result, backup) : result), progress }
+        yield {
+          ...(backup && result.document ? restored(result, backup) : result),
+          ...findPhotos(result.document),
+          progress,
+        }
       }
     } catch (error) {
       isEmpty = false
@@ -190,6 +228,8 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
  * The recipes in any file that Import takes, one at a time, as `{ name, document, isForeign, hadPictures, isGuessed,
  * progress }` or `{ name, refusal, progress }`. `isGuessed` says that nothing but its looks told what some line is, and
  * `progress` runs up to 1. It throws only if the file itself can't be read from.
+ *
+ * A result may have `photoEntries`, as `{ hash, size, read() }`, or another app's `pictures`, as functions that give bytes.
  *
  * `file` is a Blob, or any `{ name, size, slice(start, end) }` whose slices have `arrayBuffer()`. `onDevice` is given
  * what a backup holds for the device, unchecked, ahead of the recipes, which are then marked `isBackup`.

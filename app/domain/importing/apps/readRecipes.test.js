@@ -431,13 +431,15 @@ describe('a zip', () => {
 })
 
 describe('a backup', () => {
+  const collectionOf = async (...given) => all((await writeCollection(...given).next()).value)
+
   test('gives back the device’s entry first, then every recipe, with one past 5 MB among them', async () => {
     const long = generateRecipe({ revisions: 2400 })
     const noted = cooked(revise(bread(), setIngredient('flour', { quantity: 520 })), { notes: 'Dense.', rating: 3 })
     const documents = [noted, bread({ title: 'BREAD' }), bread({ title: '../Käse/🍋' }), long]
     const device = { presets: [{ name: 'Card' }], settings: { defaultReminder: '3h' } }
     const heard = []
-    const zip = new Blob(await all(writeCollection(documents, { now: NOW, device })))
+    const zip = new Blob(await collectionOf(documents, { now: NOW, device }))
     for await (const result of readRecipes(zip, { onDevice: value => heard.push(value) })) heard.push(result)
 
     expect(writeDocument(long).length).toBeGreaterThan(5 * MB)
@@ -452,7 +454,7 @@ describe('a backup', () => {
 
   test('takes no recipe for the device’s entry, whatever its title', async () => {
     const documents = ['Air fryer: Settings and presets', 'Settings and presets'].map(title => bread({ title }))
-    const results = await read(await all(writeCollection(documents, { device: {} })))
+    const results = await read(await collectionOf(documents, { device: {} }))
     expect(results.map(one => one.isBackup)).toEqual([true, true])
   })
 
@@ -460,8 +462,8 @@ describe('a backup', () => {
     const both = cooked(cooked(bread()))
     const ids = both.sessions.map(cook => cook.id)
     const document = withDevice(both, { theirIds: [ids[1]] })
-    const [backedUp] = await read(await all(writeCollection([document], { device: {} })))
-    const [shared, ...more] = await read(await all(writeCollection([document])))
+    const [backedUp] = await read(await collectionOf([document], { device: {} }))
+    const [shared, ...more] = await read(await collectionOf([document]))
     expect([backedUp.isBackup, ...ids.map(id => isYours(backedUp.document, id))]).toEqual([true, true, false])
     expect([shared.isBackup, isYours(shared.document, ids[1]), more]).toEqual([undefined, true, []])
   })

@@ -1,6 +1,7 @@
-import { Zip, ZipDeflate } from 'fflate'
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate'
 
 import { deviceFacts, safeFileName, writeDocument } from '../../files/index.js'
+import { listPhotoHashes } from '../../photos/index.js'
 import { fold } from '../../words/index.js'
 import { COLLECTION_LIMITS, largerThan } from './zip.js'
 
@@ -10,6 +11,13 @@ export const DEVICE_ENTRY = 'Settings and presets.json'
 
 // For the device's entry, which is written last.
 const ROOM_LEFT = 20 * 2 ** 20
+// What a zip spends on an entry's two headers and its name, at most.
+const ENTRY_COST = 700
+// Past 65,535, a zip needs an extension that fflate doesn't write.
+const MOST_ENTRIES = 60000
+
+export const PHOTO_ENTRY = /(?:^|\/)photos\/([\da-f]{64})\.jpg$/
+const photoEntry = hash => `photos/${hash}.jpg`
 
 const encode = text => new TextEncoder().encode(text)
 
@@ -30,55 +38,86 @@ function namer() {
   }
 }
 
-/**
- * A zip of ordinary recipe files, as pieces of bytes to be written in order. `documents` may be an async iterable, and
- * only one is held at a time. `device`, any JSON value, makes it a backup, which also says whose each cook is.
- *
- * It never finishes a zip that `readRecipes` would refuse: it throws, or, given `onLeftOut(document, cause)`, goes on
- * without the recipe that doesn't fit.
- */
-export async function* writeCollection(documents, { now = new Date(), device, onLeftOut = refuse } = {}) {
+/** Each recipe's file, followed by each of its photos as `{ recipe, hash }`. */
+async function* listContents(documents, { readPhoto, onLeftOut = refuse }) {
+  for await (const document of documents) {
+    const recipe = { document, bytes: encode(writeDocument(document)) }
+    if (recipe.bytes.length > COLLECTION_LIMITS.entryBytes) {
+      onLeftOut(document, `It ${largerThan(COLLECTION_LIMITS.entryBytes)}`)
+      continue
+    }
+    yield { recipe }
+    for (const hash of readPhoto ? listPhotoHashes(document) : []) yield { recipe, hash }
+  }
+}
+
+function openZip(now) {
   const pieces = []
   const zip = new Zip((error, piece) => {
     if (error) throw error
     pieces.push(piece)
   })
-  let total = 0
-  let count = 0
-  function obstacleTo(bytes) {
-    const { entryBytes, recipes } = COLLECTION_LIMITS
-    if (bytes.length > entryBytes) return `It ${largerThan(entryBytes)}`
-    if (count === recipes) return 'A collection can hold at most 10,000 recipes.'
-    const isFull = total + bytes.length > COLLECTION_LIMITS.bytes - ROOM_LEFT
-    return isFull && `With it, the collection ${largerThan(COLLECTION_LIMITS.bytes)}`
+  return {
+    size: 0,
+    add(name, bytes) {
+      this.size += bytes.length + ENTRY_COST
+      // Revisions repeat each other, so the quickest level packs them nearly as well.
+      const entry = PHOTO_ENTRY.test(name) ? new ZipPassThrough(name) : new ZipDeflate(name, { level: 1 })
+      entry.mtime = now.getFullYear() < 1980 ? new Date(1980, 0, 2) : now
+      // Marked as from Unix, or unzip takes the name for a DOS one and garbles its accents.
+      Object.assign(entry, { os: 3, attrs: (0o100644 << 16) >>> 0 })
+      zip.add(entry)
+      entry.push(bytes, true)
+      return pieces.splice(0)
+    },
+    end: () => (zip.end(), pieces),
   }
-  function add(name, bytes) {
-    total += bytes.length
-    // Revisions repeat each other, so the quickest level packs them nearly as well.
-    const entry = new ZipDeflate(name, { level: 1 })
-    entry.mtime = now.getFullYear() < 1980 ? new Date(1980, 0, 2) : now
-    // Marked as from Unix, or unzip takes the name for a DOS one and garbles its accents.
-    Object.assign(entry, { os: 3, attrs: (0o100644 << 16) >>> 0 })
-    zip.add(entry)
-    entry.push(bytes, true)
-    return pieces.splice(0)
+}
+
+/**
+ * Zips of ordinary recipe files and their photos: one, or as many as it takes for `readRecipes` to accept each. A zip is
+ * an async iterable of bytes, to be used up before the next is asked for. Each stands alone, so a recipe whose photos
+ * run on into the next is in both. `documents` may be an async iterable, and one recipe and one photo are held at a time.
+ *
+ * `readPhoto(hash)` resolves to its bytes, or to null. `device`, an object, makes it a backup, which also says whose each
+ * cook is. A recipe that is too large throws, unless there is an `onLeftOut(document, cause)`.
+ */
+export async function* writeCollection(documents, options = {}) {
+  const { now = new Date(), device, readPhoto } = options
+  const contents = listContents(documents, options)
+  let next
+
+  async function* writePart(part) {
+    const [zip, nameFor, theirIds] = [openZip(now), namer(), {}]
+    const [recipeIds, hashes] = [new Set(), new Set()]
+    let latest
+    for (next ??= await contents.next(); !next.done; next = await contents.next()) {
+      const { recipe, hash } = next.value
+      const photo = hash && !hashes.has(hash) && (await readPhoto(hash))
+      if (hash && !photo) continue
+      const isNew = recipe !== latest
+      const size = zip.size + (isNew ? recipe.bytes.length : 0) + (photo ? photo.length : 0)
+      if (size > COLLECTION_LIMITS.bytes - ROOM_LEFT || recipeIds.size + hashes.size >= MOST_ENTRIES) break
+      if (isNew) {
+        if (recipeIds.size === COLLECTION_LIMITS.recipes) break
+        const { document, bytes } = (latest = recipe)
+        recipeIds.add(document.id)
+        if (deviceFacts(document).theirIds.length) theirIds[document.id] = deviceFacts(document).theirIds
+        yield* zip.add(nameFor(document.title), bytes)
+      }
+      if (photo) yield* zip.add(photoEntry(hash), photo)
+      if (photo) hashes.add(hash)
+    }
+    if (device) {
+      const place = (part > 1 || !next.done) && { part, isLastPart: next.done }
+      yield* zip.add(DEVICE_ENTRY, encode(JSON.stringify({ [DEVICE_KEY]: { ...device, ...place }, theirIds }, null, 2)))
+    }
+    yield* zip.end()
   }
 
-  const theirIds = {}
-  const nameFor = namer()
-  for await (const document of documents) {
-    const bytes = encode(writeDocument(document))
-    const obstacle = obstacleTo(bytes)
-    if (obstacle) {
-      onLeftOut(document, obstacle)
-      continue
-    }
-    count++
-    yield* add(nameFor(document.title), bytes)
-    if (deviceFacts(document).theirIds.length) theirIds[document.id] = deviceFacts(document).theirIds
+  for (let part = 1; !next?.done; part++) {
+    const before = next
+    yield writePart(part)
+    if (next === before) throw new Error('The file wasn’t written.')
   }
-  if (device !== undefined)
-    yield* add(DEVICE_ENTRY, encode(JSON.stringify({ [DEVICE_KEY]: device, theirIds }, null, 2)))
-  zip.end()
-  yield* pieces
 }

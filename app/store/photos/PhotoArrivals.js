@@ -1,0 +1,54 @@
+import { addPhoto, MOST_PHOTOS, withPictureFrom } from '../../domain/photos'
+
+/** The photos of one import. Each file is written before the recipe that refers to it is saved. */
+export class PhotoArrivals {
+  count = 0
+  /** Those that were damaged, or no picture, or past what a recipe has room for. */
+  leftOut = 0
+  refused = new WeakSet()
+
+  /** `between` is awaited after each photo, and may throw to stop. */
+  constructor({ photoFiles, recipes, stamp }, between = () => {}) {
+    Object.assign(this, { between, photoFiles, recipes, stamp })
+  }
+
+  /** Stores the photos of one of `readRecipes`' results, and resolves to its document. Rejects if the storage fails. */
+  async take({ document, photoEntries = [], pictures = [] }) {
+    for (const entry of photoEntries) {
+      if (!this.refused.has(entry) && !(await this.photoFiles.has(entry.hash, entry.size))) await this.receive(entry)
+      await this.between()
+    }
+    return pictures.length ? this.withPictures(document, pictures) : document
+  }
+
+  async receive(entry) {
+    const bytes = await entry.read()
+    if (bytes && (await this.photoFiles.receive(entry.hash, bytes))) return void this.count++
+    this.refused.add(entry)
+    this.leftOut++
+  }
+
+  /** Another app's pictures become the recipe's own. One that came before isn't added again, even if it was deleted. */
+  async withPictures(incoming, pictures) {
+    const held = await this.recipes.load(incoming.id)
+    const seen = new Set()
+    let document = incoming
+    this.leftOut += Math.max(0, pictures.length - MOST_PHOTOS)
+    for (const read of pictures.slice(0, MOST_PHOTOS)) {
+      const bytes = read()
+      const id = await this.photoFiles.idFor(bytes)
+      if (!seen.has(id)) document = (held && withPictureFrom(held, id, document)) ?? (await this.add(document, bytes))
+      seen.add(id)
+      await this.between()
+    }
+    return document
+  }
+
+  async add(document, bytes) {
+    const made = await this.photoFiles.make(bytes).catch(() => void this.leftOut++)
+    if (!made) return document
+    const photo = await this.photoFiles.keep(made)
+    this.count++
+    return addPhoto(document, photo, { now: this.stamp().now })
+  }
+}
