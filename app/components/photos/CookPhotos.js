@@ -1,0 +1,27 @@
+import { observer } from 'mobx-react-lite'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import { useStore } from '../../context/StoreContext'
+import { photosOf } from '../../domain/photos'
+import { colors } from '../../style/tokens'
+import Icon from '../core/Icon'
+import Touchable from '../core/Touchable'
+import PhotoStrip from './PhotoStrip'
+
+/** The camera button of a cook. */
+export const AddPhoto = observer(function AddPhoto({ session, style }) {
+  const { photos } = useStore()
+  const place = { recipeId: session.recipeId, sessionId: session.id }
+  const isBusy = photos.isAddingTo(place)
+  return (
+    <Touchable label='Add a photo' aria-busy={isBusy} onPress={() => photos.add(place)} style={[styles.button, style]}>
+      {isBusy ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Icon name='camera-plus-outline' size={24} />}
+    </Touchable>
+  )
+})
+
+/** Nothing for a cook that has none. */
+export const CookPhotos = ({ session, ...props }) =>
+  photosOf(session).length > 0 && <PhotoStrip photos={photosOf(session)} {...props} />
+
+const styles = StyleSheet.create({ button: { alignItems: 'center' } })
