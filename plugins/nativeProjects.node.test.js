@@ -39,7 +39,7 @@ describe('the Android project', () => {
     expect(manifest('release')).toContain(`<uses-permission android:name="${name}" tools:node="remove"/>`)
   })
 
-  test("leaves only what reminders, timers and haptics need, counting the libraries' own manifests", () => {
+  test("leaves only what the camera, reminders, timers and haptics need, counting the libraries' own manifests", () => {
     const libraryManifests = Object.keys(require('../package-lock.json').packages)
       .map(folder => path.join(ROOT, folder, 'android/src/main/AndroidManifest.xml'))
       .filter(file => fs.existsSync(file))
@@ -47,6 +47,7 @@ describe('the Android project', () => {
     const removed = permissionsIn(manifest('release'))
     const left = [manifest('main'), ...libraryManifests].flatMap(permissionsIn).filter(name => !removed.includes(name))
     expect([...new Set(left)].sort()).toEqual([
+      'android.permission.CAMERA',
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -120,7 +121,12 @@ describeIos('the iOS project', () => {
 
   test('has no push entitlement and no background mode', () => {
     expect(xml('ios/Proofbook/Proofbook.entitlements')).toContain('<plist version="1.0"><dict/></plist>')
-    expect(xml('ios/Proofbook/Info.plist')).not.toMatch(/UIBackgroundModes|UsageDescription/)
+    expect(xml('ios/Proofbook/Info.plist')).not.toMatch(/UIBackgroundModes/)
+  })
+
+  test('gives a reason for the camera and for photos, and none for the microphone or a location', () => {
+    const reasons = xml('ios/Proofbook/Info.plist').match(/\w+UsageDescription/g)
+    expect(reasons.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'])
   })
 
   test('is not mirrored on a phone set to Arabic or Hebrew', () => {

@@ -106,6 +106,11 @@ export async function movingPhone(recipes, services) {
     await taking
     return root.importing.report
   }
+  /** Picks these pictures for a cook, or without one for the recipe, and resolves to the photos that they became. */
+  function pick({ id: recipeId }, cook, ...pictures) {
+    root.services.camera.pick = async () => pictures.map(bytes => ({ size: bytes.length, read: async () => bytes }))
+    return root.photos.add({ recipeId, sessionId: cook?.id })
+  }
   const backUp = () => root.backup.backUp().then(() => shared.at(-1))
-  return Object.assign(root, { device, take, backUp, shared, load: ({ id }) => root.services.recipes.load(id) })
+  return Object.assign(root, { device, pick, take, backUp, shared, load: ({ id }) => root.services.recipes.load(id) })
 }

@@ -24,6 +24,8 @@ export const screens = {
   Cook: { load: () => require('../screens/CookScreen') },
   Changes: { load: () => require('../screens/ChangesScreen') },
   Notes: { load: () => require('../screens/NotesScreen') },
+  Photos: { load: () => require('../screens/PhotosScreen') },
+  PhotoPair: { load: () => require('../screens/PhotoPairScreen') },
   Settings: { load: () => require('../screens/SettingsScreen') },
   About: { load: () => require('../screens/AboutScreen') },
 }

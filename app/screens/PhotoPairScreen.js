@@ -24,7 +24,11 @@ export default function PhotoPairScreen({ route }) {
     const pair = choosePair(document, ids)
     return (
       <Screen title='Side by side' subtitle={document.title} wide>
-        {pair ? <Pair document={document} {...pair} /> : <EmptyState icon='image-outline' title='Only one try so far' />}
+        {pair ? (
+          <Pair document={document} {...pair} />
+        ) : (
+          <EmptyState icon='image-outline' title='Only one try so far' />
+        )}
       </Screen>
     )
   }

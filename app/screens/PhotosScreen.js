@@ -60,7 +60,9 @@ const Photos = observer(function Photos({ document, sessionId, photoId }) {
   const canAdd = Boolean(holder) && (!sessionId || isYours(document, sessionId))
   const place = { recipeId: document.id, sessionId }
   if (!photos.length) {
-    const message = sessionId ? undefined : 'Add a cover, or a handwritten card. The photos of each cook show here too.'
+    const message = sessionId
+      ? undefined
+      : 'Add a cover, or a handwritten card. The photos of each cooking session show here too.'
     const add = () => store.add(place).then(onAdded)
     return (
       <Screen title='Photos' subtitle={document.title} scroll>

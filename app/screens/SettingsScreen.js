@@ -7,6 +7,7 @@ import Screen from '../components/core/Screen'
 import Segmented from '../components/core/Segmented'
 import AuthorField from '../components/settings/AuthorField'
 import BackupSection from '../components/settings/BackupSection'
+import PhotosSection from '../components/settings/PhotosSection'
 import SettingsLink from '../components/settings/SettingsLink'
 import SettingsSection from '../components/settings/SettingsSection'
 import { useStore } from '../context/StoreContext'
@@ -59,6 +60,7 @@ export default observer(function SettingsScreen() {
         <AuthorField hideLabel value={values.authorLabel} onChangeText={authorLabel => settings.set({ authorLabel })} />
       </SettingsSection>
       <BackupSection />
+      <PhotosSection />
       <View>
         <SettingsLink
           icon='printer-outline'

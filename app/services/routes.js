@@ -21,6 +21,8 @@ export const ROUTES = {
   Cook: { path: 'recipe/:recipeId/cook/:stepId?' },
   Changes: { path: 'recipe/:recipeId/changes/:sessionId' },
   Notes: { path: 'recipe/:recipeId/notes/:sessionId?', query: ['revisionId'] },
+  Photos: { path: 'recipe/:recipeId/photos', query: ['sessionId', 'photoId'] },
+  PhotoPair: { path: 'recipe/:recipeId/compare/photos', query: ['leftId', 'rightId'] },
   Settings: { path: 'settings' },
   About: { path: 'about' },
   Editor: { path: 'edit/:recipeId?', query: ['parentRevisionId', 'sessionId', 'draftId'], holdsWork: true },

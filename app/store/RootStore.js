@@ -19,6 +19,7 @@ import { NotesStore } from './cooking/NotesStore'
 import { OpenComparison } from './history/OpenComparison'
 import { OwnershipStore } from './sharing/OwnershipStore'
 import { PasteStore } from './editing/PasteStore'
+import { PhotoStore } from './photos/PhotoStore'
 import { PresetStore } from './print/PresetStore'
 import { PrintStore } from './print/PrintStore'
 import { ReminderStore } from './cooking/ReminderStore'
@@ -116,6 +117,7 @@ export class RootStore {
           ui,
         }),
       jottings: () => new JottingStore({ documents, stamp, ui }),
+      photos: () => new PhotoStore({ camera: services.camera, documents, photoFiles, stamp, stored, ui }),
       pasting: () => new PasteStore({ clipboard: services.clipboard, drafts, newId, ui }),
       printing: () => new PrintStore({ device, presets, printer: services.printer, settings, ui }),
       sharing: () => new ShareStore({ ...outgoing, printing: this.printing, stamp, ui }),
@@ -139,5 +141,7 @@ export class RootStore {
     this.documents.followStorage()
     this.timers.followClock()
     this.reminders.followLibrary()
+    if (this.stored.awaitedPhoto.value.place) this.photos.recover()
+    else this.services.camera.dropCopies()
   }
 }

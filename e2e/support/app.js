@@ -75,6 +75,13 @@ export async function importFile(page, file) {
   await (await choosing).setFiles(picked)
 }
 
+/** Presses "Add a photo" and picks `files`, each a path or `{ name, mimeType, buffer }`. */
+export async function addPhotos(page, ...files) {
+  const choosing = page.waitForEvent('filechooser')
+  await press(page, 'Add a photo')
+  await (await choosing).setFiles(files)
+}
+
 /** The recipe's file as the browser has stored it. */
 export const storedRecipe = (page, recipeId) =>
   page.evaluate(

@@ -16,6 +16,7 @@ import { colors, radius, space } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import Select from '../core/Select'
 import Text from '../core/Text'
+import PairPhotos from '../photos/PairPhotos'
 import RevisionFacts from './RevisionFacts'
 
 const SIDES = [
@@ -61,6 +62,7 @@ export default function PairPanel({ document, pair, count, onChoose }) {
           </View>
         ))}
       </View>
+      <PairPhotos document={document} pair={pair} />
       <View style={styles.moves}>
         <Text variant='strong' role='status' style={layout.fill}>
           {count || 'No changes'}

@@ -19,6 +19,7 @@ import IdeasAtHand from '../ideas/IdeasAtHand'
 import IdeasSheet from '../ideas/IdeasSheet'
 import JotSheet from '../jottings/JotSheet'
 import TimeToRecord from '../jottings/TimeToRecord'
+import { AddPhoto, CookPhotos } from '../photos/CookPhotos'
 import Headnote from '../recipe/Headnote'
 import CookProgress from './CookProgress'
 import CookRows from './CookRows'
@@ -66,6 +67,7 @@ export default observer(function CookView({ document, session }) {
   )
   const header = (
     <>
+      <CookPhotos document={document} session={session} style={styles.headnote} />
       <Headnote revision={revision} style={styles.headnote} />
       {lastTime && <LastTime lastTime={lastTime} scale={scale} />}
       <IdeasAtHand ideas={openIdeas(document)} style={[aside, styles.headnote]} />
@@ -76,6 +78,7 @@ export default observer(function CookView({ document, session }) {
   ) : (
     <>
       <Button title='Abandon' variant='quiet' onPress={() => cooking.abandon(document)} />
+      <AddPhoto document={document} sessionId={session.id} />
       <Button title='Finish' icon='check' variant='primary' onPress={() => setFinishing(true)} style={styles.action} />
     </>
   )

@@ -12,6 +12,7 @@ import Button from '../core/Button'
 import CounterNotes from '../jottings/CounterNotes'
 import { describeBatch, describeTasting } from '../notes/describeCook'
 import Tasting from '../notes/Tasting'
+import { CookPhotos } from '../photos/CookPhotos'
 import { byline } from './byline'
 
 const FOLDED_COOKS = 2
@@ -31,7 +32,7 @@ const sortLatestFirst = sessions =>
     .sort(([a], [b]) => b - a)
     .map(([, session]) => session)
 
-function Cook({ session, origin, isOpen }) {
+function Cook({ document, session, origin, isOpen }) {
   const { device } = useStore().services
   const facts = [origin, describeBatch(session, device), byline(cookedAt(session), session.authorLabel, device.locale)]
   const linesOf = tasting => (isLong(tasting) && !isOpen ? 4 : undefined)
@@ -40,6 +41,7 @@ function Cook({ session, origin, isOpen }) {
     <View style={styles.cook}>
       <Tasting tasting={session} caption={`Cooked ${facts.filter(Boolean).join(', ')}`} lines={linesOf(session)} />
       <CounterNotes session={session} most={isOpen ? undefined : FOLDED_TASTINGS} />
+      <CookPhotos document={document} session={session} />
       {further.map((tasting, at) => (
         <Tasting
           key={at}
@@ -54,8 +56,8 @@ function Cook({ session, origin, isOpen }) {
 }
 
 /**
- * Cooks' ratings, notes and tastings, latest first, folded if many or long. Given the `document`, each names its
- * revision, unless that is `revisionId`.
+ * Cooks' ratings, notes and tastings, latest first, folded if many or long. Each names its revision,
+ * unless that is `revisionId`.
  */
 export default function CookNotes({ sessions, document, revisionId }) {
   const [unfoldings, setUnfoldings] = useRecyclingState(0, [sessions[0]?.id])
@@ -73,7 +75,7 @@ export default function CookNotes({ sessions, document, revisionId }) {
   return (
     <View style={styles.cooks}>
       {shown.map((session, at) => (
-        <Cook key={at} session={session} origin={originOf(session)} isOpen={isOpen} />
+        <Cook key={at} document={document} session={session} origin={originOf(session)} isOpen={isOpen} />
       ))}
       {(more || isOpen) && (
         <View style={[layout.wrap, styles.more]}>

@@ -113,7 +113,11 @@ export default memo(function TimelineEntry({
         )}
         <Matches matches={matchesIn(document, revision, query, `${summary}\n${digest}`)} />
         <Average document={document} revision={revision} />
-        <CookNotes sessions={tallyForRevision(document, revision.id).sessions} />
+        <CookNotes
+          sessions={tallyForRevision(document, revision.id).sessions}
+          document={document}
+          revisionId={revision.id}
+        />
         {isOpenBranch && (
           <View style={[layout.wrap, styles.branch]}>
             <Text variant='small' tone='muted'>

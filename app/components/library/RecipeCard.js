@@ -11,9 +11,11 @@ import Stars, { ratingLabel } from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import Photo from '../photos/Photo'
 import RecipeMenu from './RecipeMenu'
 import SwipeToDelete from './SwipeToDelete'
 
+const COVER = 72
 const MOST_HITS = 3
 const LONGEST_HIT = 40
 
@@ -43,6 +45,7 @@ export default memo(function RecipeCard({ summary, query }) {
     revised,
     cooked,
     rating && `${ratedAs} ${ratingLabel(rating.average, decimalMark)}`,
+    summary.cover && 'With a photo',
     ...found.map(hit => hit.title),
   ]
   const open = () =>
@@ -60,8 +63,9 @@ export default memo(function RecipeCard({ summary, query }) {
               <Touchable
                 label={label.filter(Boolean).join(', ')}
                 onPress={() => swiping || open()}
-                style={styles.words}
+                style={[styles.words, summary.cover && styles.besideCover]}
               >
+                {summary.cover && <Photo hash={summary.cover} style={styles.cover} />}
                 <Text variant='heading' numberOfLines={3} style={styles.title}>
                   {title}
                 </Text>
@@ -119,6 +123,8 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.card, backgroundColor: colors.surface },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { flex: 1, paddingLeft: space.lg, paddingVertical: space.md },
+  besideCover: { minHeight: COVER + 2 * space.md, paddingLeft: COVER + 2 * space.md },
+  cover: { position: 'absolute', top: space.md, left: space.md, width: COVER, height: COVER, borderRadius: space.sm },
   title: { marginBottom: 2 },
   marks: { gap: 6, marginTop: space.xs },
   menu: { margin: space.xs },

@@ -13,6 +13,7 @@ import Text from '../core/Text'
 import IdeasSheet from '../ideas/IdeasSheet'
 import CounterNotes from '../jottings/CounterNotes'
 import JotSheet from '../jottings/JotSheet'
+import { AddPhoto, CookPhotos } from '../photos/CookPhotos'
 import CookFactsForm from './CookFactsForm'
 import { describeCook, describeTry } from './describeCook'
 import OpinionFields from './OpinionFields'
@@ -61,9 +62,11 @@ export default observer(function NotesForm({ document, session, onSaved }) {
         <Text variant='small' tone='muted' numberOfLines={3} style={layout.fill}>
           {[[when, !tried && revision, ...facts].filter(Boolean).join(' · '), tried].filter(Boolean).join('\n')}
         </Text>
+        <AddPhoto document={document} sessionId={session.id} />
         <MenuButton label='More for this session' title='This cooking session' items={menu.filter(Boolean)} />
       </View>
       <CounterNotes session={session} />
+      <CookPhotos document={document} session={session} />
       <OpinionFields draft={draft} savedNotes={draft.basis.notes} onChange={edits => notes.edit(session, edits)} />
       <Button title='Save notes' variant='primary' onPress={() => notes.submit(session, onSaved)} />
       <Button

@@ -5,6 +5,7 @@ import { useStore } from '../../context/StoreContext'
 import { sayReadings } from '../../domain/cooking'
 import { isYours } from '../../domain/files'
 import { cookScore, formatScore, furtherTastings, listTastings } from '../../domain/history'
+import { photosOf } from '../../domain/photos'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -13,6 +14,7 @@ import Stars, { ratingLabel } from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
 import CounterNotes from '../jottings/CounterNotes'
+import { CookPhotos } from '../photos/CookPhotos'
 import { describeCook, describeTasting, describeTry } from './describeCook'
 import Tasting from './Tasting'
 
@@ -49,6 +51,7 @@ export default observer(function SessionCard({ document, session, onOpen }) {
     tried,
     excerpt,
     ...sayReadings(session, device),
+    photosOf(session).length > 0 && sayCount(photosOf(session).length, 'photo'),
     ...spoken,
     more,
   ]
@@ -76,6 +79,7 @@ export default observer(function SessionCard({ document, session, onOpen }) {
       )}
       {excerpt ? <Text numberOfLines={3}>{excerpt}</Text> : null}
       <CounterNotes session={session} most={TASTINGS_SHOWN} />
+      <CookPhotos document={document} session={session} isStill />
       {shown.map((tasting, at) => (
         <Tasting
           key={at}

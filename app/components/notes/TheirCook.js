@@ -7,6 +7,7 @@ import Button from '../core/Button'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
 import CounterNotes from '../jottings/CounterNotes'
+import { CookPhotos } from '../photos/CookPhotos'
 import { describeCook } from './describeCook'
 import Tastings from './Tastings'
 
@@ -24,6 +25,7 @@ export default observer(function TheirCook({ document, session, onLeave }) {
       <CounterNotes session={session} />
       {session.notes.trim() !== '' && <Text selectable>{session.notes}</Text>}
       {isBlankOpinion(session) && <Text tone='muted'>They wrote no notes and gave no rating.</Text>}
+      <CookPhotos document={document} session={session} />
       <Tastings document={document} session={session} form={form} onForm={setForm} />
       <Button
         title={tastings.hasDraft(session) ? 'Finish your tasting' : 'Add your tasting'}

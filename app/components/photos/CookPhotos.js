@@ -8,13 +8,18 @@ import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
 import PhotoStrip from './PhotoStrip'
 
-/** The camera button of a cook. */
-export const AddPhoto = observer(function AddPhoto({ session, style }) {
+/** The camera button of a cook, or without a `sessionId` of the recipe. */
+export const AddPhoto = observer(function AddPhoto({ document, sessionId, onAdded }) {
   const { photos } = useStore()
-  const place = { recipeId: session.recipeId, sessionId: session.id }
+  const place = { recipeId: document.id, sessionId }
   const isBusy = photos.isAddingTo(place)
   return (
-    <Touchable label='Add a photo' aria-busy={isBusy} onPress={() => photos.add(place)} style={[styles.button, style]}>
+    <Touchable
+      label='Add a photo'
+      aria-busy={isBusy}
+      onPress={() => photos.add(place).then(onAdded)}
+      style={styles.button}
+    >
       {isBusy ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Icon name='camera-plus-outline' size={24} />}
     </Touchable>
   )

@@ -14,7 +14,9 @@ export default function PairPhotos({ document, pair: { left, right } }) {
   const { navigator } = useStore()
   const sides = [left, right].map(revision => ({ revision, photos: photosOfTry(document, revision.id) }))
   if (sides.every(({ photos }) => !photos.length)) return null
-  const counts = sides.map(({ revision, photos }) => `${sayCount(photos.length, 'photo')} of ${revisionLabel(revision)}`)
+  const counts = sides.map(
+    ({ revision, photos }) => `${sayCount(photos.length, 'photo')} of ${revisionLabel(revision)}`,
+  )
   return (
     <Touchable
       label={`Photos side by side: ${counts.join(', ')}`}

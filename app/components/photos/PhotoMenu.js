@@ -50,7 +50,11 @@ export default function PhotoMenu({ document, photo }) {
   const isCover = coverOf(document)?.id === photo.id
   const moving = (label, icon, by) =>
     isOwn && siblings[siblings.indexOf(photo) + by] && { label, icon, onPress: () => photos.move(recipeId, photo, by) }
-  const covering = (label, chosen) => ({ label, icon: 'image-outline', onPress: () => photos.setCover(recipeId, chosen) })
+  const covering = (label, chosen) => ({
+    label,
+    icon: 'image-outline',
+    onPress: () => photos.setCover(recipeId, chosen),
+  })
   const items = [
     isOwn && {
       label: photo.caption ? 'Edit the caption' : 'Add a caption',

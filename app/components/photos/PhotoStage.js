@@ -43,7 +43,13 @@ export default function PhotoStage({ document, photos, at, onStep, fills, style 
               style={(fills ? filling : fitContainer)(photo.width / photo.height, box)}
             />
           </ResumableZoom>
-          <IconButton icon='magnify-plus-outline' tone='onAccent' label={`Zoom: ${label}`} onPress={toggleZoom} style={styles.lens} />
+          <IconButton
+            icon='magnify-plus-outline'
+            tone='onAccent'
+            label={`Zoom: ${label}`}
+            onPress={toggleZoom}
+            style={styles.lens}
+          />
         </>
       )}
     </View>

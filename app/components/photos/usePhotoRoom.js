@@ -11,7 +11,11 @@ export function usePhotoRoom(hashes) {
   const listed = hashes?.join()
   useEffect(() => {
     const measuring = listed === undefined ? photoFiles.measureAll() : listed && photoFiles.measure(listed.split(','))
-    if (measuring) measuring.then(found => found.count && setRoom(found), () => {})
+    if (measuring)
+      measuring.then(
+        found => found.count && setRoom(found),
+        () => {},
+      )
   }, [photoFiles, listed])
   return room.count ? `${sayCount(room.count, 'photo')}, ${formatBytes(room.bytes, device.decimalMark)}` : ''
 }

@@ -20,6 +20,7 @@ import LineSwitch from '../lines/LineSwitch'
 import RevisionMenu from '../lines/RevisionMenu'
 import WhereLine from '../lines/WhereLine'
 import { nameRevision } from '../notes/describeCook'
+import Cover from '../photos/Cover'
 import RecipeHeading from './RecipeHeading'
 import RecipeTools from './RecipeTools'
 import Standing from './Standing'
@@ -39,6 +40,7 @@ function AboveRows({ document, revision, isStripOpen, onPick }) {
         {!isStripOpen && <DraftOffers recipeId={document.id} />}
         {!isStripOpen && <UnderWay document={document} />}
       </View>
+      {!isStripOpen && <Cover document={document} />}
       <RecipeHeading
         key={revision.id}
         document={document}

@@ -17,7 +17,7 @@ export default observer(function BackupSection() {
     <SettingsSection
       icon='archive-outline'
       title='Backup'
-      text='One file with every recipe, revision, session, draft, preset and setting. Restoring it removes nothing.'
+      text='Every recipe, revision, session, photo, draft, preset and setting. Restoring removes nothing.'
     >
       <Text>{lastMadeAt ? last : 'No backup has been made yet.'}</Text>
       <View style={layout.wrap}>

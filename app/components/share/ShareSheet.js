@@ -6,6 +6,7 @@ import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
 import { describeFile, describeUnsigned, explainOpening, previewWithoutNotes } from '../../domain/files'
 import { revisionInWords } from '../../domain/history'
+import { listPhotoHashes, listPhotos, photosOf } from '../../domain/photos'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -15,6 +16,7 @@ import Notice from '../core/Notice'
 import Sheet from '../core/Sheet'
 import SwitchRow from '../core/SwitchRow'
 import Text from '../core/Text'
+import { usePhotoRoom } from '../photos/usePhotoRoom'
 import NameForm from './NameForm'
 
 function Choice({ icon, title, sends, onPress }) {
@@ -31,13 +33,16 @@ function Choice({ icon, title, sends, onPress }) {
   )
 }
 
-function WithoutNotes({ document, onFile }) {
+function WithoutNotes({ document, withPhotos, onFile }) {
+  const ownPhotos = usePhotoRoom(photosOf(document).map(({ hash }) => hash))
   const [withOwnWords, setWithOwnWords] = useState(false)
   const { variantNames, hasOwnWords } = previewWithoutNotes(document)
   const sends = [
     withOwnWords && 'Your summaries and revision names go as you wrote them. Ideas are left out.',
     !withOwnWords && hasOwnWords && 'Your ideas, summaries and revision names are left out too.',
     !hasOwnWords && 'The same file, with no ratings, notes or ideas.',
+    withPhotos && listPhotos(document).some(({ sessionId }) => sessionId) && 'Photos of sessions stay behind.',
+    withPhotos && ownPhotos && `The recipe’s own go with it: ${ownPhotos}.`,
     variantNames.length > 0 && `Variation names go with it: ${variantNames.map(name => `“${name}”`).join(', ')}.`,
   ]
   return (
@@ -46,7 +51,7 @@ function WithoutNotes({ document, onFile }) {
         icon='shield-check-outline'
         title='Without notes and ratings'
         sends={sends.filter(Boolean).join(' ')}
-        onPress={() => onFile({ withNotes: false, withOwnWords })}
+        onPress={() => onFile({ withNotes: false, withOwnWords, withPhotos })}
       />
       {hasOwnWords && (
         <SwitchRow
@@ -64,6 +69,9 @@ const Heading = props => <Text variant='label' tone='muted' role='heading' aria-
 
 const Choices = observer(function Choices({ document, revision, onFile, onDone }) {
   const { batches, printing, services, settings, sharing } = useStore()
+  const [withPhotos, setWithPhotos] = useState(true)
+  const hashes = listPhotoHashes(document)
+  const photos = usePhotoRoom(hashes)
   const scale = batches.scaleOf(document.id)
   const batch = scale === 1 ? '' : ` at ${formatFactor(scale, services.device.decimalMark)}`
   const shown = `${revisionInWords(revision)}${batch}`
@@ -81,10 +89,18 @@ const Choices = observer(function Choices({ document, revision, onFile, onDone }
       <Choice
         icon='book-open-page-variant-outline'
         title='Whole recipe'
-        sends={describeFile(document)}
-        onPress={() => onFile({ withNotes: true })}
+        sends={[describeFile(document), withPhotos && photos].filter(Boolean).join(', ')}
+        onPress={() => onFile({ withNotes: true, withPhotos })}
       />
-      <WithoutNotes document={document} onFile={onFile} />
+      <WithoutNotes document={document} withPhotos={withPhotos} onFile={onFile} />
+      {hashes.length > 0 && (
+        <SwitchRow
+          label='Include photos'
+          hint='The file then goes as a zip'
+          value={withPhotos}
+          onChange={setWithPhotos}
+        />
+      )}
       {opening && <Notice message={opening} />}
       <Heading>For someone without the app</Heading>
       <Choice

@@ -7,7 +7,17 @@ import { colors, space } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
-import { CELL_MARKS, lettersInNotes, lettersInValue, Marked, NotesCell, ScoreCell, ValueCell } from './cells'
+import {
+  CELL_MARKS,
+  firstPhotoIn,
+  lettersInNotes,
+  lettersInValue,
+  Marked,
+  NotesCell,
+  PhotoCell,
+  ScoreCell,
+  ValueCell,
+} from './cells'
 import PinnedGrid, { PinnedLeft } from './PinnedGrid'
 import TryHead from './TryHead'
 import { drawnFrom, MARGIN, useFrame, useSight } from './useFrame'
@@ -139,6 +149,7 @@ const Row = memo(function Row({ row, isOnTop, frame, reference, display, onStory
 
 const RESULTS = {
   Score: { isIn: ({ cooks }) => cooks.sessions.length, Cell: ScoreCell },
+  Photo: { isIn: firstPhotoIn, Cell: PhotoCell },
   Notes: { isIn: lettersInNotes, Cell: NotesCell, lettersIn: lettersInNotes },
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
 import { revisionLabel, spanRevisions } from '../../domain/history'
+import { photosOfCooks } from '../../domain/photos'
 import { columnNotes, listDifferences, markedAgainst, ratingText, wordingChange } from '../../domain/tries'
 import { formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
@@ -13,6 +14,7 @@ import Sheet from '../core/Sheet'
 import Stars from '../core/Stars'
 import Tag from '../core/Tag'
 import Text from '../core/Text'
+import PhotoStrip from '../photos/PhotoStrip'
 import { Marked } from './cells'
 
 function Differences({ column, reference, rows, display }) {
@@ -71,6 +73,7 @@ export default function TrySheet({ document, column, table, reference, display, 
           {repeats.length > 0 && `. The same recipe as ${spanRevisions(repeats)}.`}
         </Text>
       </View>
+      <PhotoStrip document={document} photos={photosOfCooks(cooks.sessions)} />
       {hasOther && <Differences rows={table.rows} reference={against} {...{ column, display }} />}
       {columnNotes(column).map(note => (
         <Note key={note.id} {...note} decimalMark={display.decimalMark} />

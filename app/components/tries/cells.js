@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
 
+import { photosOfCooks } from '../../domain/photos'
 import { columnNotes, markCell, markedAgainst, showCell, wordingChange } from '../../domain/tries'
 import { makeExcerpt, sayCount } from '../../domain/words'
 import { colors, radius, space } from '../../style/tokens'
@@ -9,6 +10,7 @@ import Icon from '../core/Icon'
 import Stars from '../core/Stars'
 import Text from '../core/Text'
 import { quoteTasting } from '../notes/describeCook'
+import Photo from '../photos/Photo'
 
 /** How a cell is marked against the reference's: by a sign as well as a colour. */
 export const CELL_MARKS = {
@@ -104,6 +106,11 @@ export const ScoreCell = memo(function ScoreCell({ column: { cooks } }) {
   )
 })
 
+export const firstPhotoIn = ({ cooks }) => photosOfCooks(cooks.sessions)[0]
+
+export const PhotoCell = ({ column }) =>
+  firstPhotoIn(column) && <Photo hash={firstPhotoIn(column).hash} style={styles.photo} />
+
 export const NotesCell = memo(function NotesCell({ column }) {
   const cookIds = new Set(column.cooks.sessions.map(({ id }) => id))
   const notes = columnNotes(column).map(tasting => quoteTasting(tasting, cookIds.has(tasting.id)))
@@ -142,6 +149,7 @@ const styles = StyleSheet.create({
   inset: { maxWidth: '100%', paddingHorizontal: space.xs, paddingVertical: 2 },
   mark: { flexDirection: 'row', gap: 2, borderRadius: radius.button },
   words: { flexShrink: 1 },
+  photo: { width: '100%', aspectRatio: 1, borderRadius: radius.button },
   score: { gap: 2 },
   edit: { paddingHorizontal: space.xs, paddingTop: 3 },
   changed: { backgroundColor: colors.changedTint },

@@ -1,5 +1,17 @@
 import { ascending, cached } from '../helpers.js'
-import { cookedAt, isFinished, markVersions, readMark, readMarks, setMark, setMarks } from '../history/index.js'
+import {
+  cookedAt,
+  findRevision,
+  isFinished,
+  markVersions,
+  readMark,
+  readMarks,
+  revisionLabel,
+  setMark,
+  setMarks,
+  tallyForTry,
+} from '../history/index.js'
+import { formatDate } from '../words/index.js'
 
 // A document holds only references. A photo is `{ id, hash, width, height, position, caption, sessionId }`, where `hash`
 // names its file. One with no `sessionId` is the recipe's own, such as a handwritten card.
@@ -12,7 +24,7 @@ const kindsFor = sessionId => (sessionId ? ['photo', 'photoCaption'] : ['picture
 
 /** The photos of a cook, or a recipe's own, in order. */
 export const photosOf = cached(holder => {
-  if (!holder.markVersions) return NONE
+  if (!holder.markVersions || holder.state === 'abandoned') return NONE
   const sessionId = 'formatVersion' in holder ? undefined : holder.id
   const [kind, captionKind] = kindsFor(sessionId)
   return [...readMarks(holder, kind)]
@@ -41,7 +53,19 @@ export const photosOfCooks = cooks =>
     .sort((a, b) => ascending(cookedAt(b), cookedAt(a)))
     .flatMap(photosOf)
 
-export const isChosenCover = (document, photo) => readMark(document, 'cover') === photo.id
+/** Those of every cook of a revision, or of the same recipe saved again. */
+export const photosOfTry = (document, revisionId) => photosOfCooks(tallyForTry(document, revisionId).sessions)
+
+/** A photo's text alternative: "Open crumb, photo 2 of r3, cooked 4 Mar 2025". */
+export function describePhoto(document, { id, sessionId, caption }, { locale } = {}) {
+  const holder = findPhotoHolder(document, sessionId)
+  const siblings = photosOf(holder)
+  const number = siblings.length > 1 ? ` ${siblings.findIndex(photo => photo.id === id) + 1}` : ''
+  const subject = sessionId
+    ? `${revisionLabel(findRevision(document, holder.revisionId))}, cooked ${formatDate(cookedAt(holder), locale)}`
+    : document.title
+  return `${caption ? `${caption}, photo` : 'Photo'}${number} of ${subject}`
+}
 
 /** The photo chosen as the cover, or else the first of the recipe's own. A cook's is never the cover unasked. */
 export function coverOf(document) {
@@ -60,7 +84,7 @@ export const findPhotoHolder = (document, sessionId) =>
 
 function withEdits(document, sessionId, editsFor, stamp) {
   const holder = findPhotoHolder(document, sessionId)
-  if (!holder) throw new Error('That cook is no longer here.')
+  if (!holder) throw new Error('That session is no longer here.')
   const changed = setMarks(holder, editsFor(photosOf(holder), ...kindsFor(sessionId)), stamp)
   if (changed === holder) return document
   return sessionId

@@ -1,6 +1,7 @@
 import { explainServings } from '../compare/index.js'
 import { revisionLabel, spanRevisions } from '../history/index.js'
-import { clip, formatDate, isolate } from '../words/index.js'
+import { photosOfCooks } from '../photos/index.js'
+import { clip, formatDate, isolate, sayCount } from '../words/index.js'
 import { columnNotes, markedAgainst, ratingText } from './columns.js'
 import { baseNameIn } from './storyChart.js'
 import { markCell, showCell } from './table.js'
@@ -43,6 +44,7 @@ export function listDifferences(column, rows, reference, options) {
 /** A whole column for a screen reader: the reference or the first with all its values, and any other with those that differ. */
 export function speakTry(column, rows, reference, options) {
   const { revision, repeats, name, line, date, cooks, isKeeper, isBest, at } = column
+  const photos = photosOfCooks(cooks.sessions)
   const facts = [
     revisionLabel(revision),
     name,
@@ -52,6 +54,8 @@ export function speakTry(column, rows, reference, options) {
     isBest && 'rated best',
     formatDate(date),
     ratingText(cooks, options.decimalMark),
+    photos.length && sayCount(photos.length, 'photo'),
+    photos[0]?.caption,
   ]
   const against = markedAgainst(column, reference)
   const values =

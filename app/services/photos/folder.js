@@ -10,9 +10,9 @@ function discard(file) {
 export function openFolder() {
   const directory = new Directory(Paths.document, 'photos')
   const fileNamed = name => new File(directory, name)
-  const ifThere = (name, use) => {
+  const ifThere = (name, take) => {
     const file = fileNamed(name)
-    return file.exists ? use(file) : null
+    return file.exists ? take(file) : null
   }
   return {
     read: async name => ifThere(name, file => file.bytes()),

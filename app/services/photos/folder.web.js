@@ -7,9 +7,9 @@ const NAME = 'proofbook-photos'
 /** The browser's folder for PhotoFiles. Each record is a Blob, whose bytes stay on disk until they are drawn. */
 export function openFolder() {
   const store = createStore(NAME, 'files')
-  const ifThere = async (name, use) => {
+  const ifThere = async (name, take) => {
     const blob = await get(name, store)
-    return blob ? use(blob) : null
+    return blob ? take(blob) : null
   }
   return {
     read: name => ifThere(name, async blob => new Uint8Array(await blob.arrayBuffer())),

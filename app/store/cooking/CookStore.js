@@ -16,6 +16,7 @@ import {
   tickedIds,
 } from '../../domain/cooking'
 import { cookedScale, findRevision, linkedRevisionId, revisionInWords } from '../../domain/history'
+import { photosOf } from '../../domain/photos'
 import { formatDateTime } from '../../domain/words'
 import { cookKey } from '../core/storedKeys'
 
@@ -145,6 +146,7 @@ export class CookStore {
       changes: this.changes.of(session),
       jottings: listJottings(session),
       readings: listReadings(session),
+      photos: photosOf(session),
     }
     const names = Object.keys(made ?? {}).filter(name => made[name].length)
     return ['ticks', ...names].join(', ').replace(/, (?=\w+$)/, ' and ')

@@ -14,6 +14,9 @@ const lastBackup = v.fallback(
   { madeAt: null, isSaved: false },
 )
 const text = v.optional(v.string())
+const awaitedPhoto = v.fallback(v.object({ place: v.object({ recipeId: v.string(), sessionId: text }) }), {
+  place: null,
+})
 const draftFields = v.object({
   draftId: text,
   summarized: text,
@@ -67,6 +70,8 @@ export const STORED_KEYS = {
   presets: { prefix: 'preset:', read: (stored, id) => (stored.id === id ? readPreset(stored) : null) },
   books: { prefix: 'book/', read: (stored, id) => (stored.id === id ? readBook(stored) : null) },
   lastBackup: { key: 'backup', read: stored => v.parse(lastBackup, stored), staysHere: true },
+  // Where the photo goes that the camera is open for.
+  awaitedPhoto: { key: 'awaitedPhoto', read: stored => v.parse(awaitedPhoto, stored), staysHere: true },
   drafts: { prefix: 'drafts/', read: checkedBy(isDraft), byRecipe: true, isUnfinished: isDraftUnsaved },
   ticks: {
     prefix: 'tick/',

@@ -35,7 +35,9 @@ const NO_CAMERA = {
 }
 
 const noRoom = ({ sessionId }) =>
-  sessionId ? `A cook has room for ${MOST_PHOTOS} photos.` : `A recipe has room for ${MOST_PHOTOS} photos of its own.`
+  sessionId
+    ? `A session has room for ${MOST_PHOTOS} photos.`
+    : `A recipe has room for ${MOST_PHOTOS} photos of its own.`
 
 /** Adding and arranging photos. A `place` is `{ recipeId, sessionId }`, with no `sessionId` for the recipe's own. */
 export class PhotoStore {
@@ -105,7 +107,8 @@ export class PhotoStore {
     for (const [at, picture] of pictures.entries()) {
       await this.keep(place, picture).then(
         photo => added.push(photo),
-        ({ message }) => refusals.push(pictures.length > 1 ? `${picture.name || `Photo ${at + 1}`}: ${message}` : message),
+        ({ message }) =>
+          refusals.push(pictures.length > 1 ? `${picture.name || `Photo ${at + 1}`}: ${message}` : message),
       )
     }
     if (added.length) this.announce(place, added)
@@ -147,8 +150,9 @@ export class PhotoStore {
     return this.change(recipeId, 'The photo couldn’t be moved.', movePhoto, photo, by)
   }
 
-  setCover(recipeId, photo) {
-    return this.change(recipeId, 'The cover couldn’t be changed.', chooseCover, photo)
+  async setCover(recipeId, photo) {
+    if (await this.change(recipeId, 'The cover couldn’t be changed.', chooseCover, photo))
+      this.ui.toast(photo ? 'It is now the cover.' : 'It is no longer the cover.')
   }
 
   /** The file stays until the next launch, and so outlasts the Undo. */

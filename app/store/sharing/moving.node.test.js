@@ -72,7 +72,7 @@ describe('many at once', () => {
     }
     await root.take({ paprika: dumplings(2) })
     await root.backUp()
-    expect([held, holds]).toEqual([[1, 1, 1, 1], 0])
+    expect([held, holds]).toEqual([[1, 1, 1, 1, 1, 1], 0])
   })
 
   test('are finished by a second run, after Cancel or a failed save', async () => {

@@ -17,7 +17,8 @@ export async function walk(page, document, stop) {
   await press(page, 'Close', 'Back')
   const pieces = []
   const broken = { ...document, title: 'Broken', currentRevisionId: null }
-  for await (const piece of writeCollection([document, broken], { device: {} })) pieces.push(piece)
+  for await (const zip of writeCollection([document, broken], { device: {} }))
+    for await (const piece of zip) pieces.push(piece)
   await importFile(page, { name: 'backup.zip', text: Buffer.concat(pieces) })
   await stop('restore question', 'Restore this backup?')
   await press(page, 'Restore my backup')

@@ -28,6 +28,14 @@ function sourceOf(...texts) {
 
 const isPaprika = data => 'name' in data && ('directions' in data || ('uid' in data && 'ingredients' in data))
 
+/** The main picture comes first. `photo_data` is only its thumbnail where `photo_large` names one of the `photos`. */
+function paprikaPictures(data) {
+  const photos = listOf(data.photos).filter(photo => textOf(photo.data))
+  const large = data.photo_large && photos.find(({ filename }) => filename === data.photo_large)
+  const all = [large || { data: data.photo_data }, ...photos.filter(photo => photo !== large)]
+  return all.map(photo => textOf(photo.data)).filter(Boolean)
+}
+
 const fromPaprika = data => ({
   key: textOf(data.uid) && `paprika ${textOf(data.uid).toLowerCase()}`,
   app: 'Paprika',
@@ -51,7 +59,7 @@ const fromPaprika = data => ({
   },
   // It has no time zone. UTC gives every device the same moment.
   createdAt: Date.parse(`${textOf(data.created).replace(' ', 'T')}Z`),
-  pictures: [data.photo_data, ...listOf(data.photos).map(photo => photo.data)].map(textOf).filter(Boolean),
+  pictures: paprikaPictures(data),
 })
 
 const isMela = data =>

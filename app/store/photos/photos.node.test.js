@@ -1,0 +1,233 @@
+import { unzipSync, zipSync } from 'fflate'
+import { when } from 'mobx'
+
+import { bread, cooked } from '../../../test/builders'
+import { paprikaFile, paprikaRecipe } from '../../../test/builders/otherApps'
+import { cameraFile, jpeg, shownIn } from '../../../test/builders/pictures'
+import { answering, failOnce, movingPhone as phone } from '../../../test/memoryApp'
+import { plainCodec } from '../../../test/memoryPhotos'
+import { deleteCook, findOpenSession, undoDeleteCook } from '../../domain/cooking'
+import { writeDocument } from '../../domain/files'
+import { COLLECTION_LIMITS } from '../../domain/importing/apps/zip'
+import { addPhoto, coverOf, listPhotos } from '../../domain/photos'
+
+const RESTORE = 'Restore my backup'
+const MERGE = 'Merge revisions'
+const recipe = cooked(bread(), { notes: 'Dense.' })
+const [cook] = recipe.sessions
+
+/** What each of a recipe's photos shows, read from its file. */
+async function seenOn(root, document = recipe) {
+  const files = listPhotos(await root.load(document)).map(({ hash }) => root.services.photoFiles.read(hash))
+  return (await Promise.all(files)).map(bytes => bytes && shownIn(bytes))
+}
+
+const share = (root, options) => root.sharing.share(recipe.id, options).then(() => root.shared.at(-1))
+const undo = root => root.ui.message.action.onPress()
+
+async function relaunch(root) {
+  const again = await root.device.launch()
+  await again.services.photoFiles.clearedUp
+  return [...new Set([...root.device.photos.values()].map(shownIn))]
+}
+
+let home, card, crumb, crust
+beforeEach(async () => {
+  home = await phone([recipe])
+  ;[card] = await home.pick(recipe, null, cameraFile('card'))
+  ;[crumb, crust] = await home.pick(recipe, cook, cameraFile('crumb'), cameraFile('crust'))
+})
+
+describe('a photo', () => {
+  test('is kept bare and small under its hash, and makes no revision', async () => {
+    expect(crumb).toMatchObject({ width: 2048, height: 1536 })
+    const kept = home.device.photos.get(`${crumb.hash}.jpg`)
+    expect([kept, await plainCodec.hash(kept)]).toEqual([jpeg('crumb', crumb), crumb.hash])
+    expect(home.device.photos.get(`${crumb.hash}.small.jpg`)).toEqual(jpeg('crumb', { width: 427, height: 320 }))
+    expect((await home.load(recipe)).revisions).toEqual(recipe.revisions)
+  })
+
+  test('that is refused costs no other', async () => {
+    const many = Array.from({ length: 19 }, (_, at) => cameraFile(at))
+    const bad = [Buffer.from('Dear Ann,'), cameraFile('half').subarray(0, 60), cameraFile('crumb')]
+    expect(await home.pick(recipe, cook, ...bad, ...many)).toHaveLength(18)
+    expect(home.ui.question.message.split('\n')).toEqual([
+      'Photo 1: It isn’t a JPEG, PNG, HEIC, WebP, AVIF or GIF picture.',
+      'Photo 2: It is cut short or damaged.',
+      'Photo 3: It is already here.',
+      'Photo 22: A session has room for 20 photos.',
+    ])
+  })
+
+  test('comes back on Undo with its place, its caption and the cover', async () => {
+    await home.photos.move(recipe.id, crust, -1)
+    await home.photos.caption(recipe.id, crust, ' Blistered ')
+    await home.photos.setCover(recipe.id, crust)
+    await home.photos.remove(recipe.id, coverOf(await home.load(recipe)))
+    expect([await seenOn(home), home.library.summaries[0].cover]).toEqual([['card', 'crumb'], card.hash])
+    expect(writeDocument(await home.load(recipe))).not.toMatch(/Blistered/)
+    await undo(home)
+    expect(await seenOn(home)).toEqual(['card', 'crust', 'crumb'])
+    expect(coverOf(await home.load(recipe))).toMatchObject({ hash: crust.hash, caption: 'Blistered' })
+  })
+
+  test('goes and comes back with its cook or its recipe', async () => {
+    const [whole] = (await home.load(recipe)).sessions
+    await home.documents.update(recipe.id, stored => deleteCook(stored, cook.id, home.stamp()))
+    expect(await seenOn(home)).toEqual(['card'])
+    await home.documents.update(recipe.id, stored => undoDeleteCook(stored, whole, home.stamp()))
+    await (
+      await home.documents.remove(recipe.id)
+    )()
+    expect(await seenOn(home)).toEqual(['card', 'crumb', 'crust'])
+  })
+
+  test('of a cook that is abandoned is asked about, and leaves no trace', async () => {
+    await home.cooking.begin(recipe.id, recipe.currentRevisionId)
+    const [dough] = await home.pick(recipe, findOpenSession(await home.load(recipe)), cameraFile('dough'))
+    const abandoning = home.cooking.abandon(await home.load(recipe))
+    expect(home.ui.question.message).toMatch(/photos/)
+    await answering(home, 'Abandon it', abandoning)
+    expect(writeDocument(await home.load(recipe))).not.toContain(dough.hash)
+  })
+})
+
+describe('a launch', () => {
+  test('removes a file only once no recipe wants it', async () => {
+    await home.shelf.duplicate(recipe)
+    await home.photos.remove(recipe.id, crust)
+    expect(await relaunch(home)).toEqual(['card', 'crumb'])
+    await home.documents.remove(recipe.id)
+    expect(await relaunch(home)).toEqual(['card'])
+  })
+
+  test('removes none while a recipe can’t be read', async () => {
+    const { folder } = home.services.recipes
+    for (const name of await folder.names()) await folder.write(name, '{')
+    expect(await relaunch(home)).toEqual(['card', 'crumb', 'crust'])
+  })
+})
+
+describe('a shared recipe', () => {
+  test('brings its photos, and merging back unites them and stores each once', async () => {
+    const friend = await phone()
+    await friend.take({ zip: await share(home) })
+    expect(await seenOn(friend)).toEqual(['card', 'crumb', 'crust'])
+    const { sessions } = await friend.documents.update(recipe.id, stored => cooked(stored))
+    await friend.pick(recipe, sessions[1], cameraFile('theirs'), cameraFile('crumb'))
+    await home.take({ zip: await share(friend) }, MERGE)
+    expect(home.ui.message.text).toBe('Merged: 1 session, 2 photos.')
+    expect(await seenOn(home)).toEqual(['card', 'crumb', 'crust', 'theirs', 'crumb'])
+    expect(await home.services.photoFiles.measureAll()).toMatchObject({ count: 4 })
+  })
+
+  test('without notes holds nothing of a cook’s photo, even the cover, and no caption', async () => {
+    await home.photos.setCover(recipe.id, crumb)
+    for (const photo of [card, crumb]) await home.photos.caption(recipe.id, photo, 'Gummy')
+    const entries = unzipSync(Buffer.concat(await share(home, { withNotes: false })))
+    expect(Object.keys(entries)).toEqual(['Bread.json', `photos/${card.hash}.jpg`])
+    expect(Buffer.from(entries['Bread.json']).toString()).not.toMatch(new RegExp(`Gummy|${crumb.hash}|${crust.hash}`))
+  })
+
+  test('without photos is one .json, whose return removes none', async () => {
+    const [text] = await share(home, { withPhotos: false })
+    expect(JSON.parse(text)).toEqual(JSON.parse(writeDocument(recipe)))
+    await home.take({ text }, MERGE)
+    expect(await seenOn(home)).toEqual(['card', 'crumb', 'crust'])
+  })
+
+  test('carries your deletion to a friend, while theirs neither takes your photo nor is undone', async () => {
+    const friend = await phone()
+    await friend.take({ zip: await share(home) })
+    for (const photo of [card, crumb]) await friend.photos.remove(recipe.id, photo)
+    await home.photos.remove(recipe.id, crust)
+    await home.take({ zip: await share(friend) }, MERGE)
+    await friend.take({ zip: await share(home) }, MERGE)
+    expect([await seenOn(home), await seenOn(friend)]).toEqual([['card', 'crumb'], []])
+  })
+
+  test('brings no file that is under another’s name, or that has a location', async () => {
+    const located = jpeg('garden', { width: 800, height: 600, before: [cameraFile('').subarray(2, 34)] })
+    const photo = { ...card, id: crumb.id, hash: await plainCodec.hash(located) }
+    const document = [card, photo].reduce((held, one) => addPhoto(held, one, home.stamp()), recipe)
+    const friend = await phone()
+    const entries = { [`photos/${card.hash}.jpg`]: jpeg('other', card), [`photos/${photo.hash}.jpg`]: located }
+    await friend.take({ zip: zipSync({ 'a.json': Buffer.from(writeDocument(document)), ...entries }) })
+    expect([friend.ui.message.text, friend.device.photos.size]).toEqual(['Imported “Bread”, without 2 photos.', 0])
+  })
+
+  test('isn’t saved if its photos find no room', async () => {
+    const friend = await phone()
+    failOnce(friend.services.photoFiles.folder, 'write')
+    await friend.take({ zip: await share(home) })
+    expect([friend.ui.message.text, await friend.load(recipe)]).toEqual([expect.stringMatching(/disk is full/), null])
+  })
+})
+
+describe('a backup', () => {
+  test('holds every photo, mends a damaged one, and removes none', async () => {
+    const [whole, wiped] = [await home.backUp(), await phone()]
+    expect(home.ui.message.text).toMatch(/^Backed up 1 recipe and 3 photos\./)
+    expect(await wiped.take({ whole }, RESTORE)).toMatchObject({ added: 1, photos: 3 })
+    wiped.device.photos.set(`${crumb.hash}.jpg`, new Uint8Array(9))
+    expect(await wiped.take({ whole }, RESTORE)).toMatchObject({ alreadyHere: 1, photos: 1 })
+    await home.documents.update(recipe.id, stored => deleteCook(stored, cook.id, home.stamp()))
+    await wiped.take({ later: await home.backUp() }, RESTORE)
+    expect(await seenOn(wiped)).toEqual(['card', 'crumb', 'crust'])
+    expect((await wiped.load(recipe)).sessions).toMatchObject([{ notes: 'Dense.' }])
+  })
+
+  test('goes on without a missing photo, and says so', async () => {
+    home.device.photos.delete(`${crumb.hash}.jpg`)
+    const [backingUp, wiped] = [home.backUp(), await phone()]
+    await when(() => Boolean(home.ui.question))
+    expect(home.ui.question.message).toMatch(/Left out:\n1 photo that this device doesn’t have.$/)
+    const backup = await answering(home, 'OK', backingUp)
+    await wiped.take({ backup }, RESTORE)
+    expect(await seenOn(wiped)).toEqual(['card', null, 'crust'])
+  })
+
+  test('past the limit of a file is made in parts, which restore together or in any order', async () => {
+    const large = Array.from({ length: 7 }, (_, at) => String(at).repeat(30000))
+    await home.pick(recipe, cook, ...large.map(cameraFile))
+    const limit = jest.replaceProperty(COLLECTION_LIMITS, 'bytes', 20 * 2 ** 20 + 110000)
+    await home.backUp()
+    limit.restore()
+    expect(home.ui.message.text).toMatch(/^Backed up 1 recipe and 10 photos, in 3 files\./)
+    expect(Math.max(...home.shared.map(part => Buffer.concat(part).length))).toBeLessThan(110000)
+
+    const [atOnce, oneByOne] = [await phone(), await phone()]
+    expect(await atOnce.take({ ...home.shared }, RESTORE)).toMatchObject({ added: 1, photos: 10, lacksAPart: false })
+    for (const part of home.shared.reverse())
+      expect(await oneByOne.take({ part }, RESTORE)).toMatchObject({ lacksAPart: true })
+    for (const root of [atOnce, oneByOne]) expect(await seenOn(root)).toEqual(['card', 'crumb', 'crust', ...large])
+  })
+})
+
+describe('another app’s pictures', () => {
+  const base64 = shows => Buffer.from(cameraFile(shows)).toString('base64')
+  const seenIn = async root => (await Promise.all(root.library.summaries.map(one => seenOn(root, one)))).sort()
+
+  test('join recipes that came without them, once, and a deleted one stays deleted', async () => {
+    const photos = ['side', 'main'].map(shows => ({ filename: `${shows}.jpg`, data: base64(shows) }))
+    const [a, b] = [paprikaRecipe({ uid: 'a' }), paprikaRecipe({ uid: 'b' })]
+    const file = paprikaFile([
+      { ...a, photo_data: base64('only') },
+      { ...b, photo_data: base64('thumbnail'), photo_large: 'main.jpg', photos },
+    ])
+    const root = await phone()
+    await root.take({ bare: paprikaFile([a, b]) })
+    expect(await root.take({ file }, MERGE)).toMatchObject({ merged: 2, photos: 3 })
+    expect(await seenIn(root)).toEqual([['main', 'side'], ['only']])
+    for (const summary of root.library.summaries)
+      await root.photos.remove(summary.id, coverOf(await root.load(summary)))
+    expect(await root.take({ file })).toMatchObject({ alreadyHere: 2, photos: 0 })
+    expect(await seenIn(root)).toEqual([[], ['side']])
+  })
+
+  test('come from Mela, less any that can’t be read', async () => {
+    const root = await phone()
+    await root.take({ mela: JSON.stringify({ title: 'Soup', ingredients: '1 egg', images: ['?!', base64('bowl')] }) })
+    expect([root.ui.message.text, await seenIn(root)]).toEqual(['Imported “Soup”, without 1 photo.', [['bowl']]])
+  })
+})
