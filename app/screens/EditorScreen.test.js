@@ -132,6 +132,17 @@ test.each([
   expect((await root.services.recipes.list()).recipes).toMatchObject([{ title: 'Plum Buns With Lemon' }])
 })
 
+test('a chat’s senders and dates are dropped in one tap', async () => {
+  await renderApp()
+  await press('Paste a recipe')
+  const messages = ['Rice', 'For Sundays.', '1 cup rice\n2 cups water', 'Simmer.']
+  device.clipboard = { text: messages.map(text => `[06/01/2027, 18:02] Mum: ${text}`).join('\n') }
+  await press('Paste from the clipboard')
+  await press('Drop senders and dates')
+  await press('Continue')
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('For Sundays.')
+})
+
 describe('saving', () => {
   test('the digest is offered as the summary, and follows the draft until one is typed', async () => {
     const { stored } = await edit()
