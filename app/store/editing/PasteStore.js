@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce'
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { makeAutoObservable, observableRef, runInAction, when } from 'mobx'
 
 import { checkForm, insertRows, isBlankRow, makeForm, pastedLines } from '../../domain/editing'
 import { sayCount } from '../../domain/words'
@@ -107,6 +107,12 @@ export class PasteStore {
 
   discard() {
     this.ui.toast('Cleared.', { action: { label: 'Undo', onPress: this.clear() } })
+    const { message } = this.ui
+    // Undo would write over the next paste.
+    when(
+      () => this.text !== '',
+      () => this.ui.dismissMessage(message),
+    )
   }
 
   /** `change` is as for `correctLines`. */

@@ -94,6 +94,17 @@ test.each([
   expect(pasting.problem ?? ui.message.text).toMatch(cause)
 })
 
+test('a cleared paste can be brought back, but not over the next one', async () => {
+  const { pasting, ui } = await editor()
+  await pasting.setText('2 eggs')
+  pasting.discard()
+  ui.message.action.onPress()
+  expect(pasting.text).toBe('2 eggs')
+  pasting.discard()
+  await pasting.setText('1 leek')
+  expect(ui.message).toBeNull()
+})
+
 describe('putting a paste right', () => {
   const TEXT =
     'For Tom\nToast\n2 slices bread\nbutter\nUnder the grill\nSpread it while it is hot.\nSee you on Sunday.\nBring the jam.'
