@@ -51,8 +51,12 @@ export function nameBefore(text, { start }) {
 const startsCode = precededBy`[$€£#] ?|\d ?(?:[x×*]|-? ?${anyOfList('by')}-?) ?|[a-z]-`
 const endsCode = followedBy`-${LETTER}|(?!x )[a-z]|-? ?(?:[x×*]|${anyOfList('by')})[ -]?\d+(?!\d| ?-?[a-z]{1,2}\b|[ -]ounce)| ?[$€£]`
 
+// "2. Cream the butter" and "Step 2: Mix".
+const numbersAStep = followedBy`[.:] ?(?:${LETTER}|${UNSPACED})`
+
 function isCount(text, measure) {
-  if (startsCode(text, measure) || endsCode(text, measure)) return false
+  if ([startsCode, endsCode].some(test => test(text, measure))) return false
+  if (numbersAStep(text, measure) && !countsPieces(text, measure)) return false
   const from = Math.max(0, measure.start - 12)
   const near = { ...measure, start: measure.start - from, end: measure.end - from }
   return saysHowMuch(text.slice(from, measure.end + 14), near)

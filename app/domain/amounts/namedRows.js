@@ -10,6 +10,8 @@ const termsIn = (...lists) => new Set(listWords(...lists).map(plainTerms))
 const ADJECTIVES = termsIn('size', 'warmth', 'cut', 'form', 'quality', 'asides', 'heaped', 'remaining')
 const MIXTURES = termsIn('mixtures')
 const ASIDE = pattern()`[,:(（，：*].*| ${anyOfFolded('prepositions')} .*`
+// No more foods than this are tried for a word, so that the work grows with the text alone.
+const MOST_ALIKE = 12
 const isCharacter = term => term >= '\u3041' && term <= '\u9fff'
 
 const indexRows = cached(ingredients => {
@@ -35,18 +37,21 @@ function weigh(terms, food) {
 
 function findNamed({ foods, byTerm }, name) {
   const terms = [...keyTerms(name)]
-  const candidates = new Set(terms.flatMap(term => byTerm.get(term) ?? []).map(({ food }) => food))
+  const candidates = new Set(
+    terms.flatMap(term => byTerm.get(term)?.slice(0, MOST_ALIKE) ?? []).map(({ food }) => food),
+  )
   const weighed = [...candidates].map(food => weigh(terms, food))
   const score = Math.max(0, ...weighed.map(one => one.score))
   const best = weighed.filter(one => score && one.score === score)
   if (best.length && !terms.slice(best[0].last + 1).some(term => MIXTURES.has(term)))
-    return { score, rows: best.flatMap(({ food }) => food.rows) }
+    return { score, rows: best.flatMap(({ food }) => food.rows.slice(0, MOST_ALIKE)) }
   // A noun with a capital may be part of a longer one, as "Mehl" is of "Weizenmehl". And broth is stock.
   const [noun] = best.length ? [] : keyTerms(/\p{Lu}\p{Ll}+/u.exec(name)?.[0] ?? '')
+  const namesStock = isStock({ name })
   const isAlike = ({ head, rows }) =>
     (noun && head && (head.endsWith(noun) || (noun.length > 3 && head.startsWith(noun)))) ||
-    (isStock({ name }) && isStock(rows[0]))
-  const rows = foods.filter(isAlike).flatMap(food => food.rows)
+    (namesStock && isStock(rows[0]))
+  const rows = noun || namesStock ? foods.filter(isAlike).flatMap(food => food.rows) : []
   return { score: rows.length ? 1 : 0, rows }
 }
 

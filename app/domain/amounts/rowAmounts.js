@@ -17,6 +17,7 @@ import {
   namesPack,
   possibleAmounts,
   precededBy,
+  standsAlone,
 } from './aroundAmounts.js'
 import { relativeError } from './numbers.js'
 import { isCountable } from './plurals.js'
@@ -54,6 +55,12 @@ const isNear = (amount, other, times = 1) => {
   return size !== null && relativeError(size, midpoint(other) * times) <= LOOSELY / 2
 }
 
+/** Whether a weight and a volume could be of the same food. "1 lb crystal malt (60L)" gives a colour. */
+function isLikelyDensity(one, other) {
+  const [grams, millilitres] = ['g', 'ml'].map(unit => inUnit(unit, one) ?? inUnit(unit, other))
+  return !grams || !millilitres || (grams / millilitres > 0.02 && grams / millilitres < 3)
+}
+
 /** Whether a row's own amount is the size of one pack, as in "400 g tin tomatoes". */
 export const isOnePack = ({ quantity, unit, name }) =>
   Boolean(quantity) && isPackUnit(unit) && STARTS_WITH_PACK.test(name)
@@ -72,7 +79,9 @@ function judgeCount(row, text, measure, { next, isFirst }) {
   }
   if (isShare(measure) && !isOfThings) return null
   if (isOfThings && (measure.unit || leadsToCount(text, measure))) return follows('other')
-  if (text !== row.name && mentions(row, name)) return follows('other')
+  // "Hormel Cure 81 Ham" is a brand.
+  if (text !== row.name && mentions(row, name) && (leadsToCount(text, measure) || !/^[A-Z]/.test(name)))
+    return follows('other')
   return opensClause(text, measure) && !measure.word ? UNSURE : null
 }
 
@@ -84,7 +93,9 @@ function judgeAmongCounted(row, measure, sizes) {
   if (isPack(row.unit) || (!row.unit && PACKED.test(row.name)))
     return isPackUnit(measure.unit) && !sizes.length ? fixed('size') : UNSURE
   const isPortion = CUT_OF_MEAT.test(row.name) ? measure.value <= LARGEST_PORTION : isMeat(row)
-  return row.quantity > 1 && measure.kind === 'mass' && isPortion ? UNSURE : follows('again')
+  if (measure.kind !== 'mass') return follows('again')
+  if (row.quantity > 1 && isPortion) return UNSURE
+  return { ...follows('again'), isOfOne: row.quantity === 1 && measure.value > LARGEST_PORTION }
 }
 
 function judgeMeasured(row, text, measure, { previous, isFirst, sizes, isOnly }) {
@@ -100,9 +111,15 @@ function judgeMeasured(row, text, measure, { previous, isFirst, sizes, isOnly })
   if (afterPlus(text, measure)) return follows(isBare ? 'rest' : 'other')
   const isOfRow = isBare || (opensClause(text, measure) && mentions(row, nameAfter(text, measure).name))
   if (isOnePack(row) && isNear(measure, row)) return fixed('size')
+  // "1 boneless 3 lb roast".
+  if (isCounted && text === row.name && !isBare && !opensClause(text, measure) && !leadsToCount(text, measure))
+    return fixed('size')
+  // "Or 20 g dried" is another food's weight.
+  if (afterOr(text, measure) && !standsAlone(text, measure)) return follows('other')
   if (isCounted && !afterOr(text, measure) && (isOfRow || text === row.name))
     return judgeAmongCounted(row, measure, sizes)
   if (!isOfRow || !(opensClause(text, measure) || afterOr(text, measure) || text === row.name)) return follows('other')
+  if (!isLikelyDensity(row, measure)) return UNSURE
   const size = row.quantity ? inUnit(row.unit, measure) : null
   if (size === null || relativeError(size, midpoint(row)) <= LOOSELY) return follows('again')
   // "2 lb chicken breasts (6 oz)".

@@ -168,7 +168,9 @@ function readMeasure(text, number) {
   const low = readAmount(text, number)
   const slashed = readSlashed(text, low)
   if (slashed) return slashed
-  const high = after(BETWEEN.test(leadUpTo(text, low.start)) ? AND : RANGE_MARK, text, low.end, readAmount)
+  const high =
+    after(RANGE_MARK, text, low.end, readAmount) ??
+    (BETWEEN.test(leadUpTo(text, low.start)) && after(AND, text, low.end, readAmount))
   const leading = (!low.unit && !low.word && unitBefore(text, low.start)) || undefined
   if (high && !low.isArticle && isRange(text, low, high) && !(leading && high.unit)) {
     const range = makeMeasure(text, low, high, low.unit?.kind === 'degrees' ? high.unit : leading)

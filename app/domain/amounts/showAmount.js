@@ -95,7 +95,7 @@ export function measureOut(amount, { scale = 1, units = 'asWritten', region, dec
   const measures = measureEnds(sizes, way)
   const isExact = !converted && measures.every(({ size }, end) => relativeError(size, sizes[end]) === 0)
   const isTrace = way.unit === 'tsp' && sizes.at(-1) < SMALLEST_SPOON * 0.75
-  const bound = isTrace ? 'under ' : amount.quantity === 0 ? 'up to ' : ''
+  const bound = isTrace ? 'under ' : amount.quantity !== 0 ? '' : spell === spaced ? 'up to ' : '0–'
   const figures = bound + writeMeasures(measures, decimalMark, spell)
   return {
     text: isExact || isTrace ? figures : `≈ ${figures}`,

@@ -1,3 +1,4 @@
+import { anyOfList, matchAt, pattern } from '../words/index.js'
 import { mapAmount, midpoint } from './amount.js'
 import { amountsInWords } from './amountsInWords.js'
 import { isMeasuring, nameAfter, saysAbout, standsAlone } from './aroundAmounts.js'
@@ -76,40 +77,63 @@ function weighed(amount, { ingredients }) {
   return ounces ? mapAmount(amount, end => end * ounces, 'oz') : amount
 }
 
-// The measures of "1 cup (about 240 ml)" are at most this far apart.
+// The measures of "1 cup (about 240 ml)" are less than this far apart.
 const BESIDE = 12
+const areBeside = (one, next) => next?.start - one?.end < BESIDE
+
+/** Whether an amount needs no converting, since it is given in these `units` too. */
+function isRestated(amount, { before, next }, units) {
+  if (amount.field === 'text') return amount.otherUnits.some(unit => isIn(units, { unit }))
+  const beside = [areBeside(before, amount) && before, areBeside(amount, next) && next]
+  return amount.role === 'again' || beside.some(other => isIn(units, other))
+}
+
+/** "[for ×1]", after the words for what the amount is of. */
+function markUnsure(text, amount, { next }) {
+  if (areBeside(amount, next) && next.scaling === 'unsure') return []
+  const { name, end } = nameAfter(text, amount)
+  const place = /^[a-zà-ž]/i.test(name) && !(next?.start < end) ? end : amount.end
+  return [{ ...aside(place, FOR_ONE_BATCH), amount }]
+}
+
+const ARTICLE_BEFORE = pattern('y')`(?<=(${anyOfList('articles')} ))`
+const ARTICLE_AFTER = pattern('y')`(?: ${anyOfList('of')})? ${anyOfList('articles')}(?= )`
+const SHORT_FORM_STOP = /\.(?= [a-z])/y
+
+/** An amount's place, with the words that go when its number changes: "a ½ cup", "½ of a lemon", "2 tbsp. oil". */
+function placeOf(text, { start, end, quantity, unit, role }) {
+  const before = (quantity < 1 || role === 'pack') && matchAt(ARTICLE_BEFORE, text, start)?.[1]
+  const after = (unit || quantity < 1) && matchAt(unit ? SHORT_FORM_STOP : ARTICLE_AFTER, text, end)?.[0]
+  return { start: start - (before || '').length, end: end + (after || '').length }
+}
+
+function follow(content, text, amount, options) {
+  const { scales, units } = options
+  const source = amount.shows ?? (units === 'metric' && isIn('us', amount) ? weighed(amount, content) : amount)
+  const shown = scales.map(scale => measureInWords(text, source, { ...options, scale }))
+  const spelt = shown.map(one => one.text).join(' | ')
+  if (spelt === amount.text) return []
+  const place = placeOf(text, amount)
+  const isCount = (!amount.unit || amount.role === 'pack') && scales.length === 1
+  return [
+    { ...place, text: spelt, isChanged: options.isScaled || !amount.shows },
+    ...(isCount ? agreeing(text, place.end, shown[0].count) : []),
+    // "2 ducks, 10 lb" would be taken for two large ones.
+    ...(amount.isOfOne && options.isScaled && !options.isForKeeps ? [aside(place.end, 'in all')] : []),
+  ]
+}
 
 function editsIn(content, text, amounts, options) {
-  const { scales, units } = options
-  const isScaled = scales.some(scale => scale !== 1)
   const edits = amounts.flatMap((amount, at) => {
-    const { start, end, scaling } = amount
-    const [before, next] = [amounts[at - 1], amounts[at + 1]]
-    const beside = [start - before?.end < BESIDE && before, next?.start - end < BESIDE && next]
-    const run = { text: amount.text, start, end, ...(isScaled && { amount }) }
-    if (scaling === 'fixed') return run
-    if (scaling === 'unsure') {
-      const name = nameAfter(text, amount)
-      const place = /^[a-zà-ž]/i.test(name.name) && !(next?.start < name.end) ? name.end : end
-      return isScaled && beside[1]?.scaling !== 'unsure' ? [run, { ...aside(place, FOR_ONE_BATCH), amount }] : run
-    }
-    const isRestated =
-      amount.field === 'text'
-        ? amount.otherUnits.some(unit => isIn(units, { unit }))
-        : amount.role === 'again' || beside.some(other => other && isIn(units, other))
-    const source =
-      amount.shows ?? (units === 'metric' && isIn('us', amount) && !isRestated ? weighed(amount, content) : amount)
-    const shown = scales.map(scale =>
-      measureInWords(text, source, { ...(isRestated ? inOwnUnits(options) : options), scale }),
-    )
-    const spelt = shown.map(one => one.text).join(' | ')
-    const isCount = (!amount.unit || amount.role === 'pack') && scales.length === 1
-    return [
-      { ...run, text: spelt, isChanged: spelt !== amount.text && (isScaled || !amount.shows) },
-      ...(isCount ? agreeing(text, end, shown[0].count) : []),
-    ]
+    const around = { before: amounts[at - 1], next: amounts[at + 1] }
+    const run = { text: amount.text, start: amount.start, end: amount.end, ...(options.isScaled && { amount }) }
+    if (amount.scaling === 'unsure' && options.isScaled) return [run, ...markUnsure(text, amount, around)]
+    if (amount.scaling !== 'follows') return run
+    const how = isRestated(amount, around, options.units) ? inOwnUnits(options) : options
+    const [changed, ...others] = follow(content, text, amount, how)
+    return [{ ...run, ...changed }, ...others]
   })
-  return [...edits, ...convertHeats(text, units).map(heat => aside(heat.end, `(${heat.text})`))]
+  return [...edits, ...convertHeats(text, options.units).map(heat => aside(heat.end, `(${heat.text})`))]
 }
 
 /** The row's second measure, where it suits the cook's units better than its first: in Metric, a weight before a volume. */
@@ -155,8 +179,9 @@ function leadOf(row, amounts, options) {
  */
 export function showRow(content, list, row, given = {}) {
   const { scale = 1, scales = [scale], units = 'asWritten' } = given
-  const isAsWritten = units === 'asWritten' && scales.every(one => one === 1)
-  const options = { ...given, scales, units, isAsWritten }
+  const isScaled = scales.some(one => one !== 1)
+  const isAsWritten = units === 'asWritten' && !isScaled
+  const options = { ...given, scales, units, isScaled, isAsWritten }
   const amounts = isAsWritten ? [] : amountsInWords(content, list, row, given.choices)
   const { leads, swapped } = list === 'steps' ? {} : leadOf(row, amounts, options)
   const { quantity, quantityMax, unit } = row

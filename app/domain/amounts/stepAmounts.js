@@ -29,20 +29,24 @@ const IN_BRACKETS = pattern()`^\.?[,;] ${ABOUT}$`
 const afterBracket = precededBy`\(${ABOUT}`
 const saysRemaining = precededBy`${anyOfList('remaining')} (?:[a-z]+ )?`
 const isOfTheWhole = followedBy` (?:${anyOfList('of')} )?${anyOfList('fillers')}`
-const listsFoods = followedBy`\.? (?:${anyOfList('each')},? )?(?:${anyOfList('of')} )?(?!${anyOfList('prepositions', 'and')})(?:[^\s\d.,]+ ){0,2}[^\s\d.,]+(?:,| ${anyOfList('and')}| &) \D`
+const listsFoods = followedBy`\.? ${anyOfList('each')},? (?:${anyOfList('of')} )?(?!${anyOfList('prepositions', 'and')})(?:[^\s\d.,]+ ){0,2}[^\s\d.,]+(?:,| ${anyOfList('and')}| &) \D`
 const isAtATime = followedBy`[^,;.\d]{0,40}?(?<!${anyOfList('articles')} |\bone )${anyOfList('atATime')}`
 const FOR_EACH = pattern('g')`${EACH}`
 const CLAUSE_END = pattern(
   'g',
 )`[;；]|${anyOfList('then', 'until')}|[,，](?! ?(?:${anyOfList('and')} )?${ABOUT}[\d¼-¾⅐-⅞])`
 const NEW_THOUGHT = pattern('g')`[;；]|${anyOfList('then')}`
-const PORTIONING = pattern()`${anyOfList('portioning')}`
+const isPortioned = precededBy`${anyOfList('portioning')}(?: (?!${anyOfList('and')})[^\s,]{1,20}){0,4} `
+const goesOnOnePiece = followedBy`[^,;.\d]{0,50}${anyOfList('onePiece')}`
+const afterOnePiece = precededBy`${anyOfList('onePiece')}[^,;.\d]{0,20}`
 const REPEATS = pattern()`${anyOfList('repeating')}`
 
 // A step may round what the list says by this much.
 const LEEWAY = 0.05
 // Up to this share of an ingredient, what is placed or spooned may be for one piece of many.
 const SMALL_SHARE = 1 / 4
+// How many characters away a word can bear on an amount.
+const REACH = 160
 
 function chainUp(text, measures) {
   const chains = []
@@ -56,20 +60,22 @@ function chainUp(text, measures) {
   return chains
 }
 
-/** Where a sentence speaks of each piece. The "each" of "3 minutes on each side" or "1 tsp each" is that number's. */
-function findEaches(sentence) {
-  const measures = scanAmounts(sentence)
-  const isTaken = at =>
-    measures.some(({ kind, start, end }) =>
-      kind === 'time' ? at - end < 12 && start - at < 12 : kind !== 'number' && at >= end && at - end < 3,
-    )
-  return Array.from(sentence.matchAll(FOR_EACH), ({ index }) => index).filter(at => !isTaken(at))
-}
+// The "each" of "3 minutes on each side" or "1 tsp each" is that number's.
+const isTakenBy =
+  at =>
+  ({ kind, start, end }) =>
+    kind === 'time' ? at - end < 12 && start - at < 12 : kind !== 'number' && at >= end && at - end < 3
 
 /** Whether the sentence gives this amount to each piece: "top each with…", "…on each tortilla". */
-function isNearEach(sentence, { start, end }, eaches) {
-  const reaches = (regExp, from, to) => (matchAt(regExp, sentence, from)?.index ?? Infinity) >= to
-  return eaches.some(at => (at < start ? reaches(NEW_THOUGHT, at, start) : reaches(CLAUSE_END, end, at)))
+function isNearEach(sentence, { start, end }) {
+  const [from, to] = [Math.max(0, start - REACH), end + REACH]
+  const near = sentence.slice(from, to)
+  const reaches = (regExp, one, other) => (matchAt(regExp, near, one)?.index ?? Infinity) >= other
+  return [...near.matchAll(FOR_EACH)].some(
+    ({ index: at }) =>
+      (at < start - from ? reaches(NEW_THOUGHT, at, start - from) : reaches(CLAUSE_END, end - from, at)) &&
+      !scanAmounts(near).some(isTakenBy(at)),
+  )
 }
 
 /** How much of a row a measure is, by whichever of the row's measures it converts to; or null. */
@@ -104,6 +110,9 @@ function findShare(rows, measures) {
 
 function findRows(ingredients, sentence, chain) {
   const after = nameAfter(sentence, chain.at(-1))
+  // The 3 of "3 Slice onions" numbers its step, and that of "3 Eier trennen" counts.
+  const [word] = after.name.split(' ')
+  if (chain.at(-1).kind === 'number' && /^[A-Z]/.test(word) && !namedRows(ingredients, word).score) return []
   const [following, preceding] = [after.name, nameBefore(sentence, chain[0])].map(name => namedRows(ingredients, name))
   // In "flour, 2 cups of stock" the name before is another's. Where words have no spaces, only a match can tell.
   const isLeading = after.name && (after.name < '\u3041' || following.score >= preceding.score)
@@ -112,30 +121,31 @@ function findRows(ingredients, sentence, chain) {
 }
 
 /** The `scaling` of a chain of measures, apart from any sizes in it; or null for a number that is no amount. */
-function judgeChain({ sentence, eaches, repeats }, chain, { rows, share }) {
+function judgeChain({ sentence, repeats }, chain, { rows, share }) {
   const [first, last] = [chain[0], chain.at(-1)]
   const isBare = chain.every(({ kind }) => kind === 'number')
   const isCount = !chain.some(({ unit }) => isMeasuring(unit))
   const isOne = isCount && first.word && first.quantity <= 1
   if (isShare(first) && isBare && (share !== 1 || isOfTheWhole(sentence, first))) return null
   if (isCount && namesVessel(sentence, last)) return first.word ? null : 'fixed'
-  const isOfSeveral = isMeasuring(last.unit) && rows.length > 0 && listsFoods(sentence, last)
+  const isOfSeveral = isMeasuring(last.unit) && listsFoods(sentence, last)
   const isPlainlyEach = [first, last].some(measure => isForEach(sentence, measure)) && !isOfSeveral
   if (isPlainlyEach || isAtATime(sentence, last)) return isOne || (isBare && !rows.length) ? null : 'fixed'
-  const isForPiece = isNearEach(sentence, { start: first.start, end: last.end }, eaches) && !isOfSeveral
+  const isForPiece = isNearEach(sentence, { start: first.start, end: last.end }) && !isOfSeveral
   if (countsPieces(sentence, first) && !isOne && share !== 1) return isForPiece ? 'fixed' : 'unsure'
   if (!rows.length) return isBare || isOne ? null : isForPiece ? 'fixed' : 'unsure'
   if (isForPiece) return share === 1 ? 'unsure' : isOne ? null : 'fixed'
   if (first.isUnsure || share > 1) return 'unsure'
+  const isPlaced = isPortioned(sentence, first) || goesOnOnePiece(sentence, last) || afterOnePiece(sentence, first)
+  if (isOne && isPlaced) return null
   if (share === 1 || saysRemaining(sentence, first)) return 'follows'
   if (isOne) return null
-  const isPlaced = PORTIONING.test(sentence.slice(Math.max(0, first.start - 40), first.start))
   if (isCount) return share === null && isBare ? 'unsure' : isPlaced || repeats ? 'unsure' : 'follows'
   return repeats || (isPlaced && !(share > SMALL_SHARE)) ? 'unsure' : 'follows'
 }
 
 function judgeSentence(ingredients, sentence, measures, repeats) {
-  const context = { sentence, repeats, eaches: findEaches(sentence) }
+  const context = { sentence, repeats }
   return chainUp(sentence, measures).flatMap(chain => {
     const isCounted = !isMeasuring(chain[0].unit)
     const hasSize = chain.some(measure => isSize(sentence, measure)) || isPack(chain[0].unit)

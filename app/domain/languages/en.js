@@ -146,7 +146,9 @@ export default {
   // A count after one of these is of pieces: "divide into 2".
   beforePieces: 'into, among, amongst, between, make(s), yield(s), serves, form, shape, get, have, contains',
   // These put a little on one piece, often without saying so: "place 1 tbsp of beef on a wrapper".
-  portioning: 'place, put, scoop, spoon, drop, fill, stuff, top, spread, ladle, dollop, pipe, take, lay, serve, use',
+  portioning:
+    'place, put, scoop, spoon, drop, fill, stuff, top, spread, ladle, dollop, pipe, take, lay, serve, use, fit',
+  onePiece: 'center, centre, middle, ball, patty, wrapper, circle',
   // After an ingredient's name these make it something else: "the flour mixture", "pasta water".
   mixtures: `mixture, mix, batter, dough, filling, sauce, water, liquid, fat, grease, drippings, marinade, dressing,
     vinaigrette, glaze, syrup, topping, frosting, icing, stock, broth, base, cooking`,
@@ -164,7 +166,7 @@ export default {
     pita, naan, flatbread, baguette, batard, boule, bagel, bun, roll, brioche, croissant, pretzel, pizza, crust, shell,
     base, cake, cupcake, muffin, scone, biscuit, cookie, cracker, wafer, brownie, blondie, square, pie, tart, tartlet, quiche,
     pastry, pancake, crepe, crêpe, waffle, fritter, doughnut, donut, dumpling, taco, burrito, sandwich, skewer, truffle,
-    marshmallow, smoothie, drink, cocktail, bowl, sleeve, teabag, tablet, batch, recipe, serving`,
+    marshmallow, smoothie, drink, cocktail, bowl, sleeve, teabag, tablet, wheel, ham, layer, batch, recipe, serving`,
   likeEnglish: '',
 
   // What a recipe makes, where that is only how many it serves.
