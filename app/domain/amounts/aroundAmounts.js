@@ -27,7 +27,7 @@ export const EACH = `(?!${anyOfList('notEach')})${anyOfList('each')}(?<!${anyOfL
 const STOP = anyOfList('prepositions', 'and', 'to', 'until', 'then', 'from', 'of', 'about', 'plus')
 const WORD = `(?!${STOP})${LETTER}[^\\s\\d,.;:!?()[\\]]{0,30}`
 const ADJECTIVE = `(?:[a-z]{3,20}ed|${anyOfList('size', 'warmth', 'cut', 'form', 'quality')})`
-const LEAD_IN = `(?:${anyOfList('of', 'fillers', 'articles', 'remaining', 'further', 'each')},? ?){0,5}`
+const LEAD_IN = `(?:${anyOfList('of', 'fillers', 'articles', 'remaining', 'further', 'each', 'packs')},? ?){0,5}`
 const UNSPACED = '[\\u3041-\\u30ff\\u3400-\\u9fff]'
 const NAME_AFTER = pattern(
   'y',

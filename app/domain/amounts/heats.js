@@ -9,8 +9,7 @@ const SCALES = { metric: { unitId: '°C', unitSize: 1, dial: 10 }, us: { unitId:
 const COOLEST_OVEN = 90
 const READING = pattern()`${anyOfList('until', 'insides', 'thermometers')}`
 
-const isOven = ({ topic, value, before }) =>
-  value >= COOLEST_OVEN && ['bake', 'heat', ''].includes(topic) && !READING.test(before)
+const isOven = ({ topic, value, before }) => value >= COOLEST_OVEN && topic === 'bake' && !READING.test(before)
 
 /**
  * Each heat that a text doesn't give in these `units`, as the `text` to put at its `end`: "≈ 220 °C" for "425°F". An oven's

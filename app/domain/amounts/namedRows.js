@@ -37,6 +37,7 @@ function weigh(terms, food) {
 
 function findNamed({ foods, byTerm }, name) {
   const terms = [...keyTerms(name)]
+  if (terms.some((term, at) => MIXTURES.has(`${term} ${terms[at + 1]}`))) return { score: 0, rows: [] }
   const candidates = new Set(
     terms.flatMap(term => byTerm.get(term)?.slice(0, MOST_ALIKE) ?? []).map(({ food }) => food),
   )

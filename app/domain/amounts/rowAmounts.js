@@ -58,7 +58,7 @@ const isNear = (amount, other, times = 1) => {
 /** Whether a weight and a volume could be of the same food. "1 lb crystal malt (60L)" gives a colour. */
 function isLikelyDensity(one, other) {
   const [grams, millilitres] = ['g', 'ml'].map(unit => inUnit(unit, one) ?? inUnit(unit, other))
-  return !grams || !millilitres || (grams / millilitres > 0.02 && grams / millilitres < 3)
+  return !grams || !millilitres || (grams / millilitres > 0.02 && grams / millilitres < 5)
 }
 
 /** Whether a row's own amount is the size of one pack, as in "400 g tin tomatoes". */
@@ -98,7 +98,7 @@ function judgeAmongCounted(row, measure, sizes) {
   return { ...follows('again'), isOfOne: row.quantity === 1 && measure.value > LARGEST_PORTION }
 }
 
-function judgeMeasured(row, text, measure, { previous, isFirst, sizes, isOnly }) {
+function judgeMeasured(row, text, measure, { previous, isFirst, sizes, isOnly, isAfterPacks }) {
   const isCounted = row.quantity != null && !isMeasuring(row.unit)
   const isBare = endsClause(text, measure)
   if (isSize(text, measure) && !(isBare && isMeasuring(row.unit) && !previous)) {
@@ -109,6 +109,7 @@ function judgeMeasured(row, text, measure, { previous, isFirst, sizes, isOnly })
   if (isFirst && row.quantity == null) return follows('own')
   if (saysTotal(text, measure) || afterTotal(text, measure)) return follows('again')
   if (afterPlus(text, measure)) return follows(isBare ? 'rest' : 'other')
+  if (isBare && !isLikelyDensity(row, measure)) return UNSURE
   const isOfRow = isBare || (opensClause(text, measure) && mentions(row, nameAfter(text, measure).name))
   if (isOnePack(row) && isNear(measure, row)) return fixed('size')
   // "1 boneless 3 lb roast".
@@ -119,11 +120,11 @@ function judgeMeasured(row, text, measure, { previous, isFirst, sizes, isOnly })
   if (isCounted && !afterOr(text, measure) && (isOfRow || text === row.name))
     return judgeAmongCounted(row, measure, sizes)
   if (!isOfRow || !(opensClause(text, measure) || afterOr(text, measure) || text === row.name)) return follows('other')
-  if (!isLikelyDensity(row, measure)) return UNSURE
   const size = row.quantity ? inUnit(row.unit, measure) : null
+  if (size === null && isAfterPacks && isPackUnit(measure.unit)) return UNSURE
   if (size === null || relativeError(size, midpoint(row)) <= LOOSELY) return follows('again')
-  // "2 lb chicken breasts (6 oz)".
-  return isOnly && size < midpoint(row) && !afterOr(text, measure) ? UNSURE : follows('other')
+  // "2 lb chicken breasts (6 oz)", "2½ cups milk (2 boxes, 8 oz)".
+  return (isOnly || isAfterPacks) && size < midpoint(row) && !afterOr(text, measure) ? UNSURE : follows('other')
 }
 
 /**
@@ -145,6 +146,7 @@ export const judgeRow = cached(row => {
       const last = amounts.at(-1)
       const context = {
         isOnly,
+        isAfterPacks: isPack(last?.unit) && last.quantity > 1,
         isFirst: !amounts.some(({ scaling }) => scaling === 'follows'),
         sizes: amounts.filter(({ role }) => role === 'size'),
         previous: last?.field === field && !isMeasuring(last.unit) && measure.start - last.end <= 4 ? last : undefined,

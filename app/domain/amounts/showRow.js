@@ -82,10 +82,10 @@ const BESIDE = 12
 const areBeside = (one, next) => next?.start - one?.end < BESIDE
 
 /** Whether an amount needs no converting, since it is given in these `units` too. */
-function isRestated(amount, { before, next }, units) {
+function isRestated(amount, { before, next }, { units, isMeasured }) {
   if (amount.field === 'text') return amount.otherUnits.some(unit => isIn(units, { unit }))
   const beside = [areBeside(before, amount) && before, areBeside(amount, next) && next]
-  return amount.role === 'again' || beside.some(other => isIn(units, other))
+  return (amount.role === 'again' && isMeasured) || beside.some(other => isIn(units, other))
 }
 
 /** "[for ×1]", after the words for what the amount is of. */
@@ -119,7 +119,7 @@ function follow(content, text, amount, options) {
     { ...place, text: spelt, isChanged: options.isScaled || !amount.shows },
     ...(isCount ? agreeing(text, place.end, shown[0].count) : []),
     // "2 ducks, 10 lb" would be taken for two large ones.
-    ...(amount.isOfOne && options.isScaled && !options.isForKeeps ? [aside(place.end, 'in all')] : []),
+    ...(amount.isOfOne && options.isScaled ? [aside(place.end, 'in all')] : []),
   ]
 }
 
@@ -129,7 +129,7 @@ function editsIn(content, text, amounts, options) {
     const run = { text: amount.text, start: amount.start, end: amount.end, ...(options.isScaled && { amount }) }
     if (amount.scaling === 'unsure' && options.isScaled) return [run, ...markUnsure(text, amount, around)]
     if (amount.scaling !== 'follows') return run
-    const how = isRestated(amount, around, options.units) ? inOwnUnits(options) : options
+    const how = isRestated(amount, around, options) ? inOwnUnits(options) : options
     const [changed, ...others] = follow(content, text, amount, how)
     return [{ ...run, ...changed }, ...others]
   })
@@ -166,22 +166,11 @@ function leadOf(row, amounts, options) {
   return canLead ? { leads: atEach(better, options), swapped: better } : { leads: atEach(row, inOwnUnits(options)) }
 }
 
-/**
- * A row of a content's `list` as every screen and page shows it: a step as `{ text }`, and an ingredient as
- * `{ amounts, name, note }`. The texts are Runs, and `amounts` has one of `showAmount` for each batch.
- *
- * `options` are those of `showAmount`, and any of:
- * - `choices`: as for `amountsInWords`.
- * - `scales`: several batches side by side, in place of `scale`. An amount among words is then "280 g | 560 g".
- * - `used`: an amount that the cook typed at this batch, in place of the row's own.
- * - `isAltered`: the row's amount was changed, so a second measure in its words may be out of date.
- * - `isForKeeps`: the text will be stored, so a rounded amount has no "≈".
- */
-export function showRow(content, list, row, given = {}) {
+function makeRow(content, list, row, given) {
   const { scale = 1, scales = [scale], units = 'asWritten' } = given
   const isScaled = scales.some(one => one !== 1)
   const isAsWritten = units === 'asWritten' && !isScaled
-  const options = { ...given, scales, units, isScaled, isAsWritten }
+  const options = { ...given, scales, units, isScaled, isAsWritten, isMeasured: isMeasuring(row.unit) }
   const amounts = isAsWritten ? [] : amountsInWords(content, list, row, given.choices)
   const { leads, swapped } = list === 'steps' ? {} : leadOf(row, amounts, options)
   const { quantity, quantityMax, unit } = row
@@ -196,10 +185,42 @@ export function showRow(content, list, row, given = {}) {
     return runsOf(row[field], isAsWritten ? [] : [...editsIn(content, row[field], own, options), ...more])
   }
   if (list === 'steps') return { text: runsIn('text') }
-  const isCounted = leads.length === 1 && leads[0].count && (!unit || (isMeasuring(unit) && isOnePack(row)))
+  const isCounted = leads.length === 1 && leads[0].count && (!unit || isOnePack(row))
   return {
     amounts: leads.map(({ text, written }) => ({ text, written })),
     name: runsIn('name', isCounted ? agreeing(row.name, 0, leads[0].count) : []),
     note: runsIn('note'),
   }
+}
+
+// A tick or a print setting shows the same rows again, at the same batch.
+const lastShown = new WeakMap()
+
+/**
+ * A row of a content's `list` as every screen and page shows it: a step as `{ text }`, and an ingredient as
+ * `{ amounts, name, note }`. The texts are Runs, and `amounts` has one of `showAmount` for each batch.
+ *
+ * `options` are those of `showAmount`, and any of:
+ * - `choices`: as for `amountsInWords`.
+ * - `scales`: several batches side by side, in place of `scale`. An amount among words is then "280 g | 560 g".
+ * - `used`: an amount that the cook typed at this batch, in place of the row's own.
+ * - `isAltered`: the row's amount was changed, so a second measure in its words may be out of date.
+ */
+export function showRow(content, list, row, options = {}) {
+  const key = JSON.stringify([options, options.choices?.get(row.id)])
+  const last = lastShown.get(row)
+  if (last?.key === key && last.ingredients === content.ingredients) return last.shown
+  const shown = makeRow(content, list, row, options)
+  lastShown.set(row, { key, ingredients: content.ingredients, shown })
+  return shown
+}
+
+/** What `showRow` puts before an ingredient's name. */
+export const showOwnAmount = (row, options) => showRow({ ingredients: [row] }, 'ingredients', row, options).amounts[0]
+
+/** The row with the amounts in its words as `showRow` has them, but with no "≈" or remark: a text to store or compare. */
+export function withScaledWords(content, list, row, options) {
+  const { amounts, ...fields } = showRow(content, list, row, { ...options, used: row, isForKeeps: true })
+  const texts = Object.entries(fields).map(([field, runs]) => [field, spellRuns(runs.filter(run => !run.isAside))])
+  return texts.every(([field, text]) => text === row[field]) ? row : { ...row, ...Object.fromEntries(texts) }
 }

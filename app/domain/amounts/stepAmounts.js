@@ -19,6 +19,7 @@ import {
   precededBy,
 } from './aroundAmounts.js'
 import { namedRows } from './namedRows.js'
+import { isCountable } from './plurals.js'
 import { judgeRow } from './rowAmounts.js'
 import { scanAmounts } from './scanAmounts.js'
 import { convertQuantity } from './units.js'
@@ -28,6 +29,7 @@ const JOINT = pattern()`^\.?\)? ?(?:[(（/|+x×-]|${anyOfList('plus', 'or', 'min
 const IN_BRACKETS = pattern()`^\.?[,;] ${ABOUT}$`
 const afterBracket = precededBy`\(${ABOUT}`
 const saysRemaining = precededBy`${anyOfList('remaining')} (?:[a-z]+ )?`
+const afterThe = precededBy`${anyOfList('fillers')} `
 const isOfTheWhole = followedBy` (?:${anyOfList('of')} )?${anyOfList('fillers')}`
 const listsFoods = followedBy`\.? ${anyOfList('each')},? (?:${anyOfList('of')} )?(?!${anyOfList('prepositions', 'and')})(?:[^\s\d.,]+ ){0,2}[^\s\d.,]+(?:,| ${anyOfList('and')}| &) \D`
 const isAtATime = followedBy`[^,;.\d]{0,40}?(?<!${anyOfList('articles')} |\bone )${anyOfList('atATime')}`
@@ -134,6 +136,7 @@ function judgeChain({ sentence, repeats }, chain, { rows, share }) {
   const isForPiece = isNearEach(sentence, { start: first.start, end: last.end }) && !isOfSeveral
   if (countsPieces(sentence, first) && !isOne && share !== 1) return isForPiece ? 'fixed' : 'unsure'
   if (!rows.length) return isBare || isOne ? null : isForPiece ? 'fixed' : 'unsure'
+  if (share === 1 && afterThe(sentence, first)) return 'follows'
   if (isForPiece) return share === 1 ? 'unsure' : isOne ? null : 'fixed'
   if (first.isUnsure || share > 1) return 'unsure'
   const isPlaced = isPortioned(sentence, first) || goesOnOnePiece(sentence, last) || afterOnePiece(sentence, first)
@@ -146,7 +149,10 @@ function judgeChain({ sentence, repeats }, chain, { rows, share }) {
 
 function judgeSentence(ingredients, sentence, measures, repeats) {
   const context = { sentence, repeats }
-  return chainUp(sentence, measures).flatMap(chain => {
+  return chainUp(
+    sentence,
+    measures.filter(measure => !opensWithVerb(sentence, measure)),
+  ).flatMap(chain => {
     const isCounted = !isMeasuring(chain[0].unit)
     const hasSize = chain.some(measure => isSize(sentence, measure)) || isPack(chain[0].unit)
     const sizes = chain.filter(({ unit }) => isMeasuring(unit) && (hasSize || chain[0].kind === 'number'))
@@ -167,6 +173,11 @@ function judgeSentence(ingredients, sentence, measures, repeats) {
     })
   })
 }
+
+// "3 Slice the onions" is the third step.
+const opensSentence = precededBy`^|[.!] |\n`
+const opensWithVerb = (text, { start, unit }) =>
+  /^[A-Z].*[^s]$/.test(unit) && isCountable(unit) && !isMeasuring(unit) && opensSentence(text, { start })
 
 const moved = (measure, by) => ({ ...measure, start: measure.start + by, end: measure.end + by })
 

@@ -5,8 +5,7 @@ import {
   isMultiple,
   REFERENCE_UNITS,
   scanAmounts,
-  showRow,
-  spellRuns,
+  withScaledWords,
   unitInfo,
 } from '../amounts/index.js'
 import { portionName } from '../compare/index.js'
@@ -171,13 +170,11 @@ export function settleStepAmounts(steps, revisions, { kept, scaled: side, factor
     // The cook is asked, so a weight or volume that only may follow is offered too.
     const mayFollow = ({ scaling, kind }) => scaling === 'follows' || (scaling === 'unsure' && kind in REFERENCE_UNITS)
     const answers = amountsInWords(revisions[side], 'steps', row).map(one => [one.key, mayFollow(one) && isOwn(one)])
-    const shown = showRow(revisions[side], 'steps', row, {
+    const { text } = withScaledWords(revisions[side], 'steps', row, {
       scale: factor,
       decimalMark: /\d,\d{1,2}(?!\d)/.test(row.text) ? ',' : '.',
       choices: new Map([[row.id, Object.fromEntries(answers)]]),
-      isForKeeps: true,
     })
-    const text = spellRuns(shown.text.filter(run => !run.isAside))
     if (text === row.text || !fits(text, LIMITS.step)) return row
     const options = { [kept]: { ...row, text }, [side]: row }
     const scaling = { option: kept, side, factor }

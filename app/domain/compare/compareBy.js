@@ -1,11 +1,16 @@
-import { againstBase, matchShares, perServing } from '../amounts/index.js'
+import { againstBase, matchShares, perServing, withScaledWords } from '../amounts/index.js'
 import { haveLikeBases } from './chosenBase.js'
 import { compareRevisions } from './compareRevisions.js'
 
 const MEASURES = {
   written: content => content,
-  serving: (content, { servingsIn }) =>
-    perServing(servingsIn ? { ...content, servings: servingsIn(content) } : content),
+  serving(content, { servingsIn, choices, decimalMark }) {
+    const servings = servingsIn ? servingsIn(content) : content.servings
+    if (!servings) return null
+    const options = { scale: 1 / servings, choices, decimalMark }
+    const ingredients = content.ingredients.map(row => withScaledWords(content, 'ingredients', row, options))
+    return perServing({ ...content, servings, ingredients })
+  },
   base: (content, { baseIdsIn, notParts, region }) => againstBase({ ...content, notParts }, baseIdsIn(content), region),
 }
 

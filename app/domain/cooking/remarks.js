@@ -1,4 +1,4 @@
-import { formatAmount, showAmount } from '../amounts/index.js'
+import { formatAmount, showOwnAmount } from '../amounts/index.js'
 import { compareRevisions, rowMainText } from '../compare/index.js'
 import { isYours } from '../files/index.js'
 import { findHomeLine, findRevision, listTastings } from '../history/index.js'
@@ -58,9 +58,9 @@ function formerWords(before, after) {
 }
 
 function formerAmount(before, after, options) {
-  const { text, written } = showAmount(before, options)
+  const { text, written } = showOwnAmount(before, options)
   // Two amounts can round to the same measure.
-  return text === showAmount(after, options).text && written ? `${text} (${written})` : text || 'no amount'
+  return text === showOwnAmount(after, options).text && written ? `${text} (${written})` : text || 'no amount'
 }
 
 /** What a row had that it no longer has, such as "750 g", at the batch and in the units of `options`; or ''. */

@@ -217,7 +217,7 @@ describe('plain text', () => {
     const text = writeBatchText(revision, { scale: 1 / 3 })
     expect(text).toContain('Serves 4')
     expect(text).toContain('Amounts are ×⅓.')
-    expect(text).toMatch(/- 100 g flour\n- 4 tsp sugar, fine\n- ≈ 33(\.3)? g butter \(100 g ×⅓\)\n- salt\n/)
+    expect(text).toMatch(/- 100 g flour\n- 4 tsp sugar, fine\n- ≈ 33 g butter \(100 g ×⅓\)\n- salt\n/)
   })
 
   test('reads back the same at the recipe’s own batch', () => {

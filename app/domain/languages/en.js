@@ -130,7 +130,7 @@ export default {
   // Whether an amount among words follows the batch. Beside the first two it is for one piece, or for one go.
   each: 'each, per, apiece, a piece, every',
   atATime: 'at a time, at time, at once',
-  notEach: `after each, between each, each addition, each time, each other, every so, every now, every few, every minute,
+  notEach: `after each, between each, each addition, each side, each time, each other, every so, every now, every few, every minute,
     as per, per package, per the, per instructions, per directions, per your`,
   perServing: 'per person, per serving, per portion, per head',
   inAll: 'total, in total, in all, altogether, combined',
@@ -149,9 +149,9 @@ export default {
   portioning:
     'place, put, scoop, spoon, drop, fill, stuff, top, spread, ladle, dollop, pipe, take, lay, serve, use, fit',
   onePiece: 'center, centre, middle, ball, patty, wrapper, circle',
-  // After an ingredient's name these make it something else: "the flour mixture", "pasta water".
+  // After an ingredient's name these make it something else: "the flour mixture". The last two always are.
   mixtures: `mixture, mix, batter, dough, filling, sauce, water, liquid, fat, grease, drippings, marinade, dressing,
-    vinaigrette, glaze, syrup, topping, frosting, icing, stock, broth, base, cooking`,
+    vinaigrette, glaze, syrup, topping, frosting, icing, stock, broth, base, cooking, pasta water, cooking water`,
 
   // Things that are counted, whose plural may follow a batch. Another language lists its words that look like these.
   countable: `egg, yolk, white, onion, shallot, scallion, leek, carrot, parsnip, turnip, beet, beetroot, radish, potato, yam,

@@ -27,7 +27,7 @@ export default {
   pounds: '斤',
   pieces: '个|個, 只, 条, 等分|等份',
   // 升 is a litre here, but 1.8 litres in Japan.
-  counts: '根, 片, 块, 瓣, 颗, 粒, 张, 两, 升',
+  counts: '棵, 根, 片, 块, 瓣, 颗, 粒, 张, 两, 升',
   notUnits: '分熟, 分满, 分滿, 分之, 分量, 勺子',
   celsius: '摄氏度, 攝氏度, 度',
   fahrenheit: '华氏度, 華氏度',

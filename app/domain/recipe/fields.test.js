@@ -208,3 +208,12 @@ test.each([
   [0.76, 'Serves ≈ 6'],
   [1 / 3, 'Serves 2⅔'],
 ])('8 servings at ×%d read “%s”', (scale, text) => expect(yieldText({ servings: 8 }, { scale })).toBe(text))
+
+test.each([
+  [2, 'loaves', 0.5, 'Makes 1 loaf'],
+  [2, 'small loaves', 0.76, 'Makes ≈ 1½ small loaves'],
+  [1, '9-inch pie', 2, 'Makes 2 9-inch pies'],
+  [2, 'Brote', 0.5, 'Makes 1 Brote'],
+])('%d %s at ×%d read “%s”', (servings, yieldUnit, scale, text) =>
+  expect(yieldText({ servings, yieldUnit }, { scale })).toBe(text),
+)

@@ -24,7 +24,7 @@ import {
   writeComparison,
 } from '../../domain/compare'
 import { safeFileName } from '../../domain/files'
-import { batchBetween, revisionLabel, servingsAtBatch } from '../../domain/history'
+import { amountChoices, batchBetween, revisionLabel, servingsAtBatch } from '../../domain/history'
 
 const NO_EDITS = () => []
 // With changes only, a long step keeps about this many characters on each side of an edit.
@@ -77,8 +77,10 @@ export class OpenComparison {
       kind,
       servingsIn: revision => servingsAtBatch(this.document, revision),
       baseIdsIn: content => chosenBaseIds(this.document, content),
+      choices: amountChoices(this.document),
       notParts: notPartsOf(this.document),
       region: this.device.region,
+      decimalMark: this.device.decimalMark,
     }
   }
 

@@ -1,4 +1,4 @@
-import { bread, cooked } from '../../../test/builders/index.js'
+import { bread, cooked, step } from '../../../test/builders/index.js'
 import { choose, openRecipe, press } from '../app.js'
 
 export const name = 'cooking and Notes'
@@ -26,6 +26,11 @@ export async function walk(page, document, stop) {
   await openRecipe(page, document, `/notes/${document.sessions[0].id}`)
   await press(page, 'Apply to new revision')
   await stop('Editor with notes', 'Edit recipe')
+  await openRecipe(page, bread({ steps: [step('Add 50 g of the water, then cut into 2 loaves.')] }))
+  await press(page, 'Batch ×1')
+  await choose(page, 'radio', '×2')
+  await press(page, 'Done', 'What follows the batch')
+  await stop('amounts that follow', 'What follows the batch?')
   await openRecipe(page, bread(), '/cook')
   await stop('nothing cooking', 'Nothing on the stove')
   await openRecipe(page, bread(), '/notes')

@@ -1,4 +1,4 @@
-import { formatAmount, formatFactor, showRow } from '../../amounts/index.js'
+import { formatAmount, formatFactor, showOwnAmount, showRow } from '../../amounts/index.js'
 import { isChange } from '../../compare/index.js'
 import { groupRows, rowHeading } from '../../recipe/index.js'
 import { clip, readableWords } from '../../words/index.js'
@@ -7,7 +7,7 @@ import { measureParagraph } from '../type/measureParagraph.js'
 const QUOTED_PIECES = 3
 const QUOTED_LENGTH = 40
 
-const amountText = (row, options) => showRow({ ingredients: [row] }, 'ingredients', row, options).amounts[0].text
+const amountText = (row, options) => showOwnAmount(row, options).text
 
 /** The runs of `showRow` in a `voice`, with a scaled amount in bold. With a word diff, the new words come underlined. */
 function voiceRuns(runs, words, voice, strong = voice) {
