@@ -10,10 +10,19 @@ import { pdfFaults, pdfPageFaults, readable } from './support/pdfFaults.js'
 import { expect, test } from './support/test.js'
 import { hasWebKit, printWithWebKit } from './support/webkit.js'
 
-const [everyday, , card, , bakersSheet, cookbook] = builtInPresets('A4')
+const [everyday, , card, , bakersSheet, cookbook, paperback] = builtInPresets('A4')
 const documents = [...Object.values(hardRecipes()), ...recipeFolder().map(({ text }) => readDocument(text))]
 const entries = documents.map(document => ({ document }))
-const BOUND = { title: '<b>Ours</b> & yours', chapters: ['soup', 'bread'], bindingMm: 10, facingPages: true }
+const BOUND = {
+  title: '<b>Ours</b> & yours',
+  chapters: ['soup', 'bread'],
+  bindingMm: 10,
+  facingPages: true,
+  sharesPages: true,
+  copyright: '© Cook A',
+  dedication: 'For Gran',
+  introduction: 'We cooked it again. '.repeat(300),
+}
 
 /** The text of the page that the PDF itself shows this number on. */
 function pageNumbered(pdf, number) {
@@ -49,6 +58,12 @@ for (const [name, preset, details] of [
   ['a bound book', cookbook, {}],
   ['a book in two columns', { ...everyday, ingredientColumns: 2 }, { tag: '@full' }],
   ['an A5 book', { ...everyday, paper: 'A5' }, { tag: '@full' }],
+  ['a 6×9 in book', paperback, { tag: '@full' }],
+  [
+    'a book of its own size',
+    { ...cookbook, paper: 'Own', ownSize: { width: 189, height: 246, unit: 'mm' } },
+    { tag: '@full' },
+  ],
   ['a book of baker’s sheets', bakersSheet, { tag: '@full' }],
   ['a set of cards', card, { tag: '@full' }],
 ]) {
@@ -65,9 +80,10 @@ test('WebKit prints a sample book as laid out, with the right numbers', { tag: '
   test.skip(!process.env.CI && !hasWebKit(), 'WebKitGTK and xvfb-run aren’t installed')
   test.slow()
   const sample = entries.filter((_, index) => index < 4 || index % 3 === 0)
-  const book = renderBook(sample, cookbook, BOUND)
-  const [pdf] = await printWithWebKit([book], name => test.info().outputPath(name))
-  expect(bookFaults(pdf, book, cookbook)).toEqual([])
+  const presets = [cookbook, paperback]
+  const books = presets.map(preset => renderBook(sample, preset, BOUND))
+  const pdfs = await printWithWebKit(books, name => test.info().outputPath(name))
+  expect(pdfs.flatMap((pdf, at) => bookFaults(pdf, books[at], presets[at]))).toEqual([])
 })
 
 test('a book’s preview shows its PDF page for page, holding only a few at a time', async ({ page }) => {

@@ -20,6 +20,7 @@ export const screens = {
   Books: { load: () => require('../screens/BooksScreen') },
   Book: { load: () => require('../screens/BookScreen') },
   BookRecipes: { load: () => require('../screens/BookRecipesScreen') },
+  BookOpening: { load: () => require('../screens/BookOpeningScreen') },
   BookPrint: { load: () => require('../screens/BookPrintScreen') },
   Cook: { load: () => require('../screens/CookScreen') },
   Changes: { load: () => require('../screens/ChangesScreen') },

@@ -10,8 +10,8 @@ import ShowSettings from '../components/print/ShowSettings'
 import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
 
-// Tasting notes are the book's own switch.
-const NOT_THE_PRESETS = ['cookNotes']
+// These are the book's own switches.
+const NOT_THE_PRESETS = ['cookNotes', 'tags']
 const HINTS = { headerFooter: 'The book’s or chapter’s name by each page number' }
 
 export default function BookPrintScreen({ route }) {
@@ -24,7 +24,7 @@ function BookPages({ book }) {
   useEffect(() => print.start(), [print])
   const { printing, pages } = print
   const tabs = {
-    Book: <BookSettings book={book} printing={printing} />,
+    Book: <BookSettings book={book} printing={printing} pages={pages} />,
     Presets: <PresetSettings printing={printing} />,
     Page: (
       <PageSettings printing={printing}>

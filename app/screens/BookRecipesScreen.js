@@ -21,21 +21,31 @@ const KEEP_NO_POSITION = { disabled: true }
 const NoMatch = () => <EmptyState icon='magnify' title='No match' message='Try another word from a title or a tag.' />
 
 export default function BookRecipesScreen({ route }) {
-  return <BookLoader bookId={route.params.bookId}>{book => <RecipeChoices book={book} />}</BookLoader>
+  return (
+    <BookLoader bookId={route.params.bookId}>
+      {book => <RecipeChoices book={book} chapterId={route.params.chapterId} />}
+    </BookLoader>
+  )
 }
 
-/** The Library's recipes, in its order and starting from its search, each with a tick. */
-const RecipeChoices = observer(function RecipeChoices({ book }) {
+/** The Library's recipes, in its order and starting from its search, ticked if they are in the book or the chapter. */
+const RecipeChoices = observer(function RecipeChoices({ book, chapterId }) {
   const { books, library, navigator } = useStore()
   const [query, setQuery] = useState(library.query)
   const [formerEntries] = useState(book.entries)
   const found = searchRecipes(library.sorted, query)
-  const held = new Set(book.entries.map(entry => entry.recipeId))
+  const chapter = book.ownChapters.find(({ id }) => id === chapterId)
+  const entries = books
+    .rowsOf(book)
+    .filter(row => !chapter || row.chapterId === chapterId)
+    .map(row => row.entry)
+  const held = new Set(entries.map(entry => entry.recipeId))
   const isHeld = summary => held.has(summary.id)
-  const toggle = summaries =>
-    summaries.every(isHeld)
-      ? books.removeRecipes(book.id, summaries)
-      : books.addRecipes(book.id, summaries, formerEntries)
+  const toggle = summaries => {
+    const areIn = summaries.every(isHeld)
+    if (chapter) return books[areIn ? 'takeFromChapter' : 'putInChapter'](book.id, summaries, chapterId)
+    return areIn ? books.removeRecipes(book.id, summaries) : books.addRecipes(book.id, summaries, formerEntries)
+  }
   const all = query.trim() ? `the ${found.length} found` : `all ${found.length}`
 
   const renderChoice = ({ item }) => (
@@ -65,7 +75,7 @@ const RecipeChoices = observer(function RecipeChoices({ book }) {
   return (
     <Screen
       title='Choose recipes'
-      subtitle={`${library.summaries.filter(isHeld).length} in ${book.title}`}
+      subtitle={`${library.summaries.filter(isHeld).length} in ${(chapter ?? book).title}`}
       footer={<Button title='Done' variant='primary' onPress={done} style={layout.fill} />}
     >
       <View style={styles.controls}>

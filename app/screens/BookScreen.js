@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import BookDetailsSheet from '../components/book/BookDetailsSheet'
 import BookLoader from '../components/book/BookLoader'
 import BookRow from '../components/book/BookRow'
+import ChapterRow, { ChapterTextSheet } from '../components/book/ChapterRow'
 import ChaptersSheet from '../components/book/ChaptersSheet'
 import VersionSheet from '../components/book/VersionSheet'
 import Button from '../components/core/Button'
@@ -15,6 +16,7 @@ import RecycledList from '../components/core/RecycledList'
 import Screen from '../components/core/Screen'
 import Text from '../components/core/Text'
 import { useStore } from '../context/StoreContext'
+import { withChapterHeads } from '../domain/print'
 import { sayCount } from '../domain/words'
 import { layout } from '../style/layout'
 import { space } from '../style/tokens'
@@ -40,7 +42,8 @@ const BookOrder = observer(function BookOrder({ book }) {
   const tools = (
     <View style={styles.tools}>
       <View style={layout.wrap}>
-        <Chip title='Chapters' icon='tag-outline' onPress={() => setSheet('chapters')} />
+        <Chip title='Opening pages' icon='pencil-outline' onPress={open('BookOpening').onPress} />
+        <Chip title='Add a chapter' icon='plus' onPress={() => setSheet('chapters')} />
         <Chip title='Sort by title' icon='sort-alphabetical-ascending' onPress={() => books.sortByTitle(bookId)} />
       </View>
       <Text variant='small' tone='muted'>
@@ -48,6 +51,12 @@ const BookOrder = observer(function BookOrder({ book }) {
       </Text>
     </View>
   )
+  const renderRow = ({ item }) =>
+    item.entry ? (
+      <BookRow bookId={bookId} chapters={book.ownChapters} row={item} onChooseVersion={setSheet} />
+    ) : (
+      <ChapterRow bookId={bookId} row={item} onEdit={chapter => setSheet({ chapter })} />
+    )
   return (
     <Screen
       title={book.title}
@@ -61,15 +70,17 @@ const BookOrder = observer(function BookOrder({ book }) {
       }
     >
       <RecycledList
-        data={rows}
-        keyExtractor={row => row.entry.id}
-        renderItem={({ item }) => <BookRow bookId={bookId} row={item} onChooseVersion={setSheet} />}
+        data={withChapterHeads(rows, book.ownChapters)}
+        keyExtractor={({ entry, chapter }) => entry?.id ?? `chapter ${chapter.id}`}
+        getItemType={row => (row.entry ? 'recipe' : 'chapter')}
+        renderItem={renderRow}
         ListHeaderComponent={rows.length ? tools : null}
         ListEmptyComponent={NoRecipes}
         maintainVisibleContentPosition={KEEP_NO_POSITION}
       />
       <BookDetailsSheet visible={sheet === 'details'} book={book} onClose={close} />
       <ChaptersSheet visible={sheet === 'chapters'} bookId={bookId} onClose={close} />
+      <ChapterTextSheet bookId={bookId} chapter={sheet?.chapter} onClose={close} />
       <VersionSheet bookId={bookId} row={sheet?.entry && sheet} onClose={close} />
     </Screen>
   )

@@ -16,6 +16,22 @@ export const textOf = block => joined(linesOf(block)).trim()
 
 export const blocksOf = (print, role) => print.pages.flat().filter(block => block.role === role)
 
+/** A book's recipes as found by their titles: the `page` that each starts on, and its own blocks as `pages`. */
+export function blocksByRecipe(book) {
+  const recipes = []
+  let own = null
+  let lastRole = null
+  book.pages.forEach((blocks, at) => {
+    for (const block of blocks.filter(({ role }) => !RUNNING.includes(role))) {
+      if (block.role === 'opening') own = null
+      if (block.role === 'title' && lastRole !== 'title') recipes.push((own = { page: at + 1, pages: [] }))
+      if (own) (own.pages[at + 1 - own.page] ??= blocks.filter(({ role }) => RUNNING.includes(role))).push(block)
+      lastRole = block.role
+    }
+  })
+  return recipes
+}
+
 export const wordsOf = text => text.normalize().match(/[\p{Lu}\p{Ll}]+/gu) ?? []
 
 /** Whether `printed` starts with the wanted text, or with `isWhole` is just that, with every word in one piece. */

@@ -6,25 +6,28 @@ import IconButton from '../core/IconButton'
 import MenuButton from '../core/MenuButton'
 import Text from '../core/Text'
 
-/** One recipe in a book's order, under its chapter's name if it is the first there. */
-export default function BookRow({ bookId, row, onChooseVersion }) {
+/** One recipe in a book's order. */
+export default function BookRow({ bookId, chapters, row, onChooseVersion }) {
   const { books } = useStore()
-  const { entry, title, chapter, isGone, before, after } = row
+  const { entry, title, chapterId, isGone, before, after } = row
   const moveTo = findTarget => () => books.move(bookId, entry, findTarget(books.get(bookId).entries))
   const items = [
     !isGone && { label: 'Choose revision or variation', icon: 'history', onPress: () => onChooseVersion(row) },
     before && { label: 'Move to the start', icon: 'arrow-collapse-up', onPress: moveTo(entries => entries[0]) },
     after && { label: 'Move to the end', icon: 'arrow-collapse-down', onPress: moveTo(entries => entries.at(-1)) },
     { label: 'Take out of the book', icon: 'close', onPress: () => books.takeOut(bookId, row) },
+    ...chapters.map(
+      chapter =>
+        chapter.id !== chapterId && {
+          label: `Move to “${chapter.title}”`,
+          icon: 'book-open-variant',
+          onPress: () => books.moveToChapter(bookId, other => other.id === entry.id, chapter.id),
+        },
+    ),
   ]
   const caption = isGone ? 'No longer in the Library, so left out' : entry.choiceLabel
   return (
     <View style={styles.slot}>
-      {chapter && !before && (
-        <Text variant='heading' tone='accent' role='heading' aria-level={2} style={styles.chapter}>
-          {chapter}
-        </Text>
-      )}
       <View style={styles.card}>
         <View style={styles.words}>
           <Text tone={isGone ? 'muted' : 'ink'}>{title}</Text>
@@ -46,7 +49,6 @@ export default function BookRow({ bookId, row, onChooseVersion }) {
 
 const styles = StyleSheet.create({
   slot: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  chapter: { paddingVertical: space.sm },
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,22 +9,34 @@ import Button from '../core/Button'
 import Stepper from '../core/Stepper'
 import SwitchRow from '../core/SwitchRow'
 import BookDetailsSheet from './BookDetailsSheet'
+import IndexSheet from './IndexSheet'
+
+const IndexButton = observer(function IndexButton({ pages, onOpen }) {
+  const { index } = pages.get()
+  return (
+    <Button
+      title='Edit the index'
+      variant='quiet'
+      icon='pencil-outline'
+      disabled={!index}
+      onPress={() => onOpen(index)}
+    />
+  )
+})
 
 /** The Print Layout tab for what belongs to the book, whatever its preset. */
-export default observer(function BookSettings({ book, printing }) {
+export default observer(function BookSettings({ book, printing, pages }) {
   const { books } = useStore()
   const [isEditing, setEditing] = useState(false)
+  const [index, setIndex] = useState(null)
   const bind = name => books.bind(book, name)
   return (
     <View>
       <SwitchRow label='Title page' {...bind('titlePage')} />
       <SwitchRow label='Contents' {...bind('contents')} />
       <SwitchRow label='Index' {...bind('index')} />
-      <SwitchRow
-        label='Tasting notes'
-        hint='Ratings and notes from every session, in this book only'
-        {...bind('notes')}
-      />
+      <SwitchRow label='Tasting notes' hint='Ratings and notes on the revision that prints' {...bind('notes')} />
+      <SwitchRow label='Tags' hint='Under each title, and in the index' {...bind('tags')} />
       {printing.layout.paper !== 'Card4x6' && (
         <>
           <Stepper
@@ -35,14 +47,21 @@ export default observer(function BookSettings({ book, printing }) {
           />
           <SwitchRow
             label='Facing pages'
-            hint='Printed on both sides, a two-page recipe lies open. A page for notes fills the gap.'
+            hint='Printed on both sides, chapters open on the right and a two-page recipe lies open'
             {...bind('facingPages')}
+          />
+          <SwitchRow
+            label='Recipes share pages'
+            hint='A recipe starts under the last one where there is room'
+            {...bind('sharesPages')}
           />
         </>
       )}
       <View style={layout.wrap}>
         <Button title='Edit the title page' variant='quiet' icon='pencil-outline' onPress={() => setEditing(true)} />
+        {book.index && <IndexButton pages={pages} onOpen={setIndex} />}
       </View>
+      <IndexSheet bookId={book.id} index={index} onClose={() => setIndex(null)} />
       <BookDetailsSheet visible={isEditing} book={book} onClose={() => setEditing(false)} />
     </View>
   )

@@ -3,54 +3,71 @@ import { useState } from 'react'
 import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { byTag } from '../../domain/print'
-import { fold } from '../../domain/words'
+import { BOOK_LIMITS, byTag } from '../../domain/print'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Chip from '../core/Chip'
+import Field from '../core/Field'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
 
-const FIRST_SHOWN = 24
+const MOST_SUGGESTED = 12
 
+/** Adds chapters, by a title or from tags. */
 export default function ChaptersSheet({ visible, bookId, onClose }) {
   return (
-    <Sheet visible={visible} title='Chapters' onClose={onClose}>
-      <TagChoices bookId={bookId} />
-      <Button title='Done' variant='primary' onPress={onClose} />
+    <Sheet visible={visible} title='Add a chapter' onClose={onClose}>
+      <NewChapter bookId={bookId} onClose={onClose} />
+      <Suggestions bookId={bookId} onClose={onClose} />
     </Sheet>
   )
 }
 
-const TagChoices = observer(function TagChoices({ bookId }) {
-  const { books } = useStore()
-  const [showsAll, setShowsAll] = useState(false)
-  const book = books.get(bookId)
-  const tags = byTag(books.rowsOf(book), row => row.tags)
-  const placeOf = tag => book.chapters.findIndex(chapter => fold(chapter) === fold(tag))
-  const chosen = book.chapters.filter(chapter => tags.some(({ tag }) => fold(tag) === fold(chapter)))
-  const toggle = tag => {
-    const others = chosen.filter(chapter => fold(chapter) !== fold(tag))
-    books.change(bookId, { chapters: placeOf(tag) < 0 ? [...others, tag] : others })
+function NewChapter({ bookId, onClose }) {
+  const { books, navigator } = useStore()
+  const [title, setTitle] = useState('')
+  const [state, setState] = useState('typing')
+  const add = () => {
+    if (state === 'added') return
+    setState(title.trim() ? 'added' : 'refused')
+    if (!title.trim()) return
+    onClose()
+    navigator.navigate('BookRecipes', { bookId, chapterId: books.addChapter(bookId, title) })
   }
-  const shown = tags.filter(({ tag }, at) => showsAll || at < FIRST_SHOWN || placeOf(tag) >= 0)
-  if (!tags.length)
-    return <Text>Chapters are made from tags, and these recipes have none. Add some in the Editor.</Text>
+  return (
+    <>
+      <Field
+        label='Chapter title'
+        value={title}
+        maxLength={BOOK_LIMITS.title}
+        error={state === 'refused' && !title.trim() ? 'Give the chapter a title.' : null}
+        onChangeText={setTitle}
+        onSubmitEditing={add}
+      />
+      <Button title='Choose its recipes' variant='primary' onPress={add} />
+    </>
+  )
+}
+
+const Suggestions = observer(function Suggestions({ bookId, onClose }) {
+  const { books } = useStore()
+  const loose = books.rowsOf(books.get(bookId)).filter(row => row.chapterId === null)
+  const tags = byTag(loose, row => row.tags).slice(0, MOST_SUGGESTED)
+  const add = (tag, rows) => () => {
+    books.addChapterOfTag(bookId, tag, rows)
+    onClose()
+  }
+  if (!tags.length) return null
   return (
     <>
       <Text variant='small' tone='muted'>
-        Tap tags in the order that the chapters should come. A recipe goes in the first that fits it, and the rest go
-        under “More recipes”.
+        Or start from a tag, with its recipes that are in no chapter yet:
       </Text>
       <View style={layout.wrap}>
-        {shown.map(({ tag, items }) => (
-          <Chip key={tag} title={`${tag} (${items.length})`} selected={placeOf(tag) >= 0} onPress={() => toggle(tag)} />
+        {tags.map(({ tag, items }) => (
+          <Chip key={tag} title={`${tag} (${items.length})`} onPress={add(tag, items)} />
         ))}
-        {shown.length < tags.length && <Button title='More tags' variant='quiet' onPress={() => setShowsAll(true)} />}
       </View>
-      <Text variant='label' aria-live='polite'>
-        {chosen.map((tag, at) => `${at + 1}.\u00a0${tag}`).join('   ') || 'No chapters'}
-      </Text>
     </>
   )
 })

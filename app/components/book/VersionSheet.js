@@ -11,7 +11,7 @@ import {
   revisionSummary,
   revisionTitle,
 } from '../../domain/history'
-import { keeperOrCurrent } from '../../domain/print'
+import { entriesPrinting, keeperOrCurrent } from '../../domain/print'
 import { clip } from '../../domain/words'
 import Button from '../core/Button'
 import Loading from '../core/Loading'
@@ -61,6 +61,8 @@ const VersionForm = observer(function VersionForm({ bookId, entry, onClose }) {
 
   const versions = versionsOf(document)
   const { value, choice } = versions.find(version => version.value === wanted) ?? versions[0]
+  const printing = entriesPrinting(books.get(bookId).entries, document, choice)
+  const isElsewhere = printing.length > 0 && printing.every(other => other.id !== entry.id)
   const finish = isAdded => () => {
     setDone(true)
     books.choose(bookId, entry, choice, isAdded)
@@ -74,8 +76,9 @@ const VersionForm = observer(function VersionForm({ bookId, entry, onClose }) {
           ? 'The book stays with this revision, whatever is saved later.'
           : 'The book follows the favourite, or the current revision where there is none.'}
       </Text>
-      <Button title='Use this one' variant='primary' disabled={isDone} onPress={finish(false)} />
-      <Button title='Add it as well' disabled={isDone} onPress={finish(true)} />
+      {isElsewhere && <Text role='status'>The book has this revision already.</Text>}
+      <Button title='Use this one' variant='primary' disabled={isDone || isElsewhere} onPress={finish(false)} />
+      <Button title='Add it as well' disabled={isDone || printing.length > 0} onPress={finish(true)} />
     </>
   )
 })

@@ -120,6 +120,9 @@ export default {
   meats: '*hähnchen(schenkel/brust/keulen), *huhn, *forelle(n), Ente, Gans',
   meatCuts: '*brust, *schenkel(n), *keule(n)',
   seasonings: '*knoblauch*, *zwiebel*, zitrone*',
+  cupboard: `*salz, *pfeffer, *zucker, *öl, Fett, Butter, Margarine, *milch, *sahne, *rahm, Schmand, Ei(er), Eigelb, Eiweiß,
+    Eiklar, *wein, *essig, *soße, *pulver, *saft, *hefe, *gewürz(e), *kräuter`,
+  beforeFood: '*elte, *ierte',
 
   actions: {
     rise: 'gehen, gären, reifen, Stockgare, Stückgare',

@@ -207,6 +207,14 @@ export default {
   meatCuts: 'breast(s), thigh(s), leg(s), drumstick(s), wing(s), fillet(s), chop(s), shank(s), shoulder(s)',
   seasonings: 'garlic, onion*, shallot*, lemon*, lime*, chili*, chilli*, clove(s), leaf, leaves',
 
+  // For a book's index. No recipe is looked up under one of these, unless its title names it.
+  cupboard: `salt, pepper, sugar, oil, fat, butter, margarine, shortening, lard, *milk, cream, egg(s), yolk(s), wine, vinegar,
+    sauce, paste, powder, syrup, yeast, spice(s), herb(s), ice`,
+  // As the first of two words, these only describe the second.
+  beforeFood: 'baby, live, *ed, *-cut',
+  // Foods whose first word doesn't merely describe the second.
+  twoWordFoods: 'sweet potato(es), sweet corn, hot dog(s), green bean(s), sea bass',
+
   // What a number in a step is named for. The verbs of one line can be rewordings of one another.
   actions: {
     rise: `bulk ferment, bulk fermentation, bulk rise, bulk, final proof, cold proof, ferment, fermentation, rise, prove,

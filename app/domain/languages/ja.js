@@ -46,6 +46,7 @@ export default {
   water: 'お湯, ぬるま湯, 熱湯',
   stock: 'だし',
   seasonings: 'にんにく',
+  cupboard: '塩, しょうゆ, みりん, 酢',
 
   actions: {
     rise: '発酵',

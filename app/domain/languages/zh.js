@@ -80,6 +80,7 @@ export default {
   meats: '鸡, 雞, 鸭, 鴨, 鱼, 魚',
   meatCuts: '腿, 翅',
   seasonings: '蒜, 葱, 姜',
+  cupboard: '盐, 糖, 油, 酱, 醋, 酒, 生抽, 老抽, 水, 酵母',
 
   actions: {
     rise: '发酵, 醒发',

@@ -1,6 +1,9 @@
 export { byTag } from './book/arrangeBook.js'
+export { chapterOfTag, withChapterFor, withChapterHeads } from './book/bookChapters.js'
 export {
   bookRows,
+  entriesPrinting,
+  withEntriesPlaced,
   chosenRevision,
   entriesByTitle,
   keeperOrCurrent,

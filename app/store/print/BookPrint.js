@@ -61,7 +61,7 @@ export class BookPrint {
       if (!document) gone.push(entry.title)
       else if (chosenRevision({ ...entry, document })) found.push({ ...entry, document })
       else {
-        found.push({ document })
+        found.push({ id: entry.id, chapterId: entry.chapterId, document })
         changed.push(document.title)
       }
       await pace(() => onSome?.(at / entries.length))

@@ -5,6 +5,9 @@ import {
   BOOK_LIMITS,
   BOOK_PRESET_ID,
   bookRows,
+  chapterOfTag,
+  withChapterFor,
+  withEntriesPlaced,
   entriesByTitle,
   readBookOptions,
   withMoved,
@@ -43,7 +46,12 @@ export class BookStore {
 
   /** Resolves to whether it was saved, and then goes on to choosing its recipes. */
   async create(details) {
-    const book = { ...readBookOptions(details), id: this.newId(), entries: [], presetId: BOOK_PRESET_ID }
+    const book = {
+      ...readBookOptions({ sharesPages: true, ...details }),
+      id: this.newId(),
+      entries: [],
+      presetId: BOOK_PRESET_ID,
+    }
     if (!(await this.attemptSave(() => this.saved.commit(book.id, book)))) return false
     this.navigator.navigate('Book', { bookId: book.id })
     this.navigator.navigate('BookRecipes', { bookId: book.id })
@@ -51,7 +59,11 @@ export class BookStore {
   }
 
   change(id, fields) {
-    return this.attemptSave(() => this.saved.set(id, { ...this.get(id), ...fields }))
+    return this.attemptSave(() => this.saved.set(id, this.placed({ ...this.get(id), ...fields })))
+  }
+
+  placed(book) {
+    return withEntriesPlaced(book, this.library.summaries)
   }
 
   /** The `value` and `onChange` that tie a control to one of a book's options. */
@@ -79,7 +91,7 @@ export class BookStore {
   }
 
   changeEntries(id, change) {
-    return this.change(id, { entries: change(this.get(id).entries) })
+    return this.change(id, { entries: change(this.placed(this.get(id)).entries) })
   }
 
   /** For a change that loses an order or a choice. `undo` takes the entries as they are by then, and as they were. */
@@ -128,10 +140,82 @@ export class BookStore {
 
   /** `choice` is `{ revisionId?, variantId?, choiceLabel? }`. With `isAdded` it goes in after the entry, which stays. */
   choose(id, entry, choice, isAdded) {
-    const { recipeId, title } = entry
-    const chosen = { id: isAdded ? this.newId() : entry.id, recipeId, title, ...choice }
+    const { recipeId, title, chapterId } = entry
+    const chosen = { id: isAdded ? this.newId() : entry.id, recipeId, title, chapterId, ...choice }
     const replacing = isAdded ? [entry, chosen] : [chosen]
     return this.changeEntries(id, entries => entries.flatMap(other => (other.id === entry.id ? replacing : [other])))
+  }
+
+  /** Returns the new chapter's id. */
+  addChapter(id, title) {
+    const chapter = { id: this.newId(), title: title.trim(), text: '' }
+    this.changeChapters(id, chapters => [...chapters, chapter])
+    return chapter.id
+  }
+
+  addChapterOfTag(id, tag, rows) {
+    const chapter = chapterOfTag(tag, this.newId())
+    const taken = new Set(rows.map(row => row.entry.id))
+    return this.changeChapters(
+      id,
+      chapters => [...chapters, chapter],
+      entry => taken.has(entry.id),
+      chapter.id,
+    )
+  }
+
+  /** Each entry that `isMoved` is given this `chapterId` too, and keeps its place in the order. */
+  changeChapters(id, change, isMoved, chapterId) {
+    const { entries, ownChapters } = this.placed(this.get(id))
+    return this.change(id, {
+      ownChapters: change(ownChapters),
+      entries: isMoved ? entries.map(entry => (isMoved(entry) ? { ...entry, chapterId } : entry)) : entries,
+    })
+  }
+
+  editChapter(id, chapterId, fields) {
+    return this.changeChapters(id, chapters =>
+      chapters.map(one => (one.id === chapterId ? { ...one, ...fields } : one)),
+    )
+  }
+
+  moveChapter(id, chapter, target) {
+    return this.changeChapters(id, chapters => withMoved(chapters, chapter.id, target.id))
+  }
+
+  async removeChapter(id, chapterId) {
+    const book = this.get(id)
+    const at = book.ownChapters.findIndex(chapter => chapter.id === chapterId)
+    const chapter = book.ownChapters[at]
+    const own = new Set(
+      this.rowsOf(book)
+        .filter(row => row.chapterId === chapterId)
+        .map(row => row.entry.id),
+    )
+    const without = chapters => chapters.filter(other => other.id !== chapterId)
+    if (!(await this.changeChapters(id, without, entry => own.has(entry.id), null))) return
+    const restored = chapters => [...chapters.slice(0, at), chapter, ...chapters.slice(at)]
+    const onPress = () =>
+      this.get(id) && this.changeChapters(id, restored, entry => own.has(entry.id) && !entry.chapterId, chapterId)
+    this.ui.toast(`Removed the chapter “${chapter.title}”. Its recipes stay.`, { action: { label: 'Undo', onPress } })
+  }
+
+  moveToChapter(id, isMoved, chapterId) {
+    return this.changeEntries(id, entries => withChapterFor(entries, isMoved, chapterId))
+  }
+
+  /** Recipes that the book lacks are added to it. */
+  putInChapter(id, summaries, chapterId) {
+    const ids = new Set(summaries.map(summary => summary.id))
+    return this.changeEntries(id, entries =>
+      withChapterFor(withRecipes(entries, summaries, this.newId), entry => ids.has(entry.recipeId), chapterId),
+    )
+  }
+
+  /** They stay in the book. */
+  takeFromChapter(id, summaries, chapterId) {
+    const ids = new Set(summaries.map(summary => summary.id))
+    return this.moveToChapter(id, entry => ids.has(entry.recipeId) && entry.chapterId === chapterId, null)
   }
 
   printOf(id) {

@@ -53,12 +53,19 @@ export class PrintStore {
   /** All the settings in hand, in the shape that `apart` takes. */
   get toKeep() {
     const presetId = this.preset.id
-    const otherLayouts = Object.fromEntries([...this.changes].filter(([id]) => id !== presetId))
-    return { presetId, layout: this.layout, otherLayouts }
+    const differs = ([id, layout]) => {
+      const preset = this.presets.all.find(preset => preset.id === id)
+      return id !== presetId && !(preset && deepEqual(readLayout(layout), readLayout(preset)))
+    }
+    const otherLayouts = Object.fromEntries([...this.changes].filter(differs))
+    return { presetId, layout: this.layout, followsPreset: !this.isModified, otherLayouts }
   }
 
-  /** Settings in hand for something that keeps its own, such as a book. They leave the last preset chosen alone. */
-  apart({ presetId, layout, otherLayouts }) {
+  /**
+   * Settings in hand for something that keeps its own, such as a book. They leave the last preset chosen alone. One that
+   * `followsPreset` needs its `layout` only once the preset is deleted.
+   */
+  apart({ presetId, layout, followsPreset, otherLayouts }) {
     const { device, presets, printer, settings: shared, ui } = this
     const settings = observable({
       lastPresetId: presetId,
@@ -70,7 +77,7 @@ export class PrintStore {
       },
     })
     const printing = new PrintStore({ device, presets, printer, settings, ui })
-    if (layout) printing.change(layout)
+    if (layout && !(followsPreset && printing.preset.id === presetId)) printing.change(layout)
     printing.takeUp(otherLayouts ?? {})
     return printing
   }

@@ -1,8 +1,9 @@
 import { when } from 'mobx'
 
-import { ingredient, recipe } from '../../../test/builders'
+import { ingredient, recipe, revise } from '../../../test/builders'
 import { answering, memoryDevice } from '../../../test/memoryApp'
 import { blocksOf, textOf } from '../../../test/print/pageFaults'
+import { withChapterHeads } from '../../domain/print'
 
 const textsOf = (print, role) => blocksOf(print, role).map(textOf)
 
@@ -13,7 +14,7 @@ async function openBook() {
   )
   const device = memoryDevice()
   const root = await device.launch({ recipes })
-  await root.books.create({ title: 'Ours', chapters: ['soup'] })
+  await root.books.create({ title: 'Ours', chapters: ['soup'], sharesPages: false })
   const [{ id }] = root.books.all
   await root.books.addRecipes(id, recipes)
   return { device, root, id, recipes, print: root.books.printOf(id) }
@@ -81,6 +82,73 @@ test('a damaged layout costs a book only that layout', async () => {
   const { printing } = (await device.launch()).books.printOf(id)
   const sizeOn = preset => (printing.choose(preset), printing.layout.fontPt)
   expect([everyday, large].map(sizeOn)).toEqual([12, 19])
+})
+
+test('a book follows a preset that it hasn’t changed, and keeps its settings if that is deleted', async () => {
+  const { root, id, print } = await openBook()
+  const stop = print.start()
+  print.printing.change({ fontPt: 10 })
+  const preset = await print.printing.saveAs('Mine')
+  stop()
+  const seen = () => {
+    const { printing } = root.books.printOf(id)
+    return [printing.layout.fontPt, printing.isModified]
+  }
+  await root.presets.save({ ...preset, fontPt: 14 })
+  expect(seen()).toEqual([14, false])
+  await root.presets.remove(preset)
+  expect(seen()).toEqual([10, true])
+})
+
+describe('chapters', () => {
+  const outline = ({ books }, id) =>
+    withChapterHeads(books.rowsOf(books.get(id)), books.get(id).ownChapters)
+      .map(row => row.title ?? `${row.chapter.title}:`)
+      .join(' ')
+
+  test('a book from 1.1 has its tags as chapters, which are its own from the first change', async () => {
+    const recipes = Object.entries({ A: ['sweet', 'Baked'], B: [], C: ['sweet'], D: ['baked'] }).map(([title, tags]) =>
+      recipe({ title, tags, ingredients: [ingredient(1, 'g', 'salt')] }),
+    )
+    const entries = recipes.map(({ id, title }) => ({ id: title, recipeId: id, title })).reverse()
+    const device = memoryDevice()
+    const first = await device.launch({ recipes })
+    await first.stored.books.commit('old', {
+      id: 'old',
+      title: 'Old',
+      chapters: ['baked', 'sweet'],
+      savesPages: true,
+      entries,
+    })
+
+    const root = await device.launch()
+    expect(outline(root, 'old')).toBe('Baked: D A Sweet: C More recipes: B')
+    await root.books.editChapter('old', root.books.get('old').ownChapters[0].id, { title: 'Oven' })
+    await root.documents.update(recipes[3].id, document => revise(document, () => ({ tags: ['sweet'] })))
+    expect(outline(await device.launch(), 'old')).toBe('Oven: D A Sweet: C More recipes: B')
+  })
+
+  test('take any recipes in any order, make no revision, and come back whole on Undo', async () => {
+    const { root, id, recipes, print } = await openBook()
+    const { books } = root
+    const chapterId = books.addChapter(id, 'Picnics')
+    await books.putInChapter(id, [recipes[3]], chapterId)
+    await books.putInChapter(id, [recipes[0], recipes[1]], chapterId)
+    await books.takeFromChapter(id, [recipes[1]], chapterId)
+    await books.editChapter(id, chapterId, { text: 'Bring a rug.' })
+    const [soup, picnics] = books.get(id).ownChapters
+    await books.moveChapter(id, picnics, soup)
+    await books.removeChapter(id, chapterId)
+    expect(outline(root, id)).toBe('Soup: E More recipes: C F D A B')
+    await root.ui.message.action.onPress()
+    expect(outline(root, id)).toBe('Picnics: D A Soup: E More recipes: C F B')
+
+    const stop = print.start()
+    const whole = await finished(print)
+    stop()
+    expect([textsOf(whole, 'title').join(''), ...textsOf(whole, 'prose')]).toEqual(['DAECFB', 'Bring a rug.'])
+    expect(root.library.summaries.map(summary => summary.revisionCount)).toEqual([1, 1, 1, 1, 1, 1])
+  })
 })
 
 describe('an unticked recipe gets its places and chosen revisions back', () => {

@@ -1,25 +1,6 @@
 import { groupBy, remember } from '../../helpers.js'
 import { fold } from '../../words/index.js'
 
-const REST = 'More recipes'
-
-const capitalised = text => text.replace(/^\p{Ll}/u, letter => letter.toUpperCase())
-
-/**
- * Items in their order, as `[{ title, items }]`. Each goes in the first of the `chapters` that it has as a tag, and the
- * rest come last. Where no item has such a tag, there is one chapter with no title.
- */
-export function intoChapters(items, chapters, tagsOf) {
-  const keys = chapters.map(fold)
-  const found = [...chapters.map(capitalised), REST].map(title => ({ title, items: [] }))
-  for (const item of items) {
-    const tags = tagsOf(item).map(fold)
-    found.at(keys.findIndex(key => tags.includes(key))).items.push(item)
-  }
-  if (found.at(-1).items.length === items.length) return [{ title: null, items }]
-  return found.filter(chapter => chapter.items.length)
-}
-
 /** The tags of some items as `[{ tag, items }]`, the commonest first. Spellings that a search takes as one are one. */
 export function byTag(items, tagsOf) {
   const found = new Map()

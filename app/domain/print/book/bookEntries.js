@@ -1,7 +1,7 @@
-import { findLine, findRevision, listLines, mainLine, titleAt } from '../../history/index.js'
+import { findHomeLine, findLine, findRevision, listLines, mainLine, titleAt } from '../../history/index.js'
 import { sortRecipes } from '../../library/index.js'
 import { fold } from '../../words/index.js'
-import { intoChapters } from './arrangeBook.js'
+import { chapterIdOf, intoChapters } from './bookChapters.js'
 
 export const keeperOrCurrent = line => line.keepers[0] ?? line.current
 
@@ -12,26 +12,49 @@ export function chosenRevision({ document, revisionId, variantId }) {
   return line && keeperOrCurrent(line)
 }
 
+/** A recipe goes by today's title, whichever revision prints. Only a variant with a title of its own differs. */
+export function titleToday(document, revision) {
+  const { current } = findHomeLine(document, revision.id)
+  const main = mainLine(document)
+  const isInherited = document.revisions.some(
+    ({ id, title }) => title === current.title && findLine(document, id) === main,
+  )
+  return isInherited ? document.title : titleAt(document, current)
+}
+
 /** What the contents call a revision. A variant's name tells it from the main recipe. */
 export function listedName(document, revision) {
-  const title = titleAt(document, revision)
+  const title = titleToday(document, revision)
   const { name } = findLine(document, revision.id)
   return fold(title).includes(fold(name)) ? title : `${title} (${name})`
 }
 
 /**
- * A saved book's entries in the order that they print, as `{ entry, title, tags, chapter, isGone }`, with the
+ * A saved book's entries in the order that they print, as `{ entry, title, tags, chapterId, isGone }`, with the
  * entries `before` and `after` it in its chapter. `summaries` are the Library's: a deleted recipe isn't among them.
  */
-export function bookRows({ entries, chapters }, summaries) {
+export function bookRows({ entries, ownChapters }, summaries) {
   const byId = new Map(summaries.map(summary => [summary.id, summary]))
   const rows = entries.map(entry => {
     const { title = entry.title, tags = [] } = byId.get(entry.recipeId) ?? {}
-    return { entry, title, tags, isGone: !byId.has(entry.recipeId) }
+    return { entry, title, tags, chapterId: chapterIdOf(entry, tags, ownChapters), isGone: !byId.has(entry.recipeId) }
   })
-  return intoChapters(rows, chapters, row => row.tags).flatMap(({ title, items }) =>
-    items.map((row, at) => ({ ...row, chapter: title, before: items[at - 1]?.entry, after: items[at + 1]?.entry })),
+  return intoChapters(rows, ownChapters).flatMap(({ items }) =>
+    items.map((row, at) => ({ ...row, before: items[at - 1]?.entry, after: items[at + 1]?.entry })),
   )
+}
+
+/** The book with each new entry given the chapter that its tags suggest, so that no later tag moves it. */
+export function withEntriesPlaced(book, summaries) {
+  const fresh = bookRows(book, summaries).filter(row => row.entry.chapterId === undefined && !row.isGone)
+  const placed = new Map(fresh.map(({ entry, chapterId }) => [entry, { ...entry, chapterId }]))
+  return placed.size ? { ...book, entries: book.entries.map(entry => placed.get(entry) ?? entry) } : book
+}
+
+/** The entries that print the same revision of this recipe as a `choice` would. */
+export function entriesPrinting(entries, document, choice) {
+  const revision = chosenRevision({ ...choice, document })
+  return entries.filter(entry => entry.recipeId === document.id && chosenRevision({ ...entry, document }) === revision)
 }
 
 /** The entries with these recipes at the end, but for those already there. */
@@ -46,7 +69,7 @@ export function withoutRecipes(entries, summaries) {
   return entries.filter(entry => !ids.has(entry.recipeId))
 }
 
-/** The entries with one moved to where another is. */
+/** Entries or chapters with one moved to where another is. */
 export function withMoved(entries, id, targetId) {
   const [from, to] = [id, targetId].map(wanted => entries.findIndex(entry => entry.id === wanted))
   const moved = [...entries]

@@ -29,6 +29,23 @@ export function createBinder(content, layout, setup, { title, isTwoSided }) {
   const book = openFlow(content, layout, setup)
   const { pages } = book.sheets
 
+  function clearBinding(blocks, number) {
+    if (!setup.binding || !liesOnRight(number)) return
+    for (const block of blocks) {
+      block.x += setup.binding
+      for (const mark of block.marks) mark.x += setup.binding
+    }
+  }
+
+  /** Adds a part whose first page is the rest of the last one. That is replaced, since the preview may have drawn it. */
+  function runOn([first, ...rest], words) {
+    clearBinding(first, pages.length)
+    const last = pages.pop()
+    const isFoot = block => block.role === 'footer'
+    pages.push([...last.filter(block => !isFoot(block)), ...first, ...last.filter(isFoot)])
+    putAt(pages.length, rest, words)
+  }
+
   function putAt(start, part, words) {
     part.forEach((blocks, offset) => {
       const number = start + offset + 1
@@ -38,17 +55,14 @@ export function createBinder(content, layout, setup, { title, isTwoSided }) {
         const named = layout.show.headerFooter ? (isAtRight && words) || title : ''
         addFooter(book, start + offset, footLine(number, named, isAtRight, book.style))
       }
-      if (!setup.binding || !liesOnRight(number)) return
-      for (const block of blocks) {
-        block.x += setup.binding
-        for (const mark of block.marks) mark.x += setup.binding
-      }
+      clearBinding(blocks, number)
     })
   }
 
   return {
     pages,
     putAt,
+    runOn,
     soFar: fields => finishPrint(book, { title, label: '', ...fields }),
     add: (part, words) => putAt(pages.length, part, words),
   }

@@ -1,8 +1,9 @@
 import { readySection } from '../layout/openFlow.js'
-import { block, labelMarks, textLines } from '../layout/textLines.js'
+import { block, blocksHeight, labelMarks, movedTo, textLines } from '../layout/textLines.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { widestWord } from '../type/wrapParagraph.js'
 import { byLetter, byTag } from './arrangeBook.js'
+import { proseBlocks } from './authorPages.js'
 import { openingBlock } from './displayPages.js'
 
 // In ems. The room for a number doesn't depend on it, so the contents keep their length when the numbers arrive.
@@ -11,6 +12,8 @@ const HANGING = 0.9
 const EASY_LIST = 30
 const NARROWEST_INDEX_COLUMN = 12
 const COLUMN_GAP = 2
+// In letters. A longer opening text would be tiring in centred italics.
+const BRIEF_OPENING = 300
 
 /** Lines that leave room for a number, all but the first indented. */
 function hangingLines(text, width, style, size = style.size) {
@@ -46,8 +49,8 @@ function listFrame({ sheets, style }, recipes, ems) {
   return () => ({ x: (sheets.width - width) / 2, width })
 }
 
-/** `chapters` are `{ title, page, items }`, and each item `{ line, page }`. */
-export function pourContents(flow, chapters) {
+/** `chapters` are `{ title, page, items }`, and each item `{ line, page }`, as is any `first` or `last` part. */
+export function pourContents(flow, chapters, { first, last }) {
   const { style } = flow
   const chapterEntry = ({ title, page }, width) =>
     entryBlock('contentsChapter', measureParagraph([style.voices.heading(title)]), page, width, style, {
@@ -55,6 +58,8 @@ export function pourContents(flow, chapters) {
       gap: style.sectionSpace,
       keepsWithNext: true,
     })
+  const partEntry = (part, width) =>
+    part ? [() => entryBlock('contentsPart', part.line, part.page, width, style, { gap: style.sectionSpace })] : []
   flow.pour(readySection([openingBlock(flow, 'Contents')]))
   flow.pour({
     frameOn: listFrame(
@@ -62,29 +67,40 @@ export function pourContents(flow, chapters) {
       chapters.flatMap(chapter => chapter.items),
       EASY_LIST,
     ),
-    blocksAt: width =>
-      chapters.flatMap(chapter => [
+    blocksAt: width => [
+      ...partEntry(first, width),
+      ...chapters.flatMap(chapter => [
         ...(chapter.title ? [() => chapterEntry(chapter, width)] : []),
         ...recipeEntries(chapter.items, 'contents', width, style),
       ]),
+      ...partEntry(last, width),
+    ],
   })
 }
 
-export function pourChapterOpening(flow, { title, items }) {
+/** A chapter's title, its opening text, and a list of its recipes if that needs no further page. */
+export function pourChapterOpening(flow, { title, text, items }) {
+  const { sheets, style } = flow
   flow.pour(readySection([openingBlock(flow, title, true)]))
-  flow.pour({
-    frameOn: listFrame(flow, items, EASY_LIST * 0.8),
-    blocksAt: width => recipeEntries(items, 'chapterContents', width, flow.style),
-  })
+  const isBrief = text.length < BRIEF_OPENING
+  const type = isBrief ? { voice: style.voices.aside, align: 'middle', ems: EASY_LIST * 0.8 } : {}
+  flow.pour(readySection(proseBlocks(text, style, type)))
+  const frameOn = listFrame(flow, items, EASY_LIST * 0.8)
+  const list = recipeEntries(items, 'chapterContents', frameOn().width, style).map(make => make())
+  const gap = style.sectionSpace * 1.5
+  if (flow.end.y + gap + blocksHeight(list) <= sheets.bottom) flow.pour({ ...readySection(list), frameOn }, { gap })
 }
 
-/** Titles under their letters, and then each tag with the pages of its recipes. */
-export function pourIndex(flow, recipes, { showsTags, locale }) {
+/** The lines of `listIndex` under their letters, and then each tag with the pages of its recipes. */
+export function pourIndex(flow, index, recipes, { showsTags, locale }) {
   const { style, sheets } = flow
   const { voices, size } = style
   const tags = (showsTags ? byTag(recipes, recipe => recipe.tags) : []).map(({ tag, items }) => ({
     name: tag,
-    line: measureParagraph([voices.aside(`${tag}, `), voices.plain(items.map(item => item.page).join(', '))]),
+    line: measureParagraph([
+      voices.aside(`${tag}, `),
+      voices.plain([...new Set(items.map(item => item.page))].join(', ')),
+    ]),
   }))
   const narrowest = [...recipes, ...tags].reduce(
     (most, { line }) => widestWord(line, sheets.width / size, most),
@@ -98,14 +114,27 @@ export function pourIndex(flow, recipes, { showsTags, locale }) {
       gap: style.stepSpace * 1.4,
       keepsWithNext: true,
     })
+  const titleBlock = (role, { name, page }, width) =>
+    entryBlock(role, measureParagraph([voices.plain(name)]), page, width, style, { gap })
+  const foodBlocks = ({ name, recipes }, width) => [
+    () =>
+      block('indexFood', textLines(measureParagraph([voices.strong(name)]), style, { width, spacing: 1.25 }), {
+        gap,
+        keepsWithNext: true,
+      }),
+    ...recipes.map(recipe => () => {
+      const under = titleBlock('indexUnderFood', recipe, width - size * HANGING)
+      return { ...under, lines: movedTo(size * HANGING, under.lines), gap: 0, group: name }
+    }),
+  ]
 
   flow.pour(readySection([openingBlock(flow, 'Index')]))
   flow.pour({
     frameOn,
     blocksAt: width =>
-      byLetter(recipes, locale).flatMap(({ letter, items }) => [
+      byLetter(index, locale).flatMap(({ letter, items }) => [
         () => letterBlock(letter, width),
-        ...items.map(item => () => entryBlock('index', item.line, item.page, width, style, { gap })),
+        ...items.flatMap(item => (item.recipes ? foodBlocks(item, width) : [() => titleBlock('index', item, width)])),
       ]),
   })
   const tagsInOrder = byLetter(tags, locale).flatMap(group => group.items)

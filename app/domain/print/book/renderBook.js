@@ -4,21 +4,26 @@ import { describeRecipe } from '../content/describeRecipe.js'
 import { makeVoices } from '../content/voices.js'
 import { drawPrint } from '../html/drawPrint.js'
 import { fitAdvice } from '../layout/fitAdvice.js'
-import { layOutRecipe } from '../layout/layOutRecipe.js'
 import { openFlow } from '../layout/openFlow.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
 import { addHeader } from '../layout/runningBlocks.js'
-import { readLayout } from '../presets/layoutSchema.js'
+import { breaksAWord } from '../layout/textLines.js'
+import { PRINT_RANGES, readLayout } from '../presets/layoutSchema.js'
 import { POINTS_PER_MM } from '../presets/papers.js'
 import { measureParagraph } from '../type/measureParagraph.js'
-import { intoChapters } from './arrangeBook.js'
-import { chosenRevision, listedName } from './bookEntries.js'
+import { pourCopyright, pourDedication, pourIntroduction } from './authorPages.js'
+import { chapterIdOf, intoChapters } from './bookChapters.js'
+import { listIndex, withoutStruckOut } from './bookIndex.js'
+import { mainIngredients } from './mainIngredients.js'
+import { placeRecipe } from './placeRecipe.js'
+import { chosenRevision, listedName, titleToday } from './bookEntries.js'
 import { readBookOptions } from './bookSchema.js'
 import { createBinder, liesOnRight } from './createBinder.js'
 import { pourTitlePage } from './displayPages.js'
 import { pourChapterOpening, pourContents, pourIndex } from './listPages.js'
 
 const MOST_NAMED = 3
+const INDEX_SCALE = 0.85
 
 /** "“Soup”, “Stew” and 4 more". */
 export function someTitles(titles) {
@@ -28,9 +33,9 @@ export function someTitles(titles) {
 }
 
 const describerOf =
-  ({ document, revision }, options) =>
+  ({ document, revision, title, tags }, options) =>
   layout =>
-    describeRecipe(document, revision.id, layout, { ...options, scale: 1 })
+    describeRecipe(document, revision.id, layout, { ...options, scale: 1, names: { title, tags } })
 
 function adjustmentsOf(recipes, layout, fillerCount, adviceOn) {
   const isLong = ({ pageCount }) => pageCount > 1
@@ -44,19 +49,42 @@ function adjustmentsOf(recipes, layout, fillerCount, adviceOn) {
     about(recipe => recipe.lostSide, 'There is no room for ingredients at the side in'),
     about(recipe => recipe.lostColumns, `There is no room for ${layout.ingredientColumns} columns in`),
     about(recipe => recipe.sideStrays, `The text needs a side width other than ${layout.sideWidthPercent}% in`),
+    about(recipe => recipe.breaksAWord, 'A word is wider than the page, and so is broken with a hyphen, in'),
+    about(recipe => recipe.isRepeated, 'The same revision is chosen more than once, and prints once, for'),
     fillerCount > 0 && `Lying open takes ${sayCount(fillerCount, 'more page')}, ruled for writing on.`,
   ].filter(Boolean)
 }
 
-function listRecipes(entries, voices) {
-  const recipes = entries.map(entry => {
+function listRecipes(entries, chapters, voices) {
+  const byRevision = new Map()
+  for (const entry of entries) {
     const { document, unread } = entry
-    if (unread) return { name: unread.title, key: unread, tags: unread.tags }
+    if (unread) {
+      byRevision.set(unread, { name: unread.title, key: unread, chapterId: unread.chapterId })
+      continue
+    }
     const revision = chosenRevision(entry)
     if (!revision) throw new Error(`“${document.title}” has no such revision.`)
     const name = listedName(document, revision)
-    return { document, revision, name, key: document.id + name, tags: document.tags }
-  })
+    const { id, tags } = document
+    const earlier = byRevision.get(id + revision.id)
+    byRevision.set(
+      id + revision.id,
+      earlier
+        ? { ...earlier, isRepeated: true }
+        : {
+            document,
+            revision,
+            name,
+            tags,
+            title: titleToday(document, revision),
+            key: id + name,
+            indexKey: entry.id ?? revision.id,
+            chapterId: chapterIdOf(entry, tags, chapters),
+          },
+    )
+  }
+  const recipes = [...byRevision.values()]
   // Two revisions of one recipe are told apart by their numbers.
   const counts = new Map()
   for (const { key } of recipes) counts.set(key, (counts.get(key) ?? 0) + 1)
@@ -69,15 +97,17 @@ function listRecipes(entries, voices) {
 const isOnCards = layout => layout.paper === 'Card4x6'
 
 const setupOf = (book, layout) => ({
+  isInBook: true,
   hasHeader: false,
   hasFooter: !isOnCards(layout) || book.contents || book.index || layout.show.headerFooter,
   binding: isOnCards(layout) ? 0 : book.bindingMm * POINTS_PER_MM,
 })
 
-/** Lays a recipe out on pages of its own, and notes on it what the book will have to say. */
-function pagesOfRecipe(recipe, layout, setup, options) {
+/** What `placeRecipe` gives, with its headers. Notes on the recipe what the book will have to say of it. */
+function setRecipe(recipe, layout, setup, options, place) {
   const content = describerOf(recipe, options)(layout)
-  const { flow, plan, change, pageCount } = layOutRecipe(content, layout, { ...setup, hasHeader: true })
+  const placed = placeRecipe(content, layout, { ...setup, hasHeader: true }, place)
+  const { flow, plan, change, pageCount } = placed
   // Cards come apart, so each says which of its recipe's it is.
   const placeOf = page => (isOnCards(layout) ? `${page + 1} of ${pageCount}` : '')
   for (let page = 1; page < pageCount; page++) addHeader(flow, page, recipe.name, placeOf(page))
@@ -85,15 +115,19 @@ function pagesOfRecipe(recipe, layout, setup, options) {
   Object.assign(recipe, {
     pageCount,
     sideStrays: plan.strays && !layout.savesPages,
+    breaksAWord: breaksAWord(flow.sheets.pages),
+    foods: mainIngredients({ ...recipe.revision, title: recipe.title }),
     lostSide: hasColumns && content.steps.length > 0 && plan.placement !== layout.ingredientPlacement,
     lostColumns: hasColumns && plan.columns < layout.ingredientColumns,
   })
-  return flow.sheets.pages
+  return placed
 }
+
+const hasWords = text => /[^\s\p{C}]/u.test(text)
 
 /**
  * Lays a book out a part at a time. It yields the pages so far, as a print with a `progress` from 0 to 1, and returns the
- * finished print. `entries` isn't read until the title page has been yielded. An entry that is only `{ unread: { title, tags } }`
+ * finished print. `entries` isn't read until the title page has been yielded. An entry that is only `{ unread: row }`
  * takes its place in the contents, and the book stops short of it, unfinished.
  */
 export function* layOutBook(entries, preset, options = {}) {
@@ -101,15 +135,15 @@ export function* layOutBook(entries, preset, options = {}) {
   const title = book.title.trim() || 'Recipes'
   const settings = readLayout(preset)
   const isCards = isOnCards(settings)
-  const show = { ...settings.show, cookNotes: book.notes }
+  const show = { ...settings.show, cookNotes: book.notes, tags: book.tags }
   const layout = { ...settings, show, savesPages: book.savesPages, fitToOnePage: isCards || settings.fitToOnePage }
   const facingPages = book.facingPages && !isCards
   const setup = setupOf(book, layout)
   const content = { voices: makeVoices(layout.typeface) }
   const binder = createBinder(content, layout, setup, { title, isTwoSided: setup.binding > 0 || facingPages })
   const { pages, soFar } = binder
-  const pagesOf = pour => {
-    const flow = openFlow(content, layout, setup)
+  const pagesOf = (pour, size) => {
+    const flow = openFlow(content, layout, { ...setup, size })
     pour(flow)
     return flow.sheets.pages
   }
@@ -121,44 +155,69 @@ export function* layOutBook(entries, preset, options = {}) {
     lists.at(-1)()
   }
 
-  if (book.titlePage) {
-    binder.add(
-      pagesOf(flow => pourTitlePage(flow, { ...book, title })),
-      null,
-    )
-  }
+  const turnToRight = () => facingPages && liesOnRight(pages.length) && binder.add([[]], null)
+  const addPart = (pour, words, size) => binder.add(pagesOf(pour, size), words)
+
+  if (book.titlePage) addPart(flow => pourTitlePage(flow, { ...book, title }), null)
   yield soFar({ progress: 0 })
 
   if (!entries.length) throw new Error('A book needs at least one recipe.')
-  const chapters = intoChapters(listRecipes(entries, content.voices), book.chapters, recipe => recipe.tags)
+  const arranged = intoChapters(listRecipes(entries, book.ownChapters, content.voices), book.ownChapters)
+  const chapters = arranged.filter(chapter => chapter.items.length)
   const recipes = chapters.flatMap(chapter => chapter.items)
-  if (book.contents) addList(flow => pourContents(flow, chapters), 'Contents')
+  const [introductionLine, indexLine] = ['Introduction', 'Index'].map(name => ({
+    line: measureParagraph([content.voices.aside(name)]),
+  }))
+  const ends = { first: hasWords(book.introduction) && introductionLine, last: book.index && indexLine }
+  if (hasWords(book.copyright)) addPart(flow => pourCopyright(flow, book.copyright), null)
+  if (hasWords(book.dedication)) {
+    turnToRight()
+    addPart(flow => pourDedication(flow, book.dedication), null)
+  }
+  if (book.contents) {
+    turnToRight()
+    addList(flow => pourContents(flow, chapters, ends), 'Contents')
+  }
+  if (hasWords(book.introduction)) {
+    turnToRight()
+    introductionLine.page = pages.length + 1
+    addPart(flow => pourIntroduction(flow, book.introduction), 'Introduction')
+  }
 
   let done = 0
   let fillerCount = 0
   for (const chapter of chapters) {
-    chapter.page = pages.length + 1
-    if (chapter.title) addList(flow => pourChapterOpening(flow, chapter), '')
+    const words = chapter.title ?? ''
+    if (chapter.title) {
+      turnToRight()
+      chapter.page = pages.length + 1
+      addList(flow => pourChapterOpening(flow, chapter), '')
+    }
+    let above = null
     for (const recipe of chapter.items) {
       if (!recipe.document) return soFar({ progress: 0 })
-      const own = pagesOfRecipe(recipe, layout, setup, options)
-      if (facingPages && own.length === 2 && liesOnRight(pages.length + 1)) {
-        binder.add(pagesOf(ruleForWriting), chapter.title ?? '')
+      const place = { above, lastPage: pages.length, facingPages }
+      const { flow, sharesPage, needsFiller } = setRecipe(recipe, layout, setup, options, place)
+      if (needsFiller) {
+        addPart(ruleForWriting, words)
         fillerCount++
       }
-      recipe.page = pages.length + 1
-      binder.add(own, chapter.title ?? '')
+      recipe.page = pages.length + (sharesPage ? 0 : 1)
+      binder[sharesPage ? 'runOn' : 'add'](flow.sheets.pages, words)
+      if (book.sharesPages && !isCards) above = flow
       yield soFar({ progress: ++done / (recipes.length + 1) })
     }
   }
 
-  lists.forEach(layOutAgain => layOutAgain())
+  const index = listIndex(recipes, options.locale)
   if (book.index) {
-    binder.add(
-      pagesOf(flow => pourIndex(flow, recipes, { showsTags: show.tags, locale: options.locale })),
-      'Index',
-    )
+    indexLine.page = pages.length + 1
+    const standing = withoutStruckOut(index, book.struckOut)
+    const size = Math.max(PRINT_RANGES.fontPt.min, Math.round(layout.fontPt * INDEX_SCALE))
+    addPart(flow => pourIndex(flow, standing, recipes, { showsTags: show.tags, locale: options.locale }), 'Index', size)
   }
+  lists.forEach(layOutAgain => layOutAgain())
+  const unprinted = arranged.filter(({ items, text }) => !items.length && hasWords(text)).map(({ title }) => title)
   return soFar({
     recipes: recipes.map(({ document, revision, name, page, pageCount }) => ({
       recipeId: document.id,
@@ -167,17 +226,21 @@ export function* layOutBook(entries, preset, options = {}) {
       page,
       pageCount,
     })),
-    adjustments: adjustmentsOf(recipes, layout, fillerCount, recipe =>
-      fitAdvice(layout, describerOf(recipe, options), {
-        name: someTitles([recipe.name]),
-        setupFor: changed => setupOf(book, changed),
-      }),
-    ),
+    index,
+    adjustments: [
+      ...(unprinted.length ? [`A chapter with no recipes is left out: ${someTitles(unprinted)}.`] : []),
+      ...adjustmentsOf(recipes, layout, fillerCount, recipe =>
+        fitAdvice(layout, describerOf(recipe, options), {
+          name: someTitles([recipe.name]),
+          setupFor: changed => setupOf(book, changed),
+        }),
+      ),
+    ],
   })
 }
 
 /**
- * Recipes as one book, as `renderPrint` gives one. An entry is `{ document, revisionId?, variantId? }`. `options` are those of
+ * Recipes as one book, as `renderPrint` gives one. An entry is `{ document, revisionId?, variantId?, chapterId? }`. `options` are those of
  * `renderPrint`, but for `scale`, and of `readBookOptions`.
  */
 export function renderBook(entries, preset, options) {

@@ -1,9 +1,9 @@
 import fc from 'fast-check'
 
 import { caseCount, generateRecipe } from '../../../../test/builders/generate.js'
-import { cooked, ingredient, recipe, stamp, step } from '../../../../test/builders/index.js'
+import { cooked, ingredient, recipe, revise, stamp, step } from '../../../../test/builders/index.js'
 import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
-import { areaOf, blocksOf, pageFaults, textFaults, textOf } from '../../../../test/print/pageFaults.js'
+import { areaOf, blocksByRecipe, blocksOf, pageFaults, textFaults, textOf } from '../../../../test/print/pageFaults.js'
 import { squeezed } from '../../../../test/print/rowTexts.js'
 import { hardRecipes, plainPreset, revisedLoaf, weeknightSoup } from '../../../../test/print/samples.js'
 import { currentRevision, listVariants, pinKeeper, startVariant } from '../../history/index.js'
@@ -22,11 +22,12 @@ const titled = (title, tags = [], stepCount = 1) =>
     ingredients: [ingredient(1, 'g', 'salt')],
     steps: Array.from({ length: stepCount }, () => step('Stir slowly until the sauce coats a spoon.')),
   })
-/** The number of the page that each title stands on, found by looking. */
-const pagesOfTitles = print =>
+/** Each such block with the number of its page, found by looking. */
+const pagesWith = (print, role) =>
   print.pages.flatMap((blocks, page) =>
-    blocks.filter(block => block.role === 'title').map(block => `${textOf(block)} ${page + 1}`),
+    blocks.filter(block => block.role === role).map(block => `${textOf(block)} ${page + 1}`),
   )
+const pagesOfTitles = print => pagesWith(print, 'title')
 const BARE = { titlePage: false, contents: false, index: false }
 
 test('a book has a title page, contents, its recipes in order, an index and running numbers', () => {
@@ -49,7 +50,7 @@ test('a recipe goes in the first chapter that it has the tag of, and the index l
     titled('Loaf', ['baked']),
     titled('Jam', ['sweet']),
   ]
-  const book = renderBook(entriesOf(documents), everyday, { chapters: ['baked', 'soup', 'sweet'] })
+  const book = renderBook(entriesOf(documents), everyday, { chapters: ['baked', 'soup', 'sweet'], tags: true })
   expect(textsOf(book, 'contentsChapter')).toEqual(['Baked 3', 'Sweet 6', 'More recipes 8'])
   expect(pagesOfTitles(book)).toEqual(['Pie 4', 'Loaf 5', 'Jam 7', 'Tea 9'])
   expect(textsOf(book, 'chapterContents')).toEqual(pagesOfTitles(book))
@@ -78,8 +79,8 @@ test('only a two-page recipe that would start on the right is moved, by a page r
   const documents = [titled('Long', [], 40), titled('Short'), titled('Longer', [], 40), titled('Last', [], 40)]
   const book = renderBook(entriesOf(documents), everyday, { facingPages: true })
   expect(pagesOfTitles(book)).toEqual(['Long 4', 'Short 6', 'Longer 8', 'Last 10'])
-  expect(blocksOf(book, 'writing')).toHaveLength(2)
-  expect(book.adjustments).toEqual(['Lying open takes 2 more pages, ruled for writing on.'])
+  expect(blocksOf(book, 'writing')).toHaveLength(1)
+  expect(book.adjustments).toEqual(['Lying open takes 1 more page, ruled for writing on.'])
 })
 
 test('the binding margin and the page’s number change sides', () => {
@@ -103,7 +104,7 @@ test('cards hold one recipe each, with no binding or filler', () => {
 })
 
 test('a recipe that is too long for its card is named, with a change that does make it fit', () => {
-  const entries = entriesOf([weeknightSoup(), titled('Long', [], 22)])
+  const entries = entriesOf([weeknightSoup(), titled('Long', [], 36)])
   const [remark] = renderBook(entries, card, BARE).adjustments
   expect(remark).toMatch(/^One page is too small, even at 8 pt, for “Long”\. “Long” would fit with .*A4 paper\.$/)
   const pagesOn = paper => renderBook(entries, { ...card, paper }, BARE).recipes[1].pageCount
@@ -134,12 +135,83 @@ test('otherwise it prints the keeper of the main recipe, or of the variant that 
   expect(textsOf(book, 'facts')[1]).toMatch(/^Seeded\s· Serves 8/)
 })
 
+test('the author’s pages come in a book’s usual order, and with facing pages each part opens on the right', () => {
+  const ownChapters = [
+    { id: 'b', title: 'Sweet', text: 'For after.' },
+    { id: 'a', title: 'Plain' },
+    { id: 'c', title: 'Fish', text: 'Soon.' },
+  ]
+  const entries = [
+    ['Loaf', 'a'],
+    ['Jam', 'b'],
+    ['Pie', 'b'],
+  ].map(([title, chapterId]) => ({ document: titled(title, ['to-do']), chapterId }))
+  const options = { copyright: '© Cook A', dedication: 'For Gran', introduction: 'Hello.', ownChapters }
+  const book = renderBook(entries, everyday, { ...options, facingPages: true })
+  expect(pagesWith(book, 'prose')).toEqual(['© Cook A 2', 'For Gran 3', 'Hello. 7', 'For after. 9'])
+  expect(pagesWith(book, 'opening')).toEqual(['Contents 5', 'Introduction 7', 'Sweet 9', 'Plain 13', 'Index 15'])
+  expect(textsOf(book, 'contentsPart')).toEqual(['Introduction 7', 'Index 15'])
+  expect(textsOf(book, 'contentsChapter')).toEqual(['Sweet 9', 'Plain 13'])
+  expect(book.adjustments).toEqual(['A chapter with no recipes is left out: “Fish”.'])
+  expect(book.html).not.toContain('to-do')
+  expect(renderBook(entries, everyday, options).pageCount).toBe(11)
+})
+
+test('short recipes share a page only if the book says so, and none is split for it', () => {
+  const entries = entriesOf([titled('A'), titled('B'), titled('C', [], 20), titled('D', [], 22)])
+  const pages = options => pagesOfTitles(renderBook(entries, everyday, { ...BARE, ...options }))
+  expect(pages()).toEqual(['A 1', 'B 2', 'C 3', 'D 4'])
+  expect(pages({ sharesPages: true })).toEqual(['A 1', 'B 1', 'C 2', 'D 3'])
+})
+
+test('the index lists recipes under their main ingredients, but for the lines that are struck out', () => {
+  const made = (title, ...names) => recipe({ title, ingredients: names.map(name => ingredient(500, 'g', name)) })
+  const entries = entriesOf([made('Stew', 'beef', 'large potatoes'), made('Mash', 'Potato', 'butter')])
+  const linesOf = book =>
+    book.pages
+      .at(-1)
+      .filter(({ role }) => role.startsWith('index'))
+      .map(textOf)
+  const book = renderBook(entries, everyday)
+  expect(linesOf(book)).toEqual(['Beef', 'Stew 3', 'Mash 4', 'Potato', 'Mash 4', 'Stew 3', 'Stew 3'])
+  const [beef, mash, potato] = book.index
+  const without = (...lines) => linesOf(renderBook(entries, everyday, { struckOut: lines.map(line => line.key) }))
+  expect(without(beef.recipes[0], mash)).toEqual(['Potato', 'Mash 4', 'Stew 3', 'Stew 3'])
+  expect(without(potato)).toEqual(['Beef', 'Stew 3', 'Mash 4', 'Stew 3'])
+})
+
+test('a keeper from before a renaming prints, and is listed, under today’s title and tags', () => {
+  const first = titled('Test loaf', ['draft'])
+  const pinned = pinKeeper(first, first.currentRevisionId, stamp())
+  const document = revise(pinned, () => ({ title: 'Rye', tags: ['bread'], steps: [step('Burn it.')] }))
+  const book = renderBook([{ document }], everyday, { tags: true })
+  expect(['title', 'facts', 'contents', 'index', 'indexTag'].flatMap(role => textsOf(book, role))).toEqual([
+    'Rye',
+    'bread',
+    'Rye 3',
+    'Rye 3',
+    'bread, 3',
+  ])
+  expect(book.pagesHtml.join()).not.toMatch(/Test loaf|draft|Burn/)
+})
+
+test('a revision that two entries come to prints once, and a broken word is reported', () => {
+  const document = titled('W'.repeat(60))
+  const deck = renderBook([{ document }, { document, revisionId: document.currentRevisionId }], card, BARE)
+  expect(deck.recipes).toHaveLength(1)
+  expect(deck.adjustments).toEqual([expect.stringMatching(/^A word is wider/), expect.stringMatching(/prints once/)])
+})
+
 test('the cook’s words stay text', () => {
   const words = '</title><script>alert(1)</script>'
   const book = renderBook(entriesOf([titled(words, [words])]), everyday, {
     title: words,
     author: words,
-    chapters: [words],
+    dedication: words,
+    copyright: words,
+    introduction: words,
+    tags: true,
+    ownChapters: [{ id: 'a', title: words, text: words, tag: words }],
   })
   expect(book.html).not.toContain('<script')
 })
@@ -163,7 +235,12 @@ test('the title page comes before any recipe is read, and progress only grows', 
   expect([...steps].map(print => print.progress)).toEqual([0.25, 0.5, 0.75])
 })
 
-const POOL = [...Object.values(hardRecipes()), ...[1, 2, 3].map(seed => generateRecipe({ seed, steps: seed * 9 }))]
+const POOL = [
+  titled('Tea'),
+  titled('Toast'),
+  ...Object.values(hardRecipes()),
+  ...[1, 2, 3].map(seed => generateRecipe({ seed, steps: seed * 9 })),
+]
 const arbitraryOptions = fc.record({
   title: fc.constantFrom('', 'Sunday', 'Donaudampfschifffahrtskapitäns Kochbuch '.repeat(2), 'شوربة'),
   subtitle: fc.constantFrom('', 'with love '.repeat(20)),
@@ -171,6 +248,12 @@ const arbitraryOptions = fc.record({
   chapters: fc.subarray(['bread', 'weeknight']),
   bindingMm: fc.constantFrom(0, 8, 20),
   facingPages: fc.boolean(),
+  sharesPages: fc.constantFrom(true, true, false),
+  savesPages: fc.boolean(),
+  tags: fc.boolean(),
+  dedication: fc.constantFrom('', 'For you,\n'.repeat(40)),
+  copyright: fc.constantFrom('', ' \n', '© Cook A'),
+  introduction: fc.constantFrom('', `${'We cooked it again. '.repeat(70)}\n\n`.repeat(3)),
   notes: fc.boolean(),
 })
 
@@ -179,16 +262,38 @@ test('any book keeps the page rules, and every number in its contents and index 
   const property = fc.property(arbitraryDocuments, arbitraryPreset, arbitraryOptions, (documents, preset, options) => {
     const book = renderBook(entriesOf(documents), plainPreset(preset), options)
     const bindingMm = preset.paper === 'Card4x6' ? 0 : options.bindingMm
-    expect(pageFaults(book, preset, { bindingMm })).toEqual([])
-    for (const { recipeId, page, pageCount } of book.recipes) {
-      const revision = currentRevision(documents.find(document => document.id === recipeId))
-      const pages = book.pages.slice(page - 1, page - 1 + pageCount)
-      expect(pages[0][0].role).toBe('title')
-      expect(textFaults(pages, revision, preset, areaOf(book, preset, 0, bindingMm))).toEqual([])
-      for (const list of ['contents', 'index']) {
-        expect(squeezed(textsOf(book, list).join(''))).toContain(squeezed(revision.title) + page)
-      }
+    const rolesOn = number => book.pages[number - 1].map(block => block.role)
+    // Only the back of a leaf may be blank, before a part that opens on the right.
+    const blanks = book.pages
+      .map((_, at) => at + 1)
+      .filter(
+        number =>
+          options.facingPages &&
+          number % 2 === 0 &&
+          !rolesOn(number).length &&
+          ['opening', 'prose'].includes(rolesOn(number + 1)[0]),
+      )
+    expect(pageFaults(book, preset, { bindingMm })).toEqual(blanks.map(number => `page ${number} is blank`))
+    const { copyright, dedication, introduction } = options
+    expect(squeezed(textsOf(book, 'prose').join(''))).toBe(squeezed(copyright + dedication + introduction))
+    const listed = (...roles) => squeezed(roles.flatMap(role => textsOf(book, role)).join(''))
+    for (const opening of pagesWith(book, 'opening').slice(1)) {
+      expect(listed('contentsPart', 'contentsChapter')).toContain(squeezed(opening))
     }
+
+    const found = blocksByRecipe(book)
+    expect(found).toHaveLength(documents.length)
+    const starts = []
+    book.recipes.forEach(({ recipeId, title, page }, at) => {
+      const revision = currentRevision(documents.find(document => document.id === recipeId))
+      expect(found[at].page).toBe(page)
+      starts.push(title + page)
+      expect(textFaults(found[at].pages, revision, preset, areaOf(book, preset, 0, bindingMm))).toEqual([])
+      for (const list of ['contents', 'index']) expect(listed(list)).toContain(squeezed(revision.title) + page)
+    })
+    const underFoods = book.index.flatMap(line => line.recipes ?? []).map(({ name, page }) => name + page)
+    expect(starts).toEqual(expect.arrayContaining(underFoods))
+    expect(listed('indexUnderFood')).toBe(squeezed(underFoods.join('')))
     expect(book.recipes).toHaveLength(documents.length)
   })
   fc.assert(property, { seed: 5, numRuns: caseCount(60) * Number(process.env.FUZZ ?? 1) })

@@ -48,7 +48,10 @@ export function readsRightToLeft({ title, ingredients, steps }) {
   return texts.filter(isRightToLeft).length > texts.length / 2
 }
 
-/** Everything that a revision's pages will say, measured but not yet sized, wrapped or placed. */
+/**
+ * Everything that a revision's pages will say, measured but not yet sized, wrapped or placed. The option `names` is a
+ * `{ title, tags }` to print in place of the revision's own.
+ */
 export function describeRecipe(document, revisionId, layout, given = {}) {
   const { scale = 1, units = 'asWritten', locale, region, decimalMark = '.' } = given
   const written = findRevision(document, revisionId)
@@ -60,7 +63,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   const voices = makeVoices(layout.typeface)
   const changes = show.changes ? changesSinceParent(document, revision) : null
   const options = { scale, units, locale, region, decimalMark, choices: amountChoices(document) }
-  const source = { revision, show, options, voices, changes }
+  const source = { revision: { ...revision, ...given.names }, show, options, voices, changes }
   source.variant = findLine(document, revisionId).name
   source.author = revisionAuthor(document, revision)
   source.summary = (show.changes ? revisionSummary : writtenSummary)(document, written)
@@ -68,7 +71,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   return {
     voices,
     rtl: readsRightToLeft(revision),
-    title: revision.title,
+    title: source.revision.title,
     label: revisionLabel(revision),
     runningLabel: capitalized(revisionInWords(revision)),
     parentNumber: changes?.parent.number,

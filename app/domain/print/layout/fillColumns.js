@@ -10,7 +10,7 @@ const UNEVENNESS_FOR_A_GROUP = 1.2
 function companyOf(rows, index) {
   if (!rows.at(index).keepsWithNext) return 0
   const next = rows.at(index + 1)
-  return next.gap + (rows.splits(index + 1) ? next.lines[0].height : next.height)
+  return next.gap + (rows.splits(index + 1) ? next.lines[0].height : next.height + companyOf(rows, index + 1))
 }
 
 function linesWithin(lines, height) {

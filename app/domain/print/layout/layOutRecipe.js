@@ -6,20 +6,24 @@ const SMALLEST = PRINT_RANGES.fontPt.min
 const WIDER_SIDE = 45
 // Lines to an ingredient, on average, past which a side column is hard to read.
 const CRAMPED = 1.75
+// The share of its length that a recipe can be hoped to lose.
+const MOST_SAVED = 0.45
 
-/** Other ways to set a recipe at the same size, the least different first. None has fewer columns than were asked for. */
-function otherArrangements({ ingredientPlacement, ingredientColumns, sideWidthPercent }) {
+/**
+ * Other ways to set a recipe at the same size, the least different first. Only in a book, where no one setting can suit
+ * every recipe, may a list have fewer columns than were asked for.
+ */
+function otherArrangements({ ingredientPlacement, ingredientColumns, sideWidthPercent }, { isInBook }) {
   const isSide = ingredientPlacement === 'side'
   const wider = isSide && sideWidthPercent < WIDER_SIDE && { sideWidthPercent: WIDER_SIDE }
-  return [
-    isSide && { flowsUnder: true },
-    wider,
-    (isSide || ingredientColumns < 2) && {
-      ingredientPlacement: 'top',
-      ingredientColumns: Math.max(2, ingredientColumns),
-    },
-    wider && { ...wider, flowsUnder: true },
-  ].filter(Boolean)
+  const onTop = (isSide || ingredientColumns < 2) && {
+    ingredientPlacement: 'top',
+    ingredientColumns: Math.max(2, ingredientColumns),
+  }
+  const aside = isInBook &&
+    !isSide && { ingredientPlacement: 'side', ingredientColumns: 1, sideWidthPercent: WIDER_SIDE }
+  const closest = [{}, onTop, wider, aside].map(change => change && { ...change, flowsUnder: true, isTight: true })
+  return [isSide && { flowsUnder: true }, wider, onTop, ...closest].filter(Boolean)
 }
 
 function isCramped({ sheets, style }, plan) {
@@ -29,10 +33,16 @@ function isCramped({ sheets, style }, plan) {
 }
 
 function arranged(content, layout, setup, change) {
-  const flow = openFlow(content, layout, setup)
-  const plan = pourRecipe(flow, content, { ...layout, ...change })
+  const changed = { ...layout, ...change }
+  const flow = openFlow(content, changed, setup)
+  const plan = pourRecipe(flow, content, changed)
   if (flow.end.page >= flow.sheets.pageLimit) return null
   return { flow, plan, change, pageCount: flow.sheets.pages.length, isCramped: isCramped(flow, plan) }
+}
+
+function mightSavePage({ flow: { end, sheets } }) {
+  const onLastPage = (end.y - sheets.topOf(end.page)) / sheets.emptyHeight
+  return onLastPage < (end.page + onLastPage) * MOST_SAVED
 }
 
 const isBetter = (a, b) =>
@@ -46,9 +56,10 @@ const isBetter = (a, b) =>
 export function layOutAtSize(content, layout, setup) {
   let best = arranged(content, layout, setup, {})
   if (!layout.savesPages || content.batches || !content.groups.length) return best
-  for (const change of otherArrangements(layout)) {
-    if (best?.pageCount === 1 && !best.isCramped) break
-    const other = arranged(content, layout, setup, change)
+  for (const change of otherArrangements(layout, setup)) {
+    const isSound = best?.plan.listEndsOn === 0 && !best.isCramped
+    if (isSound && !mightSavePage(best)) break
+    const other = arranged(content, layout, isSound ? { ...setup, pageLimit: best.pageCount - 1 } : setup, change)
     if (other && (!best || isBetter(other, best))) best = other
   }
   return best

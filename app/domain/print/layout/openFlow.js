@@ -3,10 +3,10 @@ import { flowSection } from './flowSection.js'
 
 const SMALLEST_TYPE = 8
 
-function styleOf({ voices, rtl = false, hasMarks = false }, { paper, typeface, lineSpacing, show }, size) {
+function styleOf({ voices, rtl = false, hasMarks = false }, { paper, typeface, lineSpacing, show, isTight }, size) {
   // A card has no room for a full sheet's white space, and Garamond looks smaller than Atkinson at the same size.
   const isCard = paper === 'Card4x6'
-  const air = size * lineSpacing * (isCard ? 0.55 : 1)
+  const air = size * lineSpacing * (isCard || isTight ? 0.55 : 1)
   const smallSize = Math.max(SMALLEST_TYPE, size * 0.85)
   return {
     voices,

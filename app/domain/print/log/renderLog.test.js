@@ -103,6 +103,15 @@ test('ends on the keeper, and leaves out what is switched off', () => {
   expect(allText(bare)).not.toMatch(/Gone by lunch|Step \d|Table of tries|The favourite/)
 })
 
+test('the table of tries and what made a difference each have their own switch', () => {
+  const parts = options =>
+    textsOf(logOf(loaf, options), 'heading').filter(text => /^(Table of tries|What made a difference)$/.test(text))
+  expect([parts({ hasTable: false }), parts({ hasFindings: false })]).toEqual([
+    ['What made a difference'],
+    ['Table of tries'],
+  ])
+})
+
 test('a recipe with one revision has a log too', () => {
   expect(textsOf(logOf(bread()), 'heading')).toEqual(['The tries', 'Ingredients', 'Method'])
 })
