@@ -1,4 +1,5 @@
 import { anyOfList, LETTER, matchAt, pattern } from '../words/index.js'
+import { isCountable } from './plurals.js'
 import { saysHowMuch } from './scaling.js'
 import { scanAmounts } from './scanAmounts.js'
 import { findUnit } from './units.js'
@@ -37,7 +38,10 @@ const NAME_BEFORE = pattern(
 )`(?<=((?:(?<!${LETTER})${WORD} ){0,2}(?<!${LETTER})${WORD})(?: ?\(|:| [-–]|,) ?${ABOUT}|(${UNSPACED}{1,4}) ?[(（：]?${ABOUT})`
 
 /** The words for what an amount is of, as `{ name, end }`: "warm water" after "50 g of the". */
-export function nameAfter(text, { end }) {
+export function nameAfter(text, { end, unit }) {
+  // The stop of "1 tbsp. Dijon" is the unit's, and that of "6 pieces. Top" the sentence's.
+  const isShortForm = unit && !isCountable(unit) && findUnit(unit)?.system !== 'metric'
+  if (!isShortForm && /^\. [A-Z]/.test(text.slice(end, end + 3))) return { name: '', end }
   const [all = '', name = ''] = matchAt(NAME_AFTER, text, end) ?? []
   return { name, end: end + all.length }
 }

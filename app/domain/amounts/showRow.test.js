@@ -77,7 +77,7 @@ test.each([
   ['Add 2 heaped tbsp jam.', 'Add 4 heaped tbsp jam.'],
   ['Add ½ tsp each of salt and pepper.', 'Add 1 tsp each of salt and pepper.'],
   ['Add 1 (400 g) can of tomatoes.', 'Add 2 (400 g) cans of tomatoes.'],
-  ['Divide into 2 loaves.', 'Divide into 2 loaves [for ×1].'],
+  ['Divide into 2 loaves. Shape.', 'Divide into 2 loaves [for ×1]. Shape.'],
   ['Keep 1 cup (240 ml) of pasta water.', 'Keep 1 cup (240 ml) of pasta water [for ×1].'],
   ['Put 1 tsp jam in the centre.', 'Put 1 tsp jam [for ×1] in the centre.'],
   ['100 g Mehl unterheben.', '200 g Mehl unterheben.'],
