@@ -59,7 +59,7 @@ export class RootStore {
     const timers = new TimerStore({ bell, navigator, newId, notifications, now, steps, stored, ui })
     const reminders = new ReminderStore({ bell, library, notifications, now, timers, ui })
     const batches = new BatchStore({ documents, stamp, stored, ui })
-    const changes = new ChangeStore({ device, documents, navigator, stamp, stored, ui })
+    const changes = new ChangeStore({ device, documents, navigator, settings, stamp, stored, ui })
     const cooking = new CookStore({
       batches,
       changes,
@@ -107,6 +107,7 @@ export class RootStore {
       ideas: () => new IdeaStore({ documents, stamp, ui }),
       notes: () =>
         new NotesStore({
+          changes,
           decisions: this.decisions,
           ideas: this.ideas,
           documents,

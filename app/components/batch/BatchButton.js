@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
@@ -6,11 +6,22 @@ import Button from '../core/Button'
 import Sheet from '../core/Sheet'
 import BatchChooser from './BatchChooser'
 
-/** Shows the batch, and opens its chooser in a sheet. `children` follow the chooser; other props reach the button. */
-export default function BatchButton({ revision, scale, onScale, children, ...props }) {
+/**
+ * Shows the batch, and opens its chooser in a sheet. One that `waits` calls `onScale` only as the sheet closes. `children`
+ * follow the chooser; other props reach the button.
+ */
+export default function BatchButton({ revision, scale, onScale, waits, children, ...props }) {
   const { decimalMark } = useStore().services.device
   const [isOpen, setOpen] = useState(false)
-  const close = () => setOpen(false)
+  const [held, setHeld] = useState(null)
+  // A typed batch is chosen and closed on in one press.
+  const latest = useRef(null)
+  const hold = chosen => setHeld((latest.current = chosen))
+  const close = () => {
+    setOpen(false)
+    if (latest.current) onScale(latest.current)
+    hold(null)
+  }
   return (
     <>
       <Button
@@ -21,7 +32,7 @@ export default function BatchButton({ revision, scale, onScale, children, ...pro
         {...props}
       />
       <Sheet visible={isOpen} title='How much?' onClose={close}>
-        <BatchChooser revision={revision} scale={scale} onScale={onScale} onDone={close}>
+        <BatchChooser revision={revision} scale={held ?? scale} onScale={waits ? hold : onScale} onDone={close}>
           {children}
         </BatchChooser>
       </Sheet>

@@ -3,9 +3,9 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { formatFactor, hasAmountInName } from '../../domain/amounts'
+import { formatFactor } from '../../domain/amounts'
 import { findChange, rowTexts, writtenRow } from '../../domain/cooking'
-import { groupRows, rowHeading, underHeading } from '../../domain/recipe'
+import { groupRows, rowHeading, underHeading, yieldText } from '../../domain/recipe'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -17,17 +17,19 @@ import { amountKeypad } from '../editor/amountKeypad'
 const headingsOf = (revision, list) => [...new Set(groupRows(list, revision[list]).map(({ group }) => group))]
 
 /**
- * What the cook really used or did for one row, which may be a new one. Amounts are typed at the batch being cooked.
+ * What the cook really used or did for one row, which may be a new one. Amounts are typed as the row shows them.
  * `onTyped` hears of each keystroke, and what it heard can be handed back as `unsaved`.
  */
-export default observer(function ChangeForm({ revision, session, list, row, unsaved, onTyped, onDone }) {
+export default observer(function ChangeForm({ revision, cooked, session, list, row, unsaved, onTyped, onDone }) {
   const { changes, services } = useStore()
   const { device } = services
   const scale = changes.scaleOf(session)
   const change = findChange(changes.of(session), list, row.id)
   const isWritten = Boolean(writtenRow(revision, list, row.id))
   const headings = isWritten ? [] : headingsOf(revision, list)
-  const [texts, setTexts] = useState(() => unsaved ?? rowTexts(change ?? { list, row }, scale, device))
+  const [texts, setTexts] = useState(
+    () => unsaved ?? rowTexts(cooked, { ...change, list, row }, changes.showingOf(session)),
+  )
   const [heading, setHeading] = useState(change ? rowHeading(list, row) : headings.at(-1))
   const [problem, setProblem] = useState()
   const [hasNote, setHasNote] = useState(Boolean(texts.note))
@@ -53,9 +55,12 @@ export default observer(function ChangeForm({ revision, session, list, row, unsa
     />
   )
   const isStep = list === 'steps'
-  const batch = formatFactor(scale, device.decimalMark)
+  const batch = [`For batch ${formatFactor(scale, device.decimalMark)}`, yieldText(revision, { ...device, scale })]
   return (
     <>
+      <Text variant='small' tone='muted'>
+        {batch.filter(Boolean).join(' · ')}
+      </Text>
       {isStep ? (
         field('text', 'Step', {
           multiline: true,
@@ -90,13 +95,6 @@ export default observer(function ChangeForm({ revision, session, list, row, unsa
           value={heading}
           onChange={setHeading}
         />
-      )}
-      {scale !== 1 && (
-        <Text variant='small' tone='muted'>
-          {isStep || hasAmountInName(row)
-            ? 'Numbers among the words are for the recipe’s own batch.'
-            : `The amount for this batch, ${batch}.`}
-        </Text>
       )}
       {problem && !(problem.field in texts) && (
         <Text role='alert' variant='small' tone='error'>

@@ -12,7 +12,7 @@ import TickMark, { RowIcon } from './TickMark'
  * An ingredient, or with a `number` a step, as it is being cooked. It is a checkbox, and alone observes its tick. While
  * the cook `isChanging` things, or if it was left out, it is a button that calls `onChange`, as holding it always does.
  */
-export default observer(function CookRow({ revision, session, lastTime, row, number, isChanging, onChange }) {
+export default observer(function CookRow({ revision, cooked, session, lastTime, row, number, isChanging, onChange }) {
   const { changes, cooking, services, settings } = useStore()
   const list = number ? 'steps' : 'ingredients'
   const scale = changes.scaleOf(session)
@@ -34,15 +34,14 @@ export default observer(function CookRow({ revision, session, lastTime, row, num
     onLongPress: open,
   }
   const props = {
-    revision,
+    revision: cooked,
     scale,
     ...(isChanging || change?.isSkipped ? asButton : asCheckbox),
     remark: change ? againstWritten(revision, change, options) : sinceLastTime(lastTime, list, row, options),
     textStyle: change?.isSkipped ? styles.skipped : ticked && !isChanging && styles.done,
   }
   if (number) return <StepRow step={row} number={number} {...props} />
-  const showing = { used: typedAt(change, scale), isAltered: Boolean(change) }
-  return <IngredientRow ingredient={row} showing={showing} {...props} />
+  return <IngredientRow ingredient={row} showing={{ used: typedAt(change, scale) }} {...props} />
 })
 
 const styles = StyleSheet.create({

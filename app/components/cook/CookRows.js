@@ -3,6 +3,7 @@ import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { asCounted } from '../../domain/compare'
 import { applyChanges } from '../../domain/cooking'
 import { blankFields } from '../../domain/recipe'
 import { layout } from '../../style/layout'
@@ -30,11 +31,15 @@ const titleOf = ({ list, isNew }) =>
  * added; `onChanged` follows each change. `onIdea` adds an idea for next time.
  */
 export default observer(function CookRows({ revision, session, lastTime, header, isChanging, onChanged, onIdea }) {
-  const { changes, services, ui } = useStore()
+  const { batches, changes, documents, services, ui } = useStore()
   const [opened, setOpened] = useState(null)
   const typed = useRef(null)
   const [made, scale] = [changes.of(session), changes.scaleOf(session)]
-  const shown = useMemo(() => applyChanges(revision, made, { keepsSkipped: true }), [revision, made])
+  const [choices, { decimalMark }] = [batches.choicesOf(session.recipeId), services.device]
+  const shown = useMemo(
+    () => ({ ...revision, ...applyChanges(revision, made, { keepsSkipped: true, choices, decimalMark }) }),
+    [revision, made, choices, decimalMark],
+  )
 
   const open = useCallback((list, row, isNew) => {
     typed.current = null
@@ -52,11 +57,18 @@ export default observer(function CookRows({ revision, session, lastTime, header,
     onChanged?.()
   }
   const renderRow = useCallback(
-    (row, number) => <CookRow {...{ revision, session, lastTime, row, number, isChanging }} onChange={open} />,
-    [revision, session, lastTime, isChanging, open],
+    (row, number) => (
+      <CookRow {...{ revision, session, lastTime, row, number, isChanging }} cooked={shown} onChange={open} />
+    ),
+    [revision, shown, session, lastTime, isChanging, open],
   )
   const batchButton = session.state === 'cooking' && !isChanging && (
-    <BatchButton revision={shown} scale={scale} onScale={chosen => changes.setScale(session, chosen)} />
+    <BatchButton
+      revision={asCounted(documents.get(session.recipeId), shown)}
+      scale={scale}
+      waits={made.length > 0}
+      onScale={chosen => changes.changeBatch(revision, session, chosen)}
+    />
   )
   return (
     <>
@@ -89,6 +101,7 @@ export default observer(function CookRows({ revision, session, lastTime, header,
         <Sheet visible title={titleOf(opened)} onClose={close}>
           <ChangeForm
             revision={revision}
+            cooked={shown}
             session={session}
             list={opened.list}
             row={opened.row}

@@ -22,7 +22,35 @@ function SameRow({ list, left, right, place, ...props }) {
   )
 }
 
+const MOST_PLACES = 3
+
+function whereIs({ list, field, row, place }) {
+  if (list === 'steps') return `in step ${place + 1}`
+  return field === 'quantity' ? `of ${quoted(row.name)} in the list` : `in the ${field} of ${quoted(row.name)}`
+}
+
+function Repeat({ places, ...props }) {
+  const more = places.length > MOST_PLACES ? `, and ${places.length - MOST_PLACES} more` : ''
+  const say = amountOf =>
+    places
+      .slice(0, MOST_PLACES)
+      .map(place => `${isolate(amountOf(place))} ${whereIs(place)}`)
+      .join(', ') + more
+  const changes = say(({ from, to }) => `${from} to ${to}`)
+  return (
+    <Guess
+      icon='link-variant'
+      question={`Also change ${changes}?`}
+      yes={`This also changes ${changes}.`}
+      no={`This leaves ${say(({ from }) => from)}.`}
+      actions={places.length > 1 ? ['Change them', 'Leave them'] : ['Change it', 'Leave it']}
+      {...props}
+    />
+  )
+}
+
 const KINDS = {
+  repeat: ({ places }, props) => <Repeat places={places} {...props} />,
   row: ({ list, left, right, place }, props) => <SameRow {...{ list, left, right, place }} {...props} />,
   batch: ({ parent, factor }, props) => <BatchGuess {...{ parent, factor }} {...props} />,
 }

@@ -4,6 +4,8 @@ import { convertQuantity, showsFractions, unitInfo, unitKey } from './units.js'
 
 // An amount is `{ quantity, quantityMax, unit }`, such as an ingredient. Only a range has a `quantityMax`.
 
+export const amountOf = ({ quantity, quantityMax, unit }) => ({ quantity, quantityMax, unit })
+
 export const bothEnds = ({ quantity, quantityMax }) => [quantity, quantityMax ?? quantity]
 
 export const midpoint = ({ quantity, quantityMax }) => (quantity + (quantityMax ?? quantity)) / 2

@@ -1,6 +1,7 @@
 export { isReadable } from './actions.js'
 export {
   amountKey,
+  amountOf,
   bothEnds,
   followsBatch,
   isMultiple,
@@ -36,7 +37,7 @@ export { byWeight } from './rowAmounts.js'
 export { atOwnBatch, hasAmountInName, saysHowMuch, scaleForAmount } from './scaling.js'
 export { findMeasures, inWrittenUnit, measureAt, scanAmounts } from './scanAmounts.js'
 export { isScoopShare, measureOut, showAmount, showShare } from './showAmount.js'
-export { showOwnAmount, showRow, spellRuns, withScaledWords } from './showRow.js'
+export { restateAmount, shownAmount, showOwnAmount, showRow, spellRuns, withEdits, withScaledWords } from './showRow.js'
 export { isFlour, isMeat, isSeasoning, isStock, isWater } from './staples.js'
 export { convertQuantity, findUnit, isUnitWord, PERCENT, REFERENCE_UNITS, unitInfo, unitKey } from './units.js'
 export { roughGrams } from './weights.js'

@@ -79,7 +79,7 @@ const spaced = (figures, unit) => `${figures} ${unit ?? ''}`.trim()
 
 /**
  * `showAmount`, with a way to `spell(figures, unit, count)` each part. An amount that isn't as written also has its
- * `figures`, which are its text without "≈", and the `count` that a noun must agree with.
+ * `figures`, which are its text without "≈", the `measures` of its ends, and the `count` that a noun must agree with.
  */
 export function measureOut(amount, { scale = 1, units = 'asWritten', region, decimalMark } = {}, spell = spaced) {
   const asWritten = formatAmount(amount, { decimalMark })
@@ -101,6 +101,7 @@ export function measureOut(amount, { scale = 1, units = 'asWritten', region, dec
     text: isExact || isTrace ? figures : `≈ ${figures}`,
     written: isExact ? null : scale === 1 ? asWritten : `${asWritten} ${formatFactor(scale, decimalMark)}`,
     figures,
+    measures,
     count: measures.at(-1).size,
   }
 }

@@ -2,11 +2,12 @@ import { anyOfList, matchAt, pattern } from '../words/index.js'
 import { mapAmount, midpoint } from './amount.js'
 import { amountsInWords } from './amountsInWords.js'
 import { isMeasuring, nameAfter, saysAbout, standsAlone } from './aroundAmounts.js'
+import { formatQuantity } from './formatQuantity.js'
 import { convertHeats } from './heats.js'
 import { countedNoun, wordFor } from './plurals.js'
 import { byWeight, isOnePack } from './rowAmounts.js'
 import { measureOut } from './showAmount.js'
-import { convertQuantity, unitInfo } from './units.js'
+import { convertQuantity, unitInfo, unitKey } from './units.js'
 
 /**
  * A piece of a name, note or step as it is shown.
@@ -53,12 +54,16 @@ function measurePacks(size, options) {
   return { ...packs, text: options.scale === 1 ? size : `${packs.text} × ${size}`, written: null }
 }
 
+function spellLike(amount) {
+  const isUnitFirst = amount.unit && amount.text.startsWith(amount.unit) && !amount.word
+  const gap = amount.word || !amount.unit ? amount.lead || ' ' : amount.lead
+  return (figures, unit) => (isUnitFirst ? unit + figures : figures + (unit && gap) + unit)
+}
+
 /** An amount among words, spelt as it was there: "560g", "2 heaped tsp", "小さじ2". */
 function measureInWords(text, amount, options) {
   if (amount.role === 'pack') return measurePacks(amount.text, options)
-  const isUnitFirst = amount.unit && amount.text.startsWith(amount.unit) && !amount.word
-  const spell = (figures, unit) =>
-    isUnitFirst ? unit + figures : figures + (unit && (amount.word ? amount.lead || ' ' : amount.lead)) + unit
+  const spell = spellLike(amount)
   // Three heaped teaspoons are no tablespoon.
   const shown = amount.hedge
     ? measureOut({ ...amount, unit: '' }, options, (figures, _, count) => spell(figures, wordFor(count, amount.unit)))
@@ -66,6 +71,19 @@ function measureInWords(text, amount, options) {
   if (shown.count === undefined) return { text: amount.text }
   return saysAbout(text, amount) || options.isForKeeps ? { ...shown, text: shown.figures } : shown
 }
+
+/** The edits that set an `amount` of a text `to` another, or give it a `scale`, with any noun that it counts. */
+export function restateAmount(text, amount, { to, scale, decimalMark }) {
+  const count = to && (to.quantityMax ?? to.quantity)
+  const unit = to && wordFor(count, unitKey(to.unit) === unitKey(amount.unit) ? amount.unit : to.unit)
+  const shown = to
+    ? { text: spellLike(amount)(formatQuantity(to, { decimalMark }), unit), count }
+    : measureInWords(text, amount, { scale, decimalMark, isForKeeps: true })
+  const { start, end } = amount
+  return [{ start, end, text: shown.text }, ...(amount.unit || unit ? [] : agreeing(text, end, shown.count))]
+}
+
+export const withEdits = (text, edits) => spellRuns(runsOf(text, edits))
 
 /** A volume of an ingredient whose weight is given, as a weight: ½ cup is 60 g where the list has "1 cup (120 g)". */
 function weighed(amount, { ingredients }) {
@@ -153,17 +171,40 @@ function betterMeasure(row, amounts, units) {
 function leadOf(row, amounts, options) {
   const { scales, units, used } = options
   const atEach = (amount, how) => scales.map(scale => measureOut(amount, { ...how, scale }))
-  if (used) return { leads: [measureOut(used, { ...options, scale: 1 })] }
+  if (used) {
+    const { swapped } = leadOf(row, amounts, { ...options, used: undefined })
+    const isInItsUnit = swapped && unitKey(swapped.unit) === unitKey(used.unit)
+    return { leads: [measureOut(used, { ...inOwnUnits(options), scale: 1 })], swapped: isInItsUnit && swapped }
+  }
   if (options.isAsWritten) return { leads: atEach(row, options) }
   if (isOnePack(row)) {
     const { text } = measureOut(row, { ...inOwnUnits(options), scale: 1 })
     return { leads: scales.map(scale => measurePacks(text, { ...options, scale })) }
   }
-  const better = !options.isAltered && betterMeasure(row, amounts, units)
+  const better = betterMeasure(row, amounts, units)
   if (!better) return { leads: atEach(row, options) }
   // Turned round, "1 cup plus 2 tbsp (225 g)" and "450 g (2 cups chopped)" would say something else.
   const canLead = standsAlone(row[better.field], better) && !amounts.some(({ role }) => role === 'rest')
   return canLead ? { leads: atEach(better, options), swapped: better } : { leads: atEach(row, inOwnUnits(options)) }
+}
+
+/** What stands before an ingredient's name, as an amount in one unit: "2 tbsp + 2 tsp" is 8 tsp. */
+export function shownAmount(row, { scale = 1, units = 'asWritten', ...given }) {
+  const options = { ...given, scale, scales: [scale], units }
+  const { leads, swapped } = isOnePack(row)
+    ? { leads: [measureOut(row, inOwnUnits(options))] }
+    : leadOf(row, amountsInWords({}, 'ingredients', row, given.choices), options)
+  const { measures } = leads[0]
+  const source = swapped ?? row
+  const unit = measures ? measures[0].parts.at(-1).unit : source.unit
+  const [quantity, upper] = measures
+    ? measures.map(({ parts }) => parts.reduce((sum, part) => sum + convertQuantity(part.quantity, part.unit, unit), 0))
+    : [source.quantity, source.quantityMax]
+  return {
+    quantity,
+    ...(upper > quantity && { quantityMax: upper }),
+    unit: measures ? wordFor(upper ?? quantity, unit) : unit,
+  }
 }
 
 function makeRow(content, list, row, given) {
@@ -204,7 +245,6 @@ const lastShown = new WeakMap()
  * - `choices`: as for `amountsInWords`.
  * - `scales`: several batches side by side, in place of `scale`. An amount among words is then "280 g | 560 g".
  * - `used`: an amount that the cook typed at this batch, in place of the row's own.
- * - `isAltered`: the row's amount was changed, so a second measure in its words may be out of date.
  */
 export function showRow(content, list, row, options = {}) {
   const key = JSON.stringify([options, options.choices?.get(row.id)])

@@ -5,12 +5,14 @@ import {
   countPieces,
   EXTRAS,
   findBatch,
+  findRepeats,
   findSwaps,
   LISTS,
   matchRows,
   ROW_NAMES,
   rowHeading,
   withLeftIds,
+  withRepeats,
   wordingKey,
 } from '../recipe/index.js'
 import { clip, fromTo, isolate, sayCount } from '../words/index.js'
@@ -77,6 +79,27 @@ function withRowsJoined(comparison, factor) {
   return compareRevisions(left, { ...right, ...Object.fromEntries(lists) })
 }
 
+const timesIn = (text, part) => text.replaceAll(',', '.').split(part.replaceAll(',', '.')).length
+
+/** The comparison again, blind to the notes and steps that only repeat an ingredient's new amount. */
+function withRepeatsTold(comparison, factor) {
+  const { left, right, ingredients, steps } = comparison
+  const [kept, reworded] = [ingredients.filter(row => row.left && row.right), steps.filter(row => row.words)]
+  if (!reworded.length && !kept.some(row => row.nameWords || row.noteWords)) return comparison
+  const unworded = {
+    ingredients: kept.map(row =>
+      row.status === 'same' ? row.left : { ...row.right, name: row.left.name, note: row.left.note },
+    ),
+    steps: reworded.map(row => row.left),
+  }
+  const told = findRepeats(left, unworded, { factor }).filter(({ list, rowId, field, from, to }) => {
+    const row = comparison[list].find(({ id }) => id === rowId)
+    const gained = text => timesIn(row.right[field], text) - timesIn(row.left[field], text)
+    return gained(to) > 0 && (gained(from) < 0 || to.includes(from))
+  })
+  return told.length ? compareRevisions(withRepeats(left, told), right) : comparison
+}
+
 /**
  * The one answer to "what did the cook change?", as `{ phrase, count }`: "flour 500→520 g", "bake 245→260 °C". `count` is
  * how many decisions that is. It is 0 for what can't change how the dish turns out, such as a title or 0.5 kg for 500 g.
@@ -87,7 +110,7 @@ export function findChanges(
   { batch = findBatch(written.left, written.right), decimalMark = '.', region } = {},
 ) {
   const factor = batch.isSure ? batch.factor : 1
-  const comparison = withRowsJoined(written, factor)
+  const comparison = withRepeatsTold(withRowsJoined(written, factor), factor)
   const { ingredients, steps, headings } = comparison
   const isReordered = written.ingredients.some(row => row.moved && !row.fields.includes('group'))
   return [

@@ -1,7 +1,16 @@
 import * as v from 'valibot'
 
 import { contentIssues } from '../files/index.js'
-import { FIELDS, LISTS, NO_CONTENT, revisionContent, rowHeading, rowKey } from '../recipe/index.js'
+import {
+  FIELDS,
+  findRepeats,
+  LISTS,
+  NO_CONTENT,
+  revisionContent,
+  rowHeading,
+  rowKey,
+  withRepeats,
+} from '../recipe/index.js'
 
 /**
  * What a cook did differently from a revision is a list of these, one for each row.
@@ -46,11 +55,18 @@ function changedRows(list, written, changes, keepsSkipped) {
   return keepsSkipped ? rows : rows.filter(row => !findChange(changes, list, row.id)?.isSkipped)
 }
 
-/** What was really cooked, at the recipe's own batch. A checklist `keepsSkipped` rows, so that they can be put back. */
-export function applyChanges(revision, changes, { keepsSkipped } = {}) {
+/**
+ * What was really cooked, at the recipe's own batch, with a changed amount also in the notes and steps that surely repeat
+ * it. A checklist `keepsSkipped` rows, so that they can be put back. Other options are those of `findRepeats`.
+ */
+export function applyChanges(revision, changes, { keepsSkipped, ...options } = {}) {
   if (!changes.length) return revision
   const lists = LISTS.map(list => [list, changedRows(list, revision[list], changes, keepsSkipped)])
-  return { ...revisionContent(revision), ...Object.fromEntries(lists) }
+  const content = { ...revisionContent(revision), ...Object.fromEntries(lists) }
+  return withRepeats(
+    content,
+    findRepeats(revision, content, options).filter(({ isSure }) => isSure),
+  )
 }
 
 /** Why these changes couldn't be saved as a revision, as `{ field, message }`; or undefined. */

@@ -1,4 +1,14 @@
-import { bread, cooked, ingredient, newId, recipe, revise, setIngredient, stamp } from '../../../test/builders/index.js'
+import {
+  bread,
+  cooked,
+  ingredient,
+  newId,
+  recipe,
+  revise,
+  setIngredient,
+  stamp,
+  step,
+} from '../../../test/builders/index.js'
 import { openBranches } from '../combine/index.js'
 import { readDocument, writeDocument } from '../files/index.js'
 import { addVariant, bestRatedRevisions, currentRevision, findLine, findRevision } from '../history/index.js'
@@ -14,11 +24,16 @@ const rowNamed = (content, name) => content.ingredients.find(row => row.name ===
 const amounts = content => content.ingredients.map(({ quantity, unit, name }) => `${quantity} ${unit} ${name}`)
 
 /** Opens a row's form at a batch, types over some of its fields, and saves. An unknown name is a new row. */
-function typing(revision, name, texts, { scale = 1, changes = [] } = {}) {
+function typing(revision, name, texts, { scale = 1, changes = [], units } = {}) {
   const row = rowNamed(applyChanges(revision, changes), name) ?? { id: newId(), ...blankFields('ingredients'), name }
-  const opened = changes.find(change => change.row.id === row.id) ?? { list: 'ingredients', row }
-  const typed = { list: 'ingredients', row, scale, texts: { ...rowTexts(opened, scale), ...texts } }
-  return readChange(revision, changes, typed)
+  const opened = { ...changes.find(change => change.row.id === row.id), list: 'ingredients', row }
+  const typed = {
+    list: 'ingredients',
+    row,
+    scale,
+    texts: { ...rowTexts(revision, opened, { scale, units }), ...texts },
+  }
+  return readChange(revision, changes, typed, { units })
 }
 
 /** Finishes a cook with its changes, and with `asCurrent` keeps them all in the recipe. */
@@ -54,11 +69,11 @@ describe('typing a change', () => {
   ])('at ×%d, %s g of water is %d g in the recipe', (scale, quantity, own) => {
     const { changes } = typing(loaf, 'water', { quantity }, { scale })
     expect(rowNamed(applyChanges(loaf, changes), 'water').quantity).toBe(own)
-    expect(rowTexts(changes[0], scale).quantity).toBe(quantity)
+    expect(rowTexts(loaf, changes[0], { scale }).quantity).toBe(quantity)
   })
 
   test('cups at a third of a batch open as something to measure, and come back as cups', () => {
-    const opened = name => rowTexts({ list: 'ingredients', row: rowNamed(cake, name) }, 1 / 3)
+    const opened = name => rowTexts(cake, { list: 'ingredients', row: rowNamed(cake, name) }, { scale: 1 / 3 })
     expect(opened('sugar')).toMatchObject({ quantity: '⅓', unit: 'cup' })
     expect(opened('milk')).toMatchObject({ quantity: '8', unit: 'tsp' })
     const own = (name, texts) => rowNamed(applyChanges(cake, typing(cake, name, texts, { scale: 1 / 3 }).changes), name)
@@ -128,6 +143,62 @@ describe('typing a change', () => {
       ['rye flour', 2],
       ['All the flour', 0.4],
     ])
+  })
+})
+
+describe('the form speaks as the row does', () => {
+  const bake = currentRevision(
+    recipe({
+      ingredients: [
+        ingredient(2, 'cups', 'flour', { note: '240 g' }),
+        ingredient(350, 'g', 'water'),
+        ingredient(1200, 'g', 'apples'),
+        ingredient(8, 'oz', 'butter (225 g)'),
+        ingredient(2, '', 'eggs'),
+        ingredient(400, 'g', 'tin tomatoes'),
+        ingredient(null, '', 'pasta: 800g'),
+      ],
+      steps: [step('Mix 2 eggs and 350 g water for 4 minutes.')],
+    }),
+  )
+  const opened = (name, options) =>
+    rowTexts(bake, { list: 'ingredients', row: rowNamed(bake, name) }, { scale: 1, ...options })
+  const cookedWith = (...typed) => applyChanges(bake, typing(bake, ...typed).changes)
+
+  test('13 typed over 12½ oz is 13 oz, in the step too', () => {
+    expect(opened('water', { units: 'us' })).toMatchObject({ quantity: '12½', unit: 'oz' })
+    expect(opened('apples', { units: 'us' })).toMatchObject({ quantity: '42', unit: 'oz' })
+    const { ingredients, steps } = cookedWith('water', { quantity: '13' }, { units: 'us' })
+    expect(ingredients[1]).toMatchObject({ quantity: 13, unit: 'oz' })
+    expect(steps[0].text).toBe('Mix 2 eggs and 13 oz water for 4 minutes.')
+  })
+
+  test('grams typed for a row in cups change both its measures, however often', () => {
+    const metric = { units: 'metric', scale: 0.5 }
+    expect(opened('flour', metric)).toMatchObject({ quantity: '120', unit: 'g' })
+    const { changes } = typing(bake, 'flour', { quantity: '150' }, metric)
+    expect(changes[0].row).toMatchObject({ quantity: 2.5, unit: 'cups', note: '300 g' })
+    const again = texts => cookedWith('flour', texts, { ...metric, changes }).ingredients[0]
+    expect(again({ quantity: '1.5', unit: 'cups' })).toMatchObject({ quantity: 3, note: '360 g' })
+    expect(again({ quantity: '120' })).toBe(bake.ingredients[0])
+    const butter = cookedWith('butter (225 g)', { quantity: '250' }, { units: 'metric' }).ingredients[3]
+    expect(butter).toMatchObject({ quantity: 8.89, unit: 'oz', name: 'butter (250 g)' })
+  })
+
+  test.each(['asWritten', 'metric', 'us'])('in %s, a form left alone changes nothing', units => {
+    for (const scale of [1, 1 / 3, 0.76, 2])
+      for (const { name } of bake.ingredients) expect(typing(bake, name, {}, { scale, units }).changes).toEqual([])
+  })
+
+  test('amounts among words are typed for the batch too', () => {
+    const [list, [row], scale] = ['steps', bake.steps, 0.5]
+    const { text } = rowTexts(bake, { list, row }, { scale })
+    expect(text).toBe('Mix 1 egg and 175 g water for 4 minutes.')
+    const texts = { text: text.replace('4 minutes.', '6 minutes, then add 10 g honey.') }
+    expect(readChange(bake, [], { list, row, texts, scale }).changes[0].row.text).toBe(
+      'Mix 2 eggs and 350 g water for 6 minutes, then add 20 g honey.',
+    )
+    expect(cookedWith('pasta: 800g', { name: 'pasta: 450g' }, { scale }).ingredients[6].name).toBe('pasta: 900g')
   })
 })
 

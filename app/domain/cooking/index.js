@@ -71,4 +71,5 @@ export {
   sayTimerPlace,
   startTimer,
 } from './timers.js'
-export { knownIngredients, knownWeights, readBatch, readChange, rowTexts, skipRow, typedAt } from './typing.js'
+export { knownIngredients, knownWeights, readBatch, readChange, rowTexts, skipRow } from './typing.js'
+export { changesBetween, keepCooked, keepUsed, listUsed, typedAt } from './usedAmounts.js'

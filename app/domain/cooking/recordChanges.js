@@ -1,5 +1,13 @@
 import { compareRevisions, digestChanges, fitDigest } from '../compare/index.js'
-import { addTry, findHomeLine, findLine, findRevision, setMark, tallyForRevision } from '../history/index.js'
+import {
+  addTry,
+  amountChoices,
+  findHomeLine,
+  findLine,
+  findRevision,
+  setMark,
+  tallyForRevision,
+} from '../history/index.js'
 import { LIMITS, LISTS, matchRows, rowHeading, tryKeyWith, underHeading, withLeftIds } from '../recipe/index.js'
 import { applyChanges, withChange, writtenRow } from './changes.js'
 import { findFollowed } from './decide.js'
@@ -12,8 +20,8 @@ import { findSession, recordCooked, replaceSession, withTicksMoved } from './ses
  * What was really `cooked`. A row that was left out and surely typed again ("sea salt" for "salt") is that row, in its
  * place. `typed` is the same under the ids that the cook ticked.
  */
-function settleChanges(base, changes) {
-  const written = applyChanges(base, changes)
+function settleChanges(base, changes, options) {
+  const written = applyChanges(base, changes, options)
   const [typed, cooked] = [{ ...written }, { ...written }]
   for (const list of LISTS) {
     const pairs = matchRows(list, base[list], written[list]).filter(({ how }) => how === 'retyped')
@@ -26,7 +34,7 @@ function settleChanges(base, changes) {
     })
     const skipped = base[list].filter(({ id }) => !kept.has(id)).map(row => ({ list, row, isSkipped: true }))
     const typedRows = new Map(settled.map(({ id }, at) => [id, written[list][at]]))
-    cooked[list] = applyChanges(base, [...placed, ...skipped])[list]
+    cooked[list] = applyChanges(base, [...placed, ...skipped], options)[list]
     typed[list] = cooked[list].map(({ id }) => typedRows.get(id))
   }
   return { typed, cooked }
@@ -69,7 +77,7 @@ export function recordChanges(document, sessionId, { revisionId, changes }, stam
   const session = findSession(document, sessionId)
   if (!changes.length || session?.revisionId !== revisionId || session.state === 'abandoned') return document
   const base = findRevision(document, revisionId)
-  const { typed, cooked } = settleChanges(base, changes)
+  const { typed, cooked } = settleChanges(base, changes, { ...options, choices: amountChoices(document) })
   const tryKey = tryKeyWith(document, cooked)
   const cooksAlike = revision => tryKey(revision) === tryKey(cooked)
   if (cooksAlike(base)) return document

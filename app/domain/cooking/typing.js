@@ -1,5 +1,4 @@
 import {
-  atOwnBatch,
   bothEnds,
   byWeight,
   convertQuantity,
@@ -11,13 +10,15 @@ import {
   parseQuantity,
   scaleAmount,
   scaleForAmount,
-  showAmount,
+  shownAmount,
+  spellRuns,
   totalWeight,
 } from '../amounts/index.js'
 import { listNames } from '../compare/index.js'
 import { isScale, MARK_LIMITS } from '../history/index.js'
 import { fold } from '../words/index.js'
-import { findChange, problemWith, withChange, writtenRow } from './changes.js'
+import { applyChanges, findChange, problemWith, withChange, writtenRow } from './changes.js'
+import { typedAt, withAmountUsed, wordsAtBatch, wordsAtOwnBatch } from './usedAmounts.js'
 
 // What a cook types at the counter: a batch, or what they really used.
 
@@ -85,61 +86,52 @@ export function readBatch(rows, typed, { decimalMark, region } = {}) {
   return isScale(scale) ? { scale } : { problem: `A batch can be up to ${MARK_LIMITS.scale} times smaller or larger.` }
 }
 
-/** The amount that the cook typed for a change, if they typed it at this batch. */
-export const typedAt = (change, scale) => (change?.typed?.scale === scale ? change.typed.amount : undefined)
-
-const ONE_MEASURE = /^(?:≈ )?([\p{N}.,–⁄/]+)(?: ([^\p{N}]+))?$/u
-
-/** An amount at a batch as the two texts of a form. A measure in two parts ("2 tbsp + 2 tsp") takes the smaller unit. */
-function amountTexts(amount, scale, { decimalMark }) {
-  const written = shown => ({ quantity: formatQuantity(shown, { decimalMark }), unit: shown.unit })
-  if (scale === 1 || !bothEnds(amount)[1]) return written(amount)
-  const { text } = showAmount(amount, { scale, decimalMark })
-  const [, quantity, unit = ''] = text.match(ONE_MEASURE) ?? []
-  if (quantity) return { quantity, unit }
-  const scaled = scaleAmount(amount, scale)
-  const smaller = text.split(' ').at(-1)
-  const [low, high] = bothEnds(scaled).map(end => convertQuantity(end, scaled.unit, smaller))
-  return written(low === null ? scaled : { quantity: low, quantityMax: high > low ? high : null, unit: smaller })
+/**
+ * What the form for changing a row of what is `cooked` starts with: its words at the batch, and its amount in the unit
+ * shown. `options` are those of `showRow`.
+ */
+export function rowTexts(cooked, change, options) {
+  const { list, row } = change
+  const words = Object.fromEntries(
+    wordsAtBatch(cooked, list, row, options).map(([field, runs]) => [field, spellRuns(runs)]),
+  )
+  if (list === 'steps') return words
+  const amount = typedAt(change, options.scale) ?? shownAmount(row, options)
+  return { quantity: formatQuantity(amount, options), unit: amount.unit, ...words }
 }
 
-/** What the form for changing a row starts with: its texts, with the amount as it stands at this batch. */
-export function rowTexts({ list, row, typed }, scale, device = {}) {
-  if (list === 'steps') return { text: row.text }
-  const amount = typedAt({ typed }, scale)
-  return { ...amountTexts(amount ?? row, amount ? 1 : scale, device), name: row.name, note: row.note }
-}
-
-function readAmount(texts, known, written, scale, device) {
+function readIngredient(revision, opened, texts, options) {
+  const { list, row } = opened
+  const { amount: quantities, problem } = parseTyped(texts.quantity, options.decimalMark)
+  const written = writtenRow(revision, list, row.id)
   // An amount that reads as it did is not worked out again from its own rounded text.
-  const same = known.find(change => {
-    const { quantity, unit } = rowTexts(change, scale, device)
+  const same = [opened, written && { list, row: written }].filter(Boolean).find(change => {
+    const { quantity, unit } = rowTexts(revision, change, options)
     return quantity === texts.quantity && unit === texts.unit
   })
-  if (same) return { own: same.row, typed: same.typed }
-  const { amount: quantities, problem } = parseTyped(texts.quantity, device.decimalMark)
-  if (problem) return { problem }
-  const amount = { ...quantities, unit: texts.unit }
-  return { own: atOwnBatch(amount, scale, written, device.region), typed: { amount, scale } }
+  if (problem && !same) return { problem: { field: 'quantity', message: problem } }
+  const typed = { ...scaleAmount(row, options.scale), name: texts.name, note: texts.note }
+  const measured = row.quantity === null ? { ...typed, ...quantities, unit: texts.unit } : typed
+  const reworded = { ...row, ...wordsAtOwnBatch(revision, list, row, measured, options) }
+  if (same === opened) return { change: { list, row: reworded, ...(opened.typed && { typed: opened.typed }) } }
+  const used = { ...options, retyped: ['name', 'note'].filter(field => reworded[field] !== row[field]) }
+  if (same) return { change: { list, row: withAmountUsed(revision, reworded, written, { ...used, scale: 1 }).row } }
+  return { change: withAmountUsed(revision, reworded, { ...quantities, unit: texts.unit }, used) }
 }
 
 /**
- * Takes in the `texts` typed for a `row` of a `list` at a batch of `scale`. The row is the revision's, or a new one.
+ * Takes in the `texts` typed over `rowTexts` for a `row` of a `list`, which is as it is being cooked, or a new one.
  * Gives the new `changes`, or a `problem` as `{ field, message }`.
  */
-export function readChange(revision, changes, { list, row, texts: untrimmed, scale }, device = {}) {
+export function readChange(revision, changes, { list, row, texts: untrimmed, scale }, shown = {}) {
   const texts = Object.fromEntries(Object.entries(untrimmed).map(([key, text]) => [key, text.trim()]))
-  let change = { list, row: { ...row, text: texts.text } }
-  if (list === 'ingredients') {
-    const written = writtenRow(revision, list, row.id)
-    const known = [findChange(changes, list, row.id), written && { list, row: written }].filter(Boolean)
-    const { own, typed, problem } = readAmount(texts, known, written, scale, device)
-    if (problem) return { problem: { field: 'quantity', message: problem } }
-    const { quantityMax, ...rest } = row
-    const amount = { quantity: own.quantity, ...(own.quantityMax && { quantityMax: own.quantityMax }), unit: own.unit }
-    change = { list, row: { ...rest, ...amount, name: texts.name, note: texts.note }, ...(typed && { typed }) }
-  }
-  return checked(revision, withChange(revision, changes, change))
+  const options = { ...shown, scale }
+  const cooked = applyChanges(revision, changes, { ...shown, keepsSkipped: true })
+  const { change, problem } =
+    list === 'steps'
+      ? { change: { list, row: { ...row, ...wordsAtOwnBatch(cooked, list, row, { ...row, ...texts }, options) } } }
+      : readIngredient(revision, { ...findChange(changes, list, row.id), list, row }, texts, options)
+  return problem ? { problem } : checked(revision, withChange(revision, changes, change))
 }
 
 /** Leaves a row out, with the same result as `readChange`. */

@@ -1,4 +1,16 @@
-import { findBatch, LISTS, matchRows, rowKey, withLeftIds } from '../recipe/index.js'
+import { formatAmount } from '../amounts/index.js'
+import { groupBy } from '../helpers.js'
+import { amountChoices } from '../history/index.js'
+import {
+  findBatch,
+  findLeftBehind,
+  findRepeats,
+  LISTS,
+  matchRows,
+  rowKey,
+  withLeftIds,
+  withRepeats,
+} from '../recipe/index.js'
 import { draftParents } from './saveDraft.js'
 
 /**
@@ -6,7 +18,7 @@ import { draftParents } from './saveDraft.js'
  *
  * @typedef Question
  * @property key Names what was asked, so an answer lapses when the draft moves on: "×2?" says nothing of ×3.
- * @property kind 'row' or 'batch'.
+ * @property kind 'row', 'batch' or 'repeat'.
  * @property answer The cook's, or true where the app is sure, or undefined while it is open.
  */
 
@@ -59,10 +71,36 @@ function batchQuestion(parent, content, answers) {
 }
 
 /**
+ * The `content` with an amount that was changed in one place changed in the others too, and a question for each such
+ * amount, with its `places` as `{ from, to, list, field, row, place }`.
+ */
+function settleRepeats(edited, typed, answers, options) {
+  const ask = (cause, places, isSure) => {
+    const key = `repeat/${cause}/${places.map(({ from, to }) => `${from}/${to}`)}`
+    return { kind: 'repeat', key, places, answer: answers[key] ?? (isSure || undefined) }
+  }
+  const behind = findLeftBehind(edited, typed, options.choices).map(({ row, resized }) => {
+    const [from, to] = [row, resized].map(amount => formatAmount(amount, options))
+    return ask(`list/${row.id}`, [{ from, to, list: 'ingredients', field: 'quantity', row, resized }])
+  })
+  const agreed = questions => questions.flatMap(({ answer, places }) => (answer ? places : []))
+  const caughtUp = new Map(agreed(behind).map(({ row, resized }) => [row, resized]))
+  const content = { ...typed, ingredients: typed.ingredients.map(row => caughtUp.get(row) ?? row) }
+  const repeats = findRepeats(edited, content, options).map(repeat => {
+    const place = content[repeat.list].findIndex(({ id }) => id === repeat.rowId)
+    return { ...repeat, place, row: content[repeat.list][place] }
+  })
+  const asked = [...groupBy(repeats, ({ cause, isSure }) => `${cause}/${isSure}`)].map(([cause, places]) =>
+    ask(cause, places, places[0].isSure),
+  )
+  return { content: withRepeats(content, agreed(asked)), questions: [...behind, ...asked] }
+}
+
+/**
  * A draft's content as it will be saved, given the cook's `answers` to its `questions`, of which most drafts have none.
  * It is told against its `parent`, at the `batch` taken. `toldBatch` is the factor that the cook gave, if they did.
  */
-export function settleDraft(document, typed, origin, answers = {}) {
+export function settleDraft(document, typed, origin, answers = {}, decimalMark = '.') {
   const { edited, parent, merged } = draftParents(document, origin)
   const parents = [...new Set([edited, parent, merged])].filter(Boolean)
   const content = { ...typed }
@@ -73,11 +111,13 @@ export function settleDraft(document, typed, origin, answers = {}) {
   })
   const scaled = batchQuestion(parent, content, answers)
   const batch = { factor: scaled.answer ? scaled.factor : 1, isSure: true }
+  const options = { factor: edited === parent ? batch.factor : 1, choices: amountChoices(document), decimalMark }
+  const repeated = settleRepeats(edited, content, answers, options)
   return {
-    content,
+    content: repeated.content,
     parent,
     batch,
     toldBatch: scaled.key in answers ? batch.factor : undefined,
-    questions: [...questions, scaled].filter(Boolean),
+    questions: [...questions, scaled, ...repeated.questions].filter(Boolean),
   }
 }

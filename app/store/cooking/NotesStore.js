@@ -1,6 +1,5 @@
 import {
   areNotesEdited,
-  correctCook,
   deleteCook,
   draftNotes,
   findFollowed,
@@ -17,8 +16,8 @@ import { cookKey } from '../core/storedKeys'
 
 /** The log of cooks and its notes form. Whatever is typed is kept as a draft until it is saved or discarded. */
 export class NotesStore {
-  constructor({ decisions, documents, drafts, ideas, navigator, stamp, stored, ui }) {
-    Object.assign(this, { decisions, documents, drafts, ideas, navigator, stamp, ui })
+  constructor({ changes, decisions, documents, drafts, ideas, navigator, stamp, stored, ui }) {
+    Object.assign(this, { changes, decisions, documents, drafts, ideas, navigator, stamp, ui })
     Object.assign(this, { typed: stored.notesDrafts, typedTastings: stored.tastingDrafts })
   }
 
@@ -114,9 +113,8 @@ export class NotesStore {
   }
 
   correct(session, facts) {
-    return this.ui.attempt('The session couldn’t be changed.', () =>
-      this.changeOwn(session, stored => correctCook(stored, session.id, facts, this.stamp())),
-    )
+    const save = change => this.ui.attempt('The session couldn’t be changed.', () => this.changeOwn(session, change))
+    return this.changes.correct(session, facts, save)
   }
 
   /** The form closes first, since one that is open on a deleted cook counts as lost. */

@@ -170,3 +170,34 @@ describe('a cook that is still being written down', () => {
     expectImprovised(await finish(root))
   })
 })
+
+describe('a batch that is changed after 195 g of water was typed', () => {
+  const ANSWERS = [
+    ['Still 195 g', 0.5, 390],
+    ['Scale it to 98 g', 0.5, 195],
+    ['Cancel', 1, 195],
+  ]
+  const outcome = ({ revisions, sessions: [{ revisionId, scale = 1 }] }) => [
+    scale,
+    revisions.find(({ id }) => id === revisionId).ingredients[1].quantity,
+  ]
+
+  test.each(ANSWERS)('asks while cooking: %s', async (answer, ...expected) => {
+    const root = await device.launch({ recipes: [recipe] })
+    await root.cooking.begin(recipe.id, r1.id)
+    const session = findOpenSession(root.documents.get(recipe.id))
+    root.changes.type(r1, session, 'ingredients', water, waterAt('195'))
+    await answering(root, answer, root.changes.changeBatch(r1, session, 0.5))
+    expect(outcome(await finish(root))).toEqual(expected)
+  })
+
+  test.each(ANSWERS)('asks when a finished cook is corrected: %s', async (answer, ...expected) => {
+    const root = await device.launch({ recipes: [cooked(recipe, { rating: 5 })] })
+    await root.documents.open(recipe.id)
+    const cook = () => root.documents.get(recipe.id).sessions[0]
+    root.changes.type(r1, cook(), 'ingredients', water, waterAt('195'))
+    await root.changes.saveAfterwards(cook())
+    await answering(root, answer, root.notes.correct(cook(), { scale: 0.5 }))
+    expect(outcome(root.documents.get(recipe.id))).toEqual(expected)
+  })
+})

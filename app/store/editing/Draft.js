@@ -74,7 +74,7 @@ export class Draft {
     const { parent, mergedRevisionId, startsVariant } = this
     // Not the name itself, or each letter of it would settle the draft again.
     const origin = { parentRevisionId: parent.id, mergedRevisionId, variantName: startsVariant ? '' : undefined }
-    return settleDraft(this.document, this.reviewed, origin, this.answers)
+    return settleDraft(this.document, this.reviewed, origin, this.answers, this.form.decimalMark)
   }
 
   get comparison() {
