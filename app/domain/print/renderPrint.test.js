@@ -295,7 +295,8 @@ describe('scaling', () => {
   test('gives what a scale can weigh, with the device’s decimal mark', () => {
     const print = render(revisedLoaf(), {}, { scale: 9 / 8, decimalMark: ',' })
     expect(textsOf(print, 'ingredient')[3]).toMatch(/^≈ 422 g .*\(375\sg\s×1⅛\)$/)
-    expect(textsOf(print, 'ingredient').join()).toMatch(/≈ \d+,\d g/)
+    const small = render(recipe({ ingredients: [ingredient(7, 'g', 'yeast')] }), {}, { scale: 9 / 8, decimalMark: ',' })
+    expect(textsOf(small, 'ingredient')[0]).toMatch(/^≈ 7,9 g/)
   })
 
   test('keeps the written amount beside a converted one', () => {
@@ -334,6 +335,7 @@ describe('the baker’s sheet', () => {
     ])
     expect(textsOf(print, 'total')).toEqual(['Total weight 172% 860 g 1720 g 2580 g', 'Hydration 72%'])
     expect(textsOf(print, 'footnote')).toEqual([
+      'Amounts in notes and steps are for ×1 | ×2 | ×3.',
       'Percentages are of bread flour + rye flour.',
       'Hydration leaves out eggs.',
       'The total leaves out what isn’t weighed: eggs, seeds: 30g.',
