@@ -40,7 +40,7 @@ function DetailsForm({ book, onClose }) {
   return (
     <>
       <Field label='Book name' error={wasRefused ? refusal : null} autoFocus {...bind('title')} {...submits} />
-      <Field label='Subtitle or dedication (optional)' {...bind('subtitle')} {...submits} />
+      <Field label='Subtitle (optional)' {...bind('subtitle')} {...submits} />
       <Field label='By (optional)' {...bind('author')} {...submits} />
       <Button title={book ? 'Save' : 'Choose recipes'} variant='primary' busy={isSaving} onPress={save} />
     </>

@@ -76,7 +76,11 @@ const VersionForm = observer(function VersionForm({ bookId, entry, onClose }) {
           ? 'The book stays with this revision, whatever is saved later.'
           : 'The book follows the favourite, or the current revision where there is none.'}
       </Text>
-      {isElsewhere && <Text role='status'>The book has this revision already.</Text>}
+      {printing.length > 0 && (
+        <Text variant='small' role='status'>
+          The book has this revision already.
+        </Text>
+      )}
       <Button title='Use this one' variant='primary' disabled={isDone || isElsewhere} onPress={finish(false)} />
       <Button title='Add it as well' disabled={isDone || printing.length > 0} onPress={finish(true)} />
     </>

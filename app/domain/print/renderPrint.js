@@ -50,7 +50,7 @@ export function layOutPrint(document, revisionId, preset, options) {
     fontPt,
     ingredientColumns: plan.columns,
     ingredientPlacement: plan.placement,
-    sideWidth,
+    sideWidth: change.sideWidthPercent ? null : sideWidth,
     adjustments: [
       layout.fitToOnePage &&
         pageCount > 1 &&

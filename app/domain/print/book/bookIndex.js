@@ -4,6 +4,9 @@ import { byLetter } from './arrangeBook.js'
 
 const inOrder = (items, locale) => byLetter(items, locale).flatMap(group => group.items)
 
+// “Shell Pasta” loses a capital, but “rote Beete” doesn't.
+const headingOf = food => capitalized(food === capitalized(food) ? food.toLowerCase() : food)
+
 /**
  * All that the index could say, in order: each title as `{ key, name, page }`, and each of the recipes' `foods` as
  * `{ key, name, recipes }` with such titles under it. A `key` is what the book keeps to strike a line out.
@@ -13,14 +16,14 @@ export function listIndex(recipes, locale) {
   const titles = inOrder(recipes, locale).map(({ indexKey, name, page, foods: own }) => {
     for (const food of own) {
       const key = plainTerms(food)
-      const heading = remember(foods, key, () => ({ key, name: capitalized(food.toLowerCase()), recipes: [] }))
+      // “Beef Goulash” stands next to “Beef” as it is.
+      if (`${plainTerms(name)} `.startsWith(`${key} `)) continue
+      const heading = remember(foods, key, () => ({ key, name: headingOf(food), recipes: [] }))
       heading.recipes.push({ key: `${key}/${indexKey}`, name, page })
     }
     return { key: `/${indexKey}`, name, page }
   })
-  // "Yogurt" over nothing but the recipe "Yogurt" would say it twice.
-  const addsNothing = ({ key, recipes }) => recipes.every(({ name }) => plainTerms(name) === key)
-  return inOrder([...[...foods.values()].filter(food => !addsNothing(food)), ...titles], locale)
+  return inOrder([...foods.values(), ...titles], locale)
 }
 
 /** A food goes with the last recipe under it. */

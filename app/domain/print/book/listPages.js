@@ -12,6 +12,8 @@ const HANGING = 0.9
 const EASY_LIST = 30
 const NARROWEST_INDEX_COLUMN = 12
 const COLUMN_GAP = 2
+// So many titles stay in one column with their food.
+const KEPT_UNDER_FOOD = 5
 // In letters. A longer opening text would be tiring in centred italics.
 const BRIEF_OPENING = 300
 
@@ -122,9 +124,10 @@ export function pourIndex(flow, index, recipes, { showsTags, locale }) {
         gap,
         keepsWithNext: true,
       }),
-    ...recipes.map(recipe => () => {
+    ...recipes.map((recipe, at) => () => {
       const under = titleBlock('indexUnderFood', recipe, width - size * HANGING)
-      return { ...under, lines: movedTo(size * HANGING, under.lines), gap: 0, group: name }
+      const keepsWithNext = recipes.length <= KEPT_UNDER_FOOD && at < recipes.length - 1
+      return { ...under, lines: movedTo(size * HANGING, under.lines), gap: 0, keepsWithNext }
     }),
   ]
 

@@ -142,8 +142,8 @@ export function* layOutBook(entries, preset, options = {}) {
   const content = { voices: makeVoices(layout.typeface) }
   const binder = createBinder(content, layout, setup, { title, isTwoSided: setup.binding > 0 || facingPages })
   const { pages, soFar } = binder
-  const pagesOf = (pour, size) => {
-    const flow = openFlow(content, layout, { ...setup, size })
+  const pagesOf = (pour, { size, isTight }) => {
+    const flow = openFlow(content, { ...layout, isTight }, { ...setup, size })
     pour(flow)
     return flow.sheets.pages
   }
@@ -151,12 +151,15 @@ export function* layOutBook(entries, preset, options = {}) {
   const lists = []
   const addList = (pour, words) => {
     const start = pages.length
-    lists.push(() => binder.putAt(start, pagesOf(pour), words))
-    lists.at(-1)()
+    const roomy = pagesOf(pour, {})
+    const tight = roomy.length > 1 ? pagesOf(pour, { isTight: true }) : roomy
+    const isTight = tight.length < roomy.length
+    binder.add(isTight ? tight : roomy, words)
+    lists.push(() => binder.putAt(start, pagesOf(pour, { isTight }), words))
   }
 
   const turnToRight = () => facingPages && liesOnRight(pages.length) && binder.add([[]], null)
-  const addPart = (pour, words, size) => binder.add(pagesOf(pour, size), words)
+  const addPart = (pour, words, size) => binder.add(pagesOf(pour, { size }), words)
 
   if (book.titlePage) addPart(flow => pourTitlePage(flow, { ...book, title }), null)
   yield soFar({ progress: 0 })

@@ -3,9 +3,9 @@ import { wrapParagraph } from '../type/wrapParagraph.js'
 import { block, ruledOff, textLines } from './textLines.js'
 
 /** Grand on a full sheet, modest on a card, and smaller for a title that would otherwise pass two lines. */
-function titleSize(title, { width, height }, base) {
+function titleSize(title, { width, height }, { size: base, titleShare }) {
   const smallest = base * 1.25
-  let size = Math.min(base * 2.9, Math.max(base * 1.7, height * 0.052), width / 5)
+  let size = Math.min(base * 2.9, Math.max(base * 1.7, height * titleShare), width / 5)
   while (size > smallest && wrapParagraph(title, width / size).length > 2) size = Math.max(smallest, size * 0.92)
   return size
 }
@@ -13,7 +13,7 @@ function titleSize(title, { width, height }, base) {
 export function mastheadBlocks({ title, facts, remarks }, area, style) {
   const { width } = area
   const { size, smallSize } = style
-  const titleLines = textLines(title, style, { width, size: titleSize(title, area, size), spacing: 1.15 })
+  const titleLines = textLines(title, style, { width, size: titleSize(title, area, style), spacing: 1.15 })
   const parts = [
     { role: 'title', lines: titleLines, gap: 0 },
     { role: 'facts', lines: textLines(facts, style, { width, spacing: 1.35 }), gap: size * 0.2 },

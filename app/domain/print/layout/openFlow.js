@@ -2,6 +2,8 @@ import { createSheets } from './createSheets.js'
 import { flowSection } from './flowSection.js'
 
 const SMALLEST_TYPE = 8
+// A title's size, as a share of the page's height. In a book it must rank below a chapter's.
+const TITLE_SHARES = { alone: 0.052, inBook: 0.042 }
 
 function styleOf({ voices, rtl = false, hasMarks = false }, { paper, typeface, lineSpacing, show, isTight }, size) {
   // A card has no room for a full sheet's white space, and Garamond looks smaller than Atkinson at the same size.
@@ -35,6 +37,7 @@ export function openFlow(content, layout, { size = layout.fontPt, startY, ...set
   const style = styleOf(content, layout, size)
   const sheets = createSheets(layout, style, setup)
   style.textWidth = sheets.width
+  style.titleShare = setup.isInBook ? TITLE_SHARES.inBook : TITLE_SHARES.alone
   const wholeWidth = () => ({ x: 0, width: sheets.width })
   const topOf = page => ({ page, y: sheets.topOf(page), isTop: true })
 
