@@ -1,7 +1,7 @@
 // Everyday histories about which a feature could easily say something untrue.
 import { cooked, ingredient, newId, recipe, revise, setIngredient, stamp, step } from '../../test/builders/index.js'
 import { formatAmount } from './amounts/index.js'
-import { combineRevisions } from './combine/index.js'
+import { combineRevisions, describeCollision } from './combine/index.js'
 import {
   basisProblem,
   chosenBaseIds,
@@ -12,9 +12,18 @@ import {
   describeRow,
   findChanges,
 } from './compare/index.js'
-import { batchBetween, batchesAmong, currentRevision, servingsAtBatch, setBatch, tallyForTry } from './history/index.js'
+import {
+  addVariant,
+  batchBetween,
+  batchesAmong,
+  currentRevision,
+  servingsAtBatch,
+  setBatch,
+  tallyForTry,
+} from './history/index.js'
 import {
   chartStory,
+  defaultReference,
   findRepeatedTry,
   makeTable,
   markCell,
@@ -117,6 +126,22 @@ describe('one food in place of another', () => {
   ])('is never combined with %s unasked', (_, theirs, line) => {
     const sweet = choice => combined(cake(), honey, theirs, choice).lines?.filter(one => !/flour|butter/.test(one))
     expect([undefined, 'left', 'right'].map(sweet)).toEqual([undefined, ['100 g honey'], [line]])
+  })
+
+  test('is named where Combine asks about the removal', () => {
+    const start = cake()
+    const document = revise(edited(start, honey), set('sugar', 80), { from: start.currentRevisionId })
+    const sides = document.revisions.slice(1)
+    const [collision] = combineRevisions(document, ...sides.map(({ id }) => id)).collisions
+    expect(describeCollision(collision, sides, {}).left).toBe('Removed, and 100 g honey added')
+  })
+
+  test('in a variant that only ties isn’t what every other try is marked against', () => {
+    const main = rated(cake(), [set('sugar', 80), 5])
+    const origin = { parentRevisionId: main.currentRevisionId, variantName: 'Honey' }
+    const both = addVariant(main, inTurn(honey)(currentRevision(main)), origin, stamp())
+    const document = cooked(both, { rating: 5, revisionId: both.revisions[2].id })
+    expect(defaultReference(document, makeTable(document).columns).revision.number).toBe(2)
   })
 
   test('may stay beside another, and raises no question beside a change elsewhere', () => {
@@ -246,6 +271,11 @@ describe('a batch', () => {
     expect(batchesAmong(setBatch(document, r2.id, 1, stamp()), [r1, r4])).toEqual([r2])
   })
 
+  test('is named in a CSV file whose amounts were scaled to it', () => {
+    const csv = writeTriesCsv(edited(loaf(), [times(2), set('salt', 16)]), { atOneBatch: true })
+    expect(csv).toMatch(/Amounts,for the batch of r2,[^]*"salt, g",20,16/)
+  })
+
   test('is found though it was made over two revisions', () => {
     const document = edited(loaf(), set('bread flour', 1000), [set('water', 700), set('salt', 20), set('yeast', 2)])
     expect(story(document, 'salt').levels[0].revisions.map(({ number }) => number)).toContain(3)
@@ -288,6 +318,7 @@ describe('one decision', () => {
     const document = between(['Bake at 200/180°C fan.'], ['Bake at 220/200°C fan.'])
     const [{ cells }] = makeTable(document).rows
     expect(markCell(cells[1], cells[0])).toBe('more')
+    expect(digest(document)).toBe('bake 200/180°C fan→220/200°C fan')
     expect(writeTriesCsv(document)).toContain('200/180°C fan,220/200°C fan')
   })
 

@@ -89,7 +89,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
       {part === 'table' ? (
         <TriesTable
           // Other columns start afresh, and other cells from their own height.
-          key={`${scope} ${order} ${basis} ${table.rows.length}`}
+          key={`${scope} ${order} ${basis}`}
           {...table}
           reference={reference}
           display={display}

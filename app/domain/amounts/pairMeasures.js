@@ -142,7 +142,8 @@ export function measureChange({ left, right }) {
         other => other.unitId === form.unitId && !other.isFan === !form.isFan && other.text !== form.text,
       ),
     ])
-    .find(([, other]) => other)
+    // The 200 of "200/180°C fan" has no unit of its own.
+    .find(([, other]) => other && /\D/.test(other.text))
   const [from, to] = changed ?? [left, right]
   return fromTo(changed && from.figures && to.figures ? from.figures : from.text, to.text)
 }

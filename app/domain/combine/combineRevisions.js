@@ -2,7 +2,7 @@ import { byCreation, findRevision, nearestCommonAncestors } from '../history/ind
 import { LISTS, recipeDetails, tagKey } from '../recipe/index.js'
 import { combineFields } from './combineFields.js'
 import { combineList } from './combineList.js'
-import { settleDoubles, settleMoves, settleSwaps, uniteAdded, uniteRetyped } from './sameRows.js'
+import { findSubstitutes, settleDoubles, settleMoves, settleSwaps, uniteAdded, uniteRetyped } from './sameRows.js'
 import { chooseBatch, settleAmounts, settleStepAmounts } from './settleAmounts.js'
 import { mapSides, SIDES, sideToTake } from './threeWay.js'
 
@@ -56,12 +56,23 @@ export function combineRevisions(document, leftId, rightId, choices = {}) {
   const batch = chooseBatch(document, saved, written, ask)
   const [ingredients, steps] = LISTS.map(list => uniteAdded(list, written, { batch, sideOrder }, ask))
   const revisions = settleAmounts(ingredients.revisions, batch, ingredients.settled, ask)
+  const substitutes = findSubstitutes(written, batch)
+  const askOfRow = collision => {
+    const remover = SIDES.find(side => !collision[side])
+    return ask({ ...collision, substitute: substitutes[remover]?.get(collision.row.id) })
+  }
   const rowsOf = (list, sides, { apart }) =>
-    settleDoubles(list, combineList(list, sides, sideOrder, ask), written, apart, ask)
+    settleDoubles(list, combineList(list, sides, sideOrder, askOfRow), written, apart, ask)
   const content = {
     ...combineDetails(revisions, ask),
     tags: combineTags(revisions, sideOrder, ask),
-    ingredients: settleSwaps(rowsOf('ingredients', revisions, ingredients), written, batch, ingredients.apart, ask),
+    ingredients: settleSwaps(
+      rowsOf('ingredients', revisions, ingredients),
+      written,
+      substitutes,
+      ingredients.apart,
+      ask,
+    ),
     steps: settleStepAmounts(
       settleMoves(rowsOf('steps', steps.revisions, steps), written, choices, ask),
       written,

@@ -17,8 +17,9 @@ function spellRow(list, row, options) {
 
 const WHOLE_ROWS = ['row', 'moved', 'addedByBoth', 'twice', 'swapped']
 
-function wordsFor({ field, list, tag, isHeading }, options) {
-  if (WHOLE_ROWS.includes(field)) return row => (row ? spellRow(list, row, options) : 'Removed')
+function wordsFor({ field, list, tag, isHeading, substitute }, options) {
+  const removed = substitute ? `Removed, and ${spellRow(list, substitute, options)} added` : 'Removed'
+  if (WHOLE_ROWS.includes(field)) return row => (row ? spellRow(list, row, options) : removed)
   const text = holder => {
     const declared = findField(list ?? 'recipe', field)
     return readField(declared, holder) || `No ${declared.label.toLowerCase()}`

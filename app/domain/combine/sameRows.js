@@ -176,20 +176,27 @@ export function settleDoubles(list, rows, revisions, apart, ask) {
   }, rows)
 }
 
+/** For each side, the ingredient that may have taken the place of each inherited one, by that one's id. */
+export function findSubstitutes(revisions, { sure }) {
+  const [ancestor] = revisions.bases
+  const swapsOn = side => (ancestor ? findSwaps(ancestor, revisions[side], sure[side]) : [])
+  return Object.fromEntries(
+    SIDES.map(side => [side, new Map(swapsOn(side).map(({ left, right }) => [left.id, right]))]),
+  )
+}
+
 /**
  * The combined ingredients, after asking wherever they hold two in the place of one: one cook deleted the sugar and added
  * honey, and the other added syrup instead, or had less sugar and was given their way.
  */
-export function settleSwaps(rows, revisions, { sure }, apart, ask) {
-  const [ancestor] = revisions.bases
-  if (!ancestor) return rows
+export function settleSwaps(rows, revisions, substitutes, apart, ask) {
+  const ids = mapSides(revisions, ({ ingredients }) => idsOf(ingredients))
   const kept = new Map(rows.map(row => [row.id, row]))
-  const successors = SIDES.map(side => {
-    const swaps = findSwaps(ancestor, revisions[side], sure[side]).map(({ left, right }) => [left.id, right.id])
-    return new Map([...revisions[side].ingredients.map(({ id }) => [id, id]), ...swaps])
-  })
-  for (const base of ancestor.ingredients) {
-    const [left, right] = successors.map(ids => kept.get(ids.get(base.id)))
+  for (const base of revisions.bases[0]?.ingredients ?? []) {
+    const [left, right] = SIDES.map(side => {
+      const { id } = substitutes[side].get(base.id) ?? base
+      return ids[side].has(id) && kept.get(id)
+    })
     if (!left || !right || foodKey(left) === foodKey(right) || (apart.has(left.id) && apart.has(right.id))) continue
     const question = { key: `ingredients/${base.id}/swapped`, field: 'swapped', list: 'ingredients', row: left }
     kept.delete({ left: right, right: left }[ask({ ...question, base, left, right, both: true })]?.id)

@@ -70,10 +70,11 @@ export const orderColumns = (columns, order) =>
     ? columns
     : [...columns].sort((a, b) => averageOn(order, b) - averageOn(order, a) || bestFirst(a.cooks, b.cooks))
 
-/** The column to mark all the others against, until one is chosen: the keeper, or the best, or the first. */
+/** The column to mark all the others against, until one is chosen: the keeper, or the best, or the first. Of equals, the main recipe's. */
 export function defaultReference(document, columns) {
   const keepers = columns.filter(column => column.isKeeper)
-  const [best] = bestRated([...columns].reverse(), ({ cooks }) => cooks)
+  const tied = bestRated([...columns].reverse(), ({ cooks }) => cooks)
+  const best = tied.find(({ line }) => !line) ?? tied[0]
   return (
     keepers.findLast(({ id }) => findHomeLine(document, id).kind === 'main') ?? keepers.at(-1) ?? best ?? columns[0]
   )

@@ -73,7 +73,7 @@ function writeNote({ tastedAt, name, scale, rating, notes }, decimalMark) {
  */
 export function writeTriesCsv(document, options = {}) {
   const { decimalMark = '.' } = options
-  const { columns, rows } = makeTable(document, options)
+  const { columns, rows, shown } = makeTable(document, options)
   const writeNumber = number => String(Number(number.toPrecision(10))).replace('.', decimalMark)
   const line = (name, write) => [name, ...columns.map(write)]
   const title = ({ revision, repeats, name, line }) =>
@@ -82,6 +82,7 @@ export function writeTriesCsv(document, options = {}) {
     line('Try', title),
     line('Date', ({ date }) => calendarDay(date)),
     ...(options.basis === 'serving' ? [line('Amounts', ({ revision }) => `for one ${portionName(revision)}`)] : []),
+    ...(rows[0]?.id === 'size' ? [line('Amounts', () => `for the batch of ${revisionLabel(shown)}`)] : []),
     ...rows.flatMap(row =>
       row.kind === 'reading'
         ? writeReadings(row, columns, writeNumber)

@@ -1,4 +1,4 @@
-import { tableCaption } from '../../tries/index.js'
+import { columnLabel, tableCaption } from '../../tries/index.js'
 import { describeIdeas } from '../content/describeIdeas.js'
 import { describeRecipe } from '../content/describeRecipe.js'
 import { drawPrint } from '../html/drawPrint.js'
@@ -34,10 +34,12 @@ const proseBlock = (role, paragraph, style, { size, gap = style.rowSpace } = {})
 function pourTable(flow, log, options) {
   const { style, sheets } = flow
   const table = describeTable(log, options)
-  const letters = table.hasLetters ? ' A letter stands for one wording of a step.' : ''
-  const caption = measureParagraph([
-    style.voices.aside(tableCaption(log.document, { ...log, basis: 'amount' }) + letters),
-  ])
+  const remarks = [
+    `Marked against ${columnLabel(log.reference)}.`,
+    tableCaption(log.document, { ...log, basis: 'amount' }),
+    table.hasLetters && 'A letter stands for one wording of a step.',
+  ]
+  const caption = measureParagraph([style.voices.aside(remarks.filter(Boolean).join(' '))])
   const signs = Object.entries(SIGN_WORDS).filter(([sign]) => table.signs.has(sign))
   const key = [
     keyBlock(signs, sheets.width, style),
