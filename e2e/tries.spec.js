@@ -44,6 +44,20 @@ test('a row is as tall before its tallest cell comes as after, and only as tall 
   await expect.poll(heightOf).toBeLessThan(atFirst)
 })
 
+test('one tap says that a batch is none, and another takes that back', async ({ page }) => {
+  const doubled = ({ ingredients }) => ({
+    ingredients: ingredients.map(row => ({ ...row, quantity: row.quantity * 2 })),
+  })
+  await openRecipe(page, revise(revise(bread(), doubled), setIngredient('salt', { quantity: 16 })), '/tries')
+  const salt = button(page, 'The story of salt')
+  await expect(salt).toContainText(/20 g.*20 g.*16 g/)
+  await press(page, 'It isn’t. r2 isn’t a bigger batch of r1.')
+  await expect(salt).toContainText(/10 g.*20 g.*16 g/)
+  await expect(button(page, /^It is\./)).toBeFocused()
+  await press(page, /^It is\./)
+  await expect(salt).toContainText(/20 g.*20 g.*16 g/)
+})
+
 test('cooks that were only rated leave no empty row of notes', async ({ page }) => {
   const salted = revise(cooked(bread(), { rating: 3 }), setIngredient('salt', { quantity: 12 }))
   await openRecipe(page, cooked(salted, { rating: 4 }), '/tries')

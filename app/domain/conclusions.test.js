@@ -163,6 +163,11 @@ describe('one food in place of another', () => {
     expect(told.levels.map(level => spellLevel(level))).toEqual(['syrup instead', 'honey instead', '100 g', 'None'])
   })
 
+  test('never makes a story say that a loaf was best without flour', () => {
+    const document = rated(loaf(), [retype('bread flour', '200 g tapioca; 300 g rice flour'), 5])
+    expect(sayVerdict(story(document, 'bread flour'))).toMatch(/^Using rice flour instead rated best/)
+  })
+
   test('is one change, though the old food’s note went with it', () => {
     expect(countChanges(edited(cake(), retype('butter', '100 g oil')))).toBe(1)
   })
@@ -279,6 +284,14 @@ describe('a batch', () => {
   test('is found though it was made over two revisions', () => {
     const document = edited(loaf(), set('bread flour', 1000), [set('water', 700), set('salt', 20), set('yeast', 2)])
     expect(story(document, 'salt').levels[0].revisions.map(({ number }) => number)).toContain(3)
+  })
+
+  test('made over two revisions is asked about before a later amount is called best', () => {
+    const rest = [set('water', 700), set('salt', 20), set('yeast', 2)]
+    const document = rated(loaf(), [set('bread flour', 1000), 1], [rest, 3], [set('salt', 16), 5])
+    const { id } = document.revisions[2]
+    expect(story(document, 'salt')).toMatchObject({ doubt: { id }, unknown: [{ number: 4 }] })
+    expect(sayVerdict(story(setBatch(document, id, 2, stamp()), 'salt'))).toMatch(/^8 g rated best/)
   })
 
   test('that is unsure withholds the story until the cook says', () => {

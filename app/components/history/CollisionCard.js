@@ -52,7 +52,7 @@ function Option({ caption, text, words, own, isChosen, onPress }) {
 /** One collision, with each option in full. The words in which the sides differ are marked. */
 export default function CollisionCard({ document, collision, sides, choice, onChoose }) {
   const { subject, was, captions, ...texts } = describeCollision(collision, sides, useStore().services.device)
-  const words = UNMARKED.includes(collision.field) ? null : diffText(texts.left, texts.right)
+  const words = UNMARKED.includes(collision.field) || collision.substitute ? null : diffText(texts.left, texts.right)
   return (
     <Card role='radiogroup' aria-label={subject} style={styles.card}>
       <View>

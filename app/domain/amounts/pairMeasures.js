@@ -142,8 +142,9 @@ export function measureChange({ left, right }) {
         other => other.unitId === form.unitId && !other.isFan === !form.isFan && other.text !== form.text,
       ),
     ])
-    // The 200 of "200/180°C fan" has no unit of its own.
-    .find(([, other]) => other && /\D/.test(other.text))
+    .find(([, other]) => other)
+  // The 200 of "200/180°C fan" has no unit of its own.
+  if (changed && !/\D/.test(changed[1].text)) return fromTo(left.text, right.text)
   const [from, to] = changed ?? [left, right]
   return fromTo(changed && from.figures && to.figures ? from.figures : from.text, to.text)
 }

@@ -1,16 +1,7 @@
 import { formatAmount } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
-import { amountChoices } from '../history/index.js'
-import {
-  findBatch,
-  findLeftBehind,
-  findRepeats,
-  LISTS,
-  matchRows,
-  rowKey,
-  withLeftIds,
-  withRepeats,
-} from '../recipe/index.js'
+import { amountChoices, guessBatch } from '../history/index.js'
+import { findLeftBehind, findRepeats, LISTS, matchRows, rowKey, withLeftIds, withRepeats } from '../recipe/index.js'
 import { draftParents } from './saveDraft.js'
 
 /**
@@ -64,8 +55,8 @@ function settleList(list, document, parents, content, answers) {
   }
 }
 
-function batchQuestion(parent, content, answers) {
-  const { factor, isSure } = findBatch(parent, content)
+function batchQuestion(document, parent, content, answers) {
+  const { factor, isSure } = guessBatch(document, parent, content)
   const key = `batch/${factor}`
   return factor !== 1 && { kind: 'batch', key, factor, parent, answer: answers[key] ?? (isSure || undefined) }
 }
@@ -109,7 +100,7 @@ export function settleDraft(document, typed, origin, answers = {}, decimalMark =
     content[list] = settled.rows
     return settled.questions
   })
-  const scaled = batchQuestion(parent, content, answers)
+  const scaled = batchQuestion(document, parent, content, answers)
   const batch = { factor: scaled.answer ? scaled.factor : 1, isSure: true }
   const options = { factor: edited === parent ? batch.factor : 1, choices: amountChoices(document), decimalMark }
   const repeated = settleRepeats(edited, content, answers, options)

@@ -1,10 +1,35 @@
-import { isMultiple, plainFactor } from '../amounts/index.js'
+import { isMultiple, plainFactor, sameAmount } from '../amounts/index.js'
 import { cached } from '../helpers.js'
 import { findBatch, findWholeBatch, SAME_BATCH } from '../recipe/index.js'
 import { findRevision } from './lookup.js'
 import { readMark, setMark } from './marks/marks.js'
 
 const guessFromParent = cached(revision => cached(parent => findBatch(parent, revision)))
+const guessFromEarlier = cached(content =>
+  cached(earlier => {
+    const [from, to] = [earlier, content].map(({ ingredients }) => ingredients.find(row => row.quantity))
+    return (from && to && !sameAmount(from, to) && findWholeBatch(earlier, content)) || 1
+  }),
+)
+
+const MOST_SAVES = 4
+
+/**
+ * What batch of its `parent` a content seems to be. Flour doubled in one save and all the rest in the next may be a
+ * doubling, though neither save is one by itself.
+ */
+export function guessBatch(document, parent, content) {
+  const own = guessFromParent(content)(parent)
+  let later = parent
+  for (let saves = 2; own.factor === 1 && saves <= MOST_SAVES; saves++) {
+    const earlier = findRevision(document, later.parentRevisionId)
+    if (!earlier || guessFromParent(later)(earlier).factor !== 1) break
+    const factor = guessFromEarlier(content)(earlier)
+    if (factor !== 1 && guessFromEarlier(parent)(earlier) === 1) return { factor, isSure: false }
+    later = earlier
+  }
+  return own
+}
 
 /** Records the cook's word that a revision is its parent times `factor`, or with 1 that it is the same batch. */
 export const setBatch = (document, revisionId, factor, stamp) =>
@@ -13,7 +38,7 @@ export const setBatch = (document, revisionId, factor, stamp) =>
 /** A revision's batch against its parent's, as `{ factor, isSure }`. What the cook has said `isTold`, and beats the `guess`. */
 export function batchFromParent(document, revision) {
   const parent = findRevision(document, revision.parentRevisionId)
-  const guess = parent ? guessFromParent(revision)(parent) : SAME_BATCH
+  const guess = parent ? guessBatch(document, parent, revision) : SAME_BATCH
   const told = readMark(document, 'batch', revision.id)
   return told ? { factor: told, isSure: true, isTold: true, guess } : guess
 }

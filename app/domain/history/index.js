@@ -1,7 +1,7 @@
 export { addRevision, addTry, createDocument, placeNewRevision } from './addRevision.js'
 export { amountChoices, chooseFollows } from './amountChoices.js'
 export { ancestorIds, findHeads, listParentIds, nearestCommonAncestors } from './ancestry.js'
-export { batchBetween, batchesAmong, batchFromParent, servingsAtBatch, setBatch } from './batches.js'
+export { batchBetween, batchesAmong, batchFromParent, guessBatch, servingsAtBatch, setBatch } from './batches.js'
 export {
   isKeeper,
   isSummaryEdited,

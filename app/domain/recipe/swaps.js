@@ -1,6 +1,6 @@
 import { amountKey, followsBatch, isFlour, scaleAmount } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
-import { matchRows } from './pairRows.js'
+import { areToldApart, matchRows } from './pairRows.js'
 import { findBatch } from './sameBatch.js'
 
 /**
@@ -22,7 +22,8 @@ export function findSwaps(left, right, factor) {
   const retyped = gone.flatMap(row => {
     const equal = byAmount.get(amountKey(scaleAmount(row, batch)))?.shift()
     const other = equal || (isFlour(row) && flour) || (gone.length === 1 && come[0])
-    return other ? { left: row, right: other, isSure: isOneForOne && followsBatch(batch, row, other) } : []
+    if (!other || areToldApart(row, other)) return []
+    return { left: row, right: other, isSure: isOneForOne && followsBatch(batch, row, other) }
   })
   return [...typedOver, ...retyped]
 }

@@ -80,11 +80,12 @@ function followRows(revisions, list) {
     gone.push(...dropped)
     const [parent] = parents
     const swaps = list === 'ingredients' && dropped.length ? findSwaps(parent, revision) : []
-    for (const { left, right } of swaps.filter(({ isSure }) => isSure)) {
+    for (const { left, right, isSure } of swaps) {
       const pair = [layouts.get(parent.id).inOrder[parent[list].indexOf(left)], inOrder[placeOf.get(right.id)]]
       // Syrup for the honey that replaced the sugar stands in the sugar's place too.
-      const substitutes = new Set(pair.flatMap(variable => [...(variable.substitutes ?? [variable])]))
-      for (const variable of substitutes) variable.substitutes = substitutes
+      const sharers = new Set(pair.flatMap(variable => [...(variable.substitutes ?? [variable])]))
+      if (isSure) for (const variable of sharers) variable.substitutes = sharers
+      else pair.forEach((variable, at) => (variable.likelySubstitutes ??= new Set()).add(pair[1 - at]))
     }
     return { inOrder, places, doubts }
   }
@@ -168,8 +169,8 @@ export function mayHave(document, variable, revision) {
 }
 
 /** The row that stands in the place of an ingredient that a revision lacks: the honey, in the sugar's story. */
-export const findSubstitute = (document, { substitutes = [] }, revision) =>
-  [...substitutes].map(other => findIn(document, other, revision)).find(Boolean)?.row
+export const findSubstitute = (document, { substitutes = [], likelySubstitutes = [] }, revision) =>
+  [...substitutes, ...likelySubstitutes].map(other => findIn(document, other, revision)).find(Boolean)?.row
 
 /** Where a revision has a variable, as `{ row, place }` with a number's `measure`; null where it hasn't. */
 export function findIn(document, variable, revision) {
