@@ -109,7 +109,9 @@ test('a cook’s markup stays text in a log and a comparison', async ({ page }) 
 
 test('the timeline prints the log of the revisions that it shows, as previewed', async ({ page }) => {
   await openRecipe(page, twelveTries(), '/timeline')
+  await press(page, 'Timeline options')
   await page.getByLabel('Cooked only').click()
+  await press(page, 'Done')
   await press(page, 'Print the development log')
   await expect(previewSheets(page).first()).toContainText('12 of 13 revisions')
   await page.getByLabel('Revisions in the log').selectOption('all')
