@@ -42,7 +42,7 @@ test('a baker who adds 20 g of water and gives five stars is told that amount is
   await press(page, 'Finish')
   await finishWith(page, '5 stars', 'No, just that once')
 
-  await expect(page.getByText('One-off try: water 350→370 g')).toBeVisible()
+  await expect(page.getByText('Changed: water 350→370 g')).toBeVisible()
   const { revisions, sessions, currentRevisionId } = await storedRecipe(page, recipe.id)
   expect(revisions.map(waterOf)).toEqual([340, 350, 370])
   expect(sessions[1]).toMatchObject({ revisionId: revisions[2].id, rating: 5 })

@@ -7,10 +7,17 @@ import { space } from '../../style/tokens'
 import NoCooks from '../cook/NoCooks'
 import Button from '../core/Button'
 import RecycledList from '../core/RecycledList'
+import Text from '../core/Text'
 import SessionCard from './SessionCard'
 
 // A newly finished cook goes on top, and should be seen there.
 const FROM_THE_TOP = { disabled: true }
+
+const Key = () => (
+  <Text variant='caption' tone='muted' style={styles.key}>
+    Each time you cook it is a session. Tap one for its stars and notes.
+  </Text>
+)
 
 export default function SessionList({ document, onOpen }) {
   const { cooking } = useStore()
@@ -36,10 +43,11 @@ export default function SessionList({ document, onOpen }) {
       data={sessions}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SessionCard document={document} session={item} onOpen={onOpen} />}
+      ListHeaderComponent={Key}
       maintainVisibleContentPosition={FROM_THE_TOP}
       contentContainerStyle={styles.list}
     />
   )
 }
 
-const styles = StyleSheet.create({ list: { padding: space.lg } })
+const styles = StyleSheet.create({ list: { padding: space.lg }, key: { marginBottom: space.sm } })

@@ -35,10 +35,10 @@ export function describeCook(document, session, device) {
   ].filter(Boolean)
 }
 
-/** "One-off try: water 750→770 g", or nothing for a cook that followed a recipe. */
+/** "Changed: water 750→770 g", or nothing for a cook that followed a recipe. */
 export function describeTry(document, { revisionId }) {
   if (findLine(document, revisionId).kind !== 'try') return ''
-  return ['One-off try', revisionSummary(document, findRevision(document, revisionId))].filter(Boolean).join(': ')
+  return ['Changed', revisionSummary(document, findRevision(document, revisionId))].filter(Boolean).join(': ')
 }
 
 /** "Tasted 3 Mar 2025 · Ana" */

@@ -45,14 +45,16 @@ export default observer(function PresetSettings({ printing }) {
           </Touchable>
         ))}
       </View>
-      <View style={layout.wrap}>
-        <Button
-          title='Manage presets'
-          variant='quiet'
-          icon='tune-variant'
-          onPress={() => navigator.navigate('Presets')}
-        />
-      </View>
+      {presets.all.some(preset => !preset.isBuiltIn) && (
+        <View style={layout.wrap}>
+          <Button
+            title='Manage presets'
+            variant='quiet'
+            icon='tune-variant'
+            onPress={() => navigator.navigate('Presets')}
+          />
+        </View>
+      )}
       <PresetNameSheet visible={isNaming} onSave={printing.saveAs} onClose={() => setNaming(false)} />
     </>
   )

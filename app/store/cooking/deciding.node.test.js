@@ -99,6 +99,27 @@ describe('a change made while cooking', () => {
     expect(app.amounts()).toEqual([1, 4, 100])
   })
 
+  test.each([
+    ['Keep it in the recipe', 1],
+    ['No, just that once', 2 / 3],
+  ])('is on offer when its notes are applied to a recipe that has moved on: %s', async (answer, milk) => {
+    const app = await kitchen()
+    const { id } = app.now()
+    await app.cook({ milk: '1' })
+    await app.documents.update(id, stored => revise(stored, setIngredient('eggs', { quantity: 4 })))
+    await app.ideas.save(id, { text: 'More cheese' }, { text: 'Leeks' })
+    await app.notes.edit(app.last(), { rating: 4 })
+    const applying = app.notes.apply(app.now(), app.last(), () => {})
+    await answering(app, answer, applying)
+    const draft = app.drafts.get(id)
+    draft.form.ingredients[2].type({ quantity: '150' })
+    await app.drafts.submit(draft)
+    draft.tickIdea(draft.ideas[0], true)
+    await app.drafts.save(draft)
+    expect([app.offer(), app.amounts()]).toEqual([null, [milk, 4, 150]])
+    expect(listIdeas(app.now()).map(({ revision }) => revision)).toEqual([currentRevision(app.now()), undefined])
+  })
+
   test('is put away with its deleted session, and comes back with Undo', async () => {
     const app = await kitchen()
     await app.cook({ milk: '1' })

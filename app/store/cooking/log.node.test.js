@@ -1,6 +1,6 @@
 import { bread, cooked } from '../../../test/builders'
 import { answering, failOnce, memoryDevice } from '../../../test/memoryApp'
-import { readCookDay } from '../../domain/cooking'
+import { checkTasting, readCookDay } from '../../domain/cooking'
 import { acceptImport, isYours } from '../../domain/files'
 import { cookScore, listTastings } from '../../domain/history'
 
@@ -24,6 +24,14 @@ test('a chosen day keeps the time of day, and is never in the future', () => {
   }
   // A cook from a device whose clock ran ahead can still have its batch corrected.
   expect(readCookDay('2025-01-31', at, new Date(2020, 0, 1))).toEqual({ date: new Date(at) })
+})
+
+test('a tasting can be dated on the day of its cook, and no earlier', () => {
+  const [finished, now] = [new Date(2025, 2, 10, 18), new Date(2025, 2, 12, 9)]
+  const [session] = cooked(bread(), { finishedAt: finished.toISOString() }).sessions
+  const problemOn = day =>
+    checkTasting({ day, tastedAt: now.toISOString(), rating: 4, notes: '' }, session, now).problems.day
+  expect(['2025-03-09', '2025-03-10'].map(problemOn)).toEqual(['It hadn’t been cooked yet on that day.', undefined])
 })
 
 test('“Nothing to say” clears the badge, which an empty form doesn’t', async () => {

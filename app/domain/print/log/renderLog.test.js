@@ -2,7 +2,7 @@ import fc from 'fast-check'
 
 import { generateRecipe } from '../../../../test/builders/generate.js'
 import { salt } from '../../../../test/builders/histories.js'
-import { bread, cooked, revise, setIngredient } from '../../../../test/builders/index.js'
+import { bread, cooked, revise, setIngredient, stamp } from '../../../../test/builders/index.js'
 import { cookEveryRevision, twelveTries } from '../../../../test/builders/twelveTries.js'
 import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
 import {
@@ -17,7 +17,8 @@ import {
 import { squeezed } from '../../../../test/print/rowTexts.js'
 import { hardRecipes, plainPreset } from '../../../../test/print/samples.js'
 import { keeperStart, tellingsOf, withHistory } from '../../../../test/print/stories.js'
-import { renderLog } from '../../index.js'
+import { saveIdeas, tickIdeas } from '../../cooking/index.js'
+import { renderLog, renderPrint } from '../../index.js'
 import { gatherLog } from './gatherLog.js'
 import { layOutLog } from './renderLog.js'
 
@@ -161,4 +162,14 @@ test('keeps a table whole that would run over by only a few rows', () => {
       expect(rowCounts.slice(1).filter(count => count < 5)).toEqual([])
     }
   }
+})
+
+test('ideas print with how they went, in the log and on a sheet that asks for them', () => {
+  const rated = cooked(bread(), { rating: 4 })
+  const [rye, seeds] = ['Some rye', 'Seeds on top'].map(text => ({ id: stamp().newId(), text }))
+  const document = tickIdeas(saveIdeas(rated, [rye, seeds], stamp()), [rye.id], rated.currentRevisionId, stamp())
+  const sheetWith = show => renderPrint(document, document.currentRevisionId, plainPreset({ show }))
+  for (const print of [logOf(document), sheetWith({ ideas: true })])
+    expect(textsOf(print, 'idea')).toEqual(['Seeds on top', 'Some rye (revision 1, 4 of 5 stars)'])
+  for (const print of [logOf(document, { hasNotes: false }), sheetWith({})]) expect(textsOf(print, 'idea')).toEqual([])
 })
