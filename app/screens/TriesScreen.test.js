@@ -55,7 +55,7 @@ test('the save sheet says when a draft repeats an earlier try', async () => {
   await renderApp({ recipes: [recipe], route: ['Editor', { recipeId: recipe.id, parentRevisionId }] })
   await changeQuantity('salt', '9')
   await press('Save')
-  await screen.findByText('Same ingredients and steps as r1: 3 stars from 1 session.')
+  await screen.findByText('Same ingredients and steps as revision 1: 3 stars from 1 session.')
 })
 
 test('a head takes a tap while Android measures it where it was before the table scrolled', async () => {

@@ -42,7 +42,7 @@ test.each(['running', 'closed'])(
 
     await press('4 stars', 'radio')
     await press('Save notes')
-    expect(await screen.findByRole('button', { name: /r1, 4 of 5 stars$/ })).toBeOnTheScreen()
+    expect(await screen.findByRole('button', { name: /Revision 1, 4 of 5 stars$/ })).toBeOnTheScreen()
     expect(await storedSessions(root, recipe)).toMatchObject([{ state: 'noted', rating: 4 }])
   },
 )

@@ -46,7 +46,7 @@ test('Acceptance check 12: checks 2 to 11 pass in one sitting with no network', 
   await act(async () => notifications.tap(reminderId))
   await press('4 stars', 'radio')
   await press('Save notes')
-  await screen.findByRole('button', { name: /r2, 4 of 5 stars$/ })
+  await screen.findByRole('button', { name: /Revision 2, 4 of 5 stars$/ })
   await press('Back')
 
   await press(/^Bread, 2 revisions/)
