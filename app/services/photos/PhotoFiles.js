@@ -99,8 +99,13 @@ export class PhotoFiles {
     return bytes && (await this.codec.hash(bytes)) === hash ? bytes : null
   }
 
-  knownAddress(hash, { isSmall }) {
-    return this.addresses.get((isSmall ? smallName : wholeName)(hash))
+  /** Calls `draw` with the photo's `address`, unless the function that this returns has been called first. */
+  show(hash, options, draw) {
+    let isWanted = true
+    this.address(hash, options)
+      .catch(() => null)
+      .then(uri => isWanted && draw(uri))
+    return () => void (isWanted = false)
   }
 
   /** A URI to show, or null for a photo that isn't on this device. */

@@ -147,13 +147,13 @@ function recipesInJson(text) {
   return recipesIn(data)
 }
 
-/** Gives a document's `photoEntries` in a zip. Each is read only when asked for, and a damaged one reads as null. */
+/** Gives a document's `photoEntries` in a zip. Each is read when asked for, or gives null, and is to be checked by its hash. */
 function photoFinder(entries, read) {
   const orNull = error => (orRefusal('', error), null)
   const byHash = new Map(
     entries.map(entry => {
       const [, hash] = PHOTO_ENTRY.exec(entry.name)
-      return [hash, { hash, size: entry.size, read: () => readEntry(read, entry).catch(orNull) }]
+      return [hash, { hash, size: entry.size, read: () => readEntry(read, { ...entry, crc: null }).catch(orNull) }]
     }),
   )
   return document => {

@@ -134,7 +134,7 @@ export function openReader(file) {
   }
 }
 
-/** An entry's bytes, through a `read` from `openReader`. */
+/** An entry's bytes, through a `read` from `openReader`. A `crc` of null leaves the checking to the caller. */
 export async function readEntry(read, { size, packedSize, start, isLocked, method, crc }) {
   if (isLocked) throw new Refusal('It is locked with a password.')
   if (method !== 0 && method !== 8) throw new Refusal('It is packed in a way that this app can’t unpack.')
@@ -145,5 +145,5 @@ export async function readEntry(read, { size, packedSize, start, isLocked, metho
   const packed = await read(from, from + packedSize)
   const bytes = method ? unpack(Inflate, packed, size) : packed
   // A gzip file has its own checksum, which `gunzip` checks.
-  return isGzip(bytes) ? bytes : checked(bytes, crc)
+  return crc === null || isGzip(bytes) ? bytes : checked(bytes, crc)
 }
