@@ -3,7 +3,8 @@ import { unzipSync } from 'fflate'
 
 import { bread, cooked } from '../test/builders/index.js'
 import { LOCATION, segment } from '../test/builders/pictures.js'
-import { addPhotos, button, importFile, openApp, openRecipe, press } from './support/app.js'
+import { addPhotos, button, choose, importFile, openApp, openRecipe, press } from './support/app.js'
+import { previewSheets, savePdf } from './support/pdf.js'
 import { expect, test } from './support/test.js'
 
 // Where each Exif orientation stores the upright picture's corners: top left, top right, bottom left, bottom right.
@@ -41,7 +42,10 @@ async function look(bytes) {
   return `${bitmap.width}×${bitmap.height} ${corners.join('')}`
 }
 
-test('photos taken any way up reach another cook upright, and without their location', async ({ page, otherCook }) => {
+test('photos taken any way up reach another cook and their paper upright, and without a location', async ({
+  page,
+  otherCook,
+}) => {
   const recipe = cooked(bread())
   await openRecipe(page, recipe, `/notes/${recipe.sessions[0].id}`)
   const files = await Promise.all(STORED.map((corners, at) => cameraFile(page, corners, at)))
@@ -65,4 +69,12 @@ test('photos taken any way up reach another cook upright, and without their loca
   await importFile(otherCook, path)
   await press(otherCook, 'More for Bread', 'Photos and cover', 'More for this photo', 'Make it the cover', 'Back')
   await expect(button(otherCook, /^Cover: Photo 1 of r1/).locator('img')).toHaveJSProperty('naturalWidth', 2048)
+
+  await press(otherCook, 'Print/PDF')
+  await choose(otherCook, 'tab', 'Cover')
+  for (const choice of ['Square', 'Bottom or right']) await choose(otherCook, 'radio', choice)
+  await expect(previewSheets(otherCook).locator('image')).toHaveAttribute('href', /^data:image\/jpeg/)
+  await savePdf(otherCook)
+  const [, printed] = /data:image\/jpeg;base64,([^"]+)/.exec(await otherCook.getAttribute('#printed-pages', 'srcdoc'))
+  expect(await page.evaluate(look, [...Buffer.from(printed, 'base64')])).toBe('512×512 GGKK')
 })

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 
 import BookLoader from '../components/book/BookLoader'
 import BookSettings from '../components/book/BookSettings'
+import CoverSettings from '../components/print/CoverSettings'
 import PageSettings, { IngredientSettings } from '../components/print/PageSettings'
 import PresetSettings from '../components/print/PresetSettings'
 import PrintView from '../components/print/PrintView'
@@ -9,6 +10,7 @@ import { BatchSettings } from '../components/print/ScaleSettings'
 import ShowSettings from '../components/print/ShowSettings'
 import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
+import { coveredRecipes } from '../domain/print'
 
 // These are the book's own switches.
 const NOT_THE_PRESETS = ['cookNotes', 'tags']
@@ -19,7 +21,7 @@ export default function BookPrintScreen({ route }) {
 }
 
 function BookPages({ book }) {
-  const { books } = useStore()
+  const { books, library } = useStore()
   const [print] = useState(() => books.printOf(book.id))
   useEffect(() => print.start(), [print])
   const { printing, pages } = print
@@ -33,6 +35,7 @@ function BookPages({ book }) {
       </PageSettings>
     ),
     Text: <TextSettings printing={printing} canFit />,
+    ...(coveredRecipes(book, library.summaries).length > 0 && { Covers: <CoverSettings printing={printing} /> }),
     Show: <ShowSettings printing={printing} hints={HINTS} without={NOT_THE_PRESETS} />,
   }
   return <PrintView subtitle={book.title} printing={printing} pages={pages} tabs={tabs} />

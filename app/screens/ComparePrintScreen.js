@@ -11,6 +11,7 @@ import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
 import { choosePair } from '../domain/compare'
 import { currentRevision, revisionLabel } from '../domain/history'
+import { photosOfTry } from '../domain/photos'
 import { layOutComparison } from '../domain/print'
 
 // Any other switch could hide a change.
@@ -30,16 +31,28 @@ function ComparisonPrint({ document, left, right }) {
   const { printing } = root
   const [changesOnly, setChangesOnly] = useState(false)
   const [hasNotes, setNotes] = useState(false)
+  const [hasPhotos, setPhotos] = useState(true)
   const view = useMemo(() => root.openComparison(document, { left, right }), [root, document, left, right])
   const pages = useMemo(
-    () => printing.pagesOf((layout, options) => layOutComparison(view, layout, { ...options, changesOnly, hasNotes })),
-    [printing, view, changesOnly, hasNotes],
+    () =>
+      printing.pagesOf((layout, options) =>
+        layOutComparison(view, layout, { ...options, changesOnly, hasNotes, hasPhotos }),
+      ),
+    [printing, view, changesOnly, hasNotes, hasPhotos],
   )
   const tabs = {
     Show: (
       <View>
         <SwitchRow label='Changes only' value={changesOnly} onChange={setChangesOnly} />
         <SwitchRow label='Tasting notes' hint='What was said of each side' value={hasNotes} onChange={setNotes} />
+        {[left, right].some(({ id }) => photosOfTry(document, id).length) && (
+          <SwitchRow
+            label='Photos'
+            hint='Captions print with the tasting notes'
+            value={hasPhotos}
+            onChange={setPhotos}
+          />
+        )}
         <ShowSettings printing={printing} only={PRESET_SWITCHES} />
       </View>
     ),

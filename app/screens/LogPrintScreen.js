@@ -21,7 +21,7 @@ export default function LogPrintScreen({ route }) {
 function LogPrint({ document, scope: firstScope, revisionIds }) {
   const { printing, services } = useStore()
   const [scope, setScope] = useState(firstScope)
-  const [parts, setParts] = useState(LOG_PARTS)
+  const [parts, setParts] = useState({ ...LOG_PARTS, hasPhotos: true })
   // Apart from the pages, since no print setting changes it.
   const log = useMemo(
     () => gatherLog(document, { ...services.device, scope, revisionIds: revisionIds?.split(',') }),

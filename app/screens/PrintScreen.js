@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import OpenOffer from '../components/cook/OpenOffer'
 import RecipeLoader from '../components/core/RecipeLoader'
+import CoverSettings from '../components/print/CoverSettings'
 import PageSettings, { IngredientSettings } from '../components/print/PageSettings'
 import PresetSettings from '../components/print/PresetSettings'
 import PrintView from '../components/print/PrintView'
@@ -12,6 +13,7 @@ import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
 import { asCounted } from '../domain/compare'
 import { currentRevision, findRevision, revisionInWords, titleAt } from '../domain/history'
+import { coverOf } from '../domain/photos'
 import { layOutPrint } from '../domain/print'
 
 export default function PrintScreen({ route }) {
@@ -41,6 +43,7 @@ function RecipePrint({ document, revision }) {
       </PageSettings>
     ),
     Text: <TextSettings printing={printing} canFit />,
+    ...(coverOf(document) && { Cover: <CoverSettings printing={printing} /> }),
     Show: <ShowSettings printing={printing} hints={hintsFor(document, revision)} />,
     Batch: (
       <ScaleSettings printing={printing} revision={asCounted(document, revision)} scale={scale} onScale={setScale} />

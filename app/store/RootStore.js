@@ -120,7 +120,7 @@ export class RootStore {
       jottings: () => new JottingStore({ documents, stamp, ui }),
       photos: () => new PhotoStore({ camera: services.camera, documents, photoFiles, stamp, stored, ui }),
       pasting: () => new PasteStore({ clipboard: services.clipboard, drafts, newId, ui }),
-      printing: () => new PrintStore({ device, presets, printer: services.printer, settings, ui }),
+      printing: () => new PrintStore({ device, photoFiles, presets, printer: services.printer, settings, ui }),
       sharing: () => new ShareStore({ ...outgoing, printing: this.printing, stamp, ui }),
       books: () => new BookStore({ library, navigator, newId, printing: this.printing, recipes, stored, ui }),
     })

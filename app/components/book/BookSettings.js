@@ -3,9 +3,10 @@ import { useState } from 'react'
 import { View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { BOOK_LIMITS } from '../../domain/print'
+import { BOOK_LIMITS, coveredRecipes, titlePageRecipe } from '../../domain/print'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
+import Select from '../core/Select'
 import Stepper from '../core/Stepper'
 import SwitchRow from '../core/SwitchRow'
 import BookDetailsSheet from './BookDetailsSheet'
@@ -24,6 +25,21 @@ const IndexButton = observer(function IndexButton({ pages, onOpen }) {
   )
 })
 
+const TitlePicture = observer(function TitlePicture({ book }) {
+  const { books, library } = useStore()
+  const covered = coveredRecipes(book, library.summaries)
+  if (!covered.length) return null
+  const options = covered.map(({ id, title }) => ({ value: id, label: `With the cover of ${title}` }))
+  return (
+    <Select
+      label='Picture on the title page'
+      options={[{ value: '', label: 'With no picture' }, ...options]}
+      value={titlePageRecipe(book, library.summaries)?.id ?? ''}
+      onChange={books.bind(book, 'coverRecipeId').onChange}
+    />
+  )
+})
+
 /** The Print Layout tab for what belongs to the book, whatever its preset. */
 export default observer(function BookSettings({ book, printing, pages }) {
   const { books } = useStore()
@@ -33,6 +49,7 @@ export default observer(function BookSettings({ book, printing, pages }) {
   return (
     <View>
       <SwitchRow label='Title page' {...bind('titlePage')} />
+      {book.titlePage && <TitlePicture book={book} />}
       <SwitchRow label='Contents' {...bind('contents')} />
       <SwitchRow label='Index' {...bind('index')} />
       <SwitchRow label='Tasting notes' hint='Ratings and notes on the revision that prints' {...bind('notes')} />

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import { revisionLabel } from '../../domain/history'
+import { listPhotos } from '../../domain/photos'
 import { clip, sayCount } from '../../domain/words'
 import Select from '../core/Select'
 import SwitchRow from '../core/SwitchRow'
@@ -23,6 +24,7 @@ export default function LogSettings({ log, parts, onParts, onScope }) {
       )}
       <View>
         <SwitchRow label='Tasting notes and ideas' hint='Dates and stars print either way' {...bind('hasNotes')} />
+        {listPhotos(log.document).length > 0 && <SwitchRow label='Photos' {...bind('hasPhotos')} />}
         <SwitchRow label='Changed steps, word by word' {...bind('hasWords')} />
         {log.findings.single.length > 0 && <SwitchRow label='What made a difference' {...bind('hasFindings')} />}
         {table.rows.length > 0 && (

@@ -26,7 +26,7 @@ export default function PreviewFrame({ pages, zoom }) {
       source={SOURCE}
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={isOwnPage}
-      onLoad={() => connect(message => webView.current.postMessage(message))}
+      onLoad={() => connect(message => webView.current?.postMessage(message))}
       onMessage={({ nativeEvent }) => follow(nativeEvent.data)}
       onContentProcessDidTerminate={restart}
       onRenderProcessGone={restart}

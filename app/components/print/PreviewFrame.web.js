@@ -18,7 +18,7 @@ export default function PreviewFrame({ pages, zoom }) {
       // It gets an origin of its own, with no way to the app's storage, window or address.
       sandbox='allow-scripts'
       srcDoc={previewPage}
-      onLoad={({ target }) => connect(message => target.contentWindow.postMessage(message, '*'))}
+      onLoad={({ target }) => connect(message => target.contentWindow?.postMessage(message, '*'))}
       style={frameStyle}
     />
   )

@@ -22,6 +22,13 @@ const SCRIPT = `
 const desk = document.querySelector('main')
 const wanted = { count: 0, first: 0, pages: [] }
 const shown = new Map()
+const photos = new Map()
+
+function showPhotos() {
+  for (const image of desk.querySelectorAll('image:not([href])')) {
+    if (photos.has(image.dataset.photo)) image.setAttribute('href', photos.get(image.dataset.photo))
+  }
+}
 
 // Every page has its sheet, but only those near the view are drawn on.
 function swapPages({ count, first, pages }) {
@@ -33,6 +40,7 @@ function swapPages({ count, first, pages }) {
   const kept = new Map(pages.map((html, index) => [desk.children[first + index], html]))
   for (const sheet of shown.keys()) if (!kept.has(sheet) && shown.delete(sheet)) sheet.innerHTML = ''
   for (const [sheet, html] of kept) if (shown.get(sheet) !== html && shown.set(sheet, html)) sheet.innerHTML = html
+  showPhotos()
 }
 
 let told = 0
@@ -59,7 +67,8 @@ new ResizeObserver(() => {
 // iOS sends to the window and Android to the document; capturing hears both.
 addEventListener('message', async ({ data, source }) => {
   if (source && source !== parent) return
-  const { styles, ...update } = JSON.parse(data)
+  const { styles, photo, ...update } = JSON.parse(data)
+  if (photo) return photos.set(photo.name, photo.address) && showPhotos()
   Object.assign(wanted, update)
   for (const css of styles) document.head.appendChild(document.createElement('style')).textContent = css
   // The old pages stay up until any new font is ready, so nothing flashes.
@@ -70,7 +79,7 @@ addEventListener('message', async ({ data, source }) => {
 }, true)`
 
 const POLICY =
-  "default-src 'none'; base-uri 'none'; form-action 'none'; style-src 'unsafe-inline'; font-src data:; script-src 'nonce-desk'"
+  "default-src 'none'; base-uri 'none'; form-action 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:; script-src 'nonce-desk'"
 
 /** An empty desk that is loaded once and then handed the printed pages, a few at a time. It may load nothing and run nothing else. */
 export const previewPage = `<!DOCTYPE html>

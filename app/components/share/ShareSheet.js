@@ -6,7 +6,7 @@ import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
 import { describeFile, describeUnsigned, explainOpening, previewWithoutNotes } from '../../domain/files'
 import { revisionInWords } from '../../domain/history'
-import { listPhotoHashes, listPhotos, photosOf } from '../../domain/photos'
+import { coverOf, listPhotoHashes, listPhotos, photosOf } from '../../domain/photos'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -79,6 +79,7 @@ const Choices = observer(function Choices({ document, revision, onFile, onDone }
   const unsigned = settings.authorLabel && describeUnsigned(document)
   const { show } = printing.layout
   const printed = `${show.cookNotes ? 'with its tasting notes and ratings' : 'without tasting notes'}${show.ideas ? ', and with your ideas' : ''}`
+  const cover = coverOf(document) && printing.layout.coverPlace !== 'none' ? '. It shows the cover.' : ''
   const closing = send => () => {
     onDone()
     send()
@@ -112,7 +113,7 @@ const Choices = observer(function Choices({ document, revision, onFile, onDone }
       <Choice
         icon='printer-outline'
         title='PDF'
-        sends={`Only ${shown}, in the layout “${printing.preset.name}”, ${printed}`}
+        sends={`Only ${shown}, in the layout “${printing.preset.name}”, ${printed}${cover}`}
         onPress={closing(() => sharing.sharePdf(document, revision))}
       />
       {unsigned ? (

@@ -5,8 +5,10 @@ export {
   entriesPrinting,
   withEntriesPlaced,
   chosenRevision,
+  coveredRecipes,
   entriesByTitle,
   keeperOrCurrent,
+  titlePageRecipe,
   withMoved,
   withoutRecipes,
   withRecipes,
@@ -16,6 +18,7 @@ export { BOOK_LIMITS, readBook, readBookOptions } from './book/bookSchema.js'
 export { layOutBook, renderBook, someTitles } from './book/renderBook.js'
 export { layOutComparison } from './compared/layOutComparison.js'
 export { drawPages, drawPrint } from './html/drawPrint.js'
+export { listCuts, listPreviewPhotos } from './html/printedPhotos.js'
 export { gatherLog } from './log/gatherLog.js'
 export { layOutLog, LOG_PARTS, renderLog } from './log/renderLog.js'
 export { BOOK_PRESET_ID, builtInPresets } from './presets/builtInPresets.js'

@@ -34,6 +34,11 @@ function columnAdjustments(layout, content, { plan, change }, side) {
   ]
 }
 
+function coverAdjustment({ cover }, { sheets }, change) {
+  if (cover && !sheets.pages.flat().some(({ role }) => role === 'cover')) return 'There is no room for the cover.'
+  return change.coverPlace && 'The last page is full, so the cover is small and with the title.'
+}
+
 /** The pages as placed blocks of marks, in points, and `adjustments`: sentences on where the settings had to give. */
 export function layOutPrint(document, revisionId, preset, options) {
   const layout = readLayout(preset)
@@ -57,6 +62,7 @@ export function layOutPrint(document, revisionId, preset, options) {
         `This doesn’t fit one page even at ${PRINT_RANGES.fontPt.min} pt, so it takes ${pageCount} at ${fontPt} pt. ${fitAdvice(layout, describe)}`,
       pageCount === 1 && fontPt < layout.fontPt && `Set in ${fontPt} pt to fit one page.`,
       ...columnAdjustments(layout, content, { plan, change }, sideWidth),
+      coverAdjustment(content, flow, change),
       breaksAWord(flow.sheets.pages) && 'A word is wider than the page, so it is broken with a hyphen.',
     ].filter(Boolean),
   })

@@ -12,10 +12,18 @@ import {
 const WHOLE = { longSide: PICTURE_LIMITS.longSide, quality: 0.82 }
 // Lists crop it to a square, so its short side counts.
 const SMALL = { longSide: 960, shortSide: 320, quality: 0.72 }
+const PREVIEW = { longSide: 1280, quality: 0.7 }
 
+const fitting = copy => size => ({ ...fitPicture(size, copy), quality: copy.quality })
 const wholeName = hash => `${hash}.jpg`
 const smallName = hash => `${hash}.small.jpg`
 const asId = hash => hash.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5')
+
+function dataUri(bytes) {
+  let text = ''
+  for (let at = 0; at < bytes.length; at += 8192) text += String.fromCharCode.apply(null, bytes.subarray(at, at + 8192))
+  return `data:image/jpeg;base64,${btoa(text)}`
+}
 
 /**
  * Each photo as a bare JPEG named by its SHA-256, with a small copy that is made again whenever it is missing.
@@ -56,10 +64,6 @@ export class PhotoFiles {
     return withoutMetadata(await this.decoding.runExclusive(() => this.codec.redraw(bytes, planFor)))
   }
 
-  shrink(bytes, { quality, ...sides }) {
-    return this.redraw(bytes, size => ({ ...fitPicture(size, sides), quality }))
-  }
-
   /** The id of the photo that this picture becomes. Unlike its hash, it doesn't depend on a device's encoder. */
   async idFor(picture) {
     return asId(await this.codec.hash(picture))
@@ -68,7 +72,7 @@ export class PhotoFiles {
   /** Any picture as a photo, upright and bare, for `keep`. Rejects with the cause if it can't be one. */
   async make(picture) {
     checkPicture(picture)
-    const bytes = await this.shrink(picture, WHOLE)
+    const bytes = await this.redraw(picture, fitting(WHOLE))
     return { id: await this.idFor(picture), hash: await this.codec.hash(bytes), ...measureKeptPhoto(bytes), bytes }
   }
 
@@ -116,11 +120,23 @@ export class PhotoFiles {
     const whole = isSmall && (await this.read(hash))
     if (!whole) return null
     try {
-      await this.folder.write(name, await this.shrink(whole, SMALL))
+      await this.folder.write(name, await this.redraw(whole, fitting(SMALL)))
     } catch {
       return this.address(hash, { isSmall: false })
     }
     return this.folder.address(name)
+  }
+
+  /** A photo redrawn by `planFor`, as a data URI for a page that may load nothing; or null if it isn't here. */
+  async cut(hash, planFor) {
+    const whole = await this.read(hash)
+    return whole && dataUri(await this.redraw(whole, planFor))
+  }
+
+  /** The same for a preview, which does its own cropping. */
+  async preview(hash, { isSmall }) {
+    const small = isSmall && (await this.folder.read(smallName(hash)))
+    return small ? dataUri(small) : this.cut(hash, fitting(isSmall ? SMALL : PREVIEW))
   }
 
   /** The `count` of these photos that are here, and their `bytes`. */

@@ -1,6 +1,6 @@
 import { compareStructural, observable, reaction, runInAction } from 'mobx'
 
-import { bookRows, chosenRevision, layOutBook, readBookOptions, someTitles } from '../../domain/print'
+import { bookRows, chosenRevision, layOutBook, readBookOptions, someTitles, titlePageRecipe } from '../../domain/print'
 import { pacer } from '../core/Job'
 
 // How often progress shows, in milliseconds.
@@ -22,7 +22,10 @@ export class BookPrint {
   }
 
   get settings() {
-    return [this.printing.layout, { ...this.printing.options, ...readBookOptions(this.kept.get()) }]
+    const book = this.kept.get()
+    const shown = book && titlePageRecipe(book, this.library.summaries)
+    const titlePicture = shown && { hash: shown.cover, label: `Photo of ${shown.title}` }
+    return [this.printing.layout, { ...this.printing.options, ...readBookOptions(book), titlePicture }]
   }
 
   /** Follows the settings and the recipes, and keeps the layout with the book. Returns the function that stops it. */

@@ -2,7 +2,7 @@ import { deepEqual } from 'fast-equals'
 import { computed, makeAutoObservable, observable, observableShallow } from 'mobx'
 
 import { safeFileName } from '../../domain/files'
-import { drawPrint, readLayout, readPreset } from '../../domain/print'
+import { drawPrint, listCuts, readLayout, readPreset } from '../../domain/print'
 
 const FAILURES = { print: 'The pages couldn’t be printed.', savePdf: 'The PDF couldn’t be saved.' }
 
@@ -13,9 +13,9 @@ export class PrintStore {
   job = null
   hasFailedToOpen = false
 
-  constructor({ device, presets, printer, settings, ui }) {
+  constructor({ device, photoFiles, presets, printer, settings, ui }) {
     makeAutoObservable(this, { changes: observableShallow }, { autoBind: true })
-    Object.assign(this, { device, presets, printer, settings, ui })
+    Object.assign(this, { device, photoFiles, presets, printer, settings, ui })
   }
 
   get preset() {
@@ -38,7 +38,7 @@ export class PrintStore {
   /** What `renderPrint` takes from the app's settings and the device. */
   get options() {
     const { locale, region, decimalMark } = this.device
-    return { units: this.settings.unitDisplay, locale, region, decimalMark }
+    return { units: this.settings.unitDisplay, locale, region, decimalMark, hasPhotos: true }
   }
 
   get canPrint() {
@@ -66,7 +66,7 @@ export class PrintStore {
    * `followsPreset` needs its `layout` only once the preset is deleted.
    */
   apart({ presetId, layout, followsPreset, otherLayouts }) {
-    const { device, presets, printer, settings: shared, ui } = this
+    const { device, photoFiles, presets, printer, settings: shared, ui } = this
     const settings = observable({
       lastPresetId: presetId,
       get unitDisplay() {
@@ -76,7 +76,7 @@ export class PrintStore {
         Object.assign(this, fields)
       },
     })
-    const printing = new PrintStore({ device, presets, printer, settings, ui })
+    const printing = new PrintStore({ device, photoFiles, presets, printer, settings, ui })
     if (layout && !(followsPreset && printing.preset.id === presetId)) printing.change(layout)
     printing.takeUp(otherLayouts ?? {})
     return printing
@@ -131,7 +131,10 @@ export class PrintStore {
     if (this.job) return
     this.job = job
     await this.ui.attempt(FAILURES[job], async () => {
-      const hasOpened = await this.printer[job](drawPrint(pages), safeFileName(pages.title, 'pdf', pages.label))
+      const pictures = new Map()
+      for (const { key, hash, planFor } of listCuts(pages)) pictures.set(key, await this.photoFiles.cut(hash, planFor))
+      const drawn = drawPrint({ ...pages, pictures })
+      const hasOpened = await this.printer[job](drawn, safeFileName(pages.title, 'pdf', pages.label))
       if (hasOpened === false) this.giveUpPrinting()
     })
     this.finish()

@@ -84,3 +84,15 @@ export function withRestored(entries, former) {
 }
 
 export const entriesByTitle = rows => sortRecipes(rows, 'title').map(row => row.entry)
+
+/** The summaries of a book's recipes that have a cover, in its order. */
+export function coveredRecipes({ entries }, summaries) {
+  const covered = new Map(summaries.filter(({ cover }) => cover).map(summary => [summary.id, summary]))
+  return [...new Set(entries.flatMap(({ recipeId }) => covered.get(recipeId) ?? []))]
+}
+
+/** The one whose cover is on the title page: the one chosen, or else the first. An id of '' is the choice of none. */
+export function titlePageRecipe(book, summaries) {
+  const covered = book.coverRecipeId === '' ? [] : coveredRecipes(book, summaries)
+  return covered.find(({ id }) => id === book.coverRecipeId) ?? covered[0]
+}

@@ -80,6 +80,7 @@ const savedBook = v.looseObject({
   ...optionEntries,
   entries: v.array(entry),
   presetId: v.optional(v.string()),
+  coverRecipeId: v.optional(v.string()),
   layout: v.fallback(v.optional(v.custom(isLayout)), undefined),
 })
 

@@ -1,3 +1,4 @@
+import { photoLine } from '../layout/photoBlocks.js'
 import { bar, block, linesHeight, textLines } from '../layout/textLines.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { wrapParagraph } from '../type/wrapParagraph.js'
@@ -58,18 +59,23 @@ function frame(inset, weight, width, height) {
 }
 
 /** A framed page. It is sized by the paper, not by the recipes' type, and shrinks until all of it fits. */
-export function pourTitlePage({ sheets, style }, { title, subtitle, author }) {
+export function pourTitlePage({ sheets, style }, { title, subtitle, author, picture }) {
   const { width } = sheets
   const { voices } = style
   const top = sheets.topOf(0)
   const height = sheets.footerBottom - top
   const inset = width * 0.1
+  const plate = unit => {
+    const down = Math.min(unit * 19, height * 0.42)
+    const across = Math.min(width - inset * 2, down * 1.5)
+    return { x: (width - across) / 2, width: across, height: down }
+  }
   const linesAt = unit => {
     const size = displaySize(voices.display(title), width - inset * 2, unit * 3.4)
     const under = (run, scale) => centred(run, style, unit * scale, inset)
     const byline = under(voices.display(author), 1.15)
     return [
-      ear(unit * 5, width),
+      picture ? photoLine(picture, plate(unit)) : ear(unit * 5, width),
       space(unit * 1.8),
       ...centred(voices.display(title), style, size, inset, 1.15),
       space(unit * 1.3),

@@ -161,7 +161,7 @@ export function* layOutBook(entries, preset, options = {}) {
   const turnToRight = () => facingPages && liesOnRight(pages.length) && binder.add([[]], null)
   const addPart = (pour, words, size) => binder.add(pagesOf(pour, { size }), words)
 
-  if (book.titlePage) addPart(flow => pourTitlePage(flow, { ...book, title }), null)
+  if (book.titlePage) addPart(flow => pourTitlePage(flow, { ...book, title, picture: options.titlePicture }), null)
   yield soFar({ progress: 0 })
 
   if (!entries.length) throw new Error('A book needs at least one recipe.')

@@ -9,8 +9,10 @@ import {
   revisionSummary,
   tallyForTry,
 } from '../../history/index.js'
+import { photosOfCooks } from '../../photos/index.js'
 import { ratingText } from '../../tries/index.js'
 import { formatDate } from '../../words/index.js'
+import { describePhotos } from '../content/describePhotos.js'
 import { readsRightToLeft } from '../content/describeRecipe.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
 import { isRewritten, marked, markedRuns } from '../content/markedRuns.js'
@@ -33,6 +35,7 @@ function describeSide(document, revision, options) {
     remarks: [origin, cooks.sessions.length ? ratingText(cooks, decimalMark) : ''].map(text =>
       measureParagraph([voices.quiet(text)]),
     ),
+    photos: describePhotos(document, photosOfCooks(cooks.sessions), options),
     tastings: hasNotes ? describeTastings(document, revision, cooks.sessions, options) : [],
   }
 }

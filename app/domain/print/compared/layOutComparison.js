@@ -1,6 +1,7 @@
 import { mastheadBlocks } from '../layout/headingBlocks.js'
 import { bylineLines } from '../layout/noteBlocks.js'
 import { finishPrint, openFlow, readySection } from '../layout/openFlow.js'
+import { photoRows } from '../layout/photoBlocks.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
 import { addRunningText, isHeaded } from '../layout/runningBlocks.js'
 import { keyBlock, SIGN_ROOM, signMarks } from '../layout/signs.js'
@@ -80,6 +81,17 @@ function tastingBlocks(sides, style) {
   })
 }
 
+/** Each side's photos in its own column, so many `across`. */
+function photoBlocks(photosBySide, across, flow) {
+  const { style } = flow
+  const columns = columnsOf(style)
+  const x = SIGN_ROOM * style.size
+  const rows = photosBySide.map(photos => photoRows(photos, { x, width: columns.width - x, across }, flow))
+  return Array.from({ length: Math.max(...rows.map(({ length }) => length)) }, (_, at) =>
+    block('photos', columns.across(rows.map(own => own[at] ?? [])), { gap: style.size * 0.25 }),
+  )
+}
+
 function headsBlock(sides, style) {
   const { width, across } = columnsOf(style)
   const box = { x: SIGN_ROOM * style.size, width: width - SIGN_ROOM * style.size, size: style.smallSize }
@@ -107,6 +119,8 @@ export function layOutComparison(view, preset, options = {}) {
   flow.pour(readySection(mastheadBlocks(content.masthead, { width: sheets.width, height: sheets.emptyHeight }, style)))
   if (key.lines.length) flow.pour(readySection([key]), { gap: style.rowSpace * 2 })
   flow.pour(readySection(sideBlocks(content.sides, style)))
+  const [firstPhotos, morePhotos] = [[0, 1], [1]].map(span => content.sides.map(({ photos }) => photos.slice(...span)))
+  flow.pour(readySection(photoBlocks(firstPhotos, 1, flow)), { gap: style.stepSpace })
   const columnHeads = headsBlock(content.sides, style)
   for (const { heading, items } of content.sections.filter(({ items }) => items.length)) {
     const blocksAt = () => itemBlocks(items, style)
@@ -117,6 +131,8 @@ export function layOutComparison(view, preset, options = {}) {
   if (content.sides.some(({ tastings }) => tastings.length)) {
     flow.pour({ heading: 'Tasting notes', columnHeads, blocksAt: () => tastingBlocks(content.sides, style) })
   }
+  if (morePhotos.flat().length)
+    flow.pour({ ...readySection(photoBlocks(morePhotos, 2, flow), 'More photos'), columnHeads })
   if (layout.show.writingLines) ruleForWriting(flow)
   addRunningText(flow, content)
 

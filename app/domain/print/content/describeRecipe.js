@@ -11,11 +11,13 @@ import {
   tallyForTry,
   titleAt,
 } from '../../history/index.js'
+import { coverOf } from '../../photos/index.js'
 import { capitalized, formatDate, isRightToLeft } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { describeBatches } from './describeBatches.js'
 import { describeIdeas } from './describeIdeas.js'
 import { describeHeadnote, describeMasthead } from './describeMasthead.js'
+import { describePhotos } from './describePhotos.js'
 import { describeIngredients, describeRemoved, describeSteps } from './describeRows.js'
 import { makeVoices } from './voices.js'
 
@@ -68,6 +70,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   source.author = revisionAuthor(document, revision)
   source.summary = (show.changes ? revisionSummary : writtenSummary)(document, written)
   source.batches = describeBatches(document, source, layout.batches)
+  const covers = [layout.coverPlace !== 'none' && coverOf(document)].filter(Boolean)
   return {
     voices,
     rtl: readsRightToLeft(revision),
@@ -77,6 +80,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
     parentNumber: changes?.parent.number,
     hasMarks: changes?.comparison.changeCount > 0,
     batches: source.batches,
+    cover: describePhotos(document, covers, { hasPhotos: given.hasPhotos, locale })[0],
     masthead: describeMasthead(source),
     headnote: describeHeadnote(source),
     groups: describeIngredients(source),

@@ -1,4 +1,5 @@
 import { ANCHORS } from '../layout/textLines.js'
+import { cutKey, previewName } from './printedPhotos.js'
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' }
 
@@ -28,7 +29,20 @@ function textHtml({ x, y, width, size, anchor, runs, rtl }) {
   return `<text ${place} class="${classes.join(' ')}">${innerHtml}</text>`
 }
 
+const ALIGNMENTS = { start: 'xMinYMin', middle: 'xMidYMid', end: 'xMaxYMax' }
+
+// Without `pictures` it is for the preview, which is sent each photo once and finds it by its name.
+function photoHtml(mark, pictures) {
+  const blank = `<rect ${boundsOf(mark)} class="rule" opacity=".4"/>`
+  const address = pictures?.get(cutKey(mark))
+  if (pictures && !address) return blank
+  const source = address ? `href="${address}"` : `data-photo="${previewName(mark)}"`
+  const fit = `preserveAspectRatio="${ALIGNMENTS[mark.focus]} slice"`
+  return `${address ? '' : blank}<image ${boundsOf(mark)} ${fit} role="img" aria-label="${escapeHtml(mark.label)}" ${source}/>`
+}
+
 const MARKS = {
+  photo: photoHtml,
   text: textHtml,
   bar: mark => `<rect ${boundsOf(mark)} class="${mark.ink}"/>`,
   box: mark => `<rect ${boundsOf(mark)} rx="${units(mark.width / 6)}" class="box"/>`,
@@ -41,7 +55,7 @@ const MARKS = {
 }
 
 /** One page as a drawing that scales to the paper's width, so no engine has anything left to lay out. */
-export function pageHtml(blocks, { widthPt, heightPt }) {
-  const marksHtml = blocks.map(block => block.marks.map(mark => MARKS[mark.kind](mark)).join('')).join('\n')
+export function pageHtml(blocks, { widthPt, heightPt, pictures }) {
+  const marksHtml = blocks.map(block => block.marks.map(mark => MARKS[mark.kind](mark, pictures)).join('')).join('\n')
   return `<svg class="page" viewBox="0 0 ${units(widthPt)} ${units(heightPt - FOOT_SLACK)}">${marksHtml}</svg>`
 }

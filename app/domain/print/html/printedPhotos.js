@@ -4,7 +4,16 @@ const PIXELS_IN_ALL = 60e6
 const QUALITY = 0.75
 const FOCUS = { start: 0, middle: 0.5, end: 1 }
 
-export const photoMarks = pages => pages.flat().flatMap(({ marks }) => marks.filter(({ kind }) => kind === 'photo'))
+const photoMarks = pages => pages.flat().flatMap(({ marks }) => marks.filter(({ kind }) => kind === 'photo'))
+
+// In points: up to this, a photo's small copy will do in the preview.
+const isSmall = ({ width, height }) => Math.max(width, height) < 150
+
+export const previewName = mark => `${mark.hash}${isSmall(mark) ? '-small' : ''}`
+
+/** The photos that a preview of these pages needs, as `{ name, hash, isSmall }`. */
+export const listPreviewPhotos = pages =>
+  photoMarks(pages).map(mark => ({ name: previewName(mark), hash: mark.hash, isSmall: isSmall(mark) }))
 
 /** The same for marks that show the same pixels. */
 export const cutKey = ({ hash, focus, width, height }) => `${hash} ${focus} ${width.toFixed(1)} ${height.toFixed(1)}`

@@ -9,6 +9,7 @@ const hiding = name => layout => ({ show: { ...layout.show, [name]: false } })
 const REMEDIES = [
   ['no lines for notes', hiding('writingLines')],
   ['no tasting notes', hiding('cookNotes')],
+  ['no cover', () => ({ coverPlace: 'none' })],
   ['no description', hiding('description')],
   ['the narrowest margins', () => ({ marginMm: PRINT_RANGES.marginMm.min })],
   ['the tightest line spacing', () => ({ lineSpacing: PRINT_RANGES.lineSpacing.min })],

@@ -37,6 +37,7 @@ function arranged(content, layout, setup, change) {
   const flow = openFlow(content, changed, setup)
   const plan = pourRecipe(flow, content, changed)
   if (flow.end.page >= flow.sheets.pageLimit) return null
+  if (plan.lacksCover) return arranged(content, layout, setup, { ...change, coverPlace: 'beside', coverSize: 'small' })
   return { flow, plan, change, pageCount: flow.sheets.pages.length, isCramped: isCramped(flow, plan) }
 }
 

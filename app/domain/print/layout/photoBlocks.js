@@ -9,7 +9,7 @@ const SHARES = {
   end: { small: 0.22, medium: 0.34, large: 0.5 },
 }
 const RATIOS = { wide: 3 / 2, square: 1, tall: 4 / 5 }
-const LEAST_AT_END = 0.17
+const LEAST_AT_END = 0.2
 // A wide cover runs across the page, unless that would leave only a sliver of the picture.
 const WIDEST = 2.6
 // In ems.
@@ -45,7 +45,7 @@ const ratioOf = (cover, { coverShape }) => RATIOS[coverShape] ?? cover.width / c
 function centredCover({ sheets }, cover, layout, room) {
   const ratio = ratioOf(cover, layout)
   const height = Math.min(room, sheets.width / ratio)
-  const width = Math.min(sheets.width, height * (layout.coverShape === 'wide' ? WIDEST : ratio))
+  const width = layout.coverShape === 'wide' && sheets.width <= height * WIDEST ? sheets.width : height * ratio
   return block('cover', [photoLine(cover, { x: (sheets.width - width) / 2, width, height, focus: layout.coverFocus })])
 }
 

@@ -1,7 +1,7 @@
 import { batchSection } from './batchTable.js'
-import { headingBlock, headnoteBlocks, mastheadBlocks } from './headingBlocks.js'
+import { headingBlock, headnoteBlocks } from './headingBlocks.js'
 import { cookBlocks, ideaSections, removedBlocks, WRITING_LINE, writingBlock } from './noteBlocks.js'
-import { readySection } from './openFlow.js'
+import { pourCoverAtEnd, pourOpening } from './photoBlocks.js'
 import { planColumns } from './planColumns.js'
 import { ingredientBlocks, stepBlocks } from './rowBlocks.js'
 
@@ -36,14 +36,15 @@ function stepsRoundList(steps, width, height, style) {
 
 /**
  * Pours what `describeRecipe` gave. Returns the plan of columns that it followed, with the page where the list ends as
- * `listEndsOn`. If the layout `flowsUnder`, the method widens below side ingredients.
+ * `listEndsOn`. It `lacksCover` if that was to end it and found no room.
+ * If the layout `flowsUnder`, the method widens below side ingredients.
  */
 export function pourRecipe(flow, content, layout) {
   const { sheets, style } = flow
   const plan = planColumns(layout, content, style)
 
-  flow.pour(readySection(mastheadBlocks(content.masthead, { width: sheets.width, height: sheets.emptyHeight }, style)))
-  const headnote = flow.pour({ blocksAt: width => headnoteBlocks(content.headnote, width, style) })
+  const headnoteLines = pourOpening(flow, content, layout)
+  const headnote = flow.pour({ blocksAt: width => headnoteBlocks(headnoteLines, width, style) })
   const ingredients = flow.pour(
     content.batches
       ? batchSection(content, style)
@@ -76,6 +77,7 @@ export function pourRecipe(flow, content, layout) {
   })
   flow.pour({ heading: 'Tasting notes', blocksAt: width => cookBlocks(content.cooks, width, style) })
   if (content.ideas) for (const section of ideaSections(content.ideas, style)) flow.pour(section)
+  const lacksCover = content.cover && layout.coverPlace === 'end' && !pourCoverAtEnd(flow, content.cover, layout)
   if (layout.show.writingLines) ruleForWriting(flow)
-  return { ...plan, listEndsOn: ingredients.page }
+  return { ...plan, lacksCover, listEndsOn: ingredients.page }
 }

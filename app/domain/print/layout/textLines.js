@@ -1,7 +1,7 @@
 import { widestWord, wrapParagraph } from '../type/wrapParagraph.js'
 
 // A block is lines that stay together, a line is `{ height, marks }`, and a mark is a thing drawn: text, a filled
-// `bar`, a tick `box`, a `star`, `dots` or a `shape`.
+// `bar`, a tick `box`, a `star`, `dots`, a `shape` or a `photo`.
 // Marks are placed from the line's top left corner, in points.
 
 // Arabic, Thai and emoji reach higher and lower than Latin letters.

@@ -13,9 +13,11 @@ import {
   tallyForRevision,
   tallyForTry,
 } from '../../history/index.js'
+import { photosOf } from '../../photos/index.js'
 import { tryKey } from '../../recipe/index.js'
 import { ABRIDGED, columnLabel, outcomeText, ratingText, readingsText } from '../../tries/index.js'
 import { formatDate, isolate, sayCount } from '../../words/index.js'
+import { describePhotos } from '../content/describePhotos.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
 import { markedRuns } from '../content/markedRuns.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -117,6 +119,7 @@ export function describeEntries(log, options) {
       headline: measureParagraph(headline ? [voices.strong(headline)] : [voices.aside(since), voices.strong(digest)]),
       changes: measureParagraph(headline ? [voices.aside(since), voices.plain(digest)] : []),
       steps: hasWords && comparison ? describeStepChanges(comparison, options) : [],
+      photos: describePhotos(document, own.flatMap(photosOf), options),
       tastings: describeTastings(document, revision, own, options),
     }
   })

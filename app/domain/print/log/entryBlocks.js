@@ -1,4 +1,5 @@
 import { bylineLines } from '../layout/noteBlocks.js'
+import { photoRows } from '../layout/photoBlocks.js'
 import { SIGN_ROOM, signMarks } from '../layout/signs.js'
 import { bar, block, blocksHeight, labelMarks, movedTo, textLines, withLead } from '../layout/textLines.js'
 
@@ -59,6 +60,9 @@ export function entryBlocks(entries, { style, sheets }) {
     const rest = [
       ...entry.steps.map(step => stepBlock(step, entry.name)),
       ...entry.tastings.map(tasting => tastingBlock(tasting, entry.name)),
+      ...photoRows(entry.photos, { ...box, across: 3 }, { style, sheets }).map(lines =>
+        block('photos', lines, { gap: stepSpace * 0.8, group: entry.name }),
+      ),
     ]
     const blocks =
       blocksHeight([head, ...rest]) < sheets.emptyHeight * SHORT

@@ -94,10 +94,11 @@ function pourClosing(flow, recipes, layout, isKeeper) {
 export function layOutLog(log, preset, given = {}) {
   const { document, table, closing } = log
   const { charts = log.usualCharts, hasNotes, hasWords, hasFindings, hasTable, hasKeeper } = { ...LOG_PARTS, ...given }
-  const { units, locale, region, decimalMark = '.' } = given
+  const { units, locale, region, decimalMark = '.', hasPhotos } = given
   const chosen = readLayout(preset)
-  const layout = { ...chosen, show: { ...chosen.show, ...NOT_IN_THE_KEEPER } }
-  const display = { units, locale, region, decimalMark }
+  const coverPlace = chosen.coverPlace === 'end' ? 'beside' : chosen.coverPlace
+  const layout = { ...chosen, coverPlace, show: { ...chosen.show, ...NOT_IN_THE_KEEPER } }
+  const display = { units, locale, region, decimalMark, hasPhotos }
   const recipes = closing.revisions.map(({ id }) => describeRecipe(document, id, layout, display))
   const options = { ...display, voices: recipes[0].voices, hasNotes, hasWords }
   const flow = openFlow(recipes[0], layout, { hasHeader: isHeaded(layout) })

@@ -22,6 +22,7 @@ export const builtInPresets = paper => [
     ingredientPlacement: 'top',
     typeface: 'sans',
     lineSpacing: 1.3,
+    coverPlace: 'none',
     show: { tags: false, revisionLabel: false, checkboxes: true },
   }),
   builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000003', 'Card', {
@@ -33,6 +34,7 @@ export const builtInPresets = paper => [
     ingredientPlacement: 'side',
     lineSpacing: 1.2,
     fitToOnePage: true,
+    coverPlace: 'none',
     show: { description: false, tags: false, revisionLabel: false, headerFooter: false },
   }),
   builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000004', 'Test sheet', {
@@ -43,6 +45,7 @@ export const builtInPresets = paper => [
     ingredientPlacement: 'side',
     typeface: 'sans',
     sideWidthPercent: 40,
+    coverPlace: 'none',
     show: { tags: false, cookNotes: true, ideas: true, checkboxes: true, changes: true, writingLines: true },
   }),
   builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000005', 'Baker’s sheet', {
@@ -53,6 +56,7 @@ export const builtInPresets = paper => [
     ingredientPlacement: 'top',
     typeface: 'sans',
     batches: [1, 2, 3],
+    coverPlace: 'none',
     show: { description: false, tags: false, percentages: true },
   }),
   builtIn(BOOK_PRESET_ID, 'Cookbook', {
@@ -61,6 +65,8 @@ export const builtInPresets = paper => [
     fontPt: 12,
     ingredientColumns: 1,
     ingredientPlacement: 'side',
+    coverPlace: 'end',
+    coverSize: 'large',
     show: { revisionLabel: false },
   }),
   builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000007', 'Paperback', {
@@ -70,6 +76,8 @@ export const builtInPresets = paper => [
     ingredientColumns: 2,
     ingredientPlacement: 'top',
     lineSpacing: 1.25,
+    coverPlace: 'end',
+    coverSize: 'large',
     show: { revisionLabel: false },
   }),
 ]

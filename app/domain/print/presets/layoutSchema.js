@@ -55,6 +55,10 @@ const layoutEntries = {
   sideWidthPercent: v.nullish(inRange('sideWidthPercent'), 35),
   fitToOnePage: flag(false),
   savesPages: flag(false),
+  coverPlace: v.nullish(oneOf(['beside', 'above', 'end', 'none']), 'beside'),
+  coverSize: v.nullish(oneOf(['small', 'medium', 'large']), 'medium'),
+  coverShape: v.nullish(oneOf(['wide', 'square', 'tall', 'whole']), 'wide'),
+  coverFocus: v.nullish(oneOf(['start', 'middle', 'end']), 'middle'),
   batches: v.nullish(
     v.custom(areBatches, `is not a list of up to ${MOST_BATCHES} numbers from 0.01 to 1000`),
     () => [],

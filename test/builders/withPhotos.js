@@ -1,7 +1,7 @@
 import { hash as digest } from 'node:crypto'
 
 import { addPhoto } from '../../app/domain/photos/index.js'
-import { newId, stamp } from '../../test/builders/index.js'
+import { newId, stamp } from './index.js'
 
 /** The recipe with references to `count` more photos on one of its cooks, or without a `sessionId` of its own. */
 export function withPhotos(document, count, sessionId) {
