@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { spy } from 'mobx'
 
-import { bread, ingredient, revise, setIngredient } from '../../test/builders'
+import { bread, cooked, ingredient, newId, revise, setIngredient, stamp, step } from '../../test/builders'
 import { device } from '../../test/native/device'
 import { notifications } from '../../test/native/notifications'
 import { renderApp } from '../../test/renderApp'
 import { press } from '../../test/steps/controls'
 import { finishCooking, remindersSettled, startCooking, storedSessions } from '../../test/steps/cooking'
+import { saveJotting } from '../domain/cooking'
 
 const ticked = () => screen.queryAllByRole('checkbox', { checked: true })
 const storedTicks = async root => root.services.keyValue.entries('tick/')
@@ -129,4 +130,19 @@ test('with notifications refused, Finish promises the badge and no reminder', as
   expect(await screen.findByText(/^Notifications are off.*badge/)).toBeOnTheScreen()
   await press('Finish cooking')
   expect(await screen.findByRole('status', { name: /^Saved. Notifications are off/ })).toBeOnTheScreen()
+})
+
+test('one step shows what it needs and what was jotted last time, and shares its ticks with the checklist', async () => {
+  const earlier = cooked(bread({ steps: [step('Mix the flour and water.'), step('Add the salt.')] }))
+  const jotting = { id: newId(), text: 'Wet your hands first', stepId: earlier.revisions[0].steps[1].id }
+  await startCooking(saveJotting(earlier, earlier.sessions[0].id, jotting, stamp()))
+  await press('One step at a time')
+  await press('500 g flour', 'checkbox')
+  expect(screen.queryByText(/salt|Wet your hands/)).toBeNull()
+  await press('Next step')
+  expect(screen.getByText('Wet your hands first')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Ingredients of this step')).toHaveTextContent('10 g salt')
+  await press('Checklist')
+  expect(ticked()).toHaveLength(2)
+  expect(screen.getByRole('checkbox', { name: /^Step 1/ })).toBeChecked()
 })

@@ -56,7 +56,7 @@ export class RootStore {
     const drafts = new DraftStore({ device, documents, navigator, newId, now, stamp, stored, ui })
     const { bell, notifications } = services
     const steps = new StepStore({ now, stored })
-    const timers = new TimerStore({ bell, navigator, newId, notifications, now, steps, stored, ui })
+    const timers = new TimerStore({ bell, documents, navigator, newId, notifications, now, steps, stored, ui })
     const reminders = new ReminderStore({ bell, library, notifications, now, timers, ui })
     const batches = new BatchStore({ documents, stamp, stored, ui })
     const changes = new ChangeStore({ device, documents, navigator, settings, stamp, stored, ui })

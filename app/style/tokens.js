@@ -55,7 +55,11 @@ export const type = {
   title: { fontFamily: fonts.serif, fontSize: 25, lineHeight: 33 },
   heading: { fontFamily: fonts.serif, fontSize: 21, lineHeight: 26 },
   // For reading at arm's length.
+  huge: { fontFamily: fonts.sans, fontSize: 36, lineHeight: 48 },
   large: { fontFamily: fonts.sans, fontSize: 26, lineHeight: 35 },
+  medium: { fontFamily: fonts.sans, fontSize: 21, lineHeight: 28 },
+  mediumStrong: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 28 },
+
   body: { fontFamily: fonts.sans, fontSize: 16, lineHeight: 23 },
   strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 23 },
   small: { fontFamily: fonts.sans, fontSize: 14, lineHeight: 20 },

@@ -20,6 +20,7 @@ export const notifications = {
       permission: 'undetermined',
       answerToPrompt: 'granted',
       prompts: 0,
+      allowsExactAlarms: true,
       channels: new Set(),
       pending: new Map(),
       tray: new Map(),
@@ -100,7 +101,7 @@ const nativeModules = {
   NotificationScheduler: {
     async scheduleNotificationAsync(identifier, content, trigger) {
       const { pending, tray, failure } = notifications
-      const request = { identifier, content, trigger }
+      const request = { identifier, content, trigger, ...(!notifications.allowsExactAlarms && { isInexact: true }) }
       if (failure) throw refusal(failure)
       if (trigger?.type !== 'date') tray.set(identifier, request)
       else if (trigger.timestamp > Date.now()) pending.set(identifier, request)
@@ -136,6 +137,7 @@ export function installNotifications() {
     isRunningInExpoGo: () => false,
     getExpoGoProjectConfig: () => null,
   }))
+  globalThis.expo.modules.ExactAlarms = { areAllowed: () => notifications.allowsExactAlarms }
   for (const [file, module] of Object.entries(nativeModules))
     jest.doMock(`expo-notifications/build/${file}`, () => module)
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { applyChanges } from '../../domain/cooking'
-import { colors, space } from '../../style/tokens'
+import { space } from '../../style/tokens'
 import ProgressBar from '../core/ProgressBar'
 
 export default observer(function CookProgress({ revision, session }) {
@@ -17,5 +17,5 @@ export default observer(function CookProgress({ revision, session }) {
 })
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: space.lg, paddingVertical: space.gap, borderBottomWidth: 1, borderColor: colors.rule },
+  progress: { flexGrow: 1, paddingLeft: space.lg, paddingRight: space.md, paddingVertical: space.sm },
 })

@@ -1,3 +1,4 @@
+import { untracked } from 'mobx'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -26,20 +27,50 @@ const DISCARD = {
 const titleOf = ({ list, isNew }) =>
   isNew ? `Add ${list === 'steps' ? 'a step' : 'an ingredient'}` : `What did you ${list === 'steps' ? 'do' : 'use'}?`
 
-/**
- * A cook's rows at its batch and with its changes. While it `isChanging`, a tap opens a row's form, and rows can be
- * added; `onChanged` follows each change. `onIdea` adds an idea for next time.
- */
-export default observer(function CookRows({ revision, session, lastTime, header, isChanging, onChanged, onIdea }) {
-  const { batches, changes, documents, services, ui } = useStore()
-  const [opened, setOpened] = useState(null)
-  const typed = useRef(null)
-  const [made, scale] = [changes.of(session), changes.scaleOf(session)]
+/** The revision with the cook's changes, and with the rows that were left out still in place. Call it in an observer. */
+export function useListed(revision, session) {
+  const { batches, changes, services } = useStore()
+  const made = changes.of(session)
   const [choices, { decimalMark }] = [batches.choicesOf(session.recipeId), services.device]
-  const shown = useMemo(
+  return useMemo(
     () => ({ ...revision, ...applyChanges(revision, made, { keepsSkipped: true, choices, decimalMark }) }),
     [revision, made, choices, decimalMark],
   )
+}
+
+function useTarget(revision, session, askedStepId) {
+  const { cooking } = useStore()
+  // A tick mustn't draw the list again, or move it.
+  const [target, setTarget] = useState(() => untracked(() => cooking.rowToResume(revision, session)))
+  const [answered, setAnswered] = useState()
+  if (askedStepId !== answered) {
+    setAnswered(askedStepId)
+    if (askedStepId) setTarget({ id: askedStepId })
+  }
+  return target
+}
+
+/**
+ * A cook's rows at its batch and with its changes. While it `isChanging`, a tap opens a row's form, and rows can be
+ * added; `onChanged` follows each change. `onIdea` adds an idea for next time. The list opens where the cook was, and goes
+ * to any `askedStepId`.
+ */
+export default observer(function CookRows({
+  revision,
+  session,
+  lastTime,
+  header,
+  askedStepId,
+  isChanging,
+  onChanged,
+  onIdea,
+}) {
+  const { changes, documents, services, ui } = useStore()
+  const [opened, setOpened] = useState(null)
+  const typed = useRef(null)
+  const [made, scale] = [changes.of(session), changes.scaleOf(session)]
+  const shown = useListed(revision, session)
+  const target = useTarget(revision, session, askedStepId)
 
   const open = useCallback((list, row, isNew) => {
     typed.current = null
@@ -96,6 +127,7 @@ export default observer(function CookRows({ revision, session, lastTime, header,
         panelAction={batchButton}
         footer={scale === 1 ? null : <ScaledAmounts revision={revision} />}
         renderRow={renderRow}
+        target={target}
       />
       {opened && (
         <Sheet visible title={titleOf(opened)} onClose={close}>

@@ -1,14 +1,14 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native'
+import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { useMemo, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { useEffect, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
 import { applyChanges, openIdeas, recallLastTime } from '../../domain/cooking'
 import { findHomeLine, findRevision, isCurrent, revisionInWords, titleAt } from '../../domain/history'
 import { readYieldUnit, yieldText } from '../../domain/recipe'
-import { space } from '../../style/tokens'
+import { colors, space } from '../../style/tokens'
 import Button from '../core/Button'
 import HeaderButton from '../core/HeaderButton'
 import { useBackButton } from '../core/LeaveModeButton'
@@ -23,11 +23,26 @@ import { AddPhoto, CookPhotos } from '../photos/CookPhotos'
 import Headnote from '../recipe/Headnote'
 import CookProgress from './CookProgress'
 import CookRows from './CookRows'
+import CookTools from './CookTools'
 import FinishForm from './FinishForm'
 import LastTime, { aside } from './LastTime'
+import StepView, { useIsLow } from './StepView'
+
+/** The step that a timer has led to. It then leaves the route, so that a reload doesn't go back to it. */
+function useAskedStep(session) {
+  const { steps } = useStore()
+  const navigation = useNavigation()
+  const { stepId } = useRoute().params
+  useEffect(() => {
+    if (!stepId) return
+    steps.turnTo(session, stepId)
+    navigation.setParams({ stepId: undefined })
+  }, [navigation, session, stepId, steps])
+  return stepId
+}
 
 export default observer(function CookView({ document, session }) {
-  const { changes, cooking, services } = useStore()
+  const { changes, cooking, services, steps } = useStore()
   const { decimalMark } = services.device
   const [finishing, setFinishing] = useState(false)
   const [showsIdeas, setShowsIdeas] = useState(false)
@@ -37,6 +52,9 @@ export default observer(function CookView({ document, session }) {
   const scale = changes.scaleOf(session)
   const cooked = applyChanges(revision, changes.of(session))
   const lastTime = useMemo(() => recallLastTime(document, revision), [document, revision])
+  const isOneAtATime = steps.isOneAtATime(session) && cooked.steps.length > 0 && !isChanging
+  const isLow = useIsLow()
+  const askedStepId = useAskedStep(session)
   const stopChanging = () => setChanging(false)
   useFocusEffect(services.keepAwake)
   useTapGuard(isChanging)
@@ -65,6 +83,7 @@ export default observer(function CookView({ document, session }) {
       onPress={() => setJot({ stepId: cooking.stepInHand(cooked, session)?.id })}
     />
   )
+  const tools = !isChanging && <CookTools {...{ revision, cooked, session }} />
   const header = (
     <>
       <CookPhotos document={document} session={session} style={styles.headnote} />
@@ -88,19 +107,34 @@ export default observer(function CookView({ document, session }) {
       subtitle={subtitle.filter(Boolean).join(' · ')}
       actions={
         <>
+          {isLow && tools}
           {jotButton}
           {changeButton}
         </>
       }
-      footer={footer}
+      footer={!isOneAtATime && footer}
+      wide={isOneAtATime}
     >
-      {!isChanging && <CookProgress revision={revision} session={session} />}
-      <CookRows
-        {...{ revision, session, lastTime, header, isChanging }}
-        onChanged={stopChanging}
-        onIdea={() => setShowsIdeas(true)}
-      />
-      <TimeToRecord cooked={cooked} session={session} />
+      {!isChanging && !(isLow && isOneAtATime) && (
+        <View style={styles.progress}>
+          <CookProgress revision={revision} session={session} />
+          {!isLow && tools}
+        </View>
+      )}
+      {isOneAtATime ? (
+        <StepView
+          {...{ revision, cooked, session, lastTime }}
+          onChange={() => setChanging(true)}
+          onFinish={() => setFinishing(true)}
+        />
+      ) : (
+        <CookRows
+          {...{ revision, session, lastTime, header, askedStepId, isChanging }}
+          onChanged={stopChanging}
+          onIdea={() => setShowsIdeas(true)}
+        />
+      )}
+      {!isOneAtATime && <TimeToRecord cooked={cooked} session={session} />}
       <JotSheet
         visible={Boolean(jot)}
         {...{ document, session, ...jot }}
@@ -116,10 +150,22 @@ export default observer(function CookView({ document, session }) {
         }}
       />
       <Sheet visible={finishing} title='Done cooking?' onClose={() => setFinishing(false)}>
-        <FinishForm document={document} />
+        <FinishForm document={document} session={session} />
       </Sheet>
     </Screen>
   )
 })
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 120 }, headnote: { marginBottom: space.md } })
+const styles = StyleSheet.create({
+  progress: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingRight: space.xs,
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  action: { flexGrow: 1, flexBasis: 120 },
+  headnote: { marginBottom: space.md },
+})

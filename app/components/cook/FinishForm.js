@@ -7,6 +7,7 @@ import { NOTIFICATIONS_OFF } from '../../store/cooking/CookStore'
 import { layout } from '../../style/layout'
 import Button from '../core/Button'
 import Text from '../core/Text'
+import TimerCard from '../timers/TimerCard'
 import ReminderChoice from './ReminderChoice'
 
 function whyNoReminder({ isAvailable, permission }) {
@@ -14,14 +15,16 @@ function whyNoReminder({ isAvailable, permission }) {
   return permission === 'refused' ? NOTIFICATIONS_OFF : null
 }
 
-export default observer(function FinishForm({ document }) {
-  const { cooking, reminders, settings } = useStore()
+export default observer(function FinishForm({ document, session }) {
+  const { cooking, reminders, settings, timers } = useStore()
   const [delay, setDelay] = useState(settings.defaultReminder)
   const busy = Boolean(cooking.closing)
+  const running = timers.of(session).filter(timer => timers.counting.includes(timer))
   const caveat = delay !== 'none' && whyNoReminder(reminders)
   useEffect(() => void reminders.checkPermission(), [reminders])
   return (
     <>
+      {running.length > 0 && <Text>Timers keep running after you finish, unless you stop them below.</Text>}
       <View style={layout.wrap}>
         <Text style={styles.part}>Remind me to rate it</Text>
         <ReminderChoice label='Reminder' value={delay} onChange={setDelay} style={styles.part} />
@@ -33,6 +36,9 @@ export default observer(function FinishForm({ document }) {
       )}
       <Button title='Finish cooking' variant='primary' busy={busy} onPress={() => cooking.finish(document, delay)} />
       <Button title='Add notes now' disabled={busy} onPress={() => cooking.finishWithNotes(document)} />
+      {running.map(timer => (
+        <TimerCard key={timer.id} timer={timer} />
+      ))}
     </>
   )
 })

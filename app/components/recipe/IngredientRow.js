@@ -22,6 +22,7 @@ export default observer(function IngredientRow({
   percent,
   remark,
   mark,
+  isLarge,
   textStyle,
   ...props
 }) {
@@ -29,12 +30,13 @@ export default observer(function IngredientRow({
   const { amounts, name, note } = useShownRow(revision, 'ingredients', ingredient, { scale, ...showing })
   const [{ text, written }] = amounts
   const Row = props.onPress ? Touchable : View
+  const [plain, strong] = isLarge ? ['medium', 'mediumStrong'] : ['body', 'strong']
   return (
     <Row accessible style={styles.row} {...props}>
-      <LineMark>{mark ?? <View style={styles.dot} />}</LineMark>
+      <LineMark variant={plain}>{mark ?? <View style={styles.dot} />}</LineMark>
       <View style={styles.words}>
-        <Text style={textStyle}>
-          {text !== '' && <Text variant='strong' tone='muted'>{`${text} `}</Text>}
+        <Text variant={plain} style={textStyle}>
+          {text !== '' && <Text variant={strong} tone='muted'>{`${text} `}</Text>}
           <RowWords revision={revision} row={ingredient} runs={name} />
           {written && <Text variant='small' tone='muted'>{` (${written.replace(/ /g, '\u00a0')})`}</Text>}
         </Text>

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { groupRows } from '../../domain/recipe'
 import { colors, radius, size, space } from '../../style/tokens'
 import Text from '../core/Text'
+import { useRowInView } from './useRowInView'
 
 // The least that the header, the title and the buttons take of the first screenful.
 const AROUND_ROWS = 280
@@ -58,11 +59,14 @@ const PanelTop = ({ action, note }) => (
 /**
  * A revision's ingredients on their cream panel, then its steps, as one virtualised list. `panelAction` stands beside
  * the panel's heading, the text `panelNote` under it, and `panelFoot` after its rows. `renderRow(row, number)` draws an
- * ingredient, or with a `number` a step; rows are drawn again only when it changes.
+ * ingredient, or with a `number` a step; rows are drawn again only when it changes. The list scrolls to each new `target`,
+ * which has a row's `id`.
  */
-export default function RecipeRows({ revision, header, footer, panelAction, panelNote, panelFoot, renderRow }) {
+export default function RecipeRows({ revision, header, footer, panelAction, panelNote, panelFoot, renderRow, target }) {
   const { height } = useWindowDimensions()
   const entries = useMemo(() => entriesOf(revision), [revision])
+  const targetAt = target ? entries.findIndex(({ row }) => row?.id === target.id) : -1
+  const inView = useRowInView(target, targetAt)
 
   const renderEntry = ({ item }) =>
     item.kind === 'panelTop' ? (
@@ -74,11 +78,12 @@ export default function RecipeRows({ revision, header, footer, panelAction, pane
     )
   return (
     <FlatList
+      {...inView}
       data={entries}
       renderItem={renderEntry}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      initialNumToRender={Math.max(1, Math.ceil((height - AROUND_ROWS) / size.target))}
+      initialNumToRender={targetAt + 1 + Math.max(1, Math.ceil((height - AROUND_ROWS) / size.target))}
       windowSize={5}
       contentContainerStyle={styles.list}
     />

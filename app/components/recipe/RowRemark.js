@@ -4,10 +4,10 @@ import { colors, radius, space } from '../../style/tokens'
 import Text from '../core/Text'
 
 /** A few highlighted words under a row, such as "was 750 g". Nothing, without any. */
-export default function RowRemark({ text }) {
+export default function RowRemark({ text, variant = 'small' }) {
   if (!text) return null
   return (
-    <Text variant='small' style={styles.remark}>
+    <Text variant={variant} style={styles.remark}>
       {text}
     </Text>
   )

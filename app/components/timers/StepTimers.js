@@ -46,7 +46,7 @@ const TimerButton = observer(function TimerButton({ session, about, isLarge }) {
 })
 
 /** A button for each wait in a step, which counts down once it is pressed. Nothing, without any. */
-export default function StepTimers({ session, title, step, number, isLarge, style }) {
+export default function StepTimers({ session, step, number, isLarge, style }) {
   const found = findTimers(step.text)
   if (!found.length) return null
   return (
@@ -55,7 +55,7 @@ export default function StepTimers({ session, title, step, number, isLarge, styl
         <TimerButton
           key={place}
           {...{ session, isLarge }}
-          about={{ ...wait, title, stepId: step.id, stepNumber: number, place }}
+          about={{ ...wait, stepId: step.id, stepNumber: number, place }}
         />
       ))}
     </View>

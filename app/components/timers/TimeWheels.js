@@ -39,7 +39,7 @@ export default function TimeWheels({ onPick, fallback }) {
       <TimerPickerModal
         visible={isOpen}
         setIsVisible={setOpen}
-        initialValue={{ minutes: 5 }}
+        disableInfiniteScroll
         maximumHours={99}
         closeOnOverlayPress
         pickerFeedback={services.haptics.tick}

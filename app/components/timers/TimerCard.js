@@ -11,26 +11,27 @@ import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import Countdown from './Countdown'
 
-/** A timer with all that can be done to it. Its name leads to its step. */
-export default function TimerCard({ timer }) {
+/** A timer with all that can be done to it. `onVisit` leads to its step. */
+export default function TimerCard({ timer, onVisit }) {
   const { services, timers } = useStore()
   const ending = isPaused(timer)
     ? 'Paused'
     : `Rings ${formatSoon(timer.endsAt, services.now(), services.device.locale)}`
+  const Words = onVisit ? Touchable : View
   return (
     <View role='group' aria-label={timer.label} style={styles.card}>
-      <Touchable onPress={() => timers.visit(timer)} accessibilityHint='Goes to its step' style={layout.row}>
+      <Words onPress={onVisit && (() => onVisit(timer))} style={layout.row}>
         <View style={[layout.fill, layout.wrap]}>
           <View style={styles.name}>
             <Text variant='strong'>{timer.label}</Text>
             <Text variant='small' tone='muted'>
-              {sayTimerPlace(timer)} · {ending}
+              {`${sayTimerPlace(timer)}\n${ending}`}
             </Text>
           </View>
           <Countdown timer={timer} variant='large' tone='accent' />
         </View>
-        <Icon name='chevron-right' />
-      </Touchable>
+        {onVisit && <Icon name='chevron-right' />}
+      </Words>
       <View style={layout.wrap}>
         <Button
           title={isPaused(timer) ? 'Resume' : 'Pause'}

@@ -3,9 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { isPaused } from '../../domain/cooking'
-import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
-import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import BellNotice from './BellNotice'
@@ -18,6 +16,8 @@ const Timers = observer(function Timers() {
   return (
     <View role='region' aria-label='Timers' style={styles.strip}>
       <ScrollView
+        // A timer that starts to ring stands at the top, so the strip goes back there.
+        key={timers.rung.length}
         keyboardShouldPersistTaps='handled'
         style={{ maxHeight: height * 0.36 }}
         contentContainerStyle={styles.timers}
@@ -28,12 +28,9 @@ const Timers = observer(function Timers() {
             key={timer.id}
             aria-haspopup='dialog'
             onPress={() => timers.openSheet()}
-            style={[styles.timer, { flexBasis: 104 * fontScale }]}
+            style={[styles.timer, { flexBasis: 110 * fontScale }]}
           >
-            <View style={[layout.row, styles.time]}>
-              <Icon name={isPaused(timer) ? 'pause' : 'timer-outline'} size={16} tone='accent' />
-              <Countdown timer={timer} tone='accent' />
-            </View>
+            <Countdown timer={timer} variant='mediumStrong' tone={isPaused(timer) ? 'muted' : 'accent'} />
             <Text variant='caption' numberOfLines={1} style={styles.name}>
               {[isPaused(timer) && 'Paused', timer.label, timer.title].filter(Boolean).join(' · ')}
             </Text>
@@ -56,13 +53,12 @@ const styles = StyleSheet.create({
   timer: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderWidth: 2,
     borderColor: colors.brand,
     borderRadius: radius.button,
     backgroundColor: colors.page,
   },
-  time: { gap: space.xs },
   name: { marginTop: -2, marginBottom: 2 },
   notice: { width: '100%' },
 })

@@ -24,7 +24,7 @@ const Running = observer(function Running() {
   return (
     <>
       {timers.counting.map(timer => (
-        <TimerCard key={timer.id} timer={timer} />
+        <TimerCard key={timer.id} timer={timer} onVisit={timers.visit} />
       ))}
       {timers.hindrance && <BellNotice hindrance={timers.hindrance} />}
       {!timers.hindrance && Platform.OS === 'ios' && (

@@ -1,6 +1,6 @@
 import { plainTerms } from '../words/index.js'
 import { nameAfter } from './aroundAmounts.js'
-import { foodsNamedIn } from './namedRows.js'
+import { foodsNamedIn, headingOf } from './namedRows.js'
 import { judgeRow } from './rowAmounts.js'
 import { judgeStep } from './stepAmounts.js'
 
@@ -33,12 +33,16 @@ export function amountsInWords({ ingredients }, list, row, choices) {
   })
 }
 
-/** The ingredients that a step names, in the list's order. Of two rows of one name, its amount may say which. */
+/** The ingredients that a step names, in the list's order. Of two rows of one name, its amount or its heading may say which. */
 export function ingredientsOfStep({ ingredients }, step) {
   const measured = new Set(judgeStep(ingredients, step.text).flatMap(({ ingredientIds }) => ingredientIds))
   const isMeasured = row => measured.has(row.id)
-  const named = new Set(foodsNamedIn(ingredients, step.text).flatMap(rows => (rows.some(isMeasured) ? [] : rows)))
-  return ingredients.filter(row => isMeasured(row) || named.has(row))
+  const heading = headingOf(ingredients, step)
+  const prefer = (rows, isMeant) => (rows.some(isMeant) ? rows.filter(isMeant) : rows)
+  const foods = foodsNamedIn(ingredients, step.text, heading)
+  const named = new Set(foods.flat())
+  const meant = new Set(foods.flatMap(rows => prefer(prefer(rows, isMeasured), ({ group }) => group === heading)))
+  return ingredients.filter(row => (named.has(row) ? meant.has(row) : isMeasured(row)))
 }
 
 const AROUND = 30

@@ -42,3 +42,24 @@ test.each([
   ['Boil the water.', ['water', 'water for the glaze']],
   ['Pour in the sugar mixture.', []],
 ])('“%s” names %j', (text, ids) => expect(ingredientsOfStep(content, { text }).map(({ id }) => id)).toEqual(ids))
+
+test.each([
+  ['Levain', 'Mix the flour and water.', 'ab'],
+  ['Make the dough', 'Mix the flour and water.', 'cde'],
+  [undefined, 'Mix the flour and water.', 'abcde'],
+  [undefined, 'Levain: mix the flour and water.', 'ab'],
+  [undefined, 'For the dough, warm the water.', 'e'],
+  ['Levain', 'Add a little bread flour, and the salt.', 'cf'],
+  ['Levain', 'Warm 350 g water for later.', 'e'],
+  ['Levain and dough', 'Warm the water.', 'be'],
+])('under the heading %s, “%s” names %s', (group, text, ids) => {
+  const ingredients = [
+    [50, 'rye flour', 'Levain'],
+    [50, 'water', 'Levain'],
+    [400, 'bread flour', 'For the dough'],
+    [100, 'spelt flour', 'For the dough'],
+    [350, 'water', 'For the dough'],
+    [10, 'salt', 'For the dough'],
+  ].map(([quantity, name, heading], at) => ({ id: 'abcdef'[at], quantity, unit: 'g', name, note: '', group: heading }))
+  expect(ingredientsOfStep({ ingredients }, { text, group }).map(({ id }) => id)).toEqual([...ids])
+})

@@ -1,5 +1,15 @@
 import { cached, groupBy } from '../helpers.js'
-import { anyOfFolded, fold, keyTerms, LANGUAGES, listWords, pattern, plainTerms, readEntries } from '../words/index.js'
+import {
+  anyOfFolded,
+  anyOfList,
+  fold,
+  keyTerms,
+  LANGUAGES,
+  listWords,
+  pattern,
+  plainTerms,
+  readEntries,
+} from '../words/index.js'
 import { BREAK } from './aroundAmounts.js'
 import { textsAround } from './restated.js'
 import { findMeasures } from './scanAmounts.js'
@@ -71,7 +81,7 @@ const VERBS = new Set(
 )
 
 /** The foods of one phrase. Of those that share a word, the ones named most fully: "brown sugar" isn't the sugar. */
-function foodsInPhrase(ingredients, phrase) {
+function foodsInPhrase(ingredients, phrase, heading) {
   const terms = [...keyTerms(phrase)]
   return terms.flatMap((term, at) => {
     // "The chicken" may be "chicken thighs", but "a baking sheet" is no baking powder, nor "until brown" a sugar.
@@ -82,19 +92,38 @@ function foodsInPhrase(ingredients, phrase) {
         : standsAlone && ownTerms.has(term)
     const foods = (indexRows(ingredients).byTerm.get(term) ?? []).map(({ food }) => food).filter(isNamed)
     const near = terms.slice(Math.max(0, at - 3), at)
-    const fit = ({ head, ownTerms }) =>
-      4 * (head === term) + 2 * near.filter(one => ownTerms.has(one)).length + (ownTerms.size === 1)
+    const fit = ({ head, ownTerms, rows }) =>
+      8 * (head === term) +
+      4 * near.filter(one => ownTerms.has(one)).length +
+      2 * rows.some(({ group }) => group === heading) +
+      (ownTerms.size === 1)
     const best = Math.max(...foods.map(fit))
     return MIXTURES.has(terms[at + 1]) ? [] : foods.filter(food => fit(food) === best)
   })
 }
 
-/** The ingredients that a text names, each as the list of the rows that have its name. */
-export const foodsNamedIn = (ingredients, text) =>
+/** The ingredients that a text names, each as the list of the rows that have its name. Those under `heading` win a tie. */
+export const foodsNamedIn = (ingredients, text, heading) =>
   [
     ...new Set(
       fold(text)
         .split(PHRASE_END)
-        .flatMap(phrase => foodsInPhrase(ingredients, phrase)),
+        .flatMap(phrase => foodsInPhrase(ingredients, phrase, heading)),
     ),
   ].map(({ rows }) => rows)
+
+const LEAD_IN = pattern()`^[^.:：,]{1,40}(?=[:：])|^${anyOfList('groupOpeners')} [^.,]{1,40}(?=,)`
+const OPENER = pattern()`^${anyOfList('groupOpeners')} `
+
+/** The one heading of the ingredients that a step's own heading or lead-in names, as "Make the dough" does; or null. */
+export function headingOf(ingredients, step) {
+  const headings = [...new Set(ingredients.map(row => row.group))].filter(group => typeof group === 'string')
+  const namedBy = words => {
+    const said = keyTerms(typeof words === 'string' ? words : '')
+    return headings.filter(heading => {
+      const terms = [...keyTerms(heading.replace(OPENER, ''))]
+      return terms.length > 0 && terms.every(term => said.has(term))
+    })
+  }
+  return [LEAD_IN.exec(step.text)?.[0], step.group].map(namedBy).find(named => named.length === 1)?.[0] ?? null
+}

@@ -55,7 +55,7 @@ export {
 } from './readings.js'
 export { readingFields, readReadingFields } from './readingsForm.js'
 export { readSettings } from './settings.js'
-export { findTimeToRecord, stepInHand } from './steps.js'
+export { findTimeToRecord, neededFor, stepInHand } from './steps.js'
 export {
   addTime,
   formatCountdown,

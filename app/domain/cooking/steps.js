@@ -1,3 +1,4 @@
+import { ingredientsOfStep } from '../amounts/index.js'
 import { findTimers } from './findTimers.js'
 import { findReading, readingId } from './readings.js'
 import { formatWait } from './timers.js'
@@ -10,6 +11,12 @@ export function stepInHand(steps, place, isTicked) {
   const at = steps.findIndex(({ id }) => id === place?.stepId)
   if (at >= 0 && !place.isDone) return steps[at]
   return steps.slice(at + 1).find(({ id }) => !isTicked(id)) ?? steps.at(-1)
+}
+
+/** The rows of `cooked` that a step needs. "Add the sugar" still means the row where the cook has used honey instead. */
+export function neededFor(step, written, cooked) {
+  const ids = new Set([written, cooked].flatMap(content => ingredientsOfStep(content, step)).map(({ id }) => id))
+  return cooked.ingredients.filter(({ id }) => ids.has(id))
 }
 
 // In seconds. Around a shorter wait, the work of the step itself would pass for lateness.

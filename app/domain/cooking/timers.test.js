@@ -8,6 +8,7 @@ import {
   isTimer,
   msLeft,
   pauseOrResume,
+  readWait,
   restOfRange,
   startTimer,
   stepInHand,
@@ -90,6 +91,12 @@ describe('a timer of 25 to 30 minutes', () => {
       false,
     ])
   })
+})
+
+test('a typed time is whole numbers, and more than none', () => {
+  expect(readWait(['1', ' 90 ', ''])).toEqual({ seconds: 9000 })
+  for (const minutes of ['', '0', '1.5', '-2', 'ten'])
+    expect(readWait(['', minutes, ''])).toEqual({ problem: expect.any(String) })
 })
 
 test('times are written as on a kitchen timer', () => {

@@ -34,9 +34,34 @@ export class CookStore {
   // The cook being finished or abandoned, which the screen goes on showing until it has left.
   closing = null
 
-  constructor({ batches, changes, device, documents, haptics, navigator, reminders, stamp, steps, stored, ui }) {
+  constructor({
+    batches,
+    changes,
+    device,
+    documents,
+    haptics,
+    navigator,
+    reminders,
+    stamp,
+    steps,
+    stored,
+    timers,
+    ui,
+  }) {
     makeAutoObservable(this, { opening: observableRef, closing: observableRef }, { autoBind: true })
-    Object.assign(this, { batches, changes, device, documents, haptics, navigator, reminders, stamp, steps, ui })
+    Object.assign(this, {
+      batches,
+      changes,
+      device,
+      documents,
+      haptics,
+      navigator,
+      reminders,
+      stamp,
+      steps,
+      timers,
+      ui,
+    })
     this.ticks = stored.ticks
   }
 
@@ -59,6 +84,21 @@ export class CookStore {
   /** The step that the cook is at, in either view. `cooked` is the revision with the cook's changes. */
   stepInHand(cooked, session) {
     return stepInHand(cooked.steps, this.steps.placeOf(session), id => this.isTicked(session, 'steps', id))
+  }
+
+  /** Where the checklist opens: at the step in hand, or before any step at the last ingredient ticked, or nowhere. */
+  rowToResume(revision, session) {
+    if (session.state !== 'cooking') return undefined
+    const cooked = applyChanges(revision, this.changes.of(session))
+    const { checkedIngredientIds, checkedStepIds } = this.ticksOf(cooked, session)
+    if (checkedStepIds.length || this.steps.placeOf(session)) return this.stepInHand(cooked, session)
+    return cooked.ingredients.find(({ id }) => id === checkedIngredientIds.at(-1))
+  }
+
+  /** Ticks a step, unless it is ticked, and turns to another. */
+  moveOn(session, stepId, nextId) {
+    if (!this.isTicked(session, 'steps', stepId)) this.toggle(session, 'steps', stepId)
+    this.steps.turnTo(session, nextId)
   }
 
   /** The document with the open cook's ticks and batch, as Share sends it. Its changes stay here until Finish. */
@@ -121,8 +161,14 @@ export class CookStore {
       if (this.opening?.id === sessionId) runInAction(() => (this.opening = null))
     }
     const earlier = findOpenSession(document)
-    if (earlier)
-      await Promise.all([this.ticks.clear(cookKey(earlier)), this.changes.forget(earlier), this.steps.forget(earlier)])
+    if (!earlier) return
+    const { changes, steps, ticks, timers } = this
+    await Promise.all([
+      ticks.clear(cookKey(earlier)),
+      changes.forget(earlier),
+      steps.forget(earlier),
+      timers.stopAll(earlier),
+    ])
   }
 
   askToResume(document, revisionId) {
@@ -132,7 +178,7 @@ export class CookStore {
     const isSame = openId === revisionId
     return this.ui.ask({
       title: 'Resume cooking?',
-      message: `You started cooking ${isSame ? 'this' : open} on ${started}. Starting over throws those ${this.atStake(document)} away.`,
+      message: `You started cooking ${isSame ? 'this' : open} on ${started}. Starting over throws those ${this.atStake(document)} away.${this.timersAtStake(document)}`,
       choices: [
         { value: 'resume', label: 'Resume', variant: 'primary' },
         { value: 'start', label: isSame ? 'Start over' : `Start over with ${asked}` },
@@ -152,17 +198,23 @@ export class CookStore {
     return ['ticks', ...names].join(', ').replace(/, (?=\w+$)/, ' and ')
   }
 
+  timersAtStake(document) {
+    const session = this.sessionOf(document)
+    return session ? this.timers.sayStopping(this.timers.of(session)) : ''
+  }
+
   async abandon(document) {
     const confirmed = await this.ui.ask({
       title: 'Abandon cooking?',
-      message: `Your ${this.atStake(document)} will be thrown away, and it won’t count as cooked.`,
+      message: `Your ${this.atStake(document)} will be thrown away, and it won’t count as cooked.${this.timersAtStake(document)}`,
       choices: [{ value: true, label: 'Abandon it', variant: 'danger' }],
       cancelLabel: 'Keep cooking',
     })
     if (!confirmed) return
-    await this.close(document, 'Cooking couldn’t be abandoned.', async ({ id, revisionId }) => {
-      await this.documents.update(document.id, stored => abandonCook(stored, id))
-      return linkedRevisionId(document, revisionId)
+    await this.close(document, 'Cooking couldn’t be abandoned.', async session => {
+      await this.documents.update(document.id, stored => abandonCook(stored, session.id))
+      await this.timers.stopAll(session)
+      return linkedRevisionId(document, session.revisionId)
     })
   }
 
@@ -182,6 +234,7 @@ export class CookStore {
         const kept = changes.recordedIn(this.withProgress(stored, session, cooked), session, stamp)
         return finishCook(kept, session.id, { reminderAt, notify }, stamp)
       })
+      await this.timers.outlive(session)
       const done = changes.of(session).length ? 'Saved, with what you changed.' : 'Saved.'
       if (notify) ui.toast(`${done} Reminder set for ${formatDateTime(reminderAt, device.locale)}.`)
       else if (reminderAt && reminders.isAvailable) ui.toast(`${done} ${NOTIFICATIONS_OFF}`)

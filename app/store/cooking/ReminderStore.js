@@ -78,10 +78,11 @@ export class ReminderStore {
     const { hindrance } = this.timers
     for (const timer of running) {
       const [id, when] = [alarmId(timer), new Date(timer.endsAt)]
-      if (this.scheduled.get(id) === hindrance || when - this.now() < SOONEST_MS) continue
       const link = linkTo(...this.timers.routeOf(timer))
+      const summary = `${hindrance} ${link}`
+      if (this.scheduled.get(id) === summary || when - this.now() < SOONEST_MS) continue
       if (await this.bell.schedule({ id, title: sayRung(timer), body: sayTimerPlace(timer), when, link }))
-        this.scheduled.set(id, hindrance)
+        this.scheduled.set(id, summary)
     }
   }
 

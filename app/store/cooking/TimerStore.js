@@ -1,6 +1,7 @@
-import { autorun, compareShallow, computed, makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
+import { compareShallow, computed, makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
 
 import { addTime, hasRung, isPaused, pauseOrResume, startTimer } from '../../domain/cooking'
+import { findRevision, titleAt } from '../../domain/history'
 import { sayCount } from '../../domain/words'
 import { cookKey } from '../core/storedKeys'
 
@@ -27,9 +28,9 @@ export class TimerStore {
   /** The open sheet: `{}` lists the timers, and `{ session, about }` sets one by hand. */
   sheet = null
 
-  constructor({ bell, navigator, newId, notifications, now, steps, stored, ui }) {
+  constructor({ bell, documents, navigator, newId, notifications, now, steps, stored, ui }) {
     makeAutoObservable(this, { rung: computed({ equals: compareShallow }), sheet: observableRef }, { autoBind: true })
-    Object.assign(this, { bell, navigator, newId, notifications, now, steps, ui, stored: stored.timers })
+    Object.assign(this, { bell, documents, navigator, newId, notifications, now, steps, ui, stored: stored.timers })
   }
 
   followClock() {
@@ -69,11 +70,13 @@ export class TimerStore {
     return timers.length ? ` ${sayCount(timers.length, 'timer')} will stop.` : ''
   }
 
-  /** `about` has `seconds`, any `maxSeconds`, and a Timer's `title`, `label` and step. */
+  /** `about` has `seconds`, any `maxSeconds`, and a Timer's `label` and step. */
   async start(session, about) {
     if (about.place !== undefined && this.startedBy(session, about.stepId, about.place)) return
     if (this.all.length >= MOST_TIMERS) return this.ui.fail(`${MOST_TIMERS} timers are the most. Stop one first.`)
-    const cook = { recipeId: session.recipeId, sessionId: session.id }
+    const document = this.documents.get(session.recipeId)
+    const title = titleAt(document, findRevision(document, session.revisionId))
+    const cook = { recipeId: document.id, sessionId: session.id, title }
     const timer = startTimer({ ...about, ...cook }, { now: this.now(), newId: this.newId })
     this.isAsking = true
     if (timer.place !== undefined) this.steps.noteTimer(session, timer)
@@ -171,7 +174,7 @@ export class TimerStore {
       // In step with the timer that ends first, so that it rings on the dot.
       waiting = setTimeout(beat, (Math.min(...ends) - now) % 1000 || 1000)
     }
-    const stopBeating = autorun(beat)
+    const stopBeating = reaction(() => this.all, beat, { fireImmediately: true })
     const stopListening = this.bell.onReturn(() => {
       beat()
       this.checkBell()
