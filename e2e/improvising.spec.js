@@ -52,6 +52,18 @@ test('a baker who adds 20 g of water and gives five stars is told that amount is
   await expect(page.getByText('r3 · one-off try')).toBeVisible()
 })
 
+test('another batch asks once whether the water that was typed is still what was used', async ({ page }) => {
+  await openRecipe(page, bread())
+  await press(page, 'Cook', 'Change something', /^350 g water/)
+  await field(page, 'Quantity').fill('195')
+  await press(page, 'Use this', 'Batch ×1')
+  await choose(page, 'radio', '×2')
+  await choose(page, 'radio', '×½')
+  await press(page, 'Done', 'Still 195 g')
+  await expect(checkbox(page, '250 g flour')).toBeVisible()
+  await expect(checkbox(page, '195 g water')).toContainText('Changed from 175 g')
+})
+
 test('holding a row opens it, and what was typed isn’t lost without a question', async ({ page }) => {
   await openRecipe(page, bread())
   await press(page, 'Cook')

@@ -75,11 +75,13 @@ describe('hydration, prefermented flour and total weight', () => {
     ['75% | 16.7% | 1050 g', 'Day 1: 100 g flour; 100 g water; 0.25 tsp yeast', `Day 2: ${LOAF}`],
     ['75% | 16.7% | 1050 g', 'Poolish: 100 g flour; 100 g water; 0.25 tsp yeast', `Dough: ${LOAF}; 200 g poolish`],
     // Cooked, not fermented: 475 in 525.
-    ['90.5% | 1000 g', 'Tangzhong: 25 g flour; 125 g water', `Dough: ${LOAF}; Tangzhong from above`],
+    ['90.5% | 1000 g', 'Tangzhong: 25 g flour; 125 g water', `Dough: ${LOAF}; 150 g tangzhong from above`],
     ['70% | 2850 g', `Dough: ${LOAF}`, 'In the pot: 2 l water'],
     ['70% | 895 g', `Dough: ${LOAF}; 30 g flour / for dusting`, 'Egg wash: 15 g water'],
     ['70% | 850 g', '500 g flour / plus extra for dusting; 350 g boiling water'],
     ['66.7% | 600 g', '3 cups flour / 360 g; 1 cup water (240 g)'],
+    ['62.5% | 650 g', '400 g flour; 1 cup water / 250 ml'],
+    ['66.5% | 666 g', '400 g flour; 1 cup water / plus 2 tbsp'],
     ['1520 g', '1000 g beef; 20 g flour; 500 ml water'],
     ['', '3 cups flour; 1 cup water'],
   ])('are %s: %#', (figures, ...groups) => expect(figuresOf(bake(...groups))).toBe(figures))

@@ -25,7 +25,7 @@ function SameRow({ list, left, right, place, ...props }) {
 const MOST_PLACES = 3
 
 function whereIs({ list, field, row, place }) {
-  if (list === 'steps') return `in step ${place + 1}`
+  if (list === 'steps') return `in step\u00a0${place + 1}`
   return field === 'quantity' ? `of ${quoted(row.name)} in the list` : `in the ${field} of ${quoted(row.name)}`
 }
 

@@ -2,11 +2,10 @@ import { cached } from '../helpers.js'
 import { anyOfList, pattern } from '../words/index.js'
 import { midpoint } from './amount.js'
 import { countParts } from './parts.js'
-import { byWeight } from './rowAmounts.js'
 import { amountsInName, hasAmountInName } from './scaling.js'
 import { isFlour, isMeat, isSeasoning, isStock, isWater, useOfFlour } from './staples.js'
 import { convertQuantity, findUnit, REFERENCE_UNITS, unitInfo } from './units.js'
-import { gramsOf, isVolume, roughGrams, roughSize, sizeIn } from './weights.js'
+import { asWeighed, gramsOf, isVolume, roughGrams, roughSize, sizeIn } from './weights.js'
 
 // A spoon of flour doesn't make a stew a bake, nor a knob of butter a pot of rice a dish of butter.
 const LEAST_SHARE = 1 / 5
@@ -45,7 +44,7 @@ function countedMainOf(measured) {
 
 function findBase(written) {
   if (!written.some(row => row.quantity)) return []
-  const ingredients = written.map(byWeight).map(withAmountFromName)
+  const ingredients = written.map(asWeighed).map(withAmountFromName)
   const measured = ingredients.filter(row => row.quantity)
   const flours = floursOf(ingredients)
   const flourGrams = flours.reduce((sum, row) => sum + roughGrams(row), 0)
@@ -86,7 +85,7 @@ export function baseIdsFor(choices, content, usual = defaultBaseIds(content)) {
 export function baseTotal(content, baseIds, region) {
   const named = content.ingredients.filter(row => baseIds.includes(row.id))
   const written = named.filter(row => row.quantity)
-  const rows = written.every(row => gramsOf(row, region) !== null) ? written.map(byWeight) : written
+  const rows = written.every(row => gramsOf(row, region) !== null) ? written.map(asWeighed) : written
   if (!rows.length || named.some(hasAmountInName)) return null
   const lead = rows.length > 1 ? (rows.find(row => !isWater(row)) ?? rows[0]) : rows[0]
   const kind = unitInfo(lead.unit)?.kind

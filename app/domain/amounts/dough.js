@@ -24,7 +24,8 @@ function countRows(content, region) {
 function addUp(rows, { weigh, isUnweighed }) {
   const [quantity, quantityMax] = [0, 1].map(end => {
     const grams = sumOf(rows, row => weigh(row, amount => bothEnds(amount)[end]))
-    return toStep(grams, 0.1)
+    // Half a gram was written so. Other fractions are left over from ounces or cups.
+    return toStep(grams, grams < 100 || grams % 0.5 === 0 ? 0.1 : 1)
   })
   return { quantity, ...(quantityMax !== quantity && { quantityMax }), unit: 'g', leftOut: rows.filter(isUnweighed) }
 }

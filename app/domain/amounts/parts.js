@@ -8,11 +8,12 @@ import { gramsOf, isSlight, roughGrams, sumOf } from './weights.js'
 
 // A part is a row that stands for what another heading makes: "200 g levain", in a recipe with a "Levain" group.
 
-const ASIDES = pattern('g')`${anyOfFolded('groupOpeners', 'ingredientCaptions', 'ofPart', 'warmth', 'cut')}`
+const OPENERS = pattern('g')`${anyOfFolded('groupOpeners', 'ingredientCaptions')}`
+const ASIDES = pattern('g')`${anyOfFolded('ofPart', 'warmth', 'cut')}`
 const DISH_PART = pattern()`${anyOfFolded('dishParts', 'loneParts')}`
 
 const readName = cached(name => {
-  const head = headWords(fold(name).replace(ASIDES, ' ').trim())
+  const head = headWords(name).replace(ASIDES, ' ').trim()
   return { terms: keyTerms(head), starter: starterWord({ name: head }), isOfDish: DISH_PART.test(head) }
 })
 
@@ -21,7 +22,7 @@ const covers = (name, other) => sharedCount(other.terms, name.terms) === other.t
 /** The groups that could make something. A "Butter" heading over a block of butter only says what it holds. */
 function listMakers(groups) {
   return [...groups].flatMap(([heading, rows]) => {
-    const name = readName(heading)
+    const name = readName(fold(heading).replace(OPENERS, ' ').trim())
     const isFood = !name.starter && !name.isOfDish && rows.some(row => covers(readName(row.name), name))
     // A starter without flour is a first course.
     return !name.terms.size || isFood || (name.starter && !rows.some(isFlour)) ? [] : { ...name, heading, rows }

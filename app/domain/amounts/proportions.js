@@ -2,9 +2,8 @@ import { bothEnds, isMultiple, mapAmount, meantBy, scaleAmount } from './amount.
 import { baseTotal } from './base.js'
 import { fractionNear, plainFactor, relativeError, toFigures, toStep } from './numbers.js'
 import { countParts } from './parts.js'
-import { byWeight } from './rowAmounts.js'
 import { convertQuantity, PERCENT, REFERENCE_UNITS, showsFractions, unitInfo } from './units.js'
-import { sizeIn } from './weights.js'
+import { asWeighed, sizeIn } from './weights.js'
 
 // Enough figures to show any change that a cook could make, and few enough to drop the noise of division.
 const settle = value => toFigures(value, 9)
@@ -60,7 +59,7 @@ export function sharesOfBase(content, baseIds, region) {
   const base = baseTotal(content, baseIds, region)
   if (!base) return null
   const { usedOf } = countParts(content, region)
-  const asUsed = row => scaleAmount(base.unit === 'g' ? byWeight(row) : row, usedOf(row))
+  const asUsed = row => scaleAmount(base.unit === 'g' ? asWeighed(row) : row, usedOf(row))
   const lead = asUsed(content.ingredients.find(row => row.quantity && baseIds.includes(row.id)))
   const per = (unitInfo(lead.unit)?.system === 'us' ? PER_US : PER_METRIC)[base.unit] ?? (base.unit || 'piece')
   const count = convertQuantity(base.quantity, base.unit, per) ?? base.quantity

@@ -1,5 +1,5 @@
-import { meantBy, midpoint } from './amount.js'
-import { byWeight } from './rowAmounts.js'
+import { amountOf, mapAmount, meantBy, midpoint } from './amount.js'
+import { byWeight, judgeRow } from './rowAmounts.js'
 import { isFlour, isWater } from './staples.js'
 import { convertQuantity, findUnit, REFERENCE_UNITS, unitInfo } from './units.js'
 
@@ -29,9 +29,20 @@ export function sizeIn(unit, row, value, region) {
   return convertQuantity(convertQuantity(quantity, row.unit, from, region), to, unit, region)
 }
 
+/** `byWeight`, where water's words may give a volume instead: "1 cup (250 ml)", "1 cup plus 2 tbsp". */
+export function asWeighed(row) {
+  if (byWeight(row) !== row || !row.quantity || !isWater(row) || unitInfo(row.unit)?.system === 'metric')
+    return byWeight(row)
+  const volumes = judgeRow(row).filter(({ kind }) => kind === 'volume')
+  const metric = volumes.find(({ role, unit }) => role === 'again' && unitInfo(unit).system === 'metric')
+  if (metric) return { ...row, ...amountOf(metric) }
+  const rest = volumes.find(({ role }) => role === 'rest')
+  return rest ? mapAmount(row, end => end + convertQuantity(rest.quantity, rest.unit, row.unit)) : row
+}
+
 /** What a row weighs, by its amount or a weight in brackets; or null. `pick` chooses within a range. */
 export function gramsOf(written, region, pick = midpoint) {
-  const row = byWeight(written)
+  const row = asWeighed(written)
   return row.quantity == null ? null : sizeIn('g', row, pick(row), region)
 }
 

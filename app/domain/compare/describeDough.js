@@ -1,4 +1,4 @@
-import { countParts, doughFigures, PERCENT, showAmount, totalWeight } from '../amounts/index.js'
+import { countParts, doughFigures, isWater, PERCENT, showAmount, totalWeight } from '../amounts/index.js'
 import { revisionLabel } from '../history/index.js'
 import { clip, fold, fromTo, isolate } from '../words/index.js'
 import { asCounted, chosenBaseIds } from './chosenBase.js'
@@ -15,12 +15,15 @@ export function listNames(rows, joint = ', ', nameOf = row => row.name) {
 /** What a hydration from `doughFigures` rests on, or why there is none. */
 export function explainHydration(content, figures) {
   const { unweighed, stiff, halves = [], uncounted = [] } = figures ?? {}
-  const name = rows => listNames(rows, ', ', ingredientNamer(content.ingredients))
+  const nameOf = ingredientNamer(content.ingredients)
+  const name = rows => listNames(rows, ', ', nameOf)
+  const nameLiquid = row => (isWater(row) ? `the ${nameOf(row)} outside the dough` : nameOf(row))
   return [
     unweighed && `No hydration, since “${name([unweighed])}” isn’t weighed.`,
     stiff && `No hydration until the note of “${name([stiff])}” gives its own, such as “50% hydration”.`,
-    halves.length > 0 && `The ${listNames(halves, ' and the ')} is taken as half water.`,
-    uncounted.length > 0 && `Hydration leaves out ${name(uncounted)}.`,
+    halves.length > 0 &&
+      `The ${listNames(halves, ' and the ')} ${new Set(halves.map(row => fold(row.name))).size > 1 ? 'are' : 'is'} taken as half water.`,
+    uncounted.length > 0 && `Hydration leaves out ${listNames(uncounted, ', ', nameLiquid)}.`,
   ].filter(Boolean)
 }
 

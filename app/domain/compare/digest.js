@@ -92,10 +92,13 @@ function withRepeatsTold(comparison, factor) {
     ),
     steps: reworded.map(row => row.left),
   }
-  const told = findRepeats(left, unworded, { factor }).filter(({ list, rowId, field, from, to }) => {
+  const alike = groupBy(findRepeats(left, unworded, { factor }), one => [one.rowId, one.field, one.from, one.to].join())
+  const told = [...alike.values()].flatMap(repeats => {
+    const [{ list, rowId, field, from, to }] = repeats
     const row = comparison[list].find(({ id }) => id === rowId)
     const gained = text => timesIn(row.right[field], text) - timesIn(row.left[field], text)
-    return gained(to) > 0 && (gained(from) < 0 || to.includes(from))
+    const count = gained(from) < 0 || to.includes(from) ? Math.max(gained(to), 0) : 0
+    return repeats.sort((a, b) => b.isSure - a.isSure).slice(0, count)
   })
   return told.length ? compareRevisions(withRepeats(left, told), right) : comparison
 }

@@ -178,6 +178,7 @@ describe('the form speaks as the row does', () => {
     expect(opened('flour', metric)).toMatchObject({ quantity: '120', unit: 'g' })
     const { changes } = typing(bake, 'flour', { quantity: '150' }, metric)
     expect(changes[0].row).toMatchObject({ quantity: 2.5, unit: 'cups', note: '300 g' })
+    expect(againstWritten(bake, changes[0], metric)).toBe('Changed from 120 g')
     const again = texts => cookedWith('flour', texts, { ...metric, changes }).ingredients[0]
     expect(again({ quantity: '1.5', unit: 'cups' })).toMatchObject({ quantity: 3, note: '360 g' })
     expect(again({ quantity: '120' })).toBe(bake.ingredients[0])

@@ -6,6 +6,7 @@ import { LISTS } from '../recipe/index.js'
 import { clip, diffText, readableWords } from '../words/index.js'
 import { writtenRow } from './changes.js'
 import { finishedSessions } from './sessions.js'
+import { wordsAlone } from './usedAmounts.js'
 
 // The words that Cook Mode puts under a row: how it differs from last time, or from the recipe.
 
@@ -67,8 +68,11 @@ function formerAmount(before, after, options) {
 function formerOf(list, before, after, options) {
   if (list === 'steps') return formerWords(before.text, after.text)
   const [was, is] = [before, after].map(row => formatAmount(row, { exact: true }))
-  const parts = [was !== is && formerAmount(before, after, options), before.name !== after.name && clip(before.name)]
-  const noted = before.note && before.note !== after.note && quote(before.note)
+  // A second measure that went with the amount needn't be quoted.
+  const differs = field =>
+    was === is ? before[field] !== after[field] : wordsAlone(before[field]) !== wordsAlone(after[field])
+  const parts = [was !== is && formerAmount(before, after, options), differs('name') && clip(before.name)]
+  const noted = before.note && differs('note') && quote(before.note)
   return [parts.filter(Boolean).join(' '), noted].filter(Boolean).join(', ')
 }
 

@@ -43,12 +43,14 @@ export function wordsAtOwnBatch(revision, list, row, typed, options) {
     const text = typed[field]
     if (text === spellRuns(runs).trim()) return [field, row[field]]
     const shown = new Set(runs.filter(run => run.amount))
+    const left = new Set(runs.flatMap(run => (run.amount ? [] : scanAmounts(run.text).map(one => one.text))))
+    const isNew = amount => goesByBatch(amount) && !left.has(amount.text)
     const edits = amounts
       .filter(amount => amount.field === field)
       .flatMap(amount => {
         const run = [...shown].find(one => one.text.startsWith(amount.text) && text.startsWith(one.text, amount.start))
         if (!run)
-          return goesByBatch(amount) ? restateAmount(text, amount, { to: atOwnBatch(amount, scale), decimalMark }) : []
+          return isNew(amount) ? restateAmount(text, amount, { to: atOwnBatch(amount, scale), decimalMark }) : []
         shown.delete(run)
         if (!run.isChanged) return []
         const [edit, ...noun] = restateAmount(
@@ -56,14 +58,15 @@ export function wordsAtOwnBatch(revision, list, row, typed, options) {
           { ...amount, end: amount.start + run.text.length },
           { to: run.amount },
         )
-        return [{ ...edit, text: run.amount.text }, ...(run.amount.role === 'pack' ? [] : noun)]
+        return [{ ...edit, text: row[field].slice(run.start, run.end) }, ...(run.amount.role === 'pack' ? [] : noun)]
       })
     return [field, withEdits(text, edits)]
   })
   return Object.fromEntries(fields)
 }
 
-const wordsAlone = text => textsAround(text, scanAmounts(text)).join()
+/** A text that is equal for two that differ only in their numbers. */
+export const wordsAlone = text => textsAround(text, scanAmounts(text)).join()
 
 /**
  * The change that an ingredient's `row` is once this `amount` of it was used. Grams of "2¼ cups flour, 280 g" go into its

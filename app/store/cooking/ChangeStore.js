@@ -70,7 +70,7 @@ export class ChangeStore {
     const isOne = used.length === 1
     return this.ui.ask({
       title: 'What did you really use?',
-      message: `You gave ${listed} for a batch of ${from}, which is now to be ${to}.`,
+      message: `You noted ${listed} at ${from}, and are changing the batch to ${to}.`,
       choices: [
         { value: true, label: isOne ? `Still ${used[0].text}` : 'Still these amounts', variant: 'primary' },
         { value: false, label: isOne ? `Scale it to ${scaled[0].text}` : 'Scale them with the batch' },

@@ -1,3 +1,4 @@
+import { bread } from '../../../test/builders/index.js'
 import { choose, openRecipe, press } from '../app.js'
 
 export const name = 'the batch, and changes while cooking'
@@ -38,6 +39,9 @@ export async function walk(page, document, stop) {
   await stop('recipe with an open question')
   await press(page, /^To try next/)
   await stop('ideas', 'To try next')
+  const loaf = bread()
+  await openRecipe(page, loaf, `/story/${loaf.currentRevisionId}/hydration`)
+  await stop('hydration’s story', 'Hydration')
   await openRecipe(page, document, `/changes/${document.sessions[0].id}`)
   await press(page, /^100 g/, 'Leave it out')
   await stop('changes afterwards', 'What was different?')
