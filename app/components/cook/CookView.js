@@ -97,8 +97,8 @@ export default observer(function CookView({ document, session }) {
   ) : (
     <>
       <Button title='Abandon' variant='quiet' onPress={() => cooking.abandon(document)} />
-      <AddPhoto document={document} sessionId={session.id} />
       <Button title='Finish' icon='check' variant='primary' onPress={() => setFinishing(true)} style={styles.action} />
+      <AddPhoto document={document} sessionId={session.id} />
     </>
   )
   return (

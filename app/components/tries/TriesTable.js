@@ -153,10 +153,10 @@ const RESULTS = {
   Notes: { isIn: lettersInNotes, Cell: NotesCell, lettersIn: lettersInNotes },
 }
 
-const Result = memo(function Result({ name, ...props }) {
+const Result = memo(function Result({ name, onHeight, ...props }) {
   const { Cell, lettersIn } = RESULTS[name]
   return (
-    <View style={styles.row}>
+    <View onLayout={({ nativeEvent }) => onHeight?.(name, nativeEvent.layout.height)} style={styles.row}>
       <RowName name={name} view={props.frame.view} />
       <Cells id={name} Cell={Cell} lettersIn={lettersIn} {...props} />
     </View>
@@ -195,7 +195,7 @@ export default function TriesTable({
 }) {
   const frame = useFrame(columns, reference)
   const [startX] = useState(startsAtEnd ? frame.whole - frame.view : 0)
-  const rowIds = useMemo(() => [...rows.map(({ id }) => id), ...Object.keys(RESULTS)], [rows])
+  const rowIds = useMemo(() => [...new Set(['Photo', ...rows.map(({ id }) => id), ...Object.keys(RESULTS)])], [rows])
   const { sight, onScroll, onHeight } = useSight(frame, rowIds, startX)
   const { view, width, pinned } = frame
   const { indent, drawn } = drawnFrom(frame, sight.first)
@@ -228,12 +228,14 @@ export default function TriesTable({
           {reference && !pinned && (
             <View style={[styles.band, { left: MARGIN + columns.indexOf(reference) * width, width }]} />
           )}
+          {results.includes('Photo') && <Result name='Photo' isOnTop frame={frame} onHeight={onHeight} />}
           {rows.map((row, at) => (
             <Row key={row.id} isOnTop={at < screenful} {...{ row, frame, reference, display, onStory, onHeight }} />
           ))}
-          {results.map(name => (
-            <Result key={name} name={name} isOnTop={rows.length < screenful} frame={frame} />
-          ))}
+          {results.map(
+            name =>
+              name !== 'Photo' && <Result key={name} name={name} isOnTop={rows.length < screenful} frame={frame} />,
+          )}
         </View>
       </SightContext>
       <PinnedLeft style={[styles.end, { width: view }]}>

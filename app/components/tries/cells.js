@@ -108,8 +108,15 @@ export const ScoreCell = memo(function ScoreCell({ column: { cooks } }) {
 
 export const firstPhotoIn = ({ cooks }) => photosOfCooks(cooks.sessions)[0]
 
-export const PhotoCell = ({ column }) =>
-  firstPhotoIn(column) && <Photo hash={firstPhotoIn(column).hash} style={styles.photo} />
+export const PhotoCell = ({ column }) => (
+  <View style={styles.photoCell}>
+    {firstPhotoIn(column) ? (
+      <Photo hash={firstPhotoIn(column).hash} style={styles.photo} />
+    ) : (
+      <Marked tone='muted'>–</Marked>
+    )}
+  </View>
+)
 
 export const NotesCell = memo(function NotesCell({ column }) {
   const cookIds = new Set(column.cooks.sessions.map(({ id }) => id))
@@ -149,7 +156,8 @@ const styles = StyleSheet.create({
   inset: { maxWidth: '100%', paddingHorizontal: space.xs, paddingVertical: 2 },
   mark: { flexDirection: 'row', gap: 2, borderRadius: radius.button },
   words: { flexShrink: 1 },
-  photo: { width: '100%', aspectRatio: 1, borderRadius: radius.button },
+  photoCell: { width: '100%', aspectRatio: 1.2 },
+  photo: { flex: 1, borderRadius: radius.button },
   score: { gap: 2 },
   edit: { paddingHorizontal: space.xs, paddingTop: 3 },
   changed: { backgroundColor: colors.changedTint },

@@ -9,6 +9,7 @@ test('a new recipe has one revision and was never cooked', () => {
     title: 'Bread',
     tags: ['baking'],
     ingredientNames: ['flour', 'water', 'salt'],
+    photoKeys: [],
     revisionCount: 1,
     updatedAt: document.updatedAt,
     lastCookedAt: null,

@@ -182,8 +182,6 @@ export const photoKey = hash => hash.slice(0, KEY_LENGTH)
 
 /** For a summary: the `cover`'s hash, and the `photoKeys` of the files that the recipe wants. */
 export function summarizePhotos(document) {
-  const photos = listPhotos(document)
-  if (!photos.length) return undefined
   const cover = coverOf(document)
-  return { ...(cover && { cover: cover.hash }), photoKeys: photos.map(({ hash }) => photoKey(hash)) }
+  return { ...(cover && { cover: cover.hash }), photoKeys: listPhotos(document).map(({ hash }) => photoKey(hash)) }
 }

@@ -11,6 +11,8 @@ const isSummary = summary =>
   typeof summary.title === 'string' &&
   typeof summary.updatedAt === 'string' &&
   Array.isArray(summary.tags) &&
+  // A tab still on version 1.1 appends summaries without these, and their photos would be cleared away.
+  Array.isArray(summary.photoKeys) &&
   Array.isArray(summary.awaitingNotes)
 
 /**

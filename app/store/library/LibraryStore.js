@@ -43,7 +43,7 @@ export class LibraryStore {
   /** The keys of all photos that a recipe refers to, or null if a recipe that couldn't be read may want others. */
   get wantedPhotos() {
     if (this.failure || this.unreadableCount) return null
-    return new Set(this.summaries.flatMap(({ photoKeys = [] }) => photoKeys))
+    return new Set(this.summaries.flatMap(({ photoKeys }) => photoKeys))
   }
 
   get order() {

@@ -101,6 +101,12 @@ describe('a launch', () => {
     expect(await relaunch(home)).toEqual(['card'])
   })
 
+  test('removes none after a tab still on version 1.1 has saved the recipe', async () => {
+    const [{ photoKeys, cover, ...summary }] = home.library.summaries
+    await home.services.recipes.index.append({ id: recipe.id, summary, gain: 0 })
+    expect(await relaunch(home)).toEqual(['card', 'crumb', 'crust'])
+  })
+
   test('removes none while a recipe can’t be read', async () => {
     const { folder } = home.services.recipes
     for (const name of await folder.names()) await folder.write(name, '{')

@@ -8,7 +8,7 @@ import { Job } from '../core/Job'
 
 /** Gives the function to await after a recipe, with 1, or a photo, with 0. It throws once the job is cancelled. */
 function stepper(job, summaries) {
-  const total = summaries.reduce((sum, { photoKeys = [] }) => sum + 1 + photoKeys.length, 0)
+  const total = summaries.reduce((sum, { photoKeys }) => sum + 1 + photoKeys.length, 0)
   let [steps, count] = [0, 0]
   return async recipes => {
     await job.advance((count += recipes), Math.min(1, ++steps / total))
