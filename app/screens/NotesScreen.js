@@ -12,7 +12,7 @@ import TheirCook from '../components/notes/TheirCook'
 import { useStore } from '../context/StoreContext'
 import { findSession } from '../domain/cooking'
 import { isYours } from '../domain/files'
-import { isFinished } from '../domain/history'
+import { cookName, isFinished, testerOf } from '../domain/history'
 import { layout } from '../style/layout'
 
 export default function NotesScreen({ route: { params } }) {
@@ -30,6 +30,7 @@ function Notes({ document, sessionId, shownId }) {
   const session = findSession(document, sessionId)
   const found = Boolean(session) && isFinished(session)
   const isOwn = isYours(document, sessionId)
+  const cookedBy = `Cooked by ${(found && cookName(session)) || 'someone else'}`
   const lost = useIsFocused() && Boolean(sessionId) && !found
   const open = id => navigation.setParams({ sessionId: id })
   const close = () => open(undefined)
@@ -51,14 +52,14 @@ function Notes({ document, sessionId, shownId }) {
       footer={<Button title='Log a past session' icon='plus' onPress={() => setLogging(true)} style={layout.fill} />}
     >
       <SessionList document={document} onOpen={open} />
-      <Sheet visible={found && isOwn} title='How did it turn out?' onClose={close}>
-        <NotesForm key={sessionId} document={document} session={session} onSaved={close} />
-      </Sheet>
       <Sheet
-        visible={found && !isOwn}
-        title={session?.authorLabel ? `Cooked by ${session.authorLabel}` : 'Cooked by someone else'}
+        visible={found && isOwn}
+        title={found && testerOf(session) ? cookedBy : 'How did it turn out?'}
         onClose={close}
       >
+        <NotesForm key={sessionId} document={document} session={session} onSaved={close} />
+      </Sheet>
+      <Sheet visible={found && !isOwn} title={cookedBy} onClose={close}>
         <TheirCook key={sessionId} document={document} session={session} onLeave={close} />
       </Sheet>
       <Sheet visible={isLogging} title='Log a past session' onClose={() => setLogging(false)}>

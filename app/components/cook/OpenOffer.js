@@ -1,10 +1,11 @@
 import { useStore } from '../../context/StoreContext'
-import { findOpenOffer } from '../../domain/cooking'
+import { findOpenOffer, whoCooked } from '../../domain/cooking'
 import { formatScore, isCurrent } from '../../domain/history'
 import LinkLine from '../core/LinkLine'
 
-function sayOffer({ changes, isUndecided, scores }, decimalMark) {
-  const what = changes.length === 1 ? changes[0].sentence : `You changed ${changes.length} things.`
+function sayOffer(document, { session, changes, isUndecided, scores }, decimalMark) {
+  const what =
+    changes.length === 1 ? changes[0].sentence : `${whoCooked(document, session)} changed ${changes.length} things.`
   if (isUndecided) return what
   const [tried, recipe] = [scores.tried, scores.recipe].map(score => formatScore(score, decimalMark))
   return `A try was rated ${tried}, above this recipe’s ${recipe}: ${changes.map(({ phrase }) => phrase).join(' · ')}.`
@@ -18,7 +19,7 @@ export default function OpenOffer({ document, revision, screen, lead = '', style
   return (
     <LinkLine
       icon='flask-outline'
-      text={lead + sayOffer(offer, services.device.decimalMark)}
+      text={lead + sayOffer(document, offer, services.device.decimalMark)}
       action={offer.changes.length === 1 ? 'Keep that?' : 'Keep them?'}
       isNews
       onPress={() => decisions.decideOn(screen, document, offer)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { listJottings } from '../../domain/cooking'
-import { cookedAt, findRevision, furtherTastings, revisionLabel } from '../../domain/history'
+import { cookedAt, cookName, findRevision, furtherTastings, revisionLabel } from '../../domain/history'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -34,7 +34,7 @@ const sortLatestFirst = sessions =>
 
 function Cook({ document, session, origin, isOpen }) {
   const { device } = useStore().services
-  const facts = [origin, describeBatch(session, device), byline(cookedAt(session), session.authorLabel, device.locale)]
+  const facts = [origin, describeBatch(session, device), byline(cookedAt(session), cookName(session), device.locale)]
   const linesOf = tasting => (isLong(tasting) && !isOpen ? 4 : undefined)
   const further = furtherTastings(session).slice(0, isOpen ? undefined : FOLDED_TASTINGS)
   return (

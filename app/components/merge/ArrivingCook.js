@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatFactor } from '../../domain/amounts'
-import { cookedAt, cookedScale, findRevision, revisionLabel } from '../../domain/history'
+import { cookedAt, cookedScale, cookName, findRevision, revisionLabel } from '../../domain/history'
 import { clip } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -34,7 +34,7 @@ export default function ArrivingCook({ document, session, isNew, said }) {
       <View style={[layout.wrap, styles.heading]}>
         <Text variant='strong'>{`${isNew ? 'New session' : 'More on a session'} of ${label}${batch}`}</Text>
         <Text variant='caption' tone='muted'>
-          {byline(cookedAt(session), session.authorLabel, locale)}
+          {byline(cookedAt(session), cookName(session), locale)}
         </Text>
       </View>
       <CounterNotes document={document} session={session} most={3} />

@@ -1,29 +1,14 @@
-import { useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
-import { asCounted } from '../../domain/compare'
 import { readCookDay } from '../../domain/cooking'
-import { cookedAt, cookedScale, findRevision, isCurrent, revisionName, revisionSummary } from '../../domain/history'
+import { cookedAt, cookedScale, findRevision, testerOf } from '../../domain/history'
 import { calendarDay } from '../../domain/words'
-import { space } from '../../style/tokens'
-import BatchButton from '../batch/BatchButton'
 import Button from '../core/Button'
 import DateField from '../core/DateField'
-import Select from '../core/Select'
-import Text from '../core/Text'
-import { nameRevision } from './describeCook'
+import { TesterField, WhatWasCooked } from './SessionFields'
 
-function optionOf(document, revision) {
-  const parts = [
-    ...nameRevision(document, revision),
-    revisionName(document, revision),
-    isCurrent(document, revision.id) && 'current',
-  ]
-  return { value: revision.id, label: [...parts, revisionSummary(document, revision)].filter(Boolean).join(' · ') }
-}
-
-/** When a cook was, of which revision and how much. Without a `session`, it starts on today and on `shownId`. */
+/** When a cook was, of which revision, how much and whose. Without a `session`, it starts on today and on `shownId`. */
 export default function CookFactsForm({ document, session, shownId, action, onSubmit }) {
   const { now } = useStore().services
   const [first] = useState(() => ({
@@ -34,9 +19,9 @@ export default function CookFactsForm({ document, session, shownId, action, onSu
   const [day, setDay] = useState(calendarDay(first.at))
   const [revisionId, setRevisionId] = useState(first.revisionId)
   const [scale, setScale] = useState(first.scale)
+  const [tester, setTester] = useState(session ? testerOf(session) : null)
   const [problem, setProblem] = useState()
   const [isSaving, setSaving] = useState(false)
-  const options = useMemo(() => document.revisions.map(revision => optionOf(document, revision)).reverse(), [document])
 
   const chooseDay = chosen => {
     setDay(chosen)
@@ -47,28 +32,19 @@ export default function CookFactsForm({ document, session, shownId, action, onSu
     setProblem(read.problem)
     if (read.problem) return
     setSaving(true)
-    await onSubmit({ date: read.date, revisionId, scale })
+    await onSubmit({ date: read.date, revisionId, scale, ...(tester !== null && { tester }) })
     setSaving(false)
   }
   return (
     <>
       <DateField label='Cooked on' value={day} error={problem} onChange={chooseDay} />
-      <View style={styles.field}>
-        <Text variant='label' tone='muted' aria-hidden>
-          Revision
-        </Text>
-        <Select label='Revision' options={options} value={revisionId} onChange={setRevisionId} />
-      </View>
-      <BatchButton
-        revision={asCounted(document, findRevision(document, revisionId))}
-        scale={scale}
-        onScale={setScale}
-        variant='secondary'
-        icon='scale'
-      />
+      <WhatWasCooked {...{ document, revisionId, scale }} onRevision={setRevisionId} onScale={setScale} />
+      {tester === null ? (
+        <Button title='Someone else cooked it' icon='account-outline' variant='quiet' onPress={() => setTester('')} />
+      ) : (
+        <TesterField document={document} hint='Leave it empty if you did.' value={tester} onChange={setTester} />
+      )}
       <Button title={action} variant='primary' busy={isSaving} onPress={submit} />
     </>
   )
 }
-
-const styles = StyleSheet.create({ field: { gap: space.xs } })

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { findRevision } from '../../domain/history'
+import { findRevision, testerOf } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
@@ -19,7 +19,7 @@ import { describeCook, describeTry } from './describeCook'
 import OpinionFields from './OpinionFields'
 import Tastings from './Tastings'
 
-/** One of your own cooks: its stars, its notes and two buttons. All that is rarer is in its menu. */
+/** A session that you cooked or logged: its stars, its notes and two buttons. All that is rarer is in its menu. */
 export default observer(function NotesForm({ document, session, onSaved }) {
   const { changes, notes, services, tastings } = useStore()
   const [sheet, setSheet] = useState(null)
@@ -32,7 +32,7 @@ export default observer(function NotesForm({ document, session, onSaved }) {
   const correct = async chosen => (await notes.correct(session, chosen)) && close()
   const [addTasting, recall] = [() => setTastingForm({}), () => changes.recall(session)]
   const menu = [
-    { label: 'I changed something', icon: 'pencil-outline', onPress: recall },
+    { label: `${testerOf(session) ? 'They' : 'I'} changed something`, icon: 'pencil-outline', onPress: recall },
     { label: 'Add an idea', icon: 'lightbulb-outline', onPress: () => setSheet('ideas') },
     { label: 'Readings and jottings', icon: 'note-plus-outline', onPress: () => setSheet('jot') },
     { label: 'Add a tasting', icon: 'account-plus-outline', onPress: addTasting },
@@ -48,7 +48,11 @@ export default observer(function NotesForm({ document, session, onSaved }) {
         icon: 'check',
         onPress: async () => (await notes.skip(session)) && onSaved(),
       },
-    { label: 'Change date, revision or batch', icon: 'calendar-outline', onPress: () => setSheet('facts') },
+    {
+      label: `Change ${testerOf(session) ? 'name, ' : ''}date, revision or batch`,
+      icon: 'calendar-outline',
+      onPress: () => setSheet('facts'),
+    },
     {
       label: 'Delete session',
       icon: 'trash-can-outline',

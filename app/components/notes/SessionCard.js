@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { sayReadings } from '../../domain/cooking'
 import { isYours } from '../../domain/files'
-import { cookScore, formatScore, furtherTastings, listTastings } from '../../domain/history'
+import { cookName, cookScore, formatScore, furtherTastings, listTastings } from '../../domain/history'
 import { photosOf } from '../../domain/photos'
 import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
@@ -30,7 +30,7 @@ export default observer(function SessionCard({ document, session, onOpen }) {
   const { device } = services
   const isOwn = isYours(document, session.id)
   const [when, ...facts] = describeCook(document, session, device)
-  if (!isOwn && !session.authorLabel) facts.push('Someone else')
+  if (!isOwn && !cookName(session)) facts.push('Someone else')
   const isUnsaved = notes.hasDraft(session) || tastings.hasAnyDraft(session) || changes.of(session).length > 0
   const status = isUnsaved ? 'Unsaved changes' : isOwn && session.state === 'awaiting_notes' && 'Awaiting notes'
   const further = furtherTastings(session)

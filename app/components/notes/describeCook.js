@@ -2,9 +2,10 @@ import { formatFactor } from '../../domain/amounts'
 import {
   cookedAt,
   cookedScale,
+  cookName,
+  findHomeLine,
   findLine,
   findRevision,
-  findHomeLine,
   listTastings,
   revisionInWords,
   revisionSummary,
@@ -31,7 +32,7 @@ export function describeCook(document, session, device) {
     (isTimed ? formatDateTime : formatDate)(cookedAt(session), device.locale),
     ...nameRevision(document, findRevision(document, session.revisionId)),
     describeBatch(session, device),
-    session.authorLabel,
+    cookName(session),
   ].filter(Boolean)
 }
 

@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { findLastCooks, listIdeas, openIdeas } from '../../domain/cooking'
+import { findLastCooks, listIdeas, openIdeas, whoCooked } from '../../domain/cooking'
+import { isCookedByYou } from '../../domain/files'
 import { cookedAt, cookScore, isCurrent, tallyForTry } from '../../domain/history'
 import { clip, formatDate } from '../../domain/words'
 import { layout } from '../../style/layout'
@@ -21,11 +22,12 @@ const LONGEST_NOTE = 200
 function LastVerdict({ document, revision, session, onPress }) {
   const { locale } = useStore().services.device
   const isAlike = tallyForTry(document, revision.id).sessions.includes(session)
-  const when = `${formatDate(cookedAt(session), locale)}${isAlike ? '' : ', made differently'}`
+  const who = isCookedByYou(document, session) ? '' : `${whoCooked(document, session)} cooked it on `
+  const when = `${who}${formatDate(cookedAt(session), locale)}${isAlike ? '' : ', made differently'}`
   const [score, said] = [cookScore(session), clip(quoteCook(session), LONGEST_NOTE)]
   return (
     <Touchable
-      label={['Last time', when, score && ratingLabel(score), said].filter(Boolean).join(', ')}
+      label={[!who && 'Last time', when, score && ratingLabel(score), said].filter(Boolean).join(', ')}
       onPress={onPress}
       style={aside}
     >

@@ -18,7 +18,7 @@ import {
 } from '../history/index.js'
 import { LISTS, revisionContent, tryKey, tryKeyWith, withRetypedRows } from '../recipe/index.js'
 import { tickIdeas } from './ideas.js'
-import { changeFinishedSession, findSession, finishedSessions } from './sessions.js'
+import { changeFinishedSession, findSession, finishedSessions, whoCooked } from './sessions.js'
 import { keepOnly, splitChanges } from './splitChanges.js'
 
 // After tasting: which of a cook's changes go into the recipe.
@@ -65,7 +65,7 @@ export function offerChanges(document, session, options) {
   const { current } = line
   if ([followed, current].some(other => tryKey(document, other) === tryKey(document, cooked))) return null
   const comparison = compareRevisions(current, carryOver(document, followed, cooked, current))
-  const changes = splitChanges(comparison, options)
+  const changes = splitChanges(comparison, options, whoCooked(document, session))
   return changes.length ? { session, cooked, line, current, comparison, changes } : null
 }
 

@@ -40,8 +40,10 @@ export {
   hasTick,
   recordCooked,
   recordTicks,
+  sessionsByCook,
   startCook,
   tickedIds,
+  whoCooked,
 } from './sessions.js'
 export { captionJottings, checkJotting, deleteJotting, listJottings, saveJotting } from './jottings.js'
 export {

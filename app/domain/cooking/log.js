@@ -5,8 +5,8 @@ import {
   findRevision,
   isFinished,
   isKeeper,
-  listParentIds,
   listOpinions,
+  listParentIds,
   markDeleted,
   markVersions,
   readMark,
@@ -14,6 +14,7 @@ import {
   setMark,
   setMarks,
   tallyForRevision,
+  testerOf,
   withCorrections,
   withSessions,
 } from '../history/index.js'
@@ -22,8 +23,18 @@ import { changeFinishedSession, findSession, newSession } from './sessions.js'
 
 // Putting the record right: a cook made without Cook Mode, a correction, a deletion.
 
-/** Records a cook that is already over. `date` is a Date. The new cook is the last of `sessions`. */
-export function logCook(document, { revisionId, date, scale, notes = '', rating = null }, stamp) {
+/** A blank name makes it your own again. Nobody is reminded to rate what someone else cooked. */
+function withTester(session, name, stamp) {
+  if (name === undefined) return session
+  const named = setMark(session, { kind: 'tester', value: name.trim() || null }, stamp)
+  return testerOf(named) && named.state !== 'noted' ? { ...named, state: 'noted' } : named
+}
+
+/**
+ * Records a cook that is already over: yours, or that of the person named as `tester`. `date` is a Date. The new cook is
+ * the last of `sessions`.
+ */
+export function logCook(document, { revisionId, date, scale, tester, notes = '', rating = null }, stamp) {
   const at = date.toISOString()
   const session = {
     ...newSession(document, revisionId, scale, stamp),
@@ -31,12 +42,12 @@ export function logCook(document, { revisionId, date, scale, notes = '', rating 
     finishedAt: at,
     state: 'awaiting_notes',
   }
-  const logged = { ...document, sessions: [...document.sessions, session] }
+  const logged = { ...document, sessions: [...document.sessions, withTester(session, tester, stamp)] }
   return noteCook(logged, session.id, { ...draftNotes(session), notes, rating }, stamp)
 }
 
-/** Corrects any of a finished cook's `date` (a Date), `revisionId` and `scale`. Only what differs counts as edited. */
-export const correctCook = (document, sessionId, { date, revisionId, scale }, stamp) =>
+/** Corrects any of a finished cook's `date` (a Date), `revisionId`, `scale` and `tester`. Only what differs counts as edited. */
+export const correctCook = (document, sessionId, { date, revisionId, scale, tester }, stamp) =>
   changeFinishedSession(document, sessionId, session => {
     if (revisionId && !findRevision(document, revisionId)) throw new Error('That revision isn’t in this recipe.')
     const edits = [
@@ -46,7 +57,7 @@ export const correctCook = (document, sessionId, { date, revisionId, scale }, st
     ].filter(({ value, was }) => value !== undefined && value !== was)
     // Whoever names the revision that they cooked changed nothing in it.
     if (edits.some(({ kind }) => kind === 'revision')) edits.push({ kind: 'changedFrom', value: null })
-    return edits.length ? withCorrections(setMarks(session, edits, stamp)) : session
+    return withTester(edits.length ? withCorrections(setMarks(session, edits, stamp)) : session, tester, stamp)
   })
 
 const withChanged = (document, sessionId, change) =>

@@ -1,6 +1,6 @@
 import { formatAmount, showOwnAmount } from '../amounts/index.js'
 import { compareRevisions, rowMainText } from '../compare/index.js'
-import { isYours } from '../files/index.js'
+import { isCookedByYou } from '../files/index.js'
 import { findHomeLine, findRevision, listTastings } from '../history/index.js'
 import { LISTS } from '../recipe/index.js'
 import { clip, diffText, readableWords } from '../words/index.js'
@@ -19,7 +19,7 @@ const quote = text => `“${clip(text.trim(), LONGEST_QUOTE)}”`
  * names the rows that have gone.
  */
 export function recallLastTime(document, now) {
-  const yours = finishedSessions(document).filter(({ id }) => isYours(document, id))
+  const yours = finishedSessions(document).filter(session => isCookedByYou(document, session))
   const line = findHomeLine(document, now.id)
   const session = yours.find(({ revisionId }) => findHomeLine(document, revisionId) === line) ?? yours[0]
   if (!session) return null
@@ -48,7 +48,7 @@ export function findLastCooks(document, now) {
   const line = findHomeLine(document, now.id)
   const cooks = finishedSessions(document).filter(({ revisionId }) => findHomeLine(document, revisionId) === line)
   const isJudged = session => listTastings(session).length > 0
-  const yours = cooks.filter(({ id }) => isYours(document, id))
+  const yours = cooks.filter(session => isCookedByYou(document, session))
   const isAwaiting = yours[0]?.state === 'awaiting_notes' && !isJudged(yours[0])
   return { judged: yours.find(isJudged) ?? cooks.find(isJudged), awaiting: isAwaiting ? yours[0] : undefined }
 }

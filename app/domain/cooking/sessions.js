@@ -1,5 +1,14 @@
-import { deviceFacts, isYours, withDevice } from '../files/index.js'
-import { cookedAt, findRevision, isFinished, isScale, MARK_LIMITS, sessionsWithDeleted } from '../history/index.js'
+import { deviceFacts, isCookedByYou, isYours, withDevice } from '../files/index.js'
+import { groupBy } from '../helpers.js'
+import {
+  cookedAt,
+  cookName,
+  findRevision,
+  isFinished,
+  isScale,
+  MARK_LIMITS,
+  sessionsWithDeleted,
+} from '../history/index.js'
 
 const NO_TICKS = { checkedIngredientIds: [], checkedStepIds: [] }
 
@@ -31,6 +40,14 @@ export function findMissedOpenCook(document, backup) {
 /** The cooks that can carry notes, latest first. */
 export const finishedSessions = document =>
   document.sessions.filter(isFinished).sort((a, b) => Date.parse(cookedAt(b)) - Date.parse(cookedAt(a)))
+
+/** "You", a name, or "Someone else". */
+export const whoCooked = (document, session) =>
+  isCookedByYou(document, session) ? 'You' : cookName(session) || 'Someone else'
+
+/** The finished sessions of each person who has cooked it, by `whoCooked`. */
+export const sessionsByCook = document =>
+  groupBy(document.sessions.filter(isFinished), session => whoCooked(document, session))
 
 export const replaceSession = (document, session) => ({
   ...document,

@@ -77,44 +77,44 @@ function groupEntries(comparison, entries) {
 }
 
 /** "You used 1 cup of milk, not ⅔." Either side may be missing. */
-function sayIngredient({ left, right, fields }, nameRow, options) {
+function sayIngredient({ left, right, fields }, nameRow, who, options) {
   const isNoted = fields.includes('note')
   const name = row => isolate(`${nameRow(row, clip(row.name))}${isNoted && row.note ? ` (${clip(row.note)})` : ''}`)
   const withAmount = (row, format = options) =>
     [amountText(row, format), row.quantity !== null && row.unit && 'of', name(row)].filter(Boolean).join(' ')
-  if (!left) return `You added ${withAmount(right)}.`
-  if (!right) return `You left out the ${name(left)}.`
-  if (!fields.includes('quantity') && !fields.includes('unit')) return `You used ${name(right)}, not ${name(left)}.`
+  if (!left) return `${who} added ${withAmount(right)}.`
+  if (!right) return `${who} left out the ${name(left)}.`
+  if (!fields.includes('quantity') && !fields.includes('unit')) return `${who} used ${name(right)}, not ${name(left)}.`
   const { from, format } = amountChange({ left, right, fields }, options)
   // "Egg" becomes "eggs" by itself.
   const isSameFood = !isNoted && left.quantity !== null && wordingKey(left.name) === wordingKey(right.name)
-  return `You used ${withAmount(right, format)}, not ${isSameFood ? isolate(from) : withAmount(left, format)}.`
+  return `${who} used ${withAmount(right, format)}, not ${isSameFood ? isolate(from) : withAmount(left, format)}.`
 }
 
 const quote = text => `“${isolate(clip(text.trim(), LONGEST_STEP))}”`
 
-function sayStep({ left, right, leftIndex, words }) {
-  if (!left) return { sentence: `You added the step ${quote(right.text)}` }
-  if (!right) return { sentence: `You skipped the step ${quote(left.text)}` }
+function sayStep({ left, right, leftIndex, words }, who) {
+  if (!left) return { sentence: `${who} added the step ${quote(right.text)}` }
+  if (!right) return { sentence: `${who} skipped the step ${quote(left.text)}` }
   const near = makeExcerpt(readableWords(words), STEP_CONTEXT)
   const [was, is] = ['left', 'right'].map(side => quote(spell(wordsOn(side, near))))
-  return { sentence: `You changed step ${leftIndex + 1} to ${is}`, detail: `The recipe says ${was}` }
+  return { sentence: `${who} changed step ${leftIndex + 1} to ${is}`, detail: `The recipe says ${was}` }
 }
 
 /** `{ sentence, detail }`, or nothing for what a sentence can't tell. */
-function sayGroup(comparison, group, changes, options) {
+function sayGroup(comparison, group, changes, who, options) {
   const [foods, steps] = [false, true].map(wanted => group.filter(entry => isStep(entry) === wanted))
   const [one, other] = group.map(({ row }) => row)
   if (group.some(({ row }) => row.moved || row.fields.includes('group'))) return undefined
-  if (!foods.length) return other ? undefined : sayStep(one)
+  if (!foods.length) return other ? undefined : sayStep(one, who)
   const [gone, come] = ['removed', 'added'].map(status => foods.find(({ row }) => row.status === status)?.row)
   if (foods.length > (gone && come ? 2 : 1)) return undefined
   const row = gone && come ? { left: gone.left, right: come.right, fields: ['quantity', 'unit'] } : one
-  const sentence = sayIngredient(row, ingredientNamer(comparison.left.ingredients), options)
+  const sentence = sayIngredient(row, ingredientNamer(comparison.left.ingredients), who, options)
   if (!steps.length) return { sentence }
   // A step that says more than the new name is quoted, so that nothing is kept unseen.
   if (total(changes) > countDecisions(comparison, foods))
-    return { sentence, detail: steps.map(({ row: step }) => sayStep(step).sentence).join(' ') }
+    return { sentence, detail: steps.map(({ row: step }) => sayStep(step, who).sentence).join(' ') }
   const numbers = steps.map(({ row: step }) => (step.leftIndex ?? step.rightIndex) + 1)
   const detail = `${numbers.length > 1 ? `Steps ${numbers.join(', ')} change` : `Step ${numbers[0]} changes`} with it.`
   return { sentence, detail }
@@ -124,7 +124,7 @@ function sayGroup(comparison, group, changes, options) {
  * A comparison's changes to the rows, as `{ keys, phrase, sentence, detail }`: "milk ⅔→1 cup" and "You used 1 cup of milk,
  * not ⅔." `keepOnly` takes their `keys`.
  */
-export function splitChanges(comparison, options) {
+export function splitChanges(comparison, options, who = 'You') {
   const entries = listChanges(comparison)
   const isWhole =
     entries.length > MOST_ROWS ||
@@ -136,7 +136,7 @@ export function splitChanges(comparison, options) {
     const changes = findChanges(alone, { ...options, ...(!isWhole && { batch: SAME_BATCH }) })
     if (!total(changes)) return []
     const phrase = changes.map(change => change.phrase).join(' · ')
-    const said = !isWhole && sayGroup(comparison, group, changes, options)
-    return { keys, phrase, ...(said || { sentence: `You changed: ${phrase}.` }) }
+    const said = !isWhole && sayGroup(comparison, group, changes, who, options)
+    return { keys, phrase, ...(said || { sentence: `${who} changed: ${phrase}.` }) }
   })
 }

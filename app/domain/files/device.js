@@ -1,6 +1,7 @@
-import { cached } from '../helpers.js'
-
 import * as v from 'valibot'
+
+import { cached } from '../helpers.js'
+import { testerOf } from '../history/index.js'
 
 // What a recipe means on this device only. It rides under a symbol, so it follows a document through every pure change
 // and is saved in the same write, but JSON, and so any export, can't see it.
@@ -37,6 +38,9 @@ export const isYoursForGood = (document, id) => !setOf(deviceFacts(document).the
 
 /** Whether the cook or tasting with this id is the own of whoever holds this device. */
 export const isYours = (document, id) => isYoursForGood(document, id) || setOf(deviceFacts(document).namedIds).has(id)
+
+/** Whether you did the cooking. A session that you logged for a tester is yours only to edit. */
+export const isCookedByYou = (document, session) => isYours(document, session.id) && !testerOf(session)
 
 /** The fields of the file that this device stores. */
 export const toStored = document => (document[DEVICE] ? { ...document, thisDevice: document[DEVICE] } : document)

@@ -2,7 +2,7 @@ export { acceptImport, acceptMerge, claim, claimByName, withTheirs, yourIdsIn } 
 export { copyDocument, idForCopy } from './copyDocument.js'
 export { describeFile, explainOpening, findImportProblem } from './describeFile.js'
 export { describeMerge } from './describeMerge.js'
-export { deviceFacts, isYours, withDevice, withoutDevice } from './device.js'
+export { deviceFacts, isCookedByYou, isYours, withDevice, withoutDevice } from './device.js'
 export { idFrom } from './idFrom.js'
 export { lossesBeyondCorrections, settleLosses } from './losses.js'
 export { listArrivals, mergeDocuments, prepareMerge } from './mergeDocuments.js'

@@ -124,6 +124,7 @@ const gains = (was, after) => (after ? (was ? 'has a corrected' : 'gains the') :
 const CORRECTIONS = {
   jotting: (_, { was, after }) => `${gains(was, after)} jotting “${(after ?? was).text}”`,
   reading: (_, { was, after }) => `${gains(was, after)} reading “${(after ?? was).name}”`,
+  tester: (_, { was, after }) => (after ? `was cooked by ${after}` : `wasn’t cooked by ${was}`),
   date: (cook, { locale }) => `is dated ${formatDate(cookedAt(cook), locale)}`,
   revision: (cook, { document }) => `counts for ${revisionTitle(document, findRevision(document, cook.revisionId))}`,
   scale: (cook, { decimalMark }) => `was a batch of ${formatFactor(cookedScale(cook), decimalMark)}`,

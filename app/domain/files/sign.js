@@ -1,14 +1,28 @@
-import { isFinished, revisionAuthor, setMarks, spanRevisions } from '../history/index.js'
+import {
+  findLine,
+  isFinished,
+  revisionAuthor,
+  setMarks,
+  spanRevisions,
+  tallyForRevision,
+  testerOf,
+} from '../history/index.js'
 import { sayCount } from '../words/index.js'
 import { isYours } from './device.js'
 
 const LONGEST_SPAN = 30
 
+function isTestersTry(document, { id }) {
+  const [first] = findLine(document, id).kind === 'try' ? tallyForRevision(document, id).sessions : []
+  return Boolean(first && testerOf(first))
+}
+
 /** Your `revisions` and finished `cooks` that were made before you gave a name. */
 export function unsignedIn(document) {
   return {
     revisions: document.revisions.filter(
-      revision => !revisionAuthor(document, revision) && isYours(document, revision.id),
+      revision =>
+        !revisionAuthor(document, revision) && isYours(document, revision.id) && !isTestersTry(document, revision),
     ),
     cooks: document.sessions.filter(cook => !cook.authorLabel && isFinished(cook) && isYours(document, cook.id)),
   }

@@ -37,12 +37,14 @@ export {
 } from './lookup.js'
 export {
   authorsIn,
+  cookName,
   furtherTastings,
   hasOwnWords,
   listOpinions,
   markDeleted,
   recordedAt,
   sessionsWithDeleted,
+  testerOf,
   withCorrections,
   withoutOpinions,
   withSessions,

@@ -2,7 +2,7 @@ import { groupBy } from '../helpers.js'
 import { tryKey } from '../recipe/index.js'
 import { findLine } from './lines.js'
 import { findRevision } from './lookup.js'
-import { furtherTastings } from './marks/cookMarks.js'
+import { cookName, furtherTastings } from './marks/cookMarks.js'
 import { isScale } from './marks/kinds.js'
 
 export const isFinished = session => session.state === 'awaiting_notes' || session.state === 'noted'
@@ -17,8 +17,9 @@ export const cookedScale = ({ scale }) => (isScale(scale) ? scale : 1)
  * cook's id, and then its further tastings.
  */
 export function listTastings(session) {
-  const { id, authorLabel: name = '', rating, notes } = session
-  const own = rating || notes.trim() ? [{ id, name, tastedAt: cookedAt(session), rating, notes }] : []
+  const { id, rating, notes } = session
+  const own =
+    rating || notes.trim() ? [{ id, name: cookName(session), tastedAt: cookedAt(session), rating, notes }] : []
   return [...own, ...furtherTastings(session)]
 }
 

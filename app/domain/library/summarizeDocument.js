@@ -10,6 +10,7 @@ import {
   listVariants,
   mainLine,
   tallyForTry,
+  testerOf,
 } from '../history/index.js'
 import { summarizePhotos } from '../photos/index.js'
 import { searchableTexts } from '../recipe/index.js'
@@ -48,7 +49,7 @@ function ratingOf(document) {
 export function summarizeDocument(document) {
   const { id, title, tags, updatedAt, revisions, sessions } = document
   const { notificationIds } = deviceFacts(document)
-  const cookedDates = sessions.filter(isFinished).map(cookedAt)
+  const cookedDates = sessions.filter(session => isFinished(session) && !testerOf(session)).map(cookedAt)
   const current = currentRevision(document)
   const otherWords = otherWordsOf(current)
   const noteWords = onceEach(sessions.flatMap(wordsSaidOf))

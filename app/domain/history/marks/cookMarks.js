@@ -13,6 +13,12 @@ export function furtherTastings(session) {
     .sort((a, b) => ascending(a.tastedAt, b.tastedAt))
 }
 
+/** Who cooked a session that was logged for them, or null. Its `authorLabel` is whoever logged it. */
+export const testerOf = session => (session.markVersions ? readMark(session, 'tester') : null)
+
+/** The name of whoever cooked it, or ''. */
+export const cookName = session => testerOf(session) || (session.authorLabel ?? '')
+
 /** When a cook was first put on record, whatever its date was corrected to. */
 export const recordedAt = session => session.firstFinishedAt ?? session.finishedAt ?? session.startedAt
 
@@ -89,5 +95,7 @@ export function withoutOpinions({ deletedSessions, ...document }, { withOwnWords
     return kind && !kind.isOpinion && (withOwnWords || !kind.isOwnWords) && !isDeletion(version)
   }
   const bare = holder => withVersions(holder, allMarkVersions(holder).filter(isFact))
-  return { ...bare(document), sessions: document.sessions.map(bare) }
+  // Without its tester's name, a session would pass for that of whoever logged it.
+  const unsigned = ({ authorLabel, ...session }) => session
+  return { ...bare(document), sessions: document.sessions.map(cook => bare(testerOf(cook) ? unsigned(cook) : cook)) }
 }

@@ -92,6 +92,7 @@ export const KINDS = {
   // Held by a cook. Its notes stand in its plain fields, and are checked there.
   notes: { label: 'note', accepts: () => false, join: allNotes, isOpinion: true },
   tasting: { label: 'tasting', accepts: isTasting, join: wholeTasting, isOpinion: true },
+  tester: { label: 'name', accepts: isName, join: latest, isOpinion: true },
   jotting: { label: 'jotting', accepts: isJotting, join: everyWording, isOpinion: true },
   reading: { label: 'reading', accepts: isReading, join: latest, isOpinion: true },
   answered: { label: 'answer', accepts: areTimes, join: everyTime, isOpinion: true },

@@ -1,6 +1,6 @@
 import { formatFactor } from '../../amounts/index.js'
 import { captionJottings, sayReadings } from '../../cooking/index.js'
-import { cookedAt, cookedScale, findRevision, listTastings, revisionLabel } from '../../history/index.js'
+import { cookedAt, cookedScale, cookName, findRevision, listTastings, revisionLabel } from '../../history/index.js'
 import { formatDate, isolate } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
@@ -33,7 +33,7 @@ export function describeTastings(document, revision, sessions, { voices, locale,
   return inOrder.flatMap(session => [
     describe(withCounterNotes(session), [
       `Cooked ${formatDate(cookedAt(session), locale)}`,
-      session.authorLabel,
+      cookName(session),
       cookedScale(session) !== 1 && `${formatFactor(cookedScale(session), decimalMark)} batch`,
       session.revisionId !== revision.id && `from ${revisionLabel(findRevision(document, session.revisionId))}`,
     ]),
