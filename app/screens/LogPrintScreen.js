@@ -11,7 +11,7 @@ import { useStore } from '../context/StoreContext'
 import { gatherLog, layOutLog, LOG_PARTS } from '../domain/print'
 
 // The log tells these itself.
-const NOT_THE_PRESETS = ['changes', 'cookNotes', 'revisionLabel']
+const NOT_THE_PRESETS = ['changes', 'cookNotes', 'testForm', 'revisionLabel']
 
 export default function LogPrintScreen({ route }) {
   const { recipeId, ...asked } = route.params

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import Button from '../components/core/Button'
 import IconButton from '../components/core/IconButton'
+import QuietLine from '../components/core/QuietLine'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Segmented from '../components/core/Segmented'
@@ -28,10 +29,10 @@ const partsFor = isLarge => [
   { value: 'findings', label: isLarge ? 'Findings' : 'What made a difference' },
 ]
 
-const Tries = observer(function Tries({ document, pickedIds }) {
+const Tries = observer(function Tries({ document: whole, pickedIds }) {
   const { history, tries } = useStore()
-  const view = useTriesView(document, pickedIds)
-  const { table, reference, display, revisions, basis, order, scope, choose, chooseReference } = view
+  const view = useTriesView(whole, pickedIds)
+  const { document, person, table, reference, display, revisions, basis, order, scope, choose, chooseReference } = view
   const parts = partsFor(useLargeText())
   const [part, setPart] = useState('table')
   const [isChoosing, setChoosing] = useState(false)
@@ -51,7 +52,7 @@ const Tries = observer(function Tries({ document, pickedIds }) {
   const isAlone = table.columns.length === 1
   const actions = (
     <>
-      {document.revisions.length > 1 && (
+      {(document.revisions.length > 1 || view.people.length > 1) && (
         <IconButton icon='tune' label='Table options' onPress={() => setChoosing(true)} />
       )}
       <PrintLogButton document={document} scope={scope} revisionIds={pickedIds} />
@@ -85,6 +86,11 @@ const Tries = observer(function Tries({ document, pickedIds }) {
     >
       <View style={[styles.parts, layout.column]}>
         <Segmented label='Show' options={parts} value={part} onChange={setPart} />
+        {person !== '' && (
+          <QuietLine icon='account-outline' title={`Cooked by: ${person}`}>
+            <Button title='Show everyone' variant='quiet' onPress={() => view.choosePerson('')} />
+          </QuietLine>
+        )}
       </View>
       {part === 'table' ? (
         <TriesTable

@@ -2,9 +2,8 @@ import fc from 'fast-check'
 
 import { PAPERS } from '../../app/domain/print/index.js'
 
-const SWITCHES = 'stepNumbers tags notes revisionLabel headerFooter cookNotes checkboxes changes writingLines'.split(
-  ' ',
-)
+const SWITCHES =
+  'stepNumbers tags notes revisionLabel headerFooter cookNotes checkboxes changes testForm writingLines'.split(' ')
 
 const side = fc.integer({ min: 100, max: 360 })
 const seldom = fc.nat(4).map(chance => chance === 4)

@@ -18,6 +18,7 @@ const SWITCHES = [
   { name: 'changes', label: 'Change marks', hint: 'What changed since the revision before' },
   { name: 'cookNotes', label: 'Tasting notes', hint: 'Ratings and notes on this revision' },
   { name: 'ideas', label: 'To try next', hint: 'Your ideas, and how those that you tried went' },
+  { name: 'testForm', label: 'Form for a tester', hint: 'Name, date, stars, changes and the questions you last sent' },
   { name: 'writingLines', label: 'Lines for notes', hint: 'To fill in by hand' },
 ]
 

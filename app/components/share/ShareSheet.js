@@ -18,6 +18,7 @@ import SwitchRow from '../core/SwitchRow'
 import Text from '../core/Text'
 import { usePhotoRoom } from '../photos/usePhotoRoom'
 import NameForm from './NameForm'
+import TestSheetForm from './TestSheetForm'
 
 function Choice({ icon, title, sends, onPress }) {
   return (
@@ -67,14 +68,11 @@ function WithoutNotes({ document, withPhotos, onFile }) {
 
 const Heading = props => <Text variant='label' tone='muted' role='heading' aria-level={3} {...props} />
 
-const Choices = observer(function Choices({ document, revision, onFile, onDone }) {
-  const { batches, printing, services, settings, sharing } = useStore()
+const Choices = observer(function Choices({ document, revision, shown, onFile, onTest, onDone }) {
+  const { printing, settings, sharing } = useStore()
   const [withPhotos, setWithPhotos] = useState(true)
   const hashes = listPhotoHashes(document)
   const photos = usePhotoRoom(hashes)
-  const scale = batches.scaleOf(document.id)
-  const batch = scale === 1 ? '' : ` at ${formatFactor(scale, services.device.decimalMark)}`
-  const shown = `${revisionInWords(revision)}${batch}`
   const opening = explainOpening(document, revision)
   const unsigned = settings.authorLabel && describeUnsigned(document)
   const { show } = printing.layout
@@ -116,6 +114,12 @@ const Choices = observer(function Choices({ document, revision, onFile, onDone }
         sends={`Only ${shown}, in the layout “${printing.preset.name}”, ${printed}${cover}`}
         onPress={closing(() => sharing.sharePdf(document, revision))}
       />
+      <Choice
+        icon='flask-outline'
+        title='Send it out for testing'
+        sends='With a form for them to fill in and send back'
+        onPress={onTest}
+      />
       {unsigned ? (
         <Button
           title={`Put “${settings.authorLabel}” on ${unsigned}`}
@@ -130,7 +134,11 @@ const Choices = observer(function Choices({ document, revision, onFile, onDone }
 
 /** The ways to send a recipe, each saying what goes out. The first file is preceded by the question for a name. */
 export default function ShareSheet({ document, revision, onClose }) {
-  const { sharing } = useStore()
+  const { batches, services, sharing } = useStore()
+  const scale = batches.scaleOf(document.id)
+  const batch = scale === 1 ? '' : ` at ${formatFactor(scale, services.device.decimalMark)}`
+  const shown = `${revisionInWords(revision)}${batch}`
+  const [isTesting, setTesting] = useState(false)
   const [waiting, setWaiting] = useState(null)
   const sendFile = file => {
     onClose()
@@ -139,6 +147,13 @@ export default function ShareSheet({ document, revision, onClose }) {
   const answer = async (name, options) => {
     onClose()
     if (await sharing.giveName(document.id, name, options)) sharing.share(document.id, waiting)
+  }
+  if (isTesting) {
+    return (
+      <Sheet key='testing' visible title='Send it out for testing' onClose={onClose}>
+        <TestSheetForm {...{ document, revision, shown }} onDone={onClose} />
+      </Sheet>
+    )
   }
   return waiting ? (
     <Sheet key='name' visible title='Who is it from?' onClose={onClose}>
@@ -149,6 +164,8 @@ export default function ShareSheet({ document, revision, onClose }) {
       <Choices
         document={document}
         revision={revision}
+        shown={shown}
+        onTest={() => setTesting(true)}
         onFile={file => (sharing.asksForName ? setWaiting(file) : sendFile(file))}
         onDone={onClose}
       />

@@ -43,6 +43,15 @@ export default function ViewSheet({ view, onClose }) {
   return (
     <Sheet visible title='Table options' onClose={onClose}>
       <Choice label='Tries' options={optionsOf(SCOPE_NAMES, scopes)} value={scope} onChange={choice('scope')} />
+      {view.people.length > 1 && (
+        <Choice
+          Control={Select}
+          label='Cooked by'
+          options={['', ...view.people].map(value => ({ value, label: value || 'Anyone' }))}
+          value={view.person}
+          onChange={view.choosePerson}
+        />
+      )}
       <Choice
         label='Amounts'
         options={optionsOf(basisNames(portion), bases)}

@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
 
+import { testerOf } from '../../domain/history'
 import { photosOfCooks } from '../../domain/photos'
 import { columnNotes, markCell, markedAgainst, showCell, wordingChange } from '../../domain/tries'
 import { makeExcerpt, sayCount } from '../../domain/words'
@@ -119,7 +120,7 @@ export const PhotoCell = ({ column }) => (
 )
 
 export const NotesCell = memo(function NotesCell({ column }) {
-  const cookIds = new Set(column.cooks.sessions.map(({ id }) => id))
+  const cookIds = new Set(column.cooks.sessions.filter(cook => !testerOf(cook)).map(({ id }) => id))
   const notes = columnNotes(column).map(tasting => quoteTasting(tasting, cookIds.has(tasting.id)))
   return (
     <Marked variant='caption' numberOfLines={NOTE_LINES}>

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
+import { sessionsByCook } from '../../domain/cooking'
 import { cookedRevisions, defaultReference, makeTable, orderColumns, tableBases } from '../../domain/tries'
 
 /** The sets of revisions on offer, the one to start on first. `pickedIds` are those ticked, with commas between. */
@@ -17,16 +18,21 @@ function scopesOf(document, pickedIds = '') {
 
 /**
  * The table, and what the cook has chosen of it. `choose` takes one of `scope`, `basis` and `order`. With no
- * `reference` each try is marked against the one before it, and `usual` is the reference to offer.
+ * `reference` each try is marked against the one before it, and `usual` is the reference to offer. Narrowed to a
+ * `person`, its `document` has only their sessions.
  */
-export function useTriesView(document, pickedIds) {
+export function useTriesView(whole, pickedIds) {
   const { services, settings, tries } = useStore()
   const { device } = services
   const units = settings.unitDisplay
   const display = useMemo(() => ({ ...device, units }), [device, units])
   // This depends on how the table was opened, so it goes with it.
   const [chosenScope, setScope] = useState()
-  const chosen = tries.viewOf(document.id)
+  const chosen = tries.viewOf(whole.id)
+  const [chosenPerson, choosePerson] = useState('')
+  const byCook = useMemo(() => sessionsByCook(whole), [whole])
+  const person = byCook.has(chosenPerson) ? chosenPerson : ''
+  const document = useMemo(() => (person ? { ...whole, sessions: byCook.get(person) } : whole), [whole, byCook, person])
 
   const offered = useMemo(() => scopesOf(document, pickedIds), [document, pickedIds])
   const scopes = [...offered.keys()]
@@ -55,6 +61,10 @@ export function useTriesView(document, pickedIds) {
   const choose = change => (change.scope ? setScope(change.scope) : tries.setView(document.id, change))
   const chooseReference = id => choose(id ? { referenceId: id } : { referenceId: null, order: 'date' })
   return {
+    document,
+    people: [...byCook.keys()],
+    person,
+    choosePerson,
     table,
     revisions,
     reference,

@@ -1,4 +1,4 @@
-export { applyChanges, areChanges, findChange, withoutChange, writtenRow } from './changes.js'
+export { applyChanges, areChanges, findChange, problemWith, withChange, withoutChange, writtenRow } from './changes.js'
 export { findTimers } from './findTimers.js'
 export {
   closeLoop,
@@ -58,6 +58,7 @@ export {
 export { readingFields, readReadingFields } from './readingsForm.js'
 export { readSettings } from './settings.js'
 export { findTimeToRecord, neededFor, stepInHand } from './steps.js'
+export { formHeading, listTestSheets, questionsOf, sendOut, sheetCode, takeReply, TEST_FORM } from './testSheets.js'
 export {
   addTime,
   formatCountdown,

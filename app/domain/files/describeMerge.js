@@ -12,7 +12,7 @@ export function describeMerge(local, result) {
   const noted = cooksWith(
     ({ kind, before }) => ['notes', 'jotting', 'reading'].includes(kind) || (kind === 'tasting' && before),
   )
-  const corrected = cooksWith(({ kind }) => ['date', 'revision', 'scale'].includes(kind))
+  const corrected = cooksWith(({ kind }) => ['date', 'revision', 'scale', 'tester'].includes(kind))
   const hasMark = (...kinds) => result.changedMarks.some(({ kind }) => kinds.includes(kind))
   const isPinned = result.changedMarks.some(({ kind, after }) => kind === 'keeper' && after)
   const ideaMarks = result.changedMarks.filter(({ kind }) => kind === 'idea' || kind === 'ideaTried')
@@ -29,6 +29,7 @@ export function describeMerge(local, result) {
     newIdeas && sayCount(newIdeas, 'idea'),
     ideaMarks.length > newIdeas && 'changed ideas',
     goneThere && `the deletion of ${sayCount(goneThere, 'photo')}`,
+    hasMark('testSheet') && 'a test sheet',
     hasMark('cover') && 'another cover',
     hasMark('keeper') && (isPinned ? 'a new favourite' : 'a favourite taken off'),
     hasMark('variantName', 'putAway', 'line') && 'changed variations',

@@ -61,6 +61,10 @@ function wordMark(document, { kind, on, before, after }, { lines, ingredientName
     const idea = readMark(document, 'idea', on)
     return idea && `The idea “${idea.text}” is ${after ? 'ticked off' : 'to be tried again'}`
   }
+  if (kind === 'testSheet') {
+    const sent = findRevision(document, after?.revisionId)
+    return sent && `${revisionLabel(sent)} was sent out for testing`
+  }
   if (kind === 'flour') {
     const counts = after === null ? 'goes by its name' : after ? 'counts as flour' : 'doesn’t count as flour'
     return `In percentages, ${ingredientName(on)} ${counts}`

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex'
 
+import { listTestSheets, sendOut } from '../../domain/cooking'
 import { findImportProblem, fitsImportLimit, safeFileName, sign, withoutNotes, writeDocument } from '../../domain/files'
 import { amountChoices, findHomeLine, revisionLabel, titleAt } from '../../domain/history'
 import { listPhotoHashes, withoutPhotos } from '../../domain/photos'
-import { layOutPrint } from '../../domain/print'
+import { layOutPrint, TEST_PRESET_ID } from '../../domain/print'
 import { loadReaders } from '../../services/readers'
 
 const FAILED = 'The recipe couldn’t be shared.'
@@ -67,6 +68,23 @@ export class ShareStore {
     const { batches, printing } = this
     const options = { ...printing.options, scale: batches.scaleOf(document.id) }
     return this.once(() => printing.send('savePdf', layOutPrint(document, revision.id, printing.layout, options)))
+  }
+
+  /** Sends a revision out for testing, at the batch and in the units shown, and keeps a record for reading the replies. */
+  sendForTesting({ id: recipeId }, revision, { asPdf, questions, withVerdicts }) {
+    const { batches, documents, printing } = this
+    const options = { ...printing.options, scale: batches.scaleOf(recipeId) }
+    const sheet = { ...options, revisionId: revision.id, questions }
+    return this.once(async () => {
+      const document = await documents.update(recipeId, stored => sendOut(stored, sheet, this.stamp()))
+      if (asPdf) {
+        const { layout } = printing.apart({ presetId: TEST_PRESET_ID, layout: printing.changes.get(TEST_PRESET_ID) })
+        const show = { ...layout.show, testForm: true, ideas: false, cookNotes: withVerdicts }
+        return printing.send('savePdf', layOutPrint(document, revision.id, { ...layout, show }, options))
+      }
+      const text = (await loadReaders()).writeTestSheet(document, listTestSheets(document).at(-1), { withVerdicts })
+      await this.shareSheet.shareText(text, safeFileName(titleAt(document, revision), 'txt', 'test sheet'))
+    })
   }
 
   async once(work) {

@@ -32,6 +32,13 @@ const isPhoto = ({ hash, width, height, position }) =>
 export const isScale = value =>
   typeof value === 'number' && value >= 1 / MARK_LIMITS.scale && value <= MARK_LIMITS.scale
 
+const isTestSheet = ({ revisionId, scale, units, region = '', questions, sentAt }) =>
+  isId(revisionId) &&
+  isScale(scale) &&
+  [units, region].every(isName) &&
+  text(MARK_LIMITS.summary)(questions) &&
+  isTime(sentAt)
+
 export const splitParagraphs = notes => notes.split(/\n\s*\n/).filter(paragraph => paragraph.trim())
 
 function everyParagraph(texts) {
@@ -85,6 +92,7 @@ export const KINDS = {
   notPart: { label: 'choice of what counts once', accepts: text(MARK_LIMITS.summary), join: latest },
   idea: { label: 'idea', accepts: isIdea, join: everyWording, isOpinion: true },
   ideaTried: { label: 'tried idea', accepts: isId, join: latest, isOpinion: true },
+  testSheet: { label: 'test sheet', accepts: isTestSheet, join: latest, isOpinion: true },
   picture: { label: 'picture', accepts: isPhoto, join: latest },
   pictureCaption: { label: 'caption', accepts: isName, join: everyName, isOwnWords: true },
   cover: { label: 'cover', accepts: isId, join: latest },

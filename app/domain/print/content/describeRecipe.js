@@ -1,4 +1,5 @@
 import { compareRevisions, writtenSummary } from '../../compare/index.js'
+import { formHeading, listTestSheets, questionsOf, TEST_FORM } from '../../cooking/index.js'
 import {
   amountChoices,
   findLine,
@@ -45,6 +46,17 @@ function describeCooks(document, { revision, options, voices }) {
   })
 }
 
+function describeTestForm(document, { revision, voices }) {
+  const label = text => measureParagraph([voices.strong(text)])
+  const { name, day, rating, changed, notes } = TEST_FORM
+  return {
+    heading: formHeading(revision),
+    blanks: [name, day].map(label),
+    rating: label(rating),
+    questions: [changed, notes, ...questionsOf(listTestSheets(document).at(-1))].map(label),
+  }
+}
+
 export function readsRightToLeft({ title, ingredients, steps }) {
   const texts = [title, ...ingredients.map(row => row.name), ...steps.map(row => row.text)]
   return texts.filter(isRightToLeft).length > texts.length / 2
@@ -68,7 +80,9 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   const source = { revision: { ...revision, ...given.names }, show, options, voices, changes }
   source.variant = findLine(document, revisionId).name
   source.author = revisionAuthor(document, revision)
-  source.summary = (show.changes ? revisionSummary : writtenSummary)(document, written)
+  // A summary may well quote the last tester.
+  const keepsQuiet = show.testForm && !show.cookNotes
+  source.summary = keepsQuiet ? '' : (show.changes ? revisionSummary : writtenSummary)(document, written)
   source.batches = describeBatches(document, source, layout.batches)
   const covers = [layout.coverPlace !== 'none' && coverOf(document)].filter(Boolean)
   return {
@@ -87,6 +101,7 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
     steps: describeSteps(source),
     removed: describeRemoved(source),
     ideas: show.ideas ? describeIdeas(document, { voices, decimalMark }) : null,
+    testForm: show.testForm ? describeTestForm(document, source) : null,
     cooks: show.cookNotes ? describeCooks(document, source) : [],
   }
 }

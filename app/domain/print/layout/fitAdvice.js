@@ -8,6 +8,7 @@ const MOST_SUGGESTIONS = 2
 const hiding = name => layout => ({ show: { ...layout.show, [name]: false } })
 const REMEDIES = [
   ['no lines for notes', hiding('writingLines')],
+  ['no form for a tester', hiding('testForm')],
   ['no tasting notes', hiding('cookNotes')],
   ['no cover', () => ({ coverPlace: 'none' })],
   ['no description', hiding('description')],

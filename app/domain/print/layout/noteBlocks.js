@@ -52,3 +52,28 @@ export function writingBlock(count, width) {
   const line = { height: WRITING_LINE, marks: [bar(0, WRITING_LINE - 0.5, width, 0.5, 'line')] }
   return block('writing', Array(count).fill(line))
 }
+
+const LINES_FOR_AN_ANSWER = 2
+
+/** A label, with the marks that `fill` gives for the room after it or, failing room, for a line of their own. */
+function blankBlock(label, width, style, fill) {
+  const lines = textLines(label, style, { width })
+  const [{ x, width: inkWidth, y }] = lines.at(-1).marks
+  const after = x + inkWidth + style.size * 0.7
+  if (after + style.size * 8 <= width) lines.at(-1).marks.push(...fill(after, y))
+  else lines.push({ height: WRITING_LINE, marks: fill(0, WRITING_LINE * 0.85) })
+  return block('form', lines, { gap: Math.max(style.stepSpace, WRITING_LINE - lines[0].height) })
+}
+
+/** The section that a tester fills in by hand. */
+export const testFormSection = ({ heading, blanks, rating, questions }, style) => ({
+  heading,
+  blocksAt: width => [
+    ...blanks.map(label => () => blankBlock(label, width, style, (x, y) => [bar(x, y + 1, width - x, 0.5, 'line')])),
+    () => blankBlock(rating, width, style, (x, y) => stars(0, x, y, Math.min(style.size, width / 5))),
+    ...questions.map(label => () => {
+      const lines = [...textLines(label, style, { width }), ...writingBlock(LINES_FOR_AN_ANSWER, width).lines]
+      return block('form', lines, { gap: style.size })
+    }),
+  ],
+})

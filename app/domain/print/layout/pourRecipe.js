@@ -1,19 +1,22 @@
 import { batchSection } from './batchTable.js'
 import { headingBlock, headnoteBlocks } from './headingBlocks.js'
-import { cookBlocks, ideaSections, removedBlocks, WRITING_LINE, writingBlock } from './noteBlocks.js'
+import { cookBlocks, ideaSections, removedBlocks, testFormSection, WRITING_LINE, writingBlock } from './noteBlocks.js'
 import { pourCoverAtEnd, pourOpening } from './photoBlocks.js'
 import { planColumns } from './planColumns.js'
 import { ingredientBlocks, stepBlocks } from './rowBlocks.js'
 
 const FEWEST_WRITING_LINES = 2
 
-/** Ruled lines fill what is left of the last page, or a page of their own where too few would fit. */
-export function ruleForWriting(flow) {
+/** Ruled lines fill what is left of the last page, or if it `mayTurn` a page of their own where too few would fit. */
+export function ruleForWriting(flow, { mayTurn = true } = {}) {
   const { sheets, style } = flow
   const heading = headingBlock('Notes', sheets.width, style)
   const top = () => flow.end.y + (flow.end.isTop ? 0 : style.sectionSpace)
   const count = () => Math.floor((sheets.bottom - top() - heading.height) / WRITING_LINE)
-  if (count() < FEWEST_WRITING_LINES) flow.turnPage()
+  if (count() < FEWEST_WRITING_LINES) {
+    if (!mayTurn) return
+    flow.turnPage()
+  }
   const { page } = flow.end
   const lines = writingBlock(count(), sheets.width)
   sheets.place(page, heading, heading.lines, { x: 0, y: top(), width: sheets.width })
@@ -77,7 +80,8 @@ export function pourRecipe(flow, content, layout) {
   })
   flow.pour({ heading: 'Tasting notes', blocksAt: width => cookBlocks(content.cooks, width, style) })
   if (content.ideas) for (const section of ideaSections(content.ideas, style)) flow.pour(section)
+  if (content.testForm) flow.pour(testFormSection(content.testForm, style))
   const lacksCover = content.cover && layout.coverPlace === 'end' && !pourCoverAtEnd(flow, content.cover, layout)
-  if (layout.show.writingLines) ruleForWriting(flow)
+  if (layout.show.writingLines) ruleForWriting(flow, { mayTurn: !content.testForm })
   return { ...plan, lacksCover, listEndsOn: ingredients.page }
 }

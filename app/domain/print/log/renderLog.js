@@ -26,7 +26,7 @@ const MOST_LEFT_EMPTY = 0.45
 const LEAST_CARRIED_OVER = 0.2
 const SIGN_WORDS = { more: 'more', less: 'less', changed: 'different', added: 'added', removed: 'left out' }
 // The log has told all this already.
-const NOT_IN_THE_KEEPER = { changes: false, cookNotes: false, ideas: false, revisionLabel: true }
+const NOT_IN_THE_KEEPER = { changes: false, cookNotes: false, ideas: false, testForm: false, revisionLabel: true }
 
 const proseBlock = (role, paragraph, style, { size, gap = style.rowSpace } = {}) =>
   block(role, textLines(paragraph, style, { width: style.textWidth, size }), { gap })

@@ -3,6 +3,9 @@ import { readLayout } from './layoutSchema.js'
 /** The preset that a new book starts from. */
 export const BOOK_PRESET_ID = '6f1d2c4e-8a0b-4c57-9e31-5b7a00000006'
 
+/** The one that a recipe goes out for testing in. */
+export const TEST_PRESET_ID = '6f1d2c4e-8a0b-4c57-9e31-5b7a00000004'
+
 const builtIn = (id, name, layout) => ({ id, name, isBuiltIn: true, ...readLayout({ savesPages: true, ...layout }) })
 
 /** The presets that every device has, the default first. `paper` is the device's everyday paper. */
@@ -37,7 +40,7 @@ export const builtInPresets = paper => [
     coverPlace: 'none',
     show: { description: false, tags: false, revisionLabel: false, headerFooter: false },
   }),
-  builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000004', 'Test sheet', {
+  builtIn(TEST_PRESET_ID, 'Test sheet', {
     paper,
     marginMm: 15,
     fontPt: 10,
@@ -46,7 +49,7 @@ export const builtInPresets = paper => [
     typeface: 'sans',
     sideWidthPercent: 40,
     coverPlace: 'none',
-    show: { tags: false, cookNotes: true, ideas: true, checkboxes: true, changes: true, writingLines: true },
+    show: { tags: false, checkboxes: true, changes: true, testForm: true, writingLines: true },
   }),
   builtIn('6f1d2c4e-8a0b-4c57-9e31-5b7a00000005', 'Baker’s sheet', {
     paper,

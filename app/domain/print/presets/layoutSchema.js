@@ -76,6 +76,7 @@ const layoutEntries = {
         ideas: flag(false),
         checkboxes: flag(false),
         changes: flag(false),
+        testForm: flag(false),
         writingLines: flag(false),
         percentages: flag(false),
       },
