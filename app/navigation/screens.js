@@ -25,6 +25,7 @@ export const screens = {
   Cook: { load: () => require('../screens/CookScreen') },
   Changes: { load: () => require('../screens/ChangesScreen') },
   Notes: { load: () => require('../screens/NotesScreen') },
+  Reply: { load: () => require('../screens/ReplyScreen') },
   Photos: { load: () => require('../screens/PhotosScreen') },
   PhotoPair: { load: () => require('../screens/PhotoPairScreen') },
   Settings: { load: () => require('../screens/SettingsScreen') },

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 
 import Button from '../components/core/Button'
+import IconButton from '../components/core/IconButton'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Sheet from '../components/core/Sheet'
@@ -24,7 +25,7 @@ export default function NotesScreen({ route: { params } }) {
 }
 
 function Notes({ document, sessionId, shownId }) {
-  const { notes } = useStore()
+  const { navigator, notes } = useStore()
   const navigation = useNavigation()
   const [isLogging, setLogging] = useState(false)
   const session = findSession(document, sessionId)
@@ -49,6 +50,13 @@ function Notes({ document, sessionId, shownId }) {
     <Screen
       title='Notes'
       subtitle={document.title}
+      actions={
+        <IconButton
+          icon='content-paste'
+          label='Take in a tester’s reply'
+          onPress={() => navigator.navigate('Reply', { recipeId: document.id })}
+        />
+      }
       footer={<Button title='Log a past session' icon='plus' onPress={() => setLogging(true)} style={layout.fill} />}
     >
       <SessionList document={document} onOpen={open} />

@@ -22,6 +22,7 @@ export const ROUTES = {
   Cook: { path: 'recipe/:recipeId/cook/:stepId?' },
   Changes: { path: 'recipe/:recipeId/changes/:sessionId' },
   Notes: { path: 'recipe/:recipeId/notes/:sessionId?', query: ['revisionId'] },
+  Reply: { path: 'recipe/:recipeId/reply' },
   Photos: { path: 'recipe/:recipeId/photos', query: ['sessionId', 'photoId'] },
   PhotoPair: { path: 'recipe/:recipeId/compare/photos', query: ['leftId', 'rightId'] },
   Settings: { path: 'settings' },

@@ -23,6 +23,7 @@ import { PhotoStore } from './photos/PhotoStore'
 import { PresetStore } from './print/PresetStore'
 import { PrintStore } from './print/PrintStore'
 import { ReminderStore } from './cooking/ReminderStore'
+import { ReplyStore } from './cooking/ReplyStore'
 import { SettingsStore } from './core/SettingsStore'
 import { ShareStore } from './sharing/ShareStore'
 import { ShelfStore } from './library/ShelfStore'
@@ -119,7 +120,9 @@ export class RootStore {
         }),
       jottings: () => new JottingStore({ documents, stamp, ui }),
       photos: () => new PhotoStore({ camera: services.camera, documents, photoFiles, stamp, stored, ui }),
-      pasting: () => new PasteStore({ clipboard: services.clipboard, drafts, newId, ui }),
+      replies: () => new ReplyStore({ changes, decisions: this.decisions, device, documents, navigator, stamp, ui }),
+      pasting: () =>
+        new PasteStore({ clipboard: services.clipboard, drafts, library, newId, replies: this.replies, ui }),
       printing: () => new PrintStore({ device, photoFiles, presets, printer: services.printer, settings, ui }),
       sharing: () => new ShareStore({ ...outgoing, printing: this.printing, stamp, ui }),
       books: () => new BookStore({ library, navigator, newId, printing: this.printing, recipes, stored, ui }),

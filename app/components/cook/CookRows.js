@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from '../../context/StoreContext'
 import { asCounted } from '../../domain/compare'
 import { applyChanges } from '../../domain/cooking'
+import { testerOf } from '../../domain/history'
 import { blankFields } from '../../domain/recipe'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -24,8 +25,8 @@ const DISCARD = {
   cancelLabel: 'Keep editing',
 }
 
-const titleOf = ({ list, isNew }) =>
-  isNew ? `Add ${list === 'steps' ? 'a step' : 'an ingredient'}` : `What did you ${list === 'steps' ? 'do' : 'use'}?`
+const titleOf = ({ list, isNew }, who) =>
+  isNew ? `Add ${list === 'steps' ? 'a step' : 'an ingredient'}` : `What did ${who} ${list === 'steps' ? 'do' : 'use'}?`
 
 /** The revision with the cook's changes, and with the rows that were left out still in place. Call it in an observer. */
 export function useListed(revision, session) {
@@ -58,6 +59,7 @@ function useTarget(revision, session, askedStepId) {
 export default observer(function CookRows({
   revision,
   session,
+  who = testerOf(session) ? 'they' : 'you',
   lastTime,
   header,
   askedStepId,
@@ -106,7 +108,7 @@ export default observer(function CookRows({
       {isChanging && (
         <View style={styles.bar}>
           <Text variant='small' role='status'>
-            Tap what you did differently, or add:
+            Tap what {who} did differently, or add:
           </Text>
           <View style={[layout.wrap, styles.adding]}>
             <Button
@@ -130,7 +132,7 @@ export default observer(function CookRows({
         target={target}
       />
       {opened && (
-        <Sheet visible title={titleOf(opened)} onClose={close}>
+        <Sheet visible title={titleOf(opened, who)} onClose={close}>
           <ChangeForm
             revision={revision}
             cooked={shown}

@@ -13,6 +13,7 @@ import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
 import { useTapGuard } from '../core/TapGuard'
 import Text from '../core/Text'
+import ReplyOffer from '../replies/ReplyOffer'
 import LineSheet from './LineSheet'
 import { FoldedLines, isLeftOut, PartLabel, PastedLine } from './PastedLines'
 
@@ -29,9 +30,9 @@ const SWEEPS = { isButton: 'Drop the page’s buttons', isEnvelope: 'Drop sender
 
 export const pasteTitle = draft => (draft?.parent ? OVER : NEW).title
 
-const PasteBox = observer(function PasteBox({ about }) {
+const PasteBox = observer(function PasteBox({ about, draft }) {
   const { pasting } = useStore()
-  const lines = pasting.outline.flatMap(run => run.lines)
+  const lines = pasting.replied.isSure ? [] : pasting.outline.flatMap(run => run.lines)
   const [ingredients, steps] = ['ingredient', 'step'].map(kind => lines.filter(line => line.kind === kind).length)
   return (
     <View style={styles.top}>
@@ -49,6 +50,7 @@ const PasteBox = observer(function PasteBox({ about }) {
           inputStyle={styles.box}
         />
       )}
+      <ReplyOffer draft={draft} />
       {lines.length > 0 && (
         <View style={layout.row}>
           <View style={layout.fill}>
@@ -101,8 +103,12 @@ export default observer(function PasteReview({ draft }) {
     const edges = { isFirst: place === 0, isLast: place === run.lines.length - 1 }
     return <PastedLine line={line} part={run.part} {...edges} onPress={setChosen} />
   }
+  const isReply = pasting.replied.isSure
+  const next = isReply
+    ? { title: 'Take in the reply', onPress: pasting.takeAsReply }
+    : { title: 'Continue', onPress: () => pasting.use(draft) }
   const main = hasText
-    ? { title: 'Continue', onPress: () => pasting.use(draft) }
+    ? next
     : { title: 'Paste from the clipboard', icon: 'content-paste', onPress: pasting.pasteClipboard }
   const hasRows = Boolean(draft.parent) || draft.holdsWork()
   return (
@@ -120,10 +126,10 @@ export default observer(function PasteReview({ draft }) {
       footer={<Button variant='primary' {...main} style={layout.fill} />}
     >
       <FlatList
-        data={itemsOf(outline, opened)}
+        data={isReply ? [] : itemsOf(outline, opened)}
         renderItem={renderItem}
         initialNumToRender={20}
-        ListHeaderComponent={<PasteBox about={about} />}
+        ListHeaderComponent={<PasteBox about={about} draft={draft} />}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
         contentContainerStyle={styles.list}

@@ -67,6 +67,12 @@ function combineWords(left, base, right) {
   return both && keepsFigures(both.left, left, right) ? both : { left, right }
 }
 
+/** The edits that made `base` into `edited`, made to a text that says the same as `base` in other units. */
+export const carryEdits = (text, base, edited) =>
+  diff3Merge(wordsOf(text), wordsOf(base), wordsOf(edited))
+    .flatMap(({ ok, conflict }) => ok ?? conflict.b)
+    .join('')
+
 const staysInPlace = (sentences, base) =>
   sentences.length === base.length && sentences.every((text, at) => text === base[at] || !base.includes(text))
 

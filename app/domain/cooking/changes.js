@@ -18,6 +18,7 @@ import {
  * @typedef Change
  * @property list 'ingredients' or 'steps'.
  * @property row The row as it was really cooked, at the recipe's own batch. One that the revision lacks was added.
+ * @property afterId The row that an added one follows, or null for the first place.
  * @property isSkipped It was left out.
  * @property typed `{ amount, scale }`: the amount as the cook gave it at that batch, before any rounding.
  */
@@ -37,7 +38,8 @@ export function withChange(revision, changes, change) {
   const isUndone = written ? !isSkipped && rowKey(list, written) === rowKey(list, row) : isSkipped
   if (isUndone) return withoutChange(changes, list, row.id)
   const earlier = findChange(changes, list, row.id)
-  return earlier ? changes.map(other => (other === earlier ? change : other)) : [...changes, change]
+  const place = earlier?.afterId !== undefined && { afterId: earlier.afterId }
+  return earlier ? changes.map(other => (other === earlier ? { ...place, ...change } : other)) : [...changes, change]
 }
 
 function changedRows(list, written, changes, keepsSkipped) {
@@ -47,10 +49,11 @@ function changedRows(list, written, changes, keepsSkipped) {
     byId.delete(row.id)
     return change?.row ?? row
   })
-  // An added row goes last under its heading.
-  for (const { row } of byId.values()) {
+  // An added row with no place of its own goes last under its heading.
+  for (const { row, afterId } of byId.values()) {
     const last = rows.findLastIndex(other => rowHeading(list, other) === rowHeading(list, row))
-    rows.splice(last < 0 ? rows.length : last + 1, 0, row)
+    const after = rows.findIndex(({ id }) => id === afterId)
+    rows.splice(afterId === null || after >= 0 ? after + 1 : last < 0 ? rows.length : last + 1, 0, row)
   }
   return keepsSkipped ? rows : rows.filter(row => !findChange(changes, list, row.id)?.isSkipped)
 }

@@ -75,4 +75,4 @@ export {
   startTimer,
 } from './timers.js'
 export { knownIngredients, knownWeights, readBatch, readChange, rowTexts, skipRow } from './typing.js'
-export { changesBetween, keepCooked, keepUsed, listUsed, typedAt } from './usedAmounts.js'
+export { changesBetween, keepCooked, keepUsed, listUsed, typedAt, withAmountUsed } from './usedAmounts.js'

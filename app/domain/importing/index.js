@@ -1,6 +1,7 @@
 export { readRecipes } from './apps/readRecipes.js'
 export { writeCollection } from './apps/writeCollection.js'
 export { checkCollectionSize } from './apps/zip.js'
+export { findReplied, readReply, readTheirChanges, sheetOf } from './replies/readReply.js'
 export { writeTestSheet } from './replies/writeTestSheet.js'
 export { pasteOver, readPaste, sortPaste } from './text/paste.js'
 export { readIngredientLine } from './text/readIngredientLine.js'

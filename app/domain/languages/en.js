@@ -271,6 +271,46 @@ export default {
   but: 'but',
   noLonger: 'no more than, no longer than, not more than',
 
+  // For a tester's reply. The labels of the form, as it was sent or as they retype it.
+  askedName: 'your name, my name, name, tester',
+  askedDay: 'date cooked, date',
+  askedStars: 'stars, rating, score',
+  askedChanges: 'what you changed, what i changed, what we changed, my changes, changes, changed',
+  askedNotes: 'how it went, comments, remarks, notes, verdict',
+  hellos: 'hi, hello, hey, hiya, dear',
+  wrote: 'wrote',
+  stars: 'star(s)',
+  beforeDay: 'on',
+  today: 'today, tonight, this morning',
+  yesterday: 'yesterday, last night',
+  // What they did.
+  didUse: 'used, went with, cut the, cut back, cut down, reduced, increased, upped, lowered, raised',
+  didAdd: 'added, threw in, put in',
+  didSkip:
+    "left out, left off, skipped, omitted, forgot, dropped, without, didn't use, didn't add, didn't have, had no",
+  didSwap: 'swapped, replaced, substituted, subbed, switched',
+  didDouble: 'doubled, double',
+  didHalve: 'halved, half the, half a batch, half batch',
+  didCook:
+    'baked, roasted, simmered, boiled, fried, chilled, rested, proofed, proved, kneaded, steamed, marinated, soaked',
+  didOtherwise: 'instead, changed, ran out, it out, them out, made it with, made them with, made mine with',
+  didMore: 'more, extra, longer, another, further, additional',
+  didLess: 'less, fewer, shorter',
+  insteadOf: 'instead of, in place of, rather than',
+  inExchange: 'for, with',
+  noneOf: 'no',
+  // These tell of what wasn't done.
+  wishes: "next time, would, i'd, we'd, i'll, will, could, should, might, maybe, perhaps, if",
+  denials: "not, never, didn't, don't, couldn't, wouldn't, haven't, nearly, almost",
+  noChanges: `nothing, none, no, nope, n/a, not a thing, change(s/d), didn't, anything, a thing, at all, as written, exactly,
+    followed, to the letter, really, else, otherwise`,
+  // These leave a change what it is.
+  oneself: "i, we, i've",
+  idleWords: `the, a, an, of, to, from, it, only, just, also, about, some, down, up, my, made, recipe, batch, whole thing, everything,
+    amount, instead, though`,
+  reasons: 'because, since, as, cos',
+  so: 'so',
+
   // For importing. What stands over each part of a recipe.
   ingredientCaptions: `ingredients, ingredient, ingredient list, ingredients list, what you need, what you'll need,
     what you will need, you need, you'll need, you will need, shopping list`,

@@ -1,4 +1,4 @@
-import { findOpenSession, listIdeas, listJottings } from '../cooking/index.js'
+import { findOpenSession, listIdeas, listJottings, listTestSheets } from '../cooking/index.js'
 import { deviceFacts, isYours } from '../files/index.js'
 import { cached } from '../helpers.js'
 import {
@@ -56,6 +56,7 @@ export function summarizeDocument(document) {
   const ideaWords = onceEach(listIdeas(document).flatMap(({ text }) => wordsIn(text)))
   const variants = listVariants(document).map(({ name, current }) => ({ name, revisionId: current.id }))
   const rating = ratingOf(document)
+  const sentOutAt = listTestSheets(document).at(-1)?.sentAt
   return {
     id,
     title,
@@ -65,6 +66,7 @@ export function summarizeDocument(document) {
     ...(noteWords && { noteWords }),
     ...(ideaWords && { ideaWords }),
     ...(variants.length > 0 && { variants }),
+    ...(sentOutAt && { sentOutAt }),
     ...(rating && { rating }),
     ...summarizePhotos(document),
     revisionCount: revisions.length,

@@ -24,9 +24,9 @@ export class PasteStore {
   /** The key of the draft whose Editor shows the paste box in place of its rows. */
   shownFor = null
 
-  constructor({ clipboard, drafts, newId, ui }) {
+  constructor({ clipboard, drafts, library, newId, replies, ui }) {
     makeAutoObservable(this, { versions: observableRef }, { autoBind: true })
-    Object.assign(this, { clipboard, drafts, newId, ui, readers: null, sortedText: '' })
+    Object.assign(this, { clipboard, drafts, library, newId, replies, ui, readers: null, sortedText: '' })
     this.sortSoon = debounce(this.sort, 300)
   }
 
@@ -42,6 +42,17 @@ export class PasteStore {
   /** Once a paste has been read, its lines take the box's place. */
   get showsBox() {
     return this.isTyping || !this.lines.length
+  }
+
+  /** The recipes that the text may be a tester's reply about, as `findReplied` gives them. */
+  get replied() {
+    if (!this.lines.length) return { recipes: [] }
+    const hasRows = this.lines.filter(({ kind }) => kind === 'ingredient').length > 2
+    return this.readers.findReplied(this.library.summaries, this.sortedText ?? this.text, { hasRows })
+  }
+
+  async takeAsReply() {
+    if (await this.replies.openPasted(this.replied.recipes, this.text)) this.clear()
   }
 
   isShownFor(draft) {

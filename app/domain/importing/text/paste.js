@@ -17,12 +17,16 @@ import { partsFrom, sortList, sortText } from './readRecipeText.js'
 
 const LONGEST_PASTE = 100000
 
+export function checkPaste(text) {
+  if (text.length > LONGEST_PASTE) throw new Error('That is too long for one recipe: over 100,000 characters.')
+}
+
 /**
  * The sorted lines of pasted text, or an error that names the cause. With a `list`, the text is taken for that list's
  * rows, unless it has captions that say otherwise.
  */
 export function sortPaste(text, { html, list } = {}) {
-  if (text.length > LONGEST_PASTE) throw new Error('That is too long for one recipe: over 100,000 characters.')
+  checkPaste(text)
   if (!text.trim()) throw new Error('Paste the recipe’s text here first.')
   const { lines, captions } = sortText(text, html)
   if (list && !captions) return sortList(list, text)

@@ -1,4 +1,5 @@
 import { describeRow, fitDigest, listChanges } from '../../compare/index.js'
+import { listTestSheets } from '../../cooking/index.js'
 import {
   cookedAt,
   findLine,
@@ -86,6 +87,7 @@ function describeStepChanges(comparison, { voices, decimalMark }) {
 export function describeEntries(log, options) {
   const { document, entries } = log
   const { voices, locale, decimalMark, hasWords } = options
+  const sentAt = new Map(listTestSheets(document).map(sheet => [sheet.revisionId, sheet.sentAt]))
   const firstAlike = new Map()
   for (const revision of [...document.revisions].reverse()) firstAlike.set(tryKey(document, revision), revision)
 
@@ -107,6 +109,7 @@ export function describeEntries(log, options) {
       formatDate(revision.createdAt, locale),
       revisionAuthor(document, revision),
       line.kind !== 'main' && lineName(line),
+      sentAt.has(id) && `sent out for testing ${formatDate(sentAt.get(id), locale)}`,
       original !== revision && `ingredients and steps as in ${revisionLabel(original)}`,
       // One cook's stars say it all.
       cooks.sessions.length > Math.min(own.length, 1) && ratingText(cooks, decimalMark),
