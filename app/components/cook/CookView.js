@@ -166,6 +166,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  action: { flexGrow: 1, flexBasis: 120 },
+  action: { flexGrow: 1, minWidth: 120 },
   headnote: { marginBottom: space.md },
 })

@@ -1,6 +1,6 @@
-import { plainTerms } from '../words/index.js'
+import { anyOfList, pattern, plainTerms } from '../words/index.js'
 import { nameAfter } from './aroundAmounts.js'
-import { foodsNamedIn, headingOf } from './namedRows.js'
+import { foodsNamedIn, headingOf, headingsNamedIn } from './namedRows.js'
 import { judgeRow } from './rowAmounts.js'
 import { judgeStep } from './stepAmounts.js'
 
@@ -33,16 +33,42 @@ export function amountsInWords({ ingredients }, list, row, choices) {
   })
 }
 
-/** The ingredients that a step names, in the list's order. Of two rows of one name, its amount or its heading may say which. */
-export function ingredientsOfStep({ ingredients }, step) {
+/** The ingredients that a step names one by one. Of two rows of one name, its amount or its heading may say which. */
+function rowsNamedBy(ingredients, step, likelyHeading = null) {
   const measured = new Set(judgeStep(ingredients, step.text).flatMap(({ ingredientIds }) => ingredientIds))
   const isMeasured = row => measured.has(row.id)
-  const heading = headingOf(ingredients, step)
+  const heading = headingOf(ingredients, step) ?? likelyHeading
   const prefer = (rows, isMeant) => (rows.some(isMeant) ? rows.filter(isMeant) : rows)
   const foods = foodsNamedIn(ingredients, step.text, heading)
   const named = new Set(foods.flat())
   const meant = new Set(foods.flatMap(rows => prefer(prefer(rows, isMeasured), ({ group }) => group === heading)))
   return ingredients.filter(row => (named.has(row) ? meant.has(row) : isMeasured(row)))
+}
+
+const WHOLE_GROUP = pattern()`${anyOfList('wholeGroup')}`
+
+/**
+ * The ingredients that a step names, in the list's order. "Everything for the dough" is all of that heading, and so is
+ * "stir the sponge together" where nothing has touched the sponge yet.
+ */
+export function ingredientsOfStep({ ingredients, steps = [] }, step) {
+  const earlier = steps.slice(
+    0,
+    Math.max(
+      0,
+      steps.findIndex(({ id }) => id === step.id),
+    ),
+  )
+  const isUntouched = heading =>
+    !earlier.some(({ text }) => headingsNamedIn(ingredients, text).includes(heading)) &&
+    ![step, ...earlier].some(one => rowsNamedBy(ingredients, one).some(({ group }) => group === heading))
+  const clauses = step.text.split(/[.,;。，]/).filter(clause => WHOLE_GROUP.test(clause))
+  const whole = new Set([
+    ...clauses.flatMap(clause => headingsNamedIn(ingredients, clause)),
+    ...headingsNamedIn(ingredients, step.text).filter(isUntouched),
+  ])
+  const named = new Set(rowsNamedBy(ingredients, step, whole.size === 1 ? [...whole][0] : null))
+  return ingredients.filter(row => named.has(row) || whole.has(row.group))
 }
 
 const AROUND = 30

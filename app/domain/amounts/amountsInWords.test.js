@@ -63,3 +63,20 @@ test.each([
   ].map(([quantity, name, heading], at) => ({ id: 'abcdef'[at], quantity, unit: 'g', name, note: '', group: heading }))
   expect(ingredientsOfStep({ ingredients }, { text, group }).map(({ id }) => id)).toEqual([...ids])
 })
+
+test('a step may call for a whole heading, but naming what is already made doesn’t', () => {
+  const ingredients = ['Sponge flour', 'Sponge yeast', 'Dough flour', 'Dough salt'].map(id => {
+    const [group, name] = id.split(' ')
+    return { ...row(10, 'g', name), id, group }
+  })
+  const steps = [
+    'Stir the sponge together.',
+    'Add everything for the dough and mix until no flour is left.',
+    'Shape the dough.',
+  ].map((text, id) => ({ id, text }))
+  expect(steps.map(step => ingredientsOfStep({ ingredients, steps }, step).map(({ id }) => id))).toEqual([
+    ['Sponge flour', 'Sponge yeast'],
+    ['Dough flour', 'Dough salt'],
+    [],
+  ])
+})

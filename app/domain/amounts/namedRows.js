@@ -115,15 +115,17 @@ export const foodsNamedIn = (ingredients, text, heading) =>
 const LEAD_IN = pattern()`^[^.:：,]{1,40}(?=[:：])|^${anyOfList('groupOpeners')} [^.,]{1,40}(?=,)`
 const OPENER = pattern()`^${anyOfList('groupOpeners')} `
 
-/** The one heading of the ingredients that a step's own heading or lead-in names, as "Make the dough" does; or null. */
-export function headingOf(ingredients, step) {
-  const headings = [...new Set(ingredients.map(row => row.group))].filter(group => typeof group === 'string')
-  const namedBy = words => {
-    const said = keyTerms(typeof words === 'string' ? words : '')
-    return headings.filter(heading => {
-      const terms = [...keyTerms(heading.replace(OPENER, ''))]
-      return terms.length > 0 && terms.every(term => said.has(term))
-    })
-  }
-  return [LEAD_IN.exec(step.text)?.[0], step.group].map(namedBy).find(named => named.length === 1)?.[0] ?? null
+/** The headings of the ingredients that these words name. */
+export function headingsNamedIn(ingredients, words) {
+  const said = keyTerms(typeof words === 'string' ? words : '')
+  return [...new Set(ingredients.map(row => row.group))].filter(heading => {
+    const terms = typeof heading === 'string' ? [...keyTerms(heading.replace(OPENER, ''))] : []
+    return terms.length > 0 && terms.every(term => said.has(term))
+  })
 }
+
+/** The one heading of the ingredients that a step's own heading or lead-in names, as "Make the dough" does; or null. */
+export const headingOf = (ingredients, step) =>
+  [LEAD_IN.exec(step.text)?.[0], step.group]
+    .map(words => headingsNamedIn(ingredients, words))
+    .find(named => named.length === 1)?.[0] ?? null

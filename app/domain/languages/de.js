@@ -54,6 +54,7 @@ export default {
   further: 'weitere',
   atMost: 'bis zu, innerhalb von',
   every: 'alle',
+  wholeGroup: 'Zutaten',
   keeping: '*haltbar, hält sich, halten sich, aufbewahr*, luftdicht*, im Voraus',
   afterNoWait: 'kürzer, weniger, früher, alt(e/es/er/en), pro kg, pro Kilo',
   perSide: 'pro Seite, je Seite, jeder Seite',

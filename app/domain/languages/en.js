@@ -261,6 +261,9 @@ export default {
   thermometers: 'thermometer, reach(es), register(s), read(s), stage, sugar, caramel',
   insides: 'internal, inside, core, dough temperature',
 
+  // With a heading's name, these mean all its rows.
+  wholeGroup: 'everything for, ingredients',
+
   // For timers. Some times are no wait: how long food keeps, and "2 minutes less than the packet says".
   keeping: `store(s/d), storing, storage, keep(s), kept, lasts, will last, leftover(s), airtight, air-tight, stay(s) fresh,
     good for, ahead, in advance, eaten, enjoyed`,
