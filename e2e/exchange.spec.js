@@ -36,7 +36,7 @@ test('Acceptance check 9: a shared file brings a deleted recipe back with its re
   await page.reload()
   expect(JSON.parse((await shareFile(page)).text)).toEqual(document)
   await button(page, 'Notes').click()
-  await expect(page.getByText('Good crust.')).toBeVisible()
+  await expect(button(page, /Revision 1, 4 of 5 stars, Good crust\.$/)).toBeVisible()
 })
 
 test('Acceptance check 10: Merge adds the file’s extra revision and makes it current', async ({ page }) => {

@@ -30,7 +30,7 @@ test('a baker who adds 20 g of water and gives five stars is told that amount is
   const recipe = twoLoaves()
   await openRecipe(page, recipe)
   await press(page, 'Cook')
-  await expect(page.getByText('A little dense.')).toBeVisible()
+  await expect(page.getByRole('main').getByText('A little dense.')).toBeVisible()
   await expect(checkbox(page, '350 g water')).toContainText('was 340 g')
   await checkbox(page, '350 g water').click()
   await press(page, 'Change something', /^350 g water/)

@@ -76,7 +76,7 @@ test(
     await use(page, page.getByRole('radio', { name: '4 stars' }), 'Space')
     await use(page, button(page, 'Save notes'))
     await expect(title(page, 'Notes')).toBeFocused()
-    await expect(button(page, /r2, 4 of 5 stars/)).toBeVisible()
+    await expect(button(page, /Revision 2, 4 of 5 stars/)).toBeVisible()
     await use(page, button(page, 'Back'))
 
     await use(page, button(page, 'Print/PDF'))
@@ -146,7 +146,7 @@ test('a sheet keeps the focus and gives it back, or to the title if its button h
   await openApp(page, { recipes: [bread({ title: 'Rye' }), bread()] })
   await use(page, button(page, 'More for Rye'))
   await expect(page.getByRole('dialog')).toBeFocused()
-  expect(await namesOfStops(page, 'Tab', 3)).toEqual(['Close', 'Duplicate', 'Delete'])
+  expect(await namesOfStops(page, 'Tab', 4)).toEqual(['Close', 'Photos and cover', 'Duplicate', 'Delete'])
   await tabTo(page, button(page, 'Close'))
   await page.keyboard.press('Escape')
   await expect(button(page, 'More for Rye')).toBeFocused()

@@ -78,7 +78,7 @@ test('the menu duplicates, and works by keyboard', async ({ page }) => {
   await expectAccessible(page)
   await page.keyboard.press('Escape')
   await expect(button(page, 'More for Rye loaf')).toBeFocused()
-  for (const key of ['Enter', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key, { delay: 50 })
+  for (const key of ['Enter', 'Tab', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key, { delay: 50 })
   await expect(libraryCard(page, 'Rye loaf (copy)')).toContainText('2 revisions')
 })
 

@@ -49,6 +49,7 @@ test(
     await edit(home, 'salt', '8', 'Les salt')
     await press(home, 'More for Bread', 'Make revision 2 the favourite')
     await press(friend, 'Edit')
+    await field(friend, 'Title').fill('Wet bread')
     await changeQuantity(friend, 'water', '400')
     await press(friend, 'Save')
     await choose(friend, 'switch', 'Save as a new variation')

@@ -43,7 +43,7 @@ test('a past cook is logged, corrected and deleted, and the Library follows', as
   const card = button(page, /2023, Revision 1, ×½ batch, From the notebook\.$/)
   await card.click()
   await press(page, 'More for this session', 'Delete session')
-  await expect(page.getByText('Not cooked yet')).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Not cooked yet' })).toBeVisible()
   await press(page, 'Undo')
   await expect(card).toBeVisible()
   await openApp(page)

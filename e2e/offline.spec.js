@@ -60,7 +60,7 @@ test('Acceptance check 12: once visited, checks 2 to 11 pass with the network of
     await page.reload()
     await page.getByRole('radio', { name: '4 stars' }).click()
     await button(page, 'Save notes').click()
-    await expect(page.getByRole('button', { name: /r2, 4 of 5 stars$/ })).toBeVisible()
+    await expect(page.getByRole('button', { name: /Revision 2, 4 of 5 stars$/ })).toBeVisible()
     await button(page, 'Back').click()
   })
 

@@ -53,5 +53,5 @@ test('text, PDF and a past cook are of the variant shown', async ({ page }) => {
   expect(text + pdf.text).not.toContain('Gran')
 
   await press(page, 'Notes', 'Log a past session', 'Log session')
-  await expect(page.getByRole('dialog', { name: 'How did it turn out?' })).toContainText('r3 · Mild')
+  await expect(page.getByRole('dialog', { name: 'How did it turn out?' })).toContainText('Revision 3 · Mild')
 })

@@ -110,7 +110,7 @@ export default function RevisionStrip({ document, revision, onPick }) {
   return (
     <View style={styles.strip}>
       <Text variant='caption' tone='muted' style={styles.key}>
-        Each save is kept as a revision: r1, r2 and so on.
+        {`${sayCount(newestFirst.length, 'revision')}. Each save makes one: r1, r2, …`}
       </Text>
       <View role='radiogroup' aria-label='Revisions'>
         <FlatList
@@ -130,9 +130,6 @@ export default function RevisionStrip({ document, revision, onPick }) {
         />
       </View>
       <View style={[layout.wrap, styles.foot]}>
-        <Text variant='small' tone='muted' maxFontSizeMultiplier={1.3} style={styles.count}>
-          {sayCount(newestFirst.length, 'revision')}
-        </Text>
         <Button
           title={isPinned ? 'Not favourite' : 'Favourite'}
           label={isPinned ? `Take ${label} off as the favourite` : `Make ${label} the favourite`}
@@ -167,6 +164,5 @@ const styles = StyleSheet.create({
   shown: { borderColor: colors.accent },
   summary: { flexGrow: 1 },
   top: { columnGap: space.xs, rowGap: 0 },
-  count: { flexGrow: 1 },
-  foot: { gap: 0, paddingLeft: space.lg, paddingRight: space.sm },
+  foot: { justifyContent: 'space-between', gap: 0, paddingLeft: space.lg, paddingRight: space.sm },
 })
