@@ -1,21 +1,13 @@
-import { observer } from 'mobx-react-lite'
-
 import CookView from '../components/cook/CookView'
-import NoCooks from '../components/cook/NoCooks'
-import RecipeLoader from '../components/core/RecipeLoader'
-import Screen from '../components/core/Screen'
+import OpenCook from '../components/cook/OpenCook'
+import SideBySideView from '../components/versions/SideBySideView'
 import { useStore } from '../context/StoreContext'
 
 export default function CookScreen({ route }) {
-  return <RecipeLoader recipeId={route.params.recipeId}>{document => <Cook document={document} />}</RecipeLoader>
-}
-
-const Cook = observer(function Cook({ document }) {
-  const session = useStore().cooking.sessionOf(document)
-  if (session) return <CookView document={document} session={session} />
+  const { versions } = useStore()
   return (
-    <Screen title={document.title}>
-      <NoCooks document={document} title='Nothing on the stove' message='You aren’t cooking this recipe just now.' />
-    </Screen>
+    <OpenCook recipeId={route.params.recipeId}>
+      {cook => (versions.of(cook.session).length ? <SideBySideView {...cook} /> : <CookView {...cook} />)}
+    </OpenCook>
   )
-})
+}

@@ -18,6 +18,7 @@ import { LibraryStore } from './library/LibraryStore'
 import { NotesStore } from './cooking/NotesStore'
 import { OpenComparison } from './history/OpenComparison'
 import { OwnershipStore } from './sharing/OwnershipStore'
+import { PanelStore } from './cooking/PanelStore'
 import { PasteStore } from './editing/PasteStore'
 import { PhotoStore } from './photos/PhotoStore'
 import { PresetStore } from './print/PresetStore'
@@ -32,6 +33,7 @@ import { TastingStore } from './cooking/TastingStore'
 import { TimerStore } from './cooking/TimerStore'
 import { TriesStore } from './history/TriesStore'
 import { UiStore } from './core/UiStore'
+import { VersionStore } from './cooking/VersionStore'
 
 /** A store's module then runs at its first use, and not at start-up. */
 function makeWhenUsed(root, makers) {
@@ -61,6 +63,7 @@ export class RootStore {
     const reminders = new ReminderStore({ bell, library, notifications, now, timers, ui })
     const batches = new BatchStore({ documents, stamp, stored, ui })
     const changes = new ChangeStore({ device, documents, navigator, settings, stamp, stored, ui })
+    const versions = new VersionStore({ changes, documents, navigator, stamp, stored, timers, ui })
     const cooking = new CookStore({
       batches,
       changes,
@@ -74,10 +77,11 @@ export class RootStore {
       stored,
       timers,
       ui,
+      versions,
     })
     const presets = new PresetStore({ device, newId, stored, ui })
     const ownership = new OwnershipStore({ device, documents, library, recipes, stamp, stored, ui })
-    Object.assign(this, { services, navigator, stamp, stored, ui, settings, steps, timers })
+    Object.assign(this, { services, navigator, stamp, stored, ui, settings, steps, timers, versions })
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
     this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, timers, ui })
@@ -105,6 +109,7 @@ export class RootStore {
       tries: () => new TriesStore({ device, navigator, shareSheet, ui }),
       tastings: () => new TastingStore({ documents, stamp, stored, ui }),
       decisions: () => new DecisionStore({ device, documents, navigator, stamp, ui }),
+      panels: () => new PanelStore({ decisions: this.decisions, documents, stamp, stored, ui }),
       ideas: () => new IdeaStore({ documents, stamp, ui }),
       notes: () =>
         new NotesStore({

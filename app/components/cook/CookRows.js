@@ -1,4 +1,3 @@
-import { untracked } from 'mobx'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -18,6 +17,7 @@ import Text from '../core/Text'
 import RecipeRows from '../recipe/RecipeRows'
 import ChangeForm from './ChangeForm'
 import CookRow from './CookRow'
+import { useTarget } from './usePlace'
 
 const DISCARD = {
   title: 'Discard what you typed?',
@@ -39,18 +39,6 @@ export function useListed(revision, session) {
   )
 }
 
-function useTarget(revision, session, askedStepId) {
-  const { cooking } = useStore()
-  // A tick mustn't draw the list again, or move it.
-  const [target, setTarget] = useState(() => untracked(() => cooking.rowToResume(revision, session)))
-  const [answered, setAnswered] = useState()
-  if (askedStepId !== answered) {
-    setAnswered(askedStepId)
-    if (askedStepId) setTarget({ id: askedStepId })
-  }
-  return target
-}
-
 /**
  * A cook's rows at its batch and with its changes. While it `isChanging`, a tap opens a row's form, and rows can be
  * added; `onChanged` follows each change. `onIdea` adds an idea for next time. The list opens where the cook was, and goes
@@ -67,12 +55,12 @@ export default observer(function CookRows({
   onChanged,
   onIdea,
 }) {
-  const { changes, documents, services, ui } = useStore()
+  const { changes, cooking, documents, services, ui } = useStore()
   const [opened, setOpened] = useState(null)
   const typed = useRef(null)
   const [made, scale] = [changes.of(session), changes.scaleOf(session)]
   const shown = useListed(revision, session)
-  const target = useTarget(revision, session, askedStepId)
+  const target = useTarget(() => cooking.rowToResume(revision, session), askedStepId)
 
   const open = useCallback((list, row, isNew) => {
     typed.current = null

@@ -1,6 +1,6 @@
-import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
+import { useFocusEffect, useIsFocused } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { useEffect, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -8,7 +8,7 @@ import { formatFactor } from '../../domain/amounts'
 import { applyChanges, openIdeas, recallLastTime } from '../../domain/cooking'
 import { findHomeLine, findRevision, isCurrent, revisionInWords, titleAt } from '../../domain/history'
 import { readYieldUnit, yieldText } from '../../domain/recipe'
-import { colors, space } from '../../style/tokens'
+import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import HeaderButton from '../core/HeaderButton'
 import { useBackButton } from '../core/LeaveModeButton'
@@ -19,27 +19,16 @@ import IdeasAtHand from '../ideas/IdeasAtHand'
 import IdeasSheet from '../ideas/IdeasSheet'
 import JotSheet from '../jottings/JotSheet'
 import TimeToRecord from '../jottings/TimeToRecord'
-import { AddPhoto, CookPhotos } from '../photos/CookPhotos'
+import { CookPhotos } from '../photos/CookPhotos'
 import Headnote from '../recipe/Headnote'
-import CookProgress from './CookProgress'
+import CookActions from './CookActions'
+import CookProgress, { progressRow } from './CookProgress'
 import CookRows from './CookRows'
 import CookTools from './CookTools'
 import FinishForm from './FinishForm'
 import LastTime, { aside } from './LastTime'
 import StepView, { useIsLow } from './StepView'
-
-/** The step that a timer has led to. It then leaves the route, so that a reload doesn't go back to it. */
-function useAskedStep(session) {
-  const { steps } = useStore()
-  const navigation = useNavigation()
-  const { stepId } = useRoute().params
-  useEffect(() => {
-    if (!stepId) return
-    steps.turnTo(session, stepId)
-    navigation.setParams({ stepId: undefined })
-  }, [navigation, session, stepId, steps])
-  return stepId
-}
+import { useAskedStep } from './usePlace'
 
 export default observer(function CookView({ document, session }) {
   const { changes, cooking, services, steps } = useStore()
@@ -95,11 +84,7 @@ export default observer(function CookView({ document, session }) {
   const footer = isChanging ? (
     <Button title='Back to cooking' onPress={stopChanging} style={styles.action} />
   ) : (
-    <>
-      <Button title='Abandon' variant='quiet' onPress={() => cooking.abandon(document)} />
-      <Button title='Finish' icon='check' variant='primary' onPress={() => setFinishing(true)} style={styles.action} />
-      <AddPhoto document={document} sessionId={session.id} />
-    </>
+    <CookActions {...{ document, session }} onFinish={() => setFinishing(true)} />
   )
   return (
     <Screen
@@ -116,7 +101,7 @@ export default observer(function CookView({ document, session }) {
       wide={isOneAtATime}
     >
       {!isChanging && !(isLow && isOneAtATime) && (
-        <View style={styles.progress}>
+        <View style={progressRow}>
           <CookProgress revision={revision} session={session} />
           {!isLow && tools}
         </View>
@@ -157,15 +142,6 @@ export default observer(function CookView({ document, session }) {
 })
 
 const styles = StyleSheet.create({
-  progress: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    paddingRight: space.xs,
-    paddingVertical: 2,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
   action: { flexGrow: 1, minWidth: 120 },
   headnote: { marginBottom: space.md },
 })

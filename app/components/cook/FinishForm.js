@@ -16,7 +16,7 @@ function whyNoReminder({ isAvailable, permission }) {
 }
 
 export default observer(function FinishForm({ document, session }) {
-  const { cooking, reminders, settings, timers } = useStore()
+  const { cooking, reminders, settings, timers, versions } = useStore()
   const [delay, setDelay] = useState(settings.defaultReminder)
   const busy = Boolean(cooking.closing)
   const running = timers.of(session).filter(timer => timers.counting.includes(timer))
@@ -35,7 +35,11 @@ export default observer(function FinishForm({ document, session }) {
         </Text>
       )}
       <Button title='Finish cooking' variant='primary' busy={busy} onPress={() => cooking.finish(document, delay)} />
-      <Button title='Add notes now' disabled={busy} onPress={() => cooking.finishWithNotes(document)} />
+      <Button
+        title={versions.of(session).length ? 'Taste them now' : 'Add notes now'}
+        disabled={busy}
+        onPress={() => cooking.finishWithNotes(document)}
+      />
       {running.map(timer => (
         <TimerCard key={timer.id} timer={timer} />
       ))}

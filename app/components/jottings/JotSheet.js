@@ -93,9 +93,9 @@ function Parts({ opensOn, ...props }) {
 }
 
 /** A cook's jottings and readings. A new jotting goes to the step of `revision` that has this `stepId`, if any. */
-export default function JotSheet({ visible, opensOn = 'jottings', ...props }) {
+export default function JotSheet({ visible, title = 'Jot something down', opensOn = 'jottings', ...props }) {
   return (
-    <Sheet visible={visible} title='Jot something down' onClose={props.onClose}>
+    <Sheet visible={visible} title={title} onClose={props.onClose}>
       <Parts opensOn={opensOn} {...props} />
     </Sheet>
   )

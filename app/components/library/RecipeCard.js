@@ -52,7 +52,10 @@ export default memo(function RecipeCard({ summary, query }) {
     shelf.open({ recipeId, ...(hits.variants.length === 1 && { revisionId: hits.variants[0].revisionId }) })
   const waiting = awaitingNotes.length
   const openNotes = () =>
-    navigator.navigate('Notes', { recipeId, ...(waiting === 1 && { sessionId: awaitingNotes[0].sessionId }) })
+    navigator.navigate(waiting === 1 && awaitingNotes[0].isBake ? 'Taste' : 'Notes', {
+      recipeId,
+      ...(waiting === 1 && { sessionId: awaitingNotes[0].sessionId }),
+    })
 
   return (
     <View style={styles.slot}>

@@ -71,13 +71,18 @@ function LabelForm({ document, revision, onClose }) {
 
 /** The Recipe screen's menu: what can be done with the revision shown, then with the whole recipe. */
 export default function RevisionMenu({ document, revision }) {
-  const { history } = useStore()
+  const { cooking, history } = useStore()
   const [sheet, setSheet] = useState(null)
   const close = () => setSheet(null)
   const label = revisionInWords(revision)
   const isPinned = isKeeper(document, revision.id)
   const items = [
     { label: 'Ideas to try next', icon: 'lightbulb-outline', onPress: () => setSheet('ideas') },
+    {
+      label: 'Cook versions side by side',
+      icon: 'ab-testing',
+      onPress: () => cooking.begin(document.id, revision.id, { isSideBySide: true }),
+    },
     {
       label: isPinned ? `Take ${label} off as the favourite` : `Make ${label} the favourite`,
       icon: isPinned ? 'heart-off-outline' : 'heart-outline',

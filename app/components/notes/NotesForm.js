@@ -3,10 +3,12 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
+import { cookedTogether } from '../../domain/cooking'
 import { findRevision, testerOf } from '../../domain/history'
 import { layout } from '../../style/layout'
 import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
+import LinkLine from '../core/LinkLine'
 import MenuButton from '../core/MenuButton'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
@@ -21,7 +23,7 @@ import Tastings from './Tastings'
 
 /** A session that you cooked or logged: its stars, its notes and two buttons. All that is rarer is in its menu. */
 export default observer(function NotesForm({ document, session, onSaved }) {
-  const { changes, notes, services, tastings } = useStore()
+  const { changes, navigator, notes, services, tastings } = useStore()
   const [sheet, setSheet] = useState(null)
   const [tastingForm, setTastingForm] = useState(null)
   const close = () => setSheet(null)
@@ -31,6 +33,10 @@ export default observer(function NotesForm({ document, session, onSaved }) {
   const tried = describeTry(document, session)
   const correct = async chosen => (await notes.correct(session, chosen)) && close()
   const [addTasting, recall] = [() => setTastingForm({}), () => changes.recall(session)]
+  const tasteTogether = () => {
+    onSaved()
+    navigator.navigate('Taste', { recipeId: document.id, sessionId: session.id })
+  }
   const menu = [
     { label: `${testerOf(session) ? 'They' : 'I'} changed something`, icon: 'pencil-outline', onPress: recall },
     { label: 'Add an idea', icon: 'lightbulb-outline', onPress: () => setSheet('ideas') },
@@ -69,6 +75,14 @@ export default observer(function NotesForm({ document, session, onSaved }) {
         <AddPhoto document={document} sessionId={session.id} />
         <MenuButton label='More for this session' title='This cooking session' items={menu.filter(Boolean)} />
       </View>
+      {cookedTogether(document, session).length > 0 && (
+        <LinkLine
+          icon='silverware-fork-knife'
+          text='Cooked beside other versions.'
+          action='Taste them together'
+          onPress={tasteTogether}
+        />
+      )}
       <CounterNotes session={session} />
       <CookPhotos document={document} session={session} />
       <OpinionFields draft={draft} savedNotes={draft.basis.notes} onChange={edits => notes.edit(session, edits)} />

@@ -6,8 +6,8 @@ import Field from '../core/Field'
 import Icon from '../core/Icon'
 import Touchable from '../core/Touchable'
 
-/** The stars and notes of a form. `savedNotes` are those that it opened with. */
-export default function OpinionFields({ draft: { rating, notes }, savedNotes, error, onChange }) {
+/** The stars and notes of a form. `savedNotes` are those that it opened with. One of several `isBrief`. */
+export default function OpinionFields({ draft: { rating, notes }, savedNotes, error, isBrief, onChange }) {
   return (
     <>
       <View role='radiogroup' aria-label='Rating' style={styles.stars}>
@@ -25,6 +25,7 @@ export default function OpinionFields({ draft: { rating, notes }, savedNotes, er
       </View>
       <Field
         label='Notes'
+        hideLabel={isBrief}
         placeholder='Taste, texture, and “Next time…”'
         multiline
         // A file may hold longer notes than can be typed, and Android would cut them to the limit.
@@ -32,7 +33,7 @@ export default function OpinionFields({ draft: { rating, notes }, savedNotes, er
         value={notes}
         error={error}
         onChangeText={text => onChange({ notes: text })}
-        inputStyle={styles.notes}
+        inputStyle={isBrief ? styles.brief : styles.notes}
       />
     </>
   )
@@ -42,4 +43,5 @@ const styles = StyleSheet.create({
   stars: { flexDirection: 'row' },
   // The text scrolls inside the field, so that the line being typed stays above the keyboard.
   notes: { height: 136 },
+  brief: { height: 66 },
 })

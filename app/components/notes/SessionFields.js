@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { asCounted } from '../../domain/compare'
-import { findRevision, isCurrent, MARK_LIMITS, revisionName, revisionSummary, testerOf } from '../../domain/history'
+import { findRevision, MARK_LIMITS, testerOf } from '../../domain/history'
 import { fold } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { space } from '../../style/tokens'
@@ -11,22 +11,13 @@ import Chip from '../core/Chip'
 import Field from '../core/Field'
 import Select from '../core/Select'
 import Text from '../core/Text'
-import { nameRevision } from './describeCook'
+import { revisionOptions } from './describeCook'
 
 const MOST_OFFERED = 4
 
-function optionOf(document, revision) {
-  const parts = [
-    ...nameRevision(document, revision),
-    revisionName(document, revision),
-    isCurrent(document, revision.id) && 'current',
-  ]
-  return { value: revision.id, label: [...parts, revisionSummary(document, revision)].filter(Boolean).join(' · ') }
-}
-
 /** Which revision, and how much of it. Without a `revisionId` it asks for one. */
 export function WhatWasCooked({ document, revisionId, scale, onRevision, onScale }) {
-  const options = useMemo(() => document.revisions.map(revision => optionOf(document, revision)).reverse(), [document])
+  const options = useMemo(() => revisionOptions(document), [document])
   return (
     <>
       <View style={styles.field}>

@@ -1,4 +1,5 @@
 import { formatFactor } from '../../domain/amounts'
+import { bakeOf, sayBake } from '../../domain/cooking'
 import {
   cookedAt,
   cookedScale,
@@ -6,8 +7,10 @@ import {
   findHomeLine,
   findLine,
   findRevision,
+  isCurrent,
   listTastings,
   revisionInWords,
+  revisionName,
   revisionSummary,
   spanRevisions,
   tallyForTry,
@@ -24,6 +27,27 @@ export const nameRevision = (document, revision) => [
   findHomeLine(document, revision.id).name,
 ]
 
+function optionOf(document, revision) {
+  const parts = [
+    ...nameRevision(document, revision),
+    revisionName(document, revision),
+    isCurrent(document, revision.id) && 'current',
+  ]
+  return { value: revision.id, label: [...parts, revisionSummary(document, revision)].filter(Boolean).join(' · ') }
+}
+
+/** Every revision, latest first, as the options of a Select. */
+export const revisionOptions = document => document.revisions.map(revision => optionOf(document, revision)).reverse()
+
+/** One cook of a bake, as `{ letter, title, detail }`. */
+export function describeVersion(document, session, device) {
+  const revision = findRevision(document, session.revisionId)
+  const [label, line] = nameRevision(document, revision)
+  const tried = findLine(document, revision.id).kind === 'try' && revisionSummary(document, revision)
+  const [title, ...rest] = [tried, line, !tried && label, describeBatch(session, device)].filter(Boolean)
+  return { letter: bakeOf(session).letter, title, detail: rest.join(' · ') }
+}
+
 /** The phrases that tell one cook from another: when, from which revision, how much and, if known, by whom. */
 export function describeCook(document, session, device) {
   // Of a cook that was logged or moved later, only the day is known.
@@ -32,6 +56,7 @@ export function describeCook(document, session, device) {
     (isTimed ? formatDateTime : formatDate)(cookedAt(session), device.locale),
     ...nameRevision(document, findRevision(document, session.revisionId)),
     describeBatch(session, device),
+    sayBake(session),
     cookName(session),
   ].filter(Boolean)
 }

@@ -26,7 +26,7 @@ export default function LogSettings({ log, parts, onParts, onScope }) {
         <SwitchRow label='Tasting notes and ideas' hint='Dates and stars print either way' {...bind('hasNotes')} />
         {listPhotos(log.document).length > 0 && <SwitchRow label='Photos' {...bind('hasPhotos')} />}
         <SwitchRow label='Changed steps, word by word' {...bind('hasWords')} />
-        {log.findings.single.length > 0 && <SwitchRow label='What made a difference' {...bind('hasFindings')} />}
+        {log.hasFindings && <SwitchRow label='What made a difference' {...bind('hasFindings')} />}
         {table.rows.length > 0 && (
           <SwitchRow
             label='Table of tries'

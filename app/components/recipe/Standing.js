@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { findLastCooks, listIdeas, openIdeas, whoCooked } from '../../domain/cooking'
+import { cookedTogether, findLastCooks, listIdeas, openIdeas, whoCooked } from '../../domain/cooking'
 import { isCookedByYou } from '../../domain/files'
 import { cookedAt, cookScore, isCurrent, tallyForTry } from '../../domain/history'
 import { clip, formatDate } from '../../domain/words'
@@ -54,7 +54,11 @@ export default function Standing({ document, revision }) {
   const hasIdeas = listIdeas(document).length > 0
   if (!isCurrent(document, revision.id) || !(judged || awaiting || hasIdeas)) return null
   const ideas = openIdeas(document).map(({ text }) => text)
-  const openNotes = ({ id }) => navigator.navigate('Notes', { recipeId: document.id, sessionId: id })
+  const openNotes = session =>
+    navigator.navigate(cookedTogether(document, session).length ? 'Taste' : 'Notes', {
+      recipeId: document.id,
+      sessionId: session.id,
+    })
   return (
     <View style={styles.standing}>
       {awaiting && (

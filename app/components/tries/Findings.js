@@ -3,7 +3,16 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { formatScore, revisionLabel } from '../../domain/history'
-import { ABRIDGED, findingText, readingsText, whatMadeADifference, widestSpread } from '../../domain/tries'
+import {
+  ABRIDGED,
+  findingText,
+  preferenceText,
+  readingsText,
+  sideLabel,
+  TOGETHER,
+  whatMadeADifference,
+  widestSpread,
+} from '../../domain/tries'
 import { makeExcerpt, readableWords, sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, space } from '../../style/tokens'
@@ -18,14 +27,14 @@ import Text from '../core/Text'
 const MOST_CHANGES = 5
 const CONTEXT = 30
 
-const Side = ({ column: { revision, cooks }, decimalMark }) => (
+const Side = ({ column, column: { cooks }, decimalMark }) => (
   <View style={layout.fill}>
     <View style={styles.score}>
       <Text variant='strong'>{formatScore(cooks.average, decimalMark)}</Text>
       <Stars rating={cooks.average} size={14} />
     </View>
     <Text variant='caption' tone='muted'>
-      {revisionLabel(revision)} · {sayCount(cooks.ratings.length, 'session')}
+      {sideLabel(column)} · {sayCount(cooks.ratings.length, 'session')}
     </Text>
   </View>
 )
@@ -36,11 +45,11 @@ function Finding({ document, finding, decimalMark, onReading }) {
   const pair = [from.revision, to.revision]
   const shown = changes.length > MOST_CHANGES + 1 ? changes.slice(0, MOST_CHANGES) : changes
   const [{ lead }] = changes
-  const also = readingsText(finding)
+  const [preferred, also] = [preferenceText(finding), readingsText(finding)]
   const leadsTo = lead ? `The story of ${lead.name}` : `Compare ${pair.map(revisionLabel).join(' and ')}`
   return (
     <Card
-      label={[findingText(finding, decimalMark), also, leadsTo].filter(Boolean).join('. ')}
+      label={[findingText(finding, decimalMark), preferred, also, leadsTo].filter(Boolean).join('. ')}
       onPress={() => (lead ? onReading(lead) : history.compare(document, pair))}
       style={styles.card}
     >
@@ -54,6 +63,7 @@ function Finding({ document, finding, decimalMark, onReading }) {
         {changes.length === 1 && changes[0].words && (
           <WordDiff variant='small' words={makeExcerpt(readableWords(changes[0].words), CONTEXT)} />
         )}
+        {preferred !== '' && <Text variant='small'>{preferred}.</Text>}
         {also !== '' && <Text variant='small'>{also}</Text>}
       </View>
       <View style={[layout.row, styles.sides]}>
@@ -77,8 +87,8 @@ const Part = ({ title, message }) => (
 )
 
 function itemsOf(document, columns, display) {
-  const { single, several, kitchen, isAbridged } = whatMadeADifference(document, columns, display)
-  if (!single.length && !several.length && !kitchen.length) return []
+  const { together, single, several, kitchen, isAbridged } = whatMadeADifference(document, columns, display)
+  if (![together, single, several, kitchen].flat().length) return []
   const spread = widestSpread(columns)
   const [low, high] = (spread?.range ?? []).map(score => formatScore(score, display.decimalMark))
   const caution = spread
@@ -87,14 +97,18 @@ function itemsOf(document, columns, display) {
   const none = 'No two rated tries differ in one thing only. Change just one next time, and it will show here.'
   const apart = 'These changed together, so the ratings can’t tell them apart.'
   const same = 'The recipe and its batch were the same both times.'
+  const oneThing = {
+    id: 'single',
+    title: 'One thing changed',
+    message: single.length ? `${caution}${isAbridged ? ` ${ABRIDGED}` : ''}` : none,
+  }
+  const fair = `${TOGETHER} A few tasters are still a hint, not proof.`
   return [
+    ...(together.length ? [{ id: 'together', title: 'Cooked side by side', message: fair }] : []),
+    ...together,
     ...(kitchen.length ? [{ id: 'kitchen', title: 'Only a reading changed', message: same }] : []),
     ...kitchen,
-    {
-      id: 'single',
-      title: 'One thing changed',
-      message: single.length ? `${caution}${isAbridged ? ` ${ABRIDGED}` : ''}` : none,
-    },
+    ...(single.length || !together.length ? [oneThing] : []),
     ...single,
     ...(several.length ? [{ id: 'several', title: 'Several things changed', message: apart }] : []),
     ...several,

@@ -76,3 +76,30 @@ export {
 } from './timers.js'
 export { knownIngredients, knownWeights, readBatch, readChange, rowTexts, skipRow } from './typing.js'
 export { changesBetween, keepCooked, keepUsed, listUsed, typedAt, withAmountUsed } from './usedAmounts.js'
+export {
+  areVersions,
+  assignToVersion,
+  finishVersions,
+  LETTERS,
+  lineUpVersions,
+  narrowToVersion,
+  sharedByVersions,
+  versionAsCook,
+  versionReadingId,
+} from './versions.js'
+export {
+  addTaster,
+  bakeOf,
+  cookedTogether,
+  hasOpinions,
+  isPanel,
+  isPanelSaved,
+  listVerdicts,
+  oncePerBake,
+  savePanel,
+  sayBake,
+  sayPreference,
+  servingsFor,
+  startPanel,
+  tiedForBest,
+} from './bakes.js'

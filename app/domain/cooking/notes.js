@@ -5,15 +5,15 @@ import { cookedAt, furtherTastings, seenVersions, setMark } from '../history/ind
 import { calendarDay } from '../words/index.js'
 import { changeFinishedSession } from './sessions.js'
 
-const written = { notes: v.string(), rating: v.nullable(v.picklist([1, 2, 3, 4, 5])) }
+export const OPINION_SHAPE = { notes: v.string(), rating: v.nullable(v.picklist([1, 2, 3, 4, 5])) }
 const date = v.pipe(v.string(), v.isoTimestamp())
 const draftSchema = v.object({
-  ...written,
-  basis: v.object({ ...written, notedAt: v.nullable(date), supersedes: v.array(date) }),
+  ...OPINION_SHAPE,
+  basis: v.object({ ...OPINION_SHAPE, notedAt: v.nullable(date), supersedes: v.array(date) }),
 })
 
 const tastingDraftSchema = v.object({
-  ...written,
+  ...OPINION_SHAPE,
   id: v.pipe(v.string(), v.uuid()),
   name: v.string(),
   tastedAt: date,

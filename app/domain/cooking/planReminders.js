@@ -12,7 +12,7 @@ export function planReminders(summaries, now, timerCount = 0) {
   const reminders = summaries.flatMap(({ id: recipeId, title, awaitingNotes }) =>
     awaitingNotes
       .filter(({ notificationId, reminderAt }) => notificationId && reminderAt)
-      .map(({ sessionId, reminderAt }) => ({ recipeId, sessionId, title, when: new Date(reminderAt) })),
+      .map(({ sessionId, reminderAt, isBake }) => ({ recipeId, sessionId, isBake, title, when: new Date(reminderAt) })),
   )
   const isUpcoming = ({ when }) => when - now > NOTICE_MS
   return {

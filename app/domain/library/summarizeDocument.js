@@ -1,4 +1,11 @@
-import { findOpenSession, listIdeas, listJottings, listTestSheets } from '../cooking/index.js'
+import {
+  cookedTogether,
+  findOpenSession,
+  listIdeas,
+  listJottings,
+  listTestSheets,
+  oncePerBake,
+} from '../cooking/index.js'
 import { deviceFacts, isYours } from '../files/index.js'
 import { cached } from '../helpers.js'
 import {
@@ -75,10 +82,12 @@ export function summarizeDocument(document) {
     cookingSince: findOpenSession(document)?.startedAt ?? null,
     awaitingNotes: sessions
       .filter(session => session.state === 'awaiting_notes' && isYours(document, session.id))
-      .map(({ id: sessionId, reminderAt }) => ({
-        sessionId,
-        reminderAt,
-        notificationId: notificationIds[sessionId] ?? null,
+      .filter(oncePerBake())
+      .map(session => ({
+        sessionId: session.id,
+        reminderAt: session.reminderAt,
+        notificationId: notificationIds[session.id] ?? null,
+        ...(cookedTogether(document, session).length > 0 && { isBake: true }),
       })),
   }
 }

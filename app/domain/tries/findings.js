@@ -1,7 +1,18 @@
+import { formatFactor } from '../amounts/index.js'
 import { compareRevisions, findChanges } from '../compare/index.js'
-import { batchBetween, findRevision, formatScore } from '../history/index.js'
+import { bakeOf, LETTERS, sayPreference } from '../cooking/index.js'
+import { ascending, groupBy } from '../helpers.js'
+import {
+  batchBetween,
+  cookedScale,
+  cookScore,
+  findRevision,
+  formatScore,
+  revisionLabel,
+  tallyCooks,
+} from '../history/index.js'
 import { tryKey } from '../recipe/index.js'
-import { sayCount } from '../words/index.js'
+import { fromTo, sayCount } from '../words/index.js'
 import { differingReadings, leadReadings, oneReadingApart } from './readings.js'
 import { makeRows } from './rows.js'
 
@@ -11,6 +22,9 @@ const FURTHEST_BACK = 300
 
 /** Says which pairs `whatMadeADifference` left out, if it `isAbridged`. */
 export const ABRIDGED = `Once ${MOST_PARTNERS + 1} tries differ in the same thing, each further one is paired only with the last, and with the one it was made from.`
+
+/** Says why the pairs that were cooked `together` come first. */
+export const TOGETHER = 'These come first because the day, the kitchen and the cook were the same for both.'
 
 /** For each try, the place of the one that it was made from, or else of the one before it. */
 function findForerunners(document, tries) {
@@ -43,11 +57,45 @@ function makeSieve(rows) {
   }
 }
 
+function pairUp(document, from, to, options) {
+  const batch = batchBetween(document, from.revision, to.revision)
+  const changes = findChanges(compareRevisions(from.revision, to.revision), { ...options, batch })
+    .filter(({ count }) => count)
+    .map(change => (change.isBatch ? { ...change, phrase: `batch ${change.phrase}` } : change))
+  return { from, to, changes, count: changes.reduce((sum, { count }) => sum + count, 0) }
+}
+
+/** Each two rated versions of one bake, with only that day's stars, and what its tasters preferred. */
+function pairsFromOneBake(document, tries, leads, options) {
+  const sides = tries.flatMap(column =>
+    column.cooks.sessions
+      .filter(session => bakeOf(session) && cookScore(session))
+      .map(session => ({ ...column, session, letter: bakeOf(session).letter, cooks: tallyCooks([session]) })),
+  )
+  sides.sort((a, b) => ascending(a.letter, b.letter))
+  const pairOf = (from, to) => {
+    const cooks = [from.session, to.session]
+    const [before, after] = cooks.map(cook => formatFactor(cookedScale(cook), options?.decimalMark))
+    const batch = before === after ? [] : [{ phrase: `batch ${fromTo(before, after)}` }]
+    return {
+      ...pairUp(document, from, to, options),
+      id: `${from.session.id} ${to.session.id}`,
+      readings: [...batch, ...differingReadings(leads, [[from.session], [to.session]], options)],
+      preference: sayPreference(cooks),
+    }
+  }
+  return [...groupBy(sides, ({ session }) => bakeOf(session).id).values()]
+    .map(bake => bake.slice(0, LETTERS.length))
+    .flatMap(bake => bake.flatMap((to, at) => bake.slice(0, at).map(from => pairOf(from, to))))
+    .filter(({ count }) => count)
+}
+
 /**
- * What the rated ones among a table's `columns` show, as `{ single, several, kitchen, isAbridged }`. Each list is of
+ * What the rated ones among a table's `columns` show, as `{ together, single, several, kitchen, isAbridged }`. Each list is of
  * `{ from, to, changes, readings }`, from the earlier column to the later, with the largest change in rating first. `single` has
  * the pairs that differ in one thing only, and `several` the tries that changed more at once, each with the `readings`
- * that differed too. `kitchen` has pairs of cooks of one try that differ in one reading only.
+ * that differed too. `kitchen` has pairs of cooks of one try that differ in one reading only. `together` has the
+ * pairs from one bake, those that differ in one thing first.
  */
 export function whatMadeADifference(document, columns, options) {
   const tries = columns.filter(({ cooks }) => cooks.average).sort((a, b) => a.at - b.at)
@@ -56,11 +104,7 @@ export function whatMadeADifference(document, columns, options) {
     const [from, to] = [tries[Math.min(first, second)], tries[Math.max(first, second)]]
     const id = `${from.id} ${to.id}`
     if (pairs.has(id)) return pairs.get(id)
-    const batch = batchBetween(document, from.revision, to.revision)
-    const changes = findChanges(compareRevisions(from.revision, to.revision), { ...options, batch })
-      .filter(({ count }) => count)
-      .map(change => (change.isBatch ? { ...change, phrase: `batch ${change.phrase}` } : change))
-    return pairs.set(id, { id, from, to, changes, count: changes.reduce((sum, { count }) => sum + count, 0) }).get(id)
+    return pairs.set(id, { id, ...pairUp(document, from, to, options) }).get(id)
   }
   const steps = findForerunners(document, tries).flatMap((first, second) => (first < 0 ? [] : addPair(first, second)))
 
@@ -88,9 +132,15 @@ export function whatMadeADifference(document, columns, options) {
     ...pair,
     readings: differingReadings(leads, [pair.from.cooks.sessions, pair.to.cooks.sessions], options),
   })
+  const together = ranked(pairsFromOneBake(document, tries, leads, options))
+  // Two tries that were only ever rated side by side are told of there.
+  const saysMore = ({ from, to }) =>
+    new Set([from, to].flatMap(({ cooks }) => cooks.sessions.filter(cookScore)).map(cook => bakeOf(cook)?.id ?? cook))
+      .size > 1
   return {
-    single: ranked([...pairs.values()].filter(({ count }) => count === 1)).map(withReadings),
-    several: ranked([...new Set(steps)].filter(({ count }) => count > 1)).map(withReadings),
+    together: together.sort((a, b) => (a.count > 1) - (b.count > 1)),
+    single: ranked([...pairs.values()].filter(pair => pair.count === 1 && saysMore(pair))).map(withReadings),
+    several: ranked([...new Set(steps)].filter(pair => pair.count > 1 && saysMore(pair))).map(withReadings),
     kitchen: ranked(tries.flatMap(column => oneReadingApart(leads, column, options))),
     isAbridged,
   }
@@ -103,6 +153,15 @@ export function outcomeText({ from, to }, decimalMark) {
   const stars = after === '1' ? 'star' : 'stars'
   const scores = before === after ? `${after} ${stars} both times` : `${before} to ${after} ${stars}`
   return `${scores}, ${few === more ? `${sayCount(few, 'session')} each` : `${few} and ${more} sessions`}`
+}
+
+/** "r3", or "B, r3" for one side of a pair that was cooked together. */
+export const sideLabel = ({ letter, revision }) => [letter, revisionLabel(revision)].filter(Boolean).join(', ')
+
+/** What the tasters of a pair that was cooked together preferred, and how far that goes; or nothing. */
+export function preferenceText({ from, preference, count }) {
+  const doubt = from.letter && count > 1 && 'Several things differ, so this can’t tell them apart'
+  return [preference, doubt].filter(Boolean).join('. ')
 }
 
 /** "Also different: room 21 °C→26 °C", or nothing. */

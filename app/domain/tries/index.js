@@ -9,7 +9,17 @@ export {
 } from './columns.js'
 export { remarksOn } from './describeStory.js'
 export { listDifferences, referenceName, speakTry, tableCaption, tableRemark } from './describeTable.js'
-export { ABRIDGED, findingText, outcomeText, readingsText, whatMadeADifference, widestSpread } from './findings.js'
+export {
+  ABRIDGED,
+  findingText,
+  outcomeText,
+  preferenceText,
+  readingsText,
+  sideLabel,
+  TOGETHER,
+  whatMadeADifference,
+  widestSpread,
+} from './findings.js'
 export { hasStory } from './hasStory.js'
 export { hydrationRemarks } from './hydration.js'
 export { readingStory } from './readings.js'

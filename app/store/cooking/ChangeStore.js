@@ -111,7 +111,9 @@ export class ChangeStore {
 
   /** What was typed before the cook's revision was corrected, here or by a merge. */
   fromEarlierRevision(session) {
-    const [key, changes] = (isFinished(session) && this.changes.under(cookKey(session))[0]) || []
+    // What lies deeper was typed for one of its versions.
+    const isOwn = ([key]) => key.split('/').length === 3
+    const [key, changes] = (isFinished(session) && this.changes.under(cookKey(session)).find(isOwn)) || []
     const document = key && this.documents.get(session.recipeId)
     const from = document && findRevision(document, key.split('/').at(-1))
     if (!from) return NONE

@@ -5,6 +5,7 @@ import {
   applyChanges,
   findOpenSession,
   finishCook,
+  finishVersions,
   hasTick,
   listJottings,
   listReadings,
@@ -47,6 +48,7 @@ export class CookStore {
     stored,
     timers,
     ui,
+    versions,
   }) {
     makeAutoObservable(this, { opening: observableRef, closing: observableRef }, { autoBind: true })
     Object.assign(this, {
@@ -61,6 +63,7 @@ export class CookStore {
       steps,
       timers,
       ui,
+      versions,
     })
     this.ticks = stored.ticks
   }
@@ -120,13 +123,23 @@ export class CookStore {
     if (section === 'steps') this.steps.noteTick(session, rowId, isTicked)
   }
 
-  begin(recipeId, revisionId) {
+  /** Ticks a row that versions share, given as `[version, rowId]`, or unticks it if all have it ticked. */
+  toggleAll(section, places) {
+    const open = places.filter(([version, rowId]) => !this.isTicked(version, section, rowId))
+    for (const [version, rowId] of open.length ? open : places) this.toggle(version, section, rowId)
+  }
+
+  /** With `isSideBySide`, it goes on to choosing the versions. */
+  begin(recipeId, revisionId, { isSideBySide } = {}) {
     return this.ui.attempt('Cooking couldn’t be started.', async () => {
       const document = await this.documents.open(recipeId)
       if (this.opening?.recipeId === recipeId) return this.navigator.navigate('Cook', { recipeId })
-      const choice = findOpenSession(document) ? await this.askToResume(document, revisionId) : 'start'
-      if (choice === 'resume') await this.resume(recipeId)
+      const choice = findOpenSession(document) ? await this.askToResume(document, revisionId, isSideBySide) : 'start'
+      if (choice === 'resume' || choice === 'beside') await this.resume(recipeId)
       if (choice === 'start') await this.startAfresh(document, revisionId)
+      if (choice !== 'beside' && !(choice === 'start' && isSideBySide)) return
+      await this.versions.add(findOpenSession(this.documents.get(recipeId)), revisionId)
+      if (this.navigator.isShowing('Cook', { recipeId })) this.navigator.navigate('Versions', { recipeId })
     })
   }
 
@@ -139,7 +152,7 @@ export class CookStore {
   }
 
   reload() {
-    return Promise.all([this.ticks.load(), this.changes.reload(), this.steps.reload()])
+    return Promise.all([this.ticks.load(), this.changes.reload(), this.steps.reload(), this.versions.reload()])
   }
 
   /** Cook Mode opens at once, and is left again if the cook can't be written down. */
@@ -168,19 +181,22 @@ export class CookStore {
       changes.forget(earlier),
       steps.forget(earlier),
       timers.stopAll(earlier),
+      this.versions.forget(earlier),
     ])
   }
 
-  askToResume(document, revisionId) {
+  askToResume(document, revisionId, isSideBySide) {
     const { startedAt, revisionId: openId } = findOpenSession(document)
     const [open, asked] = [openId, revisionId].map(id => revisionInWords(findRevision(document, id)))
     const started = formatDateTime(startedAt, this.device.locale)
     const isSame = openId === revisionId
+    const beside = { value: 'beside', label: `Cook ${isSame ? 'another version' : asked} beside it` }
     return this.ui.ask({
       title: 'Resume cooking?',
       message: `You started cooking ${isSame ? 'this' : open} on ${started}. Starting over throws those ${this.atStake(document)} away.${this.timersAtStake(document)}`,
       choices: [
         { value: 'resume', label: 'Resume', variant: 'primary' },
+        ...(isSideBySide || !isSame ? [beside] : []),
         { value: 'start', label: isSame ? 'Start over' : `Start over with ${asked}` },
       ],
     })
@@ -189,6 +205,7 @@ export class CookStore {
   atStake(document) {
     const session = this.sessionOf(document)
     const made = session && {
+      versions: this.versions.of(session),
       changes: this.changes.of(session),
       jottings: listJottings(session),
       readings: listReadings(session),
@@ -230,12 +247,15 @@ export class CookStore {
       const stamp = this.stamp()
       const reminderAt = reminderTime(delay, stamp.now)
       const cooked = applyChanges(findRevision(document, session.revisionId), changes.of(session))
+      const versions = this.versions.of(session).map(version => this.asCooked(document, version))
       const saved = await documents.update(document.id, stored => {
+        if (versions.length) return finishVersions(stored, session.id, versions, { reminderAt, notify }, stamp, device)
         const kept = changes.recordedIn(this.withProgress(stored, session, cooked), session, stamp)
         return finishCook(kept, session.id, { reminderAt, notify }, stamp)
       })
       await this.timers.outlive(session)
-      const done = changes.of(session).length ? 'Saved, with what you changed.' : 'Saved.'
+      const alone = changes.of(session).length ? 'Saved, with what you changed.' : 'Saved.'
+      const done = versions.length ? `Saved ${versions.length} versions.` : alone
       if (notify) ui.toast(`${done} Reminder set for ${formatDateTime(reminderAt, device.locale)}.`)
       else if (reminderAt && reminders.isAvailable) ui.toast(`${done} ${NOTIFICATIONS_OFF}`)
       else ui.toast(`${done} Add your notes any time.`)
@@ -243,11 +263,20 @@ export class CookStore {
     })
   }
 
+  /** A version with its batch, changes and ticks. */
+  asCooked(document, version) {
+    const changes = this.changes.of(version)
+    const ticks = this.ticksOf(applyChanges(findRevision(document, version.revisionId), changes), version)
+    return { ...version, scale: this.changes.scaleOf(version), changes, ticks }
+  }
+
   async finishWithNotes(document) {
+    const open = this.sessionOf(document)
+    const screen = open && this.versions.of(open).length ? 'Taste' : 'Notes'
     const session = await this.finish(document, 'none')
     if (!session) return
     this.ui.dismissMessage()
-    this.navigator.navigate('Notes', { recipeId: document.id, sessionId: session.id })
+    this.navigator.navigate(screen, { recipeId: document.id, sessionId: session.id })
   }
 
   /** `save` resolves to the id that the Recipe screen is then to show. */
@@ -261,6 +290,7 @@ export class CookStore {
       this.ticks.clear(document.id)
       this.changes.forget(session)
       this.steps.forget(session)
+      this.versions.forget(session)
     })
     runInAction(() => (this.closing = null))
     return isClosed ? session : undefined

@@ -1,4 +1,4 @@
-import { deleteJotting, saveJotting, saveReadings } from '../../domain/cooking'
+import { assignToVersion, deleteJotting, saveJotting, saveReadings, versionReadingId } from '../../domain/cooking'
 
 /** A cook's jottings and readings, during it or afterwards. Each action resolves to whether it could be saved. */
 export class JottingStore {
@@ -6,13 +6,18 @@ export class JottingStore {
     Object.assign(this, { documents, stamp, ui })
   }
 
-  write({ recipeId, id }, change, what) {
-    return this.documents.update(recipeId, stored => change(stored, id, what, this.stamp()))
+  /** What is written for one version is held by its cook, under these `ids`. */
+  write({ recipeId, id, cookId = id, versionId }, change, what, ids = []) {
+    return this.documents.update(recipeId, stored => {
+      const changed = change(stored, cookId, what, this.stamp())
+      return versionId ? assignToVersion(changed, cookId, ids, versionId, this.stamp()) : changed
+    })
   }
 
   /** A jotting with no `id` is a new one. */
   save(session, { id = this.stamp().newId(), ...jotting }) {
-    return this.ui.attempt('The jotting couldn’t be saved.', () => this.write(session, saveJotting, { ...jotting, id }))
+    const saved = { ...jotting, id, ...(session.versionId && { seen: undefined }) }
+    return this.ui.attempt('The jotting couldn’t be saved.', () => this.write(session, saveJotting, saved, [id]))
   }
 
   remove(session, jotting) {
@@ -25,6 +30,11 @@ export class JottingStore {
   }
 
   saveReadings(session, readings) {
-    return this.ui.attempt('The readings couldn’t be saved.', () => this.write(session, saveReadings, readings))
+    const { versionId } = session
+    const saved = versionId
+      ? readings.map(({ name, value }) => ({ name, value, id: versionReadingId(versionId, name) }))
+      : readings
+    const ids = saved.map(({ id }) => id)
+    return this.ui.attempt('The readings couldn’t be saved.', () => this.write(session, saveReadings, saved, ids))
   }
 }

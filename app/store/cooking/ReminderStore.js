@@ -87,10 +87,11 @@ export class ReminderStore {
   }
 
   async schedule(reminder) {
-    const { recipeId, sessionId, title, when } = reminder
+    const { recipeId, sessionId, isBake, title, when } = reminder
     const summary = `${when.getTime()} ${title}`
     if (this.scheduled.get(sessionId) === summary) return
-    const id = await this.notifications.schedule(sessionId, title, when, linkTo('Notes', { recipeId, sessionId }))
+    const link = linkTo(isBake ? 'Taste' : 'Notes', { recipeId, sessionId })
+    const id = await this.notifications.schedule(sessionId, title, when, link)
     if (id) this.scheduled.set(id, summary)
   }
 }

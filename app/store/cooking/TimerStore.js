@@ -77,7 +77,8 @@ export class TimerStore {
     const document = this.documents.get(session.recipeId)
     const title = titleAt(document, findRevision(document, session.revisionId))
     const cook = { recipeId: document.id, sessionId: session.id, title }
-    const timer = startTimer({ ...about, ...cook }, { now: this.now(), newId: this.newId })
+    const label = session.letter ? `${about.label} (${session.letter})` : about.label
+    const timer = startTimer({ ...about, ...cook, label }, { now: this.now(), newId: this.newId })
     this.isAsking = true
     if (timer.place !== undefined) this.steps.noteTimer(session, timer)
     await Promise.all([this.save(timer), this.notifications.askPermission().catch(() => false)])

@@ -1,6 +1,15 @@
 import * as v from 'valibot'
 
-import { areChanges, isNotesDraft, isTastingDraft, isTimer, readSettings } from '../../domain/cooking'
+import {
+  areChanges,
+  areVersions,
+  isNotesDraft,
+  isPanel,
+  isPanelSaved,
+  isTastingDraft,
+  isTimer,
+  readSettings,
+} from '../../domain/cooking'
 import { hasEdits, isStoredDraft, unpackForm } from '../../domain/editing'
 import { findRevision, furtherTastings, isFinished, isScale, listParentIds, seenVersions } from '../../domain/history'
 import { SORT_ORDERS } from '../../domain/library'
@@ -40,6 +49,9 @@ function isDraftUnsaved(draft, { document, here }) {
 }
 
 const isUnderWay = (_, { cook }) => cook?.state === 'cooking'
+const areVersionsUnderWay = (versions, { document, cook }) =>
+  cook?.state === 'cooking' && versions.every(({ revisionId }) => findRevision(document, revisionId))
+const isPanelUnsaved = (panel, { document }) => Boolean(document) && !isPanelSaved(document, panel)
 const isStillThere = (_, { cook }) => Boolean(cook) && cook.state !== 'abandoned'
 
 /** Typed words are spent once they have been saved, with or without more. */
@@ -101,6 +113,13 @@ export const STORED_KEYS = {
     isUnfinished: isUnderWay,
   },
   cookChanges: { prefix: 'changes/', read: checkedBy(areChanges), byRecipe: true, isUnfinished: isStillThere },
+  cookVersions: {
+    prefix: 'versions/',
+    read: checkedBy(areVersions),
+    byRecipe: true,
+    isUnfinished: areVersionsUnderWay,
+  },
+  panels: { prefix: 'panel/', read: checkedBy(isPanel), byRecipe: true, isUnfinished: isPanelUnsaved },
   percentages: { prefix: 'percentages/', read: checkedBy(value => value === true), byRecipe: true },
   notesDrafts: { prefix: 'notes/', read: checkedBy(isNotesDraft), byRecipe: true, isUnfinished: areNotesUnsaved },
   tastingDrafts: {

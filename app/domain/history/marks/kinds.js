@@ -23,6 +23,10 @@ const isJotting = ({ text: words, jottedAt, stepId = '' }) =>
 const isReading = ({ name, quantity, unit, outOf = 1 }) =>
   isName(name) && Number.isFinite(quantity) && isName(unit) && Number.isInteger(outOf) && outOf > 0
 
+const isBake = ({ id, letter }) => isId(id) && typeof letter === 'string' && /^[A-Z]$/.test(letter)
+const isVerdict = ({ tasterId, blindLabel = '', isPreferred = true }) =>
+  isId(tasterId) && isName(blindLabel) && isFlag(isPreferred)
+
 const isPhoto = ({ hash, width, height, position }) =>
   typeof hash === 'string' &&
   /^[\da-f]{64}$/.test(hash) &&
@@ -106,6 +110,9 @@ export const KINDS = {
   answered: { label: 'answer', accepts: areTimes, join: everyTime, isOpinion: true },
   decided: { label: 'answer about its changes', accepts: isId, join: latest, isOpinion: true },
   changedFrom: { label: 'revision followed', accepts: isId, join: latest },
+  bake: { label: 'place in a bake', accepts: isBake, join: latest },
+  verdict: { label: 'verdict', accepts: isVerdict, join: latest, isOpinion: true },
+  ofVersion: { label: 'version meant', accepts: isId, join: latest, isOpinion: true },
   photo: { label: 'photo', accepts: isPhoto, join: latest, isOpinion: true },
   photoCaption: { label: 'caption', accepts: isName, join: everyName, isOpinion: true },
   date: { label: 'date', accepts: isTime, join: latest },

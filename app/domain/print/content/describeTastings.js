@@ -1,5 +1,5 @@
 import { formatFactor } from '../../amounts/index.js'
-import { captionJottings, sayReadings } from '../../cooking/index.js'
+import { captionJottings, sayBake, sayReadings } from '../../cooking/index.js'
 import { cookedAt, cookedScale, cookName, findRevision, listTastings, revisionLabel } from '../../history/index.js'
 import { formatDate, isolate } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
@@ -35,6 +35,7 @@ export function describeTastings(document, revision, sessions, { voices, locale,
       `Cooked ${formatDate(cookedAt(session), locale)}`,
       cookName(session),
       cookedScale(session) !== 1 && `${formatFactor(cookedScale(session), decimalMark)} batch`,
+      sayBake(session),
       session.revisionId !== revision.id && `from ${revisionLabel(findRevision(document, session.revisionId))}`,
     ]),
     ...listTastings(session)

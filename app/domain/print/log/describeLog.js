@@ -16,7 +16,16 @@ import {
 } from '../../history/index.js'
 import { photosOf } from '../../photos/index.js'
 import { tryKey } from '../../recipe/index.js'
-import { ABRIDGED, columnLabel, outcomeText, ratingText, readingsText } from '../../tries/index.js'
+import {
+  ABRIDGED,
+  columnLabel,
+  outcomeText,
+  preferenceText,
+  ratingText,
+  readingsText,
+  sideLabel,
+  TOGETHER,
+} from '../../tries/index.js'
 import { formatDate, isolate, sayCount } from '../../words/index.js'
 import { describePhotos } from '../content/describePhotos.js'
 import { describeTastings, dotted, SEPARATOR } from '../content/describeTastings.js'
@@ -27,6 +36,7 @@ import { measureParagraph } from '../type/measureParagraph.js'
 const CONTEXT = 40
 const MOST_TIED = 3
 const MOST_FINDINGS = 8
+const LONGEST_FINDING = 400
 
 function describeBest({ table, scope }, decimalMark) {
   const best = table.columns.filter(({ isBest }) => isBest).sort((a, b) => a.at - b.at)
@@ -129,22 +139,34 @@ export function describeEntries(log, options) {
 }
 
 /** The pairs of rated tries that differ in one thing only, the largest effect first, as `{ lead, items }`. */
-export function describeFindings({ findings: { single: findings, kitchen, isAbridged } }, { voices, decimalMark }) {
+export function describeFindings(
+  { findings: { together, single: findings, kitchen, isAbridged } },
+  { voices, decimalMark },
+) {
   const some = findings.length > MOST_FINDINGS ? ` These ${MOST_FINDINGS} of ${findings.length} differ most.` : ''
   const leftOut = isAbridged ? ` ${ABRIDGED}` : ''
+  const first = together.length ? `Pairs cooked side by side. ${TOGETHER} ` : ''
+  const rest =
+    findings.length + kitchen.length ? `${first ? 'Then rated' : 'Rated'} tries that differ in one thing only.` : ''
   return {
     lead: measureParagraph([
-      voices.aside(`Rated tries that differ in one thing only.${leftOut}${some} A few sessions are a hint, not proof.`),
+      voices.aside(`${(first + rest).trim()}${leftOut}${some} A few sessions are a hint, not proof.`),
     ]),
-    items: [findings, kitchen]
+    items: [together, findings, kitchen]
       .flatMap(list => list.slice(0, MOST_FINDINGS))
       .map(finding => {
-        const [from, to] = [finding.from, finding.to].map(({ revision }) => revisionLabel(revision))
-        const pair = from === to ? `${from} both times` : `${from} and ${to}`
+        const [from, to] = [finding.from, finding.to].map(sideLabel)
+        const pair = from === to ? `${from} both times` : `${from} ${finding.from.letter ? 'beside' : 'and'} ${to}`
         return measureParagraph([
-          voices.strong(`${finding.changes[0].phrase}: `),
+          voices.strong(
+            `${fitDigest(
+              finding.changes.map(({ phrase }) => phrase),
+              LONGEST_FINDING,
+            )}: `,
+          ),
           voices.plain(outcomeText(finding, decimalMark)),
           voices.aside(` (${pair})`),
+          preferenceText(finding) && voices.plain(`. ${preferenceText(finding)}`),
           readingsText(finding) && voices.plain(`. ${readingsText(finding)}`),
         ])
       }),

@@ -77,6 +77,7 @@ export function gatherLog(
   const levels = new Map(table.rows.filter(row => row.variable).map(row => [row, levelCount(row)]))
   const chartable = [...levels.keys()].filter(row => levels.get(row) > 1)
   const mostVaried = [...chartable].sort((a, b) => levels.get(b) - levels.get(a)).slice(0, USUAL_CHARTS)
+  const findings = whatMadeADifference(document, table.columns, options)
   const byTally = new Map(table.columns.map(column => [column.cooks, column]))
   return {
     document,
@@ -87,7 +88,8 @@ export function gatherLog(
     reference: defaultReference(document, table.columns),
     isBest: ({ id }) => Boolean(byTally.get(tallyForTry(document, id))?.isBest),
     isBestTied: table.columns.filter(({ isBest }) => isBest).length > 1,
-    findings: whatMadeADifference(document, table.columns, options),
+    findings,
+    hasFindings: [findings.together, findings.single, findings.kitchen].flat().length > 0,
     chartable,
     usualCharts:
       table.columns.filter(({ cooks }) => cooks.average).length < FEWEST_RATED ? [] : mostVaried.map(({ id }) => id),

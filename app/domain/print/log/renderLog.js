@@ -107,7 +107,7 @@ export function layOutLog(log, preset, given = {}) {
   const area = { width: sheets.width, height: sheets.emptyHeight }
   flow.pour(readySection(mastheadBlocks(describeLogMasthead(log, options), area, style)))
   flow.pour({ heading: 'The tries', blocksAt: () => entryBlocks(describeEntries(log, options), flow) })
-  if (hasFindings && log.findings.single.length + log.findings.kitchen.length) pourFindings(flow, log, options)
+  if (hasFindings && log.hasFindings) pourFindings(flow, log, options)
   if (hasNotes) for (const section of ideaSections(describeIdeas(document, options), style)) flow.pour(section)
   const charted = log.chartable.filter(({ id }) => charts.includes(id))
   flow.pour({ heading: 'Try by try', blocksAt: () => charted.flatMap(row => chartBlocks(log, row, options, flow)) })
