@@ -109,7 +109,7 @@ export class RootStore {
       tries: () => new TriesStore({ device, navigator, shareSheet, ui }),
       tastings: () => new TastingStore({ documents, stamp, stored, ui }),
       decisions: () => new DecisionStore({ device, documents, navigator, stamp, ui }),
-      panels: () => new PanelStore({ decisions: this.decisions, documents, stamp, stored, ui }),
+      panels: () => new PanelStore({ documents, stamp, stored, ui }),
       ideas: () => new IdeaStore({ documents, stamp, ui }),
       notes: () =>
         new NotesStore({

@@ -26,7 +26,7 @@ export default function OpinionFields({ draft: { rating, notes }, savedNotes, er
       <Field
         label='Notes'
         hideLabel={isBrief}
-        placeholder='Taste, texture, and “Next time…”'
+        placeholder={isBrief ? 'Taste and texture' : 'Taste, texture, and “Next time…”'}
         multiline
         // A file may hold longer notes than can be typed, and Android would cut them to the limit.
         maxLength={Math.max(LIMITS.typedSessionNotes, savedNotes.length)}

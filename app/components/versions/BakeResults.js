@@ -18,8 +18,8 @@ import { describeVersion } from '../notes/describeCook'
 import Tasting from '../notes/Tasting'
 import VersionHead from './VersionHead'
 
-function Result({ document, cooks, session }) {
-  const { navigator, panels, services } = useStore()
+function Result({ document, session }) {
+  const { decisions, navigator, services } = useStore()
   const { device } = services
   const [score, { letter }] = [cookScore(session), bakeOf(session)]
   const label = listVerdicts(session).at(-1)?.blindLabel
@@ -45,7 +45,7 @@ function Result({ document, cooks, session }) {
       <View style={styles.actions}>
         <Button title='Notes' label={`Notes on ${letter}`} variant='quiet' onPress={openNotes} />
         {offer && (
-          <Button title={`Keep ${letter}…`} variant='quiet' onPress={() => panels.keep(document, cooks, offer)} />
+          <Button title={`Keep ${letter}…`} variant='quiet' onPress={() => decisions.decide(document, offer)} />
         )}
       </View>
     </Card>
@@ -81,7 +81,7 @@ export default function BakeResults({ document, cooks }) {
           : 'Any number of people can rate them, one after another. Tasted blind, they go by numbers until every verdict is in.'}
       </Text>
       {cooks.map(session => (
-        <Result key={session.id} {...{ document, cooks, session }} />
+        <Result key={session.id} {...{ document, session }} />
       ))}
     </Screen>
   )

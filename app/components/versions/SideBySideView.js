@@ -16,6 +16,7 @@ import Screen from '../core/Screen'
 import Sheet from '../core/Sheet'
 import JotSheet from '../jottings/JotSheet'
 import { CookPhotos } from '../photos/CookPhotos'
+import Headnote from '../recipe/Headnote'
 import RecipeRows from '../recipe/RecipeRows'
 import { useVersions } from './useVersions'
 import VersionHead from './VersionHead'
@@ -57,6 +58,7 @@ export default observer(function SideBySideView({ document, session }) {
         <VersionHead key={version.id} letter={version.letter} {...{ title, detail }} />
       ))}
       <CookPhotos document={document} session={session} />
+      <Headnote revision={sides[0].revision} />
     </View>
   )
   return (

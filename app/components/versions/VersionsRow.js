@@ -52,12 +52,12 @@ const Cell = observer(function Cell({ side: { version, revision }, list, cell, n
         style={number ? styles.across : styles.down}
       >
         <TickMark ticked={ticked} number={version.letter} />
+        {ticked && (
+          <Text variant='label' tone='muted' maxFontSizeMultiplier={1.2} style={styles.corner}>
+            {version.letter}
+          </Text>
+        )}
         <View style={number ? styles.words : styles.centred}>
-          {ticked && (
-            <Text variant='label' tone='muted'>
-              {version.letter}
-            </Text>
-          )}
           {Boolean(amount) && (
             <Text variant='strong' tone={tone} style={styles.middle}>
               {amount}
@@ -80,7 +80,7 @@ function Columns({ sides, row: { list, cells }, number }) {
   const isLarge = useLargeText()
   const names = [...new Set(cells.flatMap(cell => cell?.words ?? []))]
   const name = !number && names.length === 1 && names[0]
-  const flexBasis = number ? 200 : (name ? 56 : 88) * (isLarge ? 2 : 1)
+  const flexBasis = number ? 200 : (name ? 52 : 88) * (isLarge ? 2 : 1)
   return (
     <View style={styles.differing}>
       {(number || name) && (
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
   down: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
   across: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   words: { flex: 1, paddingTop: space.xs },
+  corner: { position: 'absolute', top: -space.sm, left: -3 },
   centred: { alignSelf: 'stretch', alignItems: 'center' },
   middle: { textAlign: 'center' },
 })

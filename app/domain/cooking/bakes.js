@@ -149,7 +149,9 @@ export function sayPreference(cooks) {
   }
   const [most, letters] = [Math.max(...votes), cooks.map(cook => bakeOf(cook).letter)]
   const blind = tasters.flat().every(({ blindLabel }) => blindLabel) ? ', tasting blind' : ''
-  const [all, winner] = [sayCount(tasters.length, 'taster'), letters[votes.indexOf(most)]]
+  const [all, first] = [sayCount(tasters.length, 'taster'), votes.indexOf(most)]
+  // The better of a pair may not be the best of its bake.
+  const winner = cooks.length > 2 ? letters[first] : `${letters[first]} to ${letters[1 - first]}`
   if (tasters.length === 1) return `The one taster ${most ? `preferred ${winner}` : 'had no preference'}${blind}`
   if (most > tasters.length / 2) return `${most} of ${all} preferred ${winner}${blind}`
   const split = letters.flatMap((letter, at) => (votes[at] ? `${votes[at]} for ${letter}` : []))

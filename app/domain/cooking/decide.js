@@ -1,13 +1,14 @@
 import { combineRevisions } from '../combine/index.js'
 import { compareRevisions, describeChanges } from '../compare/index.js'
 import { isYours } from '../files/index.js'
-import { cached } from '../helpers.js'
+import { ascending, cached } from '../helpers.js'
 import {
   addRevision,
   addTry,
   ancestorIds,
   bestFirst,
   bestRated,
+  cookedAt,
   cookScore,
   findHomeLine,
   findLine,
@@ -17,6 +18,7 @@ import {
   tallyForTry,
 } from '../history/index.js'
 import { LISTS, revisionContent, tryKey, tryKeyWith, withRetypedRows } from '../recipe/index.js'
+import { cookedTogether } from './bakes.js'
 import { tickIdeas } from './ideas.js'
 import { changeFinishedSession, findSession, finishedSessions, whoCooked } from './sessions.js'
 import { keepOnly, splitChanges } from './splitChanges.js'
@@ -111,7 +113,10 @@ export function decideChanges(document, offer, kept, stamp, options) {
     changeSummary: describeChanges(document, current, { ...content, parentRevisionId: current.id }, options),
     isSummaryMade: true,
   }
-  return addRevision(decided, content, origin, stamp)
+  // Keeping one version of a bake answers for its rivals too.
+  const rivals = cookedTogether(decided, session).filter(cook => isUndecided(decided, cook))
+  const settled = rivals.reduce((result, { id }) => markDecided(result, id, stamp), decided)
+  return addRevision(settled, content, origin, stamp)
 }
 
 /** A revision just saved ticks off the ideas that it tries, and answers for the cook whose notes were applied in it. */
@@ -134,7 +139,10 @@ function findOffer(document, line, options) {
   })
   const isAbove = session => recipe.average && !bestRated([tallyFor(session), recipe], one => one).includes(recipe)
   const better = latest.filter(isAbove).sort((a, b) => bestFirst(tallyFor(a), tallyFor(b)))
-  const undecided = latest.filter(session => isUndecided(document, session))
+  // The versions of a bake were finished at one moment, and its winner is asked about first.
+  const undecided = latest
+    .filter(session => isUndecided(document, session))
+    .sort((a, b) => ascending(cookedAt(b), cookedAt(a)) || cookScore(b) - cookScore(a))
   for (const session of new Set([...undecided.slice(0, MOST_WEIGHED), ...better.slice(0, MOST_WEIGHED)])) {
     const offer = offerChanges(document, session, options)
     if (!offer) continue

@@ -1,5 +1,6 @@
 import {
   areNotesEdited,
+  cookedTogether,
   deleteCook,
   draftNotes,
   findFollowed,
@@ -96,9 +97,12 @@ export class NotesStore {
     })
   }
 
+  /** A bake has one badge, so this goes for all its versions. */
   skip(session) {
     return this.ui.attempt('That couldn’t be saved.', () =>
-      this.changeOwn(session, stored => skipNotes(stored, session.id)),
+      this.changeOwn(session, stored =>
+        [session, ...cookedTogether(stored, session)].reduce((result, { id }) => skipNotes(result, id), stored),
+      ),
     )
   }
 

@@ -1,13 +1,4 @@
-import {
-  addTaster,
-  bakeOf,
-  hasOpinions,
-  isUndecided,
-  markDecided,
-  savePanel,
-  servingsFor,
-  startPanel,
-} from '../../domain/cooking'
+import { addTaster, bakeOf, hasOpinions, savePanel, servingsFor, startPanel } from '../../domain/cooking'
 import { sayCount } from '../../domain/words'
 
 const keyOf = ([cook]) => `${cook.recipeId}/${bakeOf(cook).id}`
@@ -17,8 +8,8 @@ const keyOf = ([cook]) => `${cook.recipeId}/${bakeOf(cook).id}`
  * is in, so no other screen can give a blind tasting away.
  */
 export class PanelStore {
-  constructor({ decisions, documents, stamp, stored, ui }) {
-    Object.assign(this, { decisions, documents, stamp, ui, panels: stored.panels })
+  constructor({ documents, stamp, stored, ui }) {
+    Object.assign(this, { documents, stamp, ui, panels: stored.panels })
   }
 
   of(cooks) {
@@ -84,16 +75,5 @@ export class PanelStore {
       await this.panels.remove(keyOf(cooks))
     }
     await this.ui.attempt('The tasting couldn’t be saved.', save, { about: keyOf(cooks) })
-  }
-
-  /** Asks what to keep of one version. Keeping it answers for its rivals too. */
-  async keep(document, cooks, offer) {
-    if (!(await this.decisions.decide(document, offer))) return
-    const rivals = cooks.filter(cook => isUndecided(document, cook))
-    await this.ui.attempt('That couldn’t be saved.', () =>
-      this.documents.update(document.id, stored =>
-        rivals.reduce((result, { id }) => markDecided(result, id, this.stamp()), stored),
-      ),
-    )
   }
 }

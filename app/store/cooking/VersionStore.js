@@ -51,7 +51,7 @@ export class VersionStore {
       const list = held.length ? held : [{ id: newId(), letter: LETTERS[0], revisionId: session.revisionId }]
       // A letter may be written on a bowl by now, so none is ever changed.
       const letter = LETTERS.find(free => list.every(version => version.letter !== free))
-      if (!letter) return
+      if (!letter) return this.ui.toast(`${LETTERS.length} versions are the most. Remove one first.`)
       const added = [...list, { id: newId(), letter, revisionId }].sort((a, b) => (a.letter < b.letter ? -1 : 1))
       const save = () => this.lists.set(cookKey(session), added)
       await (held.length ? save() : this.handOver(session, versionAsCook(session)(list[0]), save))
