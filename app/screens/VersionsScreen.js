@@ -57,7 +57,7 @@ function VersionCard({ document, session, side, revisions }) {
       )}
       <View style={styles.actions}>
         <Button
-          title='Change something'
+          title='Change'
           label={`Change something in ${letter}`}
           icon='pencil-outline'
           variant='quiet'

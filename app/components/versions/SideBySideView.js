@@ -64,7 +64,7 @@ export default observer(function SideBySideView({ document, session }) {
   return (
     <Screen
       title={document.title}
-      subtitle={`Cooking ${sides.length} versions side by side`}
+      subtitle={`Cooking ${sides.length} versions`}
       actions={
         <>
           <HeaderButton title='Jot' icon='note-plus-outline' label='Jot something down' onPress={jot} />
@@ -92,7 +92,7 @@ export default observer(function SideBySideView({ document, session }) {
       {jotted && (
         <JotSheet
           visible
-          title={`Jot something down for ${jotted.letter ?? 'all'}`}
+          title={jotted.letter ? `For version ${jotted.letter}` : 'For all versions'}
           document={{ ...document, sessions: [...document.sessions.filter(({ id }) => id !== session.id), ...cooks] }}
           session={jotted}
           revision={sideOf(jotted).cooked}

@@ -71,7 +71,7 @@ const Cell = observer(function Cell({ side: { version, revision }, list, cell, n
           {number && <RowRemark text={remark} />}
         </View>
       </Touchable>
-      {number && <StepTimers session={version} number={number} step={row} style={styles.timers} />}
+      {number && <StepTimers session={version} number={number} step={row} style={styles.ownTimers} />}
     </>
   )
 })
@@ -113,12 +113,13 @@ export default function VersionsRow(props) {
 const styles = StyleSheet.create({
   done: { color: colors.muted },
   timers: { marginLeft: 46 },
+  ownTimers: { marginLeft: 46 + space.md },
   differing: { gap: space.xs, paddingVertical: space.sm },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   column: {
     flexGrow: 1,
     flexShrink: 1,
-    padding: space.sm,
+    paddingVertical: space.sm,
     borderWidth: 1,
     borderColor: colors.rule,
     borderRadius: radius.card,
@@ -126,9 +127,9 @@ const styles = StyleSheet.create({
   },
   empty: { justifyContent: 'center', borderStyle: 'dashed', backgroundColor: 'transparent' },
   down: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
-  across: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  across: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingHorizontal: space.md },
   words: { flex: 1, paddingTop: space.xs },
-  corner: { position: 'absolute', top: -space.sm, left: -3 },
-  centred: { alignSelf: 'stretch', alignItems: 'center' },
+  corner: { position: 'absolute', top: -space.sm, left: space.xs },
+  centred: { alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 2 },
   middle: { textAlign: 'center' },
 })
