@@ -1,8 +1,7 @@
-import { layOutAtSize, layOutRecipe } from '../layout/layOutRecipe.js'
+import { layOutAtSize, layOutRecipe, mightFitIn } from '../layout/layOutRecipe.js'
 import { liesOnRight } from './createBinder.js'
 
-// Shares of a page: the least that is worth trying for a whole recipe, and for the start of a longer one.
-const ROOM_FOR_A_RECIPE = 0.22
+// The least share of a page on which a longer recipe may start.
 const ROOM_FOR_A_START = 0.42
 // In ems.
 const BETWEEN_RECIPES = 3
@@ -15,10 +14,10 @@ function sharing(content, layout, setup, { above, alone, lastPage, facingPages }
   const { end, sheets, style } = above
   const startY = end.y + style.size * BETWEEN_RECIPES
   const room = (sheets.bottom - startY) / sheets.emptyHeight
-  if (room < ROOM_FOR_A_RECIPE) return null
   // From a right-hand page, an even number of pages takes one more spread.
   const mostPages = alone.pageCount - (facingPages && liesOnRight(lastPage) && alone.pageCount % 2 === 0 ? 1 : 0)
   const pageLimit = room < ROOM_FOR_A_START || layout.fitToOnePage ? 1 : mostPages
+  if (!mightFitIn(room + pageLimit - 1, alone)) return null
   const shared = layOutAtSize(content, layout, { ...setup, startY, pageLimit })
   const starts =
     shared?.plan.listEndsOn === 0 && (shared.pageCount === 1 || shared.flow.sheets.pages[0].some(({ id }) => id))

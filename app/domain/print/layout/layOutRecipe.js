@@ -8,18 +8,21 @@ const WIDER_SIDE = 45
 const CRAMPED = 1.75
 // The share of its length that a recipe can be hoped to lose.
 const MOST_SAVED = 0.45
+// In pages. A longer recipe gains too little from one page less to be laid out several times.
+const LONGEST_TO_SHORTEN = 4
 
 /**
  * Other ways to set a recipe at the same size, the least different first. Only in a book, where no one setting can suit
  * every recipe, may a list have fewer columns than were asked for.
  */
-function otherArrangements({ ingredientPlacement, ingredientColumns, sideWidthPercent }, { isInBook }) {
+function otherArrangements({ ingredientPlacement, ingredientColumns, sideWidthPercent }, { isInBook }, first) {
   const isSide = ingredientPlacement === 'side'
   const wider = isSide && sideWidthPercent < WIDER_SIDE && { sideWidthPercent: WIDER_SIDE }
   const onTop = (isSide || ingredientColumns < 2) && {
     ingredientPlacement: 'top',
     ingredientColumns: Math.max(2, ingredientColumns),
   }
+  if (first?.pageCount > LONGEST_TO_SHORTEN) return onTop && first.plan.listEndsOn > 0 ? [onTop] : []
   const aside = isInBook &&
     !isSide && { ingredientPlacement: 'side', ingredientColumns: 1, sideWidthPercent: WIDER_SIDE }
   const closest = [{}, onTop, wider, aside].map(change => change && { ...change, flowsUnder: true, isTight: true })
@@ -41,10 +44,9 @@ function arranged(content, layout, setup, change) {
   return { flow, plan, change, pageCount: flow.sheets.pages.length, isCramped: isCramped(flow, plan) }
 }
 
-function mightSavePage({ flow: { end, sheets } }) {
-  const onLastPage = (end.y - sheets.topOf(end.page)) / sheets.emptyHeight
-  return onLastPage < (end.page + onLastPage) * MOST_SAVED
-}
+/** Whether another arrangement of a laid-out recipe could come within so many `pages`, which may be a fraction. */
+export const mightFitIn = (pages, { flow: { end, sheets } }) =>
+  (end.page + (end.y - sheets.topOf(end.page)) / sheets.emptyHeight) * (1 - MOST_SAVED) < pages
 
 const isBetter = (a, b) =>
   (a.plan.listEndsOn - b.plan.listEndsOn || a.pageCount - b.pageCount || a.isCramped - b.isCramped) < 0
@@ -57,9 +59,9 @@ const isBetter = (a, b) =>
 export function layOutAtSize(content, layout, setup) {
   let best = arranged(content, layout, setup, {})
   if (!layout.savesPages || content.batches || !content.groups.length) return best
-  for (const change of otherArrangements(layout, setup)) {
+  for (const change of otherArrangements(layout, setup, best)) {
     const isSound = best?.plan.listEndsOn === 0 && !best.isCramped
-    if (isSound && !mightSavePage(best)) break
+    if (isSound && !mightFitIn(best.pageCount - 1, best)) break
     const other = arranged(content, layout, isSound ? { ...setup, pageLimit: best.pageCount - 1 } : setup, change)
     if (other && (!best || isBetter(other, best))) best = other
   }
