@@ -82,7 +82,8 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
   source.author = revisionAuthor(document, revision)
   // A summary may well quote the last tester.
   const keepsQuiet = show.testForm && !show.cookNotes
-  source.summary = keepsQuiet ? '' : (show.changes ? revisionSummary : writtenSummary)(document, written)
+  source.summary =
+    keepsQuiet || !show.revisionLabel ? '' : (show.changes ? revisionSummary : writtenSummary)(document, written)
   source.batches = describeBatches(document, source, layout.batches)
   const covers = [layout.coverPlace !== 'none' && coverOf(document)].filter(Boolean)
   return {
