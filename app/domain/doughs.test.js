@@ -1,4 +1,4 @@
-import { cooked, ingredient, recipe, revise, setIngredient, stamp } from '../../test/builders/index.js'
+import { cooked, ingredient, recipe, revise, setIngredient, stamp, step } from '../../test/builders/index.js'
 import { bakersPercentages, defaultBaseIds, guessParts, scaleAmount } from './amounts/index.js'
 import { asCounted, compareDoughs, describeDough, setPart, spellBase } from './compare/index.js'
 import { knownWeights, readBatch } from './cooking/index.js'
@@ -82,6 +82,11 @@ describe('hydration, prefermented flour and total weight', () => {
     ['66.7% | 600 g', '3 cups flour / 360 g; 1 cup water (240 g)'],
     ['62.5% | 650 g', '400 g flour; 1 cup water / 250 ml'],
     ['66.5% | 666 g', '400 g flour; 1 cup water / plus 2 tbsp'],
+    ['70% | 850 g', '500 g flour; 350 g water / 325 g + 25 g'],
+    ['75% | 875 g', '500 g flour; 350 g water / plus 25 g'],
+    // Water doesn't say how wet a brioche or a cake is.
+    ['787 g', '500 g flour; 30 g water; 250 g eggs; 7 g yeast'],
+    ['720 g', '200 g flour; 200 g sugar; 80 g oil; 240 g water'],
     ['1520 g', '1000 g beef; 20 g flour; 500 ml water'],
     ['', '3 cups flour; 1 cup water'],
   ])('are %s: %#', (figures, ...groups) => expect(figuresOf(bake(...groups))).toBe(figures))
@@ -187,4 +192,14 @@ describe('hydration over several tries', () => {
       'The starter is taken as half water.',
     ])
   })
+})
+
+test('a pizza’s pieces leave out toppings that have no heading', () => {
+  const { pieces } = knownWeights({
+    ingredients: rowsOf(`${LOAF}; 10 g salt; 400 g tomatoes; 300 g mozzarella`),
+    steps: ['Mix the flour, water and salt.', 'Divide into 4 balls.', 'Top with tomatoes, mozzarella and salt.'].map(
+      text => step(text),
+    ),
+  })
+  expect(pieces.hint).toBe('At ×1 the dough weighs 860 g, without tomatoes, mozzarella.')
 })

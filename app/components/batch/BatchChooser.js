@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
-import { formatFactor, formatQuantity } from '../../domain/amounts'
+import { formatFactor, formatQuantity, wordsFor } from '../../domain/amounts'
 import { knownWeights } from '../../domain/cooking'
 import { readYieldUnit } from '../../domain/recipe'
 import { layout } from '../../style/layout'
@@ -55,7 +55,7 @@ export default function BatchChooser({ revision, scale, onScale, onDone, childre
       />
       {servings >= 1 && (
         <Stepper
-          label={readYieldUnit(revision) ? `How many ${readYieldUnit(revision)}` : 'Servings'}
+          label={readYieldUnit(revision) ? `How many ${wordsFor(2, readYieldUnit(revision))}` : 'Servings'}
           value={servings * scale}
           min={1}
           max={Math.max(LARGEST, scale) * servings}

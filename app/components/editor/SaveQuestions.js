@@ -36,14 +36,16 @@ function Repeat({ places, ...props }) {
       .slice(0, MOST_PLACES)
       .map(place => `${isolate(amountOf(place))} ${whereIs(place)}`)
       .join(', ') + more
-  const changes = say(({ from, to }) => `${from} to ${to}`)
+  const changes = say(({ from, to }) => (to ? `${from} to ${to}` : `the old ${from}`))
+  const [verb, action] = places[0].to ? ['change', 'Change'] : ['remove', 'Remove']
+  const them = places.length > 1 ? 'them' : 'it'
   return (
     <Guess
       icon='link-variant'
-      question={`Also change ${changes}?`}
-      yes={`This also changes ${changes}.`}
+      question={`Also ${verb} ${changes}?`}
+      yes={`This also ${verb}s ${changes}.`}
       no={`This leaves ${say(({ from }) => from)}.`}
-      actions={places.length > 1 ? ['Change them', 'Leave them'] : ['Change it', 'Leave it']}
+      actions={[`${action} ${them}`, `Leave ${them}`]}
       {...props}
     />
   )

@@ -1,8 +1,9 @@
+import { groupBy } from '../helpers.js'
 import { anyOfList, pattern, plainTerms } from '../words/index.js'
 import { nameAfter } from './aroundAmounts.js'
 import { foodsNamedIn, headingOf, headingsNamedIn } from './namedRows.js'
 import { judgeRow } from './rowAmounts.js'
-import { judgeStep } from './stepAmounts.js'
+import { isPiecewise, judgeStep } from './stepAmounts.js'
 
 const LONGEST_WORD = 24
 
@@ -18,15 +19,21 @@ const LONGEST_WORD = 24
  * @property key Its name among the row's `choices`, which stays the same when the number itself is edited.
  * @property isChosen The cook has said whether it follows: `choices` maps a row's id to `{ [key]: follows }`.
  */
-export function amountsInWords({ ingredients }, list, row, choices) {
-  const judged = list === 'steps' ? judgeStep(ingredients, row.text) : judgeRow(row)
+export function amountsInWords(content, list, row, choices) {
+  const judged = list === 'steps' ? judgeStep(content.ingredients, row.text, isPiecewise(content, row)) : judgeRow(row)
   const chosen = choices?.get(row.id) ?? {}
-  const counts = new Map()
-  return judged.map(amount => {
+  const alike = groupBy(judged, amount => {
     const [word] = plainTerms(nameAfter(row[amount.field], amount).name).split(' ')
-    const place = `${amount.field} ${amount.unitId} ${word.slice(0, LONGEST_WORD)}`
-    counts.set(place, (counts.get(place) ?? 0) + 1)
-    const key = `${place} ${counts.get(place)}`
+    return `${amount.field} ${amount.unitId} ${word.slice(0, LONGEST_WORD)}`
+  })
+  // With a like amount added or removed, an answer lapses, and so never passes to another.
+  const keys = new Map(
+    [...alike].flatMap(([place, all]) =>
+      all.map((one, at) => [one, `${place} ${at + 1}${all.length > 1 ? `/${all.length}` : ''}`]),
+    ),
+  )
+  return judged.map(amount => {
+    const key = keys.get(amount)
     const isChosen = typeof chosen[key] === 'boolean' && !amount.isUnsure
     const scaling = isChosen ? (chosen[key] ? 'follows' : 'fixed') : amount.scaling
     return { ingredientIds: amount.role === 'other' ? [] : [row.id], ...amount, scaling, key, isChosen }

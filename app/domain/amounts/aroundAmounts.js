@@ -1,5 +1,6 @@
 import { anyOfList, LETTER, matchAt, pattern } from '../words/index.js'
 import { isCountable } from './plurals.js'
+import { numberAt } from './readNumber.js'
 import { saysHowMuch } from './scaling.js'
 import { scanAmounts } from './scanAmounts.js'
 import { findUnit } from './units.js'
@@ -66,11 +67,16 @@ function isCount(text, measure) {
   return saysHowMuch(text.slice(from, measure.end + 14), near)
 }
 
+// What is left of "2-21/2 lb" or "Add1 3/4 cups", where a space was lost.
+const isFragment = precededBy`\d/|${LETTER}{2}\d (?=\d/\d|[¼-¾⅐-⅞])`
+const isCutShort = followedBy`(?<=\d)/\d`
+
 /** The measures that may say how much or how many. A time, a heat, a length, a price and the 9 of "9x13" never do. */
 export const possibleAmounts = text =>
   scanAmounts(text)
     .filter(measure => measure.isAmount || (measure.kind === 'number' && isCount(text, measure)))
     .flatMap(({ forms }) => forms)
+    .map(form => (isFragment(text, form) || isCutShort(text, form) ? { ...form, isUnsure: true } : form))
 
 /** Whether a unit is a weight or a volume, or a kitchen's own cup, spoon or pound. */
 export function isMeasuring(unit) {
@@ -87,19 +93,51 @@ export const namesPack = followedBy`${GAP}(?:${ADJECTIVE} )?${anyOfList('packs')
 export const namesVessel = followedBy`${GAP}(?:${WORD} ){0,3}${anyOfList('vessels')}`
 const namesShape = followedBy`${GAP}-?${anyOfList('shapes')}`
 const afterVessel = precededBy`${anyOfList('vessels', 'packs')} ?\(${ABOUT}`
+const afterShape = precededBy`${anyOfList('shapes')} ${anyOfList('of')} ${ABOUT}`
 const afterTimes = precededBy`(?:\d|\b) ?[x×] ?`
 
 /** Whether a weight or volume is the size of a pack, a pan or a piece: "a 14-ounce can", "2 x 400 g", "60 g balls". */
 export const isSize = (text, measure) =>
   isMeasuring(measure.unit) &&
   (measure.isHyphenated ||
-    [namesPack, namesVessel, namesShape, afterVessel, afterTimes].some(test => test(text, measure)))
+    [namesPack, namesVessel, namesShape, afterVessel, afterShape, afterTimes].some(test => test(text, measure)))
 
-const eachAfter = followedBy`${GAP}(?:[*×] ?)?(?:${EACH}|${anyOfList('atATime')})|/ ?(?:${LETTER}|${UNSPACED})| ?= ?\d`
+const eachAfter = followedBy`${GAP}(?:[*×] ?)?(?:${EACH}|${anyOfList('atATime')})| ?= ?\d`
+const slashAfter = followedBy`/ ?(?:${LETTER}|${UNSPACED})`
+// "10 g/litre" is a rate, and "1 litre/four cups" isn't.
+const isRate = (text, measure) => slashAfter(text, measure) && !numberAt(text, measure.end + 1)
 const eachBefore = precededBy`${EACH}(?: ${anyOfList('noteStarts')})?[ *×]{0,3}${ABOUT}|\d ?[a-z.]{1,12} ?= ?`
 
 /** Whether an amount is plainly for one piece, or half of a rate: "60 g each", "per 100 g", "1 cup = 240 ml". */
-export const isForEach = (text, measure) => eachAfter(text, measure) || eachBefore(text, measure)
+export const isForEach = (text, measure) => [eachAfter, isRate, eachBefore].some(test => test(text, measure))
+
+const FOR = `(?:${anyOfList('forBatch')}) (?:${anyOfList('articles')} )?${ABOUT}`
+const afterFor = precededBy`${FOR}`
+const opensWithFor = precededBy`(?:^|[;:(.\n]) ?${FOR}`
+const OTHER_BATCH = pattern()`${anyOfList('otherBatch')}`
+const MAY_SAY_BATCH = pattern()`${anyOfList('forBatch', 'otherBatch')}`
+// How many characters may part "4 tsp" from the 2 of "sugar for 2 loaves".
+const BATCH_REACH = 24
+
+/**
+ * For a sentence or a note, a test of whether a measure in it is written for a batch of its own: "For one loaf, use 350 g",
+ * "or 4 tsp for 2 cups of rice", "if doubling, use 3 eggs".
+ */
+export function ownBatchTest(text) {
+  if (!MAY_SAY_BATCH.test(text)) return () => false
+  const sizes = scanAmounts(text).filter(
+    one => (one.isAmount || ['number', 'length'].includes(one.kind)) && afterFor(text, one),
+  )
+  const from = Math.min(
+    sizes.find(one => opensWithFor(text, one))?.start ?? Infinity,
+    OTHER_BATCH.exec(text)?.index ?? Infinity,
+  )
+  const starts = new Set(sizes.map(({ start }) => start))
+  return ({ start, end }) => {
+    const [gap] = /^[^,;:()\d]*/.exec(text.slice(end, end + BATCH_REACH))
+    return start >= from || starts.has(start) || [...gap].some((_, at) => starts.has(end + at + 1))
+  }
+}
 
 /** Whether a count is of the pieces that something is cut or made into. */
 export const countsPieces = precededBy`${anyOfList('beforePieces')}:? ?(?:${anyOfList('fillers')} )?${ABOUT}`

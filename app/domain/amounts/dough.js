@@ -1,9 +1,12 @@
 import { cached, groupBy } from '../helpers.js'
 import { anyOfList, pattern } from '../words/index.js'
 import { bothEnds } from './amount.js'
+import { ingredientsOfStep } from './amountsInWords.js'
+import { countsPieces, isMeasuring, possibleAmounts } from './aroundAmounts.js'
 import { defaultBaseIds } from './base.js'
 import { toStep } from './numbers.js'
 import { countParts } from './parts.js'
+import { byWeight } from './rowAmounts.js'
 import { hasAmountInName } from './scaling.js'
 import { scanAmounts } from './scanAmounts.js'
 import { isBesideDough, isFlour, isLeaven, isOtherLiquid, isWater, starterWord } from './staples.js'
@@ -54,12 +57,27 @@ function keepDough(rows, flours) {
   return rows.filter(row => flours.has(row) || !(isBesideDough(row) || pots.has(row.group)))
 }
 
+const divides = ({ text }) => possibleAmounts(text).some(one => !isMeasuring(one.unit) && countsPieces(text, one))
+
+/** Toppings under no heading: the rows at the list's end that the steps name only once the dough is in pieces. */
+function findAddedLater(content, flours) {
+  const { ingredients, steps = [] } = content
+  const named = steps.map(step => ingredientsOfStep(content, step))
+  const mixed = named.findIndex(rows => rows.some(row => flours.has(row)))
+  const divided = steps.findIndex((step, at) => at >= mixed && divides(step))
+  if (mixed < 0 || divided < 0) return new Set()
+  const [early, late] = [named.slice(0, divided + 1), named.slice(divided + 1)].map(some => new Set(some.flat()))
+  const last = ingredients.findLastIndex(row => early.has(row) || flours.has(row) || isLeaven(row))
+  return new Set(ingredients.slice(last + 1).filter(row => late.has(row) && !isWater(row)))
+}
+
 /** As `totalWeight`, of the dough alone, with the rows that stay `beside` it. Null for a dish that is no bake. */
 export function doughWeight(content, region) {
   const counted = countRows(content, region)
   const flours = findFlours(content, [])
   if ([...flours].every(isBesideDough)) return null
-  const dough = new Set(keepDough(counted.rows, flours))
+  const later = findAddedLater(content, flours)
+  const dough = new Set(keepDough(counted.rows, flours).filter(row => !later.has(row)))
   return { ...addUp([...dough], counted), beside: counted.rows.filter(row => row.quantity && !dough.has(row)) }
 }
 
@@ -100,10 +118,24 @@ function findPrefermented(rows, flours, weigh) {
   })
 }
 
+const EGG_GRAMS = 50
+
+/** Whether water says how wet this is. It doesn't in a brioche, which has more egg and milk, nor in a cake or a pastry. */
+function goesByWater(rows, flours) {
+  const gramsWhere = test =>
+    sumOf(
+      rows.filter(row => row.quantity && test(row)),
+      row => roughGrams(byWeight(row), isOtherLiquid(row) ? EGG_GRAMS : 1),
+    )
+  if (gramsWhere(isOtherLiquid) > gramsWhere(isWater)) return false
+  const isDry = row => flours.has(row)
+  return rows.some(isLeaven) || gramsWhere(row => !isDry(row) && !isWater(row)) <= gramsWhere(isDry) / 2
+}
+
 /**
  * A dough's `hydration` and `prefermented` flour, in percent of all its flour, a starter's included. `halves` are the
  * starters taken as half water, and `uncounted` the liquids that aren't in the figure. Where one row keeps them from being
- * known, it is given alone, as `unweighed` or as a `stiff` starter. Null for what has no flour or no water.
+ * known, it is given alone, as `unweighed` or as a `stiff` starter. Null for what is no dough of flour and water.
  */
 export function doughFigures(content, baseIds, region) {
   const { rows: all, parts, weigh, isUnweighed } = countRows(content, region)
@@ -112,7 +144,7 @@ export function doughFigures(content, baseIds, region) {
   if ([...flours].every(isBesideDough)) return null
   const rows = keepDough(all, flours).filter(row => row.quantity || hasAmountInName(row))
   const [waters, starters] = [rows.filter(row => isWater(row) && !starterWord(row)), rows.filter(starterWord)]
-  if (!waters.length) return null
+  if (!waters.length || !goesByWater(rows, flours)) return null
 
   const dry = sumOf([...flours], weigh)
   const isOfFigure = row => flours.has(row) || waters.includes(row)

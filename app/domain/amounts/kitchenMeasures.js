@@ -49,9 +49,15 @@ export function scoopsNear(size, names) {
     .filter(Boolean)
 }
 
+/** Quarters of an ounce, or a decimal where those are too coarse. */
+export const ouncesNear = (size, unit) => [
+  single(toStep(size, 1 / 4), unit),
+  { ...single(toFigures(size, 2), unit), trouble: 0.03 },
+]
+
 /** Pounds and ounces for a size in ounces. */
 export function poundsNear(size) {
-  if (size < 8) return [single(toStep(size, 1 / 4), 'oz'), { ...single(toFigures(size, 2), 'oz'), trouble: 0.03 }]
+  if (size < 8) return ouncesNear(size, 'oz')
   const ounces = toStep(size, size < 32 ? 1 / 2 : 1)
   const parts = [
     { quantity: Math.floor(ounces / 16), unit: 'lb' },
@@ -81,7 +87,7 @@ export function weighedNear(size, unit) {
 export function countsNear(size, unit, isDecimal) {
   if (fractionNear(size)) return [single(fractionNear(size).value, unit)]
   if (isDecimal || size < 0.1)
-    return [single(size >= 100 ? Math.round(size) : toFigures(size, isDecimal ? 3 : 1), unit)]
+    return [single(size >= 100 ? Math.round(size) : toFigures(size, isDecimal ? (size < 1 ? 2 : 3) : 1), unit)]
   const steps = size < 1 ? [1 / 4, 1 / 3, 1 / 6, 1 / 8] : size < 10 ? [1 / 4, 1 / 3] : [1]
   return steps.map(step => single(toStep(size, step), unit))
 }

@@ -29,8 +29,9 @@ function heatAt(text, at, quantity) {
 
 /** What might be the unit that starts here, the longest first. Without spaces, it is only the start of what follows. */
 function spellingsAt(text, at) {
+  if (matchAt(NOT_UNIT, text, at)) return []
   const run = matchAt(UNSPACED, text, at)?.[0]
-  if (run) return matchAt(NOT_UNIT, text, at) ? [] : [...run].map((_, cut) => run.slice(0, run.length - cut))
+  if (run) return [...run].map((_, cut) => run.slice(0, run.length - cut))
   const spellings = matchAt(WORD, text, at)?.slice(0, 1) ?? []
   const wordCount = UNIT_OPENINGS.has(spellings[0]?.toLowerCase()) ? 3 : 1
   for (let next; spellings[0] && spellings.length < wordCount; spellings.unshift(spellings[0] + next[0])) {

@@ -15,6 +15,7 @@ import {
   isSize,
   nameAfter,
   namesPack,
+  ownBatchTest,
   possibleAmounts,
   precededBy,
   standsAlone,
@@ -22,7 +23,7 @@ import {
 import { relativeError } from './numbers.js'
 import { isCountable } from './plurals.js'
 import { isMeat } from './staples.js'
-import { convertQuantity, unitInfo } from './units.js'
+import { convertQuantity, unitInfo, unitKey } from './units.js'
 
 const follows = role => ({ scaling: 'follows', role })
 const fixed = role => ({ scaling: 'fixed', role })
@@ -74,6 +75,8 @@ function judgeCount(row, text, measure, { next, isFirst }) {
   const countsPacks = next && next.start - measure.end <= 4 && isSize(text, next)
   const isOfThings = measure.unit || countsPacks || isSizeWord(text, measure) || name.split(' ').some(isCountable)
   if (isFirst && row.quantity == null) {
+    // "A squeeze or two".
+    if (measure.word && !measure.unit && afterOr(text, measure)) return UNSURE
     const isAlone = opensClause(text, measure) && (measure.start === 0 || endsClause(text, measure))
     return isOfThings || isAlone ? follows('own') : measure.word ? null : UNSURE
   }
@@ -122,9 +125,21 @@ function judgeMeasured(row, text, measure, { previous, isFirst, sizes, isOnly, i
   if (!isOfRow || !(opensClause(text, measure) || afterOr(text, measure) || text === row.name)) return follows('other')
   const size = row.quantity ? inUnit(row.unit, measure) : null
   if (size === null && isAfterPacks && isPackUnit(measure.unit)) return UNSURE
-  if (size === null || relativeError(size, midpoint(row)) <= LOOSELY) return follows('again')
+  // In the row's own unit, another number is another amount.
+  const leeway = unitKey(measure.unit) === unitKey(row.unit) ? 0 : LOOSELY
+  if (size === null || relativeError(size, midpoint(row)) <= leeway) return follows('again')
   // "2 lb chicken breasts (6 oz)", "2½ cups milk (2 boxes, 8 oz)".
   return (isOnly || isAfterPacks) && size < midpoint(row) && !afterOr(text, measure) ? UNSURE : follows('other')
+}
+
+/** The measures that share out the row's amount, and so neither repeat it nor add to it: "700 g water (650 g + 50 g)". */
+function findPortions(row, text, measures) {
+  const alike = row.quantity && isMeasuring(row.unit) ? measures.filter(one => inUnit(row.unit, one)) : []
+  const sizes = alike.map(one => inUnit(row.unit, one))
+  const errorOf = size => relativeError(size, midpoint(row))
+  const error = errorOf(sizes.reduce((sum, size) => sum + size, 0))
+  const isSum = error < 0.02 && sizes.every(size => errorOf(size) > error)
+  return new Set(isSum && !alike.some(one => isSize(text, one) || isForEach(text, one)) ? alike : [])
 }
 
 /**
@@ -142,6 +157,8 @@ export const judgeRow = cached(row => {
   const fields = ['name', 'note'].map(field => [field, row[field] ?? '', possibleAmounts(row[field] ?? '')])
   const isOnly = fields.flatMap(([, , measures]) => measures).length === 1
   for (const [field, text, measures] of fields) {
+    const hasOwnBatch = measures.length > 0 && ownBatchTest(text)
+    const portions = findPortions(row, text, measures)
     measures.forEach((measure, at) => {
       const last = amounts.at(-1)
       const context = {
@@ -152,8 +169,9 @@ export const judgeRow = cached(row => {
         previous: last?.field === field && !isMeasuring(last.unit) && measure.start - last.end <= 4 ? last : undefined,
         next: measures[at + 1],
       }
-      const verdict = judge(row, text, measure, context)
-      if (verdict) amounts.push({ ...measure, field, ...verdict })
+      const verdict = portions.has(measure) ? follows('other') : judge(row, text, measure, context)
+      const isApart = verdict?.scaling === 'follows' && hasOwnBatch(measure)
+      if (verdict) amounts.push({ ...measure, field, ...(isApart ? UNSURE : verdict) })
     })
   }
   return amounts

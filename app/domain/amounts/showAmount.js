@@ -3,6 +3,7 @@ import { formatAmount, formatFactor, formatQuantity } from './formatQuantity.js'
 import {
   countsNear,
   metricNear,
+  ouncesNear,
   pickHandiest,
   poundsNear,
   scoopsNear,
@@ -15,7 +16,7 @@ import { convertQuantity, REFERENCE_UNITS, unitInfo } from './units.js'
 
 const US_SCOOPS = { cup: 'cup', tbsp: 'tbsp', tsp: 'tsp' }
 // Under this many ounces, a US cook too weighs in grams.
-const FEWEST_OUNCES = 0.95
+const FEWEST_OUNCES = 0.98
 // Both ends of a range share a unit where neither strays further than this.
 const RANGE_TOLERANCE = 0.06
 
@@ -46,6 +47,8 @@ export function ownWay(written, units) {
     return inScoops({ ...info.spoons, [info.id]: unit, ...(hasCups && { cup: 'cup' }) })
   }
   const isDecimal = bothEnds(written).some(end => end % 1 && !fractionNear(end))
+  if (info?.id === 'oz' && !isDecimal)
+    return { unit, near: size => [...ouncesNear(size, unit), ...countsNear(size, unit)] }
   return { unit, near: size => countsNear(size, unit, isDecimal) }
 }
 

@@ -5,8 +5,10 @@ import { isMeasuring, nameAfter, saysAbout, standsAlone } from './aroundAmounts.
 import { formatQuantity } from './formatQuantity.js'
 import { convertHeats } from './heats.js'
 import { countedNoun, wordFor } from './plurals.js'
+import { FIGURE } from './readNumber.js'
 import { byWeight, isOnePack } from './rowAmounts.js'
 import { measureOut } from './showAmount.js'
+import { isPiecewise } from './stepAmounts.js'
 import { convertQuantity, unitInfo, unitKey } from './units.js'
 
 /**
@@ -116,6 +118,7 @@ function markUnsure(text, amount, { next }) {
 
 const ARTICLE_BEFORE = pattern('y')`(?<=(${anyOfList('articles')} ))`
 const ARTICLE_AFTER = pattern('y')`(?: ${anyOfList('of')})? ${anyOfList('articles')}(?= )`
+const FIGURE_AFTER = pattern('y')` ${FIGURE}`
 const SHORT_FORM_STOP = /\.(?= [a-z])/y
 
 /** An amount's place, with the words that go when its number changes: "a ½ cup", "½ of a lemon", "2 tbsp. oil". */
@@ -135,6 +138,8 @@ function follow(content, text, amount, options) {
   const isCount = (!amount.unit || amount.role === 'pack') && scales.length === 1
   return [
     { ...place, text: spelt, isChanged: options.isScaled || !amount.shows },
+    // "2 1/4-oz envelopes" would be read as two and a quarter.
+    ...(!amount.unit && matchAt(FIGURE_AFTER, text, place.end) ? [aside(place.end, '×')] : []),
     ...(isCount ? agreeing(text, place.end, shown[0].count) : []),
     // "2 ducks, 10 lb" would be taken for two large ones.
     ...(amount.isOfOne && options.isScaled ? [aside(place.end, 'in all')] : []),
@@ -247,7 +252,7 @@ const lastShown = new WeakMap()
  * - `used`: an amount that the cook typed at this batch, in place of the row's own.
  */
 export function showRow(content, list, row, options = {}) {
-  const key = JSON.stringify([options, options.choices?.get(row.id)])
+  const key = JSON.stringify([options, options.choices?.get(row.id), list === 'steps' && isPiecewise(content, row)])
   const last = lastShown.get(row)
   if (last?.key === key && last.ingredients === content.ingredients) return last.shown
   const shown = makeRow(content, list, row, options)

@@ -45,6 +45,17 @@ test.each([
   [row(500, 'g', '00 flour', 'type 405, 12% protein'), 2, '1000 g 00 flour, type 405, 12% protein'],
   [row(1, '', 'Zwiebel (ca. 120 g)'), 2, '2 Zwiebel (ca. 240 g)'],
   [row(null, '', '塩 小さじ1'), 2, '塩 小さじ2'],
+  [row(3, 'tbsp', 'soy', 'or 2 tbsp for 2 cups of rice'), 2, '6 tbsp soy, or 2 tbsp for 2 cups of rice [for ×1]'],
+  [row(700, 'g', 'water', 'for one loaf, use 350 g'), 2, '1400 g water, for one loaf, use 350 g [for ×1]'],
+  [row(1, 'cup', 'rice', '200 g, soaked for 2 hours'), 2, '2 cups rice, 400 g, soaked for 2 hours'],
+  [row(700, 'g', 'water', '650 g + 50 g'), 2, '1400 g water, 1300 g + 100 g'],
+  [row(1, 'cup', 'cream', 'half and half can be used'), 2, '2 cups cream, half and half can be used'],
+  [row(null, '', 'squeeze or two lemon juice'), 2, 'squeeze or two lemon juice [for ×1]'],
+  [row(null, '', '2-21/2 pounds beef'), 2, '2-21/2 pounds beef [for ×1]'],
+  [row(null, '', 'oil', '1 litre/four cups'), 2, 'oil, 2 litres/8 cups'],
+  [row(7, 'g', 'yeast', 'one 1/4-oz envelope'), 2, '14 g yeast, 2 × 1/4-oz envelopes'],
+  [row(0.4, 'oz', 'salt'), 1.37, '≈ 0.55 oz salt'],
+  [row(14, 'oz', 'water'), 1.37, '≈ 19¼ oz water'],
   [row(2, '', 'eggs'), 0.5, '1 egg'],
   [row(1, '', 'large egg yolk'), 2, '2 large egg yolks'],
   [row(1, '', 'onion finely chopped'), 3, '3 onions finely chopped'],
@@ -75,6 +86,18 @@ test.each([
   ['Divide into 2 loaves. Shape.', 'Divide into 2 loaves [for ×1]. Shape.'],
   ['Keep 1 cup (240 ml) of pasta water.', 'Keep 1 cup (240 ml) of pasta water [for ×1].'],
   ['Put 1 tsp jam in the centre.', 'Put 1 tsp jam [for ×1] in the centre.'],
+  ['Shape. For one loaf, use 325 g water.', 'Shape. For one loaf, use 325 g water [for ×1].'],
+  ['If doubling, use only 3 eggs.', 'If doubling, use only 3 eggs [for ×1].'],
+  [
+    'Pour 50 g water in. Knead for 5 minutes with 1 tsp salt.',
+    'Pour 100 g water in. Knead for 5 minutes with 2 tsp salt.',
+  ],
+  ['Take one dome. Flip it and add 1 tbsp jam.', 'Take one dome. Flip it and add 1 tbsp jam [for ×1].'],
+  ['In a wok (if you have one), heat 1 tbsp oil.', 'In a wok (if you have one), heat 2 tbsp oil.'],
+  ['Brown on one side and add 1 tbsp oil.', 'Brown on one side and add 2 tbsp oil.'],
+  ['Tip 1 cup water into a tray.', 'Tip 1 cup water [for ×1] into a tray.'],
+  ['Make 4 balls of 250 g.', 'Make 4 balls [for ×1] of 250 g.'],
+  ['Add1 3/4 cups flour.', 'Add1 3/4 cups flour [for ×1].'],
   ['100 g Mehl unterheben.', '200 g Mehl unterheben.'],
   ['加入 10ml 料酒，煮 15 分钟', '加入 20ml 料酒，煮 15 分钟'],
 ])('at ×2, “%s” reads “%s”', (text, shown) => expect(stepAt(text, { scale: 2 })).toBe(shown))
@@ -110,6 +133,13 @@ test.each([
   ['Add ½ cup (60 g) flour.', 'metric', 'Add ½ cup (60 g) flour.'],
 ])('“%s” in %s units reads “%s”', (text, units, shown) => expect(stepAt(text, { units })).toBe(shown))
 
+test('the steps between taking one piece and repeating with the rest are for that piece', () => {
+  const texts = ['Add 1 tbsp oil.', 'Stretch one ball.', 'Add 1 tbsp oil.', 'Repeat with the rest.', 'Add 1 tbsp oil.']
+  const steps = texts.map((text, id) => ({ id, text }))
+  const shown = [0, 2, 4].map(at => spell(showRow({ ...content, steps }, 'steps', steps[at], { scale: 2 }).text))
+  expect(shown).toEqual(['Add 2 tbsp oil.', 'Add 1 tbsp oil [for ×1].', 'Add 2 tbsp oil.'])
+})
+
 test('several batches stand side by side', () => {
   expect(stepAt('Add 50 g water.', { scales: [1, 2, 3] })).toBe('Add 50 g | 100 g | 150 g water.')
 })
@@ -120,6 +150,12 @@ test('the cook’s answer outlasts edits elsewhere in the step', () => {
   expect(stepAt('Add 1 tsp salt and 60 g water. Rest, then cut into 3 loaves.', { scale: 2, choices })).toBe(
     'Add 2 tsp salt and 60 g water. Rest, then cut into 6 loaves.',
   )
+})
+
+test('an answer never passes to a like amount that is written before its own', () => {
+  const [{ key }] = amountsInWords(content, 'steps', { id: 'step', text: 'Spray with 50 g water.' })
+  const choices = new Map([['step', { [key]: false }]])
+  expect(stepAt('Add 600 g water. Spray with 50 g water.', { scale: 2, choices })).toMatch(/^Add 1200 g water/)
 })
 
 describe('whatever the words and the batch', () => {

@@ -15,6 +15,7 @@ import {
   nameBefore,
   namesPack,
   namesVessel,
+  ownBatchTest,
   possibleAmounts,
   precededBy,
 } from './aroundAmounts.js'
@@ -22,7 +23,8 @@ import { namedRows } from './namedRows.js'
 import { isCountable } from './plurals.js'
 import { judgeRow } from './rowAmounts.js'
 import { scanAmounts } from './scanAmounts.js'
-import { convertQuantity } from './units.js'
+import { isWater } from './staples.js'
+import { convertQuantity, unitInfo } from './units.js'
 
 // "1 cup (120 g) plus 2 tbsp" and "two 14-oz cans" are each of one thing.
 const JOINT = pattern()`^\.?\)? ?(?:[(（/|+x×-]|${anyOfList('plus', 'or', 'minus')})? ?${ABOUT}$`
@@ -42,6 +44,10 @@ const isPortioned = precededBy`${anyOfList('portioning')}(?: (?!${anyOfList('and
 const goesOnOnePiece = followedBy`[^,;.\d]{0,50}${anyOfList('onePiece')}`
 const afterOnePiece = precededBy`${anyOfList('onePiece')}[^,;.\d]{0,20}`
 const REPEATS = pattern()`${anyOfList('repeating')}`
+const REPEATS_WITH_REST = pattern()`${anyOfList('repeating')}[^.]{0,40}${anyOfList('remaining', 'each')}`
+const ARTICLE = pattern()`^${anyOfList('articles', 'oneMore')}$`
+const isInAside = precededBy`\([^()]{0,60}`
+const afterPreposition = precededBy`${anyOfList('prepositions', 'to', 'from', 'of', 'by')} `
 
 // A step may round what the list says by this much.
 const LEEWAY = 0.05
@@ -122,9 +128,27 @@ function findRows(ingredients, sentence, chain) {
   return (isLeading && !(isEnclosed && preceding.score) ? following : preceding).rows
 }
 
+/** Where a step turns to one piece of many, as "Take one ball" does; or Infinity. "On one side" and "one egg" don't. */
+function turnsToOnePiece(ingredients, text) {
+  const isPiece = measure => {
+    if (!measure.word || measure.word >= '\u3041' || measure.quantity !== 1 || ARTICLE.test(measure.word)) return false
+    if (afterPreposition(text, measure) || isInAside(text, measure)) return false
+    if (measure.unit)
+      return !isMeasuring(measure.unit) && !isPack(measure.unit) && !findRows(ingredients, text, [measure]).length
+    const { name } = nameAfter(text, measure)
+    return Boolean(name) && !namedRows(ingredients, name.split(' ').at(-1)).score
+  }
+  return possibleAmounts(text).find(isPiece)?.start ?? Infinity
+}
+
+// Water is used without being listed, so a cup of it "for steam" need be none of a dough's 700 g.
+const mayBeOtherWater = (rows, chain) =>
+  rows.every(row => row.quantity && isWater(row)) && !chain.some(({ unit }) => unitInfo(unit)?.system === 'metric')
+
 /** The `scaling` of a chain of measures, apart from any sizes in it; or null for a number that is no amount. */
-function judgeChain({ sentence, repeats }, chain, { rows, share }) {
+function judgeChain({ sentence, pieceFrom, hasOwnBatch }, chain, { rows, share }) {
   const [first, last] = [chain[0], chain.at(-1)]
+  const repeats = first.start > pieceFrom
   const isBare = chain.every(({ kind }) => kind === 'number')
   const isCount = !chain.some(({ unit }) => isMeasuring(unit))
   const isOne = isCount && first.word && first.quantity <= 1
@@ -136,19 +160,21 @@ function judgeChain({ sentence, repeats }, chain, { rows, share }) {
   const isForPiece = isNearEach(sentence, { start: first.start, end: last.end }) && !isOfSeveral
   if (countsPieces(sentence, first) && !isOne && share !== 1) return isForPiece ? 'fixed' : 'unsure'
   if (!rows.length) return isBare || isOne ? null : isForPiece ? 'fixed' : 'unsure'
+  if (first.isUnsure || chain.some(hasOwnBatch)) return 'unsure'
   if (share === 1 && afterThe(sentence, first)) return 'follows'
   if (isForPiece) return share === 1 ? 'unsure' : isOne ? null : 'fixed'
-  if (first.isUnsure || share > 1) return 'unsure'
+  if (share > 1) return 'unsure'
   const isPlaced = isPortioned(sentence, first) || goesOnOnePiece(sentence, last) || afterOnePiece(sentence, first)
   if (isOne && isPlaced) return null
   if (share === 1 || saysRemaining(sentence, first)) return 'follows'
   if (isOne) return null
   if (isCount) return share === null && isBare ? 'unsure' : isPlaced || repeats ? 'unsure' : 'follows'
+  if (share === null && mayBeOtherWater(rows, chain) && !isOfTheWhole(sentence, last)) return 'unsure'
   return repeats || (isPlaced && !(share > SMALL_SHARE)) ? 'unsure' : 'follows'
 }
 
-function judgeSentence(ingredients, sentence, measures, repeats) {
-  const context = { sentence, repeats }
+function judgeSentence(ingredients, sentence, measures, pieceFrom) {
+  const context = { sentence, pieceFrom, hasOwnBatch: ownBatchTest(sentence) }
   return chainUp(
     sentence,
     measures.filter(measure => !opensWithVerb(sentence, measure)),
@@ -181,24 +207,49 @@ const opensWithVerb = (text, { start, unit }) =>
 
 const moved = (measure, by) => ({ ...measure, start: measure.start + by, end: measure.end + by })
 
-const judges = cached(ingredients =>
-  cached(text => {
-    const measures = possibleAmounts(text)
-    if (!measures.length) return measures
-    const repeats = REPEATS.test(text)
-    let [start, next] = [0, 0]
-    return splitSurely(text).flatMap(sentence => {
-      const [from, own] = [start, []]
-      start += sentence.length
-      while (measures[next]?.start < start) own.push(moved(measures[next++], -from))
-      const judged = own.length ? judgeSentence(ingredients, sentence, own, repeats) : []
-      return judged.map(amount => ({ ...moved(amount, from), field: 'text' }))
-    })
-  }),
+function judgeText(ingredients, text, isOfOnePiece) {
+  const measures = possibleAmounts(text)
+  if (!measures.length) return measures
+  const pieceFrom = isOfOnePiece || REPEATS.test(text) ? -1 : turnsToOnePiece(ingredients, text)
+  let [start, next] = [0, 0]
+  return splitSurely(text).flatMap(sentence => {
+    const [from, own] = [start, []]
+    start += sentence.length
+    while (measures[next]?.start < start) own.push(moved(measures[next++], -from))
+    const judged = own.length ? judgeSentence(ingredients, sentence, own, pieceFrom - from) : []
+    return judged.map(amount => ({ ...moved(amount, from), field: 'text' }))
+  })
+}
+
+const judges = [false, true].map(isOfOnePiece =>
+  cached(ingredients => cached(text => judgeText(ingredients, text, isOfOnePiece))),
 )
 
 /**
  * As `judgeRow`, for a step's text. Each amount has the `ingredientIds` of the rows that it may be of, and the `otherUnits`
  * in which the step gives it.
  */
-export const judgeStep = (ingredients, text) => judges(ingredients)(text)
+export const judgeStep = (ingredients, text, isOfOnePiece = false) => judges[Number(isOfOnePiece)](ingredients)(text)
+
+// How many steps back "repeat with the rest" is taken to reach.
+const LONGEST_ROUND = 5
+
+const findRounds = cached(steps =>
+  steps.flatMap(({ text }, at) =>
+    REPEATS_WITH_REST.test(text) ? [steps.slice(Math.max(0, at - LONGEST_ROUND), at)] : [],
+  ),
+)
+
+const piecewiseIds = cached(steps =>
+  cached(ingredients => {
+    const repeated = findRounds(steps).flatMap(round => {
+      const first = round.findLastIndex(({ text }) => turnsToOnePiece(ingredients, text) < Infinity)
+      return first < 0 ? [] : round.slice(first + 1)
+    })
+    return new Set(repeated.map(({ id }) => id))
+  }),
+)
+
+/** Whether a step stands between "Take one ball" and "Repeat with the rest". */
+export const isPiecewise = ({ ingredients, steps }, { id }) =>
+  Boolean(steps) && piecewiseIds(steps)(ingredients).has(id)

@@ -95,6 +95,8 @@ function withRepeatsTold(comparison, factor) {
   const alike = groupBy(findRepeats(left, unworded, { factor }), one => [one.rowId, one.field, one.from, one.to].join())
   const told = [...alike.values()].flatMap(repeats => {
     const [{ list, rowId, field, from, to }] = repeats
+    // A substitution is one change, whatever becomes of its note.
+    if (!to) return []
     const row = comparison[list].find(({ id }) => id === rowId)
     const gained = text => timesIn(row.right[field], text) - timesIn(row.left[field], text)
     const count = gained(from) < 0 || to.includes(from) ? Math.max(gained(to), 0) : 0

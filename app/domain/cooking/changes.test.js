@@ -88,6 +88,17 @@ describe('typing a change', () => {
     }
   })
 
+  test.each([
+    ['asWritten', { quantity: 1, unit: 'cup' }],
+    ['metric', { quantity: 200, unit: 'g' }],
+  ])('in %s units, a swap is as much as the form showed, without the old food’s weight', (units, amount) => {
+    const document = recipe({ ingredients: [ingredient(1, 'cup', 'sugar', { note: '200 g' })] })
+    const sweet = currentRevision(document)
+    const { changes } = typing(sweet, 'sugar', { name: 'honey' }, { scale: 2, units })
+    for (const content of [applyChanges(sweet, changes), currentRevision(cookWith(document, sweet, changes)[0])])
+      expect(rowNamed(content, 'honey')).toMatchObject({ ...amount, note: '' })
+  })
+
   test('typing the written amount again, or removing what was added, leaves no change', () => {
     const { changes } = typing(loaf, 'water', { quantity: '185' }, { scale: 0.5 })
     expect(typing(loaf, 'water', { quantity: '175.0' }, { scale: 0.5, changes }).changes).toEqual([])

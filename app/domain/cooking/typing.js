@@ -13,9 +13,11 @@ import {
   shownAmount,
   spellRuns,
   totalWeight,
+  unitKey,
 } from '../amounts/index.js'
 import { listNames } from '../compare/index.js'
 import { isScale, MARK_LIMITS } from '../history/index.js'
+import { isSubstitution } from '../recipe/index.js'
 import { fold } from '../words/index.js'
 import { applyChanges, findChange, problemWith, withChange, writtenRow } from './changes.js'
 import { typedAt, withAmountUsed, wordsAtBatch, wordsAtOwnBatch } from './usedAmounts.js'
@@ -113,6 +115,13 @@ function readIngredient(revision, opened, texts, options) {
   const typed = { ...scaleAmount(row, options.scale), name: texts.name, note: texts.note }
   const measured = row.quantity === null ? { ...typed, ...quantities, unit: texts.unit } : typed
   const reworded = { ...row, ...wordsAtOwnBatch(revision, list, row, measured, options) }
+  // Honey typed beside the sugar's 200 g is 200 g of honey, though the row was written as a cup.
+  const isInOtherMeasure =
+    written?.quantity &&
+    unitKey(texts.unit) !== unitKey(written.unit) &&
+    !convertQuantity(1, texts.unit, written.unit, options.region)
+  if (!problem && isInOtherMeasure && isSubstitution(list, written, reworded))
+    return { change: withAmountUsed(revision, reworded, { ...quantities, unit: texts.unit }, options) }
   if (same === opened) return { change: { list, row: reworded, ...(opened.typed && { typed: opened.typed }) } }
   const used = { ...options, retyped: ['name', 'note'].filter(field => reworded[field] !== row[field]) }
   if (same) return { change: { list, row: withAmountUsed(revision, reworded, written, { ...used, scale: 1 }).row } }

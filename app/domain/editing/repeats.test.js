@@ -102,3 +102,30 @@ test('a doubled list takes all its steps’ amounts along, with one question', (
     'Add the remaining 100 g water, and rest 30 minutes.',
   ])
 })
+
+describe('another food typed over a row', () => {
+  test.each([
+    ['200 g', ''],
+    ['about 200g, sifted', 'sifted'],
+    ['sifted (7 oz / 200 g), divided', 'sifted, divided'],
+    ['cold, 2 sticks, or 8 ounces', 'cold'],
+    ['plus 2 tbsp', 'plus 2 tbsp'],
+  ])('loses the old one’s measures: “%s”', (note, kept) => {
+    const { row, saved } = saving([ingredient(1, 'cup', 'sugar', { note })], ['Stir.'], { name: 'honey' })
+    expect(row.note).toBe(kept)
+    expectOneChange(saved)
+  })
+
+  test('keeps a weight that is new, a flour’s, or one that the cook wants left', () => {
+    const sugar = ingredient(1, 'cup', 'sugar', { note: '200 g' })
+    expect(saving([sugar], ['Stir.'], { name: 'honey', note: '340 g' }).row.note).toBe('340 g')
+    expect(saving([sugar], ['Stir.'], { name: 'honey' }, false).row.note).toBe('200 g')
+    expect(saving([{ ...flour, name: 'wheat flour' }], ['Stir.'], { name: 'rye flour' }).row.note).toBe('120 g')
+  })
+})
+
+test('a note that shares out the amount is asked about', () => {
+  const { asked, row, saved } = saving([{ ...water, note: '600 g + 50 g' }], ['Stir.'], { quantity: 700 }, true)
+  expect([asked, row.note]).toEqual([[undefined], '650 g + 50 g'])
+  expectOneChange(saved)
+})

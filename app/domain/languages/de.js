@@ -91,6 +91,7 @@ export default {
   repeating: 'wiederhol*',
   vessels: '*topf, *pfanne(n), *form(en), *förmchen, *schüssel(n), *blech(e)',
   shapes: 'Kugel(n), Stücke(n), Portionen',
+  forBatch: 'für',
   beforePieces: 'ergibt, zu',
   portioning: 'füllen, setzen, belegen',
   mixtures: 'Mischung, Masse, Teig, Füllung',

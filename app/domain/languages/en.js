@@ -52,7 +52,7 @@ export default {
   dials: 'speed, level, setting',
   gasMarks: 'gas mark, gas',
   leadingUnits: '',
-  notUnits: '',
+  notUnits: 'can be, can also',
 
   degrees: 'degree(s), deg',
   celsius: 'celsius, centigrade, c, degc',
@@ -135,6 +135,9 @@ export default {
   perServing: 'per person, per serving, per portion, per head',
   inAll: 'total, in total, in all, altogether, combined',
   remaining: 'remaining, rest, last, final, reserved, other, another, those, that, this, these, our, all',
+  // An amount near these is another batch's: "for 6 pizzas", "if doubling".
+  forBatch: 'for, to make, to cook, to serve, to feed, if making',
+  otherBatch: 'doubling, tripling, halving, half batch, double batch, double the recipe, halve the recipe',
   repeating: 'repeat, repeating, continue in this way',
   // An amount before one of these is its size: "a 12 cup muffin tin", "60 g balls".
   vessels: `pan(s), pot(s), saucepan(s), skillet(s), dish(es), casserole, dutch oven, cooker, crockpot, bowl(s), mug(s),
@@ -148,7 +151,7 @@ export default {
   // These put a little on one piece, often without saying so: "place 1 tbsp of beef on a wrapper".
   portioning:
     'place, put, scoop, spoon, drop, fill, stuff, top, spread, ladle, dollop, pipe, take, lay, serve, use, fit',
-  onePiece: 'center, centre, middle, ball, patty, wrapper, circle',
+  onePiece: 'center, centre, middle, ball, patty, wrapper, circle, skewer',
   // After an ingredient's name these make it something else: "the flour mixture". The last two always are.
   mixtures: `mixture, mix, batter, dough, filling, sauce, water, liquid, fat, grease, drippings, marinade, dressing,
     vinaigrette, glaze, syrup, topping, frosting, icing, stock, broth, base, cooking, pasta water, cooking water`,

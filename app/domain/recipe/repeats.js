@@ -3,15 +3,18 @@ import {
   amountsInWords,
   convertQuantity,
   followsBatch,
+  isFlour,
   pairedEnds,
   restateAmount,
   sameAmount,
   scaleAmount,
   scanAmounts,
+  unitInfo,
   unitKey,
   withEdits,
 } from '../amounts/index.js'
 import { groupBy } from '../helpers.js'
+import { anyOfList, pattern } from '../words/index.js'
 import { LISTS } from './fields.js'
 import { isSubstitution } from './sameRow.js'
 
@@ -21,7 +24,7 @@ import { isSubstitution } from './sameRow.js'
  *
  * @typedef Repeat
  * @property list With `rowId` and `field`, where it stands.
- * @property from Its text, and `to` what it would become by its `edits`.
+ * @property from Its text, and `to` what it would become by its `edits`: nothing, if it measured a food that has been replaced.
  * @property cause The id of the ingredient that changed, or 'batch'.
  * @property isSure It can be of nothing else, and come to nothing else.
  */
@@ -70,7 +73,7 @@ function followSeveral(amount, pairs) {
   return after / before && { scale: after / before }
 }
 
-/** Where steps add 650 g of water as 600 g and 50 g, the largest of those `portions` may take up the difference. */
+/** Where steps or a note give 650 g of water as 600 g and 50 g, the largest of those `portions` may take up the difference. */
 function followPortion(amount, { left, right }, portions) {
   const [before, after, together] = [[left], [right], portions].map(amounts => sumIn(amount.unit, amounts))
   const largest = portions.reduce((most, one) => (one.value > most.value ? one : most))
@@ -96,8 +99,52 @@ function keptAmounts(before, after, pairs, choices) {
   })
 }
 
+// Stands for a measure that is being taken out, so that its "about", commas and brackets can go with it.
+const GONE = '\ufffc'
+const HEDGED = `(?:(?:${anyOfList('about', 'or')}|[~≈]) ?)?${GONE}\\.?(?: ${anyOfList('inAll')})?`
+const GONE_RUN = pattern('g')`${HEDGED}(?:[ ,;/]*(?:${HEDGED}|\(${HEDGED}\)))*`
+const GONE_WITH_MARKS = pattern(
+  'g',
+)` ?[(（]${GONE}[)）]|(?<=^|[(（])${GONE}[,;]? ?|[,;] ?${GONE}(?=$|[,;)）])| ?${GONE}`
+
+/** What is left in the words of `right` of the food that it was typed over: a cup of honey isn't the sugar's "200 g". */
+function findOutdated(left, right, choices) {
+  const isAsMuch = sameAmount(left, right)
+  // Bakers swap flours weight for weight.
+  if (isAsMuch && isFlour(left) && isFlour(right)) return []
+  const measuresOf = ({ name, note }) =>
+    amountsInWords({}, 'ingredients', { ...left, name, note }, choices).filter(
+      ({ role, scaling, unit }) => role === 'again' || (scaling === 'follows' && unit && !unitInfo(unit)),
+    )
+  const old = new Set(measuresOf(left).map(({ text }) => text))
+  const outdated = measuresOf(right).filter(
+    ({ text, unit }) => old.has(text) && !(isAsMuch && convertQuantity(1, unit, right.unit)),
+  )
+  return [...groupBy(outdated, ({ field }) => field)].map(([field, amounts]) => {
+    const marked = withEdits(
+      right[field],
+      amounts.map(({ start, end }) => ({ start, end, text: GONE })),
+    )
+    const text = marked.replace(GONE_RUN, GONE).replace(GONE_WITH_MARKS, '').trim()
+    const edits = [{ start: 0, end: right[field].length, text }]
+    const from = amounts.map(amount => amount.text).join(' / ')
+    return { list: 'ingredients', rowId: right.id, field, from, to: '', edits, cause: right.id, isSure: true }
+  })
+}
+
 /** The Repeats in `after` of amounts that have changed since `before`. `factor` is its batch, if it is another. */
-export function findRepeats(before, after, { factor = 1, choices, decimalMark } = {}) {
+export function findRepeats(before, after, options = {}) {
+  const old = byId(before.ingredients)
+  const outdated = after.ingredients.flatMap(right => {
+    const left = old.get(right.id)
+    return left?.quantity && isSubstitution('ingredients', left, right)
+      ? findOutdated(left, right, options.choices)
+      : []
+  })
+  return [...outdated, ...findResized(before, after, options)]
+}
+
+function findResized(before, after, { factor = 1, choices, decimalMark }) {
   const old = byId(before.ingredients)
   const pairs = new Map()
   for (const right of after.ingredients) {
@@ -108,10 +155,10 @@ export function findRepeats(before, after, { factor = 1, choices, decimalMark } 
   if (![...pairs.values()].some(({ isResized }) => isResized)) return []
 
   const kept = keptAmounts(before, after, pairs, choices)
-  const isPortion = ({ list, amount, ids }) => list === 'steps' && amount.role === 'other' && ids.length === 1
-  const portions = groupBy(
-    kept.filter(isPortion).map(({ amount }) => amount),
-    ({ ingredientIds: [id] }) => id,
+  const isPortion = ({ amount, ids }) => amount.role === 'other' && ids.length === 1
+  const wholeOf = ({ list, ids }) => `${list}/${ids[0]}`
+  const portions = new Map(
+    [...groupBy(kept.filter(isPortion), wholeOf)].map(([whole, some]) => [whole, some.map(({ amount }) => amount)]),
   )
   return kept.flatMap(found => {
     const { list, row, amount, ids } = found
@@ -124,7 +171,7 @@ export function findRepeats(before, after, { factor = 1, choices, decimalMark } 
     const change =
       isBatch && !whole?.isSure
         ? { scale: factor, isSure: true }
-        : whole || (isPortion(found) && followPortion(amount, resized, portions.get(ids[0])))
+        : whole || (isPortion(found) && followPortion(amount, resized, portions.get(wholeOf(found))))
     const edits = change ? restateAmount(row[amount.field], amount, { ...change, decimalMark }) : []
     const [from, to = from] = [amount.text, edits[0]?.text]
     const cause = isBatch ? 'batch' : resized.right.id

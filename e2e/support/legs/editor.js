@@ -1,9 +1,23 @@
+import { ingredient, recipe, step } from '../../../test/builders/index.js'
 import { button, openRecipe, press, revisionShown } from '../app.js'
 import { field } from '../editor.js'
 
 export const name = 'the Editor'
 
 export async function walk(page, document, stop) {
+  const ingredients = [
+    ingredient(1, 'cup', 'flour', { note: '120 g' }),
+    ingredient(1, 'cup', 'sugar', { note: '200 g' }),
+  ]
+  await openRecipe(page, recipe({ ingredients, steps: [step('Sift 1 cup flour.')] }))
+  await press(page, 'Edit')
+  await field(page, 'Ingredient 1 quantity').fill('1.25')
+  await field(page, 'Ingredient 2 name').fill('honey')
+  await press(page, 'Save')
+  await page.getByText(/^This also removes/).waitFor()
+  await stop('repeated amounts', 'Save a revision')
+  await press(page, 'Save revision')
+  await revisionShown(page, 2).waitFor()
   await openRecipe(page, document)
   await press(page, 'Edit')
   await field(page, 'Ingredient 1 quantity').fill('some')

@@ -1,5 +1,6 @@
 import { bread } from '../../../test/builders/index.js'
 import { choose, openRecipe, press } from '../app.js'
+import { field } from '../editor.js'
 
 export const name = 'the batch, and changes while cooking'
 
@@ -42,6 +43,13 @@ export async function walk(page, document, stop) {
   const loaf = bread()
   await openRecipe(page, loaf, `/story/${loaf.currentRevisionId}/hydration`)
   await stop('hydration’s story', 'Hydration')
+  await openRecipe(page, bread())
+  await press(page, 'Cook', 'Change something', /^350 g/)
+  await field(page, 'Quantity').fill('195')
+  await press(page, 'Use this', 'Batch ×1')
+  await choose(page, 'radio', '×½')
+  await press(page, 'Done')
+  await stop('batch question', 'What did you really use?')
   await openRecipe(page, document, `/changes/${document.sessions[0].id}`)
   await press(page, /^100 g/, 'Leave it out')
   await stop('changes afterwards', 'What was different?')
