@@ -87,6 +87,8 @@ describe('hydration, prefermented flour and total weight', () => {
     // Water doesn't say how wet a brioche or a cake is.
     ['787 g', '500 g flour; 30 g water; 250 g eggs; 7 g yeast'],
     ['720 g', '200 g flour; 200 g sugar; 80 g oil; 240 g water'],
+    // A cup is 236.6 g.
+    ['78.9% | 537 g', '300 g flour; 1 cup water'],
     ['1520 g', '1000 g beef; 20 g flour; 500 ml water'],
     ['', '3 cups flour; 1 cup water'],
   ])('are %s: %#', (figures, ...groups) => expect(figuresOf(bake(...groups))).toBe(figures))

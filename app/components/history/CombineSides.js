@@ -21,8 +21,7 @@ function originOf(ancestors) {
 
 function batchNote({ kept, factor }, [left, right], decimalMark) {
   const [own, other] = (kept === 'left' ? [left, right] : [right, left]).map(revisionLabel)
-  const size = `The result has ${own}’s batch, which is ${formatFactor(factor, decimalMark)} that of ${other}.`
-  return `${size} Amounts inside a step or a name stay as written unless you are asked.`
+  return `The result has ${own}’s batch, which is ${formatFactor(factor, decimalMark)} that of ${other}.`
 }
 
 /** The top of Combine: what each of the two `sides` changed, and what is left to do. */

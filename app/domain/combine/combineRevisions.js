@@ -3,7 +3,7 @@ import { LISTS, recipeDetails, tagKey } from '../recipe/index.js'
 import { combineFields } from './combineFields.js'
 import { combineList } from './combineList.js'
 import { findSubstitutes, settleDoubles, settleMoves, settleSwaps, uniteAdded, uniteRetyped } from './sameRows.js'
-import { chooseBatch, settleAmounts, settleStepAmounts } from './settleAmounts.js'
+import { chooseBatch, scaleRivalSteps, settleAmounts, settleStepAmounts } from './settleAmounts.js'
 import { mapSides, SIDES, sideToTake } from './threeWay.js'
 
 function combineDetails(revisions, ask) {
@@ -57,9 +57,17 @@ export function combineRevisions(document, leftId, rightId, choices = {}) {
   const [ingredients, steps] = LISTS.map(list => uniteAdded(list, written, { batch, sideOrder }, ask))
   const revisions = settleAmounts(ingredients.revisions, batch, ingredients.settled, ask)
   const substitutes = findSubstitutes(written, batch)
+  const rivals = scaleRivalSteps(steps.revisions, batch)
+  const own = steps.revisions[batch.scaled]
+  const stepSides = {
+    ...steps.revisions,
+    ...(rivals.size > 0 && { [batch.scaled]: { ...own, steps: own.steps.map(row => rivals.get(row.id) ?? row) } }),
+  }
   const askOfRow = collision => {
     const remover = SIDES.find(side => !collision[side])
-    return ask({ ...collision, substitute: substitutes[remover]?.get(collision.row.id) })
+    const scaling = { option: batch.scaled, side: batch.scaled, factor: batch.factor }
+    const isScaled = collision.list === 'steps' && collision.field === 'text' && rivals.has(collision.row.id)
+    return ask({ ...collision, ...(isScaled && { scaling }), substitute: substitutes[remover]?.get(collision.row.id) })
   }
   const rowsOf = (list, sides, { apart }) =>
     settleDoubles(list, combineList(list, sides, sideOrder, askOfRow), written, apart, ask)
@@ -74,9 +82,10 @@ export function combineRevisions(document, leftId, rightId, choices = {}) {
       ask,
     ),
     steps: settleStepAmounts(
-      settleMoves(rowsOf('steps', steps.revisions, steps), written, choices, ask),
+      settleMoves(rowsOf('steps', stepSides, steps), written, choices, ask),
       written,
       batch,
+      rivals,
       ask,
     ),
   }

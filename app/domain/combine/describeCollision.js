@@ -78,7 +78,8 @@ function scalingCaptions({ option, side, factor }, sides, decimalMark) {
  */
 export function describeCollision(collision, sides, { decimalMark }) {
   if (collision.field === 'order') return describeOrders(collision)
-  const { base, left, right, written, both, scaling } = collision.versions ?? collision
+  const { base, left, right, written, both } = collision.versions ?? collision
+  const { scaling } = collision
   const rough = wordsFor(collision, { decimalMark })
   const spell = rough(left) === rough(right) ? wordsFor(collision, { decimalMark, exact: true }) : rough
   return {

@@ -287,3 +287,22 @@ test('a sentence that one moved to another step and the other took out does not 
   ])
   expect(taking('right').steps.map(({ text }) => text)).toEqual(['Mix the dough.', 'Knead well.'])
 })
+
+describe('an amount that is scaled to the other side’s batch', () => {
+  test('takes its weight in brackets with it', () => {
+    const { questions, taking } = fork([times(2)], [add(1, 'tbsp', 'honey', { note: '21 g' })])
+    expect(questions).toEqual(['honey: 2 tbsp honey, 42 g | 1 tbsp honey, 21 g'])
+    expect(taking('left').ingredients.at(-1)).toMatchObject({ quantity: 2, note: '42 g' })
+  })
+
+  test('is scaled in the step that repeats it, too', () => {
+    const { questions, taking } = fork(
+      [times(2), reword('Mix 20 g salt into 700 g water.')],
+      [setIngredient('water', { quantity: 370 }), reword('Mix 10 g salt into 370 g water.')],
+      bread({ steps: [step('Mix 10 g salt into 350 g water.')] }),
+    )
+    expect(questions[1]).toBe('Step 1: Mix 20 g salt into 700 g water. | Mix 20 g salt into 740 g water.')
+    const { ingredients, steps } = taking('right')
+    expect([ingredients[1].quantity, steps[0].text]).toEqual([740, 'Mix 20 g salt into 740 g water.'])
+  })
+})

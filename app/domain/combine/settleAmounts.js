@@ -9,7 +9,7 @@ import {
   unitInfo,
 } from '../amounts/index.js'
 import { portionName } from '../compare/index.js'
-import { batchBetween } from '../history/index.js'
+import { amountChoices, batchBetween } from '../history/index.js'
 import {
   AMOUNT_FIELDS,
   FIELDS,
@@ -52,19 +52,34 @@ export function chooseBatch(document, sides, revisions, ask) {
   const sure = Object.fromEntries(SIDES.map((side, at) => [side, batches[at].isSure ? batches[at].factor : 1]))
   if (left === right) return { baseRows, factors, sure }
   const kept = right === 1 ? 'left' : left === 1 ? 'right' : ask({ key: 'batch', field: 'batch', left, right })
-  return { baseRows, factors, sure, kept, scaled: OPPOSITE[kept], factor: factors[kept] / factors[OPPOSITE[kept]] }
+  return {
+    baseRows,
+    factors,
+    sure,
+    kept,
+    scaled: OPPOSITE[kept],
+    factor: factors[kept] / factors[OPPOSITE[kept]],
+    follows: amountChoices(document),
+  }
 }
+
+const scaleWords = (content, list, row, options) =>
+  withScaledWords(content, list, row, {
+    ...options,
+    decimalMark: /\d,\d{1,2}(?!\d)/.test(row.text ?? row.note) ? ',' : '.',
+  })
 
 /**
  * An ingredient's `left` and `right` as options at the result's batch, with the scaled one also on offer as `written`.
  * Where only the side to be scaled has the row, the other side's option is the scaled amount.
  */
-export function atBatch(rows, { kept, scaled: side, factor }) {
+export function atBatch(rows, { kept, scaled: side, factor, follows }) {
   const written = rows[side]
   if (!written?.quantity) return rows
   const option = rows[kept] ? side : kept
   const scaling = { option, side, factor }
-  return { ...rows, [option]: atOwnBatch(written, 1 / factor), ...(rows[kept] && { written }), scaling }
+  const reworded = scaleWords({ ingredients: [written] }, 'ingredients', written, { scale: factor, choices: follows })
+  return { ...rows, [option]: atOwnBatch(reworded, 1 / factor), ...(rows[kept] && { written }), scaling }
 }
 
 const adopt = (row, fields, source) =>
@@ -90,8 +105,12 @@ function settleRow(rows, batch, ask) {
   const row = rows.left ?? rows.right
   const base = baseRows.get(row.id)
   const hasOwnAmount = side => Boolean(rows[side]) && !(base && followsBatch(sure[side], base, rows[side]))
-  const choose = (field, fields, both) => {
+  const choose = (part, both) => {
     const options = { ...atBatch(rows, batch), ...(both && { both }) }
+    // A weight in brackets goes with its amount.
+    const isReworded =
+      options.scaling && ['name', 'note'].some(key => options[options.scaling.option][key] !== rows[scaled][key])
+    const [field, fields] = part === 'row' || isReworded ? ['row', WHOLE_ROW] : ['amount', AMOUNT_FIELDS]
     const collision = { key: `ingredients/${row.id}/batch`, field, list: 'ingredients', row, base, ...options }
     const choice = ask(collision)
     return [choice === 'both' ? AMOUNT_FIELDS : fields, options[choice]]
@@ -100,7 +119,7 @@ function settleRow(rows, batch, ask) {
   if (!rows.left || !rows.right) {
     // Scaling a row is no reason to keep it when the other side removed it.
     if (base && !SIDES.some(hasOwnAmount)) return [AMOUNT_FIELDS, base]
-    return needsScaling ? choose('amount', AMOUNT_FIELDS) : null
+    return needsScaling ? choose('amount') : null
   }
   // An amount meant for sugar says nothing about the honey that took its place, nor one for eggs about "yolks only".
   const changedBy = isSame =>
@@ -113,15 +132,11 @@ function settleRow(rows, batch, ask) {
     // It may still be the same thing in better words.
     const [side] = changers
     const isWordsOnly = changers.length === 1 && !hasOwnAmount(side)
-    return choose(
-      'row',
-      WHOLE_ROW,
-      isWordsOnly && adopt(rows[side], AMOUNT_FIELDS, atBatch(rows, batch)[OPPOSITE[side]]),
-    )
+    return choose('row', isWordsOnly && adopt(rows[side], AMOUNT_FIELDS, atBatch(rows, batch)[OPPOSITE[side]]))
   }
   if (!kept || !rows[scaled].quantity) return null
   const isSettled = !needsScaling || followsBatch(batch.factor, rows[scaled], rows[kept])
-  return isSettled ? [AMOUNT_FIELDS, rows[kept]] : choose('amount', AMOUNT_FIELDS)
+  return isSettled ? [AMOUNT_FIELDS, rows[kept]] : choose('amount')
 }
 
 /** The yield for both sides to hold, where that of the side to be scaled was written for another batch; or null. */
@@ -160,19 +175,40 @@ export function settleAmounts(revisions, batch, settled, ask) {
 
 const amountsIn = step => scanAmounts(step?.text ?? '').flatMap(({ forms }) => forms)
 
+/** By id, the scaled side's steps at the result's batch, where both sides changed an amount and so will be asked about. */
+export function scaleRivalSteps(revisions, { kept, scaled: side, factor, follows }) {
+  if (!kept) return new Map()
+  const spell = step =>
+    amountsIn(step)
+      .flatMap(({ isAmount, text }) => (isAmount ? text : []))
+      .join()
+  const spelled = mapSides(revisions, ({ steps }) => new Map(steps.map(step => [step.id, spell(step)])))
+  const isRival = ({ id }) => {
+    const all = [spelled.left, spelled.right, spelled.bases[0]].map(steps => steps?.get(id))
+    return all.every(Boolean) && new Set(all).size === 3
+  }
+  const scale = row => scaleWords(revisions[side], 'steps', row, { scale: factor, choices: follows })
+  return new Map(
+    revisions[side].steps.filter(row => isRival(row) && scale(row) !== row).map(row => [row.id, scale(row)]),
+  )
+}
+
 /** The combined `steps`, after offering to scale each amount that was written into one for the other batch. */
-export function settleStepAmounts(steps, revisions, { kept, scaled: side, factor }, ask) {
+export function settleStepAmounts(steps, revisions, { kept, scaled: side, factor, follows }, rivals, ask) {
   if (!kept) return steps
   const byId = mapSides(revisions, revision => new Map(revision.steps.map(step => [step.id, step])))
   return steps.map(row => {
+    if (rivals.has(row.id)) return row
     const has = (rows, { text }) => amountsIn(rows.get(row.id)).some(other => other.text === text)
     const isOwn = amount => has(byId[side], amount) && ![byId[kept], ...byId.bases].some(rows => has(rows, amount))
     // The cook is asked, so a weight or volume that only may follow is offered too.
     const mayFollow = ({ scaling, kind }) => scaling === 'follows' || (scaling === 'unsure' && kind in REFERENCE_UNITS)
-    const answers = amountsInWords(revisions[side], 'steps', row).map(one => [one.key, mayFollow(one) && isOwn(one)])
-    const { text } = withScaledWords(revisions[side], 'steps', row, {
+    const answers = amountsInWords(revisions[side], 'steps', row, follows).map(one => [
+      one.key,
+      mayFollow(one) && isOwn(one),
+    ])
+    const { text } = scaleWords(revisions[side], 'steps', row, {
       scale: factor,
-      decimalMark: /\d,\d{1,2}(?!\d)/.test(row.text) ? ',' : '.',
       choices: new Map([[row.id, Object.fromEntries(answers)]]),
     })
     if (text === row.text || !fits(text, LIMITS.step)) return row

@@ -129,3 +129,8 @@ test('a note that shares out the amount is asked about', () => {
   expect([asked, row.note]).toEqual([[undefined], '650 g + 50 g'])
   expectOneChange(saved)
 })
+
+test('a step takes the new weight in brackets, not one worked out from rounded cups', () => {
+  const { texts } = saving([flour], ['Sift 120 g flour.'], { quantity: 1.25, note: '155 g' })
+  expect(texts).toEqual(['155 g', 'Sift 155 g flour.'])
+})

@@ -169,7 +169,8 @@ export default {
     pita, naan, flatbread, baguette, batard, boule, bagel, bun, roll, brioche, croissant, pretzel, pizza, crust, shell,
     base, cake, cupcake, muffin, scone, biscuit, cookie, cracker, wafer, brownie, blondie, square, pie, tart, tartlet, quiche,
     pastry, pancake, crepe, crêpe, waffle, fritter, doughnut, donut, dumpling, taco, burrito, sandwich, skewer, truffle,
-    marshmallow, smoothie, drink, cocktail, bowl, sleeve, teabag, tablet, wheel, ham, layer, batch, recipe, serving`,
+    marshmallow, smoothie, drink, cocktail, bowl, sleeve, teabag, tablet, wheel, ham, layer, batch, recipe, serving,
+    pan, tray`,
   likeEnglish: '',
 
   // What a recipe makes, where that is only how many it serves.

@@ -50,7 +50,12 @@ function followWhole(amount, { left, right }) {
   const hasOwnUnit = scale && left.unit === right.unit && unitKey(amount.unit) !== unitKey(left.unit)
   if (sameAmount(amount, left) || isNowItsUnit)
     return { to: amountOf(hasOwnUnit ? scaleAmount(amount, scale) : right), isSure: true }
-  const rest = amountsInWords({}, 'ingredients', left).find(({ role }) => role === 'rest')
+  const [olds, news] = [left, right].map(row => amountsInWords({}, 'ingredients', row))
+  // A new weight in brackets is exact, where the cups beside it may be rounded.
+  const second = olds.find(one => one.role === 'again' && one.unitId === amount.unitId && sameAmount(one, amount))
+  const given = second && news.find(({ key, role }) => key === second.key && role === 'again')
+  if (given && !sameAmount(given, second)) return { to: amountOf(given), isSure: true }
+  const rest = olds.find(({ role }) => role === 'rest')
   if (!rest) return scale && { scale, isSure: true }
   // The weight of "1 cup plus 2 tbsp (225 g)" grows by less than the cup, and the spoons not at all.
   const whole = sumIn(left.unit, [right, rest]) / sumIn(left.unit, [left, rest])
