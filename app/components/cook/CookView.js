@@ -93,7 +93,7 @@ export default observer(function CookView({ document, session }) {
       actions={
         <>
           {isLow && tools}
-          {jotButton}
+          {!isChanging && jotButton}
           {changeButton}
         </>
       }

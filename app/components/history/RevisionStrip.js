@@ -164,5 +164,5 @@ const styles = StyleSheet.create({
   shown: { borderColor: colors.accent },
   summary: { flexGrow: 1 },
   top: { columnGap: space.xs, rowGap: 0 },
-  foot: { justifyContent: 'space-between', gap: 0, paddingLeft: space.lg, paddingRight: space.sm },
+  foot: { justifyContent: 'space-between', gap: 0, paddingHorizontal: space.sm },
 })
