@@ -1,4 +1,4 @@
-import { nameMeasures } from '../amounts/index.js'
+import { measureAt, nameMeasures } from '../amounts/index.js'
 import { anyOfList, clip, matchAt, pattern, splitSentences } from '../words/index.js'
 import { LONGEST_TIMER } from './timers.js'
 
@@ -15,6 +15,10 @@ const FOR = pattern()`${anyOfList('for')} $`
 const KEEPING = pattern()`${anyOfList('keeping')}`
 const NO_WAIT = pattern('y')`\.?[ -]?${anyOfList('afterNoWait')}`
 const OR_TWO = pattern('y')` ${anyOfList('orTwo')}(?![\d/])`
+const THEN = pattern('y')`,? (?:${anyOfList('and')} )?${anyOfList('then')} (?:${anyOfList('for', 'about')} )*`
+const MORE = pattern(
+  'y',
+)` ${anyOfList('further')}(?:[.,;)]|$| ${anyOfList('prepositions', 'until', 'covered', 'uncovered')})`
 
 /** "Keeps for 3 days" and "up to 2 weeks" say how long food lasts, where "ferment for 3 days" is a wait. */
 function isShelfLife({ value, before, topic }, isAboutKeeping) {
@@ -33,6 +37,17 @@ function isWait(text, time, isAboutKeeping) {
   // "The 1970s", and "twice a day".
   if ((unit === 's' && quantity > 999) || (word && quantity === 1 && value >= DAY && !FOR.test(before))) return false
   return !matchAt(NO_WAIT, text, end) && !isShelfLife(time, isAboutKeeping)
+}
+
+/** "20 minutes, then 10 more" leaves the second unit out. "Then 2 more eggs" doesn't. */
+function findMore(text, { end, unitSize }, label) {
+  const then = matchAt(THEN, text, end)
+  const more = then && measureAt(text, end + then[0].length)
+  if (more?.kind !== 'number' || !matchAt(MORE, text, more.end)) return []
+  const [seconds, maxSeconds] = [more.value, more.valueMax].map(value => Math.round(value * unitSize * 60))
+  return seconds >= SHORTEST_SECONDS && maxSeconds >= seconds && maxSeconds <= LONGEST_TIMER
+    ? [{ seconds, maxSeconds, label: `${label}, continued` }]
+    : []
 }
 
 /** Without a verb that the app knows, a sentence's first words name its timer. */
@@ -62,7 +77,8 @@ export function findTimers(stepText) {
       if (last && maxSeconds > last.maxSeconds && AND_AT_MOST.test(stepText.slice(lastEnd, time.start))) {
         last.maxSeconds = Math.min(maxSeconds, LONGEST_TIMER)
       } else if (isWait(stepText, time, isAboutKeeping)) {
-        timers.push({ seconds, maxSeconds, label: labelFor(time, sentence) })
+        const label = labelFor(time, sentence)
+        timers.push({ seconds, maxSeconds, label }, ...findMore(stepText, time, label))
         lastEnd = time.end
       }
     }

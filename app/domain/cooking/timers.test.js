@@ -30,6 +30,8 @@ test.each([
   ['Boil 1 minute or 2 minutes if frozen.', '1–2'],
   ['Marinate at least 15 minutes, or up to 2 hours.', '15–120'],
   ['This may take up to 15 minutes.', '15'],
+  ['Bake for 20 minutes, then 10-15 more without the lid.', '20', '10–15'],
+  ['Beat in an egg for 2 minutes, then 3 more eggs.', '2'],
   ['Ferment for 3 days.', '4320'],
   ['Cool for 10 minutes, then store for 3 days.', '10'],
   ['Keep at a simmer for 20 minutes.', '20'],
