@@ -62,7 +62,7 @@ const TheirChanges = observer(function TheirChanges({ document, revision, reply,
   )
   const [doubt] = reply.doubts
   const outcome = made.length
-    ? `Their stars go on a one-off try, and your recipe stays as it is.${reply.scale === 1 ? '' : ' Amounts here are unscaled.'}`
+    ? `Their stars go on what they cooked. Your recipe isn’t changed unless you keep any of this.${reply.scale === 1 ? '' : ' Amounts here are unscaled.'}`
     : `Nothing: their stars go on ${revisionInWords(revision)}.`
   return (
     <>
@@ -70,9 +70,9 @@ const TheirChanges = observer(function TheirChanges({ document, revision, reply,
       {made.length > 0 && <ChangeList comparison={comparison} isWhole />}
       {doubt ? (
         <Notice icon='help-circle-outline' title='Is this a change?' message={`“${clip(doubt, LONGEST_QUOTE)}”`}>
-          <Button title='Yes, to a row' onPress={() => onCorrect({ doubt, made })} />
+          <Button title='Yes, put it in' onPress={() => onCorrect({ doubt, made })} />
           <Button title='Yes, add as a step' onPress={() => replies.addAsStep(document, doubt)} />
-          <Button title={made.length ? 'No, or it’s shown' : 'No'} onPress={() => replies.settle(doubt)} />
+          <Button title={made.length ? 'No, or it’s above' : 'No'} onPress={() => replies.settle(doubt)} />
         </Notice>
       ) : (
         <>
@@ -115,7 +115,7 @@ export default observer(function ReplyReview({ document, reply }) {
           revision={revision}
           session={replies.session}
           who='they'
-          header={doubt && <Text>They wrote: “{clip(doubt, LONGEST_QUOTE)}”</Text>}
+          header={doubt && <Text style={styles.quote}>They wrote: “{clip(doubt, LONGEST_QUOTE)}”</Text>}
           isChanging
         />
       </Screen>
@@ -129,8 +129,13 @@ export default observer(function ReplyReview({ document, reply }) {
     <Screen
       scroll
       title='Their reply'
-      subtitle={document.title}
-      actions={<IconButton icon='text' label='Show the message' onPress={() => setShowsMessage(true)} />}
+      subtitle={[revision && capitalized(revisionInWords(revision)), document.title].filter(Boolean).join(' · ')}
+      actions={
+        <>
+          <IconButton icon='email-outline' label='Show the message' onPress={() => setShowsMessage(true)} />
+          <Button title='Clear' variant='quiet' onPress={replies.discard} />
+        </>
+      }
       footer={
         <Button
           title='Log their session'
@@ -166,11 +171,10 @@ export default observer(function ReplyReview({ document, reply }) {
       <WhatWasCooked
         {...{ document, revisionId, scale }}
         onRevision={id => replies.chooseRevision(document, id)}
-        onScale={chosen => replies.edit({ scale: chosen })}
+        onScale={chosen => replies.changeBatch(revision, chosen)}
       />
       <DateField label='Cooked on' value={reply.day} error={problems.day} onChange={day => replies.edit({ day })} />
       <Sheet visible={showsMessage} title='The message' onClose={() => setShowsMessage(false)}>
-        <Button title='Paste another instead' icon='content-paste' onPress={replies.discard} />
         <Text variant='small' selectable>
           {reply.text}
         </Text>
@@ -181,5 +185,6 @@ export default observer(function ReplyReview({ document, reply }) {
 
 const styles = StyleSheet.create({
   heading: { marginTop: space.sm },
+  quote: { marginBottom: space.gap },
   clear: { alignSelf: 'flex-end', marginTop: -space.sm, marginBottom: -space.gap },
 })

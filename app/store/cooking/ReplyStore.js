@@ -1,13 +1,18 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import { readCookDay, takeReply } from '../../domain/cooking'
-import { findRevision } from '../../domain/history'
+import { keepUsed, readCookDay, takeReply } from '../../domain/cooking'
+import { findRevision, testerOf } from '../../domain/history'
 import { blankFields, rowHeading, underHeading } from '../../domain/recipe'
 import { calendarDay, capitalized } from '../../domain/words'
 import { loadReaders } from '../../services/readers'
 
 const UNREAD = 'That reply couldn’t be read.'
 const MOST_CHOICES = 6
+const AGAIN = {
+  title: 'You have this reply already',
+  message: 'Logged again, it would count twice.',
+  choices: [{ value: true, label: 'They cooked it again' }],
+}
 
 /** A tester's message on its way to being a session of theirs. The recipe is untouched until `save`. */
 export class ReplyStore {
@@ -66,6 +71,14 @@ export class ReplyStore {
     )
   }
 
+  async changeBatch(revision, scale) {
+    const { changes, session } = this
+    const isKept = await changes.askWhetherKept(session, scale, [revision, changes.of(session)])
+    if (isKept)
+      changes.take(session, { changes: keepUsed(revision, changes.of(session), scale, changes.showingOf(session)) })
+    if (isKept !== null) this.edit({ scale })
+  }
+
   settle(doubt) {
     this.edit({ doubts: this.reply.doubts.filter(other => other !== doubt) })
   }
@@ -120,6 +133,11 @@ export class ReplyStore {
     await this.ui.attempt('The reply isn’t saved yet.', async () => {
       const problem = Object.values(this.problems).find(Boolean)
       if (problem) throw new Error(problem)
+      const { sessions } = await this.documents.open(recipeId)
+      const isThere = sessions.some(
+        one => testerOf(one) === tester.trim() && one.notes === notes && one.rating === rating,
+      )
+      if (isThere && !(await this.ui.ask(AGAIN))) return
       saved = await this.documents.update(recipeId, stored => takeReply(stored, facts, this.stamp(), this.device))
     })
     runInAction(() => (this.isSaving = false))

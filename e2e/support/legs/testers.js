@@ -14,6 +14,6 @@ export async function walk(page, document, stop) {
   await stop('a reply to an unknown revision', 'Their reply')
   await choose(page, 'button', /the current one/)
   await stop('a reply', 'What they changed')
-  await press(page, 'Yes, to a row')
+  await press(page, 'Yes, put it in')
   await stop('correcting a reply', 'What was different?')
 }

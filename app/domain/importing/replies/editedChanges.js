@@ -75,7 +75,7 @@ export function editedChanges(revision, sent, theirs, { isExcerpt, region, ...sh
     const [was, is] = [from, to].map(one => one.quantity && convertQuantity(one.quantity, one.unit, shown.unit, region))
     const isInParts = !isReworded && was && is && shown.quantity > was
     return isInParts
-      ? used(row, { quantity: shown.quantity - was + is, unit: shown.unit })
+      ? used(row, { quantity: convertQuantity(shown.quantity - was + is, shown.unit, to.unit, region), unit: to.unit })
       : used({ ...row, name: edited.name, note: edited.note }, to)
   }
 

@@ -21,6 +21,7 @@ const GREETING = pattern()`^${anyOfList('hellos')}(?: \S+)?[,!]*$`
 const YESTERDAY = pattern()`${anyOfList('yesterday')}`
 const TODAY = pattern()`${anyOfList('today')}`
 
+const MOST_TOLD = 50
 const IN_NOTES = { day: 'Cooked:', rating: 'Stars:', changed: 'Changed:' }
 
 const asRating = ([only, other]) =>
@@ -178,6 +179,8 @@ export function readTheirChanges(document, text, sheet, newId) {
     isScaleKnown: edited.scale !== sheet.scale,
     newId,
   })
+  if (told.changes.length > MOST_TOLD)
+    throw new Error(`That tells of more than ${MOST_TOLD} changes. Paste one reply at a time.`)
   const doubts = new Set(told.doubts)
   let { changes } = edited
   for (const { change, words } of told.changes) {

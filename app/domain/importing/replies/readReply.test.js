@@ -202,6 +202,11 @@ test('a last word is no name, and is kept', () => {
   expect(read(sent, 'Made them today.\nDelicious')).toMatchObject({ tester: '', notes: 'Made them today.\nDelicious' })
 })
 
+test('more than one reply can hold is refused', () => {
+  for (const text of [`Ingredients\n${'- 1 g salt\n'.repeat(2000)}`, 'I added 1 g dill.\n'.repeat(60)])
+    expect(() => read(sent, text)).toThrow('Paste one reply at a time.')
+})
+
 describe('the revision that they had', () => {
   const [twice, second] = send(revise(sent, setIngredient('sugar', { quantity: 180 })))
   const numberOf = (text, document = twice) =>

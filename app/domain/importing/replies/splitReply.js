@@ -1,5 +1,6 @@
 import { listTestSheets, questionsOf } from '../../cooking/index.js'
 import { cached } from '../../helpers.js'
+import { LIMITS } from '../../recipe/index.js'
 import { anyOfList, pattern, plainTerms } from '../../words/index.js'
 import { isMailHead, isStamp, readCaption, signsOff } from '../text/captions.js'
 import { isItem, markLines } from '../text/lines.js'
@@ -28,9 +29,11 @@ const FAREWELL = pattern()`^(?:${anyOfList('farewells', 'shortFarewells')}[,!.]*
 const NAME = /^(\p{Lu}[\p{L}'’-]*\.?(?: \p{Lu}[\p{L}'’-]*\.?){0,2})(?: x+)?$/u
 const POSTSCRIPT = /^p\.? ?s\b/i
 // "10 g salt (I used 8)", "10 g salt <- too much"
-const IN_THE_MARGIN = pattern()` (?:[([](${anyOfList('oneself')}[^)\]]*)[)\]]|(?:<-+|←|<<+) ?(.*))`
+const IN_THE_MARGIN = pattern()` (?:[([](${anyOfList('oneself')}[^)\]]{0,300})[)\]]|(?:<-+|←|<<+) ?(.*))`
 // A mail program breaks no line that is shorter than this.
 const NARROWEST_WRAP = 60
+// A remark this short may be among the recipe's words by chance.
+const BY_CHANCE = 15
 
 const wordsOfRows = cached(({ revisions }) => {
   const texts = revisions.flatMap(({ ingredients, steps }) =>
@@ -126,7 +129,7 @@ function carriesOn(copy, line, { above, known }) {
 /** Adds a line to a copy of the recipe, if it belongs there, and returns whether it did. */
 function takeRow(copy, line, { above, next, known }) {
   const last = copy.lines.at(-1)
-  const isKnown = line.terms.length > 15 && known.includes(line.terms)
+  const isKnown = line.terms.length > BY_CHANCE && known.includes(line.terms)
   const isHeading =
     readHeading(line) !== undefined && next && (isItem(next) || isMeasured(next)) && line.depth === copy.depth
   const isBare =
@@ -218,7 +221,6 @@ export function splitReply(document, text) {
     } else if (
       place !== 'field' &&
       !isInRow &&
-      line.afterGap &&
       at < lastListAt &&
       titles.has(line.terms) &&
       !line.written.endsWith(':')
@@ -257,7 +259,7 @@ export function splitReply(document, text) {
           field: 'notes',
           text: line.written,
           end: line,
-          mayBeQuoted: place === 'head',
+          mayBeQuoted: place === 'head' || (at < lastListAt && line.terms.length > BY_CHANCE),
           about: isBeside && copy.lines.at(-1),
         })
         if (place === 'field') place = 'talk'
@@ -267,6 +269,7 @@ export function splitReply(document, text) {
 
   // Under an edited copy, a mail may quote the one that was sent.
   const [copy = { lines: [] }] = copies.sort((a, b) => a.depth - b.depth)
+  if (copy.lines.length > 2 * LIMITS.rows) throw new Error('That has too many rows. Paste one reply at a time.')
   said.push(...marginNotes(copy, known))
   return {
     recipe: copy.lines

@@ -29,6 +29,8 @@ const CHANGED = has(...VERBS, 'insteadOf', 'didOtherwise')
 const IDLE = pattern('g')`${anyOfList(...VERBS, 'didMore', 'didLess', 'oneself', 'idleWords')}`
 const NOTHING = pattern('g')`${anyOfList('noChanges', 'oneself', 'idleWords')}`
 const NONE_OF = pattern()`^${anyOfList('noneOf')} `
+// "I used 8 g salt and | a smaller tin"
+const ONE_MORE = pattern()`^${anyOfList('oneOrSome')} `
 const INSTEAD = pattern()`[ (]+${anyOfList('insteadOf')} `
 const IN_EXCHANGE = pattern()` ${anyOfList('inExchange')} `
 const REASON = pattern()` ${anyOfList('reasons')} .*`
@@ -190,7 +192,7 @@ export function toldChanges(revision, said, { scale: sentScale, isScaleKnown, un
     const context = { revision, about, newId, showing: { scale, units, region } }
     const read = isDone && clause.length < LONGEST_CLAUSE ? readClause(clause, isSkipping, context) : null
     if (read) changes.push(...read.map(change => ({ change, words })))
-    else if (isTold || isMeasured) doubts.push(words)
+    else if (isTold || isMeasured || (isTelling && (ONE_MORE.test(clause) || isName(clause)))) doubts.push(words)
   }
   return { changes, scale, doubts }
 }
