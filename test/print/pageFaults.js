@@ -3,8 +3,8 @@ import { measureParagraph } from '../../app/domain/print/type/measureParagraph.j
 import { isTable, rowTexts, squeezed } from './rowTexts.js'
 
 const SLACK = 0.01
-// What batch columns add after a bare number in a row's words.
-const OTHER_BATCHES = /\[for\s×1\]|\|\s[\d¼-¾⅐-⅞]+/g
+// What batch columns add after a bare number in a row's words. They also write “a ½” as “½”.
+const OTHER_BATCHES = /\[for\s×1\]|\|\s[\d¼-¾⅐-⅞]+|\b(?:a\s+)+(?=½)/g
 const RUNNING = ['header', 'footer']
 
 export const linesOf = block => block.marks.filter(mark => mark.kind === 'text')
@@ -131,10 +131,10 @@ export function textFaults(pages, revision, preset, area) {
   const running = withRole(...RUNNING)[0]?.height ?? 0
   const emptyPage = area.height - running * 4 - layout.fontPt * 0.6
   const headings = withRole('group', 'columnHeads').reduce((sum, block) => sum + block.height + layout.fontPt, 0)
-  for (const [id, wanted] of rowTexts(revision, layout)) {
+  const atOneBatch = text => (layout.batches.length ? text.replace(OTHER_BATCHES, '') : text)
+  for (const [id, written] of rowTexts(revision, layout)) {
     const pieces = rows.filter(row => row.id === id)
-    const whole = joined(pieces.flatMap(ownLines))
-    const printed = layout.batches.length ? whole.replace(OTHER_BATCHES, '') : whole
+    const [wanted, printed] = [written, joined(pieces.flatMap(ownLines))].map(atOneBatch)
     if (!reads(printed, wanted, !layout.show.changes && !isTable(layout))) faults.push(`“${wanted}” reads “${printed}”`)
     const height = pieces.reduce((sum, piece) => sum + piece.height, headings)
     if (pieces.length > 1 && height <= emptyPage) faults.push(`“${wanted}” is split though it fits a page`)
