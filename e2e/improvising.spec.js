@@ -85,6 +85,7 @@ test('a change can be told afterwards, from the notes', async ({ page }) => {
   await press(page, 'Use this', 'Back', 'Finish your changes', 'Save changes')
   await press(page, 'Save notes', 'Keep it in the recipe')
   await expect(page.getByRole('dialog')).toHaveCount(0)
+  await expect(page.getByText('The recipe is changed.')).toBeVisible()
   const saved = await storedRecipe(page, recipe.id)
   expect(currentRevision(saved).ingredients[1]).toMatchObject({ quantity: 370, note: 'warm' })
   expect(saved.sessions).toMatchObject([{ revisionId: saved.revisions[1].id, scale: 2, rating: 5 }])

@@ -4,15 +4,17 @@ import { bakeOf, LETTERS, sayPreference } from '../cooking/index.js'
 import { ascending, groupBy } from '../helpers.js'
 import {
   batchBetween,
+  cookedAt,
   cookedScale,
   cookScore,
   findRevision,
   formatScore,
   revisionLabel,
   tallyCooks,
+  testerOf,
 } from '../history/index.js'
 import { tryKey } from '../recipe/index.js'
-import { fromTo, sayCount } from '../words/index.js'
+import { calendarDay, fromTo, sayCount } from '../words/index.js'
 import { differingReadings, leadReadings, oneReadingApart } from './readings.js'
 import { makeRows } from './rows.js'
 
@@ -65,6 +67,9 @@ function pairUp(document, from, to, options) {
   return { from, to, changes, count: changes.reduce((sum, { count }) => sum + count, 0) }
 }
 
+/** Equal for the cooks of one bake, unless one has since been put down to another day or person. */
+const occasionOf = cook => [(bakeOf(cook) ?? cook).id, calendarDay(cookedAt(cook)), testerOf(cook)].join()
+
 /** Each two rated versions of one bake, with only that day's stars, and what its tasters preferred. */
 function pairsFromOneBake(document, tries, leads, options) {
   const sides = tries.flatMap(column =>
@@ -84,7 +89,7 @@ function pairsFromOneBake(document, tries, leads, options) {
       preference: sayPreference(cooks),
     }
   }
-  return [...groupBy(sides, ({ session }) => bakeOf(session).id).values()]
+  return [...groupBy(sides, ({ session }) => occasionOf(session)).values()]
     .map(bake => bake.slice(0, LETTERS.length))
     .flatMap(bake => bake.flatMap((to, at) => bake.slice(0, at).map(from => pairOf(from, to))))
     .filter(({ count }) => count)
@@ -135,8 +140,7 @@ export function whatMadeADifference(document, columns, options) {
   const together = ranked(pairsFromOneBake(document, tries, leads, options))
   // Two tries that were only ever rated side by side are told of there.
   const saysMore = ({ from, to }) =>
-    new Set([from, to].flatMap(({ cooks }) => cooks.sessions.filter(cookScore)).map(cook => bakeOf(cook)?.id ?? cook))
-      .size > 1
+    new Set([from, to].flatMap(({ cooks }) => cooks.sessions.filter(cookScore)).map(occasionOf)).size > 1
   return {
     together: together.sort((a, b) => (a.count > 1) - (b.count > 1)),
     single: ranked([...pairs.values()].filter(pair => pair.count === 1 && saysMore(pair))).map(withReadings),

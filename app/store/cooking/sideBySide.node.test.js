@@ -197,6 +197,15 @@ describe('tasting together', () => {
     expect(printed).toContain('Sidebyside:C')
   })
 
+  test('a version that is put down to another day is no longer called a fair pair', async () => {
+    const app = await tasted(THREE)
+    await app.reveal()
+    await app.notes.correct(app.cooks()[2], { date: new Date(2024, 0, 1) })
+    const { columns } = makeTable(app.now(), { revisions: app.now().revisions })
+    const { together, single } = whatMadeADifference(app.now(), columns)
+    expect([together.map(({ from, to }) => from.letter + to.letter), single.length]).toEqual([['AB'], 1])
+  })
+
   test.each([
     [[['', [5, 3, 3]]], 'The one taster preferred A'],
     [[['', [4, 4, 3], 2]], 'The one taster had no preference'],
