@@ -3,8 +3,9 @@ import { measureParagraph } from '../../app/domain/print/type/measureParagraph.j
 import { isTable, rowTexts, squeezed } from './rowTexts.js'
 
 const SLACK = 0.01
-// What batch columns add after a bare number in a row's words. They also write “a ½” as “½”.
-const OTHER_BATCHES = /\[for\s×1\]|\|\s[\d¼-¾⅐-⅞]+|\b(?:a\s+)+(?=½)/g
+// What batch columns add after a bare number in a row's words. They also write “a ½” and “½ a” as “½”.
+const OTHER_BATCHES = /\[for\s×1\]|\|\s[\d¼-¾⅐-⅞]+/g
+const ARTICLES = /\b(?:a\s+)+(?=½)|(?<=½)(?:\s+a\b)+/g
 const RUNNING = ['header', 'footer']
 
 export const linesOf = block => block.marks.filter(mark => mark.kind === 'text')
@@ -131,7 +132,7 @@ export function textFaults(pages, revision, preset, area) {
   const running = withRole(...RUNNING)[0]?.height ?? 0
   const emptyPage = area.height - running * 4 - layout.fontPt * 0.6
   const headings = withRole('group', 'columnHeads').reduce((sum, block) => sum + block.height + layout.fontPt, 0)
-  const atOneBatch = text => (layout.batches.length ? text.replace(OTHER_BATCHES, '') : text)
+  const atOneBatch = text => (layout.batches.length ? text.replace(OTHER_BATCHES, '').replace(ARTICLES, '') : text)
   for (const [id, written] of rowTexts(revision, layout)) {
     const pieces = rows.filter(row => row.id === id)
     const [wanted, printed] = [written, joined(pieces.flatMap(ownLines))].map(atOneBatch)
