@@ -122,9 +122,11 @@ const FIGURE_AFTER = pattern('y')` ${FIGURE}`
 const SHORT_FORM_STOP = /\.(?= [a-z])/y
 
 /** An amount's place, with the words that go when its number changes: "a ½ cup", "½ of a lemon", "2 tbsp. oil". */
-function placeOf(text, { start, end, quantity, unit, role }) {
-  const before = (quantity < 1 || role === 'pack') && matchAt(ARTICLE_BEFORE, text, start)?.[1]
-  const after = (unit || quantity < 1) && matchAt(unit ? SHORT_FORM_STOP : ARTICLE_AFTER, text, end)?.[0]
+function placeOf(text, { start, end, quantity, unit, role }, { scales }) {
+  // Among several batches the fraction still stands, and so does its article.
+  const losesArticle = quantity < 1 && scales.length === 1
+  const before = (losesArticle || role === 'pack') && matchAt(ARTICLE_BEFORE, text, start)?.[1]
+  const after = (unit || losesArticle) && matchAt(unit ? SHORT_FORM_STOP : ARTICLE_AFTER, text, end)?.[0]
   return { start: start - (before || '').length, end: end + (after || '').length }
 }
 
@@ -134,7 +136,7 @@ function follow(content, text, amount, options) {
   const shown = scales.map(scale => measureInWords(text, source, { ...options, scale }))
   const spelt = shown.map(one => one.text).join(' | ')
   if (spelt === amount.text) return []
-  const place = placeOf(text, amount)
+  const place = placeOf(text, amount, options)
   const isCount = (!amount.unit || amount.role === 'pack') && scales.length === 1
   return [
     { ...place, text: spelt, isChanged: options.isScaled || !amount.shows },

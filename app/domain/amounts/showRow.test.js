@@ -142,6 +142,7 @@ test('the steps between taking one piece and repeating with the rest are for tha
 
 test('several batches stand side by side', () => {
   expect(stepAt('Add 50 g water.', { scales: [1, 2, 3] })).toBe('Add 50 g | 100 g | 150 g water.')
+  expect(stepAt('Add a ½ cup of flour.', { scales: [1, 2] })).toBe('Add a ½ cup | 1 cup of flour.')
 })
 
 test('the cook’s answer outlasts edits elsewhere in the step', () => {
