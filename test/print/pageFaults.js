@@ -92,7 +92,13 @@ function faultsOfPage(blocks, area, groups) {
 // A table's figures are bold or upright grey, which no name or note is.
 const isFigure = ({ runs }) =>
   runs.every(({ style }) => style.face.endsWith('Bold') || (style.ink === 'muted' && !style.face.endsWith('Italic')))
-const ownLines = block => linesOf(block).filter(line => !(block.isInTable && isFigure(line)))
+
+function ownLines(block) {
+  const lines = linesOf(block)
+  // A name's own amounts are bold too, and may fill one of its lines.
+  const { x } = lines.find(line => !isFigure(line)) ?? {}
+  return lines.filter(line => !block.isInTable || line.x === x || !isFigure(line))
+}
 
 /** Words that were given a hyphen though the page's text is wide enough for them. */
 export function needlessHyphens(lines, width, fontPt) {
