@@ -52,6 +52,15 @@ function after(mark, text, at, read) {
   return number && read(text, number)
 }
 
+const isShortTime = unit => unit?.kind === 'time' && unit.id !== 'days' && /^.{1,3}s?$/.test(unit.written)
+
+/** As `after` an amount, and past the full stop of "1 hr. 15 min.". That of "1 hr. 15 minutes later" ends a sentence. */
+function following(mark, text, { unit, end }, read) {
+  if (text[end] !== '.' || !isShortTime(unit)) return after(mark, text, end, read)
+  const next = after(mark, text, end + 1, read)
+  return next && (!next.unit || isShortTime(next.unit)) ? next : null
+}
+
 // Words for numbers have other uses: "a second bowl", "in a cup", "十分" for "very".
 function takesUnit(text, { word, isArticle, isHan }, unit) {
   if (isHan) return unit.isAmount || (unit.kind === 'time' && (unit.written.length > 1 || unit.id !== 'minutes'))
@@ -100,7 +109,7 @@ function readAmount(text, number) {
   const amount = readPlain(text, number)
   const { unit, quantity, end } = amount
   if (!Number.isInteger(quantity) || !(unit?.system || unit?.kind === 'time')) return amount
-  const rest = after(AND, text, end, readPlain)
+  const rest = following(AND, text, amount, readPlain)
   // "1 cup 200 ml" says one amount twice, and "1 kg, 200 g" may be of two things.
   const isKin = rest?.unit?.kind === unit.kind && (rest.unit.system === unit.system || rest.unit.spoons)
   const isJoined = isKin && (!unit.system || unit.id === 'lb' || !text.slice(end, rest.start).trim())
@@ -164,15 +173,30 @@ function readSlashed(text, low) {
   return makeMeasure(text, low, low, { ...high.unit, id, written: id })
 }
 
+/** "1 hour and 15 to 25 minutes" says its hour once, for both ends. */
+function readSharedLead(text, number) {
+  const lead = readPlain(text, number)
+  const from = Number.isInteger(lead.quantity) && following(AND, text, lead, readPlain)
+  const to = from && !from.unit && after(RANGE_MARK, text, from.end, readPlain)
+  if (to?.unit?.kind !== 'time' || to.unit.size >= lead.unit.size) return null
+  const [low, high] = [from, to].map(({ quantity, end }) => ({
+    ...lead,
+    quantity: lead.quantity + (quantity * to.unit.size) / lead.unit.size,
+    end,
+  }))
+  return low.quantity < high.quantity && high.quantity < lead.quantity + 1 ? makeMeasure(text, low, high) : null
+}
+
 function readMeasure(text, number) {
   const low = readAmount(text, number)
-  const slashed = readSlashed(text, low)
-  if (slashed) return slashed
+  const isTime = low.unit?.kind === 'time'
+  const special = readSlashed(text, low) || (isTime && readSharedLead(text, number))
+  if (special) return special
   const high =
-    after(RANGE_MARK, text, low.end, readAmount) ??
+    following(RANGE_MARK, text, low, readAmount) ??
     (BETWEEN.test(leadUpTo(text, low.start)) && after(AND, text, low.end, readAmount))
   const leading = (!low.unit && !low.word && unitBefore(text, low.start)) || undefined
-  if (high && !low.isArticle && isRange(text, low, high) && !(leading && high.unit)) {
+  if (high && (isTime || !low.isArticle) && isRange(text, low, high) && !(leading && high.unit)) {
     const range = makeMeasure(text, low, high, low.unit?.kind === 'degrees' ? high.unit : leading)
     if (!range.isUnsure || !high.unit) return range
   }

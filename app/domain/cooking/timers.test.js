@@ -19,6 +19,13 @@ const inMinutes = text =>
 
 test.each([
   ['Bulk ferment 1 hour 30 minutes.', '90'],
+  ['Bake 1 hour and 15 to 25 minutes.', '75–85'],
+  ['1 Std. 15-20 Min. backen.', '75–80'],
+  ['Bake 1 hr. 10 min. to 1 hr. 20 min.', '70–80'],
+  ['Bake 50 min. to 1 hr.', '50–60'],
+  ['Chill 1 hr. 15 minutes in the oven will then do.', '60', '15'],
+  ['Braise an hour and a half to two hours.', '90–120'],
+  ['Chill for an hour or 20 minutes in the freezer.', '60', '20'],
   ['Blend for 45 seconds.', '0.75'],
   ['Rest for half an hour, then an hour and a half.', '30', '90'],
   ['1 Std. gehen lassen.', '60'],
