@@ -43,6 +43,15 @@ describe('a reading as it is typed', () => {
     ['90 minutes', '1 h 30 min'],
     ['4/5', '4 of 5'],
     ['3.5 out of 10', '3.5 of 10'],
+    ['4/5 stars', '4 of 5'],
+    ['4 stars', '4 of 5'],
+    ['45m', '45 min'],
+    ['5:10 h', '5 h 10 min'],
+    ['~21 C', '21 °C'],
+    ['about -18 C', '-18 °C'],
+    ['ca. 840g', '840 g'],
+    ['+75%', '75%'],
+    ['pH 4.2', '4.2 pH'],
     ['65 %', '65%'],
     ['4.2', '4.2'],
     ['12 Brix', '12 Brix'],
@@ -58,6 +67,17 @@ describe('a reading as it is typed', () => {
     ['1.125 g', /thousands separator/],
   ])('%s is refused with its cause', (typed, message) => {
     expect(() => take(cooked(bread()), 'it', typed)).toThrow(message)
+  })
+
+  test('may be typed whole into the field for its name', () => {
+    const said = name => sayReadings(lastOf(take(cooked(bread()), name, '')))
+    expect(['room 70F', 'loaf 2: 840 g', 'crumb 4 of 5'].flatMap(said)).toEqual([
+      'room 70 °F',
+      'loaf 2 840 g',
+      'crumb 4 of 5',
+    ])
+    expect(said('dough - 25 C')).toEqual(['dough 25 °C'])
+    expect(() => said('loaf 2')).toThrow(/Give one number/)
   })
 
   test('a bare number takes the unit of last time, unless that was a time', () => {

@@ -4,7 +4,16 @@ import { fits, LIMITS } from '../recipe/index.js'
 import { anyOfList, pattern } from '../words/index.js'
 import { findReading, HEATS, latestReadings, readingId, spellReading, tidy, TIME } from './readings.js'
 
-const SCORE = pattern()`^(\d{1,3}(?:[.,]\d\d?| ?½)?) ?(?:/|${anyOfList('outOf')}) ?([1-9]\d{0,2})$`
+const SCORE = pattern()`^(\d{1,3}(?:[.,]\d\d?| ?½)?) ?(?:(?:/|${anyOfList('outOf')}) ?([1-9]\d{0,2})(?: ${anyOfList('stars')})?|${anyOfList('stars')}|★)$`
+const ALL_STARS = 5
+const SIGNED = pattern()`^(?:[~≈]|${anyOfList('about')})? ?(?:\+|([-−]))? ?(.*)$`
+
+/** "5:10 h" is hours and minutes, and "45m" minutes: nothing in a kitchen is measured in metres. "pH 4.2" has its unit first. */
+const inUsualForm = text =>
+  text
+    .replace(/^(\d\d?):([0-5]\d) ?h$/, '$1 h $2')
+    .replace(/^(\d+) ?m$/, '$1 min')
+    .replace(/^(pH|[x×]) ?([\d.,]+)$/i, '$2 $1')
 
 function readScore(quantity, outOf) {
   return quantity >= 0 && quantity <= outOf
@@ -17,7 +26,8 @@ function readScore(quantity, outOf) {
  * that name, so that "22" is enough once the room has been "21 °C".
  */
 function readReading(typed, last) {
-  const [, sign, text] = /^([-−]?) ?(.*)$/.exec(tidy(typed))
+  const [, sign, unsigned] = SIGNED.exec(tidy(typed))
+  const text = inUsualForm(unsigned)
   const score = SCORE.exec(text)
   const measure = fits(text, LIMITS.unit) && measureAt(score?.[1] ?? text, 0)
   const rest = measure && !score ? text.slice(measure.end).trim().replace(/\.$/, '') : ''
@@ -28,7 +38,7 @@ function readReading(typed, last) {
   const { kind, unitId } = measure
   const quantity = (sign ? -measure.quantity : measure.quantity) + 0
   const isBare = kind === 'number' && !rest
-  if (score || (isBare && last?.outOf)) return readScore(quantity, Number(score?.[2] ?? last.outOf))
+  if (score || (isBare && last?.outOf)) return readScore(quantity, score ? Number(score[2] ?? ALL_STARS) : last.outOf)
   if (kind === 'time')
     return sign ? { problem: 'A time can’t be below 0.' } : { value: { quantity: measure.value, unit: TIME } }
   if (isBare && last?.unit === TIME) return { problem: 'Say hours or minutes, as in 5 h 10 or 40 min.' }
@@ -37,6 +47,18 @@ function readReading(typed, last) {
   // "21 C" is cups in a list of ingredients, but nobody takes a reading in cups.
   const heat = HEATS.find(id => id === unitId || id[1] === (rest || measure.unit).toUpperCase())
   return { value: { quantity, unit: heat ?? (rest || measure.unit) } }
+}
+
+/** "room 21 °C", typed all in the first field. "Loaf 2" could be a name, so the number needs its unit. */
+function inTwoParts(row) {
+  if (tidy(row.text) || !fits(row.name, 2 * LIMITS.unit)) return row
+  const words = tidy(row.name).split(/ [-–=] |:? /)
+  for (let at = 1; at < words.length; at++) {
+    const text = words.slice(at).join(' ')
+    const { value } = readReading(text)
+    if (value?.unit || value?.outOf) return { name: words.slice(0, at).join(' '), text }
+  }
+  return row
 }
 
 /** What the form opens with: a field for each name that this recipe's cooks have used, filled in where this cook has it. */
@@ -55,8 +77,9 @@ export const readingFields = (document, session, options) =>
  */
 export function readReadingFields(fields, typed) {
   const [readings, problems] = [new Map(), new Map()]
-  for (const [key, { name, text }] of Object.entries(typed)) {
+  for (const [key, row] of Object.entries(typed)) {
     const own = fields.find(({ id }) => id === key)
+    const { name, text } = own ? row : inTwoParts(row)
     const id = own?.id ?? readingId(name)
     const field = own ?? fields.find(other => other.id === id)
     if (own ? text === own.text : !tidy(name + text)) continue
