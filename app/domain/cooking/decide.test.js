@@ -45,6 +45,29 @@ test('a swap goes with the step that names it, and an oven with each step that s
   ])
 })
 
+test('a swap says which steps still name the old food, and a weight that followed is said once', () => {
+  const ingredients = [
+    { ...ingredient(2, 'cups', 'flour'), note: '212g' },
+    ingredient(85, 'g', 'molasses'),
+    ingredient(50, 'g', 'brown sugar'),
+    ingredient(20, 'g', 'icing sugar'),
+  ]
+  const steps = ['Mix the flour and brown sugar.', 'Stir in the molasses.', 'Dust with icing sugar.'].map(step)
+  const document = triedAs({ ingredients, steps }, ({ ingredients: [flour, molasses, brown, icing] }) => ({
+    ingredients: [
+      { ...flour, quantity: 3, note: '318g' },
+      { ...molasses, name: 'honey' },
+      { ...brown, name: 'jaggery' },
+      icing,
+    ],
+  }))
+  expect(offerOf(document).changes.map(({ sentence, detail }) => [sentence, detail])).toEqual([
+    ['You used 3 cups of flour (318g), not 2 cups (212g).', undefined],
+    ['You used honey, not molasses.', 'Step 2 still names the molasses.'],
+    ['You used jaggery, not brown sugar.', 'Step 1 still names the brown sugar.'],
+  ])
+})
+
 test('keeping changes one at a time, in any order, ends at what was cooked, with no branch', () => {
   const [below, starts] = [seeded(28), startingRecipes()]
   for (let count = 0; count < caseCount(100); count++) {

@@ -1,3 +1,4 @@
+import { ingredientsOfStep } from '../amounts/index.js'
 import {
   amountChange,
   amountText,
@@ -79,7 +80,8 @@ function groupEntries(comparison, entries) {
 /** "You used 1 cup of milk, not ⅔." Either side may be missing. */
 function sayIngredient({ left, right, fields }, nameRow, who, options) {
   const isNoted = fields.includes('note')
-  const name = row => isolate(`${nameRow(row, clip(row.name))}${isNoted && row.note ? ` (${clip(row.note)})` : ''}`)
+  const note = row => (isNoted && row.note ? ` (${clip(row.note)})` : '')
+  const name = row => isolate(nameRow(row, clip(row.name)) + note(row))
   const withAmount = (row, format = options) =>
     [amountText(row, format), row.quantity !== null && row.unit && 'of', name(row)].filter(Boolean).join(' ')
   if (!left) return `${who} added ${withAmount(right)}.`
@@ -87,8 +89,9 @@ function sayIngredient({ left, right, fields }, nameRow, who, options) {
   if (!fields.includes('quantity') && !fields.includes('unit')) return `${who} used ${name(right)}, not ${name(left)}.`
   const { from, format } = amountChange({ left, right, fields }, options)
   // "Egg" becomes "eggs" by itself.
-  const isSameFood = !isNoted && left.quantity !== null && wordingKey(left.name) === wordingKey(right.name)
-  return `${who} used ${withAmount(right, format)}, not ${isSameFood ? isolate(from) : withAmount(left, format)}.`
+  const isSameFood = left.quantity !== null && wordingKey(left.name) === wordingKey(right.name)
+  const was = isNoted ? amountText(left, format) + note(left) : from
+  return `${who} used ${withAmount(right, format)}, not ${isSameFood ? isolate(was) : withAmount(left, format)}.`
 }
 
 const quote = text => `“${isolate(clip(text.trim(), LONGEST_STEP))}”`
@@ -101,6 +104,18 @@ function sayStep({ left, right, leftIndex, words }, who) {
   return { sentence: `${who} changed step ${leftIndex + 1} to ${is}`, detail: `The recipe says ${was}` }
 }
 
+/** Keeping honey for molasses leaves "Stir in the molasses" as it is, since only the cook can reword it. */
+function sayStillNamed(comparison, { left, right }) {
+  const lost = termsOnlyIn(left?.name, right?.name)
+  const isStale = step =>
+    sharedCount(lost, keyTerms(step.text)) &&
+    ingredientsOfStep(comparison.left, step).some(({ id }) => id === left.id) &&
+    !ingredientsOfStep(comparison.right, step).some(({ name }) => sharedCount(lost, keyTerms(name)))
+  const numbers = comparison.right.steps.flatMap((step, at) => (isStale(step) ? at + 1 : []))
+  const subject = numbers.length > 1 ? `Steps ${numbers.join(', ')} still name` : `Step ${numbers[0]} still names`
+  return numbers.length ? { detail: `${subject} the ${isolate(clip(left.name))}.` } : null
+}
+
 /** `{ sentence, detail }`, or nothing for what a sentence can't tell. */
 function sayGroup(comparison, group, changes, who, options) {
   const [foods, steps] = [false, true].map(wanted => group.filter(entry => isStep(entry) === wanted))
@@ -111,7 +126,7 @@ function sayGroup(comparison, group, changes, who, options) {
   if (foods.length > (gone && come ? 2 : 1)) return undefined
   const row = gone && come ? { left: gone.left, right: come.right, fields: ['quantity', 'unit'] } : one
   const sentence = sayIngredient(row, ingredientNamer(comparison.left.ingredients), who, options)
-  if (!steps.length) return { sentence }
+  if (!steps.length) return { sentence, ...sayStillNamed(comparison, row) }
   // A step that says more than the new name is quoted, so that nothing is kept unseen.
   if (total(changes) > countDecisions(comparison, foods))
     return { sentence, detail: steps.map(({ row: step }) => sayStep(step, who).sentence).join(' ') }
