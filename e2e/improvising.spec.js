@@ -30,7 +30,7 @@ test('a baker who adds 20 g of water and gives five stars is told that amount is
   const recipe = twoLoaves()
   await openRecipe(page, recipe)
   await press(page, 'Cook')
-  await expect(page.getByRole('main').getByText('A little dense.')).toBeVisible()
+  await expect(page.getByRole('main').getByText('A little dense.').filter({ visible: true })).toBeVisible()
   await expect(checkbox(page, '350 g water')).toContainText('was 340 g')
   await checkbox(page, '350 g water').click()
   await press(page, 'Change something', /^350 g water/)
@@ -84,6 +84,8 @@ test('a change can be told afterwards, from the notes', async ({ page }) => {
   await field(page, 'Note').fill('warm')
   await press(page, 'Use this', 'Back', 'Finish your changes', 'Save changes')
   await press(page, 'Save notes', 'Keep it in the recipe')
+  // The question closes before its answer is saved.
+  await expect(page.getByText(/^The recipe is changed/)).toBeVisible()
   await expect(page.getByRole('dialog')).toHaveCount(0)
   await expect(page.getByText('The recipe is changed.')).toBeVisible()
   const saved = await storedRecipe(page, recipe.id)
