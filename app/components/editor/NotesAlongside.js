@@ -57,13 +57,16 @@ export default function NotesAlongside({ session, ideas, beside }) {
   const above = session ? (typing ? styles.some : styles.most) : typing ? styles.least : styles.some
   return (
     <View style={[styles.panel, beside ? styles.beside : open && above]}>
-      {session && <Toggle session={session} open={open} onPress={() => setOpen(!open)} />}
-      {open && (
-        <ScrollView tabIndex={0} contentContainerStyle={[styles.notes, !session && styles.alone]}>
-          {session && <Said session={session} />}
-          <IdeasAtHand ideas={ideas} />
-        </ScrollView>
-      )}
+      {/* The title scrolls too: at large text it would leave the notes one line. */}
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled'>
+        {session && <Toggle session={session} open={open} onPress={() => setOpen(!open)} />}
+        {open && (
+          <View style={[styles.notes, !session && styles.alone]}>
+            {session && <Said session={session} />}
+            <IdeasAtHand ideas={ideas} />
+          </View>
+        )}
+      </ScrollView>
     </View>
   )
 }
