@@ -29,7 +29,7 @@ test('a recipe goes to three testers as text, and each rating ends on what they 
   )
   await press(page, 'Take in the reply', 'Yes, add as a step', 'Log their session', 'Decide later')
 
-  await press(page, 'Take in a tester’s reply')
+  await press(page, 'Log a past session', 'Take in a tester’s reply')
   await page.getByLabel('Their message').fill(mailed('A bit wet. 3/5', sheet.replace('360 g', '400 g')))
   await press(page, 'Continue', 'Log their session')
   await expect(page.getByText('Ben Okafor used 400 g of water, not 360.')).toBeVisible()

@@ -121,3 +121,14 @@ test('a dinner of two recipes keeps three timers, through a restart and a change
   await expect(button(page, 'Cook')).toBeVisible()
   await expect(strip(page)).toBeHidden()
 })
+
+test('the time of the last step is offered too, though its tick is Finish', async ({ page }) => {
+  page = await restart(page, 'Europe/London', '08:00')
+  await openRecipe(page, recipe({ steps: [step('Bake for 40 minutes.')] }))
+  await press(page, 'Cook', 'One step at a time', 'Start timer: Bake 40 min')
+  await moveClock(page, '08:55')
+  await press(page, 'Stop', 'Finish')
+  await expect(page.getByRole('dialog')).toContainText('Bake took 55 min, not 40 min?')
+  await press(page, 'Record that time', 'Add notes now')
+  await expect(page.getByRole('dialog', { name: 'How did it turn out?' })).toContainText('Bake time 55 min')
+})

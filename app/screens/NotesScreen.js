@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 
 import Button from '../components/core/Button'
-import IconButton from '../components/core/IconButton'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Sheet from '../components/core/Sheet'
@@ -41,6 +40,10 @@ function Notes({ document, sessionId, shownId }) {
     setLogging(false)
     open(loggedId)
   }
+  const takeReply = () => {
+    setLogging(false)
+    navigator.navigate('Reply', { recipeId: document.id })
+  }
 
   useEffect(() => {
     if (lost) notes.leaveLostCook()
@@ -50,13 +53,6 @@ function Notes({ document, sessionId, shownId }) {
     <Screen
       title='Notes'
       subtitle={document.title}
-      actions={
-        <IconButton
-          icon='content-paste'
-          label='Take in a tester’s reply'
-          onPress={() => navigator.navigate('Reply', { recipeId: document.id })}
-        />
-      }
       footer={<Button title='Log a past session' icon='plus' onPress={() => setLogging(true)} style={layout.fill} />}
     >
       <SessionList document={document} onOpen={open} />
@@ -72,6 +68,7 @@ function Notes({ document, sessionId, shownId }) {
       </Sheet>
       <Sheet visible={isLogging} title='Log a past session' onClose={() => setLogging(false)}>
         <CookFactsForm document={document} shownId={shownId} action='Log session' onSubmit={log} />
+        <Button title='Take in a tester’s reply' icon='content-paste' variant='quiet' onPress={takeReply} />
       </Sheet>
     </Screen>
   )

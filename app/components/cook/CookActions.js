@@ -2,16 +2,15 @@ import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import Button from '../core/Button'
-import { AddPhoto } from '../photos/CookPhotos'
 
 /** The foot of Cook Mode. */
-export default function CookActions({ document, session, onPhotos, onFinish }) {
+export default function CookActions({ document, session, onFinish, children }) {
   const { cooking } = useStore()
   return (
     <>
       <Button title='Abandon' variant='quiet' onPress={() => cooking.abandon(document)} />
       <Button title='Finish' icon='check' variant='primary' onPress={onFinish} style={styles.finish} />
-      <AddPhoto document={document} sessionId={session.id} onAdded={onPhotos} />
+      {children}
     </>
   )
 }

@@ -41,8 +41,7 @@ export function useListed(revision, session) {
 
 /**
  * A cook's rows at its batch and with its changes. While it `isChanging`, a tap opens a row's form, and rows can be
- * added; `onChanged` follows each change. `onIdea` adds an idea for next time. The list opens where the cook was, and goes
- * to any `askedStepId`.
+ * added; `onChanged` follows each change. The list opens where the cook was, and goes to any `askedStepId`.
  */
 export default observer(function CookRows({
   revision,
@@ -53,7 +52,6 @@ export default observer(function CookRows({
   askedStepId,
   isChanging,
   onChanged,
-  onIdea,
 }) {
   const { changes, cooking, documents, services, ui } = useStore()
   const [opened, setOpened] = useState(null)
@@ -107,7 +105,6 @@ export default observer(function CookRows({
               onPress={() => add('ingredients')}
             />
             <Button title='Step' label='Add a step' icon='plus' variant='quiet' onPress={() => add('steps')} />
-            {onIdea && <Button title='Idea' label='Add an idea' icon='plus' variant='quiet' onPress={onIdea} />}
           </View>
         </View>
       )}

@@ -24,7 +24,7 @@ import Headnote from '../recipe/Headnote'
 import CookActions from './CookActions'
 import CookProgress, { progressRow } from './CookProgress'
 import CookRows from './CookRows'
-import CookTools from './CookTools'
+import CookTools, { MoreToAdd } from './CookTools'
 import FinishForm from './FinishForm'
 import LastTime, { aside } from './LastTime'
 import StepView, { useIsLow } from './StepView'
@@ -113,11 +113,7 @@ export default observer(function CookView({ document, session }) {
           onFinish={() => setFinishing(true)}
         />
       ) : (
-        <CookRows
-          {...{ revision, session, lastTime, header, askedStepId, isChanging }}
-          onChanged={stopChanging}
-          onIdea={() => setShowsIdeas(true)}
-        />
+        <CookRows {...{ revision, session, lastTime, header, askedStepId, isChanging }} onChanged={stopChanging} />
       )}
       {!isOneAtATime && <TimeToRecord cooked={cooked} session={session} />}
       <JotSheet
@@ -125,16 +121,13 @@ export default observer(function CookView({ document, session }) {
         {...{ document, session, ...jot }}
         revision={cooked}
         onClose={() => setJot(null)}
-      />
-      <IdeasSheet
-        visible={showsIdeas}
-        document={document}
-        onClose={() => {
-          setShowsIdeas(false)
-          stopChanging()
-        }}
-      />
+      >
+        <MoreToAdd {...{ revision, cooked, session }} onLeave={() => setJot(null)} onIdea={() => setShowsIdeas(true)} />
+      </JotSheet>
+      <IdeasSheet visible={showsIdeas} document={document} onClose={() => setShowsIdeas(false)} />
       <Sheet visible={finishing} title='Done cooking?' onClose={() => setFinishing(false)}>
+        {/* Here Finish ticks the last step, and the sheet would cover what that offers. */}
+        {isOneAtATime && <TimeToRecord cooked={cooked} session={session} style={null} />}
         <FinishForm document={document} session={session} />
       </Sheet>
     </Screen>

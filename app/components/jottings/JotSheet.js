@@ -47,7 +47,7 @@ function JottingForm({ session, jotting, label, onSaved }) {
   )
 }
 
-function Jottings({ session, revision, stepId, onClose }) {
+function Jottings({ session, revision, stepId, onClose, children }) {
   const { jottings, services } = useStore()
   const [reworded, setReworded] = useState(null)
   const number = revision.steps.findIndex(({ id }) => id === stepId) + 1
@@ -73,6 +73,7 @@ function Jottings({ session, revision, stepId, onClose }) {
         label={reworded ? `Jotted at ${reworded.caption}` : `What did you notice${number ? ` at step ${number}` : ''}?`}
         onSaved={reworded ? () => setReworded(null) : onClose}
       />
+      {!reworded && children}
       <PagedList
         noun='jotting'
         items={captionJottings(session, revision, services.device.locale).reverse()}

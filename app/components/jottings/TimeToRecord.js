@@ -7,12 +7,12 @@ import { colors, space } from '../../style/tokens'
 import QuietLine, { LineAction } from '../core/QuietLine'
 
 /** Offers to record how long a step took, where the ticks or a timer suggest another time than it says. */
-export default observer(function TimeToRecord({ cooked, session }) {
+export default observer(function TimeToRecord({ cooked, session, style = styles.offer }) {
   const { jottings, steps } = useStore()
   const offer = findTimeToRecord(cooked.steps, session, stepId => steps.timesOf(session, stepId))
   if (!offer) return null
   return (
-    <View style={styles.offer}>
+    <View style={style}>
       <QuietLine icon='clock-outline' title={offer.text}>
         <LineAction
           title='Record'

@@ -15,7 +15,7 @@ import HeaderButton from '../core/HeaderButton'
 import Screen from '../core/Screen'
 import Sheet from '../core/Sheet'
 import JotSheet from '../jottings/JotSheet'
-import { CookPhotos } from '../photos/CookPhotos'
+import { AddPhoto, CookPhotos } from '../photos/CookPhotos'
 import Headnote from '../recipe/Headnote'
 import RecipeRows from '../recipe/RecipeRows'
 import { useVersions } from './useVersions'
@@ -77,11 +77,13 @@ export default observer(function SideBySideView({ document, session }) {
         </>
       }
       footer={
-        <CookActions
-          {...{ document, session }}
-          onPhotos={photos => versions.placePhotos(session, photos)}
-          onFinish={() => setFinishing(true)}
-        />
+        <CookActions {...{ document, session }} onFinish={() => setFinishing(true)}>
+          <AddPhoto
+            document={document}
+            sessionId={session.id}
+            onAdded={photos => versions.placePhotos(session, photos)}
+          />
+        </CookActions>
       }
     >
       <View style={progressRow}>

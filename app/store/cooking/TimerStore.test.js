@@ -150,6 +150,7 @@ test('Finish leaves it running, Delete stops it, and Undo brings it back', async
 
 test('one is set by hand on the wheels', async () => {
   const { root } = await startBaking()
+  await press('Jot something down')
   await press('Set a timer')
   await press('Choose the time')
   const [, minutes] = screen.getAllByTestId('duration-scroll-flatlist')
