@@ -1,3 +1,4 @@
+import { recipe, step } from '../test/builders/index.js'
 import { chicken, crumble, sourdough } from '../test/builders/kitchen.js'
 import { button, choose, libraryCard, openApp, openRecipe, press, storedRecipe } from './support/app.js'
 import { expect, test } from './support/test.js'

@@ -105,12 +105,10 @@ function sayStep({ left, right, leftIndex, words }, who) {
 }
 
 /** Keeping honey for molasses leaves "Stir in the molasses" as it is, since only the cook can reword it. */
-function sayStillNamed(comparison, { left, right }) {
-  const lost = termsOnlyIn(left?.name, right?.name)
+function sayStillNamed(comparison, { left }) {
+  const lost = termsOnlyIn(left?.name, comparison.right.ingredients.map(({ name }) => name).join(', '))
   const isStale = step =>
-    sharedCount(lost, keyTerms(step.text)) &&
-    ingredientsOfStep(comparison.left, step).some(({ id }) => id === left.id) &&
-    !ingredientsOfStep(comparison.right, step).some(({ name }) => sharedCount(lost, keyTerms(name)))
+    sharedCount(lost, keyTerms(step.text)) && ingredientsOfStep(comparison.left, step).some(({ id }) => id === left.id)
   const numbers = comparison.right.steps.flatMap((step, at) => (isStale(step) ? at + 1 : []))
   const subject = numbers.length > 1 ? `Steps ${numbers.join(', ')} still name` : `Step ${numbers[0]} still names`
   return numbers.length ? { detail: `${subject} the ${isolate(clip(left.name))}.` } : null
