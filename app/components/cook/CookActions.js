@@ -4,7 +4,7 @@ import { useStore } from '../../context/StoreContext'
 import Button from '../core/Button'
 
 /** The foot of Cook Mode. */
-export default function CookActions({ document, session, onFinish, children }) {
+export default function CookActions({ document, onFinish, children }) {
   const { cooking } = useStore()
   return (
     <>

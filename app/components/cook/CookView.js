@@ -84,7 +84,7 @@ export default observer(function CookView({ document, session }) {
   const footer = isChanging ? (
     <Button title='Back to cooking' onPress={stopChanging} style={styles.action} />
   ) : (
-    <CookActions {...{ document, session }} onFinish={() => setFinishing(true)} />
+    <CookActions document={document} onFinish={() => setFinishing(true)} />
   )
   return (
     <Screen

@@ -77,7 +77,7 @@ export default observer(function SideBySideView({ document, session }) {
         </>
       }
       footer={
-        <CookActions {...{ document, session }} onFinish={() => setFinishing(true)}>
+        <CookActions document={document} onFinish={() => setFinishing(true)}>
           <AddPhoto
             document={document}
             sessionId={session.id}
