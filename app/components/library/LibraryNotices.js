@@ -7,12 +7,23 @@ import { space } from '../../style/tokens'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
 import DraftOffers from '../editor/DraftOffers'
+import JobProgress from '../moving/JobProgress'
 
 export default observer(function LibraryNotices() {
-  const { library } = useStore()
+  const { importing, library } = useStore()
   return (
     <>
       <DraftOffers style={styles.notice} />
+      {importing.pictureJob && (
+        <Notice
+          icon='tray-arrow-down'
+          title={importing.pictureJob.title}
+          message='You can use your recipes meanwhile.'
+          style={styles.notice}
+        >
+          <JobProgress job={importing.pictureJob} style={styles.progress} />
+        </Notice>
+      )}
       {library.update && (
         <Notice title='A new version is ready' message='Your recipes stay as they are.' style={styles.notice}>
           <Button title='Restart now' onPress={library.update.restart} />
@@ -40,4 +51,4 @@ export default observer(function LibraryNotices() {
   )
 })
 
-const styles = StyleSheet.create({ notice: { marginBottom: space.gap } })
+const styles = StyleSheet.create({ notice: { marginBottom: space.gap }, progress: { width: '100%' } })

@@ -6,19 +6,9 @@ import { sayCount } from '../../domain/words'
 import { layout } from '../../style/layout'
 import { colors, radius, space } from '../../style/tokens'
 import Button from '../core/Button'
-import ProgressBar from '../core/ProgressBar'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
-
-const Progress = observer(function Progress({ job }) {
-  const words = sayCount(job.count, 'recipe')
-  return (
-    <>
-      <ProgressBar label={job.title} done={Math.round(job.progress * 100)} total={100} words={words} />
-      <Button title='Cancel' onPress={job.cancel} />
-    </>
-  )
-})
+import JobProgress from './JobProgress'
 
 const COUNTS = { added: 'Added', merged: 'Merged', copied: 'Added as copies', alreadyHere: 'Already here' }
 
@@ -43,6 +33,9 @@ const remarksOn = ({ guessed, hasSettings, isStopped, keptHere, leftDeleted, lef
     isStopped && 'What came in is whole. Import the same files again to finish.',
     hasSettings && 'Presets and books are back, and so is each setting that you hadn’t changed here.',
     report.lacksAPart && 'This backup was made in several files. Restore the others too, unless you already have.',
+    report.picturesToCome > 0 &&
+      !isStopped &&
+      'The recipes are ready to use. Their pictures follow while the app stays open, and importing the same file again brings any that are missing.',
     withPictures > 0 && `The pictures of ${sayCount(withPictures, 'recipe')} were only links, and were left behind.`,
     report.photosLeftOut > 0 &&
       `Left out: ${sayCount(report.photosLeftOut, 'photo')} that couldn’t be read, or that a recipe had no room for.`,
@@ -96,7 +89,7 @@ export default observer(function MovingSheets() {
   if (job) {
     return (
       <Sheet visible={!ui.question && !job.isCancelled} title={job.title} onClose={job.cancel}>
-        <Progress job={job} />
+        <JobProgress job={job} />
       </Sheet>
     )
   }

@@ -47,24 +47,30 @@ export class LibraryIndex {
     return { recipes, unreadableCount: unreadableIds.length }
   }
 
-  /** Runs `work`, which leaves recipe `id` as the document it returns (none if it is gone), and follows that change. */
-  async across(id, work) {
-    const weigh = () => this.files.weigh(id).catch(() => NaN)
-    const before = await weigh()
-    await this.doubt(id)
-    const document = await work()
-    await this.append({ id, summary: document ? summarizeDocument(document) : null, gain: (await weigh()) - before })
-    return document
+  /**
+   * Runs `work`, which changes the recipes of these `ids`, and follows that. It resolves to `{ id, document }` for each
+   * that it has changed, with no document for one that is gone. Any other stays in doubt.
+   */
+  async across(ids, work) {
+    const weigh = () => this.files.weigh(ids).catch(() => NaN)
+    const [before] = await Promise.all([weigh(), this.doubt(...ids)])
+    const changes = await work()
+    const lines = changes.map(({ id, document }) => ({ id, summary: document ? summarizeDocument(document) : null }))
+    // On the last line, so that the weights don't add up if any is lost.
+    if (lines.length) lines.at(-1).gain = (await weigh()) - before
+    await this.append(...lines)
+    return changes
   }
 
-  /** Has the next `list` read this recipe's file. */
-  doubt(id) {
-    return this.append({ id })
+  /** Has the next `list` read these recipes' files. */
+  doubt(...ids) {
+    return this.append(...ids.map(id => ({ id })))
   }
 
   // An index that misses a change must go. Removing it works on full storage too.
-  append(line) {
-    return this.folder.appendIndex(`\n${JSON.stringify(line)}`).catch(() => this.folder.removeIndex().catch(() => {}))
+  append(...lines) {
+    const text = lines.map(line => `\n${JSON.stringify(line)}`).join('')
+    return this.folder.appendIndex(text).catch(() => this.folder.removeIndex().catch(() => {}))
   }
 
   /** The index, or null unless it is sound and describes a folder of this weight. */

@@ -26,8 +26,15 @@ export class RecipeFiles {
     return [...new Set(ids)].filter(isId)
   }
 
-  async weigh(id) {
-    return isId(id) ? this.folder.weigh(Object.values(namesOf(id))) : 0
+  async weigh(ids) {
+    return this.folder.weigh(ids.filter(isId).flatMap(id => Object.values(namesOf(id))))
+  }
+
+  /** Those of these ids that have no file, sound or damaged. */
+  async unused(ids) {
+    if (!(await this.weigh(ids))) return ids
+    const weights = await Promise.all(ids.map(id => this.weigh([id])))
+    return ids.filter((_, at) => !weights[at])
   }
 
   /**

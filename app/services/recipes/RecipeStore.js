@@ -48,6 +48,21 @@ export class RecipeStore {
     })
   }
 
+  /**
+   * Saves those that are plainly new, in far fewer trips to the storage than one by one, and resolves to them. Any other
+   * is left to `saveIfNew`, which tells why.
+   */
+  saveAllNew(documents) {
+    const firstWith = id => documents.find(document => document.id === id)
+    const write = async id => ({ id, document: await this.files.write(firstWith(id), {}) })
+    return this.folder.exclusively(async () => {
+      const ids = await this.files.unused([...new Set(documents.map(({ id }) => id))])
+      const writeAll = async () => (await Promise.allSettled(ids.map(write))).flatMap(({ value }) => value ?? [])
+      const saved = ids.length ? await this.change(ids, writeAll) : []
+      return saved.map(({ id }) => firstWith(id))
+    })
+  }
+
   /** Saves what `change` makes of the stored document. Nothing is written if it returns its argument. */
   update(id, change) {
     return this.folder.exclusively(async () => {
@@ -61,19 +76,27 @@ export class RecipeStore {
 
   remove(id) {
     return this.folder.exclusively(async () => {
-      await this.index.across(id, () => this.files.remove(id))
-      this.folder.announce?.(id)
+      await this.change([id], () => this.files.remove(id).then(() => [{ id }]))
     })
   }
 
-  /** The recipes in a file from elsewhere as `readRecipes` gives them: checked, but not saved. */
-  async *importFile(uri, { name, ...options } = {}) {
+  /**
+   * The recipes in a file from elsewhere as `readRecipes` gives them: checked, but not saved. With `keepOpen`, pictures
+   * may be left for later, and it is then handed the file to close.
+   */
+  async *importFile(uri, { name, keepOpen, ...given } = {}) {
     const { checkCollectionSize, readRecipes } = await loadReaders()
     const file = await this.folder.openExternal(uri, checkCollectionSize)
+    const options = { ...given, mayLeavePictures: Boolean(keepOpen) }
+    let hasMore = false
     try {
-      yield* readRecipes({ ...file, name: name ?? file.name }, options)
+      for await (const result of readRecipes({ ...file, name: name ?? file.name }, options)) {
+        hasMore ||= Boolean(result.readPictures)
+        yield result
+      }
     } finally {
-      file.close()
+      if (hasMore) keepOpen(file)
+      else file.close()
     }
   }
 
@@ -98,9 +121,15 @@ export class RecipeStore {
   }
 
   async write(document, found) {
-    const saved = await this.index.across(document.id, () => this.files.write(document, found))
-    this.fallenBack.delete(document.id)
-    this.folder.announce?.(document.id)
-    return saved
+    const { id } = document
+    const [saved] = await this.change([id], async () => [{ id, document: await this.files.write(document, found) }])
+    this.fallenBack.delete(id)
+    return saved.document
+  }
+
+  async change(ids, work) {
+    const changes = await this.index.across(ids, work)
+    for (const { id } of changes) this.folder.announce?.(id)
+    return changes
   }
 }

@@ -31,24 +31,44 @@ export class PhotoArrivals {
   /** Another app's pictures become the recipe's own. One that came before isn't added again, even if it was deleted. */
   async withPictures(incoming, pictures) {
     const held = await this.recipes.load(incoming.id)
-    const seen = new Set()
     let document = incoming
-    this.leftOut += Math.max(0, pictures.length - MOST_PHOTOS)
-    for (const read of pictures.slice(0, MOST_PHOTOS)) {
-      const bytes = read()
-      const id = await this.photoFiles.idFor(bytes)
-      if (!seen.has(id)) document = (held && withPictureFrom(held, id, document)) ?? (await this.add(document, bytes))
-      seen.add(id)
-      await this.between()
+    for await (const { id, bytes } of this.distinct(pictures)) {
+      const known = held && withPictureFrom(held, id, document)
+      const photo = !known && (await this.keep(bytes))
+      document = photo ? this.add(document, photo) : known || document
     }
     return document
   }
 
-  async add(document, bytes) {
+  /** The same for a recipe that is already stored, and may be in use or deleted by now. */
+  async addTo(recipeId, pictures) {
+    const held = await this.recipes.load(recipeId)
+    for await (const { id, bytes } of this.distinct(held ? pictures : [])) {
+      const photo = !withPictureFrom(held, id, held) && (await this.keep(bytes))
+      if (photo) await this.recipes.update(recipeId, stored => this.add(stored, photo))
+    }
+  }
+
+  async *distinct(pictures) {
+    const seen = new Set()
+    this.leftOut += Math.max(0, pictures.length - MOST_PHOTOS)
+    for (const read of pictures.slice(0, MOST_PHOTOS)) {
+      const bytes = read()
+      const id = await this.photoFiles.idFor(bytes)
+      if (!seen.has(id)) yield { id, bytes }
+      seen.add(id)
+      await this.between()
+    }
+  }
+
+  async keep(bytes) {
     const made = await this.photoFiles.make(bytes).catch(() => void this.leftOut++)
-    if (!made) return document
-    const photo = await this.photoFiles.keep(made)
+    return made && this.photoFiles.keep(made)
+  }
+
+  add(document, photo) {
+    const pictured = addPhoto(document, photo, { now: this.stamp().now })
     this.count++
-    return addPhoto(document, photo, { now: this.stamp().now })
+    return pictured
   }
 }

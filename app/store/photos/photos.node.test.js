@@ -231,6 +231,54 @@ describe('another app’s pictures', () => {
     expect(await seenIn(root)).toEqual([[], ['side']])
   })
 
+  describe('in a large collection', () => {
+    const names = [...'abcdefghijkl']
+    const fileOf = fields =>
+      paprikaFile(names.map(name => paprikaRecipe({ uid: name, name, photo_data: base64(name), ...fields })))
+    const file = fileOf()
+
+    test('follow the recipes, which can be changed and deleted meanwhile', async () => {
+      const root = await phone()
+      const taking = root.take({ file })
+      await when(() => root.importing.pictureJob)
+      expect([root.library.count, root.importing.job, root.device.photos.size]).toEqual([12, null, 0])
+      const [kept, gone] = ['k', 'l'].map(name => root.library.summaries.find(({ title }) => title === name))
+      await Promise.all([root.documents.update(kept.id, stored => cooked(stored)), root.documents.remove(gone.id)])
+      await taking
+      expect(await seenIn(root)).toEqual(names.slice(0, -1).map(name => [name]))
+      const open = root.documents.get(kept.id)
+      expect([open.sessions.length, listPhotos(open).length, await seenOn(root, kept)]).toEqual([1, 1, ['k']])
+      expect(root.ui.message.text).toBe('Added 11 photos.')
+    })
+
+    test('are finished by a second run, which brings back none that was deleted', async () => {
+      const root = await phone()
+      const { recipes } = root.services
+      const update = recipes.update.bind(recipes)
+      jest
+        .spyOn(recipes, 'update')
+        .mockImplementationOnce((...given) => (root.importing.pictureJob.cancel(), update(...given)))
+      await root.take({ file })
+      expect((await seenIn(root)).flat()).toEqual(['a'])
+      const first = root.library.summaries.find(({ title }) => title === 'a')
+      await root.photos.remove(first.id, coverOf(await root.load(first)))
+      await root.take({ file })
+      expect((await seenIn(root)).flat()).toEqual(names.slice(1))
+    })
+
+    test.each([
+      ['Import as copies', 12, 12],
+      ['Leave mine as they are', 12, 0],
+      [MERGE, 0, 12],
+    ])('go where “%s” puts the recipes', async (answer, bare, pictured) => {
+      const root = await phone()
+      await root.take({ earlier: fileOf({ photo_data: null, directions: 'Boil.' }) })
+      await root.take({ file }, answer)
+      const seen = await seenIn(root)
+      expect([seen.filter(photos => !photos.length).length, seen.flat().length]).toEqual([bare, pictured])
+    })
+  })
+
   test('come from Mela, less any that can’t be read', async () => {
     const root = await phone()
     await root.take({ mela: JSON.stringify({ title: 'Soup', ingredients: '1 egg', images: ['?!', base64('bowl')] }) })

@@ -34,6 +34,8 @@ const whoseBackup = made => ({
 })
 
 const STOPPED = new Error('Stopped.')
+// How many of another app's recipes are saved at once.
+const BATCH = 25
 
 /** Whether a backup that was made in several files came without one of them. */
 const lacksAPart = devices =>
@@ -42,7 +44,7 @@ const lacksAPart = devices =>
     return part > 0 && ((part > 1 && !has(part - 1)) || (!isLastPart && !has(part + 1)))
   })
 
-/** One import of many recipes. Each is saved whole before the next is read, so it can stop anywhere and be run again. */
+/** One import of many recipes. Each is saved whole, so it can stop anywhere and be run again. */
 export class BulkImport {
   /**
    * `skipped` holds `{ name, cause }`. The other lists hold the titles of restored recipes: where something that the backup
@@ -66,39 +68,67 @@ export class BulkImport {
   standingAnswer = {}
   /** Whose each backup is, by when it was made, so that its parts get one question. */
   owners = new Map()
-  reached = [0, 0]
+  /** Another app's recipes that are read, and wait to be saved together. */
+  waiting = []
+  /** `{ recipeId, readPictures }` for each recipe whose pictures are still in its file. */
+  picturesToCome = []
+  /** The id of each copy, by the current revision of what it was made from. */
+  copyIds = new Map()
+  count = 0
+  progress = 0
 
   constructor({ backup, device, documents, ownership, photoFiles, recipes, stamp, ui }, job) {
     Object.assign(this, { backup, device, documents, job, ownership, recipes, stamp, ui })
     this.photos = new PhotoArrivals({ photoFiles, recipes, stamp }, async () => {
-      await job.advance(...this.reached)
+      await job.advance(this.count, this.progress)
       if (job.isCancelled) throw STOPPED
     })
   }
 
   /** Takes what `ImportStore.readAll` gives, and resolves to the report. */
   async run(results) {
-    let count = 0
     for await (const result of results) {
+      const canWait = result.isForeign && !result.pictures
+      if (!canWait || this.waiting.length === BATCH) await this.saveWaiting()
       if (this.job.isCancelled) break
-      try {
-        if (result.refusal) throw result.refusal
-        await (result.device ? this.takeDevice(result.device) : this.takeRecipe(result))
-      } catch (error) {
-        if (error === STOPPED) break
-        this.skip(result.document?.title ?? result.name, error.reason ?? error.message)
-      }
-      if (result.document) count++
-      this.reached = [count, result.progress]
-      await this.job.advance(...this.reached)
+      if (canWait) this.waiting.push(result)
+      else await this.take(result)
+      this.progress = result.progress
+      await this.job.advance(this.count, this.progress)
     }
+    await this.saveWaiting()
     const isStopped = this.job.isCancelled
     for (const device of this.devices)
       await this.backup.restoreWork(device).catch(error => this.skip('Unsaved drafts and notes', error.message))
     // Saying no to a backup, before anything has come in, needs no summary.
-    if (isStopped && !count && !this.devices.length) return null
+    if (isStopped && !this.count && !this.devices.length) return null
     const { count: photos, leftOut: photosLeftOut } = this.photos
-    return { ...this.report, photos, photosLeftOut, lacksAPart: lacksAPart(this.devices), isStopped }
+    const picturesToCome = this.picturesToCome.length
+    return { ...this.report, photos, photosLeftOut, picturesToCome, lacksAPart: lacksAPart(this.devices), isStopped }
+  }
+
+  async take(result) {
+    try {
+      if (result.refusal) throw result.refusal
+      await (result.device ? this.takeDevice(result.device) : this.takeRecipe(result))
+    } catch (error) {
+      if (error === STOPPED) return
+      this.skip(result.document?.title ?? result.name, error.reason ?? error.message)
+    }
+    if (result.document) this.count++
+  }
+
+  async saveWaiting() {
+    const results = this.waiting.splice(0)
+    if (!results.length || this.job.isCancelled) return
+    // Taken alone, each tells its own failure.
+    const added = await this.recipes.saveAllNew(results.map(({ document }) => document)).catch(() => [])
+    this.count += added.length
+    for (const result of results) {
+      if (added.includes(result.document)) this.note(result, 'added')
+      else if (!this.job.isCancelled) await this.take(result)
+      await this.job.advance(this.count, this.progress)
+    }
   }
 
   skip(name, cause) {
@@ -124,14 +154,21 @@ export class BulkImport {
   }
 
   async takeRecipe(result) {
-    const { isBackup, isForeign, hadPictures, pictures, isGuessed } = result
+    const { isBackup, isForeign } = result
     const document = await this.photos.take(result)
     const outcome = await (isBackup && this.isOwnBackup
       ? this.restore(document)
       : this.bringIn(withoutDevice(document), isForeign))
-    if (outcome) this.report[outcome]++
-    if (hadPictures && !pictures && outcome && outcome !== 'alreadyHere') this.report.withPictures++
-    if (isGuessed && outcome && outcome !== 'alreadyHere') this.report.guessed.push(document.title)
+    if (outcome) this.note(result, outcome)
+  }
+
+  note({ document, hadPictures, pictures, readPictures, isGuessed }, outcome) {
+    this.report[outcome]++
+    const recipeId = this.copyIds.get(document.currentRevisionId) ?? document.id
+    if (readPictures) this.picturesToCome.push({ recipeId, readPictures })
+    if (outcome === 'alreadyHere') return
+    if (hadPictures && !pictures && !readPictures) this.report.withPictures++
+    if (isGuessed) this.report.guessed.push(document.title)
   }
 
   /** Resolves to what became of the recipe, as a count of the report; or to nothing if it was left. */
@@ -146,6 +183,7 @@ export class BulkImport {
     if (this.choice === 'skip') this.skip(local.title, 'You chose to leave yours as it is.')
     if (this.choice === 'copy') {
       const copy = documents.copyOf(accepted(local), this.stamp(), { id: idForCopy(incoming), withSessions: true })
+      this.copyIds.set(incoming.currentRevisionId, copy.id)
       return (await recipes.saveIfNew(copy)) ? 'alreadyHere' : 'copied'
     }
     const answers = this.choice === 'merge' && (await this.askAboutLosses(local, mergeInto(local).losses))

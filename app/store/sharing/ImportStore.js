@@ -9,6 +9,9 @@ import { PhotoArrivals } from '../photos/PhotoArrivals'
 
 const MERGE = { value: 'merge', label: 'Merge revisions', variant: 'primary' }
 const COPY = { value: 'copy', label: 'Import as copy' }
+const FOR_THE_REST = 'Import the same file again for the rest.'
+// The Library is listed again after so many.
+const COVERS_AT_ONCE = 50
 
 async function firstTwo(results) {
   const { value } = await results.next()
@@ -32,10 +35,13 @@ export class ImportStore {
   isWorking = false
   /** While many recipes come in. */
   job = null
+  /** While their pictures follow, with the app in use. */
+  pictureJob = null
   /** What became of them, until it is closed. */
   report = null
   // Two files for one recipe must not both find it missing.
   imports = new Mutex()
+  pictureImports = new Mutex()
 
   constructor({
     backup,
@@ -53,7 +59,14 @@ export class ImportStore {
   }) {
     makeAutoObservable(
       this,
-      { imports: false, job: observableRef, report: observableRef, readAll: false },
+      {
+        imports: false,
+        pictureImports: false,
+        job: observableRef,
+        pictureJob: observableRef,
+        report: observableRef,
+        readAll: false,
+      },
       { autoBind: true },
     )
     Object.assign(this, {
@@ -85,27 +98,34 @@ export class ImportStore {
 
   /** One recipe opens, after any question about it. More than one come in with progress and a summary. */
   importFiles(files) {
-    const results = this.readAll(files)
+    const leftOpen = []
+    const results = this.readAll(files, file => leftOpen.push(file))
     const take = async () => {
       const [first, second] = await this.showWork(firstTwo(results))
-      if (second || first.device) await this.takeMany(chain([first, second].filter(Boolean), results))
-      else if (!first.refusal) await this.takeIn(first)
+      if (second || first.device || first.readPictures)
+        return this.takeMany(chain([first, second].filter(Boolean), results))
+      if (!first.refusal) await this.takeIn(first)
       else if (!(first.refusal instanceof Refusal)) throw first.refusal
       else await this.ui.ask({ title: 'Nothing was imported', message: first.refusal.message })
     }
-    return this.ui.attempt('The file couldn’t be imported.', () =>
-      this.imports.runExclusive(take).finally(() => results.return()),
-    )
+    return this.ui.attempt('The file couldn’t be imported.', async () => {
+      try {
+        const toCome = await this.imports.runExclusive(take).finally(() => results.return())
+        if (toCome?.length) await this.pictureImports.runExclusive(() => this.takePictures(toCome))
+      } finally {
+        for (const file of leftOpen) file.close()
+      }
+    })
   }
 
   /** What `readRecipes` gives for each file in turn, after a `{ device }` for a backup. A failing file costs only itself. */
-  async *readAll(files) {
+  async *readAll(files, keepOpen) {
     for (const [at, { uri, name }] of files.entries()) {
       const overall = progress => (at + progress) / files.length
       const devices = []
       const onDevice = device => devices.push({ name, device: Object(device), progress: overall(0) })
       try {
-        for await (const result of this.recipes.importFile(uri, { name, now: this.stamp().now, onDevice })) {
+        for await (const result of this.recipes.importFile(uri, { name, now: this.stamp().now, onDevice, keepOpen })) {
           yield* devices.splice(0)
           yield { ...result, progress: overall(result.progress) }
         }
@@ -116,19 +136,51 @@ export class ImportStore {
     }
   }
 
+  /** Resolves to the pictures that are still to come. */
   async takeMany(results) {
     this.job = new Job('Importing')
     const letSleep = this.keepAwake()
     let report = null
     try {
-      report = await new BulkImport(this, this.job).run(results)
+      const bulk = new BulkImport(this, this.job)
+      report = await bulk.run(results)
       // Once for all, since showing each recipe as it came would cost the whole list each time.
       await this.library.load()
       if (report?.added && this.library.query) this.library.endSearch()
+      return report?.isStopped === false ? bulk.picturesToCome : []
     } finally {
       letSleep()
       runInAction(() => Object.assign(this, { job: null, report }))
     }
+  }
+
+  async takePictures(toCome) {
+    const job = (this.pictureJob = new Job('Bringing in pictures'))
+    const photos = new PhotoArrivals(this)
+    const letSleep = this.keepAwake()
+    const failures = []
+    try {
+      for (const [done, { recipeId, readPictures }] of toCome.entries()) {
+        await job.advance(done, done / toCome.length)
+        if (job.isCancelled) break
+        try {
+          await photos.addTo(recipeId, await readPictures())
+          if (this.documents.get(recipeId)) await this.documents.reread(recipeId)
+        } catch (error) {
+          failures.push(error.reason ?? error.message)
+        }
+        if ((done + 1) % COVERS_AT_ONCE === 0) await this.library.load()
+      }
+      await this.library.load()
+    } finally {
+      letSleep()
+      runInAction(() => (this.pictureJob = null))
+    }
+    const lacking = sayCount(failures.length, 'recipe')
+    const leftOut = photos.leftOut ? `, without ${photos.leftOut} that couldn’t be read or had no room` : ''
+    if (failures.length) this.ui.fail(`The pictures of ${lacking} couldn’t be added. ${failures[0]} ${FOR_THE_REST}`)
+    else
+      this.ui.toast(`Added ${sayCount(photos.count, 'photo')}${leftOut}.${job.isCancelled ? ` ${FOR_THE_REST}` : ''}`)
   }
 
   closeReport() {

@@ -75,6 +75,37 @@ describe('many at once', () => {
     expect([held, holds]).toEqual([[1, 1, 1, 1, 1, 1], 0])
   })
 
+  describe('from a large collection', () => {
+    const recipesOf = count => Array.from({ length: count }, (_, at) => paprikaRecipe({ uid: `u${at}` }))
+
+    test('come in once each, replace nothing, and are listed without being read', async () => {
+      const root = await phone()
+      const all = recipesOf(60)
+      await root.take({ some: paprikaFile(all.slice(30, 32)) })
+      const changed = await root.documents.update(root.library.summaries[0].id, stored => cooked(stored))
+      expect(await root.take({ all: paprikaFile([all[0], ...all]) })).toMatchObject({ added: 58, alreadyHere: 3 })
+      expect(await root.load(changed)).toEqual(changed)
+      const reads = jest.spyOn(root.services.recipes.files, 'read')
+      expect((await root.services.recipes.list()).recipes).toHaveLength(60)
+      expect(reads).not.toHaveBeenCalled()
+    })
+
+    test('name those that found no room, and a second run adds them', async () => {
+      const root = await phone()
+      const { files } = root.services.recipes
+      const write = files.write.bind(files)
+      let room = 28
+      files.write = (...given) => (room-- > 0 ? write(...given) : Promise.reject(new Error('The disk is full.')))
+      const all = paprikaFile(recipesOf(30))
+      const skipped = Array(2).fill({ name: 'Beet dumplings', cause: 'The disk is full.' })
+      expect(await root.take({ all })).toMatchObject({ added: 28, skipped })
+      expect(root.library.summaries).toHaveLength(28)
+      room = Infinity
+      expect(await root.take({ all })).toMatchObject({ added: 2, alreadyHere: 28, skipped: [] })
+      expect(root.library.summaries).toHaveLength(30)
+    })
+  })
+
   test('are finished by a second run, after Cancel or a failed save', async () => {
     const root = await phone()
     const { recipes } = root.services

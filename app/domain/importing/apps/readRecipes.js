@@ -183,10 +183,23 @@ function restored(result, backup) {
   return { ...result, document: withDevice(result.document, { theirIds }), isBackup: true }
 }
 
-async function* recipesInZip(file, { now, onDevice = () => {} }) {
+// The pictures of no more recipes than this are soon in.
+const FEW_ENTRIES = 10
+
+/** The first recipe of an entry, without holding its pictures in memory: they are unpacked again when asked for. */
+function leavingPictures({ pictures, ...result }, readAgain) {
+  return pictures ? { ...result, readPictures: readAgain } : result
+}
+
+async function* recipesInZip(file, { now, onDevice = () => {}, mayLeavePictures }) {
   const { entries, photos } = await entriesOf(file)
   const read = openReader(file)
   const findPhotos = photoFinder(photos, read)
+  const leavesPictures = mayLeavePictures && entries.length > FEW_ENTRIES
+  const picturesOf = entry => async () => {
+    const [{ pictures }] = recipesInBytes(entry.name, await readEntry(read, entry), { now })
+    return pictures
+  }
   let isEmpty = true
   let backup
   let unpacked = 0
@@ -203,12 +216,14 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
       unpacked += Math.max(bytes.length, ifUnpacked(unpackedSize(bytes)))
       if (unpacked > COLLECTION_LIMITS.bytes) break
       if (isPicture(bytes)) continue
-      for (const result of recipesInBytes(entry.name, bytes, {
+      let count = 0
+      for (const found of recipesInBytes(entry.name, bytes, {
         now,
         onDevice: takeDevice,
         isBackup: Boolean(backup),
       })) {
         isEmpty = false
+        const result = leavesPictures && count++ === 0 ? leavingPictures(found, picturesOf(entry)) : found
         yield {
           ...(backup && result.document ? restored(result, backup) : result),
           ...findPhotos(result.document),
@@ -230,14 +245,15 @@ async function* recipesInZip(file, { now, onDevice = () => {} }) {
  * `progress` runs up to 1. It throws only if the file itself can't be read from.
  *
  * A result may have `photoEntries`, as `{ hash, size, read() }`, or another app's `pictures`, as functions that give bytes.
+ * Where it `mayLeavePictures`, a large collection has `readPictures()` in their place, for as long as the file is open.
  *
  * `file` is a Blob, or any `{ name, size, slice(start, end) }` whose slices have `arrayBuffer()`. `onDevice` is given
  * what a backup holds for the device, unchecked, ahead of the recipes, which are then marked `isBackup`.
  */
-export async function* readRecipes(file, { now = new Date(), onDevice } = {}) {
+export async function* readRecipes(file, { now = new Date(), ...options } = {}) {
   const name = file.name ?? ''
   try {
-    if (isZip(await readBytes(file, 0, 4))) return yield* recipesInZip(file, { now, onDevice })
+    if (isZip(await readBytes(file, 0, 4))) return yield* recipesInZip(file, { now, ...options })
     const bytes = await bytesOf(file)
     if (isPicture(bytes)) throw new Refusal('It is a picture.')
     for (const result of recipesInBytes(name, bytes, { now })) yield { ...result, progress: 1 }
