@@ -39,3 +39,10 @@ export function remember(cache, key, make) {
   if (!cache.has(key)) cache.set(key, make())
   return cache.get(key)
 }
+
+/** What a generator returns, once all its steps are taken. */
+export function lastStep(steps) {
+  let step = steps.next()
+  while (!step.done) step = steps.next()
+  return step.value
+}

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react'
+import { observer } from 'mobx-react-lite'
+import { useEffect, useMemo, useState } from 'react'
 
 import RecipeLoader from '../components/core/RecipeLoader'
 import LogSettings from '../components/print/LogSettings'
@@ -8,31 +9,34 @@ import PrintView from '../components/print/PrintView'
 import ShowSettings from '../components/print/ShowSettings'
 import TextSettings from '../components/print/TextSettings'
 import { useStore } from '../context/StoreContext'
-import { gatherLog, layOutLog, LOG_PARTS } from '../domain/print'
+import { LOG_PARTS } from '../domain/print'
+import { LogPrint } from '../store/print/LogPrint'
 
 // The log tells these itself.
 const NOT_THE_PRESETS = ['changes', 'cookNotes', 'testForm', 'revisionLabel']
 
 export default function LogPrintScreen({ route }) {
   const { recipeId, ...asked } = route.params
-  return <RecipeLoader recipeId={recipeId}>{document => <LogPrint document={document} {...asked} />}</RecipeLoader>
+  return <RecipeLoader recipeId={recipeId}>{document => <LogView document={document} {...asked} />}</RecipeLoader>
 }
 
-function LogPrint({ document, scope: firstScope, revisionIds }) {
-  const { printing, services } = useStore()
+const LogTab = observer(function LogTab({ log, ...props }) {
+  return log.get() && <LogSettings log={log.get()} {...props} />
+})
+
+function LogView({ document, scope: firstScope, revisionIds }) {
+  const { printing, services, ui } = useStore()
   const [scope, setScope] = useState(firstScope)
   const [parts, setParts] = useState({ ...LOG_PARTS, hasPhotos: true })
-  // Apart from the pages, since no print setting changes it.
-  const log = useMemo(
-    () => gatherLog(document, { ...services.device, scope, revisionIds: revisionIds?.split(',') }),
+  const [print] = useState(() => new LogPrint({ printing, ui }))
+  const request = useMemo(
+    () => ({ ...services.device, document, scope, revisionIds: revisionIds?.split(',') }),
     [document, services, scope, revisionIds],
   )
-  const pages = useMemo(
-    () => printing.pagesOf((layout, options) => layOutLog(log, layout, { ...options, ...parts })),
-    [printing, log, parts],
-  )
+  useEffect(() => print.follow(request, parts), [print, request, parts])
+  const { log, pages } = print
   const tabs = {
-    Log: <LogSettings log={log} parts={parts} onParts={setParts} onScope={setScope} />,
+    Log: <LogTab log={log} parts={parts} onParts={setParts} onScope={setScope} />,
     Presets: <PresetSettings printing={printing} />,
     Page: (
       <PageSettings printing={printing}>

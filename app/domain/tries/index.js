@@ -3,6 +3,7 @@ export {
   columnNotes,
   cookedRevisions,
   defaultReference,
+  makeColumns,
   markedAgainst,
   orderColumns,
   ratingText,

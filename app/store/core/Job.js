@@ -20,6 +20,17 @@ export function pacer(every) {
   }
 }
 
+/** Resolves to what a generator returns, or to null once it isn't wanted. `onSome` hears of a step `every` so many ms. */
+export async function takeSteps(steps, { isWanted, every, onSome }) {
+  const pace = pacer(every)
+  while (isWanted()) {
+    const { value, done } = steps.next()
+    if (done) return value
+    await pace(() => onSome?.(value))
+  }
+  return null
+}
+
 /** Long work that shows its progress and can be cancelled. */
 export class Job {
   /** From 0 to 1. */

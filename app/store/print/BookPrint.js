@@ -1,7 +1,7 @@
 import { compareStructural, observable, reaction, runInAction } from 'mobx'
 
 import { bookRows, chosenRevision, layOutBook, readBookOptions, someTitles, titlePageRecipe } from '../../domain/print'
-import { pacer } from '../core/Job'
+import { pacer, takeSteps } from '../core/Job'
 
 // How often progress shows, in milliseconds.
 const SHOW_EVERY = 150
@@ -77,14 +77,8 @@ export class BookPrint {
   }
 
   /** Resolves to the print that `steps` end with, or to null once `job` is overtaken. `onSome` hears of those between. */
-  async run(steps, job, onSome) {
-    const pace = pacer(SHOW_EVERY)
-    while (this.job === job) {
-      const { value: print, done } = steps.next()
-      if (done) return print
-      await pace(() => onSome?.(print))
-    }
-    return null
+  run(steps, job, onSome) {
+    return takeSteps(steps, { isWanted: () => this.job === job, every: SHOW_EVERY, onSome })
   }
 
   /** The contents and the first recipes, so that a thick book has pages to look at while the rest is read. */

@@ -1,3 +1,4 @@
+import { lastStep } from '../../helpers.js'
 import { revisionLabel } from '../../history/index.js'
 import { sayCount } from '../../words/index.js'
 import { describeRecipe } from '../content/describeRecipe.js'
@@ -247,8 +248,5 @@ export function* layOutBook(entries, preset, options = {}) {
  * `renderPrint`, but for `scale`, and of `readBookOptions`.
  */
 export function renderBook(entries, preset, options) {
-  const steps = layOutBook(entries, preset, options)
-  let step = steps.next()
-  while (!step.done) step = steps.next()
-  return drawPrint(step.value)
+  return drawPrint(lastStep(layOutBook(entries, preset, options)))
 }

@@ -38,8 +38,7 @@ const MOST_TIED = 3
 const MOST_FINDINGS = 8
 const LONGEST_FINDING = 400
 
-function describeBest({ table, scope }, decimalMark) {
-  const best = table.columns.filter(({ isBest }) => isBest).sort((a, b) => a.at - b.at)
+function describeBest({ best, scope }, decimalMark) {
   if (!best.length) return null
   const among = scope.id === 'all' ? '' : ' of these'
   const [{ cooks }] = best
@@ -113,7 +112,7 @@ export function describeEntries(log, options) {
     const isOwnWords = summary.trim() && summary !== fitDigest(phrases, summary.length)
     const headline = dotted([revisionName(document, revision), isOwnWords && summary])
     const since = earlier && earlier !== entries[at - 1]?.revision ? `Since ${revisionLabel(earlier)}: ` : ''
-    const rank = log.isBest(revision) && (log.isBestTied ? 'Tied for best' : 'Best rated')
+    const rank = log.isBest(revision) && (log.best.length > 1 ? 'Tied for best' : 'Best rated')
     const standing = dotted([isKeeper(document, id) && 'Favourite', rank])
     const facts = dotted([
       formatDate(revision.createdAt, locale),

@@ -1,9 +1,12 @@
 import { compareRevisions, describeChanges, digestChanges } from '../../compare/index.js'
+import { lastStep } from '../../helpers.js'
 import { batchBetween, findHomeLine, findRevision, lineName, listLines, tallyForTry } from '../../history/index.js'
-import { cookedRevisions, defaultReference, makeTable, whatMadeADifference } from '../../tries/index.js'
+import { cookedRevisions, defaultReference, makeColumns, makeTable, whatMadeADifference } from '../../tries/index.js'
 
 const USUAL_CHARTS = 2
 const FEWEST_RATED = 3
+// About a page of tries.
+const OPENING = 12
 
 /**
  * The sets of revisions that a log can keep to, as `{ id, label, revisions }`: all, those picked, those cooked, and each
@@ -23,25 +26,25 @@ function scopesOf(document, revisionIds = []) {
 }
 
 /** Each revision with what changed since the `earlier` one: the nearest in the log that it came from, or its parent. */
-function entriesOf(document, revisions, options) {
+function* entriesOf(document, revisions, options) {
   const shown = new Set(revisions)
   const nearest = new Map()
   for (const revision of document.revisions) {
     nearest.set(revision.id, shown.has(revision) ? revision : nearest.get(revision.parentRevisionId))
   }
-  return revisions.map(revision => {
+  for (const revision of revisions) {
     const earlier = nearest.get(revision.parentRevisionId) ?? findRevision(document, revision.parentRevisionId)
     const comparison = earlier && compareRevisions(earlier, revision)
     const phrases = comparison
       ? digestChanges(comparison, { ...options, batch: batchBetween(document, earlier, revision) })
       : []
-    return {
+    yield {
       revision,
       earlier,
       comparison,
       phrases: phrases.length ? phrases : [describeChanges(document, earlier, revision, options)],
     }
-  })
+  }
 }
 
 /** A row's values on the axis of its last measured one, a try at a time; null where it has none. */
@@ -60,39 +63,51 @@ function closingOf(document, revisions) {
   return keepers.length ? { revisions: keepers, isKeeper: true } : { revisions: [lines[0].current], isKeeper: false }
 }
 
+/** The table's rows that took several values, and the ids of those that took the most, once a few tries are rated. */
+function chartsOf({ rows, columns }) {
+  const levels = new Map(rows.filter(row => row.variable).map(row => [row, levelCount(row)]))
+  const chartable = [...levels.keys()].filter(row => levels.get(row) > 1)
+  const mostVaried = [...chartable].sort((a, b) => levels.get(b) - levels.get(a)).slice(0, USUAL_CHARTS)
+  const isRated = columns.filter(({ cooks }) => cooks.average).length >= FEWEST_RATED
+  return { chartable, usualCharts: isRated ? mostVaried.map(({ id }) => id) : [] }
+}
+
 /**
- * All that a log can tell, which no print setting changes. `scope` is the id of one of its `scopes`. `chartable` are
- * the table's rows that took several values, and `usualCharts` the ids of those that took the most, once a
- * few tries are rated.
+ * Returns all that a log can tell, which no print setting changes. `scope` is the id of one of its `scopes`. On the way
+ * it yields the first half of a print's progress. A long log hands `onOpening` a log of its first tries alone.
  */
-export function gatherLog(
+export function* gatherLogInSteps(
   document,
-  { revisionIds, scope: wanted = revisionIds ? 'picked' : 'all', region, decimalMark = '.' } = {},
+  { revisionIds, scope: wanted = revisionIds ? 'picked' : 'all', region, decimalMark = '.', onOpening } = {},
 ) {
   const scopes = scopesOf(document, revisionIds)
   const scope = scopes.find(({ id }) => id === wanted) ?? scopes[0]
   const { revisions } = scope
   const options = { region, decimalMark }
+  const best = makeColumns(document, revisions).filter(({ isBest }) => isBest)
+  const bestTallies = new Set(best.map(({ cooks }) => cooks))
+  const isBest = ({ id }) => bestTallies.has(tallyForTry(document, id))
+  const head = { document, scopes, scope, best, isBest, closing: closingOf(document, revisions) }
+
+  const entries = []
+  for (const entry of entriesOf(document, revisions, options)) {
+    if (entries.length === OPENING) onOpening?.({ ...head, entries: [...entries], isOpening: true })
+    entries.push(entry)
+    yield (0.3 * entries.length) / revisions.length
+  }
   const table = makeTable(document, { ...options, revisions, atOneBatch: true })
-  const levels = new Map(table.rows.filter(row => row.variable).map(row => [row, levelCount(row)]))
-  const chartable = [...levels.keys()].filter(row => levels.get(row) > 1)
-  const mostVaried = [...chartable].sort((a, b) => levels.get(b) - levels.get(a)).slice(0, USUAL_CHARTS)
+  yield 0.4
   const findings = whatMadeADifference(document, table.columns, options)
-  const byTally = new Map(table.columns.map(column => [column.cooks, column]))
+  yield 0.5
   return {
-    document,
-    scopes,
-    scope,
-    entries: entriesOf(document, revisions, options),
+    ...head,
+    entries,
     table,
     reference: defaultReference(document, table.columns),
-    isBest: ({ id }) => Boolean(byTally.get(tallyForTry(document, id))?.isBest),
-    isBestTied: table.columns.filter(({ isBest }) => isBest).length > 1,
     findings,
     hasFindings: [findings.together, findings.single, findings.kitchen].flat().length > 0,
-    chartable,
-    usualCharts:
-      table.columns.filter(({ cooks }) => cooks.average).length < FEWEST_RATED ? [] : mostVaried.map(({ id }) => id),
-    closing: closingOf(document, revisions),
+    ...chartsOf(table),
   }
 }
+
+export const gatherLog = (document, options) => lastStep(gatherLogInSteps(document, options))

@@ -1,3 +1,4 @@
+import { lastStep } from '../../helpers.js'
 import { columnLabel, tableCaption } from '../../tries/index.js'
 import { describeIdeas } from '../content/describeIdeas.js'
 import { describeRecipe } from '../content/describeRecipe.js'
@@ -88,10 +89,11 @@ function pourClosing(flow, recipes, layout, isKeeper) {
 }
 
 /**
- * What `gatherLog` gave, as a print. `options` are `{ charts, hasNotes, hasWords, hasFindings, hasTable, hasKeeper }`, with `units`,
+ * Returns what `gatherLog` gave as a print, and yields the second half of its progress.
+ * `options` are `{ charts, hasNotes, hasWords, hasFindings, hasTable, hasKeeper }`, with `units`,
  * `locale`, `region` and `decimalMark`; `charts` are ids of the log's `chartable` rows.
  */
-export function layOutLog(log, preset, given = {}) {
+export function* layOutLogInSteps(log, preset, given = {}) {
   const { document, table, closing } = log
   const { charts = log.usualCharts, hasNotes, hasWords, hasFindings, hasTable, hasKeeper } = { ...LOG_PARTS, ...given }
   const { units, locale, region, decimalMark = '.', hasPhotos } = given
@@ -103,21 +105,31 @@ export function layOutLog(log, preset, given = {}) {
   const options = { ...display, voices: recipes[0].voices, hasNotes, hasWords }
   const flow = openFlow(recipes[0], layout, { hasHeader: isHeaded(layout) })
   const { sheets, style } = flow
+  function finish() {
+    const { title } = document
+    addRunningText(flow, { title, label: 'Development log' })
+    return finishPrint(flow, { title, label: 'development log', fontPt: style.size })
+  }
 
   const area = { width: sheets.width, height: sheets.emptyHeight }
   flow.pour(readySection(mastheadBlocks(describeLogMasthead(log, options), area, style)))
-  flow.pour({ heading: 'The tries', blocksAt: () => entryBlocks(describeEntries(log, options), flow) })
+  const entries = describeEntries(log, options)
+  yield 0.6
+  flow.pour({ heading: 'The tries', blocksAt: () => entryBlocks(entries, flow) })
+  if (log.isOpening) return finish()
+  yield 0.7
   if (hasFindings && log.hasFindings) pourFindings(flow, log, options)
   if (hasNotes) for (const section of ideaSections(describeIdeas(document, options), style)) flow.pour(section)
   const charted = log.chartable.filter(({ id }) => charts.includes(id))
   flow.pour({ heading: 'Try by try', blocksAt: () => charted.flatMap(row => chartBlocks(log, row, options, flow)) })
+  yield 0.8
   if (hasTable && table.rows.length) pourTable(flow, log, options)
+  yield 0.9
   if (hasKeeper) pourClosing(flow, recipes, layout, closing.isKeeper)
-
-  const names = { title: document.title, label: 'development log' }
-  addRunningText(flow, { ...names, label: 'Development log' })
-  return finishPrint(flow, { ...names, fontPt: style.size })
+  return finish()
 }
+
+export const layOutLog = (log, preset, options) => lastStep(layOutLogInSteps(log, preset, options))
 
 /** A recipe's development log: `layOutLog`'s print, with its `html`. `options` are also those of `gatherLog`. */
 export const renderLog = (document, preset, options) =>
