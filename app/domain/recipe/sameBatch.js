@@ -12,7 +12,7 @@ import {
   roughGrams,
   withAmountFromName,
 } from '../amounts/index.js'
-import { groupBy } from '../helpers.js'
+import { cached, groupBy } from '../helpers.js'
 import { matchRows } from './pairRows.js'
 
 export const SAME_BATCH = Object.freeze({ factor: 1, isSure: true })
@@ -32,14 +32,20 @@ function weigh(row) {
   return roughGrams(row, 0) || counted
 }
 
+function measurePair(left, right) {
+  const [from, to] = [left, right].map(withAmountFromName)
+  const [before, after] = pairedEnds(from, to)?.[0] ?? []
+  return before && after ? { from, to, ratio: after / before, weight: Math.min(weigh(from), weigh(to)) } : []
+}
+
+// Most rows are shared by many revisions.
+const measureUnchanged = cached(row => measurePair(row, row))
+
 /** The rows that both have, with amounts that compare, as `{ from, to, ratio, weight }`. */
-function measureRows(left, right) {
-  return matchRows('ingredients', left.ingredients, right.ingredients).flatMap(pair => {
-    const [from, to] = [pair.left, pair.right].map(withAmountFromName)
-    const [before, after] = pairedEnds(from, to)?.[0] ?? []
-    return before && after && pair.how !== 'unsure'
-      ? { from, to, ratio: after / before, weight: Math.min(weigh(from), weigh(to)) }
-      : []
+function measureRows(earlier, later) {
+  return matchRows('ingredients', earlier.ingredients, later.ingredients).flatMap(({ left, right, how }) => {
+    if (how === 'unsure') return []
+    return left === right ? measureUnchanged(left) : measurePair(left, right)
   })
 }
 
