@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 
 import Button from '../components/core/Button'
 import RecipeLoader from '../components/core/RecipeLoader'
 import Screen from '../components/core/Screen'
 import Sheet from '../components/core/Sheet'
+import { useLagging } from '../components/core/useLagging'
 import CookFactsForm from '../components/notes/CookFactsForm'
 import NotesForm from '../components/notes/NotesForm'
 import SessionList from '../components/notes/SessionList'
@@ -32,7 +33,8 @@ function Notes({ document, sessionId, shownId }) {
   const isOwn = isYours(document, sessionId)
   const cookedBy = `Cooked by ${(found && cookName(session)) || 'someone else'}`
   const lost = useIsFocused() && Boolean(sessionId) && !found
-  const open = id => navigation.setParams({ sessionId: id })
+  const listed = useLagging(document, found)
+  const open = useCallback(id => navigation.setParams({ sessionId: id }), [navigation])
   const close = () => open(undefined)
   const log = async facts => {
     const loggedId = await notes.log(document.id, facts)
@@ -55,7 +57,7 @@ function Notes({ document, sessionId, shownId }) {
       subtitle={document.title}
       footer={<Button title='Log a past session' icon='plus' onPress={() => setLogging(true)} style={layout.fill} />}
     >
-      <SessionList document={document} onOpen={open} />
+      <SessionList document={listed} onOpen={open} />
       <Sheet
         visible={found && isOwn}
         title={found && testerOf(session) ? cookedBy : 'How did it turn out?'}

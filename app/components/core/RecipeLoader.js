@@ -4,6 +4,7 @@ import { useEffect } from 'react'
 
 import { useStore } from '../../context/StoreContext'
 import Loading from './Loading'
+import { useLagging } from './useLagging'
 
 // Apart from the loader, so that a screen isn't drawn again just for being covered or uncovered.
 const Loaded = observer(function Loaded({ document, children }) {
@@ -14,7 +15,9 @@ const Loaded = observer(function Loaded({ document, children }) {
 export default observer(function RecipeLoader({ recipeId, children }) {
   const { documents, ownership } = useStore()
   const document = documents.get(recipeId)
-  const needed = useIsFocused() && !document
+  const isFocused = useIsFocused()
+  const needed = isFocused && !document
+  const shown = useLagging(document, !isFocused)
 
   useEffect(() => {
     if (needed) documents.openOrLeave(recipeId)
@@ -23,5 +26,5 @@ export default observer(function RecipeLoader({ recipeId, children }) {
     if (document) ownership.claimNamed(document)
   }, [ownership, document])
 
-  return document ? <Loaded document={document}>{children}</Loaded> : <Loading label='Opening the recipe' />
+  return document && shown ? <Loaded document={shown}>{children}</Loaded> : <Loading label='Opening the recipe' />
 })

@@ -74,6 +74,10 @@ const TriedIdeas = observer(function TriedIdeas({ draft }) {
   )
 })
 
+const SaveButton = observer(function SaveButton({ draft, ...props }) {
+  return <Button variant='primary' busy={draft.isSaving} {...props} />
+})
+
 const Review = observer(function Review({ draft }) {
   const { drafts, services } = useStore()
   const { height, fontScale } = useWindowDimensions()
@@ -136,12 +140,7 @@ const Review = observer(function Review({ draft }) {
       {asksFirst && asked}
       {ticksFirst && ideas}
       {showsFirst && changes}
-      <Button
-        title={makesRevision ? 'Save revision' : 'Close the Editor'}
-        variant='primary'
-        busy={draft.isSaving}
-        onPress={save}
-      />
+      <SaveButton draft={draft} title={makesRevision ? 'Save revision' : 'Close the Editor'} onPress={save} />
       {!asksFirst && asked}
       {!ticksFirst && ideas}
       {!showsFirst && changes}

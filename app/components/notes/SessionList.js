@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
@@ -19,7 +19,7 @@ const Key = () => (
   </Text>
 )
 
-export default function SessionList({ document, onOpen }) {
+export default memo(function SessionList({ document, onOpen }) {
   const { cooking } = useStore()
   const sessions = useMemo(() => finishedSessions(document), [document])
   if (!sessions.length && findOpenSession(document)) {
@@ -48,6 +48,6 @@ export default function SessionList({ document, onOpen }) {
       contentContainerStyle={styles.list}
     />
   )
-}
+})
 
 const styles = StyleSheet.create({ list: { padding: space.lg }, key: { marginBottom: space.sm } })

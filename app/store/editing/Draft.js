@@ -16,6 +16,8 @@ export class Draft {
   /** The checked content, while the save sheet shows it. */
   reviewed = null
   isSaving = false
+  /** The recipe as the save found it, so that an Editor that is about to close isn't drawn again for its own change. */
+  savedOver = null
   /** Set, even to '', while the draft is to start a variant. */
   variantName = undefined
   /** Saved or thrown away: nothing more is written for it. */
@@ -43,13 +45,19 @@ export class Draft {
     const plain = { documents: false, opened: false, parent: false, backUpSoon: false }
     makeAutoObservable(
       this,
-      { ...plain, reviewed: observableRef, answers: observableRef, triedIdeaIds: observableRef },
+      {
+        ...plain,
+        savedOver: observableRef,
+        reviewed: observableRef,
+        answers: observableRef,
+        triedIdeaIds: observableRef,
+      },
       { autoBind: true },
     )
   }
 
   get document() {
-    return this.documents.get(this.recipeId) ?? this.opened
+    return this.savedOver ?? this.documents.get(this.recipeId) ?? this.opened
   }
 
   get title() {
@@ -178,6 +186,7 @@ export class Draft {
 
   setSaving(isSaving) {
     this.isSaving = isSaving
+    this.savedOver = isSaving || this.isClosed ? this.document : null
   }
 
   forgetFormerKey() {
