@@ -26,7 +26,7 @@ test('the Library and the Recipe screen write dates as the phone does', async ()
   await renderApp({ recipes: [cooked(bread())], services: { device } })
   expect(await screen.findByText(/^Last cooked \d+\. März/)).toBeOnTheScreen()
   await press(/^Bread, 1 revision · Updated \d+\. März/)
-  expect(await screen.findByText(/^Current · \d+\. März/)).toBeOnTheScreen()
+  expect(await screen.findByText(/^Revision 1 · \d+\. März/)).toBeOnTheScreen()
 })
 
 test('the summary field stands above the changes, clear of the keyboard', async () => {

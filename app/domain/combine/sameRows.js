@@ -198,6 +198,8 @@ export function settleSwaps(rows, revisions, substitutes, apart, ask) {
       return ids[side].has(id) && kept.get(id)
     })
     if (!left || !right || foodKey(left) === foodKey(right) || (apart.has(left.id) && apart.has(right.id))) continue
+    // A cook who has both didn't put one in the other's place.
+    if (SIDES.some(side => ids[side].has(left.id) && ids[side].has(right.id))) continue
     const question = { key: `ingredients/${base.id}/swapped`, field: 'swapped', list: 'ingredients', row: left }
     kept.delete({ left: right, right: left }[ask({ ...question, base, left, right, both: true })]?.id)
   }

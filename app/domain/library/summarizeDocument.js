@@ -28,7 +28,8 @@ const later = (a, b) => (a > b ? a : b)
 const otherWordsOf = ({ title, tags, ...rest }) =>
   [...new Set(searchableTexts('recipe', rest).join(' ').match(/\S+/g))].join(' ')
 
-const wordsIn = text => text.toLowerCase().match(/[^\s.,;:!?()"“”]+/g) ?? []
+// The bound keeps one endless word from overflowing the stack, and from filling the index.
+const wordsIn = text => text.toLowerCase().match(/[^\s.,;:!?()"“”。，、]{1,200}/g) ?? []
 const wordsSaidOf = cached(session =>
   wordsIn(
     [...listTastings(session).map(({ notes }) => notes), ...listJottings(session).map(({ text }) => text)].join(' '),
