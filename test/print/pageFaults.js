@@ -1,10 +1,8 @@
 import { readLayout } from '../../app/domain/print/index.js'
 import { measureParagraph } from '../../app/domain/print/type/measureParagraph.js'
-import { isTable, rowTexts, squeezed } from './rowTexts.js'
+import { atOneBatch, isTable, rowTexts, squeezed } from './rowTexts.js'
 
 const SLACK = 0.01
-// Batch columns rewrite a “½” or “a ½” in a row's words as “½ | ⅙ | 6” or “½ [for ×1]”, in the type of their figures.
-const REWRITTEN = /\[for|×1\]|[|\d¼-¾⅐-⅞]|(?<!\S)a(?!\S)/g
 const RUNNING = ['header', 'footer']
 
 export const linesOf = block => block.marks.filter(mark => mark.kind === 'text')
@@ -137,13 +135,9 @@ export function textFaults(pages, revision, preset, area) {
   const running = withRole(...RUNNING)[0]?.height ?? 0
   const emptyPage = area.height - running * 4 - layout.fontPt * 0.6
   const headings = withRole('group', 'columnHeads').reduce((sum, block) => sum + block.height + layout.fontPt, 0)
-  for (const [id, written] of rowTexts(revision, layout)) {
+  for (const [id, wanted] of rowTexts(revision, layout)) {
     const pieces = rows.filter(row => row.id === id)
-    const isRewritten = layout.batches.length > 0 && written.includes('½')
-    if (isRewritten && !pieces.some(piece => textOf(piece).includes('½'))) faults.push(`“${written}” lost its amount`)
-    const [wanted, printed] = [written, joined(pieces.flatMap(ownLines))].map(text =>
-      isRewritten ? text.replace(REWRITTEN, '') : text,
-    )
+    const printed = atOneBatch(joined(pieces.flatMap(ownLines)), layout)
     if (!reads(printed, wanted, !layout.show.changes && !isTable(layout))) faults.push(`“${wanted}” reads “${printed}”`)
     const height = pieces.reduce((sum, piece) => sum + piece.height, headings)
     if (pieces.length > 1 && height <= emptyPage) faults.push(`“${wanted}” is split though it fits a page`)

@@ -15,3 +15,9 @@ export const rowTexts = ({ ingredients, steps }, layout) =>
     }),
     ...steps.map((row, index) => [row.id, `${layout.show.stepNumbers ? index + 1 : ''} ${row.text}`]),
   ])
+
+// Batch columns follow a “½” in a row's words with “| ⅙ | 6”, or with “[for ×1]” where they are unsure of it.
+const OTHER_BATCHES = /(?:\|\s*[\d¼-¾⅐-⅞]\s*)+×?|\[for\s*×1\]/g
+
+/** A printed row without what batch columns added to its words. */
+export const atOneBatch = (text, { batches }) => (batches.length ? text.replace(OTHER_BATCHES, '') : text)
