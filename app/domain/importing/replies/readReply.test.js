@@ -198,6 +198,12 @@ test.each([
   ['a while ago', null],
 ])('the date “%s” is %s', (text, day) => expect(read(sent, `Date cooked: ${text}`).day).toBe(day))
 
+test('the head of a recipe whose title needs a label is no remark', () => {
+  const [document, text] = send(bread({ title: 'Ingredients: three' }))
+  expect(text).toMatch(/^Title: /)
+  expect(read(document, text).notes).toBe('')
+})
+
 test('a last word is no name, and is kept', () => {
   expect(read(sent, 'Made them today.\nDelicious')).toMatchObject({ tester: '', notes: 'Made them today.\nDelicious' })
 })

@@ -2,7 +2,7 @@ import { listTestSheets, questionsOf } from '../../cooking/index.js'
 import { cached } from '../../helpers.js'
 import { LIMITS } from '../../recipe/index.js'
 import { anyOfList, pattern, plainTerms } from '../../words/index.js'
-import { isMailHead, isStamp, readCaption, signsOff } from '../text/captions.js'
+import { isMailHead, isStamp, readCaption, readLabelled, signsOff } from '../text/captions.js'
 import { isItem, markLines } from '../text/lines.js'
 import { isMeasured, isShort, opensWithAction, readHeading } from '../text/looks.js'
 import { restoreEscapes, splitLines } from '../text/markup.js'
@@ -222,7 +222,7 @@ export function splitReply(document, text) {
       place !== 'field' &&
       !isInRow &&
       at < lastListAt &&
-      titles.has(line.terms) &&
+      (titles.has(line.terms) || readLabelled(line.text)?.field === 'title') &&
       !line.written.endsWith(':')
     )
       place = 'head'
