@@ -21,8 +21,8 @@ export default observer(function TastingForm({ session, tastingId, onDone }) {
   const problems = wasTried ? checkTasting(draft, session, services.now()).problems : {}
   const edit = changes => tastings.edit(session, tastingId, { ...draft, ...changes })
   const save = async () => {
-    setTried(true)
     if (await tastings.save(session, tastingId, draft)) onDone()
+    else setTried(true)
   }
   return (
     <>

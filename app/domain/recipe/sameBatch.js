@@ -107,13 +107,21 @@ function weighUp(factor, rows, foods, left, right) {
   return (isBulk || isMostlyMoved) && gapBetween(factor, 1) <= LARGEST_GUESS ? 'likely' : null
 }
 
+/** The commonest edit, which `weighUp` would never take for a batch: one amount of several, for the same servings. */
+function isOneRowApart(left, right) {
+  const changed = right.ingredients.filter((row, at) => row !== left.ingredients[at])
+  return (
+    changed.length <= 1 && left.servings === right.servings && left.ingredients.filter(row => row.quantity).length > 1
+  )
+}
+
 /**
  * The one answer to "which batch?" from two contents alone: `right` is `left` times `factor` only if the bulk of it changed
  * by that. So doubled spices, or more eggs and milk for the same flour, are `SAME_BATCH`. Where much but not all of it
  * followed, the factor is a guess and not `isSure`.
  */
 export function findBatch(left, right) {
-  const rows = left.ingredients === right.ingredients ? [] : measureRows(left, right)
+  const rows = left.ingredients === right.ingredients || isOneRowApart(left, right) ? [] : measureRows(left, right)
   if (rows.every(({ ratio }) => ratio === 1)) return SAME_BATCH
   // Water outweighs everything in a soup, and would speak for it alone.
   const solids = rows.filter(({ to }) => !isWater(to) && !isStock(to))

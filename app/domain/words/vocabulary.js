@@ -1,4 +1,4 @@
-import { groupBy } from '../helpers.js'
+import { cached, groupBy } from '../helpers.js'
 import { fold } from './fold.js'
 import * as BY_NAME from '../languages/index.js'
 
@@ -6,6 +6,7 @@ import * as BY_NAME from '../languages/index.js'
 export const LANGUAGES = [...new Set(['en', ...Object.keys(BY_NAME).sort()])].map(name => BY_NAME[name])
 
 function withEndings(spelling) {
+  if (!spelling.endsWith(')')) return spelling
   const [, stem = spelling, endings] = /^(.*\S)\((.+)\)$/.exec(spelling) ?? []
   return [stem, ...(endings?.split('/').map(ending => stem + ending) ?? [])]
 }
@@ -14,12 +15,13 @@ function withEndings(spelling) {
 export const readEntries = (list = '') =>
   list ? list.split(/,\s+/).map(entry => entry.split('|').flatMap(withEndings)) : []
 
+const wordsOf = cached(name => {
+  if (!(name in BY_NAME.en)) throw new Error(`No list of words is called ${name}.`)
+  return LANGUAGES.flatMap(language => readEntries(language[name]).flat())
+})
+
 /** The words of these lists, in all languages. */
-export const listWords = (...names) =>
-  names.flatMap(name => {
-    if (!(name in BY_NAME.en)) throw new Error(`No list of words is called ${name}.`)
-    return LANGUAGES.flatMap(language => readEntries(language[name]).flat())
-  })
+export const listWords = (...names) => names.flatMap(wordsOf)
 
 /** For a pattern: the letters of the scripts that put spaces between their words. */
 export const LETTER = '[a-zß-öø-ÿā-žа-яё]'
