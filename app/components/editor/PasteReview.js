@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect, useState } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useStore } from '../../context/StoreContext'
 import { countRows } from '../../store/editing/PasteStore'
 import { layout } from '../../style/layout'
-import { space } from '../../style/tokens'
+import { size, space } from '../../style/tokens'
 import Button from '../core/Button'
 import Chip from '../core/Chip'
 import Field from '../core/Field'
@@ -25,6 +25,9 @@ const OVER = {
   title: 'Paste a new version',
   about: 'Paste this recipe as someone has edited it. Compare will show just what they changed.',
 }
+
+// The least that the header, the count and the button take of the first screenful.
+const AROUND_LINES = 200
 
 const SWEEPS = { isButton: 'Drop the page’s buttons', isEnvelope: 'Drop senders and dates' }
 
@@ -91,6 +94,7 @@ export default observer(function PasteReview({ draft }) {
   const { title, about } = draft.parent ? OVER : NEW
   const [opened, setOpened] = useState(new Set())
   const [chosen, setChosen] = useState(null)
+  const { height } = useWindowDimensions()
   const hasText = pasting.text.trim() !== ''
   const { outline, versions } = pasting
   useEffect(() => pasting.close, [pasting])
@@ -128,7 +132,7 @@ export default observer(function PasteReview({ draft }) {
       <FlatList
         data={isReply ? [] : itemsOf(outline, opened)}
         renderItem={renderItem}
-        initialNumToRender={20}
+        initialNumToRender={Math.max(1, Math.ceil((height - AROUND_LINES) / size.target))}
         ListHeaderComponent={<PasteBox about={about} draft={draft} />}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'

@@ -1,4 +1,5 @@
 import { FIGURE, measureAt, saysHowMuch, unitAfter } from '../../amounts/index.js'
+import { cached } from '../../helpers.js'
 import { LIMITS } from '../../recipe/index.js'
 
 export const DIGIT = new RegExp(FIGURE)
@@ -27,7 +28,7 @@ export function takeUnit(text) {
  * The amount that `text` starts with, as `{ quantity, quantityMax?, unit, size, isLength, rest }`. Null where there is
  * none, or where the number might not be the amount.
  */
-export function takeAmount(text) {
+export const takeAmount = cached(text => {
   const measure = measureAt(text, 0)
   if (!measure || measure.isUnsure || measure.isHyphenated) return null
   const { quantity, quantityMax, unit, adjective, kind, word, end } = measure
@@ -41,4 +42,4 @@ export function takeAmount(text) {
   const taken =
     kind === 'count' ? [{ unit: '', size: '' }, text, end - unit.length] : [{ unit, size: adjective }, text, end]
   return { quantity, ...(quantityMax && { quantityMax }), isLength, ...withRest(...taken) }
-}
+})
