@@ -110,8 +110,8 @@ function Plot({ decimalMark, tries, spell, width }) {
   )
 }
 
-/** A value over the revisions, with each revision's rating under it. Those with the best value are lit. */
-export default function AmountChart({ label, ...plot }) {
+/** A chart as one picture for a screen reader. `children` draws it at the width that there is. */
+export function ChartFrame({ label, children }) {
   const [width, setWidth] = useState(240)
   return (
     <View
@@ -120,7 +120,12 @@ export default function AmountChart({ label, ...plot }) {
       aria-label={label}
       onLayout={({ nativeEvent }) => setWidth(known => nativeEvent.layout.width || known)}
     >
-      <Plot width={width} {...plot} />
+      {children(width)}
     </View>
   )
+}
+
+/** A value over the revisions, with each revision's rating under it. Those with the best value are lit. */
+export default function AmountChart({ label, ...plot }) {
+  return <ChartFrame label={label}>{width => <Plot width={width} {...plot} />}</ChartFrame>
 }

@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
 import { readingStory, sayVerdict } from '../../domain/tries'
@@ -8,7 +8,7 @@ import Card from '../core/Card'
 import PagedList from '../core/PagedList'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
-import { Label, Marks, STAR } from '../history/AmountChart'
+import { ChartFrame, Label, Marks, STAR } from '../history/AmountChart'
 import AmountLevel from '../history/AmountLevel'
 
 const [LEFT, INSET, TOP, PER_STAR, FOOT] = [30, 16, 10, 26, 30]
@@ -17,42 +17,39 @@ const yOf = score => TOP + (5 - score) * PER_STAR
 
 /** A dot for each rated cook: across by its reading, and up by its stars. */
 function Chart({ points, label }) {
-  const [width, setWidth] = useState(240)
   const values = points.map(({ value }) => value).sort((a, b) => a.low - b.low)
   const [least, most] = [values[0], values.at(-1)]
   if (least?.key === most?.key) return null
-  const xOf = ({ low }) => LEFT + INSET + ((low - least.low) / (most.low - least.low)) * (width - LEFT - 2 * INSET)
+  const xOf = ({ low }, width) =>
+    LEFT + INSET + ((low - least.low) / (most.low - least.low)) * (width - LEFT - 2 * INSET)
   const height = yOf(1) + FOOT
   return (
-    <View
-      accessible
-      role='img'
-      aria-label={label}
-      onLayout={({ nativeEvent }) => setWidth(known => nativeEvent.layout.width || known)}
-    >
-      <Svg width={width} height={height}>
-        <Marks of={STARS} shape={score => `M${LEFT} ${yOf(score)}H${width}`} tone='rule' />
-        <Path d={STARS.map(score => `M${LEFT - 11} ${yOf(score) - 6}${STAR}`).join('')} fill={colors.muted} />
-        {STARS.map(score => (
-          <Label key={score} x={LEFT - 19} y={yOf(score) + 4} anchor='end'>
-            {score}
+    <ChartFrame label={label}>
+      {width => (
+        <Svg width={width} height={height}>
+          <Marks of={STARS} shape={score => `M${LEFT} ${yOf(score)}H${width}`} tone='rule' />
+          <Path d={STARS.map(score => `M${LEFT - 11} ${yOf(score) - 6}${STAR}`).join('')} fill={colors.muted} />
+          {STARS.map(score => (
+            <Label key={score} x={LEFT - 19} y={yOf(score) + 4} anchor='end'>
+              {score}
+            </Label>
+          ))}
+          <Marks
+            of={points}
+            shape={({ value, score }) => `M${xOf(value, width)} ${yOf(score)}v0.01`}
+            tone='accent'
+            strokeWidth={11}
+            strokeLinecap='round'
+          />
+          <Label x={LEFT} y={height - 5} anchor='start' tone='ink'>
+            {least.text}
           </Label>
-        ))}
-        <Marks
-          of={points}
-          shape={({ value, score }) => `M${xOf(value)} ${yOf(score)}v0.01`}
-          tone='accent'
-          strokeWidth={11}
-          strokeLinecap='round'
-        />
-        <Label x={LEFT} y={height - 5} anchor='start' tone='ink'>
-          {least.text}
-        </Label>
-        <Label x={width} y={height - 5} anchor='end' tone='ink'>
-          {most.text}
-        </Label>
-      </Svg>
-    </View>
+          <Label x={width} y={height - 5} anchor='end' tone='ink'>
+            {most.text}
+          </Label>
+        </Svg>
+      )}
+    </ChartFrame>
   )
 }
 
