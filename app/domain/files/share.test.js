@@ -25,7 +25,7 @@ import { copyDocument } from './copyDocument.js'
 import { describeFile, explainOpening, findImportProblem } from './describeFile.js'
 import { mergeDocuments } from './mergeDocuments.js'
 import { readDocument } from './readDocument.js'
-import { sign, unsignedIn } from './sign.js'
+import { describeUnsigned, sign } from './sign.js'
 import { previewWithoutNotes, withoutNotes } from './withoutNotes.js'
 import { writeDocument } from './writeDocument.js'
 
@@ -166,9 +166,9 @@ describe('signing', () => {
     const theirs = acceptImport(send(nameless))
     const signed = sign(revise(theirs, salt(7)), stamp({ authorLabel: 'Friend' }))
     expect(authorsOf(signed)).toEqual(['', '', 'Friend', undefined])
-    expect(unsignedIn(copyDocument(theirs, stamp(), { withSessions: false })).revisions).toEqual([])
+    expect(describeUnsigned(copyDocument(theirs, stamp(), { withSessions: false }))).toBe('')
     const back = acceptMerge(mergeDocuments(nameless, send(revise(theirs, salt(7)))))
-    expect(unsignedIn(back).revisions.map(({ number }) => number)).toEqual([1, 2])
+    expect(describeUnsigned(back)).toBe('r1–r2 and 1 session')
   })
 
   test('by two people ends with the first name on both devices', () => {

@@ -18,7 +18,7 @@ function isTestersTry(document, { id }) {
 }
 
 /** Your `revisions` and finished `cooks` that were made before you gave a name. */
-export function unsignedIn(document) {
+function unsignedIn(document) {
   return {
     revisions: document.revisions.filter(
       revision =>
@@ -28,7 +28,7 @@ export function unsignedIn(document) {
   }
 }
 
-/** "r1–r3 and 2 cooks", or '' if there is nothing to sign. */
+/** "r1–r3 and 2 sessions", or '' if there is nothing to sign. */
 export function describeUnsigned(document) {
   const { revisions, cooks } = unsignedIn(document)
   const span = spanRevisions(revisions)

@@ -18,7 +18,6 @@ export {
   findHomeLine,
   findLine,
   isCurrent,
-  labelInLine,
   lineName,
   listLines,
   listVariants,

@@ -1,7 +1,7 @@
 import { ascending, cached } from '../helpers.js'
 import { fold } from '../words/index.js'
 import { ancestorIds, findHeads, listParentIds } from './ancestry.js'
-import { findRevision, revisionLabel, titleAt } from './lookup.js'
+import { findRevision, titleAt } from './lookup.js'
 import { isId, isSound } from './marks/kinds.js'
 import { readMark, readMarks, setMark } from './marks/marks.js'
 import { byCreation } from './order.js'
@@ -128,10 +128,6 @@ export const findHomeLine = (document, revisionId) => indexOf(document).homes.ge
 export const isCurrent = (document, revisionId) => findHomeLine(document, revisionId).current.id === revisionId
 
 export const lineName = ({ kind, name }) => ({ main: 'Main recipe', try: 'One-off try', variant: name })[kind]
-
-/** "r5", or "r5 · Seeded" for a revision of a variant or a try of one. */
-export const labelInLine = (document, revision) =>
-  [revisionLabel(revision), findHomeLine(document, revision.id).name].filter(Boolean).join(' · ')
 
 /** The document with this revision as its current one, which gives the recipe its title and tags. */
 export const withCurrent = (document, { id, title, tags = document.tags }) => ({

@@ -42,7 +42,7 @@ const editTimesOf = session =>
     .map(versionTime)
 
 /** A deletion lists the edits that it has seen. Any other edit of the cook, or an undo, beats it. */
-export function isDeleted(session) {
+function isDeleted(session) {
   if (!session.markVersions) return false
   const deletions = markVersions(session, 'deleted').map(({ value }) => value)
   if (!deletions.length || deletions.includes(null)) return false

@@ -54,7 +54,7 @@ const FIELD_LABELS = Object.entries({ title: 'titleLabels', source: 'sourceLabel
 )
 
 export const HASHTAGS = /^#\p{L}[^\s#]*(?: +#[^\s#]+)+$/u
-export const isLink = text => /^(?:https?:\/\/|www\.)\S+$/.test(text)
+const isLink = text => /^(?:https?:\/\/|www\.)\S+$/.test(text)
 
 /** `{ field, value }` for a line such as "Source: Grandma". */
 export function readLabelled(text) {
