@@ -350,3 +350,18 @@ test('rows say how they differ from last time and from the recipe, at the batch 
   const [change] = typing(now, 'water', { quantity: '200' }, { scale: 0.5 }).changes
   expect(againstWritten(now, change, { scale: 0.5 })).toBe('Changed from 185 g')
 })
+
+test.each([
+  [[1, '', 'large egg'], '2', 1, '2  large eggs'],
+  [[3, '', 'eggs'], '2', 2, '1  egg'],
+  [[2, 'teaspoons', 'ginger'], '1', 1, '1 teaspoon ginger'],
+  [[1, 'cup', 'walnuts'], '1.5', 1, '1.5 cups walnuts'],
+  [[2, 'cups', 'apples'], '1', 1, '1 cup apples'],
+])('the words of %j go with %s used at ×%d', (written, quantity, scale, expected) => {
+  const revision = currentRevision(recipe({ ingredients: [ingredient(...written)] }))
+  const { changes } = typing(revision, written[2], { quantity }, { scale })
+  const made = applyChanges(revision, changes)
+  expect(amounts(made)).toEqual([expected])
+  const back = typing(revision, made.ingredients[0].name, { quantity: String(written[0] * scale) }, { scale, changes })
+  expect(back.changes).toEqual([])
+})

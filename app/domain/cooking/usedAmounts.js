@@ -14,6 +14,7 @@ import {
   textsAround,
   unitKey,
   withEdits,
+  wordsFor,
 } from '../amounts/index.js'
 import { isSubstitution, LISTS, resizedBy, rowKey } from '../recipe/index.js'
 import { findChange, withChange, writtenRow } from './changes.js'
@@ -68,6 +69,15 @@ export function wordsAtOwnBatch(revision, list, row, typed, options) {
 /** A text that is equal for two that differ only in their numbers. */
 export const wordsAlone = text => textsAround(text, scanAmounts(text)).join()
 
+/** "1 egg" with a 2 typed over it is "2 eggs", and "2 cups" with a 1 is "1 cup". */
+function agreeingWords(written, { name }, { quantity, quantityMax, unit }) {
+  const [field, words] = unit ? ['unit', unit] : ['name', name]
+  if (!written?.quantity || !quantity || wordsFor(1, words) !== wordsFor(1, written[field])) return null
+  const count = quantityMax ?? quantity
+  const isAsMany = count > 1 === (written.quantityMax ?? written.quantity) > 1
+  return { [field]: isAsMany && !unit === !written.unit ? written[field] : wordsFor(count, words) }
+}
+
 /**
  * The change that an ingredient's `row` is once this `amount` of it was used. Grams of "2¼ cups flour, 280 g" go into its
  * note, and its cups follow, so that the row can still be compared with the recipe's.
@@ -78,7 +88,13 @@ export function withAmountUsed(revision, row, amount, { scale, region, decimalMa
   const { quantityMax, ...bare } = row
   const withAmount = own => ({
     list,
-    row: { ...bare, quantity: own.quantity, ...(own.quantityMax && { quantityMax: own.quantityMax }), unit: own.unit },
+    row: {
+      ...bare,
+      quantity: own.quantity,
+      ...(own.quantityMax && { quantityMax: own.quantityMax }),
+      unit: own.unit,
+      ...agreeingWords(written, bare, own),
+    },
     typed: { amount, scale },
   })
   if (!written?.quantity || !amount.quantity || isSubstitution(list, written, row))
