@@ -1,5 +1,6 @@
+import { bread } from '../test/builders/index.js'
 import { squeezed } from '../test/print/rowTexts.js'
-import { button, choose, openApp, press, recipeRow } from './support/app.js'
+import { button, choose, openApp, openRecipe, press, recipeRow } from './support/app.js'
 import { field } from './support/editor.js'
 import { savePdf } from './support/pdf.js'
 import { expect, test } from './support/test.js'
@@ -36,4 +37,19 @@ test('a first-time cook pastes, cooks, rates, keeps a change, tries an idea and 
   const printed = squeezed((await savePdf(page)).text)
   for (const text of ['1 cup milk', 'Blind bake the case.']) expect(printed).toContain(squeezed(text))
   expect(printed).not.toMatch(/reworded|Soggy/)
+})
+
+test('a variation shows the change that was kept in its notes', async ({ page }) => {
+  await openRecipe(page, bread())
+  await press(page, /^More for/, /^Start a variation/)
+  await field(page, 'Variation name').fill('Wet')
+  await press(page, 'Start the variation')
+  await expect(page.getByRole('radio', { name: 'Wet' })).toBeChecked()
+  await press(page, 'Cook', 'Change something', /^350 g water/)
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('400')
+  await press(page, 'Use this', 'Finish', 'Add notes now')
+  await choose(page, 'radio', '5 stars')
+  await press(page, 'Save notes', 'Keep it in “Wet”', 'Back')
+  await expect(recipeRow(page, /^400 g water/)).toBeVisible()
+  await expect(button(page, 'Edit')).toBeVisible()
 })
