@@ -14,7 +14,7 @@ export async function walk(page, document, stop) {
   await press(page, 'Dismiss')
   await choose(page, 'button', /2 h · /)
   await stop('timers', 'Timers')
-  await press(page, /Rings (at|on)/, 'Set a timer')
+  await press(page, /Rings (at|on)/, 'Checklist', 'Jot something down', 'Set a timer')
   await page.getByRole('textbox', { name: 'Seconds' }).fill('1')
   await press(page, 'Start')
   await page.getByRole('alert').filter({ hasText: 'time’s up' }).waitFor()
