@@ -142,7 +142,7 @@ export default {
   // An amount before one of these is its size: "a 12 cup muffin tin", "60 g balls".
   vessels: `pan(s), pot(s), saucepan(s), skillet(s), dish(es), casserole, dutch oven, cooker, crockpot, bowl(s), mug(s),
     jug, pitcher, ramekin(s), mold(s), mould(s), tray(s), baking sheet(s), cookie sheet(s), muffin tin(s), cake tin(s),
-    loaf tin(s), measure, measuring, ladle, scoop(s), capacity, mason`,
+    loaf tin(s), measure, measuring, ladle, scoop(s), capacity, mason, thermos, flask(s)`,
   shapes: `portion(s), piece(s), ball(s), patty|patties, chunk(s), cube(s), pat(s), dollop(s), mound(s), increment(s),
     serving(s), size(d), loaf|loaves, round(s), puck(s)`,
   packed: 'canned, tinned, jarred',
@@ -213,9 +213,9 @@ export default {
 
   // For a book's index. No recipe is looked up under one of these, unless its title names it.
   cupboard: `salt, pepper, sugar, oil, fat, butter, margarine, shortening, lard, *milk, cream, egg(s), yolk(s), wine, vinegar,
-    sauce, paste, powder, syrup, yeast, spice(s), herb(s), ice`,
+    sauce, paste, powder, syrup, yeast, spice(s), herb(s), ice, ghee, half`,
   // As the first of two words, these only describe the second.
-  beforeFood: 'baby, live, *ed, *-cut',
+  beforeFood: 'baby, live, *ed, *-cut, *-free, homemade, creamy',
   // Foods whose first word doesn't merely describe the second.
   twoWordFoods: 'sweet potato(es), sweet corn, hot dog(s), green bean(s), sea bass',
 

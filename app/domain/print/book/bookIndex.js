@@ -1,6 +1,7 @@
 import { remember } from '../../helpers.js'
 import { capitalized, plainTerms } from '../../words/index.js'
 import { byLetter } from './arrangeBook.js'
+import { kindOfFood } from './mainIngredients.js'
 
 const inOrder = (items, locale) => byLetter(items, locale).flatMap(group => group.items)
 
@@ -12,18 +13,20 @@ const headingOf = food => capitalized(food === capitalized(food) ? food.toLowerC
  * `{ key, name, recipes }` with such titles under it. A `key` is what the book keeps to strike a line out.
  */
 export function listIndex(recipes, locale) {
+  const named = new Map(recipes.flatMap(recipe => recipe.foods).map(food => [plainTerms(food), food]))
   const foods = new Map()
   const titles = inOrder(recipes, locale).map(({ indexKey, name, page, foods: own }) => {
-    for (const food of own) {
-      const key = plainTerms(food)
-      // “Beef Goulash” stands next to “Beef” as it is.
-      if (`${plainTerms(name)} `.startsWith(`${key} `)) continue
+    // “Grape tomatoes” go under “Tomatoes”, where the book has that heading.
+    const broad = own.map(food => named.get(plainTerms(kindOfFood(food))) ?? food)
+    for (const [key, food] of new Map(broad.map(one => [plainTerms(one), one]))) {
       const heading = remember(foods, key, () => ({ key, name: headingOf(food), recipes: [] }))
       heading.recipes.push({ key: `${key}/${indexKey}`, name, page })
     }
     return { key: `/${indexKey}`, name, page }
   })
-  return inOrder([...foods.values(), ...titles], locale)
+  // “Beef Goulash” alone needs no “Beef” over it.
+  const tellsMore = ({ key, recipes: under }) => under.some(({ name }) => !`${plainTerms(name)} `.startsWith(`${key} `))
+  return inOrder([...[...foods.values()].filter(tellsMore), ...titles], locale)
 }
 
 /** A food goes with the last recipe under it. */

@@ -31,6 +31,9 @@ const ANIMAL = pattern()`^${anyOfList('meats')}(?=\s)`
 const CUPBOARD = pattern()`${anyOfList('cupboard', 'starters', 'partsOfFruit')}`
 const OPTIONAL = pattern()`${anyOfList('remarks')}`
 const TWO_WORD_FOOD = pattern()`${anyOfList('twoWordFoods')}`
+// Lists also hold tools, totals and other parts of the dish: "2 loaf tins", "Total weight", "1 recipe frosting".
+const TOOL = pattern()`${anyOfList('vessels')}$`
+const NO_FOOD = pattern()`^(?:${anyOfList('inAll')}|${anyOfList('dishParts', 'loneParts', 'titleLabels', 'beforeFood')}$|${DESCRIBING}$)`
 const ONLY_WORDS = /^[\p{L}\p{M}]+(?:['’ -][\p{L}\p{M}]+)*$/u
 // Three words, or six characters of Chinese or Japanese, are more than a food's name.
 const WORDY = / .* |[\u3041-\u9fff]{6}/
@@ -49,6 +52,8 @@ const bare = words =>
     .replace(AFTER_THE_FOOD, '')
     .replace(KIND, '')
 
+const isFood = name => !TOOL.test(name) && !NO_FOOD.test(name)
+
 const isStapleName = name => CUPBOARD.test(name) || [isFlour, isWater, isStock, isSeasoning].some(is => is({ name }))
 
 /** What a row is, as `{ food, isStaple }`: "chicken" for "500g or 1lb of fresh chicken breast". Null where that is unsure. */
@@ -57,7 +62,7 @@ const readFood = cached(name => {
   const choices = (clause.split(NAME_END).find(bare) ?? '').split(OR).map(bare).filter(Boolean)
   // "Cherry or grape tomatoes" are no cherries.
   const named = choices.find(choice => choice.includes(' ')) ?? choices[0]
-  if (!named || !ONLY_WORDS.test(named)) return null
+  if (!named || !ONLY_WORDS.test(named) || !isFood(named)) return null
   const isStaple = choices.some(isStapleName)
   return { food: (!isStaple && ANIMAL.exec(named)?.[0]) || named, isStaple }
 })
@@ -66,7 +71,13 @@ const readFood = cached(name => {
 function partInTitle({ food, isStaple }, titleTerms, isHeavy) {
   const words = isStaple ? [] : food.split(' ')
   const parts = [food, words.at(-1), isHeavy && words.length === 2 && !TWO_WORD_FOOD.test(food) && words[0]]
-  return parts.find(part => part && titleTerms.includes(` ${plainTerms(part)} `))
+  return parts.find(part => part && isFood(part) && titleTerms.includes(` ${plainTerms(part)} `))
+}
+
+/** "tomatoes" for "grape tomatoes", but '' for "sweet potatoes" and "peanut butter", which are no kinds of those. */
+export function kindOfFood(food) {
+  const [, last = ''] = food.split(' ')
+  return TWO_WORD_FOOD.test(food) || isStapleName(last) ? '' : last
 }
 
 const gramsOf = row => (row.quantity ? roughGrams(row, findUnit(row.unit)?.list === 'pinches' ? 1 : GRAMS_A_PIECE) : 0)

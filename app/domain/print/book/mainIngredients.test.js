@@ -21,6 +21,12 @@ test.each([
   'olive oil',
   'Puderzucker',
   'ham (optional)',
+  'thermos, ½l capacity each',
+  'loaf pans',
+  'Total weight',
+  'Glaze',
+  'half and half',
+  'cooked, mashed pumpkin',
   'whatever nice vegetables are left',
 ])('“%s” gives no entry', name => {
   expect(foodsOf('Supper', [500, 'g', name])).toEqual([])
