@@ -1,5 +1,5 @@
 import { readLayout } from '../../app/domain/print/index.js'
-import { atOneBatch, isTable, rowTexts } from '../../test/print/rowTexts.js'
+import { atOneBatch, isTable, rowTexts, straightened } from '../../test/print/rowTexts.js'
 
 // In points. Engines round the paper's size to their own pixels.
 const SLACK = 1
@@ -14,7 +14,7 @@ const RIGHT_TO_LEFT = /[\u0590-\u06ff]/
 
 export function readable(text, isReordered) {
   const hasFonts = process.env.CI || process.env.RECIPES_DIR
-  const kept = (hasFonts ? text : text.replace(EAST_ASIAN, ''))
+  const kept = straightened(hasFonts ? text : text.replace(EAST_ASIAN, ''))
     .replace(SHAPED, '')
     .normalize('NFKC')
     .replace(/[\s\u00ad-]/g, '')

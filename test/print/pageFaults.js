@@ -68,7 +68,7 @@ export function areaOf(print, preset, page = 0, bindingMm = 0) {
 function faultsOfPage(blocks, area, groups) {
   const faults = []
   const body = blocks.filter(block => !RUNNING.includes(block.role))
-  if (!body.some(block => textOf(block) || block.role === 'photos')) faults.push('is blank')
+  if (!body.some(block => textOf(block) || ['photos', 'plate'].includes(block.role))) faults.push('is blank')
 
   const marks = blocks.flatMap(block => block.marks.map(mark => ({ ...inkOf(mark), role: block.role })))
   marks.forEach((mark, index) => {

@@ -1,7 +1,13 @@
 import { formatAmount } from '../../app/domain/amounts/index.js'
 
+/** A book curls its quotation marks. */
+export const straightened = text => text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"')
+
 /** Text with nothing left that wrapping may add or take away. */
-export const squeezed = text => text.normalize().replace(/[\s\u00ad]/g, '')
+export const squeezed = text =>
+  straightened(text)
+    .normalize()
+    .replace(/[\s\u00ad]/g, '')
 
 /** Whether the amounts stand in columns of their own, apart from the names. */
 export const isTable = ({ show, batches }) => show.percentages || batches.length > 0

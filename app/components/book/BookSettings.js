@@ -25,6 +25,21 @@ const IndexButton = observer(function IndexButton({ pages, onOpen }) {
   )
 })
 
+const ReorderButton = observer(function ReorderButton({ bookId, pages }) {
+  const { books } = useStore()
+  const { closerOrder, progress } = pages.get()
+  if (!closerOrder) return null
+  return (
+    <Button
+      title='Reorder for fewer ruled pages'
+      variant='quiet'
+      icon='book-open-variant'
+      disabled={progress !== undefined}
+      onPress={() => books.reorder(bookId, closerOrder)}
+    />
+  )
+})
+
 const TitlePicture = observer(function TitlePicture({ book }) {
   const { books, library } = useStore()
   const covered = coveredRecipes(book, library.summaries)
@@ -77,6 +92,7 @@ export default observer(function BookSettings({ book, printing, pages }) {
       <View style={layout.wrap}>
         <Button title='Edit the title page' variant='quiet' icon='pencil-outline' onPress={() => setEditing(true)} />
         {book.index && <IndexButton pages={pages} onOpen={setIndex} />}
+        <ReorderButton bookId={book.id} pages={pages} />
       </View>
       <IndexSheet bookId={book.id} index={index} onClose={() => setIndex(null)} />
       <BookDetailsSheet visible={isEditing} book={book} onClose={() => setEditing(false)} />

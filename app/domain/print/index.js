@@ -7,6 +7,7 @@ export {
   chosenRevision,
   coveredRecipes,
   entriesByTitle,
+  inOrderOf,
   keeperOrCurrent,
   titlePageRecipe,
   withMoved,

@@ -9,6 +9,7 @@ import {
   withChapterFor,
   withEntriesPlaced,
   entriesByTitle,
+  inOrderOf,
   readBookOptions,
   withMoved,
   withoutRecipes,
@@ -131,6 +132,10 @@ export class BookStore {
 
   sortByTitle(id) {
     return this.changeWithUndo(id, () => entriesByTitle(this.rowsOf(this.get(id))), 'Sorted by title.')
+  }
+
+  reorder(id, entryIds) {
+    return this.changeWithUndo(id, entries => inOrderOf(entries, entryIds), 'Short recipes now face one another.')
   }
 
   takeOut(id, { entry, title }) {

@@ -1,6 +1,6 @@
 import { when } from 'mobx'
 
-import { ingredient, recipe, revise } from '../../../test/builders'
+import { ingredient, recipe, revise, step } from '../../../test/builders'
 import { answering, memoryDevice } from '../../../test/memoryApp'
 import { blocksOf, textOf } from '../../../test/print/pageFaults'
 import { withChapterHeads } from '../../domain/print'
@@ -44,6 +44,26 @@ test('the contents and the first recipes show before the others have been read',
   const whole = await finished(print)
   expect(textsOf(whole, 'contents')).toEqual(['E 4', 'A 6', 'B 7', 'C 8', 'D 9', 'F 10'])
   expect(whole.pages[6]).toEqual(opening.pages[6])
+  stop()
+})
+
+test('a book offers an order that needs no ruled pages, and changes only when that is taken', async () => {
+  const recipes = Object.entries({ A: 1, B: 40, C: 1, D: 40 }).map(([title, length]) =>
+    recipe({ title, ingredients: [ingredient(1, 'g', 'salt')], steps: Array.from({ length }, () => step('Stir.')) }),
+  )
+  const { books } = await memoryDevice().launch({ recipes })
+  await books.create({ title: 'Ours', contents: false, facingPages: true, sharesPages: false })
+  const [{ id }] = books.all
+  await books.addRecipes(id, recipes)
+  const print = books.printOf(id)
+  const stop = print.start()
+  const before = await finished(print)
+  expect([textsOf(before, 'title').join(''), blocksOf(before, 'writing').length]).toEqual(['ABCD', 2])
+
+  await books.reorder(id, before.closerOrder)
+  const after = await finished(print)
+  expect([textsOf(after, 'title').join(''), blocksOf(after, 'writing').length]).toEqual(['BACD', 0])
+  expect(after.closerOrder).toBeNull()
   stop()
 })
 

@@ -83,6 +83,13 @@ export function withRestored(entries, former) {
   return [...byId.values()]
 }
 
+/** The entries with these ids in this order, and then any others. */
+export function inOrderOf(entries, ids) {
+  const places = new Map(ids.map((id, at) => [id, at]))
+  const placeOf = ({ id }) => places.get(id) ?? ids.length
+  return [...entries].sort((a, b) => placeOf(a) - placeOf(b))
+}
+
 export const entriesByTitle = rows => sortRecipes(rows, 'title').map(row => row.entry)
 
 /** The summaries of a book's recipes that have a cover, in its order. */

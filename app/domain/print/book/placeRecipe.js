@@ -1,4 +1,4 @@
-import { layOutAtSize, layOutRecipe, mightFitIn } from '../layout/layOutRecipe.js'
+import { evenSpread, layOutAtSize, layOutRecipe, mightFitIn } from '../layout/layOutRecipe.js'
 import { liesOnRight } from './createBinder.js'
 
 // The least share of a page on which a longer recipe may start.
@@ -31,5 +31,40 @@ function sharing(content, layout, setup, { above, alone, lastPage, facingPages }
 export function placeRecipe(content, layout, setup, place) {
   const alone = layOutRecipe(content, layout, setup)
   const shared = place.above && sharing(content, layout, setup, { ...place, alone })
-  return shared || { ...alone, needsFiller: place.facingPages && wantsSpread(alone) && !liesOnRight(place.lastPage) }
+  const shape = { isOdd: alone.pageCount % 2 === 1, startsLeft: wantsSpread(alone) }
+  const needsFiller = !shared && place.facingPages && shape.startsLeft && !liesOnRight(place.lastPage)
+  return { ...(shared || alone), content, shape, needsFiller }
+}
+
+/**
+ * A recipe on facing pages, once nothing more will join its last page. It takes as many pages as before. If it
+ * `hasSparePage` after it, its cover may leave it for that page, as `plate`.
+ */
+export function settleRecipe(placed, layout, setup, hasSparePage) {
+  const { content, pageCount, sharesPage } = placed
+  if (sharesPage) return placed
+  if (hasSparePage && content.cover && layout.coverPlace === 'end') {
+    const bare = layOutRecipe({ ...content, cover: null }, layout, setup)
+    if (bare.pageCount === pageCount) return { ...bare, plate: content.cover }
+  }
+  return evenSpread(content, layout, setup, placed)
+}
+
+/**
+ * A chapter's recipes in an order near their own that leaves fewer pages spare: one with an odd number of pages waits
+ * for the next such, and the two fill their spreads together.
+ */
+export function inSpreads(recipes) {
+  const opener = liesOnRight(recipes[0].follows + 1) && recipes.find(({ shape }) => shape.isOdd && !shape.startsLeft)
+  const order = opener ? [opener] : []
+  let waiting = null
+  for (const recipe of recipes.filter(one => one !== opener)) {
+    if (!recipe.shape.isOdd) order.push(recipe)
+    else if (!waiting) waiting = recipe
+    else {
+      order.push(...(recipe.shape.startsLeft && !waiting.shape.startsLeft ? [recipe, waiting] : [waiting, recipe]))
+      waiting = null
+    }
+  }
+  return waiting ? [...order, waiting] : order
 }

@@ -6,17 +6,18 @@ import { makeVoices } from '../content/voices.js'
 import { drawPrint } from '../html/drawPrint.js'
 import { fitAdvice } from '../layout/fitAdvice.js'
 import { openFlow } from '../layout/openFlow.js'
+import { pourPlate } from '../layout/photoBlocks.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
 import { addHeader } from '../layout/runningBlocks.js'
 import { breaksAWord } from '../layout/textLines.js'
 import { PRINT_RANGES, readLayout } from '../presets/layoutSchema.js'
-import { POINTS_PER_MM } from '../presets/papers.js'
+import { measurePage, PAPERS, POINTS_PER_MM } from '../presets/papers.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { pourCopyright, pourDedication, pourIntroduction } from './authorPages.js'
 import { chapterIdOf, intoChapters } from './bookChapters.js'
 import { listIndex, withoutStruckOut } from './bookIndex.js'
 import { mainIngredients } from './mainIngredients.js'
-import { placeRecipe } from './placeRecipe.js'
+import { inSpreads, placeRecipe, settleRecipe } from './placeRecipe.js'
 import { chosenRevision, listedName, titleToday } from './bookEntries.js'
 import { readBookOptions } from './bookSchema.js'
 import { createBinder, liesOnRight } from './createBinder.js'
@@ -24,6 +25,7 @@ import { pourTitlePage } from './displayPages.js'
 import { pourChapterOpening, pourContents, pourIndex } from './listPages.js'
 
 const MOST_NAMED = 3
+const BOOK_TYPE_PT = 11
 const INDEX_SCALE = 0.85
 
 /** "“Soup”, “Stew” and 4 more". */
@@ -36,7 +38,7 @@ export function someTitles(titles) {
 const describerOf =
   ({ document, revision, title, tags }, options) =>
   layout =>
-    describeRecipe(document, revision.id, layout, { ...options, scale: 1, names: { title, tags } })
+    describeRecipe(document, revision.id, layout, { ...options, scale: 1, isInBook: true, names: { title, tags } })
 
 function adjustmentsOf(recipes, layout, fillerCount, adviceOn) {
   const isLong = ({ pageCount }) => pageCount > 1
@@ -52,6 +54,11 @@ function adjustmentsOf(recipes, layout, fillerCount, adviceOn) {
     about(recipe => recipe.sideStrays, `The text needs a side width other than ${layout.sideWidthPercent}% in`),
     about(recipe => recipe.breaksAWord, 'A word is wider than the page, and so is broken with a hyphen, in'),
     about(recipe => recipe.isRepeated, 'The same revision is chosen more than once, and prints once, for'),
+    recipes.filter(isLong).length > recipes.length / 2 &&
+      measurePage(layout).width <= PAPERS.Book7x10.width &&
+      !layout.fitToOnePage &&
+      layout.fontPt > BOOK_TYPE_PT &&
+      'Most recipes run past one page. The Paperback preset’s type and margins suit small paper better.',
     fillerCount > 0 && `Lying open takes ${sayCount(fillerCount, 'more page')}, ruled for writing on.`,
   ].filter(Boolean)
 }
@@ -104,17 +111,23 @@ const setupOf = (book, layout) => ({
   binding: isOnCards(layout) ? 0 : book.bindingMm * POINTS_PER_MM,
 })
 
-/** What `placeRecipe` gives, with its headers. Notes on the recipe what the book will have to say of it. */
-function setRecipe(recipe, layout, setup, options, place) {
-  const content = describerOf(recipe, options)(layout)
-  const placed = placeRecipe(content, layout, { ...setup, hasHeader: true }, place)
-  const { flow, plan, change, pageCount } = placed
+function headedPages({ flow, pageCount }, name, layout) {
   // Cards come apart, so each says which of its recipe's it is.
   const placeOf = page => (isOnCards(layout) ? `${page + 1} of ${pageCount}` : '')
-  for (let page = 1; page < pageCount; page++) addHeader(flow, page, recipe.name, placeOf(page))
+  for (let page = 1; page < pageCount; page++) addHeader(flow, page, name, placeOf(page))
+  return flow.sheets.pages
+}
+
+/** What `placeRecipe` gives. Notes on the recipe what the book will have to say of it. */
+function setRecipe(recipe, layout, setup, options, place) {
+  const content = describerOf(recipe, options)(layout)
+  const placed = placeRecipe(content, layout, setup, place)
+  const { flow, plan, change, pageCount } = placed
   const hasColumns = content.groups.length > 0 && !content.batches && !change.ingredientPlacement
   Object.assign(recipe, {
     pageCount,
+    shape: placed.shape,
+    follows: place.lastPage,
     sideStrays: plan.strays && !layout.savesPages,
     breaksAWord: breaksAWord(flow.sheets.pages),
     foods: mainIngredients({ ...recipe.revision, title: recipe.title }),
@@ -129,7 +142,8 @@ const hasWords = text => /[^\s\p{C}]/u.test(text)
 /**
  * Lays a book out a part at a time. It yields the pages so far, as a print with a `progress` from 0 to 1, and returns the
  * finished print. `entries` isn't read until the title page has been yielded. An entry that is only `{ unread: row }`
- * takes its place in the contents, and the book stops short of it, unfinished.
+ * takes its place in the contents, and the book stops short of it, unfinished. The finished print's `closerOrder`, if any, lists
+ * the entries' ids in an order that needs fewer ruled pages.
  */
 export function* layOutBook(entries, preset, options = {}) {
   const book = readBookOptions(options)
@@ -140,7 +154,7 @@ export function* layOutBook(entries, preset, options = {}) {
   const layout = { ...settings, show, savesPages: book.savesPages, fitToOnePage: isCards || settings.fitToOnePage }
   const facingPages = book.facingPages && !isCards
   const setup = setupOf(book, layout)
-  const content = { voices: makeVoices(layout.typeface) }
+  const content = { voices: makeVoices(layout.typeface, setup) }
   const binder = createBinder(content, layout, setup, { title, isTwoSided: setup.binding > 0 || facingPages })
   const { pages, soFar } = binder
   const pagesOf = (pour, { size, isTight }) => {
@@ -190,6 +204,16 @@ export function* layOutBook(entries, preset, options = {}) {
 
   let done = 0
   let fillerCount = 0
+  const recipeSetup = { ...setup, hasHeader: true }
+  /** Gives the `last` recipe its final pages. Returns whether its cover has filled the spare page. */
+  function settle(last, words, hasSparePage) {
+    if (!last || !facingPages) return false
+    const { recipe, placed } = last
+    const settled = settleRecipe(placed, layout, recipeSetup, hasSparePage)
+    if (settled !== placed) binder.putAt(recipe.page - 1, headedPages(settled, recipe.name, layout), words)
+    if (settled.plate) addPart(flow => pourPlate(flow, settled.plate, layout), words)
+    return Boolean(settled.plate)
+  }
   for (const chapter of chapters) {
     const words = chapter.title ?? ''
     if (chapter.title) {
@@ -197,20 +221,24 @@ export function* layOutBook(entries, preset, options = {}) {
       chapter.page = pages.length + 1
       addList(flow => pourChapterOpening(flow, chapter), '')
     }
-    let above = null
+    let last = null
     for (const recipe of chapter.items) {
       if (!recipe.document) return soFar({ progress: 0 })
-      const place = { above, lastPage: pages.length, facingPages }
-      const { flow, sharesPage, needsFiller } = setRecipe(recipe, layout, setup, options, place)
-      if (needsFiller) {
+      const above = book.sharesPages && !isCards && last?.placed.flow
+      const placed = setRecipe(recipe, layout, recipeSetup, options, { above, lastPage: pages.length, facingPages })
+      const { sharesPage, needsFiller } = placed
+      const hasPlate = !sharesPage && settle(last, words, needsFiller)
+      if (needsFiller && !hasPlate) {
+        chapter.hasFiller = true
         addPart(ruleForWriting, words)
         fillerCount++
       }
       recipe.page = pages.length + (sharesPage ? 0 : 1)
-      binder[sharesPage ? 'runOn' : 'add'](flow.sheets.pages, words)
-      if (book.sharesPages && !isCards) above = flow
+      binder[sharesPage ? 'runOn' : 'add'](headedPages(placed, recipe.name, layout), words)
+      last = { recipe, placed }
       yield soFar({ progress: ++done / (recipes.length + 1) })
     }
+    settle(last, words, false)
   }
 
   const index = listIndex(recipes, options.locale)
@@ -222,7 +250,9 @@ export function* layOutBook(entries, preset, options = {}) {
   }
   lists.forEach(layOutAgain => layOutAgain())
   const unprinted = arranged.filter(({ items, text }) => !items.length && hasWords(text)).map(({ title }) => title)
+  const closer = chapters.flatMap(({ items, hasFiller }) => (hasFiller ? inSpreads(items) : items))
   return soFar({
+    closerOrder: closer.some((recipe, at) => recipe !== recipes[at]) ? closer.map(recipe => recipe.indexKey) : null,
     recipes: recipes.map(({ document, revision, name, page, pageCount }) => ({
       recipeId: document.id,
       revisionId: revision.id,

@@ -2,6 +2,7 @@ import fc from 'fast-check'
 
 import { caseCount, generateRecipe } from '../../../../test/builders/generate.js'
 import { cooked, ingredient, recipe, revise, stamp, step } from '../../../../test/builders/index.js'
+import { withPhotos } from '../../../../test/builders/withPhotos.js'
 import { arbitraryPreset } from '../../../../test/print/arbitraryPreset.js'
 import { areaOf, blocksByRecipe, blocksOf, pageFaults, textFaults, textOf } from '../../../../test/print/pageFaults.js'
 import { squeezed } from '../../../../test/print/rowTexts.js'
@@ -81,6 +82,74 @@ test('only a two-page recipe that would start on the right is moved, by a page r
   expect(pagesOfTitles(book)).toEqual(['Long 4', 'Short 6', 'Longer 8', 'Last 10'])
   expect(blocksOf(book, 'writing')).toHaveLength(1)
   expect(book.adjustments).toEqual(['Lying open takes 1 more page, ruled for writing on.'])
+})
+
+test('a spare page shows the cover of the recipe that faces it, and that cover prints once', () => {
+  const entries = entriesOf([withPhotos(titled('Short'), 1), titled('Long', [], 40)])
+  const options = { contents: false, facingPages: true, hasPhotos: true }
+  const book = renderBook(entries, { ...everyday, coverPlace: 'end' }, options)
+  expect([...pagesOfTitles(book), ...pagesWith(book, 'plate')]).toEqual(['Short 2', 'Long 4', ' 3'])
+  expect([...blocksOf(book, 'cover'), ...book.adjustments, ...pageFaults(book, everyday)]).toEqual([])
+  expect(pagesWith(renderBook(entries, { ...everyday, coverPlace: 'above' }, options), 'cover')).toEqual([' 2'])
+})
+
+test('a recipe that only just runs on has its list on the left and its whole method on the right', () => {
+  const document = revise(titled('Stew', [], 27), () => ({
+    description: 'We make it every winter. '.repeat(45),
+    ingredients: Array.from({ length: 12 }, () => ingredient(1, 'g', 'salt')),
+  }))
+  const book = renderBook([{ document }], everyday, { contents: false, facingPages: true })
+  const count = role => book.pages.slice(1, 3).map(blocks => blocks.filter(block => block.role === role).length)
+  expect(['ingredient', 'step', 'header', 'footer'].map(role => count(role).join())).toEqual([
+    '12,0',
+    '0,27',
+    '0,1',
+    '1,1',
+  ])
+})
+
+test('a page’s details run together in small type, without its keywords or its long address', () => {
+  const document = revise(titled('Pie'), () => ({
+    description: 'Tip: chill it.\nNote: it keeps.\n\nPrep time: 5 min\nOven: 180 °C\nKeywords: best pie',
+    source: 'Cook A, https://www.example.com/best-pie?from=feed',
+  }))
+  const book = renderBook([{ document }], everyday)
+  const lines = blocksOf(book, 'headnote').map(block => [textOf(block).replace(/\s+/g, ' '), block.marks[0].size < 12])
+  expect(lines).toEqual([
+    ['Tip: chill it.', false],
+    ['Note: it keeps.', false],
+    ['Prep time: 5 min Oven: 180 °C', true],
+  ])
+  expect(textsOf(book, 'remark')).toContain('Source: Cook A, example.com')
+  expect(renderBook([{ document }], everyday, { tags: true }).html).toContain('best pie')
+})
+
+test('quotation marks curl, and inches don’t', () => {
+  const dedication = `Gran's "good" 9" tin, and the cooks' 'best' 8" one`
+  const book = renderBook(entriesOf([titled('A')]), everyday, { dedication })
+  expect(textsOf(book, 'prose')).toEqual(['Gran’s “good” 9" tin, and the cooks’ ‘best’ 8" one'])
+})
+
+test('an author whose type is too large for the paper is told of the preset for it', () => {
+  const entries = entriesOf([titled('Long', [], 42)])
+  expect(renderBook(entries, { ...everyday, paper: 'A5' }).adjustments.join()).toContain('Paperback')
+  expect(renderBook(entries, everyday).adjustments).toEqual([])
+})
+
+test('a food’s heading has all of its recipes, and those with a kind of it', () => {
+  const made = ([title, name]) => recipe({ title, ingredients: [ingredient(500, 'g', name)] })
+  const dishes = {
+    Mash: 'potatoes',
+    'Potato Pie': 'potatoes',
+    Chips: 'russet potatoes',
+    Hash: 'sweet potatoes',
+    'Beef Tea': 'beef',
+  }
+  const { index } = renderBook(entriesOf(Object.entries(dishes).map(made)), everyday)
+  const headings = index
+    .filter(line => line.recipes)
+    .map(line => [line, ...line.recipes].map(({ name }) => name).join())
+  expect(headings).toEqual(['Potatoes,Chips,Mash,Potato Pie', 'Sweet potatoes,Hash'])
 })
 
 test('the binding margin and the page’s number change sides', () => {
@@ -238,6 +307,8 @@ test('the title page comes before any recipe is read, and progress only grows', 
 const POOL = [
   titled('Tea'),
   titled('Toast'),
+  withPhotos(titled('Jam'), 1),
+  withPhotos(titled('Stew', [], 25), 1),
   ...Object.values(hardRecipes()),
   ...[1, 2, 3].map(seed => generateRecipe({ seed, steps: seed * 9 })),
 ]
@@ -255,12 +326,13 @@ const arbitraryOptions = fc.record({
   copyright: fc.constantFrom('', ' \n', '© Cook A'),
   introduction: fc.constantFrom('', `${'We cooked it again. '.repeat(70)}\n\n`.repeat(3)),
   notes: fc.boolean(),
+  hasPhotos: fc.boolean(),
 })
 
 test('any book keeps the page rules, and every number in its contents and index is right', () => {
   const arbitraryDocuments = fc.shuffledSubarray(POOL, { minLength: 1, maxLength: 4 })
   const property = fc.property(arbitraryDocuments, arbitraryPreset, arbitraryOptions, (documents, preset, options) => {
-    const book = renderBook(entriesOf(documents), plainPreset(preset), options)
+    const book = renderBook(entriesOf(documents), plainPreset({ ...preset, coverPlace: 'end' }), options)
     const bindingMm = preset.paper === 'Card4x6' ? 0 : options.bindingMm
     const rolesOn = number => book.pages[number - 1].map(block => block.role)
     // Only the back of a leaf may be blank, before a part that opens on the right.

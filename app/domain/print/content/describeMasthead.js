@@ -1,7 +1,7 @@
-import { formatQuantity } from '../../amounts/index.js'
+import { formatQuantity, spellRuns } from '../../amounts/index.js'
 import { isChange } from '../../compare/index.js'
 import { EXTRAS, listExtras, readYieldUnit, yieldText } from '../../recipe/index.js'
-import { formatDate, sayCount } from '../../words/index.js'
+import { anyOfList, formatDate, pattern, sayCount } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { markedWords } from './describeRows.js'
 
@@ -43,21 +43,53 @@ function describeChanges({ parent, comparison }, options) {
 
 const shownExtras = ({ revision, show }) => listExtras(revision).filter(({ field }) => show[field.key])
 
-/** The description, a line at a time so that it can pass from page to page. A blank line starts a paragraph. */
+// "Prep time: 15 min", but not the sentence "Tip: chill it first."
+const DETAIL = /^\p{L}[^:.!?]{0,23}: .*[^.!?:\s]\s*$/u
+const TAGS = pattern()`^${anyOfList('tagLabels')}:`
+const ADDRESS = /https?:\/\/(?:www\.)?([^\s/?#]+)[^\s)]*/g
+
+/** Lines such as times and nutrition as one paragraph, with their labels in italics. */
+function runTogether(lines, { voices, show, isInBook }) {
+  return lines
+    .filter(runs => !isInBook || show.tags || !TAGS.test(spellRuns(runs)))
+    .flatMap((runs, line) => {
+      let toValue = spellRuns(runs).indexOf(':') + 1
+      const voiced = runs.flatMap(run => {
+        const label = run.text.slice(0, toValue)
+        toValue -= label.length
+        return [
+          { ...voices.aside(label), underline: run.underline },
+          { ...run, text: run.text.slice(label.length) },
+        ]
+      })
+      return [line > 0 && voices.plain('\u00a0\u00a0 '), ...voiced]
+    })
+}
+
+/**
+ * The description, a line at a time so that it can pass from page to page. A blank line starts a paragraph. One that is
+ * only a list of details is run together, and `isSmall`.
+ */
 export function describeHeadnote(source) {
   const { voices, changes } = source
-  const lines = []
+  const paragraphs = []
   for (const { field, text } of shownExtras(source).filter(extra => extra.field.prose)) {
-    lines.push({ runs: [], startsParagraph: true })
+    paragraphs.push([[]])
     for (const run of markedWords(text, changes?.comparison[field.key].words, voices.plain)) {
       run.text.split(/(\n\s*)/).forEach((piece, at) => {
-        if (at % 2) lines.push({ runs: [], startsParagraph: piece.includes('\n', 1) })
-        else lines.at(-1).runs.push({ ...run, text: piece })
+        const lines = paragraphs.at(-1)
+        if (at % 2 === 0) lines.at(-1).push({ ...run, text: piece })
+        else if (piece.includes('\n', 1)) paragraphs.push([[]])
+        else lines.push([])
       })
     }
   }
-  return lines
-    .map(({ runs, startsParagraph }) => ({ text: measureParagraph(runs), startsParagraph }))
+  return paragraphs
+    .flatMap(lines =>
+      lines.length > 1 && lines.every(runs => DETAIL.test(spellRuns(runs)))
+        ? { text: measureParagraph(runTogether(lines, source)), startsParagraph: true, isSmall: true }
+        : lines.map((runs, at) => ({ text: measureParagraph(runs), startsParagraph: !at })),
+    )
     .filter(({ text }) => text.text.trim())
 }
 
@@ -79,7 +111,9 @@ export function describeMasthead(source) {
   const remarks = [
     ...shownExtras(source)
       .filter(({ field }) => !field.prose)
-      .map(({ field, text }) => [voices.quiet(`${field.label}: ${text}`)]),
+      .map(({ field, text }) => [
+        voices.quiet(`${field.label}: ${source.isInBook ? text.replace(ADDRESS, '$1') : text}`),
+      ]),
     show.revisionLabel && [
       voices.quiet([`Revision ${revision.number}`, ...label].join(SEPARATOR)),
       summary && voices.aside(SEPARATOR + summary),

@@ -74,10 +74,10 @@ export function describeRecipe(document, revisionId, layout, given = {}) {
 
   const { show } = layout
   const revision = { ...written, title: titleAt(document, written), tags: written.tags ?? document.tags }
-  const voices = makeVoices(layout.typeface)
+  const voices = makeVoices(layout.typeface, given)
   const changes = show.changes ? changesSinceParent(document, revision) : null
   const options = { scale, units, locale, region, decimalMark, choices: amountChoices(document) }
-  const source = { revision: { ...revision, ...given.names }, show, options, voices, changes }
+  const source = { revision: { ...revision, ...given.names }, show, options, voices, changes, isInBook: given.isInBook }
   source.variant = findLine(document, revisionId).name
   source.author = revisionAuthor(document, revision)
   // A summary may well quote the last tester.

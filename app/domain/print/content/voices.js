@@ -3,12 +3,18 @@ const TEXT_FACES = {
   sans: { regular: 'sans', italic: 'sansItalic', bold: 'sansBold' },
 }
 
-const voice =
-  (face, ink, underline = false) =>
-  text => ({ text, face, ink, underline })
+// A mark after a figure stands for inches or feet, and stays straight.
+const curled = text =>
+  /['"]/.test(text)
+    ? text
+        .replace(/(?<![^\s(])"([^"\n]*[^"\s\p{N}])"/gu, '“$1”')
+        .replace(/(?<![^\s(“])'(?=\p{L})/gu, '‘')
+        .replace(/(?<=[\p{L}.,!?])'/gu, '’')
+    : text
 
 /** Each turns text into a run of that kind. Titles and headings are in the serif whatever the typeface. */
-export function makeVoices(typeface) {
+export function makeVoices(typeface, { isInBook } = {}) {
+  const voice = (face, ink) => text => ({ text: isInBook ? curled(text) : text, face, ink, underline: false })
   const { regular, italic, bold } = TEXT_FACES[typeface]
   return {
     title: voice('serifBold', 'ink'),

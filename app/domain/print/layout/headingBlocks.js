@@ -31,9 +31,11 @@ export function mastheadBlocks({ title, facts, remarks }, area, style) {
 
 export const headnoteBlocks = (lines, width, style) =>
   lines.map(
-    ({ text, startsParagraph }) =>
+    ({ text, startsParagraph, isSmall }) =>
       () =>
-        block('headnote', textLines(text, style, { width }), { gap: startsParagraph ? style.stepSpace : 0 }),
+        block('headnote', textLines(text, style, { width, size: isSmall ? style.smallSize : style.size }), {
+          gap: startsParagraph ? style.stepSpace : 0,
+        }),
   )
 
 export function headingBlock(text, width, style) {

@@ -77,8 +77,37 @@ function fewestPages(content, layout, setup, first) {
   return best
 }
 
+/** A cover that had to move beside the title is small only where a larger one would cost something. */
+function withLargerCover(content, layout, setup, best) {
+  if (!best.change.coverPlace || layout.coverSize === 'small') return best
+  const larger = arranged(
+    content,
+    layout,
+    { ...setup, size: best.flow.style.size },
+    { ...best.change, coverSize: 'medium' },
+  )
+  return isBetter(best, larger) ? best : larger
+}
+
 /** One recipe on pages of its own. To fit, it takes the largest type that gives the fewest pages. */
 export function layOutRecipe(content, layout, setup) {
   const first = layOutAtSize(content, layout, setup)
-  return layout.fitToOnePage ? fewestPages(content, layout, setup, first) : first
+  const best = layout.fitToOnePage ? fewestPages(content, layout, setup, first) : first
+  return withLargerCover(content, layout, setup, best)
+}
+
+const endOf = blocks => Math.max(0, ...blocks.map(({ role, y, height }) => (role === 'footer' ? 0 : y + height)))
+
+/** How far down the emptiest of a recipe's pages is filled, from 0 to 1. */
+const leastFill = ({ flow: { sheets } }) => Math.min(...sheets.pages.map(endOf)) / sheets.paper.height
+
+/** A recipe that only just runs on to the facing page, set again with its list on one page and its method on the other. */
+export function evenSpread(content, layout, setup, placed) {
+  if (placed.pageCount !== 2 || !layout.savesPages || leastFill(placed) > 0.5) return placed
+  const change = { ingredientPlacement: 'top', methodFaces: true }
+  const onTwo = { ...setup, size: placed.flow.style.size, pageLimit: 2 }
+  return [1, 2]
+    .map(ingredientColumns => arranged(content, layout, onTwo, { ...change, ingredientColumns }))
+    .filter(other => other?.pageCount === 2 && other.plan.listEndsOn === 0)
+    .reduce((best, other) => (leastFill(other) > leastFill(best) ? other : best), placed)
 }

@@ -98,3 +98,15 @@ export function pourCoverAtEnd(flow, cover, layout) {
   flow.pour(readySection([centredCover(flow, cover, layout, room)]), { gap })
   return true
 }
+
+/** The cover on a page of its own, a little above the middle. */
+export function pourPlate(flow, cover, layout) {
+  const { sheets, end } = flow
+  const coverShape = layout.coverShape === 'wide' && sheets.emptyHeight > sheets.width ? 'tall' : layout.coverShape
+  const plate = centredCover(flow, cover, { ...layout, coverShape }, sheets.bottom - end.y)
+  sheets.place(0, { role: 'plate' }, plate.lines, {
+    x: 0,
+    y: end.y + (sheets.bottom - end.y - plate.height) * 0.4,
+    width: sheets.width,
+  })
+}

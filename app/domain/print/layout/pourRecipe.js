@@ -40,7 +40,7 @@ function stepsRoundList(steps, width, height, style) {
 /**
  * Pours what `describeRecipe` gave. Returns the plan of columns that it followed, with the page where the list ends as
  * `listEndsOn`. It `lacksCover` if that was to end it and found no room.
- * If the layout `flowsUnder`, the method widens below side ingredients.
+ * If the layout `flowsUnder`, the method widens below side ingredients. With `methodFaces` it starts a page.
  */
 export function pourRecipe(flow, content, layout) {
   const { sheets, style } = flow
@@ -62,6 +62,7 @@ export function pourRecipe(flow, content, layout) {
   const flowsUnder = layout.flowsUnder && ingredients.page === headnote.page && !headnote.isTop
   const listTop = () =>
     headnote.y + style.sectionSpace + headingBlock('Method', sheets.width, style).height + style.headingSpace
+  if (layout.methodFaces) flow.turnPage()
   flow.pour(
     {
       heading: 'Method',
@@ -71,7 +72,7 @@ export function pourRecipe(flow, content, layout) {
           : stepBlocks(content.steps, width, style),
       frameOn: page => ({ x: xOn(page), width: sheets.width - xOn(page) }),
     },
-    { after: isSide ? headnote : ingredients },
+    { after: isSide ? headnote : flow.end },
   )
 
   flow.pour({
