@@ -63,7 +63,7 @@ const TheirChanges = observer(function TheirChanges({ document, revision, reply,
   const [doubt] = reply.doubts
   const outcome = made.length
     ? `Their stars go on what they cooked. Your recipe isn’t changed unless you keep any of this.${reply.scale === 1 ? '' : ' Amounts here are unscaled.'}`
-    : `Nothing: their stars go on ${revisionInWords(revision)}.`
+    : `No change was found, so their stars go on ${revisionInWords(revision)}.`
   return (
     <>
       <Heading>What they changed</Heading>
@@ -158,6 +158,11 @@ export default observer(function ReplyReview({ document, reply }) {
         <WhichRevision document={document} />
       )}
       <Heading>What they thought</Heading>
+      {!reply.rating && (
+        <Text variant='small' tone='muted'>
+          No stars yet. If they gave any, tap the nearest.
+        </Text>
+      )}
       <OpinionFields draft={reply} savedNotes={reply.notes} onChange={replies.edit} />
       {reply.rating && (
         <Button

@@ -288,18 +288,22 @@ export default {
   wrote: 'wrote',
   stars: 'star(s)',
   beforeDay: 'on',
+  gaveIt: 'give it, give them, give these, give this, gave it, gave them, rate it, rate them',
+  wouldBe: 'would be, would have been, could be',
   today: 'today, tonight, this morning',
   yesterday: 'yesterday, last night',
   // What they did.
-  didUse: 'used, went with, cut the, cut back, cut down, reduced, increased, upped, lowered, raised',
+  didUse: 'used, only had, went with, cut the, cut back, cut down, reduced, increased, upped, lowered, raised',
   didAdd: 'added, threw in, put in',
   didSkip:
     "left out, left off, skipped, omitted, forgot, dropped, without, didn't use, didn't add, didn't have, had no",
   didSwap: 'swapped, replaced, substituted, subbed, switched',
   didDouble: 'doubled, double',
   didHalve: 'halved, half the, half a batch, half batch',
-  didCook:
-    'baked, roasted, simmered, boiled, fried, chilled, rested, proofed, proved, kneaded, steamed, marinated, soaked',
+  didCook: `baked, roasted, simmered, boiled, fried, chilled, rested, proofed, proved, kneaded, steamed, marinated, soaked,
+    cooked, grilled, toasted, browned, microwaved, refrigerated, froze`,
+  // "Baked these last night" tells of nothing but the dish.
+  theDish: 'these, them, this, those',
   didOtherwise: 'instead, changed, ran out, it out, them out, made it with, made them with, made mine with',
   didMore: 'more, extra, longer, another, further, additional',
   didLess: 'less, fewer, shorter',
@@ -313,6 +317,8 @@ export default {
     followed, to the letter, really, else, otherwise`,
   // These leave a change what it is.
   oneself: "i, we, i've",
+  // Beside a row, these open a remark, as `oneself` does.
+  remarkOpeners: 'mine, ours, used, only had, skipped, omitted, left out, subbed, swapped, took, needed',
   idleWords: `the, a, an, of, to, from, it, only, just, also, about, some, down, up, my, made, recipe, batch, whole thing, everything,
     amount, instead, though`,
   reasons: 'because, since, as, cos',

@@ -16,7 +16,15 @@ const SCORE = String.raw`(?<![\d/.,])(\d(?:[.,]\d|½)?(?: ?(?:[-–]|${anyOfList
 const STARS = pattern(
   'g',
 )`(?<!${anyOfList('beforeDay')} )${SCORE}(?:[ -]?${anyOfList('stars')}(?! ${anyOfList('outOf')} (?:10|ten))|(?: ?/ ?| ${anyOfList('outOf')} )(?:5|five)(?![\d/]))`
+// "4*", "I'd give it a 4."
+const BARE = pattern(
+  'g',
+)`(?<![\d/.,*])([1-5])\*(?![\d*])|${anyOfList('gaveIt')} (?:a )?([1-5])(?=[.,!]*(?:\n|$)|[.,!]+ )`
+// "Not quite 5 stars", "it would be 5 stars with nuts"
+const WITHHELD = pattern()`${anyOfList('denials', 'wouldBe')}(?: [a-z]+){0,3} $`
 const DRAWN = /(?:[★⭐🌟]\ufe0f? ?)+/gu
+// "4 (the kids say 5)"
+const ASIDE = pattern()`^([1-5]) \((?!${anyOfList('outOf', 'or')})[a-z].*\)$`
 const GREETING = pattern()`^${anyOfList('hellos')}(?: \S+)?[,!]*$`
 const YESTERDAY = pattern()`${anyOfList('yesterday')}`
 const TODAY = pattern()`${anyOfList('today')}`
@@ -32,9 +40,9 @@ function readRating(text, isAsked) {
   const measures = scanAmounts(text)
   const isAmount = ({ index }) => measures.some(({ start, isAmount }) => isAmount && start === index)
   // A number word is read only before a unit.
-  const written = [...text.matchAll(STARS)]
-    .filter(match => !isAmount(match))
-    .map(([, score]) => scanAmounts(`${score} g`))
+  const written = [...text.matchAll(STARS), ...text.matchAll(BARE)]
+    .filter(match => !isAmount(match) && !WITHHELD.test(text.slice(Math.max(0, match.index - 40), match.index)))
+    .map(([, score, given]) => scanAmounts(`${score ?? given} g`))
   const drawn = [...text.matchAll(DRAWN)].map(([stars]) => stars.match(/[★⭐🌟]/gu).length)
   const scores = written.filter(found => found.length).map(asRating)
   // One star by itself is a sign for the word, or an ornament.
@@ -43,9 +51,8 @@ function readRating(text, isAsked) {
     ...drawn.filter(count => count <= 5 && (count > 1 || (isAsked && !measures.length))),
   ])
   if (other !== undefined) return null
-  return (
-    rating ?? (isAsked && !scores.length ? (asRating(measures) ?? (/^\*{1,5}$/.test(text) ? text.length : null)) : null)
-  )
+  if (rating || !isAsked || scores.length || WITHHELD.test(text.slice(0, measures[0]?.start))) return rating
+  return asRating(measures) ?? (/^\*{1,5}$/.test(text) ? text.length : null)
 }
 
 /** The latest day of the past year that a text names, as "3 March", "3/3", "Saturday" and "yesterday" do; or null. */
@@ -128,7 +135,7 @@ export function readReply(document, text, { now, locale }) {
     .map(entry => entry.text)
     .join('\n')
   const read = {
-    rating: answer('rating') ? readRating(answer('rating'), true) : readRating(chat),
+    rating: answer('rating') ? readRating(answer('rating').replace(ASIDE, '$1'), true) : readRating(chat),
     day: readDay(answer('day') || (YESTERDAY.exec(chat)?.[0] ?? ''), now, locale),
   }
   const tester = clip(answer('name') || parts.sender || signed || '', MARK_LIMITS.name - 1)

@@ -114,6 +114,30 @@ test('remarks between quoted lines, or beside them, are about those rows, and an
   expect(read(sent, sheet.replace('2 eggs', '2 eggs (I used 3)')).came).toEqual(['3 eggs'])
 })
 
+test.each([
+  ['200 g sugar', '200 g sugar -- I only had 150 g', { came: ['150 g sugar'], went: ['200 g sugar'] }],
+  ['2 eggs', '2 eggs, used 3', { came: ['3 eggs'], went: ['2 eggs'] }],
+  ['50 g walnuts', '50 g walnuts (skipped)', { went: ['50 g walnuts'] }],
+  ['100 g butter', '100 g butter - I softened it', { doubts: ['I softened it'] }],
+  [BAKE, `${BAKE} Mine took 15 minutes.`, { doubts: ['Mine took 15 minutes.'] }],
+])('what is written after “%s” is a remark, and no part of the row', (row, written, expected) => {
+  expect(read(sent, mailed('Good.', sheet.replace(row, written)))).toMatchObject({ ...UNCHANGED, ...expected })
+})
+
+test('a recipe’s own “I” is no remark, even where they edit its sentence', () => {
+  const own = 'Shape it. I like to chill it for 20 minutes.'
+  const [document, text] = send(bread({ steps: [step(own), step(BAKE)] }))
+  expect(read(document, text)).toMatchObject({ ...UNCHANGED, notes: '' })
+  expect(read(document, text.replace('for 20', 'for 30')).came).toEqual([own.replace('20', '30')])
+})
+
+test('stars are read past an aside, and a name under a long last line', () => {
+  const stars = ['4 (the kids say 5!)', '4 (out of 10)', 'not quite 5']
+  expect(stars.map(text => read(sent, `Stars: ${text}`).rating)).toEqual([4, null, null])
+  const text = 'Made these with my daughter after school, and we both loved them!\nBest,\nMaria Gonzalez\nAcme Corp'
+  expect(read(sent, text)).toMatchObject({ tester: 'Maria Gonzalez', notes: text.split('\n')[0] })
+})
+
 test('two chatty lines are a session with notes', () => {
   const text =
     '[11/06/2025, 19:02] Cleo: Made them last night, the kids loved them!\n[11/06/2025, 19:03] Cleo: five stars'
@@ -157,6 +181,8 @@ test.each([
   ['Next time I’d use 150 g sugar, and no walnuts.', []],
   ['No walnuts were left on the plate.', []],
   ['I changed nothing.', []],
+  ['I only had 1 egg.', ['1 eggs']],
+  ['We baked these last night.', []],
 ])('“%s” is read', (text, came) => {
   const reply = read(sent, text)
   expect(reply).toMatchObject({ came, doubts: [] })
@@ -173,6 +199,12 @@ test.each([
   'It needs 150 g sugar.',
   'Mine took 20 minutes.',
   'I made them with pecans.',
+  'I baked them at 200 because my oven runs cold.',
+  'Chilled the dough overnight.',
+  'Cooked them in the air fryer.',
+  'I melted the butter first.',
+  'Only had salted butter.',
+  'I used 100 g butter instead of the walnuts.',
   'Ich habe Honig statt Zucker genommen.',
 ])('“%s” is asked about', text => {
   expect(read(sent, text)).toMatchObject({ came: [], went: [], doubts: [text] })
@@ -187,6 +219,12 @@ test.each([
   ['3 stars from me, 5 stars from Tom', null],
   ['Made it on 4/5 with 3/5 cup of milk', null],
   ['4 stars out of 10', null],
+  ['Lovely, 4*', 4],
+  ['I’d give it a 4.', 4],
+  ['I gave them 5 more minutes', null],
+  ['I’d give it a 4.5', null],
+  ['Not quite 5 stars', null],
+  ['It would be 5 stars with nuts. 3/5', 3],
 ])('“%s” gives %s stars', (text, rating) => expect(read(sent, text)).toMatchObject({ rating, notes: text }))
 
 test.each([

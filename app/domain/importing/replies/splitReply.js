@@ -28,8 +28,11 @@ const SENDER = /(?:\]| -|:\d\d(?:\s[AP]M)?) ([^:\]\d-][^:\]]*):$/
 const FAREWELL = pattern()`^(?:${anyOfList('farewells', 'shortFarewells')}[,!.]*|[-–—~]+) ?`
 const NAME = /^(\p{Lu}[\p{L}'’-]*\.?(?: \p{Lu}[\p{L}'’-]*\.?){0,2})(?: x+)?$/u
 const POSTSCRIPT = /^p\.? ?s\b/i
-// "10 g salt (I used 8)", "10 g salt <- too much"
-const IN_THE_MARGIN = pattern()` (?:[([](${anyOfList('oneself')}[^)\]]{0,300})[)\]]|(?:<-+|←|<<+) ?(.*))`
+// "10 g salt (I used 8)", "10 g salt <- too much", "10 g salt - used 8", "Bake for 10 minutes. Mine took 12."
+const REMARK = anyOfList('oneself', 'remarkOpeners')
+const IN_THE_MARGIN = pattern(
+  'g',
+)` [([](${REMARK}[^)\]]{0,300})[)\]]| (?:<-+|←|<<+) ?(.*)|(?:[,;:] | (?:[-–—=]+>?|//|\*+) ?|(?<=\D[.!]) )(${REMARK}.{0,300}?(?:[.!?](?= )|$))`
 // A mail program breaks no line that is shorter than this.
 const NARROWEST_WRAP = 60
 // A remark this short may be among the recipe's words by chance.
@@ -163,10 +166,19 @@ const startsList = (lines, at, ownDepth) =>
 /** Takes what was written beside a row out of it, as a remark `about` that row. */
 function marginNotes(copy, known) {
   return copy.lines.flatMap(line => {
-    const [all, bracketed, pointed] = IN_THE_MARGIN.exec(line.raw) ?? []
-    if (!all || known.includes(plainTerms(all))) return []
-    line.raw = line.raw.replace(all, '')
-    return { field: 'notes', text: bracketed ?? pointed, about: line }
+    const notes = []
+    line.raw = line.raw.replace(IN_THE_MARGIN, (all, bracketed, pointed, added, at, raw) => {
+      const text = bracketed ?? pointed ?? added
+      // The recipe may say "I" itself, and they may have edited what follows.
+      const across = `${plainTerms(raw.slice(Math.max(0, at - 30), at))
+        .split(' ')
+        .at(-1)} ${plainTerms(text).split(' ', 2).join(' ')}`
+      const isOwn = known.includes(across) || (text.length > BY_CHANCE && known.includes(plainTerms(text)))
+      if (isOwn || !line.isRow) return all
+      notes.push({ field: 'notes', text, about: line })
+      return ''
+    })
+    return notes
   })
 }
 
@@ -227,7 +239,7 @@ export function splitReply(document, text) {
     )
       place = 'head'
     else if (place === 'signature') names.signed ??= signsOff(above.written) ? signed || undefined : undefined
-    else if (!wraps(above, line) && signsOff(line.written))
+    else if ((!wraps(above, line) || /[.!?]$/.test(above.raw)) && signsOff(line.written))
       [place, names.signed] = ['signature', names.signed ?? (signed || undefined)]
     else if (
       signed &&

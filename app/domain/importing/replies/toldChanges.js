@@ -24,7 +24,8 @@ const has = (...lists) => pattern()`${anyOfList(...lists)}`
 const VERBS = ['didUse', 'didAdd', 'didSkip', 'didSwap', 'didDouble', 'didHalve']
 const [ADDED, SKIPPED, SWAPPED, DOUBLED, HALVED] = VERBS.slice(1).map(list => has(list))
 const [MORE, LESS, BY, WISH, DENIED] = ['didMore', 'didLess', 'by', 'wishes', 'denials'].map(list => has(list))
-const DID_COOK = has('didCook')
+const [DID_COOK, ONESELF] = [has('didCook'), has('oneself')]
+const JUST_COOKED = pattern('g')`${anyOfList('today', 'yesterday', 'didCook', 'theDish', 'oneself', 'idleWords')}`
 const CHANGED = has(...VERBS, 'insteadOf', 'didOtherwise')
 const IDLE = pattern('g')`${anyOfList(...VERBS, 'didMore', 'didLess', 'oneself', 'idleWords')}`
 const NOTHING = pattern('g')`${anyOfList('noChanges', 'oneself', 'idleWords')}`
@@ -110,7 +111,8 @@ function readFood({ clause, used, former, isSkipping }, context) {
   if (last && !told) return null
   const [food, gone] = [foodIn(used), foodIn(former)]
   const [row, other] = rowsCalled(revision, gone || food || (about && foodIn(readPlainIngredient(about).name)))
-  if (other) return null
+  // "2 eggs instead of a yolk" bears on two rows.
+  if (other || (gone && rowsCalled(revision, food).some(one => one !== row))) return null
   if (!row) {
     if (!told || former || !ADDED.test(clause) || !isName(food)) return null
     const heading = rowHeading('ingredients', revision.ingredients.at(-1) ?? {})
@@ -169,12 +171,21 @@ function clausesOf({ text, ...entry }) {
 const isBatch = ({ clause, about }) =>
   !about && factorOf(clause) && !foodIn(clause) && scanAmounts(clause).every(({ unit }) => !unit)
 
+const hasWords = text => /[\p{L}\p{N}]/u.test(text)
+
+/** Whether a clause says how they cooked it, or what they did with a listed food: "baked at 350", "I melted the butter". */
+function tellsOfDoing(clause, foods) {
+  if (DID_COOK.test(clause)) return hasWords(clause.replace(JUST_COOKED, ''))
+  return ONESELF.test(clause) && sharedCount(keyTerms(clause), foods) > 0
+}
+
 /**
  * What `splitReply` found `said`, as `{ changes, scale, doubts }`. Each of the `changes` is `{ change, words }`. The
  * `doubts` are words that may tell of a change, which couldn't be read for sure.
  */
 export function toldChanges(revision, said, { scale: sentScale, isScaleKnown, units, region, newId }) {
-  const clauses = said.flatMap(clausesOf).filter(({ clause }) => /[\p{L}\p{N}]/u.test(clause.replace(NOTHING, '')))
+  const clauses = said.flatMap(clausesOf).filter(({ clause }) => hasWords(clause.replace(NOTHING, '')))
+  const foods = new Set(revision.ingredients.flatMap(({ name }) => [...keyTerms(name)]))
   const scale = isScaleKnown ? sentScale : sentScale * (factorOf(clauses.find(isBatch)?.clause ?? '') ?? 1)
   const [changes, doubts] = [[], []]
   let [isTelling, isSkipping] = [false, false]
@@ -193,6 +204,7 @@ export function toldChanges(revision, said, { scale: sentScale, isScaleKnown, un
     const read = isDone && clause.length < LONGEST_CLAUSE ? readClause(clause, isSkipping, context) : null
     if (read) changes.push(...read.map(change => ({ change, words })))
     else if (isTold || isMeasured || (isTelling && (ONE_MORE.test(clause) || isName(clause)))) doubts.push(words)
+    else if (tellsOfDoing(clause, foods) || (about && ONESELF.test(clause))) doubts.push(words)
   }
   return { changes, scale, doubts }
 }
