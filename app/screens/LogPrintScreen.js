@@ -24,14 +24,14 @@ const LogTab = observer(function LogTab({ log, ...props }) {
   return log.get() && <LogSettings log={log.get()} {...props} />
 })
 
-function LogView({ document, scope: firstScope, revisionIds }) {
+function LogView({ document, scope: firstScope, revisionIds, person }) {
   const { printing, services, ui } = useStore()
   const [scope, setScope] = useState(firstScope)
   const [parts, setParts] = useState({ ...LOG_PARTS, hasPhotos: true })
   const [print] = useState(() => new LogPrint({ printing, ui }))
   const request = useMemo(
-    () => ({ ...services.device, document, scope, revisionIds: revisionIds?.split(',') }),
-    [document, services, scope, revisionIds],
+    () => ({ ...services.device, document, scope, person, revisionIds: revisionIds?.split(',') }),
+    [document, services, scope, person, revisionIds],
   )
   useEffect(() => print.follow(request, parts), [print, request, parts])
   const { log, pages } = print

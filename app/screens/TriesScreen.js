@@ -55,7 +55,7 @@ const Tries = observer(function Tries({ document: whole, pickedIds }) {
       {(document.revisions.length > 1 || view.people.length > 1) && (
         <IconButton icon='tune' label='Table options' onPress={() => setChoosing(true)} />
       )}
-      <PrintLogButton document={document} scope={scope} revisionIds={pickedIds} />
+      <PrintLogButton document={document} scope={scope} person={person} revisionIds={pickedIds} />
       <IconButton
         icon='tray-arrow-down'
         label='Export as CSV'

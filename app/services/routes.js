@@ -11,7 +11,7 @@ export const ROUTES = {
   Story: { path: 'recipe/:recipeId/story/:revisionId/:rowId', query: ['at'] },
   Combine: { path: 'recipe/:recipeId/combine/:leftId/:rightId' },
   Print: { path: 'recipe/:recipeId/print/:revisionId?' },
-  LogPrint: { path: 'recipe/:recipeId/log', query: ['scope', 'revisionIds'] },
+  LogPrint: { path: 'recipe/:recipeId/log', query: ['scope', 'revisionIds', 'person'] },
   ComparePrint: { path: 'recipe/:recipeId/compare/print', query: ['leftId', 'rightId'] },
   Presets: { path: 'presets' },
   Books: { path: 'books' },

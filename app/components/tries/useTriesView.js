@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
 
 import { useStore } from '../../context/StoreContext'
-import { sessionsByCook } from '../../domain/cooking'
+import { cookedBy, sessionsByCook } from '../../domain/cooking'
 import { cookedRevisions, defaultReference, makeTable, orderColumns, tableBases } from '../../domain/tries'
 
 /** The sets of revisions on offer, the one to start on first. `pickedIds` are those ticked, with commas between. */
@@ -32,7 +32,7 @@ export function useTriesView(whole, pickedIds) {
   const [chosenPerson, choosePerson] = useState('')
   const byCook = useMemo(() => sessionsByCook(whole), [whole])
   const person = byCook.has(chosenPerson) ? chosenPerson : ''
-  const document = useMemo(() => (person ? { ...whole, sessions: byCook.get(person) } : whole), [whole, byCook, person])
+  const document = useMemo(() => cookedBy(whole, person), [whole, person])
 
   const offered = useMemo(() => scopesOf(document, pickedIds), [document, pickedIds])
   const scopes = [...offered.keys()]

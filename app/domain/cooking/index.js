@@ -41,6 +41,7 @@ export {
   recordCooked,
   recordTicks,
   sessionsByCook,
+  cookedBy,
   startCook,
   tickedIds,
   whoCooked,

@@ -49,6 +49,12 @@ export const whoCooked = (document, session) =>
 export const sessionsByCook = document =>
   groupBy(document.sessions.filter(isFinished), session => whoCooked(document, session))
 
+/** The recipe with only one person's sessions, or the recipe itself if they have none. */
+export function cookedBy(document, person) {
+  const sessions = person && sessionsByCook(document).get(person)
+  return sessions ? { ...document, sessions } : document
+}
+
 export const replaceSession = (document, session) => ({
   ...document,
   sessions: document.sessions.map(other => (other.id === session.id ? session : other)),

@@ -68,6 +68,15 @@ test('sheets and testers merge, outlive an undone deletion, and are in the log',
   expect(printed(layOutLog(gatherLog(document), preset))).toMatch(/sent out for testing[^]*Cooked .*Anaïs/)
 })
 
+test('a log narrowed to a person has only their sessions, and says so', () => {
+  const document = replied(cooked(bread(), { rating: 2, notes: 'Dense' }))
+  const logOf = person => printed(layOutLog(gatherLog(document, { person }), preset))
+  expect(logOf('Anaïs')).toMatch(/sessions only: \W?Anaïs[^]*Superb/)
+  expect(logOf('Anaïs')).not.toContain('Dense')
+  expect(logOf('You')).not.toContain('Superb')
+  expect(logOf('Nobody')).toBe(logOf())
+})
+
 test('a file without notes names neither the tester nor you as the cook, and merges both ways', () => {
   const whole = replied(send(bread()))
   const bare = travelled(withoutNotes(whole, { withOwnWords: true }))

@@ -76,6 +76,7 @@ export function describeLogMasthead(log, { voices, locale, decimalMark }) {
     facts: measureParagraph([voices.emphatic('Development log'), voices.aside(SEPARATOR + dotted(facts))]),
     remarks: [
       scope.id !== 'all' && voices.quiet(`${isolate(scope.label)} only: ${spanRevisions(revisions)}.`),
+      log.person && voices.quiet(`One cook’s sessions only: ${isolate(log.person)}.`),
       voices.quiet(verdicts.filter(Boolean).join(' ')),
     ].map(run => measureParagraph([run])),
   }

@@ -1,4 +1,5 @@
 import { compareRevisions, describeChanges, digestChanges } from '../../compare/index.js'
+import { cookedBy } from '../../cooking/index.js'
 import { lastStep } from '../../helpers.js'
 import { batchBetween, findHomeLine, findRevision, lineName, listLines, tallyForTry } from '../../history/index.js'
 import { cookedRevisions, defaultReference, makeColumns, makeTable, whatMadeADifference } from '../../tries/index.js'
@@ -75,11 +76,13 @@ function chartsOf({ rows, columns }) {
 /**
  * Returns all that a log can tell, which no print setting changes. `scope` is the id of one of its `scopes`. On the way
  * it yields the first half of a print's progress. A long log hands `onOpening` a log of its first tries alone.
+ * With a `person`, it tells of only their sessions.
  */
 export function* gatherLogInSteps(
-  document,
-  { revisionIds, scope: wanted = revisionIds ? 'picked' : 'all', region, decimalMark = '.', onOpening } = {},
+  whole,
+  { revisionIds, scope: wanted = revisionIds ? 'picked' : 'all', person, region, decimalMark = '.', onOpening } = {},
 ) {
+  const document = cookedBy(whole, person)
   const scopes = scopesOf(document, revisionIds)
   const scope = scopes.find(({ id }) => id === wanted) ?? scopes[0]
   const { revisions } = scope
@@ -87,7 +90,15 @@ export function* gatherLogInSteps(
   const best = makeColumns(document, revisions).filter(({ isBest }) => isBest)
   const bestTallies = new Set(best.map(({ cooks }) => cooks))
   const isBest = ({ id }) => bestTallies.has(tallyForTry(document, id))
-  const head = { document, scopes, scope, best, isBest, closing: closingOf(document, revisions) }
+  const head = {
+    document,
+    person: document !== whole && person,
+    scopes,
+    scope,
+    best,
+    isBest,
+    closing: closingOf(document, revisions),
+  }
 
   const entries = []
   for (const entry of entriesOf(document, revisions, options)) {
