@@ -94,7 +94,9 @@ export default observer(function CookRows({
       {isChanging && (
         <View style={styles.bar}>
           <Text variant='small' role='status'>
-            Tap what {who} did differently, or add:
+            {session.letter
+              ? `Tap what is different in ${session.letter}, or add:`
+              : `Tap what ${who} did differently, or add:`}
           </Text>
           <View style={[layout.wrap, styles.adding]}>
             <Button

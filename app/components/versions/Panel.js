@@ -99,7 +99,7 @@ export function PanelForm({ document, cooks, panel }) {
               role='radio'
               title={clip(name.trim()) || `Taster ${at + 1}`}
               selected={id === taster.id}
-              onPress={() => panels.edit(cooks, { tasterId: id })}
+              onPress={() => panels.turnTo(cooks, panel.tasters[at])}
             />
           ))}
         </View>

@@ -81,6 +81,8 @@ function Columns({ sides, row: { list, cells }, number }) {
   const names = [...new Set(cells.flatMap(cell => cell?.words ?? []))]
   const name = !number && names.length === 1 && names[0]
   const flexBasis = number ? 200 : (name ? 52 : 88) * (isLarge ? 2 : 1)
+  // At different batches every row has columns, which would hide the few that the experiment is about.
+  const isMarked = at => cells[at]?.isChanged && sides.some(({ showing }) => showing.scale !== sides[0].showing.scale)
   return (
     <View style={styles.differing}>
       {(number || name) && (
@@ -90,12 +92,20 @@ function Columns({ sides, row: { list, cells }, number }) {
       )}
       <View style={styles.columns}>
         {sides.map((side, at) => (
-          <View key={side.version.id} style={[styles.column, { flexBasis }, !cells[at] && styles.empty]}>
+          <View
+            key={side.version.id}
+            style={[styles.column, { flexBasis }, !cells[at] && styles.empty, isMarked(at) && styles.changed]}
+          >
             {cells[at] ? (
               <Cell {...{ side, list, name, number }} cell={cells[at]} />
             ) : (
               <Text variant='small' tone='muted' style={styles.middle}>
                 Not in {side.version.letter}
+              </Text>
+            )}
+            {isMarked(at) && (
+              <Text variant='label' style={styles.middle}>
+                Changed
               </Text>
             )}
           </View>

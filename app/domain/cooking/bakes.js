@@ -51,13 +51,14 @@ const panelShape = v.object({
 
 export const isPanel = stored => v.is(panelShape, stored) && stored.tasters.some(({ id }) => id === stored.tasterId)
 
-/** Three-digit numbers, as in a tasting room: unlike letters, they suggest no order. */
+/**
+ * Three-digit numbers, as in a tasting room: unlike letters, they suggest no order. No two have a digit in the same place,
+ * since a taster takes 823 for 826.
+ */
 function drawLabels(seed, cooks) {
-  const drawn = new Set()
-  for (let draw = 0; drawn.size < cooks.length; draw++) {
-    drawn.add(String(100 + (parseInt(idFrom(`${seed} ${draw}`).slice(0, 8), 16) % 900)))
-  }
-  return Object.fromEntries([...drawn].map((label, at) => [cooks[at].id, label]))
+  const lot = (place, digit) => idFrom(`${seed} ${place} ${digit}`)
+  const places = [0, 1, 2].map(place => [...'123456789'].sort((a, b) => ascending(lot(place, a), lot(place, b))))
+  return Object.fromEntries(cooks.map(({ id }, at) => [id, places.map(digits => digits[at]).join('')]))
 }
 
 /** The panel with a further taster, whose turn it then is. */

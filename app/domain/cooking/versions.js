@@ -4,7 +4,7 @@ import { showRow, spellRuns } from '../amounts/index.js'
 import { idFrom } from '../files/index.js'
 import { cached } from '../helpers.js'
 import { isId, listOpinions, readMark, setMark, setMarks } from '../history/index.js'
-import { LISTS, matchRows, rowHeading } from '../recipe/index.js'
+import { LISTS, matchRows, rowHeading, rowKey } from '../recipe/index.js'
 import { findChange } from './changes.js'
 import { tickIdeas } from './ideas.js'
 import { readingId } from './readings.js'
@@ -138,7 +138,8 @@ function cellOf(list, row, { cooked, changes, showing }) {
 
 /**
  * Versions, each `{ cooked, changes, showing }`, as one list of `ingredients` and one of `steps`. A row has `cells`, with
- * null for a version that lacks it, and `isShared` if it reads the same in all, each at its own batch.
+ * null for a version that lacks it, and `isShared` if it reads the same in all, each at its own batch. A cell `isChanged`
+ * if more than a batch sets it apart from the first version's.
  */
 export function lineUpVersions(versions) {
   const rowsOf = list =>
@@ -146,7 +147,8 @@ export function lineUpVersions(versions) {
       list,
       versions.map(({ cooked }) => cooked[list]),
     ).map(rows => {
-      const cells = rows.map((row, at) => row && cellOf(list, row, versions[at]))
+      const isChanged = row => !rows[0] || rowKey(list, row) !== rowKey(list, rows[0])
+      const cells = rows.map((row, at) => row && { ...cellOf(list, row, versions[at]), isChanged: isChanged(row) })
       const keys = cells.map(cell => cell && JSON.stringify([cell.amount, cell.words, rowHeading(list, cell.row)]))
       const first = rows.findIndex(Boolean)
       return { ...rows[first], id: `${rows[first].id} ${first}`, list, cells, isShared: new Set(keys).size === 1 }

@@ -31,6 +31,19 @@ export class PanelStore {
     return this.edit(cooks, addTaster(this.of(cooks), this.stamp()))
   }
 
+  /** In a blind tasting, one taster's verdicts would sway the next. */
+  async turnTo(cooks, taster) {
+    const { labels, tasterId } = this.of(cooks)
+    const name = taster.name.trim() || 'that taster'
+    const question = {
+      title: `Hand the phone to ${name}`,
+      message: 'Their stars and notes will show, and could sway anyone else.',
+      choices: [{ value: true, label: 'Show them' }],
+    }
+    const isPrivate = labels && taster.id !== tasterId && hasOpinions(taster)
+    if (!isPrivate || (await this.ui.ask(question))) await this.edit(cooks, { tasterId: taster.id })
+  }
+
   /** `change` gives the fields that differ for the taster whose turn it is. */
   editTaster(cooks, change) {
     const { tasters, tasterId } = this.of(cooks)

@@ -13,6 +13,7 @@ import {
   sayPreference,
   sayReadings,
   servingsFor,
+  startPanel,
 } from '../../domain/cooking'
 import { mergeDocuments, readDocument, withoutNotes, writeDocument } from '../../domain/files'
 import { cookScore, currentRevision, findRevision } from '../../domain/history'
@@ -159,6 +160,8 @@ describe('cooking side by side', () => {
     const eggless = applyChanges(written, [{ list: 'ingredients', row: written.ingredients[3], isSkipped: true }])
     expect(lineUp(eggless).ingredients.map(({ isShared }) => isShared)).toEqual([true, true, true, false])
     expect(lineUp(written, 0.5).ingredients[0].cells.map(({ amount }) => amount)).toEqual(['300 g', '150 g'])
+    const drier = applyChanges(written, [{ list: 'ingredients', row: { ...written.ingredients[0], quantity: 330 } }])
+    expect(lineUp(drier, 0.5).ingredients.map(({ cells }) => cells[1].isChanged)).toEqual([true, false, false, false])
     const steps = [fold, cream, step('Chill overnight.'), bake]
     const rows = lineUp({ ...written, steps }).steps
     expect([0, 1].map(at => rows.flatMap(({ cells }) => cells[at]?.row ?? []))).toEqual([written.steps, steps])
@@ -176,6 +179,24 @@ describe('tasting together', () => {
     expect(new Set(served(app).map(([first]) => first.label)).size).toBe(3)
     expect(served(await app.device.launch())).toEqual(served(app))
     expect(app.cooks().map(cookScore)).toEqual([null, null, null])
+  })
+
+  test('no two plates have a digit in the same place', () => {
+    const cooks = [...'abcd'].map(id => ({ id }))
+    for (let seed = 0; seed < 30; seed++) {
+      const labels = Object.values(startPanel(cooks, true, { newId: () => String(seed) }).labels)
+      expect([0, 1, 2].map(place => new Set(labels.map(label => label[place])).size)).toEqual([4, 4, 4])
+    }
+  })
+
+  test('a blind taster isn’t shown another’s verdicts without a question', async () => {
+    const app = await tasted(THREE)
+    const panel = () => app.panels.of(app.cooks())
+    const [ana] = panel().tasters
+    const turning = app.panels.turnTo(app.cooks(), ana)
+    expect(panel().tasterId).not.toBe(ana.id)
+    await answering(app, 'Show them', turning)
+    expect(panel().tasterId).toBe(ana.id)
   })
 
   test('the stars go to each version, and the findings and the log say what was preferred', async () => {
