@@ -30,7 +30,8 @@ async function startAfresh() {
 
 async function shoot() {
   await page.mouse.move(0, 0)
-  await page.waitForTimeout(800)
+  // Long enough for a toast to go.
+  await page.waitForTimeout(4200)
   shots.push((await page.screenshot()).toString('base64'))
 }
 
