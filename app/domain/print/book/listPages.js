@@ -1,5 +1,6 @@
+import { fillColumns } from '../layout/fillColumns.js'
 import { readySection } from '../layout/openFlow.js'
-import { block, blocksHeight, labelMarks, movedTo, textLines } from '../layout/textLines.js'
+import { block, labelMarks, movedTo, textLines } from '../layout/textLines.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { widestWord } from '../type/wrapParagraph.js'
 import { byLetter, byTag } from './arrangeBook.js'
@@ -87,10 +88,21 @@ export function pourChapterOpening(flow, { title, text, items }) {
   const isBrief = text.length < BRIEF_OPENING
   const type = isBrief ? { voice: style.voices.aside, align: 'middle', ems: EASY_LIST * 0.8 } : {}
   flow.pour(readySection(proseBlocks(text, style, type)))
-  const frameOn = listFrame(flow, items, EASY_LIST * 0.8)
-  const list = recipeEntries(items, 'chapterContents', frameOn().width, style).map(make => make())
+  const one = listFrame(flow, items, EASY_LIST * 0.8)()
+  const columnGap = style.size * COLUMN_GAP
+  const half = Math.min(one.width, (sheets.width - columnGap) / 2)
+  const span = half * 2 + columnGap
+  const two = { x: (sheets.width - span) / 2, width: span, columns: 2, columnGap }
+  const listAt = width => recipeEntries(items, 'chapterContents', width, style).map(make => make())
   const gap = style.sectionSpace * 1.5
-  if (flow.end.y + gap + blocksHeight(list) <= sheets.bottom) flow.pour({ ...readySection(list), frameOn }, { gap })
+  const pourIfWhole = (list, frame) => {
+    const rows = { count: list.length, at: index => list[index], splits: () => false }
+    const room = { count: frame.columns ?? 1, height: sheets.bottom - flow.end.y - gap }
+    const fits = fillColumns(rows, { index: 0, line: 0 }, room).next.index === list.length
+    return fits && flow.pour({ ...readySection(list), frameOn: () => frame }, { gap })
+  }
+  const hasRoomForTwo = half >= listFrame(flow, items, EASY_LIST * 0.6)().width
+  if (!pourIfWhole(listAt(one.width), one) && hasRoomForTwo) pourIfWhole(listAt(half), two)
 }
 
 /** The lines of `listIndex` under their letters, and then each tag with the pages of its recipes. */

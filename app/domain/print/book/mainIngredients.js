@@ -58,7 +58,9 @@ const isStapleName = name => CUPBOARD.test(name) || [isFlour, isWater, isStock, 
 
 /** What a row is, as `{ food, isStaple }`: "chicken" for "500g or 1lb of fresh chicken breast". Null where that is unsure. */
 const readFood = cached(name => {
-  const [clause] = withoutAmounts(name.normalize().replace(BRACKETS, ' ')).split(CLAUSE_END)
+  const [first, second = ''] = withoutAmounts(name.normalize().replace(BRACKETS, ' ')).split(CLAUSE_END)
+  // "Boneless, skinless chicken" names its food after the comma.
+  const clause = bare(first) ? first : second
   const choices = (clause.split(NAME_END).find(bare) ?? '').split(OR).map(bare).filter(Boolean)
   // "Cherry or grape tomatoes" are no cherries.
   const named = choices.find(choice => choice.includes(' ')) ?? choices[0]

@@ -6,6 +6,7 @@ const foodsOf = (title, ...rows) => mainIngredients({ title, ingredients: rows.m
 test.each([
   ['boneless chicken thighs, trimmed', 'chicken'],
   ['finely chopped fresh spinach (or chard)', 'spinach'],
+  ['boneless, skinless chicken breasts', 'chicken'],
   ['large sweet potatoes', 'sweet potatoes'],
   ['cherry or grape tomatoes', 'grape tomatoes'],
   ['große Auberginen', 'Auberginen'],

@@ -152,6 +152,17 @@ test('a food’s heading has all of its recipes, and those with a kind of it', (
   expect(headings).toEqual(['Potatoes,Chips,Mash,Potato Pie', 'Sweet potatoes,Hash'])
 })
 
+test('a low, wide page takes more columns, to keep a chapter’s list and a recipe’s on one page', () => {
+  const ingredients = Array.from({ length: 45 }, () => ingredient(1, 'g', 'salt'))
+  const feast = recipe({ title: 'Feast', tags: ['all'], ingredients, steps: [step('Stir.')] })
+  const entries = entriesOf([feast, ...[...'ABCDEFGHIJKLMNO'].map(title => titled(title, ['all']))])
+  const wide = { ...everyday, landscape: true }
+  const book = renderBook(entries, wide, { ...BARE, chapters: ['all'] })
+  const count = (page, role) => book.pages[page].filter(block => block.role === role).length
+  expect([count(0, 'chapterContents'), count(1, 'ingredient')]).toEqual([16, 45])
+  expect(pageFaults(book, wide)).toEqual([])
+})
+
 test('the binding margin and the page’s number change sides', () => {
   const book = renderBook(entriesOf([titled('A'), titled('B')]), everyday, { ...BARE, bindingMm: 10 })
   const [right, left] = blocksOf(book, 'title')

@@ -22,11 +22,13 @@ function otherArrangements({ ingredientPlacement, ingredientColumns, sideWidthPe
     ingredientPlacement: 'top',
     ingredientColumns: Math.max(2, ingredientColumns),
   }
-  if (first?.pageCount > LONGEST_TO_SHORTEN) return onTop && first.plan.listEndsOn > 0 ? [onTop] : []
+  const runsOver = first?.plan.listEndsOn > 0
+  const widest = isInBook && runsOver && { ingredientPlacement: 'top', ingredientColumns: 3, isTight: true }
+  if (first?.pageCount > LONGEST_TO_SHORTEN) return [runsOver && onTop, widest].filter(Boolean)
   const aside = isInBook &&
     !isSide && { ingredientPlacement: 'side', ingredientColumns: 1, sideWidthPercent: WIDER_SIDE }
   const closest = [{}, onTop, wider, aside].map(change => change && { ...change, flowsUnder: true, isTight: true })
-  return [isSide && { flowsUnder: true }, wider, onTop, ...closest].filter(Boolean)
+  return [isSide && { flowsUnder: true }, wider, onTop, ...closest, widest].filter(Boolean)
 }
 
 function isCramped({ sheets, style }, plan) {
