@@ -1,5 +1,5 @@
 import { readLayout } from '../../app/domain/print/index.js'
-import { atOneBatch, isTable, rowTexts, straightened } from '../../test/print/rowTexts.js'
+import { isTable, rowTexts, straightened } from '../../test/print/rowTexts.js'
 
 // In points. Engines round the paper's size to their own pixels.
 const SLACK = 1
@@ -86,7 +86,7 @@ export function pdfFaults(pdf, print, revision, preset) {
   for (const [id, text] of rowTexts(revision, layout)) {
     const isReordered = RIGHT_TO_LEFT.test(text)
     const isAmongFigures = isTable(layout) && revision.ingredients.some(row => row.id === id)
-    const [wanted, printed] = [text, atOneBatch(found.get(id) ?? '', layout)].map(side => readable(side, isReordered))
+    const [wanted, printed] = [text, found.get(id) ?? ''].map(side => readable(side, isReordered))
     if (isAmongFigures && holdsInOrder(printed, wanted)) continue
     // A change mark adds its remark after the row's own words.
     const own = layout.show.changes && !isReordered ? printed.slice(0, wanted.length) : printed

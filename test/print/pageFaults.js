@@ -1,6 +1,6 @@
 import { readLayout } from '../../app/domain/print/index.js'
 import { measureParagraph } from '../../app/domain/print/type/measureParagraph.js'
-import { atOneBatch, isTable, rowTexts, squeezed } from './rowTexts.js'
+import { isTable, rowTexts, squeezed } from './rowTexts.js'
 
 const SLACK = 0.01
 const RUNNING = ['header', 'footer']
@@ -137,7 +137,7 @@ export function textFaults(pages, revision, preset, area) {
   const headings = withRole('group', 'columnHeads').reduce((sum, block) => sum + block.height + layout.fontPt, 0)
   for (const [id, wanted] of rowTexts(revision, layout)) {
     const pieces = rows.filter(row => row.id === id)
-    const printed = atOneBatch(joined(pieces.flatMap(ownLines)), layout)
+    const printed = joined(pieces.flatMap(ownLines))
     if (!reads(printed, wanted, !layout.show.changes && !isTable(layout))) faults.push(`“${wanted}” reads “${printed}”`)
     const height = pieces.reduce((sum, piece) => sum + piece.height, headings)
     if (pieces.length > 1 && height <= emptyPage) faults.push(`“${wanted}” is split though it fits a page`)
