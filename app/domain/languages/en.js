@@ -310,6 +310,7 @@ export default {
   insteadOf: 'instead of, in place of, rather than',
   inExchange: 'for, with',
   noneOf: 'no',
+  partOf: 'some, half, part, most',
   // These tell of what wasn't done.
   wishes: "next time, would, i'd, we'd, i'll, will, could, should, might, maybe, perhaps, if",
   denials: "not, never, didn't, don't, couldn't, wouldn't, haven't, nearly, almost",

@@ -179,9 +179,10 @@ test.each([
   ['I baked them 3 minutes longer.', ['Bake at 180 °C for 15 minutes.']],
   ['I baked them for 12 minutes and used 2 eggs.', []],
   ['Next time I’d use 150 g sugar, and no walnuts.', []],
-  ['No walnuts were left on the plate.', []],
+  ['Swapped the 50 g of walnuts for pecans, 5 stars', ['50 g pecans']],
+  ['What I changed: nothing\nNotes: The walnuts are lovely.', []],
   ['I changed nothing.', []],
-  ['I only had 1 egg.', ['1 eggs']],
+  ['I only had 1 egg.', ['1 egg']],
   ['We baked these last night.', []],
 ])('“%s” is read', (text, came) => {
   const reply = read(sent, text)
@@ -204,6 +205,13 @@ test.each([
   'Cooked them in the air fryer.',
   'I melted the butter first.',
   'Only had salted butter.',
+  'No walnuts were left on the plate.',
+  'Gluten free flour worked fine!',
+  'Replaced half the flour with rye.',
+  'Swapped 1/2 cup of the flour for cocoa.',
+  'I left out some of the sugar.',
+  'If I’m honest I used 3 cups flour.',
+  'Was it ok that I used honey?',
   'I used 100 g butter instead of the walnuts.',
   'Ich habe Honig statt Zucker genommen.',
 ])('“%s” is asked about', text => {

@@ -29,6 +29,9 @@ const JUST_COOKED = pattern('g')`${anyOfList('today', 'yesterday', 'didCook', 't
 const CHANGED = has(...VERBS, 'insteadOf', 'didOtherwise')
 const IDLE = pattern('g')`${anyOfList(...VERBS, 'didMore', 'didLess', 'oneself', 'idleWords')}`
 const NOTHING = pattern('g')`${anyOfList('noChanges', 'oneself', 'idleWords')}`
+const PART = has('partOf')
+const I_DID = pattern()`${anyOfList('oneself')} ${anyOfList(...VERBS, 'didCook')}`
+const JUST_STARS = pattern()`^\S+ ${anyOfList('stars')}\W*$|^\d/5\W*$`
 const NONE_OF = pattern()`^${anyOfList('noneOf')} `
 // "I used 8 g salt and | a smaller tin"
 const ONE_MORE = pattern()`^${anyOfList('oneOrSome')} `
@@ -118,13 +121,16 @@ function readFood({ clause, used, former, isSkipping }, context) {
     const heading = rowHeading('ingredients', revision.ingredients.at(-1) ?? {})
     return atAmount(underHeading('ingredients', { id: newId(), name: food, note: '' }, heading), told)
   }
-  if (isSkipping) return told || former || factor ? null : [{ list: 'ingredients', row, isSkipped: true }]
+  if (isSkipping)
+    return told || former || factor || PART.test(used) ? null : [{ list: 'ingredients', row, isSkipped: true }]
   if (hasAmountInName(row)) return null
   const shown = shownAmount(row, showing)
   const amount = told && { ...told, unit: told.unit || shown.unit }
   const sign = signOf(used)
   if (gone && food && !rowsCalled(revision, food).includes(row)) {
-    if (!isName(food) || factor || sign) return null
+    // "Swapped 50 g of the flour for cocoa" leaves the rest of the flour.
+    const isAll = scanAmounts(former).every(one => isAsSent(shown, { ...one, unit: one.unit || shown.unit }, 1, region))
+    if (!isName(food) || factor || sign || !isAll || PART.test(former)) return null
     const swapped = { ...row, name: food, note: '' }
     return told ? atAmount(swapped, told) : [{ list: 'ingredients', row: swapped }]
   }
@@ -155,7 +161,10 @@ function readClause(clause, isSkipping, context) {
   return measures.every(isSetting) && !isSkipping ? readSettings(sides, context) : null
 }
 
-/** The clauses that tell of what was done. A wish, as in "next time I'd use less", reaches to its sentence's end. */
+/**
+ * The clauses that tell of what was done. A wish, as in "next time I'd use less", reaches to its sentence's end. "I used"
+ * within a wish or a question `isHedged`.
+ */
 function clausesOf({ text, ...entry }) {
   return splitSentences(text).flatMap(sentence => {
     const clauses = sentence
@@ -163,20 +172,40 @@ function clausesOf({ text, ...entry }) {
       .replace(/^(?:[-*•]|\d[.)]) /, '')
       .split(CLAUSE_END)
     const wishAt = clauses.findIndex(clause => WISH.test(clause) && !SKIPPED.test(clause))
-    const told = sentence.endsWith('?') ? [] : clauses.slice(0, wishAt < 0 ? undefined : wishAt)
-    return told.map((words, at) => ({ ...entry, words, clause: words.replace(REASON, ''), isFirst: !at }))
+    const toldCount = sentence.endsWith('?') ? 0 : wishAt < 0 ? clauses.length : wishAt
+    return clauses
+      .map((words, at) => ({
+        ...entry,
+        words,
+        clause: words.replace(REASON, ''),
+        isFirst: !at,
+        isHedged: at >= toldCount,
+      }))
+      .filter(({ clause, isHedged }) => !isHedged || I_DID.test(clause))
   })
 }
 
-const isBatch = ({ clause, about }) =>
-  !about && factorOf(clause) && !foodIn(clause) && scanAmounts(clause).every(({ unit }) => !unit)
+const isBatch = ({ clause, about, isHedged }) =>
+  !about && !isHedged && factorOf(clause) && !foodIn(clause) && scanAmounts(clause).every(({ unit }) => !unit)
 
 const hasWords = text => /[\p{L}\p{N}]/u.test(text)
 
-/** Whether a clause says how they cooked it, or what they did with a listed food: "baked at 350", "I melted the butter". */
-function tellsOfDoing(clause, foods) {
-  if (DID_COOK.test(clause)) return hasWords(clause.replace(JUST_COOKED, ''))
-  return ONESELF.test(clause) && sharedCount(keyTerms(clause), foods) > 0
+/**
+ * Gives a test of whether a clause says how they cooked it or names a listed food: "baked at 350", "rye flour worked fine".
+ * Someone who `hasListed` their changes must be speaking of themselves.
+ */
+function mayTell({ title = '', ingredients }, hasListed) {
+  const foods = new Set(ingredients.flatMap(({ name }) => [...keyTerms(name)]))
+  const dish = [...keyTerms(title)]
+  return clause => {
+    if (DID_COOK.test(clause)) return hasWords(clause.replace(JUST_COOKED, ''))
+    const terms = [...keyTerms(clause)]
+    // "The carrot cake was good" isn't about carrots.
+    const named = terms.includes(dish.at(-1)) ? terms.filter(term => !dish.includes(term)) : terms
+    return ONESELF.test(clause)
+      ? terms.some(term => foods.has(term))
+      : !hasListed && named.some(term => foods.has(term))
+  }
 }
 
 /**
@@ -184,12 +213,17 @@ function tellsOfDoing(clause, foods) {
  * `doubts` are words that may tell of a change, which couldn't be read for sure.
  */
 export function toldChanges(revision, said, { scale: sentScale, isScaleKnown, units, region, newId }) {
-  const clauses = said.flatMap(clausesOf).filter(({ clause }) => hasWords(clause.replace(NOTHING, '')))
-  const foods = new Set(revision.ingredients.flatMap(({ name }) => [...keyTerms(name)]))
+  const clauses = said
+    .flatMap(clausesOf)
+    .filter(({ clause }) => hasWords(clause.replace(NOTHING, '')) && !JUST_STARS.test(clause))
+  const tellsOfDoing = mayTell(
+    revision,
+    said.some(({ field }) => field === 'changed'),
+  )
   const scale = isScaleKnown ? sentScale : sentScale * (factorOf(clauses.find(isBatch)?.clause ?? '') ?? 1)
   const [changes, doubts] = [[], []]
   let [isTelling, isSkipping] = [false, false]
-  for (const { clause, words, field, about, isFirst } of clauses.filter(entry => !isBatch(entry))) {
+  for (const { clause, words, field, about, isFirst, isHedged } of clauses.filter(entry => !isBatch(entry))) {
     const hasVerb = CHANGED.test(clause)
     const isMeasured =
       scanAmounts(clause).some(({ isAmount }) => isAmount) ||
@@ -201,10 +235,10 @@ export function toldChanges(revision, said, { scale: sentScale, isScaleKnown, un
       SKIPPED.test(clause) || (isTelling && NONE_OF.test(clause)) || (isSkipping && !isFirst && !hasVerb && !isMeasured)
     const isDone = isTelling || DID_COOK.test(clause)
     const context = { revision, about, newId, showing: { scale, units, region } }
-    const read = isDone && clause.length < LONGEST_CLAUSE ? readClause(clause, isSkipping, context) : null
+    const read = isDone && !isHedged && clause.length < LONGEST_CLAUSE ? readClause(clause, isSkipping, context) : null
     if (read) changes.push(...read.map(change => ({ change, words })))
     else if (isTold || isMeasured || (isTelling && (ONE_MORE.test(clause) || isName(clause)))) doubts.push(words)
-    else if (tellsOfDoing(clause, foods) || (about && ONESELF.test(clause))) doubts.push(words)
+    else if (tellsOfDoing(clause) || (about && ONESELF.test(clause))) doubts.push(words)
   }
   return { changes, scale, doubts }
 }
