@@ -1,6 +1,6 @@
 import { compareRevisions, describeChanges, digestChanges } from '../../compare/index.js'
 import { cookedBy } from '../../cooking/index.js'
-import { lastStep } from '../../helpers.js'
+import { groupBy, lastStep } from '../../helpers.js'
 import { batchBetween, findHomeLine, findRevision, lineName, listLines, tallyForTry } from '../../history/index.js'
 import { cookedRevisions, defaultReference, makeColumns, makeTable, whatMadeADifference } from '../../tries/index.js'
 
@@ -16,11 +16,11 @@ const OPENING = 12
 function scopesOf(document, revisionIds = []) {
   const picked = new Set(revisionIds)
   const lines = listLines(document).filter(({ kind }) => kind !== 'try')
-  const revisionsIn = line => document.revisions.filter(({ id }) => findHomeLine(document, id) === line)
+  const byLine = groupBy(document.revisions, ({ id }) => findHomeLine(document, id))
   const some = [
     { id: 'picked', label: 'Chosen revisions', revisions: document.revisions.filter(({ id }) => picked.has(id)) },
     { id: 'cooked', label: 'Cooked revisions', revisions: cookedRevisions(document) },
-    ...lines.map(line => ({ id: line.id ?? 'main', label: lineName(line), revisions: revisionsIn(line) })),
+    ...lines.map(line => ({ id: line.id ?? 'main', label: lineName(line), revisions: byLine.get(line) ?? [] })),
   ]
   const isPart = ({ revisions: { length } }) => length > 0 && length < document.revisions.length
   return [{ id: 'all', label: 'All revisions', revisions: document.revisions }, ...some.filter(isPart)]
