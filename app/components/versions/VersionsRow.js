@@ -135,6 +135,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.field,
   },
+  changed: { backgroundColor: colors.changedTint },
   empty: { justifyContent: 'center', borderStyle: 'dashed', backgroundColor: 'transparent' },
   down: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
   across: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingHorizontal: space.md },

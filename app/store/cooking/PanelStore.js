@@ -1,4 +1,4 @@
-import { addTaster, bakeOf, hasOpinions, savePanel, servingsFor, startPanel } from '../../domain/cooking'
+import { addTaster, bakeOf, hasOpinions, isPanelSaved, savePanel, servingsFor, startPanel } from '../../domain/cooking'
 import { sayCount } from '../../domain/words'
 
 const keyOf = ([cook]) => `${cook.recipeId}/${bakeOf(cook).id}`
@@ -12,8 +12,12 @@ export class PanelStore {
     Object.assign(this, { documents, stamp, ui, panels: stored.panels })
   }
 
+  /** A tasting that came in a backup is over once a merge has brought all its tasters' verdicts. */
   of(cooks) {
-    return this.panels.get(keyOf(cooks))
+    const panel = this.panels.get(keyOf(cooks))
+    const tasters = panel?.tasters.filter(hasOpinions) ?? []
+    const isSaved = taster => isPanelSaved({ sessions: cooks }, { tasters: [taster] })
+    return tasters.length && tasters.every(isSaved) ? undefined : panel
   }
 
   edit(cooks, fields) {

@@ -248,6 +248,19 @@ describe('tasting together', () => {
     expect(sayPreference(cookedTogether(document, document.sessions[0]))).toMatch(/^2 of 3 tasters preferred B/)
   })
 
+  test('a backup carries a tasting under way, which ends when its verdicts arrive from the first phone', async () => {
+    const app = await tasted(THREE)
+    const other = await movingPhone()
+    await other.take({ 'backup.zip': await app.backUp() }, 'Restore my backup')
+    await kitchen(app.now(), other)
+    expect(other.panels.of(other.cooks())).toEqual(app.panels.of(app.cooks()))
+    await app.reveal()
+    await other.documents.update(app.now().id, stored => mergeDocuments(stored, sent(app.now())).document)
+    expect(other.panels.of(other.cooks())).toBeUndefined()
+    await other.panels.start(other.cooks(), false)
+    expect(other.panels.of(other.cooks()).labels).toBeUndefined()
+  })
+
   test('the winner is offered first, and keeping it leaves no question about its rivals', async () => {
     const app = await tasted([['Ana', [3, 4, 5]]])
     await app.reveal()
