@@ -68,8 +68,15 @@ test('a book of 100 large covers keeps to 60 megapixels', () => {
 
 describe('the photos of tries', () => {
   const CAPTION = '"><script>Gummy</script> at the base, and a little pale on top'
+  const [WIDE, UPRIGHT] = [
+    { width: 2048, height: 1536 },
+    { width: 1536, height: 2048 },
+  ]
   const history = withHistory(revisedLoaf())
-  const pictured = history.sessions.reduce((document, { id }, at) => withPhotos(document, 1 + at * 2, id), history)
+  const pictured = history.sessions.reduce(
+    (document, { id }, at) => withPhotos(document, 1 + at * 2, id, at % 2 ? WIDE : UPRIGHT),
+    history,
+  )
   const document = captionPhoto(pictured, photosOf(pictured.sessions.at(-1))[0], CAPTION, stamp())
   const [first, last] = [document.sessions[0], document.sessions.at(-1)]
   const pair = [first, last].map(({ revisionId }) => document.revisions.find(({ id }) => id === revisionId))
@@ -85,6 +92,17 @@ describe('the photos of tries', () => {
       expect(hashesOf(photosIn(comparison))).toEqual(hashesOf(compared.flatMap(photosOf)))
     }
     fc.assert(fc.property(arbitraryPreset, holds), { seed: 3, numRuns: 30 })
+  })
+
+  test.each([
+    ['upright', UPRIGHT, UPRIGHT, 0.75],
+    ['wide', WIDE, WIDE, 1.33],
+    ['one of each', UPRIGHT, WIDE, 1],
+    ['panoramas', { width: 2048, height: 400 }, { width: 2048, height: 600 }, 1.5],
+  ])('that are %s are compared in one shape, which cuts little off', (_, left, right, ratio) => {
+    const both = withPhotos(withPhotos(history, 1, first.id, left), 1, last.id, right)
+    const printed = photosIn(layOutComparison(viewOf(both, ...pair), plainPreset(), WITH))
+    expect(printed.map(({ width, height }) => width / height)).toEqual([expect.closeTo(ratio), expect.closeTo(ratio)])
   })
 
   test('have their captions as text, and only with the notes', () => {

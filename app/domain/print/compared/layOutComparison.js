@@ -1,7 +1,7 @@
 import { mastheadBlocks } from '../layout/headingBlocks.js'
 import { bylineLines } from '../layout/noteBlocks.js'
 import { finishPrint, openFlow, readySection } from '../layout/openFlow.js'
-import { photoRows } from '../layout/photoBlocks.js'
+import { commonRatio, photoRows } from '../layout/photoBlocks.js'
 import { ruleForWriting } from '../layout/pourRecipe.js'
 import { addRunningText, isHeaded } from '../layout/runningBlocks.js'
 import { keyBlock, SIGN_ROOM, signMarks } from '../layout/signs.js'
@@ -86,7 +86,8 @@ function photoBlocks(photosBySide, across, flow) {
   const { style } = flow
   const columns = columnsOf(style)
   const x = SIGN_ROOM * style.size
-  const rows = photosBySide.map(photos => photoRows(photos, { x, width: columns.width - x, across }, flow))
+  const ratio = commonRatio(photosBySide.flat())
+  const rows = photosBySide.map(photos => photoRows(photos, { x, width: columns.width - x, across, ratio }, flow))
   return Array.from({ length: Math.max(...rows.map(({ length }) => length)) }, (_, at) =>
     block('photos', columns.across(rows.map(own => own[at] ?? [])), { gap: style.size * 0.25 }),
   )

@@ -10,6 +10,7 @@ const SHARES = {
 }
 const RATIOS = { wide: 3 / 2, square: 1, tall: 4 / 5 }
 const LEAST_AT_END = 0.2
+const TALLEST_ROW = 0.42
 // A wide cover runs across the page, unless that would leave only a sliver of the picture.
 const WIDEST = 2.6
 // In ems.
@@ -23,14 +24,20 @@ export const photoLine = ({ hash, label }, { x = 0, width, height, focus = 'midd
   marks: [{ kind: 'photo', hash, label, focus, x, y: 0, width, height }],
 })
 
+/** The one shape for these photos that cuts least off them: a square for an upright 3:4 beside a wide 4:3. */
+export function commonRatio(photos) {
+  const logs = photos.map(({ width, height }) => Math.log(Math.min(Math.max(width / height, 3 / 4), RATIOS.wide)))
+  return Math.exp(logs.reduce((sum, log) => sum + log / logs.length, 0))
+}
+
 /** Photos with any captions under them, up to `across` in a row of this `width`. Gives the lines of each row. */
-export function photoRows(photos, { x, width, across }, { style, sheets }) {
+export function photoRows(photos, { x, width, across, ratio = commonRatio(photos) }, { style, sheets }) {
   const gap = style.size * 0.5
   const count = Math.max(1, Math.min(across, Math.floor(width / (NARROWEST_PHOTO * style.smallSize))))
-  const each = Math.min((width - gap * (count - 1)) / count, sheets.emptyHeight * 0.6)
+  const each = Math.min((width - gap * (count - 1)) / count, sheets.emptyHeight * TALLEST_ROW * ratio)
   const cell = (photo, at) => {
     const box = { x: x + at * (each + gap), width: each }
-    const picture = photoLine(photo, { ...box, height: each / 1.4 })
+    const picture = photoLine(photo, { ...box, height: each / ratio })
     const caption = textLines(photo.caption, style, { ...box, size: style.smallSize, spacing: 1.25 })
     return [{ ...picture, height: picture.height + gap / 2 }, ...caption]
   }
