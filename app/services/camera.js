@@ -8,7 +8,8 @@ import {
 import { Linking, Platform } from 'react-native'
 
 // At full quality the picker copies the file without decoding it, so that its size can be checked first.
-const OPTIONS = { mediaTypes: ['images'], quality: 1 }
+// The order of tapping counts, since the first photo stands for its try.
+const OPTIONS = { mediaTypes: ['images'], quality: 1, orderedSelection: true }
 
 const picturesIn = result =>
   (result?.assets ?? []).map(({ uri, fileName }) => {

@@ -1,5 +1,6 @@
 import fs from 'node:fs'
 
+import { ImageManipulator } from 'expo-image-manipulator'
 import { when } from 'mobx'
 import { Platform } from 'react-native'
 
@@ -67,6 +68,20 @@ test('a photo taken while Android had ended the app reaches its cook at the next
   const again = await launch()
   await when(() => !again.stored.awaitedPhoto.value.place)
   expect([await seenOn(again), filesWithLocation()]).toEqual([['crumb'], []])
+})
+
+test('Android shrinks a photo by halves, so that fine crumb doesn’t turn to speckle', async () => {
+  const { manipulate } = ImageManipulator
+  const resizes = []
+  jest.spyOn(ImageManipulator, 'manipulate').mockImplementation(uri => {
+    const context = manipulate(uri)
+    resizes.push(jest.spyOn(context, 'resize'))
+    return context
+  })
+  await pick(root, 'crumb')
+  ImageManipulator.manipulate.mockRestore()
+  const widths = resizes.map(({ mock }) => mock.calls.map(([{ width }]) => width))
+  expect(widths).toEqual([[2048], Platform.OS === 'android' ? [1708, 854, 427] : [427]])
 })
 
 const FAULTS = [
