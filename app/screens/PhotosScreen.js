@@ -14,6 +14,7 @@ import { AddPhoto } from '../components/photos/CookPhotos'
 import PhotoMenu from '../components/photos/PhotoMenu'
 import PhotoStage, { PhotoSteps } from '../components/photos/PhotoStage'
 import { useStore } from '../context/StoreContext'
+import { findOpenSession } from '../domain/cooking'
 import { isYours } from '../domain/files'
 import { isFinished } from '../domain/history'
 import { coverOf, findPhotoHolder, photosOf, photosOfCooks } from '../domain/photos'
@@ -48,7 +49,8 @@ function Facts({ document, photo }) {
 const Photos = observer(function Photos({ document, sessionId, photoId }) {
   const { photos: store } = useStore()
   const holder = findPhotoHolder(document, sessionId)
-  const photos = [...(holder ? photosOf(holder) : []), ...(sessionId ? [] : photosOfCooks(document.sessions))]
+  const holders = [holder, !sessionId && findOpenSession(document)].filter(Boolean)
+  const photos = [...holders.flatMap(photosOf), ...(sessionId ? [] : photosOfCooks(document.sessions))]
   // The view follows a photo that is moved, and stays at the place of one that is deleted.
   const [wanted, setWanted] = useState({ ...photos.find(({ id }) => id === photoId), at: 0 })
   const found = photos.findIndex(({ id, sessionId: cookId }) => id === wanted.id && cookId === wanted.sessionId)

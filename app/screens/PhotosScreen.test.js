@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Image } from 'react-native'
 
-import { bread } from '../../test/builders'
+import { bread, cooked } from '../../test/builders'
 import { cameraFile } from '../../test/builders/pictures'
+import { withPhotos } from '../../test/builders/withPhotos'
 import { device } from '../../test/native/device'
 import { renderApp } from '../../test/renderApp'
 import { press, type } from '../../test/steps/controls'
@@ -28,4 +29,11 @@ test('a picked card is shown from its file as the cover, with its caption, and U
   fireEvent(stage, 'layout', { nativeEvent: { layout: { width: 400, height: 600 } } })
   expect(await screen.findByLabelText('Gran’s card, photo of Bread')).toHaveStyle({ width: 400, height: 300 })
   await waitFor(() => expect(stage.findByType(Image).props.source.uri).toMatch(/\/photos\/[\da-f]{64}\.jpg$/))
+})
+
+test('a recipe’s photos include those of the session that is being cooked', async () => {
+  const cooking = cooked(bread(), { state: 'cooking', finishedAt: null })
+  const recipe = withPhotos(cooking, 1, cooking.sessions[0].id)
+  await renderApp({ recipes: [recipe], route: ['Photos', { recipeId: recipe.id }] })
+  expect(await screen.findByText('Cooking now')).toBeOnTheScreen()
 })
