@@ -84,7 +84,7 @@ export class RootStore {
     Object.assign(this, { services, navigator, stamp, stored, ui, settings, steps, timers, versions })
     Object.assign(this, { library, documents, drafts, reminders, batches, changes, cooking, presets, ownership })
 
-    this.shelf = new ShelfStore({ documents, drafts, navigator, stamp, timers, ui })
+    this.shelf = new ShelfStore({ documents, drafts, library, navigator, stamp, timers, ui })
     this.backup = new BackupStore({ cooking, keepAwake, now, photoFiles, presets, recipes, shareSheet, stored, ui })
     this.importing = new ImportStore({
       backup: this.backup,

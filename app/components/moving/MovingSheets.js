@@ -40,7 +40,8 @@ const remarksOn = ({ guessed, hasSettings, isStopped, keptHere, leftDeleted, lef
     report.photosLeftOut > 0 &&
       `Left out: ${sayCount(report.photosLeftOut, 'photo')} that couldn’t be read, or that a recipe had no room for.`,
     guessed.length > 0 && `Some lines had to be guessed at, so look over ${quoteAll(guessed)}.`,
-    leftDeleted.length > 0 && `Sessions that you have deleted here stay deleted, in ${quoteAll(leftDeleted)}.`,
+    leftDeleted.length > 0 &&
+      `Sessions or photos that you have deleted here stay deleted, in ${quoteAll(leftDeleted)}.`,
     keptHere.length > 0 && `Sessions or notes that are deleted in the backup were kept here, in ${quoteAll(keptHere)}.`,
     leftOpen.length > 0 &&
       `You are cooking ${quoteAll(leftOpen)} here, so the backup’s unfinished session was left out. Finish yours and restore again to get it.`,

@@ -1,5 +1,5 @@
 import { changedMarks, currentRevision, revisionLabel } from '../history/index.js'
-import { listNewPhotos } from '../photos/index.js'
+import { coverOf, listNewPhotos } from '../photos/index.js'
 import { sayCount } from '../words/index.js'
 
 /** What a merge into `local` brings, such as "2 new revisions, 1 cook"; empty when it changes nothing. */
@@ -18,6 +18,7 @@ export function describeMerge(local, result) {
   const ideaMarks = result.changedMarks.filter(({ kind }) => kind === 'idea' || kind === 'ideaTried')
   const newIdeas = ideaMarks.filter(({ kind, before }) => kind === 'idea' && !before).length
   const [photos, goneThere] = [listNewPhotos(local, document).length, listNewPhotos(document, local).length]
+  const [hadCover, cover] = [local, document].map(one => coverOf(one)?.id)
   const parts = [
     newRevisions.length && sayCount(newRevisions.length, 'new revision'),
     newCooks.length && sayCount(newCooks.length, 'session'),
@@ -30,7 +31,7 @@ export function describeMerge(local, result) {
     ideaMarks.length > newIdeas && 'changed ideas',
     goneThere && `the deletion of ${sayCount(goneThere, 'photo')}`,
     hasMark('testSheet') && 'a test sheet',
-    hasMark('cover') && 'another cover',
+    (hadCover || hasMark('cover')) && cover && cover !== hadCover && 'another cover',
     hasMark('keeper') && (isPinned ? 'a new favourite' : 'a favourite taken off'),
     hasMark('variantName', 'putAway', 'line') && 'changed variations',
     hasMark('revisionName', 'summary') && 'edited names or summaries',

@@ -7,6 +7,7 @@ import {
   readMark,
   readMarks,
   revisionLabel,
+  seenVersions,
   setMark,
   setMarks,
   tallyForTry,
@@ -78,9 +79,12 @@ export function coverOf(document) {
 export const chooseCover = (document, photo, stamp) =>
   setMark(document, { kind: 'cover', value: photo?.id ?? null }, stamp)
 
+const cooksById = cached(
+  ({ sessions }) => new Map(sessions.filter(({ state }) => state !== 'abandoned').map(cook => [cook.id, cook])),
+)
+
 /** The cook with this id, or without one the recipe itself. Nothing if the cook has gone. */
-export const findPhotoHolder = (document, sessionId) =>
-  sessionId ? document.sessions.find(({ id, state }) => id === sessionId && state !== 'abandoned') : document
+export const findPhotoHolder = (document, sessionId) => (sessionId ? cooksById(document).get(sessionId) : document)
 
 function withEdits(document, sessionId, editsFor, stamp) {
   const holder = findPhotoHolder(document, sessionId)
@@ -142,19 +146,28 @@ export function withPictureFrom(held, id, document) {
   return versions.length ? { ...document, markVersions: [...(document.markVersions ?? []), ...versions] } : undefined
 }
 
+/** Whether a `sent` photo was deleted in `local`, and its sender doesn't know. If it does, the deletion was undone. */
+function isDeletedUnseen(local, sent, { id, sessionId }) {
+  const [held, [kind]] = [findPhotoHolder(local, sessionId), kindsFor(sessionId)]
+  if (!held || readMark(held, kind, id)) return false
+  return markVersions(held, kind, id).some(({ at }) => !seenVersions(sent, kind, id).includes(at))
+}
+
 /**
  * An `incoming` copy of a recipe, less its deletions of the recipe's own pictures and of photos whose cook `isYours`.
  * This device may have the last copy of one, so only its cook deletes it here. Nothing is written, so the photo doesn't
- * return to where it was deleted either.
+ * return to where it was deleted either. Nor does it for having been moved, though an edit otherwise beats a deletion.
  */
 export function sparingPhotos(local, incoming, isYours) {
   const yours = listPhotos(local).filter(({ sessionId }) => !sessionId || isYours(sessionId))
-  if (!yours.length) return incoming
+  if (!yours.length && !listPhotos(incoming).length) return incoming
   const keys = new Set(yours.map(({ id, sessionId = local.id }) => `${sessionId}/${id}`))
   const spare = holder => {
     if (!holder.markVersions) return holder
-    const sent = new Set(photosOf(holder).map(({ id }) => id))
-    const kept = holder.markVersions.filter(({ on }) => sent.has(on) || !keys.has(`${holder.id}/${on}`))
+    const sent = new Map(photosOf(holder).map(photo => [photo.id, photo]))
+    const kept = holder.markVersions.filter(({ on }) =>
+      sent.has(on) ? !isDeletedUnseen(local, holder, sent.get(on)) : !keys.has(`${holder.id}/${on}`),
+    )
     return kept.length < holder.markVersions.length ? { ...holder, markVersions: kept } : holder
   }
   const { sessions, deletedSessions } = incoming

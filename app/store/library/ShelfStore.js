@@ -2,8 +2,8 @@ import { createSample } from '../../domain/library'
 
 /** What a cook does with a whole recipe: open it, add the sample, duplicate and delete. */
 export class ShelfStore {
-  constructor({ documents, drafts, navigator, stamp, timers, ui }) {
-    Object.assign(this, { documents, drafts, navigator, stamp, timers, ui })
+  constructor({ documents, drafts, library, navigator, stamp, timers, ui }) {
+    Object.assign(this, { documents, drafts, library, navigator, stamp, timers, ui })
   }
 
   /** Reads it first, so that the screen comes in whole and not as a spinner. */
@@ -32,9 +32,11 @@ export class ShelfStore {
   async remove({ id, title }) {
     const { documents, drafts, navigator, timers, ui } = this
     const stopping = timers.sayStopping(timers.all.filter(({ recipeId }) => recipeId === id))
+    const hasPhotos = this.library.summaries.some(summary => summary.id === id && summary.photoKeys.length)
+    const held = hasPhotos ? 'revisions, notes and photos' : 'revisions and notes'
     const confirmed = await ui.ask({
       title: 'Delete this recipe?',
-      message: `“${title}” and all its revisions and notes will be deleted from this device.${stopping}`,
+      message: `“${title}” and all its ${held} will be deleted from this device.${stopping}`,
       choices: [{ value: true, label: 'Delete recipe', variant: 'danger' }],
     })
     if (!confirmed) return

@@ -1,10 +1,12 @@
-import { addPhoto, MOST_PHOTOS, withPictureFrom } from '../../domain/photos'
+import { addPhoto, listPhotoHashes, MOST_PHOTOS, photosOf, withPictureFrom } from '../../domain/photos'
 
 /** The photos of one import. Each file is written before the recipe that refers to it is saved. */
 export class PhotoArrivals {
   count = 0
   /** Those that were damaged, or no picture, or past what a recipe has room for. */
   leftOut = 0
+  /** The hashes that the latest `take` counted. */
+  latest = []
   refused = new WeakSet()
 
   /** `between` is awaited after each photo, and may throw to stop. */
@@ -14,6 +16,7 @@ export class PhotoArrivals {
 
   /** Stores the photos of one of `readRecipes`' results, and resolves to its document. Rejects if the storage fails. */
   async take({ document, photoEntries = [], pictures = [] }) {
+    this.latest = []
     for (const entry of photoEntries) {
       if (!this.refused.has(entry) && !(await this.photoFiles.has(entry.hash, entry.size))) await this.receive(entry)
       await this.between()
@@ -21,9 +24,22 @@ export class PhotoArrivals {
     return pictures.length ? this.withPictures(document, pictures) : document
   }
 
+  /** Stops counting those of the latest `take` that this recipe didn't end up with. The next launch clears them up. */
+  async discountUnused(recipeId) {
+    if (!this.latest.length) return
+    const saved = await this.recipes.load(recipeId)
+    const used = new Set(saved ? listPhotoHashes(saved) : [])
+    this.count -= this.latest.filter(hash => !used.has(hash)).length
+  }
+
+  note({ hash }) {
+    this.latest.push(hash)
+    this.count++
+  }
+
   async receive(entry) {
     const bytes = await entry.read()
-    if (bytes && (await this.photoFiles.receive(entry.hash, bytes))) return void this.count++
+    if (bytes && (await this.photoFiles.receive(entry.hash, bytes))) return this.note(entry)
     this.refused.add(entry)
     this.leftOut++
   }
@@ -35,7 +51,9 @@ export class PhotoArrivals {
     for await (const { id, bytes } of this.distinct(pictures)) {
       const known = held && withPictureFrom(held, id, document)
       const photo = !known && (await this.keep(bytes))
-      document = photo ? this.add(document, photo) : known || document
+      // After those that are here, since the first is the cover.
+      const position = 1 + Math.max(...[held ?? document, document].map(one => photosOf(one).at(-1)?.position ?? 0))
+      document = photo ? this.add(document, { ...photo, position }) : known || document
     }
     return document
   }
@@ -68,7 +86,7 @@ export class PhotoArrivals {
 
   add(document, photo) {
     const pictured = addPhoto(document, photo, { now: this.stamp().now })
-    this.count++
+    this.note(photo)
     return pictured
   }
 }

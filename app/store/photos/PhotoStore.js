@@ -56,9 +56,9 @@ export class PhotoStore {
 
   /** Takes or picks photos, and resolves to those that were added. */
   async add(place) {
-    if (this.turns.isLocked()) return []
     let added = []
     await this.ui.attempt(NOT_ADDED, async () => {
+      if (this.turns.isLocked()) return this.ui.toast('Still adding photos. Try again in a moment.')
       const room = MOST_PHOTOS - (await this.heldAt(place)).length
       if (room <= 0) return this.ui.toast(`${noRoom(place)} Delete one to add another.`)
       const source = await this.askForSource()
@@ -104,6 +104,7 @@ export class PhotoStore {
   /** Each is saved by itself, so one that is refused costs no other. */
   async keepAll(place, pictures) {
     const [added, refusals] = [[], []]
+    if (pictures.length > 1) this.ui.toast(`Adding ${sayCount(pictures.length, 'photo')}…`)
     for (const [at, picture] of pictures.entries()) {
       await this.keep(place, picture).then(
         photo => added.push(photo),

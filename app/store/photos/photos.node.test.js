@@ -59,6 +59,23 @@ describe('a photo', () => {
     ])
   })
 
+  test('is said to be on its way, also to a cook who asks for another meanwhile', async () => {
+    const picking = home.pick(recipe, cook, cameraFile('ear'), cameraFile('base'))
+    await when(() => home.photos.adding)
+    expect(home.ui.message.text).toBe('Adding 2 photos…')
+    home.photos.add({ recipeId: recipe.id })
+    expect(home.ui.message.text).toBe('Still adding photos. Try again in a moment.')
+    await picking
+    expect(home.ui.message.text).toBe('Added 2 photos.')
+  })
+
+  test('is named before its recipe is deleted', async () => {
+    const removing = home.shelf.remove(recipe)
+    await when(() => Boolean(home.ui.question))
+    expect(home.ui.question.message).toMatch(/all its revisions, notes and photos will be deleted/)
+    await answering(home, 'Delete recipe', removing)
+  })
+
   test('comes back on Undo with its place, its caption and the cover', async () => {
     await home.photos.move(recipe.id, crust, -1)
     await home.photos.caption(recipe.id, crust, ' Blistered ')
@@ -132,7 +149,9 @@ describe('a shared recipe', () => {
     for (const photo of [card, crumb]) await home.photos.caption(recipe.id, photo, 'Gummy')
     const entries = unzipSync(Buffer.concat(await share(home, { withNotes: false })))
     expect(Object.keys(entries)).toEqual(['Bread.json', `photos/${card.hash}.jpg`])
-    expect(Buffer.from(entries['Bread.json']).toString()).not.toMatch(new RegExp(`Gummy|${crumb.hash}|${crust.hash}`))
+    expect(Buffer.from(entries['Bread.json']).toString()).not.toMatch(
+      new RegExp(`Gummy|${crumb.id}|${crumb.hash}|${crust.hash}`),
+    )
   })
 
   test('without photos is one .json, whose return removes none', async () => {
@@ -150,6 +169,32 @@ describe('a shared recipe', () => {
     await home.take({ zip: await share(friend) }, MERGE)
     await friend.take({ zip: await share(home) }, MERGE)
     expect([await seenOn(home), await seenOn(friend)]).toEqual([['card', 'crumb'], []])
+  })
+
+  test('brings back no deleted photo because it was moved elsewhere, only because its deletion was undone', async () => {
+    const [back] = await home.pick(recipe, null, cameraFile('back'))
+    const tablet = await phone()
+    await tablet.take({ backup: await home.backUp() }, RESTORE)
+    for (const photo of [back, crust]) await tablet.photos.move(recipe.id, photo, -1)
+    for (const photo of [card, crumb]) await home.photos.remove(recipe.id, photo)
+    const { onPress: undoCrumb } = home.ui.message.action
+    await home.take({ zip: await share(tablet) }, MERGE)
+    expect(await seenOn(home)).toEqual(['back', 'crust'])
+
+    const friend = await phone()
+    await friend.take({ zip: await share(home) })
+    await undoCrumb()
+    await friend.take({ zip: await share(home) }, MERGE)
+    expect(await seenOn(friend)).toEqual(['back', 'crust', 'crumb'])
+  })
+
+  test('says so when a new order of its pictures changes the cover', async () => {
+    const friend = await phone()
+    await friend.take({ zip: await share(home) })
+    const [plate] = await friend.pick(recipe, null, cameraFile('plate'))
+    await friend.photos.move(recipe.id, plate, -1)
+    await home.take({ zip: await share(friend) }, MERGE)
+    expect(home.ui.message.text).toBe('Merged: 1 photo, another cover.')
   })
 
   test('brings no file that is under another’s name, or that has a location', async () => {
@@ -181,6 +226,13 @@ describe('a backup', () => {
     await wiped.take({ later: await home.backUp() }, RESTORE)
     expect(await seenOn(wiped)).toEqual(['card', 'crumb', 'crust'])
     expect((await wiped.load(recipe)).sessions).toMatchObject([{ notes: 'Dense.' }])
+  })
+
+  test('doesn’t count a photo that stays deleted, and says where it was', async () => {
+    const backup = await home.backUp()
+    await home.photos.remove(recipe.id, crumb)
+    await relaunch(home)
+    expect(await home.take({ backup }, RESTORE)).toMatchObject({ alreadyHere: 1, photos: 0, leftDeleted: ['Bread'] })
   })
 
   test('goes on without a missing photo, and says so', async () => {
@@ -229,6 +281,18 @@ describe('another app’s pictures', () => {
       await root.photos.remove(summary.id, coverOf(await root.load(summary)))
     expect(await root.take({ file })).toMatchObject({ alreadyHere: 2, photos: 0 })
     expect(await seenIn(root)).toEqual([[], ['side']])
+  })
+
+  test('come after those added here, which keep the cover, and count only if they are let in', async () => {
+    const [a, b] = [paprikaRecipe({ uid: 'a', name: 'a' }), paprikaRecipe({ uid: 'b' })]
+    const file = paprikaFile([{ ...a, photo_data: base64('theirs') }, b])
+    const root = await phone()
+    await root.take({ bare: paprikaFile([a, b]) })
+    const summary = root.library.summaries.find(({ title }) => title === 'a')
+    await root.pick(summary, null, cameraFile('mine'), cameraFile('card'))
+    expect(await root.take({ file }, 'Leave mine as they are')).toMatchObject({ photos: 0 })
+    expect(await root.take({ file }, MERGE)).toMatchObject({ photos: 1 })
+    expect(await seenOn(root, summary)).toEqual(['mine', 'card', 'theirs'])
   })
 
   describe('in a large collection', () => {

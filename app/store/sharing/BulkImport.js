@@ -9,6 +9,7 @@ import {
   yourIdsIn,
 } from '../../domain/files'
 import { cached } from '../../domain/helpers'
+import { findPhotoHolder, listNewPhotos } from '../../domain/photos'
 import { formatDate } from '../../domain/words'
 import { PhotoArrivals } from '../photos/PhotoArrivals'
 
@@ -48,7 +49,7 @@ const lacksAPart = devices =>
 export class BulkImport {
   /**
    * `skipped` holds `{ name, cause }`. The other lists hold the titles of restored recipes: where something that the backup
-   * has deleted was kept, where a cook stays deleted, and where its open cook gave way to the one here.
+   * has deleted was kept, where a cook or a photo stays deleted, and where its open cook gave way to the one here.
    */
   report = {
     added: 0,
@@ -160,12 +161,16 @@ export class BulkImport {
       ? this.restore(document)
       : this.bringIn(withoutDevice(document), isForeign))
     if (outcome) this.note(result, outcome)
+    if (outcome !== 'added') await this.photos.discountUnused(this.idHereOf(document))
+  }
+
+  idHereOf({ id, currentRevisionId }) {
+    return this.copyIds.get(currentRevisionId) ?? id
   }
 
   note({ document, hadPictures, pictures, readPictures, isGuessed }, outcome) {
     this.report[outcome]++
-    const recipeId = this.copyIds.get(document.currentRevisionId) ?? document.id
-    if (readPictures) this.picturesToCome.push({ recipeId, readPictures })
+    if (readPictures) this.picturesToCome.push({ recipeId: this.idHereOf(document), readPictures })
     if (outcome === 'alreadyHere') return
     if (hadPictures && !pictures && !readPictures) this.report.withPictures++
     if (isGuessed) this.report.guessed.push(document.title)
@@ -215,7 +220,8 @@ export class BulkImport {
     const { keptHere, leftDeleted, leftOpen } = this.report
     const deletedIds = new Set(saved.deletedSessions?.map(({ id }) => id))
     if (deletedCooks.length || losses.length > disputes.length) keptHere.push(saved.title)
-    if (incoming.sessions.some(({ id }) => deletedIds.has(id))) leftDeleted.push(saved.title)
+    const lacksAPhoto = listNewPhotos(saved, incoming).some(({ sessionId }) => findPhotoHolder(saved, sessionId))
+    if (lacksAPhoto || incoming.sessions.some(({ id }) => deletedIds.has(id))) leftDeleted.push(saved.title)
     if (findMissedOpenCook(saved, incoming)) leftOpen.push(saved.title)
     return isChanged ? 'merged' : 'alreadyHere'
   }

@@ -91,6 +91,8 @@ export const hasOwnWords = ({ markVersions = NONE }) =>
  */
 export function withoutOpinions({ deletedSessions, ...document }, { withOwnWords } = {}) {
   const isFact = version => {
+    // A cover that is a session's photo would tell which picture stayed behind.
+    if (version.kind === 'cover' && version.value) return Boolean(readMark(document, 'picture', version.value))
     const kind = markKind(version.kind)
     return kind && !kind.isOpinion && (withOwnWords || !kind.isOwnWords) && !isDeletion(version)
   }
