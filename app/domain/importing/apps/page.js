@@ -2,6 +2,7 @@ import { DomUtils } from 'htmlparser2'
 
 import { Refusal } from '../../files/index.js'
 import { groupBy, remember } from '../../helpers.js'
+import { rowKey } from '../../recipe/index.js'
 import { linesInPage, parseHtml, textUnder, walk } from '../text/html.js'
 import { markLines } from '../text/lines.js'
 import { hasAmount, isProse } from '../text/looks.js'
@@ -117,8 +118,16 @@ function withShownAmounts(rows, shown) {
   return rows.map(row => byName.get(lettersOf(row.name))?.shift() ?? row)
 }
 
+/** A page may declare its whole list twice, for a wide screen and a narrow one. */
+function saidOnce(rows) {
+  const keys = rows.map(row => rowKey('ingredients', row))
+  const half = keys.length / 2
+  return half > 1 && keys.every((key, at) => key === keys[at % half]) ? rows.slice(0, half) : rows
+}
+
 /** The `declared` lists, with the `shown` one in the place of any that is missing or a stub. `isGuessed` if one is. */
-export function withShown({ ingredients, steps }, shown) {
+export function withShown({ ingredients: declared, steps }, shown) {
+  const ingredients = saidOnce(declared)
   const isCaptioned = shown.captions === 2
   const [isBare, headings] = [!countAmounts(ingredients), new Set(shown.ingredients.map(row => row.group))]
   const rows = isBare ? withShownAmounts(ingredients, shown.ingredients) : ingredients

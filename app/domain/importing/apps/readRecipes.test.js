@@ -280,6 +280,7 @@ describe('a saved page', () => {
 
   test.each([
     ['all but its headings', { recipeIngredient, recipeInstructions }, false],
+    ['its list twice', { recipeIngredient: [...recipeIngredient, ...recipeIngredient], recipeInstructions }, false],
     ['no steps', { recipeIngredient }, true],
     ['no ingredients', { recipeInstructions }, true],
     ['no amounts', { recipeIngredient: ['flour', 'plums', 'icing sugar', 'lemon juice'], recipeInstructions }, false],
