@@ -31,8 +31,8 @@ function Said({ session }) {
 
 function Toggle({ session, open, onPress }) {
   const { device } = useStore().services
-  const title = `Notes from ${formatDate(cookedAt(session), device.locale)}`
-  const score = cookScore(session)
+  const title = session ? `Notes from ${formatDate(cookedAt(session), device.locale)}` : 'To try next'
+  const score = session && cookScore(session)
   return (
     <Touchable
       label={score ? `${title}, ${ratingLabel(score, device.decimalMark)}` : title}
@@ -53,17 +53,16 @@ function Toggle({ session, open, onPress }) {
 export default function NotesAlongside({ session, ideas, beside }) {
   const [open, setOpen] = useState(true)
   const typing = useKeyboardState(keyboard => keyboard.isVisible)
-  // Ideas alone can't be folded away, so they take less room.
-  const above = session ? (typing ? styles.some : styles.most) : typing ? styles.least : styles.some
+  const above = typing ? styles.some : styles.most
   return (
     <View style={[styles.panel, beside ? styles.beside : open && above]}>
       {/* The title scrolls too: at large text it would leave the notes one line. */}
       <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled'>
-        {session && <Toggle session={session} open={open} onPress={() => setOpen(!open)} />}
+        <Toggle session={session} open={open} onPress={() => setOpen(!open)} />
         {open && (
-          <View style={[styles.notes, !session && styles.alone]}>
+          <View style={styles.notes}>
             {session && <Said session={session} />}
-            <IdeasAtHand ideas={ideas} />
+            <IdeasAtHand ideas={ideas} isHeaded={Boolean(session)} />
           </View>
         )}
       </ScrollView>
@@ -75,8 +74,6 @@ const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.md, backgroundColor: colors.changedTint },
   most: { maxHeight: '28%' },
   some: { maxHeight: '17%' },
-  least: { maxHeight: '9%' },
   beside: { alignSelf: 'flex-start', width: 260, maxHeight: '90%', margin: space.lg, borderRadius: radius.card },
   notes: { gap: space.sm, paddingBottom: space.md },
-  alone: { paddingTop: space.sm, paddingBottom: space.sm },
 })
