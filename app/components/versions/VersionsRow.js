@@ -105,7 +105,7 @@ function Columns({ sides, row: { list, cells }, number }) {
             )}
             {isMarked(at) && (
               <Text variant='label' style={styles.middle}>
-                Changed
+                Differs
               </Text>
             )}
           </View>

@@ -131,6 +131,11 @@ test('a recipe’s own “I” is no remark, even where they edit its sentence',
   expect(read(document, text.replace('for 20', 'for 30')).came).toEqual([own.replace('20', '30')])
 })
 
+test('a small word in a row’s name is no food', () => {
+  const [document] = send(bread({ ingredients: [ingredient(null, '', 'juice from a lemon')] }))
+  expect(read(document, 'Full marks from us. Bottled juice is fine.').doubts).toEqual(['Bottled juice is fine.'])
+})
+
 test('stars are read past an aside, and a name under a long last line', () => {
   const stars = ['4 (the kids say 5!)', '4 (out of 10)', 'not quite 5']
   expect(stars.map(text => read(sent, `Stars: ${text}`).rating)).toEqual([4, null, null])

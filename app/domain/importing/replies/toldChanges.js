@@ -195,7 +195,7 @@ const hasWords = text => /[\p{L}\p{N}]/u.test(text)
  * Someone who `hasListed` their changes must be speaking of themselves.
  */
 function mayTell({ title = '', ingredients }, hasListed) {
-  const foods = new Set(ingredients.flatMap(({ name }) => [...keyTerms(name)]))
+  const foods = new Set(ingredients.flatMap(({ name }) => [...keyTerms(name)]).filter(term => isName(foodIn(term))))
   const dish = [...keyTerms(title)]
   return clause => {
     if (DID_COOK.test(clause)) return hasWords(clause.replace(JUST_COOKED, ''))
