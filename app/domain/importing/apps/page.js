@@ -118,7 +118,7 @@ function withShownAmounts(rows, shown) {
   return rows.map(row => byName.get(lettersOf(row.name))?.shift() ?? row)
 }
 
-/** A page may declare its whole list twice, for a wide screen and a narrow one. */
+/** A page may hold its whole list twice, for a wide screen and a narrow one. */
 function saidOnce(rows) {
   const keys = rows.map(row => rowKey('ingredients', row))
   const half = keys.length / 2
@@ -137,7 +137,7 @@ export function withShown({ ingredients: declared, steps }, shown) {
   const lacksSteps =
     lengthOf(shown.steps) > lengthOf(steps) * 5 && (!steps.length || (shown.captions > 0 && lengthOf(steps) < 300))
   return {
-    ingredients: lacksIngredients ? shown.ingredients : withHeadings(rows, shown.ingredients),
+    ingredients: lacksIngredients ? saidOnce(shown.ingredients) : withHeadings(rows, shown.ingredients),
     steps: lacksSteps ? shown.steps : steps,
     isGuessed: lacksIngredients || lacksSteps,
   }

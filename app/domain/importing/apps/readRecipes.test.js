@@ -305,6 +305,12 @@ describe('a saved page', () => {
     expect(read.description).toBe('1 griddle pan')
   })
 
+  test('that shows its list twice has it once', async () => {
+    const again = `<ul>${items(['2 slices bread', '10 g butter'])}</ul>`
+    const saved = `<!doctype html>${TOAST}${again}<h2>Method</h2><ol>${items(CARD.steps)}</ol>`
+    expect((await contentIn(saved)).ingredients).toEqual(['2|slices|bread|', '10|g|butter|'])
+  })
+
   test('has no tips for a method', async () => {
     const steps = ['Toast the bread on both sides until golden.', 'Spread it with the butter at once.']
     const tips = '<h2>Tips</h2><ol><li>Bread that is a day old browns much better.</ol>'
