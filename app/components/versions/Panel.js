@@ -35,13 +35,7 @@ export function PlateLabels({ document, cooks, panel }) {
   const { panels, services } = useStore()
   const begin = () => panels.edit(cooks, { stage: 'tasting' })
   return (
-    <Screen
-      scroll
-      title='Number the plates'
-      subtitle='Only for whoever serves'
-      actions={<Discard cooks={cooks} />}
-      footer={<Button title='Hide this and start tasting' variant='primary' onPress={begin} style={layout.fill} />}
-    >
+    <Screen scroll title='Number the plates' subtitle='Only for whoever serves' actions={<Discard cooks={cooks} />}>
       <Text>Out of the tasters’ sight, put each version on a plate with its number, and take the letters away.</Text>
       {cooks.map(session => (
         <Card key={session.id}>
@@ -53,6 +47,8 @@ export function PlateLabels({ document, cooks, panel }) {
       <Text variant='small' tone='muted'>
         You won’t see this again until every verdict is in. To taste blind yourself, have someone else serve.
       </Text>
+      {/* Under the last plate, so that no number is hidden unseen. */}
+      <Button title='Hide this and start tasting' variant='primary' onPress={begin} />
     </Screen>
   )
 }
