@@ -144,7 +144,7 @@ test('without a print dialog, only Save PDF is offered', async ({ page }) => {
 test('print fonts and layout code first run when Print Layout opens, and code for books not even then', async ({
   page,
 }) => {
-  const MARKERS = ['woff2:', 'nextBreak()', ', continued', 'font-variant-ligatures:none']
+  const MARKERS = ['woff2:', 'nextBreak()', 'To fit better, the side', 'font-variant-ligatures:none']
   const BOOK_MARKERS = ['The book option', 'Give the book a name', 'A book needs at least one recipe']
   // A module has run if the outermost function round its marker has.
   const markersRun = async visit => {
@@ -163,7 +163,7 @@ test('print fonts and layout code first run when Print Layout opens, and code fo
     await openApp(page, { recipes: [soup] })
     await libraryCard(page, 'Leek Soup').click()
     await button(page, 'Print/PDF').waitFor()
-    // Long enough for the app to finish getting its screens ready.
+    // Long enough for any work that the screen put off.
     await page.waitForTimeout(2000)
   }
   const soup = weeknightSoup()
@@ -210,7 +210,8 @@ for (const viewport of [
       await button(page, 'Save preset').click()
       await expect(page.getByText('Give the preset a name.')).toBeVisible()
       await expectAccessible(page)
-      await button(page, 'Close').click()
+      await page.getByLabel('Preset name').fill('Fridge door')
+      await button(page, 'Save preset').click()
       await button(page, 'Manage presets').click()
       await button(page, 'More for Card').click()
       await button(page, 'Duplicate').click()
