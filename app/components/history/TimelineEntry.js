@@ -65,7 +65,8 @@ export default memo(function TimelineEntry({
   const { history, services } = useStore()
   const { revision } = entry
   const label = revisionLabel(revision)
-  const isCurrent = revision === findHomeLine(document, revision.id).current
+  const line = findHomeLine(document, revision.id)
+  const isCurrent = revision === line.current && !line.isPutAway
   const name = revisionName(document, revision)
   const digest = describeChanges(document, findRevision(document, revision.parentRevisionId), revision, services.device)
   const summary = revisionSummary(document, revision) || (revision.parentRevisionId ? '' : 'First revision')

@@ -243,6 +243,14 @@ describe('keeping changes', () => {
     expect(openBranches(kept)).toEqual(openBranches(first))
   })
 
+  test('a change made on another branch is carried over without that branch’s own', () => {
+    const forked = revise(saltier, setIngredient('flour', { quantity: 520 }), { from: r1.id })
+    const followed = currentRevision(saltier)
+    const { changes } = typing(followed, 'water', { quantity: '370' })
+    const [kept] = cookWith(forked, followed, changes)
+    expect(amounts(currentRevision(kept))).toEqual(['520 g flour', '370 g water', '10 g salt'])
+  })
+
   test('an ingredient that the current revision has gained too isn’t carried over twice', () => {
     const sweeter = revise(saltier, ({ ingredients }) => ({
       ingredients: [...ingredients, ingredient(5, 'g', 'honey')],

@@ -25,7 +25,7 @@ import { keepOnly, splitChanges } from './splitChanges.js'
 
 // After tasting: which of a cook's changes go into the recipe.
 
-const UNSAVED = { now: new Date(0), newId: () => '00000000-0000-4000-8000-000000000000' }
+const [COOKED_ID, RIVAL_ID] = ['0', 'f'].map(digit => `${digit.repeat(8)}-0000-4000-8000-000000000000`)
 // Each costs a Combine, and an older question is asked once these are answered.
 const MOST_WEIGHED = 6
 
@@ -50,9 +50,16 @@ function combined(document, cookedId, currentId, choices = {}) {
 
 /** The `current` revision with all that the cook changed in the one `followed`, which may be an older one. */
 function carryOver(document, followed, cooked, current) {
-  const origin = { parentRevisionId: followed.id }
+  const withUnsaved = (held, content, id) =>
+    addTry(held, content, { parentRevisionId: followed.id }, { now: new Date(0), newId: () => id })
+  const combine = (held, id) => combined(withUnsaved(held, cooked, COOKED_ID), COOKED_ID, id)
+  // A recipe on another branch is taken as an edit of the one followed, or that branch's changes would pass for the cook's.
   const rows =
-    followed === current ? cooked : combined(addTry(document, cooked, origin, UNSAVED), UNSAVED.newId(), current.id)
+    followed === current
+      ? cooked
+      : ancestorIds(document, current.id).has(followed.id)
+        ? combine(document, current.id)
+        : combine(withUnsaved(document, current, RIVAL_ID), RIVAL_ID)
   const content = { ...revisionContent(current), ...Object.fromEntries(LISTS.map(list => [list, rows[list]])) }
   return LISTS.reduce((held, list) => withRetypedRows(list, current, held), content)
 }
