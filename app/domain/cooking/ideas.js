@@ -11,7 +11,7 @@ import {
   tallyForTry,
 } from '../history/index.js'
 import { fits } from '../recipe/index.js'
-import { anyOfList, fold, pattern, splitSurely } from '../words/index.js'
+import { anyOfList, fold, oneLine, pattern, splitSurely } from '../words/index.js'
 
 // "To try next": a recipe's lasting list of ideas.
 
@@ -32,12 +32,10 @@ export const listIdeas = document => (document.markVersions ? readIdeas(document
 
 export const openIdeas = document => listIdeas(document).filter(({ revision }) => !revision)
 
-const tidy = text => text.trim().replace(/\s+/g, ' ')
-
 /** Why this can't be an idea, or null. */
 export function checkIdea(text) {
-  if (!tidy(text)) return 'Say what you would try.'
-  return fits(tidy(text), MARK_LIMITS.name) ? null : `An idea can have up to ${MARK_LIMITS.name} characters.`
+  if (!oneLine(text)) return 'Say what you would try.'
+  return fits(oneLine(text), MARK_LIMITS.name) ? null : `An idea can have up to ${MARK_LIMITS.name} characters.`
 }
 
 /** Adds or rewords ideas, given as `{ id, text }` with any `addedAt` and the versions that were `seen`. */
@@ -45,7 +43,7 @@ export function saveIdeas(document, ideas, stamp) {
   const edits = ideas.map(({ id, text, seen, addedAt }, at) => {
     if (checkIdea(text)) throw new Error(checkIdea(text))
     // A millisecond apart, so that those added together keep their order.
-    const value = { text: tidy(text), addedAt: addedAt ?? new Date(stamp.now.getTime() + at).toISOString() }
+    const value = { text: oneLine(text), addedAt: addedAt ?? new Date(stamp.now.getTime() + at).toISOString() }
     return { kind: 'idea', on: id, value, seen }
   })
   return setMarks(document, edits, stamp)
@@ -73,7 +71,7 @@ function sentencesAhead(notes) {
   return notes.split(/\n\s*\n/).flatMap(paragraph => {
     let isLed = false
     return splitSurely(paragraph).flatMap(written => {
-      const sentence = tidy(written).replace(BULLET, '')
+      const sentence = oneLine(written).replace(BULLET, '')
       const text = sentence.replace(LEAD, '').replace(/[.。…]+$/, '')
       if (sentence && !text && LEAD.test(sentence)) isLed = true
       const isAhead = isLed || NEXT_TIME.test(sentence) || TO_TRY.test(sentence)

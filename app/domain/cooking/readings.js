@@ -3,8 +3,8 @@ import { convert } from 'convert'
 import { findUnit, formatQuantity, unitKey } from '../amounts/index.js'
 import { idFrom } from '../files/index.js'
 import { ascending, cached } from '../helpers.js'
-import { cookedAt, readMarks, setMarks } from '../history/index.js'
-import { fold, isolate } from '../words/index.js'
+import { byCookedAt, readMarks, setMarks } from '../history/index.js'
+import { fold, isolate, oneLine } from '../words/index.js'
 import { changeLiveSession } from './sessions.js'
 import { formatWait } from './timers.js'
 
@@ -20,9 +20,7 @@ const NONE = []
 export const HEATS = ['°C', '°F']
 export const TIME = 'minutes'
 
-export const tidy = text => text.trim().replace(/\s+/g, ' ')
-
-export const readingId = name => idFrom(`reading ${fold(tidy(name))}`)
+export const readingId = name => idFrom(`reading ${fold(oneLine(name))}`)
 
 const readReadings = cached(session =>
   [...readMarks(session, 'reading')]
@@ -39,7 +37,7 @@ export const findReading = (session, id) => listReadings(session).find(reading =
 export function latestReadings(sessions) {
   const latest = new Map()
   const having = sessions.filter(session => listReadings(session).length > 0)
-  for (const session of having.sort((a, b) => Date.parse(cookedAt(b)) - Date.parse(cookedAt(a)))) {
+  for (const session of having.sort((a, b) => byCookedAt(b, a))) {
     for (const reading of listReadings(session)) if (!latest.has(reading.id)) latest.set(reading.id, reading)
   }
   return [...latest.values()]
@@ -49,7 +47,7 @@ export function latestReadings(sessions) {
 export function saveReadings(document, sessionId, readings, stamp) {
   const edits = readings.map(({ name, id = readingId(name), value, seen }) => ({
     ...{ kind: 'reading', on: id, seen },
-    value: value && { name: tidy(name), ...value },
+    value: value && { name: oneLine(name), ...value },
   }))
   return changeLiveSession(document, sessionId, session => setMarks(session, edits, stamp))
 }

@@ -1,8 +1,8 @@
 import { measureAt } from '../amounts/index.js'
 import { seenVersions } from '../history/index.js'
 import { fits, LIMITS } from '../recipe/index.js'
-import { anyOfList, pattern } from '../words/index.js'
-import { findReading, HEATS, latestReadings, readingId, spellReading, tidy, TIME } from './readings.js'
+import { anyOfList, oneLine, pattern } from '../words/index.js'
+import { findReading, HEATS, latestReadings, readingId, spellReading, TIME } from './readings.js'
 
 const SCORE = pattern()`^(\d{1,3}(?:[.,]\d\d?| ?½)?) ?(?:(?:/|${anyOfList('outOf')}) ?([1-9]\d{0,2})(?: ${anyOfList('stars')})?|${anyOfList('stars')}|★)$`
 const ALL_STARS = 5
@@ -26,7 +26,7 @@ function readScore(quantity, outOf) {
  * that name, so that "22" is enough once the room has been "21 °C".
  */
 function readReading(typed, last) {
-  const [, sign, unsigned] = SIGNED.exec(tidy(typed))
+  const [, sign, unsigned] = SIGNED.exec(oneLine(typed))
   const text = inUsualForm(unsigned)
   const score = SCORE.exec(text)
   const measure = fits(text, LIMITS.unit) && measureAt(score?.[1] ?? text, 0)
@@ -51,8 +51,8 @@ function readReading(typed, last) {
 
 /** "room 21 °C", typed all in the first field. "Loaf 2" could be a name, so the number needs its unit. */
 function inTwoParts(row) {
-  if (tidy(row.text) || !fits(row.name, 2 * LIMITS.unit)) return row
-  const words = tidy(row.name).split(/ [-–=] |:? /)
+  if (oneLine(row.text) || !fits(row.name, 2 * LIMITS.unit)) return row
+  const words = oneLine(row.name).split(/ [-–=] |:? /)
   for (let at = 1; at < words.length; at++) {
     const text = words.slice(at).join(' ')
     const { value } = readReading(text)
@@ -82,13 +82,14 @@ export function readReadingFields(fields, typed) {
     const { name, text } = own ? row : inTwoParts(row)
     const id = own?.id ?? readingId(name)
     const field = own ?? fields.find(other => other.id === id)
-    if (own ? text === own.text : !tidy(name + text)) continue
-    const { value = null, problem } = own && !tidy(text) ? {} : readReading(text, field?.last)
+    if (own ? text === own.text : !oneLine(name + text)) continue
+    const { value = null, problem } = own && !oneLine(text) ? {} : readReading(text, field?.last)
     const refuse = (part, message) => problems.set(key, { part, message })
-    if (!tidy(name)) refuse('name', 'Say what you measured.')
-    else if (!own && !fits(tidy(name), LIMITS.unit)) refuse('name', `A name can have up to ${LIMITS.unit} characters.`)
+    if (!oneLine(name)) refuse('name', 'Say what you measured.')
+    else if (!own && !fits(oneLine(name), LIMITS.unit))
+      refuse('name', `A name can have up to ${LIMITS.unit} characters.`)
     else if (problem) refuse('text', problem)
-    else if (!own && (readings.has(id) || tidy((typed[id] ?? field)?.text ?? '')))
+    else if (!own && (readings.has(id) || oneLine((typed[id] ?? field)?.text ?? '')))
       refuse('name', 'There is a reading of that name already.')
     else if (value || !readings.has(id)) readings.set(id, { id, name, value, seen: field?.seen })
   }

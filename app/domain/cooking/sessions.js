@@ -1,7 +1,7 @@
 import { deviceFacts, isCookedByYou, isYours, withDevice } from '../files/index.js'
 import { groupBy } from '../helpers.js'
 import {
-  cookedAt,
+  byCookedAt,
   cookName,
   findRevision,
   isFinished,
@@ -38,8 +38,7 @@ export function findMissedOpenCook(document, backup) {
 }
 
 /** The cooks that can carry notes, latest first. */
-export const finishedSessions = document =>
-  document.sessions.filter(isFinished).sort((a, b) => Date.parse(cookedAt(b)) - Date.parse(cookedAt(a)))
+export const finishedSessions = document => document.sessions.filter(isFinished).sort((a, b) => byCookedAt(b, a))
 
 /** "You", a name, or "Someone else". */
 export const whoCooked = (document, session) =>

@@ -67,6 +67,7 @@ export {
   bestFirst,
   bestRated,
   bestRatedRevisions,
+  byCookedAt,
   cookedAt,
   cookedScale,
   cookScore,

@@ -9,6 +9,9 @@ export const isFinished = session => session.state === 'awaiting_notes' || sessi
 
 export const cookedAt = session => session.finishedAt ?? session.startedAt
 
+/** An order for cooks: the earliest first. */
+export const byCookedAt = (a, b) => Date.parse(cookedAt(a)) - Date.parse(cookedAt(b))
+
 /** The batch that was cooked, as a factor. Another app may have kept something else under that name. */
 export const cookedScale = ({ scale }) => (isScale(scale) ? scale : 1)
 

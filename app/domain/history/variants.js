@@ -1,4 +1,4 @@
-import { clip, fold } from '../words/index.js'
+import { clip, fold, oneLine } from '../words/index.js'
 import { addRevision } from './addRevision.js'
 import { ancestorIds } from './ancestry.js'
 import { isKeeper, pinKeeper, unpinKeeper } from './keepersAndNames.js'
@@ -8,23 +8,22 @@ import { MARK_LIMITS } from './marks/kinds.js'
 import { readMark, setMark } from './marks/marks.js'
 import { tallyForRevision } from './ratings.js'
 
-const tidy = name => name.trim().replace(/\s+/g, ' ')
 // A name can be longer than a summary.
-const quoted = name => `“${clip(tidy(name), 80)}”`
+const quoted = name => `“${clip(oneLine(name), 80)}”`
 
 /** Why a variant can't have this name, or null. `variantId` is the one that is being renamed. */
 export function checkVariantName(document, name, variantId) {
-  if (!tidy(name)) return 'Give the variation a name.'
-  if ([...tidy(name)].length > MARK_LIMITS.name) return `A name can have up to ${MARK_LIMITS.name} characters.`
+  if (!oneLine(name)) return 'Give the variation a name.'
+  if ([...oneLine(name)].length > MARK_LIMITS.name) return `A name can have up to ${MARK_LIMITS.name} characters.`
   const others = listLines(document).filter(line => line.kind !== 'try' && !line.isPutAway && line.id !== variantId)
-  const namesake = others.find(line => fold(lineName(line)) === fold(tidy(name)))
+  const namesake = others.find(line => fold(lineName(line)) === fold(oneLine(name)))
   return namesake ? `This recipe already has “${lineName(namesake)}”.` : null
 }
 
 export function renameVariant(document, variantId, name, stamp) {
   const problem = checkVariantName(document, name, variantId)
   if (problem) throw new Error(problem)
-  return setMark(document, { kind: 'variantName', on: variantId, value: tidy(name) }, stamp)
+  return setMark(document, { kind: 'variantName', on: variantId, value: oneLine(name) }, stamp)
 }
 
 /** As `addRevision`, but the revision starts a variant called `origin.variantName`. */

@@ -1,6 +1,6 @@
 import { findReading, inUnitOf, latestReadings, spellReading } from '../cooking/index.js'
 import { ascending, groupBy } from '../helpers.js'
-import { bestFirst, bestRated, cookedAt, cookedScale, cookScore, formatScore, tallyCooks } from '../history/index.js'
+import { bestFirst, bestRated, byCookedAt, cookedScale, cookScore, formatScore, tallyCooks } from '../history/index.js'
 import { fold, fromTo, isolate } from '../words/index.js'
 
 // What the cooks' readings add to the table of tries. A reading belongs to a cook, so one try can have several.
@@ -10,8 +10,7 @@ const MOST_IN_A_CELL = 6
 const FURTHEST_BACK = 11
 
 /** A column's cooks, oldest first. */
-const cooksInOrder = ({ cooks }) =>
-  [...cooks.sessions].sort((a, b) => Date.parse(cookedAt(a)) - Date.parse(cookedAt(b)))
+const cooksInOrder = ({ cooks }) => [...cooks.sessions].sort(byCookedAt)
 
 /** The latest reading of each name among the columns' cooks. The others are shown in its unit. Scores come last. */
 export const leadReadings = columns =>

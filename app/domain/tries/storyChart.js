@@ -10,7 +10,7 @@ import {
   formatScore,
   tallyForTry,
 } from '../history/index.js'
-import { clip, fold, isolate } from '../words/index.js'
+import { clip, fold, isolate, sayList } from '../words/index.js'
 import { joinTallies } from './story.js'
 import { alignShares, baseRowsIn, batchAgainst, knownServings, showValue, valueIn } from './values.js'
 import { findIn, findSubstitute } from './variables.js'
@@ -155,7 +155,7 @@ export function sayVerdict({ levels, best, basis, portion, baseName }, options) 
     ...values.map(value => (value === last ? withNoun(spellValue(value, options)) : spellValue(value, options))),
     ...best.flatMap(level => (level.value ? [] : level.substitute ? `using ${spellLevel(level)}` : 'leaving it out')),
   ]
-  const listed = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
+  const listed = sayList(names)
   const subject = best.length > MOST_TIED ? `${best.length} of those tried` : listed
   const hasRival = levels.some(level => level !== best[0] && level.cooks.average)
   const verb = best.length > 1 ? 'tie for best:' : hasRival ? 'rated best:' : 'got'

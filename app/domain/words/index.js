@@ -4,7 +4,17 @@ export { clip, makeExcerpt } from './excerpt.js'
 export { fold } from './fold.js'
 export { keyTerms, likeness, plainTerms, sharedCount } from './likeness.js'
 export { longestRise } from './longestRise.js'
-export { capitalized, copyName, fromTo, isolate, isRightToLeft, sayCount, sayTimes } from './phrases.js'
+export {
+  capitalized,
+  copyName,
+  fromTo,
+  isolate,
+  isRightToLeft,
+  oneLine,
+  sayCount,
+  sayList,
+  sayTimes,
+} from './phrases.js'
 export { splitSentences, splitSurely } from './sentences.js'
 export { tokenize } from './tokenize.js'
 export {

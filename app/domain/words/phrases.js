@@ -6,6 +6,12 @@ export const sayCount = (count, singular, plural = `${singular}s`) => `${count} 
 /** "once", "twice", "3 times". */
 export const sayTimes = count => ['once', 'twice'][count - 1] ?? `${count} times`
 
+/** "a, b and c". */
+export const sayList = names => [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ')
+
+/** Without line breaks, doubled spaces, or spaces at its ends. */
+export const oneLine = text => text.replace(/\s+/g, ' ').trim()
+
 export const capitalized = text => text.replace(/^\p{Ll}/u, letter => letter.toUpperCase())
 
 /** "Card copy", then "Card copy 2": the first that isn't `taken`, in at most `limit` characters. */

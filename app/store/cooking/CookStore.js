@@ -18,7 +18,7 @@ import {
 } from '../../domain/cooking'
 import { cookedScale, findRevision, linkedRevisionId, revisionInWords } from '../../domain/history'
 import { photosOf } from '../../domain/photos'
-import { formatDateTime } from '../../domain/words'
+import { formatDateTime, sayList } from '../../domain/words'
 import { cookKey } from '../core/storedKeys'
 
 export const NOTIFICATIONS_OFF = 'Notifications are off, so the Library shows a badge until you add notes.'
@@ -212,7 +212,7 @@ export class CookStore {
       photos: photosOf(session),
     }
     const names = Object.keys(made ?? {}).filter(name => made[name].length)
-    return ['ticks', ...names].join(', ').replace(/, (?=\w+$)/, ' and ')
+    return sayList(['ticks', ...names])
   }
 
   timersAtStake(document) {

@@ -2,6 +2,7 @@ import { unitInfo } from '../../amounts/index.js'
 import { idFrom, readCollectedDocument, Refusal } from '../../files/index.js'
 import { createDocument } from '../../history/index.js'
 import { LIMITS, LISTS } from '../../recipe/index.js'
+import { oneLine } from '../../words/index.js'
 import { contentFrom } from '../text/fit.js'
 import { atStepNumbers } from '../text/paragraph.js'
 import { partsFrom, sortList, sortText } from '../text/readRecipeText.js'
@@ -33,9 +34,7 @@ function documentFrom(read, { key, app, createdAt }, { now, untitled }) {
   // A heading is said again on each of its rows, so only its start may count.
   const steps = read.steps.map(step => ({ ...step, group: step.group?.slice(0, LIMITS.step) }))
   const id = idFrom(key || JSON.stringify([read.title, read.description, read.ingredients, steps]))
-  const content = contentFrom({ ...read, title: read.title.replace(/\s+/g, ' ').trim() || untitled }, row =>
-    idFrom(`${id} ${row}`),
-  )
+  const content = contentFrom({ ...read, title: oneLine(read.title) || untitled }, row => idFrom(`${id} ${row}`))
   checkRowCounts(content)
   if (!content.ingredients.length && !content.steps.length) throw new Refusal('It has no ingredients and no steps.')
   const ids = [id, idFrom(JSON.stringify({ ...content, title: read.title }))]

@@ -1,6 +1,6 @@
 import { ascending } from '../../helpers.js'
 import { LIMITS } from '../../recipe/index.js'
-import { anyOfList } from '../../words/index.js'
+import { anyOfList, oneLine } from '../../words/index.js'
 import { readCaption } from '../text/captions.js'
 import { withoutHtml } from '../text/html.js'
 
@@ -125,7 +125,7 @@ function ingredientOf(value) {
   const { value: number, minValue, maxValue, unitText, unitCode } = isObject(given) ? given : { value: given }
   const count = wordsOf(number) || allWordsOf([minValue, maxValue]).join('–')
   const unit = wordsOf(unitText) || (UNIT_CODES.get(textOf(unitCode).toUpperCase()) ?? wordsOf(unitCode))
-  return `${count} ${unit} ${wordsOf(value)}`.replace(/\s+/g, ' ').trim()
+  return oneLine(`${count} ${unit} ${wordsOf(value)}`)
 }
 
 /** What a list, a section, a list's item or a recipe within a recipe holds. */

@@ -1,6 +1,6 @@
 import { formHeading, questionsOf, sheetCode, TEST_FORM } from '../../cooking/index.js'
 import { amountChoices, findRevision, listTastings, tallyForTry, titleAt } from '../../history/index.js'
-import { sayCount } from '../../words/index.js'
+import { oneLine, sayCount } from '../../words/index.js'
 import { writeBatchText } from '../text/writeBatchText.js'
 
 export const PLEASE = 'Please fill this in and send it back.'
@@ -14,7 +14,7 @@ export function writeSent(document, { revisionId, scale, units, region }) {
 }
 
 const sayVerdict = ({ name, rating, notes }) =>
-  `- ${[name, rating && sayCount(rating, 'star'), notes.replace(/\s+/g, ' ').trim()].filter(Boolean).join(' · ')}`
+  `- ${[name, rating && sayCount(rating, 'star'), oneLine(notes)].filter(Boolean).join(' · ')}`
 
 /** A test sheet as text for a message: the recipe, and a form to type into. */
 export function writeTestSheet(document, sheet, { withVerdicts } = {}) {

@@ -11,6 +11,7 @@ import {
   readField,
   withValue,
 } from '../../recipe/index.js'
+import { oneLine } from '../../words/index.js'
 import { contentFrom } from './fit.js'
 import { readPlainIngredient } from './readIngredientLine.js'
 import { partsFrom, sortList, sortText } from './readRecipeText.js'
@@ -52,7 +53,7 @@ export function readPaste(lines, newId) {
 
 // Text that has been through a message has lost its exact spacing, and an amount its last decimals.
 const spelled = value => (typeof value === 'number' ? formatQuantity({ quantity: value, unit: '' }) : String(value))
-const squeezed = value => spelled(value).normalize().replace(/\s+/g, ' ').trim()
+const squeezed = value => oneLine(spelled(value).normalize())
 
 /** `kept`, with each of these fields that reads otherwise in `pasted`. */
 const withChanges = (fields, kept, pasted) =>

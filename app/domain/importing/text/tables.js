@@ -1,3 +1,4 @@
+import { oneLine } from '../../words/index.js'
 import { takeAmount, takeUnit } from './amounts.js'
 
 // A table that is copied from a page or a spreadsheet has a tab between its cells.
@@ -5,7 +6,7 @@ import { takeAmount, takeUnit } from './amounts.js'
 const MOST_CELLS = 12
 
 export function cellsOf(line) {
-  const cells = line.includes('\t') ? line.split('\t').map(cell => cell.trim().replace(/\s+/g, ' ')) : []
+  const cells = line.includes('\t') ? line.split('\t').map(oneLine) : []
   return cells.length > MOST_CELLS ? [] : cells.filter(Boolean)
 }
 

@@ -1,6 +1,14 @@
 import { formatFactor } from '../../amounts/index.js'
 import { captionJottings, sayBake, sayReadings } from '../../cooking/index.js'
-import { cookedAt, cookedScale, cookName, findRevision, listTastings, revisionLabel } from '../../history/index.js'
+import {
+  byCookedAt,
+  cookedAt,
+  cookedScale,
+  cookName,
+  findRevision,
+  listTastings,
+  revisionLabel,
+} from '../../history/index.js'
 import { formatDate, isolate } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 
@@ -29,7 +37,7 @@ export function describeTastings(document, revision, sessions, { voices, locale,
     ]
     return { ...session, notes: lines.filter(Boolean).join('\n') }
   }
-  const inOrder = [...sessions].sort((a, b) => Date.parse(cookedAt(a)) - Date.parse(cookedAt(b)))
+  const inOrder = [...sessions].sort(byCookedAt)
   return inOrder.flatMap(session => [
     describe(withCounterNotes(session), [
       `Cooked ${formatDate(cookedAt(session), locale)}`,

@@ -1,3 +1,4 @@
+import { oneLine } from '../../words/index.js'
 import { measureParagraph } from '../type/measureParagraph.js'
 import { cutWithin } from '../type/wrapParagraph.js'
 import { bar, findBaseline, labelMarks } from './textLines.js'
@@ -12,7 +13,7 @@ export const runningHeight = ({ runningSize, runningSpace }) => runningSize * (L
 
 // Only here is a title ever shortened: the first page has it whole.
 export function runningTitle(title, room, voice) {
-  const whole = measureParagraph([voice(title.replace(/\s+/g, ' ').trim())])
+  const whole = measureParagraph([voice(oneLine(title))])
   if (whole.width <= room) return whole
   const kept = room > 3 ? `${whole.text.slice(0, cutWithin(whole, 0, room - 1.2)).trimEnd()}…` : ''
   return measureParagraph([voice(kept)])
